@@ -1,0 +1,1 @@
+"""Image analysis and try-on rendering: arrays in, arrays out, no Django import."""

@@ -1,0 +1,27 @@
+"""Exceptions that vision raises to its callers."""
+
+from enum import StrEnum, auto
+
+
+class RejectionReason(StrEnum):
+    TOO_SMALL = auto()
+    NO_PERSON = auto()
+    MULTIPLE_PEOPLE = auto()
+    NOT_FULL_BODY = auto()
+    NOT_FACING_CAMERA = auto()
+    NO_GARMENT = auto()
+    GARMENT_CROPPED = auto()
+    GARMENT_NOT_FLAT = auto()
+    FLAGGED_CONTENT = auto()
+
+
+class UnusablePhotoError(ValueError):
+    """The photo cannot be analysed. `reason` selects the message that the user sees."""
+
+    def __init__(self, reason: RejectionReason, detail: str) -> None:
+        super().__init__(detail)
+        self.reason = reason
+
+
+class RenderCheckError(RuntimeError):
+    """A render failed its coverage, face or finite-value check."""
