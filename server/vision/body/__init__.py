@@ -1,0 +1,1 @@
+"""The body of an avatar: its geometry, pose presets and image layers."""

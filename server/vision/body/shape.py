@@ -1,0 +1,90 @@
+"""Geometry of the unclothed body, in canvas pixels. Pairs are ordered (image left, image right)."""
+
+from dataclasses import dataclass
+from functools import cached_property
+
+import numpy as np
+from numpy.typing import ArrayLike
+
+from vision.arrays import FloatArray, Points
+from vision.geometry import compute_normals, interpolate_points
+
+SIDES = (0, 1)
+# Direction along x that leads away from the body's centre, by side.
+OUTWARD_SIGNS = (-1, 1)
+# A position along a limb is 0 at the shoulder or hip, 0.5 at the elbow or knee and 1 at the wrist or ankle.
+LIMB_POSITIONS = np.linspace(0, 1, 33)
+# Half of the range of positions over which the centre line turns at the middle joint.
+JOINT_ROUNDING = 0.14
+
+
+@dataclass(frozen=True)
+class Limb:
+    joints: Points  # (3, 2): shoulder, elbow, wrist, or hip, knee, ankle
+    radii: FloatArray  # half width of the bare limb at each of LIMB_POSITIONS
+
+    @cached_property
+    def length(self) -> float:
+        return float(np.linalg.norm(np.diff(self.joints, axis=0), axis=1).sum())
+
+    def compute_centres(self, positions: ArrayLike) -> Points:
+        """Return points of the centre line, which is rounded at the middle joint and continues beyond 0 and 1."""
+        offsets = np.asarray(positions, float)[..., None] - 0.5
+        upper_bone, lower_bone = np.diff(self.joints, axis=0)
+        rounded = (np.clip(offsets, -JOINT_ROUNDING, JOINT_ROUNDING) + JOINT_ROUNDING) ** 2 / (4 * JOINT_ROUNDING)
+        return self.joints[1] + 2 * offsets * upper_bone + 2 * np.maximum(rounded, offsets) * (lower_bone - upper_bone)
+
+    def compute_normals(self, positions: ArrayLike) -> Points:
+        """Return unit normals of the centre line; they point to the image's right where the limb hangs down."""
+        positions = np.asarray(positions, float)
+        step = LIMB_POSITIONS[1]
+        return compute_normals(self.compute_centres(positions + step) - self.compute_centres(positions - step))
+
+    def compute_radii(self, positions: ArrayLike) -> FloatArray:
+        return np.interp(np.asarray(positions, float), LIMB_POSITIONS, self.radii)
+
+
+@dataclass(frozen=True)
+class Foot:
+    heel: Points  # (2,)
+    toe: Points  # (2,)
+    outline: Points  # (n, 2): convex hull of the photo's shoe or foot below the ankle
+
+
+@dataclass(frozen=True)
+class BodyShape:
+    torso_length: float  # mid-shoulder to mid-hip
+    face_outline: Points  # (n, 2)
+    chin: Points  # (2,)
+    sternal_notch: Points  # (2,)
+    # (2, n, 2): the top of each shoulder, from the side of the neck to the tip above the shoulder joint.
+    shoulder_lines: Points
+    armpits: Points  # (2, 2)
+    # (CANVAS_HEIGHT, 2): left and right x of each row, without the arms. Above the armpits the edges run
+    # to the shoulder tips; below the crotch they are the outer edges of the legs.
+    row_edges: FloatArray
+    waist_y: float  # natural waist
+    crotch: Points  # (2,)
+    arms: tuple[Limb, ...]
+    legs: tuple[Limb, ...]
+    feet: tuple[Foot, ...]
+
+    @property
+    def neck_points(self) -> Points:
+        return self.shoulder_lines[:, 0]
+
+    @property
+    def shoulder_tips(self) -> Points:
+        return self.shoulder_lines[:, -1]
+
+    @property
+    def shoulder_centre(self) -> Points:
+        return (self.arms[0].joints[0] + self.arms[1].joints[0]) / 2
+
+    @property
+    def hip_centre(self) -> Points:
+        return (self.legs[0].joints[0] + self.legs[1].joints[0]) / 2
+
+    def compute_edges(self, rows: ArrayLike) -> FloatArray:
+        """Return the left and right x at fractional `rows`, (..., 2)."""
+        return interpolate_points(rows, np.arange(len(self.row_edges)), self.row_edges)
