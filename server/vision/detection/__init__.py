@@ -1,0 +1,1 @@
+"""Garment detection: cut-out, category, colour, season and brand."""
