@@ -1,0 +1,1 @@
+"""Analysis of a garment cut-out: its parts, landmarks and attributes."""

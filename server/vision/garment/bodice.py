@@ -1,0 +1,127 @@
+"""Splits a top, outer layer or dress into front, back collar and sleeves."""
+
+from collections.abc import Mapping
+
+import numpy as np
+from scipy.ndimage import binary_fill_holes, median_filter
+
+from vision.arrays import Points
+from vision.errors import RejectionReason, UnusablePhotoError
+from vision.garment import lengths
+from vision.garment.attributes import GarmentAttributes, Neckline, SleeveLength
+from vision.garment.cutout import Cutout
+from vision.garment.neckline import find_neck_opening
+from vision.garment.outline import find_column_extents, find_row_extents, mirror_points, smooth_sequence
+from vision.garment.parts import Bodice
+from vision.garment.shoulders import find_shoulders
+from vision.garment.sleeves import SleeveCut, cut_sleeve
+from vision.garment.underarm import find_sleeveless_underarm, find_underarm
+from vision.labels import Category
+from vision.raster import dilate_mask, fill_polygon, keep_largest_component
+
+SIDE_EDGE_ROW_COUNT = 24
+MIN_CHEST_WIDTH_PIXELS = 80
+# The front continues this far under each sleeve, so that no gap opens along the seam.
+SEAM_OVERLAP_PIXELS = 5
+# Steepest narrowing per row that counts as the side of a garment; anything steeper is its hem.
+MAX_SIDE_SLOPE = 0.3
+HEM_CURVES: Mapping[Category, Mapping[float, float]] = {
+    Category.TOP: lengths.TOP_LEVEL_BY_CHEST_WIDTHS,
+    Category.OUTERWEAR: lengths.OUTERWEAR_LEVEL_BY_CHEST_WIDTHS,
+    Category.DRESS: lengths.DRESS_LEVEL_BY_CHEST_WIDTHS,
+}
+
+
+def analyze_bodice(cutout: Cutout, category: Category, overrides: GarmentAttributes) -> tuple[Bodice, Neckline]:
+    armpits, sleeve_cuts = _separate_sleeves(cutout, category, overrides.sleeve_length)
+    chest_width = armpits[1, 0] - armpits[0, 0]
+    if chest_width < MIN_CHEST_WIDTH_PIXELS:
+        detail = f"chest width {chest_width:.0f} is below MIN_CHEST_WIDTH_PIXELS={MIN_CHEST_WIDTH_PIXELS}"
+        raise UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, detail)
+    shoulders = find_shoulders(cutout, armpits, has_sleeves=bool(sleeve_cuts))
+    opening = find_neck_opening(cutout, shoulders, category == Category.OUTERWEAR, overrides.neckline)
+    neck_columns = opening.edge[[0, -1], 0]
+    neck_points = np.column_stack([neck_columns, shoulders.compute_rows(neck_columns)])
+    opening_mask = fill_polygon(
+        np.vstack([[neck_columns[0], 0], opening.edge, [neck_columns[1], 0]]), cutout.mask.shape
+    )
+
+    body_region = _find_body_region(cutout, sleeve_cuts)
+    side_edges = _trace_side_edges(body_region, armpits)
+    front_region = dilate_mask(body_region, 1.5)
+    armpit_row = int(armpits[:, 1].min())
+    front_region[:armpit_row] = dilate_mask(body_region, SEAM_OVERLAP_PIXELS)[:armpit_row]
+
+    body_length = side_edges[0, -1, 1] - neck_points[:, 1].mean()
+    hem_level = lengths.evaluate_curve(HEM_CURVES[category], body_length / chest_width)
+    bodice = Bodice(
+        front=_fill_holes(cutout, body_region).extract_layer(front_region * (1 - opening_mask)),
+        back_collar=cutout.extract_layer(dilate_mask(opening_mask, SEAM_OVERLAP_PIXELS)),
+        neck_points=neck_points,
+        neckline_bottom=opening.bottom,
+        shoulder_points=shoulders.points,
+        side_edges=side_edges,
+        hem_level=lengths.apply_override(lengths.HEM_LEVELS, hem_level, overrides.length),
+        sleeves=tuple(cut.sleeve for cut in sleeve_cuts),
+        cuff_position=_estimate_cuff_position(sleeve_cuts, chest_width, overrides.sleeve_length),
+    )
+    return bodice, opening.neckline
+
+
+def _separate_sleeves(
+    cutout: Cutout, category: Category, override: SleeveLength | None
+) -> tuple[Points, list[SleeveCut]]:
+    """Return the armpits and two sleeves or none. The right side is analysed as the left side of a mirror image."""
+    centre_x = float(np.nonzero(cutout.mask)[1].mean())
+    views = [(cutout, centre_x), (cutout.flip_horizontally(), cutout.width - 1 - centre_x)]
+    may_hide_sleeves = category != Category.DRESS or override == SleeveLength.LONG
+    underarms = [find_underarm(view, view_centre_x, may_hide_sleeves) for view, view_centre_x in views]
+    if underarms[0].has_sleeve != underarms[1].has_sleeve:
+        # Sleeves come in pairs, so the side that shows one locates the other.
+        found_side = int(underarms[1].has_sleeve)
+        view, view_centre_x = views[1 - found_side]
+        underarms[1 - found_side] = underarms[found_side].transfer_to(view, view_centre_x - views[found_side][1])
+    left_cut, right_cut = (cut_sleeve(view, underarm) for (view, _), underarm in zip(views, underarms, strict=True))
+    if left_cut and right_cut and override != SleeveLength.SLEEVELESS:
+        sleeve_cuts = [left_cut, right_cut.flip_horizontally()]
+    else:
+        sleeve_cuts = []
+        underarms = [find_sleeveless_underarm(view, view_centre_x) for view, view_centre_x in views]
+    return np.array([underarms[0].armpit, mirror_points(underarms[1].armpit, cutout.width)]), sleeve_cuts
+
+
+def _find_body_region(cutout: Cutout, sleeve_cuts: list[SleeveCut]) -> np.ndarray:
+    region = cutout.mask.copy()
+    for cut in sleeve_cuts:
+        region &= ~dilate_mask(cut.region, 1.5)
+    return keep_largest_component(region)
+
+
+def _fill_holes(cutout: Cutout, body_region: np.ndarray) -> Cutout:
+    """Make the body opaque where the segmentation took a print for background."""
+    holes = binary_fill_holes(body_region) & ~body_region
+    return Cutout(cutout.colour, np.maximum(cutout.alpha, dilate_mask(holes, 3))) if holes.any() else cutout
+
+
+def _trace_side_edges(body_region: np.ndarray, armpits: Points) -> Points:
+    left_x, right_x = armpits[:, 0].astype(int)
+    hem_y = np.percentile(find_column_extents(body_region)[left_x:right_x, 1], 70)
+    armpit_y = min(armpits[:, 1].mean(), hem_y - SIDE_EDGE_ROW_COUNT)
+    rows = np.linspace(armpit_y, hem_y, SIDE_EDGE_ROW_COUNT)
+    outward = np.array([-1, 1])
+    reaches = find_row_extents(body_region)[rows.astype(int)] * outward
+    reaches[0] = armpits[:, 0] * outward
+    # The median removes belt ends and bows, and the running maximum removes the rounding of the hem.
+    reaches = median_filter(reaches, size=(3, 1), mode="nearest")
+    ramp = MAX_SIDE_SLOPE * rows[:, None]
+    reaches = np.maximum.accumulate(reaches + ramp) - ramp
+    columns = smooth_sequence(reaches, 0.8) * outward
+    return np.stack([np.column_stack([side_columns, rows]) for side_columns in columns.T])
+
+
+def _estimate_cuff_position(sleeve_cuts: list[SleeveCut], chest_width: float, override: SleeveLength | None) -> float:
+    if not sleeve_cuts:
+        return 0
+    sleeve_length = max(cut.length for cut in sleeve_cuts)
+    position = lengths.evaluate_curve(lengths.CUFF_POSITION_BY_CHEST_WIDTHS, sleeve_length / chest_width)
+    return lengths.apply_override(lengths.CUFF_POSITIONS, position, override)

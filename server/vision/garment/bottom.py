@@ -1,0 +1,109 @@
+"""Splits trousers into two legs, and measures trousers and skirts."""
+
+import numpy as np
+
+from vision.arrays import Points
+from vision.garment import lengths
+from vision.garment.attributes import GarmentAttributes, LegStyle
+from vision.garment.creases import compute_crease_strength, trace_crease
+from vision.garment.cutout import Cutout
+from vision.garment.outline import (
+    compute_arc_lengths,
+    find_row_extents,
+    sample_polyline,
+    smooth_sequence,
+    trace_contour,
+)
+from vision.garment.parts import Bottom, Tube
+from vision.geometry import compute_distance, compute_normals, normalize_vectors
+from vision.raster import dilate_mask, keep_largest_component
+
+EDGE_FRACTIONS = np.linspace(0, 1, 48)
+# Shares of the hip width.
+MIN_LEG_GAP_HEIGHT = 0.07
+MIN_RISE = 0.5
+MAX_RISE = 0.85
+SKIRT_HIP_DEPTH_PER_WAIST_WIDTH = 0.6
+SEAM_OVERLAP_PIXELS = 3
+
+
+def find_leg_gap(cutout: Cutout) -> Points | None:
+    """Return the centre line of the background between two legs, from the top down, or None for a skirt."""
+    extents = find_row_extents(cutout.mask)
+    widths = extents[:, 1:] - extents[:, :1]
+    offsets = np.abs(np.arange(cutout.width) - extents.mean(axis=1, keepdims=True))
+    is_enclosed = ~cutout.mask & (offsets < widths / 2) & cutout.mask.any(axis=1, keepdims=True)
+    top, bottom = cutout.bounds.top, cutout.bounds.bottom
+    is_enclosed[: top + (bottom - top) // 5] = False
+    gap = keep_largest_component(is_enclosed)
+    rows = np.flatnonzero(gap.any(axis=1))
+    if len(rows) < MIN_LEG_GAP_HEIGHT * np.median(widths) or rows[-1] < bottom - (bottom - top) / 3:
+        return None
+    centre_line = np.column_stack([find_row_extents(gap)[rows].mean(axis=1), rows])
+    apex_x, apex_y = centre_line[0].astype(int)
+    return centre_line if offsets[apex_y, apex_x] < 0.15 * widths[apex_y, 0] else None
+
+
+def analyze_bottom(cutout: Cutout, leg_style: LegStyle, overrides: GarmentAttributes) -> Bottom:
+    if leg_style == LegStyle.TROUSERS:
+        return _analyze_trousers(cutout, overrides)
+    tube = _create_tube(cutout, cutout.mask)
+    waist_width = compute_distance(*tube.side_edges[:, 0])
+    depths = compute_arc_lengths(tube.side_edges.mean(axis=0))
+    rise = min(SKIRT_HIP_DEPTH_PER_WAIST_WIDTH * waist_width, 0.6 * depths[-1])
+    hip_width = np.interp(rise, depths, np.linalg.norm(tube.side_edges[1] - tube.side_edges[0], axis=1))
+    hem_level = lengths.evaluate_curve(lengths.SKIRT_LEVEL_BY_WAIST_WIDTHS, cutout.bounds.shape[0] / waist_width)
+    return Bottom(
+        (tube,), float(hip_width), rise, lengths.apply_override(lengths.HEM_LEVELS, hem_level, overrides.length)
+    )
+
+
+def _analyze_trousers(cutout: Cutout, overrides: GarmentAttributes) -> Bottom:
+    top, height = cutout.bounds.top, cutout.bounds.shape[0]
+    extents = find_row_extents(cutout.mask)
+    widths = np.maximum.accumulate((extents[:, 1] - extents[:, 0])[top : top + int(0.7 * height)])
+    is_below_hips = np.arange(len(widths)) >= MIN_RISE * np.maximum(widths, widths[len(widths) // 5])
+    hip_depth = int(is_below_hips.argmax()) if is_below_hips.any() else len(widths) - 1
+    hip_width = float(widths[hip_depth])
+
+    gap = find_leg_gap(cutout)
+    visible_rise = height if gap is None else gap[0, 1] - top
+    rise = min(float(np.clip(visible_rise, MIN_RISE * hip_width, MAX_RISE * hip_width)), 0.88 * height)
+    divider = _trace_divider(cutout, gap, top + rise)
+    is_left = np.arange(cutout.width) < np.interp(np.arange(len(extents)), divider[:, 1], divider[:, 0])[:, None]
+    tubes = tuple(_create_tube(cutout, cutout.mask & half) for half in (is_left, ~is_left))
+    length = max(compute_arc_lengths(tube.side_edges.mean(axis=0))[-1] for tube in tubes)
+    hem_level = lengths.evaluate_curve(lengths.TROUSER_LEVEL_BY_HIP_WIDTHS, length / hip_width)
+    return Bottom(tubes, hip_width, rise, lengths.apply_override(lengths.HEM_LEVELS, hem_level, overrides.length))
+
+
+def _trace_divider(cutout: Cutout, gap: Points | None, crotch_y: float) -> Points:
+    """Return the line between the legs: down the fly, along the crease where they touch, and through the gap."""
+    centres = find_row_extents(cutout.mask).mean(axis=1)
+    top, bottom = cutout.bounds.top, cutout.bounds.bottom
+    waist = np.array([centres[int(top + (crotch_y - top) / 4)], top])
+    if gap is None:
+        gap = np.array([[centres[int(bottom - (bottom - top) / 8)], bottom]])
+    if gap[0, 1] <= crotch_y + 1:
+        return np.vstack([waist, gap])
+    crotch = np.array([centres[int(crotch_y)], crotch_y])
+    tolerances = cutout.width * np.array([0.01, 0.04, 0.04, 0.01])
+    crease, _ = trace_crease(compute_crease_strength(cutout), crotch, gap[0], tolerances)
+    return np.vstack([waist, smooth_sequence(crease, 4)[:-1], gap])
+
+
+def _create_tube(cutout: Cutout, region: np.ndarray) -> Tube:
+    """Find the four corners of `region` and trace the sides between them."""
+    contour = trace_contour(region)
+    top, bottom = contour[:, 1].min(), contour[:, 1].max()
+    centres = find_row_extents(region).mean(axis=1)
+    upper_row, lower_row = (int(top + share * (bottom - top)) for share in (0.55, 0.8))
+    axis = normalize_vectors(np.array([centres[lower_row] - centres[upper_row], lower_row - upper_row]))
+    rightward = compute_normals(axis)
+    contour = np.roll(contour, -np.argmax(contour @ (-0.7, -1)), axis=0)
+    left_hem, right_hem, right_waist = (
+        int(np.argmax(contour @ direction)) for direction in (axis - rightward, axis + rightward, np.array([0.7, -1]))
+    )
+    edges = (contour[: left_hem + 1], contour[right_hem : max(right_waist or len(contour), right_hem) + 1][::-1])
+    side_edges = np.stack([smooth_sequence(sample_polyline(edge, EDGE_FRACTIONS), 1.2) for edge in edges])
+    return Tube(cutout.extract_layer(dilate_mask(region, SEAM_OVERLAP_PIXELS)), side_edges)

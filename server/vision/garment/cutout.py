@@ -1,0 +1,88 @@
+"""Normalisation of a cut-out: a standard size, upright, with no hanger hook and no background fringe."""
+
+from dataclasses import dataclass
+from functools import cached_property
+
+import cv2
+import numpy as np
+
+from vision.arrays import FloatArray, Mask, RgbaImage
+from vision.layer import Box, Layer
+from vision.raster import blur_image, erode_mask, fill_unknown, resize_image, smoothstep
+
+# Square root of the garment's area in pixels: about 1.7 times its size on the canvas.
+NORMALIZED_SIZE = 470
+MARGIN_PIXELS = 12
+FRINGE_PIXELS = 2.5
+# Added to the luminance before its logarithm, so that noise in black fabric does not count as contrast.
+LUMINANCE_OFFSET = 0.08
+
+
+@dataclass(frozen=True)
+class Cutout:
+    colour: FloatArray  # (height, width, 3) sRGB in 0..1, continued beyond the outline
+    alpha: Mask
+
+    @cached_property
+    def mask(self) -> np.ndarray:
+        return self.alpha >= 0.5
+
+    @cached_property
+    def log_luminance(self) -> FloatArray:
+        return np.log(self.colour.mean(axis=2) + LUMINANCE_OFFSET)
+
+    @property
+    def width(self) -> int:
+        return self.alpha.shape[1]
+
+    @property
+    def box(self) -> Box:
+        return Box(0, 0, self.width, len(self.alpha))
+
+    @cached_property
+    def bounds(self) -> Box:
+        return Box.from_mask(self.mask)
+
+    def flip_horizontally(self) -> "Cutout":
+        return Cutout(self.colour[:, ::-1].copy(), self.alpha[:, ::-1].copy())
+
+    def extract_layer(self, region: np.ndarray) -> Layer:
+        return Layer.from_colour(self.colour, self.alpha * region, self.box).trim_margins()
+
+
+def convert_to_layer(image: RgbaImage) -> Layer:
+    pixels = image.astype(np.float32) / 255
+    return Layer.from_colour(pixels[..., :3], pixels[..., 3], Box(0, 0, image.shape[1], image.shape[0]))
+
+
+def transform_layer(layer: Layer, matrix: FloatArray) -> Layer:
+    """Apply the linear map `matrix`, (2, 2). The result is trimmed, and its position is arbitrary."""
+    height, width = layer.box.shape
+    box = Box.from_points(np.array([[0, 0], [width, 0], [0, height], [width, height]]) @ matrix.T)
+    affine = np.column_stack([matrix, -box.origin])
+    pixels = cv2.warpAffine(layer.pixels, affine, box.shape[::-1], flags=cv2.INTER_CUBIC)
+    return Layer(np.clip(pixels, 0, 1), box).trim_margins()
+
+
+def rotate_layer(layer: Layer, degrees: float) -> Layer:
+    """Rotate anticlockwise on the screen."""
+    return transform_layer(layer, np.asarray(cv2.getRotationMatrix2D((0, 0), degrees, 1), float)[:, :2])
+
+
+def scale_layer(layer: Layer, size: float) -> Layer:
+    """Resize so that the square root of the visible area is `size`."""
+    layer = layer.trim_margins()
+    scale = size / np.sqrt(layer.alpha.sum())
+    height, width = (max(1, round(extent * scale)) for extent in layer.box.shape)
+    return Layer(resize_image(layer.pixels, (height, width)), Box(0, 0, width, height))
+
+
+def create_cutout(layer: Layer) -> Cutout:
+    """Add a margin, tighten the outline and replace the colour of its fringe, which is mixed with the background."""
+    box = layer.box
+    margin = MARGIN_PIXELS
+    layer = layer.crop_to(Box(box.left - margin, box.top - margin, box.right + margin, box.bottom + margin))
+    interior = erode_mask(layer.alpha, FRINGE_PIXELS)
+    thin_parts = (layer.alpha > 0.9) & (blur_image(interior, FRINGE_PIXELS) < 0.02)
+    colour = fill_unknown(np.clip(layer.colour, 0, 1), interior | thin_parts)
+    return Cutout(colour, smoothstep(0.35, 0.85, blur_image(layer.alpha, 1.2)))

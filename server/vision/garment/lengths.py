@@ -1,0 +1,53 @@
+"""Garment and sleeve lengths, estimated from proportions.
+
+A level is a height on the body: 0 at the shoulders, 1 at the hips, 2 at the knees and 3 at the ankles.
+A cuff position is 0 at the shoulder, 0.5 at the elbow and 1 at the wrist.
+"""
+
+from collections.abc import Mapping
+from typing import TypeVar
+
+import numpy as np
+
+from vision.garment.attributes import GarmentLength, SleeveLength
+
+Label = TypeVar("Label")
+
+HEM_LEVELS = {
+    GarmentLength.CROP: 0.72,
+    GarmentLength.HIP: 1.06,
+    GarmentLength.THIGH: 1.55,
+    GarmentLength.KNEE: 2.0,
+    GarmentLength.MIDI: 2.5,
+    GarmentLength.ANKLE: 3.0,
+}
+CUFF_POSITIONS = {
+    SleeveLength.SLEEVELESS: 0.0,
+    SleeveLength.SHORT: 0.27,
+    SleeveLength.THREE_QUARTER: 0.72,
+    SleeveLength.LONG: 1.0,
+}
+
+# Each curve maps a proportion of the photo to a length on the body. A garment that lies flat is about a third
+# wider than the same garment on a mannequin, so the curves are nearly level across the most common length.
+TOP_LEVEL_BY_CHEST_WIDTHS = {0.8: 0.72, 1.05: 0.96, 1.3: 1.03, 1.7: 1.08, 2.0: 1.16, 2.6: 1.6}
+OUTERWEAR_LEVEL_BY_CHEST_WIDTHS = {0.8: 0.8, 1.15: 1.0, 1.45: 1.1, 1.8: 1.24, 2.2: 1.75, 3.0: 2.1, 3.8: 2.5}
+DRESS_LEVEL_BY_CHEST_WIDTHS = {1.7: 1.55, 2.5: 1.8, 3.2: 2.05, 3.9: 2.5, 4.8: 2.9}
+SKIRT_LEVEL_BY_WAIST_WIDTHS = {1.0: 1.5, 1.6: 1.9, 2.1: 2.45, 3.0: 2.7, 3.5: 2.95}
+TROUSER_LEVEL_BY_HIP_WIDTHS = {0.65: 1.38, 0.9: 1.68, 1.25: 2.0, 1.6: 2.55, 1.85: 3.0}
+CUFF_POSITION_BY_CHEST_WIDTHS = {0.2: 0.16, 0.45: 0.25, 0.68: 0.32, 0.9: 0.75, 1.02: 1.0}
+
+
+def evaluate_curve(curve: Mapping[float, float], value: float) -> float:
+    return float(np.interp(value, list(curve), list(curve.values())))
+
+
+def find_nearest_label(values: Mapping[Label, float], value: float) -> Label:
+    return min(values, key=lambda label: abs(values[label] - value))
+
+
+def apply_override(values: Mapping[Label, float], estimate: float, override: Label | None) -> float:
+    """Return `estimate` if it agrees with `override`, otherwise the typical value of `override`."""
+    if override is None or find_nearest_label(values, estimate) == override:
+        return estimate
+    return values[override]

@@ -1,0 +1,147 @@
+"""Finds the neck opening, through which a photo shows the inner back collar and its label.
+
+Lengths are in half chest widths. A depth is measured down from the shoulder lines beside the neck.
+"""
+
+from dataclasses import dataclass
+from itertools import product
+
+import cv2
+import numpy as np
+
+from vision.arrays import FloatArray, Points
+from vision.garment.attributes import Neckline
+from vision.garment.cutout import LUMINANCE_OFFSET, Cutout
+from vision.garment.outline import find_column_extents
+from vision.garment.shoulders import Shoulders
+from vision.geometry import compute_normals
+from vision.raster import blur_image, sample_image
+
+TYPICAL_NECK_HALF_WIDTH = 0.4
+MIN_COLLAR_HEIGHT = 0.11
+MIN_HOOD_HEIGHT = 0.46
+MIN_OUTLINE_DEPTH = 0.3
+MIN_LOW_NECKLINE_DEPTH = 0.48
+CURVE_OFFSETS = np.sin(np.linspace(-np.pi / 2, np.pi / 2, 41))
+CENTRE_SHIFTS = np.linspace(-0.09, 0.09, 7)
+DEPTH_STEP = 0.015
+# Exponents of the curve 1 - |x| ** exponent: 1 is a V and 3 is a U.
+V_EXPONENTS = (1.0, 1.3, 1.7)
+U_EXPONENTS = (2.0, 2.5, 3.2)
+HALF_STRENGTH_GRADIENT = 0.012
+# Score bonus for an edge that is darker inside the opening, which lies in the shadow of the front.
+SHADOW_WEIGHT = 0.3
+
+
+@dataclass(frozen=True)
+class SearchRange:
+    half_widths: tuple[float, float]
+    depths: tuple[float, float]
+    typical_depth: float
+    exponents: tuple[float, ...]
+    # Score lost per unit of distance from typical_depth, and by every curve of this range.
+    depth_cost: float
+    base_cost: float = 0
+
+
+SEARCH_RANGES = {
+    Neckline.CREW: SearchRange((0.26, 0.5), (0.12, 0.48), 0.27, U_EXPONENTS, depth_cost=0.5),
+    Neckline.SCOOP: SearchRange((0.36, 0.66), (0.3, 0.9), 0.5, U_EXPONENTS, depth_cost=0.2, base_cost=0.1),
+    Neckline.V_NECK: SearchRange((0.28, 0.55), (0.4, 1.1), 0.6, V_EXPONENTS, depth_cost=0.1, base_cost=0.08),
+    Neckline.COLLAR: SearchRange((0.22, 0.38), (0.02, 0.6), 0.2, (*V_EXPONENTS, 2.2), depth_cost=0.45),
+    Neckline.HOOD: SearchRange((0.3, 0.46), (0.0, 0.35), 0.14, (1.3, 1.7, 2.2), depth_cost=0.6),
+}
+LAPEL_RANGE = SearchRange((0.24, 0.42), (0.7, 1.9), 1.3, (1.0, 1.3, 1.7), depth_cost=0.02, base_cost=0.02)
+
+
+@dataclass(frozen=True)
+class NeckOpening:
+    neckline: Neckline
+    edge: Points  # (n, 2), the front edge from left to right
+
+    @property
+    def bottom(self) -> Points:
+        return self.edge[len(self.edge) // 2]
+
+
+def find_neck_opening(
+    cutout: Cutout, shoulders: Shoulders, may_have_lapels: bool, override: Neckline | None
+) -> NeckOpening:
+    column_tops = find_column_extents(cutout.mask)[:, 0]
+    neck_columns = shoulders.centre_x + TYPICAL_NECK_HALF_WIDTH * shoulders.half_width * CURVE_OFFSETS
+    neck_y = float(shoulders.compute_rows(neck_columns[[0, -1]]).mean())
+    heights = (neck_y - column_tops[neck_columns.astype(int)]) / shoulders.half_width
+    if -np.median(heights[np.abs(CURVE_OFFSETS) < 0.4]) > MIN_OUTLINE_DEPTH:
+        return _trace_outline_opening(column_tops, shoulders)
+
+    necklines = [override] if override else _list_plausible_necklines(np.median(heights[np.abs(CURVE_OFFSETS) < 0.7]))
+    ranges = [(neckline, SEARCH_RANGES[neckline]) for neckline in necklines]
+    if may_have_lapels and Neckline.HOOD not in necklines:
+        ranges.append((override or Neckline.V_NECK, LAPEL_RANGE))
+    gradients = _compute_gradients(cutout)
+    candidates = []
+    for neckline, search_range in ranges:
+        curves, costs = _generate_curves(search_range, shoulders, column_tops, neck_y)
+        scores = _score_curves(curves, gradients) - costs
+        candidates.append((scores.max(), NeckOpening(neckline, curves[scores.argmax()])))
+    return max(candidates, key=lambda candidate: candidate[0])[1]
+
+
+def _list_plausible_necklines(collar_height: float) -> list[Neckline]:
+    if collar_height >= MIN_HOOD_HEIGHT:
+        return [Neckline.HOOD]
+    if collar_height >= MIN_COLLAR_HEIGHT:
+        return [Neckline.COLLAR]
+    return [Neckline.CREW, Neckline.SCOOP, Neckline.V_NECK]
+
+
+def _trace_outline_opening(column_tops: FloatArray, shoulders: Shoulders) -> NeckOpening:
+    """Return the opening of a garment whose back does not show: the dip of its outline between the shoulders."""
+    offsets = np.arange(int(0.9 * shoulders.half_width))
+    side_columns = int(shoulders.centre_x) + np.outer([-1, 1], offsets)
+    depths = column_tops[side_columns] - shoulders.compute_rows(side_columns)
+    is_on_shoulder = depths <= depths.min(axis=1, keepdims=True) + 0.06 * shoulders.half_width
+    left, right = side_columns[[0, 1], is_on_shoulder.argmax(axis=1)]
+    columns = np.linspace(left, right, len(CURVE_OFFSETS))
+    rows = column_tops[columns.astype(int)]
+    # A V fills half of its bounding box, and a U two thirds or more.
+    is_pointed = (rows - rows.min()).mean() < 0.6 * np.ptp(rows)
+    return NeckOpening(Neckline.V_NECK if is_pointed else Neckline.SCOOP, np.column_stack([columns, rows]))
+
+
+def _compute_gradients(cutout: Cutout) -> FloatArray:
+    """Return the gradient of log colour, (height, width, 2), with its magnitude compressed to 0..1."""
+    log_colour = blur_image(np.log(cutout.colour + LUMINANCE_OFFSET), 1.5)
+    gradients = np.stack([cv2.Sobel(log_colour, -1, *order, scale=1 / 8) for order in ((1, 0), (0, 1))], axis=-1)
+    gradient = gradients.mean(axis=2) * cutout.alpha[..., None]
+    magnitude = np.linalg.norm(gradient, axis=-1)
+    return gradient / (magnitude + HALF_STRENGTH_GRADIENT)[..., None]
+
+
+def _generate_curves(
+    search_range: SearchRange, shoulders: Shoulders, column_tops: FloatArray, neck_y: float
+) -> tuple[Points, FloatArray]:
+    """Return candidate front edges, (count, n, 2), and the prior cost of each."""
+    unit = shoulders.half_width
+    parameters = product(
+        CENTRE_SHIFTS,
+        np.linspace(*search_range.half_widths, 9),
+        np.arange(*search_range.depths, DEPTH_STEP * max(1, 2 * search_range.typical_depth)),
+        search_range.exponents,
+    )
+    shifts, half_widths, depths, exponents = np.array(list(parameters)).T[..., None]
+    columns = shoulders.centre_x + unit * (shifts + half_widths * CURVE_OFFSETS)
+    end_rows = np.maximum(column_tops[columns[:, [0, -1]].astype(int)], neck_y - MIN_HOOD_HEIGHT * unit)
+    start_rows = np.where(CURVE_OFFSETS < 0, end_rows[:, :1], end_rows[:, 1:])
+    rows = start_rows + (neck_y + depths * unit - start_rows) * (1 - np.abs(CURVE_OFFSETS) ** exponents)
+    costs = search_range.base_cost + search_range.depth_cost * np.abs(depths - search_range.typical_depth)
+    return np.stack([columns, rows], axis=-1), (costs + 0.5 * np.abs(shifts))[:, 0]
+
+
+def _score_curves(curves: Points, gradients: FloatArray) -> FloatArray:
+    """Return the mean edge strength along each curve, weighted towards its weaker half."""
+    inward_normals = compute_normals(np.gradient(curves, axis=1))
+    responses = (sample_image(gradients, curves) * inward_normals).sum(axis=-1)
+    strengths = np.abs(responses) - SHADOW_WEIGHT * responses
+    halves = np.stack([half.mean(axis=1) for half in np.array_split(strengths, 2, axis=1)])
+    return (halves.min(axis=0) + halves.mean(axis=0)) / 2

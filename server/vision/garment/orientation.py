@@ -1,0 +1,63 @@
+"""Finds the rotation that makes a garment upright, from the mirror symmetry of its outline."""
+
+import cv2
+import numpy as np
+
+from vision.arrays import Mask
+
+THUMBNAIL_SIZE = 96
+TILTS_DEGREES = np.arange(-45, 46, 1.5)
+# A rotation has to improve the symmetry by this much: most photos are nearly upright already.
+SYMMETRY_COST_PER_DEGREE = 0.002
+QUARTER_TURN_SYMMETRY_COST = 0.14
+# Share of the garment's area that upward-opening gaps need for the photo to count as upside down.
+UPSIDE_DOWN_GAP_SHARE = 0.12
+
+
+def find_upright_rotation(alpha: Mask) -> tuple[float, float]:
+    """Return the anticlockwise rotation in degrees, and the symmetry after it as intersection over union."""
+    thumbnail = _create_centred_thumbnail(alpha)
+    angles = np.concatenate([TILTS_DEGREES, TILTS_DEGREES + 90])
+    tilt_costs = SYMMETRY_COST_PER_DEGREE * np.abs(TILTS_DEGREES)
+    costs = np.concatenate([tilt_costs, tilt_costs + QUARTER_TURN_SYMMETRY_COST])
+    symmetries = np.array([_measure_symmetry(_rotate_thumbnail(thumbnail, angle)) for angle in angles])
+    best_index = int(np.argmax(symmetries - costs))
+    angle = float(angles[best_index])
+    mask = _rotate_thumbnail(thumbnail, angle) > 0.5
+    is_upside_down = _is_upside_down(mask, is_sideways=best_index >= len(TILTS_DEGREES))
+    return angle + 180 * is_upside_down, float(symmetries[best_index])
+
+
+def _create_centred_thumbnail(alpha: Mask) -> np.ndarray:
+    scale = 0.8 * THUMBNAIL_SIZE / max(alpha.shape)
+    reduced = cv2.resize(alpha, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA)
+    moments = cv2.moments(reduced)
+    offset = (THUMBNAIL_SIZE - 1) / 2 - np.array([moments["m10"], moments["m01"]]) / moments["m00"]
+    return cv2.warpAffine(reduced, np.column_stack([np.eye(2), offset]), (THUMBNAIL_SIZE, THUMBNAIL_SIZE))
+
+
+def _rotate_thumbnail(thumbnail: np.ndarray, degrees: float) -> np.ndarray:
+    centre = (THUMBNAIL_SIZE - 1) / 2
+    return cv2.warpAffine(thumbnail, cv2.getRotationMatrix2D((centre, centre), degrees, 1), thumbnail.shape)
+
+
+def _measure_symmetry(thumbnail: np.ndarray) -> float:
+    mirrored = thumbnail[:, ::-1]
+    return float(np.minimum(thumbnail, mirrored).sum() / np.maximum(thumbnail, mirrored).sum())
+
+
+def _is_upside_down(mask: np.ndarray, is_sideways: bool) -> bool:
+    """The gaps between legs and under sleeves open downwards, and short sleeves stand out in the upper half."""
+    gap_share = (_count_upward_gap_pixels(mask) - _count_upward_gap_pixels(mask[::-1])) / mask.sum()
+    if not is_sideways or abs(gap_share) > UPSIDE_DOWN_GAP_SHARE / 4:
+        return bool(gap_share > (0 if is_sideways else UPSIDE_DOWN_GAP_SHARE))
+    widths = mask.sum(axis=1)[mask.any(axis=1)]
+    widest_position = np.argmax(widths) / len(widths)
+    # A garment that is widest at its very end is flared, and that end is its hem.
+    return bool(widest_position < 0.15 or 0.5 < widest_position < 0.85)
+
+
+def _count_upward_gap_pixels(mask: np.ndarray) -> int:
+    has_left = np.logical_or.accumulate(mask, axis=1)
+    has_right = np.logical_or.accumulate(mask[:, ::-1], axis=1)[:, ::-1]
+    return int((has_left & has_right & ~np.logical_or.accumulate(mask, axis=0)).sum())

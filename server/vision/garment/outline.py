@@ -1,0 +1,54 @@
+"""Measurements of boolean masks and polylines."""
+
+import cv2
+import numpy as np
+from numpy.typing import ArrayLike
+from scipy.ndimage import gaussian_filter1d
+
+from vision.arrays import FloatArray, Points
+from vision.geometry import EPSILON, interpolate_points
+
+
+def find_row_extents(mask: np.ndarray) -> FloatArray:
+    """Return the first and last set column of each row, (height, 2). Empty rows are interpolated."""
+    rows = np.flatnonzero(mask.any(axis=1))
+    extents = np.stack([mask[rows].argmax(axis=1), mask.shape[1] - 1 - mask[rows, ::-1].argmax(axis=1)], axis=1)
+    return interpolate_points(np.arange(len(mask)), rows, extents)
+
+
+def find_column_extents(mask: np.ndarray) -> FloatArray:
+    """Return the first and last set row of each column, (width, 2)."""
+    return find_row_extents(mask.T)
+
+
+def trace_contour(mask: np.ndarray) -> Points:
+    """Return the largest outer contour, anticlockwise on the screen: from the top, down the left side."""
+    contours, _ = cv2.findContours(mask.astype(np.uint8), cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_NONE)
+    return max(contours, key=cv2.contourArea)[:, 0].astype(float)
+
+
+def compute_arc_lengths(polyline: Points) -> FloatArray:
+    return np.concatenate([[0], np.cumsum(np.linalg.norm(np.diff(polyline, axis=0), axis=1))])
+
+
+def compute_arc_fractions(polyline: Points) -> FloatArray:
+    lengths = compute_arc_lengths(polyline)
+    return lengths / max(lengths[-1], EPSILON)
+
+
+def sample_polyline(polyline: Points, fractions: ArrayLike) -> Points:
+    """Return the points at `fractions` of the polyline's length."""
+    return interpolate_points(fractions, compute_arc_fractions(polyline), polyline)
+
+
+def smooth_sequence(values: FloatArray, sigma: float) -> FloatArray:
+    """Smooth along the first axis, keeping both ends and their slopes. `sigma` is in samples."""
+    margin = int(np.ceil(4 * sigma))
+    padding = [(margin, margin)] + [(0, 0)] * (values.ndim - 1)
+    padded = np.pad(values.astype(float), padding, mode="reflect", reflect_type="odd")
+    return gaussian_filter1d(padded, sigma, axis=0)[margin:-margin]
+
+
+def mirror_points(points: Points, width: int) -> Points:
+    """Return the coordinates of `points` after an image of `width` columns is flipped horizontally."""
+    return points * (-1, 1) + (width - 1, 0)

@@ -1,0 +1,78 @@
+"""The parts of an analysed garment. Coordinates are pixels of the normalised cut-out; pairs are (left, right)."""
+
+from dataclasses import dataclass
+from enum import StrEnum, auto
+
+from vision.arrays import Points
+from vision.layer import Layer
+
+
+@dataclass(frozen=True)
+class Sleeve:
+    layer: Layer
+    outer_edge: Points  # (n, 2), from the shoulder point to the cuff
+    inner_edge: Points  # (n, 2), from the armpit to the cuff
+
+
+@dataclass(frozen=True)
+class Bodice:
+    """Whatever hangs from the shoulders: a top, an outer layer, a dress, or a jumpsuit down to its waist."""
+
+    front: Layer  # without the sleeves and the neck opening
+    back_collar: Layer  # what the photo shows through the neck opening
+    neck_points: Points  # (2, 2), where the sides of the opening meet the shoulder lines
+    neckline_bottom: Points  # (2,)
+    shoulder_points: Points  # (2, 2)
+    side_edges: Points  # (2, n, 2), on equally spaced rows from the armpits to the hem
+    hem_level: float
+    sleeves: tuple[Sleeve, ...]  # two, or none
+    cuff_position: float  # along the arm: 0 at the shoulder, 1 at the wrist
+
+    @property
+    def armpits(self) -> Points:
+        return self.side_edges[:, 0]
+
+    @property
+    def chest_width(self) -> float:
+        return float(self.armpits[1, 0] - self.armpits[0, 0])
+
+    @property
+    def neck_y(self) -> float:
+        return float(self.neck_points[:, 1].mean())
+
+    @property
+    def hem_y(self) -> float:
+        return float(self.side_edges[0, -1, 1])
+
+
+@dataclass(frozen=True)
+class Tube:
+    """A skirt or one trouser leg."""
+
+    layer: Layer
+    side_edges: Points  # (2, n, 2), from the waist to the hem
+
+
+@dataclass(frozen=True)
+class Bottom:
+    """Whatever hangs from the waist."""
+
+    tubes: tuple[Tube, ...]  # one for a skirt, two for trousers
+    hip_width: float
+    rise: float  # from the waist to the crotch, or to a skirt's hip line
+    hem_level: float
+
+
+class ShoeView(StrEnum):
+    SIDE = auto()
+    THREE_QUARTER = auto()
+    FRONT = auto()
+
+
+@dataclass(frozen=True)
+class Shoe:
+    """One shoe. In a side or three-quarter view its sole is level and its toe points right; in a front view, down."""
+
+    layer: Layer
+    view: ShoeView
+    is_from_pair: bool

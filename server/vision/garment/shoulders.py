@@ -1,0 +1,51 @@
+"""Finds the shoulder lines, continued under any collar or hood."""
+
+from dataclasses import dataclass
+
+import numpy as np
+from numpy.typing import ArrayLike
+
+from vision.arrays import FloatArray, Points
+from vision.garment.cutout import Cutout
+from vision.garment.outline import find_column_extents
+
+# Drop per unit of width, from the neck outwards.
+MIN_SHOULDER_SLOPE = 0.2
+TYPICAL_SHOULDER_SLOPE = 0.33
+MAX_SHOULDER_SLOPE = 0.5
+
+
+@dataclass(frozen=True)
+class Shoulders:
+    points: Points  # (2, 2), straight above the armpits
+    slope: float
+
+    @property
+    def centre_x(self) -> float:
+        return float(self.points[:, 0].mean())
+
+    @property
+    def half_width(self) -> float:
+        return float(self.points[1, 0] - self.points[0, 0]) / 2
+
+    def compute_rows(self, columns: ArrayLike) -> FloatArray:
+        """Return the y of the nearer shoulder line at `columns`."""
+        columns = np.asarray(columns)
+        points = self.points[(columns > self.centre_x).astype(int)]
+        return points[..., 1] - self.slope * np.abs(columns - points[..., 0])
+
+
+def find_shoulders(cutout: Cutout, armpits: Points, has_sleeves: bool) -> Shoulders:
+    column_tops = find_column_extents(cutout.mask)[:, 0]
+    half_width = (armpits[1, 0] - armpits[0, 0]) / 2
+    insets = np.arange(int(0.7 * half_width) + 1)
+    # (2, n): the top of the outline, from each armpit's column inwards.
+    tops = column_tops[armpits[:, :1].astype(int) + np.outer([1, -1], insets)]
+    if not has_sleeves:
+        # The line rests on top of the strap.
+        rows = (tops + TYPICAL_SHOULDER_SLOPE * insets)[:, : int(0.55 * half_width) + 1].min(axis=1)
+        return Shoulders(np.column_stack([armpits[:, 0], rows]), TYPICAL_SHOULDER_SLOPE)
+    first_index = len(insets) // 4 + 1
+    slopes = (tops[:, :1] - tops[:, first_index:]) / insets[first_index:]
+    slope = np.clip(np.percentile(slopes, 40), MIN_SHOULDER_SLOPE, MAX_SHOULDER_SLOPE)
+    return Shoulders(np.column_stack([armpits[:, 0], tops[:, 0]]), float(slope))
