@@ -1,0 +1,20 @@
+"""The HTTP API and Socket.IO as one ASGI application."""
+
+import os
+
+import socketio
+from django.core.asgi import get_asgi_application
+
+os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
+
+
+def create_application() -> socketio.ASGIApp:
+    django_application = get_asgi_application()
+    # These modules import models, which requires the app registry that get_asgi_application loads.
+    from twirl.accounts.socket_server import create_socket_server
+    from twirl.core.body_limit import BodySizeLimitMiddleware
+
+    return socketio.ASGIApp(create_socket_server(), BodySizeLimitMiddleware(django_application))
+
+
+application = create_application()

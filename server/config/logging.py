@@ -1,0 +1,39 @@
+from typing import Any
+
+import structlog
+
+
+def build_logging_config(*, as_json: bool) -> dict[str, Any]:
+    """Return a LOGGING setting that adds the request id and `extra` values to standard-library records."""
+    renderer = (
+        structlog.processors.JSONRenderer()
+        if as_json
+        else structlog.dev.ConsoleRenderer(exception_formatter=structlog.dev.plain_traceback)
+    )
+    return {
+        "version": 1,
+        "disable_existing_loggers": False,
+        "formatters": {
+            "structured": {
+                "()": structlog.stdlib.ProcessorFormatter,
+                "processors": [
+                    structlog.contextvars.merge_contextvars,
+                    structlog.stdlib.add_log_level,
+                    structlog.stdlib.add_logger_name,
+                    structlog.stdlib.ExtraAdder(["method", "route", "status", "duration_ms"]),
+                    structlog.processors.TimeStamper(fmt="iso"),
+                    structlog.processors.format_exc_info,
+                    structlog.stdlib.ProcessorFormatter.remove_processors_meta,
+                    renderer,
+                ],
+            }
+        },
+        "handlers": {"console": {"class": "logging.StreamHandler", "formatter": "structured"}},
+        "root": {"handlers": ["console"], "level": "WARNING"},
+        "loggers": {
+            "django": {"handlers": []},
+            # Its warnings repeat each 4xx with the full path, which can contain an invite code.
+            "django.request": {"level": "ERROR"},
+            "twirl": {"level": "INFO" if as_json else "WARNING"},
+        },
+    }
