@@ -1,0 +1,44 @@
+"""Who can see whom. Every app's visibility filter is built from these conditions."""
+
+from uuid import UUID
+
+from django.db.models import Q, QuerySet
+
+from twirl.accounts.models import Block, Follow, User, Visibility
+
+
+def select_followee_ids(viewer: User) -> QuerySet:
+    """Return a subquery of the ids of the users whom `viewer` follows with approval."""
+    return Follow.objects.filter(follower=viewer, is_approved=True).values("followee_id")
+
+
+def build_reachable_condition(viewer: User, user_field: str = "") -> Q:
+    """Match rows whose `user_field` is an active user with no block to or from `viewer`.
+
+    `user_field` is a foreign key path such as "author"; it is empty for a queryset of users.
+    """
+    prefix = f"{user_field}__" if user_field else ""
+    return (
+        Q(**{f"{prefix}is_active": True})
+        & ~Q(**{f"{prefix}id__in": Block.objects.filter(blocker=viewer).values("blocked_id")})
+        & ~Q(**{f"{prefix}id__in": Block.objects.filter(blocked=viewer).values("blocker_id")})
+    )
+
+
+def build_visibility_condition(viewer: User, *, visibility_field: str, owner_field: str) -> Q:
+    """Match rows that `viewer` owns, or whose Visibility in `visibility_field` admits `viewer`."""
+    return (
+        Q(**{visibility_field: Visibility.PUBLIC})
+        | Q(**{owner_field: viewer.id})
+        | Q(**{visibility_field: Visibility.FOLLOWERS, f"{owner_field}__in": select_followee_ids(viewer)})
+    )
+
+
+def list_reachable_users(viewer: User) -> QuerySet[User]:
+    """Return the users whose name, handle and profile photo `viewer` can see."""
+    return User.objects.filter(build_reachable_condition(viewer))
+
+
+def is_blocked_between(first_user_id: UUID, second_user_id: UUID) -> bool:
+    user_ids = [first_user_id, second_user_id]
+    return Block.objects.filter(blocker_id__in=user_ids, blocked_id__in=user_ids).exists()

@@ -1,0 +1,8 @@
+from django.dispatch import Signal
+
+# Arguments: follow. Sent for a new follow and for a new follow request.
+follow_created = Signal()
+# Arguments: follow. Sent when the followee approves a request.
+follow_approved = Signal()
+# Arguments: user, previous_styles.
+styles_changed = Signal()
