@@ -1,0 +1,27 @@
+from typing import Any
+
+from django.conf import settings
+from django.core.management import BaseCommand, CommandError
+from django.db import transaction
+
+from dev.sample_data.accounts import load_accounts
+from dev.sample_data.catalog import load_catalog
+from twirl.catalog.models import Store
+
+# In dependency order.
+LOADERS = [load_accounts, load_catalog]
+
+
+class Command(BaseCommand):
+    help = "Fill an empty database from SAMPLE_DATA_DIRECTORY."
+
+    @transaction.atomic
+    def handle(self, *args: Any, **options: Any) -> None:
+        directory = settings.SAMPLE_DATA_DIRECTORY
+        if not (directory / "products" / "manifest.csv").is_file():
+            raise CommandError(f"SAMPLE_DATA_DIRECTORY={directory} has no products/manifest.csv")
+        if Store.objects.exists():
+            raise CommandError("the database already has data; prepare_database --reset replaces it")
+        self.stdout.write(f"Loading sample data from {directory}")
+        for load_area in LOADERS:
+            load_area(directory)
