@@ -1,0 +1,67 @@
+from typing import TypeVar
+
+from django.db.models import Count, Exists, OuterRef, Prefetch, Q, QuerySet, Subquery
+from django.db.models.functions import Coalesce
+
+from twirl.accounts.models import User, Visibility
+from twirl.accounts.selectors import build_reachable_condition, build_visibility_condition
+from twirl.looks.models import BaseComment, Like, Look, LookMedia, LookStatus, Tag
+
+CommentT = TypeVar("CommentT", bound=BaseComment)
+
+
+def filter_visible_looks(queryset: QuerySet[Look], viewer: User) -> QuerySet[Look]:
+    """Keep the viewer's own looks, and published ones whose own setting and author's profile both admit `viewer`."""
+    return queryset.filter(
+        Q(status=LookStatus.PUBLISHED) | Q(author=viewer),
+        build_reachable_condition(viewer, "author"),
+        build_visibility_condition(viewer, visibility_field="visibility", owner_field="author_id"),
+        build_visibility_condition(viewer, visibility_field="author__profile_visibility", owner_field="author_id"),
+    )
+
+
+def filter_public_looks(queryset: QuerySet[Look]) -> QuerySet[Look]:
+    """Keep the looks that may be shown without a token."""
+    return queryset.filter(
+        status=LookStatus.PUBLISHED,
+        visibility=Visibility.PUBLIC,
+        author__profile_visibility=Visibility.PUBLIC,
+        author__is_active=True,
+    )
+
+
+def list_visible_looks(viewer: User) -> QuerySet[Look]:
+    return filter_visible_looks(Look.objects.all(), viewer)
+
+
+def count_visible_looks(author: User, viewer: User) -> int:
+    return filter_visible_looks(author.looks.all(), viewer).count()
+
+
+def list_available_tags() -> QuerySet[Tag]:
+    """Return the tags whose product is still in the shop."""
+    return Tag.objects.filter(product__is_active=True, product__store__verified=True)
+
+
+def prefetch_look_cards(queryset: QuerySet[Look], viewer: User) -> QuerySet[Look]:
+    """Load all that LookCardSerializer reads, in two queries for any number of looks."""
+    product_counts = (
+        list_available_tags()
+        .filter(look=OuterRef("pk"))
+        .values("look")
+        .annotate(product_count=Count("product", distinct=True))
+        .values("product_count")
+    )
+    return (
+        queryset.select_related("author")
+        .prefetch_related(Prefetch("media_items", LookMedia.objects.select_related("media"), to_attr="media_list"))
+        .annotate(
+            item_count=Coalesce(Subquery(product_counts), 0),
+            is_liked=Exists(Like.objects.filter(look=OuterRef("pk"), user=viewer)),
+        )
+    )
+
+
+def filter_visible_comments(queryset: QuerySet[CommentT], viewer: User) -> QuerySet[CommentT]:
+    """Keep the comments that `viewer` may read. The caller checks access to their target."""
+    return queryset.filter(build_reachable_condition(viewer, "author"), is_hidden=False).select_related("author")
