@@ -1,0 +1,33 @@
+from django.db.models import Prefetch, QuerySet
+
+from twirl.accounts.models import User
+from twirl.accounts.selectors import build_visibility_condition, list_reachable_users
+from twirl.media.models import Media
+from twirl.wardrobe.models import Garment, Outfit, OutfitItem
+
+
+def list_garments(owner: User) -> QuerySet[Garment]:
+    return Garment.objects.filter(user=owner).select_related("photo")
+
+
+def list_wardrobe_owners(viewer: User) -> QuerySet[User]:
+    """Return the users whose garments `viewer` can see, `viewer` included."""
+    return list_reachable_users(viewer).filter(
+        build_visibility_condition(viewer, visibility_field="wardrobe_visibility", owner_field="id")
+    )
+
+
+def list_visible_garments(viewer: User) -> QuerySet[Garment]:
+    return Garment.objects.filter(user__in=list_wardrobe_owners(viewer)).select_related("photo")
+
+
+def get_garment_cutout(garment: Garment) -> Media | None:
+    """Return the garment's own cut-out or its product's. A photo without a cut-out is returned as it is."""
+    if garment.photo:
+        return garment.photo.cutout or garment.photo.original
+    return garment.product.cutout if garment.product else None
+
+
+def list_outfits(owner: User) -> QuerySet[Outfit]:
+    items = Prefetch("items", OutfitItem.objects.select_related("product"))
+    return Outfit.objects.filter(user=owner).prefetch_related(items)
