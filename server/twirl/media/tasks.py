@@ -1,12 +1,14 @@
 from datetime import timedelta
 
+from celery import shared_task
 from django.utils import timezone
 
-from twirl.core.task_queue import periodic_task
-from twirl.media import files
-from twirl.media.models import Media
+from twirl.core.task_queue import Queue, periodic_task
+from twirl.media import files, video_services
+from twirl.media.models import Media, MediaStatus
 
 UNATTACHED_UPLOAD_LIFETIME = timedelta(days=1)
+TRANSCODE_TIMEOUT = timedelta(minutes=10)
 
 
 @periodic_task(timedelta(minutes=10))
@@ -17,3 +19,14 @@ def delete_pending_files() -> None:
 @periodic_task(timedelta(hours=1))
 def delete_unattached_uploads() -> None:
     Media.objects.filter(is_attached=False, created_at__lt=timezone.now() - UNATTACHED_UPLOAD_LIFETIME).delete()
+
+
+@shared_task(queue=Queue.BULK, soft_time_limit=TRANSCODE_TIMEOUT.seconds)
+def transcode_video(media_id: str) -> None:
+    video_services.transcode_video(media_id=media_id)
+
+
+@periodic_task(TRANSCODE_TIMEOUT)
+def enqueue_overdue_transcodes() -> None:
+    for media in Media.objects.filter(status=MediaStatus.PROCESSING, created_at__lt=timezone.now() - TRANSCODE_TIMEOUT):
+        transcode_video.delay(str(media.id))

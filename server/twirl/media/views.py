@@ -9,11 +9,14 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from twirl.core.task_queue import enqueue_on_commit
 from twirl.core.validation import validate_body
 from twirl.media.models import Media, MediaType
 from twirl.media.responses import build_media_response, media_schema
 from twirl.media.serializers import MediaSerializer, UploadSerializer
 from twirl.media.services import upload_photo
+from twirl.media.tasks import transcode_video
+from twirl.media.video_services import upload_video
 
 
 class UploadView(APIView):
@@ -22,7 +25,12 @@ class UploadView(APIView):
     @extend_schema(operation_id="uploadMedia", request=UploadSerializer, responses={201: MediaSerializer})
     def post(self, request: Request) -> Response:
         upload = validate_body(UploadSerializer, request)
-        media = upload_photo(upload["file"], owner_id=cast(UUID, request.user.pk))
+        owner_id = cast(UUID, request.user.pk)
+        if upload["type"] == MediaType.VIDEO:
+            media = upload_video(upload["file"], owner_id=owner_id)
+            enqueue_on_commit(transcode_video, str(media.id))
+        else:
+            media = upload_photo(upload["file"], owner_id=owner_id)
         return Response(MediaSerializer(media).data, status=201)
 
 

@@ -1,6 +1,7 @@
 import factory
 from PIL import Image
 
+from twirl.media.models import Media
 from twirl.media.services import store_image
 
 
@@ -8,13 +9,14 @@ class MediaFactory(factory.Factory):
     """A stored photo."""
 
     class Meta:
-        model = store_image
+        model = Media
 
-    class Params:
-        owner = None
-
+    owner = None
     image = factory.LazyFunction(lambda: Image.new("RGB", (24, 32), "teal"))
-    owner_id = factory.LazyAttribute(lambda media: media.owner and media.owner.id)
+
+    @classmethod
+    def _create(cls, model_class, *, image, owner, **options):
+        return store_image(image, owner_id=owner and owner.id, **options)
 
 
 class UploadFactory(MediaFactory):
