@@ -154,6 +154,8 @@ EMAIL_TIMEOUT = 10
 STRIPE_SECRET_KEY: str = env.str("STRIPE_SECRET_KEY")
 STRIPE_WEBHOOK_SECRET: str = env.str("STRIPE_WEBHOOK_SECRET")
 STRIPE_API_URL: str = env.str("STRIPE_API_URL", default="https://api.stripe.com")
+# The payment return page redirects only to these schemes.
+APP_URL_SCHEMES = ["twirl"]
 
 # HTTPS links open the app only when the association files name it.
 IOS_APP_IDS: list[str] = env.list("IOS_APP_IDS", default=[])
@@ -185,6 +187,7 @@ SPECTACULAR_SETTINGS = {
     "VERSION": "1.0.0",
     "COMPONENT_SPLIT_REQUEST": True,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
+    "PATH_CONVERTER_OVERRIDES": {"handle": {"type": "string", "pattern": "^[A-Za-z0-9_.]+$"}},
     "POSTPROCESSING_HOOKS": [
         "twirl.core.schema.add_socket_events",
         "twirl.core.schema.name_enums_by_class",

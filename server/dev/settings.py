@@ -35,6 +35,8 @@ SECURE_SSL_REDIRECT = SESSION_COOKIE_SECURE = CSRF_COOKIE_SECURE = False
 ROOT_URLCONF = "dev.urls"
 LOGGING = build_logging_config(as_json=False)
 STATIC_ROOT = None
+# Expo Go and the browser preview.
+APP_URL_SCHEMES += ["exp", "http"]
 
 # The browser preview is served from another port.
 INSTALLED_APPS += ["corsheaders", "dev"]

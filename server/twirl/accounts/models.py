@@ -37,6 +37,12 @@ class OnboardingStep(models.TextChoices):
     DONE = "done"
 
 
+class FollowStatus(models.TextChoices):
+    NONE = "none"
+    REQUESTED = "requested"
+    FOLLOWING = "following"
+
+
 class NotificationKind(models.TextChoices):
     PRICE_DROP = "price_drop"
     BACK_IN_STOCK = "back_in_stock"

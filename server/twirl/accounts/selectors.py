@@ -2,9 +2,10 @@
 
 from uuid import UUID
 
-from django.db.models import Q, QuerySet
+from django.db.models import Case, Exists, OuterRef, Q, QuerySet, Value, When
+from django.shortcuts import get_object_or_404
 
-from twirl.accounts.models import Block, Follow, User, Visibility
+from twirl.accounts.models import Block, Follow, FollowStatus, User, Visibility
 
 
 def select_followee_ids(viewer: User) -> QuerySet:
@@ -37,6 +38,20 @@ def build_visibility_condition(viewer: User, *, visibility_field: str, owner_fie
 def list_reachable_users(viewer: User) -> QuerySet[User]:
     """Return the users whose name, handle and profile photo `viewer` can see."""
     return User.objects.filter(build_reachable_condition(viewer))
+
+
+def get_reachable_user(viewer: User, handle: str) -> User:
+    return get_object_or_404(list_reachable_users(viewer), handle=handle)
+
+
+def build_follow_status(viewer: User, user_field: str = "id") -> Case:
+    """Return an annotation with `viewer`'s FollowStatus towards each row's `user_field`."""
+    follows = Follow.objects.filter(follower=viewer, followee=OuterRef(user_field))
+    return Case(
+        When(Exists(follows.filter(is_approved=True)), then=Value(FollowStatus.FOLLOWING)),
+        When(Exists(follows), then=Value(FollowStatus.REQUESTED)),
+        default=Value(FollowStatus.NONE),
+    )
 
 
 def is_blocked_between(first_user_id: UUID, second_user_id: UUID) -> bool:

@@ -3,7 +3,7 @@ from typing import Any
 from django.core.validators import RegexValidator
 from rest_framework import serializers
 
-from twirl.accounts.models import MAX_HANDLE_LENGTH, Style, User
+from twirl.accounts.models import MAX_HANDLE_LENGTH, FollowStatus, Style, User
 from twirl.media.serializers import MediaUrlField
 
 MIN_STYLE_COUNT = 3
@@ -27,6 +27,40 @@ class UserSummarySerializer(serializers.ModelSerializer):
     class Meta:
         model = User
         fields = ["id", "handle", "display_name", "avatar_media_url"]
+
+
+class UserListItemSerializer(UserSummarySerializer):
+    follow_status = serializers.ChoiceField(FollowStatus.choices)
+
+    class Meta:
+        model = User
+        fields = [*UserSummarySerializer.Meta.fields, "follow_status"]
+
+
+class ProfileSerializer(UserListItemSerializer):
+    follower_count = serializers.SerializerMethodField()
+    following_count = serializers.SerializerMethodField()
+    can_view_profile = serializers.BooleanField()
+    can_view_wardrobe = serializers.BooleanField()
+    bio = serializers.CharField(source="visible_bio")
+
+    class Meta:
+        model = User
+        fields = [
+            *UserListItemSerializer.Meta.fields,
+            "bio",
+            "profile_visibility",
+            "follower_count",
+            "following_count",
+            "can_view_profile",
+            "can_view_wardrobe",
+        ]
+
+    def get_follower_count(self, user: User) -> int:
+        return user.incoming_follows.filter(is_approved=True).count()
+
+    def get_following_count(self, user: User) -> int:
+        return user.outgoing_follows.filter(is_approved=True).count()
 
 
 class HandleField(serializers.CharField):

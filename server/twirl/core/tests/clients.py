@@ -3,7 +3,8 @@
 import threading
 from concurrent.futures import ThreadPoolExecutor
 
-from django.db import connection
+from asgiref.sync import async_to_sync
+from django.db import connection, transaction
 from django.test import TestCase
 from django.test.utils import CaptureQueriesContext
 from rest_framework.test import APIClient
@@ -24,6 +25,8 @@ class CommittingClient(APIClient):
             return super().request(**kwargs)
         with run_commit_hooks():
             response = super().request(**kwargs)
+            # When a non-atomic view raises, DRF marks the enclosing test's transaction for rollback.
+            transaction.set_rollback(False)
             connection.connection.execute("RESET ROLE")
         return response
 
@@ -54,3 +57,8 @@ def count_queries(function):
     with CaptureQueriesContext(connection) as queries:
         function()
     return len(queries)
+
+
+@async_to_sync
+async def read_streamed_body(response):
+    return b"".join([chunk async for chunk in response.streaming_content])
