@@ -115,6 +115,12 @@ CELERY_BROKER_URL = REDIS_URL
 CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 2, "max_retries": 0}
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_DEFAULT_QUEUE = "default"
+# CPU-bound work has its own queues, so that it never delays mail, payments or alerts.
+CELERY_TASK_ROUTES = {
+    "twirl.tryon.tasks.render_job": {"queue": "render"},
+    "twirl.tryon.tasks.analyze_avatar": {"queue": "analysis"},
+    "twirl.tryon.tasks.analyze_product": {"queue": "bulk"},
+}
 CELERY_TASK_IGNORE_RESULT = True
 # A killed worker's task is redelivered only when both of these are set.
 CELERY_TASK_ACKS_LATE = True
