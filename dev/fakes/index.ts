@@ -1,0 +1,81 @@
+import NetInfo from '@react-native-community/netinfo';
+
+import { galleryService } from '@/services/device/gallery';
+import type {
+  GalleryService,
+  PaymentBrowserService,
+  SecureStorageService,
+  Services,
+  SharingService,
+} from '@/services/types';
+import { showToast } from '@/stores/toastStore';
+
+import { fakeCameraService } from './camera';
+import { FakeDatePicker } from './DatePicker';
+import { fakeFileService } from './files';
+import { fakePushService } from './push';
+
+const POPUP_POLL_INTERVAL_MS = 200;
+
+function saveAsDownload(uri: string) {
+  Object.assign(document.createElement('a'), { href: uri, download: 'twirl' }).click();
+}
+
+const fakeSecureStorageService: SecureStorageService = {
+  getItem: async (key) => localStorage.getItem(`secure:${key}`),
+  setItem: async (key, value) => localStorage.setItem(`secure:${key}`, value),
+  removeItem: async (key) => localStorage.removeItem(`secure:${key}`),
+};
+
+/** Records the last shared or copied text in localStorage, where end-to-end tests read it. */
+const fakeSharingService: SharingService = {
+  async shareLink(url) {
+    localStorage.setItem('fake:shared-text', url);
+    showToast(`Shared ${url}`, { kind: 'info' });
+  },
+  shareFile: async (uri) => saveAsDownload(uri),
+  async copyText(text) {
+    localStorage.setItem('fake:shared-text', text);
+    await navigator.clipboard?.writeText(text).catch(() => undefined);
+  },
+};
+
+const browserGalleryService: GalleryService = {
+  ...galleryService,
+  async pickVideo() {
+    // The picker reports seconds in a browser and milliseconds on a phone.
+    const video = await galleryService.pickVideo();
+    return video && { ...video, durationSeconds: (video.durationSeconds ?? 0) * 1000 };
+  },
+};
+
+/** A browser cannot follow the redirect to the app's scheme, so the result is always that of a closed page. */
+const fakePaymentBrowserService: PaymentBrowserService = {
+  async openPaymentPage(url) {
+    const popup = window.open(url, 'payment', 'width=420,height=720');
+    while (popup && !popup.closed) await new Promise((resolve) => setTimeout(resolve, POPUP_POLL_INTERVAL_MS));
+    return null;
+  },
+};
+
+export function createBrowserServices(apiUrl: string): Services {
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  return {
+    apiUrl,
+    secureStorage: fakeSecureStorageService,
+    files: fakeFileService,
+    sharing: fakeSharingService,
+    gallery: browserGalleryService,
+    camera: fakeCameraService,
+    DatePicker: FakeDatePicker,
+    mediaLibrary: {
+      async saveImage(uri) {
+        saveAsDownload(uri);
+        return 'saved';
+      },
+    },
+    paymentBrowser: fakePaymentBrowserService,
+    push: fakePushService,
+    openSettings: async () => showToast('On a phone, this opens Settings.', { kind: 'info' }),
+  };
+}

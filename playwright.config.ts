@@ -1,0 +1,53 @@
+import { defineConfig } from '@playwright/test';
+
+import { API_URL, CHROMIUM_PATH, FAKE_PAYMENT_PORT, PREVIEW_PORT, SERVER_ENVIRONMENT } from './e2e/support/environment';
+
+const SCREENSHOT_VIEWPORTS = [
+  { width: 360, height: 640 },
+  { width: 430, height: 932 },
+];
+
+const serverOptions = {
+  env: SERVER_ENVIRONMENT,
+  timeout: 600_000,
+  gracefulShutdown: { signal: 'SIGTERM', timeout: 10_000 },
+} as const;
+
+export default defineConfig({
+  timeout: 150_000,
+  expect: { timeout: 20_000 },
+  workers: 1,
+  forbidOnly: true,
+  reporter: 'list',
+  use: {
+    baseURL: `http://localhost:${PREVIEW_PORT}`,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: CHROMIUM_PATH },
+  },
+  projects: [
+    { name: 'e2e', testDir: `${__dirname}/e2e`, testIgnore: '**/screenshots/**' },
+    ...SCREENSHOT_VIEWPORTS.map((viewport) => ({
+      name: `screenshots-${viewport.width}`,
+      testDir: `${__dirname}/e2e/screenshots`,
+      timeout: 400_000,
+      use: { viewport },
+    })),
+  ],
+  webServer: [
+    {
+      ...serverOptions,
+      command: 'npm run -s manage -- prepare_database --reset && poetry -C server run python -m dev.api',
+      url: `${API_URL}/health`,
+    },
+    { ...serverOptions, command: 'npm run -s dev:worker' },
+    { ...serverOptions, command: 'npm run -s dev:payments', port: FAKE_PAYMENT_PORT },
+    {
+      command: `serve dev/dist --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
+      env: { NO_UPDATE_CHECK: '1' },
+      port: PREVIEW_PORT,
+    },
+  ],
+});

@@ -1,0 +1,50 @@
+import { Image } from 'expo-image';
+import { StyleSheet, View } from 'react-native';
+
+import { spacing } from '@/styles/tokens';
+
+import { Button } from './Button';
+import type { IconName } from './Icon';
+import { IconCircle } from './IconCircle';
+import { Text } from './Text';
+
+type Action = { label: string; onPress: () => void };
+
+type Props = {
+  /** An image imported from `@assets/illustrations`. */
+  illustration?: number;
+  /** Shown in a yellow circle when there is no illustration. */
+  icon?: IconName;
+  title: string;
+  message: string;
+  action?: Action;
+  secondaryAction?: Action;
+};
+
+export function EmptyState({ illustration, icon = 'hanger', title, message, action, secondaryAction }: Props) {
+  return (
+    <View style={styles.container}>
+      {illustration ? (
+        <Image source={illustration} accessibilityLabel="" contentFit="contain" style={styles.illustration} />
+      ) : (
+        <IconCircle icon={icon} size={104} fill="accentSubtle" />
+      )}
+      <Text role="heading" variant="heading" align="center" style={styles.title}>
+        {title}
+      </Text>
+      <Text variant="secondary" color="textSecondary" align="center" style={styles.message}>
+        {message}
+      </Text>
+      {action && <Button {...action} style={styles.action} />}
+      {secondaryAction && <Button {...secondaryAction} variant="text" size="small" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.xl },
+  illustration: { width: 200, height: 160 },
+  title: { marginTop: spacing.sm },
+  message: { maxWidth: 300 },
+  action: { minWidth: 200, marginTop: spacing.md },
+});

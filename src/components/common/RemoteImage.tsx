@@ -1,0 +1,59 @@
+import { Image, type ImageProps } from 'expo-image';
+import { useState } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { useMediaSource } from '@/hooks/common/useMediaSource';
+import { colors, durationsMs } from '@/styles/tokens';
+
+import { Icon } from './Icon';
+
+type Props = Omit<ImageProps, 'source' | 'style'> & {
+  /** An API media URL or a local file URI. */
+  url: string | null | undefined;
+  /** Keeps the image out of the disk cache. Required for avatar photos and try-on results. */
+  isPrivate?: boolean;
+  /** Omits the placeholder fill, for cut-outs. */
+  isTransparent?: boolean;
+  aspectRatio?: number;
+  radius?: number;
+  style?: StyleProp<ViewStyle>;
+};
+
+/** An image loaded with the session token. Without an `accessibilityLabel` it is decorative. */
+export function RemoteImage({
+  url,
+  isPrivate,
+  isTransparent,
+  aspectRatio,
+  radius,
+  accessibilityLabel = '',
+  style,
+  ...imageProps
+}: Props) {
+  const source = useMediaSource(url);
+  const [failedUrl, setFailedUrl] = useState<Props['url']>();
+  return (
+    <View style={[styles.frame, !isTransparent && styles.placeholder, { aspectRatio, borderRadius: radius }, style]}>
+      {source && failedUrl === url && <Icon name="image-off-outline" color="borderStrong" />}
+      {source && (
+        <Image
+          source={source}
+          recyclingKey={source.uri}
+          cachePolicy={isPrivate ? 'memory' : 'memory-disk'}
+          transition={durationsMs.fast}
+          accessible={accessibilityLabel !== ''}
+          accessibilityLabel={accessibilityLabel}
+          onError={() => setFailedUrl(url)}
+          onDisplay={() => setFailedUrl(undefined)}
+          style={StyleSheet.absoluteFill}
+          {...imageProps}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
+  placeholder: { backgroundColor: colors.surface },
+});

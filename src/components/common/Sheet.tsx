@@ -1,0 +1,127 @@
+import {
+  BottomSheetBackdrop,
+  type BottomSheetBackdropProps,
+  type BottomSheetBackgroundProps,
+  BottomSheetModal,
+  BottomSheetScrollView,
+} from '@gorhom/bottom-sheet';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAndroidBackButton } from '@/hooks/common/useAndroidBackButton';
+import { colors, durationsMs, radii, spacing } from '@/styles/tokens';
+
+import { IconButton } from './IconButton';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+const ANIMATION_CONFIG = { duration: durationsMs.normal };
+
+export type SheetProps = {
+  isOpen: boolean;
+  /** Called when the user dismisses the sheet. */
+  onClose: () => void;
+  title: string;
+  children: ReactNode;
+};
+
+/** A bottom sheet as tall as its content, which scrolls when it exceeds the screen. */
+export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
+  const modalRef = useRef<BottomSheetModal>(null);
+  const isPresentedRef = useRef(false);
+  const insets = useSafeAreaInsets();
+  useAndroidBackButton(isOpen, onClose);
+
+  useEffect(() => {
+    if (!isOpen) return;
+    Keyboard.dismiss();
+    isPresentedRef.current = true;
+    modalRef.current?.present();
+    return dismissModal;
+
+    function dismissModal() {
+      Keyboard.dismiss();
+      // After a swipe the modal is already gone, and dismissing it again would block its next presentation.
+      if (!isPresentedRef.current) return;
+      isPresentedRef.current = false;
+      modalRef.current?.dismiss();
+    }
+  }, [isOpen]);
+
+  function handleDismiss() {
+    if (!isPresentedRef.current) return;
+    isPresentedRef.current = false;
+    onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      accessible={false}
+      accessibilityRole="none"
+      accessibilityLabel={null}
+      stackBehavior="push"
+      topInset={insets.top + spacing.xl}
+      animationConfigs={ANIMATION_CONFIG}
+      backdropComponent={Backdrop}
+      backgroundComponent={Background}
+      handleComponent={Handle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={styles.content}>
+          <Row>
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} style={styles.closeButton} />
+          </Row>
+          {children}
+          <BottomSpacer />
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+function Backdrop(props: BottomSheetBackdropProps) {
+  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.4} />;
+}
+
+function Background({ style }: BottomSheetBackgroundProps) {
+  return <View style={[style, styles.background]} />;
+}
+
+function Handle() {
+  return <View style={styles.handle} />;
+}
+
+/** Lifts the content above the home bar, or above the keyboard while it is open. */
+function BottomSpacer() {
+  const { bottom: bottomInset } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  return <View style={{ height: Math.max(bottomInset, keyboardHeight, spacing.xs) }} />;
+}
+
+const styles = StyleSheet.create({
+  background: {
+    borderTopLeftRadius: radii.sheet,
+    borderTopRightRadius: radii.sheet,
+    backgroundColor: colors.background,
+    pointerEvents: 'none',
+  },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: spacing.sm,
+    marginBottom: spacing.xs,
+    borderRadius: radii.circle,
+    backgroundColor: colors.borderStrong,
+  },
+  content: { gap: spacing.md, paddingHorizontal: spacing.page },
+  title: { flex: 1 },
+  closeButton: { marginRight: -spacing.sm },
+});

@@ -1,0 +1,13 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+export function useIsTabScreen() {
+  return useContext(BottomTabBarHeightContext) !== undefined;
+}
+
+/** The height of the home bar, or 0 on a tab, where the tab bar already covers it. */
+export function useBottomInset() {
+  const { bottom } = useSafeAreaInsets();
+  return useIsTabScreen() ? 0 : bottom;
+}

@@ -1,0 +1,2 @@
+/** Effects that run for as long as a user is signed in. */
+export function useTryOnSession() {}

@@ -1,0 +1,55 @@
+import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+
+import { OverlayProvider } from '@/components/common';
+import { useAuthStore } from '@/stores/authStore';
+import { colors } from '@/styles/tokens';
+
+import { authScreens } from './areas/auth';
+import { catalogScreens } from './areas/catalog';
+import { looksScreens } from './areas/looks';
+import { ordersScreens } from './areas/orders';
+import { socialScreens } from './areas/social';
+import { trustScreens } from './areas/trust';
+import { tryOnScreens } from './areas/tryon';
+import { wardrobeScreens } from './areas/wardrobe';
+import { RootStack } from './RootStack';
+import { SessionEffects } from './SessionEffects';
+import { TabNavigator } from './TabNavigator';
+
+const THEME: Theme = {
+  ...DefaultTheme,
+  colors: {
+    ...DefaultTheme.colors,
+    background: colors.background,
+    card: colors.background,
+    text: colors.text,
+    border: colors.border,
+  },
+};
+
+export function RootNavigator() {
+  const isSignedIn = useAuthStore((state) => state.status === 'signedIn');
+  return (
+    <NavigationContainer theme={THEME}>
+      <OverlayProvider>
+        <RootStack.Navigator screenOptions={{ headerShown: false }}>
+          {isSignedIn ? (
+            <>
+              <RootStack.Screen name="Tabs" component={TabNavigator} />
+              {catalogScreens}
+              {looksScreens}
+              {ordersScreens}
+              {socialScreens}
+              {trustScreens}
+              {tryOnScreens}
+              {wardrobeScreens}
+            </>
+          ) : (
+            authScreens
+          )}
+        </RootStack.Navigator>
+        {isSignedIn && <SessionEffects />}
+      </OverlayProvider>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,17 @@
+import { useCatalogSession } from '@/hooks/catalog/useCatalogSession';
+import { useSocketConnection } from '@/hooks/common/useSocket';
+import { useOrdersSession } from '@/hooks/orders/useOrdersSession';
+import { useSocialSession } from '@/hooks/social/useSocialSession';
+import { useTryOnSession } from '@/hooks/tryon/useTryOnSession';
+import { useWardrobeSession } from '@/hooks/wardrobe/useWardrobeSession';
+
+/** Runs each area's effects for as long as a user is signed in. */
+export function SessionEffects() {
+  useSocketConnection();
+  useCatalogSession();
+  useOrdersSession();
+  useSocialSession();
+  useTryOnSession();
+  useWardrobeSession();
+  return null;
+}

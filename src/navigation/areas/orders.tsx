@@ -1,0 +1,3 @@
+import { RootStack } from '../RootStack';
+
+export const ordersScreens = <RootStack.Group>{null}</RootStack.Group>;

@@ -1,0 +1,3 @@
+import { RootStack } from '../RootStack';
+
+export const wardrobeScreens = <RootStack.Group>{null}</RootStack.Group>;

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/common';
+
+export function ShopScreen() {
+  return <Screen title="Shop" />;
+}

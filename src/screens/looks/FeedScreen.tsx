@@ -1,0 +1,5 @@
+import { Screen } from '@/components/common';
+
+export function FeedScreen() {
+  return <Screen title="Twirl" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/common';
+
+export function StudioScreen() {
+  return <Screen title="Try-On" />;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '@/components/common';
+
+export function WardrobeScreen() {
+  return <Screen title="Wardrobe" />;
+}

@@ -1,0 +1,47 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, File, Paths } from 'expo-file-system';
+import { Image } from 'expo-image';
+
+import type { FileService } from '../types';
+
+const getUploadDirectory = () => new Directory(Paths.document, 'uploads');
+const getDownloadDirectory = () => new Directory(Paths.cache, 'downloads');
+
+function createDestination(directory: Directory, fileName: string) {
+  directory.create({ idempotent: true });
+  return new File(directory, fileName);
+}
+
+function deleteIfPresent(entry: File | Directory) {
+  if (entry.exists) entry.delete();
+}
+
+export const fileService: FileService = {
+  async copyToDocuments(file) {
+    const source = new File(file.uri);
+    const destination = createDestination(getUploadDirectory(), randomUUID() + source.extension);
+    await source.copy(destination);
+    return { ...file, uri: destination.uri };
+  },
+
+  async deleteFile(uri) {
+    deleteIfPresent(new File(uri));
+  },
+
+  async createMultipartFile({ uri, fileName, mimeType }) {
+    // React Native's FormData streams a part of this shape from disk; its type declarations know only Blob.
+    return { uri, name: fileName, type: mimeType } as unknown as Blob;
+  },
+
+  async downloadFile(url, fileName, headers) {
+    const destination = createDestination(getDownloadDirectory(), fileName);
+    const file = await File.downloadFileAsync(url, destination, { headers, idempotent: true });
+    return file.uri;
+  },
+
+  async deleteUserFiles() {
+    deleteIfPresent(getUploadDirectory());
+    deleteIfPresent(getDownloadDirectory());
+    await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  },
+};

@@ -1,0 +1,83 @@
+import type { ComponentType, Ref } from 'react';
+
+import type { PushService } from './pushTypes';
+
+export type LocalFile = { uri: string; fileName: string; mimeType: string };
+
+export type LocalMedia = LocalFile & { width: number; height: number; byteCount?: number; durationSeconds?: number };
+
+export type SecureStorageService = {
+  getItem: (key: string) => Promise<string | null>;
+  setItem: (key: string, value: string) => Promise<void>;
+  removeItem: (key: string) => Promise<void>;
+};
+
+export type FileService = {
+  /** Copies a file out of the cache, which the system may purge, into the document directory. */
+  copyToDocuments: <Source extends LocalFile>(file: Source) => Promise<Source>;
+  /** Does nothing when the file is absent. */
+  deleteFile: (uri: string) => Promise<void>;
+  createMultipartFile: (file: LocalFile) => Promise<Blob>;
+  /** Resolves to the local URI. */
+  downloadFile: (url: string, fileName: string, headers?: Record<string, string>) => Promise<string>;
+  /** Deletes every copied file, download and cached image. */
+  deleteUserFiles: () => Promise<void>;
+};
+
+export type SharingService = {
+  shareLink: (url: string, message?: string) => Promise<void>;
+  shareFile: (uri: string, mimeType: string) => Promise<void>;
+  copyText: (text: string) => Promise<void>;
+};
+
+/** The system picker, which needs no permission. */
+export type GalleryService = {
+  /** Resolves to an empty array on cancellation. */
+  pickPhotos: (maxCount: number) => Promise<LocalMedia[]>;
+  pickVideo: () => Promise<LocalMedia | null>;
+};
+
+export type PermissionResult = 'granted' | 'denied';
+export type ViewfinderHandle = { takePhoto: () => Promise<LocalMedia | null> };
+export type ViewfinderProps = { facing: 'front' | 'back'; ref: Ref<ViewfinderHandle> };
+/** `onScan` is called once per code, until a different code is seen. */
+export type BarcodeScannerProps = { onScan: (code: string) => void };
+
+/** Both components fill their parent and need the camera permission. */
+export type CameraService = {
+  getPermission: () => Promise<PermissionResult>;
+  requestPermission: () => Promise<PermissionResult>;
+  Viewfinder: ComponentType<ViewfinderProps>;
+  BarcodeScanner: ComponentType<BarcodeScannerProps>;
+};
+
+/** Dates are `YYYY-MM-DD`. */
+export type DatePickerProps = {
+  value: string;
+  onChange: (date: string) => void;
+  minimumDate?: string;
+  maximumDate?: string;
+};
+
+export type MediaLibraryService = { saveImage: (uri: string) => Promise<'saved' | 'denied'> };
+
+export type PaymentBrowserService = {
+  /** Resolves to the URL under `returnUrl` that the page redirected to, or null when the user closed it. */
+  openPaymentPage: (url: string, returnUrl: string) => Promise<string | null>;
+};
+
+/** Everything that differs between a phone, the browser preview and tests. */
+export type Services = {
+  /** Origin of the API, without a trailing slash. */
+  apiUrl: string;
+  secureStorage: SecureStorageService;
+  files: FileService;
+  sharing: SharingService;
+  gallery: GalleryService;
+  camera: CameraService;
+  DatePicker: ComponentType<DatePickerProps>;
+  mediaLibrary: MediaLibraryService;
+  paymentBrowser: PaymentBrowserService;
+  push: PushService;
+  openSettings: () => Promise<void>;
+};

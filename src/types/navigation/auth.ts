@@ -1,0 +1,5 @@
+export type AuthParamList = {
+  Welcome: undefined;
+  SignIn: undefined;
+  VerifyCode: { email: string };
+};

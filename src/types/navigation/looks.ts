@@ -1,0 +1,6 @@
+export type LooksParamList = {
+  LookDetail: { lookId: string };
+  Comments: { lookId: string };
+  PostComposer: { tryOnJobId?: string; lookId?: string } | undefined;
+  HashtagFeed: { hashtag: string };
+};

@@ -1,0 +1,6 @@
+export type OrdersParamList = {
+  Cart: undefined;
+  Orders: undefined;
+  OrderDetail: { orderId: string };
+  Earnings: undefined;
+};

@@ -1,0 +1,3 @@
+export type TrustParamList = {
+  DeleteAccount: undefined;
+};

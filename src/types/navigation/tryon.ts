@@ -1,0 +1,5 @@
+export type TryOnParamList = {
+  Avatars: undefined;
+  AddAvatar: undefined;
+  TryOnResult: { jobId: string };
+};

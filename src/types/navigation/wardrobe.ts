@@ -1,0 +1,4 @@
+export type WardrobeParamList = {
+  GarmentDetail: { garmentId: string };
+  OutfitEditor: { outfitId?: string; date?: string } | undefined;
+};
