@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from twirl.feed import views
+
+urlpatterns = [
+    path("feed", views.FeedView.as_view()),
+    path("looks/<uuid:pk>/not-interested", views.DismissalView.as_view()),
+]

@@ -12,6 +12,8 @@ from twirl.wardrobe.models import Garment
 MAX_CAPTION_LENGTH = 1000
 MAX_COMMENT_LENGTH = 500
 MAX_HASHTAG_LENGTH = 30
+# The fields of Look that a like or a try-on changes.
+ENGAGEMENT_FIELDS = frozenset(["like_count", "try_on_count", "log_engagement"])
 
 
 class Occasion(models.TextChoices):

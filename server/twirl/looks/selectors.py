@@ -1,11 +1,13 @@
 from typing import TypeVar
+from uuid import UUID
 
 from django.db.models import Count, Exists, OuterRef, Prefetch, Q, QuerySet, Subquery
 from django.db.models.functions import Coalesce
+from django.shortcuts import get_object_or_404
 
 from twirl.accounts.models import User, Visibility
 from twirl.accounts.selectors import build_reachable_condition, build_visibility_condition
-from twirl.looks.models import BaseComment, Like, Look, LookMedia, LookStatus, Tag
+from twirl.looks.models import BaseComment, Like, Look, LookComment, LookMedia, LookStatus, Tag
 
 CommentT = TypeVar("CommentT", bound=BaseComment)
 
@@ -45,23 +47,32 @@ def list_available_tags() -> QuerySet[Tag]:
 
 def prefetch_look_cards(queryset: QuerySet[Look], viewer: User) -> QuerySet[Look]:
     """Load all that LookCardSerializer reads, in two queries for any number of looks."""
-    product_counts = (
-        list_available_tags()
-        .filter(look=OuterRef("pk"))
-        .values("look")
-        .annotate(product_count=Count("product", distinct=True))
-        .values("product_count")
-    )
     return (
         queryset.select_related("author")
         .prefetch_related(Prefetch("media_items", LookMedia.objects.select_related("media"), to_attr="media_list"))
         .annotate(
-            item_count=Coalesce(Subquery(product_counts), 0),
+            item_count=_count_per_look(list_available_tags(), Count("product", distinct=True)),
             is_liked=Exists(Like.objects.filter(look=OuterRef("pk"), user=viewer)),
         )
     )
 
 
+def get_look_detail(viewer: User, look_id: UUID) -> Look:
+    """Return the look with all that LookSerializer reads, or raise Http404 if `viewer` cannot see it."""
+    comments = filter_visible_comments(LookComment.objects.all(), viewer)
+    looks = (
+        prefetch_look_cards(list_visible_looks(viewer), viewer)
+        .prefetch_related(Prefetch("tags", list_available_tags().select_related("product"), to_attr="tag_list"))
+        .annotate(comment_count=_count_per_look(comments, Count("id")))
+    )
+    return get_object_or_404(looks, id=look_id)
+
+
 def filter_visible_comments(queryset: QuerySet[CommentT], viewer: User) -> QuerySet[CommentT]:
     """Keep the comments that `viewer` may read. The caller checks access to their target."""
     return queryset.filter(build_reachable_condition(viewer, "author"), is_hidden=False).select_related("author")
+
+
+def _count_per_look(rows: QuerySet, count: Count) -> Coalesce:
+    counts = rows.filter(look=OuterRef("pk")).values("look").annotate(row_count=count).values("row_count")
+    return Coalesce(Subquery(counts), 0)

@@ -7,7 +7,7 @@ from django.utils import timezone
 
 from twirl.accounts.models import User
 from twirl.looks.engagement import add_event
-from twirl.looks.models import Look
+from twirl.looks.models import ENGAGEMENT_FIELDS, Look
 from twirl.looks.signals import InteractionKind, interaction_recorded
 
 
@@ -19,7 +19,7 @@ def record_try_on(*, look_id: UUID, user: User) -> None:
         return
     look.try_on_count += 1
     look.log_engagement = add_event(look.log_engagement, timezone.now())
-    look.save(update_fields=["try_on_count", "log_engagement"])
+    look.save(update_fields=ENGAGEMENT_FIELDS)
     interaction_recorded.send(Look, look=look, user=user, kind=InteractionKind.TRY_ON)
 
 
