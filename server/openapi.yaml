@@ -3,6 +3,24 @@ info:
   title: Twirl API
   version: 1.0.0
 paths:
+  /attributions:
+    post:
+      operationId: recordAttribution
+      tags:
+      - cart
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AttributionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /auth/code:
     post:
       operationId: requestSignInCode
@@ -51,6 +69,189 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /avatars:
+    get:
+      operationId: listAvatars
+      tags:
+      - avatars
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/Avatar'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createAvatar
+      tags:
+      - avatars
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AvatarCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Avatar'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /avatars/{id}:
+    get:
+      operationId: getAvatar
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - avatars
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Avatar'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: renameAvatar
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - avatars
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedAvatarRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Avatar'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteAvatar
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - avatars
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /avatars/{id}/framed-photo:
+    get:
+      operationId: getAvatarFramedPhoto
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: size
+        schema:
+          type: string
+          enum:
+          - list
+        description: A list-sized WebP, or a video's poster.
+      tags:
+      - avatars
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /avatars/{id}/photo:
+    get:
+      operationId: getAvatarPhoto
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: size
+        schema:
+          type: string
+          enum:
+          - list
+        description: A list-sized WebP, or a video's poster.
+      tags:
+      - avatars
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /barcode/{code}:
     get:
       operationId: getProductByBarcode
@@ -70,6 +271,721 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/Product'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /cart:
+    get:
+      operationId: getCart
+      tags:
+      - cart
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Cart'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: setCartLine
+      tags:
+      - cart
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CartEditRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Cart'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /checkout:
+    post:
+      operationId: startCheckout
+      tags:
+      - checkout
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StartCheckoutRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StartedCheckout'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /checkout/{id}:
+    get:
+      operationId: getCheckout
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - checkout
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Checkout'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /checkout/{id}/close:
+    post:
+      operationId: closeCheckout
+      description: Expire the payment page unless it was paid, and return the final
+        status.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - checkout
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Checkout'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /checkout/address:
+    get:
+      operationId: getRememberedAddress
+      tags:
+      - checkout
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/RememberedAddress'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /earnings:
+    get:
+      operationId: getBalance
+      tags:
+      - earnings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Balance'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /earnings/commissions:
+    get:
+      operationId: listCommissions
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - earnings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCommissionList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /earnings/withdrawals:
+    get:
+      operationId: listWithdrawals
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - earnings
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedWithdrawalList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: requestWithdrawal
+      tags:
+      - earnings
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/NewWithdrawalRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Withdrawal'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /feed:
+    get:
+      operationId: getFeed
+      description: A page of looks. A cursor that has been idle for 30 minutes answers
+        410.
+      parameters:
+      - in: query
+        name: cursor
+        schema:
+          type: string
+          minLength: 1
+          pattern: ^[0-9a-f]{32}-[0-9]{1,7}$
+        description: Continues the ranking that returned it, with its filters.
+      - in: query
+        name: hashtag
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 30
+      - in: query
+        name: limit
+        schema:
+          type: integer
+          maximum: 48
+          minimum: 1
+          default: 12
+      - in: query
+        name: occasion
+        schema:
+          enum:
+          - everyday
+          - work
+          - weekend
+          - date
+          - party
+          - wedding
+          - holiday
+          - workout
+          type: string
+          minLength: 1
+      - in: query
+        name: priceBand
+        schema:
+          enum:
+          - under_50
+          - from_50_to_100
+          - from_100_to_200
+          - over_200
+          type: string
+          minLength: 1
+      - in: query
+        name: sort
+        schema:
+          enum:
+          - for_you
+          - trending
+          - newest
+          - most_tried_on
+          type: string
+          default: for_you
+          minLength: 1
+      - in: query
+        name: style
+        schema:
+          enum:
+          - minimalist
+          - streetwear
+          - boho
+          - sporty
+          - classic
+          - romantic
+          type: string
+          minLength: 1
+      tags:
+      - feed
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FeedPage'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /hashtags:
+    get:
+      operationId: listHashtags
+      description: The hashtags of public looks, most used first.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: prefix
+        schema:
+          type: string
+          minLength: 1
+          maxLength: 30
+      tags:
+      - looks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedHashtagList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /look-media/{id}:
+    get:
+      operationId: getLookMedia
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: size
+        schema:
+          type: string
+          enum:
+          - list
+        description: A list-sized WebP, or a video's poster.
+      tags:
+      - looks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /looks:
+    post:
+      operationId: createLook
+      description: Post a look. It is `pending`, and visible only to its author, until
+        its media pass the content check.
+      tags:
+      - looks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/LookCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Look'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /looks/{id}:
+    get:
+      operationId: getLook
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - looks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Look'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateLook
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - looks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedLookUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Look'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteLook
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - looks
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /looks/{id}/comments:
+    get:
+      operationId: listLookComments
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - looks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCommentList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createLookComment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - looks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommentCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Comment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /looks/{id}/comments/{comment_id}:
+    put:
+      operationId: updateLookComment
+      parameters:
+      - in: path
+        name: commentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - looks
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommentUpdateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Comment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteLookComment
+      description: Delete one's own comment, or any comment on one's own look.
+      parameters:
+      - in: path
+        name: commentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - looks
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /looks/{id}/like:
+    put:
+      operationId: likeLook
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - looks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LikeCount'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: unlikeLook
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - looks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LikeCount'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /looks/{id}/not-interested:
+    put:
+      operationId: dismissLook
+      description: Remove a look from the user's feeds, and lower their affinity for
+        its style.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - feed
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: undoLookDismissal
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - feed
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /looks/{id}/preview:
+    get:
+      operationId: getLookPreview
+      description: The cover of a public look, for link previews. With `size=list`
+        it is an image for a video too.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: size
+        schema:
+          type: string
+          enum:
+          - list
+        description: A list-sized WebP, or a video's poster.
+      tags:
+      - looks
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -98,6 +1014,171 @@ paths:
           application/json:
             schema:
               $ref: '#/components/schemas/PatchedMeRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /me/blocks:
+    get:
+      operationId: listBlockedUsers
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedUserSummaryList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /me/blocks/{handle}:
+    put:
+      operationId: blockUser
+      parameters:
+      - in: path
+        name: handle
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_.]+$
+        required: true
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: unblockUser
+      parameters:
+      - in: path
+        name: handle
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_.]+$
+        required: true
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /me/follow-requests:
+    get:
+      operationId: listFollowRequests
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedUserListItemList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /me/followers/{handle}:
+    put:
+      operationId: approveFollower
+      parameters:
+      - in: path
+        name: handle
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_.]+$
+        required: true
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: removeFollower
+      description: Remove a follower, or decline a follow request.
+      parameters:
+      - in: path
+        name: handle
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_.]+$
+        required: true
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /me/photo-consent:
+    put:
+      operationId: givePhotoConsent
+      tags:
+      - me
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Me'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: withdrawPhotoConsent
+      description: Withdraw the consent, which deletes every avatar and try-on result.
+      tags:
+      - me
       security:
       - tokenAuth: []
       responses:
@@ -166,6 +1247,364 @@ paths:
               schema:
                 type: string
                 format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /orders:
+    get:
+      operationId: listOrders
+      parameters:
+      - in: query
+        name: checkoutId
+        schema:
+          type: string
+          format: uuid
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - orders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOrderList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /orders/{id}:
+    get:
+      operationId: getOrder
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /orders/{id}/cancel:
+    post:
+      operationId: cancelOrder
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /orders/{id}/return:
+    post:
+      operationId: requestReturn
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - orders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StartReturnRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Order'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /outfits:
+    get:
+      operationId: listOutfits
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - outfits
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedOutfitList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createOutfit
+      tags:
+      - outfits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/OutfitCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Outfit'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /outfits/{id}:
+    patch:
+      operationId: updateOutfit
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - outfits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedOutfitUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Outfit'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteOutfit
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - outfits
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /outfits/{id}/wear:
+    put:
+      operationId: setOutfitWorn
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - outfits
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/WearRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/WearChange'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /plans:
+    get:
+      operationId: listPlans
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - plans
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedPlanList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createPlan
+      tags:
+      - plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PlanCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /plans/{id}:
+    patch:
+      operationId: updatePlan
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedPlanUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deletePlan
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /plans/{id}/packing:
+    put:
+      operationId: setItemPacked
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - plans
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PackedItemRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Plan'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -394,11 +1833,873 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /tryon:
+    get:
+      operationId: listTryOnJobs
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - blocked
+          - done
+          - failed
+          - queued
+          - running
+      tags:
+      - tryon
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedTryOnJobList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createTryOnJob
+      tags:
+      - tryon
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/TryOnCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TryOnJob'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /tryon/{id}:
+    get:
+      operationId: getTryOnJob
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tryon
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TryOnJob'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteTryOnJob
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tryon
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /tryon/{id}/result:
+    get:
+      operationId: getTryOnResult
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: size
+        schema:
+          type: string
+          enum:
+          - list
+        description: A list-sized WebP, or a video's poster.
+      tags:
+      - tryon
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /tryon/{id}/upload:
+    post:
+      operationId: copyTryOnResultToUpload
+      description: Copy a result of the user's own avatar to a new upload, which a
+        look can claim.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - tryon
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Media'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /tryon/quota:
+    get:
+      operationId: getTryOnQuota
+      tags:
+      - tryon
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/TryOnQuota'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /users/{handle}:
+    get:
+      operationId: getProfile
+      parameters:
+      - in: path
+        name: handle
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_.]+$
+        required: true
+      tags:
+      - users
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /users/{handle}/follow:
+    put:
+      operationId: followUser
+      parameters:
+      - in: path
+        name: handle
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_.]+$
+        required: true
+      tags:
+      - users
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: unfollowUser
+      parameters:
+      - in: path
+        name: handle
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_.]+$
+        required: true
+      tags:
+      - users
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Profile'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /users/{handle}/followers:
+    get:
+      operationId: listFollowers
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: handle
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_.]+$
+        required: true
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - users
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedUserListItemList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /users/{handle}/following:
+    get:
+      operationId: listFollowing
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: handle
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_.]+$
+        required: true
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - users
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedUserListItemList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /users/{handle}/looks:
+    get:
+      operationId: listUserLooks
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: handle
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_.]+$
+        required: true
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - looks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedLookCardList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /users/{handle}/wardrobe:
+    get:
+      operationId: listUserGarments
+      description: Another user's wardrobe. It answers 404 unless their wardrobe visibility
+        admits the viewer.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: handle
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_.]+$
+        required: true
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - wardrobe
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedGarmentSummaryList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /wardrobe:
+    get:
+      operationId: listGarments
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - wardrobe
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedGarmentList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createGarment
+      tags:
+      - wardrobe
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GarmentCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Garment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /wardrobe/{id}:
+    get:
+      operationId: getGarment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - wardrobe
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Garment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    patch:
+      operationId: updateGarment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - wardrobe
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PatchedGarmentUpdateRequest'
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Garment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteGarment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - wardrobe
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /wardrobe/{id}/image:
+    get:
+      operationId: getGarmentImage
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: size
+        schema:
+          type: string
+          enum:
+          - list
+        description: A list-sized WebP, or a video's poster.
+      tags:
+      - wardrobe
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /wardrobe/photos:
+    post:
+      operationId: createGarmentPhoto
+      tags:
+      - wardrobe
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/GarmentPhotoCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GarmentPhoto'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /wardrobe/photos/{id}:
+    get:
+      operationId: getGarmentPhoto
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - wardrobe
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/GarmentPhoto'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /wardrobe/photos/{id}/cutout:
+    get:
+      operationId: getGarmentPhotoCutout
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: size
+        schema:
+          type: string
+          enum:
+          - list
+        description: A list-sized WebP, or a video's poster.
+      tags:
+      - wardrobe
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
 components:
   schemas:
+    Address:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 80
+        street:
+          type: string
+          maxLength: 120
+        unit:
+          type: string
+          default: ''
+          description: Flat, floor or company.
+          maxLength: 120
+        postcode:
+          type: string
+          maxLength: 12
+          minLength: 3
+        city:
+          type: string
+          maxLength: 80
+        country:
+          $ref: '#/components/schemas/DeliveryCountry'
+      required:
+      - city
+      - country
+      - name
+      - postcode
+      - street
+      - unit
+    AddressRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 80
+        street:
+          type: string
+          minLength: 1
+          maxLength: 120
+        unit:
+          type: string
+          default: ''
+          description: Flat, floor or company.
+          maxLength: 120
+        postcode:
+          type: string
+          minLength: 3
+          maxLength: 12
+        city:
+          type: string
+          minLength: 1
+          maxLength: 80
+        country:
+          $ref: '#/components/schemas/DeliveryCountry'
+      required:
+      - city
+      - country
+      - name
+      - postcode
+      - street
+    AttributionRequest:
+      type: object
+      properties:
+        lookId:
+          type: string
+          format: uuid
+        productId:
+          type: string
+          format: uuid
+      required:
+      - lookId
+      - productId
+    Avatar:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 40
+        isSelf:
+          type: boolean
+          readOnly: true
+        consentGiven:
+          type: boolean
+          readOnly: true
+        status:
+          allOf:
+          - $ref: '#/components/schemas/AvatarStatus'
+          readOnly: true
+        rejectionReason:
+          readOnly: true
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/RejectionReason'
+          - $ref: '#/components/schemas/NullEnum'
+        rejectionMessage:
+          type: string
+          nullable: true
+          readOnly: true
+        photoUrl:
+          type: string
+          readOnly: true
+        thumbnailUrl:
+          type: string
+          readOnly: true
+        framedPhotoUrl:
+          type: string
+          readOnly: true
+          nullable: true
+          description: 3:4, aligned with its results.
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - consentGiven
+      - createdAt
+      - framedPhotoUrl
+      - id
+      - isSelf
+      - name
+      - photoUrl
+      - rejectionMessage
+      - rejectionReason
+      - status
+      - thumbnailUrl
+    AvatarCreateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+        mediaId:
+          type: string
+          format: uuid
+          description: An id from POST /media.
+        isSelf:
+          type: boolean
+        consentGiven:
+          type: boolean
+      required:
+      - isSelf
+      - mediaId
+      - name
+    AvatarStatus:
+      enum:
+      - pending
+      - ready
+      - rejected
+      type: string
+    Background:
+      enum:
+      - studio
+      - gallery
+      - loft
+      - terrace
+      - beach
+      type: string
+    Balance:
+      type: object
+      properties:
+        pendingMinor:
+          type: integer
+        availableMinor:
+          type: integer
+        withdrawnMinor:
+          type: integer
+          description: Requested and paid withdrawals.
+        minWithdrawalMinor:
+          type: integer
+          readOnly: true
+      required:
+      - availableMinor
+      - minWithdrawalMinor
+      - pendingMinor
+      - withdrawnMinor
     BlankEnum:
       enum:
       - ''
+    Cart:
+      type: object
+      properties:
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/CartLine'
+      required:
+      - lines
+    CartEditRequest:
+      type: object
+      properties:
+        variantId:
+          type: string
+          format: uuid
+        qty:
+          type: integer
+          maximum: 10
+          minimum: 0
+          description: The line's new quantity. Zero removes it.
+      required:
+      - qty
+      - variantId
+    CartLine:
+      type: object
+      properties:
+        variantId:
+          type: string
+          format: uuid
+        size:
+          type: string
+        qty:
+          type: integer
+        stock:
+          type: integer
+          description: Without the units that other shoppers are paying for.
+        isAvailable:
+          type: boolean
+          description: False once the product has left the shop.
+        product:
+          $ref: '#/components/schemas/ProductSummary'
+        store:
+          $ref: '#/components/schemas/Store'
+      required:
+      - isAvailable
+      - product
+      - qty
+      - size
+      - stock
+      - store
+      - variantId
     Category:
       enum:
       - top
@@ -408,6 +2709,32 @@ components:
       - shoes
       - bag
       - accessory
+      type: string
+    Checkout:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          $ref: '#/components/schemas/CheckoutStatus'
+        totalMinor:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        declineMessage:
+          type: string
+      required:
+      - declineMessage
+      - id
+      - status
+      - totalMinor
+    CheckoutStatus:
+      enum:
+      - open
+      - paid
+      - expired
       type: string
     Colour:
       enum:
@@ -426,12 +2753,709 @@ components:
       - purple
       - multicolour
       type: string
+    Comment:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        author:
+          $ref: '#/components/schemas/UserSummary'
+        body:
+          type: string
+        isEdited:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+      required:
+      - author
+      - body
+      - createdAt
+      - id
+      - isEdited
+    CommentCreateRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 500
+        id:
+          type: string
+          format: uuid
+          description: Client-generated, so that a retry adds no second comment.
+      required:
+      - body
+    CommentUpdateRequest:
+      type: object
+      properties:
+        body:
+          type: string
+          minLength: 1
+          maxLength: 500
+      required:
+      - body
+    Commission:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        lookId:
+          type: string
+          format: uuid
+          nullable: true
+        product:
+          $ref: '#/components/schemas/ProductSummary'
+        saleMinor:
+          type: integer
+        amountMinor:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        status:
+          $ref: '#/components/schemas/CommissionStatus'
+        availableAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null until the order is delivered.
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - amountMinor
+      - availableAt
+      - createdAt
+      - id
+      - lookId
+      - product
+      - saleMinor
+      - status
+    CommissionStatus:
+      enum:
+      - pending
+      - available
+      - reversed
+      type: string
+    DeliveryCountry:
+      enum:
+      - AT
+      - BE
+      - BG
+      - HR
+      - CY
+      - CZ
+      - DK
+      - EE
+      - FI
+      - FR
+      - DE
+      - GR
+      - HU
+      - IE
+      - IT
+      - LV
+      - LT
+      - LU
+      - MT
+      - NL
+      - PL
+      - PT
+      - RO
+      - SK
+      - SI
+      - ES
+      - SE
+      type: string
+    DetectionFailure:
+      enum:
+      - no_garment
+      - flagged_content
+      - processing_error
+      type: string
+    DetectionStatus:
+      enum:
+      - pending
+      - ready
+      - rejected
+      type: string
+    FeedPage:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LookCard'
+        nextCursor:
+          type: string
+          nullable: true
+          pattern: ^[0-9a-f]{32}-[0-9]{1,7}$
+      required:
+      - nextCursor
+      - results
+    FollowStatus:
+      enum:
+      - none
+      - requested
+      - following
+      type: string
+    Garment:
+      type: object
+      description: The fields that a viewer other than the owner can see.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        productId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        title:
+          type: string
+        brand:
+          type: string
+          maxLength: 80
+        category:
+          $ref: '#/components/schemas/Category'
+        colour:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/Colour'
+          - $ref: '#/components/schemas/NullEnum'
+        season:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/Season'
+          - $ref: '#/components/schemas/NullEnum'
+        photoUrl:
+          type: string
+          readOnly: true
+        thumbnailUrl:
+          type: string
+          readOnly: true
+        name:
+          type: string
+          maxLength: 120
+        source:
+          $ref: '#/components/schemas/GarmentSource'
+        priceMinor:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          nullable: true
+        tags:
+          type: array
+          items:
+            type: string
+            maxLength: 30
+        wearCount:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        lastWornAt:
+          type: string
+          format: date
+          nullable: true
+        isDetecting:
+          type: boolean
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - brand
+      - category
+      - colour
+      - createdAt
+      - id
+      - isDetecting
+      - lastWornAt
+      - name
+      - photoUrl
+      - priceMinor
+      - productId
+      - season
+      - source
+      - tags
+      - thumbnailUrl
+      - title
+      - wearCount
+    GarmentCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        productId:
+          type: string
+          format: uuid
+        photoId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        brand:
+          type: string
+          maxLength: 80
+        category:
+          $ref: '#/components/schemas/Category'
+        colour:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/Colour'
+          - $ref: '#/components/schemas/NullEnum'
+        season:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/Season'
+          - $ref: '#/components/schemas/NullEnum'
+        priceMinor:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+          nullable: true
+        tags:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 30
+          maxItems: 20
+      required:
+      - category
+      - id
+    GarmentPhoto:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          $ref: '#/components/schemas/DetectionStatus'
+        reason:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/DetectionFailure'
+          - $ref: '#/components/schemas/NullEnum'
+        cutoutUrl:
+          type: string
+          readOnly: true
+          nullable: true
+        thumbnailUrl:
+          type: string
+          readOnly: true
+          nullable: true
+        category:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/Category'
+          - $ref: '#/components/schemas/NullEnum'
+        colour:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/Colour'
+          - $ref: '#/components/schemas/NullEnum'
+        season:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/Season'
+          - $ref: '#/components/schemas/NullEnum'
+        brand:
+          type: string
+          maxLength: 80
+      required:
+      - brand
+      - category
+      - colour
+      - cutoutUrl
+      - id
+      - reason
+      - season
+      - status
+      - thumbnailUrl
+    GarmentPhotoCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        mediaId:
+          type: string
+          format: uuid
+      required:
+      - id
+      - mediaId
+    GarmentSource:
+      enum:
+      - photo
+      - barcode
+      - purchase
+      type: string
+    GarmentSummary:
+      type: object
+      description: The fields that a viewer other than the owner can see.
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        productId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        title:
+          type: string
+        brand:
+          type: string
+          maxLength: 80
+        category:
+          $ref: '#/components/schemas/Category'
+        colour:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/Colour'
+          - $ref: '#/components/schemas/NullEnum'
+        season:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/Season'
+          - $ref: '#/components/schemas/NullEnum'
+        photoUrl:
+          type: string
+          readOnly: true
+        thumbnailUrl:
+          type: string
+          readOnly: true
+      required:
+      - brand
+      - category
+      - colour
+      - id
+      - photoUrl
+      - productId
+      - season
+      - thumbnailUrl
+      - title
     Gender:
       enum:
       - women
       - men
       - unisex
       - kids
+      type: string
+    Hashtag:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 30
+        lookCount:
+          type: integer
+          maximum: 2147483647
+          minimum: -2147483648
+          description: The number of public looks that carry it.
+      required:
+      - lookCount
+      - name
+    ItemRefRequest:
+      type: object
+      properties:
+        type:
+          $ref: '#/components/schemas/OutfitItemType'
+        id:
+          type: string
+          format: uuid
+        x:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+          default: 0.5
+        y:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+          default: 0.5
+        size:
+          type: number
+          format: double
+          maximum: 1.5
+          minimum: 0.1
+          default: 0.5
+        rotation:
+          type: number
+          format: double
+          maximum: 360
+          minimum: -360
+          default: 0.0
+      required:
+      - id
+      - type
+    Lighting:
+      enum:
+      - soft
+      - daylight
+      - golden
+      - dramatic
+      type: string
+    LikeCount:
+      type: object
+      properties:
+        likeCount:
+          type: integer
+          readOnly: true
+      required:
+      - likeCount
+    Look:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        author:
+          $ref: '#/components/schemas/UserSummary'
+        caption:
+          type: string
+          maxLength: 1000
+        style:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/Style'
+          - $ref: '#/components/schemas/BlankEnum'
+          - $ref: '#/components/schemas/NullEnum'
+        status:
+          $ref: '#/components/schemas/LookStatus'
+        visibility:
+          $ref: '#/components/schemas/Visibility'
+        mediaType:
+          $ref: '#/components/schemas/MediaType'
+        mediaCount:
+          type: integer
+          readOnly: true
+        cover:
+          $ref: '#/components/schemas/LookCover'
+        itemCount:
+          type: integer
+          description: The number of distinct tagged products.
+        tryOnCount:
+          type: integer
+          readOnly: true
+        likeCount:
+          type: integer
+          readOnly: true
+        isLiked:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        hashtags:
+          type: array
+          items:
+            type: string
+            maxLength: 30
+        occasion:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/Occasion'
+          - $ref: '#/components/schemas/BlankEnum'
+          - $ref: '#/components/schemas/NullEnum'
+        media:
+          type: array
+          items:
+            $ref: '#/components/schemas/LookMedia'
+        tags:
+          type: array
+          items:
+            $ref: '#/components/schemas/Tag'
+        commentCount:
+          type: integer
+      required:
+      - author
+      - caption
+      - commentCount
+      - cover
+      - createdAt
+      - hashtags
+      - id
+      - isLiked
+      - itemCount
+      - likeCount
+      - media
+      - mediaCount
+      - mediaType
+      - occasion
+      - status
+      - style
+      - tags
+      - tryOnCount
+      - visibility
+    LookCard:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        author:
+          $ref: '#/components/schemas/UserSummary'
+        caption:
+          type: string
+          maxLength: 1000
+        style:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/Style'
+          - $ref: '#/components/schemas/BlankEnum'
+          - $ref: '#/components/schemas/NullEnum'
+        status:
+          $ref: '#/components/schemas/LookStatus'
+        visibility:
+          $ref: '#/components/schemas/Visibility'
+        mediaType:
+          $ref: '#/components/schemas/MediaType'
+        mediaCount:
+          type: integer
+          readOnly: true
+        cover:
+          $ref: '#/components/schemas/LookCover'
+        itemCount:
+          type: integer
+          description: The number of distinct tagged products.
+        tryOnCount:
+          type: integer
+          readOnly: true
+        likeCount:
+          type: integer
+          readOnly: true
+        isLiked:
+          type: boolean
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - author
+      - caption
+      - cover
+      - createdAt
+      - id
+      - isLiked
+      - itemCount
+      - likeCount
+      - mediaCount
+      - mediaType
+      - status
+      - style
+      - tryOnCount
+      - visibility
+    LookCover:
+      type: object
+      properties:
+        url:
+          type: string
+          readOnly: true
+        thumbnailUrl:
+          type: string
+          readOnly: true
+        width:
+          type: integer
+        height:
+          type: integer
+        isAiGenerated:
+          type: boolean
+      required:
+      - height
+      - isAiGenerated
+      - thumbnailUrl
+      - url
+      - width
+    LookCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Client-generated, so that a retry posts no second look.
+        mediaType:
+          $ref: '#/components/schemas/MediaType'
+        mediaIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Ids from POST /media, cover first.
+          maxItems: 10
+          minItems: 1
+        caption:
+          type: string
+          maxLength: 1000
+        hashtags:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 30
+          maxItems: 10
+        occasion:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/Occasion'
+          - $ref: '#/components/schemas/NullEnum'
+        style:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/Style'
+          - $ref: '#/components/schemas/NullEnum'
+        visibility:
+          $ref: '#/components/schemas/Visibility'
+        tags:
+          type: array
+          items:
+            $ref: '#/components/schemas/TagInputRequest'
+          maxItems: 30
+      required:
+      - mediaIds
+    LookMedia:
+      type: object
+      properties:
+        url:
+          type: string
+          readOnly: true
+        thumbnailUrl:
+          type: string
+          readOnly: true
+        width:
+          type: integer
+        height:
+          type: integer
+        isAiGenerated:
+          type: boolean
+      required:
+      - height
+      - isAiGenerated
+      - thumbnailUrl
+      - url
+      - width
+    LookStatus:
+      enum:
+      - pending
+      - published
+      - rejected
+      - failed
+      - hidden
       type: string
     Me:
       type: object
@@ -552,6 +3576,30 @@ components:
       - photo
       - video
       type: string
+    NewWithdrawalRequest:
+      type: object
+      properties:
+        idempotencyKey:
+          type: string
+          format: uuid
+          description: Repeat it to retry a request safely.
+        amountMinor:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+        holderName:
+          type: string
+          minLength: 1
+          maxLength: 70
+        iban:
+          type: string
+          minLength: 1
+          description: In any case and spacing.
+          maxLength: 80
+      required:
+      - amountMinor
+      - holderName
+      - iban
     Notification:
       type: object
       properties:
@@ -615,6 +3663,17 @@ components:
     NullEnum:
       enum:
       - null
+    Occasion:
+      enum:
+      - everyday
+      - work
+      - weekend
+      - date
+      - party
+      - wedding
+      - holiday
+      - workout
+      type: string
     OnboardingStep:
       enum:
       - profile
@@ -624,6 +3683,451 @@ components:
       - avatar
       - done
       type: string
+    Order:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        number:
+          type: string
+        status:
+          $ref: '#/components/schemas/OrderStatus'
+        totalMinor:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        address:
+          allOf:
+          - $ref: '#/components/schemas/Address'
+          nullable: true
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderLine'
+        carrier:
+          type: string
+          maxLength: 60
+        trackingNumber:
+          type: string
+          maxLength: 60
+        trackingUrl:
+          type: string
+        trackingEvents:
+          type: array
+          items:
+            $ref: '#/components/schemas/TrackingEvent'
+        returns:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderReturn'
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        paidAt:
+          type: string
+          format: date-time
+          nullable: true
+        deliveredAt:
+          type: string
+          format: date-time
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+        checkoutId:
+          type: string
+          format: uuid
+          readOnly: true
+        store:
+          $ref: '#/components/schemas/Store'
+        paymentRef:
+          type: string
+        refundedMinor:
+          type: integer
+          readOnly: true
+        returnDays:
+          type: integer
+          maximum: 32767
+          minimum: 0
+          description: The store's terms at the time of purchase.
+        returnAddress:
+          type: string
+        returnDeadline:
+          type: string
+          format: date-time
+          nullable: true
+        canRequestReturn:
+          type: boolean
+          readOnly: true
+      required:
+      - address
+      - canRequestReturn
+      - carrier
+      - checkoutId
+      - createdAt
+      - deliveredAt
+      - id
+      - lines
+      - number
+      - paidAt
+      - paymentRef
+      - refundedMinor
+      - returnAddress
+      - returnDays
+      - returnDeadline
+      - returns
+      - status
+      - store
+      - totalMinor
+      - trackingEvents
+      - trackingNumber
+      - trackingUrl
+      - updatedAt
+    OrderLine:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        sku:
+          type: string
+        title:
+          type: string
+        size:
+          type: string
+        qty:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        unitPriceMinor:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        totalMinor:
+          type: integer
+          readOnly: true
+        isRefunded:
+          type: boolean
+          readOnly: true
+        product:
+          $ref: '#/components/schemas/ProductSummary'
+        attributedLookId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+      required:
+      - attributedLookId
+      - id
+      - isRefunded
+      - product
+      - qty
+      - size
+      - sku
+      - title
+      - totalMinor
+      - unitPriceMinor
+    OrderReturn:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          $ref: '#/components/schemas/ReturnStatus'
+        reason:
+          $ref: '#/components/schemas/ReturnReason'
+        lineIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - id
+      - lineIds
+      - reason
+      - status
+    OrderStatus:
+      enum:
+      - pending_payment
+      - paid
+      - shipped
+      - delivered
+      - return_requested
+      - returned
+      - refunded
+      - cancelled
+      type: string
+    OrderUpdate:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        checkoutId:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          $ref: '#/components/schemas/OrderStatus'
+      required:
+      - checkoutId
+      - id
+      - status
+    Outfit:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 60
+        itemRefs:
+          type: array
+          items:
+            $ref: '#/components/schemas/OutfitItem'
+        planId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        dates:
+          type: array
+          items:
+            type: string
+            format: date
+        wornDates:
+          type: array
+          items:
+            type: string
+            format: date
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - createdAt
+      - dates
+      - id
+      - itemRefs
+      - name
+      - planId
+      - wornDates
+    OutfitCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 60
+        itemRefs:
+          type: array
+          items:
+            $ref: '#/components/schemas/ItemRefRequest'
+          maxItems: 20
+        planId:
+          type: string
+          format: uuid
+          nullable: true
+        dates:
+          type: array
+          items:
+            type: string
+            format: date
+          maxItems: 1000
+      required:
+      - id
+      - itemRefs
+    OutfitItem:
+      type: object
+      properties:
+        type:
+          allOf:
+          - $ref: '#/components/schemas/OutfitItemType'
+          readOnly: true
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        x:
+          type: number
+          format: double
+          description: Centre, as a fraction of the canvas width.
+        y:
+          type: number
+          format: double
+          description: Centre, as a fraction of the canvas height.
+        size:
+          type: number
+          format: double
+          description: Side of the item's square, as a fraction of the canvas width.
+        rotation:
+          type: number
+          format: double
+          description: Degrees, clockwise.
+        product:
+          allOf:
+          - $ref: '#/components/schemas/ProductSummary'
+          nullable: true
+      required:
+      - id
+      - product
+      - rotation
+      - size
+      - type
+      - x
+      - y
+    OutfitItemType:
+      enum:
+      - garment
+      - product
+      type: string
+    PackedItemRequest:
+      type: object
+      properties:
+        itemId:
+          type: string
+          format: uuid
+          description: A garment or product in one of the plan's outfits.
+        isPacked:
+          type: boolean
+      required:
+      - isPacked
+      - itemId
+    PaginatedCommentList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Comment'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    PaginatedCommissionList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Commission'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    PaginatedGarmentList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Garment'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    PaginatedGarmentSummaryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/GarmentSummary'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    PaginatedHashtagList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Hashtag'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    PaginatedLookCardList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/LookCard'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    PaginatedOrderList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Order'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    PaginatedOutfitList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Outfit'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    PaginatedPlanList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Plan'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     PaginatedProductSummaryList:
       type: object
       properties:
@@ -637,6 +4141,131 @@ components:
       required:
       - nextCursor
       - results
+    PaginatedTryOnJobList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/TryOnJob'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    PaginatedUserListItemList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/UserListItem'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    PaginatedUserSummaryList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/UserSummary'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    PaginatedWithdrawalList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Withdrawal'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    PatchedAvatarRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 40
+    PatchedGarmentUpdateRequest:
+      type: object
+      properties:
+        photoId:
+          type: string
+          format: uuid
+        name:
+          type: string
+          maxLength: 120
+        brand:
+          type: string
+          maxLength: 80
+        category:
+          $ref: '#/components/schemas/Category'
+        colour:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/Colour'
+          - $ref: '#/components/schemas/NullEnum'
+        season:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/Season'
+          - $ref: '#/components/schemas/NullEnum'
+        priceMinor:
+          type: integer
+          maximum: 100000000
+          minimum: 0
+          nullable: true
+        tags:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 30
+          maxItems: 20
+    PatchedLookUpdateRequest:
+      type: object
+      properties:
+        caption:
+          type: string
+          maxLength: 1000
+        hashtags:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            maxLength: 30
+          maxItems: 10
+        occasion:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/Occasion'
+          - $ref: '#/components/schemas/NullEnum'
+        style:
+          nullable: true
+          oneOf:
+          - $ref: '#/components/schemas/Style'
+          - $ref: '#/components/schemas/NullEnum'
+        visibility:
+          $ref: '#/components/schemas/Visibility'
+        tags:
+          type: array
+          items:
+            $ref: '#/components/schemas/TagInputRequest'
+          maxItems: 30
     PatchedMeRequest:
       type: object
       properties:
@@ -686,6 +4315,109 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/NotificationKind'
+    PatchedOutfitUpdateRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          maxLength: 60
+        itemRefs:
+          type: array
+          items:
+            $ref: '#/components/schemas/ItemRefRequest'
+          maxItems: 20
+        planId:
+          type: string
+          format: uuid
+          nullable: true
+        dates:
+          type: array
+          items:
+            type: string
+            format: date
+          maxItems: 1000
+    PatchedPlanUpdateRequest:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/PlanKind'
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+    Plan:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          $ref: '#/components/schemas/PlanKind'
+        title:
+          type: string
+          maxLength: 60
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        packedItemIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+      required:
+      - endDate
+      - id
+      - kind
+      - packedItemIds
+      - startDate
+      - title
+    PlanCreateRequest:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        kind:
+          $ref: '#/components/schemas/PlanKind'
+        title:
+          type: string
+          minLength: 1
+          maxLength: 60
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+      required:
+      - endDate
+      - id
+      - kind
+      - startDate
+      - title
+    PlanKind:
+      enum:
+      - trip
+      - event
+      - work
+      type: string
+    Pose:
+      enum:
+      - standing
+      - relaxed
+      - hand_on_hip
+      - arms_open
+      type: string
     Product:
       type: object
       properties:
@@ -843,6 +4575,88 @@ components:
       - storeId
       - thumbnailUrl
       - title
+    Profile:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        handle:
+          type: string
+          maxLength: 24
+        displayName:
+          type: string
+          maxLength: 60
+        avatarMediaUrl:
+          type: string
+          readOnly: true
+          nullable: true
+        followStatus:
+          $ref: '#/components/schemas/FollowStatus'
+        bio:
+          type: string
+        profileVisibility:
+          $ref: '#/components/schemas/Visibility'
+        followerCount:
+          type: integer
+          readOnly: true
+        followingCount:
+          type: integer
+          readOnly: true
+        canViewProfile:
+          type: boolean
+        canViewWardrobe:
+          type: boolean
+      required:
+      - avatarMediaUrl
+      - bio
+      - canViewProfile
+      - canViewWardrobe
+      - displayName
+      - followStatus
+      - followerCount
+      - followingCount
+      - handle
+      - id
+      - profileVisibility
+    RejectionReason:
+      enum:
+      - too_small
+      - no_person
+      - multiple_people
+      - not_full_body
+      - not_facing_camera
+      - no_garment
+      - garment_cropped
+      - garment_not_flat
+      - flagged_content
+      type: string
+    RememberedAddress:
+      type: object
+      properties:
+        address:
+          allOf:
+          - $ref: '#/components/schemas/Address'
+          nullable: true
+      required:
+      - address
+    ReturnReason:
+      enum:
+      - too_small
+      - too_large
+      - not_as_described
+      - damaged
+      - wrong_item
+      - changed_mind
+      - other
+      type: string
+    ReturnStatus:
+      enum:
+      - requested
+      - confirmed
+      - rejected
+      type: string
     Season:
       enum:
       - spring
@@ -876,11 +4690,65 @@ components:
       properties:
         notification:new:
           $ref: '#/components/schemas/Notification'
+        order:tracking:
+          $ref: '#/components/schemas/OrderUpdate'
         push:message:
           $ref: '#/components/schemas/Notification'
+        tryon:update:
+          $ref: '#/components/schemas/TryOnJob'
       required:
       - notification:new
+      - order:tracking
       - push:message
+      - tryon:update
+    StartCheckoutRequest:
+      type: object
+      properties:
+        address:
+          $ref: '#/components/schemas/AddressRequest'
+        expectedTotalMinor:
+          type: integer
+          maximum: 9007199254740991
+          minimum: 0
+          format: int64
+          description: The total that the shopper agreed to.
+        appReturnUrl:
+          type: string
+          minLength: 1
+          default: twirl://payment-return
+          maxLength: 200
+      required:
+      - address
+      - expectedTotalMinor
+    StartReturnRequest:
+      type: object
+      properties:
+        lineIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          description: Defaults to every line that has not been returned.
+          maxItems: 50
+          minItems: 1
+        reason:
+          allOf:
+          - $ref: '#/components/schemas/ReturnReason'
+          default: other
+    StartedCheckout:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+        paymentUrl:
+          type: string
+          nullable: true
+          description: Null when `id` is the previous attempt, which turned out to
+            be paid.
+      required:
+      - id
+      - paymentUrl
     Store:
       type: object
       properties:
@@ -911,6 +4779,314 @@ components:
       - classic
       - romantic
       type: string
+    Tag:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        mediaIndex:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        x:
+          type: number
+          format: double
+          description: Fraction of the media's width, from the left.
+        y:
+          type: number
+          format: double
+          description: Fraction of the media's height, from the top.
+        product:
+          $ref: '#/components/schemas/ProductSummary'
+        garmentId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        isSimilar:
+          type: boolean
+          description: The product only resembles the garment worn.
+      required:
+      - garmentId
+      - id
+      - isSimilar
+      - mediaIndex
+      - product
+      - x
+      - y
+    TagInputRequest:
+      type: object
+      properties:
+        mediaIndex:
+          type: integer
+          maximum: 9
+          minimum: 0
+        x:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        y:
+          type: number
+          format: double
+          maximum: 1
+          minimum: 0
+        productId:
+          type: string
+          format: uuid
+        garmentId:
+          type: string
+          format: uuid
+          nullable: true
+        isSimilar:
+          type: boolean
+          description: Derived from the garment, if there is one.
+      required:
+      - mediaIndex
+      - productId
+      - x
+      - y
+    TrackingEvent:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        at:
+          type: string
+          format: date-time
+        status:
+          $ref: '#/components/schemas/TrackingStatus'
+        note:
+          type: string
+          maxLength: 200
+      required:
+      - at
+      - id
+      - note
+      - status
+    TrackingStatus:
+      enum:
+      - paid
+      - shipped
+      - in_transit
+      - out_for_delivery
+      - delivered
+      - return_requested
+      - return_rejected
+      - returned
+      - refunded
+      - cancelled
+      type: string
+    TryOnCreateRequest:
+      type: object
+      properties:
+        avatarId:
+          type: string
+          format: uuid
+        productIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        garmentIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+        photos:
+          type: array
+          items:
+            $ref: '#/components/schemas/TryOnPhotoRequest'
+        lookId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The look that the products came from.
+        pose:
+          $ref: '#/components/schemas/Pose'
+        background:
+          $ref: '#/components/schemas/Background'
+        lighting:
+          $ref: '#/components/schemas/Lighting'
+        seed:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+          description: Random by default. Equal seeds give equal images.
+      required:
+      - avatarId
+      - background
+      - lighting
+      - pose
+    TryOnItem:
+      type: object
+      properties:
+        source:
+          $ref: '#/components/schemas/TryOnSource'
+        id:
+          type: string
+          readOnly: true
+          description: The id of the product, garment or uploaded photo.
+        category:
+          $ref: '#/components/schemas/Category'
+        title:
+          type: string
+          readOnly: true
+        imageUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        product:
+          allOf:
+          - $ref: '#/components/schemas/ProductSummary'
+          nullable: true
+      required:
+      - category
+      - id
+      - imageUrl
+      - product
+      - source
+      - title
+    TryOnJob:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        avatarId:
+          type: string
+          format: uuid
+          readOnly: true
+        avatar:
+          $ref: '#/components/schemas/Avatar'
+        productIds:
+          type: array
+          items:
+            type: string
+            format: uuid
+          readOnly: true
+        items:
+          type: array
+          items:
+            $ref: '#/components/schemas/TryOnItem'
+        lookId:
+          type: string
+          format: uuid
+          nullable: true
+          readOnly: true
+        pose:
+          $ref: '#/components/schemas/Pose'
+        background:
+          $ref: '#/components/schemas/Background'
+        lighting:
+          $ref: '#/components/schemas/Lighting'
+        seed:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        status:
+          $ref: '#/components/schemas/TryOnStatus'
+        stage:
+          $ref: '#/components/schemas/TryOnStage'
+        progress:
+          type: number
+          format: double
+          readOnly: true
+          description: The share of stages completed, from 0 to 1.
+        resultUrl:
+          type: string
+          readOnly: true
+          nullable: true
+        thumbnailUrl:
+          type: string
+          readOnly: true
+          nullable: true
+        error:
+          type: string
+          nullable: true
+          description: Text for the user.
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - avatar
+      - avatarId
+      - background
+      - createdAt
+      - error
+      - id
+      - items
+      - lighting
+      - lookId
+      - pose
+      - productIds
+      - progress
+      - resultUrl
+      - seed
+      - stage
+      - status
+      - thumbnailUrl
+      - updatedAt
+    TryOnPhotoRequest:
+      type: object
+      properties:
+        mediaId:
+          type: string
+          format: uuid
+          description: An id from POST /media. Later jobs can use it again.
+        category:
+          $ref: '#/components/schemas/Category'
+      required:
+      - category
+      - mediaId
+    TryOnQuota:
+      type: object
+      properties:
+        limit:
+          type: integer
+        remaining:
+          type: integer
+        resetsAt:
+          type: string
+          format: date-time
+      required:
+      - limit
+      - remaining
+      - resetsAt
+    TryOnSource:
+      enum:
+      - product
+      - garment
+      - photo
+      type: string
+    TryOnStage:
+      enum:
+      - queued
+      - preparing
+      - posing
+      - warping
+      - shading
+      - lighting
+      - done
+      type: string
+    TryOnStatus:
+      enum:
+      - queued
+      - running
+      - done
+      - failed
+      - blocked
+      type: string
     UploadRequest:
       type: object
       properties:
@@ -923,6 +5099,31 @@ components:
           default: photo
       required:
       - file
+    UserListItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        handle:
+          type: string
+          maxLength: 24
+        displayName:
+          type: string
+          maxLength: 60
+        avatarMediaUrl:
+          type: string
+          readOnly: true
+          nullable: true
+        followStatus:
+          $ref: '#/components/schemas/FollowStatus'
+      required:
+      - avatarMediaUrl
+      - displayName
+      - followStatus
+      - handle
+      - id
     UserSummary:
       type: object
       properties:
@@ -983,6 +5184,68 @@ components:
       - public
       - followers
       - private
+      type: string
+    WearChange:
+      type: object
+      properties:
+        outfit:
+          $ref: '#/components/schemas/Outfit'
+        garments:
+          type: array
+          items:
+            $ref: '#/components/schemas/Garment'
+          description: The garments whose wear count the date affects.
+      required:
+      - garments
+      - outfit
+    WearRequest:
+      type: object
+      properties:
+        date:
+          type: string
+          format: date
+          description: The device's local date.
+        isWorn:
+          type: boolean
+      required:
+      - date
+      - isWorn
+    Withdrawal:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        amountMinor:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        ibanMasked:
+          type: string
+          title: IBAN
+        status:
+          $ref: '#/components/schemas/WithdrawalStatus'
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        settledAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - amountMinor
+      - createdAt
+      - ibanMasked
+      - id
+      - settledAt
+      - status
+    WithdrawalStatus:
+      enum:
+      - requested
+      - paid
+      - rejected
       type: string
     ErrorBody:
       type: object
