@@ -10,7 +10,15 @@ from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment.attributes import Closure, GarmentAttributes, GarmentLength, LegStyle, parse_overrides
 from vision.garment.bodice import analyze_bodice
 from vision.garment.bottom import analyze_bottom, find_leg_gap
-from vision.garment.cutout import NORMALIZED_SIZE, Cutout, convert_to_layer, create_cutout, rotate_layer, scale_layer
+from vision.garment.cutout import (
+    NORMALIZED_SIZE,
+    Cutout,
+    convert_to_layer,
+    create_cutout,
+    remove_hanger_hook,
+    rotate_layer,
+    scale_layer,
+)
 from vision.garment.lengths import CUFF_POSITIONS, HEM_LEVELS, find_nearest_label
 from vision.garment.orientation import find_upright_rotation
 from vision.garment.parts import Bodice, Bottom, Shoe
@@ -85,7 +93,7 @@ def _normalize_layer(layer: Layer) -> Cutout:
     if symmetry < MIN_SYMMETRY:
         detail = f"outline symmetry {symmetry:.2f} is below MIN_SYMMETRY={MIN_SYMMETRY}"
         raise UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, detail)
-    return create_cutout(rotate_layer(layer, degrees))
+    return create_cutout(remove_hanger_hook(rotate_layer(layer, degrees)))
 
 
 def _detect_leg_style(cutout: Cutout) -> LegStyle:

@@ -11,7 +11,13 @@ from vision.garment import lengths
 from vision.garment.attributes import GarmentAttributes, Neckline, SleeveLength
 from vision.garment.cutout import Cutout
 from vision.garment.neckline import find_neck_opening
-from vision.garment.outline import find_column_extents, find_row_extents, mirror_points, smooth_sequence
+from vision.garment.outline import (
+    compute_arc_lengths,
+    find_column_extents,
+    find_row_extents,
+    mirror_points,
+    smooth_sequence,
+)
 from vision.garment.parts import Bodice
 from vision.garment.shoulders import find_shoulders
 from vision.garment.sleeves import SleeveCut, cut_sleeve
@@ -21,6 +27,7 @@ from vision.raster import dilate_mask, fill_polygon, keep_largest_component
 
 SIDE_EDGE_ROW_COUNT = 24
 MIN_CHEST_WIDTH_PIXELS = 80
+MIN_SLEEVE_AREA_RATIO = 0.4
 # The front continues this far under each sleeve, so that no gap opens along the seam.
 SEAM_OVERLAP_PIXELS = 5
 # Steepest narrowing per row that counts as the side of a garment; anything steeper is its hem.
@@ -54,6 +61,11 @@ def analyze_bodice(cutout: Cutout, category: Category, overrides: GarmentAttribu
 
     body_length = side_edges[0, -1, 1] - neck_points[:, 1].mean()
     hem_level = lengths.evaluate_curve(HEM_CURVES[category], body_length / chest_width)
+    cuff_position = _estimate_cuff_position(sleeve_cuts, chest_width, overrides.sleeve_length)
+    if cuff_position == 1:
+        # Long sleeves hide part of the chest, which makes the garment seem longer; they are the better ruler.
+        sleeve_lengths = body_length / max(cut.length for cut in sleeve_cuts)
+        hem_level = min(hem_level, lengths.evaluate_curve(lengths.LEVEL_BY_LONG_SLEEVE_LENGTHS, sleeve_lengths))
     bodice = Bodice(
         front=_fill_holes(cutout, body_region).extract_layer(front_region * (1 - opening_mask)),
         back_collar=cutout.extract_layer(dilate_mask(opening_mask, SEAM_OVERLAP_PIXELS)),
@@ -63,7 +75,7 @@ def analyze_bodice(cutout: Cutout, category: Category, overrides: GarmentAttribu
         side_edges=side_edges,
         hem_level=lengths.apply_override(lengths.HEM_LEVELS, hem_level, overrides.length),
         sleeves=tuple(cut.sleeve for cut in sleeve_cuts),
-        cuff_position=_estimate_cuff_position(sleeve_cuts, chest_width, overrides.sleeve_length),
+        cuff_position=cuff_position,
     )
     return bodice, opening.neckline
 
@@ -76,12 +88,15 @@ def _separate_sleeves(
     views = [(cutout, centre_x), (cutout.flip_horizontally(), cutout.width - 1 - centre_x)]
     may_hide_sleeves = category != Category.DRESS or override == SleeveLength.LONG
     underarms = [find_underarm(view, view_centre_x, may_hide_sleeves) for view, view_centre_x in views]
-    if underarms[0].has_sleeve != underarms[1].has_sleeve:
+    cuts = [cut_sleeve(view, underarm) for (view, _), underarm in zip(views, underarms, strict=True)]
+    areas = [cut.region.sum() if cut else 0 for cut in cuts]
+    if min(areas) < MIN_SLEEVE_AREA_RATIO * max(areas):
         # Sleeves come in pairs, so the side that shows one locates the other.
-        found_side = int(underarms[1].has_sleeve)
-        view, view_centre_x = views[1 - found_side]
-        underarms[1 - found_side] = underarms[found_side].transfer_to(view, view_centre_x - views[found_side][1])
-    left_cut, right_cut = (cut_sleeve(view, underarm) for (view, _), underarm in zip(views, underarms, strict=True))
+        missed_side, found_side = np.argsort(areas)
+        view, view_centre_x = views[missed_side]
+        underarms[missed_side] = underarms[found_side].transfer_to(view, view_centre_x - views[found_side][1])
+        cuts[missed_side] = cut_sleeve(view, underarms[missed_side])
+    left_cut, right_cut = cuts
     if left_cut and right_cut and override != SleeveLength.SLEEVELESS:
         sleeve_cuts = [left_cut, right_cut.flip_horizontally()]
     else:
@@ -122,6 +137,10 @@ def _trace_side_edges(body_region: np.ndarray, armpits: Points) -> Points:
 def _estimate_cuff_position(sleeve_cuts: list[SleeveCut], chest_width: float, override: SleeveLength | None) -> float:
     if not sleeve_cuts:
         return 0
-    sleeve_length = max(cut.length for cut in sleeve_cuts)
-    position = lengths.evaluate_curve(lengths.CUFF_POSITION_BY_CHEST_WIDTHS, sleeve_length / chest_width)
+    outer_length = max(cut.length for cut in sleeve_cuts)
+    inner_length = max(compute_arc_lengths(cut.sleeve.inner_edge)[-1] for cut in sleeve_cuts)
+    position = min(
+        lengths.evaluate_curve(lengths.CUFF_POSITION_BY_OUTER_EDGE, outer_length / chest_width),
+        lengths.evaluate_curve(lengths.CUFF_POSITION_BY_INNER_EDGE, inner_length / chest_width),
+    )
     return lengths.apply_override(lengths.CUFF_POSITIONS, position, override)

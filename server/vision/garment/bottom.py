@@ -52,7 +52,7 @@ def analyze_bottom(cutout: Cutout, leg_style: LegStyle, overrides: GarmentAttrib
     depths = compute_arc_lengths(tube.side_edges.mean(axis=0))
     rise = min(SKIRT_HIP_DEPTH_PER_WAIST_WIDTH * waist_width, 0.6 * depths[-1])
     hip_width = np.interp(rise, depths, np.linalg.norm(tube.side_edges[1] - tube.side_edges[0], axis=1))
-    hem_level = lengths.evaluate_curve(lengths.SKIRT_LEVEL_BY_WAIST_WIDTHS, cutout.bounds.shape[0] / waist_width)
+    hem_level = lengths.evaluate_curve(lengths.SKIRT_LEVEL_BY_HIP_WIDTHS, cutout.bounds.shape[0] / hip_width)
     return Bottom(
         (tube,), float(hip_width), rise, lengths.apply_override(lengths.HEM_LEVELS, hem_level, overrides.length)
     )

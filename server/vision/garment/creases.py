@@ -33,11 +33,11 @@ def trace_crease(strength: FloatArray, start: Points, end: Points, tolerances: F
     columns = np.arange(strength.shape[1])
     row_tolerances = np.interp(fractions, np.linspace(0, 1, len(tolerances)), tolerances)
     deviations = (columns - (start[0] + fractions * (end[0] - start[0]))[:, None]) / row_tolerances[:, None]
-    path = _find_cheapest_path(0.1 * deviations**2 + 0.1 * deviations**4 - strength[rows])
+    path = find_cheapest_path(0.1 * deviations**2 + 0.1 * deviations**4 - strength[rows])
     return np.column_stack([path, rows]).astype(float), float(strength[rows, path].mean())
 
 
-def _find_cheapest_path(costs: FloatArray) -> np.ndarray:
+def find_cheapest_path(costs: FloatArray) -> np.ndarray:
     """Return one column per row; consecutive columns differ by at most one."""
     step_costs = np.array([SIDESTEP_COST, 0, SIDESTEP_COST])
     totals = np.pad(costs, ((0, 0), (1, 1)), constant_values=np.inf)

@@ -7,6 +7,7 @@ import cv2
 import numpy as np
 
 from vision.arrays import FloatArray, Mask, RgbaImage
+from vision.garment.outline import find_row_extents
 from vision.layer import Box, Layer
 from vision.raster import blur_image, erode_mask, fill_unknown, resize_image, smoothstep
 
@@ -14,6 +15,8 @@ from vision.raster import blur_image, erode_mask, fill_unknown, resize_image, sm
 NORMALIZED_SIZE = 470
 MARGIN_PIXELS = 12
 FRINGE_PIXELS = 2.5
+MAX_HOOK_WIDTH_SHARE = 0.17
+MIN_HOOK_HEIGHT_PIXELS = 30
 # Added to the luminance before its logarithm, so that noise in black fabric does not count as contrast.
 LUMINANCE_OFFSET = 0.08
 
@@ -75,6 +78,15 @@ def scale_layer(layer: Layer, size: float) -> Layer:
     scale = size / np.sqrt(layer.alpha.sum())
     height, width = (max(1, round(extent * scale)) for extent in layer.box.shape)
     return Layer(resize_image(layer.pixels, (height, width)), Box(0, 0, width, height))
+
+
+def remove_hanger_hook(layer: Layer) -> Layer:
+    """Remove the narrow rows at the top of an upright garment."""
+    widths = np.ptp(find_row_extents(layer.alpha >= 0.5), axis=1)
+    first_row = np.argmax(widths > MAX_HOOK_WIDTH_SHARE * widths.max())
+    if first_row < MIN_HOOK_HEIGHT_PIXELS:
+        return layer
+    return layer.apply_mask(np.arange(len(widths))[:, None] >= first_row).trim_margins()
 
 
 def create_cutout(layer: Layer) -> Cutout:

@@ -6,31 +6,27 @@ Lengths are in half chest widths. A depth is measured down from the shoulder lin
 from dataclasses import dataclass
 from itertools import product
 
-import cv2
 import numpy as np
 
 from vision.arrays import FloatArray, Points
 from vision.garment.attributes import Neckline
-from vision.garment.cutout import LUMINANCE_OFFSET, Cutout
+from vision.garment.cutout import Cutout
+from vision.garment.neck_edges import compute_gradients, find_label, move_inside_neckband, score_curves, snap_to_edges
 from vision.garment.outline import find_column_extents
 from vision.garment.shoulders import Shoulders
-from vision.geometry import compute_normals
-from vision.raster import blur_image, sample_image
 
 TYPICAL_NECK_HALF_WIDTH = 0.4
-MIN_COLLAR_HEIGHT = 0.11
+MIN_COLLAR_HEIGHT = 0.075
 MIN_HOOD_HEIGHT = 0.46
 MIN_OUTLINE_DEPTH = 0.3
-MIN_LOW_NECKLINE_DEPTH = 0.48
-CURVE_OFFSETS = np.sin(np.linspace(-np.pi / 2, np.pi / 2, 41))
+CURVE_OFFSETS = np.sin(np.linspace(-1.2, 1.2, 41)) / np.sin(1.2)
 CENTRE_SHIFTS = np.linspace(-0.09, 0.09, 7)
 DEPTH_STEP = 0.015
 # Exponents of the curve 1 - |x| ** exponent: 1 is a V and 3 is a U.
 V_EXPONENTS = (1.0, 1.3, 1.7)
 U_EXPONENTS = (2.0, 2.5, 3.2)
-HALF_STRENGTH_GRADIENT = 0.012
-# Score bonus for an edge that is darker inside the opening, which lies in the shadow of the front.
-SHADOW_WEIGHT = 0.3
+# Score lost by a curve that leaves a label on the front.
+VISIBLE_LABEL_COST = 0.3
 
 
 @dataclass(frozen=True)
@@ -45,10 +41,10 @@ class SearchRange:
 
 
 SEARCH_RANGES = {
-    Neckline.CREW: SearchRange((0.26, 0.5), (0.12, 0.48), 0.27, U_EXPONENTS, depth_cost=0.5),
-    Neckline.SCOOP: SearchRange((0.36, 0.66), (0.3, 0.9), 0.5, U_EXPONENTS, depth_cost=0.2, base_cost=0.1),
-    Neckline.V_NECK: SearchRange((0.28, 0.55), (0.4, 1.1), 0.6, V_EXPONENTS, depth_cost=0.1, base_cost=0.08),
-    Neckline.COLLAR: SearchRange((0.22, 0.38), (0.02, 0.6), 0.2, (*V_EXPONENTS, 2.2), depth_cost=0.45),
+    Neckline.CREW: SearchRange((0.26, 0.56), (0.15, 0.48), 0.28, U_EXPONENTS, depth_cost=0.5),
+    Neckline.SCOOP: SearchRange((0.4, 0.78), (0.3, 0.9), 0.5, (2.2, 3.2, 9), depth_cost=0.2, base_cost=0.1),
+    Neckline.V_NECK: SearchRange((0.3, 0.72), (0.4, 1.4), 0.6, V_EXPONENTS, depth_cost=0.1, base_cost=0.08),
+    Neckline.COLLAR: SearchRange((0.2, 0.44), (0.02, 0.6), 0.2, (*V_EXPONENTS, 2.2), depth_cost=0.45),
     Neckline.HOOD: SearchRange((0.3, 0.46), (0.0, 0.35), 0.14, (1.3, 1.7, 2.2), depth_cost=0.6),
 }
 LAPEL_RANGE = SearchRange((0.24, 0.42), (0.7, 1.9), 1.3, (1.0, 1.3, 1.7), depth_cost=0.02, base_cost=0.02)
@@ -78,13 +74,19 @@ def find_neck_opening(
     ranges = [(neckline, SEARCH_RANGES[neckline]) for neckline in necklines]
     if may_have_lapels and Neckline.HOOD not in necklines:
         ranges.append((override or Neckline.V_NECK, LAPEL_RANGE))
-    gradients = _compute_gradients(cutout)
+    label = find_label(cutout, np.array([shoulders.centre_x, neck_y]), shoulders.half_width)
+    gradients = compute_gradients(cutout, label)
+    min_bottom_y = label.bottom if label else 0
     candidates = []
     for neckline, search_range in ranges:
         curves, costs = _generate_curves(search_range, shoulders, column_tops, neck_y)
-        scores = _score_curves(curves, gradients) - costs
-        candidates.append((scores.max(), NeckOpening(neckline, curves[scores.argmax()])))
-    return max(candidates, key=lambda candidate: candidate[0])[1]
+        costs += VISIBLE_LABEL_COST * (curves[..., 1].max(axis=1) < min_bottom_y)
+        scores = score_curves(curves, gradients) - costs
+        candidates.append((scores.max(), neckline, curves[scores.argmax()]))
+    _, neckline, curve = max(candidates, key=lambda candidate: candidate[0])
+    if neckline in (Neckline.CREW, Neckline.SCOOP):
+        curve = move_inside_neckband(curve, gradients, shoulders.half_width, min_bottom_y)
+    return NeckOpening(neckline, snap_to_edges(curve, gradients, shoulders.half_width))
 
 
 def _list_plausible_necklines(collar_height: float) -> list[Neckline]:
@@ -109,15 +111,6 @@ def _trace_outline_opening(column_tops: FloatArray, shoulders: Shoulders) -> Nec
     return NeckOpening(Neckline.V_NECK if is_pointed else Neckline.SCOOP, np.column_stack([columns, rows]))
 
 
-def _compute_gradients(cutout: Cutout) -> FloatArray:
-    """Return the gradient of log colour, (height, width, 2), with its magnitude compressed to 0..1."""
-    log_colour = blur_image(np.log(cutout.colour + LUMINANCE_OFFSET), 1.5)
-    gradients = np.stack([cv2.Sobel(log_colour, -1, *order, scale=1 / 8) for order in ((1, 0), (0, 1))], axis=-1)
-    gradient = gradients.mean(axis=2) * cutout.alpha[..., None]
-    magnitude = np.linalg.norm(gradient, axis=-1)
-    return gradient / (magnitude + HALF_STRENGTH_GRADIENT)[..., None]
-
-
 def _generate_curves(
     search_range: SearchRange, shoulders: Shoulders, column_tops: FloatArray, neck_y: float
 ) -> tuple[Points, FloatArray]:
@@ -136,12 +129,3 @@ def _generate_curves(
     rows = start_rows + (neck_y + depths * unit - start_rows) * (1 - np.abs(CURVE_OFFSETS) ** exponents)
     costs = search_range.base_cost + search_range.depth_cost * np.abs(depths - search_range.typical_depth)
     return np.stack([columns, rows], axis=-1), (costs + 0.5 * np.abs(shifts))[:, 0]
-
-
-def _score_curves(curves: Points, gradients: FloatArray) -> FloatArray:
-    """Return the mean edge strength along each curve, weighted towards its weaker half."""
-    inward_normals = compute_normals(np.gradient(curves, axis=1))
-    responses = (sample_image(gradients, curves) * inward_normals).sum(axis=-1)
-    strengths = np.abs(responses) - SHADOW_WEIGHT * responses
-    halves = np.stack([half.mean(axis=1) for half in np.array_split(strengths, 2, axis=1)])
-    return (halves.min(axis=0) + halves.mean(axis=0)) / 2

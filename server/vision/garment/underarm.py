@@ -8,7 +8,7 @@ import numpy as np
 from vision.arrays import FloatArray, Points
 from vision.garment.creases import compute_crease_strength, trace_crease
 from vision.garment.cutout import Cutout
-from vision.garment.outline import find_column_extents, find_row_extents, smooth_sequence, trace_contour
+from vision.garment.outline import find_row_extents, smooth_sequence, trace_contour
 from vision.geometry import normalize_vectors
 
 # Armpit depth below the middle of the shoulder line, per half width with and without the sleeve.
@@ -17,6 +17,10 @@ ARMPIT_DEPTH_PER_BODY_HALF_WIDTH = 1.15
 # Share of the outer half width that the body takes where a sleeve hangs against it.
 BODY_SHARE_AT_ARMPIT = 0.7
 BODY_SHARE_AT_HEM = 0.7
+# A row that is narrower than this share of the typical width belongs to a collar or hood.
+MIN_SHOULDER_WIDTH_SHARE = 0.58
+MAX_HOOD_WIDTH_SHARE = 0.8
+MAX_HOOD_HEIGHT_PER_HALF_WIDTH = 1.1
 NOTCH_SCALES_PIXELS = (10, 24, 48)
 MIN_NOTCH_SCORE = 0.27
 MIN_HIDDEN_SLEEVE_CREASE_STRENGTH = 0.2
@@ -44,7 +48,7 @@ class Underarm:
 def find_underarm(cutout: Cutout, centre_x: float, may_hide_sleeves: bool) -> Underarm:
     """`may_hide_sleeves` allows long sleeves that lie so close to the body that the outline does not show them."""
     half_widths = centre_x - find_row_extents(cutout.mask)[:, 0]
-    shoulder_y, armpit_y = _estimate_armhole_rows(cutout, centre_x, half_widths)
+    shoulder_y, armpit_y = _estimate_armhole_rows(cutout)
     notch = _find_notch(cutout, centre_x, half_widths, shoulder_y, armpit_y)
     if notch is not None:
         armpit_y = min(armpit_y, int(shoulder_y + ARMPIT_DEPTH_PER_BODY_HALF_WIDTH * (centre_x - notch[0])))
@@ -64,7 +68,7 @@ def find_underarm(cutout: Cutout, centre_x: float, may_hide_sleeves: bool) -> Un
 def find_sleeveless_underarm(cutout: Cutout, centre_x: float) -> Underarm:
     """The armpit of a sleeveless garment is the corner at which its outline stops widening quickly."""
     half_widths = centre_x - find_row_extents(cutout.mask)[:, 0]
-    shoulder_y, armpit_y = _estimate_armhole_rows(cutout, centre_x, half_widths)
+    shoulder_y, armpit_y = _estimate_armhole_rows(cutout)
     depth = armpit_y - shoulder_y
     last_row = min(shoulder_y + 2 * depth, (armpit_y + cutout.bounds.bottom) // 2)
     rows = np.arange(armpit_y, last_row + 1)
@@ -72,13 +76,16 @@ def find_sleeveless_underarm(cutout: Cutout, centre_x: float) -> Underarm:
     return Underarm(np.array([[centre_x - half_widths[row], row]]), has_sleeve=False)
 
 
-def _estimate_armhole_rows(cutout: Cutout, centre_x: float, half_widths: FloatArray) -> tuple[int, int]:
+def _estimate_armhole_rows(cutout: Cutout) -> tuple[int, int]:
     """Return the rows of the middle of the shoulder line and of the armpit, from proportions alone."""
     top, bottom = cutout.bounds.top, cutout.bounds.bottom
-    typical_half_width = np.median(half_widths[top + (bottom - top) // 8 : (top + bottom) // 2])
-    column_tops = find_column_extents(cutout.mask)[:, 0]
-    first_column, last_column = (int(centre_x - share * typical_half_width) for share in (0.9, 0.62))
-    shoulder_y = int(column_tops[max(first_column, 0) : last_column + 1].min())
+    height = bottom - top
+    half_widths = np.ptp(find_row_extents(cutout.mask), axis=1) / 2
+    typical_half_width = np.percentile(half_widths[top + height // 8 : top + height // 2], 70)
+    first_wide_row = top + int(np.argmax(half_widths[top:] > MAX_HOOD_WIDTH_SHARE * typical_half_width))
+    is_collar = half_widths[top:first_wide_row] < MIN_SHOULDER_WIDTH_SHARE * typical_half_width
+    is_collar[int(MAX_HOOD_HEIGHT_PER_HALF_WIDTH * typical_half_width) :] = False
+    shoulder_y = top + int(np.flatnonzero(is_collar).max(initial=0))
     rows = np.arange(shoulder_y, shoulder_y + int(0.65 * (bottom - shoulder_y)) + 1)
     reference_widths = np.maximum(half_widths[rows], typical_half_width)
     is_below_armpit = rows - shoulder_y >= ARMPIT_DEPTH_PER_OUTER_HALF_WIDTH * reference_widths
@@ -101,6 +108,9 @@ def _find_notch(
     depth = armpit_y - shoulder_y
     scores *= (offsets > 0.3 * half_widths[rows]) & (offsets > 0.3 * depth)
     scores *= (rows > shoulder_y + 0.4 * depth) & (rows < shoulder_y + 4.2 * depth)
+    # The wedge under a hood differs from one under a sleeve in that the garment is much wider below it.
+    widths_below = half_widths[np.minimum(rows + depth // 3, len(half_widths) - 1)]
+    scores *= widths_below < 1.25 * np.maximum.accumulate(half_widths)[rows]
     return contour[scores.argmax()] if scores.max() >= MIN_NOTCH_SCORE else None
 
 
