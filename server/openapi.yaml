@@ -515,7 +515,7 @@ paths:
         name: limit
         schema:
           type: integer
-          maximum: 48
+          maximum: 100
           minimum: 1
           default: 12
       - in: query
