@@ -14,8 +14,8 @@ OPAQUE_ALPHA = 255
 
 
 def rasterize_svg(path: Path) -> bytes:
-    """Return a PNG at the SVG's declared width and height."""
-    return bytes(resvg_py.svg_to_bytes(svg_string=path.read_text(encoding="utf-8"), skip_system_fonts=True))
+    """Return a PNG at the SVG's declared width and height. Image references are relative to path."""
+    return bytes(resvg_py.svg_to_bytes(svg_path=str(path), resources_dir=str(path.parent), skip_system_fonts=True))
 
 
 def read_sample_bytes(path: Path) -> bytes:
