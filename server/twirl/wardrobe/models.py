@@ -22,6 +22,7 @@ class DetectionStatus(models.TextChoices):
 
 class DetectionFailure(models.TextChoices):
     NO_GARMENT = "no_garment"
+    FLAGGED_CONTENT = "flagged_content"
     PROCESSING_ERROR = "processing_error"
 
 

@@ -1,9 +1,9 @@
-from django.db.models import Prefetch, QuerySet
+from django.db.models import Prefetch, Q, QuerySet
 
 from twirl.accounts.models import User
 from twirl.accounts.selectors import build_visibility_condition, list_reachable_users
 from twirl.media.models import Media
-from twirl.wardrobe.models import Garment, Outfit, OutfitItem
+from twirl.wardrobe.models import DetectionFailure, DetectionStatus, Garment, Outfit, OutfitItem
 
 
 def list_garments(owner: User) -> QuerySet[Garment]:
@@ -18,7 +18,12 @@ def list_wardrobe_owners(viewer: User) -> QuerySet[User]:
 
 
 def list_visible_garments(viewer: User) -> QuerySet[Garment]:
-    return Garment.objects.filter(user__in=list_wardrobe_owners(viewer)).select_related("photo")
+    """Return the garments that `viewer` can see. Another user's photo must have passed the content check."""
+    has_passed_check = (
+        Q(photo=None) | Q(photo__status=DetectionStatus.READY) | Q(photo__reason=DetectionFailure.NO_GARMENT)
+    )
+    garments = Garment.objects.filter(Q(user=viewer) | has_passed_check, user__in=list_wardrobe_owners(viewer))
+    return garments.select_related("photo")
 
 
 def get_garment_cutout(garment: Garment) -> Media | None:

@@ -1,7 +1,13 @@
+from typing import Any
+
 from rest_framework import serializers
 
 from twirl.media.responses import build_media_url
-from twirl.wardrobe.models import Garment
+from twirl.media.serializers import MediaUrlField
+from twirl.wardrobe.models import MAX_TAG_LENGTH, DetectionStatus, Garment, GarmentPhoto
+
+MAX_TAG_COUNT = 20
+MAX_PRICE_MINOR = 100_000_000
 
 
 def build_garment_image_url(garment: Garment, *, thumbnail: bool = False) -> str:
@@ -26,3 +32,67 @@ class GarmentSummarySerializer(serializers.ModelSerializer):
 
     def get_thumbnail_url(self, garment: Garment) -> str:
         return build_garment_image_url(garment, thumbnail=True)
+
+
+class GarmentSerializer(GarmentSummarySerializer):
+    is_detecting = serializers.SerializerMethodField()
+
+    class Meta:
+        model = Garment
+        fields = [
+            *GarmentSummarySerializer.Meta.fields,
+            "name",
+            "source",
+            "price_minor",
+            "tags",
+            "wear_count",
+            "last_worn_at",
+            "is_detecting",
+            "created_at",
+        ]
+
+    def get_is_detecting(self, garment: Garment) -> bool:
+        return garment.photo is not None and garment.photo.status == DetectionStatus.PENDING
+
+
+class GarmentUpdateSerializer(serializers.ModelSerializer):
+    photo_id = serializers.UUIDField(required=False)
+    price_minor = serializers.IntegerField(min_value=0, max_value=MAX_PRICE_MINOR, allow_null=True, required=False)
+    tags = serializers.ListField(
+        child=serializers.CharField(max_length=MAX_TAG_LENGTH), max_length=MAX_TAG_COUNT, required=False
+    )
+
+    class Meta:
+        model = Garment
+        fields = ["photo_id", "name", "brand", "category", "colour", "season", "price_minor", "tags"]
+
+    def validate_tags(self, tags: list[str]) -> list[str]:
+        return list(dict.fromkeys(tag.lower()[:MAX_TAG_LENGTH] for tag in tags))
+
+
+class GarmentCreateSerializer(GarmentUpdateSerializer):
+    id = serializers.UUIDField()
+    product_id = serializers.UUIDField(required=False)
+
+    class Meta:
+        model = Garment
+        fields = ["id", "product_id", *GarmentUpdateSerializer.Meta.fields]
+
+    def validate(self, attrs: dict[str, Any]) -> dict[str, Any]:
+        if ("photo_id" in attrs) == ("product_id" in attrs):
+            raise serializers.ValidationError({"photo_id": "Add a photo or scan a barcode."})
+        return attrs
+
+
+class GarmentPhotoCreateSerializer(serializers.Serializer):
+    id = serializers.UUIDField()
+    media_id = serializers.UUIDField()
+
+
+class GarmentPhotoSerializer(serializers.ModelSerializer):
+    cutout_url = MediaUrlField("/wardrobe/photos/{id}/cutout", "cutout_id", allow_null=True)
+    thumbnail_url = MediaUrlField("/wardrobe/photos/{id}/cutout", "cutout_id", thumbnail=True, allow_null=True)
+
+    class Meta:
+        model = GarmentPhoto
+        fields = ["id", "status", "reason", "cutout_url", "thumbnail_url", "category", "colour", "season", "brand"]

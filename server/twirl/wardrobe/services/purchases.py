@@ -25,4 +25,5 @@ def create_purchase_garment(*, user_id: UUID, product: Product, order_line_id: U
 
 
 def delete_purchase_garments(*, order_line_ids: Iterable[UUID]) -> None:
+    """Delete the garments of returned lines. A photo that the user gave one of them then expires as unsaved."""
     Garment.objects.filter(order_line_id__in=order_line_ids).delete()
