@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from twirl.earnings import views
+
+urlpatterns = [
+    path("earnings", views.BalanceView.as_view()),
+    path("earnings/commissions", views.CommissionListView.as_view()),
+    path("earnings/withdrawals", views.WithdrawalListView.as_view()),
+]

@@ -1,0 +1,26 @@
+from typing import Any
+
+from django.db.models.signals import pre_delete
+from django.dispatch import receiver
+
+from twirl.accounts.models import User
+from twirl.earnings.models import WithdrawalStatus
+from twirl.earnings.services.commissions import create_commissions, reverse_commissions
+from twirl.orders.models import Order, OrderLine
+from twirl.orders.signals import order_lines_refunded, order_paid
+
+
+@receiver(order_paid)
+def handle_order_paid(order: Order, **kwargs: Any) -> None:
+    create_commissions(order=order)
+
+
+@receiver(order_lines_refunded)
+def handle_lines_refunded(lines: list[OrderLine], **kwargs: Any) -> None:
+    reverse_commissions(lines=lines)
+
+
+@receiver(pre_delete, sender=User)
+def anonymize_withdrawals(instance: User, **kwargs: Any) -> None:
+    """A requested withdrawal is still owed, so it keeps its bank account until it is settled."""
+    instance.withdrawals.exclude(status=WithdrawalStatus.REQUESTED).update(iban_masked="")
