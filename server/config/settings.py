@@ -4,6 +4,7 @@ from pathlib import Path
 from typing import Any
 
 import environ
+from kombu import Queue
 
 from config.logging import build_logging_config
 
@@ -116,9 +117,13 @@ CELERY_BROKER_TRANSPORT_OPTIONS = {"socket_connect_timeout": 2, "max_retries": 0
 CELERY_BROKER_CONNECTION_MAX_RETRIES = None
 CELERY_TASK_DEFAULT_QUEUE = "default"
 # CPU-bound work has its own queues, so that it never delays mail, payments or alerts.
+CELERY_TASK_QUEUES = [Queue(name, routing_key=name) for name in ["default", "render", "analysis", "bulk"]]
 CELERY_TASK_ROUTES = {
     "twirl.tryon.tasks.render_job": {"queue": "render"},
     "twirl.tryon.tasks.analyze_avatar": {"queue": "analysis"},
+    "twirl.wardrobe.tasks.detect_garment_photo": {"queue": "analysis"},
+    "twirl.looks.tasks.check_look_media": {"queue": "analysis"},
+    "twirl.media.tasks.transcode_video": {"queue": "bulk"},
     "twirl.tryon.tasks.analyze_product": {"queue": "bulk"},
 }
 CELERY_TASK_IGNORE_RESULT = True

@@ -2,22 +2,17 @@
 
 import os
 
-from twirl.core.task_queue import Queue
+WORKER_OPTIONS = [
+    "--concurrency=2",
+    "--beat",
+    "--scheduler=celery.beat.Scheduler",
+    "--without-gossip",
+    "--without-mingle",
+]
 
 if __name__ == "__main__":
     os.environ.setdefault("DJANGO_SETTINGS_MODULE", "dev.settings")
     # Imported here because the module selects the production settings when the variable is unset.
     from config.celery import app
 
-    app.worker_main(
-        [
-            "--quiet",
-            "worker",
-            f"--queues={','.join(Queue)}",
-            "--concurrency=2",
-            "--beat",
-            "--scheduler=celery.beat.Scheduler",
-            "--without-gossip",
-            "--without-mingle",
-        ]
-    )
+    app.worker_main(["--quiet", "worker", *WORKER_OPTIONS])

@@ -3,7 +3,7 @@ from datetime import timedelta
 from celery import shared_task
 from django.utils import timezone
 
-from twirl.core.task_queue import Queue, periodic_task
+from twirl.core.task_queue import periodic_task
 from twirl.media import files, video_services
 from twirl.media.models import Media, MediaStatus
 
@@ -21,7 +21,7 @@ def delete_unattached_uploads() -> None:
     Media.objects.filter(is_attached=False, created_at__lt=timezone.now() - UNATTACHED_UPLOAD_LIFETIME).delete()
 
 
-@shared_task(queue=Queue.BULK, soft_time_limit=TRANSCODE_TIMEOUT.seconds)
+@shared_task(soft_time_limit=TRANSCODE_TIMEOUT.seconds)
 def transcode_video(media_id: str) -> None:
     video_services.transcode_video(media_id=media_id)
 

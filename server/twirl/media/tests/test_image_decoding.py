@@ -3,7 +3,7 @@ import struct
 
 import numpy as np
 import pytest
-from PIL import Image, ImageCms
+from PIL import ExifTags, Image, ImageCms
 
 from twirl.media.errors import MediaTooLargeError, UnreadableMediaError
 from twirl.media.images import decode_image, to_rgb_array
@@ -66,7 +66,7 @@ def test_display_p3_is_converted_to_srgb():
 
 def test_exif_orientation_is_applied():
     exif = Image.Exif()
-    exif[0x0112] = 6
+    exif[ExifTags.Base.Orientation] = 6
 
     image = decode_bytes(encode_image(Image.new("RGB", (800, 480)), exif=exif))
 
