@@ -3,15 +3,17 @@ from datetime import timedelta
 from celery import shared_task
 from django.utils import timezone
 
-from twirl.core.task_queue import Queue, periodic_task
+from twirl.core.task_queue import periodic_task
 from twirl.looks.models import Look, LookStatus
-from twirl.looks.services import publication
 
 CHECK_RETRY_INTERVAL = timedelta(minutes=2)
 
 
-@shared_task(queue=Queue.ANALYSIS)
+@shared_task
 def check_look_media(look_id: str) -> None:
+    # Imported here so that the API process does not load the classifier's runtime.
+    from twirl.looks.services import publication
+
     publication.check_look_media(look_id=look_id)
 
 
