@@ -10,6 +10,8 @@ import { QueryView } from './QueryView';
 
 type Props<Item> = Omit<ListProps<Item>, 'data'> & {
   query: CursorQuery<Item>;
+  /** Replaces the query's items, such as with a filtered copy. */
+  data?: Item[];
   skeleton: ReactNode;
   empty: ReactNode;
 };
