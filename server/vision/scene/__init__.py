@@ -1,0 +1,1 @@
+"""Backdrops, lighting and shadows around the dressed figure."""

@@ -1,0 +1,44 @@
+"""Lighting of the figure, in linear RGB."""
+
+import cv2
+import numpy as np
+
+from vision.arrays import FloatArray, Mask, RgbImage
+from vision.raster import blur_image, compute_inner_distance, resize_image
+from vision.scene.rigs import LightRig
+from vision.scene.srgb import decode_srgb, encode_srgb
+
+# Light varies smoothly, so it is computed at a fraction of the canvas resolution.
+REDUCTION_FACTOR = 4
+# Depth is this multiple of the square root of the distance to the outline, both in reduced pixels.
+INFLATION_SCALE = 4.5
+NORMAL_SIGMA_PIXELS = 2.0
+LIGHT_WRAP_SIGMA_PIXELS = 2.0
+LIGHT_WRAP_STRENGTH = 0.12
+
+
+def estimate_normals(alpha: Mask) -> FloatArray:
+    """Return unit normals (height, width, 3) of the inflated silhouette, in world coordinates."""
+    depth = blur_image(INFLATION_SCALE * np.sqrt(compute_inner_distance(alpha)), NORMAL_SIGMA_PIXELS)
+    downward_slope, rightward_slope = np.gradient(depth)
+    normals = np.dstack([-rightward_slope, downward_slope, np.ones_like(depth)])
+    return normals / np.linalg.norm(normals, axis=2, keepdims=True)
+
+
+def compute_light_gain(alpha: Mask, rig: LightRig) -> FloatArray:
+    reduced_shape = tuple(max(size // REDUCTION_FACTOR, 2) for size in alpha.shape)
+    incidence = np.maximum(estimate_normals(resize_image(alpha, reduced_shape)) @ rig.direction, 0)
+    gain = incidence[..., None] * rig.key + rig.ambient
+    return resize_image(gain.astype(np.float32), alpha.shape)
+
+
+def apply_light_gain(linear: FloatArray, gain: FloatArray) -> FloatArray:
+    """Multiply by `gain`. A gain above 1 rolls off towards white, so that pale fabric keeps its folds."""
+    return linear * gain / (1 + linear * np.maximum(gain - 1, 0))
+
+
+def relight_figure(colour: RgbImage, alpha: Mask, backdrop: RgbImage, rig: LightRig) -> RgbImage:
+    """Light `colour` with `rig`, and let the light of `backdrop`, which has the same shape, wrap around its edges."""
+    lit = apply_light_gain(decode_srgb(colour), compute_light_gain(alpha, rig))
+    wrap = LIGHT_WRAP_STRENGTH * (1 - blur_image(alpha, LIGHT_WRAP_SIGMA_PIXELS))
+    return encode_srgb(np.asarray(cv2.blendLinear(decode_srgb(backdrop), lit, wrap, 1 - wrap), np.float32))
