@@ -1,13 +1,13 @@
 """Geometry of the unclothed body, in canvas pixels. Pairs are ordered (image left, image right)."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from functools import cached_property
 
 import numpy as np
 from numpy.typing import ArrayLike
 
 from vision.arrays import FloatArray, Points
-from vision.geometry import compute_normals, interpolate_points
+from vision.geometry import compute_normals, interpolate_points, project_on_polyline
 
 SIDES = (0, 1)
 # Direction along x that leads away from the body's centre, by side.
@@ -15,13 +15,17 @@ OUTWARD_SIGNS = (-1, 1)
 # A position along a limb is 0 at the shoulder or hip, 0.5 at the elbow or knee and 1 at the wrist or ankle.
 LIMB_POSITIONS = np.linspace(0, 1, 33)
 # Half of the range of positions over which the centre line turns at the middle joint.
-JOINT_ROUNDING = 0.14
+JOINT_ROUNDING = 0.08
+# Positions of the polyline on which pixels are located: from above the shoulder or hip to beyond the fingers or toes.
+PROJECTION_POSITIONS = np.concatenate([[-0.5], 0.5 + JOINT_ROUNDING * np.linspace(-1, 1, 9), [1.8]])
 
 
 @dataclass(frozen=True)
 class Limb:
     joints: Points  # (3, 2): shoulder, elbow, wrist, or hip, knee, ankle
     radii: FloatArray  # half width of the bare limb at each of LIMB_POSITIONS
+    # Distance along the normal from the bones to the limb's centre, at each of LIMB_POSITIONS.
+    centre_offsets: FloatArray = field(default_factory=lambda: np.zeros_like(LIMB_POSITIONS))
 
     @cached_property
     def length(self) -> float:
@@ -29,19 +33,41 @@ class Limb:
 
     def compute_centres(self, positions: ArrayLike) -> Points:
         """Return points of the centre line, which is rounded at the middle joint and continues beyond 0 and 1."""
-        offsets = np.asarray(positions, float)[..., None] - 0.5
-        upper_bone, lower_bone = np.diff(self.joints, axis=0)
-        rounded = (np.clip(offsets, -JOINT_ROUNDING, JOINT_ROUNDING) + JOINT_ROUNDING) ** 2 / (4 * JOINT_ROUNDING)
-        return self.joints[1] + 2 * offsets * upper_bone + 2 * np.maximum(rounded, offsets) * (lower_bone - upper_bone)
+        return self.compute_points(positions, 0)
+
+    def compute_points(self, positions: ArrayLike, offsets: ArrayLike) -> Points:
+        """Return the points that lie `offsets` pixels along the normal from the centre line."""
+        distances = self._compute_centre_offsets(positions) + np.asarray(offsets)
+        return self._compute_bone_points(positions) + distances[..., None] * self.compute_normals(positions)
 
     def compute_normals(self, positions: ArrayLike) -> Points:
-        """Return unit normals of the centre line; they point to the image's right where the limb hangs down."""
-        positions = np.asarray(positions, float)
-        step = LIMB_POSITIONS[1]
-        return compute_normals(self.compute_centres(positions + step) - self.compute_centres(positions - step))
+        """Return unit normals of the bones; they point to the image's right where the limb hangs down."""
+        upper_bone, lower_bone = np.diff(self.joints, axis=0)
+        turn = np.clip((np.asarray(positions, float)[..., None] - 0.5) / (2 * JOINT_ROUNDING) + 0.5, 0, 1)
+        return compute_normals(upper_bone + turn * (lower_bone - upper_bone))
 
     def compute_radii(self, positions: ArrayLike) -> FloatArray:
         return np.interp(np.asarray(positions, float), LIMB_POSITIONS, self.radii)
+
+    def locate_points(self, points: Points) -> tuple[FloatArray, FloatArray]:
+        """Return the positions and offsets of `points`: the inverse of `compute_points`."""
+        vertices = self._compute_bone_points(PROJECTION_POSITIONS)
+        indices, distances = project_on_polyline(points, vertices)
+        positions = np.interp(indices, np.arange(len(vertices)), PROJECTION_POSITIONS)
+        segments = np.minimum(indices.astype(int), len(vertices) - 2)
+        products = (points - vertices[segments]) * compute_normals(np.diff(vertices, axis=0))[segments]
+        offsets = np.copysign(distances, products[..., 0] + products[..., 1])
+        return positions, offsets - self._compute_centre_offsets(positions)
+
+    def _compute_centre_offsets(self, positions: ArrayLike) -> FloatArray:
+        return np.interp(np.asarray(positions, float), LIMB_POSITIONS, self.centre_offsets)
+
+    def _compute_bone_points(self, positions: ArrayLike) -> Points:
+        from_middle = np.asarray(positions, float)[..., None] - 0.5
+        upper_bone, lower_bone = np.diff(self.joints, axis=0)
+        rounded = (np.clip(from_middle, -JOINT_ROUNDING, JOINT_ROUNDING) + JOINT_ROUNDING) ** 2 / (4 * JOINT_ROUNDING)
+        turn = np.maximum(rounded, from_middle)
+        return self.joints[1] + 2 * from_middle * upper_bone + 2 * turn * (lower_bone - upper_bone)
 
 
 @dataclass(frozen=True)

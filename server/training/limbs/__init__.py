@@ -1,0 +1,1 @@
+"""Trains vision/weights/limbs.npz, the shading of synthesised skin."""

@@ -1,0 +1,47 @@
+"""Builds every layer of the body from the parsed and measured photo."""
+
+import numpy as np
+
+from vision.avatar.arms import build_arm_parts
+from vision.avatar.clothes import build_original_clothes, find_hem_y
+from vision.avatar.head import build_back_hair, build_head, detect_headscarf, select_head
+from vision.avatar.legs import build_foot, build_leg
+from vision.avatar.regions import Region
+from vision.avatar.skin_samples import select_face_skin
+from vision.avatar.skin_surfaces import build_limb_surface, build_torso_surface
+from vision.avatar.skin_synthesis import paint_skin
+from vision.avatar.skin_tone import compute_mean_shading, measure_skin_tone
+from vision.avatar.subject import Subject
+from vision.body.limb_model import Surface
+from vision.body.parts import Body, OriginalOutfit
+from vision.body.shape import SIDES
+
+
+def assemble_body(subject: Subject) -> Body:
+    person, label_map, measurement = subject.person, subject.label_map, subject.measurement
+    shape, skin = measurement.shape, measurement.skin
+    torso = build_torso_surface(shape, measurement.neck)
+    arms = [build_limb_surface(Surface.ARM, shape.arms[side], side, shape.torso_length) for side in SIDES]
+    legs = [build_limb_surface(Surface.LEG, shape.legs[side], side, shape.torso_length) for side in SIDES]
+    tone = measure_skin_tone(person, select_face_skin(subject.figure), [torso, *arms], [skin.torso, *skin.arms])
+    outfit = OriginalOutfit(
+        is_one_piece=subject.is_one_piece,
+        upper_hem_y=find_hem_y(label_map == Region.UPPER, shape.waist_y),
+        lower_hem_y=find_hem_y(label_map == Region.LOWER, shape.crotch[1]),
+        has_headscarf=detect_headscarf(label_map, shape),
+    )
+    return Body(
+        shape=shape,
+        outfit=outfit,
+        head=build_head(
+            person, select_head(label_map, shape) & ~np.any([*skin.arms, *measurement.sleeves], axis=0), skin.torso
+        ),
+        back_hair=build_back_hair(person, label_map, shape),
+        torso=paint_skin(
+            person, skin.torso | subject.figure.face, torso, compute_mean_shading(torso), tone, shape.torso_length
+        ),
+        arms=tuple(build_arm_parts(person, measurement, arms[side], tone, side) for side in SIDES),
+        legs=tuple(build_leg(person, measurement, legs[side], tone, side) for side in SIDES),
+        feet=tuple(build_foot(person, measurement, side) for side in SIDES),
+        clothes=build_original_clothes(person, label_map, measurement),
+    )

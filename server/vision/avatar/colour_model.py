@@ -1,0 +1,43 @@
+"""Colour likelihoods, estimated from sample pixels of the same photo."""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+from scipy.ndimage import gaussian_filter
+
+from vision.arrays import FloatArray, Mask, RgbImage
+
+# The histogram's extent in CIELAB.
+LAB_MINIMUM = np.array([0, -48, -60], np.float32)
+LAB_BIN_SIZES = np.array([3.2, 2.5, 2.5], np.float32)
+BIN_COUNTS = (32, 48, 56)
+# Kernel sigmas in bins. The wide kernel covers shades that the samples lack.
+NARROW_SIGMAS = (0.9, 0.6, 0.6)
+WIDE_SIGMAS = (3.5, 1.6, 1.6)
+WIDE_KERNEL_WEIGHT = 0.15
+MIN_LIKELIHOOD = 2e-7
+
+
+def convert_to_lab(image: RgbImage) -> FloatArray:
+    return np.asarray(cv2.cvtColor(image.astype(np.float32) / 255, cv2.COLOR_RGB2Lab), np.float32)
+
+
+@dataclass(frozen=True)
+class ColourIndex:
+    """The CIELAB histogram bin of each pixel of an image."""
+
+    bins: np.ndarray
+
+    @classmethod
+    def from_lab(cls, lab_image: FloatArray) -> "ColourIndex":
+        coordinates = ((lab_image - LAB_MINIMUM) / LAB_BIN_SIZES).astype(np.intp)
+        return cls(np.ravel_multi_index(tuple(np.moveaxis(coordinates, -1, 0)), BIN_COUNTS, mode="clip"))
+
+    def compute_likelihood(self, samples: np.ndarray) -> Mask:
+        """Return each pixel's kernel density under the colours of the boolean mask `samples`."""
+        counts = np.bincount(self.bins[samples], minlength=np.prod(BIN_COUNTS)).reshape(BIN_COUNTS)
+        histogram = (counts / max(counts.sum(), 1)).astype(np.float32)
+        density = (1 - WIDE_KERNEL_WEIGHT) * gaussian_filter(histogram, NARROW_SIGMAS, truncate=3)
+        density += WIDE_KERNEL_WEIGHT * gaussian_filter(histogram, WIDE_SIGMAS, truncate=3)
+        return (density + MIN_LIKELIHOOD).ravel()[self.bins]

@@ -1,0 +1,146 @@
+"""Fits a bare arm or leg to the photo: exactly where it shows skin, and by average proportions under clothes."""
+
+from dataclasses import dataclass
+
+import numpy as np
+from scipy.interpolate import PchipInterpolator
+from scipy.ndimage import binary_erosion
+
+from vision.arrays import FloatArray, Points
+from vision.avatar.profiles import find_central_runs, fit_smooth_curve
+from vision.body.shape import LIMB_POSITIONS, Limb
+from vision.raster import sample_image
+
+# Lengths are in torso lengths.
+SEARCH_RADIUS = 0.34
+MAX_CENTRE_ERROR = 0.07
+CLOTH_EASE = 0.012
+# Measured widths outside these multiples of the expected width belong to something else.
+BARE_WIDTH_RANGE = (0.62, 1.7)
+MAX_CLOTHED_WIDTH = 1.9
+CLOTHED_GIRTH_RANGE = (0.85, 1.15)
+MIN_SAMPLE_COUNT = 5
+# Least-squares weights, relative to that of a bare cross-section.
+CLOTHED_WEIGHT = 0.3
+SINGLE_EDGE_WEIGHT = 0.04
+LANDMARK_WEIGHT = 0.15
+TEMPLATE_WEIGHT = 0.04
+STIFFNESS = 1.5
+
+
+@dataclass(frozen=True)
+class LimbTemplate:
+    """An average limb at LIMB_POSITIONS."""
+
+    radii: FloatArray
+    centre_offsets: FloatArray
+
+    @classmethod
+    def from_knots(cls, knots: list[tuple[float, float, float]]) -> "LimbTemplate":
+        """Each knot is a position, a radius and an offset of the centre away from the body."""
+        table = np.array(knots)
+        return cls(*PchipInterpolator(table[:, 0], table[:, 1:])(LIMB_POSITIONS).T)
+
+    def scale(self, factor: float | FloatArray, outward_sign: int) -> "LimbTemplate":
+        return LimbTemplate(self.radii * factor, self.centre_offsets * factor * outward_sign)
+
+
+ARM_TEMPLATE = LimbTemplate.from_knots(
+    [
+        (0.0, 0.094, 0.0),
+        (0.1, 0.1, 0.005),
+        (0.28, 0.091, 0.0),
+        (0.47, 0.079, -0.002),
+        (0.62, 0.082, 0.004),
+        (0.82, 0.061, 0.001),
+        (0.96, 0.048, 0.0),
+        (1.0, 0.048, 0.0),
+    ]
+)
+LEG_TEMPLATE = LimbTemplate.from_knots(
+    [
+        (0.0, 0.165, 0.0),
+        (0.13, 0.167, 0.002),
+        (0.3, 0.142, 0.003),
+        (0.45, 0.106, -0.003),
+        (0.51, 0.101, -0.004),
+        (0.57, 0.095, 0.003),
+        (0.68, 0.103, 0.009),
+        (0.83, 0.073, 0.005),
+        (0.94, 0.055, 0.0),
+        (1.0, 0.059, 0.0),
+    ]
+)
+
+
+@dataclass(frozen=True)
+class CrossSections:
+    """Left and right edges along the normal at each of LIMB_POSITIONS, (n, 2); NaN where not seen."""
+
+    bare: FloatArray
+    clothed: FloatArray
+
+
+def fit_limb(
+    joints: Points, template: LimbTemplate, skin: np.ndarray, silhouette: np.ndarray, torso_length: float
+) -> Limb:
+    """`template` is in pixels, and `skin` is this limb's own. The first joint stays where it is."""
+    limb = Limb(joints, template.radii)
+    sections = _measure_sections(limb, skin, silhouette, torso_length)
+    limb = Limb(_centre_joints(limb, sections, template, torso_length), template.radii)
+    sections = _measure_sections(limb, skin, silhouette, torso_length)
+
+    offsets = sections.bare.mean(axis=1) - template.centre_offsets
+    offsets = fit_smooth_curve(np.nan_to_num(offsets), np.where(np.isnan(offsets), TEMPLATE_WEIGHT, 1), STIFFNESS)
+    return Limb(limb.joints, _fit_radii(sections, template, torso_length), template.centre_offsets + offsets)
+
+
+def _measure_sections(limb: Limb, skin: np.ndarray, silhouette: np.ndarray, torso_length: float) -> CrossSections:
+    reach = round(SEARCH_RADIUS * torso_length)
+    grid = limb.compute_points(LIMB_POSITIONS[:, None], np.arange(-reach, reach + 1))
+    bare, clothed = (
+        find_central_runs(sample_image(mask.astype(np.float32), grid) > 0.5, MAX_CENTRE_ERROR * torso_length)
+        for mask in (skin, silhouette)
+    )
+    width_ratios = np.diff(bare)[:, 0] / (2 * limb.radii)
+    # The section next to a slanted hem is only partly bare.
+    is_bare = binary_erosion(
+        (width_ratios > BARE_WIDTH_RANGE[0]) & (width_ratios < BARE_WIDTH_RANGE[1]), border_value=1
+    )
+    bare[~is_bare] = np.nan
+    max_extents = MAX_CLOTHED_WIDTH * np.maximum(limb.radii, np.median(limb.radii))
+    clothed[is_bare[:, None] | (np.abs(clothed) > max_extents[:, None])] = np.nan
+    return CrossSections(bare, clothed)
+
+
+def _centre_joints(limb: Limb, sections: CrossSections, template: LimbTemplate, torso_length: float) -> Points:
+    """Move the middle and end joints sideways to the centre of what the photo shows."""
+    extents = _fit_radii(sections, template, torso_length) + 2 * CLOTH_EASE * torso_length
+    estimates = (
+        (sections.bare.mean(axis=1), 1.0),
+        (sections.clothed.mean(axis=1), CLOTHED_WEIGHT),
+        (sections.clothed[:, 0] + extents, SINGLE_EDGE_WEIGHT),
+        (sections.clothed[:, 1] - extents, SINGLE_EDGE_WEIGHT),
+    )
+    influence = np.column_stack([np.interp(LIMB_POSITIONS, [0, 0.5, 1], unit) for unit in np.eye(3)[1:]])
+    normal_matrix, right_side = LANDMARK_WEIGHT * np.eye(2), np.zeros(2)
+    for centres, weight in estimates:
+        is_seen = ~np.isnan(centres)
+        normal_matrix += weight * influence[is_seen].T @ influence[is_seen]
+        right_side += weight * influence[is_seen].T @ (centres - template.centre_offsets)[is_seen]
+    shifts = np.concatenate([[0], np.linalg.solve(normal_matrix, right_side)])
+    return limb.joints + shifts[:, None] * limb.compute_normals([0, 0.5, 1])
+
+
+def _fit_radii(sections: CrossSections, template: LimbTemplate, torso_length: float) -> FloatArray:
+    bare_ratios = np.diff(sections.bare)[:, 0] / 2 / template.radii
+    clothed_ratios = (np.diff(sections.clothed)[:, 0] / 2 - CLOTH_EASE * torso_length) / template.radii
+    is_bare = ~np.isnan(bare_ratios)
+    girth = 1.0
+    if is_bare.sum() >= MIN_SAMPLE_COUNT:
+        girth = float(np.nanmedian(bare_ratios))
+    elif np.isfinite(clothed_ratios).sum() >= MIN_SAMPLE_COUNT:
+        # Clothes are tightest where they say most about the limb.
+        girth = float(np.clip(np.nanpercentile(clothed_ratios, 15), *CLOTHED_GIRTH_RANGE))
+    ratios = np.where(is_bare, bare_ratios, np.interp(LIMB_POSITIONS, [0, 0.3], [1, girth]))
+    return template.radii * fit_smooth_curve(ratios, np.where(is_bare, 1, TEMPLATE_WEIGHT), STIFFNESS)

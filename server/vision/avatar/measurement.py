@@ -1,0 +1,143 @@
+"""Estimates the shape of the body under the clothes."""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+from scipy.ndimage import gaussian_filter1d
+
+from vision.arrays import FloatArray, Points
+from vision.avatar.figure import Figure
+from vision.avatar.landmarks import FOOT_JOINTS, LEG_JOINTS, Joint
+from vision.avatar.limb_fitting import ARM_TEMPLATE, LEG_TEMPLATE, fit_limb
+from vision.avatar.ownership import SkinMasks, divide_skin, find_sleeve
+from vision.avatar.regions import Region
+from vision.avatar.shoulders import Neck, locate_shoulder_joint, measure_neck, trace_shoulder_line
+from vision.avatar.torso_outline import WAIST_LEVEL, estimate_torso_edges
+from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, BodyShape, Foot, Limb
+from vision.geometry import compute_distance, interpolate_points, normalize_vectors
+from vision.layer import CANVAS_HEIGHT
+
+# Lengths are in torso lengths.
+AVERAGE_SHOULDER_SPAN = 0.67
+NOTCH_BELOW_NECK_BASE = 0.1
+WRIST_ABOVE_CUFF = 0.02
+CUFF_BAND = 0.05
+FOOT_REACH = 0.2
+
+
+@dataclass(frozen=True)
+class Measurement:
+    """The body's shape, and the pixels of the photo that belong to each of its parts."""
+
+    shape: BodyShape
+    neck: Neck
+    skin: SkinMasks
+    sleeves: tuple[np.ndarray, ...]
+    feet: tuple[np.ndarray, ...]
+
+
+def measure_body(figure: Figure, label_map: np.ndarray) -> Measurement:
+    landmarks, torso_length = figure.landmarks, figure.landmarks.torso_length
+    skin = divide_skin(figure, label_map)
+    neck = measure_neck(label_map, landmarks)
+    arms = tuple(_fit_arm(figure, label_map, skin.arms[side], side) for side in SIDES)
+    sleeves = tuple(find_sleeve(figure, label_map, arms[side], side) for side in SIDES)
+    shoulder_lines = np.array(
+        [
+            trace_shoulder_line(label_map, neck, arm.joints[0], arm.radii[0], side, torso_length)
+            for side, arm in enumerate(arms)
+        ]
+    )
+    girth = float(np.median([arm.radii / ARM_TEMPLATE.radii for arm in arms])) / _estimate_arm_scale(figure)
+    rows, edges = estimate_torso_edges(figure, label_map, np.any([*sleeves, *skin.arms], axis=0), girth)
+    hip_edges = interpolate_points(landmarks.get_centre(Joint.HIP)[1], rows, edges)
+    legs = tuple(_fit_leg(figure, skin.legs[side], hip_edges, side) for side in SIDES)
+    feet = _select_feet(figure, label_map)
+    shape = BodyShape(
+        torso_length=torso_length,
+        face_outline=landmarks.face_outline,
+        chin=landmarks.chin,
+        sternal_notch=shoulder_lines[:, 0].mean(axis=0) + np.array([0, NOTCH_BELOW_NECK_BASE * torso_length]),
+        shoulder_lines=shoulder_lines,
+        armpits=np.column_stack([edges[0], np.full(2, rows[0])]),
+        row_edges=_extend_edges(rows, edges, shoulder_lines[:, -1], legs),
+        waist_y=float(landmarks.get_centre(Joint.SHOULDER)[1] + WAIST_LEVEL * torso_length),
+        crotch=np.array([edges[-1].mean(), rows[-1]]),
+        arms=arms,
+        legs=legs,
+        feet=tuple(_describe_foot(figure, feet[side], side) for side in SIDES),
+    )
+    return Measurement(shape, neck, skin, sleeves, feet)
+
+
+def _estimate_arm_scale(figure: Figure) -> float:
+    """Return the factor from ARM_TEMPLATE to pixels: broad shoulders go with thick arms."""
+    shoulder_span = compute_distance(*figure.landmarks.get_pair(Joint.SHOULDER))
+    return max(shoulder_span / AVERAGE_SHOULDER_SPAN, 0.88 * figure.landmarks.torso_length)
+
+
+def _fit_arm(figure: Figure, label_map: np.ndarray, skin: np.ndarray, side: int) -> Limb:
+    landmarks = figure.landmarks
+    template = ARM_TEMPLATE.scale(_estimate_arm_scale(figure), OUTWARD_SIGNS[side])
+    shoulder = locate_shoulder_joint(label_map, landmarks, side, template.radii[0])
+    joints = np.array([shoulder, landmarks.get_arm(side)[1], landmarks.get_arm(side)[2]])
+    arm = fit_limb(joints, template, skin, figure.silhouette, landmarks.torso_length)
+    return Limb(np.vstack([arm.joints[:2], _locate_wrist(figure, arm, skin)]), arm.radii, arm.centre_offsets)
+
+
+def _locate_wrist(figure: Figure, arm: Limb, skin: np.ndarray) -> Points:
+    """Under a cuff, put the wrist just behind the visible hand, so that a new forearm joins it."""
+    torso_length, wrist = figure.landmarks.torso_length, arm.joints[2]
+    points = np.argwhere(skin)[:, ::-1]
+    points = points[np.linalg.norm(points - wrist, axis=1) < 0.3 * torso_length]
+    direction = normalize_vectors(wrist - arm.joints[1])
+    advances = (points - wrist) @ direction / torso_length
+    if len(points) < 0.01 * torso_length**2 or (cuff := np.percentile(advances, 1)) < -0.12:
+        return wrist
+    opening = points[advances < cuff + CUFF_BAND].mean(axis=0)
+    return (
+        opening
+        - np.clip(
+            (opening - wrist) @ direction, -CUFF_BAND * torso_length, (CUFF_BAND / 2 + WRIST_ABOVE_CUFF) * torso_length
+        )
+        * direction
+    )
+
+
+def _fit_leg(figure: Figure, skin: np.ndarray, hip_edges: FloatArray, side: int) -> Limb:
+    """The two thighs together are as wide as the hips; the ankles depend less on that width."""
+    torso_length = figure.landmarks.torso_length
+    thigh_radius = (hip_edges[1] - hip_edges[0]) / 4
+    joints = figure.landmarks.get_chain(LEG_JOINTS, side)
+    joints[0, 0] = hip_edges[side] - OUTWARD_SIGNS[side] * thigh_radius
+    thigh_scale = thigh_radius / LEG_TEMPLATE.radii[0]
+    scales = np.interp(LIMB_POSITIONS, [0, 1], [thigh_scale, (thigh_scale + _estimate_arm_scale(figure)) / 2])
+    return fit_limb(joints, LEG_TEMPLATE.scale(scales, OUTWARD_SIGNS[side]), skin, figure.silhouette, torso_length)
+
+
+def _extend_edges(rows: np.ndarray, edges: FloatArray, shoulder_tips: Points, legs: tuple[Limb, ...]) -> FloatArray:
+    """Continue the torso's edges up to the shoulder tips and down the outside of the legs."""
+    columns = []
+    for side, leg in enumerate(legs):
+        leg_edge = leg.compute_points(LIMB_POSITIONS, OUTWARD_SIGNS[side] * leg.radii)
+        leg_edge = leg_edge[leg_edge[:, 1] > rows[-1] + leg.radii[0]]
+        outline = np.vstack([shoulder_tips[side], np.column_stack([edges[:, side], rows]), leg_edge])
+        columns.append(np.interp(np.arange(CANVAS_HEIGHT), np.maximum.accumulate(outline[:, 1]), outline[:, 0]))
+    return np.sort(gaussian_filter1d(np.column_stack(columns), 2, axis=0), axis=1)
+
+
+def _select_feet(figure: Figure, label_map: np.ndarray) -> tuple[np.ndarray, ...]:
+    """Return the shoe and the skin of each foot and lower leg."""
+    chains = [figure.landmarks.get_chain((Joint.KNEE, *FOOT_JOINTS), side) for side in SIDES]
+    distances = [figure.compute_distance_to(figure.select_stroke(chain, 0.01)) for chain in chains]
+    below_knees = figure.levels > figure.convert_to_level(figure.landmarks.get_centre(Joint.KNEE)[1])
+    is_foot = np.isin(label_map, (Region.SHOES, Region.SKIN)) & below_knees
+    return tuple(is_foot & (distances[side] <= np.minimum(distances[1 - side], FOOT_REACH)) for side in SIDES)
+
+
+def _describe_foot(figure: Figure, mask: np.ndarray, side: int) -> Foot:
+    ankle, heel, toe = figure.landmarks.get_chain(FOOT_JOINTS, side)
+    points = np.argwhere(mask & (figure.levels > figure.convert_to_level(ankle[1])))[:, ::-1]
+    outline = cv2.convexHull(np.array(points if len(points) > 2 else [ankle, heel, toe], np.float32))
+    return Foot(heel, toe, outline[:, 0].astype(float))

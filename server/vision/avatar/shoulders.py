@@ -1,0 +1,96 @@
+"""Locates the bare neck and shoulders under collars, hoods and hair."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from vision.arrays import Points
+from vision.avatar.landmarks import Joint, Landmarks
+from vision.avatar.profiles import find_central_runs
+from vision.avatar.regions import Region
+from vision.body.shape import OUTWARD_SIGNS
+from vision.geometry import rotate_vectors
+from vision.raster import sample_image
+
+# In face widths.
+NECK_RADIUS_RANGE = (0.32, 0.54)
+AVERAGE_NECK_RADIUS = 0.385
+# Lengths are in torso lengths.
+CLOTH_THICKNESS = 0.012
+MAX_RAY_LENGTH = 0.3
+MAX_JOINT_SHIFT = 0.045
+NECK_BASE_FLARE = 0.018
+# Rise over run of the line from the shoulder tip to the neck.
+SHOULDER_SLOPE_RANGE = (0.28, 0.5)
+AVERAGE_SHOULDER_SLOPE = 0.36
+# Angles from straight up at the shoulder joint, in radians.
+TIP_ANGLE = 0.45
+RAY_ANGLES = np.linspace(0.1, 1.4, 6)
+SHOULDER_LINE_POINT_COUNT = 9
+UPWARD = np.array([0.0, -1.0])
+
+
+@dataclass(frozen=True)
+class Neck:
+    centre: Points  # (2,), level with the chin
+    radius: float
+
+
+def measure_neck(label_map: np.ndarray, landmarks: Landmarks) -> Neck:
+    face_width = landmarks.face_width
+    centre_x = (
+        landmarks.face_outline[:, 0].mean()
+        + landmarks.get_centre(Joint.EAR)[0]
+        + landmarks.get_centre(Joint.SHOULDER)[0]
+    ) / 3
+    centre = np.array([centre_x, landmarks.chin[1]])
+    reach = round(face_width)
+    grid = centre + np.stack(np.meshgrid(np.arange(-reach, reach + 1), np.arange(-reach // 8, reach // 8)), axis=-1)
+    is_skin = sample_image(np.isin(label_map, (Region.SKIN, Region.FACE)).astype(np.float32), grid) > 0.5
+    edges = find_central_runs(is_skin, face_width / 4)
+    radii = np.diff(edges)[:, 0] / 2
+    is_plausible = (radii > NECK_RADIUS_RANGE[0] * face_width) & (radii < NECK_RADIUS_RANGE[1] * face_width)
+    if is_plausible.mean() < 0.25:
+        return Neck(centre, AVERAGE_NECK_RADIUS * face_width)
+    centre[0] += np.median(edges[is_plausible].mean(axis=1))
+    return Neck(centre, float(np.median(radii[is_plausible])))
+
+
+def locate_shoulder_joint(label_map: np.ndarray, landmarks: Landmarks, side: int, radius: float) -> Points:
+    """Return the centre of a deltoid of `radius` pixels that touches the outline of the shoulder from inside."""
+    torso_length = landmarks.torso_length
+    landmark = landmarks.get_pair(Joint.SHOULDER)[side]
+    directions = np.array([rotate_vectors(UPWARD, -OUTWARD_SIGNS[side] * angle) for angle in RAY_ANGLES])
+    distances = np.array([_measure_to_outline(label_map, landmark, ray, torso_length) for ray in directions])
+    is_seen = ~np.isnan(distances)
+    # A ridge term keeps the landmark where hair hides the outline.
+    normal_matrix = directions[is_seen].T @ directions[is_seen] + 0.2 * np.eye(2)
+    shift = np.linalg.solve(normal_matrix, directions[is_seen].T @ (distances[is_seen] - radius))
+    outward_shift = np.clip(shift[0] * OUTWARD_SIGNS[side] / torso_length, -MAX_JOINT_SHIFT, MAX_JOINT_SHIFT / 4)
+    downward_shift = np.clip(shift[1] / torso_length, -MAX_JOINT_SHIFT / 4, MAX_JOINT_SHIFT)
+    return landmark + np.array([outward_shift * OUTWARD_SIGNS[side], downward_shift]) * torso_length
+
+
+def trace_shoulder_line(
+    label_map: np.ndarray, neck: Neck, joint: Points, radius: float, side: int, torso_length: float
+) -> Points:
+    """Return the top of the shoulder, from the base of the neck to the deltoid of `radius` around `joint`."""
+    sign = OUTWARD_SIGNS[side]
+    tip = joint + radius * rotate_vectors(UPWARD, -sign * TIP_ANGLE)
+    run = max(sign * (tip[0] - neck.centre[0]) - neck.radius - NECK_BASE_FLARE * torso_length, radius)
+    below_middle = np.array([tip[0] - sign * run / 2, joint[1]])
+    rise = _measure_to_outline(label_map, below_middle, UPWARD, torso_length) - (joint[1] - tip[1])
+    slope = AVERAGE_SHOULDER_SLOPE if np.isnan(rise) else np.clip(2 * rise / run, *SHOULDER_SLOPE_RANGE)
+    shares = np.linspace(1, 0, SHOULDER_LINE_POINT_COUNT)
+    # The trapezius steepens towards the neck.
+    return tip - np.column_stack([sign * run * shares, slope * run * (shares + 0.2 * shares**4)])
+
+
+def _measure_to_outline(label_map: np.ndarray, start: Points, direction: Points, torso_length: float) -> float:
+    """Return the distance from `start` to the bare outline, or NaN if the head or hair hides it."""
+    points = np.round(start + np.arange(MAX_RAY_LENGTH * torso_length)[:, None] * direction)
+    labels = sample_image(label_map, points[None])[0]
+    exits = np.flatnonzero(np.isin(labels, (Region.BACKGROUND, Region.HAIR, Region.FACE)))
+    if len(exits) == 0 or labels[exits[0]] != Region.BACKGROUND:
+        return np.nan
+    return float(exits[0] - CLOTH_THICKNESS * torso_length * (labels[exits[0] - 1] != Region.SKIN))

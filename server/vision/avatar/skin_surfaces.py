@@ -1,0 +1,113 @@
+"""Outlines and texture coordinates of the bare torso, arms and legs. Training and analysis share them."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from vision.arrays import FloatArray, Mask, Points
+from vision.avatar.shoulders import Neck
+from vision.body.limb_model import Surface
+from vision.body.shape import OUTWARD_SIGNS, SIDES, BodyShape, Limb
+from vision.geometry import compute_normals, rotate_vectors
+from vision.layer import CANVAS, Box
+from vision.raster import blur_image, fill_polygon, smoothstep
+
+# Positions along a limb at the top and bottom of its texture.
+LIMB_TEXTURE_RANGE = (-0.1, 1.15)
+# Lengths are in torso lengths.
+HAND_REACH = 0.48
+NECK_TOP_ABOVE_CHIN = 0.16
+NECK_FILLET = 0.05
+TORSO_BELOW_WAIST = 0.25
+# Left, top, width and height of the hand's texture, from the wrist, across and along the hand.
+HAND_TEXTURE_BOUNDS = (-0.15, -0.08, 0.3, 0.5)
+# Texture v at the top of the neck, the chin, the sternal notch, the armpits and the waist.
+TORSO_TEXTURE_ROWS = (0.0, 0.17, 0.42, 0.8, 1.0)
+# Distance in texture u from the middle to the side of the neck and to the shoulder joint.
+TORSO_TEXTURE_COLUMNS = (0.17, 0.42)
+# Angles in radians from straight up at which the torso's outline follows the deltoid.
+DELTOID_ANGLES = np.linspace(0.6, 2.2, 8)
+
+
+@dataclass(frozen=True)
+class SkinSurface:
+    surface: Surface
+    box: Box
+    alpha: Mask
+    texture_points: Points  # (height, width, 2)
+    # From -1 where the skin faces the image's left to 1 where it faces right.
+    facing: FloatArray
+
+    @property
+    def positions(self) -> FloatArray:
+        """Positions along a limb."""
+        start, end = LIMB_TEXTURE_RANGE
+        return start + (end - start) * self.texture_points[..., 1]
+
+
+def build_limb_surface(surface: Surface, limb: Limb, side: int, torso_length: float) -> SkinSurface:
+    """Return the limb as an endless tube. Texture u runs from its inner edge to its outer edge."""
+    box = Box.from_points(limb.joints, 1.3 * limb.radii.max())
+    if surface is Surface.ARM:
+        box = box.union(Box.from_points(limb.joints[2], HAND_REACH * torso_length))
+    box = box.intersect(CANVAS)
+    positions, offsets = limb.locate_points(box.create_grid())
+    radii = limb.compute_radii(positions)
+    facing = np.clip(offsets / radii, -1, 1).astype(np.float32)
+    start, end = LIMB_TEXTURE_RANGE
+    texture_points = np.dstack([(facing * OUTWARD_SIGNS[side] + 1) / 2, (positions - start) / (end - start)])
+    return SkinSurface(
+        surface, box, smoothstep(-0.7, 1.3, radii - np.abs(offsets)), texture_points.astype(np.float32), facing
+    )
+
+
+def compute_hand_texture_points(
+    points: Points, wrist: Points, direction: Points, side: int, torso_length: float
+) -> Points:
+    axes = np.column_stack([OUTWARD_SIGNS[side] * compute_normals(direction), direction])
+    return ((points - wrist) @ axes / torso_length - HAND_TEXTURE_BOUNDS[:2]) / HAND_TEXTURE_BOUNDS[2:]
+
+
+def build_torso_surface(shape: BodyShape, neck: Neck) -> SkinSurface:
+    neck_top = shape.chin[1] - NECK_TOP_ABOVE_CHIN * shape.torso_length
+    left, right = (_trace_torso_side(shape, neck, neck_top, side) for side in SIDES)
+    outline = np.vstack([left, right[::-1]])
+    box = Box.from_points(outline, 4).intersect(CANVAS)
+    alpha = smoothstep(0.4, 0.8, blur_image(fill_polygon(outline - box.origin, box.shape), 1.8))
+
+    columns, rows = np.moveaxis(box.create_grid(), -1, 0)
+    middles = [
+        neck.centre[0],
+        shape.sternal_notch[0],
+        shape.shoulder_centre[0],
+        shape.compute_edges(shape.waist_y).mean(),
+    ]
+    knot_rows = np.maximum.accumulate(
+        [neck_top, shape.chin[1], shape.sternal_notch[1], shape.armpits[0, 1], shape.waist_y]
+    )
+    offsets = columns - np.interp(rows, knot_rows[1:], middles)
+    half_span = (shape.arms[1].joints[0] - shape.arms[0].joints[0]) / 2
+    spread = np.interp(
+        np.abs(offsets), [0, neck.radius, half_span[0], 1.3 * half_span[0]], [0, *TORSO_TEXTURE_COLUMNS, 0.5]
+    )
+    level_rows = rows - offsets * half_span[1] / half_span[0]
+    texture_points = np.dstack(
+        [0.5 + np.copysign(spread, offsets), np.interp(level_rows, knot_rows, TORSO_TEXTURE_ROWS)]
+    )
+    half_widths = np.interp(rows, knot_rows[1:3], [neck.radius, half_span[0]])
+    facing = np.clip(offsets / half_widths, -1, 1)
+    return SkinSurface(Surface.TORSO, box, alpha, texture_points.astype(np.float32), facing.astype(np.float32))
+
+
+def _trace_torso_side(shape: BodyShape, neck: Neck, neck_top: float, side: int) -> Points:
+    sign, arm, shoulder_line = OUTWARD_SIGNS[side], shape.arms[side], shape.shoulder_lines[side]
+    neck_x = neck.centre[0] + sign * neck.radius
+    # A quadratic Bezier curve from the side of the neck into the shoulder line.
+    start = np.array([neck_x, max(shoulder_line[0, 1] - NECK_FILLET * shape.torso_length, neck_top)])
+    corner = np.array([neck_x, shoulder_line[0, 1] - 2])
+    shares = np.linspace(0, 1, 6)[:, None]
+    fillet = (1 - shares) ** 2 * start + 2 * shares * (1 - shares) * corner + shares**2 * shoulder_line[1]
+    deltoid = [arm.joints[0] + rotate_vectors(np.array([0, -arm.radii[0]]), -sign * angle) for angle in DELTOID_ANGLES]
+    rows = np.linspace(shape.armpits[side, 1], shape.waist_y + TORSO_BELOW_WAIST * shape.torso_length, 16)
+    flank = np.column_stack([shape.compute_edges(rows)[:, side], rows])
+    return np.vstack([[neck_x, neck_top], fillet, shoulder_line[2:], *deltoid, flank])

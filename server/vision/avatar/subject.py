@@ -1,0 +1,34 @@
+"""Segments, parses and measures the framed person."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from vision.avatar.colour_model import convert_to_lab
+from vision.avatar.figure import Figure
+from vision.avatar.framing import FramedPerson
+from vision.avatar.matte import cut_out_person
+from vision.avatar.measurement import Measurement, measure_body
+from vision.avatar.parsing import parse_figure
+from vision.avatar.regions import Region
+from vision.avatar.seeds import find_seeds
+from vision.avatar.silhouette import find_silhouette
+from vision.layer import Layer
+
+
+@dataclass(frozen=True)
+class Subject:
+    figure: Figure
+    person: Layer  # the cut-out, on the whole canvas
+    label_map: np.ndarray
+    is_one_piece: bool
+    measurement: Measurement
+
+
+def describe_subject(framed: FramedPerson) -> Subject:
+    lab_image = convert_to_lab(framed.photo)
+    figure = Figure(lab_image, find_silhouette(lab_image, framed.coarse_mask, framed.landmarks), framed.landmarks)
+    seeds = find_seeds(figure)
+    label_map = parse_figure(figure, seeds)
+    person = cut_out_person(framed.photo, figure.silhouette, label_map == Region.HAIR)
+    return Subject(figure, person, label_map, seeds.is_one_piece, measure_body(figure, label_map))

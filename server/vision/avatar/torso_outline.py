@@ -1,0 +1,87 @@
+"""Estimates the sides of the bare torso, from the armpits to the crotch."""
+
+import numpy as np
+from scipy.ndimage import gaussian_filter1d, median_filter
+
+from vision.arrays import FloatArray
+from vision.avatar.figure import Figure
+from vision.avatar.landmarks import Joint
+from vision.avatar.profiles import find_central_runs, fit_smooth_curve
+from vision.avatar.regions import Region
+from vision.raster import sample_image
+
+# Levels and lengths are in torso lengths.
+ARMPIT_LEVEL = 0.22
+WAIST_LEVEL = 0.64
+HIP_LEVEL = 1.02
+CROTCH_LEVEL = 1.23
+SEARCH_RADIUS = 0.8
+CLOTH_THICKNESS = 0.008
+MAX_ASYMMETRY = 0.07
+MAX_AXIS_SHIFT = 0.06
+# Half widths at these levels, as multiples of half the distance between the shoulder landmarks.
+PROFILE_LEVELS = (ARMPIT_LEVEL, WAIST_LEVEL, HIP_LEVEL, CROTCH_LEVEL)
+MIN_PROFILE = (0.72, 0.58, 0.74, 0.74)
+AVERAGE_PROFILE = (0.84, 0.78, 0.96, 0.98)
+MAX_PROFILE = (0.92, 0.96, 1.16, 1.18)
+# How fast a body can widen downwards at each of FLARE_LEVELS; a skirt or coat flares faster.
+FLARE_LEVELS = (WAIST_LEVEL, 0.85, HIP_LEVEL, CROTCH_LEVEL)
+MAX_FLARE = (0.42, 0.33, 0.14, 0.0)
+HIDDEN_EDGE_WEIGHT = 0.02
+STIFFNESS = 3000.0
+
+
+def estimate_torso_edges(
+    figure: Figure, label_map: np.ndarray, arm_mask: np.ndarray, girth: float
+) -> tuple[np.ndarray, FloatArray]:
+    """Return the torso's rows and their left and right x. `girth` is the arms' thickness relative to average."""
+    landmarks, torso_length = figure.landmarks, figure.landmarks.torso_length
+    rows = np.flatnonzero((figure.levels >= ARMPIT_LEVEL) & (figure.levels <= CROTCH_LEVEL))
+    levels = figure.levels[rows, 0]
+    axis = np.interp(levels, [0, 1], [landmarks.get_centre(joint)[0] for joint in (Joint.SHOULDER, Joint.HIP)])
+    extents, is_seen = _measure_extents(label_map, arm_mask, np.column_stack([axis, rows]), torso_length)
+
+    # The landmarks of a slightly turned person are not in the middle of the outline.
+    imbalance = np.diff(extents[is_seen.all(axis=1)]) / 2 / torso_length
+    shift = np.clip(np.median(np.append(imbalance, 0)), -MAX_AXIS_SHIFT, MAX_AXIS_SHIFT) * torso_length
+    extents += (shift, -shift)
+    # A bag or the flap of a jacket widens one side only.
+    extents = np.where(is_seen[:, ::-1], np.minimum(extents, extents[:, ::-1] + MAX_ASYMMETRY * torso_length), extents)
+
+    half_span = max(np.linalg.norm(np.diff(landmarks.get_pair(Joint.SHOULDER), axis=0)) / 2, 0.29 * torso_length)
+    narrowest, average, widest = (
+        half_span * np.interp(levels, PROFILE_LEVELS, profile)
+        for profile in (MIN_PROFILE, AVERAGE_PROFILE, MAX_PROFILE)
+    )
+    sides = []
+    for extent, is_side_seen in zip(extents.T, is_seen.T, strict=True):
+        bare = np.where(is_side_seen, extent - CLOTH_THICKNESS * torso_length, np.maximum(average, extent))
+        bare = np.clip(bare, narrowest, widest * max(girth, 1))
+        bare = fit_smooth_curve(
+            median_filter(bare, 15, mode="nearest"), np.where(is_side_seen, 1, HIDDEN_EDGE_WEIGHT), STIFFNESS
+        )
+        sides.append(gaussian_filter1d(_limit_flare(bare, levels), 3, mode="nearest"))
+    return rows, (axis + shift)[:, None] + np.column_stack(sides) * (-1, 1)
+
+
+def _measure_extents(
+    label_map: np.ndarray, arm_mask: np.ndarray, axis_points: FloatArray, torso_length: float
+) -> tuple[FloatArray, np.ndarray]:
+    """Return how far the clothed torso extends to each side, and whether that edge is in view."""
+    reach = round(SEARCH_RADIUS * torso_length)
+    offsets = np.arange(-reach, reach + 1)
+    grid = np.round(axis_points)[:, None] + offsets[:, None] * (1, 0)
+    is_person = sample_image(label_map, grid) != Region.BACKGROUND
+    is_torso = is_person & (sample_image(arm_mask.astype(np.uint8), grid) == 0)
+    outline = np.nan_to_num(find_central_runs(is_person, reach / 4))
+    # Below the crotch the run through the middle is one leg only.
+    outline[~is_person[:, reach]] = (-reach, reach)
+    is_torso &= (offsets > outline[:, :1]) & (offsets < outline[:, 1:])
+    is_torso = median_filter(is_torso, (1, 9))
+    extents = np.column_stack([(is_torso * offsets * sign).max(axis=1) + 0.5 for sign in (-1, 1)])
+    return extents, (np.abs(outline) - extents < 3) | ~is_person[:, reach, None]
+
+
+def _limit_flare(half_widths: FloatArray, levels: FloatArray) -> FloatArray:
+    allowance = np.cumsum(np.interp(levels, FLARE_LEVELS, MAX_FLARE))
+    return np.minimum.accumulate(half_widths - allowance) + allowance

@@ -1,0 +1,85 @@
+"""Finds the one person of an avatar photo, or the reason why the photo cannot be used."""
+
+import cv2
+import numpy as np
+
+from vision.arrays import RgbImage
+from vision.avatar.landmarks import LEG_JOINTS, Joint, Landmarks
+from vision.avatar.networks import PersonEstimate, estimate_person
+from vision.errors import RejectionReason, UnusablePhotoError
+from vision.geometry import compute_angle
+from vision.raster import dilate_mask, fill_polygon, sample_image
+
+MIN_AVATAR_HEIGHT = 512
+MAX_CANDIDATE_COUNT = 3
+# A person with a smaller face than this share of the subject's is a passer-by.
+MIN_COMPANION_FACE_RATIO = 0.5
+MIN_SHOULDER_VISIBILITY = 0.8
+MAX_TORSO_TILT_RADIANS = 0.5
+# Lengths are in torso lengths.
+MIN_SHOULDER_WIDTH = 0.36
+MIN_LEG_HEIGHT = 0.95
+
+
+def validate_size(image: RgbImage) -> None:
+    height = image.shape[0]
+    if height < MIN_AVATAR_HEIGHT:
+        detail = f"image height {height} is below MIN_AVATAR_HEIGHT={MIN_AVATAR_HEIGHT}"
+        raise UnusablePhotoError(RejectionReason.TOO_SMALL, detail)
+
+
+def find_subject(image: RgbImage) -> PersonEstimate:
+    """Return the only person in `image`, who stands facing the camera and is visible from head to feet."""
+    candidates = _find_candidates(image)
+    if not candidates:
+        raise UnusablePhotoError(RejectionReason.NO_PERSON, "the pose detector found no person")
+    full_bodies = [candidate for candidate in candidates if _is_full_body(candidate.landmarks, image.shape)]
+    subject = (full_bodies or candidates)[0]
+    if any(_is_companion(candidate, subject) for candidate in candidates if candidate is not subject):
+        raise UnusablePhotoError(RejectionReason.MULTIPLE_PEOPLE, "a second face lies outside the subject's mask")
+    if not full_bodies:
+        raise UnusablePhotoError(RejectionReason.NOT_FULL_BODY, "no upright person has head and ankles in the image")
+    _validate_orientation(subject.landmarks)
+    return subject
+
+
+def _find_candidates(image: RgbImage) -> list[PersonEstimate]:
+    """The model returns one person, located by the face, so each face found is painted over before the next pass."""
+    remaining = image.copy()
+    candidates: list[PersonEstimate] = []
+    while len(candidates) < MAX_CANDIDATE_COUNT and (candidate := estimate_person(remaining)):
+        candidates.append(candidate)
+        face = fill_polygon(candidate.landmarks.face_outline, image.shape)
+        head = dilate_mask(face, candidate.landmarks.face_width / 2)
+        remaining[head] = cv2.mean(image, (candidate.mask < 0.5).astype(np.uint8))[:3]
+    return candidates
+
+
+def _is_companion(candidate: PersonEstimate, subject: PersonEstimate) -> bool:
+    """A face inside the subject's silhouette is a print on the clothes, not a person."""
+    landmarks = candidate.landmarks
+    return bool(
+        landmarks.face_mesh_outline is not None
+        and landmarks.face_width >= MIN_COMPANION_FACE_RATIO * subject.landmarks.face_width
+        and landmarks.get_visibility(Joint.SHOULDER).max() >= MIN_SHOULDER_VISIBILITY
+        and sample_image(subject.mask, landmarks.nose[None, None]).item() < 0.5
+    )
+
+
+def _is_full_body(landmarks: Landmarks, image_shape: tuple[int, ...]) -> bool:
+    points = np.vstack([landmarks.face_outline, *(landmarks.get_pair(joint) for joint in LEG_JOINTS)])
+    torso = landmarks.get_centre(Joint.HIP) - landmarks.get_centre(Joint.SHOULDER)
+    leg_height = (landmarks.get_pair(Joint.ANKLE) - landmarks.get_pair(Joint.HIP))[:, 1].max()
+    return bool(
+        ((points >= 0) & (points < image_shape[1::-1])).all()
+        and abs(compute_angle(torso)) <= MAX_TORSO_TILT_RADIANS
+        and leg_height >= MIN_LEG_HEIGHT * landmarks.torso_length
+    )
+
+
+def _validate_orientation(landmarks: Landmarks) -> None:
+    # Negative for a person seen from behind.
+    shoulder_width = np.diff(landmarks.get_pair(Joint.SHOULDER)[:, 0]).item() / landmarks.torso_length
+    if shoulder_width < MIN_SHOULDER_WIDTH:
+        detail = f"shoulder width {shoulder_width:.2f} is below MIN_SHOULDER_WIDTH={MIN_SHOULDER_WIDTH}"
+        raise UnusablePhotoError(RejectionReason.NOT_FACING_CAMERA, detail)

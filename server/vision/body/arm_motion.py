@@ -1,0 +1,80 @@
+"""Moves the layers of a photographed arm onto a posed arm."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from vision.arrays import Points
+from vision.body.layer_warp import warp_layer
+from vision.body.parts import ArmParts, Body
+from vision.body.pose_presets import HandOnHip, HangingArm, PosedArm
+from vision.body.shape import OUTWARD_SIGNS, BodyShape, Limb
+from vision.geometry import compute_angle, compute_normals
+from vision.layer import Box, Layer
+from vision.raster import smoothstep
+
+# Positions along the arm over which the motion passes from the torso to the arm, and from the arm to the hand.
+SHOULDER_BLEND = (-0.08, 0.14)
+WRIST_BLEND = (0.94, 1.08)
+# Lengths are in torso lengths.
+SLEEVE_REACH = 0.28
+HAND_LENGTH = 0.25
+MAX_HIP_GRIP_DISTANCE = 0.22
+# In radians.
+MAX_HANGING_ANGLE = 0.38
+MIN_AKIMBO_ANGLE = 0.35
+
+
+@dataclass(frozen=True)
+class ArmMotion:
+    parts: ArmParts
+    source: Limb
+    target: PosedArm
+    # -1 when the source is the opposite arm, mirrored; otherwise 1.
+    handedness: int
+
+    def move_layer(self, layer: Layer, torso_length: float) -> Layer:
+        joints = self.target.limb.joints
+        fingertips = joints[2] + HAND_LENGTH * torso_length * self.target.hand_direction
+        box = Box.from_points(np.vstack([joints, fingertips]), SLEEVE_REACH * torso_length)
+        return warp_layer(layer, box, self._find_sources).trim_margins()
+
+    def _find_sources(self, points: Points) -> Points:
+        target = self.target.limb
+        positions, offsets = target.locate_points(points)
+        on_arm = self.source.compute_points(positions, self.handedness * offsets)
+        on_torso = self.source.joints[0] + (points - target.joints[0]) * (self.handedness, 1)
+
+        target_axes = np.array([compute_normals(self.target.hand_direction), self.target.hand_direction])
+        source_axes = np.array(
+            [self.handedness * compute_normals(self.parts.hand_direction), self.parts.hand_direction]
+        )
+        on_hand = self.source.compute_centres(1) + (points - target.compute_centres(1)) @ target_axes.T @ source_axes
+
+        sources = on_torso + smoothstep(*SHOULDER_BLEND, positions)[..., None] * (on_arm - on_torso)
+        return sources + smoothstep(*WRIST_BLEND, positions)[..., None] * (on_hand - sources)
+
+
+def plan_arm_motion(body: Body, swayed: BodyShape, placement: HangingArm | HandOnHip, side: int) -> ArmMotion:
+    """Choose the photographed arm that is nearest to the pose: straightening a bent arm distorts it."""
+    arm = body.shape.arms[side]
+    if isinstance(placement, HandOnHip) and _is_on_hip(body, side):
+        return ArmMotion(body.arms[side], arm, PosedArm(swayed.arms[side], body.arms[side].hand_direction), 1)
+    if _is_hanging(body, side) or not _is_hanging(body, 1 - side):
+        return ArmMotion(body.arms[side], arm, placement.place_arm(arm, swayed, side), 1)
+    opposite = body.shape.arms[1 - side]
+    mirrored = Limb(opposite.joints, opposite.radii, -opposite.centre_offsets)
+    return ArmMotion(body.arms[1 - side], opposite, placement.place_arm(mirrored, swayed, side), -1)
+
+
+def _is_hanging(body: Body, side: int) -> bool:
+    bones = np.diff(body.shape.arms[side].joints, axis=0)
+    return body.arms[side].is_hand_visible and all(abs(compute_angle(bone)) < MAX_HANGING_ANGLE for bone in bones)
+
+
+def _is_on_hip(body: Body, side: int) -> bool:
+    shape = body.shape
+    shoulder, elbow, wrist = shape.arms[side].joints
+    grip_distance = abs(wrist[0] - shape.compute_edges(wrist[1])[side]) / shape.torso_length
+    is_elbow_out = OUTWARD_SIGNS[side] * compute_angle(elbow - shoulder) > MIN_AKIMBO_ANGLE
+    return bool(is_elbow_out and grip_distance < MAX_HIP_GRIP_DISTANCE and elbow[1] < wrist[1] < shape.hip_centre[1])

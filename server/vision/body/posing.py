@@ -1,0 +1,111 @@
+"""An avatar in a pose. Each layer is computed when it is asked for, and must not be modified."""
+
+from dataclasses import dataclass, replace
+
+import cv2
+import numpy as np
+
+from vision.body.arm_motion import ArmMotion, plan_arm_motion
+from vision.body.layer_warp import warp_layer
+from vision.body.limb_model import sample_texture, sample_variation
+from vision.body.parts import ArmParts, Body, OriginalOutfit, SkinPart
+from vision.body.pose_presets import POSE_PRESETS
+from vision.body.shape import SIDES, BodyShape
+from vision.body.sway import Sway
+from vision.layer import Box, Layer, composite_layers
+from vision.presets import Pose
+from vision.raster import resize_image
+
+
+@dataclass(frozen=True)
+class PosedBody:
+    body: Body
+    shape: BodyShape
+    seed: int
+    sway: Sway | None = None
+    arm_motions: tuple[ArmMotion, ...] = ()
+
+    @property
+    def outfit(self) -> OriginalOutfit:
+        return self.body.outfit
+
+    def render_head(self) -> Layer:
+        """Face, beard, hair and headwear. No pose moves them."""
+        return self.body.head
+
+    def render_back_hair(self) -> Layer:
+        return self.body.back_hair
+
+    def render_torso(self) -> Layer:
+        """Bare skin from the jaw to below the waist."""
+        return self._apply_sway(self._vary_skin(self.body.torso))
+
+    def render_leg(self, side: int) -> Layer:
+        return self._apply_sway(self._vary_skin(self.body.legs[side]))
+
+    def render_foot(self, side: int) -> Layer:
+        """The photographed shoe or bare foot."""
+        return self.body.feet[side]
+
+    def render_arm(self, side: int) -> Layer:
+        """The bare arm with its hand."""
+        return self._move_arm(self._vary_skin(self._get_arm_parts(side).bare), side)
+
+    def render_hand(self, side: int) -> Layer:
+        return self._move_arm(self._get_arm_parts(side).hand, side)
+
+    def render_original_arm(self, side: int) -> Layer:
+        """The photographed sleeve, skin and hand. A hand that the pose takes out of a pocket is synthesised."""
+        parts = self._get_arm_parts(side)
+        if self.arm_motions and not parts.is_hand_visible:
+            return self._move_arm(composite_layers([parts.hand, parts.original]), side)
+        return self._move_arm(parts.original, side)
+
+    def render_original_neck(self) -> Layer:
+        """The skin that the photographed top leaves bare."""
+        return self._apply_sway(self.body.clothes.neck)
+
+    def render_original_upper(self) -> Layer:
+        """The photographed top without its sleeves."""
+        return self._apply_sway(self.body.clothes.upper)
+
+    def render_original_upper_tail(self) -> Layer:
+        """The photographed top continued to the hips, to go under a new bottom with a lower waistband."""
+        return self._apply_sway(self.body.clothes.upper_tail)
+
+    def render_original_lower(self) -> Layer:
+        """The photographed trousers or skirt, continued up to the waist, with the bare legs below it."""
+        return self._apply_sway(self.body.clothes.lower)
+
+    def _get_arm_parts(self, side: int) -> ArmParts:
+        return self.arm_motions[side].parts if self.arm_motions else self.body.arms[side]
+
+    def _move_arm(self, layer: Layer, side: int) -> Layer:
+        return self.arm_motions[side].move_layer(layer, self.shape.torso_length) if self.arm_motions else layer
+
+    def _apply_sway(self, layer: Layer) -> Layer:
+        if self.sway is None:
+            return layer
+        box, margin = layer.box, round(1.3 * abs(self.sway.hip_shift) * self.shape.torso_length)
+        swayed_box = Box(box.left - margin, box.top - margin, box.right + margin, box.bottom + margin)
+        return warp_layer(layer, swayed_box, self.sway.restore_points)
+
+    def _vary_skin(self, part: SkinPart) -> Layer:
+        """Add the seed's sample of the limb model to the synthesised skin."""
+        texture_map = part.texture_map.astype(np.float32)
+        shading = sample_texture(sample_variation(part.surface, self.seed), texture_map[..., :2]) * texture_map[..., 2]
+        gain = resize_image(np.exp(shading), part.layer.box.shape)
+        *channels, alpha = cv2.split(part.layer.pixels)
+        return Layer(
+            np.asarray(cv2.merge([*(np.minimum(channel * gain, alpha) for channel in channels), alpha])), part.layer.box
+        )
+
+
+def pose_body(body: Body, pose: Pose, seed: int) -> PosedBody:
+    if pose == Pose.STANDING:
+        return PosedBody(body, body.shape, seed)
+    preset = POSE_PRESETS[pose]
+    sway = Sway(body.shape, preset.hip_shift) if preset.hip_shift else None
+    swayed = sway.move_shape() if sway else body.shape
+    motions = tuple(plan_arm_motion(body, swayed, preset.arms[side], side) for side in SIDES)
+    return PosedBody(body, replace(swayed, arms=tuple(motion.target.limb for motion in motions)), seed, sway, motions)
