@@ -1,0 +1,1 @@
+"""Layering, shading and checking of a try-on image."""

@@ -1,0 +1,50 @@
+"""Keeps a result fully dressed: a plain base garment covers whatever the clothes leave open."""
+
+from collections.abc import Iterable
+
+import numpy as np
+
+from vision.arrays import Mask
+from vision.body.shape import BodyShape
+from vision.layer import Box, Layer
+from vision.raster import dilate_mask
+from vision.warp.tube import compute_cylinder_gains
+
+# In torso lengths. The chest line, below the armpits, is the lowest that a neckline may show skin.
+CHEST_LINE_DROP = 0.1
+OUTLINE_TOLERANCE = 0.06
+BASE_GARMENT_COLOUR = np.array([0.16, 0.155, 0.165], np.float32)
+
+
+def compute_chest_line_y(shape: BodyShape) -> int:
+    return round(shape.armpits[:, 1].mean() + CHEST_LINE_DROP * shape.torso_length)
+
+
+def create_coverage_zone(shape: BodyShape) -> tuple[np.ndarray, Box]:
+    """Return the pixels that must be clothed, from the chest line to the crotch, and their box."""
+    tolerance = OUTLINE_TOLERANCE * shape.torso_length
+    top, bottom = compute_chest_line_y(shape), round(shape.crotch[1] - tolerance)
+    edges = shape.row_edges[top:bottom]
+    box = Box(int(edges.min()), top, int(edges.max()) + 2, bottom)
+    return _measure_depths(shape, box) > tolerance, box
+
+
+def render_base_garment(shape: BodyShape, clothes: Iterable[Layer]) -> Layer:
+    """Return a close-fitting garment around the gaps that `clothes` leave in the coverage zone."""
+    is_uncovered, box = create_coverage_zone(shape)
+    for layer in clothes:
+        overlap = box.intersect(layer.box)
+        if not overlap.is_empty:
+            is_uncovered[overlap.get_slices(box)] &= layer.alpha[overlap.get_slices(layer.box)] < 0.95
+    if not is_uncovered.any():
+        return Layer.create_empty()
+    depths = _measure_depths(shape, box)
+    alpha = np.clip(depths, 0, 1) * dilate_mask(is_uncovered, 1.5 * OUTLINE_TOLERANCE * shape.torso_length)
+    gains = compute_cylinder_gains(1 - depths / depths.max(axis=1, keepdims=True))
+    return Layer.from_colour(BASE_GARMENT_COLOUR * gains[..., None], alpha, box)
+
+
+def _measure_depths(shape: BodyShape, box: Box) -> Mask:
+    """Return each pixel's horizontal distance to the side of the body, positive inside."""
+    edges, columns = shape.row_edges[box.top : box.bottom], np.arange(box.left, box.right)
+    return np.minimum(columns - edges[:, :1], edges[:, 1:] - columns).astype(np.float32)

@@ -1,0 +1,70 @@
+"""Composites the pieces of a figure back to front, each casting a contact shadow on those behind it."""
+
+from collections.abc import Iterable
+from dataclasses import dataclass
+from enum import IntEnum
+from functools import reduce
+
+import cv2
+import numpy as np
+
+from vision.layer import CANVAS, Box, Layer, draw_layer
+from vision.raster import blur_image, smoothstep
+
+# In torso lengths.
+SHADOW_BLUR = 0.013
+SHADOW_DROP = 0.009
+SHADOW_FADE_LENGTH = 0.1
+
+
+class Material(IntEnum):
+    BACKGROUND = 0
+    BODY = 1
+    KEPT_FABRIC = 2
+    NEW_FABRIC = 3
+    SHOE = 4
+    # Synthesised skin of the torso, which may show only at the neck and shoulders.
+    TORSO_SKIN = 5
+
+
+@dataclass(frozen=True)
+class Piece:
+    layer: Layer
+    material: Material
+    shadow_strength: float = 0
+    # The shadow fades in towards this row, so that a sleeve casts none on its own shoulder.
+    shadow_start_y: float = 0
+
+
+@dataclass(frozen=True)
+class Figure:
+    layer: Layer
+    material_map: np.ndarray  # uint8 Material of the frontmost piece, covering layer.box
+
+
+def composite_pieces(pieces: Iterable[Piece], torso_length: float) -> Figure:
+    visible_pieces = [piece for piece in pieces if not piece.layer.is_empty]
+    box = reduce(Box.union, (piece.layer.box for piece in visible_pieces)).intersect(CANVAS)
+    figure = Figure(Layer(np.zeros((*box.shape, 4), np.float32), box), np.zeros(box.shape, np.uint8))
+    for piece in visible_pieces:
+        overlap = box.intersect(piece.layer.box)
+        if overlap.is_empty:
+            continue
+        if piece.shadow_strength:
+            _cast_shadow(figure.layer, piece, torso_length)
+        draw_layer(figure.layer, piece.layer)
+        is_covered = piece.layer.alpha[overlap.get_slices(piece.layer.box)] > 0.5
+        figure.material_map[overlap.get_slices(box)][is_covered] = piece.material
+    return figure
+
+
+def _cast_shadow(target: Layer, piece: Piece, torso_length: float) -> None:
+    sigma, drop = SHADOW_BLUR * torso_length, round(SHADOW_DROP * torso_length)
+    margin, box = round(3 * sigma), piece.layer.box
+    box = Box(box.left - margin, box.top - margin + drop, box.right + margin, box.bottom + margin + drop)
+    fade_start_y = piece.shadow_start_y - SHADOW_FADE_LENGTH * torso_length
+    strengths = piece.shadow_strength * smoothstep(fade_start_y, piece.shadow_start_y, np.arange(box.top, box.bottom))
+    gain = 1 - blur_image(np.pad(piece.layer.alpha, margin), sigma) * strengths[:, None]
+    overlap = target.box.intersect(box)
+    gain = gain[overlap.get_slices(box)]
+    target.pixels[overlap.get_slices(target.box)] *= cv2.merge([gain, gain, gain, np.ones_like(gain)])

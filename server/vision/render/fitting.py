@@ -1,0 +1,43 @@
+"""Warps every garment of an outfit onto a posed body. Lengths are in torso lengths."""
+
+from dataclasses import dataclass
+
+from vision.body.posing import PosedBody
+from vision.body.shape import SIDES
+from vision.render.outfit import Outfit
+from vision.warp.bodice import WarpedBodice, warp_bodice
+from vision.warp.bottom import WarpedBottom, compute_waistband_y, warp_bottom
+from vision.warp.shoe import WarpedShoe, warp_shoe
+
+TOP_EASE = 0.013
+OUTERWEAR_EASE = 0.026
+MIN_WAIST_OVERLAP = 0.05
+MAX_WAIST_RAISE = 0.08
+
+
+@dataclass(frozen=True)
+class FittedOutfit:
+    top: WarpedBodice | None
+    bottom: WarpedBottom | None
+    outer: WarpedBodice | None
+    shoes: tuple[WarpedShoe, ...]
+    replaces_lower: bool
+
+
+def fit_outfit(outfit: Outfit, body: PosedBody) -> FittedOutfit:
+    shape = body.shape
+    outer = top = bottom = None
+    if outfit.outer:
+        outer = warp_bodice(outfit.outer, shape, OUTERWEAR_EASE, is_open=outfit.is_outer_open)
+    if outfit.top:
+        has_hidden_sleeves = outer is not None and outer.cuff_position >= outfit.top.cuff_position
+        top = warp_bodice(outfit.top, shape, TOP_EASE, has_hidden_sleeves=has_hidden_sleeves)
+    if outfit.bottom:
+        # The waistband rises to meet a short top.
+        upper_hem_y = top.torso.hem_y if top else body.outfit.upper_hem_y
+        overlap_y = upper_hem_y - MIN_WAIST_OVERLAP * shape.torso_length
+        highest_y = shape.waist_y - MAX_WAIST_RAISE * shape.torso_length
+        waist_y = max(min(compute_waistband_y(outfit.bottom, shape), overlap_y), highest_y)
+        bottom = warp_bottom(outfit.bottom, shape, waist_y)
+    shoes = tuple(warp_shoe(outfit.shoe, shape, side) for side in SIDES) if outfit.shoe else ()
+    return FittedOutfit(top, bottom, outer, shoes, outfit.replaces_lower)

@@ -1,0 +1,65 @@
+"""Lists the pieces below the waist, back to front. Lengths are in torso lengths."""
+
+import numpy as np
+
+from vision.body.posing import PosedBody
+from vision.body.shape import SIDES
+from vision.layer import Layer
+from vision.raster import smoothstep
+from vision.render.clipping import keep_rows_above, keep_rows_below
+from vision.render.figure import Material, Piece
+from vision.render.fitting import FittedOutfit
+from vision.warp.shoe import WarpedShoe
+
+HEM_SHADOW_STRENGTH = 0.5
+SHOE_SHADOW_STRENGTH = 0.35
+# How far a leg continues under a hem.
+HEM_OVERLAP = 0.16
+# How far the front of a shoe's opening is below its centre.
+SHOE_OPENING_DEPTH = 0.06
+
+
+def list_lower_pieces(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
+    pieces = [piece for side in SIDES for piece in _list_leg_pieces(body, outfit, side)]
+    if outfit.bottom:
+        pieces.append(Piece(outfit.bottom.layer, Material.NEW_FABRIC, HEM_SHADOW_STRENGTH))
+    elif not outfit.replaces_lower:
+        shadow_strength = HEM_SHADOW_STRENGTH if outfit.shoes else 0
+        pieces.append(Piece(body.render_original_lower(), Material.KEPT_FABRIC, shadow_strength))
+        if _has_bare_ankles(body):
+            pieces += [Piece(shoe.vamp, Material.SHOE) for shoe in outfit.shoes]
+    return pieces
+
+
+def _has_bare_ankles(body: PosedBody) -> bool:
+    ankle_y = min(leg.joints[2, 1] for leg in body.shape.legs)
+    return bool(body.outfit.lower_hem_y < ankle_y - HEM_OVERLAP * body.shape.torso_length)
+
+
+def _list_leg_pieces(body: PosedBody, outfit: FittedOutfit, side: int) -> list[Piece]:
+    if not outfit.replaces_lower and not outfit.shoes:
+        return [Piece(body.render_foot(side), Material.BODY)]
+    leg = keep_rows_below(body.render_leg(side), _get_hem_y(body, outfit, side) - HEM_OVERLAP * body.shape.torso_length)
+    if not outfit.shoes:
+        return [Piece(leg, Material.BODY), Piece(body.render_foot(side), Material.BODY)]
+    shoe = outfit.shoes[side]
+    return [
+        Piece(shoe.heel, Material.SHOE),
+        Piece(_end_leg_in_shoe(leg, shoe, body, side), Material.BODY, SHOE_SHADOW_STRENGTH),
+        Piece(shoe.vamp, Material.SHOE, SHOE_SHADOW_STRENGTH / 3),
+    ]
+
+
+def _get_hem_y(body: PosedBody, outfit: FittedOutfit, side: int) -> float:
+    if outfit.bottom:
+        return outfit.bottom.hem_rows[side]
+    return outfit.top.torso.hem_y if outfit.top and outfit.replaces_lower else body.outfit.lower_hem_y
+
+
+def _end_leg_in_shoe(leg: Layer, shoe: WarpedShoe, body: PosedBody, side: int) -> Layer:
+    """Cut the leg along the front half of the ellipse that the shoe's opening forms."""
+    depth = SHOE_OPENING_DEPTH * body.shape.torso_length
+    leg = keep_rows_above(leg, shoe.collar[1] + depth + 1)
+    offsets = leg.box.create_grid() - shoe.collar
+    drops = depth * np.sqrt(np.maximum(1 - (offsets[..., 0] / (1.15 * body.shape.legs[side].radii[-1])) ** 2, 0))
+    return leg.apply_mask(smoothstep(1, -1, offsets[..., 1] - drops))

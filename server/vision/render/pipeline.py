@@ -1,0 +1,58 @@
+"""Entry point of a try-on render, which runs once per job."""
+
+from collections.abc import Callable, Sequence
+
+import cv2
+import numpy as np
+
+from vision.arrays import RgbaImage, RgbImage
+from vision.avatar.analysis import AvatarAnalysis
+from vision.body.posing import PosedBody, pose_body
+from vision.garment.analysis import GarmentAnalysis
+from vision.layer import CANVAS, Layer
+from vision.presets import RenderOptions, RenderStage
+from vision.render.checks import check_figure
+from vision.render.figure import composite_pieces
+from vision.render.fitting import fit_outfit
+from vision.render.layering import list_pieces
+from vision.render.outfit import create_outfit
+from vision.render.shading import estimate_exposure_gain, shade_fabric
+from vision.scene.compose import compose_scene
+
+
+def render_tryon(
+    avatar: AvatarAnalysis,
+    garments: Sequence[GarmentAnalysis],
+    options: RenderOptions,
+    report_stage: Callable[[RenderStage], None] = lambda stage: None,
+) -> RgbImage:
+    """Return the avatar wearing `garments`, 768x1024. `report_stage` is called as each stage starts.
+
+    Raises RenderCheckError if the result is not fully dressed, alters the face or is not finite.
+    """
+    outfit = create_outfit(garments)
+    report_stage(RenderStage.POSING)
+    body = pose_body(avatar.body, options.pose, options.seed)
+
+    report_stage(RenderStage.WARPING)
+    pieces = list_pieces(body, fit_outfit(outfit, body))
+
+    report_stage(RenderStage.SHADING)
+    figure = composite_pieces(pieces, body.shape.torso_length)
+    figure = shade_fabric(figure, body.shape, estimate_exposure_gain(avatar.framed_photo), options.seed)
+    check_figure(figure, body)
+
+    report_stage(RenderStage.LIGHTING)
+    return compose_scene(_convert_to_image(figure.layer), _find_sole_points(body), options.background, options.lighting)
+
+
+def _convert_to_image(layer: Layer) -> RgbaImage:
+    alpha = np.maximum(layer.alpha, 1 / 255)
+    straight = cv2.divide(layer.pixels, cv2.merge([alpha, alpha, alpha, np.ones_like(alpha)]))
+    image = np.zeros((*CANVAS.shape, 4), np.uint8)
+    image[layer.box.get_slices(CANVAS)] = cv2.convertScaleAbs(np.maximum(straight, 0), alpha=255)
+    return image
+
+
+def _find_sole_points(body: PosedBody) -> np.ndarray:
+    return np.array([foot.outline[foot.outline[:, 1].argmax()] for foot in body.shape.feet])

@@ -1,0 +1,42 @@
+"""Lists the pieces of the torso and the arms."""
+
+from vision.body.posing import PosedBody
+from vision.render.clipping import confine_to_bodice, keep_rows_above, remove_inside_sleeve
+from vision.render.coverage import compute_chest_line_y
+from vision.render.figure import Material, Piece
+from vision.render.fitting import FittedOutfit
+
+TOP_SHADOW_STRENGTH = 0.42
+ARM_SHADOW_STRENGTH = 0.4
+# Beyond this cuff position only the hand shows.
+MIN_LONG_CUFF_POSITION = 0.95
+
+
+def create_neck_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
+    if outfit.top is None:
+        return Piece(body.render_original_neck(), Material.BODY)
+    skin = keep_rows_above(body.render_torso(), compute_chest_line_y(body.shape))
+    return Piece(confine_to_bodice(skin, outfit.top), Material.TORSO_SKIN)
+
+
+def create_top_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
+    if outfit.top:
+        return Piece(outfit.top.front, Material.NEW_FABRIC, TOP_SHADOW_STRENGTH)
+    shadow_strength = TOP_SHADOW_STRENGTH if outfit.bottom else 0
+    return Piece(body.render_original_upper(), Material.KEPT_FABRIC, shadow_strength, body.shape.waist_y)
+
+
+def list_arm_pieces(body: PosedBody, outfit: FittedOutfit, side: int) -> list[Piece]:
+    """Return the arm and the sleeves over it, each reduced to what shows beyond the next one's cuff."""
+    bodices = [bodice for bodice in (outfit.top, outfit.outer) if bodice and bodice.sleeves]
+    if any(bodice.cuff_position >= MIN_LONG_CUFF_POSITION for bodice in bodices):
+        layer = body.render_hand(side)
+    else:
+        layer = body.render_arm(side) if outfit.top else body.render_original_arm(side)
+    armpit_y = body.shape.armpits[side, 1]
+    pieces, material = [], Material.BODY
+    for bodice in bodices:
+        visible_part = remove_inside_sleeve(layer, body.shape.arms[side], bodice.cuff_position)
+        pieces.append(Piece(visible_part, material, ARM_SHADOW_STRENGTH, armpit_y))
+        layer, material, armpit_y = bodice.sleeves[side], Material.NEW_FABRIC, bodice.torso.armpits[side, 1]
+    return [*pieces, Piece(layer, material, ARM_SHADOW_STRENGTH, armpit_y)]

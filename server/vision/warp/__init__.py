@@ -1,0 +1,1 @@
+"""Warping of garment parts onto a posed body."""

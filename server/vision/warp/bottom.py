@@ -1,0 +1,152 @@
+"""Warps a skirt round both legs, or a trouser leg round each. Lengths are in torso lengths."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from vision.arrays import FloatArray, Points
+from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, BodyShape
+from vision.garment.lengths import evaluate_curve
+from vision.garment.outline import compute_arc_lengths, sample_polyline, smooth_sequence
+from vision.garment.parts import Bottom, Tube
+from vision.geometry import interpolate_points
+from vision.layer import Layer, composite_layers
+from vision.raster import smoothstep
+from vision.warp.fit import OUTWARD, compute_level_y, drape_edges, drape_profile
+from vision.warp.mesh import Mesh, warp_layer
+from vision.warp.tube import (
+    COLUMN_OFFSETS,
+    compute_cylinder_gains,
+    compute_sag,
+    compute_wrap_offsets,
+    extend_mesh,
+    span_edges,
+)
+
+HIP_ROW_COUNT = 8
+LEG_ROW_COUNT = 22
+BOTTOM_EASE = 0.008
+CROTCH_DROP = 0.02
+# How far the waistband sits below the natural waist, by the trousers' rise per hip width.
+WAIST_DROP_BY_RISE = {0.55: 0.16, 0.85: 0.04}
+SKIRT_STIFFNESS = 0.85
+TROUSER_STIFFNESS = 0.9
+HEM_SAG = 0.14
+WAIST_SAG = 0.07
+# Full-length trousers end this far below the ankle, on the shoe.
+HEM_BREAK = 0.015
+
+
+@dataclass(frozen=True)
+class WarpedBottom:
+    layer: Layer
+    waist_y: float
+    hem_rows: tuple[float, ...]  # one per leg
+
+
+def compute_waistband_y(bottom: Bottom, shape: BodyShape) -> float:
+    if len(bottom.tubes) == 1:
+        return shape.waist_y
+    return shape.waist_y + shape.torso_length * evaluate_curve(WAIST_DROP_BY_RISE, bottom.rise / bottom.hip_width)
+
+
+def warp_bottom(bottom: Bottom, shape: BodyShape, waist_y: float) -> WarpedBottom:
+    min_hem_y = shape.crotch[1] + 0.1 * shape.torso_length
+    if len(bottom.tubes) == 1:
+        hem_y = max(compute_level_y(shape, bottom.hem_level), min_hem_y)
+        return WarpedBottom(_warp_skirt(bottom, shape, waist_y, hem_y), waist_y, (hem_y, hem_y))
+    hem_break = HEM_BREAK * shape.torso_length
+    hem_rows = tuple(
+        max(float(np.interp(bottom.hem_level, [1, 2, 3], leg.joints[:, 1])) + hem_break, min_hem_y)
+        for leg in shape.legs
+    )
+    # The foot that is lower in the photo is nearer to the camera.
+    sides = sorted(SIDES, key=lambda side: hem_rows[side])
+    legs = (_warp_trouser_leg(bottom, shape, side, waist_y, hem_rows[side]) for side in sides)
+    return WarpedBottom(composite_layers(legs), waist_y, hem_rows)
+
+
+def _warp_skirt(bottom: Bottom, shape: BodyShape, waist_y: float, hem_y: float) -> Layer:
+    tube = bottom.tubes[0]
+    fractions = np.linspace(0, 1, HIP_ROW_COUNT + LEG_ROW_COUNT) ** 1.4
+    rows = waist_y + fractions * (hem_y - waist_y)
+    source_edges = np.stack([sample_polyline(edge, fractions) for edge in tube.side_edges])
+    source_widths = np.linalg.norm(source_edges[1] - source_edges[0], axis=1)
+    body_edges = shape.compute_edges(rows) + BOTTOM_EASE * shape.torso_length * OUTWARD
+    scales = (body_edges[:, 1] - body_edges[:, 0]) / source_widths
+    scale = scales[rows <= shape.hip_centre[1]].mean()
+    columns = drape_edges(body_edges, source_widths * scale, SKIRT_STIFFNESS)
+    target_edges = np.stack([np.column_stack([side_columns, rows]) for side_columns in columns.T])
+    sag = compute_sag(target_edges, WAIST_SAG + fractions * (HEM_SAG / 2 - WAIST_SAG))
+    gains = np.tile(compute_cylinder_gains(COLUMN_OFFSETS), (len(rows), 1))
+    length_scale = (hem_y - waist_y) / compute_arc_lengths(source_edges.mean(axis=0))[-1]
+    source = span_edges(source_edges, compute_wrap_offsets(scale / length_scale))
+    return _warp_tube(tube, Mesh(source, span_edges(target_edges, COLUMN_OFFSETS) + sag, gains), scale)
+
+
+def _warp_trouser_leg(bottom: Bottom, shape: BodyShape, side: int, waist_y: float, hem_y: float) -> Layer:
+    tube, sign = bottom.tubes[side], OUTWARD_SIGNS[side]
+    crotch_y = shape.crotch[1] + CROTCH_DROP * shape.torso_length
+    rows = _space_rows(waist_y, crotch_y, hem_y)
+    source_edges = _sample_leg_edges(tube, bottom.rise)
+    ease = BOTTOM_EASE * shape.torso_length
+    scale = (np.ptp(shape.compute_edges(shape.hip_centre[1])) + 2 * ease) / bottom.hip_width
+    garment_radii = scale * np.linalg.norm(source_edges[1] - source_edges[0], axis=1) / 2
+    columns = _fit_leg_columns(shape, side, rows, garment_radii, ease)
+    target_edges = np.stack([np.column_stack([side_columns, rows]) for side_columns in columns.T])
+
+    # Above the crotch both legs are halves of one cylinder.
+    separation = smoothstep(crotch_y - 0.12 * shape.torso_length, crotch_y + 0.08 * shape.torso_length, rows)[:, None]
+    hip_offsets = (1 + sign * COLUMN_OFFSETS) / 2
+    gains = compute_cylinder_gains(hip_offsets + separation * (sign * COLUMN_OFFSETS - hip_offsets))
+    target = span_edges(target_edges, COLUMN_OFFSETS)
+    target += compute_sag(target_edges, HEM_SAG * smoothstep(crotch_y, hem_y, rows))
+    waist_sag = WAIST_SAG * np.ptp(columns[0]) * (0.6 - hip_offsets**2)
+    target[..., 1] += waist_sag * smoothstep(crotch_y, waist_y, rows)[:, None]
+    return _warp_tube(tube, Mesh(span_edges(source_edges, COLUMN_OFFSETS), target, gains), scale)
+
+
+def _space_rows(waist: float, crotch: float, hem: float) -> FloatArray:
+    hip_rows = np.linspace(waist, crotch, HIP_ROW_COUNT, endpoint=False)
+    return np.concatenate([hip_rows, np.linspace(crotch, hem, LEG_ROW_COUNT)])
+
+
+def _sample_leg_edges(tube: Tube, rise: float) -> Points:
+    edges = []
+    for edge in tube.side_edges:
+        distances = compute_arc_lengths(edge)
+        edges.append(
+            interpolate_points(_space_rows(0, min(rise, 0.92 * distances[-1]), distances[-1]), distances, edge)
+        )
+    return np.stack(edges)
+
+
+def _fit_leg_columns(
+    shape: BodyShape, side: int, rows: FloatArray, garment_radii: FloatArray, ease: float
+) -> FloatArray:
+    """Return the left and right x of one trouser leg on each of `rows`."""
+    leg, sign = shape.legs[side], OUTWARD_SIGNS[side]
+    centre_line = leg.compute_centres(LIMB_POSITIONS)
+    leg_rows = np.maximum.accumulate(centre_line[:, 1])
+    centres = sign * np.interp(rows, leg_rows, centre_line[:, 0])
+    radii = np.interp(rows, leg_rows, leg.radii) + ease
+    hanging_centres = smooth_sequence(centres, 3)
+    hip_edges = shape.compute_edges(rows)
+    crotch_y = rows[HIP_ROW_COUNT]
+
+    body_reach = sign * hip_edges[:, side] + ease
+    leg_share = smoothstep(crotch_y, crotch_y + 0.3 * shape.torso_length, rows)
+    body_reach += leg_share * (centres + radii - body_reach)
+    slack = (hanging_centres + garment_radii - body_reach) * smoothstep(
+        shape.hip_centre[1], crotch_y + 0.3 * shape.torso_length, rows
+    )
+    outer = drape_profile(body_reach, body_reach + slack, TROUSER_STIFFNESS)
+
+    inner = -drape_profile(radii - centres, garment_radii - hanging_centres, TROUSER_STIFFNESS)
+    fly = sign * np.interp(rows, [rows[0], crotch_y], [hip_edges[0].mean(), shape.crotch[0]])
+    inner = fly + np.clip((rows - crotch_y) / (0.15 * shape.torso_length), 0, 1) * (inner - fly)
+    return np.sort(sign * np.column_stack([outer, inner]), axis=1)
+
+
+def _warp_tube(tube: Tube, mesh: Mesh, scale: float) -> Layer:
+    return warp_layer(tube.layer, extend_mesh(extend_mesh(mesh, scale, axis=0), scale, axis=1))

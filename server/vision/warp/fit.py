@@ -1,0 +1,32 @@
+"""Decides where fabric lies: on the body where the body is wider, and hanging free where the garment is."""
+
+import numpy as np
+
+from vision.arrays import FloatArray
+from vision.body.shape import OUTWARD_SIGNS, BodyShape
+from vision.garment.outline import smooth_sequence
+
+OUTWARD = np.array(OUTWARD_SIGNS)
+SMOOTHING_ROWS = 1.6
+SMOOTHING_PASSES = 3
+
+
+def compute_level_y(shape: BodyShape, level: float) -> float:
+    """Return the row of a body level: 0 at the shoulders, 1 at the hips, 2 at the knees, 3 at the ankles."""
+    leg_rows = np.mean([leg.joints[:, 1] for leg in shape.legs], axis=0)
+    return float(np.interp(level, range(4), [shape.shoulder_centre[1], *leg_rows]))
+
+
+def drape_profile(body_profile: FloatArray, garment_profile: FloatArray, stiffness: float) -> FloatArray:
+    """Return a smooth outward reach per row that clears the body and keeps `stiffness` of the garment's excess."""
+    profile = body_profile + stiffness * np.maximum(garment_profile - body_profile, 0)
+    for _ in range(SMOOTHING_PASSES):
+        profile = smooth_sequence(np.maximum(profile, body_profile), SMOOTHING_ROWS)
+    return profile
+
+
+def drape_edges(body_edges: FloatArray, garment_widths: FloatArray, stiffness: float) -> FloatArray:
+    """Return the left and right x of the fabric on each row of `body_edges`, (rows, 2)."""
+    centres = smooth_sequence(body_edges.mean(axis=1), len(body_edges) / 6)
+    garment_reaches = centres[:, None] * OUTWARD + garment_widths[:, None] / 2
+    return drape_profile(body_edges * OUTWARD, garment_reaches, stiffness) * OUTWARD

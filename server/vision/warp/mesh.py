@@ -1,0 +1,67 @@
+"""Rasterises a textured quadrilateral mesh. Every garment part reaches the canvas this way."""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+
+from vision.arrays import FloatArray, Points
+from vision.layer import Box, Layer
+from vision.raster import SUBPIXEL_BITS, resize_image
+
+SUPERSAMPLING = 2
+MIN_TRIANGLE_AREA_PIXELS = 1e-3
+OUTSIDE_COORDINATE = -1e4
+
+
+@dataclass(frozen=True)
+class Mesh:
+    source: Points  # (rows, columns, 2), in the texture
+    target: Points  # (rows, columns, 2), on the canvas
+    gains: FloatArray  # (rows, columns), the factor by which each vertex's colour is multiplied
+
+    def select_vertices(self, index: slice | tuple[slice, slice]) -> "Mesh":
+        return Mesh(self.source[index], self.target[index], self.gains[index])
+
+
+def warp_layer(texture: Layer, mesh: Mesh, depths: FloatArray | None = None) -> Layer:
+    """Draw `texture` through `mesh`. Later rows cover earlier ones, or larger `depths` cover smaller ones."""
+    box = Box.from_points(mesh.target, margin=1)
+    triangles = _split_into_triangles(mesh.target - box.origin)
+    values = _split_into_triangles(np.dstack([mesh.source - texture.box.origin, mesh.gains]))
+    if depths is not None:
+        order = np.argsort(_split_into_triangles(depths[..., None]).mean(axis=(1, 2)))
+        triangles, values = triangles[order], values[order]
+    columns, rows, gains = _interpolate_values(triangles, values, box.shape)
+    fine_shape = (SUPERSAMPLING * box.shape[0], SUPERSAMPLING * box.shape[1])
+    fine_columns, fine_rows = resize_image(columns, fine_shape), resize_image(rows, fine_shape)
+    pixels = resize_image(cv2.remap(texture.pixels, fine_columns, fine_rows, cv2.INTER_LINEAR), box.shape)
+    gains = np.clip(gains, 0, mesh.gains.max())
+    return Layer(pixels * cv2.merge([gains, gains, gains, np.ones_like(gains)]), box)
+
+
+def _split_into_triangles(grid: FloatArray) -> FloatArray:
+    """Turn (rows, columns, channels) into (count, 3, channels), row by row."""
+    top_left, top_right, bottom_left, bottom_right = grid[:-1, :-1], grid[:-1, 1:], grid[1:, :-1], grid[1:, 1:]
+    corners = np.stack([top_left, top_right, bottom_left, top_right, bottom_right, bottom_left], axis=2)
+    return corners.reshape(-1, 3, grid.shape[-1])
+
+
+def _interpolate_values(triangles: Points, values: FloatArray, shape: tuple[int, int]) -> list[np.ndarray]:
+    """Return one image per channel of `values`; pixels outside every triangle hold OUTSIDE_COORDINATE."""
+    systems = np.dstack([triangles, np.ones(triangles.shape[:2])])
+    is_visible = np.abs(np.linalg.det(systems)) > 2 * MIN_TRIANGLE_AREA_PIXELS
+    planes = np.zeros((1 + is_visible.sum(), 3, values.shape[-1]), np.float32)
+    planes[0, 2] = OUTSIDE_COORDINATE
+    planes[1:] = np.linalg.solve(systems[is_visible], values[is_visible])
+
+    triangle_map = np.zeros(shape, np.uint16)
+    vertices = np.round(triangles[is_visible] * 2**SUBPIXEL_BITS).astype(np.int32)
+    for index, triangle in enumerate(vertices, start=1):
+        cv2.fillConvexPoly(triangle_map, triangle, (index,), cv2.LINE_8, SUBPIXEL_BITS)
+    indices = triangle_map.astype(np.intp)
+    rows, columns = np.arange(shape[0], dtype=np.float32)[:, None], np.arange(shape[1], dtype=np.float32)
+    return [
+        slopes_x.take(indices) * columns + slopes_y.take(indices) * rows + intercepts.take(indices)
+        for slopes_x, slopes_y, intercepts in np.ascontiguousarray(planes.T)
+    ]
