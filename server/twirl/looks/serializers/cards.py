@@ -52,6 +52,7 @@ class LookCardSerializer(serializers.ModelSerializer):
             "is_liked",
             "created_at",
         ]
+        read_only_fields = fields
 
     def get_media_count(self, look: Any) -> int:
         return len(look.media_list)

@@ -33,6 +33,7 @@ class LookSerializer(LookCardSerializer):
     class Meta:
         model = Look
         fields = [*LookCardSerializer.Meta.fields, "hashtags", "occasion", "media", "tags", "comment_count"]
+        read_only_fields = fields
 
 
 class LikeCountSerializer(serializers.ModelSerializer):
