@@ -8,10 +8,11 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { queryClient, subscribeToDeviceState } from '@/api/queryClient';
+import { useOfflineStorage } from '@/hooks/offline/useOfflineStorage';
 import { RootNavigator } from '@/navigation/RootNavigator';
 import { setServices } from '@/services/registry';
 import type { Services } from '@/services/types';
-import { restoreSession, useAuthStore } from '@/stores/authStore';
+import { restoreSession } from '@/stores/authStore';
 import { fontSources } from '@/styles/fonts';
 
 void SplashScreen.preventAutoHideAsync();
@@ -20,7 +21,7 @@ type Props = { services: Services };
 
 export function App({ services }: Props) {
   const [areFontsLoaded, fontError] = useFonts(fontSources);
-  const isSessionLoaded = useAuthStore((state) => state.status !== 'loading');
+  const isSessionLoaded = useOfflineStorage();
   const isReady = isSessionLoaded && (areFontsLoaded || fontError !== null);
 
   useEffect(() => {

@@ -1,5 +1,6 @@
 import { useCatalogSession } from '@/hooks/catalog/useCatalogSession';
 import { useSocketConnection } from '@/hooks/common/useSocket';
+import { useMutationReplay } from '@/hooks/offline/useMutationReplay';
 import { useOrdersSession } from '@/hooks/orders/useOrdersSession';
 import { useSocialSession } from '@/hooks/social/useSocialSession';
 import { useTryOnSession } from '@/hooks/tryon/useTryOnSession';
@@ -8,6 +9,7 @@ import { useWardrobeSession } from '@/hooks/wardrobe/useWardrobeSession';
 /** Runs each area's effects for as long as a user is signed in. */
 export function SessionEffects() {
   useSocketConnection();
+  useMutationReplay();
   useCatalogSession();
   useOrdersSession();
   useSocialSession();

@@ -8,6 +8,7 @@ import { setServices } from '@/services/registry';
 import { useAuthStore } from '@/stores/authStore';
 import { useCameraStore } from '@/stores/cameraStore';
 import { useDialogStore } from '@/stores/dialogStore';
+import { resetMutationQueue } from '@/stores/mutationQueueStore';
 import { hideToast } from '@/stores/toastStore';
 
 import { createFakeServices, fakeServices } from './fakeServices';
@@ -37,5 +38,6 @@ beforeEach(async () => {
   useCameraStore.setState({ request: null });
   useDialogStore.setState({ request: null });
   hideToast();
+  resetMutationQueue();
   await AsyncStorage.clear();
 });

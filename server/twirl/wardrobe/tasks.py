@@ -3,11 +3,11 @@ from uuid import UUID
 
 from celery import shared_task
 
-from twirl.core.task_queue import Queue, enqueue_on_commit, periodic_task
+from twirl.core.task_queue import enqueue_on_commit, periodic_task
 from twirl.wardrobe.services import detection
 
 
-@shared_task(queue=Queue.ANALYSIS)
+@shared_task
 def detect_garment_photo(photo_id: str) -> None:
     detection.run_detection(photo_id=UUID(photo_id))
 

@@ -1,2 +1,23 @@
-/** Effects that run for as long as a user is signed in. */
-export function useWardrobeSession() {}
+import { useQuery } from '@tanstack/react-query';
+
+import { queryClient } from '@/api/queryClient';
+import { useSocketEvent, useSocketReconnect } from '@/hooks/common/useSocket';
+
+import { garmentsQuery, outfitsQuery, plansQuery } from './queries';
+
+const DETECTION_POLL_INTERVAL_MS = 3000;
+
+/** Keeps the wardrobe cached for offline use, whichever screens the user opens. */
+export function useWardrobeSession() {
+  useQuery({
+    ...garmentsQuery.options,
+    refetchInterval: ({ state }) => !!state.data?.some((garment) => garment.isDetecting) && DETECTION_POLL_INTERVAL_MS,
+  });
+  useQuery(outfitsQuery.options);
+  useQuery(plansQuery.options);
+
+  // A delivery adds garments and a return removes them.
+  const filters = { queryKey: garmentsQuery.queryKey };
+  useSocketEvent('order:tracking', () => queryClient.invalidateQueries(filters));
+  useSocketReconnect(() => queryClient.invalidateQueries(filters, { cancelRefetch: false }));
+}

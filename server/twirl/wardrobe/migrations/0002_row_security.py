@@ -26,7 +26,7 @@ EXISTS (
 IS_PHOTO_OF_VISIBLE_GARMENT = "EXISTS (SELECT FROM wardrobe_garment WHERE photo_id = wardrobe_garmentphoto.id)"
 
 
-def restrict_to_owner(table, condition):
+def restrict_to_owner(table: str, condition: str) -> migrations.RunSQL:
     return migrations.RunSQL(
         [
             f"ALTER TABLE {table} ENABLE ROW LEVEL SECURITY",
@@ -36,7 +36,7 @@ def restrict_to_owner(table, condition):
     )
 
 
-def allow_reading(table, condition):
+def allow_reading(table: str, condition: str) -> migrations.RunSQL:
     return migrations.RunSQL(
         [f"CREATE POLICY viewer_access ON {table} FOR SELECT USING ({condition})"],
         [f"DROP POLICY viewer_access ON {table}"],
