@@ -3228,19 +3228,25 @@ components:
           $ref: '#/components/schemas/UserSummary'
         caption:
           type: string
-          maxLength: 1000
+          readOnly: true
         style:
+          readOnly: true
           nullable: true
           oneOf:
           - $ref: '#/components/schemas/Style'
-          - $ref: '#/components/schemas/BlankEnum'
           - $ref: '#/components/schemas/NullEnum'
         status:
-          $ref: '#/components/schemas/LookStatus'
+          allOf:
+          - $ref: '#/components/schemas/LookStatus'
+          readOnly: true
         visibility:
-          $ref: '#/components/schemas/Visibility'
+          allOf:
+          - $ref: '#/components/schemas/Visibility'
+          readOnly: true
         mediaType:
-          $ref: '#/components/schemas/MediaType'
+          allOf:
+          - $ref: '#/components/schemas/MediaType'
+          readOnly: true
         mediaCount:
           type: integer
           readOnly: true
@@ -3266,11 +3272,12 @@ components:
           items:
             type: string
             maxLength: 30
+          readOnly: true
         occasion:
+          readOnly: true
           nullable: true
           oneOf:
           - $ref: '#/components/schemas/Occasion'
-          - $ref: '#/components/schemas/BlankEnum'
           - $ref: '#/components/schemas/NullEnum'
         media:
           type: array
@@ -3313,19 +3320,25 @@ components:
           $ref: '#/components/schemas/UserSummary'
         caption:
           type: string
-          maxLength: 1000
+          readOnly: true
         style:
+          readOnly: true
           nullable: true
           oneOf:
           - $ref: '#/components/schemas/Style'
-          - $ref: '#/components/schemas/BlankEnum'
           - $ref: '#/components/schemas/NullEnum'
         status:
-          $ref: '#/components/schemas/LookStatus'
+          allOf:
+          - $ref: '#/components/schemas/LookStatus'
+          readOnly: true
         visibility:
-          $ref: '#/components/schemas/Visibility'
+          allOf:
+          - $ref: '#/components/schemas/Visibility'
+          readOnly: true
         mediaType:
-          $ref: '#/components/schemas/MediaType'
+          allOf:
+          - $ref: '#/components/schemas/MediaType'
+          readOnly: true
         mediaCount:
           type: integer
           readOnly: true
