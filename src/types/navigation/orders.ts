@@ -1,6 +1,10 @@
 export type OrdersParamList = {
   Cart: undefined;
+  Checkout: undefined;
+  OrderConfirmation: { checkoutId: string };
   Orders: undefined;
   OrderDetail: { orderId: string };
+  Return: { orderId: string };
   Earnings: undefined;
+  Withdrawal: undefined;
 };

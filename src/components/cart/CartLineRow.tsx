@@ -1,0 +1,109 @@
+import { StyleSheet } from 'react-native';
+
+import type { CartLine } from '@/api/generated/api.schemas';
+import { Column, GarmentTile, Icon, IconButton, Row, Text, Touchable } from '@/components/common';
+import { removeCartLine, setCartQty } from '@/hooks/cart/useCart';
+import { useAppNavigation } from '@/hooks/common/useAppNavigation';
+import { useSheet } from '@/hooks/common/useSheet';
+import { colors, radii, sizes, spacing } from '@/styles/tokens';
+import { computeTotalMinor, formatSize, getStockProblem, MAX_LINE_QTY } from '@/utils/cart';
+import { formatMoney } from '@/utils/format';
+
+import { ChangeSizeSheet } from './ChangeSizeSheet';
+import { QuantityStepper } from './QuantityStepper';
+
+export const CART_IMAGE_WIDTH = 88;
+const CART_IMAGE_ASPECT_RATIO = 0.88;
+
+type Props = { line: CartLine };
+
+export function CartLineRow({ line }: Props) {
+  const navigation = useAppNavigation();
+  const { product } = line;
+  const problem = getStockProblem(line);
+
+  return (
+    <Row gap="md" align="flex-start">
+      <GarmentTile
+        imageUrl={product.thumbnailUrl}
+        accessibilityLabel={product.title}
+        size={CART_IMAGE_WIDTH}
+        aspectRatio={CART_IMAGE_ASPECT_RATIO}
+        onPress={line.isAvailable ? () => navigation.navigate('Product', { productId: product.id }) : undefined}
+      />
+      <Column flex={1} gap="xs">
+        <Text variant="secondary" weight="semibold" numberOfLines={2} style={styles.title}>
+          {product.title}
+        </Text>
+        <Row wrap style={styles.priceRow}>
+          <Text weight="bold">{formatMoney(computeTotalMinor([line]))}</Text>
+          {problem && (
+            <Text variant="secondary" weight="semibold" color="danger">
+              {problem}
+            </Text>
+          )}
+          {!problem && line.qty > 1 && (
+            <Text variant="caption" color="textSecondary">
+              {formatMoney(product.priceMinor)} each
+            </Text>
+          )}
+        </Row>
+        {line.isAvailable && <LineControls line={line} />}
+      </Column>
+      <IconButton
+        icon="trash-can-outline"
+        color="textSecondary"
+        accessibilityLabel={`Remove ${product.title}`}
+        onPress={() => removeCartLine(line)}
+        style={styles.removeButton}
+      />
+    </Row>
+  );
+}
+
+function LineControls({ line }: Props) {
+  const sizeSheet = useSheet();
+  const isSoldOut = line.stock === 0;
+  const sizeLabel = isSoldOut ? 'Choose another size' : formatSize(line.size);
+
+  return (
+    <Row gap="sm" wrap style={styles.controls}>
+      <Touchable
+        accessibilityLabel={`${sizeLabel}, ${line.product.title}`}
+        onPress={sizeSheet.open}
+        style={styles.sizeButton}
+      >
+        <Text variant="secondary" weight="semibold">
+          {sizeLabel}
+        </Text>
+        <Icon name="chevron-down" size={18} />
+      </Touchable>
+      {!isSoldOut && (
+        <QuantityStepper
+          itemName={line.product.title}
+          value={line.qty}
+          maximum={Math.min(line.stock, MAX_LINE_QTY)}
+          onChange={(qty) => setCartQty(line, qty)}
+        />
+      )}
+      <ChangeSizeSheet {...sizeSheet.props} line={line} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: { marginRight: spacing.xxl },
+  priceRow: { columnGap: spacing.sm },
+  removeButton: { position: 'absolute', top: -spacing.sm, right: -spacing.sm },
+  controls: { marginTop: spacing.xs },
+  sizeButton: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    minHeight: sizes.touchTarget,
+    paddingLeft: spacing.md,
+    paddingRight: spacing.sm,
+    borderRadius: radii.chip,
+    backgroundColor: colors.surface,
+  },
+});

@@ -1,0 +1,61 @@
+import { useState } from 'react';
+
+import { Button, Sheet, Text } from '@/components/common';
+import { addCartUnits } from '@/hooks/cart/useCart';
+import { attributeToLook } from '@/hooks/cart/useLookAttribution';
+import { useProductsWithStock } from '@/hooks/cart/useProductsWithStock';
+import { useAppNavigation } from '@/hooks/common/useAppNavigation';
+import { computeTotalMinor, createCartLine, type SizeChoice } from '@/utils/cart';
+import { formatMoney } from '@/utils/format';
+
+import { ProductSizes } from './ProductSizes';
+
+type Props = {
+  isOpen: boolean;
+  onClose: () => void;
+  productIds: string[];
+  /** The look that the products came from, whose creator earns the commission. */
+  lookId?: string | null;
+};
+
+/** Picks a size for any of several products, adds them to the cart and opens it. */
+export function ChooseSizesSheet({ productIds, lookId, ...sheetProps }: Props) {
+  const navigation = useAppNavigation();
+  const products = useProductsWithStock(productIds, { enabled: sheetProps.isOpen });
+  const [choices, setChoices] = useState<SizeChoice[]>([]);
+  const lines = choices.map((choice) => createCartLine(choice, 1));
+  const selectedVariantIds = lines.map((line) => line.variantId);
+
+  function toggleChoice(choice: SizeChoice) {
+    const otherChoices = choices.filter(({ product }) => product.id !== choice.product.id);
+    setChoices(selectedVariantIds.includes(choice.variant.id) ? otherChoices : [...otherChoices, choice]);
+  }
+
+  function fillCart() {
+    for (const line of lines) {
+      if (lookId) attributeToLook(line.product.id, lookId);
+      addCartUnits(line);
+    }
+    setChoices([]);
+    sheetProps.onClose();
+    navigation.navigate('Cart');
+  }
+
+  return (
+    <Sheet {...sheetProps} title="Choose sizes">
+      {productIds.length > 1 && (
+        <Text variant="secondary" color="textSecondary">
+          Pick a size for each piece you want.
+        </Text>
+      )}
+      <ProductSizes query={products} selectedVariantIds={selectedVariantIds} onSelect={toggleChoice} />
+      <Button
+        label={
+          lines.length > 0 ? `Add ${lines.length} to cart · ${formatMoney(computeTotalMinor(lines))}` : 'Add to cart'
+        }
+        disabled={lines.length === 0}
+        onPress={fillCart}
+      />
+    </Sheet>
+  );
+}

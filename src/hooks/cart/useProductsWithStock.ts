@@ -1,0 +1,23 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { isNotFoundError } from '@/api/errors';
+import { getProduct } from '@/api/generated/products';
+
+async function findProduct(productId: string) {
+  try {
+    return await getProduct(productId);
+  } catch (error) {
+    if (isNotFoundError(error)) return null;
+    throw error;
+  }
+}
+
+/** Loads the products' current sizes and stock. Products that have left the shop are omitted. */
+export function useProductsWithStock(productIds: string[], { enabled }: { enabled: boolean }) {
+  return useQuery({
+    queryKey: ['productStock', productIds],
+    queryFn: async () => (await Promise.all(productIds.map(findProduct))).filter((product) => product !== null),
+    staleTime: 0,
+    enabled,
+  });
+}

@@ -1,0 +1,73 @@
+import { useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { FadeOut, LinearTransition } from 'react-native-reanimated';
+
+import type { CartLine, Store } from '@/api/generated/api.schemas';
+import { CART_IMAGE_WIDTH, CartLineRow } from '@/components/cart/CartLineRow';
+import { EmptyCart } from '@/components/cart/EmptyCart';
+import { StoreName } from '@/components/cart/StoreName';
+import { TotalRow } from '@/components/cart/TotalRow';
+import { Button, Divider, QueryView, Row, Screen, ScrollContent, SkeletonRows, Text } from '@/components/common';
+import { refreshCart, useCart } from '@/hooks/cart/useCart';
+import { durationsMs, spacing } from '@/styles/tokens';
+import type { RootScreenProps } from '@/types/navigation';
+import { computeTotalMinor, groupByStore } from '@/utils/cart';
+
+const TRANSITION_PROPS = {
+  layout: LinearTransition.duration(durationsMs.normal),
+  exiting: FadeOut.duration(durationsMs.fast),
+};
+
+export function CartScreen({ navigation }: RootScreenProps<'Cart'>) {
+  const cart = useCart();
+  // Prices and stock change without an event.
+  useEffect(refreshCart, []);
+  const footer = !!cart.data?.length && (
+    <>
+      <TotalRow label="Total, VAT and delivery included" amountMinor={computeTotalMinor(cart.data)} isProminent />
+      <Button label="Checkout" onPress={() => navigation.navigate('Checkout')} />
+    </>
+  );
+
+  return (
+    <Screen title="Cart" footer={footer}>
+      <QueryView
+        query={cart}
+        skeleton={<SkeletonRows rowCount={4} imageSize={CART_IMAGE_WIDTH} />}
+        empty={<EmptyCart />}
+      >
+        {(lines) => (
+          <ScrollContent onRefresh={cart.refetch}>
+            {groupByStore(lines).map((group) => (
+              <StoreSection key={group.store.id} {...group} />
+            ))}
+          </ScrollContent>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function StoreSection({ store, lines }: { store: Store; lines: CartLine[] }) {
+  return (
+    <Animated.View {...TRANSITION_PROPS} style={styles.section}>
+      <Row gap="md" justify="space-between">
+        <StoreName store={store} />
+        <Text variant="caption" color="textSecondary">
+          {store.returnDays}-day returns
+        </Text>
+      </Row>
+      {lines.map((line) => (
+        <Animated.View key={line.variantId} {...TRANSITION_PROPS}>
+          <CartLineRow line={line} />
+        </Animated.View>
+      ))}
+      <TotalRow label="Store total" amountMinor={computeTotalMinor(lines)} />
+      <Divider />
+    </Animated.View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: spacing.lg },
+});

@@ -1,0 +1,90 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import earningsIllustration from '@assets/illustrations/earnings.webp';
+import type { Commission, Withdrawal } from '@/api/generated/api.schemas';
+import {
+  Column,
+  EmptyState,
+  PaginatedList,
+  QueryView,
+  Screen,
+  Skeleton,
+  SkeletonRows,
+  Text,
+  UnderlineTabs,
+} from '@/components/common';
+import { BalanceCard } from '@/components/earnings/BalanceCard';
+import { CommissionRow } from '@/components/earnings/CommissionRow';
+import { WithdrawalRow } from '@/components/earnings/WithdrawalRow';
+import { refreshEarnings, useBalance, useCommissions, useWithdrawals } from '@/hooks/earnings/useEarnings';
+import { spacing } from '@/styles/tokens';
+import type { RootScreenProps } from '@/types/navigation';
+
+const TABS = [
+  { value: 'commissions', label: 'Commission' },
+  { value: 'withdrawals', label: 'Withdrawals' },
+] as const;
+
+export function EarningsScreen({ navigation }: RootScreenProps<'Earnings'>) {
+  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('commissions');
+  const balanceQuery = useBalance();
+  const listQueries = { commissions: useCommissions(), withdrawals: useWithdrawals() };
+  const emptyStates = {
+    commissions: {
+      illustration: earningsIllustration,
+      title: 'No sales yet',
+      message: 'Post a look and tag its pieces, so that people can shop it.',
+      secondaryAction: { label: 'Post a look', onPress: () => navigation.navigate('PostComposer') },
+    },
+    withdrawals: {
+      icon: 'bank-outline' as const,
+      title: 'No withdrawals yet',
+      message: 'Money that you send to your bank account shows up here.',
+    },
+  };
+
+  return (
+    <Screen title="Earnings">
+      <QueryView query={balanceQuery} skeleton={<EarningsSkeleton />}>
+        {(balance) => (
+          <PaginatedList<Commission | Withdrawal>
+            query={listQueries[tab]}
+            onRefresh={refreshEarnings}
+            header={
+              <Column gap="md" hasPageMargin style={styles.header}>
+                <BalanceCard balance={balance} onWithdraw={() => navigation.navigate('Withdrawal')} />
+                <Text variant="caption" color="textSecondary">
+                  {"You earn 10% when someone buys from your looks. It's pending until their return window closes."}
+                </Text>
+                <UnderlineTabs options={TABS} value={tab} onChange={setTab} />
+              </Column>
+            }
+            renderItem={(item) =>
+              'product' in item ? <CommissionRow commission={item} /> : <WithdrawalRow withdrawal={item} />
+            }
+            keyExtractor={(item) => item.id}
+            skeleton={<SkeletonRows rowCount={3} imageSize={64} />}
+            empty={<EmptyState {...emptyStates[tab]} />}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+function EarningsSkeleton() {
+  return (
+    <Column gap="lg">
+      <Column gap="sm" hasPageMargin>
+        <Skeleton height={162} />
+        <Skeleton height={66} />
+      </Column>
+      <SkeletonRows rowCount={4} imageSize={64} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { paddingBottom: spacing.sm },
+});
