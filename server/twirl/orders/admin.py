@@ -7,6 +7,7 @@ from django.contrib import admin, messages
 from django.db.models import QuerySet
 from django.http import HttpRequest
 
+from twirl.core.admin import ReadOnlyAdmin
 from twirl.core.money import format_price
 from twirl.orders.addresses import format_address
 from twirl.orders.choices import RefundStatus
@@ -22,20 +23,11 @@ def format_amount(record: Any) -> str:
     return format_price(record.amount_minor)
 
 
-class RecordAdmin(admin.ModelAdmin):
-    """Read-only pages. An action that declares the `operate` permission requires the model's change permission."""
-
-    def has_add_permission(self, request: HttpRequest) -> bool:
-        return False
-
-    def has_change_permission(self, request: HttpRequest, obj: Any = None) -> bool:
-        return False
-
-    def has_delete_permission(self, request: HttpRequest, obj: Any = None) -> bool:
-        return False
+class RecordAdmin(ReadOnlyAdmin):
+    """An action that declares the `operate` permission requires the model's change permission."""
 
     def has_operate_permission(self, request: HttpRequest) -> bool:
-        return super().has_change_permission(request)
+        return request.user.has_perm(f"{self.opts.app_label}.change_{self.opts.model_name}")
 
     def apply_service(
         self, request: HttpRequest, records: QuerySet, service: Callable[[Any], object], *, outcome: str

@@ -9,6 +9,7 @@ from django.utils import timezone
 
 from twirl.accounts.models import User
 from twirl.catalog.models import Product, Store, Variant
+from twirl.catalog.selectors import list_available_products
 from twirl.orders.choices import OrderStatus
 from twirl.orders.models import Attribution, Order, OrderLine, Reservation
 
