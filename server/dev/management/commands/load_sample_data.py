@@ -6,10 +6,13 @@ from django.db import transaction
 
 from dev.sample_data.accounts import load_accounts
 from dev.sample_data.catalog import load_catalog
+from dev.sample_data.looks import load_looks
+from dev.sample_data.orders import load_orders
+from dev.sample_data.tryon import load_tryon
 from twirl.catalog.models import Store
 
 # In dependency order.
-LOADERS = [load_accounts, load_catalog]
+LOADERS = [load_accounts, load_catalog, load_looks, load_orders, load_tryon]
 
 
 class Command(BaseCommand):
