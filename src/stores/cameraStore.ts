@@ -5,7 +5,7 @@ import type { LocalMedia } from '@/services/types';
 
 import { showToast } from './toastStore';
 
-export type CaptureOptions = { hint?: string };
+export type CaptureOptions = { hint?: string; notice?: string };
 
 type CaptureRequest = CaptureOptions & { resolve: (photo: LocalMedia | null) => void };
 

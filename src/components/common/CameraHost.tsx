@@ -38,7 +38,7 @@ export function CameraHost() {
           accessibilityLabel="Close camera"
           onPress={() => finishCapture(null)}
         />
-        <CameraContent hint={request.hint} />
+        <CameraContent hint={request.hint} notice={request.notice} />
       </View>
     </Modal>
   );
@@ -49,7 +49,7 @@ async function finishWithGalleryPhoto() {
   if (photo) finishCapture(photo);
 }
 
-function CameraContent({ hint }: CaptureOptions) {
+function CameraContent({ hint, notice }: CaptureOptions) {
   const { Viewfinder } = getServices().camera;
   const permission = useCameraPermission();
   const viewfinderRef = useRef<ViewfinderHandle>(null);
@@ -62,6 +62,7 @@ function CameraContent({ hint }: CaptureOptions) {
   if (permission === 'denied') return <CameraDeniedState onChooseFromGallery={finishWithGalleryPhoto} />;
   return (
     <>
+      {!!notice && <Notice message={notice} />}
       <View style={styles.viewfinder}>
         {permission === 'granted' && <Viewfinder ref={viewfinderRef} facing={isFrontFacing ? 'front' : 'back'} />}
       </View>
