@@ -22,5 +22,7 @@ export const fakeFileService: FileService = {
   createMultipartFile: async ({ uri, fileName, mimeType }) =>
     new File([await fetchBlob(uri)], fileName, { type: mimeType }),
   downloadFile: async (url, _fileName, headers) => URL.createObjectURL(await fetchBlob(url, headers)),
+  // A video element sends no headers.
+  resolveVideoSource: async ({ uri, headers }) => ({ uri: URL.createObjectURL(await fetchBlob(uri, headers)) }),
   deleteUserFiles: async () => undefined,
 };

@@ -1,21 +1,14 @@
 import NetInfo from '@react-native-community/netinfo';
 
 import { galleryService } from '@/services/device/gallery';
-import type {
-  GalleryService,
-  PaymentBrowserService,
-  SecureStorageService,
-  Services,
-  SharingService,
-} from '@/services/types';
+import type { GalleryService, SecureStorageService, Services, SharingService } from '@/services/types';
 import { showToast } from '@/stores/toastStore';
 
 import { fakeCameraService } from './camera';
 import { FakeDatePicker } from './DatePicker';
 import { fakeFileService } from './files';
+import { fakePaymentBrowserService } from './paymentBrowser';
 import { fakePushService } from './push';
-
-const POPUP_POLL_INTERVAL_MS = 200;
 
 function saveAsDownload(uri: string) {
   Object.assign(document.createElement('a'), { href: uri, download: 'twirl' }).click();
@@ -46,15 +39,6 @@ const browserGalleryService: GalleryService = {
     // The picker reports seconds in a browser and milliseconds on a phone.
     const video = await galleryService.pickVideo();
     return video && { ...video, durationSeconds: (video.durationSeconds ?? 0) * 1000 };
-  },
-};
-
-/** A browser cannot follow the redirect to the app's scheme, so the result is always that of a closed page. */
-const fakePaymentBrowserService: PaymentBrowserService = {
-  async openPaymentPage(url) {
-    const popup = window.open(url, 'payment', 'width=420,height=720');
-    while (popup && !popup.closed) await new Promise((resolve) => setTimeout(resolve, POPUP_POLL_INTERVAL_MS));
-    return null;
   },
 };
 

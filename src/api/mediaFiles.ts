@@ -19,11 +19,14 @@ export function downloadFile(url: string, fileName: string) {
 }
 
 /** Uploads a photo or a video to `POST /media`. `onProgress` receives a fraction from 0 to 1. */
-export async function uploadFile(localFile: LocalFile, onProgress?: (progress: number) => void) {
+export async function uploadFile(localFile: LocalFile, onProgress?: (progress: number) => void, signal?: AbortSignal) {
   const file = await getServices().files.createMultipartFile(localFile);
   const type = localFile.mimeType.startsWith('video/') ? 'video' : undefined;
   try {
-    return await uploadMedia({ file, type }, { onUploadProgress: ({ progress = 0 }) => onProgress?.(progress) });
+    return await uploadMedia(
+      { file, type },
+      { signal, onUploadProgress: ({ progress = 0 }) => onProgress?.(progress) },
+    );
   } catch (error) {
     // A server that rejects the token may close the connection mid-body, which looks like a network failure.
     // A request without a body rejects with the actual cause.

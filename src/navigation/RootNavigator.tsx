@@ -12,6 +12,7 @@ import { socialScreens } from './areas/social';
 import { trustScreens } from './areas/trust';
 import { tryOnScreens } from './areas/tryon';
 import { wardrobeScreens } from './areas/wardrobe';
+import { linking } from './linking';
 import { RootStack } from './RootStack';
 import { SessionEffects } from './SessionEffects';
 import { TabNavigator } from './TabNavigator';
@@ -30,7 +31,7 @@ const THEME: Theme = {
 export function RootNavigator() {
   const isSignedIn = useAuthStore((state) => state.status === 'signedIn');
   return (
-    <NavigationContainer theme={THEME}>
+    <NavigationContainer theme={THEME} linking={linking}>
       <OverlayProvider>
         <RootStack.Navigator screenOptions={{ headerShown: false }}>
           {isSignedIn ? (

@@ -6,6 +6,8 @@ export type LocalFile = { uri: string; fileName: string; mimeType: string };
 
 export type LocalMedia = LocalFile & { width: number; height: number; byteCount?: number; durationSeconds?: number };
 
+export type MediaSource = { uri: string; headers?: Record<string, string> };
+
 export type SecureStorageService = {
   getItem: (key: string) => Promise<string | null>;
   setItem: (key: string, value: string) => Promise<void>;
@@ -20,6 +22,8 @@ export type FileService = {
   createMultipartFile: (file: LocalFile) => Promise<Blob>;
   /** Resolves to the local URI. */
   downloadFile: (url: string, fileName: string, headers?: Record<string, string>) => Promise<string>;
+  /** Resolves to a source that the platform's video player can load with its headers. */
+  resolveVideoSource: (source: MediaSource) => Promise<MediaSource>;
   /** Deletes every copied file, download and cached image. */
   deleteUserFiles: () => Promise<void>;
 };

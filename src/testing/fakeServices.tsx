@@ -41,6 +41,7 @@ export function createFakeServices() {
       deleteFile: jest.fn(async () => undefined),
       createMultipartFile: jest.fn(async () => new Blob()),
       downloadFile: jest.fn(async (_url, fileName) => `file:///downloads/${fileName}`),
+      resolveVideoSource: jest.fn(async (source) => source),
       deleteUserFiles: jest.fn(async () => undefined),
     },
     sharing: {

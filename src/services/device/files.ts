@@ -39,6 +39,8 @@ export const fileService: FileService = {
     return file.uri;
   },
 
+  resolveVideoSource: async (source) => source,
+
   async deleteUserFiles() {
     deleteIfPresent(getUploadDirectory());
     deleteIfPresent(getDownloadDirectory());
