@@ -1,48 +1,60 @@
 """Principal component analysis of textures that are only partly observed."""
 
 from collections.abc import Sequence
+from dataclasses import dataclass
 
 import numpy as np
 
 from training.limbs.textures import TextureSample
 from vision.arrays import FloatArray
 from vision.body.limb_model import SurfaceModel
-from vision.raster import blur_image, fill_unknown
+from vision.raster import blur_image
 
 COMPONENT_COUNT = 16
-ITERATION_COUNT = 12
-# A sample that deviates from the mean by this much, in log luminance, has half weight: it has hard sunlight.
-ROBUST_DEVIATION = 0.12
-# The mean is smoothed where its samples' weights sum to less than this.
-FULL_SUPPORT = 1.5
-COMPONENT_SIGMA_TEXELS = 1.5
+# A sample that correlates less with the prior is in hard sunlight or is not skin.
+MIN_PRIOR_CORRELATION = 0.45
+# The prior counts as this many samples, so that no single person's skin is reproduced.
+PRIOR_SAMPLE_COUNT = 1.5
+MAX_DEVIATION = 0.3
+COMPONENT_SIGMA_TEXELS = 1.0
+# Changes along the surface that are broader than this are shadows of the clothes, not anatomy.
+LIGHTING_SIGMA_TEXELS = 12.0
 
 
-def fit_surface_model(samples: Sequence[TextureSample]) -> tuple[SurfaceModel, float]:
-    """Return the model and the share of the variance that its components explain."""
-    values = np.array([sample.log_luminance for sample in samples])
-    weights = np.array([sample.weights for sample in samples])
-    mean = np.zeros(values.shape[1:])
-    for _ in range(ITERATION_COUNT):
-        residuals = np.array(
-            [_remove_lighting(value - mean, weight) for value, weight in zip(values, weights, strict=True)]
-        )
-        variances = np.average(residuals**2, axis=(1, 2), weights=weights)
-        trust = weights / (1 + variances / ROBUST_DEVIATION**2)[:, None, None]
-        mean = mean + (trust * residuals).sum(axis=0) / (trust.sum(axis=0) + 1e-3)
-    support = trust.sum(axis=0)
-    mean = fill_unknown(mean[..., None], np.minimum(support / FULL_SUPPORT, 1))[..., 0]
-
-    deviations = np.array([blur_image(deviation, COMPONENT_SIGMA_TEXELS) for deviation in trust * residuals])
-    _, singular_values, directions = np.linalg.svd(deviations.reshape(len(samples), -1), full_matrices=False)
-    components = (singular_values[:, None] * directions)[:COMPONENT_COUNT].reshape(-1, *mean.shape)
-    components /= np.sqrt(blur_image(support, COMPONENT_SIGMA_TEXELS) + FULL_SUPPORT)
-    explained = float(np.square(singular_values[:COMPONENT_COUNT]).sum() / np.square(singular_values).sum())
-    return SurfaceModel(mean.astype(np.float32), components[:, ::2, ::2].astype(np.float16)), explained
+@dataclass(frozen=True)
+class SurfaceFit:
+    model: SurfaceModel
+    sample_count: int
+    explained_variance: float
 
 
-def _remove_lighting(residual: FloatArray, weights: FloatArray) -> FloatArray:
-    """Subtract the best constant and sideways gradient: tone and side light are measured from each avatar."""
-    columns = np.broadcast_to(np.arange(residual.shape[1]), residual.shape)
-    line = np.polyfit(columns.ravel(), residual.ravel(), 1, w=np.sqrt(weights.ravel()))
-    return residual - np.polyval(line, columns)
+def fit_surface_model(samples: Sequence[TextureSample], prior: FloatArray) -> SurfaceFit:
+    accepted = [deviation for sample in samples if (deviation := _subtract_prior(sample, prior))]
+    deviations = np.array([sample.log_luminance for sample in accepted])
+    weights = np.array([sample.weights for sample in accepted])
+    support = weights.sum(axis=0) + PRIOR_SAMPLE_COUNT
+    mean_deviation = (weights * deviations).sum(axis=0) / support
+
+    centred = np.array(
+        [blur_image(texture, COMPONENT_SIGMA_TEXELS) for texture in weights * (deviations - mean_deviation)]
+    )
+    _, singular_values, directions = np.linalg.svd(centred.reshape(len(accepted), -1), full_matrices=False)
+    components = (singular_values[:, None] * directions)[:COMPONENT_COUNT].reshape(-1, *prior.shape) / np.sqrt(support)
+    model = SurfaceModel((prior + mean_deviation).astype(np.float32), components[:, ::2, ::2].astype(np.float16))
+    variances = np.square(singular_values)
+    return SurfaceFit(model, len(accepted), float(variances[:COMPONENT_COUNT].sum() / variances.sum()))
+
+
+def _subtract_prior(sample: TextureSample, prior: FloatArray) -> TextureSample | None:
+    """Remove tone, side light and contrast, which are measured from each avatar; None for an unusable sample."""
+    columns = np.broadcast_to(np.linspace(-1, 1, prior.shape[1]), prior.shape)
+    basis = np.dstack([np.ones_like(prior), columns, prior])
+    is_seen = sample.weights > 0
+    tone, side_light, contrast = np.linalg.lstsq(basis[is_seen], sample.log_luminance[is_seen])[0]
+    shading = sample.log_luminance - tone - side_light * columns
+    if np.corrcoef(shading[is_seen], prior[is_seen])[0, 1] < MIN_PRIOR_CORRELATION:
+        return None
+    deviation = np.clip((shading - contrast * prior) / max(contrast, 1), -MAX_DEVIATION, MAX_DEVIATION)
+    lighting = blur_image(deviation * sample.weights, LIGHTING_SIGMA_TEXELS)
+    lighting /= blur_image(sample.weights, LIGHTING_SIGMA_TEXELS) + 1e-3
+    return TextureSample(deviation - lighting, sample.weights)

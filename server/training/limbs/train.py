@@ -10,6 +10,7 @@ from PIL import Image
 
 from training.limbs.decomposition import fit_surface_model
 from training.limbs.hands import average_hands, collect_hands
+from training.limbs.priors import draw_prior
 from training.limbs.textures import TextureSample, collect_samples
 from vision.avatar.framing import frame_person
 from vision.avatar.subject import Subject, describe_subject
@@ -39,9 +40,9 @@ def train_limb_model(subjects: Iterable[Subject]) -> LimbModel:
             samples[surface] += subject_samples
     models = []
     for surface in Surface:
-        model, explained = fit_surface_model(samples[surface])
-        print(f"{surface.name}: {len(samples[surface])} samples, {explained:.0%} of the variance explained")
-        models.append(model)
+        fit = fit_surface_model(samples[surface], draw_prior(surface))
+        print(f"{surface.name}: {fit.sample_count} samples, {fit.explained_variance:.0%} of the variance explained")
+        models.append(fit.model)
     print(f"HAND: {len(hands)} samples")
     return LimbModel(tuple(models), average_hands(hands))
 

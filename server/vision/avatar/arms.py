@@ -14,7 +14,7 @@ from vision.avatar.skin_tone import SkinTone, compute_mean_shading
 from vision.body.limb_model import load_limb_model, sample_texture
 from vision.body.parts import ArmParts
 from vision.geometry import normalize_vectors
-from vision.layer import CANVAS, Layer
+from vision.layer import CANVAS, Layer, composite_layers
 from vision.raster import blur_image, dilate_mask, keep_largest_component, smoothstep
 
 # In squared torso lengths. A whole hand covers about 0.035; less than this is a hand in a pocket or a long cuff.
@@ -25,6 +25,8 @@ WRIST_FADE = (0.95, 1.02)
 SHOULDER_FADE = (SLEEVE_START, 0.04)
 ARMPIT_FADE = (0.1, 0.22)
 WRIST_SMOOTHING_PIXELS = 3.0
+# Added to the forearm's direction: a relaxed hand hangs from the wrist.
+HAND_DROOP = np.array([0, 0.8])
 
 
 def build_arm_parts(
@@ -41,7 +43,7 @@ def build_arm_parts(
         direction = normalize_vectors(surface.box.create_grid()[hand].mean(axis=0) - arm.joints[2])
         alpha = _attach_real_hand(surface, hand, person.alpha[crop])
     else:
-        direction = normalize_vectors(arm.joints[2] - arm.joints[1])
+        direction = normalize_vectors(normalize_vectors(arm.joints[2] - arm.joints[1]) + HAND_DROOP)
         hand_points = compute_hand_texture_points(
             surface.box.create_grid(), arm.compute_centres(1), direction, side, torso_length
         )
@@ -54,11 +56,13 @@ def build_arm_parts(
     surface = replace(surface, alpha=alpha * (positions > SLEEVE_START))
     bare = paint_skin(person, usable_skin, surface, shading, tone, torso_length)
     inside = bare.layer.box.get_slices(surface.box)
-    original = extract_part(person, measurement.sleeves[side] | skin)
+    hand_layer = bare.layer.apply_mask(smoothstep(*HAND_LAYER_FADE, positions[inside])).trim_margins()
+    original = extract_part(person, measurement.sleeves[side] | usable_skin)
+    original = original.apply_mask(smoothstep(*SHOULDER_FADE, arm.locate_points(original.box.create_grid())[0]))
     return ArmParts(
         bare=replace(bare, layer=bare.layer.apply_mask((shoulder_fade * inner_fade)[inside])),
-        hand=bare.layer.apply_mask(smoothstep(*HAND_LAYER_FADE, positions[inside])).trim_margins(),
-        original=original.apply_mask(smoothstep(*SHOULDER_FADE, arm.locate_points(original.box.create_grid())[0])),
+        hand=hand_layer,
+        original=original if is_hand_visible else composite_layers([hand_layer, original]),
         hand_direction=direction,
         is_hand_visible=is_hand_visible,
     )

@@ -1,10 +1,8 @@
 """Builds every layer of the body from the parsed and measured photo."""
 
-import numpy as np
-
 from vision.avatar.arms import build_arm_parts
 from vision.avatar.clothes import build_original_clothes, find_hem_y
-from vision.avatar.head import build_back_hair, build_head, detect_headscarf, select_head
+from vision.avatar.head import build_head, detect_headscarf
 from vision.avatar.legs import build_foot, build_leg
 from vision.avatar.regions import Region
 from vision.avatar.skin_samples import select_face_skin
@@ -30,18 +28,15 @@ def assemble_body(subject: Subject) -> Body:
         lower_hem_y=find_hem_y(label_map == Region.LOWER, shape.crotch[1]),
         has_headscarf=detect_headscarf(label_map, shape),
     )
+    head = build_head(subject)
     return Body(
         shape=shape,
         outfit=outfit,
-        head=build_head(
-            person, select_head(label_map, shape) & ~np.any([*skin.arms, *measurement.sleeves], axis=0), skin.torso
-        ),
-        back_hair=build_back_hair(person, label_map, shape),
-        torso=paint_skin(
-            person, skin.torso | subject.figure.face, torso, compute_mean_shading(torso), tone, shape.torso_length
-        ),
+        head=head.front,
+        back_hair=head.back_hair,
+        torso=paint_skin(person, skin.torso, torso, compute_mean_shading(torso), tone, shape.torso_length),
         arms=tuple(build_arm_parts(person, measurement, arms[side], tone, side) for side in SIDES),
-        legs=tuple(build_leg(person, measurement, legs[side], tone, side) for side in SIDES),
-        feet=tuple(build_foot(person, measurement, side) for side in SIDES),
+        legs=tuple(build_leg(subject, legs[side], tone, side) for side in SIDES),
+        feet=tuple(build_foot(subject, tone, side) for side in SIDES),
         clothes=build_original_clothes(person, label_map, measurement),
     )

@@ -24,7 +24,9 @@ def build_original_clothes(person: Layer, label_map: np.ndarray, measurement: Me
 
     upper = _drop_slivers((label_map == Region.UPPER) & ~arms, trunk)
     upper_hem_y = find_hem_y(upper, shape.waist_y)
-    covered = (arms & trunk | is_hair & _select_below_shoulders(shape)) & (rows < upper_hem_y)
+    covered = (
+        (arms | is_hair) & trunk & (rows > shape.compute_shoulder_rows(np.arange(CANVAS.right))) & (rows < upper_hem_y)
+    )
     tail = trunk & (rows > shape.armpits[0, 1]) & (rows < shape.hip_centre[1])
 
     lower_cloth = (label_map == Region.LOWER) & ~arms
@@ -48,12 +50,6 @@ def find_hem_y(garment: np.ndarray, default: float) -> float:
 def _select_trunk(shape: BodyShape) -> np.ndarray:
     columns = np.arange(CANVAS.right)
     return (columns > shape.row_edges[:, :1] - OVERLAP) & (columns < shape.row_edges[:, 1:] + OVERLAP)
-
-
-def _select_below_shoulders(shape: BodyShape) -> np.ndarray:
-    line = np.vstack([shape.shoulder_lines[0, ::-1], shape.shoulder_lines[1]])
-    tops = np.interp(np.arange(CANVAS.right), *line.T, left=CANVAS.bottom, right=CANVAS.bottom)
-    return np.arange(CANVAS.bottom)[:, None] > tops
 
 
 def _select_moving_arms(measurement: Measurement) -> np.ndarray:

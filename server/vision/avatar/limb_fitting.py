@@ -82,12 +82,18 @@ class CrossSections:
 
 
 def fit_limb(
-    joints: Points, template: LimbTemplate, skin: np.ndarray, silhouette: np.ndarray, torso_length: float
+    joints: Points,
+    template: LimbTemplate,
+    skin: np.ndarray,
+    silhouette: np.ndarray,
+    torso_length: float,
+    is_end_fixed: bool = False,
 ) -> Limb:
     """`template` is in pixels, and `skin` is this limb's own. The first joint stays where it is."""
     limb = Limb(joints, template.radii)
     sections = _measure_sections(limb, skin, silhouette, torso_length)
-    limb = Limb(_centre_joints(limb, sections, template, torso_length), template.radii)
+    centred = _centre_joints(limb, sections, template, torso_length)
+    limb = Limb(np.vstack([centred[:2], joints[2]]) if is_end_fixed else centred, template.radii)
     sections = _measure_sections(limb, skin, silhouette, torso_length)
 
     offsets = sections.bare.mean(axis=1) - template.centre_offsets

@@ -1,25 +1,57 @@
-"""Turns the silhouette into a cut-out with soft edges and none of the backdrop's colour."""
+"""Turns hard masks into cut-outs with soft edges and none of the backdrop's colour."""
 
 import numpy as np
 
-from vision.arrays import RgbImage
+from vision.arrays import FloatArray, RgbImage
 from vision.layer import CANVAS, Layer
-from vision.raster import blur_image, compute_signed_distance, fill_unknown, smoothstep
+from vision.raster import blur_image, compute_inner_distance, compute_signed_distance, fill_unknown, smoothstep
 
-# Distances from the silhouette's edge, in pixels.
-EDGE_WIDTH = 2.0
-HAIR_INNER_WIDTH = 7.0
-HAIR_OUTER_WIDTH = 9.0
-OUTLINE_SIGMA = 1.3
-# Ratios of hair-to-backdrop contrast to the backdrop's own variation, between which colour starts to give opacity.
-CONTRAST_RATIO_RANGE = (4.0, 9.0)
-COLOUR_NOISE = 0.025
+# Distances are in pixels.
+OUTLINE_SIGMA = 1.4
+# Depths between which a pixel's colour goes from mixed with the backdrop to pure.
+MIXED_EDGE_RANGE = (1.0, 3.0)
+STRAY_HAIR_REACH = 7.0
+HAIR_GAP_DEPTH = 12.0
+LOCAL_SIGMA = 5.0
+# Ratios of hair-to-backdrop contrast to the backdrop's own variation, over which colour starts to give opacity.
+CONTRAST_RATIO_RANGE = (2.5, 5.0)
+COLOUR_NOISE = 0.04
 
 
-def cut_out_person(photo: RgbImage, silhouette: np.ndarray, hair: np.ndarray) -> Layer:
-    """Return the person on the whole canvas. Around `hair`, opacity is estimated from colour."""
-    colour = photo.astype(np.float32) / 255
-    depth = compute_signed_distance(silhouette)
+def cut_out_person(photo: RgbImage, silhouette: np.ndarray) -> Layer:
+    """Return the person on the whole canvas."""
     alpha = smoothstep(0.3, 0.85, blur_image(silhouette, OUTLINE_SIGMA))
-    foreground = fill_unknown(colour, smoothstep(EDGE_WIDTH - 1.2, EDGE_WIDTH + 0.8, depth))
-    return Layer.from_colour(foreground, alpha, CANVAS)
+    purity = smoothstep(*MIXED_EDGE_RANGE, compute_inner_distance(silhouette))
+    return Layer.from_colour(fill_unknown(photo.astype(np.float32) / 255, purity), alpha, CANVAS)
+
+
+def refine_hair_edge(cutout: Layer, photo: FloatArray, hair: np.ndarray, backdrop: np.ndarray) -> Layer:
+    """Estimate opacity from colour where `hair` meets `backdrop`. All arguments cover `cutout.box`."""
+    backdrop_samples = backdrop & (compute_inner_distance(backdrop) > STRAY_HAIR_REACH / 2)
+    backdrop_colour = fill_unknown(photo, backdrop_samples)
+    hair_colour = _estimate_hair_colour(photo, hair, backdrop_colour)
+    difference = hair_colour - backdrop_colour
+    contrast = np.linalg.norm(difference, axis=2)
+    mixture = ((photo - backdrop_colour) * difference).sum(axis=2) / (contrast**2 + 1e-6)
+
+    # Deep inside, a lighter pixel is more likely a highlight than a gap.
+    opaque_mixture = np.interp(compute_inner_distance(~backdrop), [2, HAIR_GAP_DEPTH], [0.92, 0.6])
+    hair_depth = compute_signed_distance(hair)
+    alpha = np.clip((mixture - 0.1) / (opaque_mixture - 0.1), 0, 1) * smoothstep(-STRAY_HAIR_REACH, -2, hair_depth)
+    unmixed = backdrop_colour + (photo - backdrop_colour) / np.maximum(alpha, 0.1)[..., None]
+    colour = hair_colour + smoothstep(0.7, 1, alpha)[..., None] * (unmixed - hair_colour)
+    matted = Layer.from_colour(np.clip(colour, 0, 1), alpha, cutout.box)
+
+    detail = np.linalg.norm(backdrop_colour - blur_image(backdrop_colour, LOCAL_SIGMA), axis=2, keepdims=True)
+    clutter = blur_image(fill_unknown(detail, backdrop_samples)[..., 0], LOCAL_SIGMA) + COLOUR_NOISE
+    clear_of_skin = smoothstep(1, 5, compute_inner_distance(hair | backdrop))
+    confidence = smoothstep(*CONTRAST_RATIO_RANGE, contrast / clutter) * clear_of_skin
+    return Layer(cutout.pixels + confidence[..., None] * (matted.pixels - cutout.pixels), cutout.box)
+
+
+def _estimate_hair_colour(photo: FloatArray, hair: np.ndarray, backdrop_colour: FloatArray) -> FloatArray:
+    """Extend the hair's colour outwards from the pixels that have least of the backdrop in them."""
+    distance = np.linalg.norm(photo - backdrop_colour, axis=2)
+    inner_hair = compute_inner_distance(hair) > 2
+    typical_distance = blur_image(distance * inner_hair, LOCAL_SIGMA) / (blur_image(inner_hair, LOCAL_SIGMA) + 1e-4)
+    return blur_image(fill_unknown(photo, inner_hair & (distance > 0.9 * typical_distance)), 1)

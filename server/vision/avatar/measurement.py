@@ -1,20 +1,19 @@
 """Estimates the shape of the body under the clothes."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
-import cv2
 import numpy as np
 from scipy.ndimage import gaussian_filter1d
 
 from vision.arrays import FloatArray, Points
+from vision.avatar.feet import FootRegion, find_foot
 from vision.avatar.figure import Figure
-from vision.avatar.landmarks import FOOT_JOINTS, LEG_JOINTS, Joint
+from vision.avatar.landmarks import LEG_JOINTS, Joint
 from vision.avatar.limb_fitting import ARM_TEMPLATE, LEG_TEMPLATE, fit_limb
 from vision.avatar.ownership import SkinMasks, divide_skin, find_sleeve
-from vision.avatar.regions import Region
 from vision.avatar.shoulders import Neck, locate_shoulder_joint, measure_neck, trace_shoulder_line
 from vision.avatar.torso_outline import WAIST_LEVEL, estimate_torso_edges
-from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, BodyShape, Foot, Limb
+from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, BodyShape, Limb
 from vision.geometry import compute_distance, interpolate_points, normalize_vectors
 from vision.layer import CANVAS_HEIGHT
 
@@ -23,7 +22,6 @@ AVERAGE_SHOULDER_SPAN = 0.67
 NOTCH_BELOW_NECK_BASE = 0.1
 WRIST_ABOVE_CUFF = 0.02
 CUFF_BAND = 0.05
-FOOT_REACH = 0.2
 
 
 @dataclass(frozen=True)
@@ -34,12 +32,14 @@ class Measurement:
     neck: Neck
     skin: SkinMasks
     sleeves: tuple[np.ndarray, ...]
-    feet: tuple[np.ndarray, ...]
+    feet: tuple[FootRegion, ...]
 
 
 def measure_body(figure: Figure, label_map: np.ndarray) -> Measurement:
     landmarks, torso_length = figure.landmarks, figure.landmarks.torso_length
     skin = divide_skin(figure, label_map)
+    feet = tuple(find_foot(figure, label_map, side) for side in SIDES)
+    skin = replace(skin, legs=tuple(skin.legs[side] & (not feet[side].is_skin_coloured_boot) for side in SIDES))
     neck = measure_neck(label_map, landmarks)
     arms = tuple(_fit_arm(figure, label_map, skin.arms[side], side) for side in SIDES)
     sleeves = tuple(find_sleeve(figure, label_map, arms[side], side) for side in SIDES)
@@ -52,8 +52,7 @@ def measure_body(figure: Figure, label_map: np.ndarray) -> Measurement:
     girth = float(np.median([arm.radii / ARM_TEMPLATE.radii for arm in arms])) / _estimate_arm_scale(figure)
     rows, edges = estimate_torso_edges(figure, label_map, np.any([*sleeves, *skin.arms], axis=0), girth)
     hip_edges = interpolate_points(landmarks.get_centre(Joint.HIP)[1], rows, edges)
-    legs = tuple(_fit_leg(figure, skin.legs[side], hip_edges, side) for side in SIDES)
-    feet = _select_feet(figure, label_map)
+    legs = tuple(_fit_leg(figure, skin.legs[side], hip_edges, feet[side].ankle, side) for side in SIDES)
     shape = BodyShape(
         torso_length=torso_length,
         face_outline=landmarks.face_outline,
@@ -66,7 +65,7 @@ def measure_body(figure: Figure, label_map: np.ndarray) -> Measurement:
         crotch=np.array([edges[-1].mean(), rows[-1]]),
         arms=arms,
         legs=legs,
-        feet=tuple(_describe_foot(figure, feet[side], side) for side in SIDES),
+        feet=tuple(region.foot for region in feet),
     )
     return Measurement(shape, neck, skin, sleeves, feet)
 
@@ -105,15 +104,19 @@ def _locate_wrist(figure: Figure, arm: Limb, skin: np.ndarray) -> Points:
     )
 
 
-def _fit_leg(figure: Figure, skin: np.ndarray, hip_edges: FloatArray, side: int) -> Limb:
+def _fit_leg(figure: Figure, skin: np.ndarray, hip_edges: FloatArray, ankle: Points, side: int) -> Limb:
     """The two thighs together are as wide as the hips; the ankles depend less on that width."""
     torso_length = figure.landmarks.torso_length
     thigh_radius = (hip_edges[1] - hip_edges[0]) / 4
     joints = figure.landmarks.get_chain(LEG_JOINTS, side)
     joints[0, 0] = hip_edges[side] - OUTWARD_SIGNS[side] * thigh_radius
+    is_ankle_fixed = not np.array_equal(joints[2], ankle)
+    joints[2] = ankle
     thigh_scale = thigh_radius / LEG_TEMPLATE.radii[0]
     scales = np.interp(LIMB_POSITIONS, [0, 1], [thigh_scale, (thigh_scale + _estimate_arm_scale(figure)) / 2])
-    return fit_limb(joints, LEG_TEMPLATE.scale(scales, OUTWARD_SIGNS[side]), skin, figure.silhouette, torso_length)
+    return fit_limb(
+        joints, LEG_TEMPLATE.scale(scales, OUTWARD_SIGNS[side]), skin, figure.silhouette, torso_length, is_ankle_fixed
+    )
 
 
 def _extend_edges(rows: np.ndarray, edges: FloatArray, shoulder_tips: Points, legs: tuple[Limb, ...]) -> FloatArray:
@@ -125,19 +128,3 @@ def _extend_edges(rows: np.ndarray, edges: FloatArray, shoulder_tips: Points, le
         outline = np.vstack([shoulder_tips[side], np.column_stack([edges[:, side], rows]), leg_edge])
         columns.append(np.interp(np.arange(CANVAS_HEIGHT), np.maximum.accumulate(outline[:, 1]), outline[:, 0]))
     return np.sort(gaussian_filter1d(np.column_stack(columns), 2, axis=0), axis=1)
-
-
-def _select_feet(figure: Figure, label_map: np.ndarray) -> tuple[np.ndarray, ...]:
-    """Return the shoe and the skin of each foot and lower leg."""
-    chains = [figure.landmarks.get_chain((Joint.KNEE, *FOOT_JOINTS), side) for side in SIDES]
-    distances = [figure.compute_distance_to(figure.select_stroke(chain, 0.01)) for chain in chains]
-    below_knees = figure.levels > figure.convert_to_level(figure.landmarks.get_centre(Joint.KNEE)[1])
-    is_foot = np.isin(label_map, (Region.SHOES, Region.SKIN)) & below_knees
-    return tuple(is_foot & (distances[side] <= np.minimum(distances[1 - side], FOOT_REACH)) for side in SIDES)
-
-
-def _describe_foot(figure: Figure, mask: np.ndarray, side: int) -> Foot:
-    ankle, heel, toe = figure.landmarks.get_chain(FOOT_JOINTS, side)
-    points = np.argwhere(mask & (figure.levels > figure.convert_to_level(ankle[1])))[:, ::-1]
-    outline = cv2.convexHull(np.array(points if len(points) > 2 else [ankle, heel, toe], np.float32))
-    return Foot(heel, toe, outline[:, 0].astype(float))

@@ -54,6 +54,7 @@ def _get_anchors(figure: Figure, seeds: Seeds) -> dict[Region, np.ndarray]:
     return {
         Region.HAIR: seeds.samples[Region.HAIR] | figure.face,
         Region.SKIN: seeds.samples[Region.SKIN] | midriff | (_compute_ankle_depth(figure) > -0.1),
+        Region.UPPER: figure.levels + np.zeros(CANVAS.shape) > 0,
         Region.SHOES: _compute_ankle_depth(figure) > 0,
     }
 

@@ -18,6 +18,7 @@ from vision.avatar.skin_samples import (
 )
 from vision.body.shape import SIDES
 from vision.geometry import interpolate_points
+from vision.raster import erode_mask, keep_seeded_components
 
 # Lengths and levels are in torso lengths.
 CHEST_LEVELS = (0.2, 0.48)
@@ -75,12 +76,18 @@ def find_seeds(figure: Figure) -> Seeds:
         cloth & figure.select_levels(CHEST_LEVELS[1], split_level - HEM_MARGIN) | chest, could_be_skin
     )
     sleeves = _exclude_minority(arms & is_clear_of_skin, hair_likelihood > 2 * cloth_likelihood)
+    skin_likelihood = figure.colours.compute_likelihood(skin | limb_skin)
+    upper_likelihood = figure.colours.compute_likelihood(belly | sleeves)
+    is_hair_coloured = figure.silhouette & (hair_likelihood > 3 * np.maximum(upper_likelihood, skin_likelihood))
+    long_hair = keep_seeded_components(erode_mask(is_hair_coloured & (figure.levels < WAIST_LEVEL / 2), 1), hair)
     samples = {
-        Region.HAIR: hair,
+        Region.HAIR: hair | long_hair,
         Region.SKIN: skin | limb_skin,
-        Region.UPPER: belly | sleeves,
+        Region.UPPER: _exclude_minority(
+            belly | sleeves, np.maximum(hair_likelihood, skin_likelihood) > 2 * upper_likelihood
+        ),
         Region.LOWER: _exclude_minority(cloth & (figure.levels > split_level + HEM_MARGIN), skin_log_odds > 0),
-        Region.SHOES: _select_toes(figure) & (figure.colours.compute_likelihood(skin | limb_skin) < 1e-3),
+        Region.SHOES: _select_toes(figure) & (skin_likelihood < 1e-3),
     }
     return Seeds(samples, limb_skin, hand_skin, split_level, is_one_piece=hem_level is None)
 

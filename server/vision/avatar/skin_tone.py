@@ -18,6 +18,8 @@ LUMINANCE_WEIGHTS = np.array([0.3, 0.59, 0.11], np.float32)
 AVERAGE_SHADING_RESPONSE = np.array([0.8, 1.06, 1.24], np.float32)
 MAX_RESPONSE_DEVIATION = 0.15
 MAX_SIDE_LIGHT = 0.2
+CONTRAST_RANGE = (0.6, 1.6)
+CONTRAST_PRIOR_WEIGHT = 20.0
 # The face catches more light than the limbs, in log luminance.
 FACE_HIGHLIGHT = 0.06
 SAMPLE_MARGIN_PIXELS = 2.5
@@ -29,9 +31,11 @@ class SkinTone:
     shading_response: FloatArray  # (3,)
     # Log luminance gained by skin that faces the image's right.
     side_light: float
+    # Strength of the shading relative to the limb model's.
+    contrast: float
 
     def compute_log_colour(self, shading: FloatArray, facing: FloatArray) -> FloatArray:
-        lit = (shading + self.side_light * facing)[..., None]
+        lit = (self.contrast * shading + self.side_light * facing)[..., None]
         return (self.log_colour + lit * self.shading_response).astype(np.float32)
 
 
@@ -67,5 +71,9 @@ def measure_skin_tone(
     response = luminance @ deviations / (luminance @ luminance + 1e-6) - AVERAGE_SHADING_RESPONSE
     response = AVERAGE_SHADING_RESPONSE + np.clip(response, -MAX_RESPONSE_DEVIATION, MAX_RESPONSE_DEVIATION)
     side_light = np.clip((luminance - shading) @ facing / (facing @ facing + 1), -MAX_SIDE_LIGHT, MAX_SIDE_LIGHT)
-    log_colour = np.median(log_colours - shading[:, None] * response, axis=0)
-    return SkinTone(log_colour, response, float(side_light))
+    relief = shading - shading.mean()
+    contrast = np.clip(
+        (luminance @ relief + CONTRAST_PRIOR_WEIGHT) / (relief @ relief + CONTRAST_PRIOR_WEIGHT), *CONTRAST_RANGE
+    )
+    log_colour = np.median(log_colours - contrast * shading[:, None] * response, axis=0)
+    return SkinTone(log_colour, response, float(side_light), float(contrast))

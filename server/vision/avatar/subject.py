@@ -4,13 +4,13 @@ from dataclasses import dataclass
 
 import numpy as np
 
+from vision.arrays import RgbImage
 from vision.avatar.colour_model import convert_to_lab
 from vision.avatar.figure import Figure
 from vision.avatar.framing import FramedPerson
 from vision.avatar.matte import cut_out_person
 from vision.avatar.measurement import Measurement, measure_body
 from vision.avatar.parsing import parse_figure
-from vision.avatar.regions import Region
 from vision.avatar.seeds import find_seeds
 from vision.avatar.silhouette import find_silhouette
 from vision.layer import Layer
@@ -18,6 +18,7 @@ from vision.layer import Layer
 
 @dataclass(frozen=True)
 class Subject:
+    photo: RgbImage
     figure: Figure
     person: Layer  # the cut-out, on the whole canvas
     label_map: np.ndarray
@@ -30,5 +31,5 @@ def describe_subject(framed: FramedPerson) -> Subject:
     figure = Figure(lab_image, find_silhouette(lab_image, framed.coarse_mask, framed.landmarks), framed.landmarks)
     seeds = find_seeds(figure)
     label_map = parse_figure(figure, seeds)
-    person = cut_out_person(framed.photo, figure.silhouette, label_map == Region.HAIR)
-    return Subject(figure, person, label_map, seeds.is_one_piece, measure_body(figure, label_map))
+    person = cut_out_person(framed.photo, figure.silhouette)
+    return Subject(framed.photo, figure, person, label_map, seeds.is_one_piece, measure_body(figure, label_map))

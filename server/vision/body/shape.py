@@ -111,6 +111,11 @@ class BodyShape:
     def hip_centre(self) -> Points:
         return (self.legs[0].joints[0] + self.legs[1].joints[0]) / 2
 
+    def compute_shoulder_rows(self, columns: ArrayLike) -> FloatArray:
+        """Return the y of the line over both shoulders at `columns`; it is level beyond the tips."""
+        line = np.vstack([self.shoulder_lines[0, ::-1], self.shoulder_lines[1]])
+        return np.interp(np.asarray(columns, float), line[:, 0], line[:, 1])
+
     def compute_edges(self, rows: ArrayLike) -> FloatArray:
         """Return the left and right x at fractional `rows`, (..., 2)."""
         return interpolate_points(rows, np.arange(len(self.row_edges)), self.row_edges)

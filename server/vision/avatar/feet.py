@@ -1,0 +1,78 @@
+"""Finds each foot or shoe in the photo, and where a bare ankle has to enter it."""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+
+from vision.arrays import Points
+from vision.avatar.figure import Figure
+from vision.avatar.landmarks import FOOT_JOINTS, Joint
+from vision.avatar.regions import Region
+from vision.body.shape import OUTWARD_SIGNS, Foot
+from vision.raster import dilate_mask, erode_mask, keep_largest_component
+
+# Lengths are in torso lengths.
+FOOT_REACH = 0.2
+# A smaller foot, in squared torso lengths, is under a floor-length hem.
+MIN_FOOT_AREA = 0.012
+MIN_ANKLE_VISIBILITY = 0.5
+OPENING_DEPTH = 0.07
+# Whatever starts higher above the ankle than this is a leg or a tall boot, and needs no joining.
+MAX_OPENING_HEIGHT = 0.2
+MAX_OPENING_BELOW_ANKLE = 0.06
+# Skin-coloured pixels that are wider than this at the ankle are a tan boot.
+MAX_ANKLE_WIDTH = 0.15
+# The outline of a foot seen from the front, from the ankle: away from the body's centre, and down.
+HIDDEN_FOOT_OUTLINE = np.array(
+    [(-0.06, 0), (-0.07, 0.12), (-0.065, 0.24), (-0.02, 0.3), (0.06, 0.3), (0.115, 0.24), (0.085, 0.12), (0.06, 0)]
+)
+
+
+@dataclass(frozen=True)
+class FootRegion:
+    mask: np.ndarray  # the shoe, and the skin up to the knee; empty if a hem hides the foot
+    ankle: Points
+    foot: Foot
+    is_skin_coloured_boot: bool = False
+
+
+def find_foot(figure: Figure, label_map: np.ndarray, side: int) -> FootRegion:
+    torso_length = figure.landmarks.torso_length
+    ankle, heel, toe = figure.landmarks.get_chain(FOOT_JOINTS, side)
+    mask = _select_foot(figure, label_map, side)
+    points = np.argwhere(mask)[:, ::-1]
+    is_in_view = figure.landmarks.get_visibility(Joint.ANKLE).max() >= MIN_ANKLE_VISIBILITY
+    if not is_in_view or (points[:, 1] > ankle[1]).sum() < MIN_FOOT_AREA * torso_length**2:
+        return _place_hidden_foot(figure, side)
+
+    top = np.percentile(points[:, 1], 2)
+    opening = points[(points[:, 1] > top) & (points[:, 1] <= top + OPENING_DEPTH * torso_length)]
+    is_boot = False
+    if top > ankle[1] - MAX_OPENING_HEIGHT * torso_length:
+        is_boot = len(opening) > MAX_ANKLE_WIDTH * OPENING_DEPTH * torso_length**2
+        ankle = np.array([opening[:, 0].mean(), max(ankle[1], top - MAX_OPENING_BELOW_ANKLE * torso_length)])
+    outline = cv2.convexHull(points[points[:, 1] >= ankle[1]].astype(np.float32))[:, 0]
+    return FootRegion(mask, ankle, Foot(heel, toe, outline.astype(float)), is_boot)
+
+
+def _select_foot(figure: Figure, label_map: np.ndarray, side: int) -> np.ndarray:
+    own_distance, other_distance = (
+        figure.compute_distance_to(
+            figure.select_stroke(figure.landmarks.get_chain((Joint.KNEE, *FOOT_JOINTS), leg), 0.01)
+        )
+        for leg in (side, 1 - side)
+    )
+    below_knee = figure.levels > figure.convert_to_level(figure.landmarks.get_pair(Joint.KNEE)[side, 1])
+    mask = ((label_map == Region.SHOES) | (label_map == Region.SKIN)) & below_knee
+    mask &= own_distance <= np.minimum(other_distance, FOOT_REACH)
+    return mask & keep_largest_component(dilate_mask(erode_mask(mask | ~figure.silhouette, 3) & mask, 4))
+
+
+def _place_hidden_foot(figure: Figure, side: int) -> FootRegion:
+    """Stand an average foot on the lowest row of the silhouette."""
+    outline = HIDDEN_FOOT_OUTLINE * (OUTWARD_SIGNS[side], 1) * figure.landmarks.torso_length
+    floor_y = np.flatnonzero(figure.silhouette.any(axis=1))[-1]
+    ankle = np.array([figure.landmarks.get_pair(Joint.ANKLE)[side, 0], floor_y - outline[:, 1].max()])
+    foot = Foot(heel=ankle + outline[1], toe=ankle + outline[3:5].mean(axis=0), outline=ankle + outline)
+    return FootRegion(np.zeros_like(figure.silhouette), ankle, foot)
