@@ -1,4 +1,15 @@
+import type { OutfitItem, ProductSummary } from '@/api/generated/api.schemas';
+import type { LocalFile } from '@/services/types';
+
 export type WardrobeParamList = {
+  AddGarment: { file: LocalFile } | { product: ProductSummary };
+  ReviewGarments: { files: LocalFile[] };
+  ScanBarcode: undefined;
   GarmentDetail: { garmentId: string };
-  OutfitEditor: { outfitId?: string; date?: string } | undefined;
+  Outfits: undefined;
+  /** Without `outfitId` it creates an outfit. The other parameters prefill the form. */
+  OutfitEditor: { outfitId?: string; date?: string; planId?: string; name?: string; items?: OutfitItem[] } | undefined;
+  Calendar: undefined;
+  PlanDetail: { planId: string };
+  PlanEditor: { planId: string } | undefined;
 };

@@ -8,7 +8,7 @@ export function upsertById<Item extends Identified>(items: Item[], item: Item) {
 export function updateById<Item extends Identified>(
   items: Item[],
   id: string,
-  getChanges: (item: Item) => Partial<Item>,
+  getChanges: (item: Item) => NoInfer<Partial<Item>>,
 ) {
   return items.map((item) => (item.id === id ? { ...item, ...getChanges(item) } : item));
 }

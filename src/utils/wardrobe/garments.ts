@@ -14,7 +14,7 @@ export const EMPTY_FILTERS: GarmentFilters = { category: null, season: null, tag
 /** Returns the meteorological season of the northern hemisphere: spring is March to May. */
 export function getSeason(date: string) {
   const monthsSinceMarch = (parseDate(date).getMonth() + 10) % 12;
-  return CALENDAR_SEASONS[Math.floor(monthsSinceMarch / 3)];
+  return CALENDAR_SEASONS[Math.floor(monthsSinceMarch / 3) as 0 | 1 | 2 | 3];
 }
 
 export function isInSeason(garment: Garment, season: Season) {
@@ -87,4 +87,13 @@ export function sortByLeastWorn(garments: Garment[]) {
     (first, second) =>
       first.wearCount - second.wearCount || compareDates(first.lastWornAt ?? '', second.lastWornAt ?? ''),
   );
+}
+
+export function summarizeWardrobe(garments: Garment[]) {
+  const wornCount = garments.filter((garment) => garment.wearCount > 0).length;
+  return {
+    wornPercentage: Math.round((100 * wornCount) / garments.length),
+    wearCount: garments.reduce((total, garment) => total + garment.wearCount, 0),
+    valueMinor: garments.reduce((total, garment) => total + (garment.priceMinor ?? 0), 0),
+  };
 }

@@ -1,6 +1,8 @@
 import type { Category } from '@/api/generated/api.schemas';
+import { PORTRAIT_ASPECT_RATIO } from '@/styles/tokens';
 
-import type { OutfitPiece, Placement } from './outfits';
+import { updateById } from './collections';
+import { type OutfitPiece, type Placement, toOutfitItem } from './outfits';
 
 const MIN_PIECE_SIZE = 0.18;
 const MAX_PIECE_SIZE = 1.3;
@@ -33,25 +35,38 @@ const COLUMN_LAYOUT: Layout = {
   shoes: { x: 0.78, y: 0.84, size: 0.32 },
 };
 
-function clampAndRound(value: number, minimum: number, maximum: number) {
+function clampValue(value: number, minimum: number, maximum: number) {
   'worklet';
-  return Math.round(Math.min(Math.max(value, minimum), maximum) * 1000) / 1000;
+  return Math.min(Math.max(value, minimum), maximum);
 }
 
 /** Keeps a piece's centre on the canvas and its size within reach of a finger. */
 export function constrainPlacement({ x, y, size, rotation }: Placement): Placement {
   'worklet';
   return {
-    x: clampAndRound(x, 0, 1),
-    y: clampAndRound(y, 0, 1),
-    size: clampAndRound(size, MIN_PIECE_SIZE, MAX_PIECE_SIZE),
-    rotation: Math.round((rotation % 360) * 10) / 10,
+    x: clampValue(x, 0, 1),
+    y: clampValue(y, 0, 1),
+    size: clampValue(size, MIN_PIECE_SIZE, MAX_PIECE_SIZE),
+    rotation: rotation % 360,
+  };
+}
+
+/** Returns the style of an absolutely positioned piece on a canvas of any size. */
+export function getPlacementStyle({ x, y, size, rotation }: Placement) {
+  'worklet';
+  const height = size * PORTRAIT_ASPECT_RATIO;
+  return {
+    left: `${100 * (x - size / 2)}%` as const,
+    top: `${100 * (y - height / 2)}%` as const,
+    width: `${100 * size}%` as const,
+    height: `${100 * height}%` as const,
+    transform: [{ rotate: `${rotation}deg` }],
   };
 }
 
 /** Lays the pieces out as a flat lay, by category. */
 export function arrangePieces(pieces: OutfitPiece[]): OutfitPiece[] {
-  if (pieces.length === 1) return [{ ...pieces[0], x: 0.5, y: 0.5, size: 0.7, rotation: 0 }];
+  if (pieces.length === 1) return pieces.map((piece) => ({ ...piece, x: 0.5, y: 0.5, size: 0.7, rotation: 0 }));
   const layout = pieces.some((piece) => piece.category === 'outerwear') ? LAYERED_LAYOUT : COLUMN_LAYOUT;
   return STACKING_ORDER.flatMap((category) => {
     const { x, y, size } = layout[category];
@@ -70,11 +85,17 @@ export function arrangePieces(pieces: OutfitPiece[]): OutfitPiece[] {
   });
 }
 
+const serializeLayout = (pieces: OutfitPiece[]) => JSON.stringify(pieces.map(toOutfitItem));
+
 /** Positions the pieces of `selection` that are new. Pieces that the user has placed by hand stay where they are. */
 export function placeNewPieces(currentPieces: OutfitPiece[], selection: OutfitPiece[]) {
   const arrangedPieces = arrangePieces(selection);
-  const isAutomaticLayout = JSON.stringify(currentPieces) === JSON.stringify(arrangePieces(currentPieces));
+  const isAutomaticLayout = serializeLayout(currentPieces) === serializeLayout(arrangePieces(currentPieces));
   if (isAutomaticLayout) return arrangedPieces;
   const keptPieces = currentPieces.filter((piece) => selection.some(({ id }) => id === piece.id));
   return [...keptPieces, ...arrangedPieces.filter((piece) => !keptPieces.some(({ id }) => id === piece.id))];
+}
+
+export function placePiece(pieces: OutfitPiece[], id: string, changes: Partial<Placement>) {
+  return updateById(pieces, id, (piece) => constrainPlacement({ ...piece, ...changes }));
 }

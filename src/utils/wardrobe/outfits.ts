@@ -24,6 +24,11 @@ export function createProductItem(product: ProductSummary): OutfitItem {
   return { type: 'product', id: product.id, ...CENTRE_PLACEMENT, product };
 }
 
+/** Whether the item still has the placement that `createGarmentItem` or `createProductItem` gave it. */
+export function isUnplaced({ x, y, size }: OutfitItem) {
+  return x === CENTRE_PLACEMENT.x && y === CENTRE_PLACEMENT.y && size === CENTRE_PLACEMENT.size;
+}
+
 /** Leaves out the items whose garment has been deleted. */
 export function resolvePieces(items: OutfitItem[], garmentsById: Map<string, Garment>): OutfitPiece[] {
   return items.flatMap((item) => {
@@ -34,8 +39,19 @@ export function resolvePieces(items: OutfitItem[], garmentsById: Map<string, Gar
   });
 }
 
+const roundFraction = (value: number) => Math.round(value * 1000) / 1000;
+
+/** Returns the stored form of a piece. */
 export function toOutfitItem({ type, id, x, y, size, rotation, product }: OutfitItem): OutfitItem {
-  return { type, id, x, y, size, rotation, product };
+  return {
+    type,
+    id,
+    x: roundFraction(x),
+    y: roundFraction(y),
+    size: roundFraction(size),
+    rotation: Math.round(rotation),
+    product,
+  };
 }
 
 export function toTryOnItem({ type, id, category, title, thumbnailUrl }: OutfitPiece): TryOnSelectionItem {

@@ -1,0 +1,122 @@
+import { useState } from 'react';
+
+import type { OutfitItem, ProductSummary } from '@/api/generated/api.schemas';
+import {
+  Button,
+  Column,
+  GarmentTile,
+  PaginatedList,
+  QueryView,
+  Screen,
+  SkeletonGrid,
+  Text,
+  UnderlineTabs,
+} from '@/components/common';
+import { EmptyWardrobe } from '@/components/wardrobe/EmptyWardrobe';
+import { GarmentBrowser } from '@/components/wardrobe/GarmentBrowser';
+import { GarmentFilterBar } from '@/components/wardrobe/GarmentFilterBar';
+import { NoMatchState } from '@/components/wardrobe/NoMatchState';
+import { useGarments } from '@/hooks/wardrobe/queries';
+import { useProductSearch } from '@/hooks/wardrobe/useProductSearch';
+import { triggerHaptic } from '@/services/haptics';
+import { showToast } from '@/stores/toastStore';
+import { formatPlural, formatShortMoney } from '@/utils/format';
+import { removeById } from '@/utils/wardrobe/collections';
+import { CATEGORIES, EMPTY_FILTERS } from '@/utils/wardrobe/garments';
+import { createGarmentItem, createProductItem, MAX_OUTFIT_PIECE_COUNT } from '@/utils/wardrobe/outfits';
+
+const TABS = [
+  { value: 'garment', label: 'My wardrobe' },
+  { value: 'product', label: 'From the shop' },
+] as const;
+
+type Props = { initialItems: OutfitItem[]; onConfirm: (items: OutfitItem[]) => void; onClose: () => void };
+
+export function PiecePicker({ initialItems, onConfirm, onClose }: Props) {
+  const garments = useGarments();
+  const [tab, setTab] = useState<OutfitItem['type']>('garment');
+  const [items, setItems] = useState(initialItems);
+  const selectedIds = items.map((item) => item.id);
+
+  function toggleItem(item: OutfitItem) {
+    triggerHaptic('selection');
+    if (selectedIds.includes(item.id)) setItems(removeById(items, item.id));
+    else if (items.length < MAX_OUTFIT_PIECE_COUNT) setItems([...items, item]);
+    else showToast(`An outfit can have up to ${MAX_OUTFIT_PIECE_COUNT} pieces.`, { kind: 'error' });
+  }
+
+  function confirmSelection() {
+    onConfirm(items);
+    onClose();
+  }
+
+  const confirmLabel = items.length > 0 ? `Use ${formatPlural(items.length, 'piece')}` : 'Choose your pieces';
+  return (
+    <Screen
+      title="Add pieces"
+      onBack={onClose}
+      footer={<Button label={confirmLabel} disabled={items.length === 0} onPress={confirmSelection} />}
+    >
+      <Column hasPageMargin>
+        <UnderlineTabs options={TABS} value={tab} onChange={setTab} />
+      </Column>
+      {tab === 'product' ? (
+        <ProductBrowser selectedIds={selectedIds} onPress={(product) => toggleItem(createProductItem(product))} />
+      ) : (
+        <QueryView
+          query={garments}
+          skeleton={<SkeletonGrid columnCount={3} />}
+          empty={<EmptyWardrobe onRefresh={garments.refetch} />}
+        >
+          {(data) => (
+            <GarmentBrowser
+              garments={data}
+              selectedIds={selectedIds}
+              onPress={(garment) => toggleItem(createGarmentItem(garment.id))}
+            />
+          )}
+        </QueryView>
+      )}
+    </Screen>
+  );
+}
+
+function ProductBrowser({
+  selectedIds,
+  onPress,
+}: {
+  selectedIds: string[];
+  onPress: (product: ProductSummary) => void;
+}) {
+  const [filters, setFilters] = useState(EMPTY_FILTERS);
+  const products = useProductSearch(filters.searchText, filters.category);
+  return (
+    <>
+      <GarmentFilterBar
+        filters={filters}
+        onChange={setFilters}
+        categories={[null, ...CATEGORIES].map((category) => ({ category }))}
+      />
+      <PaginatedList
+        query={products}
+        numColumns={3}
+        keyExtractor={(product) => product.id}
+        renderItem={(product) => (
+          <Column gap="xs">
+            <GarmentTile
+              imageUrl={product.thumbnailUrl}
+              accessibilityLabel={product.title}
+              isSelected={selectedIds.includes(product.id)}
+              onPress={() => onPress(product)}
+            />
+            <Text variant="caption" weight="semibold">
+              {formatShortMoney(product.priceMinor)}
+            </Text>
+          </Column>
+        )}
+        skeleton={<SkeletonGrid columnCount={3} hasCaption />}
+        empty={<NoMatchState onClear={() => setFilters(EMPTY_FILTERS)} />}
+      />
+    </>
+  );
+}

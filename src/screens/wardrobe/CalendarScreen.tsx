@@ -1,0 +1,126 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Outfit } from '@/api/generated/api.schemas';
+import {
+  Button,
+  Chip,
+  Column,
+  IconButton,
+  QueryView,
+  Row,
+  Screen,
+  ScrollContent,
+  SectionHeader,
+  Sheet,
+  SkeletonGrid,
+  Text,
+} from '@/components/common';
+import { DayOutfits } from '@/components/calendar/DayOutfits';
+import { MonthGrid } from '@/components/calendar/MonthGrid';
+import { PlanList } from '@/components/calendar/PlanList';
+import { SummaryCard } from '@/components/calendar/SummaryCard';
+import { useSheet } from '@/hooks/common/useSheet';
+import { useOutfits, usePlans } from '@/hooks/wardrobe/queries';
+import { useToday } from '@/hooks/wardrobe/useToday';
+import { spacing } from '@/styles/tokens';
+import type { RootScreenProps } from '@/types/navigation';
+import {
+  formatLongDay,
+  formatMonth,
+  getMonth,
+  groupOutfitsByDate,
+  includesDate,
+  shiftMonth,
+} from '@/utils/wardrobe/calendar';
+
+export function CalendarScreen({ navigation }: RootScreenProps<'Calendar'>) {
+  const outfits = useOutfits();
+  const plans = usePlans();
+  const today = useToday();
+  const daySheet = useSheet();
+  const [month, setMonth] = useState(getMonth(today));
+  const [sheetDate, setSheetDate] = useState(today);
+  const outfitsByDate = useMemo(() => groupOutfitsByDate(outfits.data ?? []), [outfits.data]);
+  const todaysOutfits = outfitsByDate[today];
+
+  function openOutfit(outfit: Outfit) {
+    daySheet.close();
+    navigation.navigate('OutfitEditor', { outfitId: outfit.id });
+  }
+
+  function createOutfit(date: string) {
+    daySheet.close();
+    navigation.navigate('OutfitEditor', { date, planId: plans.data?.find((plan) => includesDate(plan, date))?.id });
+  }
+
+  function openDay(date: string) {
+    const [outfit, ...otherOutfits] = outfitsByDate[date] ?? [];
+    if (!outfit) return createOutfit(date);
+    if (otherOutfits.length === 0) return openOutfit(outfit);
+    setSheetDate(date);
+    daySheet.open();
+  }
+
+  return (
+    <Screen
+      title="Calendar"
+      actions={
+        <IconButton icon="plus" accessibilityLabel="Add an outfit for today" onPress={() => createOutfit(today)} />
+      }
+    >
+      <Row style={styles.monthBar}>
+        <Text role="heading" aria-live="polite" variant="subheading" style={styles.month}>
+          {formatMonth(month)}
+        </Text>
+        {month !== getMonth(today) && <Chip label="This month" onPress={() => setMonth(getMonth(today))} />}
+        <IconButton
+          icon="chevron-left"
+          accessibilityLabel="Previous month"
+          onPress={() => setMonth(shiftMonth(month, -1))}
+        />
+        <IconButton
+          icon="chevron-right"
+          accessibilityLabel="Next month"
+          onPress={() => setMonth(shiftMonth(month, 1))}
+        />
+      </Row>
+      <QueryView query={outfits} skeleton={<SkeletonGrid columnCount={7} rowCount={5} aspectRatio={0.6} />}>
+        {(allOutfits) => (
+          <ScrollContent
+            onRefresh={() => Promise.all([outfits.refetch(), plans.refetch()])}
+            contentContainerStyle={styles.content}
+          >
+            <MonthGrid month={month} outfitsByDate={outfitsByDate} plans={plans.data ?? []} onPressDay={openDay} />
+            <Column>
+              <SectionHeader title="Today" />
+              <Column gap="sm">
+                {todaysOutfits ? (
+                  <DayOutfits date={today} outfits={todaysOutfits} onOpen={openOutfit} />
+                ) : (
+                  <SummaryCard
+                    icon="hanger"
+                    title="Nothing planned"
+                    description="Choose what to wear today"
+                    onPress={() => createOutfit(today)}
+                  />
+                )}
+              </Column>
+            </Column>
+            <PlanList outfits={allOutfits} />
+          </ScrollContent>
+        )}
+      </QueryView>
+      <Sheet {...daySheet.props} title={formatLongDay(sheetDate)}>
+        <DayOutfits date={sheetDate} outfits={outfitsByDate[sheetDate] ?? []} onOpen={openOutfit} />
+        <Button label="Add another outfit" icon="plus" variant="secondary" onPress={() => createOutfit(sheetDate)} />
+      </Sheet>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  monthBar: { paddingLeft: spacing.page, paddingRight: spacing.xs },
+  month: { flex: 1 },
+  content: { gap: spacing.sm },
+});
