@@ -3,7 +3,7 @@ from django.db.models import Prefetch, Q, QuerySet
 from twirl.accounts.models import User
 from twirl.accounts.selectors import build_visibility_condition, list_reachable_users
 from twirl.media.models import Media
-from twirl.wardrobe.models import DetectionFailure, DetectionStatus, Garment, Outfit, OutfitItem
+from twirl.wardrobe.models import DetectionFailure, DetectionStatus, Garment, GarmentPhoto, Outfit, OutfitItem
 
 
 def list_garments(owner: User) -> QuerySet[Garment]:
@@ -31,6 +31,10 @@ def get_garment_cutout(garment: Garment) -> Media | None:
     if garment.photo:
         return garment.photo.cutout or garment.photo.original
     return garment.product.cutout if garment.product else None
+
+
+def list_pending_photos() -> QuerySet[GarmentPhoto]:
+    return GarmentPhoto.objects.filter(status=DetectionStatus.PENDING)
 
 
 def list_outfits(owner: User) -> QuerySet[Outfit]:

@@ -4,20 +4,23 @@ from uuid import UUID
 from celery import shared_task
 
 from twirl.core.task_queue import enqueue_on_commit, periodic_task
-from twirl.wardrobe.services import detection
+from twirl.wardrobe.services import maintenance
 
 
 @shared_task
 def detect_garment_photo(photo_id: str) -> None:
-    detection.run_detection(photo_id=UUID(photo_id))
+    # Imported here, so that the API process does not load vision.
+    from twirl.wardrobe.services.detection import run_detection
+
+    run_detection(photo_id=UUID(photo_id))
 
 
 @periodic_task(timedelta(seconds=30))
 def retry_overdue_detections() -> None:
-    for photo_id in detection.claim_overdue_photo_ids():
+    for photo_id in maintenance.claim_overdue_photo_ids():
         enqueue_on_commit(detect_garment_photo, str(photo_id))
 
 
 @periodic_task(timedelta(hours=6))
 def delete_unsaved_photos() -> None:
-    detection.delete_unsaved_photos()
+    maintenance.delete_unsaved_photos()

@@ -48,6 +48,22 @@ def delete_outfit(*, user: User, outfit_id: UUID) -> None:
     get_object_or_404(user.outfits, id=outfit_id).delete()
 
 
+def build_items(outfit: Outfit, item_refs: list[ItemRef]) -> list[OutfitItem]:
+    return [
+        OutfitItem(
+            outfit=outfit,
+            index=index,
+            garment_id=ref["id"] if ref["type"] == OutfitItemType.GARMENT else None,
+            product_id=ref["id"] if ref["type"] == OutfitItemType.PRODUCT else None,
+            x=ref["x"],
+            y=ref["y"],
+            size=ref["size"],
+            rotation=ref["rotation"],
+        )
+        for index, ref in enumerate(item_refs)
+    ]
+
+
 def _check_plan_owner(user: User, plan_id: UUID | None) -> None:
     if plan_id and not user.plans.filter(id=plan_id).exists():
         raise PlanNotFoundError
@@ -65,16 +81,4 @@ def _check_item_refs(user: User, item_refs: list[ItemRef]) -> None:
 def _replace_items(outfit: Outfit, item_refs: list[ItemRef]) -> None:
     _check_item_refs(outfit.user, item_refs)
     outfit.items.all().delete()
-    OutfitItem.objects.bulk_create(
-        OutfitItem(
-            outfit=outfit,
-            index=index,
-            garment_id=ref["id"] if ref["type"] == OutfitItemType.GARMENT else None,
-            product_id=ref["id"] if ref["type"] == OutfitItemType.PRODUCT else None,
-            x=ref["x"],
-            y=ref["y"],
-            size=ref["size"],
-            rotation=ref["rotation"],
-        )
-        for index, ref in enumerate(item_refs)
-    )
+    OutfitItem.objects.bulk_create(build_items(outfit, item_refs))

@@ -1,8 +1,20 @@
 from collections.abc import Iterable
+from typing import Any
 from uuid import UUID
 
 from twirl.catalog.models import Product
 from twirl.wardrobe.models import Garment, GarmentSource
+
+
+def copy_product_fields(product: Product) -> dict[str, Any]:
+    return {
+        "product": product,
+        "name": product.title,
+        "brand": product.brand,
+        "category": product.category,
+        "colour": product.colour,
+        "season": product.season,
+    }
 
 
 def create_purchase_garment(*, user_id: UUID, product: Product, order_line_id: UUID, price_minor: int) -> Garment:
@@ -11,14 +23,9 @@ def create_purchase_garment(*, user_id: UUID, product: Product, order_line_id: U
         order_line_id=order_line_id,
         defaults={
             "user_id": user_id,
-            "product": product,
             "source": GarmentSource.PURCHASE,
-            "name": product.title,
-            "brand": product.brand,
-            "category": product.category,
-            "colour": product.colour,
-            "season": product.season,
             "price_minor": price_minor,
+            **copy_product_fields(product),
         },
     )
     return garment
