@@ -1,0 +1,116 @@
+import type { FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, useRef, useState } from 'react';
+
+import type { Comment } from '@/api/generated/api.schemas';
+import { EmptyState, OptionSheet, PaginatedList, Screen, type SheetOption, SkeletonRows } from '@/components/common';
+import { type CommentSource, useComments } from '@/hooks/comments/useComments';
+import { useSheet } from '@/hooks/common/useSheet';
+import { useAuthStore } from '@/stores/authStore';
+import { confirmAction } from '@/stores/dialogStore';
+import { sizes, spacing } from '@/styles/tokens';
+import commentsIllustration from '@assets/illustrations/comments.webp';
+
+import { EditCommentForm, NewCommentForm } from './CommentForms';
+import { CommentRow } from './CommentRow';
+
+type Props = {
+  source: CommentSource;
+  /** Whether the user may delete other people's comments. */
+  canModerate: boolean;
+  /** Scrolls above the comments, at full width. */
+  header?: ReactElement;
+};
+
+/** A whole screen with the comments on one target and the input below them. */
+export function CommentThread({ source, canModerate, header }: Props) {
+  const userId = useAuthStore((state) => state.userId);
+  const { query, createMutation, updateMutation, deleteMutation } = useComments(source);
+  const listRef = useRef<FlashListRef<Comment>>(null);
+  const [editedComment, setEditedComment] = useState<Comment>();
+  const [selectedComment, setSelectedComment] = useState<Comment>();
+  const optionSheet = useSheet();
+  const stopEditing = () => setEditedComment(undefined);
+
+  function addComment(comment: Comment) {
+    listRef.current?.scrollToTop({ animated: true });
+    return createMutation.mutateAsync(comment);
+  }
+
+  async function confirmDeletion(comment: Comment) {
+    const isConfirmed = await confirmAction({
+      title: 'Delete this comment?',
+      message: "This can't be undone.",
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    if (editedComment?.id === comment.id) stopEditing();
+    deleteMutation.mutate(comment);
+  }
+
+  function listOptions(comment: Comment): SheetOption[] {
+    const editOption: SheetOption = {
+      icon: 'pencil-outline',
+      title: 'Edit comment',
+      onPress: () => setEditedComment(comment),
+    };
+    const deleteOption: SheetOption = {
+      icon: 'trash-can-outline',
+      title: 'Delete comment',
+      isDestructive: true,
+      onPress: () => confirmDeletion(comment),
+    };
+    if (comment.author.id === userId) return [editOption, deleteOption];
+    return canModerate ? [deleteOption] : [];
+  }
+
+  function openOptions(comment: Comment) {
+    setSelectedComment(comment);
+    optionSheet.open();
+  }
+
+  return (
+    <Screen
+      title="Comments"
+      footer={
+        editedComment ? (
+          <EditCommentForm
+            key={editedComment.id}
+            comment={editedComment}
+            onSubmit={(comment) => updateMutation.mutate(comment, { onSuccess: stopEditing })}
+            onCancel={stopEditing}
+          />
+        ) : (
+          <NewCommentForm onSubmit={addComment} />
+        )
+      }
+    >
+      <PaginatedList
+        ref={listRef}
+        query={query}
+        header={header}
+        gap={spacing.lg}
+        keyExtractor={(comment) => comment.id}
+        renderItem={(comment) => (
+          <CommentRow
+            comment={comment}
+            onOpenOptions={listOptions(comment).length > 0 ? () => openOptions(comment) : undefined}
+          />
+        )}
+        skeleton={<SkeletonRows imageSize={sizes.touchTarget} isImageRound />}
+        empty={
+          <EmptyState
+            illustration={commentsIllustration}
+            title="No comments yet"
+            message="Be the first to say what you think."
+          />
+        }
+      />
+      <OptionSheet
+        {...optionSheet.props}
+        title="Comment"
+        options={selectedComment ? listOptions(selectedComment) : []}
+      />
+    </Screen>
+  );
+}

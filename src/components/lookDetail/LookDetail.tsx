@@ -1,0 +1,109 @@
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import type { Look, Tag } from '@/api/generated/api.schemas';
+import { Badge, Button, Column, IconButton, Row, Screen, SectionHeader, Text } from '@/components/common';
+import { FeedGrid } from '@/components/feed/FeedGrid';
+import { LookOptionsSheet } from '@/components/looks/LookOptionsSheet';
+import { LookStatusNotice } from '@/components/looks/LookStatus';
+import { useAppNavigation } from '@/hooks/common/useAppNavigation';
+import { useSheet } from '@/hooks/common/useSheet';
+import { useTryOnTags } from '@/hooks/looks/useTryOnTags';
+import { spacing } from '@/styles/tokens';
+import { STYLE_LABELS } from '@/utils/labels';
+import { OCCASION_LABELS } from '@/utils/lookLabels';
+import { getFrameAspectRatio } from '@/utils/pinLayout';
+import { canTryOn } from '@/utils/tryOnSlots';
+
+import { LookActivityRow } from './LookActivityRow';
+import { LookAuthorRow } from './LookAuthorRow';
+import { LookCaption } from './LookCaption';
+import { LookCarousel } from './LookCarousel';
+import { LookTopBar } from './LookTopBar';
+import { TaggedProductStrip } from './TaggedProductStrip';
+import { TagSheet } from './TagSheet';
+
+/** The top bar becomes opaque when less than this much of the photo, in points, is in view. */
+const MIN_VISIBLE_MEDIA_HEIGHT = 140;
+
+type Props = { look: Look; onRefresh: () => Promise<unknown> };
+
+/** A loaded look, followed by an endless list of looks in its style. */
+export function LookDetail({ look, onRefresh }: Props) {
+  const navigation = useAppNavigation();
+  const { width } = useWindowDimensions();
+  const tryOnTags = useTryOnTags(look.id);
+  const [isPastMedia, setIsPastMedia] = useState(false);
+  const [selectedTag, setSelectedTag] = useState<Tag>();
+  const tagSheet = useSheet();
+  const optionSheet = useSheet();
+  const frame = { width, height: Math.round(width / getFrameAspectRatio(look.cover)) };
+  const isWearable = look.tags.some((tag) => canTryOn(tag.product.category));
+
+  function openTag(tag: Tag) {
+    setSelectedTag(tag);
+    tagSheet.open();
+  }
+
+  return (
+    <Screen
+      isFullBleed
+      footer={isWearable && <Button label="Try on this look" icon="auto-fix" onPress={() => tryOnTags(look.tags)} />}
+    >
+      <LookTopBar isOpaque={isPastMedia}>
+        <IconButton
+          variant="overlay"
+          icon="dots-horizontal"
+          accessibilityLabel="More options"
+          onPress={optionSheet.open}
+        />
+      </LookTopBar>
+      <FeedGrid
+        parameters={{ sort: 'trending', style: look.style ?? undefined }}
+        excludedLookId={look.id}
+        onRefresh={onRefresh}
+        onScroll={({ nativeEvent }) =>
+          setIsPastMedia(nativeEvent.contentOffset.y > frame.height - MIN_VISIBLE_MEDIA_HEIGHT)
+        }
+        header={
+          <Column gap="lg">
+            <LookCarousel look={look} frame={frame} onPressTag={openTag} />
+            <LookDescription look={look} />
+          </Column>
+        }
+        empty={
+          <Text variant="secondary" color="textSecondary" style={styles.emptyText}>
+            Nothing else like it yet.
+          </Text>
+        }
+      />
+      {selectedTag && <TagSheet {...tagSheet.props} lookId={look.id} tag={selectedTag} />}
+      <LookOptionsSheet {...optionSheet.props} look={look} onRemoved={navigation.goBack} />
+    </Screen>
+  );
+}
+
+function LookDescription({ look }: { look: Look }) {
+  return (
+    <Column gap="sm" hasPageMargin>
+      <Column gap="md">
+        <LookStatusNotice status={look.status} />
+        <LookAuthorRow look={look} />
+        <LookCaption look={look} />
+        {!!(look.style || look.occasion) && (
+          <Row gap="sm" wrap>
+            {look.style && <Badge label={STYLE_LABELS[look.style]} />}
+            {look.occasion && <Badge label={OCCASION_LABELS[look.occasion]} />}
+          </Row>
+        )}
+      </Column>
+      <LookActivityRow look={look} />
+      <TaggedProductStrip look={look} />
+      <SectionHeader title="More like this" />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyText: { paddingHorizontal: spacing.page },
+});

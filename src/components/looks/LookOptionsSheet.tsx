@@ -1,0 +1,59 @@
+import type { LookCard } from '@/api/generated/api.schemas';
+import { OptionSheet, type SheetOption, type SheetProps } from '@/components/common';
+import { useAppNavigation } from '@/hooks/common/useAppNavigation';
+import { confirmAndDeleteLook, markNotInterested } from '@/hooks/looks/lookActions';
+import { useAuthStore } from '@/stores/authStore';
+
+type Props = Pick<SheetProps, 'isOpen' | 'onClose'> & {
+  look: LookCard;
+  /** Called when the user has deleted or dismissed the look. */
+  onRemoved?: () => void;
+};
+
+export function LookOptionsSheet({ look: { id, author }, onRemoved, ...sheetProps }: Props) {
+  const navigation = useAppNavigation();
+  const isOwnLook = useAuthStore((state) => state.userId === author.id);
+
+  const authorOptions: SheetOption[] = [
+    {
+      icon: 'pencil-outline',
+      title: 'Edit look',
+      description: 'Caption, tags and who can see it',
+      onPress: () => navigation.navigate('PostComposer', { lookId: id }),
+    },
+    {
+      icon: 'trash-can-outline',
+      title: 'Delete look',
+      description: 'Remove it for everyone',
+      isDestructive: true,
+      onPress: async () => {
+        if (await confirmAndDeleteLook(id)) onRemoved?.();
+      },
+    },
+  ];
+  const viewerOptions: SheetOption[] = [
+    {
+      icon: 'account-outline',
+      title: 'View profile',
+      description: `More looks by ${author.handle}`,
+      onPress: () => navigation.push('UserProfile', { handle: author.handle }),
+    },
+    {
+      icon: 'eye-off-outline',
+      title: 'Not interested',
+      description: 'See fewer looks like this',
+      onPress: () => {
+        void markNotInterested(id);
+        onRemoved?.();
+      },
+    },
+  ];
+
+  return (
+    <OptionSheet
+      {...sheetProps}
+      title={isOwnLook ? 'Your look' : 'This look'}
+      options={isOwnLook ? authorOptions : viewerOptions}
+    />
+  );
+}

@@ -1,0 +1,66 @@
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+import { Row, Text } from '@/components/common';
+import { colors, radii, shadows, sizes, spacing } from '@/styles/tokens';
+import { formatShortMoney } from '@/utils/format';
+import type { TaggedItem } from '@/utils/lookDraft';
+import type { LabelSide, PinPlacement } from '@/utils/pinLayout';
+
+const DOT_SIZE = 18;
+const MAX_PIN_WIDTH = 220;
+
+export function describeTaggedItem({ product, isSimilar }: TaggedItem) {
+  return `${isSimilar ? 'Similar: ' : ''}${product.title}, ${formatShortMoney(product.priceMinor)}`;
+}
+
+/** Returns the style of a `TagPin`'s container that centres the dot on `placement` and keeps the label in the frame. */
+export function getPinContainerStyle({ x, y, labelSide }: PinPlacement, frameWidth: number): ViewStyle {
+  const offset = (labelSide === 'right' ? x : frameWidth - x) - DOT_SIZE / 2;
+  return {
+    position: 'absolute',
+    top: y - sizes.touchTarget / 2,
+    maxWidth: Math.min(frameWidth - offset - spacing.sm, MAX_PIN_WIDTH),
+    ...(labelSide === 'right' ? { left: offset } : { right: offset }),
+  };
+}
+
+type Props = { item: TaggedItem; labelSide: LabelSide };
+
+export function TagPin({ item: { product, isSimilar }, labelSide }: Props) {
+  return (
+    <View style={[styles.pin, labelSide === 'left' && styles.reversed]}>
+      <View style={styles.dot} />
+      <Row gap="xs" style={styles.label}>
+        <Text variant="caption" weight="medium" numberOfLines={1} style={styles.title}>
+          {isSimilar ? 'Similar' : product.title}
+        </Text>
+        <Text variant="caption" weight="bold">
+          {formatShortMoney(product.priceMinor)}
+        </Text>
+      </Row>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  pin: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, height: sizes.touchTarget },
+  reversed: { flexDirection: 'row-reverse' },
+  dot: {
+    width: DOT_SIZE,
+    height: DOT_SIZE,
+    borderWidth: 3,
+    borderColor: colors.background,
+    borderRadius: radii.circle,
+    backgroundColor: colors.accent,
+    boxShadow: shadows.floating,
+  },
+  label: {
+    flexShrink: 1,
+    paddingHorizontal: 10,
+    paddingVertical: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceTranslucent,
+    boxShadow: shadows.floating,
+  },
+  title: { flexShrink: 1 },
+});

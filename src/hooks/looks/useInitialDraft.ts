@@ -1,0 +1,24 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { getLook } from '@/api/generated/looks';
+import { getTryOnJob } from '@/api/generated/tryon';
+import { createDraftFromLook, createDraftFromTryOn, EMPTY_DRAFT } from '@/utils/lookDraft';
+
+type DraftOrigin = { lookId?: string; tryOnJobId?: string };
+
+async function loadDraft({ lookId, tryOnJobId }: DraftOrigin) {
+  if (lookId) return createDraftFromLook(await getLook(lookId));
+  if (tryOnJobId) return createDraftFromTryOn(await getTryOnJob(tryOnJobId));
+  return EMPTY_DRAFT;
+}
+
+/** The draft with which the composer opens: a look to edit, a try-on result, or an empty one. */
+export function useInitialDraft(origin: DraftOrigin) {
+  return useQuery({
+    queryKey: ['lookDraft', origin],
+    queryFn: () => loadDraft(origin),
+    initialData: origin.lookId || origin.tryOnJobId ? undefined : EMPTY_DRAFT,
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+}

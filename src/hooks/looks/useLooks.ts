@@ -1,0 +1,55 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import { isNotFoundError } from '@/api/errors';
+import type { Look } from '@/api/generated/api.schemas';
+import { getLook, listHashtags, listUserLooks } from '@/api/generated/looks';
+import { queryClient } from '@/api/queryClient';
+import { useCursorQuery } from '@/hooks/common/useCursorQuery';
+import { useDebouncedValue } from '@/hooks/common/useDebouncedValue';
+import { MAX_HASHTAG_LENGTH } from '@/utils/hashtags';
+
+import { lookKeys, reloadLookLists, removeCachedCard, replaceCachedCard } from './lookCache';
+
+const PENDING_POLL_INTERVAL_MS = 2000;
+
+/** Resolves to null for a look that was deleted or is no longer visible. Cached cards follow the result. */
+async function fetchLook(lookId: string) {
+  const previousStatus = queryClient.getQueryData<Look | null>(lookKeys.detail(lookId))?.status;
+  try {
+    const look = await getLook(lookId);
+    replaceCachedCard(look);
+    if (previousStatus === 'pending' && look.status === 'published') void reloadLookLists();
+    return look;
+  } catch (error) {
+    if (!isNotFoundError(error)) throw error;
+    removeCachedCard(lookKeys.lists, lookId);
+    return null;
+  }
+}
+
+export function useLook(lookId: string) {
+  return useQuery({
+    queryKey: lookKeys.detail(lookId),
+    queryFn: () => fetchLook(lookId),
+    staleTime: 0,
+    refetchInterval: ({ state }) => state.data?.status === 'pending' && PENDING_POLL_INTERVAL_MS,
+  });
+}
+
+export function useUserLooks(handle: string) {
+  return useCursorQuery({
+    queryKey: lookKeys.byAuthor(handle),
+    fetchPage: (cursor) => listUserLooks(handle, { cursor }),
+  });
+}
+
+/** Returns the names of the most used hashtags that start with `prefix`. */
+export function useHashtagSuggestions(prefix: string) {
+  const debouncedPrefix = useDebouncedValue(prefix.slice(0, MAX_HASHTAG_LENGTH));
+  const { data } = useQuery({
+    queryKey: lookKeys.hashtags(debouncedPrefix),
+    queryFn: () => listHashtags({ prefix: debouncedPrefix || undefined }),
+    placeholderData: keepPreviousData,
+  });
+  return data?.results.map(({ name }) => name) ?? [];
+}
