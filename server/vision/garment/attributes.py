@@ -11,6 +11,7 @@ class Neckline(StrEnum):
     SCOOP = auto()
     V_NECK = auto()
     COLLAR = auto()
+    HIGH_NECK = auto()
     HOOD = auto()
 
 

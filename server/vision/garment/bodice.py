@@ -5,14 +5,16 @@ from collections.abc import Mapping
 import numpy as np
 from scipy.ndimage import binary_fill_holes, median_filter
 
-from vision.arrays import Points
+from vision.arrays import Mask, Points
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment import lengths
 from vision.garment.attributes import GarmentAttributes, Neckline, SleeveLength
 from vision.garment.cutout import Cutout
-from vision.garment.neckline import find_neck_opening
+from vision.garment.hood import fold_hood
+from vision.garment.neckline import COLLARLESS_NECKLINES, find_neck_opening, list_plausible_necklines
 from vision.garment.outline import (
     compute_arc_lengths,
+    fill_between,
     find_column_extents,
     find_row_extents,
     mirror_points,
@@ -23,7 +25,8 @@ from vision.garment.shoulders import find_shoulders
 from vision.garment.sleeves import SleeveCut, cut_sleeve
 from vision.garment.underarm import find_sleeveless_underarm, find_underarm
 from vision.labels import Category
-from vision.raster import dilate_mask, fill_polygon, keep_largest_component
+from vision.layer import Layer
+from vision.raster import dilate_mask, erode_mask, fill_polygon, keep_largest_component
 
 SIDE_EDGE_ROW_COUNT = 24
 MIN_CHEST_WIDTH_PIXELS = 80
@@ -46,18 +49,23 @@ def analyze_bodice(cutout: Cutout, category: Category, overrides: GarmentAttribu
         detail = f"chest width {chest_width:.0f} is below MIN_CHEST_WIDTH_PIXELS={MIN_CHEST_WIDTH_PIXELS}"
         raise UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, detail)
     shoulders = find_shoulders(cutout, armpits, has_sleeves=bool(sleeve_cuts))
-    opening = find_neck_opening(cutout, shoulders, category == Category.OUTERWEAR, overrides.neckline)
+    necklines = [overrides.neckline] if overrides.neckline else list_plausible_necklines(cutout, shoulders, False)
+    if necklines == [Neckline.HOOD]:
+        cutout = fold_hood(cutout, shoulders)
+    opening = find_neck_opening(cutout, shoulders, necklines, may_have_lapels=category == Category.OUTERWEAR)
     neck_columns = opening.edge[[0, -1], 0]
-    neck_points = np.column_stack([neck_columns, shoulders.compute_rows(neck_columns)])
+    is_collarless = opening.neckline in COLLARLESS_NECKLINES
+    neck_rows = shoulders.compute_rows(neck_columns)
+    if is_collarless:
+        neck_rows = np.minimum(neck_rows, opening.edge[[0, -1], 1])
+    neck_points = np.column_stack([neck_columns, neck_rows])
     opening_mask = fill_polygon(
         np.vstack([[neck_columns[0], 0], opening.edge, [neck_columns[1], 0]]), cutout.mask.shape
     )
 
     body_region = _find_body_region(cutout, sleeve_cuts)
     side_edges = _trace_side_edges(body_region, armpits)
-    front_region = dilate_mask(body_region, 1.5)
-    armpit_row = int(armpits[:, 1].min())
-    front_region[:armpit_row] = dilate_mask(body_region, SEAM_OVERLAP_PIXELS)[:armpit_row]
+    front_alpha = _create_front_alpha(cutout, body_region, side_edges) * (1 - opening_mask)
 
     body_length = side_edges[0, -1, 1] - neck_points[:, 1].mean()
     hem_level = lengths.evaluate_curve(HEM_CURVES[category], body_length / chest_width)
@@ -67,7 +75,7 @@ def analyze_bodice(cutout: Cutout, category: Category, overrides: GarmentAttribu
         sleeve_lengths = body_length / max(cut.length for cut in sleeve_cuts)
         hem_level = min(hem_level, lengths.evaluate_curve(lengths.LEVEL_BY_LONG_SLEEVE_LENGTHS, sleeve_lengths))
     bodice = Bodice(
-        front=_fill_holes(cutout, body_region).extract_layer(front_region * (1 - opening_mask)),
+        front=Layer.from_colour(cutout.colour, front_alpha, cutout.box).trim_margins(),
         back_collar=cutout.extract_layer(dilate_mask(opening_mask, SEAM_OVERLAP_PIXELS)),
         neck_points=neck_points,
         neckline_bottom=opening.bottom,
@@ -112,10 +120,14 @@ def _find_body_region(cutout: Cutout, sleeve_cuts: list[SleeveCut]) -> np.ndarra
     return keep_largest_component(region)
 
 
-def _fill_holes(cutout: Cutout, body_region: np.ndarray) -> Cutout:
-    """Make the body opaque where the segmentation took a print for background."""
-    holes = binary_fill_holes(body_region) & ~body_region
-    return Cutout(cutout.colour, np.maximum(cutout.alpha, dilate_mask(holes, 3))) if holes.any() else cutout
+def _create_front_alpha(cutout: Cutout, body_region: np.ndarray, side_edges: Points) -> Mask:
+    """Return the body's opacity, continued under the sleeves and solid where the segmentation left a hole."""
+    region = dilate_mask(body_region, 1.5)
+    armhole_rows = slice(int(side_edges[0, 0, 1]))
+    region[armhole_rows] = dilate_mask(body_region, SEAM_OVERLAP_PIXELS)[armhole_rows]
+    upper_sides = side_edges[:, : SIDE_EDGE_ROW_COUNT // 2]
+    interior = np.maximum(erode_mask(binary_fill_holes(body_region), 2), fill_between(*upper_sides, region.shape))
+    return np.maximum(cutout.alpha * region, interior)
 
 
 def _trace_side_edges(body_region: np.ndarray, armpits: Points) -> Points:

@@ -106,4 +106,4 @@ def _create_tube(cutout: Cutout, region: np.ndarray) -> Tube:
     )
     edges = (contour[: left_hem + 1], contour[right_hem : max(right_waist or len(contour), right_hem) + 1][::-1])
     side_edges = np.stack([smooth_sequence(sample_polyline(edge, EDGE_FRACTIONS), 1.2) for edge in edges])
-    return Tube(cutout.extract_layer(dilate_mask(region, SEAM_OVERLAP_PIXELS)), side_edges)
+    return Tube(cutout.extract_tube(dilate_mask(region, SEAM_OVERLAP_PIXELS), side_edges), side_edges)

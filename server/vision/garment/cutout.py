@@ -6,15 +6,15 @@ from functools import cached_property
 import cv2
 import numpy as np
 
-from vision.arrays import FloatArray, Mask, RgbaImage
-from vision.garment.outline import find_row_extents
+from vision.arrays import FloatArray, Mask, Points, RgbaImage
+from vision.garment.outline import fill_between, find_row_extents
 from vision.layer import Box, Layer
 from vision.raster import blur_image, erode_mask, fill_unknown, resize_image, smoothstep
 
 # Square root of the garment's area in pixels: about 1.7 times its size on the canvas.
 NORMALIZED_SIZE = 470
 MARGIN_PIXELS = 12
-FRINGE_PIXELS = 2.5
+FRINGE_PIXELS = 3
 MAX_HOOK_WIDTH_SHARE = 0.17
 MIN_HOOK_HEIGHT_PIXELS = 30
 # Added to the luminance before its logarithm, so that noise in black fabric does not count as contrast.
@@ -52,10 +52,20 @@ class Cutout:
     def extract_layer(self, region: np.ndarray) -> Layer:
         return Layer.from_colour(self.colour, self.alpha * region, self.box).trim_margins()
 
+    def extract_tube(self, region: np.ndarray, edges: Points) -> Layer:
+        """Return `region` without the nicks that its outline has between the smooth `edges`, (2, n, 2)."""
+        solid = blur_image(fill_between(*edges[:, :-2], self.alpha.shape), 1)
+        return Layer.from_colour(self.colour, np.maximum(self.alpha * region, solid), self.box).trim_margins()
+
 
 def convert_to_layer(image: RgbaImage) -> Layer:
     pixels = image.astype(np.float32) / 255
     return Layer.from_colour(pixels[..., :3], pixels[..., 3], Box(0, 0, image.shape[1], image.shape[0]))
+
+
+def compute_mean_colour(layer: Layer) -> FloatArray:
+    totals = layer.pixels[::4, ::4].sum(axis=(0, 1))
+    return totals[:3] / max(totals[3], 1)
 
 
 def transform_layer(layer: Layer, matrix: FloatArray) -> Layer:
@@ -97,4 +107,4 @@ def create_cutout(layer: Layer) -> Cutout:
     interior = erode_mask(layer.alpha, FRINGE_PIXELS)
     thin_parts = (layer.alpha > 0.9) & (blur_image(interior, FRINGE_PIXELS) < 0.02)
     colour = fill_unknown(np.clip(layer.colour, 0, 1), interior | thin_parts)
-    return Cutout(colour, smoothstep(0.35, 0.85, blur_image(layer.alpha, 1.2)))
+    return Cutout(colour, smoothstep(0.36, 0.72, blur_image(layer.alpha, 1.9)))

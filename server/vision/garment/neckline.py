@@ -15,6 +15,7 @@ from vision.garment.neck_edges import compute_gradients, find_label, move_inside
 from vision.garment.outline import find_column_extents
 from vision.garment.shoulders import Shoulders
 
+COLLARLESS_NECKLINES = [Neckline.CREW, Neckline.SCOOP, Neckline.V_NECK]
 TYPICAL_NECK_HALF_WIDTH = 0.4
 MIN_COLLAR_HEIGHT = 0.075
 MIN_HOOD_HEIGHT = 0.46
@@ -27,6 +28,10 @@ V_EXPONENTS = (1.0, 1.3, 1.7)
 U_EXPONENTS = (2.0, 2.5, 3.2)
 # Score lost by a curve that leaves a label on the front.
 VISIBLE_LABEL_COST = 0.3
+# An edge that runs just below the outline is the seam of the back collar, not the front.
+MIN_BACK_HEIGHT = 0.2
+THIN_BACK_COST = 0.35
+ASYMMETRY_COST = 0.7
 
 
 @dataclass(frozen=True)
@@ -44,8 +49,9 @@ SEARCH_RANGES = {
     Neckline.CREW: SearchRange((0.26, 0.56), (0.15, 0.48), 0.28, U_EXPONENTS, depth_cost=0.5),
     Neckline.SCOOP: SearchRange((0.4, 0.78), (0.3, 0.9), 0.5, (2.2, 3.2, 9), depth_cost=0.2, base_cost=0.1),
     Neckline.V_NECK: SearchRange((0.3, 0.72), (0.4, 1.4), 0.6, V_EXPONENTS, depth_cost=0.1, base_cost=0.08),
-    Neckline.COLLAR: SearchRange((0.2, 0.44), (0.02, 0.6), 0.2, (*V_EXPONENTS, 2.2), depth_cost=0.45),
-    Neckline.HOOD: SearchRange((0.3, 0.46), (0.0, 0.35), 0.14, (1.3, 1.7, 2.2), depth_cost=0.6),
+    Neckline.COLLAR: SearchRange((0.2, 0.44), (0.1, 0.6), 0.2, (*V_EXPONENTS, 2.2), depth_cost=0.45),
+    Neckline.HIGH_NECK: SearchRange((0.24, 0.42), (-0.25, 0.08), 0, U_EXPONENTS, depth_cost=0.1, base_cost=0.04),
+    Neckline.HOOD: SearchRange((0.36, 0.44), (0.02, 0.35), 0.16, (1.3, 1.7, 2.2), depth_cost=0.6),
 }
 LAPEL_RANGE = SearchRange((0.24, 0.42), (0.7, 1.9), 1.3, (1.0, 1.3, 1.7), depth_cost=0.02, base_cost=0.02)
 
@@ -60,20 +66,30 @@ class NeckOpening:
         return self.edge[len(self.edge) // 2]
 
 
+def list_plausible_necklines(cutout: Cutout, shoulders: Shoulders, is_shirt: bool) -> list[Neckline]:
+    """Return the necklines that agree with how far the garment rises above its shoulders."""
+    collar_height = _measure_outline_height(cutout, shoulders, width_share=0.7)
+    if is_shirt:
+        return [Neckline.COLLAR]
+    if collar_height >= MIN_HOOD_HEIGHT:
+        return [Neckline.HOOD]
+    if collar_height >= MIN_COLLAR_HEIGHT:
+        return [Neckline.COLLAR, Neckline.HIGH_NECK]
+    return COLLARLESS_NECKLINES
+
+
 def find_neck_opening(
-    cutout: Cutout, shoulders: Shoulders, may_have_lapels: bool, override: Neckline | None
+    cutout: Cutout, shoulders: Shoulders, necklines: list[Neckline], may_have_lapels: bool
 ) -> NeckOpening:
+    """Return the best-fitting opening among `necklines`."""
     column_tops = find_column_extents(cutout.mask)[:, 0]
-    neck_columns = shoulders.centre_x + TYPICAL_NECK_HALF_WIDTH * shoulders.half_width * CURVE_OFFSETS
-    neck_y = float(shoulders.compute_rows(neck_columns[[0, -1]]).mean())
-    heights = (neck_y - column_tops[neck_columns.astype(int)]) / shoulders.half_width
-    if -np.median(heights[np.abs(CURVE_OFFSETS) < 0.4]) > MIN_OUTLINE_DEPTH:
+    if -_measure_outline_height(cutout, shoulders, width_share=0.4) > MIN_OUTLINE_DEPTH:
         return _trace_outline_opening(column_tops, shoulders)
 
-    necklines = [override] if override else _list_plausible_necklines(np.median(heights[np.abs(CURVE_OFFSETS) < 0.7]))
+    neck_y = _compute_neck_y(shoulders)
     ranges = [(neckline, SEARCH_RANGES[neckline]) for neckline in necklines]
     if may_have_lapels and Neckline.HOOD not in necklines:
-        ranges.append((override or Neckline.V_NECK, LAPEL_RANGE))
+        ranges.append((necklines[0] if len(necklines) == 1 else Neckline.V_NECK, LAPEL_RANGE))
     label = find_label(cutout, np.array([shoulders.centre_x, neck_y]), shoulders.half_width)
     gradients = compute_gradients(cutout, label)
     min_bottom_y = label.bottom if label else 0
@@ -89,12 +105,16 @@ def find_neck_opening(
     return NeckOpening(neckline, snap_to_edges(curve, gradients, shoulders.half_width))
 
 
-def _list_plausible_necklines(collar_height: float) -> list[Neckline]:
-    if collar_height >= MIN_HOOD_HEIGHT:
-        return [Neckline.HOOD]
-    if collar_height >= MIN_COLLAR_HEIGHT:
-        return [Neckline.COLLAR]
-    return [Neckline.CREW, Neckline.SCOOP, Neckline.V_NECK]
+def _compute_neck_y(shoulders: Shoulders) -> float:
+    offset = TYPICAL_NECK_HALF_WIDTH * shoulders.half_width
+    return float(shoulders.compute_rows([shoulders.centre_x - offset, shoulders.centre_x + offset]).mean())
+
+
+def _measure_outline_height(cutout: Cutout, shoulders: Shoulders, width_share: float) -> float:
+    """Return the median height of the outline above the shoulders, over `width_share` of a neck's width."""
+    offset = width_share * TYPICAL_NECK_HALF_WIDTH * shoulders.half_width
+    tops = find_column_extents(cutout.mask)[int(shoulders.centre_x - offset) : int(shoulders.centre_x + offset), 0]
+    return float(_compute_neck_y(shoulders) - np.median(tops)) / shoulders.half_width
 
 
 def _trace_outline_opening(column_tops: FloatArray, shoulders: Shoulders) -> NeckOpening:
@@ -128,4 +148,7 @@ def _generate_curves(
     start_rows = np.where(CURVE_OFFSETS < 0, end_rows[:, :1], end_rows[:, 1:])
     rows = start_rows + (neck_y + depths * unit - start_rows) * (1 - np.abs(CURVE_OFFSETS) ** exponents)
     costs = search_range.base_cost + search_range.depth_cost * np.abs(depths - search_range.typical_depth)
-    return np.stack([columns, rows], axis=-1), (costs + 0.5 * np.abs(shifts))[:, 0]
+    back_heights = depths + (neck_y - column_tops[int(shoulders.centre_x)]) / unit
+    costs += THIN_BACK_COST * np.maximum(1 - back_heights / MIN_BACK_HEIGHT, 0)
+    costs += ASYMMETRY_COST * (np.abs(shifts) + np.abs(np.diff(end_rows)) / unit)
+    return np.stack([columns, rows], axis=-1), costs[:, 0]

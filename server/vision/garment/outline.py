@@ -5,8 +5,9 @@ import numpy as np
 from numpy.typing import ArrayLike
 from scipy.ndimage import gaussian_filter1d
 
-from vision.arrays import FloatArray, Points
+from vision.arrays import FloatArray, Mask, Points
 from vision.geometry import EPSILON, interpolate_points
+from vision.raster import fill_polygon
 
 
 def find_row_extents(mask: np.ndarray) -> FloatArray:
@@ -47,6 +48,11 @@ def smooth_sequence(values: FloatArray, sigma: float) -> FloatArray:
     padding = [(margin, margin)] + [(0, 0)] * (values.ndim - 1)
     padded = np.pad(values.astype(float), padding, mode="reflect", reflect_type="odd")
     return gaussian_filter1d(padded, sigma, axis=0)[margin:-margin]
+
+
+def fill_between(first_edge: Points, second_edge: Points, shape: tuple[int, ...]) -> Mask:
+    """Rasterise the band between two polylines that run in the same direction."""
+    return fill_polygon(np.vstack([first_edge, second_edge[::-1]]), shape)
 
 
 def mirror_points(points: Points, width: int) -> Points:

@@ -3,7 +3,6 @@
 import numpy as np
 
 from vision.body.posing import PosedBody
-from vision.body.shape import BodyShape
 from vision.errors import RenderCheckError
 from vision.layer import Box
 from vision.raster import fill_polygon
@@ -19,15 +18,15 @@ def check_figure(figure: Figure, body: PosedBody) -> None:
     """Raise RenderCheckError unless the figure is finite, fully dressed and has the person's own face."""
     if not np.isfinite(figure.layer.pixels.sum()):
         raise RenderCheckError("figure has non-finite pixel values")
-    if (share := measure_uncovered_share(figure, body.shape)) > MAX_UNCOVERED_SHARE:
+    if (share := measure_uncovered_share(figure)) > MAX_UNCOVERED_SHARE:
         raise RenderCheckError(f"uncovered share {share:.3f} exceeds MAX_UNCOVERED_SHARE={MAX_UNCOVERED_SHARE}")
     if (difference := _measure_face_difference(figure, body)) > MAX_FACE_DIFFERENCE:
         raise RenderCheckError(f"face difference {difference:.3f} exceeds MAX_FACE_DIFFERENCE={MAX_FACE_DIFFERENCE}")
 
 
-def measure_uncovered_share(figure: Figure, shape: BodyShape) -> float:
+def measure_uncovered_share(figure: Figure) -> float:
     """Return the share of the torso and pelvis in which skin or background shows."""
-    zone, box = create_coverage_zone(shape)
+    zone, box = create_coverage_zone(figure.shape)
     overlap = box.intersect(figure.layer.box)
     materials = figure.material_map[overlap.get_slices(figure.layer.box)][zone[overlap.get_slices(box)]]
     covered_count = np.count_nonzero((materials != Material.BACKGROUND) & (materials != Material.TORSO_SKIN))

@@ -8,23 +8,32 @@ from functools import reduce
 import cv2
 import numpy as np
 
+from vision.body.shape import BodyShape
 from vision.layer import CANVAS, Box, Layer, draw_layer
 from vision.raster import blur_image, smoothstep
 
 # In torso lengths.
 SHADOW_BLUR = 0.013
-SHADOW_DROP = 0.009
+SHADOW_DROP = 0.005
 SHADOW_FADE_LENGTH = 0.1
 
 
 class Material(IntEnum):
     BACKGROUND = 0
     BODY = 1
-    KEPT_FABRIC = 2
-    NEW_FABRIC = 3
-    SHOE = 4
     # Synthesised skin of the torso, which may show only at the neck and shoulders.
-    TORSO_SKIN = 5
+    TORSO_SKIN = 2
+    SHOE = 3
+    KEPT_FABRIC = 4
+    BASE_GARMENT = 5
+    TOP = 6
+    BOTTOM = 7
+    OUTER = 8
+    SLEEVE = 9
+
+
+NEW_FABRICS = (Material.BASE_GARMENT, Material.TOP, Material.BOTTOM, Material.OUTER, Material.SLEEVE)
+FABRICS = (Material.KEPT_FABRIC, *NEW_FABRICS)
 
 
 @dataclass(frozen=True)
@@ -40,18 +49,19 @@ class Piece:
 class Figure:
     layer: Layer
     material_map: np.ndarray  # uint8 Material of the frontmost piece, covering layer.box
+    shape: BodyShape
 
 
-def composite_pieces(pieces: Iterable[Piece], torso_length: float) -> Figure:
+def composite_pieces(pieces: Iterable[Piece], shape: BodyShape) -> Figure:
     visible_pieces = [piece for piece in pieces if not piece.layer.is_empty]
     box = reduce(Box.union, (piece.layer.box for piece in visible_pieces)).intersect(CANVAS)
-    figure = Figure(Layer(np.zeros((*box.shape, 4), np.float32), box), np.zeros(box.shape, np.uint8))
+    figure = Figure(Layer(np.zeros((*box.shape, 4), np.float32), box), np.zeros(box.shape, np.uint8), shape)
     for piece in visible_pieces:
         overlap = box.intersect(piece.layer.box)
         if overlap.is_empty:
             continue
         if piece.shadow_strength:
-            _cast_shadow(figure.layer, piece, torso_length)
+            _cast_shadow(figure.layer, piece, shape.torso_length)
         draw_layer(figure.layer, piece.layer)
         is_covered = piece.layer.alpha[overlap.get_slices(piece.layer.box)] > 0.5
         figure.material_map[overlap.get_slices(box)][is_covered] = piece.material

@@ -4,13 +4,15 @@ from dataclasses import dataclass
 
 from vision.body.posing import PosedBody
 from vision.body.shape import SIDES
+from vision.garment.cutout import compute_mean_colour
+from vision.layer import Box
 from vision.render.outfit import Outfit
 from vision.warp.bodice import WarpedBodice, warp_bodice
 from vision.warp.bottom import WarpedBottom, compute_waistband_y, warp_bottom
 from vision.warp.shoe import WarpedShoe, warp_shoe
 
-TOP_EASE = 0.013
-OUTERWEAR_EASE = 0.026
+TOP_EASE = 0.011
+OUTERWEAR_EASE = 0.022
 MIN_WAIST_OVERLAP = 0.05
 MAX_WAIST_RAISE = 0.08
 
@@ -39,5 +41,8 @@ def fit_outfit(outfit: Outfit, body: PosedBody) -> FittedOutfit:
         highest_y = shape.waist_y - MAX_WAIST_RAISE * shape.torso_length
         waist_y = max(min(compute_waistband_y(outfit.bottom, shape), overlap_y), highest_y)
         bottom = warp_bottom(outfit.bottom, shape, waist_y)
-    shoes = tuple(warp_shoe(outfit.shoe, shape, side) for side in SIDES) if outfit.shoe else ()
+    skin_colour = compute_mean_colour(
+        body.body.legs[0].layer.crop_to(Box.from_points(shape.legs[0].compute_centres([0.85, 0.95]), 8))
+    )
+    shoes = tuple(warp_shoe(outfit.shoe, shape, side, skin_colour) for side in SIDES) if outfit.shoe else ()
     return FittedOutfit(top, bottom, outer, shoes, outfit.replaces_lower)

@@ -6,13 +6,12 @@ from vision.body.posing import PosedBody
 from vision.body.shape import SIDES
 from vision.render.clipping import confine_to_bodice, confine_to_width, keep_rows_above, keep_rows_below
 from vision.render.coverage import render_base_garment
-from vision.render.figure import Material, Piece
+from vision.render.figure import FABRICS, Material, Piece
 from vision.render.fitting import FittedOutfit
 from vision.render.lower_body import list_lower_pieces
 from vision.render.upper_body import create_neck_piece, create_top_piece, list_arm_pieces
 from vision.warp.bodice import WarpedBodice
 
-FABRICS = (Material.KEPT_FABRIC, Material.NEW_FABRIC)
 OUTER_SHADOW_STRENGTH = 0.6
 HEAD_SHADOW_STRENGTH = 0.22
 # A kept top that reaches no further than this below a new waistband is tucked in.
@@ -26,9 +25,9 @@ def list_pieces(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
     trunk_pieces = [create_neck_piece(body, outfit), *_list_inner_pieces(body, outfit)]
     if outfit.outer:
         trunk_pieces = [_confine_piece(piece, outfit.outer) for piece in trunk_pieces]
-        trunk_pieces.append(Piece(outfit.outer.front, Material.NEW_FABRIC, OUTER_SHADOW_STRENGTH))
+        trunk_pieces.append(Piece(outfit.outer.front, Material.OUTER, OUTER_SHADOW_STRENGTH))
     base_garment = render_base_garment(body.shape, (piece.layer for piece in trunk_pieces if piece.material in FABRICS))
-    trunk_pieces.insert(1, Piece(base_garment, Material.NEW_FABRIC))
+    trunk_pieces.insert(1, Piece(base_garment, Material.BASE_GARMENT))
     for side in SIDES:
         arm_pieces = list_arm_pieces(body, outfit, side)
         if bodices and not bodices[0].sleeves:
@@ -39,7 +38,7 @@ def list_pieces(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
         trunk_pieces += arm_pieces
     return [
         Piece(body.render_back_hair(), Material.BODY),
-        *(Piece(bodice.back, Material.NEW_FABRIC) for bodice in bodices),
+        *(Piece(bodice.back, Material.TOP) for bodice in bodices),
         *trunk_pieces,
         Piece(body.render_head(), Material.BODY, HEAD_SHADOW_STRENGTH if bodices else 0),
     ]

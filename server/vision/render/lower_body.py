@@ -11,7 +11,7 @@ from vision.render.figure import Material, Piece
 from vision.render.fitting import FittedOutfit
 from vision.warp.shoe import WarpedShoe
 
-HEM_SHADOW_STRENGTH = 0.5
+HEM_SHADOW_STRENGTH = 0.6
 SHOE_SHADOW_STRENGTH = 0.35
 # How far a leg continues under a hem.
 HEM_OVERLAP = 0.16
@@ -22,18 +22,21 @@ SHOE_OPENING_DEPTH = 0.06
 def list_lower_pieces(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
     pieces = [piece for side in SIDES for piece in _list_leg_pieces(body, outfit, side)]
     if outfit.bottom:
-        pieces.append(Piece(outfit.bottom.layer, Material.NEW_FABRIC, HEM_SHADOW_STRENGTH))
+        pieces.append(Piece(outfit.bottom.layer, Material.BOTTOM, HEM_SHADOW_STRENGTH))
     elif not outfit.replaces_lower:
-        shadow_strength = HEM_SHADOW_STRENGTH if outfit.shoes else 0
-        pieces.append(Piece(body.render_original_lower(), Material.KEPT_FABRIC, shadow_strength))
-        if _has_bare_ankles(body):
-            pieces += [Piece(shoe.vamp, Material.SHOE) for shoe in outfit.shoes]
+        pieces.append(_create_kept_piece(body, outfit))
     return pieces
 
 
-def _has_bare_ankles(body: PosedBody) -> bool:
-    ankle_y = min(leg.joints[2, 1] for leg in body.shape.legs)
-    return bool(body.outfit.lower_hem_y < ankle_y - HEM_OVERLAP * body.shape.torso_length)
+def _create_kept_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
+    layer = body.render_original_lower()
+    if not outfit.shoes:
+        return Piece(layer, Material.KEPT_FABRIC)
+    bare_leg_y = body.outfit.lower_hem_y + HEM_OVERLAP * body.shape.torso_length
+    if bare_leg_y < min(leg.joints[2, 1] for leg in body.shape.legs):
+        # The layer includes the bare legs, which must not cover the new shoes.
+        return Piece(keep_rows_above(layer, bare_leg_y), Material.KEPT_FABRIC)
+    return Piece(layer, Material.KEPT_FABRIC, HEM_SHADOW_STRENGTH)
 
 
 def _list_leg_pieces(body: PosedBody, outfit: FittedOutfit, side: int) -> list[Piece]:
@@ -46,7 +49,7 @@ def _list_leg_pieces(body: PosedBody, outfit: FittedOutfit, side: int) -> list[P
     return [
         Piece(shoe.heel, Material.SHOE),
         Piece(_end_leg_in_shoe(leg, shoe, body, side), Material.BODY, SHOE_SHADOW_STRENGTH),
-        Piece(shoe.vamp, Material.SHOE, SHOE_SHADOW_STRENGTH / 3),
+        Piece(shoe.vamp, Material.SHOE),
     ]
 
 

@@ -23,6 +23,10 @@ class Outfit:
     is_outer_open: bool
 
     @property
+    def has_trousers(self) -> bool:
+        return self.bottom is not None and len(self.bottom.tubes) == 2
+
+    @property
     def replaces_lower(self) -> bool:
         return self.is_top_one_piece or self.bottom is not None
 

@@ -7,12 +7,12 @@ import numpy as np
 
 from vision.arrays import RgbaImage, RgbImage
 from vision.avatar.analysis import AvatarAnalysis
-from vision.body.posing import PosedBody, pose_body
+from vision.body.posing import pose_body
 from vision.garment.analysis import GarmentAnalysis
 from vision.layer import CANVAS, Layer
 from vision.presets import RenderOptions, RenderStage
 from vision.render.checks import check_figure
-from vision.render.figure import composite_pieces
+from vision.render.figure import Figure, composite_pieces
 from vision.render.fitting import fit_outfit
 from vision.render.layering import list_pieces
 from vision.render.outfit import create_outfit
@@ -30,6 +30,18 @@ def render_tryon(
 
     Raises RenderCheckError if the result is not fully dressed, alters the face or is not finite.
     """
+    figure = render_figure(avatar, garments, options, report_stage)
+    report_stage(RenderStage.LIGHTING)
+    return place_in_scene(figure, options)
+
+
+def render_figure(
+    avatar: AvatarAnalysis,
+    garments: Sequence[GarmentAnalysis],
+    options: RenderOptions,
+    report_stage: Callable[[RenderStage], None] = lambda stage: None,
+) -> Figure:
+    """Return the dressed and checked person, without background or scene light."""
     outfit = create_outfit(garments)
     report_stage(RenderStage.POSING)
     body = pose_body(avatar.body, options.pose, options.seed)
@@ -38,12 +50,15 @@ def render_tryon(
     pieces = list_pieces(body, fit_outfit(outfit, body))
 
     report_stage(RenderStage.SHADING)
-    figure = composite_pieces(pieces, body.shape.torso_length)
-    figure = shade_fabric(figure, body.shape, estimate_exposure_gain(avatar.framed_photo), options.seed)
+    figure = composite_pieces(pieces, body.shape)
+    figure = shade_fabric(figure, body, estimate_exposure_gain(avatar.framed_photo), outfit.has_trousers)
     check_figure(figure, body)
+    return figure
 
-    report_stage(RenderStage.LIGHTING)
-    return compose_scene(_convert_to_image(figure.layer), _find_sole_points(body), options.background, options.lighting)
+
+def place_in_scene(figure: Figure, options: RenderOptions) -> RgbImage:
+    sole_points = np.array([foot.outline[foot.outline[:, 1].argmax()] for foot in figure.shape.feet])
+    return compose_scene(_convert_to_image(figure.layer), sole_points, options.background, options.lighting)
 
 
 def _convert_to_image(layer: Layer) -> RgbaImage:
@@ -52,7 +67,3 @@ def _convert_to_image(layer: Layer) -> RgbaImage:
     image = np.zeros((*CANVAS.shape, 4), np.uint8)
     image[layer.box.get_slices(CANVAS)] = cv2.convertScaleAbs(np.maximum(straight, 0), alpha=255)
     return image
-
-
-def _find_sole_points(body: PosedBody) -> np.ndarray:
-    return np.array([foot.outline[foot.outline[:, 1].argmax()] for foot in body.shape.feet])

@@ -1,19 +1,26 @@
-"""Shades the new fabric of a figure: generated folds, and the exposure of the person's photo."""
+"""Shades the new fabric of a figure with generated folds, the body's form and the exposure of the person's photo."""
+
+from dataclasses import replace
 
 import cv2
 import numpy as np
 
 from vision.arrays import RgbImage
-from vision.body.shape import BodyShape
+from vision.body.posing import PosedBody
 from vision.layer import Layer
 from vision.raster import blur_image
-from vision.render.figure import Figure, Material
+from vision.render.body_shading import extract_body_shading
+from vision.render.figure import NEW_FABRICS, Figure, Material
+from vision.render.fold_field import create_fold_field
+from vision.warp.mesh import shade_pixels
 
-# Fabric reflects this much light whatever its colour, which is why folds show on black.
-SHEEN = 0.09
-# A photo whose highlights are below this is dim, and dims the garments by at most MIN_EXPOSURE_GAIN.
+# Canvas pixels per cell of the grid on which shading is computed.
+GRID_STEP = 3
+# A photo whose highlights are below this is dim, and dims the garments down to MIN_EXPOSURE_GAIN.
 REFERENCE_WHITE = 0.85
-MIN_EXPOSURE_GAIN = 0.93
+MIN_EXPOSURE_GAIN = 0.95
+# An outer layer hides this much of the body's form.
+OUTER_FORM_SHARE = 0.5
 
 
 def estimate_exposure_gain(photo: RgbImage) -> float:
@@ -21,10 +28,16 @@ def estimate_exposure_gain(photo: RgbImage) -> float:
     return float(np.clip(white_point / REFERENCE_WHITE, MIN_EXPOSURE_GAIN, 1))
 
 
-def shade_fabric(figure: Figure, shape: BodyShape, exposure_gain: float, seed: int) -> Figure:
-    layer = figure.layer
-    is_new_fabric = blur_image(figure.material_map == Material.NEW_FABRIC, 0.7)
-    change = (exposure_gain - 1) * is_new_fabric
-    changes = cv2.merge([change, change, change, np.zeros_like(change)])
-    pixels = layer.pixels + (layer.pixels + SHEEN * layer.pixels[..., 3:]) * changes
-    return Figure(Layer(pixels, layer.box), figure.material_map)
+def shade_fabric(figure: Figure, body: PosedBody, exposure_gain: float, has_trousers: bool) -> Figure:
+    box = figure.layer.box
+    materials = figure.material_map[::GRID_STEP, ::GRID_STEP]
+    grid_torso_length = body.shape.torso_length / GRID_STEP
+    direction, amplitude = create_fold_field(body.shape, materials, box, has_trousers)
+    folds = 0 * amplitude
+    form = extract_body_shading(body.render_original_upper(), box, materials.shape, grid_torso_length)
+    form_shares = (materials == Material.TOP) + OUTER_FORM_SHARE * (materials == Material.OUTER)
+    gain = exposure_gain * np.exp(folds + form * blur_image(form_shares, 1))
+
+    is_new_fabric = blur_image(np.isin(figure.material_map, NEW_FABRICS), 0.7)
+    change = cv2.resize(gain.astype(np.float32) - 1, box.shape[::-1], interpolation=cv2.INTER_CUBIC) * is_new_fabric
+    return replace(figure, layer=Layer(shade_pixels(figure.layer.pixels, 1 + change), box))

@@ -6,8 +6,8 @@ from vision.render.coverage import compute_chest_line_y
 from vision.render.figure import Material, Piece
 from vision.render.fitting import FittedOutfit
 
-TOP_SHADOW_STRENGTH = 0.42
-ARM_SHADOW_STRENGTH = 0.4
+TOP_SHADOW_STRENGTH = 0.5
+ARM_SHADOW_STRENGTH = 0.52
 # Beyond this cuff position only the hand shows.
 MIN_LONG_CUFF_POSITION = 0.95
 
@@ -21,7 +21,7 @@ def create_neck_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
 
 def create_top_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
     if outfit.top:
-        return Piece(outfit.top.front, Material.NEW_FABRIC, TOP_SHADOW_STRENGTH)
+        return Piece(outfit.top.front, Material.TOP, TOP_SHADOW_STRENGTH)
     shadow_strength = TOP_SHADOW_STRENGTH if outfit.bottom else 0
     return Piece(body.render_original_upper(), Material.KEPT_FABRIC, shadow_strength, body.shape.waist_y)
 
@@ -38,5 +38,5 @@ def list_arm_pieces(body: PosedBody, outfit: FittedOutfit, side: int) -> list[Pi
     for bodice in bodices:
         visible_part = remove_inside_sleeve(layer, body.shape.arms[side], bodice.cuff_position)
         pieces.append(Piece(visible_part, material, ARM_SHADOW_STRENGTH, armpit_y))
-        layer, material, armpit_y = bodice.sleeves[side], Material.NEW_FABRIC, bodice.torso.armpits[side, 1]
+        layer, material, armpit_y = bodice.sleeves[side], Material.SLEEVE, bodice.torso.armpits[side, 1]
     return [*pieces, Piece(layer, material, ARM_SHADOW_STRENGTH, armpit_y)]

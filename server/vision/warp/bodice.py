@@ -5,6 +5,7 @@ from dataclasses import dataclass, replace
 import numpy as np
 
 from vision.body.shape import OUTWARD_SIGNS, SIDES, BodyShape
+from vision.garment.cutout import compute_mean_colour
 from vision.garment.parts import Bodice
 from vision.layer import Box, Layer, composite_layers
 from vision.raster import fill_polygon, smoothstep
@@ -70,7 +71,5 @@ def _render_lining(bodice: Bodice, torso: TorsoFit) -> Layer:
     body_rows = torso.mesh.target[1 + COLLAR_ROW_COUNT + YOKE_ROW_COUNT : -2]
     outline = np.vstack([body_rows[:, 4], body_rows[::-1, -5]])
     box = Box.from_points(outline, margin=1)
-    totals = bodice.front.pixels[::8, ::8].sum(axis=(0, 1))
-    return Layer.from_colour(
-        LINING_BRIGHTNESS * totals[:3] / totals[3], fill_polygon(outline - box.origin, box.shape), box
-    )
+    colour = LINING_BRIGHTNESS * compute_mean_colour(bodice.front)
+    return Layer.from_colour(colour, fill_polygon(outline - box.origin, box.shape), box)

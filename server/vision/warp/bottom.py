@@ -31,10 +31,12 @@ CROTCH_DROP = 0.02
 WAIST_DROP_BY_RISE = {0.55: 0.16, 0.85: 0.04}
 SKIRT_STIFFNESS = 0.85
 TROUSER_STIFFNESS = 0.9
-HEM_SAG = 0.14
+SKIRT_HEM_SAG = 0.07
+# A hem curves down at the front, unless the shoe holds it up.
+TROUSER_SAG_BY_HEM_LEVEL = {2.85: 0.14, 3: -0.16}
 WAIST_SAG = 0.07
 # Full-length trousers end this far below the ankle, on the shoe.
-HEM_BREAK = 0.015
+HEM_BREAK = 0.055
 
 
 @dataclass(frozen=True)
@@ -77,7 +79,7 @@ def _warp_skirt(bottom: Bottom, shape: BodyShape, waist_y: float, hem_y: float) 
     scale = scales[rows <= shape.hip_centre[1]].mean()
     columns = drape_edges(body_edges, source_widths * scale, SKIRT_STIFFNESS)
     target_edges = np.stack([np.column_stack([side_columns, rows]) for side_columns in columns.T])
-    sag = compute_sag(target_edges, WAIST_SAG + fractions * (HEM_SAG / 2 - WAIST_SAG))
+    sag = compute_sag(target_edges, WAIST_SAG + fractions * (SKIRT_HEM_SAG - WAIST_SAG))
     gains = np.tile(compute_cylinder_gains(COLUMN_OFFSETS), (len(rows), 1))
     length_scale = (hem_y - waist_y) / compute_arc_lengths(source_edges.mean(axis=0))[-1]
     source = span_edges(source_edges, compute_wrap_offsets(scale / length_scale))
@@ -100,7 +102,8 @@ def _warp_trouser_leg(bottom: Bottom, shape: BodyShape, side: int, waist_y: floa
     hip_offsets = (1 + sign * COLUMN_OFFSETS) / 2
     gains = compute_cylinder_gains(hip_offsets + separation * (sign * COLUMN_OFFSETS - hip_offsets))
     target = span_edges(target_edges, COLUMN_OFFSETS)
-    target += compute_sag(target_edges, HEM_SAG * smoothstep(crotch_y, hem_y, rows))
+    sag = evaluate_curve(TROUSER_SAG_BY_HEM_LEVEL, bottom.hem_level)
+    target += compute_sag(target_edges, sag * smoothstep(crotch_y, hem_y, rows))
     waist_sag = WAIST_SAG * np.ptp(columns[0]) * (0.6 - hip_offsets**2)
     target[..., 1] += waist_sag * smoothstep(crotch_y, waist_y, rows)[:, None]
     return _warp_tube(tube, Mesh(span_edges(source_edges, COLUMN_OFFSETS), target, gains), scale)

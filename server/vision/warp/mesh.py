@@ -12,6 +12,8 @@ from vision.raster import SUBPIXEL_BITS, resize_image
 SUPERSAMPLING = 2
 MIN_TRIANGLE_AREA_PIXELS = 1e-3
 OUTSIDE_COORDINATE = -1e4
+# Fabric reflects this much light whatever its colour, which is why form and folds show on black.
+SHEEN = 0.09
 
 
 @dataclass(frozen=True)
@@ -36,8 +38,16 @@ def warp_layer(texture: Layer, mesh: Mesh, depths: FloatArray | None = None) -> 
     fine_shape = (SUPERSAMPLING * box.shape[0], SUPERSAMPLING * box.shape[1])
     fine_columns, fine_rows = resize_image(columns, fine_shape), resize_image(rows, fine_shape)
     pixels = resize_image(cv2.remap(texture.pixels, fine_columns, fine_rows, cv2.INTER_LINEAR), box.shape)
-    gains = np.clip(gains, 0, mesh.gains.max())
-    return Layer(pixels * cv2.merge([gains, gains, gains, np.ones_like(gains)]), box)
+    gains = np.clip(gains, 0, float(mesh.gains.max()))
+    return Layer(shade_pixels(pixels, gains), box)
+
+
+def shade_pixels(pixels: FloatArray, gains: FloatArray) -> FloatArray:
+    """Scale the light that premultiplied `pixels` reflect, which includes SHEEN, by `gains`."""
+    *channels, alpha = cv2.split(pixels)
+    offsets = SHEEN * alpha * (gains - 1)
+    shaded_channels = (cv2.min(np.maximum(channel * gains + offsets, 0), alpha) for channel in channels)
+    return np.asarray(cv2.merge([*shaded_channels, alpha]))
 
 
 def _split_into_triangles(grid: FloatArray) -> FloatArray:

@@ -25,17 +25,22 @@ CAP_ROW_COUNT = 6
 ARM_ROW_COUNT = 20
 # Position along the arm at which the curve over the shoulder joins the side of the arm.
 CAP_END_POSITION = 0.1
-SLEEVE_STIFFNESS = 0.55
+SLEEVE_EASE_SHARE = 0.7
+SLEEVE_STIFFNESS = 0.42
 # Largest distance between arm and sleeve, per radius of the arm.
-MAX_SLACK = 0.9
+MAX_SLACK = 0.7
+# A long sleeve ends just above the wrist joint.
+MAX_CUFF_POSITION = 0.98
 SEAM_OVERLAP_PIXELS = 3
 CUFF_SAG = 0.16
 SHOULDER_SLOPE = 0.4
 
 
 def warp_sleeve(sleeve: Sleeve, cuff_position: float, arm: Limb, side: int, torso: TorsoFit, ease: float) -> Layer:
-    positions = np.linspace(CAP_END_POSITION, cuff_position, ARM_ROW_COUNT)
-    radii = _fit_radii(sleeve, arm.compute_radii(positions) + ease, positions, torso.horizontal_scale)
+    positions = np.linspace(CAP_END_POSITION, min(cuff_position, MAX_CUFF_POSITION), ARM_ROW_COUNT)
+    radii = _fit_radii(
+        sleeve, arm.compute_radii(positions) + SLEEVE_EASE_SHARE * ease, positions, torso.horizontal_scale
+    )
     centres = arm.compute_centres(positions)
     outward = OUTWARD_SIGNS[side] * arm.compute_normals(positions) * radii[:, None]
     cap = _create_cap(torso.shoulder_points[side], centres[0] + outward[0], centres[1] - centres[0], side)
@@ -94,5 +99,8 @@ def _attach_to_armpit(inner_edge: Points, centres: Points, armpit: Points) -> Po
     blend_length = min(compute_distance(armpit, centres[0]) / 2, distances[-1] - start)
     weights = smoothstep(start, start + blend_length, distances)[:, None]
     first_point = np.array([np.interp(start, distances, coordinates) for coordinates in inner_edge.T])
+    if (armpit - first_point) @ (centres[0] - inner_edge[0]) > 0:
+        # The arm is in front of the armpit, so the sleeve overlaps the chest.
+        armpit = first_point
     shifted = inner_edge + (armpit - first_point) * (1 - weights)
     return np.where((distances > start)[:, None], shifted, armpit)

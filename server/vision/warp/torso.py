@@ -12,7 +12,6 @@ from vision.warp.fit import OUTWARD, compute_level_y, drape_edges
 from vision.warp.mesh import Mesh
 from vision.warp.tube import (
     COLUMN_OFFSETS,
-    MAX_WRAP_RATIO,
     compute_cylinder_gains,
     compute_sag,
     compute_wrap_offsets,
@@ -22,11 +21,18 @@ from vision.warp.tube import (
 
 COLLAR_ROW_COUNT = 4
 YOKE_ROW_COUNT = 8
-MAX_COLLAR_HEIGHT = 0.17
+# Fabric rests on the shoulders, so it keeps only this share of its ease there.
+SHOULDER_EASE_SHARE = 0.5
+MAX_COLLAR_HEIGHT = 0.105
 MAX_ARMHOLE_DROP = 0.05
+# The chest continues this far behind the arm.
+ARMHOLE_EASE = 0.012
 # The front of a neckline is at most this far above the sternal notch.
 MAX_NECKLINE_RISE = 0.015
-MAX_NECKLINE_PULL = 0.06
+MAX_NECKLINE_PULL = 0.045
+# Largest and smallest ratio of horizontal to vertical scale that is left to the wrap round the body.
+PREFERRED_WRAP_RATIOS = (1.1, 0.85)
+CHEST_SCALE_SHARES = (0.84, 1.25)
 TOP_STIFFNESS = 0.6
 SKIRT_STIFFNESS = 0.8
 MIN_SKIRT_LEVEL = 1.4
@@ -50,13 +56,14 @@ class TorsoFit:
 
 def fit_torso(bodice: Bodice, shape: BodyShape, ease: float) -> TorsoFit:
     """`ease` is the distance between body and fabric in pixels."""
-    neck_y = shape.neck_points[:, 1].mean() - ease
+    neck_y = shape.neck_points[:, 1].mean() - SHOULDER_EASE_SHARE * ease
     hem_y = compute_level_y(shape, bodice.hem_level)
     chest_edges = shape.compute_edges(shape.armpits[:, 1].mean() + MAX_ARMHOLE_DROP * shape.torso_length)
-    horizontal_scale = (chest_edges[1] - chest_edges[0] + 2 * ease) / bodice.chest_width
+    horizontal_scale = (np.ptp(chest_edges) + 2 * (ease + ARMHOLE_EASE * shape.torso_length)) / bodice.chest_width
     length_scale = (hem_y - neck_y) / (bodice.hem_y - bodice.neck_y)
-    # On a wide body the chest takes more than its share of the length, so that a print there is not squashed.
-    scale = float(np.clip(horizontal_scale / MAX_WRAP_RATIO, length_scale, 1.25 * length_scale))
+    # The chest takes more or less than its share of the length, so that a print there keeps its proportions.
+    scale = np.clip(length_scale, *(horizontal_scale / ratio for ratio in PREFERRED_WRAP_RATIOS))
+    scale = float(np.clip(scale, *(length_scale * share for share in CHEST_SCALE_SHARES)))
     source_offsets = compute_wrap_offsets(horizontal_scale / scale)
 
     body_source = span_edges(bodice.side_edges, source_offsets)
@@ -83,7 +90,8 @@ def _fit_body_rows(bodice: Bodice, shape: BodyShape, rows: FloatArray, ease: flo
     armpit_shifts = np.clip(rows[0], shape.armpits[:, 1], lowest_armpits) - rows[0]
     shifts = armpit_shifts * smoothstep(rows[0] + 0.6 * shape.torso_length, rows[0], rows)[:, None]
     side_rows = rows[:, None] + shifts
-    body_edges = np.diagonal(shape.compute_edges(side_rows), axis1=1, axis2=2) + ease * OUTWARD
+    eases = ease + ARMHOLE_EASE * shape.torso_length * smoothstep(rows[0] + 0.2 * shape.torso_length, rows[0], rows)
+    body_edges = np.diagonal(shape.compute_edges(side_rows), axis1=1, axis2=2) + eases[:, None] * OUTWARD
 
     source_widths = bodice.side_edges[1, :, 0] - bodice.side_edges[0, :, 0]
     scales = (body_edges[:, 1] - body_edges[:, 0]) / source_widths
@@ -108,7 +116,7 @@ def _fit_shoulder_row(
     source = np.column_stack([source_columns, np.interp(source_columns, *source_knots.T)])
 
     # The seam that is cut straight above the armpit lies between the body's armpit and the tip of its shoulder.
-    shoulder_columns = (shape.shoulder_tips[:, 0] + shape.armpits[:, 0]) / 2 + ease * OUTWARD / 2
+    shoulder_columns = 0.8 * shape.shoulder_tips[:, 0] + 0.2 * shape.armpits[:, 0]
     neck_half_width = np.ptp(shape.neck_points[:, 0]) / 2
     opening_share = np.ptp(bodice.neck_points[:, 0]) / np.ptp(bodice.shoulder_points[:, 0])
     opening_half_width = opening_share * np.ptp(shoulder_columns) / 2
@@ -118,7 +126,7 @@ def _fit_shoulder_row(
     target_knots = [shoulder_columns[0], *neck_columns, shoulder_columns[1]]
     target_columns = np.interp(source_columns, source_knots[:, 0], target_knots)
 
-    outline = np.vstack([shape.shoulder_lines[0, ::-1], shape.shoulder_lines[1]]) - (0, ease)
+    outline = np.vstack([shape.shoulder_lines[0, ::-1], shape.shoulder_lines[1]]) - (0, SHOULDER_EASE_SHARE * ease)
     target = np.column_stack([target_columns, np.interp(target_columns, *outline.T)])
     return source, target, np.column_stack([neck_columns, np.interp(neck_columns, *outline.T)])
 

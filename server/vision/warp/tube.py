@@ -11,8 +11,8 @@ COLUMN_OFFSETS = np.sin(np.linspace(-np.pi / 2, np.pi / 2, 15))
 # Bounds of the ratio between a tube's horizontal and vertical scale that its centre compensates for.
 MIN_WRAP_RATIO = 0.6
 MAX_WRAP_RATIO = 1.22
-EDGE_DARKENING = 0.26
-CENTRE_GAIN = 1.035
+EDGE_DARKENING = 0.3
+CENTRE_GAIN = 1.045
 # How far a mesh continues past the traced edges, so that the photo's own outline ends the fabric.
 SOURCE_MARGIN_PIXELS = 40
 
