@@ -25,14 +25,18 @@ def keep_rows_above(layer: Layer, end_y: float) -> Layer:
     return layer.apply_mask(np.arange(layer.box.top, layer.box.bottom)[:, None] < end_y).trim_margins()
 
 
-def confine_to_width(layer: Layer, cover: Layer, start_y: float, end_y: float) -> Layer:
-    """Keep `layer` within the outline of `cover` on the rows from `start_y` to `end_y`."""
+def confine_to_width(layer: Layer, cover: Layer, start_y: float, end_y: float, approach_slope: float = np.inf) -> Layer:
+    """Keep `layer` within the outline of `cover` on the rows from `start_y` to `end_y`.
+
+    Above `start_y` the limit widens by `approach_slope` columns per row.
+    """
     if layer.is_empty or not (cover.alpha > 0.5).any():
         return layer
     rows, columns = np.arange(layer.box.top, layer.box.bottom), np.arange(layer.box.left, layer.box.right)
     cover_rows = np.clip(np.clip(rows, start_y, end_y), cover.box.top, cover.box.bottom - 1).astype(int)
     extents = find_row_extents(cover.alpha > 0.5)[cover_rows - cover.box.top] + cover.box.left
-    slack = np.where(rows < start_y, np.inf, RELEASE_SLOPE * np.maximum(rows - end_y, 0) - INSET_PIXELS)[:, None]
+    approach = np.where(rows < start_y, approach_slope * np.maximum(start_y - rows, 1), 0)
+    slack = (approach + RELEASE_SLOPE * np.maximum(rows - end_y, 0) - INSET_PIXELS)[:, None]
     depths = np.minimum(columns - extents[:, :1], extents[:, 1:] - columns) + slack
     return layer.apply_mask(np.clip(depths, 0, 1))
 

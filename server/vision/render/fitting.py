@@ -35,11 +35,11 @@ def fit_outfit(outfit: Outfit, body: PosedBody) -> FittedOutfit:
         has_hidden_sleeves = outer is not None and outer.cuff_position >= outfit.top.cuff_position
         top = warp_bodice(outfit.top, shape, TOP_EASE, has_hidden_sleeves=has_hidden_sleeves)
     if outfit.bottom:
-        # The waistband rises to meet a short top.
-        upper_hem_y = top.torso.hem_y if top else body.outfit.upper_hem_y
-        overlap_y = upper_hem_y - MIN_WAIST_OVERLAP * shape.torso_length
-        highest_y = shape.waist_y - MAX_WAIST_RAISE * shape.torso_length
-        waist_y = max(min(compute_waistband_y(outfit.bottom, shape), overlap_y), highest_y)
+        waist_y = compute_waistband_y(outfit.bottom, shape)
+        if top:
+            # The waistband rises to meet a short top.
+            overlap_y = top.torso.hem_y - MIN_WAIST_OVERLAP * shape.torso_length
+            waist_y = max(min(waist_y, overlap_y), shape.waist_y - MAX_WAIST_RAISE * shape.torso_length)
         bottom = warp_bottom(outfit.bottom, shape, waist_y)
     skin_colour = compute_mean_colour(
         body.body.legs[0].layer.crop_to(Box.from_points(shape.legs[0].compute_centres([0.85, 0.95]), 8))

@@ -4,6 +4,7 @@ from dataclasses import replace
 
 from vision.body.posing import PosedBody
 from vision.body.shape import SIDES
+from vision.layer import composite_layers
 from vision.render.clipping import confine_to_bodice, confine_to_width, keep_rows_above, keep_rows_below
 from vision.render.coverage import render_base_garment
 from vision.render.figure import FABRICS, Material, Piece
@@ -16,6 +17,9 @@ OUTER_SHADOW_STRENGTH = 0.6
 HEAD_SHADOW_STRENGTH = 0.22
 # A kept top that reaches no further than this below a new waistband is tucked in.
 MAX_TUCKED_LENGTH = 0.14
+WAISTBAND_DEPTH_PIXELS = 3
+# How quickly a tucked top narrows into the waistband, in columns per row.
+TUCK_SLOPE = 0.5
 ARM_BLEND_LENGTH = 0.05
 
 
@@ -53,7 +57,10 @@ def _list_inner_pieces(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
         waist_y = outfit.bottom.waist_y
         tucked_hem_y = waist_y + MAX_TUCKED_LENGTH * body.shape.torso_length
         if body.outfit.is_one_piece or body.outfit.upper_hem_y < tucked_hem_y:
-            layer = confine_to_width(top_piece.layer, outfit.bottom.layer, waist_y, tucked_hem_y)
+            layer = composite_layers([body.render_original_upper_tail(), top_piece.layer])
+            layer = confine_to_width(
+                layer, outfit.bottom.layer, waist_y + WAISTBAND_DEPTH_PIXELS, tucked_hem_y, TUCK_SLOPE
+            )
             return [Piece(keep_rows_above(layer, tucked_hem_y), top_piece.material), *lower_pieces]
     return [*lower_pieces, top_piece]
 

@@ -133,7 +133,7 @@ def _fit_leg_columns(
     leg_rows = np.maximum.accumulate(centre_line[:, 1])
     centres = sign * np.interp(rows, leg_rows, centre_line[:, 0])
     radii = np.interp(rows, leg_rows, leg.radii) + ease
-    hanging_centres = smooth_sequence(centres, 3)
+    hanging_centres = smooth_sequence(centres, 7)
     hip_edges = shape.compute_edges(rows)
     crotch_y = rows[HIP_ROW_COUNT]
 
