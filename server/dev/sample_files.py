@@ -1,5 +1,6 @@
 """Reads sample images. SVG artwork is rasterised, so callers handle it like a photo."""
 
+from functools import cache
 from io import BytesIO
 from pathlib import Path
 
@@ -13,6 +14,7 @@ SAMPLES_DIRECTORY = Path(__file__).resolve().parent / "samples"
 OPAQUE_ALPHA = 255
 
 
+@cache
 def rasterize_svg(path: Path) -> bytes:
     """Return a PNG at the SVG's declared width and height. Image references are relative to path."""
     return bytes(resvg_py.svg_to_bytes(svg_path=str(path), resources_dir=str(path.parent), skip_system_fonts=True))
