@@ -1,8 +1,10 @@
+import { onlineManager } from '@tanstack/react-query';
+
 import { getServices } from '@/services/registry';
 import type { LocalFile } from '@/services/types';
 
 import { buildAuthorizationHeaders, getToken } from './client';
-import { isOfflineError } from './errors';
+import { createOfflineError, isOfflineError } from './errors';
 import { getMe } from './generated/me';
 import { uploadMedia } from './generated/media';
 
@@ -13,7 +15,8 @@ export function buildMediaSource(url: string, token: string | null) {
 }
 
 /** Downloads an API file with the session token. Resolves to its local URI. */
-export function downloadFile(url: string, fileName: string) {
+export async function downloadFile(url: string, fileName: string) {
+  if (!onlineManager.isOnline()) throw createOfflineError();
   const { uri, headers } = buildMediaSource(url, getToken());
   return getServices().files.downloadFile(uri, fileName, headers);
 }

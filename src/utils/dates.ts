@@ -29,10 +29,15 @@ export function formatShortDate(isoText: string) {
   return isThisYear(date) ? format(date, 'd MMM') : formatDate(isoText);
 }
 
+/** "18:02" */
+export function formatTime(timestamp: string) {
+  return format(parseDate(timestamp), 'HH:mm');
+}
+
 /** "7 Jan, 18:02" or "Today, 08:15" */
 export function formatDateTime(timestamp: string) {
   const date = parseDate(timestamp);
-  return `${isToday(date) ? 'Today' : formatShortDate(timestamp)}, ${format(date, 'HH:mm')}`;
+  return `${isToday(date) ? 'Today' : formatShortDate(timestamp)}, ${formatTime(timestamp)}`;
 }
 
 /** "Just now", "5 min", "2 h", "3 d", and the date after a week. */

@@ -1,4 +1,4 @@
-import type { Category } from '@/api/generated/api.schemas';
+import { Category } from '@/api/generated/api.schemas';
 
 export const MAX_TRY_ON_ITEM_COUNT = 4;
 
@@ -28,6 +28,8 @@ const SLOTS_BY_CATEGORY: Record<Category, TryOnSlot[]> = {
 export function canTryOn(category: Category) {
   return SLOTS_BY_CATEGORY[category].length > 0;
 }
+
+export const TRY_ON_CATEGORIES = Object.values(Category).filter(canTryOn);
 
 function occupiesSlot(item: TryOnSelectionItem, slot: TryOnSlot) {
   return SLOTS_BY_CATEGORY[item.category].includes(slot);

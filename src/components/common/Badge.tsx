@@ -26,6 +26,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.xs,
     minHeight: 26,
+    maxWidth: '100%',
     paddingHorizontal: 10,
     borderRadius: radii.pill,
   },

@@ -1,4 +1,5 @@
 import { getServices } from '@/services/registry';
+import cameraIllustration from '@assets/illustrations/camera.webp';
 
 import { EmptyState } from './EmptyState';
 
@@ -7,7 +8,7 @@ type Props = { onChooseFromGallery: () => void };
 export function CameraDeniedState({ onChooseFromGallery }: Props) {
   return (
     <EmptyState
-      icon="camera-off-outline"
+      illustration={cameraIllustration}
       title="Camera access is off"
       message="Choose a photo from your gallery instead, or allow the camera in Settings."
       action={{ label: 'Choose from gallery', onPress: onChooseFromGallery }}

@@ -8,7 +8,7 @@ import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
 
-type Action = { label: string; onPress: () => void };
+type Action = { label: string; onPress: () => void; isLoading?: boolean };
 
 type Props = {
   /** An image imported from `@assets/illustrations`. */
@@ -43,7 +43,7 @@ export function EmptyState({ illustration, icon = 'hanger', title, message, acti
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.xl },
-  illustration: { width: 200, height: 160 },
+  illustration: { width: 176, height: 176 },
   title: { marginTop: spacing.sm },
   message: { maxWidth: 300 },
   action: { minWidth: 200, marginTop: spacing.md },

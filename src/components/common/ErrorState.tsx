@@ -1,4 +1,6 @@
 import { getErrorMessage, isOfflineError, OFFLINE_MESSAGE } from '@/api/errors';
+import errorIllustration from '@assets/illustrations/error.webp';
+import offlineIllustration from '@assets/illustrations/offline.webp';
 
 import { EmptyState } from './EmptyState';
 
@@ -8,7 +10,7 @@ export function ErrorState({ error, onRetry }: Props) {
   if (isOfflineError(error)) return <OfflineState onRetry={onRetry} />;
   return (
     <EmptyState
-      icon="alert-circle-outline"
+      illustration={errorIllustration}
       title="We couldn't load this"
       message={getErrorMessage(error)}
       action={{ label: 'Retry', onPress: onRetry }}
@@ -19,7 +21,7 @@ export function ErrorState({ error, onRetry }: Props) {
 export function OfflineState({ onRetry }: Partial<Pick<Props, 'onRetry'>>) {
   return (
     <EmptyState
-      icon="cloud-off-outline"
+      illustration={offlineIllustration}
       title={OFFLINE_MESSAGE}
       message="Check your connection. We'll load this as soon as you're back online."
       action={onRetry && { label: 'Retry', onPress: onRetry }}

@@ -14,17 +14,19 @@ type Props<Item> = Omit<ListProps<Item>, 'data'> & {
   data?: Item[];
   skeleton: ReactNode;
   empty: ReactNode;
+  /** Hides the loaded items for which it returns false. */
+  filterItem?: (item: Item) => boolean;
 };
 
 /** A `List` of a cursor query, with every state, pull to refresh and loading of the next page. */
-export function PaginatedList<Item>({ query, skeleton, empty, ...listProps }: Props<Item>) {
+export function PaginatedList<Item>({ query, skeleton, empty, filterItem, ...listProps }: Props<Item>) {
   function loadNextPage() {
     if (query.hasNextPage && !query.isFetchingNextPage) void query.fetchNextPage();
   }
 
   return (
     <List
-      data={query.data ?? []}
+      data={(filterItem ? query.data?.filter(filterItem) : query.data) ?? []}
       empty={
         <QueryView query={query} skeleton={skeleton}>
           {() => empty}

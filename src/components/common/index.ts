@@ -41,6 +41,7 @@ export * from './StickyFooter';
 export * from './SwitchRow';
 export * from './Text';
 export * from './TextField';
+export * from './TipsCard';
 export * from './tones';
 export * from './Touchable';
 export * from './UnderlineTabs';
