@@ -61,6 +61,12 @@ export function isNotFoundError(error: unknown) {
   return error instanceof ApiError && error.status === 404;
 }
 
+/** A rejection handler that resolves to null for a 404 and rethrows any other error. */
+export function ignoreNotFound(error: unknown) {
+  if (isNotFoundError(error)) return null;
+  throw error;
+}
+
 /** Whether the same request may succeed later: no response, a rate limit or a server failure. */
 export function isTransientError(error: unknown) {
   return error instanceof ApiError && (error.status === undefined || error.status === 429 || error.status >= 500);

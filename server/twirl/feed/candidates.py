@@ -13,9 +13,8 @@ from uuid import UUID
 from django.db.models import QuerySet, Window
 from django.db.models.functions import RowNumber
 
-from twirl.accounts.models import Style, User
+from twirl.accounts.models import Style
 from twirl.feed.models import FeedSort
-from twirl.feed.taste import select_dismissed_look_ids
 from twirl.looks.models import FeedEntry
 
 # Each ordering has an index on FeedEntry.
@@ -53,9 +52,7 @@ class Candidate(NamedTuple):
     prices_minor: list[int]
 
 
-def filter_entries(
-    viewer: User, query: FeedQuery, *, posted_until: datetime, excluded_ids: Collection[UUID]
-) -> QuerySet[FeedEntry]:
+def filter_entries(query: FeedQuery, *, posted_until: datetime, excluded_ids: Collection[UUID]) -> QuerySet[FeedEntry]:
     entries = FeedEntry.objects.filter(hashtag=query.hashtag, created_at__lte=posted_until)
     if query.style:
         entries = entries.filter(style=query.style)
@@ -63,7 +60,7 @@ def filter_entries(
         entries = entries.filter(occasion=query.occasion)
     if query.price_band:
         entries = entries.filter(**{f"has_price_{query.price_band}": True})
-    return entries.exclude(look_id__in=excluded_ids).exclude(look_id__in=select_dismissed_look_ids(viewer))
+    return entries.exclude(look_id__in=excluded_ids)
 
 
 def select_candidates(

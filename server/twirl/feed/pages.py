@@ -26,7 +26,7 @@ from twirl.looks.selectors import list_visible_looks, prefetch_look_cards
 
 logger = logging.getLogger(__name__)
 
-RANKING_BATCH_SIZE = 48
+RANKING_BATCH_SIZE = 24
 RANKING_IDLE_TIMEOUT = timedelta(minutes=30)
 
 

@@ -47,9 +47,9 @@ class Scorer:
 def rank_looks(
     viewer: User, query: FeedQuery, *, now: datetime, excluded_ids: Collection[UUID], limit: int
 ) -> list[UUID]:
-    """Return the ids of the best `limit` looks posted until `now`. The caller applies filter_visible_looks."""
+    """Return the ids of the best `limit` looks posted until `now`. The caller omits hidden and dismissed ones."""
     followee_ids = set(select_followee_ids(viewer).values_list("followee_id", flat=True))
-    entries = filter_entries(viewer, query, posted_until=now, excluded_ids=excluded_ids)
+    entries = filter_entries(query, posted_until=now, excluded_ids=excluded_ids)
     candidates = select_candidates(entries, query, author_ids=followee_ids | {viewer.id}, limit=limit)
     if query.sort == FeedSort.FOR_YOU:
         candidates.sort(

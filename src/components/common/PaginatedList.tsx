@@ -10,12 +10,10 @@ import { QueryView } from './QueryView';
 
 type Props<Item> = Omit<ListProps<Item>, 'data'> & {
   query: CursorQuery<Item>;
-  /** Replaces the query's items, such as with a filtered copy. */
-  data?: Item[];
   skeleton: ReactNode;
   empty: ReactNode;
   /** Hides the loaded items for which it returns false. */
-  filterItem?: (item: Item) => boolean;
+  filterItem?: (item: Item, index: number) => boolean;
 };
 
 /** A `List` of a cursor query, with every state, pull to refresh and loading of the next page. */

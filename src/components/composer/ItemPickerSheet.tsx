@@ -14,7 +14,7 @@ import {
   Text,
   UnderlineTabs,
 } from '@/components/common';
-import { findGarmentProduct, useTaggableGarments } from '@/hooks/looks/useTagCandidates';
+import { findGarmentProduct, useTaggableGarments } from '@/hooks/looks/useTaggableGarments';
 import { showErrorToast } from '@/stores/toastStore';
 import { CATEGORY_LABELS, toOptions } from '@/utils/labels';
 import type { TaggedItem } from '@/utils/lookDraft';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 
 import type { Category, ProductSummary } from '@/api/generated/api.schemas';
 import { Chip, Column, EmptyState, HorizontalScroll, SearchField } from '@/components/common';
-import { useTaggableProducts } from '@/hooks/looks/useTagCandidates';
+import { useProductSearch } from '@/hooks/wardrobe/useProductSearch';
 import { formatShortMoney } from '@/utils/format';
 import { CATEGORY_PLURAL_LABELS, toOptions } from '@/utils/labels';
 import searchIllustration from '@assets/illustrations/search.webp';
@@ -19,8 +19,8 @@ type Props = {
 
 export function ProductCandidates({ fixedCategory, onSelect }: Props) {
   const [searchText, setSearchText] = useState('');
-  const [category, setCategory] = useState(fixedCategory);
-  const query = useTaggableProducts(searchText, category);
+  const [category, setCategory] = useState(fixedCategory ?? null);
+  const query = useProductSearch(searchText, category);
   return (
     <Column gap="sm">
       <SearchField
@@ -36,7 +36,7 @@ export function ProductCandidates({ fixedCategory, onSelect }: Props) {
               key={value}
               label={label}
               isSelected={value === category}
-              onPress={() => setCategory(value === category ? undefined : value)}
+              onPress={() => setCategory(value === category ? null : value)}
             />
           ))}
         </HorizontalScroll>

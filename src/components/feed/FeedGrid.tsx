@@ -1,12 +1,16 @@
-import { useMemo } from 'react';
-
 import { LookGrid, type LookGridProps } from '@/components/looks/LookGrid';
 import { type FeedParameters, useFeed } from '@/hooks/looks/useFeed';
 
-type Props = Omit<LookGridProps, 'query' | 'data'> & { parameters: FeedParameters; excludedLookId?: string };
+type Props = Omit<LookGridProps, 'query' | 'filterItem'> & { parameters: FeedParameters; excludedLookId?: string };
 
 export function FeedGrid({ parameters, excludedLookId, ...gridProps }: Props) {
-  const { query, looks, reload } = useFeed(parameters);
-  const visibleLooks = useMemo(() => looks.filter(({ id }) => id !== excludedLookId), [looks, excludedLookId]);
-  return <LookGrid query={query} data={visibleLooks} onRefresh={reload} {...gridProps} />;
+  const { query, duplicateIndexes, reload } = useFeed(parameters);
+  return (
+    <LookGrid
+      query={query}
+      filterItem={({ id }, index) => id !== excludedLookId && !duplicateIndexes.has(index)}
+      onRefresh={reload}
+      {...gridProps}
+    />
+  );
 }

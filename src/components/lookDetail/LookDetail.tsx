@@ -2,23 +2,22 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Look, Tag } from '@/api/generated/api.schemas';
-import { Badge, Button, Column, IconButton, Row, Screen, SectionHeader, Text } from '@/components/common';
+import { Badge, Column, IconButton, Row, Screen, SectionHeader, Text } from '@/components/common';
 import { FeedGrid } from '@/components/feed/FeedGrid';
 import { LookOptionsSheet } from '@/components/looks/LookOptionsSheet';
 import { LookStatusNotice } from '@/components/looks/LookStatus';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useSheet } from '@/hooks/common/useSheet';
-import { useTryOnTags } from '@/hooks/looks/useTryOnTags';
 import { spacing } from '@/styles/tokens';
 import { STYLE_LABELS } from '@/utils/labels';
 import { OCCASION_LABELS } from '@/utils/lookLabels';
 import { getFrameAspectRatio } from '@/utils/pinLayout';
-import { canTryOn } from '@/utils/tryOnSlots';
 
 import { LookActivityRow } from './LookActivityRow';
 import { LookAuthorRow } from './LookAuthorRow';
 import { LookCaption } from './LookCaption';
 import { LookCarousel } from './LookCarousel';
+import { LookFooter } from './LookFooter';
 import { LookTopBar } from './LookTopBar';
 import { TaggedProductStrip } from './TaggedProductStrip';
 import { TagSheet } from './TagSheet';
@@ -32,13 +31,11 @@ type Props = { look: Look; onRefresh: () => Promise<unknown> };
 export function LookDetail({ look, onRefresh }: Props) {
   const navigation = useAppNavigation();
   const { width } = useWindowDimensions();
-  const tryOnTags = useTryOnTags(look.id);
   const [isPastMedia, setIsPastMedia] = useState(false);
   const [selectedTag, setSelectedTag] = useState<Tag>();
   const tagSheet = useSheet();
   const optionSheet = useSheet();
   const frame = { width, height: Math.round(width / getFrameAspectRatio(look.cover)) };
-  const isWearable = look.tags.some((tag) => canTryOn(tag.product.category));
 
   function openTag(tag: Tag) {
     setSelectedTag(tag);
@@ -46,10 +43,7 @@ export function LookDetail({ look, onRefresh }: Props) {
   }
 
   return (
-    <Screen
-      isFullBleed
-      footer={isWearable && <Button label="Try on this look" icon="auto-fix" onPress={() => tryOnTags(look.tags)} />}
-    >
+    <Screen isFullBleed footer={look.tags.length > 0 && <LookFooter look={look} />}>
       <LookTopBar isOpaque={isPastMedia}>
         <IconButton
           variant="overlay"

@@ -18,19 +18,29 @@ export const lookKeys = {
   hashtags: (prefix: string) => ['looks', 'hashtags', prefix],
 };
 
+/** Returns each cached copy of a look's card under `keyPrefix`, with the key of its list. */
+function listCachedCopies(keyPrefix: QueryKey, lookId: string) {
+  return queryClient.getQueriesData<CachedCards>({ queryKey: keyPrefix }).flatMap(([queryKey, data]) => {
+    const card = data?.pages.flatMap((page) => page.results).find(({ id }) => id === lookId);
+    return card ? { queryKey, card } : [];
+  });
+}
+
 export function findCachedCard(lookId: string) {
-  return queryClient
-    .getQueriesData<CachedCards>({ queryKey: lookKeys.lists })
-    .flatMap(([, data]) => data?.pages.flatMap((page) => page.results) ?? [])
-    .find((card) => card.id === lookId);
+  return listCachedCopies(lookKeys.lists, lookId)[0]?.card;
 }
 
+/** Writes only to lists that hold the card, because a write marks an invalidated list as fresh. */
 export function replaceCachedCard(look: LookCard) {
-  updateCachedPages<LookCard>(lookKeys.lists, (cards) => cards.map((card) => (card.id === look.id ? look : card)));
+  for (const { queryKey } of listCachedCopies(lookKeys.lists, look.id)) {
+    updateCachedPages<LookCard>(queryKey, (cards) => cards.map((card) => (card.id === look.id ? look : card)));
+  }
 }
 
-export function removeCachedCard(queryKey: QueryKey, lookId: string) {
-  updateCachedPages<LookCard>(queryKey, (cards) => cards.filter((card) => card.id !== lookId));
+export function removeCachedCard(keyPrefix: QueryKey, lookId: string) {
+  for (const { queryKey } of listCachedCopies(keyPrefix, lookId)) {
+    updateCachedPages<LookCard>(queryKey, (cards) => cards.filter((card) => card.id !== lookId));
+  }
 }
 
 /** Reloads the first page of each list under `queryKey`. A plain refetch would request every loaded page in turn. */

@@ -7,6 +7,9 @@ import { useCursorQuery } from '@/hooks/common/useCursorQuery';
 
 import { lookKeys, reloadLookLists } from './lookCache';
 
+/** Long, because a background refetch reorders the cards that the user was looking at. */
+const FEED_STALE_TIME_MS = 60 * 60 * 1000;
+
 export type FeedFilters = Pick<GetFeedParams, 'style' | 'priceBand' | 'hashtag' | 'occasion'>;
 export type FeedParameters = FeedFilters & Pick<GetFeedParams, 'sort'>;
 
@@ -20,26 +23,29 @@ async function fetchFeedPage(parameters: FeedParameters, cursor: string | undefi
   }
 }
 
-function removeDuplicates(cards: LookCard[]) {
-  return [...new Map(cards.map((card) => [card.id, card])).values()];
+function findDuplicateIndexes(cards: LookCard[]) {
+  const seenIds = new Set<string>();
+  const duplicateIndexes = new Set<number>();
+  cards.forEach(({ id }, index) => (seenIds.has(id) ? duplicateIndexes.add(index) : seenIds.add(id)));
+  return duplicateIndexes;
 }
 
+/** `duplicateIndexes` are the cards that a new ranking repeated after a cursor expired. The list omits them. */
 export function useFeed(parameters: FeedParameters) {
   const queryKey = lookKeys.feed(parameters);
   const query = useCursorQuery({
     queryKey,
     fetchPage: (cursor) => fetchFeedPage(parameters, cursor),
-    // A background refetch would reorder the cards that the user is looking at.
-    staleTime: Infinity,
+    staleTime: FEED_STALE_TIME_MS,
   });
   const { data: cards, hasNextPage, isFetching, isError, fetchNextPage } = query;
-  const looks = useMemo(() => removeDuplicates(cards ?? []), [cards]);
+  const duplicateIndexes = useMemo(() => findDuplicateIndexes(cards ?? []), [cards]);
 
-  // A new ranking starts with looks that are already listed. They add no height, so the list requests no further page.
-  const endsWithDuplicate = !!cards && cards.findIndex(({ id }) => id === cards.at(-1)?.id) < cards.length - 1;
+  // Omitted cards add no height, so the list itself would request no further page.
   useEffect(() => {
+    const endsWithDuplicate = cards && duplicateIndexes.has(cards.length - 1);
     if (endsWithDuplicate && hasNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [cards, endsWithDuplicate, hasNextPage, isFetching, isError, fetchNextPage]);
+  }, [cards, duplicateIndexes, hasNextPage, isFetching, isError, fetchNextPage]);
 
-  return { query, looks, reload: () => reloadLookLists(queryKey) };
+  return { query, duplicateIndexes, reload: () => reloadLookLists(queryKey) };
 }

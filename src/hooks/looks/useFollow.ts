@@ -5,6 +5,8 @@ import { followUser, getProfile, unfollowUser } from '@/api/generated/users';
 import { queryClient } from '@/api/queryClient';
 import { showErrorToast } from '@/stores/toastStore';
 
+import { lookKeys, reloadLookLists } from './lookCache';
+
 export type FollowTarget = Pick<Profile, 'handle' | 'followStatus'> & Partial<Pick<Profile, 'profileVisibility'>>;
 
 export const userKeys = {
@@ -31,6 +33,7 @@ export function useFollow(user: FollowTarget) {
     mutationFn: (status: FollowStatus) => (status === 'none' ? unfollowUser(handle) : followUser(handle)),
     onSuccess: (profile) => {
       queryClient.setQueryData(userKeys.profile(handle), profile);
+      void reloadLookLists(lookKeys.byAuthor(handle));
       // The mutation stays pending, and its status shown, until `user` has been refetched.
       return queryClient.invalidateQueries({ queryKey: userKeys.all });
     },

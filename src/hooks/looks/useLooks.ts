@@ -1,6 +1,6 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
-import { isNotFoundError } from '@/api/errors';
+import { ignoreNotFound } from '@/api/errors';
 import type { Look } from '@/api/generated/api.schemas';
 import { getLook, listHashtags, listUserLooks } from '@/api/generated/looks';
 import { queryClient } from '@/api/queryClient';
@@ -15,16 +15,11 @@ const PENDING_POLL_INTERVAL_MS = 2000;
 /** Resolves to null for a look that was deleted or is no longer visible. Cached cards follow the result. */
 async function fetchLook(lookId: string) {
   const previousStatus = queryClient.getQueryData<Look | null>(lookKeys.detail(lookId))?.status;
-  try {
-    const look = await getLook(lookId);
-    replaceCachedCard(look);
-    if (previousStatus === 'pending' && look.status === 'published') void reloadLookLists();
-    return look;
-  } catch (error) {
-    if (!isNotFoundError(error)) throw error;
-    removeCachedCard(lookKeys.lists, lookId);
-    return null;
-  }
+  const look = await getLook(lookId).catch(ignoreNotFound);
+  if (look) replaceCachedCard(look);
+  else removeCachedCard(lookKeys.lists, lookId);
+  if (previousStatus === 'pending' && look?.status === 'published') void reloadLookLists();
+  return look;
 }
 
 export function useLook(lookId: string) {
