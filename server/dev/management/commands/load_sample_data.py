@@ -9,10 +9,11 @@ from dev.sample_data.catalog import load_catalog
 from dev.sample_data.looks import load_looks
 from dev.sample_data.orders import load_orders
 from dev.sample_data.tryon import load_tryon
+from dev.sample_data.wardrobe import load_wardrobe
 from twirl.catalog.models import Store
 
 # In dependency order.
-LOADERS = [load_accounts, load_catalog, load_looks, load_orders, load_tryon]
+LOADERS = [load_accounts, load_catalog, load_wardrobe, load_looks, load_orders, load_tryon]
 
 
 class Command(BaseCommand):
