@@ -24,5 +24,6 @@ export const fakeFileService: FileService = {
   downloadFile: async (url, _fileName, headers) => URL.createObjectURL(await fetchBlob(url, headers)),
   // A video element sends no headers.
   resolveVideoSource: async ({ uri, headers }) => ({ uri: URL.createObjectURL(await fetchBlob(uri, headers)) }),
+  cacheImage: async () => undefined,
   deleteUserFiles: async () => undefined,
 };

@@ -24,6 +24,8 @@ export type FileService = {
   downloadFile: (url: string, fileName: string, headers?: Record<string, string>) => Promise<string>;
   /** Resolves to a source that the platform's video player can load with its headers. */
   resolveVideoSource: (source: MediaSource) => Promise<MediaSource>;
+  /** Downloads an image into the disk cache, unless it is already there. */
+  cacheImage: (source: MediaSource) => Promise<void>;
   /** Deletes every copied file, download and cached image. */
   deleteUserFiles: () => Promise<void>;
 };

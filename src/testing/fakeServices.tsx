@@ -42,6 +42,7 @@ export function createFakeServices() {
       createMultipartFile: jest.fn(async () => new Blob()),
       downloadFile: jest.fn(async (_url, fileName) => `file:///downloads/${fileName}`),
       resolveVideoSource: jest.fn(async (source) => source),
+      cacheImage: jest.fn(async () => undefined),
       deleteUserFiles: jest.fn(async () => undefined),
     },
     sharing: {

@@ -24,7 +24,7 @@ export function createDraftPhoto(file: LocalFile): DraftPhoto {
 
 async function uploadPhoto({ id, file }: DraftPhoto, options: RequestOptions) {
   if (options.signal.aborted) throw new Error(`upload of photo ${id} was cancelled`);
-  const media = await uploadFile(file);
+  const media = await uploadFile(file, undefined, options.signal);
   return createGarmentPhoto({ id, mediaId: media.id }, options);
 }
 

@@ -12,6 +12,12 @@ function createDestination(directory: Directory, fileName: string) {
   return new File(directory, fileName);
 }
 
+/** iOS moves the document directory when the app is updated, which invalidates the stored URI of a queued photo. */
+function resolveCurrentUri(uri: string) {
+  const [, fileName] = uri.split('/Documents/uploads/');
+  return fileName ? new File(getUploadDirectory(), fileName).uri : uri;
+}
+
 function deleteIfPresent(entry: File | Directory) {
   if (entry.exists) entry.delete();
 }
@@ -25,12 +31,12 @@ export const fileService: FileService = {
   },
 
   async deleteFile(uri) {
-    deleteIfPresent(new File(uri));
+    deleteIfPresent(new File(resolveCurrentUri(uri)));
   },
 
   async createMultipartFile({ uri, fileName, mimeType }) {
     // React Native's FormData streams a part of this shape from disk; its type declarations know only Blob.
-    return { uri, name: fileName, type: mimeType } as unknown as Blob;
+    return { uri: resolveCurrentUri(uri), name: fileName, type: mimeType } as unknown as Blob;
   },
 
   async downloadFile(url, fileName, headers) {
@@ -40,6 +46,10 @@ export const fileService: FileService = {
   },
 
   resolveVideoSource: async (source) => source,
+
+  async cacheImage({ uri, headers }) {
+    if (!(await Image.getCachePathAsync(uri))) await Image.prefetch(uri, { cachePolicy: 'disk', headers });
+  },
 
   async deleteUserFiles() {
     deleteIfPresent(getUploadDirectory());
