@@ -25,10 +25,12 @@ export default defineConfig({
     locale: 'en-GB',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: CHROMIUM_PATH },
+    // Phones do not hint fonts.
+    launchOptions: { executablePath: CHROMIUM_PATH, args: ['--font-render-hinting=none'] },
   },
   projects: [
     { name: 'e2e', testDir: `${__dirname}/e2e`, testIgnore: '**/screenshots/**' },
+    { name: 'benchmark', testDir: `${__dirname}/e2e`, testMatch: '*.benchmark.ts', timeout: 400_000 },
     ...SCREENSHOT_VIEWPORTS.map((viewport) => ({
       name: `screenshots-${viewport.width}`,
       testDir: `${__dirname}/e2e/screenshots`,

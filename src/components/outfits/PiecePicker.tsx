@@ -1,28 +1,16 @@
 import { useState } from 'react';
 
-import type { OutfitItem, ProductSummary } from '@/api/generated/api.schemas';
-import {
-  Button,
-  Column,
-  GarmentTile,
-  PaginatedList,
-  QueryView,
-  Screen,
-  SkeletonGrid,
-  Text,
-  UnderlineTabs,
-} from '@/components/common';
+import type { OutfitItem } from '@/api/generated/api.schemas';
+import { Button, Column, QueryView, Screen, SkeletonGrid, UnderlineTabs } from '@/components/common';
 import { EmptyWardrobe } from '@/components/wardrobe/EmptyWardrobe';
 import { GarmentBrowser } from '@/components/wardrobe/GarmentBrowser';
-import { GarmentFilterBar } from '@/components/wardrobe/GarmentFilterBar';
-import { NoMatchState } from '@/components/wardrobe/NoMatchState';
+import { ProductBrowser } from '@/components/wardrobe/ProductBrowser';
 import { useGarments } from '@/hooks/wardrobe/queries';
-import { useProductSearch } from '@/hooks/wardrobe/useProductSearch';
 import { triggerHaptic } from '@/services/haptics';
 import { showToast } from '@/stores/toastStore';
-import { formatPlural, formatShortMoney } from '@/utils/format';
+import { formatPlural } from '@/utils/format';
 import { removeById } from '@/utils/wardrobe/collections';
-import { CATEGORIES, EMPTY_FILTERS } from '@/utils/wardrobe/garments';
+import { CATEGORIES } from '@/utils/wardrobe/garments';
 import { createGarmentItem, createProductItem, MAX_OUTFIT_PIECE_COUNT } from '@/utils/wardrobe/outfits';
 
 const TABS = [
@@ -61,7 +49,11 @@ export function PiecePicker({ initialItems, onConfirm, onClose }: Props) {
         <UnderlineTabs options={TABS} value={tab} onChange={setTab} />
       </Column>
       {tab === 'product' ? (
-        <ProductBrowser selectedIds={selectedIds} onPress={(product) => toggleItem(createProductItem(product))} />
+        <ProductBrowser
+          categories={CATEGORIES}
+          selectedIds={selectedIds}
+          onPress={(product) => toggleItem(createProductItem(product))}
+        />
       ) : (
         <QueryView
           query={garments}
@@ -78,45 +70,5 @@ export function PiecePicker({ initialItems, onConfirm, onClose }: Props) {
         </QueryView>
       )}
     </Screen>
-  );
-}
-
-function ProductBrowser({
-  selectedIds,
-  onPress,
-}: {
-  selectedIds: string[];
-  onPress: (product: ProductSummary) => void;
-}) {
-  const [filters, setFilters] = useState(EMPTY_FILTERS);
-  const products = useProductSearch(filters.searchText, filters.category);
-  return (
-    <>
-      <GarmentFilterBar
-        filters={filters}
-        onChange={setFilters}
-        categories={[null, ...CATEGORIES].map((category) => ({ category }))}
-      />
-      <PaginatedList
-        query={products}
-        numColumns={3}
-        keyExtractor={(product) => product.id}
-        renderItem={(product) => (
-          <Column gap="xs">
-            <GarmentTile
-              imageUrl={product.thumbnailUrl}
-              accessibilityLabel={product.title}
-              isSelected={selectedIds.includes(product.id)}
-              onPress={() => onPress(product)}
-            />
-            <Text variant="caption" weight="semibold">
-              {formatShortMoney(product.priceMinor)}
-            </Text>
-          </Column>
-        )}
-        skeleton={<SkeletonGrid columnCount={3} hasCaption />}
-        empty={<NoMatchState onClear={() => setFilters(EMPTY_FILTERS)} />}
-      />
-    </>
   );
 }

@@ -86,7 +86,7 @@ export function GarmentBrowser({ garments, onRefresh, bottomPadding, ...tileProp
 function TileRow({ garments, onPress, onLongPress, selectedIds }: TileProps & { garments: Garment[] }) {
   const cells = Array.from({ length: COLUMN_COUNT }, (_, index) => garments[index]);
   return (
-    <Row gap="md">
+    <Row testID="garment-row" gap="md">
       {cells.map((garment, index) => (
         // The index as key lets FlashList recycle the row's views.
         <View key={index} style={styles.cell}>

@@ -20,6 +20,8 @@ export function WearRanking({ garments, onPress, onRefresh }: Props) {
   const { wornPercentage, wearCount, valueMinor } = summarizeWardrobe(garments);
   return (
     <List
+      // Reordered cells would keep their old order for screen readers.
+      key={String(isMostWornFirst)}
       data={isMostWornFirst ? mostWorn : leastWorn}
       keyExtractor={(garment) => garment.id}
       header={

@@ -1,10 +1,15 @@
-import { Button, Column, FormScreen } from '@/components/common';
+import { Button, Column, FormScreen, TipsCard } from '@/components/common';
 import { DraftNotice } from '@/components/wardrobe/DraftNotice';
 import { GarmentForm } from '@/components/wardrobe/GarmentForm';
-import { GarmentPhotoTips } from '@/components/wardrobe/GarmentPhotoTips';
 import { GarmentPreview } from '@/components/wardrobe/GarmentPreview';
 import { useGarmentDrafts } from '@/hooks/wardrobe/useGarmentDrafts';
 import type { RootScreenProps } from '@/types/navigation';
+
+const PHOTO_TIPS = [
+  { icon: 'hanger', text: 'Lay it flat or hang it up, one piece at a time.' },
+  { icon: 'white-balance-sunny', text: 'Use daylight and a background of another colour.' },
+  { icon: 'tag-outline', text: "Show the label and we'll read the brand." },
+] as const;
 
 export function AddGarmentScreen({ route }: RootScreenProps<'AddGarment'>) {
   const { drafts, isSaving, saveDrafts, editDraft, replacePhoto } = useGarmentDrafts([route.params]);
@@ -24,7 +29,7 @@ export function AddGarmentScreen({ route }: RootScreenProps<'AddGarment'>) {
         <DraftNotice draft={draft} />
         <GarmentForm values={draft.values} errors={draft.errors} onChange={(changes) => editDraft(draft.id, changes)} />
       </Column>
-      {draft.photo && <GarmentPhotoTips />}
+      {draft.photo && <TipsCard title="Tips for a clean cut-out" tips={PHOTO_TIPS} />}
     </FormScreen>
   );
 }

@@ -1,0 +1,42 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { fakeServices, fillField, mockApi, pressControl, renderScreen, TEST_PHOTO } from '@/testing';
+
+import { ScanBarcodeScreen } from './ScanBarcodeScreen';
+
+test('a known barcode opens Add Garment with its product', async () => {
+  mockApi.onGet('/barcode/036000291452').reply(200, { id: 'product-1' });
+  const { onNavigate } = renderScreen(ScanBarcodeScreen);
+
+  await fillField('Fake barcode', '036000291452');
+
+  await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('AddGarment', { product: { id: 'product-1' } }));
+});
+
+test('an unknown barcode continues with a photo', async () => {
+  const { onNavigate } = renderScreen(ScanBarcodeScreen);
+  await fillField('Fake barcode', '4006381333931');
+  await screen.findByText("We don't know that barcode. Take a photo instead.");
+
+  await pressControl('Take photo');
+
+  await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('AddGarment', { file: TEST_PHOTO }));
+});
+
+test('a lookup without a connection is not reported as an unknown barcode', async () => {
+  mockApi.onGet().networkError();
+  renderScreen(ScanBarcodeScreen);
+
+  await fillField('Fake barcode', '036000291452');
+
+  expect(await screen.findByRole('alert')).toHaveTextContent("You're offline");
+});
+
+test('a denied camera offers the gallery', async () => {
+  fakeServices.camera.requestPermission.mockResolvedValue('denied');
+  const { onNavigate } = renderScreen(ScanBarcodeScreen);
+
+  await pressControl('Choose from gallery');
+
+  expect(onNavigate).toHaveBeenCalledWith('AddGarment', { file: TEST_PHOTO });
+});
