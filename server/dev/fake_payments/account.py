@@ -13,6 +13,13 @@ Resource = dict[str, Any]
 
 MIN_SESSION_SECONDS = 30 * 60
 MAX_SESSION_SECONDS = 24 * 60 * 60
+UNKNOWN_SESSION: Resource = {
+    "object": "checkout.session",
+    "status": "expired",
+    "payment_status": "unpaid",
+    "payment_intent": None,
+    "url": None,
+}
 
 
 class InvalidRequestError(Exception):
@@ -60,8 +67,7 @@ class FakeStripeAccount:
 
     def get_session(self, session_id: str) -> Resource:
         """A session from before the fake's last restart, or from the sample data, counts as expired."""
-        unknown_session = {"id": session_id, "status": "expired", "payment_status": "unpaid", "payment_intent": None}
-        session = self.sessions.get(session_id) or unknown_session | {"object": "checkout.session", "url": None}
+        session = self.sessions.get(session_id) or UNKNOWN_SESSION | {"id": session_id}
         if session["status"] == "open" and session["expires_at"] <= time.time():
             self._close_session(session, "expired", "checkout.session.expired")
         return session

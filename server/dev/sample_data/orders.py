@@ -51,7 +51,7 @@ def load_orders(directory: Path) -> None:
 
 def add_purchases(user: User) -> None:
     baskets = generate_baskets()
-    delivery = [ship_order, send_out_for_delivery, deliver_order]
+    delivery: list[Step] = [ship_order, send_out_for_delivery, deliver_order]
     histories: list[tuple[int, list[Step]]] = [
         (34, delivery),
         (24, [*delivery, return_first_line, accept_return, complete_refund]),

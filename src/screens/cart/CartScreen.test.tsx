@@ -1,0 +1,90 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { listRequestBodies, mockApi, pressControl, renderScreen, setOnline } from '@/testing';
+import { buildCartLine, COAT, JEANS, mockCartApi } from '@/testing/orderFixtures';
+
+import { CartScreen } from './CartScreen';
+
+it('shows a total per store and the grand total', async () => {
+  mockCartApi([buildCartLine(COAT), buildCartLine(JEANS, { qty: 2 })]);
+
+  renderScreen(CartScreen);
+
+  expect(await screen.findByLabelText('Store total: €119.00')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Total, VAT and delivery included: €308.00')).toBeOnTheScreen();
+});
+
+it('sends a changed quantity as an absolute value', async () => {
+  mockCartApi([buildCartLine(COAT)]);
+  renderScreen(CartScreen);
+
+  await pressControl('One more Wool coat');
+
+  await waitFor(() => expect(listRequestBodies('post', '/cart')).toEqual([{ variantId: 'coat-M', qty: 2 }]));
+});
+
+it('does not offer more units than are in stock', async () => {
+  mockCartApi([buildCartLine(COAT, { qty: 2 })]);
+
+  renderScreen(CartScreen);
+
+  expect(await screen.findByRole('button', { name: 'One more Wool coat' })).toBeDisabled();
+});
+
+it('applies an edit offline without a request', async () => {
+  mockCartApi([buildCartLine(COAT)]);
+  renderScreen(CartScreen);
+  await screen.findByText('Wool coat');
+  setOnline(false);
+
+  await pressControl('One more Wool coat');
+
+  expect(screen.getByLabelText('Store total: €378.00')).toBeOnTheScreen();
+  expect(listRequestBodies('post', '/cart')).toEqual([]);
+});
+
+it('shows the empty state after the last line is removed', async () => {
+  mockCartApi([buildCartLine(COAT)]);
+  renderScreen(CartScreen);
+
+  await pressControl('Remove Wool coat');
+
+  expect(await screen.findByText('Your cart is empty')).toBeOnTheScreen();
+});
+
+it('restores a removed line on Undo', async () => {
+  mockCartApi([buildCartLine(COAT, { qty: 2 })]);
+  renderScreen(CartScreen);
+  await pressControl('Remove Wool coat');
+
+  await pressControl('Undo');
+
+  expect(await screen.findByLabelText('Store total: €378.00')).toBeOnTheScreen();
+});
+
+it('leaves Checkout enabled with a sold-out line', async () => {
+  mockCartApi([buildCartLine(COAT, { stock: 0 })]);
+
+  renderScreen(CartScreen);
+
+  expect(await screen.findByText('Size sold out')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Checkout' })).toBeEnabled();
+});
+
+it('replaces a sold-out size with another', async () => {
+  const cart = mockCartApi([buildCartLine(COAT, { stock: 0 })]);
+  renderScreen(CartScreen);
+
+  await pressControl('Choose another size, Wool coat');
+  await pressControl('Size L', 'radio');
+
+  await waitFor(() => expect(cart.lines.map((line) => line.variantId)).toEqual(['coat-L']));
+});
+
+it('offers Retry when the cart cannot load', async () => {
+  mockApi.onGet('/cart').reply(500);
+
+  renderScreen(CartScreen);
+
+  expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
