@@ -197,6 +197,7 @@ SPECTACULAR_SETTINGS = {
     "TITLE": "Twirl API",
     "VERSION": "1.0.0",
     "COMPONENT_SPLIT_REQUEST": True,
+    "ENUM_ADD_EXPLICIT_BLANK_NULL_CHOICE": False,
     "ENUM_GENERATE_CHOICE_DESCRIPTION": False,
     "PATH_CONVERTER_OVERRIDES": {"handle": {"type": "string", "pattern": "^[A-Za-z0-9_.]+$"}},
     "POSTPROCESSING_HOOKS": [

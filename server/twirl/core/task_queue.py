@@ -3,7 +3,6 @@
 import logging
 from collections.abc import Callable
 from datetime import timedelta
-from enum import StrEnum, auto
 from typing import Any
 
 from celery import Task, current_app, shared_task
@@ -11,15 +10,6 @@ from django.db import transaction
 from kombu.exceptions import OperationalError
 
 logger = logging.getLogger(__name__)
-
-
-class Queue(StrEnum):
-    """Separate queues, so that CPU-bound work never delays mail, payments or alerts."""
-
-    DEFAULT = auto()
-    RENDER = auto()
-    ANALYSIS = auto()
-    BULK = auto()
 
 
 def enqueue_on_commit(task: Task, *arguments: Any) -> None:
