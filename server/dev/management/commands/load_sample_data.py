@@ -10,6 +10,7 @@ from dev.sample_data.looks import load_looks
 from dev.sample_data.orders import load_orders
 from dev.sample_data.tryon import load_tryon
 from dev.sample_data.wardrobe import load_wardrobe
+from dev.sample_files import cache_rasters
 from twirl.catalog.models import Store
 
 # In dependency order.
@@ -27,5 +28,6 @@ class Command(BaseCommand):
         if Store.objects.exists():
             raise CommandError("the database already has data; prepare_database --reset replaces it")
         self.stdout.write(f"Loading sample data from {directory}")
+        cache_rasters(directory)
         for load_area in LOADERS:
             load_area(directory)
