@@ -4,7 +4,7 @@ import numpy as np
 
 from training.limbs.textures import TEXTURE_SHAPES
 from vision.arrays import FloatArray
-from vision.avatar.skin_surfaces import TORSO_TEXTURE_COLUMNS, TORSO_TEXTURE_ROWS
+from vision.avatar.skin_surfaces import LIMB_TEXTURE_RANGE, TORSO_TEXTURE_COLUMNS, TORSO_TEXTURE_ROWS
 from vision.body.limb_model import Surface
 from vision.raster import smoothstep
 
@@ -18,6 +18,10 @@ HOLLOW_DEPTH = 0.12
 HOLLOW_WIDTH = 0.035
 ARMPIT_DEPTH = 0.25
 CHEST_HIGHLIGHT = 0.07
+KNEECAP_HEIGHT = 0.03
+KNEE_HOLLOW_DEPTH = 0.08
+# Less light reaches the ankle than the hip.
+LEG_FALLOFF = 0.07
 
 
 def draw_prior(surface: Surface) -> FloatArray:
@@ -25,7 +29,16 @@ def draw_prior(surface: Surface) -> FloatArray:
     from_middle, rows = np.meshgrid(np.abs((np.arange(width) + 0.5) / width - 0.5), (np.arange(height) + 0.5) / height)
     if surface is Surface.TORSO:
         return _draw_torso(from_middle, rows)
-    return LIMB_EDGE_DEPTH * (0.25 - (2 * from_middle) ** 2)
+    cylinder = LIMB_EDGE_DEPTH * (0.25 - (2 * from_middle) ** 2)
+    if surface is Surface.ARM:
+        return cylinder
+    return cylinder + _draw_leg(from_middle, np.interp(rows, [0, 1], LIMB_TEXTURE_RANGE))
+
+
+def _draw_leg(from_middle: FloatArray, positions: FloatArray) -> FloatArray:
+    kneecap = _draw_bump(from_middle, 0.2) * _draw_bump(positions - 0.465, 0.03)
+    hollow = _draw_bump(positions - 0.525 + 0.35 * from_middle**2, 0.028) * smoothstep(0.5, 0.25, from_middle)
+    return KNEECAP_HEIGHT * kneecap - KNEE_HOLLOW_DEPTH * hollow - LEG_FALLOFF * positions
 
 
 def _draw_torso(from_middle: FloatArray, rows: FloatArray) -> FloatArray:

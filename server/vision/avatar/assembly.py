@@ -7,9 +7,9 @@ from vision.avatar.legs import build_foot, build_leg
 from vision.avatar.regions import Region
 from vision.avatar.skin_samples import select_face_skin
 from vision.avatar.skin_surfaces import build_limb_surface, build_torso_surface
-from vision.avatar.skin_synthesis import paint_skin
-from vision.avatar.skin_tone import compute_mean_shading, measure_skin_tone
+from vision.avatar.skin_tone import measure_skin_tone
 from vision.avatar.subject import Subject
+from vision.avatar.torso import build_torso
 from vision.body.limb_model import Surface
 from vision.body.parts import Body, OriginalOutfit
 from vision.body.shape import SIDES
@@ -29,14 +29,16 @@ def assemble_body(subject: Subject) -> Body:
         has_headscarf=detect_headscarf(label_map, shape),
     )
     head = build_head(subject)
+    bare_torso = build_torso(subject, torso, tone)
+    clothes = build_original_clothes(subject, bare_torso.layer)
     return Body(
         shape=shape,
         outfit=outfit,
         head=head.front,
         back_hair=head.back_hair,
-        torso=paint_skin(person, skin.torso, torso, compute_mean_shading(torso), tone, shape.torso_length),
-        arms=tuple(build_arm_parts(person, measurement, arms[side], tone, side) for side in SIDES),
+        torso=bare_torso,
+        arms=tuple(build_arm_parts(subject, arms[side], tone, side, bare_torso.layer, clothes.upper) for side in SIDES),
         legs=tuple(build_leg(subject, legs[side], tone, side) for side in SIDES),
         feet=tuple(build_foot(subject, tone, side) for side in SIDES),
-        clothes=build_original_clothes(person, label_map, measurement),
+        clothes=clothes,
     )

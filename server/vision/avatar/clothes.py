@@ -1,43 +1,43 @@
 """Builds the layers of the photographed clothes, for outfits that keep some of them."""
 
 import numpy as np
+from scipy.ndimage import gaussian_filter1d, median_filter
 
-from vision.avatar.arms import SHOULDER_FADE
+from vision.arrays import FloatArray
 from vision.avatar.extraction import extract_part
-from vision.avatar.measurement import Measurement
 from vision.avatar.regions import Region
+from vision.avatar.subject import Subject
 from vision.body.parts import OriginalClothes
-from vision.body.shape import BodyShape
+from vision.body.shape import OUTWARD_SIGNS, BodyShape
 from vision.layer import CANVAS, Layer
 from vision.raster import dilate_mask, erode_mask, keep_seeded_components
 
-# In pixels: each layer continues this far under its neighbours, so that no seam opens between them.
-OVERLAP = 2.5
+# Distances are in pixels.
+# Each layer continues this far under its neighbours, so that no seam opens between them.
+OVERLAP = 3.0
+# An arm's shadow on the clothes has to go when the arm moves.
+ARM_SHADOW_REACH = 6.0
+EASE_WINDOW = 21
+# Trousers and skirts do not narrow suddenly: what is wider than this above the thighs is a jacket or a bag.
+MAX_OVERHANG = 8.0
+ROWS = np.arange(CANVAS.bottom)[:, None]
+COLUMNS = np.arange(CANVAS.right)
 
 
-def build_original_clothes(person: Layer, label_map: np.ndarray, measurement: Measurement) -> OriginalClothes:
-    shape = measurement.shape
-    rows = np.arange(CANVAS.bottom)[:, None]
-    trunk = _select_trunk(shape)
-    arms = _select_moving_arms(measurement)
-    is_hair = label_map == Region.HAIR
-
-    upper = _drop_slivers((label_map == Region.UPPER) & ~arms, trunk)
-    upper_hem_y = find_hem_y(upper, shape.waist_y)
-    covered = (
-        (arms | is_hair) & trunk & (rows > shape.compute_shoulder_rows(np.arange(CANVAS.right))) & (rows < upper_hem_y)
-    )
-    tail = trunk & (rows > shape.armpits[0, 1]) & (rows < shape.hip_centre[1])
-
-    lower_cloth = (label_map == Region.LOWER) & ~arms
-    lower = _drop_slivers(lower_cloth | measurement.skin.legs[0] | measurement.skin.legs[1], trunk)
-    pelvis = trunk & (rows > shape.waist_y) & ((rows < shape.crotch[1]) | arms | (label_map == Region.UPPER))
-    neck = measurement.skin.torso
+def build_original_clothes(subject: Subject, bare_torso: Layer) -> OriginalClothes:
+    label_map, measurement = subject.label_map, subject.measurement
+    shape, skin = measurement.shape, measurement.skin
+    sleeves = measurement.sleeves[0] | measurement.sleeves[1]
+    near_arms = dilate_mask(skin.arms[0] | skin.arms[1], ARM_SHADOW_REACH) | dilate_mask(sleeves, 1.5)
+    is_skirt = subject.is_one_piece & (shape.waist_y + OVERLAP < ROWS)
+    upper = (label_map == Region.UPPER) & ~is_skirt
+    lower = (label_map == Region.LOWER) | (label_map == Region.UPPER) & is_skirt
+    tail = _select_between(shape.row_edges) & (shape.armpits[0, 1] < ROWS) & (shape.hip_centre[1] > ROWS)
     return OriginalClothes(
-        neck=extract_part(person, neck, dilate_mask(neck, 2 * OVERLAP)),
-        upper=extract_part(person, upper, covered),
-        upper_tail=extract_part(person, upper & tail, tail),
-        lower=extract_part(person, lower, pelvis | dilate_mask(lower, OVERLAP) & (label_map == Region.SHOES)),
+        neck=extract_part(subject.person, skin.torso, dilate_mask(skin.torso, 2 * OVERLAP) & subject.figure.silhouette),
+        upper=_build_upper(subject, upper, near_arms, bare_torso.crop_to(CANVAS).alpha > 0.5),
+        upper_tail=extract_part(subject.person, upper & tail & ~near_arms, tail),
+        lower=_build_lower(subject, lower, near_arms),
     )
 
 
@@ -47,20 +47,56 @@ def find_hem_y(garment: np.ndarray, default: float) -> float:
     return float(np.flatnonzero(widths > np.median(widths[widths > 0]) / 3)[-1]) if widths.any() else default
 
 
-def _select_trunk(shape: BodyShape) -> np.ndarray:
-    columns = np.arange(CANVAS.right)
-    return (columns > shape.row_edges[:, :1] - OVERLAP) & (columns < shape.row_edges[:, 1:] + OVERLAP)
+def _build_upper(subject: Subject, upper: np.ndarray, near_arms: np.ndarray, torso: np.ndarray) -> Layer:
+    """The tops of the sleeves stay in this layer too, so that a moved sleeve leaves no hole at the shoulder."""
+    shape = subject.measurement.shape
+    above_armpits = shape.armpits[0, 1] > ROWS
+    cloth = _drop_slivers(upper & (~near_arms | torso & above_armpits), torso)
+    outline = _select_between(
+        shape.row_edges + _estimate_ease(cloth & ~above_armpits, near_arms, shape) * OUTWARD_SIGNS
+    )
+    behind_arms = near_arms & outline & ~above_armpits & (find_hem_y(cloth, shape.waist_y) > ROWS)
+    return extract_part(
+        subject.person,
+        cloth,
+        behind_arms | (subject.label_map == Region.HAIR) & torso & (shape.neck_points[:, 1].max() < ROWS),
+    )
 
 
-def _select_moving_arms(measurement: Measurement) -> np.ndarray:
-    """Return the pixels that only the arms' layers hold; the shoulders stay in the torso's layers too."""
-    arms = np.zeros(CANVAS.shape, bool)
-    for arm, sleeve, skin in zip(measurement.shape.arms, measurement.sleeves, measurement.skin.arms, strict=True):
-        pixels = sleeve | skin
-        positions, _ = arm.locate_points(np.argwhere(pixels)[:, ::-1].astype(np.float32))
-        arms[pixels] |= positions > SHOULDER_FADE[1]
-    return arms
+def _build_lower(subject: Subject, lower: np.ndarray, near_arms: np.ndarray) -> Layer:
+    shape, skin = subject.measurement.shape, subject.measurement.skin
+    cloth = _drop_slivers((lower | skin.legs[0] | skin.legs[1]) & ~near_arms, _select_between(shape.row_edges))
+    knee_y = int(min(leg.joints[1, 1] for leg in shape.legs))
+    hem_y = int(np.clip(find_hem_y(lower, knee_y) - EASE_WINDOW, shape.hip_centre[1], knee_y))
+    ease = _estimate_ease(cloth, near_arms, shape)
+    limits = np.full_like(ease, CANVAS.right)
+    limits[:hem_y] = np.minimum.accumulate(np.maximum(ease[:hem_y], 0)[::-1])[::-1] + MAX_OVERHANG
+    cloth &= _select_between(shape.row_edges + limits * OUTWARD_SIGNS)
+
+    outline = _select_between(shape.row_edges + np.minimum(ease, limits) * OUTWARD_SIGNS)
+    first_row = cloth.any(axis=1).argmax()
+    is_covered = (near_arms | (subject.label_map == Region.UPPER)) & outline & (first_row < ROWS)
+    pelvis = _select_between(shape.row_edges) & (shape.waist_y < ROWS) & (shape.crotch[1] > ROWS)
+    above_shoes = dilate_mask(cloth, OVERLAP) & (subject.label_map == Region.SHOES)
+    return extract_part(subject.person, cloth, is_covered | pelvis & subject.figure.silhouette | above_shoes)
 
 
-def _drop_slivers(mask: np.ndarray, trunk: np.ndarray) -> np.ndarray:
-    return mask & dilate_mask(keep_seeded_components(erode_mask(mask, 2), trunk), 3)
+def _estimate_ease(garment: np.ndarray, occluder: np.ndarray, shape: BodyShape) -> FloatArray:
+    """Return how far `garment` extends beyond each side of the body per row, interpolated behind `occluder`."""
+    edges = np.column_stack([garment.argmax(axis=1), CANVAS.right - 1 - garment[:, ::-1].argmax(axis=1)])
+    is_seen = garment.any(axis=1)[:, None] & ~dilate_mask(occluder, 2)[ROWS, edges]
+    measured = (edges - shape.row_edges) * OUTWARD_SIGNS
+    is_seen &= measured > -MAX_OVERHANG
+    ease = np.zeros_like(measured)
+    for side, rows in enumerate(map(np.flatnonzero, is_seen.T)):
+        if len(rows):
+            ease[:, side] = np.interp(ROWS[:, 0], rows, median_filter(measured[rows, side], EASE_WINDOW))
+    return gaussian_filter1d(ease, 3, axis=0)
+
+
+def _select_between(row_edges: FloatArray) -> np.ndarray:
+    return (row_edges[:, :1] <= COLUMNS) & (row_edges[:, 1:] >= COLUMNS)
+
+
+def _drop_slivers(mask: np.ndarray, body: np.ndarray) -> np.ndarray:
+    return mask & dilate_mask(keep_seeded_components(erode_mask(mask, 2.5), body), 3.5)

@@ -5,13 +5,12 @@ import numpy as np
 from scipy.ndimage import distance_transform_edt
 
 from vision.arrays import FloatArray, Mask
+from vision.avatar.matte import MIXED_EDGE_RANGE, soften_outline
 from vision.layer import CANVAS, Box, Layer
 from vision.raster import blur_image, compute_inner_distance, fill_unknown, sample_image, smoothstep
 
 # In pixels.
 CROP_MARGIN = 12
-# Distances from a neighbouring part between which a pixel's colour goes from mixed to pure.
-MIXED_EDGE_RANGE = (1.0, 3.0)
 OUTLINE_SIGMA = 1.1
 DETAIL_SIGMA = 5.0
 
@@ -35,9 +34,10 @@ def extract_part(person: Layer, mask: np.ndarray, hidden: np.ndarray | None = No
     if not purity.any():
         return Layer.create_empty()
     colour = fill_unknown(source.colour, purity)
-    if hidden is not None:
-        colour = _mirror_detail(colour, purity)
-    alpha = source.alpha * soften_boundary(extent[crop], is_person)
+    if hidden is None:
+        alpha = source.alpha * soften_boundary(mask[crop], is_person)
+    else:
+        colour, alpha = _mirror_detail(colour, purity), soften_outline(extent[crop])
     return Layer.from_colour(np.clip(colour, 0, 1), alpha, box).trim_margins()
 
 
@@ -58,4 +58,6 @@ def _mirror_detail(colour: FloatArray, purity: Mask) -> FloatArray:
     nearest = distance_transform_edt(~is_known, return_distances=False, return_indices=True)
     mirrored = np.dstack((2 * nearest - np.indices(purity.shape))[::-1])
     detail = (colour - blur_image(colour, DETAIL_SIGMA)) * is_known[..., None]
-    return colour + sample_image(detail, mirrored, cv2.BORDER_REFLECT) * (1 - purity[..., None])
+    # Buttons and creases stand out from the weave and are not repeated.
+    limit = np.percentile(np.abs(detail[is_known]), 75)
+    return colour + sample_image(np.clip(detail, -limit, limit), mirrored, cv2.BORDER_REFLECT) * (1 - purity[..., None])

@@ -18,6 +18,8 @@ FOOT_REACH = 0.2
 MIN_FOOT_AREA = 0.012
 MIN_ANKLE_VISIBILITY = 0.5
 OPENING_DEPTH = 0.07
+HEEL_DEPTH = 0.12
+SLIVER_RADIUS_PIXELS = 7
 # Whatever starts higher above the ankle than this is a leg or a tall boot, and needs no joining.
 MAX_OPENING_HEIGHT = 0.2
 MAX_OPENING_BELOW_ANKLE = 0.06
@@ -50,7 +52,8 @@ def find_foot(figure: Figure, label_map: np.ndarray, side: int) -> FootRegion:
     opening = points[(points[:, 1] > top) & (points[:, 1] <= top + OPENING_DEPTH * torso_length)]
     is_boot = False
     if top > ankle[1] - MAX_OPENING_HEIGHT * torso_length:
-        is_boot = len(opening) > MAX_ANKLE_WIDTH * OPENING_DEPTH * torso_length**2
+        skin_area = (label_map[opening[:, 1], opening[:, 0]] == Region.SKIN).sum()
+        is_boot = skin_area > MAX_ANKLE_WIDTH * OPENING_DEPTH * torso_length**2
         ankle = np.array([opening[:, 0].mean(), max(ankle[1], top - MAX_OPENING_BELOW_ANKLE * torso_length)])
     outline = cv2.convexHull(points[points[:, 1] >= ankle[1]].astype(np.float32))[:, 0]
     return FootRegion(mask, ankle, Foot(heel, toe, outline.astype(float)), is_boot)
@@ -66,7 +69,11 @@ def _select_foot(figure: Figure, label_map: np.ndarray, side: int) -> np.ndarray
     below_knee = figure.levels > figure.convert_to_level(figure.landmarks.get_pair(Joint.KNEE)[side, 1])
     mask = ((label_map == Region.SHOES) | (label_map == Region.SKIN)) & below_knee
     mask &= own_distance <= np.minimum(other_distance, FOOT_REACH)
-    return mask & keep_largest_component(dilate_mask(erode_mask(mask | ~figure.silhouette, 3) & mask, 4))
+    # Slivers of the trouser hem cling to the top of the shoe; lower down, a sliver is a heel.
+    is_low = figure.levels > figure.convert_to_level(figure.landmarks.get_pair(Joint.ANKLE)[side, 1]) + HEEL_DEPTH
+    return keep_largest_component(
+        mask & (dilate_mask(erode_mask(mask, SLIVER_RADIUS_PIXELS), SLIVER_RADIUS_PIXELS) | is_low)
+    )
 
 
 def _place_hidden_foot(figure: Figure, side: int) -> FootRegion:

@@ -21,6 +21,8 @@ INSTEP_FADE = (1.01, 1.06)
 # The shadow of a shoe's collar on the ankle: its depth in log luminance, and its reach in pixels.
 COLLAR_SHADOW_DEPTH = 0.22
 COLLAR_SHADOW_REACH = 5.0
+OPENING_ROW_COUNT = 12
+ANKLE_SMOOTHING_PIXELS = 2.5
 PLAIN_SHOE_COLOUR = np.array([0.16, 0.15, 0.15], np.float32)
 # Shares of the foot's height at which a plain shoe starts, at its sides and in its middle.
 PLAIN_SHOE_OPENING = (0.3, 0.68)
@@ -30,15 +32,15 @@ def build_leg(subject: Subject, surface: SkinSurface, tone: SkinTone, side: int)
     measurement, positions = subject.measurement, surface.positions
     crop = surface.box.get_slices(CANVAS)
     skin, foot = measurement.skin.legs[side], measurement.feet[side].mask[crop]
-    alpha = surface.alpha * (positions > 0) * smoothstep(*LEG_END_FADE, positions)
-    # Below the shoe's opening, the leg must not show beside the shoe.
-    is_beside_foot = (np.cumsum(foot.any(axis=1)) > 14)[:, None] & ~foot & (positions > 0.98)
-    alpha *= 1 - blur_image(dilate_mask(is_beside_foot, 1), 1)
-    shadow = COLLAR_SHADOW_DEPTH * np.exp(-compute_inner_distance(~foot | skin[crop]) / COLLAR_SHADOW_REACH)
-    shading = compute_mean_shading(surface) - shadow
-    return paint_skin(
-        subject.person, skin, replace(surface, alpha=alpha), shading, tone, measurement.shape.torso_length
+    # From the shoe's opening down, the photographed foot gives the outline.
+    is_below_opening = (np.cumsum(foot.any(axis=1)) > OPENING_ROW_COUNT)[:, None] & (positions > 0.94)
+    extent = np.where(
+        is_below_opening, np.maximum(surface.alpha, skin[crop] & foot) * subject.person.alpha[crop], surface.alpha
     )
+    rounded = smoothstep(0.36, 0.64, blur_image(extent, ANKLE_SMOOTHING_PIXELS))
+    alpha = np.where(positions > 0.88, rounded, surface.alpha) * (positions > 0) * smoothstep(*LEG_END_FADE, positions)
+    shadow = COLLAR_SHADOW_DEPTH * np.exp(-compute_inner_distance(~foot | skin[crop]) / COLLAR_SHADOW_REACH)
+    return paint_skin(subject, skin, replace(surface, alpha=alpha), compute_mean_shading(surface) - shadow, tone)
 
 
 def build_foot(subject: Subject, tone: SkinTone, side: int) -> Layer:
@@ -50,7 +52,7 @@ def build_foot(subject: Subject, tone: SkinTone, side: int) -> Layer:
     if region.is_skin_coloured_boot:
         return layer
     positions, _ = subject.measurement.shape.legs[side].locate_points(layer.box.create_grid())
-    shoe = dilate_mask(subject.label_map[layer.box.get_slices(CANVAS)] == Region.SHOES, 2)
+    shoe = dilate_mask(subject.label_map[layer.box.get_slices(CANVAS)] == Region.SHOES, 1)
     return layer.apply_mask(np.maximum(blur_image(shoe, 1), smoothstep(*INSTEP_FADE, positions))).trim_margins()
 
 

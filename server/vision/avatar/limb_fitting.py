@@ -93,7 +93,10 @@ def fit_limb(
     limb = Limb(joints, template.radii)
     sections = _measure_sections(limb, skin, silhouette, torso_length)
     centred = _centre_joints(limb, sections, template, torso_length)
-    limb = Limb(np.vstack([centred[:2], joints[2]]) if is_end_fixed else centred, template.radii)
+    limb = Limb(
+        np.vstack([centred[:2], joints[2]]) if is_end_fixed and np.isnan(sections.bare).all() else centred,
+        template.radii,
+    )
     sections = _measure_sections(limb, skin, silhouette, torso_length)
 
     offsets = sections.bare.mean(axis=1) - template.centre_offsets

@@ -2,7 +2,7 @@
 
 import numpy as np
 
-from vision.arrays import FloatArray, RgbImage
+from vision.arrays import FloatArray, Mask, RgbImage
 from vision.layer import CANVAS, Layer
 from vision.raster import blur_image, compute_inner_distance, compute_signed_distance, fill_unknown, smoothstep
 
@@ -15,14 +15,19 @@ HAIR_GAP_DEPTH = 12.0
 LOCAL_SIGMA = 5.0
 # Ratios of hair-to-backdrop contrast to the backdrop's own variation, over which colour starts to give opacity.
 CONTRAST_RATIO_RANGE = (2.5, 5.0)
+GAP_CONTRAST_RANGE = (0.45, 0.7)
 COLOUR_NOISE = 0.04
 
 
 def cut_out_person(photo: RgbImage, silhouette: np.ndarray) -> Layer:
     """Return the person on the whole canvas."""
-    alpha = smoothstep(0.3, 0.85, blur_image(silhouette, OUTLINE_SIGMA))
     purity = smoothstep(*MIXED_EDGE_RANGE, compute_inner_distance(silhouette))
-    return Layer.from_colour(fill_unknown(photo.astype(np.float32) / 255, purity), alpha, CANVAS)
+    return Layer.from_colour(fill_unknown(photo.astype(np.float32) / 255, purity), soften_outline(silhouette), CANVAS)
+
+
+def soften_outline(mask: np.ndarray) -> Mask:
+    """Return an antialiased opacity that lies just inside `mask`."""
+    return smoothstep(0.3, 0.85, blur_image(mask, OUTLINE_SIGMA))
 
 
 def refine_hair_edge(cutout: Layer, photo: FloatArray, hair: np.ndarray, backdrop: np.ndarray) -> Layer:
@@ -35,7 +40,8 @@ def refine_hair_edge(cutout: Layer, photo: FloatArray, hair: np.ndarray, backdro
     mixture = ((photo - backdrop_colour) * difference).sum(axis=2) / (contrast**2 + 1e-6)
 
     # Deep inside, a lighter pixel is more likely a highlight than a gap.
-    opaque_mixture = np.interp(compute_inner_distance(~backdrop), [2, HAIR_GAP_DEPTH], [0.92, 0.6])
+    head_depth = compute_inner_distance(~backdrop)
+    opaque_mixture = np.interp(head_depth, [2, HAIR_GAP_DEPTH], [0.92, 0.6])
     hair_depth = compute_signed_distance(hair)
     alpha = np.clip((mixture - 0.1) / (opaque_mixture - 0.1), 0, 1) * smoothstep(-STRAY_HAIR_REACH, -2, hair_depth)
     unmixed = backdrop_colour + (photo - backdrop_colour) / np.maximum(alpha, 0.1)[..., None]
@@ -44,8 +50,11 @@ def refine_hair_edge(cutout: Layer, photo: FloatArray, hair: np.ndarray, backdro
 
     detail = np.linalg.norm(backdrop_colour - blur_image(backdrop_colour, LOCAL_SIGMA), axis=2, keepdims=True)
     clutter = blur_image(fill_unknown(detail, backdrop_samples)[..., 0], LOCAL_SIGMA) + COLOUR_NOISE
-    clear_of_skin = smoothstep(1, 5, compute_inner_distance(hair | backdrop))
+    clear_of_skin = smoothstep(2, 8, compute_inner_distance(hair | backdrop))
     confidence = smoothstep(*CONTRAST_RATIO_RANGE, contrast / clutter) * clear_of_skin
+    # Only a backdrop much lighter than the hair can be recognised in gaps deep inside it.
+    gap_depth = np.interp(-difference.mean(axis=2), GAP_CONTRAST_RANGE, [MIXED_EDGE_RANGE[1], 2 * HAIR_GAP_DEPTH])
+    confidence *= smoothstep(1, 0.5, head_depth / gap_depth)
     return Layer(cutout.pixels + confidence[..., None] * (matted.pixels - cutout.pixels), cutout.box)
 
 

@@ -10,8 +10,9 @@ from vision.avatar.feet import FootRegion, find_foot
 from vision.avatar.figure import Figure
 from vision.avatar.landmarks import LEG_JOINTS, Joint
 from vision.avatar.limb_fitting import ARM_TEMPLATE, LEG_TEMPLATE, fit_limb
-from vision.avatar.ownership import SkinMasks, divide_skin, find_sleeve
+from vision.avatar.ownership import SkinMasks, divide_skin
 from vision.avatar.shoulders import Neck, locate_shoulder_joint, measure_neck, trace_shoulder_line
+from vision.avatar.sleeves import find_sleeve
 from vision.avatar.torso_outline import WAIST_LEVEL, estimate_torso_edges
 from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, BodyShape, Limb
 from vision.geometry import compute_distance, interpolate_points, normalize_vectors
@@ -20,8 +21,11 @@ from vision.layer import CANVAS_HEIGHT
 # Lengths are in torso lengths.
 AVERAGE_SHOULDER_SPAN = 0.67
 NOTCH_BELOW_NECK_BASE = 0.1
-WRIST_ABOVE_CUFF = 0.02
+HAND_REACH = 0.3
 CUFF_BAND = 0.05
+# A cuff further up the forearm than this leaves the wrist bare.
+MAX_CUFF_HEIGHT = 0.12
+MAX_WRIST_WIDENING = 1.3
 
 
 @dataclass(frozen=True)
@@ -42,7 +46,7 @@ def measure_body(figure: Figure, label_map: np.ndarray) -> Measurement:
     skin = replace(skin, legs=tuple(skin.legs[side] & (not feet[side].is_skin_coloured_boot) for side in SIDES))
     neck = measure_neck(label_map, landmarks)
     arms = tuple(_fit_arm(figure, label_map, skin.arms[side], side) for side in SIDES)
-    sleeves = tuple(find_sleeve(figure, label_map, arms[side], side) for side in SIDES)
+    sleeves = tuple(find_sleeve(label_map, arm, torso_length) for arm in arms)
     shoulder_lines = np.array(
         [
             trace_shoulder_line(label_map, neck, arm.joints[0], arm.radii[0], side, torso_length)
@@ -82,26 +86,21 @@ def _fit_arm(figure: Figure, label_map: np.ndarray, skin: np.ndarray, side: int)
     shoulder = locate_shoulder_joint(label_map, landmarks, side, template.radii[0])
     joints = np.array([shoulder, landmarks.get_arm(side)[1], landmarks.get_arm(side)[2]])
     arm = fit_limb(joints, template, skin, figure.silhouette, landmarks.torso_length)
-    return Limb(np.vstack([arm.joints[:2], _locate_wrist(figure, arm, skin)]), arm.radii, arm.centre_offsets)
+    return _fit_wrist_to_hand(arm, skin, landmarks.torso_length)
 
 
-def _locate_wrist(figure: Figure, arm: Limb, skin: np.ndarray) -> Points:
-    """Under a cuff, put the wrist just behind the visible hand, so that a new forearm joins it."""
-    torso_length, wrist = figure.landmarks.torso_length, arm.joints[2]
-    points = np.argwhere(skin)[:, ::-1]
-    points = points[np.linalg.norm(points - wrist, axis=1) < 0.3 * torso_length]
-    direction = normalize_vectors(wrist - arm.joints[1])
-    advances = (points - wrist) @ direction / torso_length
-    if len(points) < 0.01 * torso_length**2 or (cuff := np.percentile(advances, 1)) < -0.12:
-        return wrist
-    opening = points[advances < cuff + CUFF_BAND].mean(axis=0)
-    return (
-        opening
-        - np.clip(
-            (opening - wrist) @ direction, -CUFF_BAND * torso_length, (CUFF_BAND / 2 + WRIST_ABOVE_CUFF) * torso_length
-        )
-        * direction
-    )
+def _fit_wrist_to_hand(arm: Limb, skin: np.ndarray, torso_length: float) -> Limb:
+    """Under a cuff, give the wrist the place and width at which the hand comes out."""
+    wrist, normal = arm.compute_centres(1), arm.compute_normals(1)
+    vectors = (np.argwhere(skin)[:, ::-1] - wrist) / torso_length
+    vectors = vectors[np.linalg.norm(vectors, axis=1) < HAND_REACH]
+    advances = vectors @ normalize_vectors(arm.joints[2] - arm.joints[1])
+    if len(vectors) < 0.01 * torso_length**2 or (cuff := np.percentile(advances, 2)) < -MAX_CUFF_HEIGHT:
+        return arm
+    edges = np.percentile(vectors[advances < cuff + CUFF_BAND] @ normal, [4, 96]) * torso_length
+    widening = np.clip(np.ptp(edges) / 2 / arm.radii[-1], 1, MAX_WRIST_WIDENING)
+    joints = np.vstack([arm.joints[:2], arm.joints[2] + edges.mean() * normal])
+    return Limb(joints, arm.radii * np.interp(LIMB_POSITIONS, [0.65, 1], [1, widening]), arm.centre_offsets)
 
 
 def _fit_leg(figure: Figure, skin: np.ndarray, hip_edges: FloatArray, ankle: Points, side: int) -> Limb:

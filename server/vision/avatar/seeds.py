@@ -23,7 +23,7 @@ from vision.raster import erode_mask, keep_seeded_components
 # Lengths and levels are in torso lengths.
 CHEST_LEVELS = (0.2, 0.48)
 PELVIS_LEVELS = (0.95, 1.2)
-THIGH_LEVELS = (1.2, 1.55)
+THIGH_LEVELS = (1.28, 1.6)
 HEM_LEVELS = (0.48, 1.4)
 WAIST_LEVEL = 0.66
 SPINE_RADIUS = 0.22
@@ -127,9 +127,9 @@ def _select_toes(figure: Figure) -> np.ndarray:
 
 def _find_hem(figure: Figure, chest: np.ndarray, cloth: np.ndarray) -> float | None:
     """Return the level at which the chest's colours give way to the thighs', or None if they are alike."""
-    thighs = cloth & figure.select_levels(*THIGH_LEVELS)
-    if thighs.sum() < 0.02 * figure.landmarks.torso_length**2:
-        thighs = cloth & figure.select_levels(1.05, THIGH_LEVELS[1])
+    # Short shorts end above THIGH_LEVELS.
+    last_level = min(figure.levels[cloth.any(axis=1)].max(initial=0), THIGH_LEVELS[1])
+    thighs = cloth & figure.select_levels(min(THIGH_LEVELS[0], last_level - HEM_MARGIN), last_level)
     # The offset gives colours that neither garment has, such as a belt's, to the lower garment.
     odds = figure.colours.compute_likelihood(chest) / (figure.colours.compute_likelihood(thighs) + 2e-5)
     row_sizes = np.maximum(cloth.sum(axis=1), 1)

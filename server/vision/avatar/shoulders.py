@@ -81,6 +81,8 @@ def trace_shoulder_line(
     below_middle = np.array([tip[0] - sign * run / 2, joint[1]])
     rise = _measure_to_outline(label_map, below_middle, UPWARD, torso_length) - (joint[1] - tip[1])
     slope = AVERAGE_SHOULDER_SLOPE if np.isnan(rise) else np.clip(2 * rise / run, *SHOULDER_SLOPE_RANGE)
+    # A collar or a hood raises the outline, but the neck's base is never far above the chin.
+    slope = np.clip((tip[1] - neck.centre[1]) / run, SHOULDER_SLOPE_RANGE[0], slope)
     shares = np.linspace(1, 0, SHOULDER_LINE_POINT_COUNT)
     # The trapezius steepens towards the neck.
     return tip - np.column_stack([sign * run * shares, slope * run * (shares + 0.2 * shares**4)])

@@ -10,7 +10,7 @@ from vision.body.limb_model import Surface
 from vision.body.shape import OUTWARD_SIGNS, SIDES, BodyShape, Limb
 from vision.geometry import compute_normals, rotate_vectors
 from vision.layer import CANVAS, Box
-from vision.raster import blur_image, fill_polygon, smoothstep
+from vision.raster import fill_polygon, smoothstep
 
 # Positions along a limb at the top and bottom of its texture.
 LIMB_TEXTURE_RANGE = (-0.1, 1.15)
@@ -72,8 +72,8 @@ def build_torso_surface(shape: BodyShape, neck: Neck) -> SkinSurface:
     neck_top = shape.chin[1] - NECK_TOP_ABOVE_CHIN * shape.torso_length
     left, right = (_trace_torso_side(shape, neck, neck_top, side) for side in SIDES)
     outline = np.vstack([left, right[::-1]])
-    box = Box.from_points(outline, 4).intersect(CANVAS)
-    alpha = smoothstep(0.4, 0.8, blur_image(fill_polygon(outline - box.origin, box.shape), 1.8))
+    box = Box.from_points(outline, 12).intersect(CANVAS)
+    alpha = fill_polygon(outline - box.origin, box.shape)
 
     columns, rows = np.moveaxis(box.create_grid(), -1, 0)
     middles = [

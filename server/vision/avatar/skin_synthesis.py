@@ -4,8 +4,10 @@ import numpy as np
 
 from vision.arrays import FloatArray, Mask
 from vision.avatar.extraction import compute_purity
+from vision.avatar.regions import Region
 from vision.avatar.skin_surfaces import SkinSurface
-from vision.avatar.skin_tone import SkinTone, convert_from_log, convert_to_log
+from vision.avatar.skin_tone import LUMINANCE_WEIGHTS, SkinTone, convert_from_log, convert_to_log
+from vision.avatar.subject import Subject
 from vision.body.limb_model import Surface
 from vision.body.parts import SkinPart
 from vision.layer import CANVAS, Layer
@@ -13,33 +15,31 @@ from vision.raster import blur_image, compute_inner_distance, erode_mask, fill_u
 
 # Lengths are in torso lengths.
 # Skin next to the old clothes lies in their shadow, so real skin fades in over this distance.
-BLEND_WIDTHS = {Surface.TORSO: 0.045, Surface.ARM: 0.08, Surface.LEG: 0.12}
+BLEND_WIDTHS = {Surface.TORSO: 0.04, Surface.ARM: 0.08, Surface.LEG: 0.1}
 # Distance over which synthesised skin goes from the colour of adjacent real skin to the person's overall tone.
-TINT_REACHES = {Surface.TORSO: 0.1, Surface.ARM: 0.35, Surface.LEG: 0.45}
+TINT_REACHES = {Surface.TORSO: 0.12, Surface.ARM: 0.3, Surface.LEG: 0.45}
 TINT_SIGMA = 0.012
+# Larger differences in log luminance and log chroma are a watch, a tattoo or a cast shadow, and are not continued.
+MAX_TINT_LUMINANCE = 0.3
+MAX_TINT_CHROMA = 0.1
 # Standard deviation in log luminance and blur sigma in pixels of each octave of skin texture.
-GRAIN_OCTAVES = ((0.011, 0.6), (0.007, 2.0))
+GRAIN_OCTAVES = ((0.011, 0.6), (0.006, 2.0))
 TEXTURE_MAP_STEP_PIXELS = 3
 
 
 def paint_skin(
-    person: Layer, skin: np.ndarray, surface: SkinSurface, shading: FloatArray, tone: SkinTone, torso_length: float
+    subject: Subject, skin: np.ndarray, surface: SkinSurface, shading: FloatArray, tone: SkinTone
 ) -> SkinPart:
     """`skin` marks the surface's real pixels on the canvas; `shading` is the model's log luminance on its box."""
-    source = person.crop_to(surface.box)
-    is_real = skin[surface.box.get_slices(CANVAS)]
-    purity = compute_purity(is_real, source.alpha > 0.5)
-    is_covered = erode_mask(surface.alpha, 2) & (compute_inner_distance(~is_real) > 3)
-    cover_distance = compute_inner_distance(~is_covered) - 4
-    real_distance = compute_inner_distance(purity < 0.5)
-    real_share = smoothstep(0, BLEND_WIDTHS[surface.surface] * torso_length, cover_distance) * smoothstep(
-        7, 4, real_distance
-    )
+    source = subject.person.crop_to(surface.box)
+    purity = compute_purity(skin[surface.box.get_slices(CANVAS)], source.alpha > 0.5)
+    real_share = _compute_real_share(subject, purity, surface)
+    real = convert_to_log(fill_unknown(source.colour, purity))
 
     synthetic = tone.compute_log_colour(shading, surface.facing)
-    real = convert_to_log(fill_unknown(source.colour, purity))
-    synthetic += _compute_tint(real - synthetic, real_share * purity * surface.alpha, surface.surface, torso_length)
-    synthetic += _generate_grain(surface.box.shape)[..., None]
+    tint_weights = real_share * purity * surface.alpha
+    synthetic += _compute_tint(real - synthetic, tint_weights, surface.surface, subject.measurement.shape.torso_length)
+    synthetic += tone.contrast * _generate_grain(surface.box.shape)[..., None]
     colour = convert_from_log(synthetic + real_share[..., None] * (real - synthetic))
 
     layer = Layer.from_colour(colour, surface.alpha, surface.box).trim_margins()
@@ -48,11 +48,24 @@ def paint_skin(
     return SkinPart(surface.surface, layer, resize_image(texture_map, map_shape).astype(np.float16))
 
 
+def _compute_real_share(subject: Subject, purity: Mask, surface: SkinSurface) -> Mask:
+    """Return 1 on real skin and the few pixels around it, falling to 0 towards the old clothes."""
+    label_map = subject.label_map[surface.box.get_slices(CANVAS)]
+    real_distance = compute_inner_distance(purity < 0.5)
+    is_head = (label_map == Region.FACE) | (label_map == Region.HAIR)
+    is_clothed = erode_mask(surface.alpha, 2) & (real_distance > 4) & ~is_head
+    blend_width = BLEND_WIDTHS[surface.surface] * subject.measurement.shape.torso_length
+    return smoothstep(4, 4 + blend_width, compute_inner_distance(~is_clothed)) * smoothstep(12, 4, real_distance)
+
+
 def _compute_tint(residual: FloatArray, weights: Mask, surface: Surface, torso_length: float) -> FloatArray:
     """Extend the difference between real and modelled skin into the covered area, where it fades out."""
-    tint = blur_image(fill_unknown(residual, weights**2), TINT_SIGMA * torso_length)
-    distance = compute_inner_distance(weights < 0.3) / torso_length
-    return tint * np.exp(-np.minimum(distance, 10) / TINT_REACHES[surface])[..., None]
+    luminance = (residual @ LUMINANCE_WEIGHTS)[..., None]
+    chroma = np.clip(residual - luminance, -MAX_TINT_CHROMA, MAX_TINT_CHROMA)
+    plausibility = smoothstep(2.5 * MAX_TINT_LUMINANCE, MAX_TINT_LUMINANCE, np.abs(luminance[..., 0]))
+    tint = fill_unknown(np.clip(luminance, -MAX_TINT_LUMINANCE, MAX_TINT_LUMINANCE) + chroma, plausibility * weights**2)
+    distance = np.minimum(compute_inner_distance(weights < 0.3), CANVAS.bottom) / torso_length
+    return blur_image(tint, TINT_SIGMA * torso_length) * np.exp(-distance / TINT_REACHES[surface])[..., None]
 
 
 def _generate_grain(shape: tuple[int, int]) -> FloatArray:

@@ -7,7 +7,7 @@ import numpy as np
 
 from vision.arrays import FloatArray
 from vision.avatar.skin_surfaces import SkinSurface
-from vision.body.limb_model import load_limb_model, sample_texture
+from vision.body.limb_model import Surface, load_limb_model, sample_texture
 from vision.layer import CANVAS, Layer
 from vision.raster import erode_mask
 
@@ -22,6 +22,8 @@ CONTRAST_RANGE = (0.6, 1.6)
 CONTRAST_PRIOR_WEIGHT = 20.0
 # The face catches more light than the limbs, in log luminance.
 FACE_HIGHLIGHT = 0.06
+# Face and hands are redder than the rest of the skin, in log colour.
+FLUSH = np.array([0.035, -0.01, 0.0], np.float32)
 SAMPLE_MARGIN_PIXELS = 2.5
 
 
@@ -55,13 +57,14 @@ def measure_skin_tone(
     person: Layer, face_skin: np.ndarray, surfaces: Sequence[SkinSurface], skin_masks: Sequence[np.ndarray]
 ) -> SkinTone:
     face_columns = np.nonzero(face_skin)[1]
-    colours = [convert_to_log(person.pixels[face_skin, :3])]
+    colours = [convert_to_log(person.pixels[face_skin, :3]) - FLUSH]
     shadings = [np.full(len(face_columns), FACE_HIGHLIGHT)]
     facings = [(face_columns - face_columns.mean()) / (2.5 * face_columns.std() + 1)]
     for surface, skin in zip(surfaces, skin_masks, strict=True):
         crop = surface.box.get_slices(CANVAS)
         samples = erode_mask(skin[crop], SAMPLE_MARGIN_PIXELS) & (surface.alpha > 0.5)
-        colours.append(convert_to_log(person.pixels[crop][samples, :3]))
+        is_hand = (surface.positions[samples, None] > 1) & (surface.surface is Surface.ARM)
+        colours.append(convert_to_log(person.pixels[crop][samples, :3]) - is_hand * FLUSH)
         shadings.append(compute_mean_shading(surface)[samples])
         facings.append(surface.facing[samples])
     log_colours, shading, facing = np.vstack(colours), np.concatenate(shadings), np.concatenate(facings)

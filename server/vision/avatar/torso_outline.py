@@ -1,7 +1,7 @@
 """Estimates the sides of the bare torso, from the armpits to the crotch."""
 
 import numpy as np
-from scipy.ndimage import gaussian_filter1d, median_filter
+from scipy.ndimage import binary_opening, gaussian_filter1d, median_filter
 
 from vision.arrays import FloatArray
 from vision.avatar.figure import Figure
@@ -19,6 +19,7 @@ SEARCH_RADIUS = 0.8
 CLOTH_THICKNESS = 0.008
 MAX_ASYMMETRY = 0.07
 MAX_AXIS_SHIFT = 0.06
+MAX_CROTCH_GAP = 0.15
 # Half widths at these levels, as multiples of half the distance between the shoulder landmarks.
 PROFILE_LEVELS = (ARMPIT_LEVEL, WAIST_LEVEL, HIP_LEVEL, CROTCH_LEVEL)
 MIN_PROFILE = (0.72, 0.58, 0.74, 0.74)
@@ -72,14 +73,14 @@ def _measure_extents(
     offsets = np.arange(-reach, reach + 1)
     grid = np.round(axis_points)[:, None] + offsets[:, None] * (1, 0)
     is_person = sample_image(label_map, grid) != Region.BACKGROUND
+    # The gap between the legs may begin above the estimated crotch.
+    is_person |= np.abs(offsets) < MAX_CROTCH_GAP * torso_length
     is_torso = is_person & (sample_image(arm_mask.astype(np.uint8), grid) == 0)
     outline = np.nan_to_num(find_central_runs(is_person, reach / 4))
-    # Below the crotch the run through the middle is one leg only.
-    outline[~is_person[:, reach]] = (-reach, reach)
     is_torso &= (offsets > outline[:, :1]) & (offsets < outline[:, 1:])
-    is_torso = median_filter(is_torso, (1, 9))
+    is_torso = binary_opening(is_torso, np.ones((1, 7)))
     extents = np.column_stack([(is_torso * offsets * sign).max(axis=1) + 0.5 for sign in (-1, 1)])
-    return extents, (np.abs(outline) - extents < 3) | ~is_person[:, reach, None]
+    return extents, np.abs(outline) - extents < 3
 
 
 def _limit_flare(half_widths: FloatArray, levels: FloatArray) -> FloatArray:

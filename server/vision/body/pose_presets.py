@@ -14,7 +14,7 @@ DOWNWARD = np.array([0.0, 1.0])
 # A shorter upper arm or forearm is foreshortened in the photo.
 MIN_BONE_LENGTHS = (0.5, 0.43)
 HIP_CLEARANCE = 0.06
-WRIST_BELOW_WAIST = 0.13
+WRIST_BELOW_WAIST = 0.18
 WRIST_OUTSIDE_WAIST = 0.075
 HAND_ON_HIP_ANGLE = -1.0
 

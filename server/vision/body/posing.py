@@ -12,7 +12,7 @@ from vision.body.parts import ArmParts, Body, OriginalOutfit, SkinPart
 from vision.body.pose_presets import POSE_PRESETS
 from vision.body.shape import SIDES, BodyShape
 from vision.body.sway import Sway
-from vision.layer import Box, Layer, composite_layers
+from vision.layer import Box, Layer
 from vision.presets import Pose
 from vision.raster import resize_image
 
@@ -55,11 +55,8 @@ class PosedBody:
         return self._move_arm(self._get_arm_parts(side).hand, side)
 
     def render_original_arm(self, side: int) -> Layer:
-        """The photographed sleeve, skin and hand. A hand that the pose takes out of a pocket is synthesised."""
-        parts = self._get_arm_parts(side)
-        if self.arm_motions and not parts.is_hand_visible:
-            return self._move_arm(composite_layers([parts.hand, parts.original]), side)
-        return self._move_arm(parts.original, side)
+        """The photographed sleeve and skin, with the hand."""
+        return self._move_arm(self._get_arm_parts(side).original, side)
 
     def render_original_neck(self) -> Layer:
         """The skin that the photographed top leaves bare."""

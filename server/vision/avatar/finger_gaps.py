@@ -1,0 +1,45 @@
+"""Relabels what shows between and around the fingers, which parsing smooths into the hand."""
+
+import numpy as np
+
+from vision.avatar.figure import Figure
+from vision.avatar.regions import Region
+from vision.body.shape import SIDES
+from vision.layer import CANVAS, Box
+from vision.raster import blur_image, dilate_mask, erode_mask, fill_unknown
+
+# Lengths are in torso lengths.
+HAND_RADIUS = 0.3
+# Shading changes lightness far more than hue, so lightness counts less in colour distances.
+LAB_WEIGHTS = np.array([0.35, 1, 1], np.float32)
+# A pixel leaves the hand when it is this much nearer to another region's colour than to the skin's.
+MAX_DISTANCE_RATIO = 0.6
+OTHER_REGIONS = (Region.BACKGROUND, Region.UPPER, Region.LOWER)
+# Below this CIELAB lightness, shadowed skin and dark cloth look alike.
+MIN_LIGHTNESS = 30.0
+
+
+def open_finger_gaps(figure: Figure, label_map: np.ndarray) -> np.ndarray:
+    result = label_map.copy()
+    for side in SIDES:
+        box = Box.from_points(figure.landmarks.get_hand_axis(side), HAND_RADIUS * figure.landmarks.torso_length)
+        crop = box.intersect(CANVAS).get_slices(CANVAS)
+        result[crop] = _relabel_skin(figure.lab_image[crop], result[crop])
+    return result
+
+
+def _relabel_skin(lab_image: np.ndarray, label_map: np.ndarray) -> np.ndarray:
+    skin = label_map == Region.SKIN
+    if not skin.any():
+        return label_map
+    colours = lab_image * LAB_WEIGHTS
+    best_distance = MAX_DISTANCE_RATIO * np.linalg.norm(colours - np.median(colours[skin], axis=0), axis=2)
+    best_region = label_map.copy()
+    for region in OTHER_REGIONS:
+        samples = erode_mask(label_map == region, 2)
+        if samples.any():
+            distance = np.linalg.norm(colours - fill_unknown(colours, samples), axis=2)
+            is_better = (distance < best_distance) & dilate_mask(samples, 30 if region is Region.BACKGROUND else 8)
+            best_region[is_better], best_distance[is_better] = region, distance[is_better]
+    is_other = (best_region != Region.SKIN) & ((lab_image[..., 0] > MIN_LIGHTNESS) | ~skin)
+    return np.where(skin & is_other & (blur_image(is_other, 1) > 0.45), best_region, label_map)

@@ -1,0 +1,77 @@
+"""Joins a hand to the bare forearm: the photographed one, or the limb model's if a pocket or a cuff hides it."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from vision.arrays import FloatArray, Mask, Points
+from vision.avatar.extraction import soften_boundary
+from vision.avatar.skin_surfaces import SkinSurface, compute_hand_texture_points
+from vision.avatar.skin_tone import compute_mean_shading
+from vision.avatar.subject import Subject
+from vision.body.limb_model import load_limb_model, sample_texture
+from vision.geometry import normalize_vectors
+from vision.layer import CANVAS
+from vision.raster import blur_image, dilate_mask, keep_largest_component, smoothstep
+
+# In squared torso lengths. A whole hand covers about 0.035.
+MIN_HAND_AREA = 0.016
+# Share of the finger bones that must lie on skin.
+MIN_FINGER_COVERAGE = 0.55
+FINGER_RADIUS = 0.005
+# Positions along the arm.
+WRIST_FADE = (0.95, 1.02)
+WRIST_SMOOTHING_PIXELS = 4.0
+# Added to the forearm's direction: a relaxed hand hangs from the wrist.
+HAND_DROOP = np.array([0, 0.8])
+
+
+@dataclass(frozen=True)
+class JoinedHand:
+    """An arm with its hand. `alpha` and `shading` cover the arm's surface; `skin` covers the canvas."""
+
+    alpha: Mask
+    shading: FloatArray
+    skin: np.ndarray
+    direction: Points
+    is_photographed: bool
+
+
+def attach_hand(subject: Subject, surface: SkinSurface, side: int) -> JoinedHand:
+    skin = subject.measurement.skin.arms[side]
+    hand = keep_largest_component(skin[surface.box.get_slices(CANVAS)] & (surface.positions > WRIST_FADE[0]))
+    area = (hand & (surface.positions > 1)).sum() / subject.measurement.shape.torso_length**2
+    bones = subject.figure.select_hand(side, FINGER_RADIUS)
+    if area < MIN_HAND_AREA or (bones & skin).sum() < MIN_FINGER_COVERAGE * bones.sum():
+        return _attach_model_hand(subject, surface, side)
+    wrist = subject.measurement.shape.arms[side].compute_centres(1)
+    direction = normalize_vectors(surface.box.create_grid()[hand].mean(axis=0) - wrist)
+    alpha = _join_outlines(surface, hand, subject.person.crop_to(surface.box).alpha)
+    return JoinedHand(alpha, compute_mean_shading(surface), skin, direction, is_photographed=True)
+
+
+def _join_outlines(surface: SkinSurface, hand: np.ndarray, person_alpha: Mask) -> Mask:
+    """Return the opacity of forearm and hand together, with any step at the old cuff rounded off."""
+    positions = surface.positions
+    forearm_end = max(float(np.percentile(positions[hand], 12)), WRIST_FADE[1])
+    hand_alpha = person_alpha * soften_boundary(hand, person_alpha > 0.5) * dilate_mask(hand, 3)
+    joined = np.maximum(surface.alpha * (positions < forearm_end), hand_alpha * smoothstep(*WRIST_FADE, positions))
+    rounded = smoothstep(0.41, 0.59, blur_image(joined, WRIST_SMOOTHING_PIXELS))
+    at_wrist = smoothstep(0.88, 0.94, positions) * smoothstep(forearm_end + 0.07, forearm_end + 0.03, positions)
+    return joined + at_wrist * (rounded - joined)
+
+
+def _attach_model_hand(subject: Subject, surface: SkinSurface, side: int) -> JoinedHand:
+    shape = subject.measurement.shape
+    arm = shape.arms[side]
+    direction = normalize_vectors(normalize_vectors(arm.joints[2] - arm.joints[1]) + HAND_DROOP)
+    points = compute_hand_texture_points(
+        surface.box.create_grid(), arm.compute_centres(1), direction, side, shape.torso_length
+    )
+    hand_shading, hand_alpha = np.moveaxis(sample_texture(load_limb_model().hand, points), -1, 0)
+    share = smoothstep(*WRIST_FADE, surface.positions)
+    alpha = surface.alpha + share * (hand_alpha - surface.alpha)
+    shading = (1 - share) * compute_mean_shading(surface) + share * hand_shading
+    forearm_skin = subject.measurement.skin.arms[side].copy()
+    forearm_skin[surface.box.get_slices(CANVAS)] &= share == 0
+    return JoinedHand(alpha, shading, forearm_skin, direction, is_photographed=False)

@@ -1,0 +1,50 @@
+"""Separates a sleeve from the body of the photographed top."""
+
+import numpy as np
+from scipy.ndimage import gaussian_filter1d, median_filter
+
+from vision.arrays import FloatArray
+from vision.avatar.profiles import find_central_runs
+from vision.avatar.regions import Region
+from vision.body.shape import Limb
+from vision.layer import CANVAS, Box
+from vision.raster import keep_seeded_components, sample_image
+
+# Positions along the arm.
+SLEEVE_START = -0.06
+SLEEVE_POSITIONS = np.linspace(SLEEVE_START, 1.14, 61)
+HEM_SLANT = 0.08
+# Lengths are in torso lengths.
+MAX_SLEEVE_EASE = 0.19
+HIDDEN_EASE_RANGE = (0.008, 0.04)
+OUTLINE_MARGIN = 0.015
+
+
+def find_sleeve(label_map: np.ndarray, arm: Limb, torso_length: float) -> np.ndarray:
+    """Return the pixels of the top that move with `arm`."""
+    box = Box.from_points(arm.joints, arm.radii.max() + MAX_SLEEVE_EASE * torso_length).intersect(CANVAS)
+    crop = box.get_slices(CANVAS)
+    positions, offsets = arm.locate_points(box.create_grid())
+    cloth = (label_map[crop] == Region.UPPER) & (positions > SLEEVE_START)
+    core = cloth & (np.abs(offsets) < 0.6 * arm.compute_radii(positions)) & (positions < 1.04)
+    sleeve = np.zeros(CANVAS.shape, bool)
+    if core.any():
+        left, right = (
+            np.interp(positions, SLEEVE_POSITIONS, edge) for edge in _find_edges(label_map, arm, torso_length).T
+        )
+        is_above_hem = positions < np.percentile(positions[core], 99.5) + HEM_SLANT
+        sleeve[crop] = keep_seeded_components(cloth & (offsets > left) & (offsets < right) & is_above_hem, core)
+    return sleeve
+
+
+def _find_edges(label_map: np.ndarray, arm: Limb, torso_length: float) -> FloatArray:
+    """Return the sleeve's two edges at SLEEVE_POSITIONS. Against the torso it has half its ease elsewhere."""
+    radii = arm.compute_radii(SLEEVE_POSITIONS)[:, None]
+    reach = round(radii.max() + MAX_SLEEVE_EASE * torso_length) + 1
+    grid = np.round(arm.compute_points(SLEEVE_POSITIONS[:, None], np.arange(-reach, reach + 1)))
+    outline = find_central_runs(sample_image(label_map, grid) != Region.BACKGROUND, radii.max())
+    eases = (outline * (-1, 1) - radii) / torso_length
+    is_seen = eases < MAX_SLEEVE_EASE
+    hidden_ease = np.clip(np.median(np.append(eases[is_seen], 0)) / 2, *HIDDEN_EASE_RANGE)
+    eases = median_filter(np.where(is_seen, eases + OUTLINE_MARGIN, hidden_ease), (3, 1))
+    return (radii + gaussian_filter1d(eases, 0.7, axis=0) * torso_length) * (-1, 1)
