@@ -17,4 +17,5 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+// With a cold cache, the first test also transforms the modules that React Native loads lazily.
+module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };

@@ -11,7 +11,7 @@ import { loadSampleImage } from './server';
 export type Account = Me & { token: string; api: AxiosInstance };
 
 /** Signs in to a sample account, or creates an account that has not started onboarding. */
-export async function getAccount(email = `test-${randomUUID()}@example.com`): Promise<Account> {
+export async function getAccount(email = `robin.${randomUUID().slice(0, 8)}@example.com`): Promise<Account> {
   const api = axios.create({ baseURL: API_URL, proxy: false });
   const { token, user } = (await api.post<Session>('/dev/login', { email })).data;
   api.defaults.headers.common.Authorization = `Bearer ${token}`;

@@ -2,6 +2,7 @@ import { test as base, type BrowserContext, expect, type Page } from '@playwrigh
 
 import { type Account, createAccount } from './accounts';
 import { openApp } from './app';
+import { trackPendingRequests } from './screenshots';
 
 /** Chromium itself logs these: a failed request, and a vibration before the first tap. */
 const BROWSER_LOG_PATTERN = /^(Failed to load resource|WebSocket connection to|Blocked call to navigator\.vibrate)/;
@@ -23,6 +24,11 @@ function recordConsoleProblems(context: BrowserContext, problems: string[]) {
 }
 
 export const test = base.extend<Fixtures>({
+  context: async ({ context }, use) => {
+    trackPendingRequests(context);
+    await use(context);
+  },
+
   consoleProblems: [
     async ({ context }, use) => {
       const problems: string[] = [];

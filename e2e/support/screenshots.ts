@@ -1,16 +1,35 @@
 import path from 'node:path';
 
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type BrowserContext, type Page, type Request, test } from '@playwright/test';
 
 import { REPOSITORY_DIRECTORY } from './environment';
 
-/** Covers the longest transition and the loading of images. */
-const SETTLE_DURATION_MS = 1200;
+const TRANSITION_DURATION_MS = 600;
+const MAX_SETTLE_ROUND_COUNT = 15;
+
+const pendingRequests = new Set<Request>();
+
+export function trackPendingRequests(context: BrowserContext) {
+  pendingRequests.clear();
+  context.on('request', (request) => ['fetch', 'xhr'].includes(request.resourceType()) && pendingRequests.add(request));
+  context.on('requestfinished', (request) => pendingRequests.delete(request));
+  context.on('requestfailed', (request) => pendingRequests.delete(request));
+}
+
+/** Waits for data, images and the transitions that follow them. */
+async function waitUntilSettled(page: Page) {
+  for (let round = 0; round < MAX_SETTLE_ROUND_COUNT; round++) {
+    await page.waitForTimeout(TRANSITION_DURATION_MS);
+    if (pendingRequests.size === 0) break;
+  }
+  pendingRequests.clear();
+  await page.waitForTimeout(TRANSITION_DURATION_MS);
+}
 
 /** Writes screenshots/NAME-WIDTH.png and fails the test on a serious accessibility violation. */
 export async function captureScreen(page: Page, name: string) {
-  await page.waitForTimeout(SETTLE_DURATION_MS);
+  await waitUntilSettled(page);
   await page.screenshot({
     path: path.join(REPOSITORY_DIRECTORY, 'screenshots', `${name}-${page.viewportSize()?.width}.png`),
     style: '[data-testid="test-logins"] { display: none !important; }',
@@ -32,7 +51,8 @@ export async function stubApiState(page: Page, pathname: string, state: 'loading
     (url) => url.pathname === pathname,
     async (route) => {
       if (route.request().isNavigationRequest()) await route.fallback();
-      else if (state === 'error') await route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } });
+      else if (state === 'loading') pendingRequests.delete(route.request());
+      else await route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } });
     },
   );
 }

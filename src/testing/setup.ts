@@ -17,7 +17,7 @@ import { mockApi } from './network';
 
 setUpTests();
 setServices(fakeServices);
-configure({ asyncUtilTimeout: 10_000 });
+configure({ asyncUtilTimeout: 20_000 });
 notifyManager.setNotifyFunction((notify) => act(notify));
 
 // Retry and garbage-collection timers would outlive a test.

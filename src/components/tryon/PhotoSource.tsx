@@ -21,14 +21,13 @@ import { showErrorToast } from '@/stores/toastStore';
 import { checkItemLimit, toggleItem } from '@/stores/tryOnStore';
 import { colors, radii, spacing } from '@/styles/tokens';
 import { CATEGORY_LABELS } from '@/utils/labels';
-import { TRY_ON_CATEGORIES } from '@/utils/tryOnSlots';
 
 import { GARMENT_PHOTO_TIPS } from './photoTips';
 
-type Props = { initialCategory?: Category; onAdded: () => void };
+type Props = { categories: Category[]; initialCategory?: Category; onAdded: () => void };
 
 /** Adds a photo of any garment to the selection. */
-export function PhotoSource({ initialCategory = 'top', onAdded }: Props) {
+export function PhotoSource({ categories, initialCategory = 'top', onAdded }: Props) {
   const [category, setCategory] = useState(initialCategory);
   const [uploadProgress, setUploadProgress] = useState(0);
   const sheet = useSheet();
@@ -48,7 +47,7 @@ export function PhotoSource({ initialCategory = 'top', onAdded }: Props) {
   return (
     <ScrollContent contentContainerStyle={styles.content}>
       <HorizontalScroll isInsidePageMargin>
-        {TRY_ON_CATEGORIES.map((value) => (
+        {categories.map((value) => (
           <Pill
             key={value}
             label={CATEGORY_LABELS[value]}

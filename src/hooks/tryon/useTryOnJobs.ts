@@ -6,6 +6,7 @@ import { createTryOnJob, deleteTryOnJob, getTryOnJob, getTryOnQuota, listTryOnJo
 import { queryClient } from '@/api/queryClient';
 import { updateCachedPages, useCursorQuery } from '@/hooks/common/useCursorQuery';
 import { useIsSocketConnected } from '@/hooks/common/useSocket';
+import { lookKeys } from '@/hooks/looks/lookCache';
 import { showErrorToast } from '@/stores/toastStore';
 import type { TryOnPresets } from '@/stores/tryOnStore';
 import type { TryOnSelectionItem } from '@/utils/tryOnSlots';
@@ -27,14 +28,18 @@ export function isJobInProgress(job: TryOnJob | undefined) {
   return job?.status === 'queued' || job?.status === 'running';
 }
 
+/** A result joins the history and raises its look's try-on count; a failure refunds the quota. */
+function invalidateAffectedQueries({ status, lookId }: TryOnJob) {
+  void queryClient.invalidateQueries({ queryKey: status === 'done' ? tryOnKeys.history : tryOnKeys.quota });
+  if (lookId) void queryClient.invalidateQueries({ queryKey: lookKeys.detail(lookId) });
+}
+
 /** Caches `job` unless a newer version is cached, since events and responses overtake each other. Returns the newer. */
 export function cacheJob(job: TryOnJob) {
   const cachedJob = queryClient.getQueryData<TryOnJob>(tryOnKeys.job(job.id));
   if (cachedJob && Date.parse(cachedJob.updatedAt) > Date.parse(job.updatedAt)) return cachedJob;
   queryClient.setQueryData(tryOnKeys.job(job.id), job);
-  if (isJobInProgress(cachedJob) && !isJobInProgress(job)) {
-    void queryClient.invalidateQueries({ queryKey: job.status === 'done' ? tryOnKeys.history : tryOnKeys.quota });
-  }
+  if (isJobInProgress(cachedJob) && !isJobInProgress(job)) invalidateAffectedQueries(job);
   return job;
 }
 

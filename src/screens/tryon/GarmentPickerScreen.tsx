@@ -19,6 +19,8 @@ function toggleProduct({ id, category, title, thumbnailUrl }: ProductSummary) {
 
 export function GarmentPickerScreen({ navigation, route }: RootScreenProps<'GarmentPicker'>) {
   const category = route.params?.category;
+  // The initial category comes first, so that its pill is in view.
+  const categories = [...new Set([category ?? 'top', ...TRY_ON_CATEGORIES])];
   const [source, setSource] = useState<keyof typeof SOURCE_LABELS>('shop');
   const selectedIds = useTryOnStore((state) => state.items).map((item) => item.id);
   const closePicker = () => navigation.goBack();
@@ -29,7 +31,7 @@ export function GarmentPickerScreen({ navigation, route }: RootScreenProps<'Garm
       </Column>
       {source === 'shop' && (
         <ProductBrowser
-          categories={TRY_ON_CATEGORIES}
+          categories={categories}
           initialCategory={category}
           selectedIds={selectedIds}
           onPress={toggleProduct}
@@ -37,7 +39,7 @@ export function GarmentPickerScreen({ navigation, route }: RootScreenProps<'Garm
       )}
       {source === 'wardrobe' && <GarmentSource selectedIds={selectedIds} />}
       {source === 'outfits' && <OutfitSource />}
-      {source === 'photo' && <PhotoSource initialCategory={category} onAdded={closePicker} />}
+      {source === 'photo' && <PhotoSource categories={categories} initialCategory={category} onAdded={closePicker} />}
     </Screen>
   );
 }

@@ -4,6 +4,9 @@ import { Image } from 'expo-image';
 
 import type { FileService } from '../types';
 
+/** Where expo-camera and expo-image-picker write the photos that they return. */
+const PICKER_CACHE_DIRECTORY_NAMES = ['Camera', 'ImagePicker'];
+
 const getUploadDirectory = () => new Directory(Paths.document, 'uploads');
 const getDownloadDirectory = () => new Directory(Paths.cache, 'downloads');
 
@@ -54,6 +57,7 @@ export const fileService: FileService = {
   async deleteUserFiles() {
     deleteIfPresent(getUploadDirectory());
     deleteIfPresent(getDownloadDirectory());
+    for (const name of PICKER_CACHE_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
   },
 };
