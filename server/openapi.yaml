@@ -274,6 +274,29 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /brands:
+    get:
+      operationId: listBrands
+      parameters:
+      - in: query
+        name: query
+        schema:
+          type: string
+          default: ''
+          maxLength: 100
+      tags:
+      - search
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/BrandList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /cart:
     get:
       operationId: getCart
@@ -578,6 +601,526 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /folder-items:
+    get:
+      operationId: listSavedItems
+      description: The items in the user's folders that refer to one look, product
+        or garment.
+      parameters:
+      - in: query
+        name: refId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - folders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                type: array
+                items:
+                  $ref: '#/components/schemas/SavedItem'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /folder-items/{id}:
+    get:
+      operationId: getFolderItem
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - folders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FolderItem'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: removeFolderItem
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - folders
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /folder-items/{id}/comments:
+    get:
+      operationId: listFolderComments
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - folders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedCommentList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createFolderComment
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - folders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommentCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Comment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /folder-items/{id}/comments/{comment_id}:
+    put:
+      operationId: updateFolderComment
+      parameters:
+      - in: path
+        name: commentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - folders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/CommentUpdateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Comment'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteFolderComment
+      parameters:
+      - in: path
+        name: commentId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - folders
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /folder-items/{id}/image:
+    get:
+      operationId: getFolderItemImage
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: size
+        schema:
+          type: string
+          enum:
+          - list
+        description: A list-sized WebP, or a video's poster.
+      tags:
+      - folders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /folder-items/{id}/vote:
+    put:
+      operationId: setVote
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - folders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/VoteRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FolderItem'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /folders:
+    get:
+      operationId: listFolders
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - folders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFolderList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: createFolder
+      tags:
+      - folders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FolderRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Folder'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /folders/{id}:
+    get:
+      operationId: getFolder
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - folders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Folder'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    put:
+      operationId: renameFolder
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - folders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FolderRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Folder'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: deleteFolder
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - folders
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /folders/{id}/invite:
+    put:
+      operationId: createFolderInvite
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - folders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Folder'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: revokeFolderInvite
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - folders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Folder'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /folders/{id}/items:
+    get:
+      operationId: listFolderItems
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: sort
+        schema:
+          enum:
+          - newest
+          - top_voted
+          type: string
+          default: newest
+          minLength: 1
+      tags:
+      - folders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedFolderItemList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: addFolderItem
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - folders
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/FolderItemCreateRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '201':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FolderItem'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /folders/{id}/members/{user_id}:
+    delete:
+      operationId: removeFolderMember
+      description: Leave the folder, or as its owner remove a member and revoke the
+        invite link.
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: path
+        name: userId
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - folders
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
   /hashtags:
     get:
       operationId: listHashtags
@@ -611,6 +1154,49 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedHashtagList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /invites/{code}:
+    get:
+      operationId: getInvite
+      parameters:
+      - in: path
+        name: code
+        schema:
+          type: string
+        required: true
+      tags:
+      - folders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/FolderInvite'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: acceptInvite
+      parameters:
+      - in: path
+        name: code
+        schema:
+          type: string
+        required: true
+      tags:
+      - folders
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Folder'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -1833,6 +2419,54 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /search:
+    get:
+      operationId: listSearchResults
+      description: The best matches of one `type`.
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: query
+        schema:
+          type: string
+          minLength: 2
+          maxLength: 100
+        required: true
+      - in: query
+        name: type
+        schema:
+          enum:
+          - users
+          - looks
+          - products
+          - hashtags
+          type: string
+          minLength: 1
+        required: true
+      tags:
+      - search
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedSearchResultList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /tryon:
     get:
       operationId: listTryOnJobs
@@ -2559,11 +3193,10 @@ components:
           - $ref: '#/components/schemas/AvatarStatus'
           readOnly: true
         rejectionReason:
+          allOf:
+          - $ref: '#/components/schemas/RejectionReason'
           readOnly: true
           nullable: true
-          oneOf:
-          - $ref: '#/components/schemas/RejectionReason'
-          - $ref: '#/components/schemas/NullEnum'
         rejectionMessage:
           type: string
           nullable: true
@@ -2646,9 +3279,15 @@ components:
       - minWithdrawalMinor
       - pendingMinor
       - withdrawnMinor
-    BlankEnum:
-      enum:
-      - ''
+    BrandList:
+      type: object
+      properties:
+        brands:
+          type: array
+          items:
+            type: string
+      required:
+      - brands
     Cart:
       type: object
       properties:
@@ -2897,6 +3536,212 @@ components:
       required:
       - nextCursor
       - results
+    Folder:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        ownerId:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 60
+        shared:
+          type: boolean
+          readOnly: true
+        inviteCode:
+          type: string
+          readOnly: true
+          nullable: true
+        itemCount:
+          type: integer
+          readOnly: true
+        previews:
+          type: array
+          items:
+            $ref: '#/components/schemas/FolderPreview'
+          readOnly: true
+        members:
+          type: array
+          items:
+            $ref: '#/components/schemas/FolderMember'
+          readOnly: true
+      required:
+      - id
+      - inviteCode
+      - itemCount
+      - members
+      - name
+      - ownerId
+      - previews
+      - shared
+    FolderInvite:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        name:
+          type: string
+          maxLength: 60
+        owner:
+          $ref: '#/components/schemas/UserSummary'
+        memberCount:
+          type: integer
+        isMember:
+          type: boolean
+      required:
+      - id
+      - isMember
+      - memberCount
+      - name
+      - owner
+    FolderItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        folderId:
+          type: string
+          format: uuid
+          readOnly: true
+        upVotes:
+          type: integer
+        downVotes:
+          type: integer
+        refType:
+          $ref: '#/components/schemas/FolderRefType'
+        refId:
+          type: string
+          format: uuid
+        title:
+          type: string
+          readOnly: true
+        thumbnailUrl:
+          type: string
+          nullable: true
+          readOnly: true
+        product:
+          allOf:
+          - $ref: '#/components/schemas/ProductSummary'
+          nullable: true
+        addedBy:
+          allOf:
+          - $ref: '#/components/schemas/UserSummary'
+          nullable: true
+        myVote:
+          type: integer
+          description: 1, -1, or 0 without a vote.
+        commentCount:
+          type: integer
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - addedBy
+      - commentCount
+      - createdAt
+      - downVotes
+      - folderId
+      - id
+      - myVote
+      - product
+      - refId
+      - refType
+      - thumbnailUrl
+      - title
+      - upVotes
+    FolderItemCreateRequest:
+      type: object
+      properties:
+        refId:
+          type: string
+          format: uuid
+        refType:
+          $ref: '#/components/schemas/FolderRefType'
+      required:
+      - refId
+      - refType
+    FolderMember:
+      type: object
+      properties:
+        user:
+          $ref: '#/components/schemas/UserSummary'
+        role:
+          $ref: '#/components/schemas/FolderRole'
+      required:
+      - role
+      - user
+    FolderMemberRequest:
+      type: object
+      properties:
+        user:
+          $ref: '#/components/schemas/UserSummaryRequest'
+        role:
+          $ref: '#/components/schemas/FolderRole'
+      required:
+      - role
+      - user
+    FolderPreview:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        refType:
+          $ref: '#/components/schemas/FolderRefType'
+        thumbnailUrl:
+          type: string
+          nullable: true
+          readOnly: true
+      required:
+      - id
+      - refType
+      - thumbnailUrl
+    FolderPreviewRequest:
+      type: object
+      properties:
+        refType:
+          $ref: '#/components/schemas/FolderRefType'
+      required:
+      - refType
+    FolderRefType:
+      enum:
+      - look
+      - product
+      - garment
+      type: string
+    FolderRequest:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+      required:
+      - name
+    FolderRole:
+      enum:
+      - owner
+      - member
+      type: string
+    FolderUpdate:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+      required:
+      - id
     FollowStatus:
       enum:
       - none
@@ -2924,15 +3769,13 @@ components:
         category:
           $ref: '#/components/schemas/Category'
         colour:
-          nullable: true
-          oneOf:
+          allOf:
           - $ref: '#/components/schemas/Colour'
-          - $ref: '#/components/schemas/NullEnum'
-        season:
           nullable: true
-          oneOf:
+        season:
+          allOf:
           - $ref: '#/components/schemas/Season'
-          - $ref: '#/components/schemas/NullEnum'
+          nullable: true
         photoUrl:
           type: string
           readOnly: true
@@ -3008,15 +3851,13 @@ components:
         category:
           $ref: '#/components/schemas/Category'
         colour:
-          nullable: true
-          oneOf:
+          allOf:
           - $ref: '#/components/schemas/Colour'
-          - $ref: '#/components/schemas/NullEnum'
-        season:
           nullable: true
-          oneOf:
+        season:
+          allOf:
           - $ref: '#/components/schemas/Season'
-          - $ref: '#/components/schemas/NullEnum'
+          nullable: true
         priceMinor:
           type: integer
           maximum: 100000000
@@ -3042,10 +3883,9 @@ components:
         status:
           $ref: '#/components/schemas/DetectionStatus'
         reason:
-          nullable: true
-          oneOf:
+          allOf:
           - $ref: '#/components/schemas/DetectionFailure'
-          - $ref: '#/components/schemas/NullEnum'
+          nullable: true
         cutoutUrl:
           type: string
           readOnly: true
@@ -3055,20 +3895,17 @@ components:
           readOnly: true
           nullable: true
         category:
-          nullable: true
-          oneOf:
+          allOf:
           - $ref: '#/components/schemas/Category'
-          - $ref: '#/components/schemas/NullEnum'
+          nullable: true
         colour:
-          nullable: true
-          oneOf:
+          allOf:
           - $ref: '#/components/schemas/Colour'
-          - $ref: '#/components/schemas/NullEnum'
-        season:
           nullable: true
-          oneOf:
+        season:
+          allOf:
           - $ref: '#/components/schemas/Season'
-          - $ref: '#/components/schemas/NullEnum'
+          nullable: true
         brand:
           type: string
           maxLength: 80
@@ -3121,15 +3958,13 @@ components:
         category:
           $ref: '#/components/schemas/Category'
         colour:
-          nullable: true
-          oneOf:
+          allOf:
           - $ref: '#/components/schemas/Colour'
-          - $ref: '#/components/schemas/NullEnum'
-        season:
           nullable: true
-          oneOf:
+        season:
+          allOf:
           - $ref: '#/components/schemas/Season'
-          - $ref: '#/components/schemas/NullEnum'
+          nullable: true
         photoUrl:
           type: string
           readOnly: true
@@ -3230,11 +4065,10 @@ components:
           type: string
           readOnly: true
         style:
+          allOf:
+          - $ref: '#/components/schemas/Style'
           readOnly: true
           nullable: true
-          oneOf:
-          - $ref: '#/components/schemas/Style'
-          - $ref: '#/components/schemas/NullEnum'
         status:
           allOf:
           - $ref: '#/components/schemas/LookStatus'
@@ -3274,11 +4108,10 @@ components:
             maxLength: 30
           readOnly: true
         occasion:
+          allOf:
+          - $ref: '#/components/schemas/Occasion'
           readOnly: true
           nullable: true
-          oneOf:
-          - $ref: '#/components/schemas/Occasion'
-          - $ref: '#/components/schemas/NullEnum'
         media:
           type: array
           items:
@@ -3322,11 +4155,10 @@ components:
           type: string
           readOnly: true
         style:
+          allOf:
+          - $ref: '#/components/schemas/Style'
           readOnly: true
           nullable: true
-          oneOf:
-          - $ref: '#/components/schemas/Style'
-          - $ref: '#/components/schemas/NullEnum'
         status:
           allOf:
           - $ref: '#/components/schemas/LookStatus'
@@ -3423,15 +4255,13 @@ components:
             maxLength: 30
           maxItems: 10
         occasion:
-          nullable: true
-          oneOf:
+          allOf:
           - $ref: '#/components/schemas/Occasion'
-          - $ref: '#/components/schemas/NullEnum'
-        style:
           nullable: true
-          oneOf:
+        style:
+          allOf:
           - $ref: '#/components/schemas/Style'
-          - $ref: '#/components/schemas/NullEnum'
+          nullable: true
         visibility:
           $ref: '#/components/schemas/Visibility'
         tags:
@@ -3673,9 +4503,6 @@ components:
       - imageUrl
       - link
       - title
-    NullEnum:
-      enum:
-      - null
     Occasion:
       enum:
       - everyday
@@ -4050,6 +4877,32 @@ components:
       required:
       - nextCursor
       - results
+    PaginatedFolderItemList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/FolderItem'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    PaginatedFolderList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Folder'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     PaginatedGarmentList:
       type: object
       properties:
@@ -4154,6 +5007,19 @@ components:
       required:
       - nextCursor
       - results
+    PaginatedSearchResultList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/SearchResult'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     PaginatedTryOnJobList:
       type: object
       properties:
@@ -4228,15 +5094,13 @@ components:
         category:
           $ref: '#/components/schemas/Category'
         colour:
-          nullable: true
-          oneOf:
+          allOf:
           - $ref: '#/components/schemas/Colour'
-          - $ref: '#/components/schemas/NullEnum'
-        season:
           nullable: true
-          oneOf:
+        season:
+          allOf:
           - $ref: '#/components/schemas/Season'
-          - $ref: '#/components/schemas/NullEnum'
+          nullable: true
         priceMinor:
           type: integer
           maximum: 100000000
@@ -4263,15 +5127,13 @@ components:
             maxLength: 30
           maxItems: 10
         occasion:
-          nullable: true
-          oneOf:
+          allOf:
           - $ref: '#/components/schemas/Occasion'
-          - $ref: '#/components/schemas/NullEnum'
-        style:
           nullable: true
-          oneOf:
+        style:
+          allOf:
           - $ref: '#/components/schemas/Style'
-          - $ref: '#/components/schemas/NullEnum'
+          nullable: true
         visibility:
           $ref: '#/components/schemas/Visibility'
         tags:
@@ -4455,11 +5317,9 @@ components:
         season:
           $ref: '#/components/schemas/Season'
         colour:
-          nullable: true
-          oneOf:
+          allOf:
           - $ref: '#/components/schemas/Colour'
-          - $ref: '#/components/schemas/BlankEnum'
-          - $ref: '#/components/schemas/NullEnum'
+          nullable: true
         priceMinor:
           type: integer
           maximum: 2147483647
@@ -4547,11 +5407,9 @@ components:
         season:
           $ref: '#/components/schemas/Season'
         colour:
-          nullable: true
-          oneOf:
+          allOf:
           - $ref: '#/components/schemas/Colour'
-          - $ref: '#/components/schemas/BlankEnum'
-          - $ref: '#/components/schemas/NullEnum'
+          nullable: true
         priceMinor:
           type: integer
           maximum: 2147483647
@@ -4670,6 +5528,26 @@ components:
       - confirmed
       - rejected
       type: string
+    SavedItem:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        folderId:
+          type: string
+          format: uuid
+          readOnly: true
+      required:
+      - folderId
+      - id
+    SearchResult:
+      oneOf:
+      - $ref: '#/components/schemas/UserListItem'
+      - $ref: '#/components/schemas/LookCard'
+      - $ref: '#/components/schemas/ProductSummary'
+      - $ref: '#/components/schemas/Hashtag'
     Season:
       enum:
       - spring
@@ -4701,6 +5579,12 @@ components:
     SocketEvents:
       type: object
       properties:
+        folder:comment:
+          $ref: '#/components/schemas/SavedItem'
+        folder:update:
+          $ref: '#/components/schemas/FolderUpdate'
+        folder:vote:
+          $ref: '#/components/schemas/VoteCount'
         notification:new:
           $ref: '#/components/schemas/Notification'
         order:tracking:
@@ -4710,6 +5594,9 @@ components:
         tryon:update:
           $ref: '#/components/schemas/TryOnJob'
       required:
+      - folder:comment
+      - folder:update
+      - folder:vote
       - notification:new
       - order:tracking
       - push:message
@@ -5159,6 +6046,16 @@ components:
       - displayName
       - handle
       - id
+    UserSummaryRequest:
+      type: object
+      properties:
+        handle:
+          type: string
+          minLength: 1
+          maxLength: 24
+        displayName:
+          type: string
+          maxLength: 60
     Variant:
       type: object
       properties:
@@ -5198,6 +6095,36 @@ components:
       - followers
       - private
       type: string
+    VoteCount:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        folderId:
+          type: string
+          format: uuid
+          readOnly: true
+        upVotes:
+          type: integer
+        downVotes:
+          type: integer
+      required:
+      - downVotes
+      - folderId
+      - id
+      - upVotes
+    VoteRequest:
+      type: object
+      properties:
+        value:
+          type: integer
+          maximum: 1
+          minimum: -1
+          description: 0 withdraws the vote.
+      required:
+      - value
     WearChange:
       type: object
       properties:
