@@ -59,6 +59,11 @@ def dilate_mask(mask: np.ndarray, radius: float) -> np.ndarray:
     return compute_inner_distance(mask < 0.5) <= radius
 
 
+def open_mask(mask: np.ndarray, radius: float) -> np.ndarray:
+    """Remove the parts in which a disc of `radius` does not fit; the result is boolean."""
+    return dilate_mask(erode_mask(mask, radius), radius)
+
+
 def fill_polygon(points: Points, shape: tuple[int, ...]) -> Mask:
     """Rasterise an antialiased polygon into a mask of `shape` (height, width)."""
     mask = np.zeros(shape[:2], np.uint8)

@@ -9,7 +9,7 @@ from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
 from vision.body.parts import OriginalClothes
 from vision.body.shape import OUTWARD_SIGNS, BodyShape
-from vision.layer import CANVAS, Layer
+from vision.layer import CANVAS, Layer, composite_layers
 from vision.raster import dilate_mask, erode_mask, keep_seeded_components
 
 # Distances are in pixels.
@@ -65,7 +65,7 @@ def _build_upper(subject: Subject, upper: np.ndarray, near_arms: np.ndarray, tor
 
 def _build_lower(subject: Subject, lower: np.ndarray, near_arms: np.ndarray) -> Layer:
     shape, skin = subject.measurement.shape, subject.measurement.skin
-    cloth = _drop_slivers((lower | skin.legs[0] | skin.legs[1]) & ~near_arms, _select_between(shape.row_edges))
+    cloth = _drop_slivers(lower & ~near_arms, _select_between(shape.row_edges))
     knee_y = int(min(leg.joints[1, 1] for leg in shape.legs))
     hem_y = int(np.clip(find_hem_y(lower, knee_y) - EASE_WINDOW, shape.hip_centre[1], knee_y))
     ease = _estimate_ease(cloth, near_arms, shape)
@@ -77,8 +77,11 @@ def _build_lower(subject: Subject, lower: np.ndarray, near_arms: np.ndarray) -> 
     first_row = cloth.any(axis=1).argmax()
     is_covered = (near_arms | (subject.label_map == Region.UPPER)) & outline & (first_row < ROWS)
     pelvis = _select_between(shape.row_edges) & (shape.waist_y < ROWS) & (shape.crotch[1] > ROWS)
-    above_shoes = dilate_mask(cloth, OVERLAP) & (subject.label_map == Region.SHOES)
-    return extract_part(subject.person, cloth, is_covered | pelvis & subject.figure.silhouette | above_shoes)
+    legs = _drop_slivers(skin.legs[0] | skin.legs[1], outline)
+    over_legs = dilate_mask(cloth, 1) & subject.figure.silhouette & (shape.crotch[1] < ROWS)
+    bare_legs = extract_part(subject.person, legs, dilate_mask(legs, OVERLAP) & subject.figure.silhouette)
+    garment = extract_part(subject.person, cloth, is_covered | pelvis & subject.figure.silhouette | over_legs)
+    return composite_layers([bare_legs, garment])
 
 
 def _estimate_ease(garment: np.ndarray, occluder: np.ndarray, shape: BodyShape) -> FloatArray:

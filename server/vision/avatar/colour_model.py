@@ -1,10 +1,11 @@
 """Colour likelihoods, estimated from sample pixels of the same photo."""
 
 from dataclasses import dataclass
+from functools import cache
 
 import cv2
 import numpy as np
-from scipy.ndimage import gaussian_filter
+from scipy.ndimage import gaussian_filter1d
 
 from vision.arrays import FloatArray, Mask, RgbImage
 
@@ -38,6 +39,17 @@ class ColourIndex:
         """Return each pixel's kernel density under the colours of the boolean mask `samples`."""
         counts = np.bincount(self.bins[samples], minlength=np.prod(BIN_COUNTS)).reshape(BIN_COUNTS)
         histogram = (counts / max(counts.sum(), 1)).astype(np.float32)
-        density = (1 - WIDE_KERNEL_WEIGHT) * gaussian_filter(histogram, NARROW_SIGMAS, truncate=3)
-        density += WIDE_KERNEL_WEIGHT * gaussian_filter(histogram, WIDE_SIGMAS, truncate=3)
-        return (density + MIN_LIKELIHOOD).ravel()[self.bins]
+        density = (1 - WIDE_KERNEL_WEIGHT) * _blur_histogram(histogram, NARROW_SIGMAS)
+        density += WIDE_KERNEL_WEIGHT * _blur_histogram(histogram, WIDE_SIGMAS)
+        return (density + MIN_LIKELIHOOD).take(self.bins)
+
+
+def _blur_histogram(histogram: Mask, sigmas: tuple[float, ...]) -> Mask:
+    """Three matrix products are several times faster than `gaussian_filter` at this size."""
+    lightness_kernel, red_kernel, yellow_kernel = map(_create_kernel_matrix, BIN_COUNTS, sigmas)
+    return np.tensordot(lightness_kernel, red_kernel @ histogram @ yellow_kernel, 1)
+
+
+@cache
+def _create_kernel_matrix(size: int, sigma: float) -> Mask:
+    return gaussian_filter1d(np.eye(size, dtype=np.float32), sigma, truncate=3)

@@ -16,9 +16,7 @@ DETAIL_SIGMA = 5.0
 
 
 def find_crop(mask: np.ndarray) -> Box:
-    bounds = Box.from_mask(mask)
-    corners = np.array([[bounds.left, bounds.top], [bounds.right, bounds.bottom]], float)
-    return Box.from_points(corners, CROP_MARGIN).intersect(CANVAS)
+    return Box.from_mask(mask).expand(CROP_MARGIN).intersect(CANVAS)
 
 
 def extract_part(person: Layer, mask: np.ndarray, hidden: np.ndarray | None = None) -> Layer:

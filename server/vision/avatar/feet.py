@@ -10,7 +10,7 @@ from vision.avatar.figure import Figure
 from vision.avatar.landmarks import FOOT_JOINTS, Joint
 from vision.avatar.regions import Region
 from vision.body.shape import OUTWARD_SIGNS, Foot
-from vision.raster import dilate_mask, erode_mask, keep_largest_component
+from vision.raster import keep_largest_component, open_mask
 
 # Lengths are in torso lengths.
 FOOT_REACH = 0.2
@@ -24,7 +24,7 @@ SLIVER_RADIUS_PIXELS = 7
 MAX_OPENING_HEIGHT = 0.2
 MAX_OPENING_BELOW_ANKLE = 0.06
 # Skin-coloured pixels that are wider than this at the ankle are a tan boot.
-MAX_ANKLE_WIDTH = 0.15
+MAX_ANKLE_WIDTH = 0.145
 # The outline of a foot seen from the front, from the ankle: away from the body's centre, and down.
 HIDDEN_FOOT_OUTLINE = np.array(
     [(-0.06, 0), (-0.07, 0.12), (-0.065, 0.24), (-0.02, 0.3), (0.06, 0.3), (0.115, 0.24), (0.085, 0.12), (0.06, 0)]
@@ -36,7 +36,8 @@ class FootRegion:
     mask: np.ndarray  # the shoe, and the skin up to the knee; empty if a hem hides the foot
     ankle: Points
     foot: Foot
-    is_skin_coloured_boot: bool = False
+    # If false, any skin colour in `mask` is leather.
+    has_bare_ankle: bool
 
 
 def find_foot(figure: Figure, label_map: np.ndarray, side: int) -> FootRegion:
@@ -50,20 +51,18 @@ def find_foot(figure: Figure, label_map: np.ndarray, side: int) -> FootRegion:
 
     top = np.percentile(points[:, 1], 2)
     opening = points[(points[:, 1] > top) & (points[:, 1] <= top + OPENING_DEPTH * torso_length)]
-    is_boot = False
+    has_bare_ankle = True
     if top > ankle[1] - MAX_OPENING_HEIGHT * torso_length:
         skin_area = (label_map[opening[:, 1], opening[:, 0]] == Region.SKIN).sum()
-        is_boot = skin_area > MAX_ANKLE_WIDTH * OPENING_DEPTH * torso_length**2
+        has_bare_ankle = len(opening) / 2 < skin_area < MAX_ANKLE_WIDTH * OPENING_DEPTH * torso_length**2
         ankle = np.array([opening[:, 0].mean(), max(ankle[1], top - MAX_OPENING_BELOW_ANKLE * torso_length)])
     outline = cv2.convexHull(points[points[:, 1] >= ankle[1]].astype(np.float32))[:, 0]
-    return FootRegion(mask, ankle, Foot(heel, toe, outline.astype(float)), is_boot)
+    return FootRegion(mask, ankle, Foot(heel, toe, outline.astype(float)), has_bare_ankle)
 
 
 def _select_foot(figure: Figure, label_map: np.ndarray, side: int) -> np.ndarray:
     own_distance, other_distance = (
-        figure.compute_distance_to(
-            figure.select_stroke(figure.landmarks.get_chain((Joint.KNEE, *FOOT_JOINTS), leg), 0.01)
-        )
+        figure.compute_distance_to(figure.select_stroke(figure.landmarks.get_chain((Joint.KNEE, *FOOT_JOINTS), leg)))
         for leg in (side, 1 - side)
     )
     below_knee = figure.levels > figure.convert_to_level(figure.landmarks.get_pair(Joint.KNEE)[side, 1])
@@ -71,9 +70,7 @@ def _select_foot(figure: Figure, label_map: np.ndarray, side: int) -> np.ndarray
     mask &= own_distance <= np.minimum(other_distance, FOOT_REACH)
     # Slivers of the trouser hem cling to the top of the shoe; lower down, a sliver is a heel.
     is_low = figure.levels > figure.convert_to_level(figure.landmarks.get_pair(Joint.ANKLE)[side, 1]) + HEEL_DEPTH
-    return keep_largest_component(
-        mask & (dilate_mask(erode_mask(mask, SLIVER_RADIUS_PIXELS), SLIVER_RADIUS_PIXELS) | is_low)
-    )
+    return keep_largest_component(mask & (open_mask(mask, SLIVER_RADIUS_PIXELS) | is_low))
 
 
 def _place_hidden_foot(figure: Figure, side: int) -> FootRegion:
@@ -82,4 +79,4 @@ def _place_hidden_foot(figure: Figure, side: int) -> FootRegion:
     floor_y = np.flatnonzero(figure.silhouette.any(axis=1))[-1]
     ankle = np.array([figure.landmarks.get_pair(Joint.ANKLE)[side, 0], floor_y - outline[:, 1].max()])
     foot = Foot(heel=ankle + outline[1], toe=ankle + outline[3:5].mean(axis=0), outline=ankle + outline)
-    return FootRegion(np.zeros_like(figure.silhouette), ankle, foot)
+    return FootRegion(np.zeros_like(figure.silhouette), ankle, foot, has_bare_ankle=False)

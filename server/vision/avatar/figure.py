@@ -11,10 +11,12 @@ from vision.avatar.drawing import draw_fingers, draw_stroke
 from vision.avatar.landmarks import Joint, Landmarks
 from vision.raster import compute_inner_distance, fill_polygon
 
+BONE_RADIUS = 0.01
+
 
 @dataclass(frozen=True)
 class Figure:
-    """A person on the canvas. Lengths in this class are in torso lengths."""
+    """A person in an image. Lengths in this class are in torso lengths."""
 
     lab_image: FloatArray
     silhouette: np.ndarray
@@ -26,10 +28,14 @@ class Figure:
 
     @cached_property
     def face(self) -> np.ndarray:
-        return (fill_polygon(self.landmarks.face_outline, self.silhouette.shape) > 0.5) & self.silhouette
+        return fill_polygon(self.landmarks.face_outline, self.silhouette.shape) > 0.5
 
     @cached_property
-    def levels(self) -> FloatArray:
+    def finger_bones(self) -> np.ndarray:
+        return self.select_hand(0) | self.select_hand(1)
+
+    @cached_property
+    def levels(self) -> Mask:
         """The level of each row, (height, 1)."""
         return self.convert_to_level(np.arange(len(self.silhouette)))[:, None].astype(np.float32)
 
@@ -40,19 +46,19 @@ class Figure:
     def select_levels(self, top: float, bottom: float) -> np.ndarray:
         return self.silhouette & (self.levels >= top) & (self.levels < bottom)
 
-    def select_stroke(self, points: Points, radius: float) -> np.ndarray:
+    def select_stroke(self, points: Points, radius: float = BONE_RADIUS) -> np.ndarray:
         return self.silhouette & draw_stroke(points, radius * self.landmarks.torso_length, self.silhouette.shape)
 
-    def select_hand(self, side: int, radius: float) -> np.ndarray:
+    def select_hand(self, side: int, radius: float = BONE_RADIUS) -> np.ndarray:
         hand = self.landmarks.hands[side]
         if hand is None:
             return self.select_stroke(self.landmarks.get_hand_axis(side), 3 * radius)
         return self.silhouette & draw_fingers(hand, radius * self.landmarks.torso_length, self.silhouette.shape)
 
-    def select_spine(self, radius: float) -> np.ndarray:
+    def select_spine(self, radius: float = BONE_RADIUS) -> np.ndarray:
         """Return a band along the torso's axis, from the neck to the knees."""
         shoulders, hips = self.landmarks.get_centre(Joint.SHOULDER), self.landmarks.get_centre(Joint.HIP)
         return self.select_stroke(np.array([shoulders, hips, self.landmarks.get_centre(Joint.KNEE)]), radius)
 
     def compute_distance_to(self, mask: np.ndarray) -> Mask:
-        return compute_inner_distance(~mask) / np.float32(self.landmarks.torso_length)
+        return np.minimum(compute_inner_distance(~mask), len(mask)) / np.float32(self.landmarks.torso_length)

@@ -5,7 +5,7 @@ import numpy as np
 from vision.avatar.figure import Figure
 from vision.avatar.regions import Region
 from vision.body.shape import SIDES
-from vision.layer import CANVAS, Box
+from vision.layer import Box
 from vision.raster import blur_image, dilate_mask, erode_mask, fill_unknown
 
 # Lengths are in torso lengths.
@@ -21,9 +21,10 @@ MIN_LIGHTNESS = 30.0
 
 def open_finger_gaps(figure: Figure, label_map: np.ndarray) -> np.ndarray:
     result = label_map.copy()
+    image_box = Box(0, 0, label_map.shape[1], label_map.shape[0])
     for side in SIDES:
         box = Box.from_points(figure.landmarks.get_hand_axis(side), HAND_RADIUS * figure.landmarks.torso_length)
-        crop = box.intersect(CANVAS).get_slices(CANVAS)
+        crop = box.intersect(image_box).get_slices(image_box)
         result[crop] = _relabel_skin(figure.lab_image[crop], result[crop])
     return result
 

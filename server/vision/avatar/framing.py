@@ -71,9 +71,9 @@ def _is_same_person(landmarks: Landmarks, reference: Landmarks) -> bool:
 
 def _add_portrait_masks(photo: RgbImage, pose_mask: Mask, landmarks: Landmarks) -> Mask:
     """Average `pose_mask` with the portrait model's masks of several crops, each also mirrored."""
-    bounds = Box.from_mask(pose_mask > 0.5)
-    corners = np.array([[bounds.left, bounds.top], [bounds.right, bounds.bottom]], float)
-    figure = Box.from_points(corners, PORTRAIT_CROP_MARGIN * landmarks.torso_length).intersect(CANVAS)
+    figure = (
+        Box.from_mask(pose_mask > 0.5).expand(round(PORTRAIT_CROP_MARGIN * landmarks.torso_length)).intersect(CANVAS)
+    )
     total, weight = pose_mask.copy(), np.ones_like(pose_mask)
     for crop_range in PORTRAIT_CROP_RANGES:
         top, bottom = (figure.top + round(share * figure.shape[0]) for share in crop_range)

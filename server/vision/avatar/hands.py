@@ -15,10 +15,10 @@ from vision.layer import CANVAS
 from vision.raster import blur_image, dilate_mask, keep_largest_component, smoothstep
 
 # In squared torso lengths. A whole hand covers about 0.035.
-MIN_HAND_AREA = 0.016
-# Share of the finger bones that must lie on skin.
-MIN_FINGER_COVERAGE = 0.55
-FINGER_RADIUS = 0.005
+MIN_HAND_AREA = 0.02
+MIN_FINGER_AREA = 0.003
+# From the wrist, in torso lengths.
+KNUCKLE_DISTANCE = 0.21
 # Positions along the arm.
 WRIST_FADE = (0.95, 1.02)
 WRIST_SMOOTHING_PIXELS = 4.0
@@ -38,14 +38,14 @@ class JoinedHand:
 
 
 def attach_hand(subject: Subject, surface: SkinSurface, side: int) -> JoinedHand:
-    skin = subject.measurement.skin.arms[side]
+    shape, skin = subject.measurement.shape, subject.measurement.skin.arms[side]
     hand = keep_largest_component(skin[surface.box.get_slices(CANVAS)] & (surface.positions > WRIST_FADE[0]))
-    area = (hand & (surface.positions > 1)).sum() / subject.measurement.shape.torso_length**2
-    bones = subject.figure.select_hand(side, FINGER_RADIUS)
-    if area < MIN_HAND_AREA or (bones & skin).sum() < MIN_FINGER_COVERAGE * bones.sum():
+    wrist = shape.arms[side].compute_centres(1)
+    vectors = (surface.box.create_grid()[hand] - wrist) / shape.torso_length
+    finger_area = (np.linalg.norm(vectors, axis=1) > KNUCKLE_DISTANCE).sum() / shape.torso_length**2
+    if len(vectors) < MIN_HAND_AREA * shape.torso_length**2 or finger_area < MIN_FINGER_AREA:
         return _attach_model_hand(subject, surface, side)
-    wrist = subject.measurement.shape.arms[side].compute_centres(1)
-    direction = normalize_vectors(surface.box.create_grid()[hand].mean(axis=0) - wrist)
+    direction = normalize_vectors(vectors.mean(axis=0))
     alpha = _join_outlines(surface, hand, subject.person.crop_to(surface.box).alpha)
     return JoinedHand(alpha, compute_mean_shading(surface), skin, direction, is_photographed=True)
 

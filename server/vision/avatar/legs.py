@@ -48,8 +48,8 @@ def build_foot(subject: Subject, tone: SkinTone, side: int) -> Layer:
     region = subject.measurement.feet[side]
     if not region.mask.any():
         return _draw_plain_shoe(region.foot, tone)
-    layer = extract_part(subject.person, region.mask)
-    if region.is_skin_coloured_boot:
+    layer = extract_part(subject.person, region.mask, dilate_mask(region.mask, 2) & subject.figure.silhouette)
+    if not region.has_bare_ankle:
         return layer
     positions, _ = subject.measurement.shape.legs[side].locate_points(layer.box.create_grid())
     shoe = dilate_mask(subject.label_map[layer.box.get_slices(CANVAS)] == Region.SHOES, 1)

@@ -18,7 +18,7 @@ CLOTH_EASE = 0.012
 # Measured widths outside these multiples of the expected width belong to something else.
 BARE_WIDTH_RANGE = (0.62, 1.7)
 MAX_CLOTHED_WIDTH = 1.9
-CLOTHED_GIRTH_RANGE = (0.85, 1.15)
+CLOTHED_GIRTH_RANGE = (0.85, 1.2)
 MIN_SAMPLE_COUNT = 5
 # Least-squares weights, relative to that of a bare cross-section.
 CLOTHED_WEIGHT = 0.3
@@ -108,7 +108,7 @@ def _measure_sections(limb: Limb, skin: np.ndarray, silhouette: np.ndarray, tors
     reach = round(SEARCH_RADIUS * torso_length)
     grid = limb.compute_points(LIMB_POSITIONS[:, None], np.arange(-reach, reach + 1))
     bare, clothed = (
-        find_central_runs(sample_image(mask.astype(np.float32), grid) > 0.5, MAX_CENTRE_ERROR * torso_length)
+        find_central_runs(sample_image(mask.view(np.uint8), grid) > 0, MAX_CENTRE_ERROR * torso_length)
         for mask in (skin, silhouette)
     )
     width_ratios = np.diff(bare)[:, 0] / (2 * limb.radii)

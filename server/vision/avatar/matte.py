@@ -3,7 +3,7 @@
 import numpy as np
 
 from vision.arrays import FloatArray, Mask, RgbImage
-from vision.layer import CANVAS, Layer
+from vision.layer import CANVAS, Box, Layer
 from vision.raster import blur_image, compute_inner_distance, compute_signed_distance, fill_unknown, smoothstep
 
 # Distances are in pixels.
@@ -21,8 +21,11 @@ COLOUR_NOISE = 0.04
 
 def cut_out_person(photo: RgbImage, silhouette: np.ndarray) -> Layer:
     """Return the person on the whole canvas."""
-    purity = smoothstep(*MIXED_EDGE_RANGE, compute_inner_distance(silhouette))
-    return Layer.from_colour(fill_unknown(photo.astype(np.float32) / 255, purity), soften_outline(silhouette), CANVAS)
+    box = Box.from_mask(silhouette)
+    crop = box.get_slices(CANVAS)
+    purity = smoothstep(*MIXED_EDGE_RANGE, compute_inner_distance(silhouette)[crop])
+    colour = fill_unknown(photo[crop].astype(np.float32) / 255, purity)
+    return Layer.from_colour(colour, soften_outline(silhouette)[crop], box).crop_to(CANVAS)
 
 
 def soften_outline(mask: np.ndarray) -> Mask:

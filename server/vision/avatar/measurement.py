@@ -12,15 +12,16 @@ from vision.avatar.landmarks import LEG_JOINTS, Joint
 from vision.avatar.limb_fitting import ARM_TEMPLATE, LEG_TEMPLATE, fit_limb
 from vision.avatar.ownership import SkinMasks, divide_skin
 from vision.avatar.shoulders import Neck, locate_shoulder_joint, measure_neck, trace_shoulder_line
-from vision.avatar.sleeves import find_sleeve
+from vision.avatar.sleeves import find_sleeve, measure_sleeve_ease
 from vision.avatar.torso_outline import WAIST_LEVEL, estimate_torso_edges
 from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, BodyShape, Limb
 from vision.geometry import compute_distance, interpolate_points, normalize_vectors
 from vision.layer import CANVAS_HEIGHT
+from vision.raster import smoothstep
 
 # Lengths are in torso lengths.
 AVERAGE_SHOULDER_SPAN = 0.67
-NOTCH_BELOW_NECK_BASE = 0.1
+NOTCH_BELOW_NECK_BASE = 0.085
 HAND_REACH = 0.3
 CUFF_BAND = 0.05
 # A cuff further up the forearm than this leaves the wrist bare.
@@ -43,7 +44,7 @@ def measure_body(figure: Figure, label_map: np.ndarray) -> Measurement:
     landmarks, torso_length = figure.landmarks, figure.landmarks.torso_length
     skin = divide_skin(figure, label_map)
     feet = tuple(find_foot(figure, label_map, side) for side in SIDES)
-    skin = replace(skin, legs=tuple(skin.legs[side] & (not feet[side].is_skin_coloured_boot) for side in SIDES))
+    skin = replace(skin, legs=tuple(skin.legs[side] & feet[side].has_bare_ankle for side in SIDES))
     neck = measure_neck(label_map, landmarks)
     arms = tuple(_fit_arm(figure, label_map, skin.arms[side], side) for side in SIDES)
     sleeves = tuple(find_sleeve(label_map, arm, torso_length) for arm in arms)
@@ -53,8 +54,8 @@ def measure_body(figure: Figure, label_map: np.ndarray) -> Measurement:
             for side, arm in enumerate(arms)
         ]
     )
-    girth = float(np.median([arm.radii / ARM_TEMPLATE.radii for arm in arms])) / _estimate_arm_scale(figure)
-    rows, edges = estimate_torso_edges(figure, label_map, np.any([*sleeves, *skin.arms], axis=0), girth)
+    ease = min(measure_sleeve_ease(sleeve, arm) for sleeve, arm in zip(sleeves, arms, strict=True))
+    rows, edges = estimate_torso_edges(figure, label_map, np.any([*sleeves, *skin.arms], axis=0), ease)
     hip_edges = interpolate_points(landmarks.get_centre(Joint.HIP)[1], rows, edges)
     legs = tuple(_fit_leg(figure, skin.legs[side], hip_edges, feet[side].ankle, side) for side in SIDES)
     shape = BodyShape(
@@ -123,7 +124,12 @@ def _extend_edges(rows: np.ndarray, edges: FloatArray, shoulder_tips: Points, le
     columns = []
     for side, leg in enumerate(legs):
         leg_edge = leg.compute_points(LIMB_POSITIONS, OUTWARD_SIGNS[side] * leg.radii)
+        # A thigh that steps outwards carries the outline of the hip with it.
+        overhang = OUTWARD_SIGNS[side] * (np.interp(rows, leg_edge[:, 1], leg_edge[:, 0]) - edges[:, side])
+        flank_x = edges[:, side] + OUTWARD_SIGNS[side] * np.maximum(overhang, 0) * smoothstep(
+            rows[-1] - leg.radii[0], rows[-1], rows
+        )
         leg_edge = leg_edge[leg_edge[:, 1] > rows[-1] + leg.radii[0]]
-        outline = np.vstack([shoulder_tips[side], np.column_stack([edges[:, side], rows]), leg_edge])
+        outline = np.vstack([shoulder_tips[side], np.column_stack([flank_x, rows]), leg_edge])
         columns.append(np.interp(np.arange(CANVAS_HEIGHT), np.maximum.accumulate(outline[:, 1]), outline[:, 0]))
     return np.sort(gaussian_filter1d(np.column_stack(columns), 2, axis=0), axis=1)

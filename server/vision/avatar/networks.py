@@ -1,6 +1,7 @@
 """MediaPipe's models, with their results in pixels. Each loads once per process."""
 
 import threading
+import warnings
 from dataclasses import dataclass
 from functools import cache
 from typing import Any
@@ -51,7 +52,9 @@ def segment_portrait(image: RgbImage) -> Mask:
 
 
 def _run_graph(graph: Any, image: RgbImage) -> Any:
-    with _graph_lock:
+    with _graph_lock, warnings.catch_warnings():
+        # MediaPipe calls a deprecated protobuf method.
+        warnings.filterwarnings("ignore", message="SymbolDatabase.GetPrototype")
         return graph.process(np.ascontiguousarray(image))
 
 

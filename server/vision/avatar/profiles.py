@@ -10,14 +10,12 @@ def find_central_runs(mask: np.ndarray, max_gap: float) -> FloatArray:
 
     A row with no true pixel within `max_gap` of the middle gives NaN.
     """
-    middle = mask.shape[1] // 2
-    edges = np.full((len(mask), 2), np.nan)
-    for index, row in enumerate(mask):
-        runs = np.flatnonzero(np.diff(row, prepend=False, append=False)).reshape(-1, 2) - middle - 0.5
-        gaps = np.maximum(runs[:, 0], -runs[:, 1])
-        if len(runs) and gaps.min() <= max_gap:
-            edges[index] = runs[gaps.argmin()]
-    return edges
+    offsets = np.arange(mask.shape[1]) - mask.shape[1] // 2
+    distances = np.where(mask, np.abs(offsets), np.inf)
+    nearest = offsets[distances.argmin(axis=1), None]
+    left = np.where(~mask & (offsets < nearest), offsets, offsets[0] - 1).max(axis=1) + 0.5
+    right = np.where(~mask & (offsets > nearest), offsets, offsets[-1] + 1).min(axis=1) - 0.5
+    return np.where(distances.min(axis=1, keepdims=True) <= max_gap, np.column_stack([left, right]), np.nan)
 
 
 def fit_smooth_curve(values: FloatArray, weights: FloatArray, stiffness: float) -> FloatArray:

@@ -1,145 +1,124 @@
-"""Chooses sample pixels of each region from the landmarks, and finds where the upper garment ends."""
+"""Chooses sample pixels of each region, from which parsing learns that region's colours."""
 
 from dataclasses import dataclass
 
 import numpy as np
-from scipy.ndimage import gaussian_filter1d
 
 from vision.avatar.figure import Figure
+from vision.avatar.hem import find_hem_level
 from vision.avatar.landmarks import LEG_JOINTS, Joint
 from vision.avatar.regions import Region
-from vision.avatar.skin_samples import (
-    FINGER_RADIUS,
-    MAX_SKIN_DISTANCE,
-    compute_skin_distance,
-    compute_skin_log_odds,
-    find_limb_skin,
-    select_face_skin,
-)
+from vision.avatar.skin_samples import SkinSamples, find_skin_samples, select_skin_coloured
+from vision.avatar.torso_outline import WAIST_LEVEL
 from vision.body.shape import SIDES
 from vision.geometry import interpolate_points
-from vision.raster import erode_mask, keep_seeded_components
+from vision.raster import erode_mask, keep_seeded_components, open_mask
 
 # Lengths and levels are in torso lengths.
 CHEST_LEVELS = (0.2, 0.48)
 PELVIS_LEVELS = (0.95, 1.2)
-THIGH_LEVELS = (1.28, 1.6)
-HEM_LEVELS = (0.48, 1.4)
-WAIST_LEVEL = 0.66
 SPINE_RADIUS = 0.22
 LIMB_RADIUS = 0.045
+ARM_CLEARANCE = 0.06
+SKIN_CLEARANCE = 0.1
 HEM_MARGIN = 0.08
-# Difference in log odds for the upper garment between both sides of the hem, below which there is no hem.
-MIN_HEM_CONTRAST = 2.2
-HEM_EDGE_WEIGHT = 3.0
+TOE_RADIUS = 0.07
+HAIR_REACH = 0.25
+HAIRLINE_MARGIN = 0.02
+EAR_WIDTH = 0.04
+# Smaller patches of skin colour are part of a print.
+MIN_SKIN_RADIUS_PIXELS = 5
+# A sample is suspect if another region explains its colour this many times better.
+SUSPECT_ODDS = 2.0
+MIN_KEPT_SHARE = 0.6
+# Toes with a higher likelihood under the skin's colours are bare.
+MAX_SHOE_SKIN_LIKELIHOOD = 1e-3
 
 
 @dataclass(frozen=True)
 class Seeds:
     samples: dict[Region, np.ndarray]
-    limb_skin: np.ndarray
-    hand_skin: np.ndarray
+    skin: SkinSamples
     hem_level: float
     is_one_piece: bool
 
 
 def find_seeds(figure: Figure) -> Seeds:
-    landmarks = figure.landmarks
-    face_skin = select_face_skin(figure)
-    could_be_skin = compute_skin_distance(figure, face_skin) < MAX_SKIN_DISTANCE
-    hands = figure.select_hand(0, FINGER_RADIUS) | figure.select_hand(1, FINGER_RADIUS)
-    arms = figure.select_stroke(landmarks.get_arm(0), LIMB_RADIUS) | figure.select_stroke(
-        landmarks.get_arm(1), LIMB_RADIUS
-    )
-    trunk = figure.select_spine(SPINE_RADIUS) & (figure.compute_distance_to(hands | arms) > 0.06)
-    hair = _select_hair(figure, could_be_skin)
-    hair_likelihood = figure.colours.compute_likelihood(hair)
+    is_skin_coloured = select_skin_coloured(figure)
+    skin_patches = open_mask(is_skin_coloured, MIN_SKIN_RADIUS_PIXELS)
+    hair = _exclude_minority(_select_crown(figure), is_skin_coloured)
+    arms, legs = _select_arm_cores(figure), _select_leg_cores(figure)
+    trunk = figure.select_spine(SPINE_RADIUS) & (figure.compute_distance_to(arms | figure.finger_bones) > ARM_CLEARANCE)
+    chest = _exclude_minority(trunk & figure.select_levels(*CHEST_LEVELS), skin_patches)
+    chest = _exclude_colours(figure, chest, hair)
+    pelvis = _exclude_minority(trunk & figure.select_levels(*PELVIS_LEVELS), skin_patches)
+    skin = find_skin_samples(figure, chest | pelvis, hair)
 
-    chest = _exclude_minority(trunk & figure.select_levels(*CHEST_LEVELS), could_be_skin)
-    chest = _exclude_minority(chest, hair_likelihood > 2 * figure.colours.compute_likelihood(chest))
-    pelvis = _exclude_minority(trunk & figure.select_levels(*PELVIS_LEVELS), could_be_skin)
-    cloth_likelihood = figure.colours.compute_likelihood(chest | pelvis)
-    skin_log_odds = compute_skin_log_odds(figure, face_skin, cloth_likelihood)
-    hand_skin = hands & (skin_log_odds > 0)
-    skin = face_skin | hand_skin | _select_neck_skin(figure, skin_log_odds, face_skin, hair_likelihood)
-    limb_skin = find_limb_skin(figure, compute_skin_log_odds(figure, skin, cloth_likelihood))
-    is_clear_of_skin = figure.compute_distance_to(limb_skin | hands) > 0.1
-
-    legs = np.zeros_like(trunk)
-    for side in SIDES:
-        bones = interpolate_points([0, 1, 1.7], range(3), landmarks.get_chain(LEG_JOINTS, side))
-        legs |= figure.select_stroke(bones, LIMB_RADIUS)
-    cloth = (trunk & (figure.levels < PELVIS_LEVELS[1]) | legs) & is_clear_of_skin
-    hem_level = _find_hem(figure, chest, cloth)
-    split_level = hem_level or WAIST_LEVEL
-    belly = _exclude_minority(
-        cloth & figure.select_levels(CHEST_LEVELS[1], split_level - HEM_MARGIN) | chest, could_be_skin
+    is_clothed = figure.compute_distance_to(skin.limbs | figure.finger_bones) > SKIN_CLEARANCE
+    cloth = (trunk & (figure.levels < PELVIS_LEVELS[1]) | legs) & is_clothed
+    found_level = find_hem_level(figure, chest, cloth)
+    hem_level = WAIST_LEVEL if found_level is None else found_level
+    bodice = _exclude_minority(
+        chest | cloth & figure.select_levels(CHEST_LEVELS[1], hem_level - HEM_MARGIN), skin_patches
     )
-    sleeves = _exclude_minority(arms & is_clear_of_skin, hair_likelihood > 2 * cloth_likelihood)
-    skin_likelihood = figure.colours.compute_likelihood(skin | limb_skin)
-    upper_likelihood = figure.colours.compute_likelihood(belly | sleeves)
-    is_hair_coloured = figure.silhouette & (hair_likelihood > 3 * np.maximum(upper_likelihood, skin_likelihood))
-    long_hair = keep_seeded_components(erode_mask(is_hair_coloured & (figure.levels < WAIST_LEVEL / 2), 1), hair)
+    upper = bodice | _exclude_minority(arms & is_clothed | bodice, skin_patches)
+    lower = cloth & (figure.levels > hem_level + HEM_MARGIN)
+    upper = _exclude_colours(figure, upper, hair, skin.pixels, lower)
     samples = {
-        Region.HAIR: hair | long_hair,
-        Region.SKIN: skin | limb_skin,
-        Region.UPPER: _exclude_minority(
-            belly | sleeves, np.maximum(hair_likelihood, skin_likelihood) > 2 * upper_likelihood
-        ),
-        Region.LOWER: _exclude_minority(cloth & (figure.levels > split_level + HEM_MARGIN), skin_log_odds > 0),
-        Region.SHOES: _select_toes(figure) & (skin_likelihood < 1e-3),
+        Region.HAIR: _follow_long_hair(figure, hair, upper, skin.pixels),
+        Region.SKIN: skin.pixels,
+        Region.UPPER: upper,
+        Region.LOWER: _exclude_colours(figure, lower, skin.pixels, upper),
+        Region.SHOES: _select_toes(figure)
+        & (figure.colours.compute_likelihood(skin.pixels) < MAX_SHOE_SKIN_LIKELIHOOD),
     }
-    return Seeds(samples, limb_skin, hand_skin, split_level, is_one_piece=hem_level is None)
+    return Seeds(samples, skin, hem_level, is_one_piece=found_level is None)
 
 
 def _exclude_minority(samples: np.ndarray, is_suspect: np.ndarray) -> np.ndarray:
-    """Drop the suspect pixels, unless they are most of `samples`: a beige shirt is still a shirt."""
+    """Drop the suspect pixels, unless they are a large part of `samples`: a beige shirt is still a shirt."""
     remaining = samples & ~is_suspect
-    return remaining if remaining.sum() > 0.6 * samples.sum() else samples
+    return remaining if remaining.sum() > MIN_KEPT_SHARE * samples.sum() else samples
 
 
-def _select_hair(figure: Figure, could_be_skin: np.ndarray) -> np.ndarray:
+def _exclude_colours(figure: Figure, samples: np.ndarray, *other_samples: np.ndarray) -> np.ndarray:
+    rival_likelihood = np.maximum.reduce([figure.colours.compute_likelihood(other) for other in other_samples])
+    is_suspect = rival_likelihood > SUSPECT_ODDS * figure.colours.compute_likelihood(samples)
+    return _exclude_minority(samples, open_mask(is_suspect, 2))
+
+
+def _select_crown(figure: Figure) -> np.ndarray:
     eye_level = figure.convert_to_level(figure.landmarks.get_centre(Joint.EYE)[1])
     mouth_level = figure.convert_to_level(figure.landmarks.get_centre(Joint.MOUTH)[1])
     face_distance = figure.compute_distance_to(figure.face)
-    crown = (figure.levels < eye_level) & (face_distance > 0.02)
-    beside_ears = (figure.levels < mouth_level) & (face_distance > 0.04)
-    return _exclude_minority(figure.silhouette & (crown | beside_ears) & (face_distance < 0.25), could_be_skin)
+    above_eyes = (figure.levels < eye_level) & (face_distance > HAIRLINE_MARGIN)
+    beside_ears = (figure.levels < mouth_level) & (face_distance > EAR_WIDTH)
+    return figure.silhouette & (above_eyes | beside_ears) & (face_distance < HAIR_REACH)
 
 
-def _select_neck_skin(
-    figure: Figure, skin_log_odds: np.ndarray, face_skin: np.ndarray, hair_likelihood: np.ndarray
-) -> np.ndarray:
-    """Return the throat, unless it has the colour of what covers the head, as under a headscarf."""
-    chin, shoulders = figure.landmarks.chin, figure.landmarks.get_centre(Joint.SHOULDER)
-    throat = figure.select_stroke(np.array([chin, (chin + shoulders) / 2]), 0.05) & ~figure.face & (skin_log_odds > 0)
-    is_scarf = hair_likelihood > 3 * figure.colours.compute_likelihood(face_skin) + 1e-3
-    return throat & ((throat & is_scarf).sum() < 0.6 * throat.sum())
+def _follow_long_hair(figure: Figure, hair: np.ndarray, upper: np.ndarray, skin: np.ndarray) -> np.ndarray:
+    rival_likelihood = np.maximum(figure.colours.compute_likelihood(upper), figure.colours.compute_likelihood(skin))
+    is_hair_coloured = figure.colours.compute_likelihood(hair) > SUSPECT_ODDS * rival_likelihood + 3e-4
+    return hair | keep_seeded_components(
+        erode_mask(is_hair_coloured & figure.select_levels(-1, CHEST_LEVELS[1]), 1), hair
+    )
+
+
+def _select_arm_cores(figure: Figure) -> np.ndarray:
+    left, right = (figure.select_stroke(figure.landmarks.get_arm(side), LIMB_RADIUS) for side in SIDES)
+    return left | right
+
+
+def _select_leg_cores(figure: Figure) -> np.ndarray:
+    """The cores end above the ankles, where boots begin."""
+    chains = (interpolate_points([0, 1, 1.7], range(3), figure.landmarks.get_chain(LEG_JOINTS, side)) for side in SIDES)
+    left, right = (figure.select_stroke(chain, LIMB_RADIUS) for chain in chains)
+    return left | right
 
 
 def _select_toes(figure: Figure) -> np.ndarray:
     toes = np.zeros_like(figure.silhouette)
     for side in SIDES:
         instep = interpolate_points([0.5, 1], [0, 1], figure.landmarks.get_chain((Joint.ANKLE, Joint.TOE), side))
-        toes |= figure.select_stroke(instep, 0.07) & (figure.levels > figure.convert_to_level(instep[0, 1]))
+        toes |= figure.select_stroke(instep, TOE_RADIUS) & (figure.levels > figure.convert_to_level(instep[0, 1]))
     return toes
-
-
-def _find_hem(figure: Figure, chest: np.ndarray, cloth: np.ndarray) -> float | None:
-    """Return the level at which the chest's colours give way to the thighs', or None if they are alike."""
-    # Short shorts end above THIGH_LEVELS.
-    last_level = min(figure.levels[cloth.any(axis=1)].max(initial=0), THIGH_LEVELS[1])
-    thighs = cloth & figure.select_levels(min(THIGH_LEVELS[0], last_level - HEM_MARGIN), last_level)
-    # The offset gives colours that neither garment has, such as a belt's, to the lower garment.
-    odds = figure.colours.compute_likelihood(chest) / (figure.colours.compute_likelihood(thighs) + 2e-5)
-    row_sizes = np.maximum(cloth.sum(axis=1), 1)
-    row_log_odds = (np.clip(np.log(odds), -3, 3) * cloth).sum(axis=1) / row_sizes
-    lightness_steps = np.gradient(figure.lab_image[..., 0], axis=0)
-    edge_strength = np.abs(gaussian_filter1d((lightness_steps * cloth).sum(axis=1) / row_sizes, 1))
-
-    levels = figure.levels[:, 0]
-    rows = np.flatnonzero((levels > HEM_LEVELS[0]) & (levels < HEM_LEVELS[1]))
-    hem_row = rows[np.argmax(np.cumsum(row_log_odds[rows]) + HEM_EDGE_WEIGHT * np.minimum(edge_strength[rows], 4))]
-    reach = round(0.15 * figure.landmarks.torso_length)
-    contrast = row_log_odds[hem_row - reach : hem_row].mean() - row_log_odds[hem_row : hem_row + reach].mean()
-    return float(levels[hem_row]) if contrast >= MIN_HEM_CONTRAST else None

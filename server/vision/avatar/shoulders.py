@@ -84,8 +84,7 @@ def trace_shoulder_line(
     # A collar or a hood raises the outline, but the neck's base is never far above the chin.
     slope = np.clip((tip[1] - neck.centre[1]) / run, SHOULDER_SLOPE_RANGE[0], slope)
     shares = np.linspace(1, 0, SHOULDER_LINE_POINT_COUNT)
-    # The trapezius steepens towards the neck.
-    return tip - np.column_stack([sign * run * shares, slope * run * (shares + 0.2 * shares**4)])
+    return tip - run * np.outer(shares, [sign, slope])
 
 
 def _measure_to_outline(label_map: np.ndarray, start: Points, direction: Points, torso_length: float) -> float:

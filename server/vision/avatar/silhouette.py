@@ -50,7 +50,8 @@ def find_silhouette(lab_image: FloatArray, coarse_mask: Mask, landmarks: Landmar
     log_odds += HISTOGRAM_WEIGHT * _compare_strip_histograms(lab_image, person_samples, nearby_backdrop)
     log_odds += _compare_with_backdrop(lab_image, person_samples, backdrop_samples, torso_length)
 
-    core = _draw_core(landmarks, depth.shape) & (coarse_mask > 0.6)
+    face = fill_polygon(landmarks.face_outline, depth.shape) > 0.5
+    core = face | _draw_core(landmarks, depth.shape) & (coarse_mask > 0.6)
     is_person = (depth > INNER_BAND_WIDTH) & (log_odds > 3) | core
     is_free = ~is_person & (depth > -OUTER_BAND_WIDTH) & (np.abs(log_odds) < 8)
     priors = np.where(is_person, 1, expit(log_odds) * (depth > -OUTER_BAND_WIDTH))[..., None]
@@ -61,10 +62,10 @@ def find_silhouette(lab_image: FloatArray, coarse_mask: Mask, landmarks: Landmar
 
 
 def _draw_core(landmarks: Landmarks, shape: tuple[int, ...]) -> np.ndarray:
-    """Return the face, the torso and the bones of the legs."""
+    """Return the torso and the bones of the legs."""
     torso_centre = landmarks.torso_corners.mean(axis=0)
     torso = fill_polygon(torso_centre + 0.7 * (landmarks.torso_corners - torso_centre), shape)
-    core = torso + fill_polygon(landmarks.face_outline, shape) > 0.5
+    core = torso > 0.5
     for side in SIDES:
         bones = np.vstack([landmarks.get_chain(LEG_JOINTS, side), landmarks.get_chain(FOOT_JOINTS, side).mean(axis=0)])
         core |= draw_stroke(bones, BONE_RADIUS * landmarks.torso_length, shape)

@@ -1,5 +1,7 @@
 """Finds pixels that are certainly skin, starting from the colours of the person's own face."""
 
+from dataclasses import dataclass
+
 import numpy as np
 
 from vision.arrays import FloatArray, Mask, Points
@@ -11,34 +13,29 @@ from vision.raster import blur_image, erode_mask, sample_image
 
 # Lengths are in torso lengths.
 FACE_MARGIN = 0.025
-FINGER_RADIUS = 0.01
+THROAT_RADIUS = 0.05
 LIMB_CORE_RADIUS = 0.028
 # Chroma is divided by lightness plus this offset, which makes it nearly independent of shading.
 LIGHTNESS_OFFSET = 16.0
 # How far body skin strays from the face: in CIELAB lightness, in relative chroma, and across the hue.
-SKIN_SIGMAS = np.array([22.0, 0.1, 0.05], np.float32)
+SKIN_SIGMAS = (22.0, 0.1, 0.05)
 # Distance from the face's colour, in SKIN_SIGMAS, up to which a pixel could be skin.
 MAX_SKIN_DISTANCE = 2.6
-# The density of `ColourIndex` that corresponds to the centre of the skin distribution.
+# Densities on the scale of `ColourIndex.compute_likelihood`.
 PEAK_SKIN_LIKELIHOOD = 4e-3
 UNKNOWN_COLOUR_LIKELIHOOD = 3e-5
+MIN_SCARF_LIKELIHOOD = 1e-3
+SCARF_ODDS = 3.0
+MIN_SCARF_SHARE = 0.6
 MAX_LOG_ODDS = 3.0
 LIMB_STEP_COUNT = 100
 
 
-def compute_skin_distance(figure: Figure, samples: np.ndarray) -> Mask:
-    """Return each pixel's distance from the median colour of `samples`, in SKIN_SIGMAS."""
-    lightness = figure.lab_image[..., 0]
-    chroma = figure.lab_image[..., 1:] / (lightness[..., None] + LIGHTNESS_OFFSET)
-    skin_chroma = np.median(chroma[samples], axis=0)
-    hue = np.arctan2(skin_chroma[1], skin_chroma[0])
-    red_offset, yellow_offset = chroma[..., 0] - skin_chroma[0], chroma[..., 1] - skin_chroma[1]
-    offsets = (
-        lightness - np.median(lightness[samples]),
-        red_offset * np.cos(hue) + yellow_offset * np.sin(hue),
-        yellow_offset * np.cos(hue) - red_offset * np.sin(hue),
-    )
-    return np.sqrt(sum(np.square(offset / sigma) for offset, sigma in zip(offsets, SKIN_SIGMAS, strict=True)))
+@dataclass(frozen=True)
+class SkinSamples:
+    pixels: np.ndarray  # face, throat, hands and limbs
+    hands: np.ndarray
+    limbs: np.ndarray
 
 
 def select_face_skin(figure: Figure) -> np.ndarray:
@@ -46,35 +43,76 @@ def select_face_skin(figure: Figure) -> np.ndarray:
     mouth_level = figure.convert_to_level(figure.landmarks.get_centre(Joint.MOUTH)[1])
     inner_face = erode_mask(figure.face, FACE_MARGIN * figure.landmarks.torso_length)
     upper_face = inner_face & (figure.levels < mouth_level - FACE_MARGIN)
+    if not upper_face.any():
+        return figure.face
     lightness = figure.lab_image[..., 0]
     return upper_face & (lightness >= np.percentile(lightness[upper_face], 25))
 
 
-def find_limb_skin(figure: Figure, skin_log_odds: FloatArray) -> np.ndarray:
-    """Return the cores of the bare stretches of the arms and legs."""
-    smoothed = blur_image(np.clip(skin_log_odds, -MAX_LOG_ODDS, MAX_LOG_ODDS) * figure.silhouette, 2)
+def select_skin_coloured(figure: Figure) -> np.ndarray:
+    return _compute_squared_distance(figure, select_face_skin(figure)) < MAX_SKIN_DISTANCE**2
+
+
+def find_skin_samples(figure: Figure, cloth: np.ndarray, hair: np.ndarray) -> SkinSamples:
+    """`cloth` and `hair` are samples of what is not skin."""
+    face = select_face_skin(figure)
+    cloth_likelihood = figure.colours.compute_likelihood(cloth)
+    is_like_face = _compute_log_odds(figure, face, cloth_likelihood) > 0
+    hands = figure.finger_bones & is_like_face
+    known_skin = face | hands | _select_throat(figure, is_like_face, face, hair)
+    limbs = _select_bare_limbs(figure, _compute_log_odds(figure, known_skin, cloth_likelihood))
+    return SkinSamples(known_skin | limbs, hands, limbs)
+
+
+def _compute_squared_distance(figure: Figure, samples: np.ndarray) -> Mask:
+    """Return each pixel's squared distance from the median colour of `samples`, in SKIN_SIGMAS."""
+    lightness = figure.lab_image[..., 0]
+    redness, yellowness = (figure.lab_image[..., axis] / (lightness + LIGHTNESS_OFFSET) for axis in (1, 2))
+    hue = np.arctan2(np.median(yellowness[samples]), np.median(redness[samples]))
+    features = (
+        lightness,
+        redness * np.cos(hue) + yellowness * np.sin(hue),
+        yellowness * np.cos(hue) - redness * np.sin(hue),
+    )
+    squared_distance = np.zeros(lightness.shape, np.float32)
+    for feature, sigma in zip(features, SKIN_SIGMAS, strict=True):
+        squared_distance += np.square((feature - np.median(feature[samples])) / sigma)
+    return squared_distance
+
+
+def _compute_log_odds(figure: Figure, skin: np.ndarray, cloth_likelihood: FloatArray) -> FloatArray:
+    """A broad Gaussian around the samples covers body skin in other light than theirs."""
+    broad_likelihood = PEAK_SKIN_LIKELIHOOD * np.exp(-np.minimum(_compute_squared_distance(figure, skin), 50) / 2)
+    likelihood = (broad_likelihood + figure.colours.compute_likelihood(skin)) / 2
+    return np.log(likelihood / (cloth_likelihood + UNKNOWN_COLOUR_LIKELIHOOD))
+
+
+def _select_throat(figure: Figure, is_like_face: np.ndarray, face: np.ndarray, hair: np.ndarray) -> np.ndarray:
+    """Return the throat, unless it has the colour of what covers the head, as under a beige headscarf."""
+    chin, shoulders = figure.landmarks.chin, figure.landmarks.get_centre(Joint.SHOULDER)
+    throat = figure.select_stroke(np.array([chin, (chin + shoulders) / 2]), THROAT_RADIUS) & ~figure.face & is_like_face
+    scarf_threshold = SCARF_ODDS * figure.colours.compute_likelihood(face) + MIN_SCARF_LIKELIHOOD
+    scarf = throat & (figure.colours.compute_likelihood(hair) > scarf_threshold)
+    return throat if scarf.sum() < MIN_SCARF_SHARE * throat.sum() else np.zeros_like(throat)
+
+
+def _select_bare_limbs(figure: Figure, log_odds: FloatArray) -> np.ndarray:
+    smoothed = blur_image(np.clip(log_odds, -MAX_LOG_ODDS, MAX_LOG_ODDS) * figure.silhouette, 2)
     samples = np.zeros_like(figure.silhouette)
     for side in SIDES:
         leg = figure.landmarks.get_chain(LEG_JOINTS, side)
-        leg[2] += (figure.landmarks.get_pair(Joint.TOE)[side] - leg[2]) * (0, 0.3)
+        # Trousers often end at the ankle, above a bare instep.
+        leg[2, 1] += (figure.landmarks.get_pair(Joint.TOE)[side, 1] - leg[2, 1]) / 3
         for joints in (figure.landmarks.get_arm(side), leg):
             bare_points = _find_bare_stretch(joints, smoothed)
             if len(bare_points):
                 samples |= figure.select_stroke(bare_points, LIMB_CORE_RADIUS)
-    return samples & (skin_log_odds > -1)
+    return samples & (log_odds > -1)
 
 
-def compute_skin_log_odds(figure: Figure, skin_samples: np.ndarray, cloth_likelihood: FloatArray) -> FloatArray:
-    distance = compute_skin_distance(figure, skin_samples)
-    likelihood = PEAK_SKIN_LIKELIHOOD * np.exp(-np.square(distance) / 2) + figure.colours.compute_likelihood(
-        skin_samples
-    )
-    return np.log(likelihood / 2 / (cloth_likelihood + UNKNOWN_COLOUR_LIKELIHOOD))
-
-
-def _find_bare_stretch(joints: Points, skin_log_odds: FloatArray) -> Points:
+def _find_bare_stretch(joints: Points, log_odds: FloatArray) -> Points:
     """Return the run of points along `joints` with the highest total log odds; empty if none is positive."""
     points = interpolate_points(np.linspace(0, 2, LIMB_STEP_COUNT), range(3), joints)
-    totals = np.concatenate([[0], np.cumsum(sample_image(skin_log_odds, points[None])[0])])
+    totals = np.concatenate([[0], np.cumsum(sample_image(log_odds, points[None])[0])])
     end = int(np.argmax(totals - np.minimum.accumulate(totals)))
     return points[int(np.argmin(totals[: end + 1])) : end]

@@ -23,7 +23,7 @@ TINT_SIGMA = 0.012
 MAX_TINT_LUMINANCE = 0.3
 MAX_TINT_CHROMA = 0.1
 # Standard deviation in log luminance and blur sigma in pixels of each octave of skin texture.
-GRAIN_OCTAVES = ((0.011, 0.6), (0.006, 2.0))
+GRAIN_OCTAVES = ((0.009, 0.6), (0.005, 1.8), (0.005, 6.0))
 TEXTURE_MAP_STEP_PIXELS = 3
 
 

@@ -2,6 +2,8 @@
 
 from collections.abc import Sequence
 from dataclasses import dataclass
+from functools import partial
+from typing import NamedTuple
 
 import numpy as np
 
@@ -18,12 +20,16 @@ LUMINANCE_WEIGHTS = np.array([0.3, 0.59, 0.11], np.float32)
 AVERAGE_SHADING_RESPONSE = np.array([0.8, 1.06, 1.24], np.float32)
 MAX_RESPONSE_DEVIATION = 0.15
 MAX_SIDE_LIGHT = 0.2
-CONTRAST_RANGE = (0.6, 1.6)
-CONTRAST_PRIOR_WEIGHT = 20.0
+CONTRAST_RANGE = (0.75, 1.6)
+# Contrast expected at these luminances when no bare arm shows it: highlights stand out more on dark skin.
+CONTRAST_LUMINANCES = (0.35, 0.8)
+EXPECTED_CONTRASTS = (1.5, 0.95)
+CONTRAST_PRIOR_WEIGHT = 40.0
 # The face catches more light than the limbs, in log luminance.
 FACE_HIGHLIGHT = 0.06
-# Face and hands are redder than the rest of the skin, in log colour.
-FLUSH = np.array([0.035, -0.01, 0.0], np.float32)
+# Cheeks and knuckles are redder than the rest of the skin. On a limb, log(red / green) is rarely more
+# than this share of log(red / blue).
+MAX_LIMB_REDNESS = 0.6
 SAMPLE_MARGIN_PIXELS = 2.5
 
 
@@ -41,6 +47,13 @@ class SkinTone:
         return (self.log_colour + lit * self.shading_response).astype(np.float32)
 
 
+class _SkinPixels(NamedTuple):
+    log_colours: FloatArray  # (n, 3)
+    shading: FloatArray
+    facing: FloatArray
+    is_arm: np.ndarray
+
+
 def convert_to_log(colour: FloatArray) -> FloatArray:
     return np.log(np.maximum(colour, 0) + LOG_OFFSET)
 
@@ -56,27 +69,48 @@ def compute_mean_shading(surface: SkinSurface) -> FloatArray:
 def measure_skin_tone(
     person: Layer, face_skin: np.ndarray, surfaces: Sequence[SkinSurface], skin_masks: Sequence[np.ndarray]
 ) -> SkinTone:
-    face_columns = np.nonzero(face_skin)[1]
-    colours = [convert_to_log(person.pixels[face_skin, :3]) - FLUSH]
-    shadings = [np.full(len(face_columns), FACE_HIGHLIGHT)]
-    facings = [(face_columns - face_columns.mean()) / (2.5 * face_columns.std() + 1)]
-    for surface, skin in zip(surfaces, skin_masks, strict=True):
-        crop = surface.box.get_slices(CANVAS)
-        samples = erode_mask(skin[crop], SAMPLE_MARGIN_PIXELS) & (surface.alpha > 0.5)
-        is_hand = (surface.positions[samples, None] > 1) & (surface.surface is Surface.ARM)
-        colours.append(convert_to_log(person.pixels[crop][samples, :3]) - is_hand * FLUSH)
-        shadings.append(compute_mean_shading(surface)[samples])
-        facings.append(surface.facing[samples])
-    log_colours, shading, facing = np.vstack(colours), np.concatenate(shadings), np.concatenate(facings)
-
-    deviations = log_colours - log_colours.mean(axis=0)
+    groups = [_sample_face(person, face_skin), *map(partial(_sample_surface, person), surfaces, skin_masks)]
+    samples = _SkinPixels(*map(np.concatenate, zip(*groups, strict=True)))
+    deviations = samples.log_colours - samples.log_colours.mean(axis=0)
     luminance = deviations @ LUMINANCE_WEIGHTS
     response = luminance @ deviations / (luminance @ luminance + 1e-6) - AVERAGE_SHADING_RESPONSE
     response = AVERAGE_SHADING_RESPONSE + np.clip(response, -MAX_RESPONSE_DEVIATION, MAX_RESPONSE_DEVIATION)
-    side_light = np.clip((luminance - shading) @ facing / (facing @ facing + 1), -MAX_SIDE_LIGHT, MAX_SIDE_LIGHT)
-    relief = shading - shading.mean()
-    contrast = np.clip(
-        (luminance @ relief + CONTRAST_PRIOR_WEIGHT) / (relief @ relief + CONTRAST_PRIOR_WEIGHT), *CONTRAST_RANGE
+    side_light = (luminance - samples.shading) @ samples.facing / (samples.facing @ samples.facing + 1)
+    contrast = _fit_contrast(samples)
+
+    red, green, blue = np.median(samples.log_colours - contrast * samples.shading[:, None] * response, axis=0)
+    flush = max(red - green - MAX_LIMB_REDNESS * (red - blue), 0) * (1 - samples.is_arm.mean())
+    log_colour = np.array([red - flush / 3, green + flush / 3, blue])
+    return SkinTone(log_colour, response, float(np.clip(side_light, -MAX_SIDE_LIGHT, MAX_SIDE_LIGHT)), contrast)
+
+
+def _sample_face(person: Layer, face_skin: np.ndarray) -> _SkinPixels:
+    columns = np.nonzero(face_skin)[1]
+    return _SkinPixels(
+        log_colours=convert_to_log(person.pixels[face_skin, :3]),
+        shading=np.full(len(columns), FACE_HIGHLIGHT),
+        facing=np.interp(columns, [columns.min(), columns.max()], [-0.8, 0.8]),
+        is_arm=np.zeros(len(columns), bool),
     )
-    log_colour = np.median(log_colours - contrast * shading[:, None] * response, axis=0)
-    return SkinTone(log_colour, response, float(side_light), float(contrast))
+
+
+def _sample_surface(person: Layer, surface: SkinSurface, skin: np.ndarray) -> _SkinPixels:
+    crop = surface.box.get_slices(CANVAS)
+    is_sample = erode_mask(skin[crop], SAMPLE_MARGIN_PIXELS) & (surface.alpha > 0.5)
+    return _SkinPixels(
+        log_colours=convert_to_log(person.pixels[crop][is_sample, :3]),
+        shading=compute_mean_shading(surface)[is_sample],
+        facing=surface.facing[is_sample],
+        is_arm=(surface.positions[is_sample] < 1) & (surface.surface is Surface.ARM),
+    )
+
+
+def _fit_contrast(samples: _SkinPixels) -> float:
+    """Ridge regression of the bare arms' luminance on the model's shading."""
+    luminance = samples.log_colours @ LUMINANCE_WEIGHTS
+    expected = np.interp(np.exp(np.median(luminance)), CONTRAST_LUMINANCES, EXPECTED_CONTRASTS)
+    if not samples.is_arm.any():
+        return float(expected)
+    relief = samples.shading[samples.is_arm] - samples.shading[samples.is_arm].mean()
+    covariance = luminance[samples.is_arm] @ relief + CONTRAST_PRIOR_WEIGHT * expected
+    return float(np.clip(covariance / (relief @ relief + CONTRAST_PRIOR_WEIGHT), *CONTRAST_RANGE))

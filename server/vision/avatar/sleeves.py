@@ -18,6 +18,7 @@ HEM_SLANT = 0.08
 MAX_SLEEVE_EASE = 0.19
 HIDDEN_EASE_RANGE = (0.008, 0.04)
 OUTLINE_MARGIN = 0.015
+FITTED_EASE_PIXELS = 5.0
 
 
 def find_sleeve(label_map: np.ndarray, arm: Limb, torso_length: float) -> np.ndarray:
@@ -35,6 +36,13 @@ def find_sleeve(label_map: np.ndarray, arm: Limb, torso_length: float) -> np.nda
         is_above_hem = positions < np.percentile(positions[core], 99.5) + HEM_SLANT
         sleeve[crop] = keep_seeded_components(cloth & (offsets > left) & (offsets < right) & is_above_hem, core)
     return sleeve
+
+
+def measure_sleeve_ease(sleeve: np.ndarray, arm: Limb) -> float:
+    """Return how far the sleeve stands off the arm, in pixels, beyond what a fitted sleeve does."""
+    positions, offsets = arm.locate_points(np.argwhere(sleeve)[:, ::-1].astype(np.float32))
+    distances = np.abs(offsets) - arm.compute_radii(positions)
+    return max(float(np.percentile(np.append(distances, 0), 98)) - FITTED_EASE_PIXELS, 0)
 
 
 def _find_edges(label_map: np.ndarray, arm: Limb, torso_length: float) -> FloatArray:

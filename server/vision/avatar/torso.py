@@ -15,7 +15,7 @@ from vision.raster import blur_image, dilate_mask, smoothstep
 
 # In pixels.
 REAL_OUTLINE_REACH = 6.0
-OUTLINE_SIGMA = 2.2
+OUTLINE_SIGMA = 3.9
 RIM_SIGMA = 5.0
 # How much darker the outline is, in log luminance: the skin turns away from the camera there.
 RIM_DEPTH = 0.22
@@ -27,6 +27,6 @@ def build_torso(subject: Subject, surface: SkinSurface, tone: SkinTone) -> SkinP
     crop = surface.box.get_slices(CANVAS)
     is_beside_neck = dilate_mask(skin[crop], REAL_OUTLINE_REACH) & (subject.label_map[crop] == Region.BACKGROUND)
     extent = np.maximum(surface.alpha, skin[crop] & dilate_mask(surface.alpha, REAL_OUTLINE_REACH)) * ~is_beside_neck
-    alpha = smoothstep(0.42, 0.74, blur_image(extent, OUTLINE_SIGMA))
+    alpha = smoothstep(0.47, 0.65, blur_image(extent, OUTLINE_SIGMA))
     shading = compute_mean_shading(surface) - 2 * RIM_DEPTH * (1 - blur_image(alpha, RIM_SIGMA))
     return paint_skin(subject, skin, replace(surface, alpha=alpha), shading, tone)

@@ -24,22 +24,23 @@ MAX_CROTCH_GAP = 0.15
 PROFILE_LEVELS = (ARMPIT_LEVEL, WAIST_LEVEL, HIP_LEVEL, CROTCH_LEVEL)
 MIN_PROFILE = (0.72, 0.58, 0.74, 0.74)
 AVERAGE_PROFILE = (0.84, 0.78, 0.96, 0.98)
-MAX_PROFILE = (0.92, 0.96, 1.16, 1.18)
+MAX_PROFILE = (1.02, 1.25, 1.45, 1.48)
 # How fast a body can widen downwards at each of FLARE_LEVELS; a skirt or coat flares faster.
 FLARE_LEVELS = (WAIST_LEVEL, 0.85, HIP_LEVEL, CROTCH_LEVEL)
-MAX_FLARE = (0.42, 0.33, 0.14, 0.0)
+MAX_FLARE = (0.42, 0.35, 0.18, 0.08)
 HIDDEN_EDGE_WEIGHT = 0.02
 STIFFNESS = 3000.0
 
 
 def estimate_torso_edges(
-    figure: Figure, label_map: np.ndarray, arm_mask: np.ndarray, girth: float
+    figure: Figure, label_map: np.ndarray, arm_mask: np.ndarray, ease: float
 ) -> tuple[np.ndarray, FloatArray]:
-    """Return the torso's rows and their left and right x. `girth` is the arms' thickness relative to average."""
+    """Return the torso's rows and their left and right x. `ease` is how loosely the top fits, in pixels."""
     landmarks, torso_length = figure.landmarks, figure.landmarks.torso_length
     rows = np.flatnonzero((figure.levels >= ARMPIT_LEVEL) & (figure.levels <= CROTCH_LEVEL))
     levels = figure.levels[rows, 0]
-    axis = np.interp(levels, [0, 1], [landmarks.get_centre(joint)[0] for joint in (Joint.SHOULDER, Joint.HIP)])
+    spine = np.array([landmarks.get_centre(joint) for joint in (Joint.SHOULDER, Joint.HIP, Joint.KNEE)])
+    axis = gaussian_filter1d(np.interp(rows, spine[:, 1], spine[:, 0]), 8, mode="nearest")
     extents, is_seen = _measure_extents(label_map, arm_mask, np.column_stack([axis, rows]), torso_length)
 
     # The landmarks of a slightly turned person are not in the middle of the outline.
@@ -54,10 +55,13 @@ def estimate_torso_edges(
         half_span * np.interp(levels, PROFILE_LEVELS, profile)
         for profile in (MIN_PROFILE, AVERAGE_PROFILE, MAX_PROFILE)
     )
+    under_top = gaussian_filter1d(((label_map[rows] == Region.UPPER) & ~arm_mask[rows]).any(axis=1).astype(float), 8)
     sides = []
     for extent, is_side_seen in zip(extents.T, is_seen.T, strict=True):
         bare = np.where(is_side_seen, extent - CLOTH_THICKNESS * torso_length, np.maximum(average, extent))
-        bare = np.clip(bare, narrowest, widest * max(girth, 1))
+        # A loose top accounts for width above the average; a fitted one shows the body as it is.
+        bare -= np.clip(bare - average, 0, ease) * under_top
+        bare = np.clip(bare, narrowest, widest)
         bare = fit_smooth_curve(
             median_filter(bare, 15, mode="nearest"), np.where(is_side_seen, 1, HIDDEN_EDGE_WEIGHT), STIFFNESS
         )

@@ -12,7 +12,7 @@ from vision.body.parts import ArmParts, Body, OriginalOutfit, SkinPart
 from vision.body.pose_presets import POSE_PRESETS
 from vision.body.shape import SIDES, BodyShape
 from vision.body.sway import Sway
-from vision.layer import Box, Layer
+from vision.layer import Layer
 from vision.presets import Pose
 from vision.raster import resize_image
 
@@ -83,9 +83,8 @@ class PosedBody:
     def _apply_sway(self, layer: Layer) -> Layer:
         if self.sway is None:
             return layer
-        box, margin = layer.box, round(1.3 * abs(self.sway.hip_shift) * self.shape.torso_length)
-        swayed_box = Box(box.left - margin, box.top - margin, box.right + margin, box.bottom + margin)
-        return warp_layer(layer, swayed_box, self.sway.restore_points)
+        margin = round(2 * abs(self.sway.hip_shift) * self.shape.torso_length)
+        return warp_layer(layer, layer.box.expand(margin), self.sway.restore_points)
 
     def _vary_skin(self, part: SkinPart) -> Layer:
         """Add the seed's sample of the limb model to the synthesised skin."""
