@@ -5,6 +5,7 @@ from django.db.models import Q
 from twirl.accounts.models import Style, User, Visibility
 from twirl.catalog.models import Product
 from twirl.core.models import BaseModel
+from twirl.core.search_text import SearchText, build_full_text_index, build_trigram_index
 from twirl.looks.engagement import NO_ENGAGEMENT
 from twirl.media.models import Media, MediaType, cascade_to_media
 from twirl.wardrobe.models import Garment
@@ -12,6 +13,8 @@ from twirl.wardrobe.models import Garment
 MAX_CAPTION_LENGTH = 1000
 MAX_COMMENT_LENGTH = 500
 MAX_HASHTAG_LENGTH = 30
+LOOK_SEARCH_TEXT = SearchText("caption", "hashtags")
+HASHTAG_SEARCH_TEXT = SearchText("name")
 # The fields of Look that a like or a try-on changes.
 ENGAGEMENT_FIELDS = frozenset(["like_count", "try_on_count", "log_engagement"])
 
@@ -63,6 +66,8 @@ class Look(BaseModel):
         indexes = [
             models.Index(fields=["author", "-created_at"], name="look_by_author"),
             models.Index(fields=["created_at"], condition=Q(status="pending"), name="look_pending"),
+            models.Index(fields=["-created_at"], name="look_search_sample"),
+            build_full_text_index(LOOK_SEARCH_TEXT, "look_search_words"),
         ]
 
     def __str__(self) -> str:
@@ -140,7 +145,11 @@ class Hashtag(models.Model):
     look_count = models.IntegerField(default=0, help_text="The number of public looks that carry it.")
 
     class Meta:
-        indexes = [models.Index(fields=["-look_count", "name"], name="hashtag_by_look_count")]
+        indexes = [
+            models.Index(fields=["-look_count", "name"], name="hashtag_by_look_count"),
+            build_full_text_index(HASHTAG_SEARCH_TEXT, "hashtag_search_words"),
+            build_trigram_index(HASHTAG_SEARCH_TEXT, "hashtag_search_trigrams"),
+        ]
 
     def __str__(self) -> str:
         return f"#{self.name}"

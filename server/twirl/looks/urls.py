@@ -11,5 +11,6 @@ urlpatterns = [
     path("looks/<uuid:pk>/comments/<uuid:comment_id>", comments.LookCommentDetailView.as_view()),
     path("look-media/<uuid:pk>", media.LookMediaView.as_view()),
     path("users/<handle:handle>/looks", looks.UserLookListView.as_view()),
+    path("users/<handle:handle>/look-count", looks.UserLookCountView.as_view()),
     path("hashtags", looks.HashtagListView.as_view()),
 ]

@@ -11,11 +11,7 @@ export function DraftTagList({ tags, onAdd, onRemove }: Props) {
     <Column>
       <SectionHeader title="Tagged items" action={{ label: 'Add a tag', onPress: onAdd }} />
       {tags.length === 0 ? (
-        <Notice
-          icon="gesture-tap"
-          title="Tap a garment to tag it"
-          message="People can then try it on, and you earn 10% when they buy it."
-        />
+        <Notice icon="tag-outline" message="People can try on what you tag, and you earn 10% when they buy it." />
       ) : (
         <Column gap="sm">
           {tags.map((tag) => (

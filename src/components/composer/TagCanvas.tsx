@@ -48,6 +48,9 @@ export function TagCanvas({ media, isVideo, tags, onTap, onMoveTag, children }: 
         </GestureDetector>
         {isVideo && <LookVideo url={media.url} />}
         {media.isAiGenerated && <Badge tone="overlay" icon="creation" label="AI image" style={styles.aiBadge} />}
+        {tags.length === 0 && (
+          <Badge tone="dark" icon="gesture-tap" label="Tap a garment to tag it" style={styles.hint} />
+        )}
         {placePins(tags, media, size).map(({ tag, ...placement }) => (
           <DraggablePin
             key={tag.id}
@@ -65,5 +68,6 @@ export function TagCanvas({ media, isVideo, tags, onTap, onMoveTag, children }: 
 
 const styles = StyleSheet.create({
   canvas: { alignItems: 'center', overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.surface },
+  hint: { position: 'absolute', top: '50%', alignSelf: 'center', pointerEvents: 'none' },
   aiBadge: { position: 'absolute', top: spacing.md, left: spacing.md },
 });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import type { Look, Tag } from '@/api/generated/api.schemas';
 import { Badge, Column, IconButton, Row, Screen, SectionHeader, Text } from '@/components/common';
@@ -8,10 +8,10 @@ import { LookOptionsSheet } from '@/components/looks/LookOptionsSheet';
 import { LookStatusNotice } from '@/components/looks/LookStatus';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useSheet } from '@/hooks/common/useSheet';
+import { useLookFrame } from '@/hooks/looks/useLookFrame';
 import { spacing } from '@/styles/tokens';
 import { STYLE_LABELS } from '@/utils/labels';
 import { OCCASION_LABELS } from '@/utils/lookLabels';
-import { getFrameAspectRatio } from '@/utils/pinLayout';
 
 import { LookActivityRow } from './LookActivityRow';
 import { LookAuthorRow } from './LookAuthorRow';
@@ -30,12 +30,11 @@ type Props = { look: Look; onRefresh: () => Promise<unknown> };
 /** A loaded look, followed by an endless list of looks in its style. */
 export function LookDetail({ look, onRefresh }: Props) {
   const navigation = useAppNavigation();
-  const { width } = useWindowDimensions();
   const [isPastMedia, setIsPastMedia] = useState(false);
   const [selectedTag, setSelectedTag] = useState<Tag>();
   const tagSheet = useSheet();
   const optionSheet = useSheet();
-  const frame = { width, height: Math.round(width / getFrameAspectRatio(look.cover)) };
+  const frame = useLookFrame(look.cover);
 
   function openTag(tag: Tag) {
     setSelectedTag(tag);

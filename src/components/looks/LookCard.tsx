@@ -68,7 +68,7 @@ const styles = StyleSheet.create({
   labels: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   mediaIcon: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   itemCount: { position: 'absolute', bottom: spacing.sm, left: spacing.sm },
-  footer: { height: FOOTER_HEIGHT },
+  footer: { height: FOOTER_HEIGHT, paddingRight: spacing.sm },
   handle: { flex: 1 },
   likeButton: { position: 'absolute', right: 0, bottom: FOOTER_HEIGHT },
 });

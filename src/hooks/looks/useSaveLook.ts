@@ -55,7 +55,7 @@ export function useSaveLook(editedLookId: string | undefined) {
       queryClient.setQueryData(lookKeys.detail(look.id), look);
       replaceCachedCard(look);
       void reloadLookLists(lookKeys.byAuthor(look.author.handle));
-      void queryClient.invalidateQueries({ queryKey: userKeys.profile(look.author.handle) });
+      void queryClient.invalidateQueries({ queryKey: userKeys.all });
     },
     onError: (error) => {
       if (hasErrorCode(error, 'upload_unavailable')) mediaIdsByUrl.current.clear();

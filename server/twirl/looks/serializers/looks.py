@@ -42,6 +42,10 @@ class LikeCountSerializer(serializers.ModelSerializer):
         fields = ["like_count"]
 
 
+class LookCountSerializer(serializers.Serializer):
+    look_count = serializers.IntegerField()
+
+
 class FractionField(serializers.FloatField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(min_value=0, max_value=1, **kwargs)

@@ -88,6 +88,13 @@ def test_profile_lists_only_visible_looks(api_client):
     assert [card["caption"] for card in response.json()["results"]] == ["Public"]
 
 
+def test_profile_counts_only_visible_looks(api_client):
+    author = LookFactory().author
+    LookFactory(author=author, visibility="followers")
+
+    assert api_client.get(f"/users/{author.handle}/look-count").json() == {"lookCount": 1}
+
+
 def test_profile_looks_query_count_is_constant(api_client, user):
     TagFactory(look__author=user)
     expected = count_queries(lambda: api_client.get(f"/users/{user.handle}/looks"))

@@ -11,7 +11,7 @@ from twirl.accounts.authentication import UserRequest
 from twirl.accounts.selectors import get_reachable_user
 from twirl.core.validation import validate_body, validate_query
 from twirl.looks.models import Hashtag, Look
-from twirl.looks.selectors import get_look_detail, list_visible_looks, prefetch_look_cards
+from twirl.looks.selectors import count_visible_looks, get_look_detail, list_visible_looks, prefetch_look_cards
 from twirl.looks.serializers.cards import LookCardSerializer
 from twirl.looks.serializers.hashtags import HashtagQuerySerializer, HashtagSerializer
 from twirl.looks.serializers.looks import (
@@ -72,6 +72,13 @@ class UserLookListView(generics.ListAPIView):
         viewer = self.request.user
         author = get_reachable_user(viewer, self.kwargs["handle"])
         return prefetch_look_cards(list_visible_looks(viewer).filter(author=author), viewer)
+
+
+class UserLookCountView(APIView):
+    @extend_schema(operation_id="countUserLooks", tags=["looks"], responses=LookCountSerializer)
+    def get(self, request: UserRequest, handle: str) -> Response:
+        look_count = count_visible_looks(get_reachable_user(request.user, handle), request.user)
+        return Response(LookCountSerializer({"look_count": look_count}).data)
 
 
 @extend_schema_view(get=extend_schema(operation_id="listHashtags", tags=["looks"], parameters=[HashtagQuerySerializer]))
