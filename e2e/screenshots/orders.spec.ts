@@ -12,7 +12,7 @@ async function getSampleCart() {
 }
 
 test('cart and checkout', async ({ page, account }) => {
-  const [sampleOrder] = (await listOrders(await getAccount('ines@example.com'))).slice(-1);
+  const [sampleOrder] = await listOrders(await getAccount('ines@example.com'));
   const { data: product } = await account.api.get(`/products/${sampleOrder!.lines[0]!.product.id}`);
   for (const { variantId } of [...(await getSampleCart()).lines, { variantId: product.variants[0].id }]) {
     await account.api.post('/cart', { variantId, qty: 1 });
@@ -79,21 +79,23 @@ test('cart with problems', async ({ page, account }) => {
   await captureScreen(page, 'orders-cart-offline');
 });
 
-test('orders and returns', async ({ page }) => {
+test('orders in each status', async ({ page }) => {
   const account = await getAccount('ines@example.com');
   await openApp(page, account, '/orders');
   await getButton(page, /^Order/)
     .first()
     .waitFor();
   await captureScreen(page, 'orders-list');
-  const orders = await listOrders(account);
-  const orderIdsByStatus = new Map(orders.toReversed().map(({ id, status }) => [status, id]));
-  for (const [status, orderId] of orderIdsByStatus) {
-    await page.goto(`/orders/${orderId}`);
+  for (const { number, status } of await listOrders(account)) {
+    await getButton(page, new RegExp(`^Order ${number}`)).click();
     await page.getByRole('list', { name: 'Tracking' }).waitFor();
     await captureScreen(page, `orders-detail-${status}`);
+    await getButton(page, 'Back').click();
   }
-  await page.goto(`/orders/${orderIdsByStatus.get('delivered')}`);
+});
+
+test('return', async ({ page }) => {
+  await openApp(page, await getAccount('ines@example.com'), '/orders');
   await getButton(page, 'Request return').click();
   await page.getByRole('checkbox').first().click();
   await page.getByRole('radio', { name: 'Too small' }).click();

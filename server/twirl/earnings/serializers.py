@@ -30,11 +30,22 @@ class CommissionSerializer(serializers.ModelSerializer):
     available_at = serializers.DateTimeField(
         source="line.order.return_deadline", allow_null=True, help_text="Null until the order is delivered."
     )
+    order_id = serializers.UUIDField(source="line.order_id")
     look_id = serializers.UUIDField(allow_null=True)
 
     class Meta:
         model = Commission
-        fields = ["id", "look_id", "product", "sale_minor", "amount_minor", "status", "available_at", "created_at"]
+        fields = [
+            "id",
+            "order_id",
+            "look_id",
+            "product",
+            "sale_minor",
+            "amount_minor",
+            "status",
+            "available_at",
+            "created_at",
+        ]
 
 
 class WithdrawalSerializer(serializers.ModelSerializer):

@@ -7,7 +7,6 @@ urlpatterns = [
     path("cart", cart.CartView.as_view()),
     path("attributions", cart.AttributionView.as_view()),
     path("checkout/address", checkout.RememberedAddressView.as_view()),
-    path("checkout/<uuid:pk>", checkout.CheckoutView.as_view()),
     # These three call the payment service, and must hold no row lock while they wait for it.
     path("checkout", non_atomic_requests(checkout.StartCheckoutView.as_view())),
     path("checkout/<uuid:pk>/close", non_atomic_requests(checkout.CloseCheckoutView.as_view())),

@@ -1,5 +1,5 @@
 import { useController, type UseFormReturn } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { Column, FieldError, FormTextField, Row, SelectSheet, ValueRow } from '@/components/common';
 import { useSheet } from '@/hooks/common/useSheet';
@@ -59,7 +59,7 @@ export function AddressFields({ form: { control, setFocus } }: Props) {
           name="city"
           label="Town or city"
           autoCapitalize="words"
-          autoComplete="postal-address-locality"
+          autoComplete={Platform.select({ android: 'postal-address-locality' })}
           textContentType="addressCity"
           returnKeyType="done"
           maxLength={80}

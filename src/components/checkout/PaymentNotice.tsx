@@ -14,7 +14,7 @@ export function PaymentNotice({ error, checkout }: Props) {
         tone="danger"
         icon="credit-card-off-outline"
         title={checkout.declineMessage}
-        message="You haven't been charged. Try another card."
+        message="Nothing was charged. Try another card."
       />
     );
   }

@@ -1,5 +1,7 @@
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { getErrorMessage } from '@/api/errors';
 import type { Order, OrderLine, ReturnReason } from '@/api/generated/api.schemas';
 import { ItemRow } from '@/components/cart/ItemRow';
 import { TotalRow } from '@/components/cart/TotalRow';
@@ -19,8 +21,8 @@ import {
 } from '@/components/common';
 import { ReturnAddressCard } from '@/components/orders/ReturnAddressCard';
 import { useOrder, useRequestReturn } from '@/hooks/orders/useOrders';
-import { getErrorMessage } from '@/api/errors';
 import { showToast } from '@/stores/toastStore';
+import { spacing } from '@/styles/tokens';
 import type { RootScreenProps } from '@/types/navigation';
 import { formatSizeAndQty } from '@/utils/cart';
 import { formatMoney } from '@/utils/format';
@@ -97,7 +99,7 @@ export function ReturnScreen({ navigation, route }: RootScreenProps<'Return'>) {
             </Column>
             <Column>
               <SectionHeader title="What's the reason?" />
-              <Row role="radiogroup" aria-label="Reason" gap="xs" wrap>
+              <Row role="radiogroup" aria-label="Reason" wrap style={styles.reasons}>
                 {toOptions(REASON_LABELS).map(({ value, label }) => (
                   <Pill key={value} label={label} isSelected={value === reason} onPress={() => setReason(value)} />
                 ))}
@@ -133,3 +135,7 @@ function LineCheckbox({ line, isChecked, onChange }: LineCheckboxProps) {
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  reasons: { columnGap: spacing.sm },
+});

@@ -58,7 +58,7 @@ def send_pending_mail(mail_id: str) -> None:
             return
         try:
             send_mail(mail.subject, mail.body, None, [mail.user.email])
-        except OSError as error:
+        except (OSError, ValueError) as error:
             # Only the type is logged, because an SMTP error quotes the recipient's address.
             logger.warning("mail %s was not sent: %s", mail_id, type(error).__name__)
             return

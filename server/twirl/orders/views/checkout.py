@@ -46,12 +46,6 @@ class RememberedAddressView(APIView):
         return Response(RememberedAddressSerializer({"address": find_last_address(request.user)}).data)
 
 
-class CheckoutView(APIView):
-    @extend_schema(operation_id="getCheckout", responses=CheckoutSerializer)
-    def get(self, request: UserRequest, pk: UUID) -> Response:
-        return Response(CheckoutSerializer(get_object_or_404(request.user.checkouts, id=pk)).data)
-
-
 class CloseCheckoutView(APIView):
     @extend_schema(operation_id="closeCheckout", request=None, responses=CheckoutSerializer)
     def post(self, request: UserRequest, pk: UUID) -> Response:
