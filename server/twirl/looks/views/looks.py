@@ -16,6 +16,7 @@ from twirl.looks.serializers.cards import LookCardSerializer
 from twirl.looks.serializers.hashtags import HashtagQuerySerializer, HashtagSerializer
 from twirl.looks.serializers.looks import (
     LikeCountSerializer,
+    LookCountSerializer,
     LookCreateSerializer,
     LookSerializer,
     LookUpdateSerializer,
