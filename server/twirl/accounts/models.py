@@ -8,9 +8,11 @@ from django.db.models import F, Q
 
 from twirl.core.models import BaseModel
 from twirl.core.money import CURRENCY
+from twirl.core.search_text import build_full_text_index, build_trigram_index, join_search_text
 from twirl.media.models import Media
 
 MAX_HANDLE_LENGTH = 24
+USER_SEARCH_TEXT = join_search_text("handle", "display_name")
 
 
 class Visibility(models.TextChoices):
@@ -98,6 +100,11 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
 
     class Meta:
         constraints = [models.CheckConstraint(condition=Q(price_min__lte=F("price_max")), name="user_price_range")]
+        indexes = [
+            models.Index(fields=["-created_at"], name="user_search_sample"),
+            build_full_text_index(USER_SEARCH_TEXT, "user_search_words"),
+            build_trigram_index(USER_SEARCH_TEXT, "user_search_trigrams"),
+        ]
 
     def __str__(self) -> str:
         return f"@{self.handle}"

@@ -3,8 +3,11 @@ from django.db.models import Q
 
 from twirl.core.models import BaseModel, build_choices
 from twirl.core.money import CURRENCY
+from twirl.core.search_text import build_full_text_index, build_trigram_index, join_search_text
 from twirl.media.models import Media, cascade_to_media
 from vision.labels import Category, Colour, Season
+
+PRODUCT_SEARCH_TEXT = join_search_text("title", "brand")
 
 
 class Gender(models.TextChoices):
@@ -54,6 +57,11 @@ class Product(BaseModel):
             models.CheckConstraint(
                 condition=Q(is_drop=False) | Q(drop_starts_at__isnull=False), name="product_drop_has_start"
             ),
+        ]
+        indexes = [
+            models.Index(fields=["-created_at"], name="product_search_sample"),
+            build_full_text_index(PRODUCT_SEARCH_TEXT, "product_search_words"),
+            build_trigram_index(PRODUCT_SEARCH_TEXT, "product_search_trigrams"),
         ]
 
     def __str__(self) -> str:

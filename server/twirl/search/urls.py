@@ -1,3 +1,8 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from twirl.search import views
+
+urlpatterns = [
+    path("search", views.SearchView.as_view()),
+    path("brands", views.BrandListView.as_view()),
+]
