@@ -6,6 +6,7 @@ from dataclasses import dataclass, replace
 import numpy as np
 
 from vision.arrays import RgbaImage
+from vision.detection.garment_types import GarmentType
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment.attributes import Closure, GarmentAttributes, GarmentLength, LegStyle, parse_overrides
 from vision.garment.bodice import analyze_bodice
@@ -23,13 +24,14 @@ from vision.garment.lengths import CUFF_POSITIONS, HEM_LEVELS, find_nearest_labe
 from vision.garment.orientation import find_upright_rotation
 from vision.garment.parts import Bodice, Bottom, Shoe
 from vision.garment.shoes import analyze_shoes
+from vision.garment.waistband import remove_back_waistband
 from vision.geometry import interpolate_points
 from vision.labels import TRYON_CATEGORIES, Category
 from vision.layer import Box, Layer
 from vision.raster import smoothstep
 from vision.serialization import deserialize_dataclass, serialize_dataclass
 
-ANALYSIS_VERSION = 1
+ANALYSIS_VERSION = 2
 MIN_GARMENT_AREA_PIXELS = 64**2
 MAX_ASPECT_RATIO = 6
 MIN_SYMMETRY = 0.62
@@ -97,12 +99,17 @@ def _normalize_layer(layer: Layer) -> Cutout:
 
 
 def _detect_leg_style(cutout: Cutout) -> LegStyle:
-    return LegStyle.SKIRT if find_leg_gap(cutout) is None else LegStyle.TROUSERS
+    if find_leg_gap(cutout) is None:
+        has_legs = cutout.is_classified_as(GarmentType.TROUSERS, GarmentType.SHORTS)
+    else:
+        # The gap may be a slit.
+        has_legs = not cutout.is_classified_as(GarmentType.SKIRT)
+    return LegStyle.TROUSERS if has_legs else LegStyle.SKIRT
 
 
 def _analyze_lower_garment(cutout: Cutout, overrides: GarmentAttributes) -> GarmentAnalysis:
     leg_style = overrides.leg_style or _detect_leg_style(cutout)
-    bottom = analyze_bottom(cutout, leg_style, overrides)
+    bottom = analyze_bottom(remove_back_waistband(cutout), leg_style, overrides)
     attributes = GarmentAttributes(length=find_nearest_label(HEM_LEVELS, bottom.hem_level), leg_style=leg_style)
     return GarmentAnalysis(Category.BOTTOM, attributes, bottom=bottom)
 

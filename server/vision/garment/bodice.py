@@ -6,6 +6,7 @@ import numpy as np
 from scipy.ndimage import binary_fill_holes, median_filter
 
 from vision.arrays import Mask, Points
+from vision.detection.garment_types import GarmentType
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment import lengths
 from vision.garment.attributes import GarmentAttributes, Neckline, SleeveLength
@@ -30,6 +31,7 @@ from vision.raster import dilate_mask, erode_mask, fill_polygon, keep_largest_co
 
 SIDE_EDGE_ROW_COUNT = 24
 MIN_CHEST_WIDTH_PIXELS = 80
+MAX_SHORT_CUFF_POSITION = 0.32
 MIN_SLEEVE_AREA_RATIO = 0.4
 # The front continues this far under each sleeve, so that no gap opens along the seam.
 SEAM_OVERLAP_PIXELS = 5
@@ -49,7 +51,7 @@ def analyze_bodice(cutout: Cutout, category: Category, overrides: GarmentAttribu
         detail = f"chest width {chest_width:.0f} is below MIN_CHEST_WIDTH_PIXELS={MIN_CHEST_WIDTH_PIXELS}"
         raise UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, detail)
     shoulders = find_shoulders(cutout, armpits, has_sleeves=bool(sleeve_cuts))
-    necklines = [overrides.neckline] if overrides.neckline else list_plausible_necklines(cutout, shoulders, False)
+    necklines = [overrides.neckline] if overrides.neckline else list_plausible_necklines(cutout, shoulders)
     if necklines == [Neckline.HOOD]:
         cutout = fold_hood(cutout, shoulders)
     opening = find_neck_opening(cutout, shoulders, necklines, may_have_lapels=category == Category.OUTERWEAR)
@@ -63,20 +65,26 @@ def analyze_bodice(cutout: Cutout, category: Category, overrides: GarmentAttribu
         np.vstack([[neck_columns[0], 0], opening.edge, [neck_columns[1], 0]]), cutout.mask.shape
     )
 
+    back_region = dilate_mask(opening_mask, SEAM_OVERLAP_PIXELS)
+    if is_collarless:
+        back_region[: max(int(neck_rows.min()), 0)] = False
+
     body_region = _find_body_region(cutout, sleeve_cuts)
     side_edges = _trace_side_edges(body_region, armpits)
     front_alpha = _create_front_alpha(cutout, body_region, side_edges) * (1 - opening_mask)
 
     body_length = side_edges[0, -1, 1] - neck_points[:, 1].mean()
     hem_level = lengths.evaluate_curve(HEM_CURVES[category], body_length / chest_width)
-    cuff_position = _estimate_cuff_position(sleeve_cuts, chest_width, overrides.sleeve_length)
+    cuff_position = _estimate_cuff_position(sleeve_cuts, chest_width, body_length)
+    if sleeve_cuts:
+        cuff_position = lengths.apply_override(lengths.CUFF_POSITIONS, cuff_position, overrides.sleeve_length)
     if cuff_position == 1:
         # Long sleeves hide part of the chest, which makes the garment seem longer; they are the better ruler.
         sleeve_lengths = body_length / max(cut.length for cut in sleeve_cuts)
         hem_level = min(hem_level, lengths.evaluate_curve(lengths.LEVEL_BY_LONG_SLEEVE_LENGTHS, sleeve_lengths))
     bodice = Bodice(
         front=Layer.from_colour(cutout.colour, front_alpha, cutout.box).trim_margins(),
-        back_collar=cutout.extract_layer(dilate_mask(opening_mask, SEAM_OVERLAP_PIXELS)),
+        back_collar=cutout.extract_layer(back_region),
         neck_points=neck_points,
         neckline_bottom=opening.bottom,
         shoulder_points=shoulders.points,
@@ -94,7 +102,10 @@ def _separate_sleeves(
     """Return the armpits and two sleeves or none. The right side is analysed as the left side of a mirror image."""
     centre_x = float(np.nonzero(cutout.mask)[1].mean())
     views = [(cutout, centre_x), (cutout.flip_horizontally(), cutout.width - 1 - centre_x)]
-    may_hide_sleeves = category != Category.DRESS or override == SleeveLength.LONG
+    has_bare_arms = category == Category.DRESS or cutout.is_classified_as(
+        GarmentType.SLEEVELESS_TOP, GarmentType.T_SHIRT
+    )
+    may_hide_sleeves = not has_bare_arms or override == SleeveLength.LONG
     underarms = [find_underarm(view, view_centre_x, may_hide_sleeves) for view, view_centre_x in views]
     cuts = [cut_sleeve(view, underarm) for (view, _), underarm in zip(views, underarms, strict=True)]
     areas = [cut.region.sum() if cut else 0 for cut in cuts]
@@ -146,7 +157,7 @@ def _trace_side_edges(body_region: np.ndarray, armpits: Points) -> Points:
     return np.stack([np.column_stack([side_columns, rows]) for side_columns in columns.T])
 
 
-def _estimate_cuff_position(sleeve_cuts: list[SleeveCut], chest_width: float, override: SleeveLength | None) -> float:
+def _estimate_cuff_position(sleeve_cuts: list[SleeveCut], chest_width: float, body_length: float) -> float:
     if not sleeve_cuts:
         return 0
     outer_length = max(cut.length for cut in sleeve_cuts)
@@ -155,4 +166,8 @@ def _estimate_cuff_position(sleeve_cuts: list[SleeveCut], chest_width: float, ov
         lengths.evaluate_curve(lengths.CUFF_POSITION_BY_OUTER_EDGE, outer_length / chest_width),
         lengths.evaluate_curve(lengths.CUFF_POSITION_BY_INNER_EDGE, inner_length / chest_width),
     )
-    return lengths.apply_override(lengths.CUFF_POSITIONS, position, override)
+    if position <= MAX_SHORT_CUFF_POSITION:
+        return position
+    # Per chest width, the long sleeves of a boxy garment look like three-quarter sleeves.
+    position = max(position, lengths.evaluate_curve(lengths.CUFF_POSITION_BY_BODY_LENGTHS, outer_length / body_length))
+    return 1 if lengths.find_nearest_label(lengths.CUFF_POSITIONS, position) == SleeveLength.LONG else position

@@ -20,7 +20,7 @@ from vision.raster import dilate_mask, keep_largest_component
 
 EDGE_FRACTIONS = np.linspace(0, 1, 48)
 # Shares of the hip width.
-MIN_LEG_GAP_HEIGHT = 0.07
+MIN_LEG_GAP_HEIGHT = 0.045
 MIN_RISE = 0.5
 MAX_RISE = 0.85
 SKIRT_HIP_DEPTH_PER_WAIST_WIDTH = 0.6

@@ -7,6 +7,8 @@ import cv2
 import numpy as np
 
 from vision.arrays import FloatArray, Mask, Points, RgbaImage
+from vision.detection.classifier import classify_garment
+from vision.detection.garment_types import GarmentType
 from vision.garment.outline import fill_between, find_row_extents
 from vision.layer import Box, Layer
 from vision.raster import blur_image, erode_mask, fill_unknown, resize_image, smoothstep
@@ -14,7 +16,9 @@ from vision.raster import blur_image, erode_mask, fill_unknown, resize_image, sm
 # Square root of the garment's area in pixels: about 1.7 times its size on the canvas.
 NORMALIZED_SIZE = 470
 MARGIN_PIXELS = 12
-FRINGE_PIXELS = 3
+FRINGE_PIXELS = 4
+# Lifts the detail that resampling softens. Finer detail is removed, or a weave would turn into moiré.
+SHARPENING = 0.55
 MAX_HOOK_WIDTH_SHARE = 0.17
 MIN_HOOK_HEIGHT_PIXELS = 30
 # Added to the luminance before its logarithm, so that noise in black fabric does not count as contrast.
@@ -46,6 +50,14 @@ class Cutout:
     def bounds(self) -> Box:
         return Box.from_mask(self.mask)
 
+    @cached_property
+    def type_probabilities(self) -> dict[GarmentType, float]:
+        return classify_garment(np.round(255 * np.dstack([self.colour, self.alpha])).astype(np.uint8))
+
+    def is_classified_as(self, *garment_types: GarmentType) -> bool:
+        """Return whether the classifier finds `garment_types` more likely than all other types together."""
+        return sum(self.type_probabilities[garment_type] for garment_type in garment_types) > 0.5
+
     def flip_horizontally(self) -> "Cutout":
         return Cutout(self.colour[:, ::-1].copy(), self.alpha[:, ::-1].copy())
 
@@ -54,8 +66,10 @@ class Cutout:
 
     def extract_tube(self, region: np.ndarray, edges: Points) -> Layer:
         """Return `region` without the nicks that its outline has between the smooth `edges`, (2, n, 2)."""
-        solid = blur_image(fill_between(*edges[:, :-2], self.alpha.shape), 1)
-        return Layer.from_colour(self.colour, np.maximum(self.alpha * region, solid), self.box).trim_margins()
+        solid = fill_between(*edges[:, :-2], self.alpha.shape)
+        return Layer.from_colour(
+            self.colour, np.maximum(self.alpha * blur_image(region, 1), solid), self.box
+        ).trim_margins()
 
 
 def convert_to_layer(image: RgbaImage) -> Layer:
@@ -107,4 +121,5 @@ def create_cutout(layer: Layer) -> Cutout:
     interior = erode_mask(layer.alpha, FRINGE_PIXELS)
     thin_parts = (layer.alpha > 0.9) & (blur_image(interior, FRINGE_PIXELS) < 0.02)
     colour = fill_unknown(np.clip(layer.colour, 0, 1), interior | thin_parts)
-    return Cutout(colour, smoothstep(0.36, 0.72, blur_image(layer.alpha, 1.9)))
+    colour = np.clip((1 + SHARPENING) * blur_image(colour, 0.65) - SHARPENING * blur_image(colour, 1.9), 0, 1)
+    return Cutout(colour, smoothstep(0.42, 0.66, blur_image(layer.alpha, 1.9)))

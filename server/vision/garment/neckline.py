@@ -9,9 +9,16 @@ from itertools import product
 import numpy as np
 
 from vision.arrays import FloatArray, Points
+from vision.detection.garment_types import GarmentType
 from vision.garment.attributes import Neckline
 from vision.garment.cutout import Cutout
-from vision.garment.neck_edges import compute_gradients, find_label, move_inside_neckband, score_curves, snap_to_edges
+from vision.garment.opening_edges import (
+    compute_gradients,
+    find_label,
+    move_inside_neckband,
+    score_curves,
+    snap_to_edges,
+)
 from vision.garment.outline import find_column_extents
 from vision.garment.shoulders import Shoulders
 
@@ -21,8 +28,8 @@ MIN_COLLAR_HEIGHT = 0.075
 MIN_HOOD_HEIGHT = 0.46
 MIN_OUTLINE_DEPTH = 0.3
 CURVE_OFFSETS = np.sin(np.linspace(-1.2, 1.2, 41)) / np.sin(1.2)
-CENTRE_SHIFTS = np.linspace(-0.09, 0.09, 7)
-DEPTH_STEP = 0.015
+CENTRE_SHIFTS = np.linspace(-0.08, 0.08, 5)
+DEPTH_STEP = 0.018
 # Exponents of the curve 1 - |x| ** exponent: 1 is a V and 3 is a U.
 V_EXPONENTS = (1.0, 1.3, 1.7)
 U_EXPONENTS = (2.0, 2.5, 3.2)
@@ -66,15 +73,17 @@ class NeckOpening:
         return self.edge[len(self.edge) // 2]
 
 
-def list_plausible_necklines(cutout: Cutout, shoulders: Shoulders, is_shirt: bool) -> list[Neckline]:
+def list_plausible_necklines(cutout: Cutout, shoulders: Shoulders) -> list[Neckline]:
     """Return the necklines that agree with how far the garment rises above its shoulders."""
     collar_height = _measure_outline_height(cutout, shoulders, width_share=0.7)
-    if is_shirt:
+    if cutout.is_classified_as(GarmentType.SHIRT, GarmentType.POLO):
         return [Neckline.COLLAR]
     if collar_height >= MIN_HOOD_HEIGHT:
         return [Neckline.HOOD]
-    if collar_height >= MIN_COLLAR_HEIGHT:
-        return [Neckline.COLLAR, Neckline.HIGH_NECK]
+    # What rises above the shoulders of a T-shirt is a hanger.
+    if collar_height >= MIN_COLLAR_HEIGHT and not cutout.is_classified_as(GarmentType.T_SHIRT):
+        is_pullover = cutout.is_classified_as(GarmentType.LONG_SLEEVE, GarmentType.SLEEVELESS_TOP)
+        return [Neckline.COLLAR, Neckline.HIGH_NECK] if is_pullover else [Neckline.COLLAR]
     return COLLARLESS_NECKLINES
 
 
@@ -151,4 +160,4 @@ def _generate_curves(
     back_heights = depths + (neck_y - column_tops[int(shoulders.centre_x)]) / unit
     costs += THIN_BACK_COST * np.maximum(1 - back_heights / MIN_BACK_HEIGHT, 0)
     costs += ASYMMETRY_COST * (np.abs(shifts) + np.abs(np.diff(end_rows)) / unit)
-    return np.stack([columns, rows], axis=-1), costs[:, 0]
+    return np.stack([columns, rows], axis=-1, dtype=np.float32), costs[:, 0]

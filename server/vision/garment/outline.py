@@ -22,6 +22,13 @@ def find_column_extents(mask: np.ndarray) -> FloatArray:
     return find_row_extents(mask.T)
 
 
+def measure_principal_axis(mask: np.ndarray) -> tuple[float, float]:
+    """Return the long axis's anticlockwise tilt from vertical in degrees, and its length per width."""
+    variances, axes = np.linalg.eigh(np.cov(np.nonzero(mask)))
+    downward, rightward = axes[:, 1] * np.copysign(1, axes[0, 1])
+    return float(np.degrees(np.arctan2(rightward, downward))), float(np.sqrt(variances[1] / max(variances[0], EPSILON)))
+
+
 def trace_contour(mask: np.ndarray) -> Points:
     """Return the largest outer contour, anticlockwise on the screen: from the top, down the left side."""
     contours, _ = cv2.findContours(mask.astype(np.uint8), cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_NONE)

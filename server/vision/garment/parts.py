@@ -4,7 +4,11 @@ from dataclasses import dataclass
 from enum import StrEnum, auto
 
 from vision.arrays import Points
+from vision.geometry import compute_distance
 from vision.layer import Layer
+
+# Per hip width. A wider trouser leg hangs free like a skirt.
+MAX_NARROW_HEM_SHARE = 0.47
 
 
 @dataclass(frozen=True)
@@ -61,6 +65,11 @@ class Bottom:
     hip_width: float
     rise: float  # from the waist to the crotch, or to a skirt's hip line
     hem_level: float
+
+    @property
+    def has_narrow_legs(self) -> bool:
+        hem_width = compute_distance(*self.tubes[0].side_edges[:, -1])
+        return len(self.tubes) == 2 and hem_width < MAX_NARROW_HEM_SHARE * self.hip_width
 
 
 class ShoeView(StrEnum):

@@ -13,6 +13,8 @@ from vision.garment.outline import find_column_extents
 MIN_SHOULDER_SLOPE = 0.2
 TYPICAL_SHOULDER_SLOPE = 0.33
 MAX_SHOULDER_SLOPE = 0.5
+# In half chest widths.
+MIN_ARMHOLE_DEPTH = 0.75
 
 
 @dataclass(frozen=True)
@@ -42,8 +44,9 @@ def find_shoulders(cutout: Cutout, armpits: Points, has_sleeves: bool) -> Should
     # (2, n): the top of the outline, from each armpit's column inwards.
     tops = column_tops[armpits[:, :1].astype(int) + np.outer([1, -1], insets)]
     if not has_sleeves:
-        # The line rests on top of the strap.
-        rows = (tops + TYPICAL_SHOULDER_SLOPE * insets)[:, : int(0.55 * half_width) + 1].min(axis=1)
+        # The line rests on top of the straps, or where a strapless garment would have them.
+        rows = (tops + TYPICAL_SHOULDER_SLOPE * insets)[:, : int(0.55 * half_width) + 1].min()
+        rows = np.minimum(rows, armpits[:, 1] - MIN_ARMHOLE_DEPTH * half_width)
         return Shoulders(np.column_stack([armpits[:, 0], rows]), TYPICAL_SHOULDER_SLOPE)
     first_index = len(insets) // 4 + 1
     slopes = (tops[:, :1] - tops[:, first_index:]) / insets[first_index:]

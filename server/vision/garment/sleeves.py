@@ -63,7 +63,7 @@ def cut_sleeve(cutout: Cutout, underarm: Underarm) -> SleeveCut | None:
     if not MIN_SLEEVE_AREA < region.sum() / cutout.mask.sum() < MAX_SLEEVE_AREA:
         return None
     outer_edge, inner_edge = _trace_edges(region, shoulder_point, armpit)
-    layer = cutout.extract_tube(dilate_mask(region, CUT_THICKNESS_PIXELS + 1), np.stack([outer_edge, inner_edge]))
+    layer = cutout.extract_tube(dilate_mask(region, CUT_THICKNESS_PIXELS + 2), np.stack([outer_edge, inner_edge]))
     return SleeveCut(Sleeve(layer, outer_edge, inner_edge), region)
 
 

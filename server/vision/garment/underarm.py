@@ -71,8 +71,8 @@ def find_sleeveless_underarm(cutout: Cutout, centre_x: float) -> Underarm:
     shoulder_y, armpit_y = _estimate_armhole_rows(cutout)
     depth = armpit_y - shoulder_y
     last_row = min(shoulder_y + 2 * depth, (armpit_y + cutout.bounds.bottom) // 2)
-    rows = np.arange(armpit_y, last_row + 1)
-    row = rows[np.argmax(half_widths[rows] - 0.3 * rows)]
+    rows = np.arange(min(cutout.bounds.top + depth // 2, last_row), last_row + 1)
+    row = rows[np.argmax(half_widths[rows] - 0.36 * rows)]
     return Underarm(np.array([[centre_x - half_widths[row], row]]), has_sleeve=False)
 
 

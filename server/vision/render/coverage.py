@@ -11,7 +11,7 @@ from vision.raster import dilate_mask
 from vision.warp.tube import compute_cylinder_gains
 
 # In torso lengths. The chest line, below the armpits, is the lowest that a neckline may show skin.
-CHEST_LINE_DROP = 0.1
+CHEST_LINE_DROP = 0.12
 OUTLINE_TOLERANCE = 0.06
 BASE_GARMENT_COLOUR = np.array([0.16, 0.155, 0.165], np.float32)
 

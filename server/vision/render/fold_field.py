@@ -23,13 +23,15 @@ WAIST_AMPLITUDE = 0.75
 SKIRT_AMPLITUDE = 0.45
 
 
-def create_fold_field(shape: BodyShape, materials: np.ndarray, box: Box, has_trousers: bool) -> tuple[FloatArray, Mask]:
+def create_fold_field(
+    shape: BodyShape, materials: np.ndarray, box: Box, has_narrow_trousers: bool
+) -> tuple[FloatArray, Mask]:
     """Return the direction along the folds and their amplitude on the grid of `materials`, which covers `box`."""
     scale = len(materials) / box.shape[0]
     points = Box(0, 0, *materials.shape[::-1]).create_grid() / scale + box.origin
     field = _create_trunk_field(shape, points)
     limb_groups = [(shape.arms, SLEEVE_AMPLITUDES, Material.SLEEVE)]
-    if has_trousers:
+    if has_narrow_trousers:
         limb_groups.append((shape.legs, TROUSER_AMPLITUDES, Material.BOTTOM))
     for limbs, amplitudes, material in limb_groups:
         limb_field = field.copy()

@@ -7,7 +7,7 @@ from vision.body.shape import SIDES
 from vision.layer import composite_layers
 from vision.render.clipping import confine_to_bodice, confine_to_width, keep_rows_above, keep_rows_below
 from vision.render.coverage import render_base_garment
-from vision.render.figure import FABRICS, Material, Piece
+from vision.render.figure import FABRICS, SHADOW_FADE_LENGTH, Material, Piece
 from vision.render.fitting import FittedOutfit
 from vision.render.lower_body import list_lower_pieces
 from vision.render.upper_body import create_neck_piece, create_top_piece, list_arm_pieces
@@ -17,6 +17,7 @@ OUTER_SHADOW_STRENGTH = 0.6
 HEAD_SHADOW_STRENGTH = 0.22
 # A kept top that reaches no further than this below a new waistband is tucked in.
 MAX_TUCKED_LENGTH = 0.14
+HEM_CURVE_DEPTH = 0.07
 WAISTBAND_DEPTH_PIXELS = 3
 # How quickly a tucked top narrows into the waistband, in columns per row.
 TUCK_SLOPE = 0.5
@@ -62,6 +63,10 @@ def _list_inner_pieces(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
                 layer, outfit.bottom.layer, waist_y + WAISTBAND_DEPTH_PIXELS, tucked_hem_y, TUCK_SLOPE
             )
             return [Piece(keep_rows_above(layer, tucked_hem_y), top_piece.material), *lower_pieces]
+        hem_y = body.outfit.upper_hem_y - HEM_CURVE_DEPTH * body.shape.torso_length
+        lower_pieces[-1] = replace(
+            lower_pieces[-1], layer=confine_to_width(outfit.bottom.layer, top_piece.layer, 0, hem_y)
+        )
     return [*lower_pieces, top_piece]
 
 
@@ -73,4 +78,6 @@ def _confine_piece(piece: Piece, bodice: WarpedBodice) -> Piece:
 
 def _keep_below_armpit(piece: Piece, body: PosedBody, side: int) -> Piece:
     feather = ARM_BLEND_LENGTH * body.shape.torso_length
-    return replace(piece, layer=keep_rows_below(piece.layer, body.shape.armpits[side, 1] + feather, feather))
+    start_y = body.shape.armpits[side, 1] + feather
+    shadow_start_y = start_y + SHADOW_FADE_LENGTH * body.shape.torso_length
+    return replace(piece, layer=keep_rows_below(piece.layer, start_y, feather), shadow_start_y=shadow_start_y)

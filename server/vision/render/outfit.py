@@ -23,8 +23,8 @@ class Outfit:
     is_outer_open: bool
 
     @property
-    def has_trousers(self) -> bool:
-        return self.bottom is not None and len(self.bottom.tubes) == 2
+    def has_narrow_trousers(self) -> bool:
+        return self.bottom is not None and self.bottom.has_narrow_legs
 
     @property
     def replaces_lower(self) -> bool:

@@ -2,23 +2,27 @@
 
 from dataclasses import replace
 
-import cv2
 import numpy as np
 
 from vision.arrays import RgbImage
 from vision.body.posing import PosedBody
+from vision.folds.sampler import sample_folds
 from vision.layer import Layer
-from vision.raster import blur_image
+from vision.raster import blur_image, resize_image
 from vision.render.body_shading import extract_body_shading
 from vision.render.figure import NEW_FABRICS, Figure, Material
 from vision.render.fold_field import create_fold_field
+from vision.render.fold_relief import light_folds, ripple_outline
 from vision.warp.mesh import shade_pixels
 
 # Canvas pixels per cell of the grid on which shading is computed.
 GRID_STEP = 3
 # A photo whose highlights are below this is dim, and dims the garments down to MIN_EXPOSURE_GAIN.
 REFERENCE_WHITE = 0.85
-MIN_EXPOSURE_GAIN = 0.95
+MIN_EXPOSURE_GAIN = 0.94
+# Pale fabric reflects light into its own creases, which weakens them.
+BLACK_FOLD_CONTRAST = 1.7
+WHITE_FOLD_CONTRAST = 0.75
 # An outer layer hides this much of the body's form.
 OUTER_FORM_SHARE = 0.5
 
@@ -28,16 +32,20 @@ def estimate_exposure_gain(photo: RgbImage) -> float:
     return float(np.clip(white_point / REFERENCE_WHITE, MIN_EXPOSURE_GAIN, 1))
 
 
-def shade_fabric(figure: Figure, body: PosedBody, exposure_gain: float, has_trousers: bool) -> Figure:
+def shade_fabric(figure: Figure, body: PosedBody, exposure_gain: float, has_narrow_trousers: bool) -> Figure:
     box = figure.layer.box
     materials = figure.material_map[::GRID_STEP, ::GRID_STEP]
     grid_torso_length = body.shape.torso_length / GRID_STEP
-    direction, amplitude = create_fold_field(body.shape, materials, box, has_trousers)
-    folds = 0 * amplitude
+    direction, amplitude = create_fold_field(body.shape, materials, box, has_narrow_trousers)
+    folds = sample_folds(direction, amplitude, grid_torso_length, body.seed)
     form = extract_body_shading(body.render_original_upper(), box, materials.shape, grid_torso_length)
     form_shares = (materials == Material.TOP) + OUTER_FORM_SHARE * (materials == Material.OUTER)
-    gain = exposure_gain * np.exp(folds + form * blur_image(form_shares, 1))
+    fold_contrast = BLACK_FOLD_CONTRAST + (WHITE_FOLD_CONTRAST - BLACK_FOLD_CONTRAST) * figure.layer.pixels[..., 1]
+    log_gain = fold_contrast * light_folds(folds, box.shape) + resize_image(
+        form * blur_image(form_shares, 1), box.shape
+    )
 
     is_new_fabric = blur_image(np.isin(figure.material_map, NEW_FABRICS), 0.7)
-    change = cv2.resize(gain.astype(np.float32) - 1, box.shape[::-1], interpolation=cv2.INTER_CUBIC) * is_new_fabric
-    return replace(figure, layer=Layer(shade_pixels(figure.layer.pixels, 1 + change), box))
+    gains = 1 + (exposure_gain * np.exp(log_gain, dtype=np.float32) - 1) * is_new_fabric
+    pixels = ripple_outline(shade_pixels(figure.layer.pixels, gains), folds, materials)
+    return replace(figure, layer=Layer(pixels, box))

@@ -16,6 +16,8 @@ from vision.warp.torso import COLLAR_ROW_COUNT, YOKE_ROW_COUNT, TorsoFit, fit_to
 # Half of the gap between the fronts of an open jacket.
 OPENING_AT_NECK = 0.05
 OPENING_AT_HIPS = 0.11
+# The cut runs beside the centre line, so that it halves no button. Per chest width.
+BUTTON_CLEARANCE = 0.028
 LINING_BRIGHTNESS = 0.45
 
 
@@ -50,7 +52,8 @@ def _warp_open_half(bodice: Bodice, shape: BodyShape, torso: TorsoFit, side: int
     """Cut the front along its fastening, and push one half towards its side seam."""
     sign, mesh = OUTWARD_SIGNS[side], torso.mesh
     fastening_rows = [bodice.neckline_bottom[1], bodice.hem_y]
-    fastening_columns = [bodice.neckline_bottom[0], bodice.side_edges[:, -1, 0].mean()]
+    centre_columns = np.array([bodice.neckline_bottom[0], bodice.side_edges[:, -1, 0].mean()])
+    fastening_columns = centre_columns + BUTTON_CLEARANCE * bodice.chest_width
 
     def compute_offsets(points: np.ndarray) -> np.ndarray:
         return sign * (points[..., 0] - np.interp(points[..., :1, 1], fastening_rows, fastening_columns))

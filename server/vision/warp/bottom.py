@@ -29,14 +29,17 @@ BOTTOM_EASE = 0.008
 CROTCH_DROP = 0.02
 # How far the waistband sits below the natural waist, by the trousers' rise per hip width.
 WAIST_DROP_BY_RISE = {0.55: 0.16, 0.85: 0.04}
+MAX_LEG_STRETCH = 1.15
 SKIRT_STIFFNESS = 0.85
 TROUSER_STIFFNESS = 0.9
 SKIRT_HEM_SAG = 0.07
+WIDE_HEM_SAG = 0.11
 # A hem curves down at the front, unless the shoe holds it up.
-TROUSER_SAG_BY_HEM_LEVEL = {2.85: 0.14, 3: -0.16}
+TROUSER_SAG_BY_HEM_LEVEL = {2.85: 0.14, 3: -0.13}
 WAIST_SAG = 0.07
-# Full-length trousers end this far below the ankle, on the shoe.
-HEM_BREAK = 0.055
+# Full-length trousers end on the shoe: this far above its toe, and within this range below the ankle.
+HEM_CLEARANCE = 0.2
+HEM_DROP_RANGE = (0.03, 0.1)
 
 
 @dataclass(frozen=True)
@@ -57,15 +60,18 @@ def warp_bottom(bottom: Bottom, shape: BodyShape, waist_y: float) -> WarpedBotto
     if len(bottom.tubes) == 1:
         hem_y = max(compute_level_y(shape, bottom.hem_level), min_hem_y)
         return WarpedBottom(_warp_skirt(bottom, shape, waist_y, hem_y), waist_y, (hem_y, hem_y))
-    hem_break = HEM_BREAK * shape.torso_length
-    hem_rows = tuple(
-        max(float(np.interp(bottom.hem_level, [1, 2, 3], leg.joints[:, 1])) + hem_break, min_hem_y)
-        for leg in shape.legs
-    )
+    hem_rows = tuple(max(_compute_trouser_hem_y(shape, side, bottom.hem_level), min_hem_y) for side in SIDES)
     # The foot that is lower in the photo is nearer to the camera.
     sides = sorted(SIDES, key=lambda side: hem_rows[side])
     legs = (_warp_trouser_leg(bottom, shape, side, waist_y, hem_rows[side]) for side in sides)
     return WarpedBottom(composite_layers(legs), waist_y, hem_rows)
+
+
+def _compute_trouser_hem_y(shape: BodyShape, side: int, hem_level: float) -> float:
+    hip_y, knee_y, ankle_y = shape.legs[side].joints[:, 1]
+    shoe_top_y = shape.feet[side].outline[:, 1].max() - HEM_CLEARANCE * shape.torso_length
+    full_length_y = np.clip(shoe_top_y, *(ankle_y + drop * shape.torso_length for drop in HEM_DROP_RANGE))
+    return float(np.interp(hem_level, [1, 2, 3], [hip_y, knee_y, full_length_y]))
 
 
 def _warp_skirt(bottom: Bottom, shape: BodyShape, waist_y: float, hem_y: float) -> Layer:
@@ -90,7 +96,7 @@ def _warp_trouser_leg(bottom: Bottom, shape: BodyShape, side: int, waist_y: floa
     tube, sign = bottom.tubes[side], OUTWARD_SIGNS[side]
     crotch_y = shape.crotch[1] + CROTCH_DROP * shape.torso_length
     rows = _space_rows(waist_y, crotch_y, hem_y)
-    source_edges = _sample_leg_edges(tube, bottom.rise)
+    source_edges = _sample_leg_edges(tube, bottom.rise, leg_share=(hem_y - crotch_y) / (hem_y - waist_y))
     ease = BOTTOM_EASE * shape.torso_length
     scale = (np.ptp(shape.compute_edges(shape.hip_centre[1])) + 2 * ease) / bottom.hip_width
     garment_radii = scale * np.linalg.norm(source_edges[1] - source_edges[0], axis=1) / 2
@@ -102,7 +108,7 @@ def _warp_trouser_leg(bottom: Bottom, shape: BodyShape, side: int, waist_y: floa
     hip_offsets = (1 + sign * COLUMN_OFFSETS) / 2
     gains = compute_cylinder_gains(hip_offsets + separation * (sign * COLUMN_OFFSETS - hip_offsets))
     target = span_edges(target_edges, COLUMN_OFFSETS)
-    sag = evaluate_curve(TROUSER_SAG_BY_HEM_LEVEL, bottom.hem_level)
+    sag = evaluate_curve(TROUSER_SAG_BY_HEM_LEVEL, bottom.hem_level) if bottom.has_narrow_legs else WIDE_HEM_SAG
     target += compute_sag(target_edges, sag * smoothstep(crotch_y, hem_y, rows))
     waist_sag = WAIST_SAG * np.ptp(columns[0]) * (0.6 - hip_offsets**2)
     target[..., 1] += waist_sag * smoothstep(crotch_y, waist_y, rows)[:, None]
@@ -114,12 +120,17 @@ def _space_rows(waist: float, crotch: float, hem: float) -> FloatArray:
     return np.concatenate([hip_rows, np.linspace(crotch, hem, LEG_ROW_COUNT)])
 
 
-def _sample_leg_edges(tube: Tube, rise: float) -> Points:
+def _sample_leg_edges(tube: Tube, rise: float, leg_share: float) -> Points:
+    """`leg_share` is the share of the length that is below the crotch on the body."""
     edges = []
     for edge in tube.side_edges:
         distances = compute_arc_lengths(edge)
         edges.append(
-            interpolate_points(_space_rows(0, min(rise, 0.92 * distances[-1]), distances[-1]), distances, edge)
+            interpolate_points(
+                _space_rows(0, min(rise, (1 - leg_share / MAX_LEG_STRETCH) * distances[-1]), distances[-1]),
+                distances,
+                edge,
+            )
         )
     return np.stack(edges)
 

@@ -31,9 +31,9 @@ SLEEVE_STIFFNESS = 0.42
 MAX_SLACK = 0.7
 # A long sleeve ends just above the wrist joint.
 MAX_CUFF_POSITION = 0.98
-SEAM_OVERLAP_PIXELS = 3
+SEAM_OVERLAP_PIXELS = 12
 CUFF_SAG = 0.16
-SHOULDER_SLOPE = 0.4
+SHOULDER_SLOPE = 0.55
 
 
 def warp_sleeve(sleeve: Sleeve, cuff_position: float, arm: Limb, side: int, torso: TorsoFit, ease: float) -> Layer:
@@ -81,7 +81,7 @@ def _fit_radii(sleeve: Sleeve, arm_radii: FloatArray, positions: FloatArray, sca
 
 def _create_cap(shoulder_point: Points, end: Points, arm_direction: Points, side: int) -> Points:
     """Return a cubic Bézier curve that leaves along the shoulder line and arrives along the arm."""
-    handle_length = 0.36 * compute_distance(shoulder_point, end)
+    handle_length = 0.32 * compute_distance(shoulder_point, end)
     first_handle = shoulder_point + handle_length * normalize_vectors(np.array([OUTWARD_SIGNS[side], SHOULDER_SLOPE]))
     second_handle = end - handle_length * normalize_vectors(arm_direction)
     shares = np.linspace(0, 1, CAP_ROW_COUNT, endpoint=False)

@@ -25,6 +25,8 @@ YOKE_ROW_COUNT = 8
 SHOULDER_EASE_SHARE = 0.5
 MAX_COLLAR_HEIGHT = 0.105
 MAX_ARMHOLE_DROP = 0.05
+MAX_ARMHOLE_RISE = 0.05
+SLEEVE_SEAM_TIP_SHARE = 0.75
 # The chest continues this far behind the arm.
 ARMHOLE_EASE = 0.012
 # The front of a neckline is at most this far above the sternal notch.
@@ -69,6 +71,8 @@ def fit_torso(bodice: Bodice, shape: BodyShape, ease: float) -> TorsoFit:
     body_source = span_edges(bodice.side_edges, source_offsets)
     depths = bodice.side_edges[0, :, 1] - bodice.neck_y
     rows = neck_y + depths * (scale + (length_scale - scale) * (depths / depths[-1]) ** 2.5)
+    highest_armpit_y = shape.armpits[:, 1].min() - MAX_ARMHOLE_RISE * shape.torso_length
+    rows += max(highest_armpit_y - rows[0], 0) * np.linspace(1, 0, len(rows)) ** 2
     body_target = _fit_body_rows(bodice, shape, rows, ease)
     shoulder_source, shoulder_target, neck_points = _fit_shoulder_row(bodice, shape, source_offsets, ease)
     yoke_shares = np.linspace(0, 1, YOKE_ROW_COUNT, endpoint=False)[:, None, None]
@@ -87,10 +91,11 @@ def fit_torso(bodice: Bodice, shape: BodyShape, ease: float) -> TorsoFit:
 def _fit_body_rows(bodice: Bodice, shape: BodyShape, rows: FloatArray, ease: float) -> Points:
     """Return the target grid from the armpits to the hem. `rows` is the y of each row's centre."""
     lowest_armpits = shape.armpits[:, 1] + MAX_ARMHOLE_DROP * shape.torso_length
-    armpit_shifts = np.clip(rows[0], shape.armpits[:, 1], lowest_armpits) - rows[0]
+    armpit_shifts = np.clip(rows[0], shape.armpits[:, 1] if bodice.sleeves else 0, lowest_armpits) - rows[0]
     shifts = armpit_shifts * smoothstep(rows[0] + 0.6 * shape.torso_length, rows[0], rows)[:, None]
     side_rows = rows[:, None] + shifts
-    eases = ease + ARMHOLE_EASE * shape.torso_length * smoothstep(rows[0] + 0.2 * shape.torso_length, rows[0], rows)
+    armhole_ease = ARMHOLE_EASE * shape.torso_length if bodice.sleeves else 0
+    eases = ease + armhole_ease * smoothstep(rows[0] + 0.2 * shape.torso_length, rows[0], rows)
     body_edges = np.diagonal(shape.compute_edges(side_rows), axis1=1, axis2=2) + eases[:, None] * OUTWARD
 
     source_widths = bodice.side_edges[1, :, 0] - bodice.side_edges[0, :, 0]
@@ -116,7 +121,8 @@ def _fit_shoulder_row(
     source = np.column_stack([source_columns, np.interp(source_columns, *source_knots.T)])
 
     # The seam that is cut straight above the armpit lies between the body's armpit and the tip of its shoulder.
-    shoulder_columns = 0.8 * shape.shoulder_tips[:, 0] + 0.2 * shape.armpits[:, 0]
+    tip_share = SLEEVE_SEAM_TIP_SHARE if bodice.sleeves else 0.15
+    shoulder_columns = tip_share * shape.shoulder_tips[:, 0] + (1 - tip_share) * shape.armpits[:, 0]
     neck_half_width = np.ptp(shape.neck_points[:, 0]) / 2
     opening_share = np.ptp(bodice.neck_points[:, 0]) / np.ptp(bodice.shoulder_points[:, 0])
     opening_half_width = opening_share * np.ptp(shoulder_columns) / 2

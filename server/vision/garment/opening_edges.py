@@ -1,4 +1,4 @@
-"""Image evidence for the front edge of a neck opening. `unit` is half of the chest width in pixels."""
+"""Image evidence for the front edge of a neck or waist opening. `unit` is half of the chest width in pixels."""
 
 import cv2
 import numpy as np

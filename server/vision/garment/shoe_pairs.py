@@ -1,0 +1,82 @@
+"""Separates one shoe from a photo of a pair."""
+
+from itertools import combinations
+
+import cv2
+import numpy as np
+from scipy.signal import find_peaks
+
+from vision.arrays import FloatArray
+from vision.garment.outline import find_column_extents, measure_principal_axis, smooth_sequence, trace_contour
+from vision.geometry import compute_normals
+from vision.layer import Layer
+from vision.raster import dilate_mask, keep_largest_component, smoothstep
+
+MIN_SECOND_SHOE_AREA_SHARE = 0.3
+MIN_SHOE_ELONGATION = 1.8
+MIN_PAIR_SYMMETRY = 0.82
+# Depth of the notches between two heels and between two toes, per square root of the pair's area.
+MIN_NOTCH_DEPTH = 0.045
+# Depth of the step between two toes in the lower outline, per width of the pair.
+MIN_TOE_STEP_DEPTH = 0.022
+MIN_FAR_TOE_WIDTH = 0.07
+# Height of a shoe's top edge per length, at equal steps from heel to toe.
+LOW_SHOE_PROFILE = np.array([0.42, 0.42, 0.42, 0.44, 0.47, 0.47, 0.43, 0.38, 0.33, 0.27, 0.16])
+
+
+def separate_adjacent_shoe(layer: Layer) -> Layer | None:
+    """Return the larger of two shoes that lie apart or side by side, or None if the outline is not such a pair."""
+    mask = keep_largest_component(layer.alpha)
+    if mask.sum() < (1 - MIN_SECOND_SHOE_AREA_SHARE) * layer.alpha.sum():
+        return layer.apply_mask(dilate_mask(mask, 2)).trim_margins()
+    if measure_principal_axis(mask)[1] >= MIN_SHOE_ELONGATION:
+        return None
+    points = layer.box.create_grid() - layer.box.origin
+    for first_notch, second_notch in _list_dividers(mask):
+        is_on_first_side = (points - first_notch) @ compute_normals(second_notch - first_notch) > 0
+        smaller, larger = sorted((mask & is_on_first_side, mask & ~is_on_first_side), key=np.count_nonzero)
+        if smaller.sum() > MIN_SECOND_SHOE_AREA_SHARE * mask.sum() and all(
+            measure_principal_axis(half)[1] >= MIN_SHOE_ELONGATION for half in (smaller, larger)
+        ):
+            return layer.apply_mask(larger).trim_margins()
+    return None
+
+
+def _list_dividers(mask: np.ndarray) -> list[tuple[FloatArray, FloatArray]]:
+    """Return two points of each line that may run between the shoes, the most likely first."""
+    dividers = list(combinations(_find_notches(mask), 2))
+    if (mask & mask[:, ::-1]).sum() >= MIN_PAIR_SYMMETRY * (mask | mask[:, ::-1]).sum():
+        height, width = mask.shape
+        dividers.append((np.array([width / 2, 0]), np.array([width / 2, height])))
+    return dividers
+
+
+def _find_notches(mask: np.ndarray) -> list[FloatArray]:
+    """Return the deepest point of each hollow in the outline, deepest first."""
+    contour = trace_contour(mask)
+    hull = cv2.convexHull(contour.astype(np.float32))
+    depths = np.array([cv2.pointPolygonTest(hull, point.tolist(), True) for point in contour])
+    indices, _ = find_peaks(depths, prominence=MIN_NOTCH_DEPTH * np.sqrt(mask.sum()))
+    return list(contour[indices[np.argsort(-depths[indices])]])
+
+
+def find_near_toe(bottoms: FloatArray) -> int | None:
+    """Return the column at which the near shoe's toe ends in front of the far shoe, or None for one shoe."""
+    width = len(bottoms)
+    outline = np.column_stack([np.arange(width), smooth_sequence(bottoms, 1)]).astype(np.float32)[int(0.6 * width) :]
+    hull = cv2.convexHull(np.vstack([outline, np.array([[outline[0, 0], 0], [width, 0]], np.float32)]))
+    depths = np.array([cv2.pointPolygonTest(hull, point.tolist(), True) for point in outline])
+    depths[: outline[:, 1].argmax()] = 0
+    depths[outline[:, 0] > (1 - MIN_FAR_TOE_WIDTH) * width] = 0
+    return int(outline[depths.argmax(), 0]) if depths.max() > MIN_TOE_STEP_DEPTH * width else None
+
+
+def remove_far_shoe(layer: Layer, toe_column: int, ground_rows: FloatArray) -> Layer:
+    """Keep what lies within a shoe's profile above the near shoe's `ground_rows`, one per column."""
+    height, width = layer.box.shape
+    positions = np.arange(width) / toe_column
+    profile = np.interp(positions, np.linspace(0, 1, len(LOW_SHOE_PROFILE)), LOW_SHOE_PROFILE) * toe_column
+    # Nothing stands behind the near heel, so its height tells a boot from a low shoe.
+    heel_height = (ground_rows - find_column_extents(layer.alpha >= 0.5)[:, 0])[: toe_column // 6].max()
+    profile += max(heel_height - profile[0], 0) * smoothstep(0.75, 0.4, positions)
+    return layer.apply_mask((np.arange(height)[:, None] > ground_rows - profile) & (positions <= 1))
