@@ -356,29 +356,6 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
-  /checkout/{id}:
-    get:
-      operationId: getCheckout
-      parameters:
-      - in: path
-        name: id
-        schema:
-          type: string
-          format: uuid
-        required: true
-      tags:
-      - checkout
-      security:
-      - tokenAuth: []
-      responses:
-        '200':
-          content:
-            application/json:
-              schema:
-                $ref: '#/components/schemas/Checkout'
-          description: ''
-        default:
-          $ref: '#/components/responses/Error'
   /checkout/{id}/close:
     post:
       operationId: closeCheckout
@@ -2785,6 +2762,29 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /users/{handle}/look-count:
+    get:
+      operationId: countUserLooks
+      parameters:
+      - in: path
+        name: handle
+        schema:
+          type: string
+          pattern: ^[A-Za-z0-9_.]+$
+        required: true
+      tags:
+      - looks
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/LookCount'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /users/{handle}/looks:
     get:
       operationId: listUserLooks
@@ -3442,6 +3442,9 @@ components:
           type: string
           format: uuid
           readOnly: true
+        orderId:
+          type: string
+          format: uuid
         lookId:
           type: string
           format: uuid
@@ -3471,6 +3474,7 @@ components:
       - createdAt
       - id
       - lookId
+      - orderId
       - product
       - saleMinor
       - status
@@ -4206,6 +4210,13 @@ components:
       - style
       - tryOnCount
       - visibility
+    LookCount:
+      type: object
+      properties:
+        lookCount:
+          type: integer
+      required:
+      - lookCount
     LookCover:
       type: object
       properties:
