@@ -1,8 +1,10 @@
 import NetInfo from '@react-native-community/netinfo';
+import { Asset } from 'expo-asset';
 
 import { galleryService } from '@/services/device/gallery';
 import type { GalleryService, SecureStorageService, Services, SharingService } from '@/services/types';
 import { showToast } from '@/stores/toastStore';
+import offlineIllustration from '@assets/illustrations/offline.webp';
 
 import { fakeCameraService } from './camera';
 import { FakeDatePicker } from './DatePicker';
@@ -42,8 +44,14 @@ const browserGalleryService: GalleryService = {
   },
 };
 
+/** A phone has its images in the bundle, but a browser can no longer fetch one when it is offline. */
+function preloadImage(assetId: number) {
+  document.head.append(Object.assign(new Image(), { src: Asset.fromModule(assetId).uri }));
+}
+
 export function createBrowserServices(apiUrl: string): Services {
   NetInfo.configure({ reachabilityShouldRun: () => false });
+  preloadImage(offlineIllustration);
   return {
     apiUrl,
     secureStorage: fakeSecureStorageService,

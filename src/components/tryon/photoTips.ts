@@ -1,6 +1,6 @@
 export const AVATAR_PHOTO_TIPS = [
   { icon: 'human', text: 'One person, head to feet, facing the camera.' },
-  { icon: 'tshirt-crew-outline', text: 'Fitted clothes, arms a little away from the body.' },
+  { icon: 'tshirt-crew-outline', text: 'Fitted clothes, with arms slightly out.' },
   { icon: 'white-balance-sunny', text: 'Even light and a plain background.' },
 ] as const;
 
