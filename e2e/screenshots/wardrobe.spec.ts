@@ -43,11 +43,11 @@ test('garments', async ({ page }) => {
   const { results } = (await account.api.get('/wardrobe', { params: { limit: 100 } })).data;
   const { title } = results.find(({ category, wearCount }: Garment) => category === 'top' && wearCount > 0);
   await openWardrobe(page, account);
-  await getButton(page, title).waitFor();
+  await getButton(page, title).first().waitFor();
   await captureScreen(page, 'wardrobe-owned');
   await pressAndCapture(getButton(page, 'Add to wardrobe'), 'owned-menu');
   await getButton(page, 'Add to wardrobe').click();
-  await getButton(page, title).click(LONG_PRESS);
+  await getButton(page, title).first().click(LONG_PRESS);
   await captureScreen(page, 'wardrobe-owned-selection');
   await getButton(page, 'Cancel selection').click();
   await getButton(page, 'Search pieces').click();
@@ -56,7 +56,7 @@ test('garments', async ({ page }) => {
   await pressAndCapture(page.getByRole('tab', { name: 'Most/Least worn' }), 'worn');
   await pressAndCapture(page.getByRole('tab', { name: 'Missing' }), 'missing');
   await page.getByRole('tab', { name: 'Owned' }).click();
-  await pressAndCapture(getButton(page, title), 'garment');
+  await pressAndCapture(getButton(page, title).first(), 'garment');
   await scrollAndCapture(getButton(page, 'Add tag'), 'garment-details');
   await pressAndCapture(getButton(page, 'Add tag'), 'garment-tags');
   await getButton(page, 'Close').click();

@@ -1,5 +1,7 @@
 import random
+from collections.abc import Iterator
 from datetime import date, timedelta
+from itertools import cycle
 from pathlib import Path
 from uuid import uuid4
 
@@ -52,7 +54,7 @@ def load_wardrobe(directory: Path) -> None:
             garments += [build_garment(user, product, generator) for product in candidates[:garment_count]]
         Garment.objects.bulk_create(garments)
         if index < 2:
-            create_calendar(user, garments, generator)
+            create_calendar(user, garments)
 
 
 def build_garment(user: User, product: Product, generator: random.Random) -> Garment:
@@ -66,23 +68,27 @@ def build_garment(user: User, product: Product, generator: random.Random) -> Gar
     )
 
 
-def choose_item_refs(garments: list[Garment], generator: random.Random) -> list[ItemRef]:
-    has_dress = any(garment.category == "dress" for garment in garments) and generator.random() < 0.3
-    omitted_categories = {"top", "bottom"} if has_dress else {"dress"}
-    item_refs = []
-    for category, (x, y, size) in PLACEMENTS.items():
-        candidates = [garment for garment in garments if garment.category == category]
-        if candidates and category not in omitted_categories:
-            garment = generator.choice(candidates)
-            item_refs.append(ItemRef(type=OutfitItemType.GARMENT, id=garment.id, x=x, y=y, size=size, rotation=0))
-    return item_refs
+def generate_item_refs(garments: list[Garment]) -> Iterator[list[ItemRef]]:
+    """Yield the items of one outfit after another, using each category's garments in turn."""
+    garment_cycles = {
+        category: cycle([garment for garment in garments if garment.category == category])
+        for category in {garment.category for garment in garments}
+    }
+    for is_dress_outfit in cycle([False, False, "dress" in garment_cycles]):
+        omitted_categories = {"top", "bottom"} if is_dress_outfit else {"dress"}
+        yield [
+            ItemRef(type=OutfitItemType.GARMENT, id=next(garment_cycles[category]).id, x=x, y=y, size=size, rotation=0)
+            for category, (x, y, size) in PLACEMENTS.items()
+            if category in garment_cycles and category not in omitted_categories
+        ]
 
 
 def get_relative_date(day_offset: int) -> date:
     return timezone.localdate() + timedelta(days=day_offset)
 
 
-def create_calendar(user: User, garments: list[Garment], generator: random.Random) -> None:
+def create_calendar(user: User, garments: list[Garment]) -> None:
+    outfit_items = generate_item_refs(garments)
     for kind, title, first_day, last_day in PLANS:
         Plan.objects.create(
             user=user,
@@ -94,8 +100,7 @@ def create_calendar(user: User, garments: list[Garment], generator: random.Rando
     for name, day_offsets in DAY_OFFSETS_BY_OUTFIT.items():
         dates = [get_relative_date(day_offset) for day_offset in day_offsets]
         plan = user.plans.filter(start_date__lte=dates[-1], end_date__gte=dates[-1]).first()
-        item_refs = choose_item_refs(garments, generator)
-        outfit = create_outfit(user=user, id=uuid4(), name=name, dates=dates, plan=plan, item_refs=item_refs)
+        outfit = create_outfit(user=user, id=uuid4(), name=name, dates=dates, plan=plan, item_refs=next(outfit_items))
         for worn_date in dates:
             if worn_date < timezone.localdate():
                 set_outfit_worn(user=user, outfit_id=outfit.id, date=worn_date, is_worn=True)

@@ -1,5 +1,5 @@
-import outfitsIllustration from '@assets/illustrations/outfits.webp';
 import { StyleSheet, View } from 'react-native';
+import outfitsIllustration from '@assets/illustrations/outfits.webp';
 
 import type { Outfit, Plan } from '@/api/generated/api.schemas';
 import { Column, EmptyState, GarmentTile, Icon, ListRow, ProgressBar, Text, Touchable } from '@/components/common';

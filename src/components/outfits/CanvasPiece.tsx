@@ -46,7 +46,7 @@ export function CanvasPiece({ piece, livePlacements, dragGesture, isSelected, on
   }
 
   return (
-    <Animated.View style={[styles.square, placementStyle]}>
+    <Animated.View style={[styles.square, isSelected && styles.raised, placementStyle]}>
       <GestureDetector gesture={dragGesture}>
         <Animated.View entering={ZoomIn.duration(durationsMs.normal)} style={[styles.bounds, imageBounds]}>
           <Touchable
@@ -78,6 +78,7 @@ export function CanvasPiece({ piece, livePlacements, dragGesture, isSelected, on
 
 const styles = StyleSheet.create({
   square: { position: 'absolute', alignItems: 'center', justifyContent: 'center', pointerEvents: 'box-none' },
+  raised: { zIndex: 1 },
   bounds: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
   frame: { flex: 1, borderWidth: 2, borderColor: 'transparent', borderRadius: radii.chip },
   selectedFrame: { borderColor: colors.accent },

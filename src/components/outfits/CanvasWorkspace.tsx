@@ -78,7 +78,9 @@ export function CanvasWorkspace({ editor, selectedId, onSelect, onAdd, canvasRef
           ))}
         </Column>
       </Row>
-      {pieces.length > 0 && <PieceToolbar pieces={pieces} selectedId={selectedId} onChange={setItems} />}
+      {pieces.length > 0 && (
+        <PieceToolbar pieces={pieces} selectedId={selectedId} onChange={setItems} onDeselect={() => onSelect(null)} />
+      )}
     </Column>
   );
 }

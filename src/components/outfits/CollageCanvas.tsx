@@ -1,8 +1,8 @@
-import outfitsIllustration from '@assets/illustrations/outfits.webp';
 import { Image } from 'expo-image';
 import type { Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import outfitsIllustration from '@assets/illustrations/outfits.webp';
 
 import { Text, Touchable } from '@/components/common';
 import { useCanvasGestures } from '@/hooks/wardrobe/useCanvasGestures';

@@ -10,10 +10,15 @@ import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 const RESIZE_FACTOR = 1.15;
 const ROTATION_STEP_DEGREES = 15;
 
-type Props = { pieces: OutfitPiece[]; selectedId: string | null; onChange: (pieces: OutfitPiece[]) => void };
+type Props = {
+  pieces: OutfitPiece[];
+  selectedId: string | null;
+  onChange: (pieces: OutfitPiece[]) => void;
+  onDeselect: () => void;
+};
 
 /** One-finger alternatives to the canvas gestures, for the selected piece. */
-export function PieceToolbar({ pieces, selectedId, onChange }: Props) {
+export function PieceToolbar({ pieces, selectedId, onChange, onDeselect }: Props) {
   const navigation = useAppNavigation();
   const piece = pieces.find(({ id }) => id === selectedId);
   if (!piece) {
@@ -30,6 +35,10 @@ export function PieceToolbar({ pieces, selectedId, onChange }: Props) {
   const changePlacement = (changes: Partial<Placement>) => onChange(placePiece(pieces, id, changes));
   const openDetails = () =>
     product ? navigation.push('Product', { productId: id }) : navigation.push('GarmentDetail', { garmentId: id });
+  const sendToBack = () => {
+    onDeselect();
+    onChange([piece, ...removeById(pieces, id)]);
+  };
   const tools = [
     {
       icon: 'magnify-minus-outline',
@@ -47,9 +56,9 @@ export function PieceToolbar({ pieces, selectedId, onChange }: Props) {
       onPress: () => changePlacement({ rotation: rotation + ROTATION_STEP_DEGREES }),
     },
     {
-      icon: 'flip-to-front',
-      accessibilityLabel: 'Bring to front',
-      onPress: () => onChange([...removeById(pieces, id), piece]),
+      icon: 'flip-to-back',
+      accessibilityLabel: 'Send to back',
+      onPress: sendToBack,
     },
     {
       icon: product ? 'shopping-outline' : 'information-outline',

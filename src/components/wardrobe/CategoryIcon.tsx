@@ -14,11 +14,11 @@ const PATHS: Record<Category, string> = {
   accessory: 'M9 17q0-9 7-9t7 9q7 1 7 3.5T16 24 2 20.5 9 17zM9 17q7 3 14 0q-7 3-14 0',
 };
 
-type Props = { category: Category; size?: number };
+type Props = { category: Category };
 
-export function CategoryIcon({ category, size = 32 }: Props) {
+export function CategoryIcon({ category }: Props) {
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 32 32">
+    <Svg aria-hidden width={32} height={32} viewBox="0 0 32 32">
       <Path
         d={PATHS[category]}
         fill={colors.accentSubtle}

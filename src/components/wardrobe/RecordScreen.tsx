@@ -1,5 +1,5 @@
-import searchIllustration from '@assets/illustrations/search.webp';
 import { type ComponentProps, type ReactNode } from 'react';
+import searchIllustration from '@assets/illustrations/search.webp';
 
 import { EmptyState, QueryView, Screen } from '@/components/common';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';

@@ -7,13 +7,19 @@ type Props = { stats: { label: string; value: string }[] };
 
 export function StatRow({ stats }: Props) {
   return (
-    <Row gap="sm" align="stretch" wrap>
-      {stats.map(({ label, value }) => (
-        <View key={label} accessible role="group" aria-label={`${label}: ${value}`} style={styles.stat}>
-          <Text variant="subheading" weight="bold">
+    <Row align="stretch" style={styles.card}>
+      {stats.map(({ label, value }, index) => (
+        <View
+          key={label}
+          accessible
+          role="group"
+          aria-label={`${label}: ${value}`}
+          style={[styles.stat, index > 0 && styles.divider]}
+        >
+          <Text variant="subheading" weight="bold" align="center">
             {value}
           </Text>
-          <Text variant="caption" color="textSecondary">
+          <Text variant="caption" color="textSecondary" align="center">
             {label}
           </Text>
         </View>
@@ -23,11 +29,7 @@ export function StatRow({ stats }: Props) {
 }
 
 const styles = StyleSheet.create({
-  stat: {
-    flexGrow: 1,
-    minWidth: '28%',
-    padding: spacing.md,
-    borderRadius: radii.card,
-    backgroundColor: colors.surface,
-  },
+  card: { paddingVertical: spacing.md, borderRadius: radii.card, backgroundColor: colors.surface },
+  stat: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  divider: { borderLeftWidth: 1, borderLeftColor: colors.border },
 });

@@ -1,6 +1,6 @@
+import type { ReactElement } from 'react';
 import lockedIllustration from '@assets/illustrations/locked.webp';
 import wardrobeIllustration from '@assets/illustrations/wardrobe.webp';
-import type { ReactElement } from 'react';
 
 import { isNotFoundError } from '@/api/errors';
 import type { GarmentSummary } from '@/api/generated/api.schemas';

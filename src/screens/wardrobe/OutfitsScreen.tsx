@@ -1,6 +1,6 @@
-import outfitsIllustration from '@assets/illustrations/outfits.webp';
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import outfitsIllustration from '@assets/illustrations/outfits.webp';
 
 import { Button, EmptyState, QueryView, Screen, SearchField, SkeletonGrid } from '@/components/common';
 import { OutfitGrid } from '@/components/outfits/OutfitGrid';

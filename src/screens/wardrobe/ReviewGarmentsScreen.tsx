@@ -1,6 +1,6 @@
-import cameraIllustration from '@assets/illustrations/camera.webp';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import cameraIllustration from '@assets/illustrations/camera.webp';
 
 import {
   Button,

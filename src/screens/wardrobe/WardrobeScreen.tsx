@@ -24,7 +24,7 @@ import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { confirmGarmentDeletion } from '@/hooks/wardrobe/deletions';
 import { useGarments } from '@/hooks/wardrobe/queries';
 import { type Selection, useSelection } from '@/hooks/wardrobe/useSelection';
-import { spacing } from '@/styles/tokens';
+import { sizes } from '@/styles/tokens';
 import { createGarmentItem, MAX_OUTFIT_PIECE_COUNT } from '@/utils/wardrobe/outfits';
 
 /** Window width per unit of text scale below which the header's links show only their icons. */
@@ -92,7 +92,7 @@ function HeaderLinks() {
   const { width, fontScale } = useWindowDimensions();
   const isLabelHidden = width / fontScale < MIN_LABELLED_HEADER_WIDTH;
   return (
-    <Row gap="sm" style={styles.links}>
+    <Row gap="xs" style={styles.links}>
       <Chip
         label="Outfits"
         icon="hanger"
@@ -140,6 +140,7 @@ function SelectionActions({ garments, selection }: { garments: Garment[]; select
 }
 
 const styles = StyleSheet.create({
-  links: { marginRight: spacing.sm },
+  // Completes the header's padding, which is sized for icon buttons, to the page margin.
+  links: { marginRight: (sizes.touchTarget - sizes.icon) / 2 },
   action: { flexGrow: 1, flexShrink: 1 },
 });

@@ -1,7 +1,7 @@
 import type { Category } from '@/api/generated/api.schemas';
 import { PORTRAIT_ASPECT_RATIO } from '@/styles/tokens';
 
-import { updateById } from './collections';
+import { removeById } from './collections';
 import { type OutfitPiece, type Placement, toOutfitItem } from './outfits';
 
 const MIN_PIECE_SIZE = 0.18;
@@ -96,6 +96,8 @@ export function placeNewPieces(currentPieces: OutfitPiece[], selection: OutfitPi
   return [...keptPieces, ...arrangedPieces.filter((piece) => !keptPieces.some(({ id }) => id === piece.id))];
 }
 
+/** Changes a piece's placement and brings it to the front. */
 export function placePiece(pieces: OutfitPiece[], id: string, changes: Partial<Placement>) {
-  return updateById(pieces, id, (piece) => constrainPlacement({ ...piece, ...changes }));
+  const piece = pieces.find((candidate) => candidate.id === id);
+  return piece ? [...removeById(pieces, id), { ...piece, ...constrainPlacement({ ...piece, ...changes }) }] : pieces;
 }

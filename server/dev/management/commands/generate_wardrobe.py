@@ -5,7 +5,7 @@ from typing import Any
 from django.core.management import BaseCommand
 from django.db import transaction
 
-from dev.sample_data.wardrobe import build_garment, choose_item_refs, get_relative_date
+from dev.sample_data.wardrobe import build_garment, generate_item_refs, get_relative_date
 from twirl.accounts.models import User
 from twirl.catalog.models import Product
 from twirl.wardrobe.models import Garment, Outfit, OutfitItem
@@ -30,6 +30,5 @@ class Command(BaseCommand):
             Outfit(user=user, name=f"Outfit {index}", dates=[get_relative_date(30 - index)])
             for index in range(outfit_count)
         )
-        OutfitItem.objects.bulk_create(
-            item for outfit in outfits for item in build_items(outfit, choose_item_refs(garments, generator))
-        )
+        outfit_items = generate_item_refs(garments)
+        OutfitItem.objects.bulk_create(item for outfit in outfits for item in build_items(outfit, next(outfit_items)))
