@@ -1,6 +1,9 @@
 import { DefaultTheme, NavigationContainer, type Theme } from '@react-navigation/native';
+import { useState } from 'react';
 
 import { OverlayProvider } from '@/components/common';
+import { useIsOnboarded } from '@/hooks/auth/useIsOnboarded';
+import { OnboardingScreen } from '@/screens/social/OnboardingScreen';
 import { useAuthStore } from '@/stores/authStore';
 import { colors } from '@/styles/tokens';
 
@@ -12,7 +15,7 @@ import { socialScreens } from './areas/social';
 import { trustScreens } from './areas/trust';
 import { tryOnScreens } from './areas/tryon';
 import { wardrobeScreens } from './areas/wardrobe';
-import { linking } from './linking';
+import { createLinkingOptions } from './linking';
 import { RootStack } from './RootStack';
 import { SessionEffects } from './SessionEffects';
 import { TabNavigator } from './TabNavigator';
@@ -30,11 +33,15 @@ const THEME: Theme = {
 
 export function RootNavigator() {
   const isSignedIn = useAuthStore((state) => state.status === 'signedIn');
+  const isOnboarded = useIsOnboarded();
+  const [linking] = useState(createLinkingOptions);
   return (
     <NavigationContainer theme={THEME} linking={linking}>
       <OverlayProvider>
         <RootStack.Navigator screenOptions={{ headerShown: false }}>
-          {isSignedIn ? (
+          {!isSignedIn && authScreens}
+          {isSignedIn && !isOnboarded && <RootStack.Screen name="Onboarding" component={OnboardingScreen} />}
+          {isOnboarded && (
             <>
               <RootStack.Screen name="Tabs" component={TabNavigator} />
               {catalogScreens}
@@ -45,11 +52,9 @@ export function RootNavigator() {
               {tryOnScreens}
               {wardrobeScreens}
             </>
-          ) : (
-            authScreens
           )}
         </RootStack.Navigator>
-        {isSignedIn && <SessionEffects />}
+        {isOnboarded && <SessionEffects />}
       </OverlayProvider>
     </NavigationContainer>
   );

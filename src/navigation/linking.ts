@@ -1,16 +1,51 @@
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { createURL } from 'expo-linking';
 
+import { getIsOnboarded } from '@/hooks/auth/useIsOnboarded';
+import { getServices } from '@/services/registry';
+import { usePendingLinkStore } from '@/stores/pendingLinkStore';
 import type { RootStackParamList } from '@/types/navigation';
 
-export const linking: LinkingOptions<RootStackParamList> = {
-  prefixes: ['twirl://'],
-  config: {
-    initialRouteName: 'Tabs',
-    screens: {
-      Cart: 'cart',
-      Orders: 'orders',
-      OrderDetail: 'orders/:orderId',
-      Earnings: 'earnings',
-    },
+type Options = LinkingOptions<RootStackParamList>;
+
+// Parameters become segments of API paths, so they must not be able to hold a slash or be "..".
+const ID = '([0-9a-f-]+)';
+const HANDLE = '([A-Za-z0-9_][A-Za-z0-9_.]+)';
+
+const CONFIG: Options['config'] = {
+  initialRouteName: 'Tabs',
+  screens: {
+    AlertsInbox: 'alerts',
+    Cart: 'cart',
+    Drops: 'drops',
+    Earnings: 'earnings',
+    FolderDetail: `folders/:folderId${ID}`,
+    Folders: 'folders',
+    FollowRequests: 'follow-requests',
+    Invite: `invites/:inviteCode${ID}`,
+    LookDetail: `looks/:lookId${ID}`,
+    OrderDetail: `orders/:orderId${ID}`,
+    Orders: 'orders',
+    Product: `products/:productId${ID}`,
+    Search: 'search',
+    Settings: 'settings',
+    UserProfile: `users/:handle${HANDLE}`,
   },
 };
+
+/** Returns the navigation state of a link. Before onboarding is complete, it stores the link for later instead. */
+function resolveLink(linkPath: string) {
+  const path = linkPath.replace(/^\/?(share\/)?/, '/').replace(/[?#].*/, '');
+  const state = getStateFromPath(path, CONFIG);
+  if (!state || getIsOnboarded()) return state;
+  usePendingLinkStore.setState({ path });
+  return undefined;
+}
+
+export function createLinkingOptions(): Options {
+  return {
+    prefixes: ['twirl://', createURL('/'), getServices().apiUrl],
+    config: CONFIG,
+    getStateFromPath: resolveLink,
+  };
+}

@@ -4,8 +4,10 @@ import { StyleSheet } from 'react-native';
 import type { Look, Tag } from '@/api/generated/api.schemas';
 import { Badge, Column, IconButton, Row, Screen, SectionHeader, Text } from '@/components/common';
 import { FeedGrid } from '@/components/feed/FeedGrid';
+import { SaveButton } from '@/components/folders/SaveButton';
 import { LookOptionsSheet } from '@/components/looks/LookOptionsSheet';
 import { LookStatusNotice } from '@/components/looks/LookStatus';
+import { ShareButton } from '@/components/social/ShareButton';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useSheet } from '@/hooks/common/useSheet';
 import { useLookFrame } from '@/hooks/looks/useLookFrame';
@@ -44,6 +46,8 @@ export function LookDetail({ look, onRefresh }: Props) {
   return (
     <Screen isFullBleed footer={look.tags.length > 0 && <LookFooter look={look} />}>
       <LookTopBar isOpaque={isPastMedia}>
+        <SaveButton variant="overlay" refType="look" refId={look.id} />
+        <ShareButton variant="overlay" path={`/looks/${look.id}`} title={`A look by ${look.author.handle}`} />
         <IconButton
           variant="overlay"
           icon="dots-horizontal"

@@ -1,2 +1,21 @@
-/** Effects that run for as long as a user is signed in. */
-export function useSocialSession() {}
+import { useLinkTo } from '@react-navigation/native';
+import { useEffect } from 'react';
+
+import { useSocketEvent } from '@/hooks/common/useSocket';
+import { useFolderEvents } from '@/hooks/folders/useFolderEvents';
+import { usePendingLinkStore } from '@/stores/pendingLinkStore';
+
+import { invalidateUsers } from './useFollows';
+
+export function useSocialSession() {
+  useFolderEvents();
+  useSocketEvent('notification:new', ({ kind }) => kind === 'social' && invalidateUsers());
+
+  const openLink = useLinkTo();
+  const pendingPath = usePendingLinkStore((state) => state.path);
+  useEffect(() => {
+    if (!pendingPath) return;
+    usePendingLinkStore.setState({ path: null });
+    openLink(pendingPath);
+  }, [pendingPath, openLink]);
+}

@@ -1,0 +1,122 @@
+import type { ComponentType, ReactElement } from 'react';
+
+import type { ListSearchResultsType as SearchType } from '@/api/generated/api.schemas';
+import {
+  Column,
+  EmptyState,
+  GarmentTile,
+  IconCircle,
+  ListRow,
+  OfflineState,
+  PaginatedList,
+  SkeletonGrid,
+  Text,
+} from '@/components/common';
+import { LookGrid } from '@/components/looks/LookGrid';
+import { FollowableUserRow, UserRowSkeleton } from '@/components/social/UserRow';
+import { useAppNavigation } from '@/hooks/common/useAppNavigation';
+import { useIsOnline } from '@/hooks/common/useIsOnline';
+import { useSearchResults } from '@/hooks/search/useSearch';
+import { formatMoney, formatPlural } from '@/utils/format';
+import searchIllustration from '@assets/illustrations/search.webp';
+
+type ResultsProps = { query: string; empty: ReactElement };
+
+const RESULT_LISTS: Record<SearchType, ComponentType<ResultsProps>> = {
+  users: UserResults,
+  looks: LookResults,
+  products: ProductResults,
+  hashtags: HashtagResults,
+};
+
+type Props = { type: SearchType; query: string };
+
+export function SearchResults({ type, query }: Props) {
+  const isOnline = useIsOnline();
+  const Results = RESULT_LISTS[type];
+  if (!isOnline) return <OfflineState />;
+  return (
+    <Results
+      key={query}
+      query={query}
+      empty={
+        <EmptyState
+          illustration={searchIllustration}
+          title={`No ${type} found`}
+          message={`Nothing here matches “${query}”. Try fewer words, or another tab.`}
+        />
+      }
+    />
+  );
+}
+
+function UserResults({ query, empty }: ResultsProps) {
+  return (
+    <PaginatedList
+      query={useSearchResults('users', query)}
+      keyExtractor={(user) => user.id}
+      renderItem={(user) => <FollowableUserRow user={user} />}
+      skeleton={<UserRowSkeleton />}
+      empty={empty}
+    />
+  );
+}
+
+function LookResults({ query, empty }: ResultsProps) {
+  return <LookGrid query={useSearchResults('looks', query)} empty={empty} />;
+}
+
+function ProductResults({ query, empty }: ResultsProps) {
+  const navigation = useAppNavigation();
+  return (
+    <PaginatedList
+      query={useSearchResults('products', query)}
+      numColumns={2}
+      keyExtractor={(product) => product.id}
+      renderItem={({ id, title, brand, thumbnailUrl, priceMinor }) => (
+        <Column gap="sm">
+          <GarmentTile
+            imageUrl={thumbnailUrl}
+            accessibilityLabel={title}
+            onPress={() => navigation.push('Product', { productId: id })}
+          />
+          <Column>
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              {brand}
+            </Text>
+            <Text aria-hidden variant="secondary" numberOfLines={1}>
+              {title}
+            </Text>
+            <Text variant="secondary" weight="bold">
+              {formatMoney(priceMinor)}
+            </Text>
+          </Column>
+        </Column>
+      )}
+      skeleton={<SkeletonGrid hasCaption />}
+      empty={empty}
+    />
+  );
+}
+
+function HashtagResults({ query, empty }: ResultsProps) {
+  const navigation = useAppNavigation();
+  return (
+    <PaginatedList
+      query={useSearchResults('hashtags', query)}
+      gap={0}
+      keyExtractor={(hashtag) => hashtag.name}
+      renderItem={({ name, lookCount }) => (
+        <ListRow
+          title={`#${name}`}
+          description={formatPlural(lookCount, 'look')}
+          leading={<IconCircle icon="pound" fill="accentSubtle" />}
+          hasDivider={false}
+          onPress={() => navigation.push('HashtagFeed', { hashtag: name })}
+        />
+      )}
+      skeleton={<UserRowSkeleton />}
+      empty={empty}
+    />
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { UserListItem, UserSummary } from '@/api/generated/api.schemas';
+import { Column, Row, SkeletonRows, Text, Touchable, UserAvatar } from '@/components/common';
+import { FollowButton } from '@/components/looks/FollowButton';
+import { useAppNavigation } from '@/hooks/common/useAppNavigation';
+import { useAuthStore } from '@/stores/authStore';
+import { spacing } from '@/styles/tokens';
+
+const AVATAR_SIZE = 48;
+
+type Props = {
+  user: UserSummary;
+  /** Controls at the trailing edge. */
+  children?: ReactNode;
+};
+
+export function UserRow({ user: { handle, displayName, avatarMediaUrl }, children }: Props) {
+  const navigation = useAppNavigation();
+  return (
+    <Row gap="sm">
+      <Touchable
+        accessibilityLabel={handle}
+        accessibilityHint={displayName}
+        onPress={() => navigation.push('UserProfile', { handle })}
+        style={styles.user}
+      >
+        <UserAvatar url={avatarMediaUrl} name={handle} size={AVATAR_SIZE} />
+        <Column flex={1}>
+          <Text weight="semibold" numberOfLines={1}>
+            {handle}
+          </Text>
+          <Text variant="secondary" color="textSecondary" numberOfLines={1}>
+            {displayName}
+          </Text>
+        </Column>
+      </Touchable>
+      {children}
+    </Row>
+  );
+}
+
+export function FollowableUserRow({ user }: { user: UserListItem }) {
+  const isMe = useAuthStore((state) => state.userId === user.id);
+  return <UserRow user={user}>{!isMe && <FollowButton user={user} style={styles.followButton} />}</UserRow>;
+}
+
+export function UserRowSkeleton() {
+  return <SkeletonRows imageSize={AVATAR_SIZE} isImageRound />;
+}
+
+const styles = StyleSheet.create({
+  user: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  followButton: { minWidth: 104 },
+});
