@@ -137,7 +137,7 @@ def _create_front_alpha(cutout: Cutout, body_region: np.ndarray, side_edges: Poi
     armhole_rows = slice(int(side_edges[0, 0, 1]))
     region[armhole_rows] = dilate_mask(body_region, SEAM_OVERLAP_PIXELS)[armhole_rows]
     upper_sides = side_edges[:, : SIDE_EDGE_ROW_COUNT // 2]
-    interior = np.maximum(erode_mask(binary_fill_holes(body_region), 2), fill_between(*upper_sides, region.shape))
+    interior = np.maximum(erode_mask(binary_fill_holes(body_region), 2), fill_between(upper_sides, region.shape))
     return np.maximum(cutout.alpha * region, interior)
 
 

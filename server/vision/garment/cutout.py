@@ -66,7 +66,7 @@ class Cutout:
 
     def extract_tube(self, region: np.ndarray, edges: Points) -> Layer:
         """Return `region` without the nicks that its outline has between the smooth `edges`, (2, n, 2)."""
-        solid = fill_between(*edges[:, :-2], self.alpha.shape)
+        solid = fill_between(edges[:, :-2], self.alpha.shape)
         return Layer.from_colour(
             self.colour, np.maximum(self.alpha * blur_image(region, 1), solid), self.box
         ).trim_margins()

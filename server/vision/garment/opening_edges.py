@@ -1,14 +1,15 @@
 """Image evidence for the front edge of a neck or waist opening. `unit` is half of the chest width in pixels."""
 
+from collections.abc import Callable
+
 import cv2
 import numpy as np
 
 from vision.arrays import FloatArray, Points
 from vision.garment.creases import find_cheapest_path
-from vision.garment.cutout import LUMINANCE_OFFSET, Cutout
+from vision.garment.cutout import Cutout
 from vision.garment.outline import smooth_sequence
 from vision.geometry import compute_normals, interpolate_points
-from vision.layer import Box
 from vision.raster import blur_image, sample_image
 
 HALF_STRENGTH_GRADIENT = 0.008
@@ -17,44 +18,17 @@ SHADOW_WEIGHT = 0.3
 SNAP_RANGE = 0.05
 SNAP_SAMPLE_COUNT = 81
 SNAP_DISTANCE_COST = 0.25
-NECKBAND_WIDTHS = np.arange(0.055, 0.15, 0.008)
-MIN_NECKBAND_SCORE_SHARE = 0.68
-MIN_LABEL_CONTRAST = 0.3
-MIN_LABEL_SIZE = (0.035, 0.1)
-MAX_LABEL_SIZE = (0.22, 0.48)
-MAX_LABEL_DEPTH = 0.36
+# The cut lies this far inside the front, so that no pixel of the lining remains on it.
+EDGE_CLEARANCE_PIXELS = 1.5
+NECKBAND_WIDTHS = np.arange(0.06, 0.17, 0.008)
+MIN_NECKBAND_SCORE_SHARE = 0.55
+MIN_NECKBAND_SCORE = 0.25
 
 
-def find_label(cutout: Cutout, centre: Points, unit: float) -> Box | None:
-    """Return the box of a brand label near `centre`, the top of the opening: a patch unlike the fabric round it."""
-    box = Box.from_points(centre + unit * np.array([[-0.33, -0.12], [0.33, MAX_LABEL_DEPTH]])).intersect(cutout.box)
-    if box.is_empty:
-        return None
-    log_colour = np.log(cutout.colour[box.get_slices(cutout.box)] + LUMINANCE_OFFSET)
-    contrast = np.abs(log_colour - np.median(log_colour, axis=(0, 1))).max(axis=2)
-    is_distinct = ((contrast > MIN_LABEL_CONTRAST) & cutout.mask[box.get_slices(cutout.box)]).astype(np.uint8)
-    kernel = np.ones([round(unit * size) for size in MIN_LABEL_SIZE], np.uint8)
-    closed = cv2.morphologyEx(is_distinct, cv2.MORPH_CLOSE, np.ones((3, 3), np.uint8))
-    _, _, stats, _ = cv2.connectedComponentsWithStats(cv2.morphologyEx(closed, cv2.MORPH_OPEN, kernel))
-    for left, top, width, height, area in stats[1:].tolist():
-        label = Box(box.left + left, box.top + top, box.left + left + width, box.top + top + height)
-        is_compact = height < unit * MAX_LABEL_SIZE[0] and width < unit * MAX_LABEL_SIZE[1]
-        if (
-            is_compact
-            and area > 0.65 * width * height
-            and label.left < centre[0] < label.right
-            and label.bottom < box.bottom
-        ):
-            return label
-    return None
-
-
-def compute_gradients(cutout: Cutout, label: Box | None) -> FloatArray:
+def compute_gradients(cutout: Cutout) -> FloatArray:
     """Return the gradient of log luminance, (height, width, 2), compressed to 0..1 against the local texture."""
     luminance = blur_image(cutout.log_luminance, 1.5)
     gradient = np.dstack([cv2.Sobel(luminance, -1, *order, scale=1 / 8) * cutout.alpha for order in ((1, 0), (0, 1))])
-    if label:
-        gradient[max(label.top - 4, 0) : label.bottom + 3, max(label.left - 4, 0) : label.right + 4] *= 0.03
     magnitude = np.linalg.norm(gradient, axis=-1)
     return gradient / (magnitude + HALF_STRENGTH_GRADIENT + blur_image(magnitude, 20) / 2)[..., None]
 
@@ -66,13 +40,15 @@ def score_curves(curves: Points, gradients: FloatArray) -> FloatArray:
     return (halves.min(axis=0) + halves.mean(axis=0)) / 2
 
 
-def move_inside_neckband(curve: Points, gradients: FloatArray, unit: float, min_bottom_y: float) -> Points:
+def move_inside_neckband(curve: Points, unit: float, score_candidates: Callable[[Points], FloatArray]) -> Points:
     """Return the parallel edge inside `curve` if there is one: `curve` is then the seam of a neckband."""
     normals = compute_normals(np.gradient(curve, axis=0))
-    curves = curve + unit * NECKBAND_WIDTHS[:, None, None] * normals
-    scores = score_curves(curves, gradients) * (curves[..., 1].max(axis=1) >= min_bottom_y)
-    has_neckband = scores.max() >= MIN_NECKBAND_SCORE_SHARE * score_curves(curve[None], gradients)[0]
-    return curves[scores.argmax()] if has_neckband and scores.any() else curve
+    # The band looks narrower or wider at the sides of the neck.
+    offsets = np.stack([normals * (share, 1) for share in (0.6, 0.8, 1, 1.2)])
+    curves = curve + unit * np.concatenate([width * offsets for width in NECKBAND_WIDTHS])
+    scores = score_candidates(curves)
+    min_score = max(MIN_NECKBAND_SCORE_SHARE * score_candidates(curve[None])[0], MIN_NECKBAND_SCORE)
+    return curves[scores.argmax()] if scores.max() >= min_score else curve
 
 
 def snap_to_edges(curve: Points, gradients: FloatArray, unit: float) -> Points:
@@ -82,7 +58,8 @@ def snap_to_edges(curve: Points, gradients: FloatArray, unit: float) -> Points:
     shares = np.linspace(-1, 1, 13)
     candidates = curve[:, None] + SNAP_RANGE * unit * shares[:, None] * normals
     path = find_cheapest_path(SNAP_DISTANCE_COST * shares**2 - _sample_strengths(candidates, normals, gradients))
-    return curve + SNAP_RANGE * unit * smooth_sequence(shares[path], 2)[:, None] * normals[:, 0]
+    shifts = SNAP_RANGE * unit * smooth_sequence(shares[path], 3) - EDGE_CLEARANCE_PIXELS
+    return curve + shifts[:, None] * normals[:, 0]
 
 
 def _sample_strengths(points: Points, inward_normals: Points, gradients: FloatArray) -> FloatArray:

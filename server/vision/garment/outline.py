@@ -57,9 +57,9 @@ def smooth_sequence(values: FloatArray, sigma: float) -> FloatArray:
     return gaussian_filter1d(padded, sigma, axis=0)[margin:-margin]
 
 
-def fill_between(first_edge: Points, second_edge: Points, shape: tuple[int, ...]) -> Mask:
-    """Rasterise the band between two polylines that run in the same direction."""
-    return fill_polygon(np.vstack([first_edge, second_edge[::-1]]), shape)
+def fill_between(edges: Points, shape: tuple[int, ...]) -> Mask:
+    """Rasterise the band between two `edges`, (2, n, 2), that run in the same direction."""
+    return fill_polygon(np.vstack([edges[0], edges[1, ::-1]]), shape)
 
 
 def mirror_points(points: Points, width: int) -> Points:

@@ -15,6 +15,7 @@ TYPICAL_SHOULDER_SLOPE = 0.33
 MAX_SHOULDER_SLOPE = 0.5
 # In half chest widths.
 MIN_ARMHOLE_DEPTH = 0.75
+TYPICAL_NECK_HALF_WIDTH = 0.4
 
 
 @dataclass(frozen=True)
@@ -29,6 +30,12 @@ class Shoulders:
     @property
     def half_width(self) -> float:
         return float(self.points[1, 0] - self.points[0, 0]) / 2
+
+    @property
+    def neck_y(self) -> float:
+        """The y of the shoulder lines beside a neck of typical width."""
+        offset = TYPICAL_NECK_HALF_WIDTH * self.half_width
+        return float(self.compute_rows([self.centre_x - offset, self.centre_x + offset]).mean())
 
     def compute_rows(self, columns: ArrayLike) -> FloatArray:
         """Return the y of the nearer shoulder line at `columns`."""

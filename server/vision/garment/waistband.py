@@ -21,7 +21,7 @@ def remove_back_waistband(cutout: Cutout) -> Cutout:
     left, right = contour[np.argmax(contour @ WAIST_CORNER_DIRECTIONS.T, axis=0)]
     drops = compute_distance(left, right) * np.outer(FRONT_DIPS, 1 - CURVE_OFFSETS**2)
     curves = np.linspace(left, right, len(CURVE_OFFSETS)) + drops[..., None] * (0, 1)
-    scores = score_curves(curves, compute_gradients(cutout, label=None))
+    scores = score_curves(curves, compute_gradients(cutout))
     front_edge = curves[scores.argmax() if scores.max() >= MIN_EDGE_SCORE else 0]
     back = fill_polygon(np.vstack([[left[0], 0], front_edge, [right[0], 0]]), cutout.mask.shape)
     return Cutout(cutout.colour, cutout.alpha * (1 - back))

@@ -30,7 +30,9 @@ def light_folds(folds: FloatArray, shape: tuple[int, int]) -> FloatArray:
 def ripple_outline(pixels: FloatArray, folds: FloatArray, materials: np.ndarray) -> FloatArray:
     """Move the outline of new fabric in and out with `folds`, which is on the coarse grid of `materials`."""
     silhouette = blur_image(materials != Material.BACKGROUND, RIPPLE_DEPTH_CELLS)
-    inward = np.dstack(np.gradient(silhouette)[::-1]) * RIPPLE_DEPTH_CELLS * np.sqrt(2 * np.pi)
+    inward = (
+        np.dstack([np.gradient(silhouette, axis=axis) for axis in (1, 0)]) * RIPPLE_DEPTH_CELLS * np.sqrt(2 * np.pi)
+    )
     clearance = compute_inner_distance(np.isin(materials, (Material.BACKGROUND, *NEW_FABRICS)))
     shifts = RIPPLE_PIXELS_PER_UNIT * folds * smoothstep(1, RIPPLE_DEPTH_CELLS + 1, clearance)
     offsets = resize_image((inward * shifts[..., None]).astype(np.float32), pixels.shape)

@@ -70,7 +70,7 @@ def warp_bottom(bottom: Bottom, shape: BodyShape, waist_y: float) -> WarpedBotto
 def _compute_trouser_hem_y(shape: BodyShape, side: int, hem_level: float) -> float:
     hip_y, knee_y, ankle_y = shape.legs[side].joints[:, 1]
     shoe_top_y = shape.feet[side].outline[:, 1].max() - HEM_CLEARANCE * shape.torso_length
-    full_length_y = np.clip(shoe_top_y, *(ankle_y + drop * shape.torso_length for drop in HEM_DROP_RANGE))
+    full_length_y = ankle_y + shape.torso_length * np.clip((shoe_top_y - ankle_y) / shape.torso_length, *HEM_DROP_RANGE)
     return float(np.interp(hem_level, [1, 2, 3], [hip_y, knee_y, full_length_y]))
 
 
@@ -98,7 +98,7 @@ def _warp_trouser_leg(bottom: Bottom, shape: BodyShape, side: int, waist_y: floa
     rows = _space_rows(waist_y, crotch_y, hem_y)
     source_edges = _sample_leg_edges(tube, bottom.rise, leg_share=(hem_y - crotch_y) / (hem_y - waist_y))
     ease = BOTTOM_EASE * shape.torso_length
-    scale = (np.ptp(shape.compute_edges(shape.hip_centre[1])) + 2 * ease) / bottom.hip_width
+    scale = float(np.ptp(shape.compute_edges(shape.hip_centre[1])) + 2 * ease) / bottom.hip_width
     garment_radii = scale * np.linalg.norm(source_edges[1] - source_edges[0], axis=1) / 2
     columns = _fit_leg_columns(shape, side, rows, garment_radii, ease)
     target_edges = np.stack([np.column_stack([side_columns, rows]) for side_columns in columns.T])

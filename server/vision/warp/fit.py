@@ -19,7 +19,7 @@ def compute_level_y(shape: BodyShape, level: float) -> float:
 
 def drape_profile(body_profile: FloatArray, garment_profile: FloatArray, stiffness: float) -> FloatArray:
     """Return a smooth outward reach per row that clears the body and keeps `stiffness` of the garment's excess."""
-    profile = body_profile + stiffness * np.maximum(garment_profile - body_profile, 0)
+    profile: FloatArray = body_profile + stiffness * np.maximum(garment_profile - body_profile, 0)
     for _ in range(SMOOTHING_PASSES):
         profile = smooth_sequence(np.maximum(profile, body_profile), SMOOTHING_ROWS)
     return profile

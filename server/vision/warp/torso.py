@@ -32,9 +32,12 @@ ARMHOLE_EASE = 0.012
 # The front of a neckline is at most this far above the sternal notch.
 MAX_NECKLINE_RISE = 0.015
 MAX_NECKLINE_PULL = 0.045
-# Largest and smallest ratio of horizontal to vertical scale that is left to the wrap round the body.
-PREFERRED_WRAP_RATIOS = (1.1, 0.85)
-CHEST_SCALE_SHARES = (0.84, 1.25)
+# Range of the ratio of horizontal to vertical scale that is left to the wrap round the body.
+MIN_PREFERRED_WRAP = 0.85
+MAX_PREFERRED_WRAP = 1.1
+# Range of the chest's vertical scale, per mean vertical scale.
+MIN_CHEST_SCALE = 0.84
+MAX_CHEST_SCALE = 1.25
 TOP_STIFFNESS = 0.6
 SKIRT_STIFFNESS = 0.8
 MIN_SKIRT_LEVEL = 1.4
@@ -61,11 +64,11 @@ def fit_torso(bodice: Bodice, shape: BodyShape, ease: float) -> TorsoFit:
     neck_y = shape.neck_points[:, 1].mean() - SHOULDER_EASE_SHARE * ease
     hem_y = compute_level_y(shape, bodice.hem_level)
     chest_edges = shape.compute_edges(shape.armpits[:, 1].mean() + MAX_ARMHOLE_DROP * shape.torso_length)
-    horizontal_scale = (np.ptp(chest_edges) + 2 * (ease + ARMHOLE_EASE * shape.torso_length)) / bodice.chest_width
+    horizontal_scale = float(np.ptp(chest_edges) + 2 * (ease + ARMHOLE_EASE * shape.torso_length)) / bodice.chest_width
     length_scale = (hem_y - neck_y) / (bodice.hem_y - bodice.neck_y)
     # The chest takes more or less than its share of the length, so that a print there keeps its proportions.
-    scale = np.clip(length_scale, *(horizontal_scale / ratio for ratio in PREFERRED_WRAP_RATIOS))
-    scale = float(np.clip(scale, *(length_scale * share for share in CHEST_SCALE_SHARES)))
+    scale = np.clip(length_scale, horizontal_scale / MAX_PREFERRED_WRAP, horizontal_scale / MIN_PREFERRED_WRAP)
+    scale = float(np.clip(scale, MIN_CHEST_SCALE * length_scale, MAX_CHEST_SCALE * length_scale))
     source_offsets = compute_wrap_offsets(horizontal_scale / scale)
 
     body_source = span_edges(bodice.side_edges, source_offsets)
