@@ -12,6 +12,7 @@ import {
   SectionHeader,
   Text,
 } from '@/components/common';
+import { SaveButton } from '@/components/folders/SaveButton';
 import { DetailSkeleton } from '@/components/wardrobe/DetailSkeleton';
 import { GarmentForm } from '@/components/wardrobe/GarmentForm';
 import { GarmentPreview } from '@/components/wardrobe/GarmentPreview';
@@ -49,7 +50,12 @@ function GarmentDetail({ garment }: { garment: Garment }) {
   return (
     <FormScreen
       title={title}
-      actions={<IconButton icon="trash-can-outline" accessibilityLabel="Delete piece" onPress={editor.deleteGarment} />}
+      actions={
+        <>
+          <SaveButton refType="garment" refId={id} />
+          <IconButton icon="trash-can-outline" accessibilityLabel="Delete piece" onPress={editor.deleteGarment} />
+        </>
+      }
       footer={
         <Row gap="sm">
           {canTryOn(category) && (
