@@ -6,6 +6,7 @@ import type { Outfit, OutfitItem } from '@/api/generated/api.schemas';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useStartTryOn } from '@/hooks/tryon/useStartTryOn';
+import { confirmAction } from '@/stores/dialogStore';
 import { showToast } from '@/stores/toastStore';
 import type { WardrobeParamList } from '@/types/navigation/wardrobe';
 import { getToday } from '@/utils/dates';
@@ -26,6 +27,13 @@ import { suggestOutfit } from '@/utils/wardrobe/outfitSuggestion';
 import { confirmOutfitDeletion } from './deletions';
 import { saveOutfit } from './outfitMutations';
 import { useGarmentsById } from './queries';
+
+const SAVE_CONFIRMATION = {
+  title: 'Save your changes?',
+  message: "You've changed this outfit. Save it to continue.",
+  confirmLabel: 'Save',
+  cancelLabel: 'Keep editing',
+};
 
 export type OutfitPrefill = NonNullable<WardrobeParamList['OutfitEditor']>;
 export type OutfitEditor = ReturnType<typeof useOutfitEditor>;
@@ -75,6 +83,11 @@ export function useOutfitEditor(outfit: Outfit | undefined, prefill: OutfitPrefi
     },
   });
 
+  /** Asks first if that would overwrite a saved outfit. */
+  async function saveAndContinue(leaveScreen: () => void) {
+    if (!original || !isDirty || (await confirmAction(SAVE_CONFIRMATION))) saving.mutate(leaveScreen);
+  }
+
   function applySuggestion() {
     const season = getSeason(draft.dates.at(-1) ?? getToday());
     const garments = suggestOutfit([...garmentsById.values()], {
@@ -102,8 +115,8 @@ export function useOutfitEditor(outfit: Outfit | undefined, prefill: OutfitPrefi
     applyArrangement: () => setItems(arrangePieces(pieces)),
     applySuggestion,
     saveDraft: () => saving.mutate(() => navigation.goBack()),
-    tryOnOutfit: () => saving.mutate(() => startTryOn(pieces.map(toTryOnItem))),
-    duplicateOutfit: () => saving.mutate(openCopy),
+    tryOnOutfit: () => saveAndContinue(() => startTryOn(pieces.map(toTryOnItem))),
+    duplicateOutfit: () => saveAndContinue(openCopy),
     deleteOutfit: () =>
       confirmOutfitDeletion([draft], () => {
         markSaved();

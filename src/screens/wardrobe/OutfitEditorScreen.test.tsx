@@ -116,6 +116,15 @@ test('Try on selects the whole outfit in the studio', async () => {
   await waitFor(() => expect(useTryOnStore.getState().items.map((item) => item.id)).toEqual(['shirt', 'jeans']));
 });
 
+test('Try on asks before it overwrites a saved outfit', async () => {
+  renderEditor({ outfitId: 'outfit-1' });
+  await pressControl('Suggest an outfit');
+
+  await pressControl('Try on');
+
+  expect(screen.getByText('Save your changes?')).toBeOnTheScreen();
+});
+
 test('Duplicate opens a new outfit with the same pieces', async () => {
   const { onNavigate } = renderEditor({ outfitId: 'outfit-1' });
   await pressControl('Outfit options');

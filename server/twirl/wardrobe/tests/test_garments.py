@@ -58,6 +58,13 @@ def test_scanned_garment_shows_its_products_cutout(api_client):
     assert (garment.source, get_garment_cutout(garment)) == ("barcode", product.cutout)
 
 
+@pytest.mark.parametrize("code", ["036000291452", "0036000291452"])
+def test_upc_and_ean_forms_of_a_barcode_find_the_same_product(api_client, code):
+    product = ProductFactory(barcode="00036000291452")
+
+    assert api_client.get(f"/barcode/{code}").json()["id"] == str(product.id)
+
+
 def test_retried_request_creates_one_garment(api_client, user):
     body = build_body(photoId=GarmentPhotoFactory(user=user).id)
     api_client.post("/wardrobe", body)
