@@ -35,6 +35,8 @@ SECURE_SSL_REDIRECT = SESSION_COOKIE_SECURE = CSRF_COOKIE_SECURE = False
 ROOT_URLCONF = "dev.urls"
 LOGGING = build_logging_config(as_json=False)
 STATIC_ROOT = None
+# The browser preview closes its payment popup, which this header would detach from it.
+SECURE_CROSS_ORIGIN_OPENER_POLICY = None
 # Expo Go and the browser preview.
 APP_URL_SCHEMES += ["exp", "http"]
 

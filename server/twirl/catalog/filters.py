@@ -1,8 +1,9 @@
 import django_filters
-from django.db.models import Q, QuerySet
+from django.db.models import QuerySet, Value
 
-from twirl.catalog.models import Gender, Product
+from twirl.catalog.models import PRODUCT_SEARCH_TEXT, Gender, Product
 from twirl.core.models import build_choices
+from twirl.core.search_text import SearchText
 from vision.labels import Season
 
 
@@ -25,4 +26,4 @@ class ProductFilter(django_filters.FilterSet):
         return products.filter(season__in=[season, Season.ALL])
 
     def filter_query(self, products: QuerySet[Product], name: str, query: str) -> QuerySet[Product]:
-        return products.filter(Q(title__icontains=query) | Q(brand__icontains=query))
+        return products.alias(text=PRODUCT_SEARCH_TEXT).filter(text__contains=SearchText(Value(query)))

@@ -1,5 +1,6 @@
 from django.db import models
 from django.db.models import Q
+from django.utils import timezone
 
 from twirl.core.models import BaseModel, build_choices
 from twirl.core.money import CURRENCY
@@ -15,6 +16,13 @@ class Gender(models.TextChoices):
     MEN = "men"
     UNISEX = "unisex"
     KIDS = "kids"
+
+
+class ProductSort(models.TextChoices):
+    RECOMMENDED = "recommended"
+    NEWEST = "newest"
+    PRICE_LOW = "price_low"
+    PRICE_HIGH = "price_high"
 
 
 class Store(BaseModel):
@@ -60,6 +68,8 @@ class Product(BaseModel):
         ]
         indexes = [
             models.Index(fields=["-created_at"], name="product_search_sample"),
+            models.Index(fields=["price_minor", "id"], name="product_by_price"),
+            models.Index(fields=["drop_starts_at"], condition=Q(is_drop=True), name="product_drops"),
             build_full_text_index(PRODUCT_SEARCH_TEXT, "product_search_words"),
             build_trigram_index(PRODUCT_SEARCH_TEXT, "product_search_trigrams"),
         ]
@@ -74,9 +84,16 @@ class ProductImage(BaseModel):
     source_url = models.URLField(max_length=2000, blank=True)
     # Null until source_url has been downloaded.
     media = models.OneToOneField(Media, models.SET_NULL, null=True, editable=False, related_name="+")
+    download_started_at = models.DateTimeField(null=True, editable=False)
+    download_error = models.CharField(blank=True, editable=False)
 
     class Meta:
         ordering = ["index"]
+        indexes = [
+            models.Index(
+                fields=["created_at"], condition=Q(media=None, download_error=""), name="product_image_pending"
+            )
+        ]
 
     def __str__(self) -> str:
         return f"image {self.index} of product {self.product_id}"
@@ -94,6 +111,15 @@ class Variant(BaseModel):
 
     def __str__(self) -> str:
         return self.size
+
+
+class PastPrice(models.Model):
+    product = models.ForeignKey(Product, models.CASCADE, related_name="past_prices")
+    price_minor = models.PositiveIntegerField()
+    ended_at = models.DateTimeField(default=timezone.now, db_index=True)
+
+    def __str__(self) -> str:
+        return f"{self.price_minor} until {self.ended_at}"
 
 
 cascade_to_media(Product, "cutout")

@@ -1,6 +1,6 @@
 from rest_framework import serializers
 
-from twirl.catalog.models import Product, Store, Variant
+from twirl.catalog.models import Product, ProductSort, Store, Variant
 from twirl.media.responses import build_media_url
 from twirl.media.serializers import MediaUrlField
 
@@ -62,3 +62,7 @@ class ProductSerializer(ProductSummarySerializer):
     def get_image_urls(self, product: Product) -> list[str]:
         images = product.images.all()
         return [build_media_url(f"/product-images/{image.id}", image.media_id) for image in images if image.media_id]
+
+
+class ProductQuerySerializer(serializers.Serializer):
+    sort = serializers.ChoiceField(ProductSort.choices, default=ProductSort.RECOMMENDED)

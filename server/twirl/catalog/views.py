@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.db.models import QuerySet
 from django.http import Http404, HttpResponseBase
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema, extend_schema_view
@@ -8,20 +9,34 @@ from rest_framework.request import Request
 from rest_framework.response import Response
 from rest_framework.views import APIView
 
+from twirl.accounts.authentication import UserRequest
 from twirl.catalog.barcodes import normalize_barcode
 from twirl.catalog.filters import ProductFilter
 from twirl.catalog.models import Product, ProductImage
-from twirl.catalog.selectors import list_available_products
-from twirl.catalog.serializers import ProductSerializer, ProductSummarySerializer
+from twirl.catalog.selectors import list_available_products, list_drops, list_sorted_products
+from twirl.catalog.serializers import ProductQuerySerializer, ProductSerializer, ProductSummarySerializer
+from twirl.core.validation import validate_query
 from twirl.core.views import PublicAPIView
 from twirl.media.responses import CachePolicy, build_media_response, media_schema
 
 
-@extend_schema_view(get=extend_schema(operation_id="listProducts"))
+@extend_schema_view(get=extend_schema(operation_id="listProducts", parameters=[ProductQuerySerializer]))
 class ProductListView(generics.ListAPIView):
-    queryset = list_available_products()
+    request: UserRequest
+    queryset = Product.objects.none()
     serializer_class = ProductSummarySerializer
     filterset_class = ProductFilter
+
+    def get_queryset(self) -> QuerySet[Product]:
+        return list_sorted_products(self.request.user, **validate_query(ProductQuerySerializer, self.request))
+
+
+@extend_schema_view(get=extend_schema(operation_id="listDrops", tags=["products"]))
+class DropListView(generics.ListAPIView):
+    serializer_class = ProductSerializer
+
+    def get_queryset(self) -> QuerySet[Product]:
+        return list_drops().select_related("store").prefetch_related("variants", "images")
 
 
 @extend_schema_view(get=extend_schema(operation_id="getProduct"))

@@ -35,7 +35,7 @@ def handle_exception(exception: Exception, context: dict[str, Any]) -> Response 
 
 def build_error_body(error: exceptions.APIException) -> dict[str, Any]:
     if isinstance(error, exceptions.ValidationError):
-        messages = dict(_flatten_messages(error.detail))
+        messages = dict(flatten_messages(error.detail))
         fields = {path: message for path, message in messages.items() if path}
         return {"code": "invalid", "message": next(iter(messages.values())), "fields": fields}
     return {"code": error.get_codes(), "message": str(error.detail)}
@@ -63,14 +63,14 @@ def _to_api_exception(exception: Exception) -> Exception:
     return exception
 
 
-def _flatten_messages(detail: Any, path: tuple[str, ...] = ()) -> Iterator[tuple[str, str]]:
+def flatten_messages(detail: Any, path: tuple[str, ...] = ()) -> Iterator[tuple[str, str]]:
     """Yield the dotted path and the first message of each invalid field. Non-field errors have an empty path."""
     if isinstance(detail, dict):
         for key, value in detail.items():
-            yield from _flatten_messages(value, path if key == "non_field_errors" else (*path, str(key)))
+            yield from flatten_messages(value, path if key == "non_field_errors" else (*path, str(key)))
     elif isinstance(detail, str):
         yield ".".join(path), str(detail)
     elif detail and isinstance(detail[0], str):
         yield ".".join(path), str(detail[0])
     else:
-        yield from _flatten_messages(dict(enumerate(detail)), path)
+        yield from flatten_messages(dict(enumerate(detail)), path)

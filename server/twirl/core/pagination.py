@@ -15,6 +15,8 @@ class CursorPagination(pagination.CursorPagination):
 
     page_size_query_param = "limit"
     max_page_size = 500
+    # The default of 1,000 would repeat a page when more rows than that share one value, such as a price.
+    offset_cutoff = 1_000_000
 
     def get_ordering(self, request: Request, queryset: QuerySet, view: Any) -> tuple[str, ...]:
         return tuple(map(str, queryset.query.order_by)) or ("-created_at", "-pk")
