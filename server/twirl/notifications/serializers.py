@@ -1,7 +1,7 @@
 from rest_framework import serializers
 
 from twirl.accounts.serializers import UserSummarySerializer
-from twirl.notifications.models import Notification
+from twirl.notifications.models import Notification, PushToken
 
 
 class NotificationPayloadSerializer(serializers.Serializer):
@@ -18,3 +18,17 @@ class NotificationSerializer(serializers.ModelSerializer):
     class Meta:
         model = Notification
         fields = ["id", "kind", "actor", "payload", "read_at", "created_at"]
+
+
+class UnreadCountSerializer(serializers.Serializer):
+    unread_count = serializers.IntegerField()
+
+
+class MarkReadSerializer(serializers.Serializer):
+    until = serializers.DateTimeField(help_text="The createdAt of the newest notification that the user has seen.")
+
+
+class PushTokenSerializer(serializers.ModelSerializer):
+    class Meta:
+        model = PushToken
+        fields = ["token"]

@@ -1,3 +1,10 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from twirl.notifications import views
+
+urlpatterns = [
+    path("notifications", views.NotificationListView.as_view()),
+    path("notifications/unread-count", views.UnreadCountView.as_view()),
+    path("notifications/read", views.MarkReadView.as_view()),
+    path("notifications/push-token", views.PushTokenView.as_view()),
+]
