@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from twirl.alerts import views
+
+urlpatterns = [path("alerts", views.AlertListView.as_view())]

@@ -9,13 +9,23 @@ from dev.sample_data.catalog import load_catalog
 from dev.sample_data.folders import load_folders
 from dev.sample_data.looks import load_looks
 from dev.sample_data.orders import load_orders
+from dev.sample_data.promotions import load_promotions
 from dev.sample_data.tryon import load_tryon
 from dev.sample_data.wardrobe import load_wardrobe
 from dev.sample_files import cache_rasters
 from twirl.catalog.models import Store
 
 # In dependency order.
-LOADERS = [load_accounts, load_catalog, load_wardrobe, load_looks, load_folders, load_orders, load_tryon]
+LOADERS = [
+    load_accounts,
+    load_catalog,
+    load_wardrobe,
+    load_looks,
+    load_folders,
+    load_orders,
+    load_promotions,
+    load_tryon,
+]
 
 
 class Command(BaseCommand):
