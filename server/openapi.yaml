@@ -3,6 +3,73 @@ info:
   title: Twirl API
   version: 1.0.0
 paths:
+  /alerts:
+    get:
+      operationId: listAlerts
+      parameters:
+      - in: query
+        name: active
+        schema:
+          type: boolean
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: kind
+        schema:
+          type: string
+          enum:
+          - back_in_stock
+          - drop
+          - price_drop
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: productId
+        schema:
+          type: string
+          format: uuid
+      tags:
+      - alerts
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedAlertList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: setAlert
+      tags:
+      - alerts
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AlertRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/Alert'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /attributions:
     post:
       operationId: recordAttribution
@@ -394,6 +461,35 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/RememberedAddress'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /drops:
+    get:
+      operationId: listDrops
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      tags:
+      - products
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedProductList'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -1813,6 +1909,124 @@ paths:
           description: ''
         default:
           $ref: '#/components/responses/Error'
+  /notifications:
+    get:
+      operationId: listNotifications
+      parameters:
+      - in: query
+        name: after
+        schema:
+          type: string
+          format: date-time
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - in: query
+        name: kind
+        schema:
+          type: array
+          items:
+            type: string
+            enum:
+            - account
+            - back_in_stock
+            - drop
+            - earnings
+            - folder
+            - order
+            - price_drop
+            - social
+        explode: true
+        style: form
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: unread
+        schema:
+          type: boolean
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedNotificationList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /notifications/push-token:
+    put:
+      operationId: registerPushToken
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/PushTokenRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+    delete:
+      operationId: unregisterPushToken
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /notifications/read:
+    post:
+      operationId: markNotificationsRead
+      tags:
+      - notifications
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/MarkReadRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /notifications/unread-count:
+    get:
+      operationId: getUnreadNotificationCount
+      tags:
+      - notifications
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/UnreadCount'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /orders:
     get:
       operationId: listOrders
@@ -2286,6 +2500,17 @@ paths:
           - spring
           - summer
           - winter
+      - in: query
+        name: sort
+        schema:
+          enum:
+          - recommended
+          - newest
+          - price_low
+          - price_high
+          type: string
+          default: recommended
+          minLength: 1
       tags:
       - products
       security:
@@ -2441,6 +2666,262 @@ paths:
             application/json:
               schema:
                 $ref: '#/components/schemas/PaginatedSearchResultList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /store/orders:
+    get:
+      operationId: listStoreOrders
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: status
+        schema:
+          type: string
+          enum:
+          - cancelled
+          - delivered
+          - paid
+          - pending_payment
+          - refunded
+          - return_requested
+          - returned
+          - shipped
+      - in: query
+        name: updatedAfter
+        schema:
+          type: string
+          format: date-time
+      tags:
+      - store
+      security:
+      - storeKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStoreOrderList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /store/orders/{id}:
+    get:
+      operationId: getStoreOrder
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - store
+      security:
+      - storeKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StoreOrder'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /store/orders/{id}/cancel:
+    post:
+      operationId: cancelStoreOrder
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - store
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StoreNoteRequest'
+        required: true
+      security:
+      - storeKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StoreOrder'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /store/orders/{id}/return/confirm:
+    post:
+      operationId: confirmStoreReturn
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - store
+      security:
+      - storeKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StoreOrder'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /store/orders/{id}/return/reject:
+    post:
+      operationId: rejectStoreReturn
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - store
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/StoreNoteRequest'
+        required: true
+      security:
+      - storeKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StoreOrder'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /store/orders/{id}/tracking:
+    post:
+      operationId: addStoreTrackingEvent
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      tags:
+      - store
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ShipmentEventRequest'
+        required: true
+      security:
+      - storeKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/StoreOrder'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /store/products:
+    get:
+      operationId: listStoreProducts
+      parameters:
+      - name: cursor
+        required: false
+        in: query
+        description: The pagination cursor value.
+        schema:
+          type: string
+      - name: limit
+        required: false
+        in: query
+        description: Number of results to return per page.
+        schema:
+          type: integer
+      - in: query
+        name: sku
+        schema:
+          type: string
+      tags:
+      - store
+      security:
+      - storeKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/PaginatedStoreProductList'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: importStoreProducts
+      tags:
+      - store
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ProductFeedRequest'
+        required: true
+      security:
+      - storeKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportSummary'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /store/products/csv:
+    post:
+      operationId: importStoreProductsCsv
+      tags:
+      - store
+      requestBody:
+        content:
+          multipart/form-data:
+            schema:
+              $ref: '#/components/schemas/CsvFeedRequest'
+        required: true
+      security:
+      - storeKey: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/ImportSummary'
           description: ''
         default:
           $ref: '#/components/responses/Error'
@@ -3160,6 +3641,67 @@ components:
       - name
       - postcode
       - street
+    Alert:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        kind:
+          $ref: '#/components/schemas/AlertKind'
+        productId:
+          type: string
+          format: uuid
+        variantId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Back in stock only; null is any size.
+        active:
+          type: boolean
+          default: true
+        product:
+          allOf:
+          - $ref: '#/components/schemas/ProductSummary'
+          readOnly: true
+        size:
+          type: string
+          readOnly: true
+          nullable: true
+      required:
+      - active
+      - id
+      - kind
+      - product
+      - productId
+      - size
+      - variantId
+    AlertKind:
+      enum:
+      - price_drop
+      - back_in_stock
+      - drop
+      type: string
+    AlertRequest:
+      type: object
+      properties:
+        kind:
+          $ref: '#/components/schemas/AlertKind'
+        productId:
+          type: string
+          format: uuid
+        variantId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Back in stock only; null is any size.
+        active:
+          type: boolean
+          default: true
+      required:
+      - kind
+      - productId
     AttributionRequest:
       type: object
       properties:
@@ -3484,6 +4026,14 @@ components:
       - available
       - reversed
       type: string
+    CsvFeedRequest:
+      type: object
+      properties:
+        file:
+          type: string
+          format: binary
+      required:
+      - file
     DeliveryCountry:
       enum:
       - AT
@@ -3540,6 +4090,84 @@ components:
       required:
       - nextCursor
       - results
+    FeedProductRequest:
+      type: object
+      description: A new product needs title, brand, category, gender, season, priceMinor
+        and variants. Omitted fields are kept.
+      properties:
+        sku:
+          type: string
+          minLength: 1
+          description: The store's own identifier.
+          maxLength: 64
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        brand:
+          type: string
+          minLength: 1
+          maxLength: 80
+        category:
+          $ref: '#/components/schemas/Category'
+        gender:
+          $ref: '#/components/schemas/Gender'
+        season:
+          $ref: '#/components/schemas/Season'
+        priceMinor:
+          type: integer
+          maximum: 9999999
+          minimum: 50
+        variants:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedVariantRequest'
+        description:
+          type: string
+          maxLength: 5000
+        colour:
+          allOf:
+          - $ref: '#/components/schemas/Colour'
+          nullable: true
+        barcode:
+          type: string
+          maxLength: 40
+        imageUrls:
+          type: array
+          items:
+            type: string
+            minLength: 1
+            format: uri
+            maxLength: 2000
+          maxItems: 10
+        isActive:
+          type: boolean
+        dropStartsAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Makes the product a drop.
+        tryonOverrides:
+          type: object
+          additionalProperties:
+            type: string
+            minLength: 1
+      required:
+      - sku
+    FeedVariantRequest:
+      type: object
+      properties:
+        size:
+          type: string
+          minLength: 1
+          maxLength: 20
+        stock:
+          type: integer
+          maximum: 1000000
+          minimum: 0
+      required:
+      - size
+      - stock
     Folder:
       type: object
       properties:
@@ -4006,6 +4634,19 @@ components:
       required:
       - lookCount
       - name
+    ImportSummary:
+      type: object
+      properties:
+        createdCount:
+          type: integer
+        updatedCount:
+          type: integer
+        variantCount:
+          type: integer
+      required:
+      - createdCount
+      - updatedCount
+      - variantCount
     ItemRefRequest:
       type: object
       properties:
@@ -4311,6 +4952,16 @@ components:
       - failed
       - hidden
       type: string
+    MarkReadRequest:
+      type: object
+      properties:
+        until:
+          type: string
+          format: date-time
+          description: The createdAt of the newest notification that the user has
+            seen.
+      required:
+      - until
     Me:
       type: object
       properties:
@@ -4862,6 +5513,19 @@ components:
       required:
       - isPacked
       - itemId
+    PaginatedAlertList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Alert'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     PaginatedCommentList:
       type: object
       properties:
@@ -4966,6 +5630,19 @@ components:
       required:
       - nextCursor
       - results
+    PaginatedNotificationList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Notification'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     PaginatedOrderList:
       type: object
       properties:
@@ -5005,6 +5682,19 @@ components:
       required:
       - nextCursor
       - results
+    PaginatedProductList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/Product'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
     PaginatedProductSummaryList:
       type: object
       properties:
@@ -5025,6 +5715,32 @@ components:
           type: array
           items:
             $ref: '#/components/schemas/SearchResult'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    PaginatedStoreOrderList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StoreOrder'
+        nextCursor:
+          type: string
+          nullable: true
+      required:
+      - nextCursor
+      - results
+    PaginatedStoreProductList:
+      type: object
+      properties:
+        results:
+          type: array
+          items:
+            $ref: '#/components/schemas/StoreProduct'
         nextCursor:
           type: string
           nullable: true
@@ -5394,6 +6110,16 @@ components:
       - thumbnailUrl
       - title
       - variants
+    ProductFeedRequest:
+      type: object
+      description: Requires the context value `existing_skus`.
+      properties:
+        products:
+          type: array
+          items:
+            $ref: '#/components/schemas/FeedProductRequest'
+      required:
+      - products
     ProductSummary:
       type: object
       properties:
@@ -5457,6 +6183,44 @@ components:
       - storeId
       - thumbnailUrl
       - title
+    ProductSummaryRequest:
+      type: object
+      properties:
+        title:
+          type: string
+          minLength: 1
+          maxLength: 120
+        brand:
+          type: string
+          minLength: 1
+          maxLength: 80
+        category:
+          $ref: '#/components/schemas/Category'
+        gender:
+          $ref: '#/components/schemas/Gender'
+        season:
+          $ref: '#/components/schemas/Season'
+        colour:
+          allOf:
+          - $ref: '#/components/schemas/Colour'
+          nullable: true
+        priceMinor:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        isDrop:
+          type: boolean
+        dropStartsAt:
+          type: string
+          format: date-time
+          nullable: true
+      required:
+      - brand
+      - category
+      - gender
+      - priceMinor
+      - season
+      - title
     Profile:
       type: object
       properties:
@@ -5502,6 +6266,15 @@ components:
       - handle
       - id
       - profileVisibility
+    PushTokenRequest:
+      type: object
+      properties:
+        token:
+          type: string
+          minLength: 1
+          maxLength: 255
+      required:
+      - token
     RejectionReason:
       enum:
       - too_small
@@ -5577,6 +6350,40 @@ components:
       required:
       - token
       - user
+    ShipmentEventRequest:
+      type: object
+      properties:
+        status:
+          $ref: '#/components/schemas/ShipmentStatus'
+        at:
+          type: string
+          format: date-time
+          description: Defaults to now.
+        note:
+          type: string
+          maxLength: 200
+        carrier:
+          type: string
+          maxLength: 60
+        trackingNumber:
+          type: string
+          maxLength: 60
+        trackingUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 500
+          - type: string
+            maxLength: 0
+      required:
+      - status
+    ShipmentStatus:
+      enum:
+      - shipped
+      - in_transit
+      - out_for_delivery
+      - delivered
+      type: string
     SignInCodeRequest:
       type: object
       properties:
@@ -5681,6 +6488,232 @@ components:
       - name
       - returnDays
       - verified
+    StoreImage:
+      type: object
+      properties:
+        sourceUrl:
+          oneOf:
+          - type: string
+            format: uri
+            maxLength: 2000
+          - type: string
+            maxLength: 0
+        isDownloaded:
+          type: boolean
+          readOnly: true
+        downloadError:
+          type: string
+          readOnly: true
+      required:
+      - downloadError
+      - isDownloaded
+      - sourceUrl
+    StoreNoteRequest:
+      type: object
+      properties:
+        note:
+          type: string
+          minLength: 1
+          description: The reason, which the shopper reads.
+          maxLength: 200
+      required:
+      - note
+    StoreOrder:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        number:
+          type: string
+        status:
+          $ref: '#/components/schemas/OrderStatus'
+        totalMinor:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        address:
+          allOf:
+          - $ref: '#/components/schemas/Address'
+          nullable: true
+        lines:
+          type: array
+          items:
+            $ref: '#/components/schemas/StoreOrderLine'
+        carrier:
+          type: string
+          maxLength: 60
+        trackingNumber:
+          type: string
+          maxLength: 60
+        trackingUrl:
+          type: string
+        trackingEvents:
+          type: array
+          items:
+            $ref: '#/components/schemas/TrackingEvent'
+        returns:
+          type: array
+          items:
+            $ref: '#/components/schemas/OrderReturn'
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        paidAt:
+          type: string
+          format: date-time
+          nullable: true
+        deliveredAt:
+          type: string
+          format: date-time
+          nullable: true
+        updatedAt:
+          type: string
+          format: date-time
+          readOnly: true
+      required:
+      - address
+      - carrier
+      - createdAt
+      - deliveredAt
+      - id
+      - lines
+      - number
+      - paidAt
+      - returns
+      - status
+      - totalMinor
+      - trackingEvents
+      - trackingNumber
+      - trackingUrl
+      - updatedAt
+    StoreOrderLine:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        sku:
+          type: string
+        title:
+          type: string
+        size:
+          type: string
+        qty:
+          type: integer
+          maximum: 32767
+          minimum: 0
+        unitPriceMinor:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        totalMinor:
+          type: integer
+          readOnly: true
+        isRefunded:
+          type: boolean
+          readOnly: true
+      required:
+      - id
+      - isRefunded
+      - qty
+      - size
+      - sku
+      - title
+      - totalMinor
+      - unitPriceMinor
+    StoreProduct:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        storeId:
+          type: string
+          format: uuid
+          readOnly: true
+        title:
+          type: string
+          maxLength: 120
+        brand:
+          type: string
+          maxLength: 80
+        category:
+          $ref: '#/components/schemas/Category'
+        gender:
+          $ref: '#/components/schemas/Gender'
+        season:
+          $ref: '#/components/schemas/Season'
+        colour:
+          allOf:
+          - $ref: '#/components/schemas/Colour'
+          nullable: true
+        priceMinor:
+          type: integer
+          maximum: 2147483647
+          minimum: 0
+        previousPriceMinor:
+          type: integer
+          readOnly: true
+          nullable: true
+        currency:
+          type: string
+          readOnly: true
+        thumbnailUrl:
+          type: string
+          readOnly: true
+          nullable: true
+        isDrop:
+          type: boolean
+        dropStartsAt:
+          type: string
+          format: date-time
+          nullable: true
+        sku:
+          type: string
+          description: The store's own identifier.
+          maxLength: 64
+        description:
+          type: string
+        barcode:
+          type: string
+          description: GTIN, zero-padded to 14 digits.
+          maxLength: 14
+        isActive:
+          type: boolean
+        variants:
+          type: array
+          items:
+            $ref: '#/components/schemas/Variant'
+        images:
+          type: array
+          items:
+            $ref: '#/components/schemas/StoreImage'
+      required:
+      - barcode
+      - brand
+      - category
+      - colour
+      - currency
+      - description
+      - dropStartsAt
+      - gender
+      - id
+      - images
+      - isActive
+      - isDrop
+      - previousPriceMinor
+      - priceMinor
+      - season
+      - sku
+      - storeId
+      - thumbnailUrl
+      - title
+      - variants
     Style:
       enum:
       - minimalist
@@ -5998,6 +7031,13 @@ components:
       - failed
       - blocked
       type: string
+    UnreadCount:
+      type: object
+      properties:
+        unreadCount:
+          type: integer
+      required:
+      - unreadCount
     UploadRequest:
       type: object
       properties:
@@ -6216,6 +7256,9 @@ components:
       - code
       - message
   securitySchemes:
+    storeKey:
+      type: http
+      scheme: bearer
     tokenAuth:
       type: http
       scheme: bearer
