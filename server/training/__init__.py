@@ -1,0 +1,1 @@
+"""Scripts that produce the files in vision/weights and vision/scene/backdrops."""

@@ -1,0 +1,1 @@
+"""Path tracing of the images in vision/scene/backdrops."""

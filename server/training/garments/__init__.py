@@ -1,0 +1,1 @@
+"""Training of the garment network, which classifies and segments."""
