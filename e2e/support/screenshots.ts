@@ -5,8 +5,9 @@ import { expect, type BrowserContext, type Page, type Request, test } from '@pla
 
 import { REPOSITORY_DIRECTORY } from './environment';
 
-const TRANSITION_DURATION_MS = 600;
-const MAX_SETTLE_ROUND_COUNT = 15;
+const TRANSITION_DURATION_MS = 400;
+const MIN_IDLE_ROUND_COUNT = 3;
+const MAX_SETTLE_ROUND_COUNT = 25;
 
 const pendingRequests = new Set<Request>();
 
@@ -19,12 +20,14 @@ export function trackPendingRequests(context: BrowserContext) {
 
 /** Waits for data, images and the transitions that follow them. */
 async function waitUntilSettled(page: Page) {
-  for (let round = 0; round < MAX_SETTLE_ROUND_COUNT; round++) {
+  let idleRoundCount = 0;
+  for (let round = 0; round < MAX_SETTLE_ROUND_COUNT && idleRoundCount < MIN_IDLE_ROUND_COUNT; round++) {
     await page.waitForTimeout(TRANSITION_DURATION_MS);
-    if (pendingRequests.size === 0) break;
+    // A busy page starts its requests only after it has rendered.
+    await page.evaluate('new Promise(requestAnimationFrame)');
+    idleRoundCount = pendingRequests.size === 0 ? idleRoundCount + 1 : 0;
   }
   pendingRequests.clear();
-  await page.waitForTimeout(TRANSITION_DURATION_MS);
 }
 
 /** Writes screenshots/NAME-WIDTH.png and fails the test on a serious accessibility violation. */

@@ -69,7 +69,7 @@ export function StudioScreen() {
             </Row>
             <PresetPicker />
             <RecentResults />
-            <TipsCard title="Photo tips" tips={AVATAR_PHOTO_TIPS} />
+            <TipsCard title="Photo tips" tips={AVATAR_PHOTO_TIPS} isInitiallyExpanded />
           </ScrollContent>
         )}
       </QueryView>
