@@ -44,11 +44,11 @@ def confine_to_width(layer: Layer, cover: Layer, start_y: float, end_y: float, a
 def confine_to_bodice(layer: Layer, bodice: WarpedBodice) -> Layer:
     """Keep `layer` below the shoulders and between the sides of `bodice`. The neck stays free."""
     torso = bodice.torso
-    if not bodice.cuff_position:
-        return confine_to_width(layer, bodice.front, torso.armpits[:, 1].max(), torso.side_end_y)
-    layer = confine_to_width(
-        layer, bodice.front, torso.shoulder_points[:, 1].max() + 2 * INSET_PIXELS, torso.side_end_y
-    )
+    shoulder_y = torso.shoulder_points[:, 1].max() + 2 * INSET_PIXELS
+    start_y = shoulder_y if bodice.cuff_position else torso.armpits[:, 1].max()
+    layer = confine_to_width(layer, bodice.front, start_y, torso.side_end_y)
+    if not bodice.cuff_position or layer.box.top > shoulder_y:
+        return layer
     rows, columns = np.arange(layer.box.top, layer.box.bottom), np.arange(layer.box.left, layer.box.right)
     box = bodice.front.box
     tops = np.interp(columns, np.arange(box.left, box.right), find_column_extents(bodice.front.alpha > 0.5)[:, 0])

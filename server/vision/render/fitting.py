@@ -24,6 +24,7 @@ class FittedOutfit:
     outer: WarpedBodice | None
     shoes: tuple[WarpedShoe, ...]
     replaces_lower: bool
+    is_top_hooded: bool
 
 
 def fit_outfit(outfit: Outfit, body: PosedBody) -> FittedOutfit:
@@ -45,4 +46,4 @@ def fit_outfit(outfit: Outfit, body: PosedBody) -> FittedOutfit:
         body.body.legs[0].layer.crop_to(Box.from_points(shape.legs[0].compute_centres([0.85, 0.95]), 8))
     )
     shoes = tuple(warp_shoe(outfit.shoe, shape, side, skin_colour) for side in SIDES) if outfit.shoe else ()
-    return FittedOutfit(top, bottom, outer, shoes, outfit.replaces_lower)
+    return FittedOutfit(top, bottom, outer, shoes, outfit.replaces_lower, outfit.is_top_hooded)

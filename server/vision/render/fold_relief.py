@@ -4,8 +4,7 @@ import cv2
 import numpy as np
 
 from vision.arrays import FloatArray
-from vision.layer import Box
-from vision.raster import blur_image, compute_inner_distance, resize_image, sample_image, smoothstep
+from vision.raster import blur_image, compute_inner_distance, resize_image, smoothstep
 from vision.render.figure import NEW_FABRICS, Material
 
 # Value of the pattern below which a crease's valley is rounded.
@@ -36,5 +35,5 @@ def ripple_outline(pixels: FloatArray, folds: FloatArray, materials: np.ndarray)
     clearance = compute_inner_distance(np.isin(materials, (Material.BACKGROUND, *NEW_FABRICS)))
     shifts = RIPPLE_PIXELS_PER_UNIT * folds * smoothstep(1, RIPPLE_DEPTH_CELLS + 1, clearance)
     offsets = resize_image((inward * shifts[..., None]).astype(np.float32), pixels.shape)
-    points = Box(0, 0, pixels.shape[1], pixels.shape[0]).create_grid() + offsets
-    return sample_image(pixels, points, cv2.BORDER_REPLICATE)
+    flags = cv2.INTER_LINEAR | cv2.WARP_RELATIVE_MAP
+    return np.asarray(cv2.remap(pixels, offsets[..., 0], offsets[..., 1], flags, borderMode=cv2.BORDER_REPLICATE))

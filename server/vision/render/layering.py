@@ -10,7 +10,7 @@ from vision.render.coverage import render_base_garment
 from vision.render.figure import FABRICS, SHADOW_FADE_LENGTH, Material, Piece
 from vision.render.fitting import FittedOutfit
 from vision.render.lower_body import list_lower_pieces
-from vision.render.upper_body import create_neck_piece, create_top_piece, list_arm_pieces
+from vision.render.upper_body import create_hood_piece, create_neck_piece, create_top_piece, list_arm_pieces
 from vision.warp.bodice import WarpedBodice
 
 OUTER_SHADOW_STRENGTH = 0.6
@@ -31,6 +31,8 @@ def list_pieces(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
     if outfit.outer:
         trunk_pieces = [_confine_piece(piece, outfit.outer) for piece in trunk_pieces]
         trunk_pieces.append(Piece(outfit.outer.front, Material.OUTER, OUTER_SHADOW_STRENGTH))
+        if outfit.top and outfit.is_top_hooded:
+            trunk_pieces.append(create_hood_piece(outfit.top))
     base_garment = render_base_garment(body.shape, (piece.layer for piece in trunk_pieces if piece.material in FABRICS))
     trunk_pieces.insert(1, Piece(base_garment, Material.BASE_GARMENT))
     for side in SIDES:

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 
 from vision.garment.analysis import GarmentAnalysis
-from vision.garment.attributes import Closure
+from vision.garment.attributes import Closure, Neckline
 from vision.garment.parts import Bodice, Bottom, Shoe
 from vision.labels import Category
 
@@ -20,6 +20,7 @@ class Outfit:
     outer: Bodice | None
     shoe: Shoe | None
     is_top_one_piece: bool
+    is_top_hooded: bool
     is_outer_open: bool
 
     @property
@@ -48,5 +49,6 @@ def create_outfit(garments: Sequence[GarmentAnalysis]) -> Outfit:
         outer=outer.bodice if outer else None,
         shoe=shoes.shoe if shoes else None,
         is_top_one_piece=dress is not None,
+        is_top_hooded=bool(top and top.attributes.neckline == Neckline.HOOD),
         is_outer_open=bool(top and outer and outer.attributes.closure == Closure.OPEN),
     )

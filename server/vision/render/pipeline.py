@@ -51,7 +51,7 @@ def render_figure(
 
     report_stage(RenderStage.SHADING)
     figure = composite_pieces(pieces, body.shape)
-    figure = shade_fabric(figure, body, estimate_exposure_gain(avatar.framed_photo), outfit.has_narrow_trousers)
+    shade_fabric(figure, body, estimate_exposure_gain(avatar.framed_photo), outfit.has_narrow_trousers)
     check_figure(figure, body)
     return figure
 
@@ -62,8 +62,8 @@ def place_in_scene(figure: Figure, options: RenderOptions) -> RgbImage:
 
 
 def _convert_to_image(layer: Layer) -> RgbaImage:
-    alpha = np.maximum(layer.alpha, 1 / 255)
-    straight = cv2.divide(layer.pixels, cv2.merge([alpha, alpha, alpha, np.ones_like(alpha)]))
     image = np.zeros((*CANVAS.shape, 4), np.uint8)
-    image[layer.box.get_slices(CANVAS)] = cv2.convertScaleAbs(np.maximum(straight, 0), alpha=255)
+    image[layer.box.get_slices(CANVAS)] = cv2.cvtColor(
+        cv2.convertScaleAbs(layer.pixels, alpha=255), cv2.COLOR_mRGBA2RGBA
+    )
     return image

@@ -1,13 +1,11 @@
 """Shades the new fabric of a figure with generated folds, the body's form and the exposure of the person's photo."""
 
-from dataclasses import replace
-
 import numpy as np
 
 from vision.arrays import RgbImage
 from vision.body.posing import PosedBody
 from vision.folds.sampler import sample_folds
-from vision.layer import Layer
+from vision.layer import Box
 from vision.raster import blur_image, resize_image
 from vision.render.body_shading import extract_body_shading
 from vision.render.figure import NEW_FABRICS, Figure, Material
@@ -17,6 +15,7 @@ from vision.warp.mesh import shade_pixels
 
 # Canvas pixels per cell of the grid on which shading is computed.
 GRID_STEP = 3
+MARGIN_PIXELS = 8
 # A photo whose highlights are below this is dim, and dims the garments down to MIN_EXPOSURE_GAIN.
 REFERENCE_WHITE = 0.85
 MIN_EXPOSURE_GAIN = 0.94
@@ -32,20 +31,26 @@ def estimate_exposure_gain(photo: RgbImage) -> float:
     return float(np.clip(white_point / REFERENCE_WHITE, MIN_EXPOSURE_GAIN, 1))
 
 
-def shade_fabric(figure: Figure, body: PosedBody, exposure_gain: float, has_narrow_trousers: bool) -> Figure:
-    box = figure.layer.box
-    materials = figure.material_map[::GRID_STEP, ::GRID_STEP]
+def shade_fabric(figure: Figure, body: PosedBody, exposure_gain: float, has_narrow_trousers: bool) -> None:
+    """Shade `figure` in place."""
+    is_new_fabric = figure.material_map >= min(NEW_FABRICS)
+    if not is_new_fabric.any():
+        return
+    bounds = Box.from_mask(is_new_fabric)
+    corners = figure.layer.box.origin + np.array([[bounds.left, bounds.top], [bounds.right, bounds.bottom]])
+    box = Box.from_points(corners, MARGIN_PIXELS).intersect(figure.layer.box)
+    window = box.get_slices(figure.layer.box)
+    materials = figure.material_map[window][::GRID_STEP, ::GRID_STEP]
     grid_torso_length = body.shape.torso_length / GRID_STEP
     direction, amplitude = create_fold_field(body.shape, materials, box, has_narrow_trousers)
     folds = sample_folds(direction, amplitude, grid_torso_length, body.seed)
     form = extract_body_shading(body.render_original_upper(), box, materials.shape, grid_torso_length)
     form_shares = (materials == Material.TOP) + OUTER_FORM_SHARE * (materials == Material.OUTER)
-    fold_contrast = BLACK_FOLD_CONTRAST + (WHITE_FOLD_CONTRAST - BLACK_FOLD_CONTRAST) * figure.layer.pixels[..., 1]
+    pixels = figure.layer.pixels[window]
+    fold_contrast = BLACK_FOLD_CONTRAST + (WHITE_FOLD_CONTRAST - BLACK_FOLD_CONTRAST) * pixels[..., 1]
     log_gain = fold_contrast * light_folds(folds, box.shape) + resize_image(
         form * blur_image(form_shares, 1), box.shape
     )
 
-    is_new_fabric = blur_image(np.isin(figure.material_map, NEW_FABRICS), 0.7)
-    gains = 1 + (exposure_gain * np.exp(log_gain, dtype=np.float32) - 1) * is_new_fabric
-    pixels = ripple_outline(shade_pixels(figure.layer.pixels, gains), folds, materials)
-    return replace(figure, layer=Layer(pixels, box))
+    gains = 1 + (exposure_gain * np.exp(log_gain, dtype=np.float32) - 1) * blur_image(is_new_fabric[window], 0.7)
+    pixels[:] = ripple_outline(shade_pixels(pixels, gains), folds, materials)

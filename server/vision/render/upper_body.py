@@ -1,13 +1,19 @@
 """Lists the pieces of the torso and the arms."""
 
+import numpy as np
+
 from vision.body.posing import PosedBody
+from vision.raster import smoothstep
 from vision.render.clipping import confine_to_bodice, keep_rows_above, remove_inside_sleeve
 from vision.render.coverage import compute_chest_line_y
 from vision.render.figure import Material, Piece
 from vision.render.fitting import FittedOutfit
+from vision.warp.bodice import WarpedBodice
 
 TOP_SHADOW_STRENGTH = 0.5
 ARM_SHADOW_STRENGTH = 0.52
+# Half width and depth of a hood, per width of the neck opening.
+HOOD_RADII = np.array([0.9, 0.52])
 # Beyond this cuff position only the hand shows.
 MIN_LONG_CUFF_POSITION = 0.95
 
@@ -24,6 +30,16 @@ def create_top_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
         return Piece(outfit.top.front, Material.TOP, TOP_SHADOW_STRENGTH)
     shadow_strength = TOP_SHADOW_STRENGTH if outfit.bottom else 0
     return Piece(body.render_original_upper(), Material.KEPT_FABRIC, shadow_strength, body.shape.waist_y)
+
+
+def create_hood_piece(top: WarpedBodice) -> Piece:
+    """Return the oval of `top` round the neck, which lies on the collar of an outer layer."""
+    neck_points = top.torso.neck_points
+    offsets = (top.front.box.create_grid() - neck_points.mean(axis=0)) / (HOOD_RADII * np.ptp(neck_points[:, 0]))
+    distances = np.hypot(offsets[..., 0], np.maximum(offsets[..., 1], 0))
+    return Piece(
+        top.front.apply_mask(smoothstep(1.02, 0.98, distances)).trim_margins(), Material.TOP, TOP_SHADOW_STRENGTH
+    )
 
 
 def list_arm_pieces(body: PosedBody, outfit: FittedOutfit, side: int) -> list[Piece]:

@@ -16,8 +16,9 @@ from vision.warp.torso import COLLAR_ROW_COUNT, YOKE_ROW_COUNT, TorsoFit, fit_to
 # Half of the gap between the fronts of an open jacket.
 OPENING_AT_NECK = 0.05
 OPENING_AT_HIPS = 0.11
-# The cut runs beside the centre line, so that it halves no button. Per chest width.
-BUTTON_CLEARANCE = 0.028
+# The cut runs beside the centre line, so that it halves no button. Per chest width, from the neckline to the hem.
+FASTENING_SHARES = np.array([0, 0.08, 1])
+BUTTON_CLEARANCES = np.array([0, 0.028, 0.028])
 LINING_BRIGHTNESS = 0.45
 
 
@@ -51,9 +52,11 @@ def warp_bodice(
 def _warp_open_half(bodice: Bodice, shape: BodyShape, torso: TorsoFit, side: int) -> Layer:
     """Cut the front along its fastening, and push one half towards its side seam."""
     sign, mesh = OUTWARD_SIGNS[side], torso.mesh
-    fastening_rows = [bodice.neckline_bottom[1], bodice.hem_y]
-    centre_columns = np.array([bodice.neckline_bottom[0], bodice.side_edges[:, -1, 0].mean()])
-    fastening_columns = centre_columns + BUTTON_CLEARANCE * bodice.chest_width
+    fastening_rows = bodice.neckline_bottom[1] + FASTENING_SHARES * (bodice.hem_y - bodice.neckline_bottom[1])
+    centre_columns = np.interp(
+        FASTENING_SHARES, [0, 1], [bodice.neckline_bottom[0], bodice.side_edges[:, -1, 0].mean()]
+    )
+    fastening_columns = centre_columns + BUTTON_CLEARANCES * bodice.chest_width
 
     def compute_offsets(points: np.ndarray) -> np.ndarray:
         return sign * (points[..., 0] - np.interp(points[..., :1, 1], fastening_rows, fastening_columns))

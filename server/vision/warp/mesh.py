@@ -37,7 +37,9 @@ def warp_layer(texture: Layer, mesh: Mesh, depths: FloatArray | None = None) -> 
     columns, rows, gains = _interpolate_values(triangles, values, box.shape)
     fine_shape = (SUPERSAMPLING * box.shape[0], SUPERSAMPLING * box.shape[1])
     fine_columns, fine_rows = resize_image(columns, fine_shape), resize_image(rows, fine_shape)
-    pixels = resize_image(cv2.remap(texture.pixels, fine_columns, fine_rows, cv2.INTER_LINEAR), box.shape)
+    # Resampling 8-bit pixels is several times faster than resampling floats.
+    fine_pixels = cv2.remap(cv2.convertScaleAbs(texture.pixels, alpha=255), fine_columns, fine_rows, cv2.INTER_LINEAR)
+    pixels = resize_image(fine_pixels, box.shape) * np.float32(1 / 255)
     gains = np.clip(gains, 0, float(mesh.gains.max()))
     return Layer(shade_pixels(pixels, gains), box)
 
@@ -46,8 +48,11 @@ def shade_pixels(pixels: FloatArray, gains: FloatArray) -> FloatArray:
     """Scale the light that premultiplied `pixels` reflect, which includes SHEEN, by `gains`."""
     *channels, alpha = cv2.split(pixels)
     offsets = SHEEN * alpha * (gains - 1)
-    shaded_channels = (cv2.min(np.maximum(channel * gains + offsets, 0), alpha) for channel in channels)
-    return np.asarray(cv2.merge([*shaded_channels, alpha]))
+    for channel in channels:
+        channel *= gains
+        channel += offsets
+        np.clip(channel, 0, alpha, out=channel)
+    return np.asarray(cv2.merge([*channels, alpha]))
 
 
 def _split_into_triangles(grid: FloatArray) -> FloatArray:

@@ -14,7 +14,7 @@ MAX_WRAP_RATIO = 1.22
 EDGE_DARKENING = 0.3
 CENTRE_GAIN = 1.045
 # How far a mesh continues past the traced edges, so that the photo's own outline ends the fabric.
-SOURCE_MARGIN_PIXELS = 40
+SOURCE_MARGIN_PIXELS = 30
 
 
 def compute_wrap_offsets(wrap_ratio: float) -> FloatArray:
