@@ -1,11 +1,13 @@
 import pytest
 
 from twirl.accounts.tests.factories import BlockFactory, UserFactory
+from twirl.core.tests.clients import run_commit_hooks
 from twirl.notifications.services import send_notification
 
 
-def notify_user(user, title="Shipped", **fields):
-    send_notification(**{"user": user, "kind": "order", "idempotency_key": title, "title": title, **fields})
+def notify_user(user, title="Shipped", kind="order", actor=None):
+    with run_commit_hooks():
+        send_notification(user=user, kind=kind, idempotency_key=title, title=title, actor=actor)
 
 
 def list_titles(client, **query):
