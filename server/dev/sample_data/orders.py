@@ -50,7 +50,7 @@ def load_orders(directory: Path) -> None:
 
 
 def add_purchases(user: User) -> None:
-    baskets = generate_baskets()
+    baskets = generate_baskets(user)
     delivery: list[Step] = [ship_order, send_out_for_delivery, deliver_order]
     histories: list[tuple[int, list[Step]]] = [
         (34, delivery),
@@ -105,12 +105,13 @@ def replay_order(
             apply_step(order)
 
 
-def generate_baskets() -> Iterator[list[Product]]:
-    """Yield one to three unordered products at a time, each time from one store."""
+def generate_baskets(user: User) -> Iterator[list[Product]]:
+    """Yield one to three products of one store at a time, preferring those that are new to `user`."""
     for store, size in zip(cycle(Store.objects.filter(verified=True).order_by("name")), cycle([2, 2, 1, 1, 1, 2, 3])):
         products = list_stocked_products().filter(store=store)
         is_ordered = Exists(OrderLine.objects.filter(product=OuterRef("id")))
-        yield list(products.order_by(is_ordered, "created_at")[:size])
+        is_owned = Exists(user.garments.filter(product=OuterRef("id")))
+        yield list(products.order_by(is_owned, is_ordered, "created_at")[:size])
 
 
 def list_stocked_products() -> QuerySet[Product]:
