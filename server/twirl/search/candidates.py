@@ -23,7 +23,7 @@ MIN_WORD_SIMILARITY = 0.4
 
 
 def find_candidate_ids(source: SearchSource, terms: list[str], dictionaries: Sequence[SearchSource]) -> set[Any]:
-    """Return primary keys of rows that match `terms`, or else their corrections. `dictionaries` have trigram indexes."""
+    """Return the keys of rows that match `terms`, or else their corrections. `dictionaries` have trigram indexes."""
     if not terms:
         return set()
     if candidate_ids := _match_rows(source, terms, vocabulary=set()):

@@ -2,7 +2,6 @@
 
 from functools import reduce
 from operator import and_, or_
-from os.path import commonprefix
 
 from django.contrib.postgres.search import SearchQuery
 from django.db import connection
@@ -42,7 +41,7 @@ def is_within_one_edit(first: str, second: str) -> bool:
     """Return whether at most one substitution, deletion, insertion or transposition turns `first` into `second`."""
     if abs(len(first) - len(second)) > 1:
         return False
-    prefix_length = len(commonprefix([first, second]))
-    first, second = first[prefix_length:], second[prefix_length:]
+    while first and second.startswith(first[0]):
+        first, second = first[1:], second[1:]
     transposed = first[1:2] + first[:1] + first[2:]
     return first[1:] == second[1:] or first[1:] == second or first == second[1:] or transposed == second

@@ -1,7 +1,10 @@
 import type { LookCard } from '@/api/generated/api.schemas';
 import { OptionSheet, type SheetOption, type SheetProps } from '@/components/common';
+import { SaveToFolderSheet } from '@/components/folders/SaveToFolderSheet';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
+import { useSheet } from '@/hooks/common/useSheet';
 import { confirmAndDeleteLook, markNotInterested } from '@/hooks/looks/lookActions';
+import { useShareLink } from '@/hooks/social/useShareLink';
 import { useAuthStore } from '@/stores/authStore';
 
 type Props = Pick<SheetProps, 'isOpen' | 'onClose'> & {
@@ -13,7 +16,13 @@ type Props = Pick<SheetProps, 'isOpen' | 'onClose'> & {
 export function LookOptionsSheet({ look: { id, author }, onRemoved, ...sheetProps }: Props) {
   const navigation = useAppNavigation();
   const isOwnLook = useAuthStore((state) => state.userId === author.id);
+  const saveSheet = useSheet();
+  const { copyLink } = useShareLink(`/looks/${id}`);
 
+  const commonOptions: SheetOption[] = [
+    { icon: 'bookmark-outline', title: 'Save look', description: 'Add it to a folder', onPress: saveSheet.open },
+    { icon: 'link-variant', title: 'Copy link', description: 'Send it to a friend', onPress: copyLink },
+  ];
   const authorOptions: SheetOption[] = [
     {
       icon: 'pencil-outline',
@@ -50,10 +59,13 @@ export function LookOptionsSheet({ look: { id, author }, onRemoved, ...sheetProp
   ];
 
   return (
-    <OptionSheet
-      {...sheetProps}
-      title={isOwnLook ? 'Your look' : 'This look'}
-      options={isOwnLook ? authorOptions : viewerOptions}
-    />
+    <>
+      <OptionSheet
+        {...sheetProps}
+        title={isOwnLook ? 'Your look' : 'This look'}
+        options={[...commonOptions, ...(isOwnLook ? authorOptions : viewerOptions)]}
+      />
+      <SaveToFolderSheet {...saveSheet.props} target={{ refType: 'look', refId: id }} />
+    </>
   );
 }

@@ -1,7 +1,7 @@
 import { dismissLook, undoLookDismissal } from '@/api/generated/feed';
 import { deleteLook } from '@/api/generated/looks';
 import { queryClient } from '@/api/queryClient';
-import { confirmAction } from '@/stores/dialogStore';
+import { confirmAndSend } from '@/hooks/common/confirmAndSend';
 import { showErrorToast, showToast } from '@/stores/toastStore';
 
 import { lookKeys, removeCachedCard } from './lookCache';
@@ -9,21 +9,13 @@ import { userKeys } from './useFollow';
 
 /** Asks, then deletes the look. Resolves to whether it was deleted. */
 export async function confirmAndDeleteLook(lookId: string) {
-  const isConfirmed = await confirmAction({
+  const isDeleted = await confirmAndSend(() => deleteLook(lookId), userKeys.all, {
     title: 'Delete this look?',
     message: "Its likes and comments go with it. You keep any commission you've earned.",
     confirmLabel: 'Delete',
-    isDestructive: true,
   });
-  if (!isConfirmed) return false;
-  try {
-    await deleteLook(lookId);
-  } catch (error) {
-    showErrorToast(error);
-    return false;
-  }
+  if (!isDeleted) return false;
   removeCachedCard(lookKeys.lists, lookId);
-  void queryClient.invalidateQueries({ queryKey: userKeys.all });
   showToast('Look deleted');
   return true;
 }

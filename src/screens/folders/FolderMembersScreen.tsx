@@ -22,7 +22,7 @@ export function FolderMembersScreen({ route }: RootScreenProps<'FolderMembers'>)
               keyExtractor={({ user }) => user.id}
               renderItem={({ user, role }) => (
                 <UserRow user={user}>
-                  {role === 'owner' && <Badge label="Owner" tone="accent" style={{ alignSelf: 'center' }} />}
+                  {role === 'owner' && <Badge label="Owner" tone="accent" />}
                   {role === 'member' && isOwner && (
                     <Button
                       label="Remove"
