@@ -1,5 +1,6 @@
 """Colour likelihoods, estimated from sample pixels of the same photo."""
 
+import math
 from dataclasses import dataclass
 from functools import cache
 
@@ -17,7 +18,12 @@ BIN_COUNTS = (32, 48, 56)
 NARROW_SIGMAS = (0.9, 0.6, 0.6)
 WIDE_SIGMAS = (3.5, 1.6, 1.6)
 WIDE_KERNEL_WEIGHT = 0.15
+# Shadowed copies of the samples: their relative lightness, and the weight of each.
+SHADOW_GAINS = (0.8, 0.62, 0.45)
+SHADOW_WEIGHT = 0.06
 MIN_LIKELIHOOD = 2e-7
+# A colour with a higher likelihood is one of the samples' main colours.
+COMMON_COLOUR_LIKELIHOOD = 1e-3
 
 
 def convert_to_lab(image: RgbImage) -> FloatArray:
@@ -32,16 +38,32 @@ class ColourIndex:
 
     @classmethod
     def from_lab(cls, lab_image: FloatArray) -> "ColourIndex":
-        coordinates = ((lab_image - LAB_MINIMUM) / LAB_BIN_SIZES).astype(np.intp)
-        return cls(np.ravel_multi_index(tuple(np.moveaxis(coordinates, -1, 0)), BIN_COUNTS, mode="clip"))
+        return cls(_find_bins(lab_image))
 
-    def compute_likelihood(self, samples: np.ndarray) -> Mask:
+    def compute_likelihood(self, samples: np.ndarray, includes_shadows: bool = False) -> Mask:
         """Return each pixel's kernel density under the colours of the boolean mask `samples`."""
-        counts = np.bincount(self.bins[samples], minlength=np.prod(BIN_COUNTS)).reshape(BIN_COUNTS)
-        histogram = (counts / max(counts.sum(), 1)).astype(np.float32)
+        sample_bins = self.bins[samples]
+        histogram = _count_bins(sample_bins)
+        for gain in SHADOW_GAINS if includes_shadows else ():
+            histogram += SHADOW_WEIGHT * _count_bins(_darken_bins(sample_bins, gain))
         density = (1 - WIDE_KERNEL_WEIGHT) * _blur_histogram(histogram, NARROW_SIGMAS)
         density += WIDE_KERNEL_WEIGHT * _blur_histogram(histogram, WIDE_SIGMAS)
         return (density + MIN_LIKELIHOOD).take(self.bins)
+
+
+def _count_bins(bins: np.ndarray) -> Mask:
+    counts = np.bincount(bins, minlength=math.prod(BIN_COUNTS)).reshape(BIN_COUNTS)
+    return counts.astype(np.float32) / max(len(bins), 1)
+
+
+def _find_bins(lab_colours: FloatArray) -> np.ndarray:
+    coordinates = ((lab_colours - LAB_MINIMUM) / LAB_BIN_SIZES).astype(np.intp)
+    return np.ravel_multi_index(tuple(np.moveaxis(coordinates, -1, 0)), BIN_COUNTS, mode="clip")
+
+
+def _darken_bins(bins: np.ndarray, gain: float) -> np.ndarray:
+    lab_colours = LAB_MINIMUM + (np.column_stack(np.unravel_index(bins, BIN_COUNTS)) + 0.5) * LAB_BIN_SIZES
+    return _find_bins(lab_colours * [gain, np.sqrt(gain), np.sqrt(gain)])
 
 
 def _blur_histogram(histogram: Mask, sigmas: tuple[float, ...]) -> Mask:

@@ -18,6 +18,7 @@ FOOT_REACH = 0.2
 MIN_FOOT_AREA = 0.012
 MIN_ANKLE_VISIBILITY = 0.5
 OPENING_DEPTH = 0.07
+MAX_OPENING_WIDTH = 0.29
 HEEL_DEPTH = 0.12
 SLIVER_RADIUS_PIXELS = 7
 # Whatever starts higher above the ankle than this is a leg or a tall boot, and needs no joining.
@@ -43,7 +44,7 @@ class FootRegion:
 def find_foot(figure: Figure, label_map: np.ndarray, side: int) -> FootRegion:
     torso_length = figure.landmarks.torso_length
     ankle, heel, toe = figure.landmarks.get_chain(FOOT_JOINTS, side)
-    mask = _select_foot(figure, label_map, side)
+    mask = _remove_hem(_select_foot(figure, label_map, side), torso_length)
     points = np.argwhere(mask)[:, ::-1]
     is_in_view = figure.landmarks.get_visibility(Joint.ANKLE).max() >= MIN_ANKLE_VISIBILITY
     if not is_in_view or (points[:, 1] > ankle[1]).sum() < MIN_FOOT_AREA * torso_length**2:
@@ -71,6 +72,14 @@ def _select_foot(figure: Figure, label_map: np.ndarray, side: int) -> np.ndarray
     # Slivers of the trouser hem cling to the top of the shoe; lower down, a sliver is a heel.
     is_low = figure.levels > figure.convert_to_level(figure.landmarks.get_pair(Joint.ANKLE)[side, 1]) + HEEL_DEPTH
     return keep_largest_component(mask & (open_mask(mask, SLIVER_RADIUS_PIXELS) | is_low))
+
+
+def _remove_hem(mask: np.ndarray, torso_length: float) -> np.ndarray:
+    """A shoe is narrow at its opening; wide rows there are the hem of flared trousers or a long skirt."""
+    widths = mask.sum(axis=1) / torso_length
+    opening_row = min(int((widths > 0).argmax() + OPENING_DEPTH * torso_length), len(mask) - 1)
+    wide_row_count = (widths[opening_row:] < MAX_OPENING_WIDTH).argmax()
+    return mask & (np.arange(len(mask)) > opening_row + wide_row_count)[:, None] if wide_row_count else mask
 
 
 def _place_hidden_foot(figure: Figure, side: int) -> FootRegion:

@@ -16,14 +16,14 @@ from vision.raster import blur_image, dilate_mask, keep_largest_component, smoot
 
 # In squared torso lengths. A whole hand covers about 0.035.
 MIN_HAND_AREA = 0.02
-MIN_FINGER_AREA = 0.003
+MIN_FINGER_AREA = 0.0045
 # From the wrist, in torso lengths.
 KNUCKLE_DISTANCE = 0.21
 # Positions along the arm.
 WRIST_FADE = (0.95, 1.02)
 WRIST_SMOOTHING_PIXELS = 4.0
-# Added to the forearm's direction: a relaxed hand hangs from the wrist.
-HAND_DROOP = np.array([0, 0.8])
+# A relaxed hand is this much steeper than its forearm.
+HAND_STEEPENING = 2.2
 
 
 @dataclass(frozen=True)
@@ -64,7 +64,7 @@ def _join_outlines(surface: SkinSurface, hand: np.ndarray, person_alpha: Mask) -
 def _attach_model_hand(subject: Subject, surface: SkinSurface, side: int) -> JoinedHand:
     shape = subject.measurement.shape
     arm = shape.arms[side]
-    direction = normalize_vectors(normalize_vectors(arm.joints[2] - arm.joints[1]) + HAND_DROOP)
+    direction = normalize_vectors((arm.joints[2] - arm.joints[1]) * (1, HAND_STEEPENING))
     points = compute_hand_texture_points(
         surface.box.create_grid(), arm.compute_centres(1), direction, side, shape.torso_length
     )

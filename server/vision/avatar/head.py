@@ -10,11 +10,12 @@ from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
 from vision.body.shape import BodyShape
 from vision.layer import CANVAS, Layer, composite_layers
-from vision.raster import blur_image, dilate_mask, erode_mask, fill_unknown, keep_seeded_components, smoothstep
+from vision.raster import blur_image, dilate_mask, erode_mask, keep_seeded_components, smoothstep
 
 # Lengths are in torso lengths.
 JAW_HEIGHT = 0.11
-BACK_HAIR_REACH = 0.1
+BEARD_THICKNESS = 0.04
+BACK_HAIR_REACH = 0.07
 # Hair that reaches this far below the shoulder line lies in front of the shoulder.
 FRONT_HAIR_DEPTH = 0.06
 # Heights above the shoulder line between which hair that falls behind it passes to the front layer.
@@ -45,10 +46,13 @@ def build_head(subject: Subject) -> HeadLayers:
     for on_side in (grid[..., 0] < shape.chin[0], grid[..., 0] >= shape.chin[0]):
         is_behind |= on_side & ~(erode_mask(hair, 2) & on_side & (heights < -FRONT_HAIR_DEPTH)).any()
     neck = subject.measurement.neck
-    is_behind &= (np.abs(grid[..., 0] - neck.centre[0]) > neck.radius) & ~dilate_mask(subject.figure.face[crop], 4)
+    near_face = dilate_mask(subject.figure.face[crop], BEARD_THICKNESS * shape.torso_length)
+    is_behind &= (np.abs(grid[..., 0] - neck.centre[0]) > neck.radius) & ~near_face
     front = cutout.apply_mask(1 - is_behind * smoothstep(BACK_HAIR_FADE[1], BACK_HAIR_FADE[0], heights))
     back = cutout.apply_mask(is_behind & (heights < BACK_HAIR_FADE[1]))
-    continuation = _continue_hair(cutout, hair & (heights > -FRONT_HAIR_DEPTH), label_map[crop], shape.torso_length)
+    continuation = _continue_hair(
+        cutout, hair & (heights > -FRONT_HAIR_DEPTH) & ~near_face, label_map[crop], shape.torso_length
+    )
     return HeadLayers(front.trim_margins(), composite_layers([continuation, back]).trim_margins())
 
 
@@ -73,10 +77,7 @@ def _select_head(subject: Subject) -> np.ndarray:
 
 def _continue_hair(cutout: Layer, hair: np.ndarray, label_map: np.ndarray, torso_length: float) -> Layer:
     """Continue hair down behind the old collar and shoulders, so that a slimmer garment leaves no gap under it."""
-    thick_hair = erode_mask(hair, 3)
-    rows = np.arange(len(hair))[:, None]
-    last_hair_row = np.maximum.accumulate(np.where(dilate_mask(thick_hair, 2), rows, -CANVAS.bottom), axis=0)
-    last_gap_row = np.maximum.accumulate(np.where(label_map == Region.BACKGROUND, rows, -1), axis=0)
-    is_hidden = (last_hair_row > last_gap_row) & (rows - last_hair_row < BACK_HAIR_REACH * torso_length)
-    alpha = smoothstep(0.45, 0.9, blur_image(is_hidden, 3)) * dilate_mask(label_map == Region.UPPER, 4)
-    return Layer.from_colour(fill_unknown(cutout.colour, thick_hair), alpha, cutout.box)
+    strands = cutout.apply_mask(blur_image(hair, 1)).pixels
+    drops = np.linspace(BACK_HAIR_REACH * torso_length, 0, 3, endpoint=False).astype(int)
+    lowered = composite_layers([Layer(np.roll(strands, drop, axis=0), cutout.box) for drop in drops], cutout.box)
+    return lowered.apply_mask(blur_image(dilate_mask(label_map == Region.UPPER, 3), 1.5))

@@ -4,21 +4,25 @@ from dataclasses import dataclass
 
 import numpy as np
 
+from vision.arrays import FloatArray, Points
 from vision.avatar.figure import Figure
-from vision.avatar.landmarks import FOOT_JOINTS, KNUCKLE_INDICES, LEG_JOINTS, Joint
+from vision.avatar.landmarks import FINGER_CHAINS, FOOT_JOINTS, LEG_JOINTS, Joint, Landmarks
 from vision.avatar.regions import Region
 from vision.body.shape import SIDES
-from vision.layer import CANVAS
-from vision.raster import fill_polygon
+from vision.geometry import project_on_polyline
+from vision.raster import keep_seeded_components
 
-# Lengths are in torso lengths.
+# Lengths and levels are in torso lengths.
 ARM_RADIUS = 0.075
-FINGER_RADIUS = 0.025
 LEG_RADIUS = 0.11
-NECK_RADIUS = 0.1
+NECK_RADIUS = 0.13
+TRUNK_RADIUS = 0.25
+FINGER_RADIUS = 0.025
 MAX_SKIN_DISTANCE = 0.12
-HAND_MARGIN = 0.04
-HAND_REACH = 0.25
+# Skin colour further from the fingers than this is a belt or a bag that the hand touches.
+MAX_FINGER_DISTANCE = 0.025
+CHEST_BOTTOM_LEVEL = 0.3
+THIGH_TOP_LEVEL = 1.1
 
 
 @dataclass(frozen=True)
@@ -29,27 +33,46 @@ class SkinMasks:
 
 
 def divide_skin(figure: Figure, label_map: np.ndarray) -> SkinMasks:
-    """Give each skin pixel to the body part that the landmarks put nearest."""
-    landmarks = figure.landmarks
-    neck = figure.select_stroke(np.array([landmarks.nose, landmarks.get_centre(Joint.SHOULDER)]), NECK_RADIUS)
-    centre = landmarks.torso_corners.mean(axis=0)
-    trunk = fill_polygon(centre + (landmarks.torso_corners - centre) * (0.75, 1.1), CANVAS.shape) > 0.5
-    arms = [
-        figure.select_stroke(landmarks.get_arm(side), ARM_RADIUS) | figure.select_hand(side, FINGER_RADIUS)
-        for side in SIDES
+    """Give each skin pixel to the body part whose surface the landmarks put nearest."""
+    landmarks, skin = figure.landmarks, label_map == Region.SKIN
+    points = np.argwhere(skin)[:, ::-1].astype(np.float32)
+    levels = figure.convert_to_level(points[:, 1])
+    arm_distances = [_measure_from_arm(landmarks, points, side) for side in SIDES]
+    leg_distances = [
+        np.where(levels > THIGH_TOP_LEVEL, _measure_from_bones(landmarks, points, bones, LEG_RADIUS), np.inf)
+        for bones in (landmarks.get_chain(LEG_JOINTS + FOOT_JOINTS, side) for side in SIDES)
     ]
-    legs = [figure.select_stroke(landmarks.get_chain(LEG_JOINTS + FOOT_JOINTS, side), 0.01) for side in SIDES]
-    arm_distances = [figure.compute_distance_to(arm) for arm in arms]
-    # Below the chest, skin next to an arm is the arm's: the arm is in front.
-    trunk &= (figure.levels < 0.3) | (np.minimum(*arm_distances) > MAX_SKIN_DISTANCE)
-    leg_distances = [figure.compute_distance_to(leg) * (1 - LEG_RADIUS / 0.2) + (figure.levels < 1.1) for leg in legs]
-    distances = np.array([*arm_distances, *leg_distances, figure.compute_distance_to(neck | trunk | figure.face)])
-    is_skin = (label_map == Region.SKIN) & (distances.min(axis=0) < MAX_SKIN_DISTANCE)
-    owners = np.full(CANVAS.shape, -1)
-    owners[is_skin] = distances[:, is_skin].argmin(axis=0)
-    for side, hand in enumerate(landmarks.hands):
-        if hand is not None:
-            # Skin colour away from the finger bones is a belt or a bag that the hand touches.
-            is_near_hand = figure.select_stroke(hand[KNUCKLE_INDICES], HAND_REACH)
-            owners[(owners == side) & is_near_hand & (arm_distances[side] > HAND_MARGIN)] = -1
-    return SkinMasks(torso=owners == 4, arms=(owners == 0, owners == 1), legs=(owners == 2, owners == 3))
+    # Below the chest, an arm is in front of the torso.
+    is_behind_arm = (levels > CHEST_BOTTOM_LEVEL) & (np.minimum(*arm_distances) < MAX_SKIN_DISTANCE)
+    torso_distance = np.where(is_behind_arm | (levels > 1), np.inf, _measure_from_torso(landmarks, points))
+
+    distances = np.array([*arm_distances, *leg_distances, torso_distance])
+    masks = np.zeros((len(distances), *skin.shape), bool)
+    masks[distances.argmin(axis=0), *np.nonzero(skin)] = distances.min(axis=0) < MAX_SKIN_DISTANCE
+    # Skin colour on a thigh that does not continue down the shin is a bag or a rip in the jeans.
+    shins = [figure.select_stroke(landmarks.get_chain((Joint.KNEE, *FOOT_JOINTS), side)) for side in SIDES]
+    legs = tuple(keep_seeded_components(masks[2 + side], shins[side]) for side in SIDES)
+    return SkinMasks(torso=masks[4], arms=tuple(masks[:2]), legs=legs)
+
+
+def _measure_from_bones(landmarks: Landmarks, points: Points, bones: Points, radius: float) -> FloatArray:
+    """Return the distance outside a tube around `bones`. Inside, it falls slowly to break ties between parts."""
+    distance = project_on_polyline(points, bones)[1] / landmarks.torso_length
+    return np.maximum(distance - radius, distance / 100)
+
+
+def _measure_from_arm(landmarks: Landmarks, points: Points, side: int) -> FloatArray:
+    arm_distance = _measure_from_bones(landmarks, points, landmarks.get_arm(side), ARM_RADIUS)
+    hand, hand_axis = landmarks.hands[side], landmarks.get_hand_axis(side)
+    if hand is None:
+        return np.minimum(arm_distance, _measure_from_bones(landmarks, points, hand_axis, ARM_RADIUS))
+    finger_distances = [_measure_from_bones(landmarks, points, hand[chain], FINGER_RADIUS) for chain in FINGER_CHAINS]
+    distance = np.minimum(arm_distance, np.min(finger_distances, axis=0))
+    is_beyond_wrist = (points - hand_axis[0]) @ (hand_axis[1] - hand_axis[0]) > 0
+    return np.where(is_beyond_wrist & (distance > MAX_FINGER_DISTANCE), np.inf, distance)
+
+
+def _measure_from_torso(landmarks: Landmarks, points: Points) -> FloatArray:
+    spine = np.array([landmarks.get_centre(joint) for joint in (Joint.EAR, Joint.SHOULDER, Joint.HIP)])
+    neck_distance = _measure_from_bones(landmarks, points, spine[:2], NECK_RADIUS)
+    return np.minimum(neck_distance, _measure_from_bones(landmarks, points, spine[1:], TRUNK_RADIUS))

@@ -1,17 +1,18 @@
-"""How plausible each region is at each pixel, before its colour is considered. 1 is a region's usual place."""
+"""How plausible each region is at each pixel. 1 is a region's usual place."""
 
 import numpy as np
 
 from vision.arrays import FloatArray, Mask
+from vision.avatar.colour_model import COMMON_COLOUR_LIKELIHOOD
 from vision.avatar.figure import Figure
-from vision.avatar.landmarks import Joint
+from vision.avatar.landmarks import FOOT_JOINTS, Joint
 from vision.avatar.regions import Region
 from vision.avatar.seeds import Seeds
 from vision.body.shape import SIDES
 from vision.raster import smoothstep
 
 # Each ramp gives the distances, in torso lengths, at which a prior is 0 and at which it is full.
-HAIR_FACE_RAMP = (1.1, 0.45)
+HAIR_FACE_RAMP = (1.2, 0.55)
 HAIR_SHOULDER_RAMP = (0.04, -0.06)
 LIMB_SKIN_RAMP = (0.2, 0.04)
 HAND_SKIN_RAMP = (0.1, 0.01)
@@ -25,20 +26,21 @@ WAIST_SPLIT_RAMP = (-0.005, 0.005)
 JACKET_TAIL_RAMP = (0.7, 0.3)
 WAISTBAND_RAMP = (-0.3, -0.15)
 TROUSER_HEM_RAMP = (0.16, -0.1)
+FOOT_RAMP = (0.24, 0.06)
 SHOE_RAMP = (-0.1, 0.1)
 BOOT_RAMP = (-0.7, -0.1)
 # Priors of the places where a region is possible but unusual.
-HAIR_ON_CHEST = 0.12
+HAIR_ON_CHEST = 0.5
 BARE_TRUNK = 0.1
 BARE_FOOT = 0.3
 ACROSS_HEM = 0.05
 BOOT_SHAFT = 0.05
-FLOOR_LENGTH_HEM = 1e-4
+FLOOR_LENGTH_HEM = 0.03
 NECK_BASE_LEVEL = -0.2
 SHOULDER_TOP_HEIGHT = 0.09
 
 
-def compute_priors(figure: Figure, seeds: Seeds) -> dict[Region, FloatArray]:
+def compute_priors(figure: Figure, seeds: Seeds, likelihoods: dict[Region, Mask]) -> dict[Region, FloatArray]:
     shoulder_depth, ankle_depth = _compute_shoulder_depth(figure), compute_ankle_depth(figure)
     hem_depth = figure.levels - seeds.hem_level
     below_hem = smoothstep(*(WAIST_SPLIT_RAMP if seeds.is_one_piece else HEM_RAMP), hem_depth)
@@ -55,15 +57,23 @@ def compute_priors(figure: Figure, seeds: Seeds) -> dict[Region, FloatArray]:
     on_arms = smoothstep(*SLEEVE_RAMP, figure.compute_distance_to(left_arm | right_arm))
     on_bodice = 1 - below_hem + ACROSS_HEM * smoothstep(*JACKET_TAIL_RAMP, hem_depth)
     on_legs = below_hem + ACROSS_HEM * smoothstep(*WAISTBAND_RAMP, hem_depth)
+    # On a top of the same colour, hair cannot be followed, and is ended at the shoulders.
+    hair_on_chest = HAIR_ON_CHEST / (1 + likelihoods[Region.UPPER] / COMMON_COLOUR_LIKELIHOOD) ** 2
+    hair_on_chest *= smoothstep(0, COMMON_COLOUR_LIKELIHOOD / 2, likelihoods[Region.HAIR])
+    left_foot, right_foot = (
+        figure.select_stroke(figure.landmarks.get_chain((Joint.KNEE, *FOOT_JOINTS), side)) for side in SIDES
+    )
+    near_feet = smoothstep(*FOOT_RAMP, figure.compute_distance_to(left_foot | right_foot))
     return {
-        Region.HAIR: near_face * (HAIR_ON_CHEST + smoothstep(*HAIR_SHOULDER_RAMP, shoulder_depth)),
+        Region.HAIR: near_face * (hair_on_chest + smoothstep(*HAIR_SHOULDER_RAMP, shoulder_depth)),
         Region.SKIN: 2 * on_bare_limbs
         + on_neck
         + BARE_TRUNK * on_trunk
         + BARE_FOOT * smoothstep(*INSTEP_RAMP, ankle_depth),
         Region.UPPER: np.maximum(on_bodice, on_arms) * below_collar + on_arms / 2,
         Region.LOWER: on_legs * (smoothstep(*TROUSER_HEM_RAMP, ankle_depth) + FLOOR_LENGTH_HEM),
-        Region.SHOES: smoothstep(*SHOE_RAMP, ankle_depth) + BOOT_SHAFT * smoothstep(*BOOT_RAMP, ankle_depth),
+        Region.SHOES: near_feet
+        * (smoothstep(*SHOE_RAMP, ankle_depth) + BOOT_SHAFT * smoothstep(*BOOT_RAMP, ankle_depth)),
     }
 
 

@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 import numpy as np
 
+from vision.avatar.colour_model import COMMON_COLOUR_LIKELIHOOD
 from vision.avatar.figure import Figure
 from vision.avatar.hem import find_hem_level
 from vision.avatar.landmarks import LEG_JOINTS, Joint
@@ -12,12 +13,14 @@ from vision.avatar.skin_samples import SkinSamples, find_skin_samples, select_sk
 from vision.avatar.torso_outline import WAIST_LEVEL
 from vision.body.shape import SIDES
 from vision.geometry import interpolate_points
-from vision.raster import erode_mask, keep_seeded_components, open_mask
+from vision.raster import blur_image, erode_mask, keep_seeded_components, open_mask
 
 # Lengths and levels are in torso lengths.
 CHEST_LEVELS = (0.2, 0.48)
+STOMACH_LEVELS = (0.48, 0.62)
 PELVIS_LEVELS = (0.95, 1.2)
 SPINE_RADIUS = 0.22
+BREASTBONE_RADIUS = 0.06
 LIMB_RADIUS = 0.045
 ARM_CLEARANCE = 0.06
 SKIN_CLEARANCE = 0.1
@@ -26,13 +29,13 @@ TOE_RADIUS = 0.07
 HAIR_REACH = 0.25
 HAIRLINE_MARGIN = 0.02
 EAR_WIDTH = 0.04
+COLLAR_TOP_LEVEL = -0.26
 # Smaller patches of skin colour are part of a print.
 MIN_SKIN_RADIUS_PIXELS = 5
 # A sample is suspect if another region explains its colour this many times better.
 SUSPECT_ODDS = 2.0
 MIN_KEPT_SHARE = 0.6
-# Toes with a higher likelihood under the skin's colours are bare.
-MAX_SHOE_SKIN_LIKELIHOOD = 1e-3
+MIN_HAIR_LIKELIHOOD = 1.5e-4
 
 
 @dataclass(frozen=True)
@@ -50,7 +53,12 @@ def find_seeds(figure: Figure) -> Seeds:
     arms, legs = _select_arm_cores(figure), _select_leg_cores(figure)
     trunk = figure.select_spine(SPINE_RADIUS) & (figure.compute_distance_to(arms | figure.finger_bones) > ARM_CLEARANCE)
     chest = _exclude_minority(trunk & figure.select_levels(*CHEST_LEVELS), skin_patches)
-    chest = _exclude_colours(figure, chest, hair)
+    # Long hair covers the shoulders and the sides of the chest, but rarely its middle, the stomach or the forearms.
+    clear_of_hair = chest & figure.select_spine(BREASTBONE_RADIUS) | (trunk | arms) & figure.select_levels(
+        *STOMACH_LEVELS
+    )
+    could_be_hair = _select_hair_coloured(figure, hair, clear_of_hair)
+    chest, arms = chest & ~could_be_hair, arms & ~could_be_hair
     pelvis = _exclude_minority(trunk & figure.select_levels(*PELVIS_LEVELS), skin_patches)
     skin = find_skin_samples(figure, chest | pelvis, hair)
 
@@ -63,14 +71,14 @@ def find_seeds(figure: Figure) -> Seeds:
     )
     upper = bodice | _exclude_minority(arms & is_clothed | bodice, skin_patches)
     lower = cloth & (figure.levels > hem_level + HEM_MARGIN)
-    upper = _exclude_colours(figure, upper, hair, skin.pixels, lower)
+    upper = _exclude_colours(figure, upper, skin.pixels, lower)
     samples = {
-        Region.HAIR: _follow_long_hair(figure, hair, upper, skin.pixels),
+        Region.HAIR: hair | erode_mask(_select_hair_coloured(figure, hair, upper | skin.pixels), 2),
         Region.SKIN: skin.pixels,
         Region.UPPER: upper,
         Region.LOWER: _exclude_colours(figure, lower, skin.pixels, upper),
-        Region.SHOES: _select_toes(figure)
-        & (figure.colours.compute_likelihood(skin.pixels) < MAX_SHOE_SKIN_LIKELIHOOD),
+        Region.SHOES: _exclude_colours(figure, _select_toes(figure), lower)
+        & (figure.colours.compute_likelihood(skin.pixels) < COMMON_COLOUR_LIKELIHOOD),
     }
     return Seeds(samples, skin, hem_level, is_one_piece=found_level is None)
 
@@ -93,15 +101,19 @@ def _select_crown(figure: Figure) -> np.ndarray:
     face_distance = figure.compute_distance_to(figure.face)
     above_eyes = (figure.levels < eye_level) & (face_distance > HAIRLINE_MARGIN)
     beside_ears = (figure.levels < mouth_level) & (face_distance > EAR_WIDTH)
-    return figure.silhouette & (above_eyes | beside_ears) & (face_distance < HAIR_REACH)
-
-
-def _follow_long_hair(figure: Figure, hair: np.ndarray, upper: np.ndarray, skin: np.ndarray) -> np.ndarray:
-    rival_likelihood = np.maximum(figure.colours.compute_likelihood(upper), figure.colours.compute_likelihood(skin))
-    is_hair_coloured = figure.colours.compute_likelihood(hair) > SUSPECT_ODDS * rival_likelihood + 3e-4
-    return hair | keep_seeded_components(
-        erode_mask(is_hair_coloured & figure.select_levels(-1, CHEST_LEVELS[1]), 1), hair
+    beside_jaw = (figure.levels < min(figure.convert_to_level(figure.landmarks.chin[1]), COLLAR_TOP_LEVEL)) & (
+        face_distance > 2 * EAR_WIDTH
     )
+    # The outline's pixels are partly backdrop.
+    return erode_mask(figure.silhouette, 3) & (above_eyes | beside_ears | beside_jaw) & (face_distance < HAIR_REACH)
+
+
+def _select_hair_coloured(figure: Figure, hair: np.ndarray, other_samples: np.ndarray) -> np.ndarray:
+    """Return the patches above the stomach that have the hair's colour and are connected to it."""
+    other_likelihood = figure.colours.compute_likelihood(other_samples, includes_shadows=True)
+    is_like_hair = figure.colours.compute_likelihood(hair) > SUSPECT_ODDS * other_likelihood + MIN_HAIR_LIKELIHOOD
+    is_like_hair &= (other_likelihood < COMMON_COLOUR_LIKELIHOOD) & figure.select_levels(-1, STOMACH_LEVELS[0])
+    return keep_seeded_components(blur_image(is_like_hair, 2) > 0.5, hair)
 
 
 def _select_arm_cores(figure: Figure) -> np.ndarray:

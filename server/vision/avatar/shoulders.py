@@ -16,7 +16,7 @@ from vision.raster import sample_image
 NECK_RADIUS_RANGE = (0.32, 0.54)
 AVERAGE_NECK_RADIUS = 0.385
 # Lengths are in torso lengths.
-CLOTH_THICKNESS = 0.012
+CLOTH_THICKNESS = 0.016
 MAX_RAY_LENGTH = 0.3
 MAX_JOINT_SHIFT = 0.045
 NECK_BASE_FLARE = 0.018

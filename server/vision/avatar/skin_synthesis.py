@@ -14,16 +14,18 @@ from vision.layer import CANVAS, Layer
 from vision.raster import blur_image, compute_inner_distance, erode_mask, fill_unknown, resize_image, smoothstep
 
 # Lengths are in torso lengths.
-# Skin next to the old clothes lies in their shadow, so real skin fades in over this distance.
-BLEND_WIDTHS = {Surface.TORSO: 0.04, Surface.ARM: 0.08, Surface.LEG: 0.1}
+# Skin next to the old clothes lies in their shadow, so real skin fades in over half of its extent, within these limits.
+BLEND_WIDTH_RANGES = {Surface.TORSO: (0.03, 0.05), Surface.ARM: (0.05, 0.1), Surface.LEG: (0.06, 0.35)}
 # Distance over which synthesised skin goes from the colour of adjacent real skin to the person's overall tone.
 TINT_REACHES = {Surface.TORSO: 0.12, Surface.ARM: 0.3, Surface.LEG: 0.45}
 TINT_SIGMA = 0.012
 # Larger differences in log luminance and log chroma are a watch, a tattoo or a cast shadow, and are not continued.
 MAX_TINT_LUMINANCE = 0.3
 MAX_TINT_CHROMA = 0.1
-# Standard deviation in log luminance and blur sigma in pixels of each octave of skin texture.
-GRAIN_OCTAVES = ((0.009, 0.6), (0.005, 1.8), (0.005, 6.0))
+# Relative strength and blur sigma in pixels of each octave of skin texture.
+GRAIN_OCTAVES = ((0.6, 0.6), (0.3, 1.6), (0.22, 5.0))
+# Real skin's colour is continued this far, to reach the modelled outline.
+REAL_MARGIN_PIXELS = 4
 TEXTURE_MAP_STEP_PIXELS = 3
 
 
@@ -39,7 +41,7 @@ def paint_skin(
     synthetic = tone.compute_log_colour(shading, surface.facing)
     tint_weights = real_share * purity * surface.alpha
     synthetic += _compute_tint(real - synthetic, tint_weights, surface.surface, subject.measurement.shape.torso_length)
-    synthetic += tone.contrast * _generate_grain(surface.box.shape)[..., None]
+    synthetic += tone.grain * _generate_grain(surface.box.shape)[..., None] * tone.shading_response
     colour = convert_from_log(synthetic + real_share[..., None] * (real - synthetic))
 
     layer = Layer.from_colour(colour, surface.alpha, surface.box).trim_margins()
@@ -53,9 +55,13 @@ def _compute_real_share(subject: Subject, purity: Mask, surface: SkinSurface) ->
     label_map = subject.label_map[surface.box.get_slices(CANVAS)]
     real_distance = compute_inner_distance(purity < 0.5)
     is_head = (label_map == Region.FACE) | (label_map == Region.HAIR)
-    is_clothed = erode_mask(surface.alpha, 2) & (real_distance > 4) & ~is_head
-    blend_width = BLEND_WIDTHS[surface.surface] * subject.measurement.shape.torso_length
-    return smoothstep(4, 4 + blend_width, compute_inner_distance(~is_clothed)) * smoothstep(12, 4, real_distance)
+    is_clothed = erode_mask(surface.alpha, 2) & (real_distance > REAL_MARGIN_PIXELS) & ~is_head
+    cloth_distance = (
+        np.minimum(compute_inner_distance(~is_clothed), CANVAS.bottom) - REAL_MARGIN_PIXELS
+    ) / subject.measurement.shape.torso_length
+    blend_width = np.clip((cloth_distance * purity).max() / 2, *BLEND_WIDTH_RANGES[surface.surface])
+    near_real_skin = smoothstep(3 * REAL_MARGIN_PIXELS, REAL_MARGIN_PIXELS, real_distance)
+    return smoothstep(0, blend_width, cloth_distance) * near_real_skin
 
 
 def _compute_tint(residual: FloatArray, weights: Mask, surface: Surface, torso_length: float) -> FloatArray:

@@ -11,7 +11,7 @@ from vision.arrays import FloatArray
 from vision.avatar.skin_surfaces import SkinSurface
 from vision.body.limb_model import Surface, load_limb_model, sample_texture
 from vision.layer import CANVAS, Layer
-from vision.raster import erode_mask
+from vision.raster import blur_image, erode_mask
 
 # Keeps the logarithm of a dark colour finite and its noise small.
 LOG_OFFSET = 0.02
@@ -30,6 +30,10 @@ FACE_HIGHLIGHT = 0.06
 # Cheeks and knuckles are redder than the rest of the skin. On a limb, log(red / green) is rarely more
 # than this share of log(red / blue).
 MAX_LIMB_REDNESS = 0.6
+GRAIN_RANGE = (0.008, 0.035)
+AVERAGE_GRAIN = 0.02
+GRAIN_SIGMA_PIXELS = 1.5
+MIN_GRAIN_SAMPLE_COUNT = 4000
 SAMPLE_MARGIN_PIXELS = 2.5
 
 
@@ -41,6 +45,8 @@ class SkinTone:
     side_light: float
     # Strength of the shading relative to the limb model's.
     contrast: float
+    # Standard deviation of pores, hair and sensor noise, in log luminance.
+    grain: float
 
     def compute_log_colour(self, shading: FloatArray, facing: FloatArray) -> FloatArray:
         lit = (self.contrast * shading + self.side_light * facing)[..., None]
@@ -51,6 +57,7 @@ class _SkinPixels(NamedTuple):
     log_colours: FloatArray  # (n, 3)
     shading: FloatArray
     facing: FloatArray
+    detail: FloatArray
     is_arm: np.ndarray
 
 
@@ -81,7 +88,13 @@ def measure_skin_tone(
     red, green, blue = np.median(samples.log_colours - contrast * samples.shading[:, None] * response, axis=0)
     flush = max(red - green - MAX_LIMB_REDNESS * (red - blue), 0) * (1 - samples.is_arm.mean())
     log_colour = np.array([red - flush / 3, green + flush / 3, blue])
-    return SkinTone(log_colour, response, float(np.clip(side_light, -MAX_SIDE_LIGHT, MAX_SIDE_LIGHT)), contrast)
+    return SkinTone(
+        log_colour,
+        response,
+        float(np.clip(side_light, -MAX_SIDE_LIGHT, MAX_SIDE_LIGHT)),
+        contrast,
+        _measure_grain(samples),
+    )
 
 
 def _sample_face(person: Layer, face_skin: np.ndarray) -> _SkinPixels:
@@ -90,6 +103,7 @@ def _sample_face(person: Layer, face_skin: np.ndarray) -> _SkinPixels:
         log_colours=convert_to_log(person.pixels[face_skin, :3]),
         shading=np.full(len(columns), FACE_HIGHLIGHT),
         facing=np.interp(columns, [columns.min(), columns.max()], [-0.8, 0.8]),
+        detail=np.zeros(len(columns)),
         is_arm=np.zeros(len(columns), bool),
     )
 
@@ -97,10 +111,13 @@ def _sample_face(person: Layer, face_skin: np.ndarray) -> _SkinPixels:
 def _sample_surface(person: Layer, surface: SkinSurface, skin: np.ndarray) -> _SkinPixels:
     crop = surface.box.get_slices(CANVAS)
     is_sample = erode_mask(skin[crop], SAMPLE_MARGIN_PIXELS) & (surface.alpha > 0.5)
+    log_colours = convert_to_log(person.pixels[crop][..., :3])
+    luminance = log_colours @ LUMINANCE_WEIGHTS
     return _SkinPixels(
-        log_colours=convert_to_log(person.pixels[crop][is_sample, :3]),
+        log_colours=log_colours[is_sample],
         shading=compute_mean_shading(surface)[is_sample],
         facing=surface.facing[is_sample],
+        detail=(luminance - blur_image(luminance, GRAIN_SIGMA_PIXELS))[is_sample],
         is_arm=(surface.positions[is_sample] < 1) & (surface.surface is Surface.ARM),
     )
 
@@ -114,3 +131,10 @@ def _fit_contrast(samples: _SkinPixels) -> float:
     relief = samples.shading[samples.is_arm] - samples.shading[samples.is_arm].mean()
     covariance = luminance[samples.is_arm] @ relief + CONTRAST_PRIOR_WEIGHT * expected
     return float(np.clip(covariance / (relief @ relief + CONTRAST_PRIOR_WEIGHT), *CONTRAST_RANGE))
+
+
+def _measure_grain(samples: _SkinPixels) -> float:
+    if samples.is_arm.sum() < MIN_GRAIN_SAMPLE_COUNT:
+        return AVERAGE_GRAIN
+    # The 68th percentile of the magnitudes estimates a standard deviation, without the outliers at the arm's edges.
+    return float(np.clip(np.percentile(np.abs(samples.detail[samples.is_arm]), 68), *GRAIN_RANGE))

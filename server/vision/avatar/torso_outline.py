@@ -30,6 +30,8 @@ FLARE_LEVELS = (WAIST_LEVEL, 0.85, HIP_LEVEL, CROTCH_LEVEL)
 MAX_FLARE = (0.42, 0.35, 0.18, 0.08)
 HIDDEN_EDGE_WEIGHT = 0.02
 STIFFNESS = 3000.0
+FOLD_HEIGHT_PIXELS = 15
+ROW_SIGMA_PIXELS = 6
 
 
 def estimate_torso_edges(
@@ -40,7 +42,7 @@ def estimate_torso_edges(
     rows = np.flatnonzero((figure.levels >= ARMPIT_LEVEL) & (figure.levels <= CROTCH_LEVEL))
     levels = figure.levels[rows, 0]
     spine = np.array([landmarks.get_centre(joint) for joint in (Joint.SHOULDER, Joint.HIP, Joint.KNEE)])
-    axis = gaussian_filter1d(np.interp(rows, spine[:, 1], spine[:, 0]), 8, mode="nearest")
+    axis = gaussian_filter1d(np.interp(rows, spine[:, 1], spine[:, 0]), ROW_SIGMA_PIXELS, mode="nearest")
     extents, is_seen = _measure_extents(label_map, arm_mask, np.column_stack([axis, rows]), torso_length)
 
     # The landmarks of a slightly turned person are not in the middle of the outline.
@@ -55,18 +57,21 @@ def estimate_torso_edges(
         half_span * np.interp(levels, PROFILE_LEVELS, profile)
         for profile in (MIN_PROFILE, AVERAGE_PROFILE, MAX_PROFILE)
     )
-    under_top = gaussian_filter1d(((label_map[rows] == Region.UPPER) & ~arm_mask[rows]).any(axis=1).astype(float), 8)
+    looseness = _estimate_looseness(figure, label_map, arm_mask, ease)[rows]
     sides = []
     for extent, is_side_seen in zip(extents.T, is_seen.T, strict=True):
         bare = np.where(is_side_seen, extent - CLOTH_THICKNESS * torso_length, np.maximum(average, extent))
-        # A loose top accounts for width above the average; a fitted one shows the body as it is.
-        bare -= np.clip(bare - average, 0, ease) * under_top
-        bare = np.clip(bare, narrowest, widest)
-        bare = fit_smooth_curve(
-            median_filter(bare, 15, mode="nearest"), np.where(is_side_seen, 1, HIDDEN_EDGE_WEIGHT), STIFFNESS
-        )
-        sides.append(gaussian_filter1d(_limit_flare(bare, levels), 3, mode="nearest"))
+        # Loose clothes account for width above the average; fitted ones show the body as it is.
+        bare = np.clip(bare - np.clip(bare - average, 0, looseness), narrowest, widest)
+        sides.append(_smooth_half_widths(bare, is_side_seen, levels))
     return rows, (axis + shift)[:, None] + np.column_stack(sides) * (-1, 1)
+
+
+def _estimate_looseness(figure: Figure, label_map: np.ndarray, arm_mask: np.ndarray, ease: float) -> FloatArray:
+    """Return `ease` at each row that the top covers. A coat or a dress that hides the legs covers them all."""
+    knee_x, knee_y = np.round(figure.landmarks.get_centre(Joint.KNEE)).astype(int)
+    is_covered = ((label_map == Region.UPPER) & ~arm_mask).any(axis=1) | (label_map[knee_y, knee_x] == Region.LOWER)
+    return ease * gaussian_filter1d(is_covered.astype(float), ROW_SIGMA_PIXELS)
 
 
 def _measure_extents(
@@ -87,6 +92,9 @@ def _measure_extents(
     return extents, np.abs(outline) - extents < 3
 
 
-def _limit_flare(half_widths: FloatArray, levels: FloatArray) -> FloatArray:
+def _smooth_half_widths(half_widths: FloatArray, is_seen: np.ndarray, levels: FloatArray) -> FloatArray:
+    """Remove folds, bridge the rows that an arm hides, and limit the flare."""
+    without_folds = median_filter(half_widths, FOLD_HEIGHT_PIXELS, mode="nearest")
+    smoothed = fit_smooth_curve(without_folds, np.where(is_seen, 1, HIDDEN_EDGE_WEIGHT), STIFFNESS)
     allowance = np.cumsum(np.interp(levels, FLARE_LEVELS, MAX_FLARE))
-    return np.minimum.accumulate(half_widths - allowance) + allowance
+    return gaussian_filter1d(np.minimum.accumulate(smoothed - allowance) + allowance, ROW_SIGMA_PIXELS, mode="nearest")

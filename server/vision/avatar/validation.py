@@ -19,6 +19,7 @@ MAX_TORSO_TILT_RADIANS = 0.5
 # Lengths are in torso lengths.
 MIN_SHOULDER_WIDTH = 0.36
 MIN_LEG_HEIGHT = 0.95
+MAX_CROPPED_TOE = 0.04
 
 
 def validate_size(image: RgbImage) -> None:
@@ -38,7 +39,7 @@ def find_subject(image: RgbImage) -> PersonEstimate:
     if any(_is_companion(candidate, subject) for candidate in candidates if candidate is not subject):
         raise UnusablePhotoError(RejectionReason.MULTIPLE_PEOPLE, "a second face lies outside the subject's mask")
     if not full_bodies:
-        raise UnusablePhotoError(RejectionReason.NOT_FULL_BODY, "no upright person has head and ankles in the image")
+        raise UnusablePhotoError(RejectionReason.NOT_FULL_BODY, "no upright person has head and feet in the image")
     _validate_orientation(subject.landmarks)
     return subject
 
@@ -72,6 +73,7 @@ def _is_full_body(landmarks: Landmarks, image_shape: tuple[int, ...]) -> bool:
     leg_height = (landmarks.get_pair(Joint.ANKLE) - landmarks.get_pair(Joint.HIP))[:, 1].max()
     return bool(
         ((points >= 0) & (points < image_shape[1::-1])).all()
+        and landmarks.get_centre(Joint.TOE)[1] < image_shape[0] + MAX_CROPPED_TOE * landmarks.torso_length
         and abs(compute_angle(torso)) <= MAX_TORSO_TILT_RADIANS
         and leg_height >= MIN_LEG_HEIGHT * landmarks.torso_length
     )
