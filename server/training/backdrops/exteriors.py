@@ -45,7 +45,7 @@ def create_bougainvillea(rng: Generator) -> list[Mesh]:
     along_beam = create_points(rng.uniform(0.55, 1.9, 26), rng.normal(2.58, 0.1, 26), rng.normal(-2.95, 0.12, 26))
     along_column = create_points(rng.normal(1.5, 0.12, 22), rng.uniform(1.45, 2.6, 22), rng.normal(-2.9, 0.08, 22))
     clusters = np.concatenate([along_beam, along_column])
-    flower_clusters = rng.normal(clusters + (0, 0, 0.1), 0.07)
+    flower_clusters = rng.normal(np.add(clusters, (0, 0, 0.1)), 0.07)
     return [
         create_branch(np.array([1.56, 0, -2.93]), np.array([1.42, 2.2, -2.95]), 0.018),
         create_leaves(rng, rng.normal(np.repeat(clusters, 70, axis=0), 0.085), (0.07, 0.04), parse_colour("#4f7034")),

@@ -84,16 +84,11 @@ def compute_losses(network: GarmentNetwork, batch: Batch) -> Tensor:
     return torch.stack([type_loss / 2, category_loss / 2, MASK_LOSS_WEIGHT * compute_mask_loss(mask_logits, batch)])
 
 
-def create_optimizer(network: GarmentNetwork) -> torch.optim.Optimizer:
+def create_optimizer(network: GarmentNetwork, learning_rate_scale: float) -> torch.optim.Optimizer:
     layers = network.trained_layers
-    pretrained_modules = (layers.last_stage, layers.embedding)
-    groups = [
-        {
-            "params": module.parameters(),
-            "lr": PRETRAINED_LEARNING_RATE if module in pretrained_modules else HEAD_LEARNING_RATE,
-        }
-        for module in layers.children()
-    ]
+    rates = dict.fromkeys(layers.children(), HEAD_LEARNING_RATE)
+    rates[layers.last_stage] = rates[layers.embedding] = PRETRAINED_LEARNING_RATE
+    groups = [{"params": module.parameters(), "lr": learning_rate_scale * rate} for module, rate in rates.items()]
     return torch.optim.AdamW(groups, fused=True)
 
 
@@ -117,6 +112,7 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument("--steps", type=int, required=True)
     parser.add_argument("--shape", type=int, nargs=2, required=True, metavar=("HEIGHT", "WIDTH"))
     parser.add_argument("--checkpoint", type=Path, help="initial weights; the default is ImageNet's")
+    parser.add_argument("--learning-rate-scale", type=float, default=1)
     parser.add_argument("--seed", type=int, default=0)
     parser.add_argument("--loader-process", action="store_true", help="prepare examples on a second core")
     return parser.parse_args()
@@ -135,7 +131,8 @@ def main() -> None:
     batches = DataLoader(examples, BATCH_SIZE, num_workers=int(arguments.loader_process))
     batch_losses = (compute_losses(network, batch) for batch in batches)
     save_checkpoint = partial(save_outputs, output_directory=arguments.output_directory)
-    minimize_losses(network, create_optimizer(network), batch_losses, arguments.steps, save_checkpoint)
+    optimizer = create_optimizer(network, arguments.learning_rate_scale)
+    minimize_losses(network, optimizer, batch_losses, arguments.steps, save_checkpoint)
 
 
 if __name__ == "__main__":

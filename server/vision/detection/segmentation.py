@@ -3,28 +3,71 @@
 import cv2
 import numpy as np
 
-from vision.arrays import Mask, RgbaImage, RgbImage
+from vision.arrays import RgbaImage, RgbImage
+from vision.detection.matting import estimate_alpha, estimate_mask, remove_fringe
+from vision.detection.network import run_network
 from vision.errors import RejectionReason, UnusablePhotoError
+from vision.layer import Box
+from vision.raster import dilate_mask, resize_image
 
-MIN_AREA_RATIO = 0.005
+MIN_AREA_RATIO = 0.003
+# Rounded corners and stray transparent pixels do not make an image a cut-out.
+MIN_TRANSPARENT_RATIO = 0.03
+HALF_OPAQUE_ALPHA = 128
+ANTIALIASING_WIDTH_PIXELS = 2
+CROP_MARGIN_RATIO = 0.08
+CONTRAST_PERCENTILES = (0.5, 99.5)
+# In 8-bit levels.
+MIN_TONAL_RANGE = 150
+MAX_CONTRAST_GAIN = 4.0
+DETAIL_PIXEL_COUNT = 320 * 256
 
 
-def threshold_plain_background(image: RgbImage) -> Mask:
-    """Return the regions enclosed by edges, assuming a smooth background."""
-    edges = cv2.Canny(cv2.GaussianBlur(image, (0, 0), 1), 8, 22)
-    closed = cv2.morphologyEx(edges, cv2.MORPH_CLOSE, np.ones((7, 7), np.uint8))
-    contours, _ = cv2.findContours(closed, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)
-    filled = cv2.drawContours(np.zeros_like(edges), contours, -1, [255], cv2.FILLED)
-    opened = cv2.erode(cv2.morphologyEx(filled, cv2.MORPH_OPEN, np.ones((5, 5), np.uint8)), np.ones((3, 3), np.uint8))
-    return cv2.GaussianBlur(opened, (0, 0), 0.8).astype(np.float32) / 255
+def find_garment_bounds(mask: np.ndarray) -> Box:
+    area_ratio = mask.mean()
+    if area_ratio < MIN_AREA_RATIO:
+        raise UnusablePhotoError(
+            RejectionReason.NO_GARMENT, f"mask area ratio {area_ratio:.4f} is below MIN_AREA_RATIO={MIN_AREA_RATIO}"
+        )
+    return Box.from_mask(mask)
+
+
+def crop_image(image: np.ndarray, box: Box, margin_ratio: float = 0) -> np.ndarray:
+    """Crop to `box`, extended by `margin_ratio` of its longer side as far as the image allows."""
+    margin = round(margin_ratio * max(box.shape))
+    return image[max(box.top - margin, 0) : box.bottom + margin, max(box.left - margin, 0) : box.right + margin].copy()
+
+
+def remove_drop_shadow(image: RgbaImage) -> RgbaImage:
+    """Clear the faint pixels that are not on the outline."""
+    alpha = image[..., 3]
+    return np.dstack([image[..., :3], alpha * dilate_mask(alpha >= HALF_OPAQUE_ALPHA, ANTIALIASING_WIDTH_PIXELS)])
+
+
+def stretch_contrast(image: RgbImage) -> RgbImage:
+    """Expand a narrow tonal range, as of white on white, so that the garment's faint edges become visible."""
+    darkest, brightest = np.percentile(image[::4, ::4], CONTRAST_PERCENTILES)
+    gain = np.clip(MIN_TONAL_RANGE / max(brightest - darkest, 1), 1, MAX_CONTRAST_GAIN)
+    # The pivot divides the unused range in proportion, so neither end clips.
+    pivot = 255 * darkest / max(255 - (brightest - darkest), 1)
+    levels = np.clip(pivot + gain * (np.arange(256) - pivot), 0, 255).round().astype(np.uint8)
+    return np.asarray(cv2.LUT(image, levels), np.uint8)
+
+
+def remove_background(image: RgbImage) -> RgbaImage:
+    """Locate the garment in the whole photo, then segment a crop of it, plain and mirrored."""
+    coarse_mask = estimate_mask(image, run_network(image).mask_logits)
+    bounds = find_garment_bounds(resize_image(coarse_mask, image.shape) > 0.5)
+    crop = crop_image(image, bounds, CROP_MARGIN_RATIO)
+    enhanced = stretch_contrast(crop)
+    detail_logits = run_network(enhanced, DETAIL_PIXEL_COUNT).mask_logits
+    mirrored_logits = resize_image(np.fliplr(run_network(np.fliplr(enhanced)).mask_logits), detail_logits.shape)
+    alpha = estimate_alpha(enhanced, (detail_logits + mirrored_logits) / 2)
+    return np.dstack([remove_fringe(crop, alpha), (255 * alpha).round().astype(np.uint8)])
 
 
 def cut_out_garment(image: RgbImage | RgbaImage) -> RgbaImage:
-    """Return the garment on a transparent background, cropped to its bounding box."""
-    rgb = np.ascontiguousarray(image[..., :3])
-    has_transparency = image.shape[2] == 4 and image[..., 3].min() < 128
-    alpha = image[..., 3] if has_transparency else (threshold_plain_background(rgb) * 255).astype(np.uint8)
-    if (alpha > 127).mean() < MIN_AREA_RATIO:
-        raise UnusablePhotoError(RejectionReason.NO_GARMENT, f"mask area is below MIN_AREA_RATIO={MIN_AREA_RATIO}")
-    left, top, width, height = cv2.boundingRect((alpha > 127).astype(np.uint8))
-    return np.dstack([rgb, alpha])[top : top + height, left : left + width].copy()
+    """Return the garment on a transparent background, cropped to its bounds. Raise UnusablePhotoError if none is found."""
+    is_cutout = image.shape[2] == 4 and (image[..., 3] < HALF_OPAQUE_ALPHA).mean() >= MIN_TRANSPARENT_RATIO
+    cutout = remove_drop_shadow(image) if is_cutout else remove_background(image[..., :3])
+    return crop_image(cutout, find_garment_bounds(cutout[..., 3] > 0))

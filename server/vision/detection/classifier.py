@@ -1,0 +1,45 @@
+"""Classification of a garment by type, and the category and season that follow from it."""
+
+from collections import defaultdict
+from collections.abc import Mapping
+from typing import TypeVar
+
+import numpy as np
+from PIL import Image
+from scipy.special import softmax
+
+from vision.arrays import RgbaImage, RgbImage
+from vision.detection.garment_types import GarmentType
+from vision.detection.network import run_network
+
+Label = TypeVar("Label")
+
+# A pale grey, like a shop's backdrop, on which white garments keep their outline.
+CUTOUT_BACKGROUND = (224, 224, 224)
+CUTOUT_MARGIN_RATIO = 0.05
+
+
+def flatten_cutout(cutout: RgbaImage) -> RgbImage:
+    """Composite `cutout` on a plain background with a margin."""
+    garment = Image.fromarray(cutout)
+    margin = round(CUTOUT_MARGIN_RATIO * max(garment.size))
+    canvas = Image.new("RGB", (garment.width + 2 * margin, garment.height + 2 * margin), CUTOUT_BACKGROUND)
+    canvas.paste(garment, (margin, margin), garment)
+    return np.array(canvas)
+
+
+def classify_garment(image: RgbImage | RgbaImage) -> dict[GarmentType, float]:
+    """Return the probability of each type for a photo or a cut-out."""
+    prediction = run_network(flatten_cutout(image) if image.shape[2] == 4 else image)
+    return dict(zip(GarmentType, softmax(prediction.type_logits).tolist(), strict=True))
+
+
+def select_label(
+    probabilities: Mapping[GarmentType, float], label_by_type: Mapping[GarmentType, Label], min_probability: float
+) -> Label | None:
+    """Return the label whose types have the highest total probability, or None if that is below `min_probability`."""
+    totals: dict[Label, float] = defaultdict(float)
+    for garment_type, label in label_by_type.items():
+        totals[label] += probabilities.get(garment_type, 0)
+    best_label = max(totals, key=lambda label: totals[label])
+    return best_label if totals[best_label] >= min_probability else None

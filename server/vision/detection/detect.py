@@ -1,0 +1,49 @@
+"""Detection of every field that the Add Garment screen prefills."""
+
+from collections.abc import Sequence
+from dataclasses import dataclass
+
+from vision.arrays import RgbaImage, RgbImage
+from vision.detection.brand import match_brand
+from vision.detection.classifier import classify_garment, flatten_cutout, select_label
+from vision.detection.colour import detect_colour
+from vision.detection.garment_types import CATEGORY_BY_TYPE, SEASON_BY_TYPE, GarmentType
+from vision.detection.ocr import read_text_lines
+from vision.detection.segmentation import cut_out_garment
+from vision.errors import UnusablePhotoError
+from vision.labels import Category, Colour, Season
+
+MIN_CATEGORY_PROBABILITY = 0.35
+MIN_SEASON_PROBABILITY = 0.5
+
+
+@dataclass(frozen=True)
+class GarmentDetection:
+    """A field is None when it is uncertain. All are None when the photo shows no garment."""
+
+    cutout: RgbaImage | None = None
+    category: Category | None = None
+    colour: Colour | None = None
+    season: Season | None = None
+    brand: str | None = None
+
+
+def detect_garment(image: RgbImage | RgbaImage, known_brands: Sequence[str]) -> GarmentDetection:
+    """Analyse a photo of one garment. `known_brands` extends the built-in list of well-known brands."""
+    try:
+        cutout = cut_out_garment(image)
+    except UnusablePhotoError:
+        return GarmentDetection()
+    photo = flatten_cutout(image) if image.shape[2] == 4 else image
+    # The cut-out has no distracting background, and the photo has no segmentation errors.
+    views = [classify_garment(cutout), classify_garment(photo)]
+    probabilities = {
+        garment_type: sum(view[garment_type] for view in views) / len(views) for garment_type in GarmentType
+    }
+    return GarmentDetection(
+        cutout=cutout,
+        category=select_label(probabilities, CATEGORY_BY_TYPE, MIN_CATEGORY_PROBABILITY),
+        colour=detect_colour(cutout, photo),
+        season=select_label(probabilities, SEASON_BY_TYPE, MIN_SEASON_PROBABILITY),
+        brand=match_brand(read_text_lines(flatten_cutout(cutout)), known_brands),
+    )

@@ -1,0 +1,65 @@
+"""Refinement of the network's coarse mask into an alpha channel at the photo's resolution."""
+
+import cv2
+import numpy as np
+
+from vision.arrays import FloatArray, Mask, RgbImage
+from vision.detection.colour_evidence import compute_histogram_logits, compute_local_logits
+from vision.raster import blur_image, erode_mask, resize_image, smoothstep
+
+# Longest sides at which the garment's regions, and then its outline, are estimated.
+REGION_SIDE_PIXELS = 400
+OUTLINE_SIDE_PIXELS = 960
+HISTOGRAM_SIGMA_PIXELS = 0.8
+# The outline may move by about this distance towards an edge in the photo.
+OUTLINE_SEARCH_SIGMA_PIXELS = 3.0
+OUTLINE_PRIOR_LOGIT = 5.5
+OUTLINE_SIGMA_PIXELS = 1.1
+# Relative to the largest component: keeps the second shoe of a pair.
+MIN_COMPONENT_RATIO = 0.2
+MIN_HOLE_RATIO = 0.001
+# The outline lies just inside the garment, so that no background remains on it.
+ALPHA_RAMP = (0.5, 0.92)
+FRINGE_WIDTH_PIXELS = 1.5
+
+
+def scale_shape(shape: tuple[int, ...], longest_side: int) -> tuple[int, ...]:
+    return tuple(max(round(size * longest_side / max(shape[:2])), 1) for size in shape[:2])
+
+
+def remove_small_components(mask: np.ndarray, min_ratio: float) -> np.ndarray:
+    """Remove the components whose area is below `min_ratio` of the largest one's."""
+    _, components, stats, _ = cv2.connectedComponentsWithStats(mask.astype(np.uint8))
+    areas = stats[1:, cv2.CC_STAT_AREA]
+    return np.append(False, areas >= min_ratio * areas.max(initial=0))[components]
+
+
+def estimate_mask(image: RgbImage, mask_logits: FloatArray) -> Mask:
+    """Return the garment's regions, REGION_SIDE_PIXELS long, from the network's `mask_logits` and the colours."""
+    shape = scale_shape(image.shape, REGION_SIDE_PIXELS)
+    logits = resize_image(mask_logits, shape)
+    logits += blur_image(compute_histogram_logits(resize_image(image, shape), logits), HISTOGRAM_SIGMA_PIXELS)
+    garment = remove_small_components(logits > 0, MIN_COMPONENT_RATIO)
+    return (~remove_small_components(~garment, MIN_HOLE_RATIO)).astype(np.float32)
+
+
+def estimate_alpha(image: RgbImage, mask_logits: FloatArray) -> Mask:
+    """Return an antialiased alpha for each pixel of `image`. A small image is supersampled."""
+    shape = scale_shape(image.shape, min(OUTLINE_SIDE_PIXELS, 2 * max(image.shape)))
+    coverage = blur_image(resize_image(estimate_mask(image, mask_logits), shape), OUTLINE_SEARCH_SIGMA_PIXELS)
+    logits = OUTLINE_PRIOR_LOGIT * (2 * coverage - 1)
+    mask = remove_small_components(
+        logits + compute_local_logits(resize_image(image, shape), logits) > 0, MIN_COMPONENT_RATIO
+    )
+    return smoothstep(*ALPHA_RAMP, resize_image(blur_image(mask, OUTLINE_SIGMA_PIXELS), image.shape))
+
+
+def remove_fringe(image: RgbImage, alpha: Mask) -> RgbImage:
+    """Replace the colours along the outline, which are mixed with the background's, by those just inside it."""
+    interior = erode_mask(alpha, FRINGE_WIDTH_PIXELS)
+    weights = blur_image(interior, FRINGE_WIDTH_PIXELS)
+    is_fringe = ~interior & (weights > 1e-3)
+    result = image.copy()
+    colour_sums = blur_image(image * interior[..., None], FRINGE_WIDTH_PIXELS)
+    result[is_fringe] = (colour_sums[is_fringe] / weights[is_fringe, None]).round()
+    return result
