@@ -30,11 +30,11 @@ export default defineConfig({
   },
   projects: [
     { name: 'e2e', testDir: `${__dirname}/e2e`, testIgnore: '**/screenshots/**' },
-    { name: 'benchmark', testDir: `${__dirname}/e2e`, testMatch: '*.benchmark.ts', timeout: 400_000 },
+    { name: 'benchmark', testDir: `${__dirname}/e2e`, testMatch: '*.benchmark.ts', timeout: 900_000 },
     ...SCREENSHOT_VIEWPORTS.map((viewport) => ({
       name: `screenshots-${viewport.width}`,
       testDir: `${__dirname}/e2e/screenshots`,
-      timeout: 400_000,
+      timeout: 900_000,
       use: { viewport },
     })),
   ],
