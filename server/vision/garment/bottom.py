@@ -3,6 +3,7 @@
 import numpy as np
 
 from vision.arrays import Points
+from vision.detection.garment_types import GarmentType
 from vision.garment import lengths
 from vision.garment.attributes import GarmentAttributes, LegStyle
 from vision.garment.creases import compute_crease_strength, trace_crease
@@ -15,21 +16,41 @@ from vision.garment.outline import (
     trace_contour,
 )
 from vision.garment.parts import Bottom, Tube
+from vision.garment.waistband import WAIST_CORNER_DIRECTIONS
 from vision.geometry import compute_distance, compute_normals, normalize_vectors
 from vision.raster import dilate_mask, keep_largest_component
 
 EDGE_FRACTIONS = np.linspace(0, 1, 48)
 # Shares of the hip width.
 MIN_LEG_GAP_HEIGHT = 0.045
+MIN_CERTAIN_LEG_GAP_HEIGHT = 0.22
+MAX_LEG_GAP_OFFSET = 0.15
 MIN_RISE = 0.5
 MAX_RISE = 0.85
 SKIRT_HIP_DEPTH_PER_WAIST_WIDTH = 0.6
+MAX_HIP_DEPTH_PER_LENGTH = 0.7
+MAX_RISE_PER_LENGTH = 0.88
+# How far the crease between touching legs may stray from straight, per width, from the crotch down.
+INSEAM_TOLERANCES = np.array([0.01, 0.04, 0.04, 0.01])
+# Shares of the length between which a leg points towards its hem.
+LOWER_LEG_SHARES = (0.55, 0.8)
 SEAM_OVERLAP_PIXELS = 3
 
 
-def find_leg_gap(cutout: Cutout) -> Points | None:
+def detect_leg_style(cutout: Cutout) -> LegStyle:
+    gap = _find_leg_gap(cutout)
+    if gap is not None and len(gap) > MIN_CERTAIN_LEG_GAP_HEIGHT * np.median(np.ptp(cutout.row_extents, axis=1)):
+        # The gap may still be a slit.
+        has_legs = not cutout.is_classified_as(GarmentType.SKIRT)
+    else:
+        skirt_probability = cutout.compute_probability(GarmentType.SKIRT, GarmentType.DRESS)
+        has_legs = cutout.compute_probability(GarmentType.TROUSERS, GarmentType.SHORTS) > skirt_probability
+    return LegStyle.TROUSERS if has_legs else LegStyle.SKIRT
+
+
+def _find_leg_gap(cutout: Cutout) -> Points | None:
     """Return the centre line of the background between two legs, from the top down, or None for a skirt."""
-    extents = find_row_extents(cutout.mask)
+    extents = cutout.row_extents
     widths = extents[:, 1:] - extents[:, :1]
     offsets = np.abs(np.arange(cutout.width) - extents.mean(axis=1, keepdims=True))
     is_enclosed = ~cutout.mask & (offsets < widths / 2) & cutout.mask.any(axis=1, keepdims=True)
@@ -41,7 +62,7 @@ def find_leg_gap(cutout: Cutout) -> Points | None:
         return None
     centre_line = np.column_stack([find_row_extents(gap)[rows].mean(axis=1), rows])
     apex_x, apex_y = centre_line[0].astype(int)
-    return centre_line if offsets[apex_y, apex_x] < 0.15 * widths[apex_y, 0] else None
+    return centre_line if offsets[apex_y, apex_x] < MAX_LEG_GAP_OFFSET * widths[apex_y, 0] else None
 
 
 def analyze_bottom(cutout: Cutout, leg_style: LegStyle, overrides: GarmentAttributes) -> Bottom:
@@ -50,7 +71,7 @@ def analyze_bottom(cutout: Cutout, leg_style: LegStyle, overrides: GarmentAttrib
     tube = _create_tube(cutout, cutout.mask)
     waist_width = compute_distance(*tube.side_edges[:, 0])
     depths = compute_arc_lengths(tube.side_edges.mean(axis=0))
-    rise = min(SKIRT_HIP_DEPTH_PER_WAIST_WIDTH * waist_width, 0.6 * depths[-1])
+    rise = min(SKIRT_HIP_DEPTH_PER_WAIST_WIDTH * waist_width, MAX_HIP_DEPTH_PER_LENGTH * depths[-1])
     hip_width = np.interp(rise, depths, np.linalg.norm(tube.side_edges[1] - tube.side_edges[0], axis=1))
     hem_level = lengths.evaluate_curve(lengths.SKIRT_LEVEL_BY_HIP_WIDTHS, cutout.bounds.shape[0] / hip_width)
     return Bottom(
@@ -60,15 +81,15 @@ def analyze_bottom(cutout: Cutout, leg_style: LegStyle, overrides: GarmentAttrib
 
 def _analyze_trousers(cutout: Cutout, overrides: GarmentAttributes) -> Bottom:
     top, height = cutout.bounds.top, cutout.bounds.shape[0]
-    extents = find_row_extents(cutout.mask)
-    widths = np.maximum.accumulate((extents[:, 1] - extents[:, 0])[top : top + int(0.7 * height)])
+    extents = cutout.row_extents
+    widths = np.maximum.accumulate((extents[:, 1] - extents[:, 0])[top : top + int(MAX_HIP_DEPTH_PER_LENGTH * height)])
     is_below_hips = np.arange(len(widths)) >= MIN_RISE * np.maximum(widths, widths[len(widths) // 5])
     hip_depth = int(is_below_hips.argmax()) if is_below_hips.any() else len(widths) - 1
     hip_width = float(widths[hip_depth])
 
-    gap = find_leg_gap(cutout)
+    gap = _find_leg_gap(cutout)
     visible_rise = height if gap is None else gap[0, 1] - top
-    rise = min(float(np.clip(visible_rise, MIN_RISE * hip_width, MAX_RISE * hip_width)), 0.88 * height)
+    rise = min(float(np.clip(visible_rise, MIN_RISE * hip_width, MAX_RISE * hip_width)), MAX_RISE_PER_LENGTH * height)
     divider = _trace_divider(cutout, gap, top + rise)
     is_left = np.arange(cutout.width) < np.interp(np.arange(len(extents)), divider[:, 1], divider[:, 0])[:, None]
     tubes = tuple(_create_tube(cutout, cutout.mask & half) for half in (is_left, ~is_left))
@@ -79,7 +100,7 @@ def _analyze_trousers(cutout: Cutout, overrides: GarmentAttributes) -> Bottom:
 
 def _trace_divider(cutout: Cutout, gap: Points | None, crotch_y: float) -> Points:
     """Return the line between the legs: down the fly, along the crease where they touch, and through the gap."""
-    centres = find_row_extents(cutout.mask).mean(axis=1)
+    centres = cutout.row_extents.mean(axis=1)
     top, bottom = cutout.bounds.top, cutout.bounds.bottom
     waist = np.array([centres[int(top + (crotch_y - top) / 4)], top])
     if gap is None:
@@ -87,9 +108,9 @@ def _trace_divider(cutout: Cutout, gap: Points | None, crotch_y: float) -> Point
     if gap[0, 1] <= crotch_y + 1:
         return np.vstack([waist, gap])
     crotch = np.array([centres[int(crotch_y)], crotch_y])
-    tolerances = cutout.width * np.array([0.01, 0.04, 0.04, 0.01])
+    tolerances = cutout.width * INSEAM_TOLERANCES
     crease, _ = trace_crease(compute_crease_strength(cutout), crotch, gap[0], tolerances)
-    return np.vstack([waist, smooth_sequence(crease, 4)[:-1], gap])
+    return np.vstack([waist, crease[:-1], gap])
 
 
 def _create_tube(cutout: Cutout, region: np.ndarray) -> Tube:
@@ -97,12 +118,13 @@ def _create_tube(cutout: Cutout, region: np.ndarray) -> Tube:
     contour = trace_contour(region)
     top, bottom = contour[:, 1].min(), contour[:, 1].max()
     centres = find_row_extents(region).mean(axis=1)
-    upper_row, lower_row = (int(top + share * (bottom - top)) for share in (0.55, 0.8))
+    upper_row, lower_row = (int(top + share * (bottom - top)) for share in LOWER_LEG_SHARES)
     axis = normalize_vectors(np.array([centres[lower_row] - centres[upper_row], lower_row - upper_row]))
     rightward = compute_normals(axis)
-    contour = np.roll(contour, -np.argmax(contour @ (-0.7, -1)), axis=0)
+    contour = np.roll(contour, -np.argmax(contour @ WAIST_CORNER_DIRECTIONS[0]), axis=0)
     left_hem, right_hem, right_waist = (
-        int(np.argmax(contour @ direction)) for direction in (axis - rightward, axis + rightward, np.array([0.7, -1]))
+        int(np.argmax(contour @ direction))
+        for direction in (axis - rightward, axis + rightward, WAIST_CORNER_DIRECTIONS[1])
     )
     edges = (contour[: left_hem + 1], contour[right_hem : max(right_waist or len(contour), right_hem) + 1][::-1])
     side_edges = np.stack([smooth_sequence(sample_polyline(edge, EDGE_FRACTIONS), 1.2) for edge in edges])

@@ -5,12 +5,15 @@ import numpy as np
 
 from vision.arrays import FloatArray, Points
 from vision.garment.cutout import Cutout
+from vision.garment.outline import smooth_sequence
 from vision.raster import blur_image
 
 CREASE_WIDTH_PIXELS = 15
 # Depth in log luminance at which a crease has half of its full strength.
 HALF_STRENGTH_DEPTH = 0.12
 SIDESTEP_COST = 0.08
+DEVIATION_COST = 0.1
+PATH_SMOOTHING_ROWS = 4
 
 
 def compute_crease_strength(cutout: Cutout) -> FloatArray:
@@ -33,8 +36,8 @@ def trace_crease(strength: FloatArray, start: Points, end: Points, tolerances: F
     columns = np.arange(strength.shape[1])
     row_tolerances = np.interp(fractions, np.linspace(0, 1, len(tolerances)), tolerances)
     deviations = (columns - (start[0] + fractions * (end[0] - start[0]))[:, None]) / row_tolerances[:, None]
-    path = find_cheapest_path(0.1 * deviations**2 + 0.1 * deviations**4 - strength[rows])
-    return np.column_stack([path, rows]).astype(float), float(strength[rows, path].mean())
+    path = find_cheapest_path(DEVIATION_COST * (deviations**2 + deviations**4) - strength[rows])
+    return smooth_sequence(np.column_stack([path, rows]), PATH_SMOOTHING_ROWS), float(strength[rows, path].mean())
 
 
 def find_cheapest_path(costs: FloatArray) -> np.ndarray:

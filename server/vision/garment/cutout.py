@@ -11,7 +11,7 @@ from vision.detection.classifier import classify_garment
 from vision.detection.garment_types import GarmentType
 from vision.garment.outline import fill_between, find_row_extents
 from vision.layer import Box, Layer
-from vision.raster import blur_image, erode_mask, fill_unknown, resize_image, smoothstep
+from vision.raster import blur_image, dilate_mask, erode_mask, fill_unknown, resize_image, smoothstep
 
 # Square root of the garment's area in pixels: about 1.7 times its size on the canvas.
 NORMALIZED_SIZE = 470
@@ -19,6 +19,9 @@ MARGIN_PIXELS = 12
 FRINGE_PIXELS = 4
 # Lifts the detail that resampling softens. Finer detail is removed, or a weave would turn into moiré.
 SHARPENING = 0.55
+WEAVE_BLUR_PIXELS = 0.65
+DETAIL_BLUR_PIXELS = 1.9
+OUTLINE_ALPHA_RANGE = (0.42, 0.66)
 MAX_HOOK_WIDTH_SHARE = 0.17
 MIN_HOOK_HEIGHT_PIXELS = 30
 # Added to the luminance before its logarithm, so that noise in black fabric does not count as contrast.
@@ -51,12 +54,22 @@ class Cutout:
         return Box.from_mask(self.mask)
 
     @cached_property
+    def row_extents(self) -> FloatArray:
+        return find_row_extents(self.mask)
+
+    @cached_property
+    def centre_x(self) -> float:
+        return float(np.average(np.arange(self.width), weights=self.mask.sum(axis=0)))
+
+    @cached_property
     def type_probabilities(self) -> dict[GarmentType, float]:
         return classify_garment(np.round(255 * np.dstack([self.colour, self.alpha])).astype(np.uint8))
 
+    def compute_probability(self, *garment_types: GarmentType) -> float:
+        return sum(self.type_probabilities[garment_type] for garment_type in garment_types)
+
     def is_classified_as(self, *garment_types: GarmentType) -> bool:
-        """Return whether the classifier finds `garment_types` more likely than all other types together."""
-        return sum(self.type_probabilities[garment_type] for garment_type in garment_types) > 0.5
+        return self.compute_probability(*garment_types) > 0.5
 
     def flip_horizontally(self) -> "Cutout":
         return Cutout(self.colour[:, ::-1].copy(), self.alpha[:, ::-1].copy())
@@ -119,7 +132,11 @@ def create_cutout(layer: Layer) -> Cutout:
     margin = MARGIN_PIXELS
     layer = layer.crop_to(Box(box.left - margin, box.top - margin, box.right + margin, box.bottom + margin))
     interior = erode_mask(layer.alpha, FRINGE_PIXELS)
-    thin_parts = (layer.alpha > 0.9) & (blur_image(interior, FRINGE_PIXELS) < 0.02)
+    thin_parts = erode_mask(layer.alpha, FRINGE_PIXELS / 3) & ~dilate_mask(interior, 2 * FRINGE_PIXELS)
     colour = fill_unknown(np.clip(layer.colour, 0, 1), interior | thin_parts)
-    colour = np.clip((1 + SHARPENING) * blur_image(colour, 0.65) - SHARPENING * blur_image(colour, 1.9), 0, 1)
-    return Cutout(colour, smoothstep(0.42, 0.66, blur_image(layer.alpha, 1.9)))
+    colour = np.clip(
+        (1 + SHARPENING) * blur_image(colour, WEAVE_BLUR_PIXELS) - SHARPENING * blur_image(colour, DETAIL_BLUR_PIXELS),
+        0,
+        1,
+    )
+    return Cutout(colour, smoothstep(*OUTLINE_ALPHA_RANGE, blur_image(layer.alpha, DETAIL_BLUR_PIXELS)))

@@ -62,6 +62,22 @@ def fill_between(edges: Points, shape: tuple[int, ...]) -> Mask:
     return fill_polygon(np.vstack([edges[0], edges[1, ::-1]]), shape)
 
 
+def fill_above(curve: Points, shape: tuple[int, ...]) -> Mask:
+    """Rasterise the area between `curve` and the top of the image."""
+    return fill_polygon(np.vstack([[curve[0, 0], 0], curve, [curve[-1, 0], 0]]), shape)
+
+
+def create_edges(columns: FloatArray, rows: FloatArray) -> Points:
+    """Turn the left and right x, (n, 2), on each of `rows` into two polylines, (2, n, 2)."""
+    return np.stack([np.column_stack([side_columns, rows]) for side_columns in columns.T])
+
+
+def measure_hull_depths(points: Points) -> FloatArray:
+    """Return each point's distance from the convex hull of `points`."""
+    hull = cv2.convexHull(points.astype(np.float32))
+    return np.array([cv2.pointPolygonTest(hull, point.tolist(), True) for point in points])
+
+
 def mirror_points(points: Points, width: int) -> Points:
     """Return the coordinates of `points` after an image of `width` columns is flipped horizontally."""
     return points * (-1, 1) + (width - 1, 0)

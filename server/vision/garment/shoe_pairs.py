@@ -2,12 +2,17 @@
 
 from itertools import combinations
 
-import cv2
 import numpy as np
 from scipy.signal import find_peaks
 
 from vision.arrays import FloatArray
-from vision.garment.outline import find_column_extents, measure_principal_axis, smooth_sequence, trace_contour
+from vision.garment.outline import (
+    find_column_extents,
+    measure_hull_depths,
+    measure_principal_axis,
+    smooth_sequence,
+    trace_contour,
+)
 from vision.geometry import compute_normals
 from vision.layer import Layer
 from vision.raster import dilate_mask, keep_largest_component, smoothstep
@@ -19,6 +24,7 @@ MIN_PAIR_SYMMETRY = 0.82
 MIN_NOTCH_DEPTH = 0.045
 # Depth of the step between two toes in the lower outline, per width of the pair.
 MIN_TOE_STEP_DEPTH = 0.022
+MIN_NEAR_SHOE_WIDTH = 0.6
 MIN_FAR_TOE_WIDTH = 0.07
 # Height of a shoe's top edge per length, at equal steps from heel to toe.
 LOW_SHOE_PROFILE = np.array([0.42, 0.42, 0.42, 0.44, 0.47, 0.47, 0.43, 0.38, 0.33, 0.27, 0.16])
@@ -54,8 +60,7 @@ def _list_dividers(mask: np.ndarray) -> list[tuple[FloatArray, FloatArray]]:
 def _find_notches(mask: np.ndarray) -> list[FloatArray]:
     """Return the deepest point of each hollow in the outline, deepest first."""
     contour = trace_contour(mask)
-    hull = cv2.convexHull(contour.astype(np.float32))
-    depths = np.array([cv2.pointPolygonTest(hull, point.tolist(), True) for point in contour])
+    depths = measure_hull_depths(contour)
     indices, _ = find_peaks(depths, prominence=MIN_NOTCH_DEPTH * np.sqrt(mask.sum()))
     return list(contour[indices[np.argsort(-depths[indices])]])
 
@@ -63,9 +68,8 @@ def _find_notches(mask: np.ndarray) -> list[FloatArray]:
 def find_near_toe(bottoms: FloatArray) -> int | None:
     """Return the column at which the near shoe's toe ends in front of the far shoe, or None for one shoe."""
     width = len(bottoms)
-    outline = np.column_stack([np.arange(width), smooth_sequence(bottoms, 1)]).astype(np.float32)[int(0.6 * width) :]
-    hull = cv2.convexHull(np.vstack([outline, np.array([[outline[0, 0], 0], [width, 0]], np.float32)]))
-    depths = np.array([cv2.pointPolygonTest(hull, point.tolist(), True) for point in outline])
+    outline = np.column_stack([np.arange(width), smooth_sequence(bottoms, 1)])[int(MIN_NEAR_SHOE_WIDTH * width) :]
+    depths = measure_hull_depths(np.vstack([outline, [width, 0], [outline[0, 0], 0]]))[: len(outline)]
     depths[: outline[:, 1].argmax()] = 0
     depths[outline[:, 0] > (1 - MIN_FAR_TOE_WIDTH) * width] = 0
     return int(outline[depths.argmax(), 0]) if depths.max() > MIN_TOE_STEP_DEPTH * width else None

@@ -14,7 +14,8 @@ MIN_SHOULDER_SLOPE = 0.2
 TYPICAL_SHOULDER_SLOPE = 0.33
 MAX_SHOULDER_SLOPE = 0.5
 # In half chest widths.
-MIN_ARMHOLE_DEPTH = 0.75
+MIN_STRAP_LENGTH = 0.3
+STRAPLESS_ARMHOLE_DEPTH = 0.95
 TYPICAL_NECK_HALF_WIDTH = 0.4
 
 
@@ -52,9 +53,10 @@ def find_shoulders(cutout: Cutout, armpits: Points, has_sleeves: bool) -> Should
     tops = column_tops[armpits[:, :1].astype(int) + np.outer([1, -1], insets)]
     if not has_sleeves:
         # The line rests on top of the straps, or where a strapless garment would have them.
-        rows = (tops + TYPICAL_SHOULDER_SLOPE * insets)[:, : int(0.55 * half_width) + 1].min()
-        rows = np.minimum(rows, armpits[:, 1] - MIN_ARMHOLE_DEPTH * half_width)
-        return Shoulders(np.column_stack([armpits[:, 0], rows]), TYPICAL_SHOULDER_SLOPE)
+        row = (tops + TYPICAL_SHOULDER_SLOPE * insets)[:, : int(0.55 * half_width) + 1].min()
+        if armpits[:, 1].mean() - row < MIN_STRAP_LENGTH * half_width:
+            row = armpits[:, 1].mean() - STRAPLESS_ARMHOLE_DEPTH * half_width
+        return Shoulders(np.column_stack([armpits[:, 0], [row, row]]), TYPICAL_SHOULDER_SLOPE)
     first_index = len(insets) // 4 + 1
     slopes = (tops[:, :1] - tops[:, first_index:]) / insets[first_index:]
     slope = np.clip(np.percentile(slopes, 40), MIN_SHOULDER_SLOPE, MAX_SHOULDER_SLOPE)

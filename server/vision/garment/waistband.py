@@ -4,9 +4,8 @@ import numpy as np
 
 from vision.garment.cutout import Cutout
 from vision.garment.opening_edges import compute_gradients, score_curves
-from vision.garment.outline import trace_contour
+from vision.garment.outline import fill_above, trace_contour
 from vision.geometry import compute_distance
-from vision.raster import fill_polygon
 
 # The corners of the waist are the outline's furthest points in these directions.
 WAIST_CORNER_DIRECTIONS = np.array([[-0.7, -1], [0.7, -1]])
@@ -23,5 +22,4 @@ def remove_back_waistband(cutout: Cutout) -> Cutout:
     curves = np.linspace(left, right, len(CURVE_OFFSETS)) + drops[..., None] * (0, 1)
     scores = score_curves(curves, compute_gradients(cutout))
     front_edge = curves[scores.argmax() if scores.max() >= MIN_EDGE_SCORE else 0]
-    back = fill_polygon(np.vstack([[left[0], 0], front_edge, [right[0], 0]]), cutout.mask.shape)
-    return Cutout(cutout.colour, cutout.alpha * (1 - back))
+    return Cutout(cutout.colour, cutout.alpha * (1 - fill_above(front_edge, cutout.mask.shape)))

@@ -29,7 +29,7 @@ def measure_uncovered_share(figure: Figure) -> float:
     zone, box = create_coverage_zone(figure.shape)
     overlap = box.intersect(figure.layer.box)
     materials = figure.material_map[overlap.get_slices(figure.layer.box)][zone[overlap.get_slices(box)]]
-    covered_count = np.count_nonzero((materials != Material.BACKGROUND) & (materials != Material.TORSO_SKIN))
+    covered_count = np.count_nonzero((materials != Material.BACKGROUND) & (materials != Material.BARE_SKIN))
     return 1 - covered_count / max(int(zone.sum()), 1)
 
 

@@ -21,8 +21,8 @@ SHADOW_FADE_LENGTH = 0.1
 class Material(IntEnum):
     BACKGROUND = 0
     BODY = 1
-    # Synthesised skin of the torso, which may show only at the neck and shoulders.
-    TORSO_SKIN = 2
+    # The neck, chest and legs under the clothes, which must not show on the torso or pelvis.
+    BARE_SKIN = 2
     SHOE = 3
     KEPT_FABRIC = 4
     BASE_GARMENT = 5
@@ -30,9 +30,10 @@ class Material(IntEnum):
     BOTTOM = 7
     OUTER = 8
     SLEEVE = 9
+    LINING = 10
 
 
-NEW_FABRICS = (Material.BASE_GARMENT, Material.TOP, Material.BOTTOM, Material.OUTER, Material.SLEEVE)
+NEW_FABRICS = tuple(material for material in Material if material > Material.KEPT_FABRIC)
 FABRICS = (Material.KEPT_FABRIC, *NEW_FABRICS)
 
 

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 from vision.body.posing import PosedBody
 from vision.body.shape import SIDES
 from vision.garment.cutout import compute_mean_colour
+from vision.garment.parts import Shoe
 from vision.layer import Box
 from vision.render.outfit import Outfit
 from vision.warp.bodice import WarpedBodice, warp_bodice
@@ -15,6 +16,8 @@ TOP_EASE = 0.011
 OUTERWEAR_EASE = 0.022
 MIN_WAIST_OVERLAP = 0.05
 MAX_WAIST_RAISE = 0.08
+# The part of the leg whose colour a foot in an open shoe takes.
+SHIN_POSITIONS = (0.85, 0.95)
 
 
 @dataclass(frozen=True)
@@ -25,6 +28,11 @@ class FittedOutfit:
     shoes: tuple[WarpedShoe, ...]
     replaces_lower: bool
     is_top_hooded: bool
+
+    @property
+    def bodices(self) -> list[WarpedBodice]:
+        """From the innermost to the outermost."""
+        return [bodice for bodice in (self.top, self.outer) if bodice]
 
 
 def fit_outfit(outfit: Outfit, body: PosedBody) -> FittedOutfit:
@@ -42,8 +50,12 @@ def fit_outfit(outfit: Outfit, body: PosedBody) -> FittedOutfit:
             overlap_y = top.torso.hem_y - MIN_WAIST_OVERLAP * shape.torso_length
             waist_y = max(min(waist_y, overlap_y), shape.waist_y - MAX_WAIST_RAISE * shape.torso_length)
         bottom = warp_bottom(outfit.bottom, shape, waist_y)
-    skin_colour = compute_mean_colour(
-        body.body.legs[0].layer.crop_to(Box.from_points(shape.legs[0].compute_centres([0.85, 0.95]), 8))
-    )
-    shoes = tuple(warp_shoe(outfit.shoe, shape, side, skin_colour) for side in SIDES) if outfit.shoe else ()
+    shoes = _fit_shoes(outfit.shoe, body) if outfit.shoe else ()
     return FittedOutfit(top, bottom, outer, shoes, outfit.replaces_lower, outfit.is_top_hooded)
+
+
+def _fit_shoes(shoe: Shoe, body: PosedBody) -> tuple[WarpedShoe, ...]:
+    leg = body.body.shape.legs[0]
+    shin = Box.from_points(leg.compute_centres(SHIN_POSITIONS), margin=leg.radii[-1] / 2)
+    skin_colour = compute_mean_colour(body.body.legs[0].layer.crop_to(shin))
+    return tuple(warp_shoe(shoe, body.shape, side, skin_colour) for side in SIDES)

@@ -7,9 +7,9 @@ from vision.body.shape import SIDES
 from vision.layer import composite_layers
 from vision.render.clipping import confine_to_bodice, confine_to_width, keep_rows_above, keep_rows_below
 from vision.render.coverage import render_base_garment
-from vision.render.figure import FABRICS, SHADOW_FADE_LENGTH, Material, Piece
+from vision.render.figure import SHADOW_FADE_LENGTH, Material, Piece
 from vision.render.fitting import FittedOutfit
-from vision.render.lower_body import list_lower_pieces
+from vision.render.lower_body import create_bottom_piece, list_leg_pieces
 from vision.render.upper_body import create_hood_piece, create_neck_piece, create_top_piece, list_arm_pieces
 from vision.warp.bodice import WarpedBodice
 
@@ -26,60 +26,60 @@ ARM_BLEND_LENGTH = 0.05
 
 def list_pieces(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
     """Return every piece of the figure, back to front."""
-    bodices = [bodice for bodice in (outfit.outer, outfit.top) if bodice]
-    trunk_pieces = [create_neck_piece(body, outfit), *_list_inner_pieces(body, outfit)]
+    clothes = _list_inner_clothes(body, outfit)
     if outfit.outer:
-        trunk_pieces = [_confine_piece(piece, outfit.outer) for piece in trunk_pieces]
-        trunk_pieces.append(Piece(outfit.outer.front, Material.OUTER, OUTER_SHADOW_STRENGTH))
-        if outfit.top and outfit.is_top_hooded:
-            trunk_pieces.append(create_hood_piece(outfit.top))
-    base_garment = render_base_garment(body.shape, (piece.layer for piece in trunk_pieces if piece.material in FABRICS))
-    trunk_pieces.insert(1, Piece(base_garment, Material.BASE_GARMENT))
-    for side in SIDES:
-        arm_pieces = list_arm_pieces(body, outfit, side)
-        if bodices and not bodices[0].sleeves:
-            # The shoulder comes out of the armhole, and only the arm below it is in front of the garment.
-            index = len(trunk_pieces) - 1 if outfit.outer else 1
-            trunk_pieces[index:index] = [replace(piece, shadow_strength=0) for piece in arm_pieces]
-            arm_pieces = [_keep_below_armpit(piece, body, side) for piece in arm_pieces]
-        trunk_pieces += arm_pieces
+        clothes = [_confine_piece(piece, outfit.outer) for piece in clothes]
+        clothes.append(Piece(outfit.outer.front, Material.OUTER, OUTER_SHADOW_STRENGTH))
+    shoulder_pieces, arm_pieces = _list_arms(body, outfit)
     return [
         Piece(body.render_back_hair(), Material.BODY),
-        *(Piece(bodice.back, Material.TOP) for bodice in bodices),
-        *trunk_pieces,
-        Piece(body.render_head(), Material.BODY, HEAD_SHADOW_STRENGTH if bodices else 0),
+        *(Piece(bodice.back, Material.LINING) for bodice in reversed(outfit.bodices)),
+        *(piece for side in SIDES for piece in list_leg_pieces(body, outfit, side)),
+        create_neck_piece(body, outfit),
+        Piece(render_base_garment(body.shape, [piece.layer for piece in clothes]), Material.BASE_GARMENT),
+        *clothes[:-1],
+        *shoulder_pieces,
+        clothes[-1],
+        create_hood_piece(outfit),
+        *arm_pieces,
+        Piece(body.render_head(), Material.BODY, HEAD_SHADOW_STRENGTH if outfit.bodices else 0),
     ]
 
 
-def _list_inner_pieces(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
-    """Return the legs, the bottom and the top."""
-    lower_pieces, top_piece = list_lower_pieces(body, outfit), create_top_piece(body, outfit)
+def _list_inner_clothes(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
+    """Return the bottom and the top, with the one that covers the waist last."""
+    bottom, top = create_bottom_piece(body, outfit), create_top_piece(body, outfit)
     if outfit.top:
-        return [*(_confine_piece(piece, outfit.top) for piece in lower_pieces), top_piece]
-    if outfit.bottom:
-        waist_y = outfit.bottom.waist_y
-        tucked_hem_y = waist_y + MAX_TUCKED_LENGTH * body.shape.torso_length
-        if body.outfit.is_one_piece or body.outfit.upper_hem_y < tucked_hem_y:
-            layer = composite_layers([body.render_original_upper_tail(), top_piece.layer])
-            layer = confine_to_width(
-                layer, outfit.bottom.layer, waist_y + WAISTBAND_DEPTH_PIXELS, tucked_hem_y, TUCK_SLOPE
-            )
-            return [Piece(keep_rows_above(layer, tucked_hem_y), top_piece.material), *lower_pieces]
-        hem_y = body.outfit.upper_hem_y - HEM_CURVE_DEPTH * body.shape.torso_length
-        lower_pieces[-1] = replace(
-            lower_pieces[-1], layer=confine_to_width(outfit.bottom.layer, top_piece.layer, 0, hem_y)
-        )
-    return [*lower_pieces, top_piece]
+        return [_confine_piece(bottom, outfit.top), top]
+    if outfit.bottom is None:
+        return [bottom, top]
+    waist_y, torso_length = outfit.bottom.waist_y, body.shape.torso_length
+    tucked_hem_y = waist_y + MAX_TUCKED_LENGTH * torso_length
+    if body.outfit.is_one_piece or body.outfit.upper_hem_y < tucked_hem_y:
+        layer = keep_rows_above(composite_layers([body.render_original_upper_tail(), top.layer]), tucked_hem_y)
+        layer = confine_to_width(layer, bottom.layer, waist_y + WAISTBAND_DEPTH_PIXELS, tucked_hem_y, TUCK_SLOPE)
+        return [Piece(layer, top.material), bottom]
+    hem_y = body.outfit.upper_hem_y - HEM_CURVE_DEPTH * torso_length
+    return [replace(bottom, layer=confine_to_width(bottom.layer, top.layer, 0, hem_y)), top]
+
+
+def _list_arms(body: PosedBody, outfit: FittedOutfit) -> tuple[list[Piece], list[Piece]]:
+    """Return the arm pieces behind and in front of the outermost garment."""
+    arms = [list_arm_pieces(body, outfit, side) for side in SIDES]
+    if not outfit.bodices or outfit.bodices[-1].sleeves:
+        return [], [piece for arm in arms for piece in arm]
+    # A shoulder comes out of a bare armhole, and only the arm below it is in front of the garment.
+    armpit_rows = outfit.bodices[-1].torso.armpits[:, 1]
+    return (
+        [replace(piece, shadow_strength=0) for arm in arms for piece in arm],
+        [_keep_below_row(piece, armpit_rows[side], body.shape.torso_length) for side in SIDES for piece in arms[side]],
+    )
 
 
 def _confine_piece(piece: Piece, bodice: WarpedBodice) -> Piece:
-    if piece.layer.box.top > bodice.torso.hem_y:
-        return piece
     return replace(piece, layer=confine_to_bodice(piece.layer, bodice))
 
 
-def _keep_below_armpit(piece: Piece, body: PosedBody, side: int) -> Piece:
-    feather = ARM_BLEND_LENGTH * body.shape.torso_length
-    start_y = body.shape.armpits[side, 1] + feather
-    shadow_start_y = start_y + SHADOW_FADE_LENGTH * body.shape.torso_length
-    return replace(piece, layer=keep_rows_below(piece.layer, start_y, feather), shadow_start_y=shadow_start_y)
+def _keep_below_row(piece: Piece, start_y: float, torso_length: float) -> Piece:
+    layer = keep_rows_below(piece.layer, start_y, feather=ARM_BLEND_LENGTH * torso_length)
+    return replace(piece, layer=layer, shadow_start_y=start_y + SHADOW_FADE_LENGTH * torso_length)

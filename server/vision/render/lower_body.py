@@ -3,9 +3,9 @@
 import numpy as np
 
 from vision.body.posing import PosedBody
-from vision.body.shape import SIDES
+from vision.body.shape import LIMB_POSITIONS
 from vision.layer import Layer
-from vision.raster import smoothstep
+from vision.raster import sample_image, smoothstep
 from vision.render.clipping import keep_rows_above, keep_rows_below
 from vision.render.figure import Material, Piece
 from vision.render.fitting import FittedOutfit
@@ -19,16 +19,11 @@ HEM_OVERLAP = 0.16
 SHOE_OPENING_DEPTH = 0.06
 
 
-def list_lower_pieces(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
-    pieces = [piece for side in SIDES for piece in _list_leg_pieces(body, outfit, side)]
-    if outfit.bottom:
-        pieces.append(Piece(outfit.bottom.layer, Material.BOTTOM, HEM_SHADOW_STRENGTH))
-    elif not outfit.replaces_lower:
-        pieces.append(_create_kept_piece(body, outfit))
-    return pieces
-
-
-def _create_kept_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
+def create_bottom_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
+    if outfit.replaces_lower:
+        return Piece(
+            outfit.bottom.layer if outfit.bottom else Layer.create_empty(), Material.BOTTOM, HEM_SHADOW_STRENGTH
+        )
     layer = body.render_original_lower()
     if not outfit.shoes:
         return Piece(layer, Material.KEPT_FABRIC)
@@ -39,24 +34,32 @@ def _create_kept_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
     return Piece(layer, Material.KEPT_FABRIC, HEM_SHADOW_STRENGTH)
 
 
-def _list_leg_pieces(body: PosedBody, outfit: FittedOutfit, side: int) -> list[Piece]:
+def list_leg_pieces(body: PosedBody, outfit: FittedOutfit, side: int) -> list[Piece]:
     if not outfit.replaces_lower and not outfit.shoes:
         return [Piece(body.render_foot(side), Material.BODY)]
-    leg = keep_rows_below(body.render_leg(side), _get_hem_y(body, outfit, side) - HEM_OVERLAP * body.shape.torso_length)
+    leg = _render_visible_leg(body, outfit, side)
     if not outfit.shoes:
-        return [Piece(leg, Material.BODY), Piece(body.render_foot(side), Material.BODY)]
+        return [Piece(leg, Material.BARE_SKIN), Piece(body.render_foot(side), Material.BODY)]
     shoe = outfit.shoes[side]
     return [
         Piece(shoe.heel, Material.SHOE),
-        Piece(_end_leg_in_shoe(leg, shoe, body, side), Material.BODY, SHOE_SHADOW_STRENGTH),
+        Piece(_end_leg_in_shoe(leg, shoe, body, side), Material.BARE_SKIN, SHOE_SHADOW_STRENGTH),
         Piece(shoe.vamp, Material.SHOE),
     ]
 
 
-def _get_hem_y(body: PosedBody, outfit: FittedOutfit, side: int) -> float:
+def _render_visible_leg(body: PosedBody, outfit: FittedOutfit, side: int) -> Layer:
+    """Return the leg below the hem that covers it, and behind new fabric where a slit or uneven hem may show it."""
+    leg, overlap = body.render_leg(side), HEM_OVERLAP * body.shape.torso_length
     if outfit.bottom:
-        return outfit.bottom.hem_rows[side]
-    return outfit.top.torso.hem_y if outfit.top and outfit.replaces_lower else body.outfit.lower_hem_y
+        cover, hem_y = outfit.bottom.layer, outfit.bottom.hem_rows[side]
+    elif outfit.top and outfit.replaces_lower:
+        cover, hem_y = outfit.top.front, outfit.top.torso.hem_y
+    else:
+        return keep_rows_below(leg, body.outfit.lower_hem_y - overlap)
+    centres = body.shape.legs[side].compute_centres(LIMB_POSITIONS)
+    is_bare = sample_image(cover.alpha, (centres - cover.box.origin)[None])[0] < 0.5
+    return keep_rows_below(leg, centres[is_bare, 1].min(initial=hem_y) - overlap)
 
 
 def _end_leg_in_shoe(leg: Layer, shoe: WarpedShoe, body: PosedBody, side: int) -> Layer:

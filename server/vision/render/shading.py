@@ -8,7 +8,7 @@ from vision.folds.sampler import sample_folds
 from vision.layer import Box
 from vision.raster import blur_image, resize_image
 from vision.render.body_shading import extract_body_shading
-from vision.render.figure import NEW_FABRICS, Figure, Material
+from vision.render.figure import Figure, Material
 from vision.render.fold_field import create_fold_field
 from vision.render.fold_relief import light_folds, ripple_outline
 from vision.warp.mesh import shade_pixels
@@ -33,7 +33,7 @@ def estimate_exposure_gain(photo: RgbImage) -> float:
 
 def shade_fabric(figure: Figure, body: PosedBody, exposure_gain: float, has_narrow_trousers: bool) -> None:
     """Shade `figure` in place."""
-    is_new_fabric = figure.material_map >= min(NEW_FABRICS)
+    is_new_fabric = figure.material_map > Material.KEPT_FABRIC
     if not is_new_fabric.any():
         return
     bounds = Box.from_mask(is_new_fabric)

@@ -3,12 +3,12 @@
 import numpy as np
 
 from vision.body.posing import PosedBody
+from vision.layer import Layer
 from vision.raster import smoothstep
 from vision.render.clipping import confine_to_bodice, keep_rows_above, remove_inside_sleeve
 from vision.render.coverage import compute_chest_line_y
 from vision.render.figure import Material, Piece
 from vision.render.fitting import FittedOutfit
-from vision.warp.bodice import WarpedBodice
 
 TOP_SHADOW_STRENGTH = 0.5
 ARM_SHADOW_STRENGTH = 0.52
@@ -19,10 +19,11 @@ MIN_LONG_CUFF_POSITION = 0.95
 
 
 def create_neck_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
-    if outfit.top is None:
-        return Piece(body.render_original_neck(), Material.BODY)
-    skin = keep_rows_above(body.render_torso(), compute_chest_line_y(body.shape))
-    return Piece(confine_to_bodice(skin, outfit.top), Material.TORSO_SKIN)
+    if outfit.top:
+        layer, material = keep_rows_above(body.render_torso(), compute_chest_line_y(body.shape)), Material.BARE_SKIN
+    else:
+        layer, material = body.render_original_neck(), Material.BODY
+    return Piece(confine_to_bodice(layer, outfit.bodices[0]) if outfit.bodices else layer, material)
 
 
 def create_top_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
@@ -32,8 +33,11 @@ def create_top_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
     return Piece(body.render_original_upper(), Material.KEPT_FABRIC, shadow_strength, body.shape.waist_y)
 
 
-def create_hood_piece(top: WarpedBodice) -> Piece:
-    """Return the oval of `top` round the neck, which lies on the collar of an outer layer."""
+def create_hood_piece(outfit: FittedOutfit) -> Piece:
+    """Return the part of a hooded top that lies on the collar of an outer layer; empty for any other outfit."""
+    top = outfit.top
+    if not (top and outfit.outer and outfit.is_top_hooded):
+        return Piece(Layer.create_empty(), Material.TOP)
     neck_points = top.torso.neck_points
     offsets = (top.front.box.create_grid() - neck_points.mean(axis=0)) / (HOOD_RADII * np.ptp(neck_points[:, 0]))
     distances = np.hypot(offsets[..., 0], np.maximum(offsets[..., 1], 0))
@@ -44,7 +48,7 @@ def create_hood_piece(top: WarpedBodice) -> Piece:
 
 def list_arm_pieces(body: PosedBody, outfit: FittedOutfit, side: int) -> list[Piece]:
     """Return the arm and the sleeves over it, each reduced to what shows beyond the next one's cuff."""
-    bodices = [bodice for bodice in (outfit.top, outfit.outer) if bodice and bodice.sleeves]
+    bodices = [bodice for bodice in outfit.bodices if bodice.sleeves]
     if any(bodice.cuff_position >= MIN_LONG_CUFF_POSITION for bodice in bodices):
         layer = body.render_hand(side)
     else:

@@ -41,6 +41,8 @@ def draw_jumper_with_sleeves_against_the_body():
         ("skirt_mini", "bottom", "leg_style", "skirt"),
         ("jeans_blue", "bottom", "leg_style", "trousers"),
         ("dress_floral", "dress", "leg_style", "skirt"),
+        ("dress_black", "dress", "leg_style", "skirt"),
+        ("dress_black", "dress", "length", "midi"),
         ("jumpsuit_olive", "dress", "leg_style", "trousers"),
         ("jacket_red", "outerwear", "closure", "open"),
         ("trench_beige", "outerwear", "closure", "closed"),
@@ -111,6 +113,12 @@ def test_unknown_override_is_refused(overrides):
         analyze_garment(load_cutout("skirt_mini"), "bottom", overrides)
 
 
+def test_override_cannot_make_a_dress_too_short_to_cover_the_pelvis():
+    garment = analyze_garment(load_cutout("dress_floral"), "dress", {"length": "crop"})
+
+    assert garment.attributes.length == "thigh"
+
+
 def test_bag_is_refused():
     with pytest.raises(ValueError, match="TRYON_CATEGORIES"):
         analyze_garment(load_cutout("skirt_mini"), "bag")
@@ -125,8 +133,9 @@ def test_bag_is_refused():
             [(0, 0), (400, 0), (400, 560), (690, 560), (690, 660), (300, 660), (300, 100), (0, 100)],
             RejectionReason.GARMENT_NOT_FLAT,
         ),
+        ([(0, 0), (500, 0), (500, 420), (0, 420)], RejectionReason.GARMENT_NOT_FLAT),
     ],
-    ids=["speck", "strip", "zigzag"],
+    ids=["speck", "strip", "zigzag", "folded"],
 )
 def test_shape_that_is_no_garment_is_refused(outline, expected_reason):
     with pytest.raises(UnusablePhotoError) as error:

@@ -112,7 +112,7 @@ def test_mini_skirt_leaves_nothing_of_a_maxi_skirt_below_the_knees():
 
     knees = np.array([leg.joints[1] for leg in figure.shape.legs]).astype(int)
     materials = expand_material_map(figure)[knees[0, 1]]
-    assert list(materials[knees[:, 0]]) == [Material.BODY, Material.BODY]
+    assert list(materials[knees[:, 0]]) == [Material.BARE_SKIN, Material.BARE_SKIN]
     assert not np.isin(materials, FABRICS).any()
 
 

@@ -6,12 +6,14 @@ import numpy as np
 
 from vision.body.shape import OUTWARD_SIGNS, SIDES, BodyShape
 from vision.garment.cutout import compute_mean_colour
+from vision.garment.outline import fill_between
 from vision.garment.parts import Bodice
 from vision.layer import Box, Layer, composite_layers
-from vision.raster import fill_polygon, smoothstep
+from vision.raster import smoothstep
 from vision.warp.mesh import warp_layer
 from vision.warp.sleeve import warp_sleeve
-from vision.warp.torso import COLLAR_ROW_COUNT, YOKE_ROW_COUNT, TorsoFit, fit_torso
+from vision.warp.torso import ARMPIT_ROW, TorsoFit, fit_torso
+from vision.warp.tube import span_edges
 
 # Half of the gap between the fronts of an open jacket.
 OPENING_AT_NECK = 0.05
@@ -19,6 +21,7 @@ OPENING_AT_HIPS = 0.11
 # The cut runs beside the centre line, so that it halves no button. Per chest width, from the neckline to the hem.
 FASTENING_SHARES = np.array([0, 0.08, 1])
 BUTTON_CLEARANCES = np.array([0, 0.028, 0.028])
+LINING_OFFSETS = np.array([-0.7, 0.7])
 LINING_BRIGHTNESS = 0.45
 
 
@@ -36,7 +39,7 @@ def warp_bodice(
 ) -> WarpedBodice:
     ease_pixels = ease * shape.torso_length
     torso = fit_torso(bodice, shape, ease_pixels)
-    back = warp_layer(bodice.back_collar, torso.mesh.select_vertices(slice(COLLAR_ROW_COUNT + YOKE_ROW_COUNT // 2)))
+    back = warp_layer(bodice.back_collar, torso.mesh.select_vertices(slice(ARMPIT_ROW)))
     if is_open:
         front = composite_layers(_warp_open_half(bodice, shape, torso, side) for side in SIDES)
         back = composite_layers([_render_lining(bodice, torso), back])
@@ -74,8 +77,7 @@ def _warp_open_half(bodice: Bodice, shape: BodyShape, torso: TorsoFit, side: int
 
 
 def _render_lining(bodice: Bodice, torso: TorsoFit) -> Layer:
-    body_rows = torso.mesh.target[1 + COLLAR_ROW_COUNT + YOKE_ROW_COUNT : -2]
-    outline = np.vstack([body_rows[:, 4], body_rows[::-1, -5]])
-    box = Box.from_points(outline, margin=1)
+    edges = span_edges(torso.side_edges, LINING_OFFSETS).swapaxes(0, 1)
+    box = Box.from_points(edges, margin=1)
     colour = LINING_BRIGHTNESS * compute_mean_colour(bodice.front)
-    return Layer.from_colour(colour, fill_polygon(outline - box.origin, box.shape), box)
+    return Layer.from_colour(colour, fill_between(edges - box.origin, box.shape), box)

@@ -7,7 +7,7 @@ import numpy as np
 from vision.arrays import FloatArray, Points
 from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, BodyShape
 from vision.garment.lengths import evaluate_curve
-from vision.garment.outline import compute_arc_lengths, sample_polyline, smooth_sequence
+from vision.garment.outline import compute_arc_lengths, create_edges, sample_polyline, smooth_sequence
 from vision.garment.parts import Bottom, Tube
 from vision.geometry import interpolate_points
 from vision.layer import Layer, composite_layers
@@ -16,6 +16,7 @@ from vision.warp.fit import OUTWARD, compute_level_y, drape_edges, drape_profile
 from vision.warp.mesh import Mesh, warp_layer
 from vision.warp.tube import (
     COLUMN_OFFSETS,
+    SAG_CENTRE,
     compute_cylinder_gains,
     compute_sag,
     compute_wrap_offsets,
@@ -27,6 +28,13 @@ HIP_ROW_COUNT = 8
 LEG_ROW_COUNT = 22
 BOTTOM_EASE = 0.008
 CROTCH_DROP = 0.02
+MIN_INSEAM = 0.1
+# Distances below the crotch over which the outer edge, the inner edge and the shading pass from hips to leg.
+THIGH_BLEND_LENGTH = 0.3
+INSEAM_BLEND_LENGTH = 0.15
+LEG_SEPARATION_RANGE = (-0.12, 0.08)
+# Loose fabric hangs straighter than the leg inside it.
+HANG_SMOOTHING_ROWS = 7
 # How far the waistband sits below the natural waist, by the trousers' rise per hip width.
 WAIST_DROP_BY_RISE = {0.55: 0.16, 0.85: 0.04}
 MAX_LEG_STRETCH = 1.15
@@ -56,7 +64,7 @@ def compute_waistband_y(bottom: Bottom, shape: BodyShape) -> float:
 
 
 def warp_bottom(bottom: Bottom, shape: BodyShape, waist_y: float) -> WarpedBottom:
-    min_hem_y = shape.crotch[1] + 0.1 * shape.torso_length
+    min_hem_y = shape.crotch[1] + MIN_INSEAM * shape.torso_length
     if len(bottom.tubes) == 1:
         hem_y = max(compute_level_y(shape, bottom.hem_level), min_hem_y)
         return WarpedBottom(_warp_skirt(bottom, shape, waist_y, hem_y), waist_y, (hem_y, hem_y))
@@ -83,8 +91,8 @@ def _warp_skirt(bottom: Bottom, shape: BodyShape, waist_y: float, hem_y: float) 
     body_edges = shape.compute_edges(rows) + BOTTOM_EASE * shape.torso_length * OUTWARD
     scales = (body_edges[:, 1] - body_edges[:, 0]) / source_widths
     scale = scales[rows <= shape.hip_centre[1]].mean()
-    columns = drape_edges(body_edges, source_widths * scale, SKIRT_STIFFNESS)
-    target_edges = np.stack([np.column_stack([side_columns, rows]) for side_columns in columns.T])
+    columns = drape_edges(rows, body_edges, source_widths * scale, SKIRT_STIFFNESS)
+    target_edges = create_edges(columns, rows)
     sag = compute_sag(target_edges, WAIST_SAG + fractions * (SKIRT_HEM_SAG - WAIST_SAG))
     gains = np.tile(compute_cylinder_gains(COLUMN_OFFSETS), (len(rows), 1))
     length_scale = (hem_y - waist_y) / compute_arc_lengths(source_edges.mean(axis=0))[-1]
@@ -101,16 +109,16 @@ def _warp_trouser_leg(bottom: Bottom, shape: BodyShape, side: int, waist_y: floa
     scale = float(np.ptp(shape.compute_edges(shape.hip_centre[1])) + 2 * ease) / bottom.hip_width
     garment_radii = scale * np.linalg.norm(source_edges[1] - source_edges[0], axis=1) / 2
     columns = _fit_leg_columns(shape, side, rows, garment_radii, ease)
-    target_edges = np.stack([np.column_stack([side_columns, rows]) for side_columns in columns.T])
+    target_edges = create_edges(columns, rows)
 
     # Above the crotch both legs are halves of one cylinder.
-    separation = smoothstep(crotch_y - 0.12 * shape.torso_length, crotch_y + 0.08 * shape.torso_length, rows)[:, None]
+    separation = smoothstep(*LEG_SEPARATION_RANGE, (rows - crotch_y) / shape.torso_length)[:, None]
     hip_offsets = (1 + sign * COLUMN_OFFSETS) / 2
     gains = compute_cylinder_gains(hip_offsets + separation * (sign * COLUMN_OFFSETS - hip_offsets))
     target = span_edges(target_edges, COLUMN_OFFSETS)
     sag = evaluate_curve(TROUSER_SAG_BY_HEM_LEVEL, bottom.hem_level) if bottom.has_narrow_legs else WIDE_HEM_SAG
     target += compute_sag(target_edges, sag * smoothstep(crotch_y, hem_y, rows))
-    waist_sag = WAIST_SAG * np.ptp(columns[0]) * (0.6 - hip_offsets**2)
+    waist_sag = WAIST_SAG * np.ptp(columns[0]) * (SAG_CENTRE - hip_offsets**2)
     target[..., 1] += waist_sag * smoothstep(crotch_y, waist_y, rows)[:, None]
     return _warp_tube(tube, Mesh(span_edges(source_edges, COLUMN_OFFSETS), target, gains), scale)
 
@@ -144,21 +152,20 @@ def _fit_leg_columns(
     leg_rows = np.maximum.accumulate(centre_line[:, 1])
     centres = sign * np.interp(rows, leg_rows, centre_line[:, 0])
     radii = np.interp(rows, leg_rows, leg.radii) + ease
-    hanging_centres = smooth_sequence(centres, 7)
+    hanging_centres = smooth_sequence(centres, HANG_SMOOTHING_ROWS)
     hip_edges = shape.compute_edges(rows)
     crotch_y = rows[HIP_ROW_COUNT]
+    thigh_y = crotch_y + THIGH_BLEND_LENGTH * shape.torso_length
 
     body_reach = sign * hip_edges[:, side] + ease
-    leg_share = smoothstep(crotch_y, crotch_y + 0.3 * shape.torso_length, rows)
+    leg_share = smoothstep(crotch_y, thigh_y, rows)
     body_reach += leg_share * (centres + radii - body_reach)
-    slack = (hanging_centres + garment_radii - body_reach) * smoothstep(
-        shape.hip_centre[1], crotch_y + 0.3 * shape.torso_length, rows
-    )
+    slack = (hanging_centres + garment_radii - body_reach) * smoothstep(shape.hip_centre[1], thigh_y, rows)
     outer = drape_profile(body_reach, body_reach + slack, TROUSER_STIFFNESS)
 
     inner = -drape_profile(radii - centres, garment_radii - hanging_centres, TROUSER_STIFFNESS)
     fly = sign * np.interp(rows, [rows[0], crotch_y], [hip_edges[0].mean(), shape.crotch[0]])
-    inner = fly + np.clip((rows - crotch_y) / (0.15 * shape.torso_length), 0, 1) * (inner - fly)
+    inner = fly + np.clip((rows - crotch_y) / (INSEAM_BLEND_LENGTH * shape.torso_length), 0, 1) * (inner - fly)
     return np.sort(sign * np.column_stack([outer, inner]), axis=1)
 
 

@@ -7,6 +7,8 @@ from vision.body.shape import OUTWARD_SIGNS, BodyShape
 from vision.garment.outline import smooth_sequence
 
 OUTWARD = np.array(OUTWARD_SIGNS)
+# Largest gain in width per row. A full skirt that is spread out in its photo hangs in folds when worn.
+MAX_FLARE = 0.46
 SMOOTHING_ROWS = 1.6
 SMOOTHING_PASSES = 3
 
@@ -25,8 +27,10 @@ def drape_profile(body_profile: FloatArray, garment_profile: FloatArray, stiffne
     return profile
 
 
-def drape_edges(body_edges: FloatArray, garment_widths: FloatArray, stiffness: float) -> FloatArray:
-    """Return the left and right x of the fabric on each row of `body_edges`, (rows, 2)."""
+def drape_edges(rows: FloatArray, body_edges: FloatArray, garment_widths: FloatArray, stiffness: float) -> FloatArray:
+    """Return the left and right x of the fabric on each of `rows`, like `body_edges`."""
+    max_widths = np.maximum.accumulate(np.ptp(body_edges, axis=1) - MAX_FLARE * rows) + MAX_FLARE * rows
+    garment_widths = np.minimum(garment_widths, max_widths)
     centres = smooth_sequence(body_edges.mean(axis=1), len(body_edges) / 6)
     garment_reaches = centres[:, None] * OUTWARD + garment_widths[:, None] / 2
     return drape_profile(body_edges * OUTWARD, garment_reaches, stiffness) * OUTWARD

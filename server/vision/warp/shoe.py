@@ -23,7 +23,12 @@ MAX_TURNOUT_RADIANS = np.radians(55)
 ANKLE_POSITION = 0.22
 TONGUE_POSITION = 0.36
 COLLAR_EASE = 1.1
+TAPER_HEIGHTS = (0.08, 0.4)
 EDGE_SUPERSAMPLING = 2
+# The sides turn away from the light, except at the toe, and the sole is in the floor's shadow.
+SIDE_DARKENING = 0.22 * ARCH_OFFSETS**2 * smoothstep(1.05, 0.55, ARCH_POSITIONS[:, None])
+SOLE_DARKENING = 0.12 * (1 - ARCH_RISES) ** 4
+GAINS = 1.02 - SIDE_DARKENING - SOLE_DARKENING
 
 
 @dataclass(frozen=True)
@@ -44,7 +49,7 @@ def warp_shoe(shoe: Shoe, shape: BodyShape, side: int, skin_colour: FloatArray) 
     # The sole has the width of a shoe, and the collar that of the leg.
     collar_scale = COLLAR_EASE * leg.radii[-2] / (length * HALF_WIDTHS[ankle_arch])
     collar_widths = collar_scale * np.minimum(HALF_WIDTHS, HALF_WIDTHS[ankle_arch])
-    half_widths = HALF_WIDTHS + smoothstep(0.08, 0.4, solid.heights) * (collar_widths - HALF_WIDTHS)
+    half_widths = HALF_WIDTHS + smoothstep(*TAPER_HEIGHTS, solid.heights) * (collar_widths - HALF_WIDTHS)
     forward, sideways = length * (positions - ANKLE_POSITION), length * half_widths * ARCH_OFFSETS
 
     yaw, pitch = _estimate_yaw(shape, side, length), CAMERA_PITCH_RADIANS
@@ -53,8 +58,7 @@ def warp_shoe(shoe: Shoe, shape: BodyShape, side: int, skin_colour: FloatArray) 
     ground_y = sole_y - drops.max()
     leg_columns, leg_rows = leg.compute_centres(LIMB_POSITIONS).T
     columns = np.interp(ground_y + drops, leg_rows, leg_columns) + forward * np.sin(yaw) + sideways * np.cos(yaw)
-    gains = 1.02 - 0.22 * ARCH_OFFSETS**2 * smoothstep(1.05, 0.55, positions) - 0.12 * (1 - ARCH_RISES) ** 4
-    mesh = Mesh(solid.source, np.dstack([columns, ground_y + drops]), gains)
+    mesh = Mesh(solid.source, np.dstack([columns, ground_y + drops]), GAINS)
 
     depths = nearness * np.cos(pitch) + heights * np.sin(pitch)
     tongue_arch = int(np.searchsorted(ARCH_POSITIONS, TONGUE_POSITION))

@@ -11,7 +11,7 @@ from vision.arrays import FloatArray, Points
 from vision.garment.outline import find_column_extents, find_row_extents, smooth_sequence
 from vision.garment.parts import Shoe, ShoeView
 from vision.geometry import interpolate_points
-from vision.layer import Layer, composite_layers
+from vision.layer import Box, Layer, composite_layers
 from vision.raster import fill_polygon, smoothstep
 
 # Position of each arch from heel to toe, and of each vertex round an arch.
@@ -33,8 +33,22 @@ TYPICAL_HEIGHTS = np.interp(
 # The top of a bare foot in front of the ankle: position and height.
 INSTEP_POINTS = np.array([[0.7, 0.21], [0.88, 0.085]])
 ANKLE_SPAN = (0.06, 0.36)
+# A shoe is open if it covers at most this share of the rectangle below its heel top with these corners.
+ANKLE_FRONT_CORNERS = np.array([[0.21, 0.08], [0.36, 0.22]])
 MAX_OPEN_ANKLE_COVERAGE = 0.5
+SOLE_THICKNESS = 0.05
 OUTLINE_INSET_PIXELS = 2
+# The columns of the photo that are used, as shares of its width.
+SIDE_SPAN = (0.02, 0.96)
+THREE_QUARTER_SPAN = (0.02, 0.93)
+# Positions over which the vamp and the toe begin.
+VAMP_RANGE = (0.3, 0.5)
+TOE_RANGE = (0.55, 0.8)
+TOE_SPRING_LOSS = 0.75
+TOE_RIM_WIDTH = 0.09
+FAR_VAMP_SHARE = 0.14
+# Gives the crown of an arch more of the photo than a side view would, so that laces are not smeared.
+CROWN_SPREAD = 0.15
 # A three-quarter view foreshortens the length, so heights per length appear larger.
 THREE_QUARTER_HEIGHT_SHARE = 0.78
 
@@ -59,13 +73,12 @@ def _insert_foot(layer: Layer, skin_colour: FloatArray) -> Layer:
     height, width = layer.box.shape
     tops, bottoms = find_column_extents(layer.alpha >= 0.5).T
     ankle_y = np.median(tops[: width // 8])
-    left, right = (int(share * width) for share in ANKLE_SPAN)
-    ankle_rows = slice(int(ankle_y + 0.08 * width), int(ankle_y + 0.22 * width))
-    if layer.alpha[ankle_rows, (left + right) // 2 : right].mean() > MAX_OPEN_ANKLE_COVERAGE:
+    ankle = Box.from_points(layer.box.origin + np.array([0, ankle_y]) + width * ANKLE_FRONT_CORNERS)
+    if layer.crop_to(ankle).alpha.mean() > MAX_OPEN_ANKLE_COVERAGE:
         return layer
     sole_columns = (width * np.linspace(INSTEP_POINTS[-1, 0], ANKLE_SPAN[0], 16)).astype(int)
     # The running minimum keeps the sole of the foot out of a high heel.
-    sole_rows = np.minimum.accumulate(bottoms[sole_columns]) - 0.05 * width
+    sole_rows = np.minimum.accumulate(bottoms[sole_columns]) - SOLE_THICKNESS * width
     top_points = [(share * width, ankle_y) for share in ANKLE_SPAN]
     outline = np.vstack(
         [top_points, (0, height) + INSTEP_POINTS * (width, -width), np.column_stack([sole_columns, sole_rows])]
@@ -77,21 +90,21 @@ def _map_side_view(texture: Layer, is_three_quarter: bool) -> ShoeSolid:
     """Both sides of an arch show the same column of the photo."""
     height, width = texture.box.shape
     inset, positions = OUTLINE_INSET_PIXELS, ARCH_POSITIONS[:, None]
-    columns = width * np.interp(ARCH_POSITIONS, [0, 1], [0.02, 0.93 if is_three_quarter else 0.96])
+    columns = width * np.interp(ARCH_POSITIONS, [0, 1], THREE_QUARTER_SPAN if is_three_quarter else SIDE_SPAN)
     extents = smooth_sequence(find_column_extents(texture.alpha >= 0.9), 1) + np.array([inset, -inset])
     tops, bottoms = interpolate_points(columns, np.arange(width), extents).T[..., None]
-    toe_share = smoothstep(0.55, 0.8, positions)
+    toe_share = smoothstep(*TOE_RANGE, positions)
     top_heights, sole_heights = (height - tops) / width, (height - bottoms) / width
     if is_three_quarter:
         # The photo also shows the far half of the vamp, and the toe curves away, not up.
-        tops = tops + 0.14 * (bottoms - tops) * smoothstep(0.3, 0.5, positions)
+        tops = tops + FAR_VAMP_SHARE * (bottoms - tops) * smoothstep(*VAMP_RANGE, positions)
         top_heights = THREE_QUARTER_HEIGHT_SHARE * top_heights * (1 - toe_share) + TYPICAL_HEIGHTS * toe_share
         sole_heights *= THREE_QUARTER_HEIGHT_SHARE * (1 - toe_share)
     else:
         # The wearer's weight presses the toe down.
-        toe_drops = 0.75 * toe_share * sole_heights
+        toe_drops = TOE_SPRING_LOSS * toe_share * sole_heights
         top_heights, sole_heights = top_heights - toe_drops, sole_heights - toe_drops
-    shares = 0.85 * ARCH_RISES + 0.15 * (1 - np.abs(np.cos(ARCH_ANGLES)))
+    shares = ARCH_RISES + CROWN_SPREAD * (1 - np.abs(np.cos(ARCH_ANGLES)) - ARCH_RISES)
     source = np.dstack([np.broadcast_to(columns[:, None], shares.shape), bottoms + shares * (tops - bottoms)])
     heights = sole_heights + ARCH_RISES * (smooth_sequence(top_heights, 0.8) - sole_heights)
     return ShoeSolid(texture, source + texture.box.origin, heights)
@@ -101,10 +114,10 @@ def _map_front_view(texture: Layer) -> ShoeSolid:
     """Each arch shows one row of the photo."""
     height, inset = texture.box.shape[0], OUTLINE_INSET_PIXELS
     # The rim of the sole surrounds the toe in the photo, so an arch's base is further forward than its top.
-    positions = ARCH_POSITIONS[:, None] * (1 - 0.09 * ARCH_RISES)
+    positions = ARCH_POSITIONS[:, None] * (1 - TOE_RIM_WIDTH * ARCH_RISES)
     rows = 2 * inset + positions * (height - 1 - 4 * inset)
     extents = find_row_extents(texture.alpha >= 0.9) + np.array([inset, -inset])
     lefts, rights = np.moveaxis(interpolate_points(rows, np.arange(height), extents), -1, 0)
-    shares = 0.4 * (ARCH_OFFSETS + 1) / 2 + 0.6 * (1 - ARCH_ANGLES / np.pi)
+    shares = ((ARCH_OFFSETS + 1) / 2 + 1 - ARCH_ANGLES / np.pi) / 2
     source = np.dstack([lefts + shares * (rights - lefts), rows])
     return ShoeSolid(texture, source + texture.box.origin, ARCH_RISES * TYPICAL_HEIGHTS)

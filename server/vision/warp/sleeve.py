@@ -14,6 +14,7 @@ from vision.warp.mesh import Mesh, warp_layer
 from vision.warp.torso import TorsoFit
 from vision.warp.tube import (
     COLUMN_OFFSETS,
+    EDGE_FORESHORTENING,
     SOURCE_MARGIN_PIXELS,
     compute_cylinder_gains,
     compute_sag,
@@ -29,44 +30,51 @@ SLEEVE_EASE_SHARE = 0.7
 SLEEVE_STIFFNESS = 0.42
 # Largest distance between arm and sleeve, per radius of the arm.
 MAX_SLACK = 0.7
+FULL_SLACK_POSITION = 0.6
 # A long sleeve ends just above the wrist joint.
 MAX_CUFF_POSITION = 0.98
 SEAM_OVERLAP_PIXELS = 12
 CUFF_SAG = 0.16
 SHOULDER_SLOPE = 0.55
+CAP_HANDLE_SHARE = 0.32
+EDGE_SMOOTHING_ROWS = 0.8
+# The armpit is at most this share of the way down a sleeve.
+MAX_ARMPIT_SHARE = 0.85
 
 
 def warp_sleeve(sleeve: Sleeve, cuff_position: float, arm: Limb, side: int, torso: TorsoFit, ease: float) -> Layer:
     positions = np.linspace(CAP_END_POSITION, min(cuff_position, MAX_CUFF_POSITION), ARM_ROW_COUNT)
-    radii = _fit_radii(
-        sleeve, arm.compute_radii(positions) + SLEEVE_EASE_SHARE * ease, positions, torso.horizontal_scale
-    )
+    arm_radii = arm.compute_radii(positions) + SLEEVE_EASE_SHARE * ease
+    radii = _fit_radii(sleeve, arm_radii, positions, torso.horizontal_scale)
+    outer_edge, inner_edge = target_edges = _fit_edges(arm, side, positions, radii, torso)
+    source_outer_edge = sample_polyline(sleeve.outer_edge, compute_arc_fractions(outer_edge))
+    source_inner_edge = sample_polyline(sleeve.inner_edge, compute_arc_fractions(inner_edge))
+
+    sag = compute_sag(target_edges, -OUTWARD_SIGNS[side] * np.linspace(0, CUFF_SAG, len(outer_edge)))
+    source = span_edges(np.stack([source_outer_edge, source_inner_edge]), COLUMN_OFFSETS)
+    mesh = Mesh(source, span_edges(target_edges, COLUMN_OFFSETS) + sag, _compute_gains())
+    side_scale = EDGE_FORESHORTENING * torso.horizontal_scale
+    length_scale = compute_arc_lengths(outer_edge)[-1] / max(compute_arc_lengths(sleeve.outer_edge)[-1], 1)
+    mesh = extend_mesh(mesh, side_scale, axis=1, margins=(SOURCE_MARGIN_PIXELS / 2, SEAM_OVERLAP_PIXELS))
+    mesh = extend_mesh(mesh, length_scale, axis=0, margins=(SEAM_OVERLAP_PIXELS, SOURCE_MARGIN_PIXELS))
+    return warp_layer(sleeve.layer, mesh)
+
+
+def _fit_edges(arm: Limb, side: int, positions: FloatArray, radii: FloatArray, torso: TorsoFit) -> Points:
+    """Return the outer and the inner edge on the canvas. The rows of the cap fan out from the armpit."""
     centres = arm.compute_centres(positions)
     outward = OUTWARD_SIGNS[side] * arm.compute_normals(positions) * radii[:, None]
     cap = _create_cap(torso.shoulder_points[side], centres[0] + outward[0], centres[1] - centres[0], side)
-    outer_edge = smooth_sequence(np.vstack([cap, centres + outward]), 0.8)
+    outer_edge = smooth_sequence(np.vstack([cap, centres + outward]), EDGE_SMOOTHING_ROWS)
     inner_edge = _attach_to_armpit(centres - outward, centres, torso.armpits[side])
-    target_edges = np.stack([outer_edge, np.vstack([np.tile(inner_edge[0], (CAP_ROW_COUNT, 1)), inner_edge])])
-    source_edges = np.stack(
-        [
-            sample_polyline(source_edge, compute_arc_fractions(target_edge))
-            for source_edge, target_edge in zip((sleeve.outer_edge, sleeve.inner_edge), target_edges, strict=True)
-        ]
-    )
+    return np.stack([outer_edge, np.pad(inner_edge, ((CAP_ROW_COUNT, 0), (0, 0)), mode="edge")])
 
-    progress = np.linspace(0, 1, CAP_ROW_COUNT + ARM_ROW_COUNT)
-    sag = compute_sag(target_edges, -OUTWARD_SIGNS[side] * CUFF_SAG * progress)
-    roundness = smoothstep(0, CAP_ROW_COUNT, np.arange(len(progress)))[:, None]
-    # At the seam the shading equals the torso's: flat at the shoulder and dark in the armpit.
-    seam_offsets = smoothstep(-0.75, 1, COLUMN_OFFSETS)
-    gains = compute_cylinder_gains(seam_offsets + roundness * (np.abs(COLUMN_OFFSETS) - seam_offsets))
-    mesh = Mesh(span_edges(source_edges, COLUMN_OFFSETS), span_edges(target_edges, COLUMN_OFFSETS) + sag, gains)
-    scale = compute_arc_lengths(outer_edge)[-1] / compute_arc_lengths(sleeve.outer_edge)[-1]
-    mesh = extend_mesh(
-        mesh, torso.horizontal_scale / 2, axis=1, margins=(SOURCE_MARGIN_PIXELS / 2, SEAM_OVERLAP_PIXELS)
-    )
-    mesh = extend_mesh(mesh, scale, axis=0, margins=(SEAM_OVERLAP_PIXELS, SOURCE_MARGIN_PIXELS))
-    return warp_layer(sleeve.layer, mesh)
+
+def _compute_gains() -> FloatArray:
+    """At the seam the shading equals the torso's, flat at the shoulder and dark in the armpit; then it is round."""
+    seam_offsets = smoothstep(-1, 1, COLUMN_OFFSETS)
+    roundness = smoothstep(0, CAP_ROW_COUNT, np.arange(CAP_ROW_COUNT + ARM_ROW_COUNT))[:, None]
+    return compute_cylinder_gains(seam_offsets + roundness * (np.abs(COLUMN_OFFSETS) - seam_offsets))
 
 
 def _fit_radii(sleeve: Sleeve, arm_radii: FloatArray, positions: FloatArray, scale: float) -> FloatArray:
@@ -75,13 +83,13 @@ def _fit_radii(sleeve: Sleeve, arm_radii: FloatArray, positions: FloatArray, sca
     )
     _, widths = project_on_polyline(outer_points, sleeve.inner_edge[::-3])
     # Fabric rests on the shoulder, and can stand away from the arm only further down.
-    max_radii = arm_radii * (1 + MAX_SLACK * smoothstep(0, 0.6, positions))
+    max_radii = arm_radii * (1 + MAX_SLACK * smoothstep(0, FULL_SLACK_POSITION, positions))
     return drape_profile(arm_radii, np.minimum(scale * widths / 2, max_radii), SLEEVE_STIFFNESS)
 
 
 def _create_cap(shoulder_point: Points, end: Points, arm_direction: Points, side: int) -> Points:
     """Return a cubic Bézier curve that leaves along the shoulder line and arrives along the arm."""
-    handle_length = 0.32 * compute_distance(shoulder_point, end)
+    handle_length = CAP_HANDLE_SHARE * compute_distance(shoulder_point, end)
     first_handle = shoulder_point + handle_length * normalize_vectors(np.array([OUTWARD_SIGNS[side], SHOULDER_SLOPE]))
     second_handle = end - handle_length * normalize_vectors(arm_direction)
     shares = np.linspace(0, 1, CAP_ROW_COUNT, endpoint=False)
@@ -92,10 +100,10 @@ def _create_cap(shoulder_point: Points, end: Points, arm_direction: Points, side
 
 
 def _attach_to_armpit(inner_edge: Points, centres: Points, armpit: Points) -> Points:
-    """Return `inner_edge` resampled so that it starts at `armpit`; the rows above the armpit fan out from it."""
+    """Return `inner_edge` with every point above the armpit moved to `armpit`."""
     distances = compute_arc_lengths(centres)
     armpit_distance = (armpit - centres[0]) @ normalize_vectors(centres[1] - centres[0])
-    start = np.clip(armpit_distance, 0, 0.85 * distances[-1])
+    start = np.clip(armpit_distance, 0, MAX_ARMPIT_SHARE * distances[-1])
     blend_length = min(compute_distance(armpit, centres[0]) / 2, distances[-1] - start)
     weights = smoothstep(start, start + blend_length, distances)[:, None]
     first_point = np.array([np.interp(start, distances, coordinates) for coordinates in inner_edge.T])

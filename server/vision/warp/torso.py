@@ -6,158 +6,154 @@ import numpy as np
 
 from vision.arrays import FloatArray, Points
 from vision.body.shape import BodyShape
+from vision.garment.outline import create_edges
 from vision.garment.parts import Bodice
 from vision.raster import smoothstep
 from vision.warp.fit import OUTWARD, compute_level_y, drape_edges
 from vision.warp.mesh import Mesh
 from vision.warp.tube import (
     COLUMN_OFFSETS,
+    EDGE_FORESHORTENING,
     compute_cylinder_gains,
     compute_sag,
     compute_wrap_offsets,
     extend_mesh,
     span_edges,
 )
+from vision.warp.yoke import COLLAR_ROW_HEIGHTS, compute_neckline_pull, fit_collar_rows, fit_shoulder_row
 
-COLLAR_ROW_COUNT = 4
-YOKE_ROW_COUNT = 8
+CHEST_ROW_SHARES = np.linspace(0, 1, 8, endpoint=False)[:, None, None]
+SHOULDER_ROW = len(COLLAR_ROW_HEIGHTS)
+ARMPIT_ROW = SHOULDER_ROW + len(CHEST_ROW_SHARES)
 # Fabric rests on the shoulders, so it keeps only this share of its ease there.
 SHOULDER_EASE_SHARE = 0.5
-MAX_COLLAR_HEIGHT = 0.105
-MAX_ARMHOLE_DROP = 0.05
-MAX_ARMHOLE_RISE = 0.05
-SLEEVE_SEAM_TIP_SHARE = 0.75
-# The chest continues this far behind the arm.
+# The garment's armpit is within this distance of the body's; moving it affects the side seam this far down.
+MAX_ARMPIT_OFFSET = 0.05
+ARMPIT_SHIFT_LENGTH = 0.6
+# The chest continues this far behind the arm, over this length.
 ARMHOLE_EASE = 0.012
-# The front of a neckline is at most this far above the sternal notch.
-MAX_NECKLINE_RISE = 0.015
-MAX_NECKLINE_PULL = 0.045
+ARMHOLE_EASE_LENGTH = 0.2
 # Range of the ratio of horizontal to vertical scale that is left to the wrap round the body.
 MIN_PREFERRED_WRAP = 0.85
 MAX_PREFERRED_WRAP = 1.1
-# Range of the chest's vertical scale, per mean vertical scale.
+# Range of the chest's vertical scale, per mean vertical scale. The rows near the hem make up the difference.
 MIN_CHEST_SCALE = 0.84
 MAX_CHEST_SCALE = 1.25
+HEM_CORRECTION_EXPONENT = 2.5
 TOP_STIFFNESS = 0.6
 SKIRT_STIFFNESS = 0.8
 MIN_SKIRT_LEVEL = 1.4
+MIN_SKIRT_SCALE_PER_CHEST_SCALE = 0.85
+# A waist is shaped below this share of the chest width; it moves by at most this share of its depth.
+MAX_SHAPED_WAIST_SHARE = 0.96
+MAX_WAIST_SHIFT_SHARE = 0.35
 HEM_SAG = 0.11
+HEM_CURVE_DEPTH_PER_CHEST_WIDTH = 0.12
 
 
 @dataclass(frozen=True)
 class TorsoFit:
     mesh: Mesh
     shoulder_points: Points  # (2, 2)
-    armpits: Points  # (2, 2)
     neck_points: Points  # (2, 2)
+    side_edges: Points  # (2, n, 2), from the armpits to the hem
     hem_y: float
     horizontal_scale: float
 
     @property
+    def armpits(self) -> Points:
+        return self.side_edges[:, 0]
+
+    @property
     def side_end_y(self) -> float:
         """The last row on which the outline is still the side of the garment, not the curve of its hem."""
-        return self.hem_y - 0.12 * float(np.ptp(self.armpits[:, 0]))
+        return self.hem_y - HEM_CURVE_DEPTH_PER_CHEST_WIDTH * float(np.ptp(self.armpits[:, 0]))
 
 
 def fit_torso(bodice: Bodice, shape: BodyShape, ease: float) -> TorsoFit:
     """`ease` is the distance between body and fabric in pixels."""
-    neck_y = shape.neck_points[:, 1].mean() - SHOULDER_EASE_SHARE * ease
-    hem_y = compute_level_y(shape, bodice.hem_level)
-    chest_edges = shape.compute_edges(shape.armpits[:, 1].mean() + MAX_ARMHOLE_DROP * shape.torso_length)
+    chest_edges = shape.compute_edges(shape.armpits[:, 1].mean() + MAX_ARMPIT_OFFSET * shape.torso_length)
     horizontal_scale = float(np.ptp(chest_edges) + 2 * (ease + ARMHOLE_EASE * shape.torso_length)) / bodice.chest_width
-    length_scale = (hem_y - neck_y) / (bodice.hem_y - bodice.neck_y)
-    # The chest takes more or less than its share of the length, so that a print there keeps its proportions.
-    scale = np.clip(length_scale, horizontal_scale / MAX_PREFERRED_WRAP, horizontal_scale / MIN_PREFERRED_WRAP)
-    scale = float(np.clip(scale, MIN_CHEST_SCALE * length_scale, MAX_CHEST_SCALE * length_scale))
-    source_offsets = compute_wrap_offsets(horizontal_scale / scale)
+    rows, vertical_scale = _place_trunk_rows(bodice, shape, horizontal_scale, ease)
+    source_offsets = compute_wrap_offsets(horizontal_scale / vertical_scale)
 
-    body_source = span_edges(bodice.side_edges, source_offsets)
-    depths = bodice.side_edges[0, :, 1] - bodice.neck_y
-    rows = neck_y + depths * (scale + (length_scale - scale) * (depths / depths[-1]) ** 2.5)
-    highest_armpit_y = shape.armpits[:, 1].min() - MAX_ARMHOLE_RISE * shape.torso_length
-    rows += max(highest_armpit_y - rows[0], 0) * np.linspace(1, 0, len(rows)) ** 2
-    body_target = _fit_body_rows(bodice, shape, rows, ease)
-    shoulder_source, shoulder_target, neck_points = _fit_shoulder_row(bodice, shape, source_offsets, ease)
-    yoke_shares = np.linspace(0, 1, YOKE_ROW_COUNT, endpoint=False)[:, None, None]
-    collar_source, collar_target = _fit_collar_rows(bodice, shape, shoulder_source, shoulder_target, scale)
-    source = np.vstack([collar_source, shoulder_source + yoke_shares * (body_source[0] - shoulder_source), body_source])
-    target = np.vstack([collar_target, shoulder_target + yoke_shares * (body_target[0] - shoulder_target), body_target])
-    target[..., 1] += _compute_neckline_pull(bodice, shape, source, neck_y, scale)
+    shoulders = fit_shoulder_row(bodice, shape, source_offsets, SHOULDER_EASE_SHARE * ease)
+    collar_source, collar_target = fit_collar_rows(bodice, shape, shoulders, vertical_scale)
+    trunk_target = _fit_trunk_rows(bodice, shape, rows, ease)
+    source = _stack_rows(collar_source, shoulders.source, span_edges(bodice.side_edges, source_offsets))
+    target = _stack_rows(collar_target, shoulders.target, trunk_target)
+    target[..., 1] += compute_neckline_pull(bodice, shape, shoulders, source, vertical_scale)
 
-    armpit_row = COLLAR_ROW_COUNT + YOKE_ROW_COUNT
-    roundness = smoothstep(COLLAR_ROW_COUNT + 1, armpit_row, np.arange(len(source)))
+    roundness = smoothstep(SHOULDER_ROW + 1, ARMPIT_ROW, np.arange(len(source)))
     mesh = Mesh(source, target, compute_cylinder_gains(roundness[:, None] * COLUMN_OFFSETS))
-    mesh = extend_mesh(extend_mesh(mesh, scale, axis=0), horizontal_scale / 2, axis=1)
-    return TorsoFit(mesh, shoulder_target[[0, -1]], body_target[0, [0, -1]], neck_points, hem_y, horizontal_scale)
+    return TorsoFit(
+        mesh=extend_mesh(extend_mesh(mesh, vertical_scale, axis=0), EDGE_FORESHORTENING * horizontal_scale, axis=1),
+        shoulder_points=shoulders.target[[0, -1]],
+        neck_points=shoulders.neck_points,
+        side_edges=np.stack([trunk_target[:, 0], trunk_target[:, -1]]),
+        hem_y=float(rows[-1]),
+        horizontal_scale=horizontal_scale,
+    )
 
 
-def _fit_body_rows(bodice: Bodice, shape: BodyShape, rows: FloatArray, ease: float) -> Points:
+def _stack_rows(collar_rows: Points, shoulder_row: Points, trunk_rows: Points) -> Points:
+    return np.vstack([collar_rows, shoulder_row + CHEST_ROW_SHARES * (trunk_rows[0] - shoulder_row), trunk_rows])
+
+
+def _place_trunk_rows(
+    bodice: Bodice, shape: BodyShape, horizontal_scale: float, ease: float
+) -> tuple[FloatArray, float]:
+    """Return the y of each row from the armpits to the hem, and the vertical scale of the chest.
+
+    The chest takes more or less than its share of the length, so that a print there keeps its proportions.
+    """
+    neck_y = shape.neck_points[:, 1].mean() - SHOULDER_EASE_SHARE * ease
+    depths = bodice.side_edges[0, :, 1] - bodice.neck_y
+    mean_scale = (compute_level_y(shape, bodice.hem_level) - neck_y) / depths[-1]
+    scale = np.clip(mean_scale, horizontal_scale / MAX_PREFERRED_WRAP, horizontal_scale / MIN_PREFERRED_WRAP)
+    scale = np.clip(scale, MIN_CHEST_SCALE * mean_scale, MAX_CHEST_SCALE * mean_scale)
+    rows = neck_y + depths * (scale + (mean_scale - scale) * np.abs(depths / depths[-1]) ** HEM_CORRECTION_EXPONENT)
+    highest_armpit_y = shape.armpits[:, 1].min() - MAX_ARMPIT_OFFSET * shape.torso_length
+    rows += max(highest_armpit_y - rows[0], 0) * np.linspace(1, 0, len(rows)) ** 2
+    return _align_waist(bodice, shape, rows), float(scale)
+
+
+def _align_waist(bodice: Bodice, shape: BodyShape, rows: FloatArray) -> FloatArray:
+    """Move the narrowest row of a shaped dress or coat towards the body's waist."""
+    widths = bodice.side_edges[1, :, 0] - bodice.side_edges[0, :, 0]
+    waist_row = 1 + int(widths[1 : len(rows) // 2].argmin())
+    if bodice.hem_level < MIN_SKIRT_LEVEL or widths[waist_row] > MAX_SHAPED_WAIST_SHARE * widths[0]:
+        return rows
+    max_shift = MAX_WAIST_SHIFT_SHARE * (rows[waist_row] - rows[0])
+    shift = np.clip(shape.waist_y - rows[waist_row], -max_shift, max_shift)
+    return rows + np.interp(np.arange(len(rows)), [0, waist_row, len(rows) - 1], [0, shift, 0])
+
+
+def _fit_trunk_rows(bodice: Bodice, shape: BodyShape, rows: FloatArray, ease: float) -> Points:
     """Return the target grid from the armpits to the hem. `rows` is the y of each row's centre."""
-    lowest_armpits = shape.armpits[:, 1] + MAX_ARMHOLE_DROP * shape.torso_length
-    armpit_shifts = np.clip(rows[0], shape.armpits[:, 1] if bodice.sleeves else 0, lowest_armpits) - rows[0]
-    shifts = armpit_shifts * smoothstep(rows[0] + 0.6 * shape.torso_length, rows[0], rows)[:, None]
-    side_rows = rows[:, None] + shifts
+    depths = (rows - rows[0]) / shape.torso_length
+    armpit_rows = shape.armpits[:, 1]
+    lowest_rows = armpit_rows + MAX_ARMPIT_OFFSET * shape.torso_length
+    armpit_shifts = np.clip(rows[0], armpit_rows if bodice.sleeves else 0, lowest_rows) - rows[0]
+    side_shifts = armpit_shifts * smoothstep(ARMPIT_SHIFT_LENGTH, 0, depths)[:, None]
+    side_rows = np.maximum(rows[:, None] + side_shifts, armpit_rows)
+
     armhole_ease = ARMHOLE_EASE * shape.torso_length if bodice.sleeves else 0
-    eases = ease + armhole_ease * smoothstep(rows[0] + 0.2 * shape.torso_length, rows[0], rows)
+    eases = ease + armhole_ease * smoothstep(ARMHOLE_EASE_LENGTH, 0, depths)
     body_edges = np.diagonal(shape.compute_edges(side_rows), axis1=1, axis2=2) + eases[:, None] * OUTWARD
-
-    source_widths = bodice.side_edges[1, :, 0] - bodice.side_edges[0, :, 0]
-    scales = (body_edges[:, 1] - body_edges[:, 0]) / source_widths
-    chest_scale, hip_scale = scales[:3].mean(), np.interp(shape.hip_centre[1], rows, scales)
-    has_skirt = bodice.hem_level >= MIN_SKIRT_LEVEL
-    lower_scale = hip_scale if has_skirt else chest_scale
-    row_scales = np.interp(rows, [rows[0], shape.hip_centre[1]], [chest_scale, max(lower_scale, 0.85 * chest_scale)])
-    columns = drape_edges(body_edges, source_widths * row_scales, SKIRT_STIFFNESS if has_skirt else TOP_STIFFNESS)
-
-    edges = np.stack([np.column_stack([side_columns, rows]) for side_columns in columns.T])
+    edges = create_edges(_drape_trunk(bodice, shape, rows, body_edges), rows)
     target = span_edges(edges, COLUMN_OFFSETS) + compute_sag(edges, HEM_SAG * np.linspace(0, 1, len(rows)) ** 2)
-    target[..., 1] += shifts[:, (COLUMN_OFFSETS > 0).astype(int)] * COLUMN_OFFSETS**4
+    target[..., 1] += side_shifts[:, (COLUMN_OFFSETS > 0).astype(int)] * COLUMN_OFFSETS**4
     return target
 
 
-def _fit_shoulder_row(
-    bodice: Bodice, shape: BodyShape, source_offsets: FloatArray, ease: float
-) -> tuple[Points, Points, Points]:
-    """Return the source and target of the row that rests on the shoulders, and the target neck points."""
-    source_knots = np.array([bodice.shoulder_points[0], *bodice.neck_points, bodice.shoulder_points[1]])
-    source_columns = np.interp(source_offsets, [-1, 1], bodice.shoulder_points[:, 0])
-    source = np.column_stack([source_columns, np.interp(source_columns, *source_knots.T)])
-
-    # The seam that is cut straight above the armpit lies between the body's armpit and the tip of its shoulder.
-    tip_share = SLEEVE_SEAM_TIP_SHARE if bodice.sleeves else 0.15
-    shoulder_columns = tip_share * shape.shoulder_tips[:, 0] + (1 - tip_share) * shape.armpits[:, 0]
-    neck_half_width = np.ptp(shape.neck_points[:, 0]) / 2
-    opening_share = np.ptp(bodice.neck_points[:, 0]) / np.ptp(bodice.shoulder_points[:, 0])
-    opening_half_width = opening_share * np.ptp(shoulder_columns) / 2
-    # An opening that is about as wide as the neck lies against it.
-    gap = max(opening_half_width - neck_half_width, 0) * smoothstep(0.4, 0.55, opening_share)
-    neck_columns = shape.neck_points[:, 0] + gap * OUTWARD
-    target_knots = [shoulder_columns[0], *neck_columns, shoulder_columns[1]]
-    target_columns = np.interp(source_columns, source_knots[:, 0], target_knots)
-
-    outline = np.vstack([shape.shoulder_lines[0, ::-1], shape.shoulder_lines[1]]) - (0, SHOULDER_EASE_SHARE * ease)
-    target = np.column_stack([target_columns, np.interp(target_columns, *outline.T)])
-    return source, target, np.column_stack([neck_columns, np.interp(neck_columns, *outline.T)])
-
-
-def _fit_collar_rows(
-    bodice: Bodice, shape: BodyShape, shoulder_source: Points, shoulder_target: Points, scale: float
-) -> tuple[Points, Points]:
-    """Return the rows above the shoulders. A hood that is spread out in the photo is folded down behind the neck."""
-    top = min(bodice.front.box.top, bodice.back_collar.box.top)
-    heights = max(bodice.neck_y - top, 1) * np.linspace(1, 0, COLLAR_ROW_COUNT, endpoint=False) ** 1.5
-    max_height = MAX_COLLAR_HEIGHT * shape.torso_length
-    target_heights = max_height * np.tanh(heights * scale / max_height)
-    upward = np.array([0, -1])
-    return shoulder_source + heights[:, None, None] * upward, shoulder_target + target_heights[:, None, None] * upward
-
-
-def _compute_neckline_pull(bodice: Bodice, shape: BodyShape, source: Points, neck_y: float, scale: float) -> FloatArray:
-    """Return how far the neck pushes each vertex down: a neckline is shallower when the garment lies flat."""
-    depth = bodice.neckline_bottom[1] - bodice.neck_y
-    highest_y = shape.sternal_notch[1] - MAX_NECKLINE_RISE * shape.torso_length
-    pull = np.clip(highest_y - neck_y - depth * scale, 0, MAX_NECKLINE_PULL * shape.torso_length)
-    offsets = source - bodice.neckline_bottom
-    opening_width = np.ptp(bodice.neck_points[:, 0])
-    reach = 0.7 * opening_width + np.maximum(offsets[..., 1], 0)
-    return pull * smoothstep(reach, 0, np.abs(offsets[..., 0])) * smoothstep(bodice.chest_width, 0, offsets[..., 1])
+def _drape_trunk(bodice: Bodice, shape: BodyShape, rows: FloatArray, body_edges: FloatArray) -> FloatArray:
+    """A top is sized to the chest; the skirt of a dress or coat is sized to the hips."""
+    source_widths = bodice.side_edges[1, :, 0] - bodice.side_edges[0, :, 0]
+    fitting_scales = np.ptp(body_edges, axis=1) / np.maximum(source_widths, 1)
+    chest_scale, hip_y = fitting_scales[:3].mean(), shape.hip_centre[1]
+    if bodice.hem_level < MIN_SKIRT_LEVEL:
+        return drape_edges(rows, body_edges, chest_scale * source_widths, TOP_STIFFNESS)
+    skirt_scale = max(np.interp(hip_y, rows, fitting_scales), MIN_SKIRT_SCALE_PER_CHEST_SCALE * chest_scale)
+    scales = np.interp(rows, [rows[0], hip_y], [chest_scale, skirt_scale])
+    return drape_edges(rows, body_edges, scales * source_widths, SKIRT_STIFFNESS)

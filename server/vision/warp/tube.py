@@ -11,7 +11,11 @@ COLUMN_OFFSETS = np.sin(np.linspace(-np.pi / 2, np.pi / 2, 15))
 # Bounds of the ratio between a tube's horizontal and vertical scale that its centre compensates for.
 MIN_WRAP_RATIO = 0.6
 MAX_WRAP_RATIO = 1.22
+# Horizontal scale at the sides of a tube, per scale at its centre.
+EDGE_FORESHORTENING = 0.4
 EDGE_DARKENING = 0.3
+# Share of a row's sag by which its centre drops; its ends rise by the rest.
+SAG_CENTRE = 0.6
 CENTRE_GAIN = 1.045
 # How far a mesh continues past the traced edges, so that the photo's own outline ends the fabric.
 SOURCE_MARGIN_PIXELS = 30
@@ -41,7 +45,7 @@ def compute_sag(edges: Points, depths: FloatArray) -> Points:
     """Return the displacement that bends each row into the front of an ellipse, `depths` radii deep."""
     across = (edges[1] - edges[0]) / 2
     downward = np.column_stack([-across[:, 1], across[:, 0]])
-    return (depths[:, None] * downward)[:, None] * (0.6 - COLUMN_OFFSETS**2)[:, None]
+    return (depths[:, None] * downward)[:, None] * (SAG_CENTRE - COLUMN_OFFSETS**2)[:, None]
 
 
 def extend_mesh(mesh: Mesh, scale: float, axis: int, margins: tuple[float, float] | None = None) -> Mesh:

@@ -1,0 +1,77 @@
+"""Fits the mesh rows of a bodice above its armpits: collar, shoulders and chest. Lengths are in torso lengths."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from vision.arrays import FloatArray, Points
+from vision.body.shape import BodyShape
+from vision.garment.parts import Bodice
+from vision.raster import smoothstep
+from vision.warp.fit import OUTWARD
+
+# Height of each collar row, as a share of the collar's height.
+COLLAR_ROW_HEIGHTS = np.array([1, 0.65, 0.35, 0.125])
+MAX_COLLAR_HEIGHT = 0.105
+# Position of a sleeve's seam between the armpit, 0, and the tip of the shoulder, 1.
+SLEEVE_SEAM_POSITION = 0.75
+# Range of an opening's width, per shoulder width, over which it goes from lying against the neck to standing off.
+WIDE_OPENING_RANGE = (0.4, 0.55)
+# The front of a neckline is at most this far above the sternal notch.
+MAX_NECKLINE_RISE = 0.015
+MAX_NECKLINE_PULL = 0.045
+NECKLINE_PULL_REACH_PER_OPENING_WIDTH = 0.7
+UPWARD = np.array([0, -1])
+
+
+@dataclass(frozen=True)
+class ShoulderRow:
+    source: Points  # (columns, 2)
+    target: Points  # (columns, 2)
+    neck_points: Points  # (2, 2), on the canvas
+
+
+def fit_shoulder_row(bodice: Bodice, shape: BodyShape, source_offsets: FloatArray, ease: float) -> ShoulderRow:
+    """Lay the garment's shoulder lines `ease` pixels above the body's."""
+    source_knots = np.array([bodice.shoulder_points[0], *bodice.neck_points, bodice.shoulder_points[1]])
+    source_columns = np.interp(source_offsets, [-1, 1], bodice.shoulder_points[:, 0])
+
+    seam_position = SLEEVE_SEAM_POSITION if bodice.sleeves else 0
+    shoulder_columns = shape.armpits[:, 0] + seam_position * (shape.shoulder_tips[:, 0] - shape.armpits[:, 0])
+    opening_share = np.ptp(bodice.neck_points[:, 0]) / np.ptp(bodice.shoulder_points[:, 0])
+    gap = max(opening_share * np.ptp(shoulder_columns) - np.ptp(shape.neck_points[:, 0]), 0) / 2
+    neck_columns = shape.neck_points[:, 0] + gap * smoothstep(*WIDE_OPENING_RANGE, opening_share) * OUTWARD
+    target_knots = [shoulder_columns[0], *neck_columns, shoulder_columns[1]]
+    target_columns = np.interp(source_columns, source_knots[:, 0], target_knots)
+
+    outline = np.vstack([shape.shoulder_lines[0, ::-1], shape.shoulder_lines[1]]) + ease * UPWARD
+    return ShoulderRow(
+        source=_place_on_line(source_columns, source_knots),
+        target=_place_on_line(target_columns, outline),
+        neck_points=_place_on_line(neck_columns, outline),
+    )
+
+
+def fit_collar_rows(bodice: Bodice, shape: BodyShape, shoulders: ShoulderRow, scale: float) -> tuple[Points, Points]:
+    """Return the source and target rows above the shoulders. A tall collar is compressed to stay below the jaw."""
+    top = min(bodice.front.box.top, bodice.back_collar.box.top)
+    heights = max(bodice.neck_y - top, 1) * COLLAR_ROW_HEIGHTS[:, None, None]
+    max_height = MAX_COLLAR_HEIGHT * shape.torso_length
+    target_heights = max_height * np.tanh(heights * scale / max_height)
+    return shoulders.source + heights * UPWARD, shoulders.target + target_heights * UPWARD
+
+
+def compute_neckline_pull(
+    bodice: Bodice, shape: BodyShape, shoulders: ShoulderRow, source: Points, scale: float
+) -> FloatArray:
+    """Return how far the neck pushes each vertex down: a neckline is shallower when the garment lies flat."""
+    neckline_y = shoulders.neck_points[:, 1].mean() + scale * (bodice.neckline_bottom[1] - bodice.neck_y)
+    highest_y = shape.sternal_notch[1] - MAX_NECKLINE_RISE * shape.torso_length
+    pull = np.clip(highest_y - neckline_y, 0, MAX_NECKLINE_PULL * shape.torso_length)
+    offsets = source - bodice.neckline_bottom
+    reach = NECKLINE_PULL_REACH_PER_OPENING_WIDTH * np.ptp(bodice.neck_points[:, 0]) + np.maximum(offsets[..., 1], 1)
+    return pull * smoothstep(reach, 0, np.abs(offsets[..., 0])) * smoothstep(bodice.chest_width, 0, offsets[..., 1])
+
+
+def _place_on_line(columns: FloatArray, line: Points) -> Points:
+    return np.column_stack([columns, np.interp(columns, line[:, 0], line[:, 1])])
