@@ -20,6 +20,7 @@ export const MAIL_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'server/var/e2e-ma
 export const CHROMIUM_PATH =
   env.CHROMIUM_PATH ??
   [
+    '/usr/bin/chromium-headless-shell',
     '/usr/bin/chromium',
     '/usr/bin/chromium-browser',
     '/usr/bin/google-chrome',
