@@ -19,7 +19,7 @@ from training.backdrops.sky import create_environment_map
 from vision.arrays import FloatArray, RgbImage
 from vision.layer import CANVAS, CANVAS_HEIGHT, CANVAS_WIDTH
 from vision.presets import Background, Lighting
-from vision.raster import blur_image
+from vision.raster import blur_image, smoothstep
 from vision.scene.camera import CAMERA_DISTANCE_METRES, CAMERA_HEIGHT_METRES, FOCAL_LENGTH_PIXELS, HORIZON_Y
 from vision.scene.compose import get_backdrop_path
 from vision.scene.srgb import encode_srgb
@@ -40,6 +40,8 @@ BLOOM_STRENGTH = 0.06
 HIGHLIGHT_KNEE = 0.6
 VIGNETTE_RADII_PIXELS = (430, 680)
 VIGNETTE_STRENGTHS = {Lighting.SOFT: 0.16, Lighting.DAYLIGHT: 0.14, Lighting.GOLDEN: 0.28, Lighting.DRAMATIC: 0.8}
+DEFOCUSED_ROW_RAMP = (860, 640)
+DEFOCUS_SIGMA_PIXELS = 1.6
 JPEG_QUALITY = 93
 # The albedo and normal passes let the denoiser tell texture from noise.
 INTEGRATOR = {"type": "aov", "aovs": "albedo:albedo,normal:sh_normal", "radiance": {"type": "path", "max_depth": 4}}
@@ -99,6 +101,12 @@ def develop_image(passes: FloatArray, background: Background, lighting: Lighting
     return encode_srgb(exposed - highlights + (1 - HIGHLIGHT_KNEE) * np.tanh(highlights / (1 - HIGHLIGHT_KNEE)))
 
 
+def soften_distance(image: RgbImage) -> RgbImage:
+    """Blur away the sampling noise of the lens, which the denoiser keeps along defocused edges."""
+    weights = smoothstep(*DEFOCUSED_ROW_RAMP, np.arange(CANVAS_HEIGHT))[:, None, None]
+    return (image + weights * (blur_image(image, DEFOCUS_SIGMA_PIXELS) - image)).round().astype(np.uint8)
+
+
 def main() -> None:
     parser = argparse.ArgumentParser(description="Write the images of vision/scene/backdrops.")
     parser.add_argument("--backgrounds", type=Background, nargs="+", default=list(Background))
@@ -119,7 +127,7 @@ def main() -> None:
             for lighting, sky in skies.items():
                 scene = mitsuba.load_dict(settings | shapes | {"sky": sky})
                 image = develop_image(np.array(mitsuba.render(scene, spp=arguments.samples)), background, lighting)
-                Image.fromarray(image).save(
+                Image.fromarray(soften_distance(image)).save(
                     get_backdrop_path(background, lighting), quality=JPEG_QUALITY, subsampling=0, optimize=True
                 )
 

@@ -10,16 +10,19 @@ from PIL import Image
 from vision.arrays import Points, RgbaImage, RgbImage
 from vision.layer import CANVAS, Box
 from vision.presets import Background, Lighting
+from vision.raster import blur_image
 from vision.scene.relighting import relight_figure
 from vision.scene.rigs import LIGHT_RIGS
-from vision.scene.shadows import FLOOR_TOP_Y, compute_floor_transmission
-from vision.scene.srgb import decode_srgb, encode_srgb
+from vision.scene.shadows import draw_floor_shadows
 
 BACKDROP_DIRECTORY = Path(__file__).parent / "backdrops"
 # In 8-bit levels. Grain matches the figure's sensor noise and hides banding; JPEG would not preserve it.
 GRAIN_DEVIATION = 1.1
 # Background around the figure, from which its outline's normals and light wrap are computed.
 FIGURE_MARGIN_PIXELS = 16
+# The backdrop's light wraps around the figure's edges.
+LIGHT_WRAP_SIGMA_PIXELS = 2.0
+LIGHT_WRAP_STRENGTH = 0.25
 
 
 def get_backdrop_path(background: Background, lighting: Lighting) -> Path:
@@ -39,13 +42,13 @@ def compose_scene(figure: RgbaImage, sole_points: Points, background: Background
     rig = LIGHT_RIGS[lighting]
     alpha = figure[..., 3].astype(np.float32) / 255
     scene = load_backdrop(background, lighting).copy()
-    floor_transmission = compute_floor_transmission(alpha, sole_points, rig)
-    scene[FLOOR_TOP_Y:] = encode_srgb(decode_srgb(scene[FLOOR_TOP_Y:]) * floor_transmission)
+    draw_floor_shadows(scene, alpha, sole_points, rig)
 
     bounds = Box.from_mask(alpha)
     corners = np.array([[bounds.left, bounds.top], [bounds.right, bounds.bottom]], np.float32)
     region = Box.from_points(corners, FIGURE_MARGIN_PIXELS).intersect(CANVAS).get_slices(CANVAS)
     colour = np.asarray(cv2.cvtColor(figure[region], cv2.COLOR_RGBA2RGB), np.uint8)
-    lit = relight_figure(colour, alpha[region], scene[region], rig)
-    scene[region] = cv2.blendLinear(lit, scene[region], alpha[region], 1 - alpha[region])
+    lit = relight_figure(colour, alpha[region], rig)
+    opacity = alpha[region] * (1 - LIGHT_WRAP_STRENGTH * (1 - blur_image(alpha[region], LIGHT_WRAP_SIGMA_PIXELS)))
+    scene[region] = cv2.blendLinear(lit, scene[region], opacity, 1 - opacity)
     return scene

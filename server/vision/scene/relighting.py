@@ -1,6 +1,5 @@
 """Lighting of the figure, in linear RGB."""
 
-import cv2
 import numpy as np
 
 from vision.arrays import FloatArray, Mask, RgbImage
@@ -11,10 +10,8 @@ from vision.scene.srgb import decode_srgb, encode_srgb
 # Light varies smoothly, so it is computed at a fraction of the canvas resolution.
 REDUCTION_FACTOR = 4
 # Depth is this multiple of the square root of the distance to the outline, both in reduced pixels.
-INFLATION_SCALE = 4.5
-NORMAL_SIGMA_PIXELS = 2.0
-LIGHT_WRAP_SIGMA_PIXELS = 2.0
-LIGHT_WRAP_STRENGTH = 0.12
+INFLATION_SCALE = 4.0
+NORMAL_SIGMA_PIXELS = 3.0
 
 
 def estimate_normals(alpha: Mask) -> FloatArray:
@@ -34,11 +31,9 @@ def compute_light_gain(alpha: Mask, rig: LightRig) -> FloatArray:
 
 def apply_light_gain(linear: FloatArray, gain: FloatArray) -> FloatArray:
     """Multiply by `gain`. A gain above 1 rolls off towards white, so that pale fabric keeps its folds."""
-    return linear * gain / (1 + linear * np.maximum(gain - 1, 0))
+    lit = linear * gain
+    return lit / np.maximum(lit - linear + 1, 1)
 
 
-def relight_figure(colour: RgbImage, alpha: Mask, backdrop: RgbImage, rig: LightRig) -> RgbImage:
-    """Light `colour` with `rig`, and let the light of `backdrop`, which has the same shape, wrap around its edges."""
-    lit = apply_light_gain(decode_srgb(colour), compute_light_gain(alpha, rig))
-    wrap = LIGHT_WRAP_STRENGTH * (1 - blur_image(alpha, LIGHT_WRAP_SIGMA_PIXELS))
-    return encode_srgb(np.asarray(cv2.blendLinear(decode_srgb(backdrop), lit, wrap, 1 - wrap), np.float32))
+def relight_figure(colour: RgbImage, alpha: Mask, rig: LightRig) -> RgbImage:
+    return encode_srgb(apply_light_gain(decode_srgb(colour), compute_light_gain(alpha, rig)))

@@ -42,7 +42,7 @@ LIGHT_RIGS = {
     Lighting.DAYLIGHT: LightRig(
         azimuth_degrees=48,
         elevation_degrees=46,
-        radius_degrees=1.0,
+        radius_degrees=0.7,
         ambient=(0.78, 0.81, 0.87),
         key=(0.68, 0.63, 0.53),
         shadow=(0.36, 0.4, 0.48),
@@ -50,9 +50,9 @@ LIGHT_RIGS = {
     Lighting.GOLDEN: LightRig(
         azimuth_degrees=56,
         elevation_degrees=19,
-        radius_degrees=1.2,
-        ambient=(0.68, 0.65, 0.65),
-        key=(0.95, 0.62, 0.24),
+        radius_degrees=0.8,
+        ambient=(0.74, 0.65, 0.57),
+        key=(0.95, 0.54, 0.18),
         shadow=(0.42, 0.48, 0.62),
     ),
     Lighting.DRAMATIC: LightRig(

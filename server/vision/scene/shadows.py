@@ -3,10 +3,11 @@
 import cv2
 import numpy as np
 
-from vision.arrays import FloatArray, Mask, Points
+from vision.arrays import FloatArray, Mask, Points, RgbImage
 from vision.raster import blur_image, resize_image, smoothstep
 from vision.scene.camera import project_points
 from vision.scene.rigs import LightRig
+from vision.scene.srgb import encode_srgb
 
 # No shadow is visible above this row.
 FLOOR_TOP_Y = 680
@@ -18,9 +19,9 @@ KNEE_HEIGHT_PIXELS = 260
 # The cast shadow fades out between these heights of the figure, before it would reach a wall.
 SHADOW_FADE_HEIGHTS_PIXELS = (250, 1300)
 # A shoe seen from the front touches the floor over this many rows above its lowest point.
-SOLE_DEPTH_PIXELS = 42
+SOLE_DEPTH_PIXELS = 56
 # Each is (sigma in pixels, downward offset in pixels, opacity), from the contact line to the ambient occlusion.
-SOLE_SHADOWS = ((2.0, 2, 0.75), (7.0, 4, 0.55), (26.0, 0, 0.55))
+SOLE_SHADOWS = ((2.0, 2, 0.9), (7.0, 4, 0.75), (24.0, 0, 0.75))
 
 
 def assign_columns_to_soles(sole_points: Points, column_count: int) -> np.ndarray:
@@ -64,20 +65,25 @@ def compute_cast_shadow(alpha: Mask, sole_points: Points, rig: LightRig) -> Mask
 
 
 def compute_sole_transmission(alpha: Mask, sole_points: Points) -> Mask:
-    """Return the share of light that reaches the floor around the soles, for the rows from FLOOR_TOP_Y."""
-    sole_rows = sole_points[assign_columns_to_soles(sole_points, alpha.shape[1]), 1]
-    heights = sole_rows - np.arange(FLOOR_TOP_Y, alpha.shape[0], dtype=np.float32)[:, None]
-    soles = alpha[FLOOR_TOP_Y:] * smoothstep(SOLE_DEPTH_PIXELS, SOLE_DEPTH_PIXELS / 3, heights)
+    """Return the share of light that reaches the floor around the soles, at half resolution."""
+    reduced_alpha = resize_image(alpha, tuple(size // 2 for size in alpha.shape))
+    sole_rows = sole_points[assign_columns_to_soles(sole_points / 2, reduced_alpha.shape[1]), 1]
+    heights = sole_rows.astype(np.float32) - np.arange(0, len(alpha), 2, dtype=np.float32)[:, None]
+    soles = reduced_alpha * smoothstep(SOLE_DEPTH_PIXELS, SOLE_DEPTH_PIXELS / 3, heights)
     transmission = np.ones_like(soles)
     for sigma, offset, opacity in SOLE_SHADOWS:
-        shifted = np.pad(soles, ((offset, 0), (0, 0)))[: len(soles)]
-        transmission *= 1 - opacity * blur_image(shifted, sigma)
+        shifted = np.pad(soles, ((offset // 2, 0), (0, 0)))[: len(soles)]
+        transmission *= 1 - opacity * blur_image(shifted, sigma / 2)
     return transmission
 
 
-def compute_floor_transmission(alpha: Mask, sole_points: Points, rig: LightRig) -> FloatArray:
-    """Return the share of linear RGB light that the figure leaves on the floor, for the rows from FLOOR_TOP_Y."""
-    sole_transmission = compute_sole_transmission(alpha, sole_points)
-    cast_shadow = compute_cast_shadow(alpha, sole_points, rig)[FLOOR_TOP_Y // REDUCTION_FACTOR :]
-    cast_transmission = 1 - cast_shadow[..., None] * (1 - np.array(rig.shadow, np.float32))
-    return resize_image(cast_transmission, sole_transmission.shape) * sole_transmission[..., None]
+def draw_floor_shadows(scene: RgbImage, alpha: Mask, sole_points: Points, rig: LightRig) -> None:
+    """Darken the floor of `scene` in place."""
+    floor = scene[FLOOR_TOP_Y:]
+    sole_transmission = compute_sole_transmission(alpha[FLOOR_TOP_Y:], sole_points - (0, FLOOR_TOP_Y))
+    footprint_centres = sole_points - (0, SOLE_DEPTH_PIXELS / 5)
+    cast_shadow = compute_cast_shadow(alpha, footprint_centres, rig)[FLOOR_TOP_Y // REDUCTION_FACTOR :]
+    cast_shadow = resize_image(cast_shadow, sole_transmission.shape)
+    transmission = cv2.merge([sole_transmission * (1 - cast_shadow * (1 - share)) for share in rig.shadow])
+    # Scaling linear light by a factor scales its sRGB value by that factor's own sRGB value.
+    cv2.multiply(floor, resize_image(encode_srgb(transmission), floor.shape), floor, scale=1 / 255)

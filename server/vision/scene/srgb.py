@@ -18,6 +18,6 @@ def decode_srgb(image: RgbImage) -> FloatArray:
     return np.asarray(cv2.LUT(image, LINEAR_BY_SRGB), np.float32)
 
 
-def encode_srgb(linear: FloatArray) -> RgbImage:
+def encode_srgb(linear: np.ndarray) -> RgbImage:
     """Values outside 0..1 are clipped."""
     return SRGB_BY_LINEAR.take((linear * (LINEAR_LEVEL_COUNT - 1)).astype(np.intp), mode="clip")
