@@ -5,7 +5,7 @@ import { expect, type Page } from '@playwright/test';
 import type { Outfit } from '@/api/generated/api.schemas';
 
 import type { Account } from './accounts';
-import { chooseFiles, getButton } from './app';
+import { chooseFiles, getButton, openTab } from './app';
 import { loadSampleImage } from './server';
 
 export async function createScannedGarment({ api }: Account, name: string) {
