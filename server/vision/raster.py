@@ -69,7 +69,7 @@ def fill_polygon(points: Points, shape: tuple[int, ...]) -> Mask:
     mask = np.zeros(shape[:2], np.uint8)
     vertices = np.round(points * 2**SUBPIXEL_BITS).astype(np.int32)
     cv2.fillPoly(mask, [vertices], (255,), cv2.LINE_AA, SUBPIXEL_BITS)
-    return mask.astype(np.float32) / 255
+    return np.divide(mask, 255, dtype=np.float32)
 
 
 def keep_largest_component(mask: np.ndarray) -> np.ndarray:
@@ -84,7 +84,7 @@ def keep_seeded_components(mask: np.ndarray, seeds: np.ndarray) -> np.ndarray:
     component_count, components = cv2.connectedComponents(mask.astype(np.uint8), connectivity=4)
     is_seeded = np.zeros(component_count, bool)
     is_seeded[components[seeds & mask]] = True
-    return is_seeded[components]
+    return is_seeded[np.asarray(components, np.int32)]
 
 
 def fill_unknown(values: FloatArray, weights: np.ndarray) -> FloatArray:

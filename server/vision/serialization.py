@@ -1,6 +1,7 @@
 """Storage of nested dataclasses as NumPy archives, without pickle."""
 
 import io
+from collections.abc import Callable
 from dataclasses import fields, is_dataclass
 from types import NoneType, UnionType
 from typing import Any, TypeVar, get_args, get_origin, get_type_hints
@@ -59,4 +60,5 @@ def _restore_value(value_type: Any, archive: Any, key: str) -> Any:
     if is_dataclass(value_type):
         hints = get_type_hints(value_type)
         return value_type(**{name: _restore_value(hint, archive, f"{key}.{name}") for name, hint in hints.items()})
-    return value_type(archive[key].item())
+    convert_scalar: Callable[[Any], Any] = value_type
+    return convert_scalar(archive[key].item())

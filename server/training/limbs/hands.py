@@ -37,8 +37,8 @@ def collect_hands(subject: Subject) -> list[FloatArray]:
         alpha = sample_image(blur_image(skin, 0.7), points)
         is_in_view = alpha.mean() > MIN_HAND_COVERAGE and alpha[0].mean() > MIN_WRIST_COVERAGE
         if is_in_view and abs(compute_angle(direction)) < MAX_FOREARM_ANGLE_RADIANS:
-            luminance = convert_to_log(sample_image(subject.person.colour, points)) @ LUMINANCE_WEIGHTS
-            luminance = fill_unknown(luminance[..., None], erode_mask(alpha, 2))[..., 0]
+            measured = convert_to_log(sample_image(subject.person.colour, points)) @ LUMINANCE_WEIGHTS
+            luminance = fill_unknown(measured[..., None], erode_mask(alpha, 2))[..., 0]
             hands.append(np.dstack([luminance - np.median(luminance[alpha > 0.5]), alpha]).astype(np.float32))
     return hands
 

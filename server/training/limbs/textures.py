@@ -17,6 +17,7 @@ TEXTURE_SHAPES = {Surface.TORSO: (128, 128), Surface.ARM: (128, 32), Surface.LEG
 SPLAT_SIGMA_TEXELS = 0.6
 # Skin within this distance of clothes is in their shadow and counts less.
 FEATHER_TEXELS = 7.0
+MIN_PIXEL_COUNT = 0.02
 MIN_COVERAGE = 0.025
 
 
@@ -47,10 +48,10 @@ def _unwrap_skin(subject: Subject, surface: SkinSurface, skin: np.ndarray) -> Te
     is_sample = erode_mask(skin[crop], 1.5) & (surface.alpha > 0.5) & is_in_texture
     texture_shape = TEXTURE_SHAPES[surface.surface]
     texels = tuple((surface.texture_points[is_sample][:, ::-1] * texture_shape).astype(int).T)
-    totals, counts = np.zeros((2, *texture_shape))
+    totals, counts = np.zeros((2, *texture_shape), np.float32)
     np.add.at(totals, texels, convert_to_log(subject.person.colour[crop][is_sample]) @ LUMINANCE_WEIGHTS)
     np.add.at(counts, texels, 1)
     totals, counts = blur_image(totals, SPLAT_SIGMA_TEXELS), blur_image(counts, SPLAT_SIGMA_TEXELS)
-    is_seen = counts > 0.02
+    is_seen = counts > MIN_PIXEL_COUNT
     weights = is_seen * smoothstep(2, 2 + FEATHER_TEXELS, compute_inner_distance(compute_inner_distance(~is_seen) <= 2))
-    return TextureSample(totals / np.maximum(counts, 0.02), weights)
+    return TextureSample(totals / np.maximum(counts, MIN_PIXEL_COUNT), weights)

@@ -4,6 +4,7 @@ from dataclasses import replace
 
 import numpy as np
 
+from vision.arrays import FloatArray
 from vision.avatar.extraction import extract_part
 from vision.avatar.hands import attach_hand
 from vision.avatar.skin_surfaces import SkinSurface
@@ -14,15 +15,17 @@ from vision.avatar.subject import Subject
 from vision.body.parts import ArmParts
 from vision.body.shape import OUTWARD_SIGNS, Limb
 from vision.layer import CANVAS, Layer, composite_layers
-from vision.raster import compute_inner_distance, dilate_mask, smoothstep
+from vision.raster import compute_inner_distance, dilate_mask, erode_mask, smoothstep
 
 # Positions along the arm.
 HAND_LAYER_FADE = (0.78, 0.84)
 SHOULDER_FADE = (SLEEVE_START, 0.05)
-ARMPIT_FADE = (0.1, 0.22)
+HEM_CLEARANCE = 0.025
+ARMPIT_FADE = (0.07, 0.16)
 # Offsets from the arm's centre, in radii, over which its inner edge fades in above the armpit.
 INNER_EDGE_FADE = (-1.0, 0.0)
 TORSO_EDGE_FADE_PIXELS = 7.0
+SLEEVE_OVERLAP_PIXELS = 12.0
 
 
 def build_arm_parts(
@@ -33,13 +36,8 @@ def build_arm_parts(
     cap_distance = np.linalg.norm(surface.box.create_grid() - arm.compute_centres(0), axis=2) * (surface.positions < 0)
     alpha = joined.alpha * smoothstep(arm.radii[0], arm.radii[0] - 2, cap_distance)
     bare = paint_skin(subject, joined.skin, replace(surface, alpha=alpha), joined.shading, tone)
-    box = bare.layer.box
-    positions = surface.positions[box.get_slices(surface.box)]
-
-    # The photographed skin keeps the sleeve's shadow; the bare arm under it gives the outline and fills any gaps.
-    below_sleeve = bare.layer.apply_mask(dilate_mask(~sleeve[box.get_slices(CANVAS)] & (bare.layer.alpha > 0.9), 8))
-    photographed_skin = extract_part(subject.person, joined.skin).crop_to(box).apply_mask(bare.layer.alpha**4)
-    original = composite_layers([below_sleeve, photographed_skin, extract_part(subject.person, sleeve)])
+    positions = surface.positions[bare.layer.box.get_slices(surface.box)]
+    original = _build_original_arm(subject.person, sleeve, joined.skin, bare.layer, positions)
     return ArmParts(
         bare=replace(bare, layer=_blend_into_torso(bare.layer, bare_torso, arm, side)),
         hand=bare.layer.apply_mask(smoothstep(*HAND_LAYER_FADE, positions)).trim_margins(),
@@ -47,6 +45,18 @@ def build_arm_parts(
         hand_direction=joined.direction,
         is_hand_visible=joined.is_photographed,
     )
+
+
+def _build_original_arm(
+    person: Layer, sleeve: np.ndarray, skin: np.ndarray, bare: Layer, positions: FloatArray
+) -> Layer:
+    """The photographed skin keeps the sleeve's shadow; the bare arm under it gives the outline and fills any gaps."""
+    crop = bare.box.get_slices(CANVAS)
+    sleeve_end = np.percentile(np.append(positions[sleeve[crop] & (bare.alpha > 0.5)], SLEEVE_START), 98)
+    is_bare = dilate_mask(skin[crop], 2) | (positions > sleeve_end + HEM_CLEARANCE)
+    below_sleeve = bare.apply_mask(is_bare | dilate_mask(is_bare, SLEEVE_OVERLAP_PIXELS) & (person.alpha[crop] == 1))
+    photographed_skin = extract_part(person, skin).crop_to(bare.box).apply_mask(erode_mask(bare.alpha, 1))
+    return composite_layers([below_sleeve, photographed_skin, extract_part(person, sleeve)])
 
 
 def _blend_into_torso(layer: Layer, torso: Layer, arm: Limb, side: int) -> Layer:

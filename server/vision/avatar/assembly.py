@@ -1,7 +1,8 @@
 """Builds every layer of the body from the parsed and measured photo."""
 
 from vision.avatar.arms import build_arm_parts
-from vision.avatar.clothes import build_original_clothes, find_hem_y
+from vision.avatar.cloth_outline import find_row_range
+from vision.avatar.clothes import build_original_clothes
 from vision.avatar.head import build_head, detect_headscarf
 from vision.avatar.legs import build_foot, build_leg
 from vision.avatar.regions import Region
@@ -13,6 +14,7 @@ from vision.avatar.torso import build_torso
 from vision.body.limb_model import Surface
 from vision.body.parts import Body, OriginalOutfit
 from vision.body.shape import SIDES
+from vision.layer import CANVAS
 
 
 def assemble_body(subject: Subject) -> Body:
@@ -22,15 +24,15 @@ def assemble_body(subject: Subject) -> Body:
     arms = [build_limb_surface(Surface.ARM, shape.arms[side], side, shape.torso_length) for side in SIDES]
     legs = [build_limb_surface(Surface.LEG, shape.legs[side], side, shape.torso_length) for side in SIDES]
     tone = measure_skin_tone(person, select_face_skin(subject.figure), [torso, *arms], [skin.torso, *skin.arms])
-    outfit = OriginalOutfit(
-        is_one_piece=subject.is_one_piece,
-        upper_hem_y=find_hem_y(label_map == Region.UPPER, shape.waist_y),
-        lower_hem_y=find_hem_y(label_map == Region.LOWER, shape.crotch[1]),
-        has_headscarf=detect_headscarf(label_map, shape),
-    )
     head = build_head(subject)
     bare_torso = build_torso(subject, torso, tone)
     clothes = build_original_clothes(subject, bare_torso.layer)
+    outfit = OriginalOutfit(
+        is_one_piece=subject.is_one_piece,
+        upper_hem_y=find_row_range(clothes.upper.crop_to(CANVAS).alpha > 0.5, shape.waist_y)[1],
+        lower_hem_y=find_row_range(label_map == Region.LOWER, shape.crotch[1])[1],
+        has_headscarf=detect_headscarf(label_map, shape),
+    )
     return Body(
         shape=shape,
         outfit=outfit,

@@ -1,105 +1,97 @@
-"""Builds the layers of the photographed clothes, for outfits that keep some of them."""
+"""Builds the layers of the photographed clothes, for outfits that keep some of them. Distances are in pixels."""
 
 import numpy as np
-from scipy.ndimage import gaussian_filter1d, median_filter
 
 from vision.arrays import FloatArray
+from vision.avatar.cloth_outline import (
+    EASE_WINDOW,
+    estimate_ease,
+    find_row_range,
+    remove_slivers,
+    select_body_width,
+    select_rows,
+)
 from vision.avatar.extraction import extract_part
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
 from vision.body.parts import OriginalClothes
-from vision.body.shape import OUTWARD_SIGNS, BodyShape
-from vision.layer import CANVAS, Layer, composite_layers
-from vision.raster import dilate_mask, erode_mask, keep_seeded_components
+from vision.body.shape import BodyShape
+from vision.layer import CANVAS, CANVAS_WIDTH, Layer, composite_layers
+from vision.raster import dilate_mask
 
-# Distances are in pixels.
 # Each layer continues this far under its neighbours, so that no seam opens between them.
 OVERLAP = 3.0
 # An arm's shadow on the clothes has to go when the arm moves.
 ARM_SHADOW_REACH = 6.0
-EASE_WINDOW = 21
 # Trousers and skirts do not narrow suddenly: what is wider than this above the thighs is a jacket or a bag.
 MAX_OVERHANG = 8.0
-ROWS = np.arange(CANVAS.bottom)[:, None]
-COLUMNS = np.arange(CANVAS.right)
 
 
 def build_original_clothes(subject: Subject, bare_torso: Layer) -> OriginalClothes:
-    label_map, measurement = subject.label_map, subject.measurement
-    shape, skin = measurement.shape, measurement.skin
-    sleeves = measurement.sleeves[0] | measurement.sleeves[1]
-    near_arms = dilate_mask(skin.arms[0] | skin.arms[1], ARM_SHADOW_REACH) | dilate_mask(sleeves, 1.5)
-    is_skirt = subject.is_one_piece & (shape.waist_y + OVERLAP < ROWS)
-    upper = (label_map == Region.UPPER) & ~is_skirt
-    lower = (label_map == Region.LOWER) | (label_map == Region.UPPER) & is_skirt
-    tail = _select_between(shape.row_edges) & (shape.armpits[0, 1] < ROWS) & (shape.hip_centre[1] > ROWS)
+    shape, skin, sleeves = subject.measurement.shape, subject.measurement.skin, subject.measurement.sleeves
+    behind_arms = dilate_mask(skin.arms[0] | skin.arms[1], ARM_SHADOW_REACH) | sleeves[0] | sleeves[1]
+    upper, lower = subject.label_map == Region.UPPER, subject.label_map == Region.LOWER
+    if subject.is_one_piece:
+        dress = upper | lower
+        upper, lower = dress & select_rows(bottom=shape.waist_y + 2 * OVERLAP), dress & select_rows(shape.waist_y)
+    tail = select_body_width(shape) & select_rows(shape.armpits[0, 1], shape.hip_centre[1])
     return OriginalClothes(
-        neck=extract_part(subject.person, skin.torso, dilate_mask(skin.torso, 2 * OVERLAP) & subject.figure.silhouette),
-        upper=_build_upper(subject, upper, near_arms, bare_torso.crop_to(CANVAS).alpha > 0.5),
-        upper_tail=extract_part(subject.person, upper & tail & ~near_arms, tail),
-        lower=_build_lower(subject, lower, near_arms),
+        neck=_build_neck(subject, bare_torso),
+        upper=_build_upper(subject, upper, behind_arms, bare_torso.crop_to(CANVAS).alpha > 0.5),
+        upper_tail=extract_part(subject.person, upper & tail & ~behind_arms, tail),
+        lower=_build_lower(subject, lower, behind_arms),
     )
 
 
-def find_hem_y(garment: np.ndarray, default: float) -> float:
-    """Return the last row at which `garment` has a third of its usual width."""
-    widths = garment.sum(axis=1)
-    return float(np.flatnonzero(widths > np.median(widths[widths > 0]) / 3)[-1]) if widths.any() else default
+def _build_neck(subject: Subject, bare_torso: Layer) -> Layer:
+    """The bare torso backs the photographed skin, where a moved arm uncovers a bare shoulder or midriff."""
+    shape, skin = subject.measurement.shape, subject.measurement.skin
+    is_bare_row = select_rows(bottom=shape.armpits[0, 1]) | (
+        skin.torso.sum(axis=1, keepdims=True) > np.diff(shape.row_edges) / 3
+    )
+    beside_arms = (skin.arms[0] | skin.arms[1]) & is_bare_row
+    extent = dilate_mask(skin.torso, 2 * OVERLAP) & subject.figure.silhouette
+    backing = bare_torso.apply_mask(dilate_mask(beside_arms[bare_torso.box.get_slices(CANVAS)], OVERLAP))
+    return composite_layers([backing, extract_part(subject.person, skin.torso, extent)]).trim_margins()
 
 
-def _build_upper(subject: Subject, upper: np.ndarray, near_arms: np.ndarray, torso: np.ndarray) -> Layer:
+def _build_upper(subject: Subject, upper: np.ndarray, behind_arms: np.ndarray, torso: np.ndarray) -> Layer:
     """The tops of the sleeves stay in this layer too, so that a moved sleeve leaves no hole at the shoulder."""
     shape = subject.measurement.shape
-    above_armpits = shape.armpits[0, 1] > ROWS
-    cloth = _drop_slivers(upper & (~near_arms | torso & above_armpits), torso)
-    outline = _select_between(
-        shape.row_edges + _estimate_ease(cloth & ~above_armpits, near_arms, shape) * OUTWARD_SIGNS
+    below_armpits = select_rows(shape.armpits[0, 1])
+    cloth = remove_slivers(upper & (~behind_arms | torso & ~below_armpits), torso)
+    _, hem_y = find_row_range(cloth, shape.waist_y)
+    outline = select_body_width(shape, estimate_ease(cloth & below_armpits, behind_arms, shape))
+    flanks = dilate_mask(behind_arms, OVERLAP) & outline & select_rows(shape.armpits[0, 1], hem_y)
+    behind_hair = (subject.label_map == Region.HAIR) & torso & select_rows(shape.neck_points[:, 1].max())
+    return extract_part(subject.person, cloth, flanks | behind_hair)
+
+
+def _build_lower(subject: Subject, lower: np.ndarray, behind_arms: np.ndarray) -> Layer:
+    shape, label_map, silhouette = subject.measurement.shape, subject.label_map, subject.figure.silhouette
+    left_foot, right_foot = subject.measurement.feet
+    hems = (label_map == Region.SHOES) & ~left_foot.mask & ~right_foot.mask
+    cloth = remove_slivers((lower | hems) & ~behind_arms, select_body_width(shape))
+    top_y, hem_y = find_row_range(cloth, shape.crotch[1])
+    ease = estimate_ease(cloth, behind_arms, shape)
+    max_ease = _limit_overhang(ease, shape, hem_y)
+    cloth &= select_body_width(shape, max_ease)
+
+    outline = select_body_width(shape, np.minimum(ease, max_ease))
+    is_covered = (behind_arms | (label_map == Region.UPPER)) & outline
+    pelvis = select_body_width(shape, -1) & select_rows(shape.waist_y, shape.crotch[1])
+    hidden_cloth = is_covered & select_rows(top_y, hem_y) | (pelvis | dilate_mask(cloth, 1)) & silhouette
+    legs = remove_slivers((label_map == Region.SKIN) & select_rows(shape.hip_centre[1]) & ~behind_arms, outline)
+    hidden_legs = is_covered & select_rows(hem_y) | dilate_mask(legs, OVERLAP) & silhouette
+    return composite_layers(
+        [extract_part(subject.person, legs, hidden_legs), extract_part(subject.person, cloth, hidden_cloth)]
     )
-    behind_arms = near_arms & outline & ~above_armpits & (find_hem_y(cloth, shape.waist_y) > ROWS)
-    return extract_part(
-        subject.person,
-        cloth,
-        behind_arms | (subject.label_map == Region.HAIR) & torso & (shape.neck_points[:, 1].max() < ROWS),
-    )
 
 
-def _build_lower(subject: Subject, lower: np.ndarray, near_arms: np.ndarray) -> Layer:
-    shape, skin = subject.measurement.shape, subject.measurement.skin
-    cloth = _drop_slivers(lower & ~near_arms, _select_between(shape.row_edges))
-    knee_y = int(min(leg.joints[1, 1] for leg in shape.legs))
-    hem_y = int(np.clip(find_hem_y(lower, knee_y) - EASE_WINDOW, shape.hip_centre[1], knee_y))
-    ease = _estimate_ease(cloth, near_arms, shape)
-    limits = np.full_like(ease, CANVAS.right)
-    limits[:hem_y] = np.minimum.accumulate(np.maximum(ease[:hem_y], 0)[::-1])[::-1] + MAX_OVERHANG
-    cloth &= _select_between(shape.row_edges + limits * OUTWARD_SIGNS)
-
-    outline = _select_between(shape.row_edges + np.minimum(ease, limits) * OUTWARD_SIGNS)
-    first_row = cloth.any(axis=1).argmax()
-    is_covered = (near_arms | (subject.label_map == Region.UPPER)) & outline & (first_row < ROWS)
-    pelvis = _select_between(shape.row_edges) & (shape.waist_y < ROWS) & (shape.crotch[1] > ROWS)
-    legs = _drop_slivers(skin.legs[0] | skin.legs[1], outline)
-    over_legs = dilate_mask(cloth, 1) & subject.figure.silhouette & (shape.crotch[1] < ROWS)
-    bare_legs = extract_part(subject.person, legs, dilate_mask(legs, OVERLAP) & subject.figure.silhouette)
-    garment = extract_part(subject.person, cloth, is_covered | pelvis & subject.figure.silhouette | over_legs)
-    return composite_layers([bare_legs, garment])
-
-
-def _estimate_ease(garment: np.ndarray, occluder: np.ndarray, shape: BodyShape) -> FloatArray:
-    """Return how far `garment` extends beyond each side of the body per row, interpolated behind `occluder`."""
-    edges = np.column_stack([garment.argmax(axis=1), CANVAS.right - 1 - garment[:, ::-1].argmax(axis=1)])
-    is_seen = garment.any(axis=1)[:, None] & ~dilate_mask(occluder, 2)[ROWS, edges]
-    measured = (edges - shape.row_edges) * OUTWARD_SIGNS
-    is_seen &= measured > -MAX_OVERHANG
-    ease = np.zeros_like(measured)
-    for side, rows in enumerate(map(np.flatnonzero, is_seen.T)):
-        if len(rows):
-            ease[:, side] = np.interp(ROWS[:, 0], rows, median_filter(measured[rows, side], EASE_WINDOW))
-    return gaussian_filter1d(ease, 3, axis=0)
-
-
-def _select_between(row_edges: FloatArray) -> np.ndarray:
-    return (row_edges[:, :1] <= COLUMNS) & (row_edges[:, 1:] >= COLUMNS)
-
-
-def _drop_slivers(mask: np.ndarray, body: np.ndarray) -> np.ndarray:
-    return mask & dilate_mask(keep_seeded_components(erode_mask(mask, 2.5), body), 3.5)
+def _limit_overhang(ease: FloatArray, shape: BodyShape, hem_y: int) -> FloatArray:
+    """Return the most ease that each row may have: little more than any row between it and the knees."""
+    knee_y = min(leg.joints[1, 1] for leg in shape.legs)
+    last_row = int(np.clip(hem_y - EASE_WINDOW, shape.hip_centre[1], knee_y))
+    max_ease = np.full_like(ease, CANVAS_WIDTH)
+    max_ease[:last_row] = np.minimum.accumulate(ease[:last_row][::-1])[::-1] + MAX_OVERHANG
+    return max_ease

@@ -53,7 +53,7 @@ class ColourIndex:
 
 def _count_bins(bins: np.ndarray) -> Mask:
     counts = np.bincount(bins, minlength=math.prod(BIN_COUNTS)).reshape(BIN_COUNTS)
-    return counts.astype(np.float32) / max(len(bins), 1)
+    return np.divide(counts, max(len(bins), 1), dtype=np.float32)
 
 
 def _find_bins(lab_colours: FloatArray) -> np.ndarray:

@@ -5,7 +5,7 @@ import numpy as np
 from scipy.ndimage import distance_transform_edt
 
 from vision.arrays import FloatArray, Mask
-from vision.avatar.matte import MIXED_EDGE_RANGE, soften_outline
+from vision.avatar.matte import MIXED_EDGE_RANGE, smooth_outline
 from vision.layer import CANVAS, Box, Layer
 from vision.raster import blur_image, compute_inner_distance, fill_unknown, sample_image, smoothstep
 
@@ -13,6 +13,8 @@ from vision.raster import blur_image, compute_inner_distance, fill_unknown, samp
 CROP_MARGIN = 12
 OUTLINE_SIGMA = 1.1
 DETAIL_SIGMA = 5.0
+# Stronger detail than this is a button or a crease, and is not repeated.
+WEAVE_PERCENTILE = 75
 
 
 def find_crop(mask: np.ndarray) -> Box:
@@ -35,7 +37,7 @@ def extract_part(person: Layer, mask: np.ndarray, hidden: np.ndarray | None = No
     if hidden is None:
         alpha = source.alpha * soften_boundary(mask[crop], is_person)
     else:
-        colour, alpha = _mirror_detail(colour, purity), soften_outline(extent[crop])
+        colour, alpha = _mirror_detail(colour, purity), smooth_outline(extent[crop])
     return Layer.from_colour(np.clip(colour, 0, 1), alpha, box).trim_margins()
 
 
@@ -47,7 +49,7 @@ def compute_purity(mask: np.ndarray, is_person: np.ndarray) -> Mask:
 def soften_boundary(mask: np.ndarray, is_person: np.ndarray) -> Mask:
     """Antialias the boundary between `mask` and the rest of the person; the outline is left to the matte."""
     is_nearer = compute_inner_distance(~(mask & is_person)) < compute_inner_distance(mask | ~is_person)
-    return smoothstep(0.15, 0.85, blur_image(is_nearer, OUTLINE_SIGMA))
+    return smooth_outline(is_nearer, OUTLINE_SIGMA)
 
 
 def _mirror_detail(colour: FloatArray, purity: Mask) -> FloatArray:
@@ -56,6 +58,5 @@ def _mirror_detail(colour: FloatArray, purity: Mask) -> FloatArray:
     nearest = distance_transform_edt(~is_known, return_distances=False, return_indices=True)
     mirrored = np.dstack((2 * nearest - np.indices(purity.shape))[::-1])
     detail = (colour - blur_image(colour, DETAIL_SIGMA)) * is_known[..., None]
-    # Buttons and creases stand out from the weave and are not repeated.
-    limit = np.percentile(np.abs(detail[is_known]), 75)
+    limit = np.percentile(np.abs(detail[is_known]), WEAVE_PERCENTILE)
     return colour + sample_image(np.clip(detail, -limit, limit), mirrored, cv2.BORDER_REFLECT) * (1 - purity[..., None])

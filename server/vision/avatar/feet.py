@@ -10,7 +10,7 @@ from vision.avatar.figure import Figure
 from vision.avatar.landmarks import FOOT_JOINTS, Joint
 from vision.avatar.regions import Region
 from vision.body.shape import OUTWARD_SIGNS, Foot
-from vision.raster import keep_largest_component, open_mask
+from vision.raster import dilate_mask, keep_largest_component, open_mask
 
 # Lengths are in torso lengths.
 FOOT_REACH = 0.2
@@ -39,6 +39,9 @@ class FootRegion:
     foot: Foot
     # If false, any skin colour in `mask` is leather.
     has_bare_ankle: bool
+
+    def exclude_leather(self, skin: np.ndarray) -> np.ndarray:
+        return skin if self.has_bare_ankle else skin & ~dilate_mask(self.mask, SLIVER_RADIUS_PIXELS)
 
 
 def find_foot(figure: Figure, label_map: np.ndarray, side: int) -> FootRegion:

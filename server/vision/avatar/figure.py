@@ -60,5 +60,5 @@ class Figure:
         shoulders, hips = self.landmarks.get_centre(Joint.SHOULDER), self.landmarks.get_centre(Joint.HIP)
         return self.select_stroke(np.array([shoulders, hips, self.landmarks.get_centre(Joint.KNEE)]), radius)
 
-    def compute_distance_to(self, mask: np.ndarray) -> Mask:
+    def compute_distance_to(self, mask: np.ndarray) -> FloatArray:
         return np.minimum(compute_inner_distance(~mask), len(mask)) / np.float32(self.landmarks.torso_length)

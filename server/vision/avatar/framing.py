@@ -14,6 +14,8 @@ from vision.raster import dilate_mask, fill_unknown, keep_largest_component
 HEAD_TOP_Y = 50
 SOLE_Y = 975
 MAX_FIGURE_WIDTH = 730
+# Stronger shrinking averages pixels, to avoid aliasing.
+MIN_INTERPOLATED_SCALE = 0.7
 # Lengths are in torso lengths.
 PORTRAIT_CROP_MARGIN = 0.25
 MAX_PORTRAIT_OVERHANG = 0.12
@@ -30,22 +32,31 @@ class FramedPerson:
 
 def frame_person(image: RgbImage, subject: PersonEstimate) -> FramedPerson:
     scale, offset = _compute_placement(subject)
-    is_photographed = _place_on_canvas(np.ones(image.shape[:2], np.float32), scale, offset) > 0.5
+    image_box = Box.from_points(offset + scale * np.array([(0, 0), image.shape[1::-1]])).intersect(CANVAS)
+    is_photographed = np.zeros(CANVAS.shape, bool)
+    is_photographed[image_box.get_slices(CANVAS)] = True
     placed = _place_on_canvas(image, scale, offset).astype(np.float32)
     photo = np.round(fill_unknown(placed, is_photographed)).astype(np.uint8)
 
-    estimates = [
-        PersonEstimate(subject.landmarks.transform(scale, offset), _place_on_canvas(subject.mask, scale, offset))
-    ]
+    placed_subject = PersonEstimate(
+        subject.landmarks.transform(scale, offset), _place_on_canvas(subject.mask, scale, offset)
+    )
+    refined = _refine_estimate(photo, placed_subject)
+    return FramedPerson(
+        photo, refined.landmarks, _add_portrait_masks(photo, refined.mask, refined.landmarks) * is_photographed
+    )
+
+
+def _refine_estimate(photo: RgbImage, subject: PersonEstimate) -> PersonEstimate:
+    """Average `subject` with estimates from the framed photo and its mirror image."""
+    estimates = [subject]
     if direct := estimate_person(photo):
         estimates.append(direct)
     if mirrored := estimate_person(photo[:, ::-1]):
         estimates.append(PersonEstimate(mirrored.landmarks.mirror(CANVAS_WIDTH), mirrored.mask[:, ::-1]))
-    estimates = [estimate for estimate in estimates if _is_same_person(estimate.landmarks, estimates[0].landmarks)]
-
-    landmarks = average_landmarks([estimate.landmarks for estimate in estimates])
-    pose_mask = np.clip(np.mean([estimate.mask for estimate in estimates], axis=0), 0, 1)
-    return FramedPerson(photo, landmarks, _add_portrait_masks(photo, pose_mask, landmarks) * is_photographed)
+    estimates = [estimate for estimate in estimates if _is_same_person(estimate.landmarks, subject.landmarks)]
+    mask = np.clip(np.mean([estimate.mask for estimate in estimates], axis=0), 0, 1)
+    return PersonEstimate(average_landmarks([estimate.landmarks for estimate in estimates]), mask)
 
 
 def _compute_placement(subject: PersonEstimate) -> tuple[float, Points]:
@@ -60,9 +71,11 @@ def _compute_placement(subject: PersonEstimate) -> tuple[float, Points]:
 
 
 def _place_on_canvas(image: np.ndarray, scale: float, offset: Points) -> np.ndarray:
-    interpolation = cv2.INTER_AREA if scale < 0.7 else cv2.INTER_CUBIC
-    scaled = cv2.resize(image, None, fx=scale, fy=scale, interpolation=interpolation)
-    return cv2.warpAffine(scaled, np.column_stack([np.eye(2), offset]), (CANVAS_WIDTH, CANVAS_HEIGHT))
+    if scale < MIN_INTERPOLATED_SCALE:
+        image, scale = cv2.resize(image, None, fx=scale, fy=scale, interpolation=cv2.INTER_AREA), 1
+    transform = np.column_stack([scale * np.eye(2), offset])
+    size = (CANVAS_WIDTH, CANVAS_HEIGHT)
+    return cv2.warpAffine(image, transform, size, flags=cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE)
 
 
 def _is_same_person(landmarks: Landmarks, reference: Landmarks) -> bool:
@@ -71,9 +84,8 @@ def _is_same_person(landmarks: Landmarks, reference: Landmarks) -> bool:
 
 def _add_portrait_masks(photo: RgbImage, pose_mask: Mask, landmarks: Landmarks) -> Mask:
     """Average `pose_mask` with the portrait model's masks of several crops, each also mirrored."""
-    figure = (
-        Box.from_mask(pose_mask > 0.5).expand(round(PORTRAIT_CROP_MARGIN * landmarks.torso_length)).intersect(CANVAS)
-    )
+    margin = round(PORTRAIT_CROP_MARGIN * landmarks.torso_length)
+    figure = Box.from_mask(pose_mask > 0.5).expand(margin).intersect(CANVAS)
     total, weight = pose_mask.copy(), np.ones_like(pose_mask)
     for crop_range in PORTRAIT_CROP_RANGES:
         top, bottom = (figure.top + round(share * figure.shape[0]) for share in crop_range)

@@ -6,13 +6,14 @@ import numpy as np
 
 from vision.arrays import FloatArray, Mask, Points
 from vision.avatar.extraction import soften_boundary
+from vision.avatar.matte import smooth_outline
 from vision.avatar.skin_surfaces import SkinSurface, compute_hand_texture_points
 from vision.avatar.skin_tone import compute_mean_shading
 from vision.avatar.subject import Subject
 from vision.body.limb_model import load_limb_model, sample_texture
 from vision.geometry import normalize_vectors
 from vision.layer import CANVAS
-from vision.raster import blur_image, dilate_mask, keep_largest_component, smoothstep
+from vision.raster import dilate_mask, keep_largest_component, smoothstep
 
 # In squared torso lengths. A whole hand covers about 0.035.
 MIN_HAND_AREA = 0.02
@@ -21,7 +22,11 @@ MIN_FINGER_AREA = 0.0045
 KNUCKLE_DISTANCE = 0.21
 # Positions along the arm.
 WRIST_FADE = (0.95, 1.02)
-WRIST_SMOOTHING_PIXELS = 4.0
+WRIST_SMOOTHING_START = (0.88, 0.94)
+WRIST_SMOOTHING_OVERRUN = (0.07, 0.03)
+# The forearm continues under this much of the hand, to fill behind a slanted cuff.
+HAND_OVERLAP_PERCENT = 12
+WRIST_SMOOTHING_PIXELS = 3.9
 # A relaxed hand is this much steeper than its forearm.
 HAND_STEEPENING = 2.2
 
@@ -46,18 +51,22 @@ def attach_hand(subject: Subject, surface: SkinSurface, side: int) -> JoinedHand
     if len(vectors) < MIN_HAND_AREA * shape.torso_length**2 or finger_area < MIN_FINGER_AREA:
         return _attach_model_hand(subject, surface, side)
     direction = normalize_vectors(vectors.mean(axis=0))
-    alpha = _join_outlines(surface, hand, subject.person.crop_to(surface.box).alpha)
+    person_alpha = subject.person.crop_to(surface.box).alpha
+    alpha = _join_outlines(surface, person_alpha * soften_boundary(hand, person_alpha > 0.5) * dilate_mask(hand, 3))
     return JoinedHand(alpha, compute_mean_shading(surface), skin, direction, is_photographed=True)
 
 
-def _join_outlines(surface: SkinSurface, hand: np.ndarray, person_alpha: Mask) -> Mask:
+def _join_outlines(surface: SkinSurface, hand_alpha: Mask) -> Mask:
     """Return the opacity of forearm and hand together, with any step at the old cuff rounded off."""
     positions = surface.positions
-    forearm_end = max(float(np.percentile(positions[hand], 12)), WRIST_FADE[1])
-    hand_alpha = person_alpha * soften_boundary(hand, person_alpha > 0.5) * dilate_mask(hand, 3)
+    forearm_end = max(
+        float(np.percentile(np.append(positions[hand_alpha > 0.5], 1), HAND_OVERLAP_PERCENT)), WRIST_FADE[1]
+    )
     joined = np.maximum(surface.alpha * (positions < forearm_end), hand_alpha * smoothstep(*WRIST_FADE, positions))
-    rounded = smoothstep(0.41, 0.59, blur_image(joined, WRIST_SMOOTHING_PIXELS))
-    at_wrist = smoothstep(0.88, 0.94, positions) * smoothstep(forearm_end + 0.07, forearm_end + 0.03, positions)
+    rounded = smooth_outline(joined, WRIST_SMOOTHING_PIXELS)
+    at_wrist = smoothstep(*WRIST_SMOOTHING_START, positions) * smoothstep(
+        *WRIST_SMOOTHING_OVERRUN, positions - forearm_end
+    )
     return joined + at_wrist * (rounded - joined)
 
 
@@ -70,7 +79,7 @@ def _attach_model_hand(subject: Subject, surface: SkinSurface, side: int) -> Joi
     )
     hand_shading, hand_alpha = np.moveaxis(sample_texture(load_limb_model().hand, points), -1, 0)
     share = smoothstep(*WRIST_FADE, surface.positions)
-    alpha = surface.alpha + share * (hand_alpha - surface.alpha)
+    alpha = _join_outlines(surface, hand_alpha)
     shading = (1 - share) * compute_mean_shading(surface) + share * hand_shading
     forearm_skin = subject.measurement.skin.arms[side].copy()
     forearm_skin[surface.box.get_slices(CANVAS)] &= share == 0

@@ -5,12 +5,12 @@ from dataclasses import dataclass
 import numpy as np
 
 from vision.avatar.extraction import extract_part, find_crop
-from vision.avatar.matte import refine_hair_edge
+from vision.avatar.hair_matte import refine_hair_edge
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
-from vision.body.shape import BodyShape
+from vision.body.shape import OUTWARD_SIGNS, BodyShape
 from vision.layer import CANVAS, Layer, composite_layers
-from vision.raster import blur_image, dilate_mask, erode_mask, keep_seeded_components, smoothstep
+from vision.raster import blur_image, dilate_mask, erode_mask, keep_seeded_components, open_mask, smoothstep
 
 # Lengths are in torso lengths.
 JAW_HEIGHT = 0.11
@@ -18,9 +18,10 @@ BEARD_THICKNESS = 0.04
 BACK_HAIR_REACH = 0.07
 # Hair that reaches this far below the shoulder line lies in front of the shoulder.
 FRONT_HAIR_DEPTH = 0.06
-# Heights above the shoulder line between which hair that falls behind it passes to the front layer.
-BACK_HAIR_FADE = (0.05, 0.08)
+# Heights above the shoulder line between which hair that falls behind it passes to the back layer.
+BACK_HAIR_FADE = (0.08, 0.05)
 THROAT_HALF_WIDTH = 0.05
+MAX_HOLE_RADIUS_PIXELS = 6
 MIN_HEADSCARF_COVERAGE = 0.7
 
 
@@ -39,21 +40,7 @@ def build_head(subject: Subject) -> HeadLayers:
     backdrop = (~head & (label_map != Region.SKIN))[crop]
     cutout = extract_part(subject.person, head).crop_to(box)
     cutout = refine_hair_edge(cutout, subject.photo[crop].astype(np.float32) / 255, hair, backdrop)
-
-    grid = box.create_grid()
-    heights = (shape.compute_shoulder_rows(grid[..., 0]) - grid[..., 1]) / shape.torso_length
-    is_behind = np.zeros(box.shape, bool)
-    for on_side in (grid[..., 0] < shape.chin[0], grid[..., 0] >= shape.chin[0]):
-        is_behind |= on_side & ~(erode_mask(hair, 2) & on_side & (heights < -FRONT_HAIR_DEPTH)).any()
-    neck = subject.measurement.neck
-    near_face = dilate_mask(subject.figure.face[crop], BEARD_THICKNESS * shape.torso_length)
-    is_behind &= (np.abs(grid[..., 0] - neck.centre[0]) > neck.radius) & ~near_face
-    front = cutout.apply_mask(1 - is_behind * smoothstep(BACK_HAIR_FADE[1], BACK_HAIR_FADE[0], heights))
-    back = cutout.apply_mask(is_behind & (heights < BACK_HAIR_FADE[1]))
-    continuation = _continue_hair(
-        cutout, hair & (heights > -FRONT_HAIR_DEPTH) & ~near_face, label_map[crop], shape.torso_length
-    )
-    return HeadLayers(front.trim_margins(), composite_layers([continuation, back]).trim_margins())
+    return _split_off_back_hair(subject, cutout, hair)
 
 
 def detect_headscarf(label_map: np.ndarray, shape: BodyShape) -> bool:
@@ -70,9 +57,32 @@ def _select_head(subject: Subject) -> np.ndarray:
     jaw_y = measurement.shape.chin[1] - JAW_HEIGHT * measurement.shape.torso_length
     above_jaw = (np.arange(CANVAS.bottom)[:, None] < jaw_y) & (label_map != Region.BACKGROUND)
     arms = np.any([*measurement.skin.arms, *measurement.sleeves], axis=0)
-    return keep_seeded_components(
-        np.isin(label_map, (Region.FACE, Region.HAIR)) | above_jaw & ~arms, subject.figure.face
+    head = keep_seeded_components(
+        subject.figure.face | (label_map == Region.HAIR) | above_jaw & ~arms, subject.figure.face
     )
+    # Earrings and highlights inside the hair have other labels.
+    outside = keep_seeded_components(~head, erode_mask(~head, MAX_HOLE_RADIUS_PIXELS))
+    return subject.figure.silhouette & ~outside
+
+
+def _split_off_back_hair(subject: Subject, cutout: Layer, hair: np.ndarray) -> HeadLayers:
+    """Hair that ends at the shoulder line falls behind it, so a new collar or shoulder has to cover its end."""
+    shape, neck = subject.measurement.shape, subject.measurement.neck
+    crop = cutout.box.get_slices(CANVAS)
+    columns, rows = np.moveaxis(cutout.box.create_grid(), -1, 0)
+    heights = (shape.compute_shoulder_rows(columns) - rows) / shape.torso_length
+    clear_of_face = ~dilate_mask(subject.figure.face[crop], BEARD_THICKNESS * shape.torso_length)
+    hair_on_chest = erode_mask(hair, 2) & (heights < -FRONT_HAIR_DEPTH)
+    is_behind = np.zeros_like(hair)
+    for sign in OUTWARD_SIGNS:
+        from_neck = sign * (columns - neck.centre[0])
+        if not hair_on_chest[from_neck > 0].any():
+            is_behind |= (from_neck > neck.radius) & clear_of_face & (heights < BACK_HAIR_FADE[0])
+    front = cutout.apply_mask(1 - is_behind * smoothstep(*BACK_HAIR_FADE, heights))
+    hanging_hair = hair & clear_of_face & (heights > -FRONT_HAIR_DEPTH)
+    continuation = _continue_hair(cutout, hanging_hair, subject.label_map[crop], shape.torso_length)
+    back_hair = composite_layers([continuation, cutout.apply_mask(is_behind)])
+    return HeadLayers(front.trim_margins(), back_hair.trim_margins())
 
 
 def _continue_hair(cutout: Layer, hair: np.ndarray, label_map: np.ndarray, torso_length: float) -> Layer:
@@ -80,4 +90,5 @@ def _continue_hair(cutout: Layer, hair: np.ndarray, label_map: np.ndarray, torso
     strands = cutout.apply_mask(blur_image(hair, 1)).pixels
     drops = np.linspace(BACK_HAIR_REACH * torso_length, 0, 3, endpoint=False).astype(int)
     lowered = composite_layers([Layer(np.roll(strands, drop, axis=0), cutout.box) for drop in drops], cutout.box)
-    return lowered.apply_mask(blur_image(dilate_mask(label_map == Region.UPPER, 3), 1.5))
+    is_hidden = dilate_mask(label_map == Region.UPPER, 3) & open_mask(lowered.alpha, 4)
+    return lowered.apply_mask(blur_image(keep_seeded_components(is_hidden, open_mask(hair, 4)), 1))

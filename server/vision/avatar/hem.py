@@ -27,7 +27,7 @@ def find_hem_level(figure: Figure, chest: np.ndarray, cloth: np.ndarray) -> floa
     # Short shorts end above THIGH_LEVELS.
     last_level = min(figure.levels[cloth.any(axis=1)].max(initial=0), THIGH_LEVELS[1])
     thighs = cloth & figure.select_levels(min(THIGH_LEVELS[0], last_level - MIN_THIGH_BAND), last_level)
-    upper = figure.colours.compute_likelihood(chest)
+    upper = figure.colours.compute_likelihood(chest, includes_shadows=True)
     lower = figure.colours.compute_likelihood(thighs) + UNKNOWN_COLOUR_LIKELIHOOD
     log_odds = _average_rows(_compute_log_odds(upper + 1.3 * UNKNOWN_COLOUR_LIKELIHOOD, lower), cloth)
     edge_strength = np.abs(gaussian_filter1d(_average_rows(np.gradient(figure.lab_image[..., 0], axis=0), cloth), 1))

@@ -16,7 +16,8 @@ CHIN_INDEX = FACE_OUTLINE_POINT_COUNT // 2
 FACE_RADII = (0.14, 0.175)
 # Hand landmark indices from the wrist to each fingertip, thumb first.
 FINGER_CHAINS = [[0, *range(first, first + 4)] for first in range(1, 21, 4)]
-PALM_INDICES = [0, 1, 5, 9, 13, 17]
+# Across the web of the thumb and along the knuckles.
+PALM_CHAIN = [4, 6, 3, 5, 2, 9, 13, 17]
 KNUCKLE_INDICES = [5, 9, 13, 17]
 
 

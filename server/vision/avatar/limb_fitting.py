@@ -18,7 +18,12 @@ CLOTH_EASE = 0.012
 # Measured widths outside these multiples of the expected width belong to something else.
 BARE_WIDTH_RANGE = (0.62, 1.7)
 MAX_CLOTHED_WIDTH = 1.9
-CLOTHED_GIRTH_RANGE = (0.85, 1.2)
+# Girths are relative to the template. The wider the clothes, the more of their width is ease.
+CLOTHED_GIRTHS = (0.85, 1.05, 1.5)
+IMPLIED_BARE_GIRTHS = (0.85, 0.98, 1.08)
+UNSEEN_GIRTH = 0.93
+MAX_GIRTH_VARIATION = 0.2
+MAX_BOW = 0.025
 MIN_SAMPLE_COUNT = 5
 # Least-squares weights, relative to that of a bare cross-section.
 CLOTHED_WEIGHT = 0.3
@@ -93,13 +98,13 @@ def fit_limb(
     limb = Limb(joints, template.radii)
     sections = _measure_sections(limb, skin, silhouette, torso_length)
     centred = _centre_joints(limb, sections, template, torso_length)
-    limb = Limb(
-        np.vstack([centred[:2], joints[2]]) if is_end_fixed and np.isnan(sections.bare).all() else centred,
-        template.radii,
-    )
+    if is_end_fixed and np.isnan(sections.bare).all():
+        centred[2] = joints[2]
+    limb = Limb(centred, template.radii)
     sections = _measure_sections(limb, skin, silhouette, torso_length)
 
-    offsets = sections.bare.mean(axis=1) - template.centre_offsets
+    max_bow = MAX_BOW * torso_length
+    offsets = np.clip(sections.bare.mean(axis=1) - template.centre_offsets, -max_bow, max_bow)
     offsets = fit_smooth_curve(np.nan_to_num(offsets), np.where(np.isnan(offsets), TEMPLATE_WEIGHT, 1), STIFFNESS)
     return Limb(limb.joints, _fit_radii(sections, template, torso_length), template.centre_offsets + offsets)
 
@@ -145,11 +150,13 @@ def _fit_radii(sections: CrossSections, template: LimbTemplate, torso_length: fl
     bare_ratios = np.diff(sections.bare)[:, 0] / 2 / template.radii
     clothed_ratios = (np.diff(sections.clothed)[:, 0] / 2 - CLOTH_EASE * torso_length) / template.radii
     is_bare = ~np.isnan(bare_ratios)
-    girth = 1.0
+    girth = UNSEEN_GIRTH
     if is_bare.sum() >= MIN_SAMPLE_COUNT:
         girth = float(np.nanmedian(bare_ratios))
     elif np.isfinite(clothed_ratios).sum() >= MIN_SAMPLE_COUNT:
         # Clothes are tightest where they say most about the limb.
-        girth = float(np.clip(np.nanpercentile(clothed_ratios, 15), *CLOTHED_GIRTH_RANGE))
+        girth = float(np.interp(np.nanpercentile(clothed_ratios, 15), CLOTHED_GIRTHS, IMPLIED_BARE_GIRTHS))
+    bare_ratios = np.clip(bare_ratios, girth - MAX_GIRTH_VARIATION, girth + MAX_GIRTH_VARIATION)
+    # The top of the limb keeps the template's radius, which fits the shoulder or the hip.
     ratios = np.where(is_bare, bare_ratios, np.interp(LIMB_POSITIONS, [0, 0.3], [1, girth]))
     return template.radii * fit_smooth_curve(ratios, np.where(is_bare, 1, TEMPLATE_WEIGHT), STIFFNESS)

@@ -44,16 +44,11 @@ def measure_body(figure: Figure, label_map: np.ndarray) -> Measurement:
     landmarks, torso_length = figure.landmarks, figure.landmarks.torso_length
     skin = divide_skin(figure, label_map)
     feet = tuple(find_foot(figure, label_map, side) for side in SIDES)
-    skin = replace(skin, legs=tuple(skin.legs[side] & feet[side].has_bare_ankle for side in SIDES))
+    skin = replace(skin, legs=tuple(feet[side].exclude_leather(skin.legs[side]) for side in SIDES))
     neck = measure_neck(label_map, landmarks)
     arms = tuple(_fit_arm(figure, label_map, skin.arms[side], side) for side in SIDES)
-    sleeves = tuple(find_sleeve(label_map, arm, torso_length) for arm in arms)
-    shoulder_lines = np.array(
-        [
-            trace_shoulder_line(label_map, neck, arm.joints[0], arm.radii[0], side, torso_length)
-            for side, arm in enumerate(arms)
-        ]
-    )
+    sleeves = tuple(find_sleeve(label_map, arms[side], skin.arms[side], torso_length) for side in SIDES)
+    shoulder_lines = np.array([trace_shoulder_line(label_map, neck, arms[side], side, torso_length) for side in SIDES])
     ease = min(measure_sleeve_ease(sleeve, arm) for sleeve, arm in zip(sleeves, arms, strict=True))
     rows, edges = estimate_torso_edges(figure, label_map, np.any([*sleeves, *skin.arms], axis=0), ease)
     hip_edges = interpolate_points(landmarks.get_centre(Joint.HIP)[1], rows, edges)

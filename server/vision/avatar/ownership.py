@@ -6,14 +6,15 @@ import numpy as np
 
 from vision.arrays import FloatArray, Points
 from vision.avatar.figure import Figure
-from vision.avatar.landmarks import FINGER_CHAINS, FOOT_JOINTS, LEG_JOINTS, Joint, Landmarks
+from vision.avatar.landmarks import FINGER_CHAINS, FOOT_JOINTS, LEG_JOINTS, PALM_CHAIN, Joint, Landmarks
 from vision.avatar.regions import Region
 from vision.body.shape import SIDES
 from vision.geometry import project_on_polyline
-from vision.raster import keep_seeded_components
+from vision.raster import erode_mask, keep_seeded_components
 
 # Lengths and levels are in torso lengths.
 ARM_RADIUS = 0.075
+MIN_BARE_ARM_RADIUS = 0.04
 LEG_RADIUS = 0.11
 NECK_RADIUS = 0.13
 TRUNK_RADIUS = 0.25
@@ -52,7 +53,15 @@ def divide_skin(figure: Figure, label_map: np.ndarray) -> SkinMasks:
     # Skin colour on a thigh that does not continue down the shin is a bag or a rip in the jeans.
     shins = [figure.select_stroke(landmarks.get_chain((Joint.KNEE, *FOOT_JOINTS), side)) for side in SIDES]
     legs = tuple(keep_seeded_components(masks[2 + side], shins[side]) for side in SIDES)
-    return SkinMasks(torso=masks[4], arms=tuple(masks[:2]), legs=legs)
+    return SkinMasks(
+        torso=masks[4], arms=tuple(_remove_stray_patches(figure, masks[side], side) for side in SIDES), legs=legs
+    )
+
+
+def _remove_stray_patches(figure: Figure, skin: np.ndarray, side: int) -> np.ndarray:
+    """A narrow patch of skin colour that does not lead to the hand is a fold or a print of the sleeve."""
+    solid_parts = erode_mask(skin, MIN_BARE_ARM_RADIUS * figure.landmarks.torso_length)
+    return keep_seeded_components(skin, solid_parts | figure.select_hand(side))
 
 
 def _measure_from_bones(landmarks: Landmarks, points: Points, bones: Points, radius: float) -> FloatArray:
@@ -66,7 +75,9 @@ def _measure_from_arm(landmarks: Landmarks, points: Points, side: int) -> FloatA
     hand, hand_axis = landmarks.hands[side], landmarks.get_hand_axis(side)
     if hand is None:
         return np.minimum(arm_distance, _measure_from_bones(landmarks, points, hand_axis, ARM_RADIUS))
-    finger_distances = [_measure_from_bones(landmarks, points, hand[chain], FINGER_RADIUS) for chain in FINGER_CHAINS]
+    finger_distances = [
+        _measure_from_bones(landmarks, points, hand[chain], FINGER_RADIUS) for chain in (*FINGER_CHAINS, PALM_CHAIN)
+    ]
     distance = np.minimum(arm_distance, np.min(finger_distances, axis=0))
     is_beyond_wrist = (points - hand_axis[0]) @ (hand_axis[1] - hand_axis[0]) > 0
     return np.where(is_beyond_wrist & (distance > MAX_FINGER_DISTANCE), np.inf, distance)

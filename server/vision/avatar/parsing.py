@@ -5,7 +5,7 @@ from scipy.ndimage import distance_transform_edt
 
 from vision.arrays import FloatArray
 from vision.avatar.figure import Figure
-from vision.avatar.position_priors import INSTEP_RAMP, compute_ankle_depth, compute_priors
+from vision.avatar.position_priors import BOOT_RAMP, INSTEP_RAMP, compute_ankle_depth, compute_priors
 from vision.avatar.random_walker import smooth_probabilities
 from vision.avatar.regions import Region
 from vision.avatar.seeds import CHEST_LEVELS, HEM_MARGIN, Seeds
@@ -26,6 +26,7 @@ OUTLIER_LIKELIHOOD = 4e-6
 def parse_figure(figure: Figure, seeds: Seeds) -> np.ndarray:
     """Return a uint8 map of `Region` values."""
     label_map = np.array(PARSED_REGIONS, np.uint8)[_compute_probabilities(figure, seeds).argmax(axis=2)]
+    label_map[_select_socks(figure, seeds, label_map)] = Region.SHOES
     is_anchored = np.zeros_like(figure.silhouette)
     for region, anchors in _select_anchors(figure, seeds).items():
         pixels = (label_map == region) & figure.silhouette
@@ -52,6 +53,13 @@ def _compute_probabilities(figure: Figure, seeds: Seeds) -> FloatArray:
     prior_weight = PRIOR_WEIGHT_RANGE[0] + PRIOR_WEIGHT_RANGE[1] * certainty
     is_free = figure.silhouette & ~is_settled
     return smooth_probabilities(figure.lab_image, np.dstack(list(posteriors)), prior_weight, is_free, figure.silhouette)
+
+
+def _select_socks(figure: Figure, seeds: Seeds, label_map: np.ndarray) -> np.ndarray:
+    """Return what has the lower garment's colour near the ankles but is separate from that garment."""
+    lower = (label_map == Region.LOWER) & figure.silhouette
+    ankle_depth = compute_ankle_depth(figure)
+    return lower & ~keep_seeded_components(lower, seeds.samples[Region.LOWER] | (ankle_depth < BOOT_RAMP[0]))
 
 
 def _select_anchors(figure: Figure, seeds: Seeds) -> dict[Region, np.ndarray]:

@@ -9,7 +9,7 @@ from vision.avatar.figure import Figure
 from vision.avatar.hem import find_hem_level
 from vision.avatar.landmarks import LEG_JOINTS, Joint
 from vision.avatar.regions import Region
-from vision.avatar.skin_samples import SkinSamples, find_skin_samples, select_skin_coloured
+from vision.avatar.skin_samples import SkinSamples, compute_skin_distance, find_skin_samples
 from vision.avatar.torso_outline import WAIST_LEVEL
 from vision.body.shape import SIDES
 from vision.geometry import interpolate_points
@@ -30,6 +30,9 @@ HAIR_REACH = 0.25
 HAIRLINE_MARGIN = 0.02
 EAR_WIDTH = 0.04
 COLLAR_TOP_LEVEL = -0.26
+# Distances from the colour of the face, in standard deviations.
+PROBABLE_SKIN_DISTANCE = 1.8
+POSSIBLE_SKIN_DISTANCE = 2.8
 # Smaller patches of skin colour are part of a print.
 MIN_SKIN_RADIUS_PIXELS = 5
 # A sample is suspect if another region explains its colour this many times better.
@@ -46,41 +49,53 @@ class Seeds:
     is_one_piece: bool
 
 
+@dataclass(frozen=True)
+class _Zones:
+    """Where each part of the body lies, less what is probably in front of it."""
+
+    hair: np.ndarray
+    chest: np.ndarray
+    pelvis: np.ndarray
+    trunk: np.ndarray
+    arms: np.ndarray
+
+
 def find_seeds(figure: Figure) -> Seeds:
-    is_skin_coloured = select_skin_coloured(figure)
-    skin_patches = open_mask(is_skin_coloured, MIN_SKIN_RADIUS_PIXELS)
-    hair = _exclude_minority(_select_crown(figure), is_skin_coloured)
-    arms, legs = _select_arm_cores(figure), _select_leg_cores(figure)
-    trunk = figure.select_spine(SPINE_RADIUS) & (figure.compute_distance_to(arms | figure.finger_bones) > ARM_CLEARANCE)
-    chest = _exclude_minority(trunk & figure.select_levels(*CHEST_LEVELS), skin_patches)
-    # Long hair covers the shoulders and the sides of the chest, but rarely its middle, the stomach or the forearms.
-    clear_of_hair = chest & figure.select_spine(BREASTBONE_RADIUS) | (trunk | arms) & figure.select_levels(
-        *STOMACH_LEVELS
-    )
-    could_be_hair = _select_hair_coloured(figure, hair, clear_of_hair)
-    chest, arms = chest & ~could_be_hair, arms & ~could_be_hair
-    pelvis = _exclude_minority(trunk & figure.select_levels(*PELVIS_LEVELS), skin_patches)
-    skin = find_skin_samples(figure, chest | pelvis, hair)
+    skin_distance = compute_skin_distance(figure)
+    skin_patches = open_mask(skin_distance < PROBABLE_SKIN_DISTANCE, MIN_SKIN_RADIUS_PIXELS)
+    zones = _select_zones(figure, skin_patches)
+    skin = find_skin_samples(figure, zones.chest | zones.pelvis, zones.hair)
 
     is_clothed = figure.compute_distance_to(skin.limbs | figure.finger_bones) > SKIN_CLEARANCE
-    cloth = (trunk & (figure.levels < PELVIS_LEVELS[1]) | legs) & is_clothed
-    found_level = find_hem_level(figure, chest, cloth)
+    cloth = (zones.trunk | _select_leg_cores(figure)) & is_clothed
+    found_level = find_hem_level(figure, zones.chest, cloth)
     hem_level = WAIST_LEVEL if found_level is None else found_level
-    bodice = _exclude_minority(
-        chest | cloth & figure.select_levels(CHEST_LEVELS[1], hem_level - HEM_MARGIN), skin_patches
-    )
-    upper = bodice | _exclude_minority(arms & is_clothed | bodice, skin_patches)
+    bodice = zones.chest | cloth & figure.select_levels(CHEST_LEVELS[1], hem_level - HEM_MARGIN)
+    sleeves = _exclude_minority(zones.arms & is_clothed, skin_distance < POSSIBLE_SKIN_DISTANCE)
     lower = cloth & (figure.levels > hem_level + HEM_MARGIN)
-    upper = _exclude_colours(figure, upper, skin.pixels, lower)
+    upper = _exclude_colours(figure, _exclude_minority(bodice, skin_patches) | sleeves, skin.pixels, lower)
+    is_unlike_skin = figure.colours.compute_likelihood(skin.pixels) < COMMON_COLOUR_LIKELIHOOD
     samples = {
-        Region.HAIR: hair | erode_mask(_select_hair_coloured(figure, hair, upper | skin.pixels), 2),
+        Region.HAIR: zones.hair | erode_mask(_select_hair_coloured(figure, zones.hair, upper | skin.pixels), 2),
         Region.SKIN: skin.pixels,
         Region.UPPER: upper,
         Region.LOWER: _exclude_colours(figure, lower, skin.pixels, upper),
-        Region.SHOES: _exclude_colours(figure, _select_toes(figure), lower)
-        & (figure.colours.compute_likelihood(skin.pixels) < COMMON_COLOUR_LIKELIHOOD),
+        Region.SHOES: _exclude_colours(figure, _select_toes(figure), lower) & is_unlike_skin,
     }
     return Seeds(samples, skin, hem_level, is_one_piece=found_level is None)
+
+
+def _select_zones(figure: Figure, skin_patches: np.ndarray) -> _Zones:
+    hair = _exclude_minority(_select_crown(figure), skin_patches)
+    arms = _select_arm_cores(figure)
+    clear_of_arms = figure.compute_distance_to(arms | figure.finger_bones) > ARM_CLEARANCE
+    trunk = figure.select_spine(SPINE_RADIUS) & clear_of_arms & (figure.levels < PELVIS_LEVELS[1])
+    chest = _exclude_minority(trunk & figure.select_levels(*CHEST_LEVELS), skin_patches)
+    pelvis = _exclude_minority(trunk & figure.select_levels(*PELVIS_LEVELS), skin_patches)
+    # Long hair covers the shoulders and the sides of the chest, but rarely its middle, the stomach or the elbows.
+    breastbone = chest & figure.select_spine(BREASTBONE_RADIUS)
+    long_hair = _select_hair_coloured(figure, hair, breastbone | (trunk | arms) & figure.select_levels(*STOMACH_LEVELS))
+    return _Zones(hair, chest & ~long_hair, pelvis, trunk, arms & ~long_hair)
 
 
 def _exclude_minority(samples: np.ndarray, is_suspect: np.ndarray) -> np.ndarray:
@@ -101,9 +116,8 @@ def _select_crown(figure: Figure) -> np.ndarray:
     face_distance = figure.compute_distance_to(figure.face)
     above_eyes = (figure.levels < eye_level) & (face_distance > HAIRLINE_MARGIN)
     beside_ears = (figure.levels < mouth_level) & (face_distance > EAR_WIDTH)
-    beside_jaw = (figure.levels < min(figure.convert_to_level(figure.landmarks.chin[1]), COLLAR_TOP_LEVEL)) & (
-        face_distance > 2 * EAR_WIDTH
-    )
+    jaw_level = np.minimum(figure.convert_to_level(figure.landmarks.chin[1]), COLLAR_TOP_LEVEL)
+    beside_jaw = (figure.levels < jaw_level) & (face_distance > 2 * EAR_WIDTH)
     # The outline's pixels are partly backdrop.
     return erode_mask(figure.silhouette, 3) & (above_eyes | beside_ears | beside_jaw) & (face_distance < HAIR_REACH)
 

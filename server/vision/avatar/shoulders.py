@@ -8,7 +8,7 @@ from vision.arrays import Points
 from vision.avatar.landmarks import Joint, Landmarks
 from vision.avatar.profiles import find_central_runs
 from vision.avatar.regions import Region
-from vision.body.shape import OUTWARD_SIGNS
+from vision.body.shape import OUTWARD_SIGNS, Limb
 from vision.geometry import rotate_vectors
 from vision.raster import sample_image
 
@@ -27,6 +27,9 @@ AVERAGE_SHOULDER_SLOPE = 0.36
 TIP_ANGLE = 0.45
 RAY_ANGLES = np.linspace(0.1, 1.4, 6)
 SHOULDER_LINE_POINT_COUNT = 9
+MIN_BARE_ROW_SHARE = 0.25
+# A ridge term, which keeps the shoulder's landmark where hair hides the outline.
+LANDMARK_WEIGHT = 0.2
 UPWARD = np.array([0.0, -1.0])
 
 
@@ -38,19 +41,19 @@ class Neck:
 
 def measure_neck(label_map: np.ndarray, landmarks: Landmarks) -> Neck:
     face_width = landmarks.face_width
-    centre_x = (
-        landmarks.face_outline[:, 0].mean()
-        + landmarks.get_centre(Joint.EAR)[0]
-        + landmarks.get_centre(Joint.SHOULDER)[0]
-    ) / 3
-    centre = np.array([centre_x, landmarks.chin[1]])
+    guides = [
+        landmarks.face_outline.mean(axis=0),
+        landmarks.get_centre(Joint.EAR),
+        landmarks.get_centre(Joint.SHOULDER),
+    ]
+    centre = np.array([np.mean(guides, axis=0)[0], landmarks.chin[1]])
     reach = round(face_width)
     grid = centre + np.stack(np.meshgrid(np.arange(-reach, reach + 1), np.arange(-reach // 8, reach // 8)), axis=-1)
     is_skin = sample_image(np.isin(label_map, (Region.SKIN, Region.FACE)).astype(np.float32), grid) > 0.5
     edges = find_central_runs(is_skin, face_width / 4)
     radii = np.diff(edges)[:, 0] / 2
     is_plausible = (radii > NECK_RADIUS_RANGE[0] * face_width) & (radii < NECK_RADIUS_RANGE[1] * face_width)
-    if is_plausible.mean() < 0.25:
+    if is_plausible.mean() < MIN_BARE_ROW_SHARE:
         return Neck(centre, AVERAGE_NECK_RADIUS * face_width)
     centre[0] += np.median(edges[is_plausible].mean(axis=1))
     return Neck(centre, float(np.median(radii[is_plausible])))
@@ -63,19 +66,16 @@ def locate_shoulder_joint(label_map: np.ndarray, landmarks: Landmarks, side: int
     directions = np.array([rotate_vectors(UPWARD, -OUTWARD_SIGNS[side] * angle) for angle in RAY_ANGLES])
     distances = np.array([_measure_to_outline(label_map, landmark, ray, torso_length) for ray in directions])
     is_seen = ~np.isnan(distances)
-    # A ridge term keeps the landmark where hair hides the outline.
-    normal_matrix = directions[is_seen].T @ directions[is_seen] + 0.2 * np.eye(2)
+    normal_matrix = directions[is_seen].T @ directions[is_seen] + LANDMARK_WEIGHT * np.eye(2)
     shift = np.linalg.solve(normal_matrix, directions[is_seen].T @ (distances[is_seen] - radius))
     outward_shift = np.clip(shift[0] * OUTWARD_SIGNS[side] / torso_length, -MAX_JOINT_SHIFT, MAX_JOINT_SHIFT / 4)
     downward_shift = np.clip(shift[1] / torso_length, -MAX_JOINT_SHIFT / 4, MAX_JOINT_SHIFT)
     return landmark + np.array([outward_shift * OUTWARD_SIGNS[side], downward_shift]) * torso_length
 
 
-def trace_shoulder_line(
-    label_map: np.ndarray, neck: Neck, joint: Points, radius: float, side: int, torso_length: float
-) -> Points:
-    """Return the top of the shoulder, from the base of the neck to the deltoid of `radius` around `joint`."""
-    sign = OUTWARD_SIGNS[side]
+def trace_shoulder_line(label_map: np.ndarray, neck: Neck, arm: Limb, side: int, torso_length: float) -> Points:
+    """Return the top of the shoulder, from the base of the neck to the deltoid."""
+    sign, joint, radius = OUTWARD_SIGNS[side], arm.joints[0], arm.radii[0]
     tip = joint + radius * rotate_vectors(UPWARD, -sign * TIP_ANGLE)
     run = max(sign * (tip[0] - neck.centre[0]) - neck.radius - NECK_BASE_FLARE * torso_length, radius)
     below_middle = np.array([tip[0] - sign * run / 2, joint[1]])

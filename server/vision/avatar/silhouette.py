@@ -15,61 +15,73 @@ from vision.raster import (
     fill_polygon,
     fill_unknown,
     keep_seeded_components,
+    smoothstep,
 )
 
 # Lengths are in torso lengths.
 INNER_BAND_WIDTH = 0.09
 OUTER_BAND_WIDTH = 0.07
 SAMPLE_MARGIN = 0.022
-FINGER_RADIUS = 0.012
 BONE_RADIUS = 0.012
 CLUTTER_SIGMA = 0.05
 STRIP_HEIGHT_PIXELS = 64
-MAX_NETWORK_CONFIDENCE = 0.97
+DENOISING_SIGMA_PIXELS = 0.8
+# Probabilities of the coarse mask, which is too coarse for fingers.
+FINGER_CONFIDENCE = 0.7
+CORE_CONFIDENCE = 0.6
+SAMPLE_CONFIDENCE = 0.85
+MAX_CONFIDENCE = 0.97
+# Log odds for the person.
 MAX_HISTOGRAM_LOG_ODDS = 5.0
-HISTOGRAM_WEIGHT = 0.7
-# CIELAB distance from a plain backdrop that noise alone can reach.
-BACKDROP_NOISE = 1.2
 MAX_BACKDROP_LOG_ODDS = 3.0
+INNER_SETTLED_LOG_ODDS = 3.0
+SETTLED_LOG_ODDS = 8.0
+HISTOGRAM_WEIGHT = 0.7
 PRIOR_WEIGHT = 0.03
+# CIELAB distances.
+BACKDROP_NOISE = 1.2
+MAX_PLAIN_CLUTTER = 2.5
+# The outline lies at this share of the way from the backdrop's colour to the person's.
+OUTLINE_MIXTURE = 0.35
 
 
 def find_silhouette(lab_image: FloatArray, coarse_mask: Mask, landmarks: Landmarks) -> np.ndarray:
     """Return the person as a boolean mask."""
-    torso_length = landmarks.torso_length
+    face_and_chest = _draw_face_and_chest(landmarks, coarse_mask.shape)
+    coarse_mask = np.maximum(coarse_mask, face_and_chest)
     for hand in landmarks.hands:
         if hand is not None:
-            fingers = draw_fingers(hand, FINGER_RADIUS * torso_length, coarse_mask.shape)
-            coarse_mask = np.maximum(coarse_mask, np.float32(0.7) * fingers)
-    depth = compute_signed_distance(coarse_mask) / torso_length
-    person_samples = (depth > SAMPLE_MARGIN) & (coarse_mask > 0.85)
-    backdrop_samples = (depth < -SAMPLE_MARGIN) & (coarse_mask < 0.15)
+            fingers = draw_fingers(hand, BONE_RADIUS * landmarks.torso_length, coarse_mask.shape)
+            coarse_mask = np.maximum(coarse_mask, np.float32(FINGER_CONFIDENCE) * fingers)
+    depth = compute_signed_distance(coarse_mask) / landmarks.torso_length
+    person_samples = (depth > SAMPLE_MARGIN) & (coarse_mask > SAMPLE_CONFIDENCE)
+    backdrop_samples = (depth < -SAMPLE_MARGIN) & (coarse_mask < 1 - SAMPLE_CONFIDENCE)
 
-    log_odds = logit(np.clip(coarse_mask, 1 - MAX_NETWORK_CONFIDENCE, MAX_NETWORK_CONFIDENCE))
-    nearby_backdrop = backdrop_samples & (depth > -3 * OUTER_BAND_WIDTH)
-    log_odds += HISTOGRAM_WEIGHT * _compare_strip_histograms(lab_image, person_samples, nearby_backdrop)
-    log_odds += _compare_with_backdrop(lab_image, person_samples, backdrop_samples, torso_length)
+    log_odds = logit(np.clip(coarse_mask, 1 - MAX_CONFIDENCE, MAX_CONFIDENCE))
+    log_odds += HISTOGRAM_WEIGHT * _compare_strip_histograms(lab_image, person_samples, backdrop_samples)
+    log_odds += _compare_with_backdrop(lab_image, person_samples, backdrop_samples, landmarks.torso_length)
 
-    face = fill_polygon(landmarks.face_outline, depth.shape) > 0.5
-    core = face | _draw_core(landmarks, depth.shape) & (coarse_mask > 0.6)
-    is_person = (depth > INNER_BAND_WIDTH) & (log_odds > 3) | core
-    is_free = ~is_person & (depth > -OUTER_BAND_WIDTH) & (np.abs(log_odds) < 8)
-    priors = np.where(is_person, 1, expit(log_odds) * (depth > -OUTER_BAND_WIDTH))[..., None]
+    core = face_and_chest | _draw_leg_bones(landmarks, depth.shape) & (coarse_mask > CORE_CONFIDENCE)
+    is_person = core | (depth > INNER_BAND_WIDTH) & (log_odds > INNER_SETTLED_LOG_ODDS)
+    is_in_reach = depth > -OUTER_BAND_WIDTH
+    is_free = is_in_reach & ~is_person & (np.abs(log_odds) < SETTLED_LOG_ODDS)
+    priors = np.where(is_person, 1, expit(log_odds) * is_in_reach)[..., None]
     prior_weight = PRIOR_WEIGHT * (0.1 + np.abs(log_odds))
     probability = smooth_probabilities(lab_image, priors, prior_weight, is_free, np.ones_like(is_free))[..., 0]
+    return keep_seeded_components(blur_image(probability, DENOISING_SIGMA_PIXELS) > 0.5, core)
 
-    return keep_seeded_components(blur_image(probability, 0.8) > 0.5, core)
+
+def _draw_face_and_chest(landmarks: Landmarks, shape: tuple[int, ...]) -> np.ndarray:
+    chest = (2 * landmarks.torso_corners + landmarks.torso_corners.mean(axis=0)) / 3
+    return fill_polygon(chest, shape) + fill_polygon(landmarks.face_outline, shape) > 0.5
 
 
-def _draw_core(landmarks: Landmarks, shape: tuple[int, ...]) -> np.ndarray:
-    """Return the torso and the bones of the legs."""
-    torso_centre = landmarks.torso_corners.mean(axis=0)
-    torso = fill_polygon(torso_centre + 0.7 * (landmarks.torso_corners - torso_centre), shape)
-    core = torso > 0.5
+def _draw_leg_bones(landmarks: Landmarks, shape: tuple[int, ...]) -> np.ndarray:
+    skeleton = np.zeros(shape, bool)
     for side in SIDES:
         bones = np.vstack([landmarks.get_chain(LEG_JOINTS, side), landmarks.get_chain(FOOT_JOINTS, side).mean(axis=0)])
-        core |= draw_stroke(bones, BONE_RADIUS * landmarks.torso_length, shape)
-    return core
+        skeleton |= draw_stroke(bones, BONE_RADIUS * landmarks.torso_length, shape)
+    return skeleton
 
 
 def _compare_strip_histograms(lab_image: FloatArray, person_samples: np.ndarray, backdrop_samples: np.ndarray) -> Mask:
@@ -88,15 +100,19 @@ def _compare_strip_histograms(lab_image: FloatArray, person_samples: np.ndarray,
 def _compare_with_backdrop(
     lab_image: FloatArray, person_samples: np.ndarray, backdrop_samples: np.ndarray, torso_length: float
 ) -> Mask:
-    """Return log odds for the person, from the distance to the backdrop continued behind them; 0 where it is busy."""
-    denoised = blur_image(lab_image, 0.8)
+    """Return log odds for the person, from the distance to the backdrop continued behind them.
+
+    The evidence fades where the backdrop is busy, and is halved where the person has the backdrop's colour.
+    """
+    denoised = blur_image(lab_image, DENOISING_SIGMA_PIXELS)
     backdrop = fill_unknown(denoised, backdrop_samples)
     sigma = CLUTTER_SIGMA * torso_length
     detail = np.linalg.norm(backdrop - blur_image(backdrop, sigma), axis=2)
     clutter = np.sqrt(fill_unknown(blur_image(detail**2, sigma)[..., None], backdrop_samples)[..., 0])
     tolerance = BACKDROP_NOISE + 3 * clutter
-    distance = np.linalg.norm(denoised - backdrop, axis=2)
-    person_distance = fill_unknown(distance[..., None], person_samples)[..., 0]
-    threshold = np.maximum(tolerance, 0.35 * blur_image(person_distance, sigma / 2))
-    plainness = np.exp(-np.square(clutter / 2.5))
-    return MAX_BACKDROP_LOG_ODDS * plainness * np.clip(np.log((distance + 0.3) / threshold), -1.5, 1)
+    distance = np.linalg.norm(denoised - backdrop, axis=2) + BACKDROP_NOISE / 4
+    person_distance = blur_image(fill_unknown(distance[..., None], person_samples)[..., 0], sigma / 2)
+    evidence = np.clip(np.log(distance / np.maximum(tolerance, OUTLINE_MIXTURE * person_distance)), -1.5, 1)
+    plainness = np.exp(-np.square(clutter / MAX_PLAIN_CLUTTER))
+    distinctness = (1 + smoothstep(1, 3, person_distance / tolerance)) / 2
+    return MAX_BACKDROP_LOG_ODDS * plainness * distinctness * evidence

@@ -19,16 +19,16 @@ LIMB_CORE_RADIUS = 0.028
 LIGHTNESS_OFFSET = 16.0
 # How far body skin strays from the face: in CIELAB lightness, in relative chroma, and across the hue.
 SKIN_SIGMAS = (22.0, 0.1, 0.05)
-# Distance from the face's colour, in SKIN_SIGMAS, up to which a pixel could be skin.
-MAX_SKIN_DISTANCE = 2.6
 # Densities on the scale of `ColourIndex.compute_likelihood`.
 PEAK_SKIN_LIKELIHOOD = 4e-3
 UNKNOWN_COLOUR_LIKELIHOOD = 3e-5
 MIN_SCARF_LIKELIHOOD = 1e-3
 SCARF_ODDS = 3.0
 MIN_SCARF_SHARE = 0.6
+MIN_SAMPLE_LOG_ODDS = 1.0
 MAX_LOG_ODDS = 3.0
 LIMB_STEP_COUNT = 100
+MIN_BARE_STEP_COUNT = 18
 
 
 @dataclass(frozen=True)
@@ -49,18 +49,19 @@ def select_face_skin(figure: Figure) -> np.ndarray:
     return upper_face & (lightness >= np.percentile(lightness[upper_face], 25))
 
 
-def select_skin_coloured(figure: Figure) -> np.ndarray:
-    return _compute_squared_distance(figure, select_face_skin(figure)) < MAX_SKIN_DISTANCE**2
+def compute_skin_distance(figure: Figure) -> Mask:
+    """Return each pixel's distance from the colour of the face, in SKIN_SIGMAS."""
+    return np.sqrt(_compute_squared_distance(figure, select_face_skin(figure)))
 
 
 def find_skin_samples(figure: Figure, cloth: np.ndarray, hair: np.ndarray) -> SkinSamples:
     """`cloth` and `hair` are samples of what is not skin."""
     face = select_face_skin(figure)
-    cloth_likelihood = figure.colours.compute_likelihood(cloth)
-    is_like_face = _compute_log_odds(figure, face, cloth_likelihood) > 0
+    cloth_or_shadow_likelihood = figure.colours.compute_likelihood(cloth, includes_shadows=True)
+    is_like_face = _compute_log_odds(figure, face, cloth_or_shadow_likelihood) > MIN_SAMPLE_LOG_ODDS
     hands = figure.finger_bones & is_like_face
     known_skin = face | hands | _select_throat(figure, is_like_face, face, hair)
-    limbs = _select_bare_limbs(figure, _compute_log_odds(figure, known_skin, cloth_likelihood))
+    limbs = _select_bare_limbs(figure, _compute_log_odds(figure, known_skin, figure.colours.compute_likelihood(cloth)))
     return SkinSamples(known_skin | limbs, hands, limbs)
 
 
@@ -111,8 +112,11 @@ def _select_bare_limbs(figure: Figure, log_odds: FloatArray) -> np.ndarray:
 
 
 def _find_bare_stretch(joints: Points, log_odds: FloatArray) -> Points:
-    """Return the run of points along `joints` with the highest total log odds; empty if none is positive."""
+    """Return the run of points along `joints` with the highest total log odds; it may be empty."""
     points = interpolate_points(np.linspace(0, 2, LIMB_STEP_COUNT), range(3), joints)
     totals = np.concatenate([[0], np.cumsum(sample_image(log_odds, points[None])[0])])
     end = int(np.argmax(totals - np.minimum.accumulate(totals)))
-    return points[int(np.argmin(totals[: end + 1])) : end]
+    start = int(np.argmin(totals[: end + 1]))
+    # A short run that does not reach the wrist or ankle is a fold of beige cloth.
+    is_fold = end - start < MIN_BARE_STEP_COUNT and end < LIMB_STEP_COUNT - MIN_BARE_STEP_COUNT
+    return points[:0] if is_fold else points[start:end]

@@ -27,6 +27,7 @@ TORSO_TEXTURE_ROWS = (0.0, 0.17, 0.42, 0.8, 1.0)
 TORSO_TEXTURE_COLUMNS = (0.17, 0.42)
 # Angles in radians from straight up at which the torso's outline follows the deltoid.
 DELTOID_ANGLES = np.linspace(0.6, 2.2, 8)
+BOX_MARGIN_PIXELS = 12
 
 
 @dataclass(frozen=True)
@@ -47,7 +48,7 @@ class SkinSurface:
 
 def build_limb_surface(surface: Surface, limb: Limb, side: int, torso_length: float) -> SkinSurface:
     """Return the limb as an endless tube. Texture u runs from its inner edge to its outer edge."""
-    box = Box.from_points(limb.joints, 1.3 * limb.radii.max())
+    box = Box.from_points(limb.joints, limb.radii.max() + BOX_MARGIN_PIXELS)
     if surface is Surface.ARM:
         box = box.union(Box.from_points(limb.joints[2], HAND_REACH * torso_length))
     box = box.intersect(CANVAS)
@@ -56,9 +57,8 @@ def build_limb_surface(surface: Surface, limb: Limb, side: int, torso_length: fl
     facing = np.clip(offsets / radii, -1, 1).astype(np.float32)
     start, end = LIMB_TEXTURE_RANGE
     texture_points = np.dstack([(facing * OUTWARD_SIGNS[side] + 1) / 2, (positions - start) / (end - start)])
-    return SkinSurface(
-        surface, box, smoothstep(-0.7, 1.3, radii - np.abs(offsets)), texture_points.astype(np.float32), facing
-    )
+    alpha = smoothstep(-1, 1, radii - np.abs(offsets))
+    return SkinSurface(surface, box, alpha, texture_points.astype(np.float32), facing)
 
 
 def compute_hand_texture_points(
@@ -72,31 +72,24 @@ def build_torso_surface(shape: BodyShape, neck: Neck) -> SkinSurface:
     neck_top = shape.chin[1] - NECK_TOP_ABOVE_CHIN * shape.torso_length
     left, right = (_trace_torso_side(shape, neck, neck_top, side) for side in SIDES)
     outline = np.vstack([left, right[::-1]])
-    box = Box.from_points(outline, 12).intersect(CANVAS)
-    alpha = fill_polygon(outline - box.origin, box.shape)
+    box = Box.from_points(outline, BOX_MARGIN_PIXELS).intersect(CANVAS)
+    texture_points, facing = _map_torso_texture(shape, neck, neck_top, box)
+    return SkinSurface(Surface.TORSO, box, fill_polygon(outline - box.origin, box.shape), texture_points, facing)
 
+
+def _map_torso_texture(shape: BodyShape, neck: Neck, neck_top: float, box: Box) -> tuple[Points, FloatArray]:
     columns, rows = np.moveaxis(box.create_grid(), -1, 0)
-    middles = [
-        neck.centre[0],
-        shape.sternal_notch[0],
-        shape.shoulder_centre[0],
-        shape.compute_edges(shape.waist_y).mean(),
-    ]
-    knot_rows = np.maximum.accumulate(
-        [neck_top, shape.chin[1], shape.sternal_notch[1], shape.armpits[0, 1], shape.waist_y]
-    )
-    offsets = columns - np.interp(rows, knot_rows[1:], middles)
-    half_span = (shape.arms[1].joints[0] - shape.arms[0].joints[0]) / 2
-    spread = np.interp(
-        np.abs(offsets), [0, neck.radius, half_span[0], 1.3 * half_span[0]], [0, *TORSO_TEXTURE_COLUMNS, 0.5]
-    )
-    level_rows = rows - offsets * half_span[1] / half_span[0]
-    texture_points = np.dstack(
-        [0.5 + np.copysign(spread, offsets), np.interp(level_rows, knot_rows, TORSO_TEXTURE_ROWS)]
-    )
-    half_widths = np.interp(rows, knot_rows[1:3], [neck.radius, half_span[0]])
-    facing = np.clip(offsets / half_widths, -1, 1)
-    return SkinSurface(Surface.TORSO, box, alpha, texture_points.astype(np.float32), facing.astype(np.float32))
+    chest = (shape.shoulder_centre[0], shape.armpits[0, 1])
+    waist = (shape.compute_edges(shape.waist_y).mean(), shape.waist_y)
+    midline = np.array([(neck.centre[0], neck_top), neck.centre, shape.sternal_notch, chest, waist])
+    knot_rows = np.maximum.accumulate(midline[:, 1])
+    offsets = columns - np.interp(rows, knot_rows, midline[:, 0])
+    half_span, shoulder_drop = shape.arms[1].joints[0] - shape.shoulder_centre
+    knot_offsets = [0, neck.radius, half_span, half_span + shape.arms[0].radii[0]]
+    across = 0.5 + np.copysign(np.interp(np.abs(offsets), knot_offsets, [0, *TORSO_TEXTURE_COLUMNS, 0.5]), offsets)
+    down = np.interp(rows - offsets * shoulder_drop / half_span, knot_rows, TORSO_TEXTURE_ROWS)
+    facing = np.clip(offsets / np.interp(rows, knot_rows[1:3], [neck.radius, half_span]), -1, 1)
+    return np.dstack([across, down]).astype(np.float32), facing.astype(np.float32)
 
 
 def _trace_torso_side(shape: BodyShape, neck: Neck, neck_top: float, side: int) -> Points:

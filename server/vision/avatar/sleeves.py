@@ -13,6 +13,7 @@ from vision.raster import keep_seeded_components, sample_image
 # Positions along the arm.
 SLEEVE_START = -0.06
 SLEEVE_POSITIONS = np.linspace(SLEEVE_START, 1.14, 61)
+CUFF_END = 1.04
 HEM_SLANT = 0.08
 # Lengths are in torso lengths.
 MAX_SLEEVE_EASE = 0.19
@@ -21,13 +22,14 @@ OUTLINE_MARGIN = 0.015
 FITTED_EASE_PIXELS = 5.0
 
 
-def find_sleeve(label_map: np.ndarray, arm: Limb, torso_length: float) -> np.ndarray:
-    """Return the pixels of the top that move with `arm`."""
+def find_sleeve(label_map: np.ndarray, arm: Limb, skin: np.ndarray, torso_length: float) -> np.ndarray:
+    """Return the pixels of the top that move with `arm`, whose bare pixels are `skin`."""
     box = Box.from_points(arm.joints, arm.radii.max() + MAX_SLEEVE_EASE * torso_length).intersect(CANVAS)
     crop = box.get_slices(CANVAS)
     positions, offsets = arm.locate_points(box.create_grid())
     cloth = (label_map[crop] == Region.UPPER) & (positions > SLEEVE_START)
-    core = cloth & (np.abs(offsets) < 0.6 * arm.compute_radii(positions)) & (positions < 1.04)
+    bare_start = np.percentile(np.append(positions[skin[crop]], SLEEVE_POSITIONS[-1]), 5)
+    core = cloth & (np.abs(offsets) < arm.compute_radii(positions) / 2) & (positions < min(bare_start, CUFF_END))
     sleeve = np.zeros(CANVAS.shape, bool)
     if core.any():
         left, right = (

@@ -8,6 +8,7 @@ from vision.avatar.figure import Figure
 from vision.avatar.landmarks import Joint
 from vision.avatar.profiles import find_central_runs, fit_smooth_curve
 from vision.avatar.regions import Region
+from vision.geometry import compute_distance
 from vision.raster import sample_image
 
 # Levels and lengths are in torso lengths.
@@ -20,6 +21,9 @@ CLOTH_THICKNESS = 0.008
 MAX_ASYMMETRY = 0.07
 MAX_AXIS_SHIFT = 0.06
 MAX_CROTCH_GAP = 0.15
+MIN_SHOULDER_SPAN = 0.58
+# Width at the knees, relative to that at the hips.
+MIN_SKIRT_WIDTH = 0.95
 # Half widths at these levels, as multiples of half the distance between the shoulder landmarks.
 PROFILE_LEVELS = (ARMPIT_LEVEL, WAIST_LEVEL, HIP_LEVEL, CROTCH_LEVEL)
 MIN_PROFILE = (0.72, 0.58, 0.74, 0.74)
@@ -28,6 +32,7 @@ MAX_PROFILE = (1.02, 1.25, 1.45, 1.48)
 # How fast a body can widen downwards at each of FLARE_LEVELS; a skirt or coat flares faster.
 FLARE_LEVELS = (WAIST_LEVEL, 0.85, HIP_LEVEL, CROTCH_LEVEL)
 MAX_FLARE = (0.42, 0.35, 0.18, 0.08)
+AVERAGE_FLARE = (0.32, 0.26, 0.08, 0.0)
 HIDDEN_EDGE_WEIGHT = 0.02
 STIFFNESS = 3000.0
 FOLD_HEIGHT_PIXELS = 15
@@ -44,34 +49,44 @@ def estimate_torso_edges(
     spine = np.array([landmarks.get_centre(joint) for joint in (Joint.SHOULDER, Joint.HIP, Joint.KNEE)])
     axis = gaussian_filter1d(np.interp(rows, spine[:, 1], spine[:, 0]), ROW_SIGMA_PIXELS, mode="nearest")
     extents, is_seen = _measure_extents(label_map, arm_mask, np.column_stack([axis, rows]), torso_length)
+    shift, extents = _balance_extents(extents, is_seen, torso_length)
 
-    # The landmarks of a slightly turned person are not in the middle of the outline.
-    imbalance = np.diff(extents[is_seen.all(axis=1)]) / 2 / torso_length
-    shift = np.clip(np.median(np.append(imbalance, 0)), -MAX_AXIS_SHIFT, MAX_AXIS_SHIFT) * torso_length
-    extents += (shift, -shift)
-    # A bag or the flap of a jacket widens one side only.
-    extents = np.where(is_seen[:, ::-1], np.minimum(extents, extents[:, ::-1] + MAX_ASYMMETRY * torso_length), extents)
-
-    half_span = max(np.linalg.norm(np.diff(landmarks.get_pair(Joint.SHOULDER), axis=0)) / 2, 0.29 * torso_length)
+    half_span = max(compute_distance(*landmarks.get_pair(Joint.SHOULDER)), MIN_SHOULDER_SPAN * torso_length) / 2
     narrowest, average, widest = (
         half_span * np.interp(levels, PROFILE_LEVELS, profile)
         for profile in (MIN_PROFILE, AVERAGE_PROFILE, MAX_PROFILE)
     )
-    looseness = _estimate_looseness(figure, label_map, arm_mask, ease)[rows]
+    is_skirted = _is_skirted(figure, label_map)
+    is_under_top = ((label_map[rows] == Region.UPPER) & ~arm_mask[rows]).any(axis=1) | is_skirted
+    looseness = ease * gaussian_filter1d(is_under_top.astype(float), ROW_SIGMA_PIXELS)
+    max_flare = np.interp(levels, FLARE_LEVELS, AVERAGE_FLARE if is_skirted else MAX_FLARE)
     sides = []
     for extent, is_side_seen in zip(extents.T, is_seen.T, strict=True):
         bare = np.where(is_side_seen, extent - CLOTH_THICKNESS * torso_length, np.maximum(average, extent))
         # Loose clothes account for width above the average; fitted ones show the body as it is.
         bare = np.clip(bare - np.clip(bare - average, 0, looseness), narrowest, widest)
-        sides.append(_smooth_half_widths(bare, is_side_seen, levels))
+        sides.append(_smooth_half_widths(bare, is_side_seen, max_flare))
     return rows, (axis + shift)[:, None] + np.column_stack(sides) * (-1, 1)
 
 
-def _estimate_looseness(figure: Figure, label_map: np.ndarray, arm_mask: np.ndarray, ease: float) -> FloatArray:
-    """Return `ease` at each row that the top covers. A coat or a dress that hides the legs covers them all."""
-    knee_x, knee_y = np.round(figure.landmarks.get_centre(Joint.KNEE)).astype(int)
-    is_covered = ((label_map == Region.UPPER) & ~arm_mask).any(axis=1) | (label_map[knee_y, knee_x] == Region.LOWER)
-    return ease * gaussian_filter1d(is_covered.astype(float), ROW_SIGMA_PIXELS)
+def _is_skirted(figure: Figure, label_map: np.ndarray) -> bool:
+    """Return whether the clothes close the gap between the knees and are as wide there as at the hips."""
+    knees = np.round(figure.landmarks.get_centre(Joint.KNEE))
+    widths = ((label_map == Region.UPPER) | (label_map == Region.LOWER)).sum(axis=1)
+    hip_width, knee_width = np.interp([CROTCH_LEVEL, figure.convert_to_level(knees[1])], figure.levels[:, 0], widths)
+    return (
+        sample_image(label_map, knees[None, None]).item() == Region.LOWER and knee_width > MIN_SKIRT_WIDTH * hip_width
+    )
+
+
+def _balance_extents(extents: FloatArray, is_seen: np.ndarray, torso_length: float) -> tuple[float, FloatArray]:
+    """Return the shift that centres the axis of a slightly turned person, and the extents from there."""
+    imbalance = np.diff(extents[is_seen.all(axis=1)]) / 2 / torso_length
+    shift = float(np.clip(np.median(np.append(imbalance, 0)), -MAX_AXIS_SHIFT, MAX_AXIS_SHIFT) * torso_length)
+    centred = np.add(extents, (shift, -shift))
+    # A bag or the flap of a jacket widens one side only.
+    limits = np.where(is_seen[:, ::-1], centred[:, ::-1] + MAX_ASYMMETRY * torso_length, np.inf)
+    return shift, np.minimum(centred, limits)
 
 
 def _measure_extents(
@@ -92,9 +107,9 @@ def _measure_extents(
     return extents, np.abs(outline) - extents < 3
 
 
-def _smooth_half_widths(half_widths: FloatArray, is_seen: np.ndarray, levels: FloatArray) -> FloatArray:
+def _smooth_half_widths(half_widths: FloatArray, is_seen: np.ndarray, max_flare: FloatArray) -> FloatArray:
     """Remove folds, bridge the rows that an arm hides, and limit the flare."""
     without_folds = median_filter(half_widths, FOLD_HEIGHT_PIXELS, mode="nearest")
     smoothed = fit_smooth_curve(without_folds, np.where(is_seen, 1, HIDDEN_EDGE_WEIGHT), STIFFNESS)
-    allowance = np.cumsum(np.interp(levels, FLARE_LEVELS, MAX_FLARE))
+    allowance = np.cumsum(max_flare)
     return gaussian_filter1d(np.minimum.accumulate(smoothed - allowance) + allowance, ROW_SIGMA_PIXELS, mode="nearest")

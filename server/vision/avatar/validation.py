@@ -7,7 +7,7 @@ from vision.arrays import RgbImage
 from vision.avatar.landmarks import LEG_JOINTS, Joint, Landmarks
 from vision.avatar.networks import PersonEstimate, estimate_person
 from vision.errors import RejectionReason, UnusablePhotoError
-from vision.geometry import compute_angle
+from vision.geometry import compute_angle, compute_distance
 from vision.raster import dilate_mask, fill_polygon, sample_image
 
 MIN_AVATAR_HEIGHT = 512
@@ -31,13 +31,14 @@ def validate_size(image: RgbImage) -> None:
 
 def find_subject(image: RgbImage) -> PersonEstimate:
     """Return the only person in `image`, who stands facing the camera and is visible from head to feet."""
-    candidates = _find_candidates(image)
+    estimates = _find_candidates(image)
+    candidates = [estimate for estimate in estimates if not any(_is_printed_on(estimate, other) for other in estimates)]
     if not candidates:
         raise UnusablePhotoError(RejectionReason.NO_PERSON, "the pose detector found no person")
     full_bodies = [candidate for candidate in candidates if _is_full_body(candidate.landmarks, image.shape)]
     subject = (full_bodies or candidates)[0]
-    if any(_is_companion(candidate, subject) for candidate in candidates if candidate is not subject):
-        raise UnusablePhotoError(RejectionReason.MULTIPLE_PEOPLE, "a second face lies outside the subject's mask")
+    if any(_is_companion(candidate.landmarks, subject.landmarks) for candidate in candidates):
+        raise UnusablePhotoError(RejectionReason.MULTIPLE_PEOPLE, "a second face is not part of the subject")
     if not full_bodies:
         raise UnusablePhotoError(RejectionReason.NOT_FULL_BODY, "no upright person has head and feet in the image")
     _validate_orientation(subject.landmarks)
@@ -56,14 +57,23 @@ def _find_candidates(image: RgbImage) -> list[PersonEstimate]:
     return candidates
 
 
-def _is_companion(candidate: PersonEstimate, subject: PersonEstimate) -> bool:
-    """A face inside the subject's silhouette is a print on the clothes, not a person."""
-    landmarks = candidate.landmarks
+def _is_printed_on(candidate: PersonEstimate, wearer: PersonEstimate) -> bool:
+    """A face on someone's torso, or within their silhouette below the hips, is a print on their clothes."""
+    nose = candidate.landmarks.nose
+    if nose[1] > wearer.landmarks.get_centre(Joint.HIP)[1]:
+        return candidate is not wearer and sample_image(wearer.mask, nose[None, None]).item() > 0.5
+    return (
+        candidate is not wearer
+        and cv2.pointPolygonTest(wearer.landmarks.torso_corners.astype(np.float32), nose.tolist(), False) > 0
+    )
+
+
+def _is_companion(candidate: Landmarks, subject: Landmarks) -> bool:
     return bool(
-        landmarks.face_mesh_outline is not None
-        and landmarks.face_width >= MIN_COMPANION_FACE_RATIO * subject.landmarks.face_width
-        and landmarks.get_visibility(Joint.SHOULDER).max() >= MIN_SHOULDER_VISIBILITY
-        and sample_image(subject.mask, landmarks.nose[None, None]).item() < 0.5
+        candidate.face_mesh_outline is not None
+        and candidate.face_width >= MIN_COMPANION_FACE_RATIO * subject.face_width
+        and candidate.get_visibility(Joint.SHOULDER).max() >= MIN_SHOULDER_VISIBILITY
+        and compute_distance(candidate.nose, subject.nose) > subject.face_width / 2
     )
 
 

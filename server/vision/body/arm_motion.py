@@ -14,7 +14,9 @@ from vision.layer import Box, Layer
 from vision.raster import smoothstep
 
 # Positions along the arm over which the motion passes from the torso to the arm, and from the arm to the hand.
-SHOULDER_BLEND = (-0.08, 0.14)
+SHOULDER_BLEND_START = -0.08
+# On the inner side, where the armpit stretches, and on the outer side.
+SHOULDER_BLEND_ENDS = (0.28, 0.05)
 WRIST_BLEND = (0.94, 1.08)
 # Lengths are in torso lengths.
 SLEEVE_REACH = 0.28
@@ -30,6 +32,7 @@ class ArmMotion:
     parts: ArmParts
     source: Limb
     target: PosedArm
+    side: int
     # -1 when the source is the opposite arm, mirrored; otherwise 1.
     handedness: int
 
@@ -51,7 +54,8 @@ class ArmMotion:
         )
         on_hand = self.source.compute_centres(1) + (points - target.compute_centres(1)) @ target_axes.T @ source_axes
 
-        sources = on_torso + smoothstep(*SHOULDER_BLEND, positions)[..., None] * (on_arm - on_torso)
+        blend_end = np.interp(OUTWARD_SIGNS[self.side] * offsets / target.radii[0], [-1, 0.5], SHOULDER_BLEND_ENDS)
+        sources = on_torso + smoothstep(SHOULDER_BLEND_START, blend_end, positions)[..., None] * (on_arm - on_torso)
         return sources + smoothstep(*WRIST_BLEND, positions)[..., None] * (on_hand - sources)
 
 
@@ -59,12 +63,12 @@ def plan_arm_motion(body: Body, swayed: BodyShape, placement: HangingArm | HandO
     """Choose the photographed arm that is nearest to the pose: straightening a bent arm distorts it."""
     arm = body.shape.arms[side]
     if isinstance(placement, HandOnHip) and _is_on_hip(body, side):
-        return ArmMotion(body.arms[side], arm, PosedArm(swayed.arms[side], body.arms[side].hand_direction), 1)
+        return ArmMotion(body.arms[side], arm, PosedArm(swayed.arms[side], body.arms[side].hand_direction), side, 1)
     if _is_hanging(body, side) or not _is_hanging(body, 1 - side):
-        return ArmMotion(body.arms[side], arm, placement.place_arm(arm, swayed, side), 1)
+        return ArmMotion(body.arms[side], arm, placement.place_arm(arm, swayed, side), side, 1)
     opposite = body.shape.arms[1 - side]
     mirrored = Limb(opposite.joints, opposite.radii, -opposite.centre_offsets)
-    return ArmMotion(body.arms[1 - side], opposite, placement.place_arm(mirrored, swayed, side), -1)
+    return ArmMotion(body.arms[1 - side], opposite, placement.place_arm(mirrored, swayed, side), side, -1)
 
 
 def _is_hanging(body: Body, side: int) -> bool:

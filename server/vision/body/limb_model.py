@@ -14,7 +14,7 @@ from vision.serialization import deserialize_dataclass
 
 WEIGHTS_PATH = Path(__file__).parent.parent / "weights" / "limbs.npz"
 # Coefficients are drawn from a narrowed, truncated normal distribution: its tails look like bruises.
-SAMPLING_TEMPERATURE = 0.5
+SAMPLING_TEMPERATURE = 0.4
 MAX_COEFFICIENT = 0.9
 
 

@@ -14,9 +14,10 @@ DOWNWARD = np.array([0.0, 1.0])
 # A shorter upper arm or forearm is foreshortened in the photo.
 MIN_BONE_LENGTHS = (0.5, 0.43)
 HIP_CLEARANCE = 0.06
+SHOULDER_LIFT = 0.012
 WRIST_BELOW_WAIST = 0.18
-WRIST_OUTSIDE_WAIST = 0.075
-HAND_ON_HIP_ANGLE = -1.0
+WRIST_OUTSIDE_WAIST = 0.06
+HAND_ON_HIP_ANGLE = -0.8
 
 
 @dataclass(frozen=True)
@@ -45,7 +46,8 @@ class HangingArm:
 class HandOnHip:
     def place_arm(self, arm: Limb, shape: BodyShape, side: int) -> PosedArm:
         """Two-bone inverse kinematics, with the elbow outwards."""
-        sign, shoulder = OUTWARD_SIGNS[side], shape.arms[side].joints[0]
+        sign = OUTWARD_SIGNS[side]
+        shoulder = shape.arms[side].joints[0] - SHOULDER_LIFT * shape.torso_length * DOWNWARD
         lengths = _measure_bones(arm, shape.torso_length)
         wrist_y = shape.waist_y + WRIST_BELOW_WAIST * shape.torso_length
         wrist = np.array(

@@ -11,7 +11,7 @@ from vision.body.limb_model import sample_texture, sample_variation
 from vision.body.parts import ArmParts, Body, OriginalOutfit, SkinPart
 from vision.body.pose_presets import POSE_PRESETS
 from vision.body.shape import SIDES, BodyShape
-from vision.body.sway import Sway
+from vision.body.sway import Sway, plan_sway
 from vision.layer import Layer
 from vision.presets import Pose
 from vision.raster import resize_image
@@ -101,7 +101,7 @@ def pose_body(body: Body, pose: Pose, seed: int) -> PosedBody:
     if pose == Pose.STANDING:
         return PosedBody(body, body.shape, seed)
     preset = POSE_PRESETS[pose]
-    sway = Sway(body.shape, preset.hip_shift) if preset.hip_shift else None
+    sway = plan_sway(body.shape, preset.hip_shift)
     swayed = sway.move_shape() if sway else body.shape
     motions = tuple(plan_arm_motion(body, swayed, preset.arms[side], side) for side in SIDES)
     return PosedBody(body, replace(swayed, arms=tuple(motion.target.limb for motion in motions)), seed, sway, motions)

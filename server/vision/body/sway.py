@@ -13,6 +13,8 @@ HIP_TILT = -1.3
 SHOULDER_TILT = 0.6
 # How far the free knee falls inwards, relative to the hip shift.
 FREE_KNEE_SHIFT = 0.55
+# In torso lengths from between the knees, towards the leg that bears the weight.
+FREE_LEG_RAMP = (0.1, -0.1)
 
 
 @dataclass(frozen=True)
@@ -54,12 +56,19 @@ class Sway:
 
         towards_floor = np.clip((ankle_y - rows) / (ankle_y - shape.crotch[1]), 0, 1)
         at_hips = smoothstep(shoulder_y, hip_y, rows) * towards_floor
-        at_shoulders = smoothstep(chin_y, max(shoulder_y, chin_y + 1), rows) * smoothstep(
-            shape.waist_y, shoulder_y, rows
-        )
-        free_side = smoothstep(0.1, -0.1, np.sign(self.hip_shift) * (columns - knee_x) / shape.torso_length)
+        below_chin = smoothstep(chin_y, max(shoulder_y, chin_y + 1), rows)
+        at_shoulders = below_chin * smoothstep(shape.waist_y, shoulder_y, rows)
+        free_side = smoothstep(*FREE_LEG_RAMP, np.sign(self.hip_shift) * (columns - knee_x) / shape.torso_length)
         at_free_knee = free_side * np.interp(rows, [hip_y, knee_y, ankle_y], [0, 1, 0])
 
         shift_x = shape.torso_length * (at_hips + FREE_KNEE_SHIFT * at_free_knee)
         shift_y = (columns - shape.hip_centre[0]) * (HIP_TILT * at_hips + SHOULDER_TILT * at_shoulders)
         return self.hip_shift * np.stack([shift_x, shift_y], axis=-1)
+
+
+def plan_sway(shape: BodyShape, hip_shift: float) -> Sway | None:
+    """Return the sway that brings the hips to `hip_shift`, or None if the photo already has them there."""
+    ankle_x = np.mean([leg.joints[2, 0] for leg in shape.legs])
+    existing_shift = (shape.hip_centre[0] - (2 * shape.shoulder_centre[0] + ankle_x) / 3) / shape.torso_length
+    remaining_shift = float(np.clip(hip_shift - existing_shift, min(hip_shift, 0), max(hip_shift, 0)))
+    return Sway(shape, remaining_shift) if remaining_shift else None

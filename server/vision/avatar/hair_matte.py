@@ -1,0 +1,63 @@
+"""Estimates the opacity of hair from its colour. Distances are in pixels, and colours in 0..1."""
+
+import numpy as np
+
+from vision.arrays import FloatArray, Mask
+from vision.geometry import EPSILON
+from vision.layer import Layer
+from vision.raster import blur_image, compute_inner_distance, erode_mask, fill_unknown, smoothstep
+
+LOCAL_SIGMA = 5.0
+SAMPLE_MARGIN = 3.0
+# Distances from the hair over which stray strands fade out, and from the skin over which matting fades in.
+STRAY_HAIR_FADE = (7.0, 2.0)
+SKIN_CLEARANCE = (2.0, 8.0)
+# Shares of hair colour in a pixel. Deep inside, a lighter pixel is more likely a highlight than a gap.
+TRANSPARENT_MIXTURE = 0.1
+OPAQUE_MIXTURES = (0.92, 0.6)
+OPAQUE_MIXTURE_DEPTHS = (2.0, 12.0)
+# Opacities between which a pixel's own colour replaces that of the hair around it.
+UNMIXING_RANGE = (0.7, 1.0)
+# Ratios of hair-to-backdrop contrast to the backdrop's own variation, over which colour starts to give opacity.
+CONTRAST_RATIO_RANGE = (2.5, 5.0)
+COLOUR_NOISE = 0.04
+# Only a backdrop much lighter than the hair can be recognised in gaps deep inside it.
+GAP_CONTRASTS = (0.45, 0.7)
+GAP_DEPTHS = (3.0, 24.0)
+
+
+def refine_hair_edge(cutout: Layer, photo: FloatArray, hair: np.ndarray, backdrop: np.ndarray) -> Layer:
+    """Rework the edge of `cutout` where `hair` meets `backdrop`. All arguments cover `cutout.box`."""
+    backdrop_samples = erode_mask(backdrop, SAMPLE_MARGIN)
+    backdrop_colour = fill_unknown(photo, backdrop_samples)
+    hair_colour = _estimate_hair_colour(photo, hair, backdrop_colour)
+    difference = hair_colour - backdrop_colour
+    contrast = np.linalg.norm(difference, axis=2)
+    depth = compute_inner_distance(~backdrop)
+
+    mixture = ((photo - backdrop_colour) * difference).sum(axis=2) / (contrast**2 + EPSILON)
+    opaque_mixture = np.interp(depth, OPAQUE_MIXTURE_DEPTHS, OPAQUE_MIXTURES)
+    alpha = np.clip((mixture - TRANSPARENT_MIXTURE) / (opaque_mixture - TRANSPARENT_MIXTURE), 0, 1)
+    alpha *= smoothstep(*STRAY_HAIR_FADE, compute_inner_distance(~hair))
+    unmixed = backdrop_colour + (photo - backdrop_colour) / np.maximum(alpha, UNMIXING_RANGE[0])[..., None]
+    colour = hair_colour + smoothstep(*UNMIXING_RANGE, alpha)[..., None] * (unmixed - hair_colour)
+    matted = Layer.from_colour(np.clip(colour, 0, 1), alpha, cutout.box)
+
+    confidence = smoothstep(*CONTRAST_RATIO_RANGE, contrast / _measure_clutter(backdrop_colour, backdrop_samples))
+    confidence *= smoothstep(*SKIN_CLEARANCE, compute_inner_distance(hair | backdrop))
+    gap_depth = np.interp(-difference.mean(axis=2), GAP_CONTRASTS, GAP_DEPTHS)
+    confidence *= smoothstep(gap_depth, gap_depth / 2, depth)
+    return Layer(cutout.pixels + confidence[..., None] * (matted.pixels - cutout.pixels), cutout.box)
+
+
+def _estimate_hair_colour(photo: FloatArray, hair: np.ndarray, backdrop_colour: FloatArray) -> FloatArray:
+    """Extend the hair's colour outwards from the pixels that have least of the backdrop in them."""
+    distance = np.linalg.norm(photo - backdrop_colour, axis=2)
+    inner_hair = erode_mask(hair, SAMPLE_MARGIN - 1)
+    typical_distance = blur_image(distance * inner_hair, LOCAL_SIGMA) / (blur_image(inner_hair, LOCAL_SIGMA) + EPSILON)
+    return blur_image(fill_unknown(photo, inner_hair & (distance > OPAQUE_MIXTURES[0] * typical_distance)), 1)
+
+
+def _measure_clutter(backdrop_colour: FloatArray, backdrop_samples: np.ndarray) -> Mask:
+    detail = np.linalg.norm(backdrop_colour - blur_image(backdrop_colour, LOCAL_SIGMA), axis=2, keepdims=True)
+    return blur_image(fill_unknown(detail, backdrop_samples)[..., 0] + COLOUR_NOISE, LOCAL_SIGMA)
