@@ -38,6 +38,14 @@ async function scrollAndCapture(target: Locator, name: string) {
   await captureScreen(target.page(), `wardrobe-${name}`);
 }
 
+/** Answers every poll of a detection with `pending`, until `page.unrouteAll()`. */
+async function stubPendingDetection(page: Page) {
+  const json = { status: 'pending', category: null, colour: null, season: null, brand: '' };
+  await page.route('**/wardrobe/photos/*', (route) =>
+    route.fulfill({ json, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+}
+
 test('garments', async ({ page }) => {
   const account = await getAccount('ines@example.com');
   const { results } = (await account.api.get('/wardrobe', { params: { limit: 100 } })).data;
@@ -72,9 +80,10 @@ test('adding garments', async ({ page, account }) => {
     ),
   );
   await openWardrobe(page, account);
-  await page.route('**/wardrobe/photos/*', (route) => setTimeout(() => route.fallback(), 4000), { times: 1 });
+  await stubPendingDetection(page);
   await photographGarment(page, 'products/jacket_red.svg');
   await captureScreen(page, 'wardrobe-add-detecting');
+  await page.unrouteAll();
   await getButton(page, 'Colour: Red').waitFor(DETECTION_WAIT);
   await captureScreen(page, 'wardrobe-add');
   await getButton(page, 'Tips for a clean cut-out').click();
@@ -85,8 +94,10 @@ test('adding garments', async ({ page, account }) => {
   await getButton(page, 'Save').click();
 
   await getButton(page, 'Add to wardrobe').click();
+  await stubPendingDetection(page);
   await chooseFiles(getButton(page, 'Choose photos'), ...photos);
   await captureScreen(page, 'wardrobe-add-review-progress');
+  await page.unrouteAll();
   await page.getByText('4 of 4 ready').waitFor(DETECTION_WAIT);
   await captureScreen(page, 'wardrobe-add-review');
   await pressAndCapture(getButton(page, 'Edit Red outerwear'), 'add-review-details');

@@ -96,7 +96,8 @@ class Garment(BaseModel):
 
     @property
     def title(self) -> str:
-        return self.name or f"{self.colour or ''} {self.category}".strip().capitalize()
+        noun = "bottoms" if self.category == Category.BOTTOM else self.category
+        return self.name or f"{self.colour or ''} {noun}".strip().capitalize()
 
 
 class Plan(BaseModel):

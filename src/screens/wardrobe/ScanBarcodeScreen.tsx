@@ -43,7 +43,7 @@ export function ScanBarcodeScreen() {
           )}
         </View>
         <Text variant="secondary" color="textSecondary" align="center">
-          Point your camera at the barcode on the price tag or the care label.
+          Point your camera at the barcode on the tag.
         </Text>
       </Column>
     </Screen>

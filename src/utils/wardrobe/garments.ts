@@ -23,7 +23,8 @@ export function isInSeason(garment: Garment, season: Season) {
 
 /** The server's rule for `title`, for a garment that it has not received yet. */
 export function buildGarmentTitle({ name, colour, category }: Pick<Garment, 'name' | 'colour' | 'category'>) {
-  return name || (colour ? `${COLOUR_LABELS[colour]} ${category}` : CATEGORY_LABELS[category]);
+  const noun = category === 'bottom' ? CATEGORY_PLURAL_LABELS.bottom : CATEGORY_LABELS[category];
+  return name || (colour ? `${COLOUR_LABELS[colour]} ${noun.toLowerCase()}` : noun);
 }
 
 function normalizeText(text: string) {
