@@ -8,11 +8,12 @@ import type { Account } from './accounts';
 import { getButton } from './app';
 import { runDjango } from './server';
 
-/** Returns Python code that creates `product`: a €150.00 coat of the test's own, with 5 units in size M. */
+/** Returns Python code that creates `product`: a €150.00 coat with 5 units in size M, last in the shop's list. */
 function buildProductCode() {
   return `
+store = Store.objects.filter(verified=True).earliest("created_at")
 product = Product.objects.create(
-    store=Store.objects.filter(verified=True).first(), sku="${randomUUID()}", title="Test coat",
+    store=store, created_at=store.created_at, sku="${randomUUID()}", title="Test coat",
     brand="Norda", category="outerwear", gender="unisex", season="all", price_minor=15000)
 product.variants.create(size="M", stock=5)`;
 }
