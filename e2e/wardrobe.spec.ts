@@ -67,6 +67,7 @@ test('an outfit added to tomorrow offline syncs to another device', async ({ pag
 
   await waitForOutfit(account, { name: 'Picnic' });
   const secondDevice = await openSecondDevice(account);
+  await secondDevice.clock.setSystemTime(NOW);
   await openCalendar(secondDevice);
   await expect(getButton(secondDevice, `${TOMORROW}, Picnic`)).toBeVisible();
 });
@@ -84,6 +85,7 @@ test('an outfit created and renamed offline syncs after a restart', async ({ pag
 
   await waitForOutfit(account, { name: 'Beach' });
   const secondDevice = await openSecondDevice(account);
+  await secondDevice.clock.setSystemTime(NOW);
   await openCalendar(secondDevice);
   await expect(getButton(secondDevice, `${TOMORROW}, Beach`)).toBeVisible();
 });
