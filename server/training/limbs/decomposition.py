@@ -50,14 +50,29 @@ def fit_surface_model(samples: Sequence[TextureSample], prior: FloatArray) -> Su
 
 def _subtract_prior(sample: TextureSample, prior: FloatArray) -> TextureSample | None:
     """Remove tone, side light and contrast, which are measured from each avatar; None for an unusable sample."""
-    columns = np.broadcast_to(np.linspace(-1, 1, prior.shape[1]), prior.shape)
-    basis = np.dstack([np.ones_like(prior), columns, prior])
+    shading, contrast = _remove_lighting(sample, prior)
     is_seen = sample.weights > 0
-    tone, side_light, contrast = np.linalg.lstsq(basis[is_seen], sample.log_luminance[is_seen])[0]
-    shading = sample.log_luminance - tone - side_light * columns
     if np.corrcoef(shading[is_seen], prior[is_seen])[0, 1] < MIN_PRIOR_CORRELATION:
         return None
     deviation = np.clip((shading - contrast * prior) / max(contrast, 1), -MAX_DEVIATION, MAX_DEVIATION)
     lighting = blur_image(deviation * sample.weights, LIGHTING_SIGMA_TEXELS)
     lighting /= blur_image(sample.weights, LIGHTING_SIGMA_TEXELS) + 1e-3
     return TextureSample(deviation - lighting, sample.weights)
+
+
+def _remove_lighting(sample: TextureSample, template: FloatArray) -> tuple[FloatArray, float]:
+    """Fit tone, side light and a multiple of `template`. Return the sample less the first two, and the multiple."""
+    columns = np.broadcast_to(np.linspace(-1, 1, template.shape[1]), template.shape)
+    basis = np.dstack([np.ones_like(template), columns, template])
+    is_seen = sample.weights > 0
+    tone, side_light, contrast = np.linalg.lstsq(basis[is_seen], sample.log_luminance[is_seen])[0]
+    return sample.log_luminance - tone - side_light * columns, contrast
+
+
+def measure_error(samples: Sequence[TextureSample], template: FloatArray) -> float:
+    """Return the median, over `samples`, of the RMS error in log luminance that `template` leaves."""
+    errors = []
+    for sample in samples:
+        shading, contrast = _remove_lighting(sample, template)
+        errors.append(np.sqrt(np.average((shading - contrast * template) ** 2, weights=sample.weights)))
+    return float(np.median(errors))

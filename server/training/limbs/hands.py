@@ -20,6 +20,12 @@ MAX_FOREARM_ANGLE_RADIANS = 0.25
 MIN_HAND_COVERAGE = 0.25
 MIN_WRIST_COVERAGE = 0.2
 AVERAGED_HAND_COUNT = 8
+SHARPENING = 1.3
+SHARPENING_SIGMA_TEXELS = 2.5
+# In log luminance.
+SHADING_RANGE = (-0.55, 0.14)
+# Shares of the hands that cover a texel, between which it becomes opaque.
+OUTLINE_RANGE = (0.3, 0.9)
 
 
 def collect_hands(subject: Subject) -> list[FloatArray]:
@@ -49,7 +55,9 @@ def average_hands(hands: Sequence[FloatArray]) -> FloatArray:
     medoid = int(np.sort(distances)[:, :AVERAGED_HAND_COUNT].sum(axis=1).argmin())
     aligned = [_align_hand(hands[index], hands[medoid]) for index in distances[medoid].argsort()[:AVERAGED_HAND_COUNT]]
     mean = np.mean(aligned, axis=0)
-    return np.dstack([mean[..., 0], smoothstep(0.25, 0.85, mean[..., 1])])
+    # Averaging weakens knuckles and nails; an unsharp mask restores their contrast.
+    shading = mean[..., 0] + SHARPENING * (mean[..., 0] - blur_image(mean[..., 0], SHARPENING_SIGMA_TEXELS))
+    return np.dstack([np.clip(shading, *SHADING_RANGE), smoothstep(*OUTLINE_RANGE, mean[..., 1])])
 
 
 def _align_hand(hand: FloatArray, reference: FloatArray) -> FloatArray:

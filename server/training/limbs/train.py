@@ -2,18 +2,20 @@
 
 import argparse
 import csv
-from collections.abc import Iterable, Iterator
+from collections.abc import Iterable
+from dataclasses import dataclass
 from pathlib import Path
 
 import numpy as np
 from PIL import Image
 
-from training.limbs.decomposition import fit_surface_model
+from training.limbs.decomposition import fit_surface_model, measure_error
 from training.limbs.hands import average_hands, collect_hands
 from training.limbs.priors import draw_prior
 from training.limbs.textures import TextureSample, collect_samples
+from vision.arrays import FloatArray
 from vision.avatar.framing import frame_person
-from vision.avatar.subject import Subject, describe_subject
+from vision.avatar.subject import describe_subject
 from vision.avatar.validation import find_subject
 from vision.body.limb_model import WEIGHTS_PATH, LimbModel, Surface
 from vision.serialization import serialize_dataclass
@@ -22,35 +24,50 @@ from vision.serialization import serialize_dataclass
 HOLDOUT_PERIOD = 4
 
 
-def load_subjects(people_directory: Path) -> Iterator[Subject]:
+@dataclass(frozen=True)
+class Examples:
+    samples: dict[Surface, list[TextureSample]]
+    hands: list[FloatArray]
+
+
+def split_photos(people_directory: Path) -> tuple[list[Path], list[Path]]:
+    """Return the training photos and the held-out photos."""
     with (people_directory / "manifest.csv").open() as manifest:
-        file_names = [row["file"] for row in csv.DictReader(manifest)]
-    for row_number, file_name in enumerate(file_names, 1):
-        if row_number % HOLDOUT_PERIOD:
-            image = np.asarray(Image.open(people_directory / file_name).convert("RGB"))
-            yield describe_subject(frame_person(image, find_subject(image)))
+        paths = [people_directory / row["file"] for row in csv.DictReader(manifest)]
+    held_out = paths[HOLDOUT_PERIOD - 1 :: HOLDOUT_PERIOD]
+    return [path for path in paths if path not in held_out], held_out
 
 
-def train_limb_model(subjects: Iterable[Subject]) -> LimbModel:
-    samples: dict[Surface, list[TextureSample]] = {surface: [] for surface in Surface}
-    hands = []
-    for subject in subjects:
-        hands += collect_hands(subject)
-        for surface, subject_samples in collect_samples(subject).items():
-            samples[surface] += subject_samples
+def load_examples(paths: Iterable[Path]) -> Examples:
+    examples = Examples({surface: [] for surface in Surface}, [])
+    for path in paths:
+        image = np.asarray(Image.open(path).convert("RGB"))
+        subject = describe_subject(frame_person(image, find_subject(image)))
+        examples.hands.extend(collect_hands(subject))
+        for surface, samples in collect_samples(subject).items():
+            examples.samples[surface].extend(samples)
+    return examples
+
+
+def train_limb_model(training: Examples, held_out: Examples) -> LimbModel:
     models = []
     for surface in Surface:
-        fit = fit_surface_model(samples[surface], draw_prior(surface))
-        print(f"{surface.name}: {fit.sample_count} samples, {fit.explained_variance:.0%} of the variance explained")
+        prior = draw_prior(surface)
+        fit = fit_surface_model(training.samples[surface], prior)
         models.append(fit.model)
-    print(f"HAND: {len(hands)} samples")
-    return LimbModel(tuple(models), average_hands(hands))
+        print(f"{surface.name}: {fit.sample_count} samples, {fit.explained_variance:.0%} of the variance explained")
+        for name, template in (("flat", np.zeros_like(prior)), ("prior", prior), ("trained", fit.model.mean)):
+            error = measure_error(held_out.samples[surface], template)
+            print(f"  {name}: error {error:.3f} on {len(held_out.samples[surface])} held-out samples")
+    print(f"HAND: {len(training.hands)} samples")
+    return LimbModel(tuple(models), average_hands(training.hands))
 
 
 def main() -> None:
     parser = argparse.ArgumentParser(description="Train the limb model.")
     parser.add_argument("people_directory", type=Path, help="full-body photos, listed in manifest.csv")
-    model = train_limb_model(load_subjects(parser.parse_args().people_directory))
+    training_paths, held_out_paths = split_photos(parser.parse_args().people_directory)
+    model = train_limb_model(load_examples(training_paths), load_examples(held_out_paths))
     WEIGHTS_PATH.write_bytes(serialize_dataclass(model))
 
 

@@ -14,6 +14,7 @@ from vision.avatar.sleeves import SLEEVE_START
 from vision.avatar.subject import Subject
 from vision.body.parts import ArmParts
 from vision.body.shape import OUTWARD_SIGNS, Limb
+from vision.geometry import compute_angle
 from vision.layer import CANVAS, Layer, composite_layers
 from vision.raster import compute_inner_distance, dilate_mask, erode_mask, smoothstep
 
@@ -24,6 +25,7 @@ HEM_CLEARANCE = 0.025
 ARMPIT_FADE = (0.07, 0.16)
 # Offsets from the arm's centre, in radii, over which its inner edge fades in above the armpit.
 INNER_EDGE_FADE = (-1.0, 0.0)
+MAX_HANGING_ANGLE_RADIANS = 0.55
 TORSO_EDGE_FADE_PIXELS = 7.0
 SLEEVE_OVERLAP_PIXELS = 12.0
 
@@ -38,12 +40,13 @@ def build_arm_parts(
     bare = paint_skin(subject, joined.skin, replace(surface, alpha=alpha), joined.shading, tone)
     positions = surface.positions[bare.layer.box.get_slices(surface.box)]
     original = _build_original_arm(subject.person, sleeve, joined.skin, bare.layer, positions)
+    bone_angles = np.array([0, *map(compute_angle, np.diff(arm.joints, axis=0))])
     return ArmParts(
         bare=replace(bare, layer=_blend_into_torso(bare.layer, bare_torso, arm, side)),
         hand=bare.layer.apply_mask(smoothstep(*HAND_LAYER_FADE, positions)).trim_margins(),
         original=_blend_into_torso(original, clothed_torso, arm, side),
         hand_direction=joined.direction,
-        is_hand_visible=joined.is_photographed,
+        is_hanging=joined.is_photographed and bool(np.ptp(bone_angles) < MAX_HANGING_ANGLE_RADIANS),
     )
 
 

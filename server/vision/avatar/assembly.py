@@ -10,6 +10,7 @@ from vision.avatar.skin_samples import select_face_skin
 from vision.avatar.skin_surfaces import build_limb_surface, build_torso_surface
 from vision.avatar.skin_tone import measure_skin_tone
 from vision.avatar.subject import Subject
+from vision.avatar.synthetic_arm import build_synthetic_arm
 from vision.avatar.torso import build_torso
 from vision.body.limb_model import Surface
 from vision.body.parts import Body, OriginalOutfit
@@ -27,6 +28,10 @@ def assemble_body(subject: Subject) -> Body:
     head = build_head(subject)
     bare_torso = build_torso(subject, torso, tone)
     clothes = build_original_clothes(subject, bare_torso.layer)
+    arm_parts = tuple(
+        build_arm_parts(subject, arms[side], tone, side, bare_torso.layer, clothes.upper) for side in SIDES
+    )
+    has_hanging_arm = any(parts.is_hanging for parts in arm_parts)
     outfit = OriginalOutfit(
         is_one_piece=subject.is_one_piece,
         upper_hem_y=find_row_range(clothes.upper.crop_to(CANVAS).alpha > 0.5, shape.waist_y)[1],
@@ -39,7 +44,8 @@ def assemble_body(subject: Subject) -> Body:
         head=head.front,
         back_hair=head.back_hair,
         torso=bare_torso,
-        arms=tuple(build_arm_parts(subject, arms[side], tone, side, bare_torso.layer, clothes.upper) for side in SIDES),
+        arms=arm_parts,
+        synthetic_arm=None if has_hanging_arm else build_synthetic_arm(subject, tone, bare_torso.layer),
         legs=tuple(build_leg(subject, legs[side], tone, side) for side in SIDES),
         feet=tuple(build_foot(subject, tone, side) for side in SIDES),
         clothes=clothes,

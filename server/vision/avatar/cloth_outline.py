@@ -11,7 +11,7 @@ from vision.raster import dilate_mask, erode_mask, keep_seeded_components
 EASE_WINDOW = 21
 # An edge further inside the body than this is a hem or a parsing error, not the garment's side.
 MIN_EASE = -8.0
-SLIVER_RADIUS = 2.5
+SLIVER_RADIUS = 3.0
 
 
 def select_rows(top: float = 0, bottom: float = CANVAS_HEIGHT) -> np.ndarray:
@@ -55,4 +55,4 @@ def estimate_ease(garment: np.ndarray, occluder: np.ndarray, shape: BodyShape) -
 
 def remove_slivers(mask: np.ndarray, body: np.ndarray) -> np.ndarray:
     """Keep the solid parts of `mask` that touch `body`."""
-    return mask & dilate_mask(keep_seeded_components(erode_mask(mask, SLIVER_RADIUS), body), SLIVER_RADIUS + 1)
+    return mask & dilate_mask(keep_seeded_components(erode_mask(mask, SLIVER_RADIUS), body), SLIVER_RADIUS + 2)

@@ -17,12 +17,12 @@ from vision.avatar.subject import Subject
 from vision.body.parts import OriginalClothes
 from vision.body.shape import BodyShape
 from vision.layer import CANVAS, CANVAS_WIDTH, Layer, composite_layers
-from vision.raster import dilate_mask
+from vision.raster import compute_inner_distance, dilate_mask
 
 # Each layer continues this far under its neighbours, so that no seam opens between them.
 OVERLAP = 3.0
 # An arm's shadow on the clothes has to go when the arm moves.
-ARM_SHADOW_REACH = 6.0
+ARM_SHADOW_REACH = 8.0
 # Trousers and skirts do not narrow suddenly: what is wider than this above the thighs is a jacket or a bag.
 MAX_OVERHANG = 8.0
 
@@ -30,6 +30,7 @@ MAX_OVERHANG = 8.0
 def build_original_clothes(subject: Subject, bare_torso: Layer) -> OriginalClothes:
     shape, skin, sleeves = subject.measurement.shape, subject.measurement.skin, subject.measurement.sleeves
     behind_arms = dilate_mask(skin.arms[0] | skin.arms[1], ARM_SHADOW_REACH) | sleeves[0] | sleeves[1]
+    behind_arms |= dilate_mask(sleeves[0] | sleeves[1], ARM_SHADOW_REACH / 2) & select_rows(shape.armpits[0, 1])
     upper, lower = subject.label_map == Region.UPPER, subject.label_map == Region.LOWER
     if subject.is_one_piece:
         dress = upper | lower
@@ -50,7 +51,8 @@ def _build_neck(subject: Subject, bare_torso: Layer) -> Layer:
         skin.torso.sum(axis=1, keepdims=True) > np.diff(shape.row_edges) / 3
     )
     beside_arms = (skin.arms[0] | skin.arms[1]) & is_bare_row
-    extent = dilate_mask(skin.torso, 2 * OVERLAP) & subject.figure.silhouette
+    is_overlap = (subject.label_map == Region.UPPER) | subject.figure.face | dilate_mask(skin.torso, 1)
+    extent = dilate_mask(skin.torso, 2 * OVERLAP) & subject.figure.silhouette & is_overlap
     backing = bare_torso.apply_mask(dilate_mask(beside_arms[bare_torso.box.get_slices(CANVAS)], OVERLAP))
     return composite_layers([backing, extract_part(subject.person, skin.torso, extent)]).trim_margins()
 
@@ -59,10 +61,15 @@ def _build_upper(subject: Subject, upper: np.ndarray, behind_arms: np.ndarray, t
     """The tops of the sleeves stay in this layer too, so that a moved sleeve leaves no hole at the shoulder."""
     shape = subject.measurement.shape
     below_armpits = select_rows(shape.armpits[0, 1])
-    cloth = remove_slivers(upper & (~behind_arms | torso & ~below_armpits), torso)
+    shoulders = torso & ~below_armpits | dilate_mask(torso, 2 * OVERLAP) & select_rows(
+        bottom=shape.shoulder_centre[1] - 3 * OVERLAP
+    )
+    cloth = remove_slivers(upper & (~behind_arms | shoulders), torso)
     _, hem_y = find_row_range(cloth, shape.waist_y)
     outline = select_body_width(shape, estimate_ease(cloth & below_armpits, behind_arms, shape))
     flanks = dilate_mask(behind_arms, OVERLAP) & outline & select_rows(shape.armpits[0, 1], hem_y)
+    lower = (subject.label_map == Region.LOWER) & ~upper & ~behind_arms
+    flanks &= compute_inner_distance(~cloth) < compute_inner_distance(~lower)
     behind_hair = (subject.label_map == Region.HAIR) & torso & select_rows(shape.neck_points[:, 1].max())
     return extract_part(subject.person, cloth, flanks | behind_hair)
 

@@ -12,6 +12,7 @@ from vision.raster import blur_image, compute_inner_distance, fill_unknown, samp
 # In pixels.
 CROP_MARGIN = 12
 OUTLINE_SIGMA = 1.1
+COMPLETED_OUTLINE_SIGMA = 2.1
 DETAIL_SIGMA = 5.0
 # Stronger detail than this is a button or a crease, and is not repeated.
 WEAVE_PERCENTILE = 75
@@ -37,7 +38,7 @@ def extract_part(person: Layer, mask: np.ndarray, hidden: np.ndarray | None = No
     if hidden is None:
         alpha = source.alpha * soften_boundary(mask[crop], is_person)
     else:
-        colour, alpha = _mirror_detail(colour, purity), smooth_outline(extent[crop])
+        colour, alpha = _mirror_detail(colour, purity), smooth_outline(extent[crop], COMPLETED_OUTLINE_SIGMA)
     return Layer.from_colour(np.clip(colour, 0, 1), alpha, box).trim_margins()
 
 

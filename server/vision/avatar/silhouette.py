@@ -23,6 +23,7 @@ INNER_BAND_WIDTH = 0.09
 OUTER_BAND_WIDTH = 0.07
 SAMPLE_MARGIN = 0.022
 BONE_RADIUS = 0.012
+ANKLE_RADIUS = 0.04
 CLUTTER_SIGMA = 0.05
 STRIP_HEIGHT_PIXELS = 64
 DENOISING_SIGMA_PIXELS = 0.8
@@ -61,7 +62,8 @@ def find_silhouette(lab_image: FloatArray, coarse_mask: Mask, landmarks: Landmar
     log_odds += HISTOGRAM_WEIGHT * _compare_strip_histograms(lab_image, person_samples, backdrop_samples)
     log_odds += _compare_with_backdrop(lab_image, person_samples, backdrop_samples, landmarks.torso_length)
 
-    core = face_and_chest | _draw_leg_bones(landmarks, depth.shape) & (coarse_mask > CORE_CONFIDENCE)
+    core = face_and_chest | _draw_leg_bones(landmarks, depth.shape, BONE_RADIUS) & (coarse_mask > CORE_CONFIDENCE)
+    core |= _draw_leg_bones(landmarks, depth.shape, ANKLE_RADIUS) & (coarse_mask > SAMPLE_CONFIDENCE)
     is_person = core | (depth > INNER_BAND_WIDTH) & (log_odds > INNER_SETTLED_LOG_ODDS)
     is_in_reach = depth > -OUTER_BAND_WIDTH
     is_free = is_in_reach & ~is_person & (np.abs(log_odds) < SETTLED_LOG_ODDS)
@@ -76,11 +78,11 @@ def _draw_face_and_chest(landmarks: Landmarks, shape: tuple[int, ...]) -> np.nda
     return fill_polygon(chest, shape) + fill_polygon(landmarks.face_outline, shape) > 0.5
 
 
-def _draw_leg_bones(landmarks: Landmarks, shape: tuple[int, ...]) -> np.ndarray:
+def _draw_leg_bones(landmarks: Landmarks, shape: tuple[int, ...], radius: float) -> np.ndarray:
     skeleton = np.zeros(shape, bool)
     for side in SIDES:
         bones = np.vstack([landmarks.get_chain(LEG_JOINTS, side), landmarks.get_chain(FOOT_JOINTS, side).mean(axis=0)])
-        skeleton |= draw_stroke(bones, BONE_RADIUS * landmarks.torso_length, shape)
+        skeleton |= draw_stroke(bones, radius * landmarks.torso_length, shape)
     return skeleton
 
 

@@ -4,11 +4,12 @@ import numpy as np
 from scipy.ndimage import gaussian_filter1d, median_filter
 
 from vision.arrays import FloatArray
+from vision.avatar.cloth_outline import remove_slivers
 from vision.avatar.profiles import find_central_runs
 from vision.avatar.regions import Region
 from vision.body.shape import Limb
 from vision.layer import CANVAS, Box
-from vision.raster import keep_seeded_components, sample_image
+from vision.raster import sample_image
 
 # Positions along the arm.
 SLEEVE_START = -0.06
@@ -36,7 +37,8 @@ def find_sleeve(label_map: np.ndarray, arm: Limb, skin: np.ndarray, torso_length
             np.interp(positions, SLEEVE_POSITIONS, edge) for edge in _find_edges(label_map, arm, torso_length).T
         )
         is_above_hem = positions < np.percentile(positions[core], 99.5) + HEM_SLANT
-        sleeve[crop] = keep_seeded_components(cloth & (offsets > left) & (offsets < right) & is_above_hem, core)
+        tube = cloth & (offsets > left) & (offsets < right) & is_above_hem
+        sleeve[crop] = remove_slivers(tube, core)
     return sleeve
 
 

@@ -8,6 +8,7 @@ from vision.avatar.figure import Figure
 from vision.avatar.landmarks import Joint
 from vision.avatar.profiles import find_central_runs, fit_smooth_curve
 from vision.avatar.regions import Region
+from vision.body.shape import OUTWARD_SIGNS
 from vision.geometry import compute_distance
 from vision.raster import sample_image
 
@@ -16,11 +17,12 @@ ARMPIT_LEVEL = 0.22
 WAIST_LEVEL = 0.64
 HIP_LEVEL = 1.02
 CROTCH_LEVEL = 1.23
+THIGH_LEVEL = 1.42
 SEARCH_RADIUS = 0.8
 CLOTH_THICKNESS = 0.008
 MAX_ASYMMETRY = 0.07
 MAX_AXIS_SHIFT = 0.06
-MAX_CROTCH_GAP = 0.15
+MAX_THIGH_GAP = 0.24
 MIN_SHOULDER_SPAN = 0.58
 # Width at the knees, relative to that at the hips.
 MIN_SKIRT_WIDTH = 0.95
@@ -33,6 +35,8 @@ MAX_PROFILE = (1.02, 1.25, 1.45, 1.48)
 FLARE_LEVELS = (WAIST_LEVEL, 0.85, HIP_LEVEL, CROTCH_LEVEL)
 MAX_FLARE = (0.42, 0.35, 0.18, 0.08)
 AVERAGE_FLARE = (0.32, 0.26, 0.08, 0.0)
+# How fast it can narrow; the tail of a jacket ends more abruptly.
+MAX_TAPER = (1.0, 0.6, 0.25, 0.25)
 HIDDEN_EDGE_WEIGHT = 0.02
 STIFFNESS = 3000.0
 FOLD_HEIGHT_PIXELS = 15
@@ -44,7 +48,7 @@ def estimate_torso_edges(
 ) -> tuple[np.ndarray, FloatArray]:
     """Return the torso's rows and their left and right x. `ease` is how loosely the top fits, in pixels."""
     landmarks, torso_length = figure.landmarks, figure.landmarks.torso_length
-    rows = np.flatnonzero((figure.levels >= ARMPIT_LEVEL) & (figure.levels <= CROTCH_LEVEL))
+    rows = np.flatnonzero((figure.levels >= ARMPIT_LEVEL) & (figure.levels <= THIGH_LEVEL))
     levels = figure.levels[rows, 0]
     spine = np.array([landmarks.get_centre(joint) for joint in (Joint.SHOULDER, Joint.HIP, Joint.KNEE)])
     axis = gaussian_filter1d(np.interp(rows, spine[:, 1], spine[:, 0]), ROW_SIGMA_PIXELS, mode="nearest")
@@ -65,8 +69,10 @@ def estimate_torso_edges(
         bare = np.where(is_side_seen, extent - CLOTH_THICKNESS * torso_length, np.maximum(average, extent))
         # Loose clothes account for width above the average; fitted ones show the body as it is.
         bare = np.clip(bare - np.clip(bare - average, 0, looseness), narrowest, widest)
-        sides.append(_smooth_half_widths(bare, is_side_seen, max_flare))
-    return rows, (axis + shift)[:, None] + np.column_stack(sides) * (-1, 1)
+        bare = median_filter(bare, FOLD_HEIGHT_PIXELS, mode="nearest")
+        sides.append(_smooth_half_widths(_limit_taper(bare, levels), is_side_seen, max_flare))
+    edges = (axis + shift)[:, None] + np.column_stack(sides) * OUTWARD_SIGNS
+    return rows[levels <= CROTCH_LEVEL], edges[levels <= CROTCH_LEVEL]
 
 
 def _is_skirted(figure: Figure, label_map: np.ndarray) -> bool:
@@ -97,8 +103,8 @@ def _measure_extents(
     offsets = np.arange(-reach, reach + 1)
     grid = np.round(axis_points)[:, None] + offsets[:, None] * (1, 0)
     is_person = sample_image(label_map, grid) != Region.BACKGROUND
-    # The gap between the legs may begin above the estimated crotch.
-    is_person |= np.abs(offsets) < MAX_CROTCH_GAP * torso_length
+    # The gap between the legs is bridged, so that the outer edges are measured.
+    is_person |= np.abs(offsets) < np.linspace(0, MAX_THIGH_GAP * torso_length, len(grid))[:, None]
     is_torso = is_person & (sample_image(arm_mask.astype(np.uint8), grid) == 0)
     outline = np.nan_to_num(find_central_runs(is_person, reach / 4))
     is_torso &= (offsets > outline[:, :1]) & (offsets < outline[:, 1:])
@@ -107,9 +113,16 @@ def _measure_extents(
     return extents, np.abs(outline) - extents < 3
 
 
+def _limit_taper(half_widths: FloatArray, levels: FloatArray) -> FloatArray:
+    return _limit_growth(half_widths[::-1], np.interp(levels[::-1], FLARE_LEVELS, MAX_TAPER))[::-1]
+
+
+def _limit_growth(values: FloatArray, max_steps: FloatArray) -> FloatArray:
+    allowance = np.cumsum(max_steps)
+    return np.minimum.accumulate(values - allowance) + allowance
+
+
 def _smooth_half_widths(half_widths: FloatArray, is_seen: np.ndarray, max_flare: FloatArray) -> FloatArray:
-    """Remove folds, bridge the rows that an arm hides, and limit the flare."""
-    without_folds = median_filter(half_widths, FOLD_HEIGHT_PIXELS, mode="nearest")
-    smoothed = fit_smooth_curve(without_folds, np.where(is_seen, 1, HIDDEN_EDGE_WEIGHT), STIFFNESS)
-    allowance = np.cumsum(max_flare)
-    return gaussian_filter1d(np.minimum.accumulate(smoothed - allowance) + allowance, ROW_SIGMA_PIXELS, mode="nearest")
+    """Bridge the rows that an arm hides, and limit the flare."""
+    smoothed = fit_smooth_curve(half_widths, np.where(is_seen, 1, HIDDEN_EDGE_WEIGHT), STIFFNESS)
+    return gaussian_filter1d(_limit_growth(smoothed, max_flare), ROW_SIGMA_PIXELS, mode="nearest")

@@ -1,6 +1,6 @@
 """Moves the layers of a photographed arm onto a posed arm."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import numpy as np
 
@@ -23,7 +23,6 @@ SLEEVE_REACH = 0.28
 HAND_LENGTH = 0.25
 MAX_HIP_GRIP_DISTANCE = 0.22
 # In radians.
-MAX_HANGING_ANGLE = 0.38
 MIN_AKIMBO_ANGLE = 0.35
 
 
@@ -33,8 +32,8 @@ class ArmMotion:
     source: Limb
     target: PosedArm
     side: int
-    # -1 when the source is the opposite arm, mirrored; otherwise 1.
-    handedness: int
+    # -1 when the source is the opposite arm, mirrored.
+    handedness: int = 1
 
     def move_layer(self, layer: Layer, torso_length: float) -> Layer:
         joints = self.target.limb.joints
@@ -59,21 +58,32 @@ class ArmMotion:
         return sources + smoothstep(*WRIST_BLEND, positions)[..., None] * (on_hand - sources)
 
 
-def plan_arm_motion(body: Body, swayed: BodyShape, placement: HangingArm | HandOnHip, side: int) -> ArmMotion:
-    """Choose the photographed arm that is nearest to the pose: straightening a bent arm distorts it."""
-    arm = body.shape.arms[side]
+@dataclass(frozen=True)
+class ArmPlan:
+    """The bare arm and the photographed sleeve may come from different sources; both go to the same target."""
+
+    bare: ArmMotion
+    original: ArmMotion
+
+
+def plan_arm(body: Body, swayed: BodyShape, placement: HangingArm | HandOnHip, side: int) -> ArmPlan:
+    """Start from a hanging arm where possible: straightening a bent one distorts it."""
+    parts, limb = body.arms[side], body.shape.arms[side]
+
+    def plan_motion(source_parts: ArmParts, source: Limb, source_side: int) -> ArmMotion:
+        handedness = 1 if source_side == side else -1
+        target = placement.place_arm(replace(source, centre_offsets=handedness * source.centre_offsets), swayed, side)
+        return ArmMotion(source_parts, source, target, side, handedness)
+
     if isinstance(placement, HandOnHip) and _is_on_hip(body, side):
-        return ArmMotion(body.arms[side], arm, PosedArm(swayed.arms[side], body.arms[side].hand_direction), side, 1)
-    if _is_hanging(body, side) or not _is_hanging(body, 1 - side):
-        return ArmMotion(body.arms[side], arm, placement.place_arm(arm, swayed, side), side, 1)
-    opposite = body.shape.arms[1 - side]
-    mirrored = Limb(opposite.joints, opposite.radii, -opposite.centre_offsets)
-    return ArmMotion(body.arms[1 - side], opposite, placement.place_arm(mirrored, swayed, side), side, -1)
-
-
-def _is_hanging(body: Body, side: int) -> bool:
-    bones = np.diff(body.shape.arms[side].joints, axis=0)
-    return body.arms[side].is_hand_visible and all(abs(compute_angle(bone)) < MAX_HANGING_ANGLE for bone in bones)
+        motion = ArmMotion(parts, limb, PosedArm(swayed.arms[side], parts.hand_direction), side)
+    elif body.synthetic_arm:
+        motion = plan_motion(body.synthetic_arm.parts, body.synthetic_arm.limb, 0)
+        return ArmPlan(bare=motion, original=ArmMotion(parts, limb, motion.target, side))
+    else:
+        source_side = side if parts.is_hanging else 1 - side
+        motion = plan_motion(body.arms[source_side], body.shape.arms[source_side], source_side)
+    return ArmPlan(bare=motion, original=motion)
 
 
 def _is_on_hip(body: Body, side: int) -> bool:

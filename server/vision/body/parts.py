@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 from vision.arrays import FloatArray, Points
 from vision.body.limb_model import Surface
-from vision.body.shape import BodyShape
+from vision.body.shape import BodyShape, Limb
 from vision.layer import Layer
 
 
@@ -24,7 +24,15 @@ class ArmParts:
     hand: Layer  # the end of `bare`
     original: Layer  # sleeve, skin and hand as photographed
     hand_direction: Points  # (2,) unit vector from the wrist
-    is_hand_visible: bool
+    is_hanging: bool  # nearly straight down, with the hand in view
+
+
+@dataclass(frozen=True)
+class SyntheticArm:
+    """A bare arm that hangs on the image's left."""
+
+    limb: Limb
+    parts: ArmParts
 
 
 @dataclass(frozen=True)
@@ -52,6 +60,7 @@ class Body:
     back_hair: Layer
     torso: SkinPart
     arms: tuple[ArmParts, ...]
+    synthetic_arm: SyntheticArm | None  # only if neither of `arms` hangs
     legs: tuple[SkinPart, ...]
     feet: tuple[Layer, ...]
     clothes: OriginalClothes

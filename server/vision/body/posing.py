@@ -1,11 +1,12 @@
 """An avatar in a pose. Each layer is computed when it is asked for, and must not be modified."""
 
+from collections.abc import Callable
 from dataclasses import dataclass, replace
 
 import cv2
 import numpy as np
 
-from vision.body.arm_motion import ArmMotion, plan_arm_motion
+from vision.body.arm_motion import ArmPlan, plan_arm
 from vision.body.layer_warp import warp_layer
 from vision.body.limb_model import sample_texture, sample_variation
 from vision.body.parts import ArmParts, Body, OriginalOutfit, SkinPart
@@ -23,7 +24,7 @@ class PosedBody:
     shape: BodyShape
     seed: int
     sway: Sway | None = None
-    arm_motions: tuple[ArmMotion, ...] = ()
+    arm_plans: tuple[ArmPlan, ...] = ()
 
     @property
     def outfit(self) -> OriginalOutfit:
@@ -49,14 +50,17 @@ class PosedBody:
 
     def render_arm(self, side: int) -> Layer:
         """The bare arm with its hand."""
-        return self._move_arm(self._vary_skin(self._get_arm_parts(side).bare), side)
+        return self._move_bare_arm(lambda parts: self._vary_skin(parts.bare), side)
 
     def render_hand(self, side: int) -> Layer:
-        return self._move_arm(self._get_arm_parts(side).hand, side)
+        return self._move_bare_arm(lambda parts: parts.hand, side)
 
     def render_original_arm(self, side: int) -> Layer:
         """The photographed sleeve and skin, with the hand."""
-        return self._move_arm(self._get_arm_parts(side).original, side)
+        if not self.arm_plans:
+            return self.body.arms[side].original
+        motion = self.arm_plans[side].original
+        return motion.move_layer(motion.parts.original, self.shape.torso_length)
 
     def render_original_neck(self) -> Layer:
         """The skin that the photographed top leaves bare."""
@@ -74,11 +78,11 @@ class PosedBody:
         """The photographed trousers or skirt, continued up to the waist, with the bare legs below it."""
         return self._apply_sway(self.body.clothes.lower)
 
-    def _get_arm_parts(self, side: int) -> ArmParts:
-        return self.arm_motions[side].parts if self.arm_motions else self.body.arms[side]
-
-    def _move_arm(self, layer: Layer, side: int) -> Layer:
-        return self.arm_motions[side].move_layer(layer, self.shape.torso_length) if self.arm_motions else layer
+    def _move_bare_arm(self, select_layer: Callable[[ArmParts], Layer], side: int) -> Layer:
+        if not self.arm_plans:
+            return select_layer(self.body.arms[side])
+        motion = self.arm_plans[side].bare
+        return motion.move_layer(select_layer(motion.parts), self.shape.torso_length)
 
     def _apply_sway(self, layer: Layer) -> Layer:
         if self.sway is None:
@@ -92,9 +96,8 @@ class PosedBody:
         shading = sample_texture(sample_variation(part.surface, self.seed), texture_map[..., :2]) * texture_map[..., 2]
         gain = resize_image(np.exp(shading), part.layer.box.shape)
         *channels, alpha = cv2.split(part.layer.pixels)
-        return Layer(
-            np.asarray(cv2.merge([*(np.minimum(channel * gain, alpha) for channel in channels), alpha])), part.layer.box
-        )
+        shaded = [np.minimum(channel * gain, alpha) for channel in channels]
+        return Layer(np.asarray(cv2.merge([*shaded, alpha])), part.layer.box)
 
 
 def pose_body(body: Body, pose: Pose, seed: int) -> PosedBody:
@@ -103,5 +106,5 @@ def pose_body(body: Body, pose: Pose, seed: int) -> PosedBody:
     preset = POSE_PRESETS[pose]
     sway = plan_sway(body.shape, preset.hip_shift)
     swayed = sway.move_shape() if sway else body.shape
-    motions = tuple(plan_arm_motion(body, swayed, preset.arms[side], side) for side in SIDES)
-    return PosedBody(body, replace(swayed, arms=tuple(motion.target.limb for motion in motions)), seed, sway, motions)
+    plans = tuple(plan_arm(body, swayed, preset.arms[side], side) for side in SIDES)
+    return PosedBody(body, replace(swayed, arms=tuple(plan.bare.target.limb for plan in plans)), seed, sway, plans)
