@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import { createElement, Fragment } from 'react';
 import { Platform } from 'react-native';
 
+import { defineMissedNotificationTask } from '@/hooks/notifications/pushDelivery';
 import type { Services } from '@/services/types';
 
 import { App } from '../App';
@@ -23,5 +24,6 @@ function createServices(): Services {
 }
 
 const services = createServices();
+defineMissedNotificationTask(services);
 
 registerRootComponent(() => createElement(Fragment, null, createElement(App, { services }), createElement(TestLogins)));

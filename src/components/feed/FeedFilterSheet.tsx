@@ -1,7 +1,6 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Button, Column, Row, Sheet, type SheetProps, TextField } from '@/components/common';
+import { Column, FilterActions, Sheet, type SheetProps, TextField } from '@/components/common';
 import { ChipGroup } from '@/components/looks/ChipGroup';
 import { HashtagSuggestions } from '@/components/looks/HashtagSuggestions';
 import type { FeedFilters } from '@/hooks/looks/useFeed';
@@ -63,19 +62,11 @@ function FilterForm({ filters, onApply }: FormProps) {
         />
         <HashtagSuggestions prefix={hashtag} excludedHashtags={[hashtag]} onSelect={setHashtagText} />
       </Column>
-      <Row gap="md">
-        <Button label="Reset" variant="secondary" onPress={() => onApply({})} style={styles.resetButton} />
-        <Button
-          label="Show looks"
-          onPress={() => onApply({ ...draft, hashtag: hashtag || undefined })}
-          style={styles.applyButton}
-        />
-      </Row>
+      <FilterActions
+        applyLabel="Show looks"
+        onApply={() => onApply({ ...draft, hashtag: hashtag || undefined })}
+        onReset={() => onApply({})}
+      />
     </Column>
   );
 }
-
-const styles = StyleSheet.create({
-  resetButton: { flex: 1 },
-  applyButton: { flex: 2 },
-});

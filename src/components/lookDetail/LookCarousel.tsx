@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -8,10 +8,9 @@ import Animated, {
   withSpring,
   withTiming,
 } from 'react-native-reanimated';
-import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
 
 import type { Look, LookMedia, Tag } from '@/api/generated/api.schemas';
-import { Badge, Icon, Row, Touchable } from '@/components/common';
+import { Badge, Icon, PhotoCarousel, Row, Touchable } from '@/components/common';
 import { useLike } from '@/hooks/looks/useLike';
 import { triggerHaptic } from '@/services/haptics';
 import { durationsMs, sizes, spacing } from '@/styles/tokens';
@@ -19,20 +18,13 @@ import type { Size } from '@/utils/pinLayout';
 
 import { LookSlide } from './LookSlide';
 
-/** A drag must move this far sideways, in points, before it pages. Vertical drags scroll the screen. */
-const PAGING_THRESHOLD = 12;
 const HEART_SIZE = 104;
-
-function configurePanGesture(gesture: CarouselPanGesture) {
-  gesture.activeOffsetX([-PAGING_THRESHOLD, PAGING_THRESHOLD]);
-}
 
 type Props = { look: Look; frame: Size; onPressTag: (tag: Tag) => void };
 
 /** A look's media. A tap hides or shows the pins, and a double tap likes the look. */
 export function LookCarousel({ look, frame, onPressTag }: Props) {
   const { isLiked, setIsLiked } = useLike(look);
-  const carouselRef = useRef<CarouselRef>(null);
   const [mediaIndex, setMediaIndex] = useState(0);
   const [arePinsVisible, setArePinsVisible] = useState(true);
   const heartScale = useSharedValue(0);
@@ -66,29 +58,13 @@ export function LookCarousel({ look, frame, onPressTag }: Props) {
 
   return (
     <View style={[frame, styles.frame]}>
-      {mediaCount === 1 ? (
-        renderSlide(look.cover, 0)
-      ) : (
-        <>
-          <Carousel
-            ref={carouselRef}
-            data={look.media}
-            loop={false}
-            renderWindowSize={3}
-            renderItem={({ item, index }) => renderSlide(item, index)}
-            onSnapToItem={setMediaIndex}
-            onConfigurePanGesture={configurePanGesture}
-            style={frame}
-          />
-          <Touchable
-            accessibilityLabel={`Photo ${mediaIndex + 1} of ${mediaCount}. Next photo`}
-            onPress={() => carouselRef.current?.scrollTo({ index: (mediaIndex + 1) % mediaCount, animated: true })}
-            style={[styles.badgeButton, styles.counter]}
-          >
-            <Badge tone="dark" label={`${mediaIndex + 1} / ${mediaCount}`} />
-          </Touchable>
-        </>
-      )}
+      <PhotoCarousel
+        items={look.media}
+        frame={frame}
+        index={mediaIndex}
+        onIndexChange={setMediaIndex}
+        renderSlide={renderSlide}
+      />
       <Row gap="sm" style={styles.badges}>
         {look.tags.length > 0 && (
           <Touchable
@@ -112,6 +88,5 @@ const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
   badges: { position: 'absolute', left: spacing.page, bottom: spacing.xs, minHeight: sizes.touchTarget },
   badgeButton: { justifyContent: 'center', minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
-  counter: { position: 'absolute', right: spacing.page, bottom: spacing.xs },
   heart: { alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
 });

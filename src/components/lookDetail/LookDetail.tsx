@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Look, Tag } from '@/api/generated/api.schemas';
-import { Badge, Column, IconButton, Row, Screen, SectionHeader, Text } from '@/components/common';
+import { Badge, Column, IconButton, OverlayBar, Row, Screen, SectionHeader, Text } from '@/components/common';
 import { FeedGrid } from '@/components/feed/FeedGrid';
 import { SaveButton } from '@/components/folders/SaveButton';
 import { LookOptionsSheet } from '@/components/looks/LookOptionsSheet';
@@ -20,7 +20,6 @@ import { LookAuthorRow } from './LookAuthorRow';
 import { LookCaption } from './LookCaption';
 import { LookCarousel } from './LookCarousel';
 import { LookFooter } from './LookFooter';
-import { LookTopBar } from './LookTopBar';
 import { TaggedProductStrip } from './TaggedProductStrip';
 import { TagSheet } from './TagSheet';
 
@@ -45,7 +44,7 @@ export function LookDetail({ look, onRefresh }: Props) {
 
   return (
     <Screen isFullBleed footer={look.tags.length > 0 && <LookFooter look={look} />}>
-      <LookTopBar isOpaque={isPastMedia}>
+      <OverlayBar isOpaque={isPastMedia}>
         <SaveButton variant="overlay" refType="look" refId={look.id} />
         <ShareButton variant="overlay" path={`/looks/${look.id}`} title={`A look by ${look.author.handle}`} />
         <IconButton
@@ -54,7 +53,7 @@ export function LookDetail({ look, onRefresh }: Props) {
           accessibilityLabel="More options"
           onPress={optionSheet.open}
         />
-      </LookTopBar>
+      </OverlayBar>
       <FeedGrid
         parameters={{ sort: 'trending', style: look.style ?? undefined }}
         excludedLookId={look.id}

@@ -1,23 +1,14 @@
 import type { ComponentType, ReactElement } from 'react';
 
 import type { ListSearchResultsType as SearchType } from '@/api/generated/api.schemas';
-import {
-  Column,
-  EmptyState,
-  GarmentTile,
-  IconCircle,
-  ListRow,
-  OfflineState,
-  PaginatedList,
-  SkeletonGrid,
-  Text,
-} from '@/components/common';
+import { ProductGrid } from '@/components/catalog/ProductGrid';
+import { EmptyState, IconCircle, ListRow, OfflineState, PaginatedList } from '@/components/common';
 import { LookGrid } from '@/components/looks/LookGrid';
 import { FollowableUserRow, UserRowSkeleton } from '@/components/social/UserRow';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useSearchResults } from '@/hooks/search/useSearch';
-import { formatMoney, formatPlural } from '@/utils/format';
+import { formatPlural } from '@/utils/format';
 import searchIllustration from '@assets/illustrations/search.webp';
 
 type ResultsProps = { query: string; empty: ReactElement };
@@ -67,36 +58,7 @@ function LookResults({ query, empty }: ResultsProps) {
 }
 
 function ProductResults({ query, empty }: ResultsProps) {
-  const navigation = useAppNavigation();
-  return (
-    <PaginatedList
-      query={useSearchResults('products', query)}
-      numColumns={2}
-      keyExtractor={(product) => product.id}
-      renderItem={({ id, title, brand, thumbnailUrl, priceMinor }) => (
-        <Column gap="sm">
-          <GarmentTile
-            imageUrl={thumbnailUrl}
-            accessibilityLabel={title}
-            onPress={() => navigation.push('Product', { productId: id })}
-          />
-          <Column>
-            <Text variant="caption" color="textSecondary" numberOfLines={1}>
-              {brand}
-            </Text>
-            <Text aria-hidden variant="secondary" numberOfLines={1}>
-              {title}
-            </Text>
-            <Text variant="secondary" weight="bold">
-              {formatMoney(priceMinor)}
-            </Text>
-          </Column>
-        </Column>
-      )}
-      skeleton={<SkeletonGrid hasCaption />}
-      empty={empty}
-    />
-  );
+  return <ProductGrid query={useSearchResults('products', query)} empty={empty} />;
 }
 
 function HashtagResults({ query, empty }: ResultsProps) {

@@ -3,6 +3,7 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState } from 'react';
 
 import type { LookCard } from '@/api/generated/api.schemas';
+import { InboxButton } from '@/components/alerts/InboxButton';
 import { EmptyState, IconButton, Screen } from '@/components/common';
 import { FeedControls, listActiveFilters } from '@/components/feed/FeedControls';
 import { FeedGrid } from '@/components/feed/FeedGrid';
@@ -25,6 +26,7 @@ export function FeedScreen() {
         <>
           <IconButton icon="magnify" accessibilityLabel="Search" onPress={() => navigation.navigate('Search')} />
           <IconButton icon="plus-box-outline" accessibilityLabel="New look" onPress={openComposer} />
+          <InboxButton />
         </>
       }
     >

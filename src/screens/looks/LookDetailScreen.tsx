@@ -1,7 +1,6 @@
-import { QueryView, Screen } from '@/components/common';
+import { OverlayBar, QueryView, Screen } from '@/components/common';
 import { LookDetail } from '@/components/lookDetail/LookDetail';
 import { LookSkeleton } from '@/components/lookDetail/LookSkeleton';
-import { LookTopBar } from '@/components/lookDetail/LookTopBar';
 import { LookUnavailableState } from '@/components/looks/LookUnavailableState';
 import { useLook } from '@/hooks/looks/useLooks';
 import type { RootScreenProps } from '@/types/navigation';
@@ -12,7 +11,7 @@ export function LookDetailScreen({ route }: RootScreenProps<'LookDetail'>) {
   if (query.data) return <LookDetail key={lookId} look={query.data} onRefresh={query.refetch} />;
   return (
     <Screen isFullBleed>
-      <LookTopBar />
+      <OverlayBar />
       <QueryView query={query} skeleton={<LookSkeleton lookId={lookId} />}>
         {() => <LookUnavailableState />}
       </QueryView>

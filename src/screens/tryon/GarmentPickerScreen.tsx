@@ -9,12 +9,13 @@ import { ProductBrowser } from '@/components/wardrobe/ProductBrowser';
 import { toggleItem, useTryOnStore } from '@/stores/tryOnStore';
 import type { RootScreenProps } from '@/types/navigation';
 import { toOptions } from '@/utils/labels';
+import { toSelectionItem } from '@/utils/products';
 import { TRY_ON_CATEGORIES } from '@/utils/tryOnSlots';
 
 const SOURCE_LABELS = { shop: 'Shop', wardrobe: 'Wardrobe', outfits: 'Outfits', photo: 'Photo' };
 
-function toggleProduct({ id, category, title, thumbnailUrl }: ProductSummary) {
-  toggleItem({ source: 'product', id, category, title, imageUrl: thumbnailUrl });
+function toggleProduct(product: ProductSummary) {
+  toggleItem(toSelectionItem(product));
 }
 
 export function GarmentPickerScreen({ navigation, route }: RootScreenProps<'GarmentPicker'>) {

@@ -3,8 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BackButton, OfflineBanner, Row } from '@/components/common';
 import { colors, durationsMs, spacing } from '@/styles/tokens';
+
+import { OfflineBanner } from './OfflineBanner';
+import { BackButton } from './ScreenHeader';
+import { Row } from './Stack';
 
 type Props = {
   /** Set once the photo has scrolled away, so that text does not run under the buttons. */
@@ -13,7 +16,7 @@ type Props = {
 };
 
 /** The back button and `children`, floating over the top of a full-bleed screen. */
-export function LookTopBar({ isOpaque = false, children }: Props) {
+export function OverlayBar({ isOpaque = false, children }: Props) {
   const { top: topInset } = useSafeAreaInsets();
   const fillStyle = useAnimatedStyle(() => ({ opacity: withTiming(Number(isOpaque), { duration: durationsMs.fast }) }));
   return (
