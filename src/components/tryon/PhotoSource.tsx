@@ -6,6 +6,7 @@ import type { Category } from '@/api/generated/api.schemas';
 import { uploadFile } from '@/api/mediaFiles';
 import {
   HorizontalScroll,
+  IconCircle,
   PhotoSourceSheet,
   Pill,
   ProgressBar,
@@ -14,7 +15,6 @@ import {
   TipsCard,
   Touchable,
 } from '@/components/common';
-import { CategoryIcon } from '@/components/wardrobe/CategoryIcon';
 import { useSheet } from '@/hooks/common/useSheet';
 import type { LocalMedia } from '@/services/types';
 import { showErrorToast } from '@/stores/toastStore';
@@ -62,7 +62,7 @@ export function PhotoSource({ categories, initialCategory = 'top', onAdded }: Pr
         onPress={() => checkItemLimit() && sheet.open()}
         style={styles.picker}
       >
-        <CategoryIcon category={category} size={88} />
+        <IconCircle icon="camera-plus-outline" size={88} fill="accentSubtle" />
         <Text variant="subheading">{upload.isPending ? 'Uploading your photo' : 'Add a garment photo'}</Text>
         {upload.isPending ? (
           <ProgressBar progress={uploadProgress} accessibilityLabel="Upload progress" />
