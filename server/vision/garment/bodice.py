@@ -55,9 +55,11 @@ def analyze_bodice(cutout: Cutout, category: Category, overrides: GarmentAttribu
 
     body_region = _find_body_region(cutout, sleeve_cuts)
     side_edges = _trace_side_edges(body_region, armpits)
-    front_alpha = _create_body_alpha(cutout, body_region, side_edges) * (
-        1 - fill_above(opening.edge, body_region.shape)
-    )
+    front_alpha = _create_body_alpha(cutout, body_region, side_edges)
+    if sleeve_cuts:
+        yoke_edges = np.stack([neck_points, shoulders.points, armpits], axis=1)
+        front_alpha = _straighten_shoulders(front_alpha, yoke_edges, opening.neckline)
+    front_alpha *= 1 - fill_above(opening.edge, body_region.shape)
     sleeves = tuple(cut.sleeve for cut in sleeve_cuts)
     body_length = side_edges[0, -1, 1] - neck_points[:, 1].mean()
     hem_level, cuff_position = estimate_bodice_lengths(category, chest_width, body_length, sleeves, overrides)
@@ -120,6 +122,13 @@ def _create_body_alpha(cutout: Cutout, body_region: np.ndarray, side_edges: Poin
     interior = erode_mask(binary_fill_holes(body_region), CUT_THICKNESS_PIXELS)
     between_sides = fill_between(side_edges[:, :-HEM_ROW_COUNT], region.shape)
     return np.maximum(cutout.alpha * region, np.maximum(interior, between_sides))
+
+
+def _straighten_shoulders(alpha: Mask, yoke_edges: Points, neckline: Neckline) -> Mask:
+    """A body fills out the sags and bumps of an empty garment. `yoke_edges` are neck, shoulder and armpit points."""
+    if neckline in COLLARLESS_NECKLINES:
+        alpha = alpha * (1 - fill_above(np.vstack([yoke_edges[0, 1::-1], yoke_edges[1, :2]]), alpha.shape))
+    return np.maximum(alpha, fill_between(yoke_edges, alpha.shape))
 
 
 def _trace_side_edges(body_region: np.ndarray, armpits: Points) -> Points:

@@ -10,14 +10,17 @@ from vision.raster import blur_image, sample_image, smoothstep
 
 STEP = 0.015
 NECK_DEPTHS = np.arange(-0.2, 0.62, STEP)
-NECK_OFFSETS = np.arange(-0.21, 0.211, STEP)
+NECK_OFFSETS = np.arange(-0.27, 0.271, STEP)
 # The outer fabric is sampled on both sides of the neck.
 FABRIC_DEPTHS = np.linspace(0.3, 0.75, 8)
 FABRIC_OFFSETS = np.outer([-1, 1], np.linspace(0.4, 0.8, 8)).ravel()
 # Range of the distance in log colour from the nearest fabric samples over which a pixel becomes foreign.
 FOREIGN_DISTANCES = (0.14, 0.34)
 # Rows and columns of the smallest patch that counts. Buttons and zips are narrower, and creases are lower.
-MIN_PATCH_SHAPE = (3, 7)
+MIN_PATCH_SHAPE = (3, 6)
+# A patch that crosses this share of the neck may be a contrasting neckband, so it counts for less.
+BAND_WIDTH_SHARES = (0.7, 0.88)
+BAND_WEIGHT = 0.08
 # A print on the chest, which is foreign too, starts within this range of depths or below it.
 PRINT_DEPTHS = (0.36, 0.62)
 # Weight of a patch by its number of rows below a curve.
@@ -36,6 +39,7 @@ def measure_foreign_area(cutout: Cutout, neck_centre: Points, unit: float, rows:
     distances = np.percentile(cdist(neck.reshape(-1, 3), fabric), 10, axis=1).reshape(neck.shape[:2])
     is_foreign = smoothstep(*FOREIGN_DISTANCES, distances) * sample_grid(cutout.alpha, NECK_OFFSETS, NECK_DEPTHS)
     patches = cv2.morphologyEx(cv2.medianBlur(is_foreign, 3), cv2.MORPH_OPEN, np.ones(MIN_PATCH_SHAPE, np.uint8))
-    row_areas = patches.sum(axis=1) * STEP**2 * (1 - smoothstep(*PRINT_DEPTHS, NECK_DEPTHS))
+    band_weights = np.interp(patches.mean(axis=1), BAND_WIDTH_SHARES, [1, BAND_WEIGHT])
+    row_areas = band_weights * patches.sum(axis=1) * STEP**2 * (1 - smoothstep(*PRINT_DEPTHS, NECK_DEPTHS))
     areas_below = np.correlate(np.pad(row_areas, (0, len(ROW_WEIGHTS) - 1)), ROW_WEIGHTS)
     return np.interp(rows, neck_centre[1] + unit * (NECK_DEPTHS + STEP), areas_below)
