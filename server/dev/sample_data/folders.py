@@ -50,7 +50,8 @@ def load_folders(directory: Path) -> None:
         for guest in guests:
             folder.members.create(user=guest)
         for item in items:
-            add_sample_votes(item, members, generator)
+            add_sample_votes(item, guests, generator)
+        items[-1].votes.create(user=owner, value=1)
         for author, body in zip(members, sample.comments, strict=False):
             comment_on_item(item_id=items[-1].id, author=author, body=body)
 

@@ -22,5 +22,5 @@ export function MemberAvatars({ members, size }: Props) {
 
 const styles = StyleSheet.create({
   ring: { padding: 2, borderRadius: radii.circle, backgroundColor: colors.background },
-  overlap: { marginLeft: -spacing.md },
+  overlap: { marginLeft: -spacing.sm },
 });

@@ -9,7 +9,7 @@ export const SECTIONS = {
     Form: ProfileForm,
     title: 'Edit profile',
     question: 'What should we call you?',
-    description: 'Anyone on Twirl can see your name, username and photo.',
+    description: 'Anyone on Twirl can see your name and photo.',
   },
   styles: {
     Form: StylesForm,

@@ -74,7 +74,7 @@ function InviteSummary({ invite: { name, owner, memberCount, isMember } }: { inv
       <Text color="textSecondary" align="center">
         {isMember
           ? "You're already a member of this folder."
-          : 'Join to add looks and pieces, vote and comment. Members will see your name and photo.'}
+          : 'Join to add looks and pieces, then vote and comment together.'}
       </Text>
     </ScrollContent>
   );

@@ -48,7 +48,7 @@ export function SearchScreen({ route, navigation }: RootScreenProps<'Search'>) {
       <BackButton />
       <SearchField
         label="Search Twirl"
-        placeholder="Looks, products, people, #tags"
+        placeholder="Looks, products or people"
         autoFocus
         maxLength={MAX_QUERY_LENGTH}
         value={text}

@@ -19,7 +19,7 @@
       html { background: #fcfaf7; color: #1e1e1e; font: 16px/1.4 system-ui, sans-serif; }
       main { display: flex; flex-direction: column; justify-content: center; gap: 12px; max-width: 380px; min-height: 90vh; margin: auto; padding: 8px; overflow-wrap: anywhere; }
       header { align-self: flex-start; padding: 4px 14px; border-radius: 20px; background: #2c2c2c; color: #f4c753; font-size: 20px; font-weight: 700; }
-      img { width: 100%; max-height: 56vh; aspect-ratio: 3 / 4; box-sizing: border-box; border-radius: 20px; background: #f2f0e8; object-fit: cover; object-position: top; }
+      img { width: 100%; max-height: 50vh; aspect-ratio: 3 / 4; box-sizing: border-box; border-radius: 20px; background: #f2f0e8; object-fit: cover; object-position: top; }
       img.cutout { padding: 32px; object-fit: contain; object-position: center; }
       h1 { margin: 0; font-size: 24px; line-height: 1.2; }
       p { margin: 0; color: #625845; }
