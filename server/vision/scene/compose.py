@@ -40,15 +40,14 @@ def load_backdrop(background: Background, lighting: Lighting) -> RgbImage:
 def compose_scene(figure: RgbaImage, sole_points: Points, background: Background, lighting: Lighting) -> RgbImage:
     """Light `figure`, which covers the canvas, and stand it on the backdrop's floor at `sole_points`, (count, 2)."""
     rig = LIGHT_RIGS[lighting]
-    alpha = figure[..., 3].astype(np.float32) / 255
+    alpha = figure[..., 3] / np.float32(255)
     scene = load_backdrop(background, lighting).copy()
     draw_floor_shadows(scene, alpha, sole_points, rig)
 
     bounds = Box.from_mask(alpha)
     corners = np.array([[bounds.left, bounds.top], [bounds.right, bounds.bottom]], np.float32)
     region = Box.from_points(corners, FIGURE_MARGIN_PIXELS).intersect(CANVAS).get_slices(CANVAS)
-    colour = np.asarray(cv2.cvtColor(figure[region], cv2.COLOR_RGBA2RGB), np.uint8)
-    lit = relight_figure(colour, alpha[region], rig)
+    lit = relight_figure(figure[region][..., :3], alpha[region], rig)
     opacity = alpha[region] * (1 - LIGHT_WRAP_STRENGTH * (1 - blur_image(alpha[region], LIGHT_WRAP_SIGMA_PIXELS)))
     scene[region] = cv2.blendLinear(lit, scene[region], opacity, 1 - opacity)
     return scene

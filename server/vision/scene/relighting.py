@@ -1,11 +1,13 @@
 """Lighting of the figure, in linear RGB."""
 
+from functools import cache
+
 import numpy as np
 
 from vision.arrays import FloatArray, Mask, RgbImage
 from vision.raster import blur_image, compute_inner_distance, resize_image
 from vision.scene.rigs import LightRig
-from vision.scene.srgb import decode_srgb, encode_srgb
+from vision.scene.srgb import LINEAR_BY_SRGB, encode_srgb
 
 # Light varies smoothly, so it is computed at a fraction of the canvas resolution.
 REDUCTION_FACTOR = 4
@@ -22,18 +24,23 @@ def estimate_normals(alpha: Mask) -> FloatArray:
     return normals / np.linalg.norm(normals, axis=2, keepdims=True)
 
 
-def compute_light_gain(alpha: Mask, rig: LightRig) -> FloatArray:
+def estimate_incidence(alpha: Mask, rig: LightRig) -> np.ndarray:
+    """Return the cosine of the key light's angle of incidence, in 0..255."""
     reduced_shape = tuple(max(size // REDUCTION_FACTOR, 2) for size in alpha.shape)
-    incidence = np.maximum(estimate_normals(resize_image(alpha, reduced_shape)) @ rig.direction, 0)
-    gain = incidence[..., None] * rig.key + rig.ambient
-    return resize_image(gain.astype(np.float32), alpha.shape)
+    cosines = np.maximum(estimate_normals(resize_image(alpha, reduced_shape)) @ rig.direction, 0)
+    return resize_image((255 * cosines).astype(np.uint8), alpha.shape)
 
 
-def apply_light_gain(linear: FloatArray, gain: FloatArray) -> FloatArray:
-    """Multiply by `gain`. A gain above 1 rolls off towards white, so that pale fabric keeps its folds."""
-    lit = linear * gain
-    return lit / np.maximum(lit - linear + 1, 1)
+@cache
+def build_lighting_table(rig: LightRig) -> RgbImage:
+    """Return the lit sRGB value, indexed by incidence, unlit sRGB value and channel."""
+    gain = np.linspace(0, 1, 256)[:, None, None] * rig.key + rig.ambient
+    linear = LINEAR_BY_SRGB[None, :, None]
+    # A gain above 1 rolls off towards white, so that pale fabric keeps its folds.
+    return encode_srgb(linear * gain / (1 + linear * np.maximum(gain - 1, 0)))
 
 
 def relight_figure(colour: RgbImage, alpha: Mask, rig: LightRig) -> RgbImage:
-    return encode_srgb(apply_light_gain(decode_srgb(colour), compute_light_gain(alpha, rig)))
+    table = build_lighting_table(rig)
+    row_offsets = 256 * estimate_incidence(alpha, rig).astype(np.uint16)
+    return np.dstack([table[..., channel].take(row_offsets + colour[..., channel]) for channel in range(3)])

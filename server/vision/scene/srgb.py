@@ -1,9 +1,8 @@
 """Conversion between 8-bit sRGB and linear RGB, by lookup table."""
 
-import cv2
 import numpy as np
 
-from vision.arrays import FloatArray, RgbImage
+from vision.arrays import RgbImage
 
 LINEAR_LEVEL_COUNT = 2**14
 
@@ -12,10 +11,6 @@ LINEAR_BY_SRGB = np.where(SRGB_LEVELS <= 0.04045, SRGB_LEVELS / 12.92, ((SRGB_LE
 SRGB_BY_LINEAR = (
     np.interp(np.linspace(0, 1, LINEAR_LEVEL_COUNT), LINEAR_BY_SRGB, np.arange(256)).round().astype(np.uint8)
 )
-
-
-def decode_srgb(image: RgbImage) -> FloatArray:
-    return np.asarray(cv2.LUT(image, LINEAR_BY_SRGB), np.float32)
 
 
 def encode_srgb(linear: np.ndarray) -> RgbImage:
