@@ -24,7 +24,7 @@ OVERLAP = 3.0
 # An arm's shadow on the clothes has to go when the arm moves.
 ARM_SHADOW_REACH = 8.0
 # Trousers and skirts do not narrow suddenly: what is wider than this above the thighs is a jacket or a bag.
-MAX_OVERHANG = 8.0
+MAX_OVERHANG = 6.0
 
 
 def build_original_clothes(subject: Subject, bare_torso: Layer) -> OriginalClothes:

@@ -9,6 +9,7 @@ from vision.arrays import Points
 from vision.avatar.figure import Figure
 from vision.avatar.landmarks import FOOT_JOINTS, Joint
 from vision.avatar.regions import Region
+from vision.avatar.silhouette import ANKLE_RADIUS
 from vision.body.shape import OUTWARD_SIGNS, Foot
 from vision.raster import dilate_mask, keep_largest_component, open_mask
 
@@ -74,7 +75,8 @@ def _select_foot(figure: Figure, label_map: np.ndarray, side: int) -> np.ndarray
     mask &= own_distance <= np.minimum(other_distance, FOOT_REACH)
     # Slivers of the trouser hem cling to the top of the shoe; lower down, a sliver is a heel.
     is_low = figure.levels > figure.convert_to_level(figure.landmarks.get_pair(Joint.ANKLE)[side, 1]) + HEEL_DEPTH
-    return keep_largest_component(mask & (open_mask(mask, SLIVER_RADIUS_PIXELS) | is_low))
+    on_bones = own_distance < ANKLE_RADIUS
+    return keep_largest_component(mask & (open_mask(mask, SLIVER_RADIUS_PIXELS) | is_low | on_bones))
 
 
 def _remove_hem(mask: np.ndarray, torso_length: float) -> np.ndarray:
