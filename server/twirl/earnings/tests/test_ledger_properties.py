@@ -81,12 +81,14 @@ class ShopMachine(RuleBasedStateMachine):
             build_absolute_uri=lambda path: f"http://127.0.0.1{path}",
         )
 
-    @initialize(target=orders)
-    def make_earlier_sales(self):
-        """Start with commission that can be withdrawn and with orders that can be returned."""
+    @initialize(target=orders, line_count=st.integers(1, 2))
+    def make_earlier_sales(self, line_count):
+        """Start with commission that can be withdrawn and with a return that can be decided."""
         self.complete_purchase(0, (2, 0, 0), is_delivered=True)
         self.advance_clock(15 * 24)
-        return self.complete_purchase(1, (1, 1, 0), is_delivered=True)
+        [order] = self.complete_purchase(1, (1, 1, 0), is_delivered=True)
+        self.ask_for_return(order, line_count)
+        return order
 
     @rule(target=checkouts, shopper_index=st.integers(0, 1), qtys=quantities)
     def tap_pay(self, shopper_index, qtys):
@@ -141,6 +143,12 @@ class ShopMachine(RuleBasedStateMachine):
         for order in Order.objects.exclude(returns=None):
             with suppress(ConflictError):
                 confirm_return(order=order) if is_accepted else reject_return(order=order, note="Worn")
+
+    @rule(order=orders, line_count=st.integers(1, 2))
+    def complete_return(self, order, line_count):
+        self.post_shipment_event(order, "delivered")
+        self.ask_for_return(order, line_count)
+        self.decide_returns(is_accepted=True)
 
     @rule(hours=st.sampled_from([1, 8 * 24, 15 * 24]))
     def advance_clock(self, hours):
