@@ -1,6 +1,26 @@
+import re
 from typing import Any
 
 import structlog
+from structlog.typing import EventDict
+
+# Twirl's own records hold none of these, but the text of a library's exception can quote them.
+SENSITIVE_TEXT_PATTERN = re.compile(
+    r"""
+    (?<=DETAIL:\ \ ).*                                   # the row or key in a PostgreSQL error
+    | (?<=Bearer\ )[\w-]+                                # a token
+    | (?<=/invites/)[\w-]+                               # an invite code
+    | [\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+                  # an email address
+    | \b[A-Z]{2}\d{2}(?:\ ?[A-Z\d]){11,30}\b             # an IBAN
+    """,
+    re.VERBOSE,
+)
+
+
+def redact_sensitive_text(logger: Any, method_name: str, record: EventDict) -> EventDict:
+    for key in record.keys() & {"event", "exception"}:
+        record[key] = SENSITIVE_TEXT_PATTERN.sub("[redacted]", str(record[key]))
+    return record
 
 
 def build_logging_config(*, as_json: bool) -> dict[str, Any]:
@@ -23,6 +43,7 @@ def build_logging_config(*, as_json: bool) -> dict[str, Any]:
                     structlog.stdlib.ExtraAdder(["method", "route", "status", "duration_ms"]),
                     structlog.processors.TimeStamper(fmt="iso"),
                     structlog.processors.format_exc_info,
+                    redact_sensitive_text,
                     structlog.stdlib.ProcessorFormatter.remove_processors_meta,
                     renderer,
                 ],

@@ -124,6 +124,7 @@ CELERY_TASK_ROUTES = {
     "twirl.wardrobe.tasks.detect_garment_photo": {"queue": "analysis"},
     "twirl.looks.tasks.check_look_media": {"queue": "analysis"},
     "twirl.media.tasks.transcode_video": {"queue": "bulk"},
+    "twirl.privacy.tasks.build_export": {"queue": "bulk"},
     "twirl.store_feed.tasks.download_pending_images": {"queue": "bulk"},
     "twirl.tryon.tasks.analyze_product": {"queue": "bulk"},
 }

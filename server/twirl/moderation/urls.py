@@ -1,3 +1,5 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from twirl.moderation import views
+
+urlpatterns = [path("reports", views.ReportView.as_view())]

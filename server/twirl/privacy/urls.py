@@ -1,3 +1,9 @@
-from django.urls import URLPattern
+from django.urls import path
 
-urlpatterns: list[URLPattern] = []
+from twirl.privacy import views
+
+urlpatterns = [
+    path("me/deletion", views.AccountDeletionView.as_view()),
+    path("me/export", views.DataExportView.as_view()),
+    path("me/export/<uuid:pk>/archive", views.DataExportArchiveView.as_view()),
+]
