@@ -11,7 +11,7 @@ class UserRequest(Request):
     """Type annotation for a request that passed DeviceTokenAuthentication and IsAuthenticated."""
 
     user: User
-    auth: DeviceToken  # type: ignore[assignment]  # The stubs assume DRF's own Token model.
+    auth: DeviceToken
 
 
 class DeviceTokenAuthentication(TokenAuthentication):

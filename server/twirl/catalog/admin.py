@@ -26,7 +26,7 @@ class VariantInline(admin.TabularInline):
 
 @admin.register(Variant)
 class VariantAdmin(admin.ModelAdmin):
-    list_display = fields = ["product", "size", "stock"]
+    list_display = fields = ("product", "size", "stock")
     readonly_fields = ["product", "size"]
     search_fields = ["product__title", "=product__sku"]
 

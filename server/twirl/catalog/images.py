@@ -6,7 +6,6 @@ from PIL import Image
 
 from twirl.catalog.models import Product, ProductImage
 from twirl.catalog.signals import product_cutout_changed
-from twirl.media.models import Media
 from twirl.media.services import store_image
 from vision.detection.segmentation import cut_out_garment
 from vision.errors import UnusablePhotoError
@@ -15,7 +14,8 @@ from vision.errors import UnusablePhotoError
 @transaction.atomic
 def store_product_image(*, product_image: ProductImage, image: Image.Image) -> None:
     """Store the decoded `image` of `product_image`. Runs the segmenter, so it belongs in a worker."""
-    Media.objects.filter(id=product_image.media_id).delete()
+    if product_image.media:
+        product_image.media.delete()
     product_image.media = store_image(image, owner_id=None)
     product_image.save()
     if product_image.index == 0:
@@ -27,7 +27,8 @@ def _replace_cutout(product: Product, image: Image.Image) -> None:
         cutout = Image.fromarray(cut_out_garment(np.array(image)))
     except UnusablePhotoError:
         cutout = image
-    Media.objects.filter(id=product.cutout_id).delete()
+    if product.cutout:
+        product.cutout.delete()
     product.cutout = store_image(cutout, owner_id=None)
     product.save(update_fields=["cutout"])
     product_cutout_changed.send(Product, product=product)

@@ -2,19 +2,19 @@
 
 from dataclasses import dataclass
 
-from rest_framework.serializers import BaseSerializer
+from rest_framework.serializers import Serializer
 
 
 @dataclass(frozen=True)
 class SocketEvent:
     name: str
-    serializer_class: type[BaseSerializer]
+    serializer_class: type[Serializer]
 
 
 SOCKET_EVENTS: list[SocketEvent] = []
 
 
-def register_socket_event(name: str, serializer_class: type[BaseSerializer]) -> SocketEvent:
+def register_socket_event(name: str, serializer_class: type[Serializer]) -> SocketEvent:
     event = SocketEvent(name, serializer_class)
     SOCKET_EVENTS.append(event)
     return event

@@ -48,8 +48,8 @@ def transcode_to_h264(file: IO[bytes], output_path: str) -> None:
         for frame in source.decode(*_select_streams(source)):
             if audio and isinstance(frame, av.AudioFrame):
                 target.mux(audio.encode(frame))
-            elif isinstance(frame, av.VideoFrame) and round(frame.time * OUTPUT_FRAME_RATE) > last_frame_index:
-                last_frame_index = round(frame.time * OUTPUT_FRAME_RATE)
+            elif isinstance(frame, av.VideoFrame) and _get_output_frame_index(frame) > last_frame_index:
+                last_frame_index = _get_output_frame_index(frame)
                 upright_frame = av.VideoFrame.from_image(_to_upright_image(frame))
                 upright_frame.pts = last_frame_index
                 upright_frame.time_base = Fraction(1, OUTPUT_FRAME_RATE)
@@ -65,7 +65,7 @@ def sample_frames(file: IO[bytes], interval_seconds: float) -> Iterator[Image.Im
     next_time = 0.0
     with _open_video(file) as source:
         for frame in source.decode(video=0):
-            if frame.time >= next_time:
+            if (frame.time or 0) >= next_time:
                 next_time += interval_seconds
                 yield _to_upright_image(frame)
 
@@ -75,8 +75,12 @@ def _open_video(file: IO[bytes]) -> InputContainer:
     return av.open(file, "r", container_options={"format_whitelist": ACCEPTED_FORMATS})
 
 
-def _select_streams(source: InputContainer) -> list[av.stream.Stream]:
-    return [source.streams.video[0], *source.streams.audio[:1]]
+def _select_streams(source: InputContainer) -> tuple[av.stream.Stream, ...]:
+    return (source.streams.video[0], *source.streams.audio[:1])
+
+
+def _get_output_frame_index(frame: av.VideoFrame) -> int:
+    return round((frame.time or 0) * OUTPUT_FRAME_RATE)
 
 
 def _check_duration(duration_seconds: float) -> None:
@@ -92,7 +96,7 @@ def _copy_streams(source: InputContainer, output: IO[bytes]) -> None:
             if packet.pts is not None:
                 # The header's duration can be absent or wrong.
                 _check_duration(float(packet.pts * packet.time_base))
-                packet.stream = copies[packet.stream.index]
+                packet.stream = copies[packet.stream_index]
                 target.mux(packet)
 
 

@@ -30,7 +30,7 @@ class StoreKeyAuthentication(TokenAuthentication):
 
 
 class StoreKeyScheme(TokenScheme):
-    target_class = StoreKeyAuthentication
+    target_class = "twirl.store_feed.authentication.StoreKeyAuthentication"
     name = "storeKey"
     priority = 0
 

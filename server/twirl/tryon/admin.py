@@ -27,7 +27,7 @@ class FlaggingAdmin(ReadOnlyAdmin):
 
 @admin.register(Avatar)
 class AvatarAdmin(FlaggingAdmin):
-    list_display = fields = ["id", "user", "status", "rejection_reason", "created_at"]
+    list_display = fields = ("id", "user", "status", "rejection_reason", "created_at")
     actions = ["flag_avatar_photos"]
 
     @admin.action(description="Block the avatar's photo from try-on", permissions=["flag"])
@@ -37,7 +37,7 @@ class AvatarAdmin(FlaggingAdmin):
 
 @admin.register(TryOnJob)
 class TryOnJobAdmin(FlaggingAdmin):
-    list_display = fields = ["id", "user", "status", "error", "created_at"]
+    list_display = fields = ("id", "user", "status", "error", "created_at")
     actions = ["flag_garment_photos"]
 
     @admin.action(description="Block the job's garment photos from try-on", permissions=["flag"])

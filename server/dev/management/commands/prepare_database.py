@@ -34,10 +34,11 @@ def check_redis() -> None:
 
 
 def create_database(*, reset: bool) -> None:
-    parameters = connection.get_connection_params()
+    parameters: dict[str, Any] = connection.get_connection_params()
     name = parameters["dbname"]
+    parameters |= {"dbname": "postgres", "connect_timeout": 3}
     try:
-        server = psycopg.connect(**parameters | {"dbname": "postgres", "connect_timeout": 3}, autocommit=True)
+        server = psycopg.connect(**parameters, autocommit=True)
     except psycopg.OperationalError as error:
         raise CommandError(f"PostgreSQL does not answer at DATABASE_URL: {str(error).splitlines()[0]}") from error
     with server:
