@@ -1750,6 +1750,108 @@ paths:
           description: No response body
         default:
           $ref: '#/components/responses/Error'
+  /me/deletion:
+    get:
+      operationId: getDeletionSummary
+      tags:
+      - privacy
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DeletionSummary'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: deleteAccount
+      tags:
+      - privacy
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/AccountDeletionRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
+        default:
+          $ref: '#/components/responses/Error'
+  /me/export:
+    get:
+      operationId: getDataExport
+      tags:
+      - privacy
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DataExport'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+    post:
+      operationId: requestDataExport
+      tags:
+      - privacy
+      security:
+      - tokenAuth: []
+      responses:
+        '202':
+          content:
+            application/json:
+              schema:
+                $ref: '#/components/schemas/DataExport'
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /me/export/{id}/archive:
+    get:
+      operationId: getDataExportArchive
+      parameters:
+      - in: path
+        name: id
+        schema:
+          type: string
+          format: uuid
+        required: true
+      - in: query
+        name: size
+        schema:
+          type: string
+          enum:
+          - list
+        description: A list-sized WebP, or a video's poster.
+      tags:
+      - privacy
+      security:
+      - tokenAuth: []
+      responses:
+        '200':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        '206':
+          content:
+            '*/*':
+              schema:
+                type: string
+                format: binary
+          description: ''
+        default:
+          $ref: '#/components/responses/Error'
   /me/follow-requests:
     get:
       operationId: listFollowRequests
@@ -2619,6 +2721,24 @@ paths:
                 type: string
                 format: binary
           description: ''
+        default:
+          $ref: '#/components/responses/Error'
+  /reports:
+    post:
+      operationId: createReport
+      tags:
+      - reports
+      requestBody:
+        content:
+          application/json:
+            schema:
+              $ref: '#/components/schemas/ReportRequest'
+        required: true
+      security:
+      - tokenAuth: []
+      responses:
+        '204':
+          description: No response body
         default:
           $ref: '#/components/responses/Error'
   /search:
@@ -3579,6 +3699,15 @@ paths:
           $ref: '#/components/responses/Error'
 components:
   schemas:
+    AccountDeletionRequest:
+      type: object
+      properties:
+        handle:
+          type: string
+          minLength: 1
+          description: The account's own handle, as confirmation.
+      required:
+      - handle
     Address:
       type: object
       properties:
@@ -4034,6 +4163,57 @@ components:
           format: binary
       required:
       - file
+    DataExport:
+      type: object
+      properties:
+        id:
+          type: string
+          format: uuid
+          readOnly: true
+        status:
+          $ref: '#/components/schemas/DataExportStatus'
+        downloadUrl:
+          type: string
+          readOnly: true
+          nullable: true
+        byteCount:
+          type: integer
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+          readOnly: true
+        expiresAt:
+          type: string
+          format: date-time
+      required:
+      - byteCount
+      - createdAt
+      - downloadUrl
+      - expiresAt
+      - id
+      - status
+    DataExportStatus:
+      enum:
+      - preparing
+      - ready
+      - failed
+      type: string
+    DeletionSummary:
+      type: object
+      properties:
+        openOrders:
+          type: array
+          items:
+            $ref: '#/components/schemas/Order'
+        pendingMinor:
+          type: integer
+        availableMinor:
+          type: integer
+      required:
+      - availableMinor
+      - openOrders
+      - pendingMinor
     DeliveryCountry:
       enum:
       - AT
@@ -6296,6 +6476,39 @@ components:
           nullable: true
       required:
       - address
+    ReportReason:
+      enum:
+      - nudity
+      - harassment
+      - no_consent
+      - spam
+      - illegal
+      - other
+      type: string
+    ReportRequest:
+      type: object
+      properties:
+        targetType:
+          $ref: '#/components/schemas/ReportTargetType'
+        targetId:
+          type: string
+          format: uuid
+        reason:
+          $ref: '#/components/schemas/ReportReason'
+        details:
+          type: string
+          maxLength: 500
+      required:
+      - reason
+      - targetId
+      - targetType
+    ReportTargetType:
+      enum:
+      - look
+      - look_comment
+      - folder_comment
+      - user
+      type: string
     ReturnReason:
       enum:
       - too_small
