@@ -7,7 +7,7 @@ import numpy as np
 
 from vision.arrays import Points
 from vision.avatar.figure import Figure
-from vision.avatar.landmarks import FOOT_JOINTS, Joint
+from vision.avatar.landmarks import FOOT_JOINTS, SHIN_JOINTS, Joint
 from vision.avatar.regions import Region
 from vision.avatar.silhouette import ANKLE_RADIUS
 from vision.body.shape import OUTWARD_SIGNS, Foot
@@ -20,11 +20,16 @@ MIN_FOOT_AREA = 0.012
 MIN_ANKLE_VISIBILITY = 0.5
 OPENING_DEPTH = 0.07
 MAX_OPENING_WIDTH = 0.29
+COLLAR_RADIUS = 0.055
+CORNER_WIDTH = 0.075
+CORNER_DEPTH = 0.085
 HEEL_DEPTH = 0.12
 SLIVER_RADIUS_PIXELS = 7
 # Whatever starts higher above the ankle than this is a leg or a tall boot, and needs no joining.
 MAX_OPENING_HEIGHT = 0.2
 MAX_OPENING_BELOW_ANKLE = 0.06
+# The visible top of a shoe is its instep; the ankle is this share of the way to the toes behind it.
+HEEL_BIAS = 0.14
 # Skin-coloured pixels that are wider than this at the ankle are a tan boot.
 MAX_ANKLE_WIDTH = 0.145
 # The outline of a foot seen from the front, from the ankle: away from the body's centre, and down.
@@ -60,14 +65,17 @@ def find_foot(figure: Figure, label_map: np.ndarray, side: int) -> FootRegion:
     if top > ankle[1] - MAX_OPENING_HEIGHT * torso_length:
         skin_area = (label_map[opening[:, 1], opening[:, 0]] == Region.SKIN).sum()
         has_bare_ankle = len(opening) / 2 < skin_area < MAX_ANKLE_WIDTH * OPENING_DEPTH * torso_length**2
-        ankle = np.array([opening[:, 0].mean(), max(ankle[1], top - MAX_OPENING_BELOW_ANKLE * torso_length)])
+        ankle_x = opening[:, 0].mean() - (0 if has_bare_ankle else HEEL_BIAS) * (toe[0] - opening[:, 0].mean())
+        ankle = np.array([ankle_x, max(ankle[1], top - MAX_OPENING_BELOW_ANKLE * torso_length)])
+    if not has_bare_ankle:
+        mask = _taper_opening(mask, ankle[0], torso_length)
     outline = cv2.convexHull(points[points[:, 1] >= ankle[1]].astype(np.float32))[:, 0]
     return FootRegion(mask, ankle, Foot(heel, toe, outline.astype(float)), has_bare_ankle)
 
 
 def _select_foot(figure: Figure, label_map: np.ndarray, side: int) -> np.ndarray:
     own_distance, other_distance = (
-        figure.compute_distance_to(figure.select_stroke(figure.landmarks.get_chain((Joint.KNEE, *FOOT_JOINTS), leg)))
+        figure.compute_distance_to(figure.select_stroke(figure.landmarks.get_chain(SHIN_JOINTS, leg)))
         for leg in (side, 1 - side)
     )
     below_knee = figure.levels > figure.convert_to_level(figure.landmarks.get_pair(Joint.KNEE)[side, 1])
@@ -85,6 +93,17 @@ def _remove_hem(mask: np.ndarray, torso_length: float) -> np.ndarray:
     opening_row = min(int((widths > 0).argmax() + OPENING_DEPTH * torso_length), len(mask) - 1)
     wide_row_count = (widths[opening_row:] < MAX_OPENING_WIDTH).argmax()
     return mask & (np.arange(len(mask)) > opening_row + wide_row_count)[:, None] if wide_row_count else mask
+
+
+def _taper_opening(mask: np.ndarray, ankle_x: float, torso_length: float) -> np.ndarray:
+    """Round the corners that a trouser hem leaves at the top of a shoe, so that it narrows into the ankle."""
+    rows, columns = np.nonzero(mask)
+    overhangs = np.abs(columns - ankle_x) / torso_length - COLLAR_RADIUS
+    top = rows[overhangs <= overhangs.min() + COLLAR_RADIUS / 2].min()
+    is_corner = (rows - top) / torso_length < CORNER_DEPTH * np.tanh(overhangs / CORNER_WIDTH)
+    tapered = mask.copy()
+    tapered[rows[is_corner], columns[is_corner]] = False
+    return tapered
 
 
 def _place_hidden_foot(figure: Figure, side: int) -> FootRegion:

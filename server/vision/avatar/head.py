@@ -21,6 +21,7 @@ FRONT_HAIR_DEPTH = 0.06
 # Heights above the shoulder line between which hair that falls behind it passes to the back layer.
 BACK_HAIR_FADE = (0.08, 0.05)
 THROAT_HALF_WIDTH = 0.05
+MIN_LOCK_RADIUS_PIXELS = 4
 MAX_HOLE_RADIUS_PIXELS = 6
 MIN_HEADSCARF_COVERAGE = 0.7
 
@@ -60,9 +61,13 @@ def _select_head(subject: Subject) -> np.ndarray:
     head = keep_seeded_components(
         subject.figure.face | (label_map == Region.HAIR) | above_jaw & ~arms, subject.figure.face
     )
+    # A small dark spur that touches the top is the shadowed inside of its collar.
+    head &= open_mask(head, MIN_LOCK_RADIUS_PIXELS) | ~dilate_mask(
+        label_map == Region.UPPER, 2 * MIN_LOCK_RADIUS_PIXELS
+    )
     # Earrings and highlights inside the hair have other labels.
     outside = keep_seeded_components(~head, erode_mask(~head, MAX_HOLE_RADIUS_PIXELS))
-    return subject.figure.silhouette & ~outside
+    return subject.figure.silhouette & ~outside | subject.figure.face
 
 
 def _split_off_back_hair(subject: Subject, cutout: Layer, hair: np.ndarray) -> HeadLayers:
@@ -90,5 +95,5 @@ def _continue_hair(cutout: Layer, hair: np.ndarray, label_map: np.ndarray, torso
     strands = cutout.apply_mask(blur_image(hair, 1)).pixels
     drops = np.linspace(BACK_HAIR_REACH * torso_length, 0, 3, endpoint=False).astype(int)
     lowered = composite_layers([Layer(np.roll(strands, drop, axis=0), cutout.box) for drop in drops], cutout.box)
-    is_hidden = dilate_mask(label_map == Region.UPPER, 3) & open_mask(lowered.alpha, 4)
-    return lowered.apply_mask(blur_image(keep_seeded_components(is_hidden, open_mask(hair, 4)), 1))
+    is_hidden = dilate_mask(label_map == Region.UPPER, 3) & open_mask(lowered.alpha, MIN_LOCK_RADIUS_PIXELS)
+    return lowered.apply_mask(blur_image(keep_seeded_components(is_hidden, open_mask(hair, MIN_LOCK_RADIUS_PIXELS)), 1))

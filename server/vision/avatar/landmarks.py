@@ -43,6 +43,7 @@ ARM_JOINTS = (Joint.SHOULDER, Joint.ELBOW, Joint.WRIST)
 KNUCKLE_JOINTS = (Joint.LITTLE_KNUCKLE, Joint.INDEX_KNUCKLE)
 LEG_JOINTS = (Joint.HIP, Joint.KNEE, Joint.ANKLE)
 FOOT_JOINTS = (Joint.ANKLE, Joint.HEEL, Joint.TOE)
+SHIN_JOINTS = (Joint.KNEE, *FOOT_JOINTS)
 
 
 @dataclass(frozen=True)

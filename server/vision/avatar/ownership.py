@@ -6,7 +6,7 @@ import numpy as np
 
 from vision.arrays import FloatArray, Points
 from vision.avatar.figure import Figure
-from vision.avatar.landmarks import FINGER_CHAINS, FOOT_JOINTS, LEG_JOINTS, PALM_CHAIN, Joint, Landmarks
+from vision.avatar.landmarks import FINGER_CHAINS, FOOT_JOINTS, LEG_JOINTS, PALM_CHAIN, SHIN_JOINTS, Joint, Landmarks
 from vision.avatar.regions import Region
 from vision.body.shape import SIDES
 from vision.geometry import project_on_polyline
@@ -51,7 +51,7 @@ def divide_skin(figure: Figure, label_map: np.ndarray) -> SkinMasks:
     masks = np.zeros((len(distances), *skin.shape), bool)
     masks[distances.argmin(axis=0), *np.nonzero(skin)] = distances.min(axis=0) < MAX_SKIN_DISTANCE
     # Skin colour on a thigh that does not continue down the shin is a bag or a rip in the jeans.
-    shins = [figure.select_stroke(landmarks.get_chain((Joint.KNEE, *FOOT_JOINTS), side)) for side in SIDES]
+    shins = [figure.select_stroke(landmarks.get_chain(SHIN_JOINTS, side)) for side in SIDES]
     legs = tuple(keep_seeded_components(masks[2 + side], shins[side]) for side in SIDES)
     return SkinMasks(
         torso=masks[4], arms=tuple(_remove_stray_patches(figure, masks[side], side) for side in SIDES), legs=legs

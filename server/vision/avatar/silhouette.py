@@ -93,7 +93,8 @@ def _compare_strip_histograms(lab_image: FloatArray, person_samples: np.ndarray,
     for centre in range(0, len(bins) + STRIP_HEIGHT_PIXELS - 1, STRIP_HEIGHT_PIXELS):
         strip = slice(max(centre - STRIP_HEIGHT_PIXELS, 0), centre + STRIP_HEIGHT_PIXELS)
         colours = ColourIndex(bins[strip])
-        odds = colours.compute_likelihood(person_samples[strip]) / colours.compute_likelihood(backdrop_samples[strip])
+        backdrop_likelihood = colours.compute_likelihood(backdrop_samples[strip], includes_shadows=True)
+        odds = colours.compute_likelihood(person_samples[strip]) / backdrop_likelihood
         row_weights = 1 - np.abs(np.arange(len(bins))[strip, None] - centre) / STRIP_HEIGHT_PIXELS
         log_odds[strip] += row_weights * np.clip(np.log(odds), -MAX_HISTOGRAM_LOG_ODDS, MAX_HISTOGRAM_LOG_ODDS)
     return log_odds

@@ -18,18 +18,19 @@ LOG_OFFSET = 0.02
 LUMINANCE_WEIGHTS = np.array([0.3, 0.59, 0.11], np.float32)
 # Change of each channel's logarithm with log luminance: light scatters in skin, so its shadows are redder.
 AVERAGE_SHADING_RESPONSE = np.array([0.8, 1.06, 1.24], np.float32)
-MAX_RESPONSE_DEVIATION = 0.15
+MAX_RESPONSE_DEVIATION = 0.25
 MAX_SIDE_LIGHT = 0.2
-CONTRAST_RANGE = (0.75, 1.6)
+CONTRAST_RANGE = (0.75, 2.0)
 # Contrast expected at these luminances when no bare arm shows it: highlights stand out more on dark skin.
-CONTRAST_LUMINANCES = (0.35, 0.8)
-EXPECTED_CONTRASTS = (1.5, 0.95)
+CONTRAST_LUMINANCES = (0.28, 0.5, 0.8)
+EXPECTED_CONTRASTS = (2.0, 1.3, 0.95)
 CONTRAST_PRIOR_WEIGHT = 40.0
 # The face catches more light than the limbs, in log luminance.
 FACE_HIGHLIGHT = 0.06
 # Cheeks and knuckles are redder than the rest of the skin. On a limb, log(red / green) is rarely more
 # than this share of log(red / blue).
 MAX_LIMB_REDNESS = 0.6
+MAX_FLUSH = 0.07
 GRAIN_RANGE = (0.008, 0.035)
 AVERAGE_GRAIN = 0.02
 GRAIN_SIGMA_PIXELS = 1.5
@@ -86,7 +87,7 @@ def measure_skin_tone(
     contrast = _fit_contrast(samples)
 
     red, green, blue = np.median(samples.log_colours - contrast * samples.shading[:, None] * response, axis=0)
-    flush = max(red - green - MAX_LIMB_REDNESS * (red - blue), 0) * (1 - samples.is_arm.mean())
+    flush = np.clip(red - green - MAX_LIMB_REDNESS * (red - blue), 0, MAX_FLUSH) * (1 - samples.is_arm.mean())
     log_colour = np.array([red - flush / 3, green + flush / 3, blue])
     return SkinTone(
         log_colour,

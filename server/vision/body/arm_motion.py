@@ -23,7 +23,7 @@ SLEEVE_REACH = 0.28
 HAND_LENGTH = 0.25
 MAX_HIP_GRIP_DISTANCE = 0.22
 # In radians.
-MIN_AKIMBO_ANGLE = 0.35
+MIN_AKIMBO_BEND = 0.85
 
 
 @dataclass(frozen=True)
@@ -90,5 +90,7 @@ def _is_on_hip(body: Body, side: int) -> bool:
     shape = body.shape
     shoulder, elbow, wrist = shape.arms[side].joints
     grip_distance = abs(wrist[0] - shape.compute_edges(wrist[1])[side]) / shape.torso_length
-    is_elbow_out = OUTWARD_SIGNS[side] * compute_angle(elbow - shoulder) > MIN_AKIMBO_ANGLE
-    return bool(is_elbow_out and grip_distance < MAX_HIP_GRIP_DISTANCE and elbow[1] < wrist[1] < shape.hip_centre[1])
+    bend = OUTWARD_SIGNS[side] * (compute_angle(elbow - shoulder) - compute_angle(wrist - elbow))
+    return bool(
+        bend > MIN_AKIMBO_BEND and grip_distance < MAX_HIP_GRIP_DISTANCE and elbow[1] < wrist[1] < shape.hip_centre[1]
+    )
