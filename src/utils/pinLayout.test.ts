@@ -1,4 +1,4 @@
-import { placePins } from './pinLayout';
+import { getTopPinOffset, placePins } from './pinLayout';
 
 const PHOTO = { width: 900, height: 1200 };
 
@@ -8,6 +8,15 @@ test.each([
   { frame: { width: 500, height: 400 }, expected: { x: 175, y: 200 } },
 ])('a pin keeps its point of the photo in a frame of $frame', ({ frame, expected }) => {
   expect(placePins([{ x: 0.25, y: 0.5 }], PHOTO, frame)).toMatchObject([expected]);
+});
+
+test('the top pin is the highest of all slides', () => {
+  const tags = [
+    { x: 0.5, y: 0.5, mediaIndex: 0 },
+    { x: 0.5, y: 0.1, mediaIndex: 1 },
+  ];
+
+  expect(getTopPinOffset(tags, [PHOTO, PHOTO], { width: 360, height: 480 })).toBe(48);
 });
 
 test('a label extends towards the wider side', () => {

@@ -32,6 +32,15 @@ export function placePins<Tag extends Point>(tags: Tag[], media: Size, frame: Si
   return pins.map((pin) => ({ ...pin, labelSide: chooseLabelSide(pin, pins, frame.width) }));
 }
 
+/** Returns the distance from the top of `frame` to the highest pin of any slide, or `Infinity` without tags. */
+export function getTopPinOffset(tags: (Point & { mediaIndex: number })[], mediaItems: Size[], frame: Size) {
+  const pins = mediaItems.flatMap((media, index) => {
+    const slideTags = tags.filter((tag) => tag.mediaIndex === index);
+    return placePins(slideTags, media, frame);
+  });
+  return Math.min(...pins.map((pin) => pin.y));
+}
+
 /** A label points away from a pin at the same height, and otherwise towards the wider side. */
 function chooseLabelSide(pin: Point, pins: Point[], frameWidth: number): LabelSide {
   const neighbour = pins.find((other) => other !== pin && Math.abs(other.y - pin.y) < MIN_LABEL_DISTANCE);

@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { spacing } from '@/styles/tokens';
 
@@ -7,6 +7,10 @@ import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
 import { Text } from './Text';
+
+const MAX_ILLUSTRATION_SIZE = 176;
+/** The illustration's share of the window height, which keeps the action in view on a short screen. */
+const ILLUSTRATION_HEIGHT_RATIO = 0.2;
 
 type Action = { label: string; onPress: () => void; isLoading?: boolean };
 
@@ -22,10 +26,11 @@ type Props = {
 };
 
 export function EmptyState({ illustration, icon = 'hanger', title, message, action, secondaryAction }: Props) {
+  const size = Math.min(useWindowDimensions().height * ILLUSTRATION_HEIGHT_RATIO, MAX_ILLUSTRATION_SIZE);
   return (
     <View style={styles.container}>
       {illustration ? (
-        <Image source={illustration} accessibilityLabel="" contentFit="contain" style={styles.illustration} />
+        <Image source={illustration} accessibilityLabel="" contentFit="contain" style={{ width: size, height: size }} />
       ) : (
         <IconCircle icon={icon} size={104} fill="accentSubtle" />
       )}
@@ -43,7 +48,6 @@ export function EmptyState({ illustration, icon = 'hanger', title, message, acti
 
 const styles = StyleSheet.create({
   container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.xl },
-  illustration: { width: 176, height: 176 },
   title: { marginTop: spacing.sm },
   message: { maxWidth: 300 },
   action: { minWidth: 200, marginTop: spacing.md },

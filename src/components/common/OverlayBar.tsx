@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { colors, durationsMs, spacing } from '@/styles/tokens';
+import { colors, durationsMs, sizes, spacing } from '@/styles/tokens';
 
 import { OfflineBanner } from './OfflineBanner';
 import { BackButton } from './ScreenHeader';
@@ -14,6 +14,11 @@ type Props = {
   isOpaque?: boolean;
   children?: ReactNode;
 };
+
+/** The distance from the top of the screen to the bottom of the bar's buttons, in points. */
+export function useOverlayBarHeight() {
+  return useSafeAreaInsets().top + sizes.touchTarget + 2 * spacing.sm;
+}
 
 /** The back button and `children`, floating over the top of a full-bleed screen. */
 export function OverlayBar({ isOpaque = false, children }: Props) {

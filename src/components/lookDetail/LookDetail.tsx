@@ -2,7 +2,17 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import type { Look, Tag } from '@/api/generated/api.schemas';
-import { Badge, Column, IconButton, OverlayBar, Row, Screen, SectionHeader, Text } from '@/components/common';
+import {
+  Badge,
+  Column,
+  IconButton,
+  OverlayBar,
+  Row,
+  Screen,
+  SectionHeader,
+  Text,
+  useOverlayBarHeight,
+} from '@/components/common';
 import { FeedGrid } from '@/components/feed/FeedGrid';
 import { SaveButton } from '@/components/folders/SaveButton';
 import { LookOptionsSheet } from '@/components/looks/LookOptionsSheet';
@@ -11,9 +21,10 @@ import { ShareButton } from '@/components/social/ShareButton';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useSheet } from '@/hooks/common/useSheet';
 import { useLookFrame } from '@/hooks/looks/useLookFrame';
-import { spacing } from '@/styles/tokens';
+import { sizes, spacing } from '@/styles/tokens';
 import { STYLE_LABELS } from '@/utils/labels';
 import { OCCASION_LABELS } from '@/utils/lookLabels';
+import { getTopPinOffset } from '@/utils/pinLayout';
 
 import { LookActivityRow } from './LookActivityRow';
 import { LookAuthorRow } from './LookAuthorRow';
@@ -36,6 +47,9 @@ export function LookDetail({ look, onRefresh }: Props) {
   const tagSheet = useSheet();
   const optionSheet = useSheet();
   const frame = useLookFrame(look.cover);
+  const barHeight = useOverlayBarHeight();
+  // The media starts below the bar when the bar's buttons would cover a pin.
+  const isMediaBelowBar = getTopPinOffset(look.tags, look.media, frame) < barHeight + sizes.touchTarget / 2;
 
   function openTag(tag: Tag) {
     setSelectedTag(tag);
@@ -44,7 +58,7 @@ export function LookDetail({ look, onRefresh }: Props) {
 
   return (
     <Screen isFullBleed footer={look.tags.length > 0 && <LookFooter look={look} />}>
-      <OverlayBar isOpaque={isPastMedia}>
+      <OverlayBar isOpaque={isPastMedia || isMediaBelowBar}>
         <SaveButton variant="overlay" refType="look" refId={look.id} />
         <ShareButton variant="overlay" path={`/looks/${look.id}`} title={`A look by ${look.author.handle}`} />
         <IconButton
@@ -62,7 +76,7 @@ export function LookDetail({ look, onRefresh }: Props) {
           setIsPastMedia(nativeEvent.contentOffset.y > frame.height - MIN_VISIBLE_MEDIA_HEIGHT)
         }
         header={
-          <Column gap="lg">
+          <Column gap="lg" style={isMediaBelowBar && { paddingTop: barHeight }}>
             <LookCarousel look={look} frame={frame} onPressTag={openTag} />
             <LookDescription look={look} />
           </Column>

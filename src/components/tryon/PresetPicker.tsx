@@ -50,5 +50,5 @@ export function PresetPicker() {
 
 const styles = StyleSheet.create({
   option: { flex: 1, gap: spacing.xs },
-  thumbnail: { height: 100, borderRadius: radii.card, backgroundColor: colors.surface },
+  thumbnail: { height: 84, borderRadius: radii.card, backgroundColor: colors.surface },
 });

@@ -71,10 +71,9 @@ const styles = StyleSheet.create({
   label: { position: 'absolute', top: spacing.sm, left: spacing.sm },
   compareButton: {
     position: 'absolute',
+    top: 0,
     right: 0,
-    bottom: 0,
     minHeight: sizes.touchTarget,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    padding: spacing.sm,
   },
 });

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { Column, Icon, OptionSheet, RemoteImage, Row, type SheetOption, Text, Touchable } from '@/components/common';
+import { Icon, OptionSheet, RemoteImage, Row, type SheetOption, Text, Touchable } from '@/components/common';
 import { CategoryIcon } from '@/components/wardrobe/CategoryIcon';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useSheet } from '@/hooks/common/useSheet';
@@ -14,15 +14,11 @@ const MAX_LABEL_FONT_SCALE = 1.15;
 /** The four slots. A dress is one tile that spans top and bottom. */
 export function StudioSlots() {
   const items = useTryOnStore((state) => state.items);
-  return (
-    <Column flex={1} gap="sm">
-      {TRY_ON_SLOTS.map((slot) => {
-        const item = findItemInSlot(items, slot);
-        if (!item) return <EmptySlot key={slot} slot={slot} />;
-        return item.category === 'dress' && slot === 'bottom' ? null : <FilledSlot key={slot} item={item} />;
-      })}
-    </Column>
-  );
+  return TRY_ON_SLOTS.map((slot) => {
+    const item = findItemInSlot(items, slot);
+    if (!item) return <EmptySlot key={slot} slot={slot} />;
+    return item.category === 'dress' && slot === 'bottom' ? null : <FilledSlot key={slot} item={item} />;
+  });
 }
 
 function EmptySlot({ slot }: { slot: TryOnSlot }) {

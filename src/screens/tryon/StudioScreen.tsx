@@ -7,7 +7,6 @@ import {
   IconButton,
   Notice,
   QueryView,
-  Row,
   Screen,
   ScrollContent,
   Skeleton,
@@ -19,6 +18,7 @@ import { AVATAR_PHOTO_TIPS } from '@/components/tryon/photoTips';
 import { PresetPicker } from '@/components/tryon/PresetPicker';
 import { RecentResults } from '@/components/tryon/RecentResults';
 import { StudioAvatar } from '@/components/tryon/StudioAvatar';
+import { StudioLayout } from '@/components/tryon/StudioLayout';
 import { StudioSlots } from '@/components/tryon/StudioSlots';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useAvatars } from '@/hooks/tryon/useAvatars';
@@ -26,9 +26,6 @@ import { tryOnKeys, useTryOnQuota } from '@/hooks/tryon/useTryOnJobs';
 import { PORTRAIT_ASPECT_RATIO, spacing } from '@/styles/tokens';
 import { formatTime } from '@/utils/dates';
 import { TRY_ON_SLOTS } from '@/utils/tryOnSlots';
-
-/** The avatar is three times as wide as the column of slots, which makes each slot about square. */
-const AVATAR_FLEX = 3;
 
 export function StudioScreen() {
   const navigation = useAppNavigation();
@@ -61,12 +58,7 @@ export function StudioScreen() {
                 message={`You've used all ${quota.limit} of today's try-ons. You get more at ${formatTime(quota.resetsAt)}.`}
               />
             )}
-            <Row gap="sm" align="stretch">
-              <Column flex={AVATAR_FLEX}>
-                <StudioAvatar />
-              </Column>
-              <StudioSlots />
-            </Row>
+            <StudioLayout avatar={<StudioAvatar />} slots={<StudioSlots />} />
             <PresetPicker />
             <RecentResults />
             <TipsCard title="Photo tips" tips={AVATAR_PHOTO_TIPS} isInitiallyExpanded />
@@ -80,16 +72,14 @@ export function StudioScreen() {
 function StudioSkeleton() {
   return (
     <Column gap="xxl">
-      <Row gap="sm" align="stretch" hasPageMargin>
-        <Column flex={AVATAR_FLEX}>
-          <Skeleton aspectRatio={PORTRAIT_ASPECT_RATIO} />
-        </Column>
-        <Column flex={1} gap="sm">
-          {TRY_ON_SLOTS.map((slot) => (
+      <Column hasPageMargin>
+        <StudioLayout
+          avatar={<Skeleton aspectRatio={PORTRAIT_ASPECT_RATIO} />}
+          slots={TRY_ON_SLOTS.map((slot) => (
             <Skeleton key={slot} style={styles.slotSkeleton} />
           ))}
-        </Column>
-      </Row>
+        />
+      </Column>
       <SkeletonGrid columnCount={4} rowCount={1} aspectRatio={PORTRAIT_ASPECT_RATIO} />
     </Column>
   );
