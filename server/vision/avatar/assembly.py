@@ -3,7 +3,7 @@
 from vision.avatar.arms import build_arm_parts
 from vision.avatar.cloth_outline import find_row_range
 from vision.avatar.clothes import build_original_clothes
-from vision.avatar.head import build_head, detect_headscarf
+from vision.avatar.head import build_head
 from vision.avatar.legs import build_foot, build_leg
 from vision.avatar.regions import Region
 from vision.avatar.skin_samples import select_face_skin
@@ -36,7 +36,6 @@ def assemble_body(subject: Subject) -> Body:
         is_one_piece=subject.is_one_piece,
         upper_hem_y=find_row_range(clothes.upper.crop_to(CANVAS).alpha > 0.5, shape.waist_y)[1],
         lower_hem_y=find_row_range(label_map == Region.LOWER, shape.crotch[1])[1],
-        has_headscarf=detect_headscarf(label_map, shape),
     )
     return Body(
         shape=shape,

@@ -7,7 +7,7 @@ import numpy as np
 
 from vision.arrays import Points
 from vision.avatar.figure import Figure
-from vision.avatar.landmarks import FOOT_JOINTS, SHIN_JOINTS, Joint
+from vision.avatar.landmarks import SHIN_JOINTS, Joint
 from vision.avatar.regions import Region
 from vision.avatar.silhouette import ANKLE_RADIUS
 from vision.body.shape import OUTWARD_SIGNS, Foot
@@ -52,7 +52,7 @@ class FootRegion:
 
 def find_foot(figure: Figure, label_map: np.ndarray, side: int) -> FootRegion:
     torso_length = figure.landmarks.torso_length
-    ankle, heel, toe = figure.landmarks.get_chain(FOOT_JOINTS, side)
+    ankle, toe = figure.landmarks.get_chain((Joint.ANKLE, Joint.TOE), side)
     mask = _remove_hem(_select_foot(figure, label_map, side), torso_length)
     points = np.argwhere(mask)[:, ::-1]
     is_in_view = figure.landmarks.get_visibility(Joint.ANKLE).max() >= MIN_ANKLE_VISIBILITY
@@ -70,7 +70,7 @@ def find_foot(figure: Figure, label_map: np.ndarray, side: int) -> FootRegion:
     if not has_bare_ankle:
         mask = _taper_opening(mask, ankle[0], torso_length)
     outline = cv2.convexHull(points[points[:, 1] >= ankle[1]].astype(np.float32))[:, 0]
-    return FootRegion(mask, ankle, Foot(heel, toe, outline.astype(float)), has_bare_ankle)
+    return FootRegion(mask, ankle, Foot(toe, outline.astype(float)), has_bare_ankle)
 
 
 def _select_foot(figure: Figure, label_map: np.ndarray, side: int) -> np.ndarray:
@@ -111,5 +111,5 @@ def _place_hidden_foot(figure: Figure, side: int) -> FootRegion:
     outline = HIDDEN_FOOT_OUTLINE * (OUTWARD_SIGNS[side], 1) * figure.landmarks.torso_length
     floor_y = np.flatnonzero(figure.silhouette.any(axis=1))[-1]
     ankle = np.array([figure.landmarks.get_pair(Joint.ANKLE)[side, 0], floor_y - outline[:, 1].max()])
-    foot = Foot(heel=ankle + outline[1], toe=ankle + outline[3:5].mean(axis=0), outline=ankle + outline)
+    foot = Foot(toe=ankle + outline[3:5].mean(axis=0), outline=ankle + outline)
     return FootRegion(np.zeros_like(figure.silhouette), ankle, foot, has_bare_ankle=False)

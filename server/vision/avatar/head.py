@@ -8,7 +8,7 @@ from vision.avatar.extraction import extract_part, find_crop
 from vision.avatar.hair_matte import refine_hair_edge
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
-from vision.body.shape import OUTWARD_SIGNS, BodyShape
+from vision.body.shape import OUTWARD_SIGNS
 from vision.layer import CANVAS, Layer, composite_layers
 from vision.raster import blur_image, dilate_mask, erode_mask, keep_seeded_components, open_mask, smoothstep
 
@@ -20,10 +20,8 @@ BACK_HAIR_REACH = 0.07
 FRONT_HAIR_DEPTH = 0.06
 # Heights above the shoulder line between which hair that falls behind it passes to the back layer.
 BACK_HAIR_FADE = (0.08, 0.05)
-THROAT_HALF_WIDTH = 0.05
 MIN_LOCK_RADIUS_PIXELS = 4
 MAX_HOLE_RADIUS_PIXELS = 6
-MIN_HEADSCARF_COVERAGE = 0.7
 
 
 @dataclass(frozen=True)
@@ -42,14 +40,6 @@ def build_head(subject: Subject) -> HeadLayers:
     cutout = extract_part(subject.person, head).crop_to(box)
     cutout = refine_hair_edge(cutout, subject.photo[crop].astype(np.float32) / 255, hair, backdrop)
     return _split_off_back_hair(subject, cutout, hair)
-
-
-def detect_headscarf(label_map: np.ndarray, shape: BodyShape) -> bool:
-    """Hair parts around the throat; a scarf covers it."""
-    half_width = round(THROAT_HALF_WIDTH * shape.torso_length)
-    column, row = np.round(shape.sternal_notch).astype(int)
-    throat = label_map[row - half_width : row + half_width, column - half_width : column + half_width]
-    return bool((throat == Region.HAIR).mean() >= MIN_HEADSCARF_COVERAGE)
 
 
 def _select_head(subject: Subject) -> np.ndarray:

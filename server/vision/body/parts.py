@@ -41,7 +41,6 @@ class OriginalOutfit:
     is_one_piece: bool
     upper_hem_y: float
     lower_hem_y: float
-    has_headscarf: bool
 
 
 @dataclass(frozen=True)

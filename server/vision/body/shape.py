@@ -72,7 +72,6 @@ class Limb:
 
 @dataclass(frozen=True)
 class Foot:
-    heel: Points  # (2,)
     toe: Points  # (2,)
     outline: Points  # (n, 2): convex hull of the photo's shoe or foot below the ankle
 
