@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { OverlayProvider } from '@/components/common';
 import { useIsOnboarded } from '@/hooks/auth/useIsOnboarded';
 import { OnboardingScreen } from '@/screens/social/OnboardingScreen';
+import { PrivacyNoticeScreen } from '@/screens/trust/PrivacyNoticeScreen';
 import { useAuthStore } from '@/stores/authStore';
 import { colors } from '@/styles/tokens';
 
@@ -31,6 +32,9 @@ const THEME: Theme = {
   },
 };
 
+// From iOS 26, a swipe anywhere would go back, which takes the gesture from carousels and draggable pins.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function RootNavigator() {
   const isSignedIn = useAuthStore((state) => state.status === 'signedIn');
   const isOnboarded = useIsOnboarded();
@@ -38,7 +42,7 @@ export function RootNavigator() {
   return (
     <NavigationContainer theme={THEME} linking={linking}>
       <OverlayProvider>
-        <RootStack.Navigator screenOptions={{ headerShown: false }}>
+        <RootStack.Navigator screenOptions={SCREEN_OPTIONS}>
           {!isSignedIn && authScreens}
           {isSignedIn && !isOnboarded && <RootStack.Screen name="Onboarding" component={OnboardingScreen} />}
           {isOnboarded && (
@@ -53,6 +57,12 @@ export function RootNavigator() {
               {wardrobeScreens}
             </>
           )}
+          {/* It opens in every state. The key closes it when the screens beneath it are replaced. */}
+          <RootStack.Screen
+            name="PrivacyNotice"
+            component={PrivacyNoticeScreen}
+            navigationKey={`${isSignedIn}-${isOnboarded}`}
+          />
         </RootStack.Navigator>
         {isOnboarded && <SessionEffects />}
       </OverlayProvider>

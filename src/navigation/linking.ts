@@ -1,7 +1,8 @@
 import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
+import { createURL, getInitialURL } from 'expo-linking';
 
 import { getIsOnboarded } from '@/hooks/auth/useIsOnboarded';
+import { PAYMENT_RETURN_PATH } from '@/hooks/orders/useCheckout';
 import { getServices } from '@/services/registry';
 import { usePendingLinkStore } from '@/stores/pendingLinkStore';
 import type { RootStackParamList } from '@/types/navigation';
@@ -17,6 +18,7 @@ const CONFIG: Options['config'] = {
   screens: {
     AlertsInbox: 'alerts',
     Cart: 'cart',
+    DataExport: 'my-data',
     Drops: 'drops',
     Earnings: 'earnings',
     FolderDetail: `folders/:folderId${ID}`,
@@ -42,10 +44,18 @@ function resolveLink(linkPath: string) {
   return undefined;
 }
 
+/** Replaces React Navigation's default, which drops the link when a cold start takes over 150 ms to report it. */
+async function getLaunchUrl() {
+  const url = await getInitialURL();
+  // The system can end the app while the shopper is on the payment page or in their bank's app.
+  return url?.startsWith(createURL(PAYMENT_RETURN_PATH)) ? createURL('orders') : url;
+}
+
 export function createLinkingOptions(): Options {
   return {
     prefixes: ['twirl://', createURL('/'), getServices().apiUrl],
     config: CONFIG,
+    getInitialURL: getLaunchUrl,
     getStateFromPath: resolveLink,
   };
 }

@@ -6,7 +6,7 @@ import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { sizes, spacing } from '@/styles/tokens';
 import { formatRelativeTime } from '@/utils/dates';
 
-type Props = { comment: Comment; onOpenOptions?: () => void };
+type Props = { comment: Comment; onOpenOptions: () => void };
 
 export function CommentRow({ comment: { author, body, isEdited, createdAt }, onOpenOptions }: Props) {
   const navigation = useAppNavigation();
@@ -30,15 +30,13 @@ export function CommentRow({ comment: { author, body, isEdited, createdAt }, onO
         </Row>
         <Text>{body}</Text>
       </Column>
-      {onOpenOptions && (
-        <IconButton
-          icon="dots-horizontal"
-          color="textMuted"
-          accessibilityLabel={`Options for ${author.handle}'s comment`}
-          onPress={onOpenOptions}
-          style={styles.optionsButton}
-        />
-      )}
+      <IconButton
+        icon="dots-horizontal"
+        color="textMuted"
+        accessibilityLabel={`Options for ${author.handle}'s comment`}
+        onPress={onOpenOptions}
+        style={styles.optionsButton}
+      />
     </Row>
   );
 }

@@ -1,8 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef, useState } from 'react';
 
-import type { Comment } from '@/api/generated/api.schemas';
+import type { Comment, ReportTargetType } from '@/api/generated/api.schemas';
 import { EmptyState, OptionSheet, PaginatedList, Screen, type SheetOption, SkeletonRows } from '@/components/common';
+import { ReportSheet } from '@/components/trust/ReportSheet';
+import { createBlockOption, createReportOption, type ReportTarget } from '@/components/trust/safetyOptions';
 import { type CommentSource, useComments } from '@/hooks/comments/useComments';
 import { useSheet } from '@/hooks/common/useSheet';
 import { useAuthStore } from '@/stores/authStore';
@@ -15,6 +17,7 @@ import { CommentRow } from './CommentRow';
 
 type Props = {
   source: CommentSource;
+  reportType: ReportTargetType;
   /** Whether the user may delete other people's comments. */
   canModerate: boolean;
   /** Scrolls above the comments, at full width. */
@@ -22,14 +25,20 @@ type Props = {
 };
 
 /** A whole screen with the comments on one target and the input below them. */
-export function CommentThread({ source, canModerate, header }: Props) {
+export function CommentThread({ source, reportType, canModerate, header }: Props) {
   const userId = useAuthStore((state) => state.userId);
   const { query, createMutation, updateMutation, deleteMutation } = useComments(source);
   const listRef = useRef<FlashListRef<Comment>>(null);
   const [editedComment, setEditedComment] = useState<Comment>();
   const [selectedComment, setSelectedComment] = useState<Comment>();
   const optionSheet = useSheet();
+  const reportSheet = useSheet();
   const stopEditing = () => setEditedComment(undefined);
+  const toReportTarget = ({ id, author }: Comment): ReportTarget => ({
+    type: reportType,
+    id,
+    authorHandle: author.handle,
+  });
 
   function addComment(comment: Comment) {
     listRef.current?.scrollToTop({ animated: true });
@@ -61,7 +70,9 @@ export function CommentThread({ source, canModerate, header }: Props) {
       onPress: () => confirmDeletion(comment),
     };
     if (comment.author.id === userId) return [editOption, deleteOption];
-    return canModerate ? [deleteOption] : [];
+    const target = toReportTarget(comment);
+    const safetyOptions = [createReportOption(target, reportSheet.open), createBlockOption(target)];
+    return canModerate ? [deleteOption, ...safetyOptions] : safetyOptions;
   }
 
   function openOptions(comment: Comment) {
@@ -91,12 +102,7 @@ export function CommentThread({ source, canModerate, header }: Props) {
         header={header}
         gap={spacing.lg}
         keyExtractor={(comment) => comment.id}
-        renderItem={(comment) => (
-          <CommentRow
-            comment={comment}
-            onOpenOptions={listOptions(comment).length > 0 ? () => openOptions(comment) : undefined}
-          />
-        )}
+        renderItem={(comment) => <CommentRow comment={comment} onOpenOptions={() => openOptions(comment)} />}
         skeleton={<SkeletonRows imageSize={sizes.touchTarget} isImageRound />}
         empty={
           <EmptyState
@@ -111,6 +117,7 @@ export function CommentThread({ source, canModerate, header }: Props) {
         title="Comment"
         options={selectedComment ? listOptions(selectedComment) : []}
       />
+      {selectedComment && <ReportSheet {...reportSheet.props} target={toReportTarget(selectedComment)} />}
     </Screen>
   );
 }

@@ -1,6 +1,8 @@
 import type { LookCard } from '@/api/generated/api.schemas';
 import { OptionSheet, type SheetOption, type SheetProps } from '@/components/common';
 import { SaveToFolderSheet } from '@/components/folders/SaveToFolderSheet';
+import { ReportSheet } from '@/components/trust/ReportSheet';
+import { createBlockOption, createReportOption, type ReportTarget } from '@/components/trust/safetyOptions';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useSheet } from '@/hooks/common/useSheet';
 import { confirmAndDeleteLook, markNotInterested } from '@/hooks/looks/lookActions';
@@ -9,7 +11,7 @@ import { useAuthStore } from '@/stores/authStore';
 
 type Props = Pick<SheetProps, 'isOpen' | 'onClose'> & {
   look: LookCard;
-  /** Called when the user has deleted or dismissed the look. */
+  /** Called when the user has deleted or dismissed the look, or blocked its author. */
   onRemoved?: () => void;
 };
 
@@ -17,6 +19,8 @@ export function LookOptionsSheet({ look: { id, author }, onRemoved, ...sheetProp
   const navigation = useAppNavigation();
   const isOwnLook = useAuthStore((state) => state.userId === author.id);
   const saveSheet = useSheet();
+  const reportSheet = useSheet();
+  const reportTarget: ReportTarget = { type: 'look', id, authorHandle: author.handle };
   const { copyLink } = useShareLink(`/looks/${id}`);
 
   const commonOptions: SheetOption[] = [
@@ -56,6 +60,8 @@ export function LookOptionsSheet({ look: { id, author }, onRemoved, ...sheetProp
         onRemoved?.();
       },
     },
+    createReportOption(reportTarget, reportSheet.open),
+    createBlockOption(reportTarget, onRemoved),
   ];
 
   return (
@@ -66,6 +72,7 @@ export function LookOptionsSheet({ look: { id, author }, onRemoved, ...sheetProp
         options={[...commonOptions, ...(isOwnLook ? authorOptions : viewerOptions)]}
       />
       <SaveToFolderSheet {...saveSheet.props} target={{ refType: 'look', refId: id }} />
+      <ReportSheet {...reportSheet.props} target={reportTarget} onBlocked={onRemoved} />
     </>
   );
 }

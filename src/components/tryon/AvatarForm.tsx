@@ -3,6 +3,7 @@ import { Controller, useWatch } from 'react-hook-form';
 
 import type { Avatar } from '@/api/generated/api.schemas';
 import { Button, Checkbox, Chip, FormScreen, FormTextField, Notice, PhotoSourceSheet, Text } from '@/components/common';
+import { PrivacyNoticeButton } from '@/components/trust/PrivacyNoticeButton';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useSheet } from '@/hooks/common/useSheet';
 import { OWN_AVATAR_NAME, useAvatarForm } from '@/hooks/tryon/useAvatarForm';
@@ -87,6 +88,7 @@ export function AvatarForm({ header, onCreated, secondaryAction }: Props) {
               'This person is an adult and has agreed to me using their photo for try-on.',
             )}
           {needsProcessingConsent && renderCheckbox('agreesToProcessing', PROCESSING_CONSENT_LABEL)}
+          <PrivacyNoticeButton label="How we look after your photos" />
         </>
       ) : (
         <PoseGuide />

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Button, Column, Row, Screen, ScrollContent, Text } from '@/components/common';
+import { PrivacyNoticeButton } from '@/components/trust/PrivacyNoticeButton';
 import { colors, spacing } from '@/styles/tokens';
 import type { RootScreenProps } from '@/types/navigation';
 import logo from '@assets/logo.png';
@@ -31,7 +32,10 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
           </Text>
           <Text color="textSecondary">Try on any look, keep your wardrobe in your pocket and plan what to wear.</Text>
         </Column>
-        <Button label="Continue with email" onPress={() => navigation.navigate('SignIn')} />
+        <Column>
+          <Button label="Continue with email" onPress={() => navigation.navigate('SignIn')} />
+          <PrivacyNoticeButton />
+        </Column>
       </ScrollContent>
     </Screen>
   );
@@ -39,5 +43,5 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
 
 const styles = StyleSheet.create({
   logo: { width: 32, height: 32 },
-  hero: { flex: 1, minHeight: 280, overflow: 'hidden', borderRadius: spacing.xl, backgroundColor: colors.accent },
+  hero: { flex: 1, minHeight: 240, overflow: 'hidden', borderRadius: spacing.xl, backgroundColor: colors.accent },
 });

@@ -28,6 +28,7 @@ export function FolderCommentsScreen({ route }: RootScreenProps<'FolderComments'
   return (
     <CommentThread
       source={createItemCommentSource(itemId)}
+      reportType="folder_comment"
       canModerate={isOwner}
       header={item && <ItemSummary item={item} />}
     />

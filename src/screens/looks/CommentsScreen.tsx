@@ -24,6 +24,7 @@ export function CommentsScreen({ route }: RootScreenProps<'Comments'>) {
   return (
     <CommentThread
       source={createLookCommentSource(lookId)}
+      reportType="look_comment"
       canModerate={look?.author.id === userId}
       header={look && <LookSummary look={look} />}
     />

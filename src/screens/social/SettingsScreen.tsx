@@ -13,6 +13,7 @@ import {
 } from '@/components/common';
 import { NotificationSwitches } from '@/components/settings/NotificationSwitches';
 import { VisibilityRow } from '@/components/settings/VisibilityRow';
+import { DataSettings } from '@/components/trust/DataSettings';
 import { useMe } from '@/hooks/auth/useMe';
 import { useSignOutConfirmation } from '@/hooks/social/useSignOutConfirmation';
 import { spacing } from '@/styles/tokens';
@@ -60,6 +61,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
           <VisibilityRow me={me} name="profileVisibility" label="Who sees your profile" />
           <VisibilityRow me={me} name="wardrobeVisibility" label="Who sees your wardrobe" />
           <ListRow title="Follow requests" onPress={() => navigation.navigate('FollowRequests')} />
+          <ListRow title="Blocked accounts" onPress={() => navigation.navigate('BlockedAccounts')} />
         </View>
         <View>
           <SectionHeader title="Notifications" />
@@ -68,6 +70,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
           </Text>
           <NotificationSwitches me={me} />
         </View>
+        <DataSettings me={me} />
         <Button label="Sign out" icon="logout" variant="secondary" onPress={confirmAndSignOut} />
       </ScrollContent>
     </Screen>

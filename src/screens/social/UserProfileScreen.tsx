@@ -6,6 +6,7 @@ import { ProfileSkeleton } from '@/components/social/ProfileSkeleton';
 import { ProfileSummary } from '@/components/social/ProfileSummary';
 import { ProfileTabs } from '@/components/social/ProfileTabs';
 import { ShareButton } from '@/components/social/ShareButton';
+import { ProfileOptionsButton } from '@/components/trust/ProfileOptionsButton';
 import { useMe } from '@/hooks/auth/useMe';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useProfile } from '@/hooks/looks/useFollow';
@@ -38,7 +39,15 @@ function OtherProfileScreen({ handle }: { handle: string }) {
     );
   }
   return (
-    <Screen title={handle} actions={<ShareButton path={`/users/${handle}`} title={`@${handle}`} />}>
+    <Screen
+      title={handle}
+      actions={
+        <>
+          <ShareButton path={`/users/${handle}`} title={`@${handle}`} />
+          {query.data && <ProfileOptionsButton profile={query.data} />}
+        </>
+      }
+    >
       <QueryView query={query} skeleton={<ProfileSkeleton />}>
         {(profile) => (
           <ProfileTabs handle={handle} emptyLooks={<NoLooksState profile={profile} />}>

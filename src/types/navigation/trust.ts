@@ -1,3 +1,6 @@
 export type TrustParamList = {
+  BlockedAccounts: undefined;
+  DataExport: undefined;
   DeleteAccount: undefined;
+  PrivacyNotice: undefined;
 };

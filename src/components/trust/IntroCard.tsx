@@ -1,0 +1,40 @@
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+
+import { Card, Column, Row, Skeleton, SkeletonRows, Text } from '@/components/common';
+
+type Props = { illustration: number; title: string; message: string };
+
+export function IntroCard({ illustration, title, message }: Props) {
+  return (
+    <Card>
+      <Row gap="sm">
+        <Column flex={1} gap="xs" aria-live="polite">
+          <Text role="heading" variant="heading">
+            {title}
+          </Text>
+          <Text variant="secondary" color="textSecondary">
+            {message}
+          </Text>
+        </Column>
+        <Image source={illustration} accessibilityLabel="" contentFit="contain" style={styles.illustration} />
+      </Row>
+    </Card>
+  );
+}
+
+/** The placeholder of an IntroCard above a FactList. */
+export function IntroSkeleton() {
+  return (
+    <Column gap="xl">
+      <Column hasPageMargin>
+        <Skeleton height={136} />
+      </Column>
+      <SkeletonRows rowCount={4} imageSize={40} isImageRound />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  illustration: { width: 104, height: 104 },
+});
