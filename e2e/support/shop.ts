@@ -18,6 +18,18 @@ product = Product.objects.create(
 product.variants.create(size="M", stock=5)`;
 }
 
+/** Creates a test coat with a unique title and `stock` units in size M. */
+export async function createTestCoat(stock: number) {
+  const title = `Test coat ${randomUUID().slice(0, 4)}`;
+  const output = await runDjango(`${buildProductCode()}
+product.title = "${title}"
+product.save()
+product.variants.update(stock=${stock})
+print(product.id, product.sku)`);
+  const [id, sku] = output.split(' ');
+  return { id: id!, sku: sku!, title };
+}
+
 export async function addTestCoatToCart({ api }: Account) {
   const productId = await runDjango(`${buildProductCode()}\nprint(product.id)`);
   const variantId = (await api.get<Product>(`/products/${productId}`)).data.variants[0]!.id;

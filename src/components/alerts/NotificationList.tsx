@@ -12,7 +12,10 @@ import { PushPermissionCard } from './PushPermissionCard';
 
 type Filter = { label: string; kinds?: NotificationKind[]; emptyMessage: string };
 
-const NO_FILTER: Filter = { label: 'All', emptyMessage: 'Price drops, likes and order updates show up here.' };
+const NO_FILTER: Filter = {
+  label: 'All',
+  emptyMessage: 'Price drops, likes, comments and news about your orders show up here.',
+};
 const FILTERS: Filter[] = [
   NO_FILTER,
   { label: 'Shop', kinds: Object.values(AlertKind), emptyMessage: 'Price drops, restocks and drops show up here.' },

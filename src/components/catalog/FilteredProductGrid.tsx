@@ -15,15 +15,18 @@ import { ProductGrid } from './ProductGrid';
 type Props = {
   category: Category | undefined;
   initialFilters?: ProductFilters;
+  /** Shown first, unless a filter is active. */
+  banner?: ReactNode;
   /** Shown above the filter bar. */
   header?: ReactNode;
 };
 
-export function FilteredProductGrid({ category, initialFilters = {}, header }: Props) {
+export function FilteredProductGrid({ category, initialFilters = {}, banner, header }: Props) {
   const openTab = useOpenTab();
   const [filters, setFilters] = useState(initialFilters);
   const [sort, setSort] = useState<ListProductsSort>('recommended');
   const query = useProducts({ ...filters, category, sort });
+  const hasFilters = Object.values(filters).some(Boolean);
   const listRef = useRef<FlashListRef<ProductSummary>>(null);
   useScrollToTop(listRef);
 
@@ -34,12 +37,13 @@ export function FilteredProductGrid({ category, initialFilters = {}, header }: P
       onRefresh={invalidateCatalog}
       header={
         <>
+          {!hasFilters && banner}
           {header}
           <ProductFilterBar filters={filters} sort={sort} onFiltersChange={setFilters} onSortChange={setSort} />
         </>
       }
       empty={
-        Object.values(filters).some(Boolean) ? (
+        hasFilters ? (
           <EmptyState
             illustration={searchIllustration}
             title="No products match"

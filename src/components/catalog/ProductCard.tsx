@@ -54,7 +54,7 @@ export function ProductCard({ product }: Props) {
 
 function ProductBadge({ product }: Props) {
   if (product.isDrop) {
-    const label = getSalePhase(product) === 'on_sale' ? 'Limited drop' : 'Coming soon';
+    const label = getSalePhase(product) === 'on_sale' ? 'Limited drop' : 'Upcoming drop';
     return <Badge tone="dark" label={label} style={styles.badge} />;
   }
   const discountPercent = computeDiscountPercent(product);

@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import type { Product } from '@/api/generated/api.schemas';
 import { AlertSwitch } from '@/components/alerts/AlertSwitch';
 import { CartButton } from '@/components/cart/CartButton';
+import { ItemRow } from '@/components/cart/ItemRow';
 import { SizeSelector } from '@/components/cart/SizeSelector';
 import { ProductGrid } from '@/components/catalog/ProductGrid';
 import { Column, ListRow, OverlayBar, Screen, SectionHeader, Sheet, Text } from '@/components/common';
@@ -61,6 +62,12 @@ export function ProductDetail({ product, lookId }: Props) {
         }
       />
       <Sheet {...selection.sheetProps} title="Choose your size">
+        <ItemRow
+          imageUrl={product.thumbnailUrl}
+          title={product.title}
+          detail={product.brand}
+          amountMinor={product.priceMinor}
+        />
         <SizeSelector
           isHeadingHidden
           variants={product.variants}

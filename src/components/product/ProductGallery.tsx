@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Product } from '@/api/generated/api.schemas';
-import { PhotoCarousel, RemoteImage } from '@/components/common';
+import { Column, Icon, PhotoCarousel, RemoteImage, Text } from '@/components/common';
 import { colors, sizes, spacing } from '@/styles/tokens';
 
 /** Of the window's height. It leaves the price and the sizes in view on a small phone. */
@@ -25,6 +25,14 @@ export function ProductGallery({ product: { title, cutoutUrl, imageUrls } }: Pro
   const cutoutMargins = { margin: spacing.xl, marginTop: topInset + sizes.header };
   return (
     <View style={[frame, styles.gallery]}>
+      {urls.length === 0 && (
+        <Column flex={1} gap="sm" align="center" justify="center">
+          <Icon name="hanger" size={sizes.control} color="borderStrong" />
+          <Text variant="secondary" color="textSecondary">
+            No photo yet
+          </Text>
+        </Column>
+      )}
       <PhotoCarousel
         items={urls}
         frame={frame}

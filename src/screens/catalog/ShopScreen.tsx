@@ -26,15 +26,13 @@ export function ShopScreen() {
     >
       <FilteredProductGrid
         category={category}
+        banner={<DropBanner />}
         header={
-          <>
-            <DropBanner />
-            <HorizontalScroll>
-              {CATEGORY_OPTIONS.map(({ value, label }) => (
-                <Pill key={label} label={label} isSelected={value === category} onPress={() => setCategory(value)} />
-              ))}
-            </HorizontalScroll>
-          </>
+          <HorizontalScroll>
+            {CATEGORY_OPTIONS.map(({ value, label }) => (
+              <Pill key={label} label={label} isSelected={value === category} onPress={() => setCategory(value)} />
+            ))}
+          </HorizontalScroll>
         }
       />
     </Screen>
