@@ -1,10 +1,12 @@
 from typing import Any
+from uuid import UUID
 
 from django.db.models.signals import post_save, pre_delete
 from django.dispatch import receiver
 
 from twirl.accounts.models import User
 from twirl.catalog.models import Product, Store
+from twirl.catalog.signals import products_imported
 from twirl.core.task_queue import enqueue_on_commit
 from twirl.looks.models import ENGAGEMENT_FIELDS, Look, LookMedia, Tag
 from twirl.looks.services import feed_entries
@@ -42,6 +44,11 @@ def update_entries_of_product(instance: Product, created: bool, **kwargs: Any) -
 def update_entries_of_store(instance: Store, created: bool, **kwargs: Any) -> None:
     if not created:
         feed_entries.update_entry_products(product_ids=instance.products.values_list("id", flat=True))
+
+
+@receiver(products_imported)
+def update_entries_of_import(changed_product_ids: list[UUID], **kwargs: Any) -> None:
+    feed_entries.update_entry_products(product_ids=changed_product_ids)
 
 
 @receiver(post_save, sender=User)

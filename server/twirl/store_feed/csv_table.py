@@ -3,6 +3,7 @@
 import csv
 import io
 import re
+import unicodedata
 from collections import Counter
 from collections.abc import Iterator
 from dataclasses import dataclass
@@ -27,7 +28,8 @@ class Row:
 
 def read_rows(content: bytes) -> list[Row]:
     try:
-        text = content.decode("utf-8-sig")
+        # Cells that look the same must compare equal, or a pasted size would become a second variant.
+        text = unicodedata.normalize("NFC", content.decode("utf-8-sig")).replace("\N{NO-BREAK SPACE}", " ")
         rows = list(islice(_iterate_rows(text, *_find_header(text)), MAX_ROW_COUNT + 1))
     except UnicodeDecodeError as error:
         line_number = content.count(b"\n", 0, error.start) + 1

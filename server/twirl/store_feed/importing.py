@@ -41,17 +41,18 @@ def import_feed(*, store: Store, feed: Any) -> ImportSummary:
         for entry in serializer.validated_data["products"]
     }
 
-    _save_products(entries)
+    changed_product_ids = _save_products(entries)
     _save_variants(store, entries)
     _save_images(entries)
-    products_imported.send(Product, store_id=store.id)
+    products_imported.send(Product, store_id=store.id, changed_product_ids=changed_product_ids)
 
     updated_count = sum(product.sku in existing_products for product in entries)
     variant_count = sum(len(entry.get("variants", [])) for entry in entries.values())
     return ImportSummary(len(entries) - updated_count, updated_count, variant_count)
 
 
-def _save_products(entries: dict[Product, ProductEntry]) -> None:
+def _save_products(entries: dict[Product, ProductEntry]) -> list[UUID]:
+    """Write the new and changed products, and return their ids."""
     changed_products = []
     old_prices = {}
     for product, entry in entries.items():
@@ -74,6 +75,7 @@ def _save_products(entries: dict[Product, ProductEntry]) -> None:
         update_fields=[*PRODUCT_FIELDS, "is_drop"],
     )
     record_price_changes(old_prices)
+    return [product.id for product in changed_products]
 
 
 def _save_variants(store: Store, entries: dict[Product, ProductEntry]) -> None:

@@ -48,6 +48,13 @@ def test_ambiguous_or_foreign_price_is_refused(text):
         parse_price(text)
 
 
+@pytest.mark.parametrize("title", ["Manteau,\u00a0crème", "Manteau, cre\u0300me"], ids=["no-break space", "decomposed"])
+def test_invisible_character_difference_is_normalized(store_client, title):
+    post_csv(store_client, CLEAN_CSV.replace("Manteau, crème", title))
+
+    assert Product.objects.get().title == "Manteau, crème"
+
+
 def test_try_on_columns_become_overrides(store_client):
     post_csv(store_client, f"{HEADER},Sleeve length\n{FIRST_ROW},Three-quarter\n")
 

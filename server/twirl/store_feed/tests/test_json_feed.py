@@ -5,6 +5,7 @@ import pytest
 from twirl.catalog.models import Product, Variant
 from twirl.catalog.tests.factories import ProductFactory
 from twirl.core.tests.clients import count_queries
+from twirl.looks.tests.factories import TagFactory
 from twirl.orders.tests.factories import OrderLineFactory
 from twirl.store_feed.tests.clients import PRODUCT, post_products
 
@@ -39,6 +40,16 @@ def test_reduction_sets_the_crossed_out_price(store_client):
     post_products(store_client, {"sku": "COAT-1", "priceMinor": 14900})
 
     assert Product.objects.get().previous_price_minor == 18900
+
+
+def test_reduction_moves_a_look_to_its_new_price_band(store_client, api_client):
+    post_products(store_client, PRODUCT)
+    TagFactory(look__caption="Reduced", product=Product.objects.get())
+
+    post_products(store_client, {"sku": "COAT-1", "priceMinor": 4900})
+
+    looks = api_client.get("/feed", {"priceBand": "under_50"}).json()["results"]
+    assert [look["caption"] for look in looks] == ["Reduced"]
 
 
 def test_start_time_makes_the_product_a_drop(store_client):
