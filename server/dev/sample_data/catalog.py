@@ -6,7 +6,7 @@ from stdnum import ean
 from dev.sample_data.manifests import ManifestRow, load_sample_image, read_manifest
 from twirl.catalog.barcodes import GTIN_LENGTH
 from twirl.catalog.images import store_product_image
-from twirl.catalog.models import Product, ProductImage, Store, Variant
+from twirl.catalog.models import Gender, Product, ProductImage, Store, Variant
 from vision.labels import Category, Colour, Season
 
 RETURN_ADDRESS_BY_STORE = {
@@ -15,6 +15,8 @@ RETURN_ADDRESS_BY_STORE = {
     "Solenne": "Solenne Retours\n18 rue Mercière\n69002 Lyon\nFrance",
     "Courtside": "Courtside Returns\nWeserstraße 40\n12045 Berlin\nGermany",
 }
+FEATURED_GENDERS = {Gender.WOMEN, Gender.UNISEX}
+FEATURED_CATEGORIES = {Category.DRESS, Category.OUTERWEAR, Category.TOP}
 CLOTHING_SIZES = ["XS", "S", "M", "L", "XL"]
 SIZES_BY_CATEGORY: dict[str, list[str]] = {
     Category.SHOES: ["37", "38", "39", "40", "41", "42", "43"],
@@ -41,11 +43,17 @@ def load_catalog(directory: Path) -> None:
     rows = read_manifest(directory / "products" / "manifest.csv")
     # A manifest is grouped by category, and the shop lists the newest product first.
     random.Random(0).shuffle(rows)
+    rows.sort(key=is_featured)
     for index, row in enumerate(rows):
         store = store_by_name.get(row.get("brand", ""), stores[index % len(stores)])
         product = create_product(row, store, index)
         image = load_sample_image(directory / "products" / row["file"])
         store_product_image(product_image=ProductImage(product=product, index=0), image=image)
+
+
+def is_featured(row: ManifestRow) -> bool:
+    """Whether the product belongs on the shop's first pages."""
+    return row["gender"] in FEATURED_GENDERS and row["category"] in FEATURED_CATEGORIES
 
 
 def create_product(row: ManifestRow, store: Store, index: int) -> Product:

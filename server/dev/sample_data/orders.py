@@ -7,14 +7,14 @@ from itertools import count, cycle
 from pathlib import Path
 
 import time_machine
-from django.db.models import Exists, F, OuterRef, QuerySet
+from django.db.models import Exists, F, OuterRef, Q, QuerySet
 from django.utils import timezone
 
 from dev.fake_payments.account import generate_id
 from dev.purchases import buy_products, deliver_order, reserve_products, ship_order
 from dev.sample_data.accounts import get_sample_user
 from twirl.accounts.models import NotificationKind, User
-from twirl.catalog.models import Product, Store, Variant
+from twirl.catalog.models import Gender, Product, Store, Variant
 from twirl.catalog.selectors import list_available_products
 from twirl.earnings.models import MIN_WITHDRAWAL_MINOR, Withdrawal
 from twirl.earnings.selectors import get_balance
@@ -29,6 +29,7 @@ from twirl.orders.services.cancellation import cancel_order_as_shopper
 from twirl.orders.services.fulfilment import record_shipment_event
 from twirl.orders.services.refunds import apply_refund_result
 from twirl.orders.services.returns import confirm_return, request_return
+from vision.labels import Category
 
 Step = Callable[[Order], object]
 
@@ -106,12 +107,14 @@ def replay_order(
 
 
 def generate_baskets(user: User) -> Iterator[list[Product]]:
-    """Yield one to three products of one store at a time, preferring those that are new to `user`."""
+    """Yield one to three products of one store at a time, preferring those that are new to `user` and suit her."""
+    is_owned = Exists(user.garments.filter(product=OuterRef("id")))
+    # A delivered accessory would close the only gap in the Missing tab.
+    is_unsuitable = Q(gender__in=[Gender.MEN, Gender.KIDS]) | Q(category=Category.ACCESSORY)
+    is_ordered = Exists(OrderLine.objects.filter(order__user=user, product=OuterRef("id")))
+    products = list_stocked_products().alias(is_unsuitable=is_unsuitable)
     for store, size in zip(cycle(Store.objects.filter(verified=True).order_by("name")), cycle([2, 2, 1, 1, 1, 2, 3])):
-        products = list_stocked_products().filter(store=store)
-        is_ordered = Exists(OrderLine.objects.filter(product=OuterRef("id")))
-        is_owned = Exists(user.garments.filter(product=OuterRef("id")))
-        yield list(products.order_by(is_owned, is_ordered, "created_at")[:size])
+        yield list(products.filter(store=store).order_by(is_owned, "is_unsuitable", is_ordered, "created_at")[:size])
 
 
 def list_stocked_products() -> QuerySet[Product]:
