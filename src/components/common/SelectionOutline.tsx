@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import Animated, { ZoomIn } from 'react-native-reanimated';
 
-import { colors, radii, spacing } from '@/styles/tokens';
+import { colors, durationsMs, radii, spacing } from '@/styles/tokens';
 
 import { IconCircle } from './IconCircle';
 
@@ -8,7 +9,9 @@ import { IconCircle } from './IconCircle';
 export function SelectionOutline() {
   return (
     <View style={[StyleSheet.absoluteFill, styles.outline]}>
-      <IconCircle icon="check-bold" size={24} fill="accent" />
+      <Animated.View entering={ZoomIn.duration(durationsMs.fast)}>
+        <IconCircle icon="check-bold" size={24} fill="accent" />
+      </Animated.View>
     </View>
   );
 }

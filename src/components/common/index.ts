@@ -1,3 +1,4 @@
+export * from './AnimatedListItem';
 export * from './Badge';
 export * from './Button';
 export * from './CameraDeniedState';

@@ -1,6 +1,4 @@
-import Animated, { FadeIn } from 'react-native-reanimated';
-
-import { Column, IconButton, Notice, Row, SectionHeader, Text } from '@/components/common';
+import { AnimatedListItem, Column, IconButton, Notice, Row, SectionHeader, Text } from '@/components/common';
 import { TaggedItemSummary } from '@/components/looks/TaggedItemSummary';
 import type { DraftTag } from '@/utils/lookDraft';
 
@@ -15,7 +13,7 @@ export function DraftTagList({ tags, onAdd, onRemove }: Props) {
       ) : (
         <Column gap="sm">
           {tags.map((tag) => (
-            <Animated.View key={tag.id} entering={FadeIn}>
+            <AnimatedListItem key={tag.id}>
               <Row gap="sm">
                 <Column flex={1}>
                   <TaggedItemSummary item={tag} />
@@ -27,7 +25,7 @@ export function DraftTagList({ tags, onAdd, onRemove }: Props) {
                   onPress={() => onRemove(tag)}
                 />
               </Row>
-            </Animated.View>
+            </AnimatedListItem>
           ))}
           <Text variant="caption" color="textSecondary">
             Drag a pin to move it. Tap another garment to tag it too.

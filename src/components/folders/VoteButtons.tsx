@@ -1,7 +1,9 @@
 import { StyleSheet } from 'react-native';
+import Animated from 'react-native-reanimated';
 
 import type { FolderItem } from '@/api/generated/api.schemas';
 import { Icon, Row, Text, Touchable } from '@/components/common';
+import { useBounce } from '@/hooks/common/useBounce';
 import { useVote } from '@/hooks/folders/useFolderItems';
 import { showToast } from '@/stores/toastStore';
 import { colors, radii, sizes, spacing } from '@/styles/tokens';
@@ -23,29 +25,55 @@ export function VoteButtons({ item }: Props) {
 
   return (
     <Row gap="xs">
-      {DIRECTIONS.map(({ value, label, countField, icon }) => {
-        const isSelected = votedItem.myVote === value;
-        const color = isSelected ? 'textInverse' : 'textSecondary';
-        return (
-          <Touchable
-            key={value}
-            role="radio"
-            aria-checked={isSelected}
-            accessibilityLabel={`${label} ${item.title}, ${formatPlural(votedItem[countField], 'vote')}`}
-            haptic="selection"
-            onPress={isSelected ? offerVoteRemoval : () => setMyVote(value)}
-            style={styles.touchTarget}
-          >
-            <Row gap="xs" justify="center" style={[styles.chip, isSelected && styles.selectedChip]}>
-              <Icon name={isSelected ? icon : `${icon}-outline`} size={16} color={isSelected ? 'accent' : color} />
-              <Text variant="secondary" weight="medium" color={color}>
-                {votedItem[countField]}
-              </Text>
-            </Row>
-          </Touchable>
-        );
-      })}
+      {DIRECTIONS.map(({ value, label, countField, icon }) => (
+        <VoteButton
+          key={value}
+          label={`${label} ${item.title}`}
+          icon={icon}
+          voteCount={votedItem[countField]}
+          isSelected={votedItem.myVote === value}
+          onPress={votedItem.myVote === value ? offerVoteRemoval : () => setMyVote(value)}
+        />
+      ))}
     </Row>
+  );
+}
+
+type VoteButtonProps = {
+  label: string;
+  icon: 'thumb-up' | 'thumb-down';
+  voteCount: number;
+  isSelected: boolean;
+  onPress: () => void;
+};
+
+function VoteButton({ label, icon, voteCount, isSelected, onPress }: VoteButtonProps) {
+  const { bounceStyle, startBounce } = useBounce();
+  const color = isSelected ? 'textInverse' : 'textSecondary';
+
+  function handlePress() {
+    if (!isSelected) startBounce();
+    onPress();
+  }
+
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={isSelected}
+      accessibilityLabel={`${label}, ${formatPlural(voteCount, 'vote')}`}
+      haptic="selection"
+      onPress={handlePress}
+      style={styles.touchTarget}
+    >
+      <Row gap="xs" justify="center" style={[styles.chip, isSelected && styles.selectedChip]}>
+        <Animated.View style={bounceStyle}>
+          <Icon name={isSelected ? icon : `${icon}-outline`} size={16} color={isSelected ? 'accent' : color} />
+        </Animated.View>
+        <Text variant="secondary" weight="medium" color={color}>
+          {voteCount}
+        </Text>
+      </Row>
+    </Touchable>
   );
 }
 

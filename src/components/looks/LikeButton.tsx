@@ -1,19 +1,13 @@
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withSpring,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import type { LookCard } from '@/api/generated/api.schemas';
 import { Icon, Text, Touchable } from '@/components/common';
+import { useBounce } from '@/hooks/common/useBounce';
 import { useLike } from '@/hooks/looks/useLike';
-import { colors, durationsMs, radii, sizes, spacing } from '@/styles/tokens';
+import { colors, radii, sizes, spacing } from '@/styles/tokens';
 import { formatCount, formatPlural } from '@/utils/format';
 
-const PEAK_SCALE = 1.3;
 const OVERLAY_SIZE = 30;
 const OVERLAY_ICON_SIZE = 18;
 
@@ -26,12 +20,11 @@ type Props = {
 
 export function LikeButton({ look, variant, style }: Props) {
   const { isLiked, likeCount, setIsLiked } = useLike(look);
-  const scale = useSharedValue(1);
-  const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const { bounceStyle, startBounce } = useBounce();
   const isOverlay = variant === 'overlay';
 
   function toggleLike() {
-    if (!isLiked) scale.set(withSequence(withTiming(PEAK_SCALE, { duration: durationsMs.fast }), withSpring(1)));
+    if (!isLiked) startBounce();
     setIsLiked(!isLiked);
   }
 
@@ -42,7 +35,7 @@ export function LikeButton({ look, variant, style }: Props) {
       onPress={toggleLike}
       style={[styles.button, isOverlay && styles.overlayButton, style]}
     >
-      <Animated.View style={[isOverlay && styles.disc, animatedStyle]}>
+      <Animated.View style={[isOverlay && styles.disc, bounceStyle]}>
         <Icon
           name={isLiked ? 'heart' : 'heart-outline'}
           color={isLiked ? 'danger' : 'text'}

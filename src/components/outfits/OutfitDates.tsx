@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import Animated, { FadeIn } from 'react-native-reanimated';
 
 import type { Outfit } from '@/api/generated/api.schemas';
 import {
+  AnimatedListItem,
   Button,
   Chip,
   DateSheet,
@@ -58,7 +58,7 @@ export function OutfitDates({ outfit, onChange }: Props) {
       </HorizontalScroll>
       <DateSheet {...dateSheet.props} title="Pick a date" value={today} onChange={addDate} />
       {listedDates.map((date) => (
-        <Animated.View key={date} entering={FadeIn}>
+        <AnimatedListItem key={date}>
           <ListRow
             title={formatDay(date)}
             trailing={
@@ -80,7 +80,7 @@ export function OutfitDates({ outfit, onChange }: Props) {
               </Row>
             }
           />
-        </Animated.View>
+        </AnimatedListItem>
       ))}
       {listedDates.length < allDates.length && (
         <Button

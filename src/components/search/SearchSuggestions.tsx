@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Chip, Column, IconButton, ListRow, Row, SectionHeader } from '@/components/common';
+import { AnimatedListItem, Chip, Column, IconButton, ListRow, Row, SectionHeader } from '@/components/common';
 import { FeedGrid } from '@/components/feed/FeedGrid';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useHashtagSuggestions } from '@/hooks/looks/useLooks';
@@ -35,7 +35,7 @@ function RecentSearches({ onSelectQuery }: Props) {
     <View>
       <SectionHeader title="Recent" action={{ label: 'Clear all', onPress: clearRecentSearches }} />
       {queries.map((query) => (
-        <Row key={query} style={styles.recentRow}>
+        <AnimatedListItem key={query} style={styles.recentRow}>
           <Column flex={1}>
             <ListRow
               title={query}
@@ -51,7 +51,7 @@ function RecentSearches({ onSelectQuery }: Props) {
             accessibilityLabel={`Remove ${query}`}
             onPress={() => removeRecentSearch(query)}
           />
-        </Row>
+        </AnimatedListItem>
       ))}
     </View>
   );
@@ -74,6 +74,6 @@ function PopularHashtags() {
 }
 
 const styles = StyleSheet.create({
-  recentRow: { marginRight: -spacing.md },
+  recentRow: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
   hashtags: { columnGap: spacing.sm },
 });

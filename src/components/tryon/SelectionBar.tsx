@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Button, Column, GarmentTile, IconCircle, Row } from '@/components/common';
+import { AnimatedListItem, Button, Column, GarmentTile, IconCircle, Row } from '@/components/common';
 import { deselectItem, useTryOnStore } from '@/stores/tryOnStore';
 import { colors, radii } from '@/styles/tokens';
 import { MAX_TRY_ON_ITEM_COUNT } from '@/utils/tryOnSlots';
@@ -15,17 +15,18 @@ export function SelectionBar({ onDone }: Props) {
   return (
     <Row gap="sm">
       {items.map((item) => (
-        <GarmentTile
-          key={item.id}
-          imageUrl={item.imageUrl}
-          size={TILE_SIZE}
-          accessibilityLabel={`Remove ${item.title}`}
-          onPress={() => deselectItem(item.id)}
-        >
-          <View style={styles.removeIcon}>
-            <IconCircle icon="close-thick" size={16} fill="surfaceInverse" color="textInverse" />
-          </View>
-        </GarmentTile>
+        <AnimatedListItem key={item.id}>
+          <GarmentTile
+            imageUrl={item.imageUrl}
+            size={TILE_SIZE}
+            accessibilityLabel={`Remove ${item.title}`}
+            onPress={() => deselectItem(item.id)}
+          >
+            <View style={styles.removeIcon}>
+              <IconCircle icon="close-thick" size={16} fill="surfaceInverse" color="textInverse" />
+            </View>
+          </GarmentTile>
+        </AnimatedListItem>
       ))}
       {Array.from({ length: MAX_TRY_ON_ITEM_COUNT - items.length }, (_, index) => (
         <View key={index} style={styles.emptyTile} />

@@ -1,7 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import Animated, { FadeOut, LinearTransition } from 'react-native-reanimated';
 
-import { Column, GarmentTile, IconButton, Text, Touchable } from '@/components/common';
+import { AnimatedListItem, Column, GarmentTile, IconButton, Text, Touchable } from '@/components/common';
 import type { GarmentDraft } from '@/hooks/wardrobe/useGarmentDrafts';
 import { colors, spacing } from '@/styles/tokens';
 import { CATEGORY_LABELS, SEASON_LABELS } from '@/utils/labels';
@@ -22,7 +21,7 @@ export function DraftRow({ draft, index, onPress, onRemove }: Props) {
   const title = category ? buildGarmentTitle({ ...draft.values, category }) : `Photo ${index + 1}`;
   const isDetecting = draft.status === 'detecting';
   return (
-    <Animated.View layout={LinearTransition} exiting={FadeOut} style={styles.row}>
+    <AnimatedListItem style={styles.row}>
       <Touchable
         accessibilityLabel={`Edit ${title}`}
         accessibilityHint={describeDraft(draft)}
@@ -44,7 +43,7 @@ export function DraftRow({ draft, index, onPress, onRemove }: Props) {
         </Column>
       </Touchable>
       <IconButton icon="close" color="textSecondary" accessibilityLabel={`Remove ${title}`} onPress={onRemove} />
-    </Animated.View>
+    </AnimatedListItem>
   );
 }
 

@@ -1,22 +1,26 @@
 import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated, { FadeOut, LinearTransition } from 'react-native-reanimated';
 
 import type { CartLine, Store } from '@/api/generated/api.schemas';
 import { CART_IMAGE_WIDTH, CartLineRow } from '@/components/cart/CartLineRow';
 import { EmptyCart } from '@/components/cart/EmptyCart';
 import { StoreName } from '@/components/cart/StoreName';
 import { TotalRow } from '@/components/cart/TotalRow';
-import { Button, Divider, QueryView, Row, Screen, ScrollContent, SkeletonRows, Text } from '@/components/common';
+import {
+  AnimatedListItem,
+  Button,
+  Divider,
+  QueryView,
+  Row,
+  Screen,
+  ScrollContent,
+  SkeletonRows,
+  Text,
+} from '@/components/common';
 import { refreshCart, useCart } from '@/hooks/cart/useCart';
-import { durationsMs, spacing } from '@/styles/tokens';
+import { spacing } from '@/styles/tokens';
 import type { RootScreenProps } from '@/types/navigation';
 import { computeTotalMinor, groupByStore } from '@/utils/cart';
-
-const TRANSITION_PROPS = {
-  layout: LinearTransition.duration(durationsMs.normal),
-  exiting: FadeOut.duration(durationsMs.fast),
-};
 
 export function CartScreen({ navigation }: RootScreenProps<'Cart'>) {
   const cart = useCart();
@@ -50,7 +54,7 @@ export function CartScreen({ navigation }: RootScreenProps<'Cart'>) {
 
 function StoreSection({ store, lines }: { store: Store; lines: CartLine[] }) {
   return (
-    <Animated.View {...TRANSITION_PROPS} style={styles.section}>
+    <AnimatedListItem style={styles.section}>
       <Row gap="md" justify="space-between">
         <StoreName store={store} />
         <Text variant="caption" color="textSecondary">
@@ -58,16 +62,16 @@ function StoreSection({ store, lines }: { store: Store; lines: CartLine[] }) {
         </Text>
       </Row>
       {lines.map((line) => (
-        <Animated.View key={line.variantId} {...TRANSITION_PROPS}>
+        <AnimatedListItem key={line.variantId}>
           <CartLineRow line={line} />
-        </Animated.View>
+        </AnimatedListItem>
       ))}
-      <TotalRow label="Store total" amountMinor={computeTotalMinor(lines)} />
       <Divider />
-    </Animated.View>
+      <TotalRow label="Store total" amountMinor={computeTotalMinor(lines)} />
+    </AnimatedListItem>
   );
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.lg },
+  section: { gap: spacing.lg, paddingBottom: spacing.lg },
 });
