@@ -1,6 +1,7 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import type { TryOnItem, TryOnJob } from '@/api/generated/api.schemas';
+import { TotalRow } from '@/components/cart/TotalRow';
 import {
   Column,
   GarmentTile,
@@ -22,12 +23,19 @@ import { ResultImage } from './ResultImage';
 
 const SOURCE_LABELS = { product: 'No longer in the shop', garment: 'From your wardrobe', photo: 'From your photo' };
 
+/** Returns the product of an item that was picked in the shop and is still sold there. */
+export function getShopProduct(item: TryOnItem) {
+  return item.source === 'product' ? item.product : null;
+}
+
 type Props = { job: TryOnJob; resultUrl: string; shouldReveal: boolean; isRetrying: boolean; onRetry: () => void };
 
 export function JobResult({ job, resultUrl, shouldReveal, isRetrying, onRetry }: Props) {
   const navigation = useAppNavigation();
   const saving = useSaveResult();
   const sharing = useShareResult();
+  const products = job.items.flatMap((item) => getShopProduct(item) ?? []);
+  const totalMinor = products.reduce((sum, { priceMinor }) => sum + priceMinor, 0);
   return (
     <ScrollContent contentContainerStyle={styles.content}>
       <ResultImage job={job} shouldReveal={shouldReveal} />
@@ -58,6 +66,9 @@ export function JobResult({ job, resultUrl, shouldReveal, isRetrying, onRetry }:
           <ItemRow key={item.id} item={item} lookId={job.lookId ?? undefined} />
         ))}
       </Column>
+      {products.length > 1 && (
+        <TotalRow label={`${products.length} pieces to buy`} amountMinor={totalMinor} isProminent />
+      )}
       <Notice
         tone="neutral"
         icon="tape-measure"
@@ -88,7 +99,7 @@ function ResultAction({ icon, label, isLoading, onPress }: ResultActionProps) {
 
 function ItemRow({ item, lookId }: { item: TryOnItem; lookId?: string }) {
   const navigation = useAppNavigation();
-  const product = item.source === 'product' ? item.product : null;
+  const product = getShopProduct(item);
   return (
     <ListRow
       title={item.title}

@@ -1,5 +1,6 @@
 import { ChooseSizesSheet } from '@/components/cart/ChooseSizesSheet';
 import { Button, IconButton, QueryView, Screen, SkeletonGrid } from '@/components/common';
+import { getShopProduct } from '@/components/tryon/JobResult';
 import { JobView } from '@/components/tryon/JobView';
 import { useSheet } from '@/hooks/common/useSheet';
 import { useDeleteTryOnJob, useTryOnJob } from '@/hooks/tryon/useTryOnJobs';
@@ -12,8 +13,7 @@ export function TryOnResultScreen({ navigation, route }: RootScreenProps<'TryOnR
   const deletion = useDeleteTryOnJob(route.params.jobId);
   const sizesSheet = useSheet();
   const completedJob = query.data?.status === 'done' ? query.data : undefined;
-  const productIds =
-    completedJob?.items.filter((item) => item.source === 'product' && item.product).map((item) => item.id) ?? [];
+  const productIds = completedJob?.items.filter(getShopProduct).map((item) => item.id) ?? [];
 
   async function confirmDeletion() {
     const isConfirmed = await confirmAction({
