@@ -1,7 +1,7 @@
 import type { PaginatedProductSummaryList } from '@/api/generated/api.schemas';
 
 import { captureScreen, denyPermission, getAccount, getButton, openApp, openTab, stubApiState, test } from '../support';
-import { createTestCoat } from '../support/shop';
+import { createSoldOutCoat } from '../support/shop';
 
 test('shop', async ({ page, account }) => {
   await openApp(page, account);
@@ -35,7 +35,7 @@ test('reduced product', async ({ page, account }) => {
 });
 
 test('sold-out product', async ({ page, account }) => {
-  const coat = await createTestCoat(0);
+  const coat = await createSoldOutCoat();
   await openApp(page, account, `/products/${coat.id}`);
   await page.getByText('Tell me when M is back').scrollIntoViewIfNeeded();
   await captureScreen(page, 'catalog-product-sold-out');

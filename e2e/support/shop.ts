@@ -18,16 +18,12 @@ product = Product.objects.create(
 product.variants.create(size="M", stock=5)`;
 }
 
-/** Creates a test coat with a unique title and `stock` units in size M. */
-export async function createTestCoat(stock: number) {
-  const title = `Test coat ${randomUUID().slice(0, 4)}`;
+export async function createSoldOutCoat() {
   const output = await runDjango(`${buildProductCode()}
-product.title = "${title}"
-product.save()
-product.variants.update(stock=${stock})
+product.variants.update(stock=0)
 print(product.id, product.sku)`);
   const [id, sku] = output.split(' ');
-  return { id: id!, sku: sku!, title };
+  return { id: id!, sku: sku! };
 }
 
 export async function addTestCoatToCart({ api }: Account) {
