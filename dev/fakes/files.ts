@@ -18,6 +18,7 @@ function toDataUri(blob: Blob) {
 /** A copied file is a data URI: it survives a reload with the state that refers to it, and needs no deletion. */
 export const fakeFileService: FileService = {
   copyToDocuments: async (file) => ({ ...file, uri: await toDataUri(await fetchBlob(file.uri)) }),
+  resolveFileUri: (uri) => uri,
   deleteFile: async () => undefined,
   createMultipartFile: async ({ uri, fileName, mimeType }) =>
     new File([await fetchBlob(uri)], fileName, { type: mimeType }),
@@ -25,5 +26,6 @@ export const fakeFileService: FileService = {
   // A video element sends no headers.
   resolveVideoSource: async ({ uri, headers }) => ({ uri: URL.createObjectURL(await fetchBlob(uri, headers)) }),
   cacheImage: async () => undefined,
+  clearCaches: async () => undefined,
   deleteUserFiles: async () => undefined,
 };

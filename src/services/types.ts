@@ -15,8 +15,10 @@ export type SecureStorageService = {
 };
 
 export type FileService = {
-  /** Copies a file out of the cache, which the system may purge, into the document directory. */
-  copyToDocuments: <Source extends LocalFile>(file: Source) => Promise<Source>;
+  /** Copies a file out of the cache, which the system may purge, into the user's document directory. */
+  copyToDocuments: <Source extends LocalFile>(file: Source, userId: string) => Promise<Source>;
+  /** Returns the current URI of a copied file. iOS moves the document directory when the app is updated. */
+  resolveFileUri: (uri: string) => string;
   /** Does nothing when the file is absent. */
   deleteFile: (uri: string) => Promise<void>;
   createMultipartFile: (file: LocalFile) => Promise<Blob>;
@@ -26,8 +28,10 @@ export type FileService = {
   resolveVideoSource: (source: MediaSource) => Promise<MediaSource>;
   /** Downloads an image into the disk cache, unless it is already there. */
   cacheImage: (source: MediaSource) => Promise<void>;
-  /** Deletes every copied file, download and cached image. */
-  deleteUserFiles: () => Promise<void>;
+  /** Deletes every download, picked photo and cached image. */
+  clearCaches: () => Promise<void>;
+  /** Deletes the files that were copied for `userId`. */
+  deleteUserFiles: (userId: string) => Promise<void>;
 };
 
 export type SharingService = {
@@ -58,12 +62,8 @@ export type CameraService = {
 };
 
 /** Dates are `YYYY-MM-DD`. */
-export type DatePickerProps = {
-  value: string;
-  onChange: (date: string) => void;
-  minimumDate?: string;
-  maximumDate?: string;
-};
+export type DatePickerOptions = { value: string; minimumDate?: string; maximumDate?: string };
+export type DatePickerProps = DatePickerOptions & { onChange: (date: string) => void };
 
 export type MediaLibraryService = { saveImage: (uri: string) => Promise<'saved' | 'denied'> };
 
@@ -82,6 +82,8 @@ export type Services = {
   gallery: GalleryService;
   camera: CameraService;
   DatePicker: ComponentType<DatePickerProps>;
+  /** Replaces `DatePicker` where the system picker is a dialog. Resolves to null on cancellation. */
+  openDateDialog?: (options: DatePickerOptions) => Promise<string | null>;
   mediaLibrary: MediaLibraryService;
   paymentBrowser: PaymentBrowserService;
   push: PushService;

@@ -57,8 +57,13 @@ export function readUserValue(userId: string, entry: StorageEntry): Promise<unkn
   });
 }
 
-export function deleteUserValues(userId: string) {
-  return runSerially(async () => removeKeys(await listKeys(getUserPrefix(userId))));
+/** Deletes all of the user's values except that of `retainedEntry`. */
+export function deleteUserValues(userId: string, retainedEntry?: StorageEntry) {
+  const isRetained = (key: string) => retainedEntry && key.startsWith(getEntryPrefix(userId, retainedEntry));
+  return runSerially(async () => {
+    const keys = await listKeys(getUserPrefix(userId));
+    await removeKeys(keys.filter((key) => !isRetained(key)));
+  });
 }
 
 async function removeKeys(keys: string[]) {

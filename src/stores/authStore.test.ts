@@ -38,12 +38,23 @@ describe('signing out', () => {
     expect(fakeServices.secureStorage.removeItem).toHaveBeenCalledWith('session.v1');
   });
 
-  test("deletes the user's cached data and files", async () => {
+  test('clears the query cache', async () => {
     queryClient.setQueryData(['avatars'], [{ id: 'avatar-1' }]);
 
     await signOut();
 
     expect(queryClient.getQueryData(['avatars'])).toBeUndefined();
-    expect(fakeServices.files.deleteUserFiles).toHaveBeenCalled();
+  });
+
+  test('clears the image and download caches', async () => {
+    await signOut();
+
+    expect(fakeServices.files.clearCaches).toHaveBeenCalled();
+  });
+
+  test("deletes the user's queued photos", async () => {
+    await signOut();
+
+    expect(fakeServices.files.deleteUserFiles).toHaveBeenCalledWith('user-1');
   });
 });

@@ -14,7 +14,9 @@ const sessionSchema = z.object({ token: z.string(), userId: z.string() });
 type StoredSession = z.infer<typeof sessionSchema>;
 type AuthState =
   ({ status: 'signedIn' } & StoredSession) | { status: 'loading' | 'signedOut'; token: null; userId: null };
-type SignOutCleanup = (userId: string) => unknown;
+/** `unauthorized` means that the server rejected the token, so the user did not choose to leave. */
+type SignOutReason = 'requested' | 'unauthorized';
+type SignOutCleanup = (userId: string, reason: SignOutReason) => unknown;
 
 const SIGNED_OUT_STATE = { status: 'signedOut', token: null, userId: null } as const;
 
@@ -43,7 +45,7 @@ export async function startSession(session: StoredSession) {
 }
 
 /** Ends the session on this device and deletes the user's local data. It does not revoke the token. */
-export async function endSession() {
+export async function endSession(reason: SignOutReason = 'requested') {
   const { userId } = useAuthStore.getState();
   if (userId === null) return;
   useAuthStore.setState(SIGNED_OUT_STATE);
@@ -51,13 +53,13 @@ export async function endSession() {
   const { secureStorage, files } = getServices();
   await Promise.allSettled([
     secureStorage.removeItem(SESSION_KEY),
-    files.deleteUserFiles(),
-    ...[...signOutCleanups].map(async (cleanup) => cleanup(userId)),
+    files.clearCaches(),
+    ...[...signOutCleanups].map(async (cleanup) => cleanup(userId, reason)),
   ]);
 }
 
 function handleUnauthorized() {
-  void endSession();
+  void endSession('unauthorized');
   showToast("You've been signed out. Please sign in again.", { kind: 'info' });
 }
 

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { create } from 'zustand';
 
+import { getServices } from '@/services/registry';
 import { deleteUserValues, readUserValue, writeUserValue } from '@/services/userStorage';
 
 import { registerSignOutCleanup, useAuthStore } from './authStore';
@@ -79,7 +80,9 @@ export function resetMutationQueue() {
   useMutationQueueStore.setState(useMutationQueueStore.getInitialState());
 }
 
-registerSignOutCleanup((userId) => {
+registerSignOutCleanup((userId, reason) => {
   resetMutationQueue();
-  return deleteUserValues(userId);
+  // The stored queue and its photos are replayed when the same user signs in again.
+  if (reason === 'unauthorized') return deleteUserValues(userId, STORAGE_ENTRY);
+  return Promise.all([deleteUserValues(userId), getServices().files.deleteUserFiles(userId)]);
 });

@@ -38,11 +38,13 @@ export function createFakeServices() {
     },
     files: {
       copyToDocuments: jest.fn(async (file) => ({ ...file, uri: `file:///documents/${file.fileName}` })),
+      resolveFileUri: jest.fn((uri) => uri),
       deleteFile: jest.fn(async () => undefined),
       createMultipartFile: jest.fn(async () => new Blob()),
       downloadFile: jest.fn(async (_url, fileName) => `file:///downloads/${fileName}`),
       resolveVideoSource: jest.fn(async (source) => source),
       cacheImage: jest.fn(async () => undefined),
+      clearCaches: jest.fn(async () => undefined),
       deleteUserFiles: jest.fn(async () => undefined),
     },
     sharing: {
@@ -58,6 +60,7 @@ export function createFakeServices() {
       BarcodeScanner: FakeBarcodeScanner,
     },
     DatePicker: FakeDatePicker,
+    openDateDialog: undefined,
     mediaLibrary: { saveImage: jest.fn(async () => 'saved') },
     paymentBrowser: { openPaymentPage: jest.fn(async () => null) },
     push: createFakePushService(),

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
 import { getServices } from '@/services/registry';
 import type { DatePickerProps } from '@/services/types';
@@ -8,17 +8,24 @@ import { Sheet, type SheetProps } from './Sheet';
 
 type Props = Omit<SheetProps, 'children'> & DatePickerProps;
 
-/** Picks a `YYYY-MM-DD` date. `onChange` is called when the user confirms. */
+/** Picks a `YYYY-MM-DD` date, in the system dialog where there is one. `onChange` is called when the user confirms. */
 export function DateSheet({ isOpen, onClose, title, onChange, ...pickerProps }: Props) {
+  const { openDateDialog } = getServices();
+
+  function finishPicking(date: string | null) {
+    onClose();
+    if (date) onChange(date);
+  }
+
+  const openDialog = useEffectEvent(() => openDateDialog?.(pickerProps).then(finishPicking));
+  useEffect(() => {
+    if (isOpen) void openDialog();
+  }, [isOpen]);
+
+  if (openDateDialog) return null;
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={title}>
-      <DateForm
-        {...pickerProps}
-        onChange={(date) => {
-          onClose();
-          onChange(date);
-        }}
-      />
+      <DateForm {...pickerProps} onChange={finishPicking} />
     </Sheet>
   );
 }

@@ -1,11 +1,12 @@
 import { useEffect } from 'react';
 
+import { ignoreNotFound } from '@/api/errors';
 import type { AttributionRequest } from '@/api/generated/api.schemas';
 import { recordAttribution } from '@/api/generated/cart';
-import { defineQueuedMutation, ignoreNotFound } from '@/hooks/offline/mutationQueue';
+import { defineQueuedMutation } from '@/hooks/offline/mutationQueue';
 
 // Queued with the cart's edits, so that a lost request does not cost the creator a commission.
-const enqueueAttribution = defineQueuedMutation<AttributionRequest, void>({
+const enqueueAttribution = defineQueuedMutation<AttributionRequest, unknown>({
   type: 'cart.attribute',
   describe: () => "Credit a look's creator",
   send: (attribution, options) => recordAttribution(attribution, options).catch(ignoreNotFound),

@@ -1,16 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 
-import { isNotFoundError } from '@/api/errors';
+import { ignoreNotFound } from '@/api/errors';
 import { getProduct } from '@/api/generated/products';
 
-async function findProduct(productId: string) {
-  try {
-    return await getProduct(productId);
-  } catch (error) {
-    if (isNotFoundError(error)) return null;
-    throw error;
-  }
-}
+const findProduct = (productId: string) => getProduct(productId).catch(ignoreNotFound);
 
 /** Loads the products' current sizes and stock. Products that have left the shop are omitted. */
 export function useProductsWithStock(productIds: string[], { enabled }: { enabled: boolean }) {

@@ -247,3 +247,32 @@ describe('switching user', () => {
     expect(mockApi.history.post.map((request) => request.url)).toEqual(['/media']);
   });
 });
+
+describe('after a 401', () => {
+  beforeEach(async () => {
+    mockApi.onPost('/plans').replyOnce(401).onPost('/plans').reply(201, PLAN);
+    await enqueuePlanCreation(PLAN);
+    await reconnectDevice();
+    mockApi.resetHistory();
+  });
+
+  test.each([
+    ['user-1', ['post /plans']],
+    ['user-2', []],
+  ])("a sign-in as %s replays %j of user-1's edits", async (userId, expected) => {
+    await startSession({ token: 'second-token', userId });
+    await restoreStoredData(userId);
+
+    await replayMutations();
+
+    expect(listRequests()).toEqual(expected);
+  });
+
+  test('only the queue stays in storage', async () => {
+    await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toEqual(['offline/user-1/mutation-queue/0']));
+  });
+
+  test('queued photos are not deleted', () => {
+    expect(fakeServices.files.deleteUserFiles).not.toHaveBeenCalled();
+  });
+});

@@ -1,7 +1,7 @@
 import { onlineManager, type QueryKey } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 
-import { getErrorMessage, isNotFoundError, isTransientError } from '@/api/errors';
+import { getErrorMessage, isTransientError } from '@/api/errors';
 import { queryClient } from '@/api/queryClient';
 import {
   getSessionSignal,
@@ -55,11 +55,6 @@ export function defineQueuedMutation<Payload, Result>(definition: MutationDefini
     }
     return isPersisted;
   };
-}
-
-/** Makes a deletion idempotent: `deleteX(id, options).catch(ignoreNotFound)`. */
-export function ignoreNotFound(error: unknown) {
-  if (!isNotFoundError(error)) throw error;
 }
 
 export function getPendingUpdates({ type, payload }: PendingMutation) {

@@ -1,6 +1,7 @@
+import { ignoreNotFound } from '@/api/errors';
 import type { Garment, ProductSummary } from '@/api/generated/api.schemas';
 import { createGarment, deleteGarment, updateGarment } from '@/api/generated/wardrobe';
-import { defineQueuedMutation, ignoreNotFound } from '@/hooks/offline/mutationQueue';
+import { defineQueuedMutation } from '@/hooks/offline/mutationQueue';
 import { removeById, updateById, upsertById } from '@/utils/wardrobe/collections';
 import type { GarmentFields } from '@/utils/wardrobe/garmentForm';
 import { buildGarmentTitle } from '@/utils/wardrobe/garments';
@@ -80,7 +81,7 @@ export const enqueueGarmentUpdate = defineQueuedMutation<UpdatePayload, Garment>
   cleanUp: ({ photo }) => deleteQueuedPhoto(photo),
 });
 
-export const enqueueGarmentDeletion = defineQueuedMutation<GarmentReference, void>({
+export const enqueueGarmentDeletion = defineQueuedMutation<GarmentReference, unknown>({
   type: 'garment.delete',
   describe: ({ title }) => `Delete ${title}`,
   send: ({ id }, options) => deleteGarment(id, options).catch(ignoreNotFound),

@@ -8,6 +8,7 @@ import { queryClient } from '@/api/queryClient';
 import type { RequestOptions } from '@/hooks/offline/mutationQueue';
 import { getServices } from '@/services/registry';
 import type { LocalFile } from '@/services/types';
+import { useAuthStore } from '@/stores/authStore';
 import { createSerialRunner } from '@/utils/serialRunner';
 
 const POLL_INTERVAL_MS = 600;
@@ -51,11 +52,13 @@ export function buildDetectionQuery(photo: DraftPhoto) {
 export async function toQueuedPhoto(photo: DraftPhoto): Promise<QueuedPhoto> {
   const detection = getCachedDetection(photo);
   if (detection) return { id: photo.id, previewUrl: detection.thumbnailUrl ?? photo.file.uri };
-  return { id: photo.id, file: await getServices().files.copyToDocuments(photo.file) };
+  const { userId } = useAuthStore.getState();
+  if (!userId) throw new Error(`photo ${photo.id} cannot be queued without a session`);
+  return { id: photo.id, file: await getServices().files.copyToDocuments(photo.file, userId) };
 }
 
 export function getPreviewUrl(photo: QueuedPhoto) {
-  return 'file' in photo ? photo.file.uri : photo.previewUrl;
+  return 'file' in photo ? getServices().files.resolveFileUri(photo.file.uri) : photo.previewUrl;
 }
 
 export async function uploadQueuedPhoto(photo: QueuedPhoto | undefined, options: RequestOptions) {

@@ -1,6 +1,7 @@
+import { ignoreNotFound } from '@/api/errors';
 import type { Outfit, WearChange } from '@/api/generated/api.schemas';
 import { createOutfit, deleteOutfit, setOutfitWorn, updateOutfit } from '@/api/generated/outfits';
-import { defineQueuedMutation, ignoreNotFound } from '@/hooks/offline/mutationQueue';
+import { defineQueuedMutation } from '@/hooks/offline/mutationQueue';
 import { getChangedFields, removeById, setMembership, updateById, upsertById } from '@/utils/wardrobe/collections';
 import { getOutfitTitle } from '@/utils/wardrobe/outfits';
 import { predictWearTotals, type WearTotals } from '@/utils/wardrobe/wears';
@@ -37,7 +38,7 @@ const enqueueOutfitUpdate = defineQueuedMutation<OutfitReference & { changes: Pa
   getConfirmedUpdates: (outfit) => [upsertOutfit(outfit)],
 });
 
-export const enqueueOutfitDeletion = defineQueuedMutation<OutfitReference, void>({
+export const enqueueOutfitDeletion = defineQueuedMutation<OutfitReference, unknown>({
   type: 'outfit.delete',
   describe: ({ title }) => `Delete ${title}`,
   send: ({ id }, options) => deleteOutfit(id, options).catch(ignoreNotFound),

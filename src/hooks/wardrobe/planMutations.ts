@@ -1,6 +1,7 @@
+import { ignoreNotFound } from '@/api/errors';
 import type { PatchedPlanUpdateRequest, Plan, PlanCreateRequest } from '@/api/generated/api.schemas';
 import { createPlan, deletePlan, setItemPacked, updatePlan } from '@/api/generated/plans';
-import { defineQueuedMutation, ignoreNotFound } from '@/hooks/offline/mutationQueue';
+import { defineQueuedMutation } from '@/hooks/offline/mutationQueue';
 import { removeById, setMembership, updateById, upsertById } from '@/utils/wardrobe/collections';
 
 import { outfitsQuery, plansQuery } from './queries';
@@ -26,7 +27,7 @@ export const enqueuePlanUpdate = defineQueuedMutation<PlanReference & { changes:
   getConfirmedUpdates: (plan) => [upsertPlan(plan)],
 });
 
-export const enqueuePlanDeletion = defineQueuedMutation<PlanReference, void>({
+export const enqueuePlanDeletion = defineQueuedMutation<PlanReference, unknown>({
   type: 'plan.delete',
   describe: ({ title }) => `Delete ${title}`,
   send: ({ id }, options) => deletePlan(id, options).catch(ignoreNotFound),

@@ -1,34 +1,45 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
-import { useState } from 'react';
-import { Button, Platform } from 'react-native';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { StyleSheet } from 'react-native';
 
 import { colors } from '@/styles/tokens';
-import { formatDate, parseDate, toCalendarDate } from '@/utils/dates';
+import { parseDate, toCalendarDate } from '@/utils/dates';
 
-import type { DatePickerProps } from '../types';
+import type { DatePickerOptions, DatePickerProps } from '../types';
 
-/** An inline calendar on iOS. On Android, the system dialog and a button that reopens it. */
-export function DatePicker({ value, onChange, minimumDate, maximumDate }: DatePickerProps) {
-  const isDialog = Platform.OS === 'android';
-  const [isDialogOpen, setIsDialogOpen] = useState(true);
+function toNativeOptions({ value, minimumDate, maximumDate }: DatePickerOptions) {
+  return {
+    mode: 'date' as const,
+    value: parseDate(value),
+    minimumDate: minimumDate ? parseDate(minimumDate) : undefined,
+    maximumDate: maximumDate ? parseDate(maximumDate) : undefined,
+  };
+}
 
-  if (isDialog && !isDialogOpen) {
-    return <Button title={formatDate(value)} color={colors.surfaceInverse} onPress={() => setIsDialogOpen(true)} />;
-  }
+/** The inline calendar of iOS. */
+export function DatePicker({ onChange, ...options }: DatePickerProps) {
   return (
     <DateTimePicker
-      mode="date"
-      display={isDialog ? 'default' : 'inline'}
+      {...toNativeOptions(options)}
+      display="inline"
       themeVariant="light"
       accentColor={colors.text}
-      value={parseDate(value)}
-      minimumDate={minimumDate ? parseDate(minimumDate) : undefined}
-      maximumDate={maximumDate ? parseDate(maximumDate) : undefined}
-      onValueChange={(_event, date) => {
-        setIsDialogOpen(false);
-        onChange(toCalendarDate(date));
-      }}
-      onDismiss={() => setIsDialogOpen(false)}
+      onValueChange={(_event, date) => onChange(toCalendarDate(date))}
+      style={styles.calendar}
     />
   );
 }
+
+export function openAndroidDateDialog(options: DatePickerOptions) {
+  return new Promise<string | null>((resolve) => {
+    DateTimePickerAndroid.open({
+      ...toNativeOptions(options),
+      onValueChange: (_event, date) => resolve(toCalendarDate(date)),
+      onDismiss: () => resolve(null),
+      onError: () => resolve(null),
+    });
+  });
+}
+
+const styles = StyleSheet.create({
+  calendar: { alignSelf: 'center' },
+});

@@ -8,17 +8,17 @@ import type { FileService } from '../types';
 const PICKER_CACHE_DIRECTORY_NAMES = ['Camera', 'ImagePicker'];
 
 const getUploadDirectory = () => new Directory(Paths.document, 'uploads');
+const getUserDirectory = (userId: string) => new Directory(getUploadDirectory(), userId);
 const getDownloadDirectory = () => new Directory(Paths.cache, 'downloads');
 
 function createDestination(directory: Directory, fileName: string) {
-  directory.create({ idempotent: true });
+  directory.create({ idempotent: true, intermediates: true });
   return new File(directory, fileName);
 }
 
-/** iOS moves the document directory when the app is updated, which invalidates the stored URI of a queued photo. */
-function resolveCurrentUri(uri: string) {
-  const [, fileName] = uri.split('/Documents/uploads/');
-  return fileName ? new File(getUploadDirectory(), fileName).uri : uri;
+function resolveFileUri(uri: string) {
+  const [, relativePath] = uri.split('/Documents/uploads/');
+  return relativePath ? new File(getUploadDirectory(), relativePath).uri : uri;
 }
 
 function deleteIfPresent(entry: File | Directory) {
@@ -26,20 +26,22 @@ function deleteIfPresent(entry: File | Directory) {
 }
 
 export const fileService: FileService = {
-  async copyToDocuments(file) {
+  async copyToDocuments(file, userId) {
     const source = new File(file.uri);
-    const destination = createDestination(getUploadDirectory(), randomUUID() + source.extension);
+    const destination = createDestination(getUserDirectory(userId), randomUUID() + source.extension);
     await source.copy(destination);
     return { ...file, uri: destination.uri };
   },
 
+  resolveFileUri,
+
   async deleteFile(uri) {
-    deleteIfPresent(new File(resolveCurrentUri(uri)));
+    deleteIfPresent(new File(resolveFileUri(uri)));
   },
 
   async createMultipartFile({ uri, fileName, mimeType }) {
     // React Native's FormData streams a part of this shape from disk; its type declarations know only Blob.
-    return { uri: resolveCurrentUri(uri), name: fileName, type: mimeType } as unknown as Blob;
+    return { uri: resolveFileUri(uri), name: fileName, type: mimeType } as unknown as Blob;
   },
 
   async downloadFile(url, fileName, headers) {
@@ -54,10 +56,13 @@ export const fileService: FileService = {
     if (!(await Image.getCachePathAsync(uri))) await Image.prefetch(uri, { cachePolicy: 'disk', headers });
   },
 
-  async deleteUserFiles() {
-    deleteIfPresent(getUploadDirectory());
+  async clearCaches() {
     deleteIfPresent(getDownloadDirectory());
     for (const name of PICKER_CACHE_DIRECTORY_NAMES) deleteIfPresent(new Directory(Paths.cache, name));
     await Promise.all([Image.clearMemoryCache(), Image.clearDiskCache()]);
+  },
+
+  async deleteUserFiles(userId) {
+    deleteIfPresent(getUserDirectory(userId));
   },
 };

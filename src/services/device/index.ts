@@ -1,8 +1,9 @@
 import * as Linking from 'expo-linking';
+import { Platform } from 'react-native';
 
 import type { Services } from '../types';
 import { cameraService } from './camera';
-import { DatePicker } from './DatePicker';
+import { DatePicker, openAndroidDateDialog } from './DatePicker';
 import { fileService } from './files';
 import { galleryService } from './gallery';
 import { mediaLibraryService } from './mediaLibrary';
@@ -20,6 +21,7 @@ export function createDeviceServices(apiUrl: string): Services {
     gallery: galleryService,
     camera: cameraService,
     DatePicker,
+    openDateDialog: Platform.select({ android: openAndroidDateDialog }),
     mediaLibrary: mediaLibraryService,
     paymentBrowser: paymentBrowserService,
     push: pushService,

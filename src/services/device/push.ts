@@ -33,6 +33,12 @@ async function scheduleMessage(
   await Notifications.scheduleNotificationAsync({ identifier: id, content, trigger });
 }
 
+async function registerBackgroundTask() {
+  // Expo Go and the iOS simulator run no background task.
+  if ((await BackgroundTask.getStatusAsync()) === BackgroundTask.BackgroundTaskStatus.Restricted) return;
+  await BackgroundTask.registerTaskAsync(TASK_NAME, { minimumInterval: TASK_INTERVAL_MINUTES });
+}
+
 export const pushService: PushService = {
   async register({ canRequestPermission }) {
     // Android 13 shows its permission prompt only once a channel exists.
@@ -47,7 +53,7 @@ export const pushService: PushService = {
       : await Notifications.getPermissionsAsync();
     if (!granted) return null;
 
-    await BackgroundTask.registerTaskAsync(TASK_NAME, { minimumInterval: TASK_INTERVAL_MINUTES });
+    await registerBackgroundTask();
     const token = (await secureStorageService.getItem(TOKEN_KEY)) ?? randomUUID();
     await secureStorageService.setItem(TOKEN_KEY, token);
     return token;

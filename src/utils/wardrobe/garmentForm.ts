@@ -12,7 +12,7 @@ export type GarmentFormValues = Omit<GarmentFields, 'category' | 'priceMinor'> &
 
 export type GarmentFormErrors = { category?: string; priceText?: string };
 
-export const EMPTY_GARMENT_FORM: GarmentFormValues = {
+const EMPTY_GARMENT_FORM: GarmentFormValues = {
   name: '',
   brand: '',
   category: null,

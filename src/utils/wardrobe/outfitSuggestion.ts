@@ -25,7 +25,7 @@ function isNeutral(colour: Colour) {
 }
 
 /** Returns 1 when either colour is neutral, 0.7 for similar or complementary hues, and 0 for a clash. */
-export function scoreColourPair(first: Colour | null, second: Colour | null) {
+function scoreColourPair(first: Colour | null, second: Colour | null) {
   if (!first || !second || isNeutral(first) || isNeutral(second)) return 1;
   const firstHue = HUES[first];
   const secondHue = HUES[second];
