@@ -55,6 +55,7 @@ export async function sendRequest<Body>(config: AxiosRequestConfig, options?: Ax
 async function sendUpload<Body>(config: AxiosRequestConfig) {
   const controller = new AbortController();
   const abortUpload = () => controller.abort();
+  if (config.signal?.aborted) abortUpload();
   config.signal?.addEventListener?.('abort', abortUpload);
   let inactivityTimer = setTimeout(abortUpload, REQUEST_TIMEOUT_MS);
   try {

@@ -24,9 +24,11 @@ export function subscribeToDeviceState() {
   const unsubscribeFromNetwork = NetInfo.addEventListener((state) =>
     onlineManager.setOnline(state.isConnected !== false),
   );
-  const appStateSubscription = AppState.addEventListener('change', (state) =>
-    focusManager.setFocused(state === 'active'),
-  );
+  const appStateSubscription = AppState.addEventListener('change', (state) => {
+    focusManager.setFocused(state === 'active');
+    // iOS reports no network change to a suspended app.
+    if (state === 'active') void NetInfo.refresh();
+  });
   return () => {
     unsubscribeFromNetwork();
     appStateSubscription.remove();

@@ -1,4 +1,5 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useContext } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Icon, type IconName, Text, Touchable } from '@/components/common';
@@ -16,8 +17,13 @@ const TABS: Record<keyof TabParamList, { label: string; icon: IconName; selected
 };
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const reportHeight = useContext(BottomTabBarHeightCallbackContext);
   return (
-    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View
+      role="tablist"
+      onLayout={({ nativeEvent }) => reportHeight?.(nativeEvent.layout.height)}
+      style={[styles.bar, { paddingBottom: insets.bottom }]}
+    >
       {state.routes.map((route, index) => {
         const { label, icon, selectedIcon } = TABS[route.name as keyof TabParamList];
         const isSelected = index === state.index;

@@ -1,10 +1,12 @@
+import { getInitialURL } from 'expo-linking';
+
 import { setCachedMe } from '@/hooks/auth/useMe';
 import { usePendingLinkStore } from '@/stores/pendingLinkStore';
 import { TEST_USER } from '@/testing';
 
 import { createLinkingOptions } from './linking';
 
-jest.mock('expo-linking', () => ({ createURL: () => 'twirl:///' }));
+jest.mock('expo-linking', () => ({ createURL: (path: string) => `twirl://${path}`, getInitialURL: jest.fn() }));
 
 const resolveRoutes = (path: string) => createLinkingOptions().getStateFromPath?.(path)?.routes;
 
@@ -32,4 +34,14 @@ test('a link is stored instead of opened until onboarding is complete', () => {
   const routes = resolveRoutes('/share/looks/12-ab');
 
   expect([routes, usePendingLinkStore.getState().path]).toEqual([undefined, '/looks/12-ab']);
+});
+
+test.each([
+  ['twirl://looks/12-ab', 'twirl://looks/12-ab'],
+  ['twirl://payment-return?checkout=1', 'twirl://orders'],
+  [null, null],
+])('a launch by %s opens %s', async (launchUrl, expected) => {
+  jest.mocked(getInitialURL).mockResolvedValue(launchUrl);
+
+  expect(await createLinkingOptions().getInitialURL?.()).toBe(expected);
 });

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { useBottomInset } from '@/hooks/common/useScreenInsets';
+import { useBottomBarHeight } from '@/hooks/common/useScreenInsets';
 import { colors } from '@/styles/tokens';
 
 import { OfflineBanner } from './OfflineBanner';
@@ -22,7 +22,7 @@ export type ScreenProps = ScreenHeaderProps & {
 
 export function Screen({ header, isFullBleed = false, footer, children, ...headerProps }: ScreenProps) {
   const { top: topInset } = useSafeAreaInsets();
-  const bottomInset = useBottomInset();
+  const bottomBarHeight = useBottomBarHeight();
   return (
     <View style={styles.screen}>
       {!isFullBleed && (
@@ -33,7 +33,7 @@ export function Screen({ header, isFullBleed = false, footer, children, ...heade
       )}
       <View style={styles.content}>{children}</View>
       {!!footer && (
-        <KeyboardStickyView offset={{ opened: bottomInset }}>
+        <KeyboardStickyView offset={{ opened: bottomBarHeight }}>
           <StickyFooter>{footer}</StickyFooter>
         </KeyboardStickyView>
       )}

@@ -5,12 +5,14 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
-import { type ReactNode, useEffect, useRef } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { type ReactNode, useContext, useEffect, useRef } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBackButton } from '@/hooks/common/useAndroidBackButton';
+import { useScrollToFocusedField } from '@/hooks/common/useScrollToFocusedField';
 import { colors, durationsMs, radii, spacing } from '@/styles/tokens';
 
 import { IconButton } from './IconButton';
@@ -18,6 +20,10 @@ import { Row } from './Stack';
 import { Text } from './Text';
 
 const ANIMATION_CONFIG = { duration: durationsMs.normal };
+/** The sheet locks its scroll view until it has finished resizing. */
+const SCROLL_DELAY_MS = ANIMATION_CONFIG.duration + durationsMs.fast;
+/** A drag that leaves this range sideways first, in points, scrolls a horizontal row instead of moving the sheet. */
+const DRAG_OFFSET_RANGE: [number, number] = [-8, 8];
 
 export type SheetProps = {
   isOpen: boolean;
@@ -32,7 +38,14 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const insets = useSafeAreaInsets();
+  const navigation = useContext(NavigationContext);
   useAndroidBackButton(isOpen, onClose);
+
+  // Sheets are drawn above the navigator, so one would cover a screen that a link or a notification opens.
+  useEffect(
+    () => (isOpen ? navigation?.addListener('blur', () => onClose()) : undefined),
+    [isOpen, navigation, onClose],
+  );
 
   useEffect(() => {
     if (!isOpen) return;
@@ -63,6 +76,8 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
       accessibilityRole="none"
       accessibilityLabel={null}
       stackBehavior="push"
+      activeOffsetY={DRAG_OFFSET_RANGE}
+      failOffsetX={DRAG_OFFSET_RANGE}
       topInset={insets.top + spacing.xl}
       animationConfigs={ANIMATION_CONFIG}
       backdropComponent={Backdrop}
@@ -70,19 +85,38 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
       handleComponent={Handle}
       onDismiss={handleDismiss}
     >
-      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={styles.content}>
-          <Row>
-            <Text role="heading" variant="heading" style={styles.title}>
-              {title}
-            </Text>
-            <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} style={styles.closeButton} />
-          </Row>
-          {children}
-          <BottomSpacer />
-        </View>
-      </BottomSheetScrollView>
+      <SheetContent title={title} onClose={onClose}>
+        {children}
+      </SheetContent>
     </BottomSheetModal>
+  );
+}
+
+/** Ends in a spacer that lifts the content above the home bar, or above the keyboard while it is open. */
+function SheetContent({ title, onClose, children }: Omit<SheetProps, 'isOpen'>) {
+  const { bottom: bottomInset } = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
+  const { scrollViewRef, contentRef } = useScrollToFocusedField(keyboardHeight, SCROLL_DELAY_MS);
+  return (
+    <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+      <View
+        ref={contentRef}
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        onAccessibilityEscape={onClose}
+        style={styles.content}
+      >
+        <Row>
+          <Text role="heading" variant="heading" style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} style={styles.closeButton} />
+        </Row>
+        {children}
+        <View style={{ height: Math.max(bottomInset, keyboardHeight, spacing.xs) }} />
+      </View>
+    </BottomSheetScrollView>
   );
 }
 
@@ -96,13 +130,6 @@ function Background({ style }: BottomSheetBackgroundProps) {
 
 function Handle() {
   return <View style={styles.handle} />;
-}
-
-/** Lifts the content above the home bar, or above the keyboard while it is open. */
-function BottomSpacer() {
-  const { bottom: bottomInset } = useSafeAreaInsets();
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  return <View style={{ height: Math.max(bottomInset, keyboardHeight, spacing.xs) }} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
 
 import { Badge, RemoteImage } from '@/components/common';
 import { LookVideo } from '@/components/looks/LookVideo';
 import { colors, radii, spacing } from '@/styles/tokens';
+import { createTapGesture } from '@/utils/gestures';
 import type { DraftMedia, DraftTag } from '@/utils/lookDraft';
 import { fitInside, placePins, type Point } from '@/utils/pinLayout';
 
@@ -29,9 +30,7 @@ export function TagCanvas({ media, isVideo, tags, onTap, onMoveTag, children }: 
   const window = useWindowDimensions();
   const size = fitInside(media, { width: window.width - 2 * spacing.page, height: window.height * MAX_HEIGHT_RATIO });
   const toPosition = ({ x, y }: Point) => ({ x: clamp(x / size.width, 0, 1), y: clamp(y / size.height, 0, 1) });
-  const tap = Gesture.Tap()
-    .runOnJS(true)
-    .onStart((event) => onTap(toPosition(event)));
+  const tap = createTapGesture().onStart((event) => onTap(toPosition(event)));
 
   return (
     <View style={styles.canvas}>

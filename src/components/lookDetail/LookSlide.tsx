@@ -6,6 +6,7 @@ import type { LookMedia, Tag } from '@/api/generated/api.schemas';
 import { RemoteImage, Touchable } from '@/components/common';
 import { LookVideo } from '@/components/looks/LookVideo';
 import { describeTaggedItem, getPinContainerStyle, TagPin } from '@/components/looks/TagPin';
+import { createTapGesture } from '@/utils/gestures';
 import { placePins, type Size } from '@/utils/pinLayout';
 
 const BACKDROP_BLUR_RADIUS = 30;
@@ -26,8 +27,8 @@ type Props = {
 /** One photo or video with its pins. It is never cropped, so every pin is in view. */
 export function LookSlide({ media, content, frame, tags, accessibilityLabel, onTap, onDoubleTap, onPressTag }: Props) {
   const taps = Gesture.Exclusive(
-    Gesture.Tap().numberOfTaps(2).runOnJS(true).onStart(onDoubleTap).withTestId('look-double-tap'),
-    Gesture.Tap().runOnJS(true).onStart(onTap),
+    createTapGesture().numberOfTaps(2).onStart(onDoubleTap).withTestId('look-double-tap'),
+    createTapGesture().onStart(onTap),
   );
   return (
     <View style={frame}>

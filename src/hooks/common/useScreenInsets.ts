@@ -11,3 +11,9 @@ export function useBottomInset() {
   const { bottom } = useSafeAreaInsets();
   return useIsTabScreen() ? 0 : bottom;
 }
+
+/** The height of the bar below a screen's footer: the tab bar on a tab, and the home bar elsewhere. */
+export function useBottomBarHeight() {
+  const { bottom } = useSafeAreaInsets();
+  return useContext(BottomTabBarHeightContext) ?? bottom;
+}

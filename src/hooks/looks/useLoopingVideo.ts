@@ -5,12 +5,15 @@ import { useVideoPlayer, type VideoPlayer } from 'expo-video';
 import { useEffect } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import { useIsAppActive } from '@/hooks/common/useIsAppActive';
 import { useMediaSource } from '@/hooks/common/useMediaSource';
 import { getServices } from '@/services/registry';
 
 function configurePlayer(player: VideoPlayer) {
   player.loop = true;
   player.muted = true;
+  // With the default mode of iOS, even a muted video stops another app's music.
+  player.audioMixingMode = 'auto';
 }
 
 function toggleMuted(player: VideoPlayer) {
@@ -31,8 +34,10 @@ export function useLoopingVideo(url: string) {
   const { muted: isMuted } = useEvent(player, 'mutedChange', { muted: true });
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const isFocused = useIsFocused();
+  // The player pauses in the background and does not resume by itself.
+  const isAppActive = useIsAppActive();
   const prefersReducedMotion = useReducedMotion();
-  const shouldAutoplay = sourceQuery.isSuccess && isFocused && !prefersReducedMotion;
+  const shouldAutoplay = sourceQuery.isSuccess && isFocused && isAppActive && !prefersReducedMotion;
 
   useEffect(() => {
     if (shouldAutoplay) player.play();

@@ -9,6 +9,7 @@ import { triggerHaptic } from '@/services/haptics';
 import { getServices } from '@/services/registry';
 import { computeTotalMinor } from '@/utils/cart';
 
+export const PAYMENT_RETURN_PATH = 'payment-return';
 const RESULT_POLL_INTERVAL_MS = 3000;
 
 export const checkoutKeys = {
@@ -24,7 +25,7 @@ export function useRememberedAddress() {
 
 /** Resolves once the shopper is back from the payment page. Status `open` means that the result is not known yet. */
 async function payForCart({ address, lines }: Purchase): Promise<Checkout> {
-  const appReturnUrl = createURL('payment-return');
+  const appReturnUrl = createURL(PAYMENT_RETURN_PATH);
   const totalMinor = computeTotalMinor(lines);
   const { id, paymentUrl } = await startCheckout({ address, appReturnUrl, expectedTotalMinor: totalMinor });
   if (paymentUrl) await getServices().paymentBrowser.openPaymentPage(paymentUrl, appReturnUrl);
