@@ -5,6 +5,7 @@ import { expect, type BrowserContext, type Page, type Request } from '@playwrigh
 
 import { REPOSITORY_DIRECTORY } from './environment';
 
+const OFFLINE_ILLUSTRATION_PATH = path.join(REPOSITORY_DIRECTORY, 'assets/illustrations/offline.webp');
 const TRANSITION_DURATION_MS = 400;
 const MIN_IDLE_ROUND_COUNT = 3;
 const MAX_SETTLE_ROUND_COUNT = 25;
@@ -50,6 +51,8 @@ export async function captureScreen(page: Page, name: string) {
 
 /** Makes API requests to `pathname` hang or fail, for a loading or an error state. `page.unrouteAll()` undoes it. */
 export async function stubApiState(page: Page, pathname: string, state: 'loading' | 'error') {
+  // Routing disables the HTTP cache, from which the preview loads this image when it is offline.
+  await page.route(/offline\.(\w+\.)?webp/, (route) => route.fulfill({ path: OFFLINE_ILLUSTRATION_PATH }));
   await page.route(
     (url) => url.pathname === pathname,
     async (route) => {

@@ -49,6 +49,8 @@ export function List<Item>({
         paddingHorizontal: listPadding,
         paddingBottom: bottomInset + bottomPadding,
       }}
+      // Without items there is nothing else to focus, and a keyboard could not scroll the list.
+      tabIndex={flashListProps.data?.length ? undefined : 0}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       maintainVisibleContentPosition={SCROLL_ANCHORING}
