@@ -47,7 +47,7 @@ export const fontFamilies = {
 export const typography = {
   display: { fontFamily: fontFamilies.bold, fontSize: 32, lineHeight: 38, letterSpacing: -0.6 },
   title: { fontFamily: fontFamilies.bold, fontSize: 24, lineHeight: 32, letterSpacing: -0.3 },
-  heading: { fontFamily: fontFamilies.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.2 },
+  heading: { fontFamily: fontFamilies.bold, fontSize: 20, lineHeight: 26 },
   subheading: { fontFamily: fontFamilies.semibold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fontFamilies.regular, fontSize: 16, lineHeight: 22 },
   secondary: { fontFamily: fontFamilies.regular, fontSize: 14, lineHeight: 20 },

@@ -71,7 +71,7 @@ export function JobResult({ job, resultUrl, shouldReveal, isRetrying, onRetry }:
       )}
       <Notice
         tone="neutral"
-        icon="tape-measure"
+        icon="ruler"
         message="This shows the look, not the size. Check each piece's sizes before you buy."
       />
     </ScrollContent>
