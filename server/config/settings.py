@@ -4,16 +4,25 @@ from pathlib import Path
 from typing import Any
 
 import environ
+from django.core.exceptions import ImproperlyConfigured
 from kombu import Queue
 
 from config.logging import build_logging_config
 
 env = environ.Env()
 
+
+def read_secret(name: str) -> str:
+    # Anyone could produce a signature under an empty key.
+    if not (value := env.str(name)):
+        raise ImproperlyConfigured(f"The {name} environment variable is empty")
+    return value
+
+
 BASE_DIR = Path(__file__).resolve().parent.parent
 MEGABYTE = 1024 * 1024
 
-SECRET_KEY = env.str("SECRET_KEY")
+SECRET_KEY = read_secret("SECRET_KEY")
 PUBLIC_URL: str = env.str("PUBLIC_URL").rstrip("/")
 REDIS_URL: str = env.str("REDIS_URL")
 ENCRYPTION_KEYSET: str = env.str("ENCRYPTION_KEYSET")
@@ -102,12 +111,14 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
     "timeout": 30,
 }
+# Compiling a plan or starting parallel workers takes longer than any of these queries runs.
+DATABASES["default"]["OPTIONS"].setdefault("options", "-c jit=off -c max_parallel_workers_per_gather=0")
 REDIS_OPTIONS = {"socket_connect_timeout": 2, "socket_timeout": 2}
 CACHES: dict[str, dict[str, Any]] = {
     "default": {
         "BACKEND": "django.core.cache.backends.redis.RedisCache",
         "LOCATION": REDIS_URL,
-        "OPTIONS": REDIS_OPTIONS,
+        "OPTIONS": {**REDIS_OPTIONS, "pool_class": "twirl.core.redis_pool.SharedConnectionPool"},
     }
 }
 
@@ -141,7 +152,7 @@ STATIC_ROOT: Path | None = BASE_DIR / "var" / "static"
 STORAGES: dict[str, dict[str, Any]] = {
     "default": {"BACKEND": "twirl.media.storage.EncryptedStorage"},
     "ciphertext": {
-        "BACKEND": "storages.backends.s3.S3Storage",
+        "BACKEND": "twirl.media.s3_storage.StreamingS3Storage",
         "OPTIONS": {
             "bucket_name": env.str("S3_BUCKET"),
             "access_key": env.str("S3_ACCESS_KEY_ID"),
@@ -164,8 +175,8 @@ DEFAULT_FROM_EMAIL = env.str("DEFAULT_FROM_EMAIL")
 EMAIL_TIMEOUT = 10
 
 # Payments
-STRIPE_SECRET_KEY: str = env.str("STRIPE_SECRET_KEY")
-STRIPE_WEBHOOK_SECRET: str = env.str("STRIPE_WEBHOOK_SECRET")
+STRIPE_SECRET_KEY: str = read_secret("STRIPE_SECRET_KEY")
+STRIPE_WEBHOOK_SECRET: str = read_secret("STRIPE_WEBHOOK_SECRET")
 STRIPE_API_URL: str = env.str("STRIPE_API_URL", default="https://api.stripe.com")
 # The payment return page redirects only to these schemes.
 APP_URL_SCHEMES = ["twirl"]
@@ -179,7 +190,7 @@ REST_FRAMEWORK: dict[str, Any] = {
     "DEFAULT_AUTHENTICATION_CLASSES": ["twirl.accounts.authentication.DeviceTokenAuthentication"],
     "DEFAULT_PERMISSION_CLASSES": ["rest_framework.permissions.IsAuthenticated"],
     "DEFAULT_PARSER_CLASSES": ["djangorestframework_camel_case.parser.CamelCaseJSONParser"],
-    "DEFAULT_RENDERER_CLASSES": ["djangorestframework_camel_case.render.CamelCaseJSONRenderer"],
+    "DEFAULT_RENDERER_CLASSES": ["twirl.core.renderers.CamelCaseJSONRenderer"],
     "DEFAULT_CONTENT_NEGOTIATION_CLASS": "twirl.core.negotiation.IgnoreAcceptHeader",
     "DEFAULT_FILTER_BACKENDS": ["django_filters.rest_framework.DjangoFilterBackend"],
     "DEFAULT_PAGINATION_CLASS": "twirl.core.pagination.CursorPagination",

@@ -24,6 +24,6 @@ class AccountDeletionSerializer(serializers.Serializer):
     handle = serializers.CharField(help_text="The account's own handle, as confirmation.")
 
     def validate_handle(self, handle: str) -> str:
-        if handle.removeprefix("@").lower() != self.context["request"].user.handle:
+        if handle != self.context["request"].user.handle:
             raise serializers.ValidationError("That isn't your username.")
         return handle

@@ -11,7 +11,7 @@ from twirl.media.models import Media, MediaStatus, PendingFileDeletion
 
 
 def reencrypt_stored_data() -> None:
-    for media_id in Media.objects.filter(status=MediaStatus.READY).values_list("id", flat=True).iterator():
+    for media_id in Media.objects.exclude(status=MediaStatus.PROCESSING).values_list("id", flat=True).iterator():
         _reencrypt_media(media_id)
     for withdrawal_id in Withdrawal.objects.exclude(encrypted_bank_account=None).values_list("id", flat=True):
         _reencrypt_bank_account(withdrawal_id)

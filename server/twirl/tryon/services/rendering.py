@@ -2,6 +2,7 @@
 
 import logging
 
+from django.db import OperationalError
 from PIL import Image
 
 from twirl.tryon.errors import REJECTION_MESSAGES, RENDER_FAILED_MESSAGE
@@ -40,8 +41,11 @@ def process_job(job: TryOnJob) -> None:
     except UnusablePhotoError as error:
         status = TryOnStatus.BLOCKED if error.reason == RejectionReason.FLAGGED_CONTENT else TryOnStatus.FAILED
         fail_job(job_id=job.id, message=REJECTION_MESSAGES[error.reason], status=status)
+    except OperationalError:
+        # The database connection was lost. The job stays unfinished, so recover_stalled_jobs runs it again.
+        raise
     except Exception:
-        # The user is waiting, so any failure ends the job now instead of at its timeout.
+        # The user is waiting, so any other failure ends the job now instead of at its timeout.
         logger.exception("try-on job %s failed", job.id)
         fail_job(job_id=job.id, message=RENDER_FAILED_MESSAGE)
 
