@@ -11,7 +11,7 @@ from dev.sample_data.catalog import CLOTHING_SIZES
 from dev.store_events import update_product
 from twirl.accounts.models import User
 from twirl.alerts.firing import fire_due_alerts
-from twirl.alerts.models import AlertKind
+from twirl.alerts.models import Alert, AlertKind
 from twirl.alerts.services import set_alert
 from twirl.catalog.images import store_product_image
 from twirl.catalog.models import Gender, Product, ProductImage
@@ -41,7 +41,7 @@ def load_promotions(directory: Path) -> None:
     ines = get_sample_user("ines")
     reduce_prices(regular_products[0::7], ines)
     sell_out_sizes(regular_products[1::4], ines)
-    fire_due_alerts(ines.alerts.all())
+    fire_due_alerts(Alert.objects.filter(user=ines))
 
 
 def create_drop(original: Product, title: str, start_offset: timedelta) -> None:
