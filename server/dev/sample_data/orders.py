@@ -66,7 +66,7 @@ def add_purchases(user: User) -> None:
     for days_ago, steps in histories:
         replay_order(user, next(baskets), steps, days_ago=days_ago)
     # Fills the cart too. Like any unpaid order, this one expires.
-    reserve_products(user, next(baskets))
+    reserve_products(user, list(rank_products(user)[:2]))
 
 
 def add_earnings(creator: User) -> None:
@@ -107,14 +107,19 @@ def replay_order(
 
 
 def generate_baskets(user: User) -> Iterator[list[Product]]:
-    """Yield one to three products of one store at a time, preferring those that are new to `user` and suit her."""
+    """Yield one to three products of one store at a time."""
+    for store, size in zip(cycle(Store.objects.filter(verified=True).order_by("name")), cycle([2, 2, 1, 1, 1, 2, 3])):
+        yield list(rank_products(user).filter(store=store)[:size])
+
+
+def rank_products(user: User) -> QuerySet[Product]:
+    """Return the stocked products, with women's and unisex ones that are new to `user` first."""
     is_owned = Exists(user.garments.filter(product=OuterRef("id")))
     # A delivered accessory would close the only gap in the Missing tab.
     is_unsuitable = Q(gender__in=[Gender.MEN, Gender.KIDS]) | Q(category=Category.ACCESSORY)
     is_ordered = Exists(OrderLine.objects.filter(order__user=user, product=OuterRef("id")))
     products = list_stocked_products().alias(is_unsuitable=is_unsuitable)
-    for store, size in zip(cycle(Store.objects.filter(verified=True).order_by("name")), cycle([2, 2, 1, 1, 1, 2, 3])):
-        yield list(products.filter(store=store).order_by(is_owned, "is_unsuitable", is_ordered, "created_at")[:size])
+    return products.order_by(is_owned, "is_unsuitable", is_ordered, "created_at")
 
 
 def list_stocked_products() -> QuerySet[Product]:

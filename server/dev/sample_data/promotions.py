@@ -22,7 +22,7 @@ from vision.labels import TRYON_CATEGORIES, Category, Colour
 DROPS = [
     ("The Riviera dress", Category.DRESS, Colour.GREEN, timedelta(hours=5)),
     ("The Courtside jacket", Category.OUTERWEAR, Colour.GREEN, timedelta(days=2)),
-    ("The Alpine jacket", Category.OUTERWEAR, Colour.RED, timedelta(hours=-3)),
+    ("The Lavender jacket", Category.OUTERWEAR, Colour.BLUE, timedelta(hours=-3)),
 ]
 DROP_UNITS_PER_SIZE = 3
 MAX_PROMOTED_PRICE_MINOR = 19_000
