@@ -69,7 +69,7 @@ export function AddressFields({ form: { control, setFocus } }: Props) {
       <ValueRow
         label="Country"
         value={COUNTRY_LABELS[country.value]}
-        placeholder="Anywhere in the EU"
+        placeholder="Choose one"
         onPress={countrySheet.open}
       />
       <FieldError message={countryState.error?.message} />

@@ -30,7 +30,12 @@ export function EmptyState({ illustration, icon = 'hanger', title, message, acti
   return (
     <View style={styles.container}>
       {illustration ? (
-        <Image source={illustration} accessibilityLabel="" contentFit="contain" style={{ width: size, height: size }} />
+        <Image
+          source={illustration}
+          accessibilityLabel=""
+          contentFit="contain"
+          style={[styles.illustration, { width: size, height: size }]}
+        />
       ) : (
         <IconCircle icon={icon} size={104} fill="accentSubtle" />
       )}
@@ -47,7 +52,16 @@ export function EmptyState({ illustration, icon = 'hanger', title, message, acti
 }
 
 const styles = StyleSheet.create({
-  container: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.xl },
+  container: {
+    flexGrow: 1,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.xl,
+  },
+  // Gives way to large text where the state does not scroll.
+  illustration: { flexShrink: 1 },
   title: { marginTop: spacing.sm },
   message: { maxWidth: 300 },
   action: { minWidth: 200, marginTop: spacing.md },

@@ -2,23 +2,19 @@ import type { Visibility } from '@/api/generated/api.schemas';
 import { Column, Notice, SelectSheet, TextField, ValueRow } from '@/components/common';
 import { ChipGroup } from '@/components/looks/ChipGroup';
 import { HashtagSuggestions } from '@/components/looks/HashtagSuggestions';
+import { buildVisibilityOptions } from '@/components/settings/visibilityOptions';
 import { useMe } from '@/hooks/auth/useMe';
 import { useSheet } from '@/hooks/common/useSheet';
 import { formatHashtags, parseHashtags } from '@/utils/hashtags';
-import { STYLE_LABELS, toOptions, VISIBILITY_LABELS } from '@/utils/labels';
+import { STYLE_LABELS, VISIBILITY_LABELS } from '@/utils/labels';
 import { findHashtagError, type LookDraft, MAX_CAPTION_LENGTH } from '@/utils/lookDraft';
 import { OCCASION_LABELS } from '@/utils/lookLabels';
 
-const VISIBILITY_DESCRIPTIONS: Record<Visibility, string> = {
+const VISIBILITY_OPTIONS = buildVisibilityOptions({
   public: 'In the feed, in search and by link',
   followers: 'Only people who follow you',
   private: 'Kept on your profile, for you alone',
-};
-
-const VISIBILITY_OPTIONS = toOptions(VISIBILITY_LABELS).map((option) => ({
-  ...option,
-  description: VISIBILITY_DESCRIPTIONS[option.value],
-}));
+});
 
 /** Returns a message when the author's profile admits fewer people than the look's own setting. */
 function findAudienceLimit(lookVisibility: Visibility, profileVisibility: Visibility | undefined) {

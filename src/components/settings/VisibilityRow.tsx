@@ -1,18 +1,15 @@
-import type { Me, Visibility } from '@/api/generated/api.schemas';
-import { IconCircle, type IconName, SelectSheet, ValueRow } from '@/components/common';
+import type { Me } from '@/api/generated/api.schemas';
+import { SelectSheet, ValueRow } from '@/components/common';
 import { useSheet } from '@/hooks/common/useSheet';
 import { useSetting } from '@/hooks/social/useSetting';
-import { toOptions, VISIBILITY_LABELS } from '@/utils/labels';
+import { VISIBILITY_LABELS } from '@/utils/labels';
 
-const DETAILS: Record<Visibility, { icon: IconName; description: string }> = {
-  public: { icon: 'earth', description: "Anyone you haven't blocked" },
-  followers: { icon: 'account-multiple-outline', description: 'Your followers. New ones need your approval.' },
-  private: { icon: 'lock-outline', description: 'Hidden from everyone else' },
-};
+import { buildVisibilityOptions } from './visibilityOptions';
 
-const OPTIONS = toOptions(VISIBILITY_LABELS).map((option) => {
-  const { icon, description } = DETAILS[option.value];
-  return { ...option, description, leading: <IconCircle icon={icon} fill="accentSubtle" /> };
+const OPTIONS = buildVisibilityOptions({
+  public: "Anyone you haven't blocked",
+  followers: 'Your followers. New ones need your approval.',
+  private: 'Hidden from everyone else',
 });
 
 type Props = { me: Me; name: 'profileVisibility' | 'wardrobeVisibility'; label: string };
