@@ -28,7 +28,7 @@ class AlertListView(generics.ListAPIView):
     filterset_class = AlertFilter
 
     def get_queryset(self) -> QuerySet[Alert]:
-        alerts = self.request.user.alerts.filter(product__in=list_available_products())
+        alerts = Alert.objects.filter(user=self.request.user, product__in=list_available_products())
         return alerts.select_related("product", "variant")
 
     @extend_schema(operation_id="setAlert", responses={200: AlertSerializer})

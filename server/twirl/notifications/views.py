@@ -8,6 +8,7 @@ from rest_framework.views import APIView
 
 from twirl.accounts.authentication import UserRequest
 from twirl.accounts.models import NotificationKind
+from twirl.core.filters import UtcDateTimeFilter
 from twirl.core.validation import validate_body
 from twirl.notifications.models import Notification, PushToken
 from twirl.notifications.selectors import list_notifications
@@ -22,7 +23,7 @@ from twirl.notifications.serializers import (
 class NotificationFilter(django_filters.FilterSet):
     kind = django_filters.MultipleChoiceFilter(choices=NotificationKind.choices, distinct=False)
     unread = django_filters.BooleanFilter("read_at", lookup_expr="isnull")
-    after = django_filters.IsoDateTimeFilter("created_at", lookup_expr="gt")
+    after = UtcDateTimeFilter("created_at", lookup_expr="gt")
 
 
 @extend_schema_view(get=extend_schema(operation_id="listNotifications"))

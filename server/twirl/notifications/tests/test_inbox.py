@@ -79,3 +79,9 @@ def test_muted_kind_reaches_the_inbox_without_a_push(user, register_push_token, 
     notify_user(user)
 
     assert [event_name for event_name, _, _ in fake_emitter.emissions] == ["notification:new"]
+
+
+def test_after_accepts_an_offset_beyond_the_range_of_postgresql(api_client):
+    response = api_client.get("/notifications", {"after": "2027-01-01T00:00:00+16:35"})
+
+    assert response.status_code == 200

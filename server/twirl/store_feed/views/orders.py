@@ -6,6 +6,7 @@ from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import generics
 from rest_framework.response import Response
 
+from twirl.core.filters import UtcDateTimeFilter
 from twirl.core.validation import validate_body
 from twirl.orders.models import Order
 from twirl.orders.selectors import list_store_orders
@@ -18,7 +19,7 @@ from twirl.store_feed.serializers import StoreNoteSerializer
 
 
 class StoreOrderFilter(django_filters.FilterSet):
-    updated_after = django_filters.IsoDateTimeFilter("updated_at", lookup_expr="gt")
+    updated_after = UtcDateTimeFilter("updated_at", lookup_expr="gt")
 
     class Meta:
         model = Order
