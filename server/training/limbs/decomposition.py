@@ -15,7 +15,8 @@ COMPONENT_COUNT = 16
 MIN_PRIOR_CORRELATION = 0.3
 # The prior counts as this many samples, so that no single person's skin is reproduced.
 PRIOR_SAMPLE_COUNT = 1.5
-SUPPORT_RANGE = (1.5, 4.0)
+# Shares of the samples.
+SUPPORT_RANGE = (0.16, 0.36)
 MAX_DEVIATION = 0.25
 COMPONENT_SIGMA_TEXELS = 1.0
 # Changes along the surface that are broader than this are shadows of the clothes, not anatomy.
@@ -34,8 +35,8 @@ def fit_surface_model(samples: Sequence[TextureSample], prior: FloatArray) -> Su
     deviations = np.array([sample.log_luminance for sample in accepted])
     weights = np.array([sample.weights for sample in accepted])
     support = weights.sum(axis=0) + PRIOR_SAMPLE_COUNT
-    # What only one or two samples show is not general.
-    weights *= smoothstep(*SUPPORT_RANGE, blur_image(weights.sum(axis=0), 3))
+    # What only a few samples show is not general.
+    weights *= smoothstep(*SUPPORT_RANGE, blur_image(weights.mean(axis=0), 3))
     mean_deviation = (weights * deviations).sum(axis=0) / support
 
     centred = np.array(

@@ -20,10 +20,10 @@ MAX_FOREARM_ANGLE_RADIANS = 0.25
 MIN_HAND_COVERAGE = 0.25
 MIN_WRIST_COVERAGE = 0.2
 AVERAGED_HAND_COUNT = 8
-SHARPENING = 1.3
+SHARPENING = 0.9
 SHARPENING_SIGMA_TEXELS = 2.5
 # In log luminance.
-SHADING_RANGE = (-0.55, 0.14)
+SHADING_RANGE = (-0.6, 0.25)
 # Shares of the hands that cover a texel, between which it becomes opaque.
 OUTLINE_RANGE = (0.3, 0.9)
 
@@ -51,6 +51,8 @@ def collect_hands(subject: Subject) -> list[FloatArray]:
 
 def average_hands(hands: Sequence[FloatArray]) -> FloatArray:
     """Average the most typical hands after aligning them by optical flow, which keeps the fingers sharp."""
+    # A slim hand with the thumb close to the fingers suits most people and poses.
+    hands = sorted(hands, key=lambda hand: np.count_nonzero(hand[..., 1].max(axis=0) > 0.5))[: len(hands) // 2]
     distances = np.array([[np.abs(first[..., 1] - second[..., 1]).mean() for second in hands] for first in hands])
     medoid = int(np.sort(distances)[:, :AVERAGED_HAND_COUNT].sum(axis=1).argmin())
     aligned = [_align_hand(hands[index], hands[medoid]) for index in distances[medoid].argsort()[:AVERAGED_HAND_COUNT]]

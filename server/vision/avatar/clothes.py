@@ -67,6 +67,7 @@ def _build_upper(subject: Subject, upper: np.ndarray, behind_arms: np.ndarray, t
     cloth = remove_slivers(upper & (~behind_arms | shoulders), torso)
     _, hem_y = find_row_range(cloth, shape.waist_y)
     outline = select_body_width(shape, estimate_ease(cloth & below_armpits, behind_arms, shape))
+    outline |= upper & _select_sleeve_seams(subject, cloth)
     flanks = dilate_mask(behind_arms, OVERLAP) & outline & select_rows(shape.armpits[0, 1], hem_y)
     lower = (subject.label_map == Region.LOWER) & ~upper & ~behind_arms
     flanks &= compute_inner_distance(~cloth) < compute_inner_distance(~lower)
@@ -85,6 +86,7 @@ def _build_lower(subject: Subject, lower: np.ndarray, behind_arms: np.ndarray) -
     cloth &= select_body_width(shape, max_ease)
 
     outline = select_body_width(shape, np.minimum(ease, max_ease))
+    outline |= lower & _select_sleeve_seams(subject, cloth)
     is_covered = (behind_arms | (label_map == Region.UPPER)) & outline
     pelvis = select_body_width(shape, -1) & select_rows(shape.waist_y, shape.crotch[1])
     hidden_cloth = is_covered & select_rows(top_y, hem_y) | (pelvis | dilate_mask(cloth, 1)) & silhouette
@@ -93,6 +95,13 @@ def _build_lower(subject: Subject, lower: np.ndarray, behind_arms: np.ndarray) -
     return composite_layers(
         [extract_part(subject.person, legs, hidden_legs), extract_part(subject.person, cloth, hidden_cloth)]
     )
+
+
+def _select_sleeve_seams(subject: Subject, cloth: np.ndarray) -> np.ndarray:
+    """Return the shadowed strip between `cloth` and a sleeve that touches it, and a little of the sleeve."""
+    left_sleeve, right_sleeve = subject.measurement.sleeves
+    reach = ARM_SHADOW_REACH / 2 + OVERLAP
+    return dilate_mask(cloth, reach) & dilate_mask(left_sleeve | right_sleeve, reach)
 
 
 def _limit_overhang(ease: FloatArray, shape: BodyShape, hem_y: int) -> FloatArray:

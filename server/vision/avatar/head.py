@@ -4,6 +4,7 @@ from dataclasses import dataclass
 
 import numpy as np
 
+from vision.avatar.cloth_outline import select_rows
 from vision.avatar.extraction import extract_part, find_crop
 from vision.avatar.hair_matte import refine_hair_edge
 from vision.avatar.regions import Region
@@ -21,7 +22,9 @@ FRONT_HAIR_DEPTH = 0.06
 # Heights above the shoulder line between which hair that falls behind it passes to the back layer.
 BACK_HAIR_FADE = (0.08, 0.05)
 MIN_LOCK_RADIUS_PIXELS = 4
+MIN_SHEET_RADIUS_PIXELS = 7
 MAX_HOLE_RADIUS_PIXELS = 6
+SOLID_HAIR_ALPHA = 0.9
 
 
 @dataclass(frozen=True)
@@ -46,15 +49,14 @@ def _select_head(subject: Subject) -> np.ndarray:
     """Return face and hair, and whatever else adjoins them above the jaw: ears, glasses, a hat's band."""
     label_map, measurement = subject.label_map, subject.measurement
     jaw_y = measurement.shape.chin[1] - JAW_HEIGHT * measurement.shape.torso_length
-    above_jaw = (np.arange(CANVAS.bottom)[:, None] < jaw_y) & (label_map != Region.BACKGROUND)
+    above_jaw = select_rows(bottom=jaw_y) & (label_map != Region.BACKGROUND)
     arms = np.any([*measurement.skin.arms, *measurement.sleeves], axis=0)
     head = keep_seeded_components(
         subject.figure.face | (label_map == Region.HAIR) | above_jaw & ~arms, subject.figure.face
     )
     # A small dark spur that touches the top is the shadowed inside of its collar.
-    head &= open_mask(head, MIN_LOCK_RADIUS_PIXELS) | ~dilate_mask(
-        label_map == Region.UPPER, 2 * MIN_LOCK_RADIUS_PIXELS
-    )
+    collar = (label_map == Region.UPPER) & select_rows(bottom=measurement.shape.sternal_notch[1])
+    head &= open_mask(head, MIN_LOCK_RADIUS_PIXELS) | ~dilate_mask(collar, 2 * MIN_LOCK_RADIUS_PIXELS)
     # Earrings and highlights inside the hair have other labels.
     outside = keep_seeded_components(~head, erode_mask(~head, MAX_HOLE_RADIUS_PIXELS))
     return subject.figure.silhouette & ~outside | subject.figure.face
@@ -82,8 +84,10 @@ def _split_off_back_hair(subject: Subject, cutout: Layer, hair: np.ndarray) -> H
 
 def _continue_hair(cutout: Layer, hair: np.ndarray, label_map: np.ndarray, torso_length: float) -> Layer:
     """Continue hair down behind the old collar and shoulders, so that a slimmer garment leaves no gap under it."""
-    strands = cutout.apply_mask(blur_image(hair, 1)).pixels
-    drops = np.linspace(BACK_HAIR_REACH * torso_length, 0, 3, endpoint=False).astype(int)
+    # Only a solid sheet of hair can end in a visible cut; loose curls end naturally.
+    solid_hair = open_mask(hair & (cutout.alpha > SOLID_HAIR_ALPHA), MIN_SHEET_RADIUS_PIXELS)
+    strands = cutout.apply_mask(blur_image(solid_hair, 1)).pixels
+    drops = np.linspace(BACK_HAIR_REACH * torso_length, 0, 2, endpoint=False).astype(int)
     lowered = composite_layers([Layer(np.roll(strands, drop, axis=0), cutout.box) for drop in drops], cutout.box)
-    is_hidden = dilate_mask(label_map == Region.UPPER, 3) & open_mask(lowered.alpha, MIN_LOCK_RADIUS_PIXELS)
-    return lowered.apply_mask(blur_image(keep_seeded_components(is_hidden, open_mask(hair, MIN_LOCK_RADIUS_PIXELS)), 1))
+    is_hidden = dilate_mask(label_map == Region.UPPER, MIN_LOCK_RADIUS_PIXELS) & (lowered.alpha > 0)
+    return lowered.apply_mask(blur_image(keep_seeded_components(is_hidden, solid_hair), 1))

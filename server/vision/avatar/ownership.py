@@ -21,7 +21,7 @@ TRUNK_RADIUS = 0.25
 FINGER_RADIUS = 0.025
 MAX_SKIN_DISTANCE = 0.12
 # Skin colour further from the fingers than this is a belt or a bag that the hand touches.
-MAX_FINGER_DISTANCE = 0.025
+MAX_FINGER_DISTANCE = 0.04
 CHEST_BOTTOM_LEVEL = 0.3
 THIGH_TOP_LEVEL = 1.1
 

@@ -23,7 +23,7 @@ MAX_SIDE_LIGHT = 0.2
 CONTRAST_RANGE = (0.75, 2.0)
 # Contrast expected at these luminances when no bare arm shows it: highlights stand out more on dark skin.
 CONTRAST_LUMINANCES = (0.28, 0.5, 0.8)
-EXPECTED_CONTRASTS = (2.0, 1.3, 0.95)
+EXPECTED_CONTRASTS = (1.7, 1.3, 0.95)
 CONTRAST_PRIOR_WEIGHT = 40.0
 # The face catches more light than the limbs, in log luminance.
 FACE_HIGHLIGHT = 0.06
