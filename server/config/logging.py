@@ -40,7 +40,9 @@ def build_logging_config(*, as_json: bool) -> dict[str, Any]:
                     structlog.contextvars.merge_contextvars,
                     structlog.stdlib.add_log_level,
                     structlog.stdlib.add_logger_name,
-                    structlog.stdlib.ExtraAdder(["method", "route", "status", "duration_ms"]),
+                    structlog.stdlib.ExtraAdder(
+                        ["method", "route", "status", "duration_ms", "query_count", "query_ms"]
+                    ),
                     structlog.processors.TimeStamper(fmt="iso"),
                     structlog.processors.format_exc_info,
                     redact_sensitive_text,

@@ -111,8 +111,14 @@ DATABASES["default"].setdefault("OPTIONS", {})["pool"] = {
     "max_size": env.int("DATABASE_POOL_SIZE", default=10),
     "timeout": 30,
 }
-# Compiling a plan or starting parallel workers takes longer than any of these queries runs.
-DATABASES["default"]["OPTIONS"].setdefault("options", "-c jit=off -c max_parallel_workers_per_gather=0")
+PLANNER_OPTIONS = [
+    # Compiling a plan or starting parallel workers takes longer than a request's queries run.
+    "-c jit=off",
+    "-c max_parallel_workers_per_gather=0",
+    # The default of 4 assumes rotating disks, and so prefers table scans to index lookups.
+    "-c random_page_cost=1.1",
+]
+DATABASES["default"]["OPTIONS"].setdefault("options", " ".join(PLANNER_OPTIONS))
 REDIS_OPTIONS = {"socket_connect_timeout": 2, "socket_timeout": 2}
 CACHES: dict[str, dict[str, Any]] = {
     "default": {
