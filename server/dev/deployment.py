@@ -19,7 +19,7 @@ from dev.processes import (
     run_process,
     wait_until_listening,
 )
-from dev.settings import ENVIRONMENT_DEFAULTS
+from dev.settings import ENVIRONMENT_DEFAULTS, env
 
 API_PROCESS_COUNT = 2
 QUEUES_BY_WORKER = {"render": "render", "general": "default,analysis,bulk"}
@@ -71,6 +71,11 @@ def run_deployment(database_url: str, log_directory: Path) -> Iterator[Deploymen
             wait_until_listening(port)
         api_urls = [f"http://{HOST}:{port}" for port in api_ports]
         yield Deployment(api_urls, api_processes, worker_processes, log_directory / "api.log", bucket)
+
+
+def build_database_url(database_name: str) -> str:
+    """Return the URL of another database on the server at DATABASE_URL."""
+    return env.url("DATABASE_URL")._replace(path=f"/{database_name}").geturl()
 
 
 def build_request_headers(token: str) -> dict[str, str]:
