@@ -18,7 +18,7 @@ if __name__ == "__main__":
         port=settings.API_PORT,
         reload=arguments.reload,
         reload_dirs=["config", "dev", "twirl"] if arguments.reload else None,
-        access_log=False,
+        log_level="warning",
         lifespan="off",
         timeout_graceful_shutdown=2,
     )
