@@ -77,7 +77,7 @@ class PatchSampler:
                 return np.concatenate([shading[None], orientation])
 
     def sample_shading(self) -> FloatArray:
-        index = self.rng.integers(len(self.shadings))
+        index = int(self.rng.integers(len(self.shadings)))
         row, column = self.rng.choice(self.centres[index]).tolist()
         scale = PATCH_TORSO_LENGTH / PHOTO_TORSO_LENGTH * self.rng.uniform(1, 1.4)
         transform = cv2.getRotationMatrix2D((column, row), self.rng.uniform(0, 360), scale)

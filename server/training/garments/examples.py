@@ -85,7 +85,7 @@ class ExampleSampler:
         image = pixels[..., :3].astype(np.float32) / 255
         if mask_pixels is None:
             return self.augment_photo(photo, image, None)
-        mask = mask_pixels.astype(np.float32) / 255
+        mask = np.divide(mask_pixels, 255, dtype=np.float32)
         composite_probability = HOME_COMPOSITE_PROBABILITY if photo.contributor else PRODUCT_COMPOSITE_PROBABILITY
         if pixels.shape[2] == 4 or self.rng.random() < composite_probability:
             return self.create_composite(photo, image, mask)

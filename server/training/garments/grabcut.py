@@ -4,6 +4,7 @@ import cv2
 import numpy as np
 
 from vision.arrays import FloatArray, Mask, RgbImage
+from vision.detection.colour_evidence import quantize_colours
 from vision.raster import blur_image, dilate_mask, erode_mask, resize_image
 
 ITERATION_COUNT = 3
@@ -63,8 +64,7 @@ def measure_outline_contrast(image: RgbImage, mask: Mask) -> float:
 
 def measure_enclosed_background(image: RgbImage, mask: Mask) -> float:
     """Return the share of the mask that has the background's colours, such as a filled gap between trouser legs."""
-    bin_shape = (HISTOGRAM_BIN_COUNT,) * 3
-    bins = np.ravel_multi_index(cv2.split(image // (256 // HISTOGRAM_BIN_COUNT)), bin_shape)
+    bins = quantize_colours(image, HISTOGRAM_BIN_COUNT)
     inside, outside = erode_mask(mask, 2), ~dilate_mask(mask, 2)
     inside_counts = np.bincount(bins[inside], minlength=HISTOGRAM_BIN_COUNT**3)
     outside_counts = np.bincount(bins[outside], minlength=HISTOGRAM_BIN_COUNT**3)

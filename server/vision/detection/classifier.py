@@ -8,15 +8,18 @@ import numpy as np
 from PIL import Image
 from scipy.special import softmax
 
-from vision.arrays import RgbaImage, RgbImage
-from vision.detection.garment_types import GarmentType
+from vision.arrays import FloatArray, RgbaImage, RgbImage
+from vision.detection.garment_types import CATEGORY_BY_TYPE, GarmentType
 from vision.detection.network import run_network
+from vision.labels import Category
 
 Label = TypeVar("Label")
 
 # A pale grey, like a shop's backdrop, on which white garments keep their outline.
 CUTOUT_BACKGROUND = (224, 224, 224)
 CUTOUT_MARGIN_RATIO = 0.05
+# Tops outnumber outerwear in the training data, so the network leans towards them.
+CATEGORY_PRIORS = {Category.OUTERWEAR: 2}
 
 
 def flatten_cutout(cutout: RgbaImage) -> RgbImage:
@@ -28,10 +31,15 @@ def flatten_cutout(cutout: RgbaImage) -> RgbImage:
     return np.array(canvas)
 
 
+def compute_type_probabilities(type_logits: FloatArray) -> dict[GarmentType, float]:
+    priors = [CATEGORY_PRIORS.get(CATEGORY_BY_TYPE[garment_type], 1) for garment_type in GarmentType]
+    return dict(zip(GarmentType, softmax(type_logits + np.log(priors)).tolist(), strict=True))
+
+
 def classify_garment(image: RgbImage | RgbaImage) -> dict[GarmentType, float]:
     """Return the probability of each type for a photo or a cut-out."""
     prediction = run_network(flatten_cutout(image) if image.shape[2] == 4 else image)
-    return dict(zip(GarmentType, softmax(prediction.type_logits).tolist(), strict=True))
+    return compute_type_probabilities(prediction.type_logits)
 
 
 def select_label(

@@ -26,6 +26,12 @@ RELIABLE_CONTRAST_RAMP = (-0.1, 0.25)
 PATTERN_DEVIATION_COUNT = 1.5
 
 
+def quantize_colours(image: RgbImage, bins_per_channel: int) -> np.ndarray:
+    """Return each pixel's index in a flattened colour histogram."""
+    red, green, blue = (image.astype(np.int32) * bins_per_channel // 256).transpose(2, 0, 1)
+    return (red * bins_per_channel + green) * bins_per_channel + blue
+
+
 def estimate_colour_frequencies(colour_bins: np.ndarray) -> FloatArray:
     """Return for each bin the share of `colour_bins` that lie near it, limited to COLOUR_FREQUENCY_RANGE."""
     counts = np.bincount(colour_bins, minlength=BINS_PER_CHANNEL**3).reshape((BINS_PER_CHANNEL,) * 3)
@@ -37,8 +43,7 @@ def estimate_colour_frequencies(colour_bins: np.ndarray) -> FloatArray:
 
 def compute_histogram_logits(image: RgbImage, mask_logits: FloatArray) -> FloatArray:
     """Favour the side that alone contains a pixel's colour, which recovers straps and narrow gaps."""
-    red, green, blue = cv2.split(image // (256 // BINS_PER_CHANNEL))
-    colour_bins = (red.astype(np.int32) * BINS_PER_CHANNEL + green) * BINS_PER_CHANNEL + blue
+    colour_bins = quantize_colours(image, BINS_PER_CHANNEL)
     garment_frequencies = estimate_colour_frequencies(colour_bins[mask_logits > SAMPLE_LOGIT])
     background_frequencies = estimate_colour_frequencies(colour_bins[mask_logits < -SAMPLE_LOGIT])
     return (HISTOGRAM_WEIGHT * np.log(garment_frequencies / background_frequencies))[colour_bins]

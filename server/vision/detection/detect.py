@@ -5,15 +5,15 @@ from dataclasses import dataclass
 
 from vision.arrays import RgbaImage, RgbImage
 from vision.detection.brand import match_brand
-from vision.detection.classifier import classify_garment, flatten_cutout, select_label
+from vision.detection.classifier import classify_garment, compute_type_probabilities, flatten_cutout, select_label
 from vision.detection.colour import detect_colour
-from vision.detection.garment_types import CATEGORY_BY_TYPE, SEASON_BY_TYPE, GarmentType
+from vision.detection.garment_types import CATEGORY_BY_TYPE, SEASON_BY_TYPE
 from vision.detection.ocr import read_text_lines
-from vision.detection.segmentation import cut_out_garment
+from vision.detection.segmentation import segment_garment
 from vision.errors import UnusablePhotoError
 from vision.labels import Category, Colour, Season
 
-MIN_CATEGORY_PROBABILITY = 0.35
+MIN_CATEGORY_PROBABILITY = 0.3
 MIN_SEASON_PROBABILITY = 0.5
 
 
@@ -31,15 +31,12 @@ class GarmentDetection:
 def detect_garment(image: RgbImage | RgbaImage, known_brands: Sequence[str]) -> GarmentDetection:
     """Analyse a photo of one garment. `known_brands` extends the built-in list of well-known brands."""
     try:
-        cutout = cut_out_garment(image)
+        segmentation = segment_garment(image)
     except UnusablePhotoError:
         return GarmentDetection()
     photo = flatten_cutout(image) if image.shape[2] == 4 else image
-    # The cut-out has no distracting background, and the photo has no segmentation errors.
-    views = [classify_garment(cutout), classify_garment(photo)]
-    probabilities = {
-        garment_type: sum(view[garment_type] for view in views) / len(views) for garment_type in GarmentType
-    }
+    cutout, type_logits = segmentation.cutout, segmentation.type_logits
+    probabilities = classify_garment(cutout) if type_logits is None else compute_type_probabilities(type_logits)
     return GarmentDetection(
         cutout=cutout,
         category=select_label(probabilities, CATEGORY_BY_TYPE, MIN_CATEGORY_PROBABILITY),

@@ -5,7 +5,7 @@ import numpy as np
 
 from vision.arrays import FloatArray, Mask, RgbImage
 from vision.detection.colour_evidence import compute_histogram_logits, compute_local_logits
-from vision.raster import blur_image, erode_mask, resize_image, smoothstep
+from vision.raster import blur_image, erode_mask, keep_seeded_components, resize_image, smoothstep
 
 # Longest sides at which the garment's regions, and then its outline, are estimated.
 REGION_SIDE_PIXELS = 400
@@ -17,7 +17,10 @@ OUTLINE_PRIOR_LOGIT = 5.5
 OUTLINE_SIGMA_PIXELS = 1.1
 # Relative to the largest component: keeps the second shoe of a pair.
 MIN_COMPONENT_RATIO = 0.2
-MIN_HOLE_RATIO = 0.001
+MIN_HOLE_RATIO = 0.0006
+# Relative to the garment's area.
+MAX_GAP_RATIO = 0.003
+GAP_COLOUR_LOGIT = -2.0
 # The outline lies just inside the garment, so that no background remains on it.
 ALPHA_RAMP = (0.5, 0.92)
 FRINGE_WIDTH_PIXELS = 1.5
@@ -31,7 +34,7 @@ def remove_small_components(mask: np.ndarray, min_ratio: float) -> np.ndarray:
     """Remove the components whose area is below `min_ratio` of the largest one's."""
     _, components, stats, _ = cv2.connectedComponentsWithStats(mask.astype(np.uint8))
     areas = stats[1:, cv2.CC_STAT_AREA]
-    return np.append(False, areas >= min_ratio * areas.max(initial=0))[components]
+    return np.append(False, areas >= min_ratio * areas.max(initial=0))[np.asarray(components, np.int32)]
 
 
 def estimate_mask(image: RgbImage, mask_logits: FloatArray) -> Mask:
@@ -43,15 +46,22 @@ def estimate_mask(image: RgbImage, mask_logits: FloatArray) -> Mask:
     return (~remove_small_components(~garment, MIN_HOLE_RATIO)).astype(np.float32)
 
 
+def extend_gaps(mask: np.ndarray, has_background_colour: np.ndarray) -> np.ndarray:
+    """Follow the background into the narrow end of a gap, such as an armpit, which the network cannot resolve."""
+    _, components, stats, _ = cv2.connectedComponentsWithStats((mask & has_background_colour).astype(np.uint8))
+    is_small = stats[:, cv2.CC_STAT_AREA] <= MAX_GAP_RATIO * np.count_nonzero(mask)
+    return ~keep_seeded_components(~mask | is_small[components], seeds=~mask)
+
+
 def estimate_alpha(image: RgbImage, mask_logits: FloatArray) -> Mask:
     """Return an antialiased alpha for each pixel of `image`. A small image is supersampled."""
     shape = scale_shape(image.shape, min(OUTLINE_SIDE_PIXELS, 2 * max(image.shape)))
     coverage = blur_image(resize_image(estimate_mask(image, mask_logits), shape), OUTLINE_SEARCH_SIGMA_PIXELS)
-    logits = OUTLINE_PRIOR_LOGIT * (2 * coverage - 1)
-    mask = remove_small_components(
-        logits + compute_local_logits(resize_image(image, shape), logits) > 0, MIN_COMPONENT_RATIO
-    )
-    return smoothstep(*ALPHA_RAMP, resize_image(blur_image(mask, OUTLINE_SIGMA_PIXELS), image.shape))
+    prior_logits = OUTLINE_PRIOR_LOGIT * (2 * coverage - 1)
+    colour_logits = compute_local_logits(resize_image(image, shape), prior_logits)
+    mask = extend_gaps(prior_logits + colour_logits > 0, colour_logits < GAP_COLOUR_LOGIT)
+    smoothed = blur_image(remove_small_components(mask, MIN_COMPONENT_RATIO), OUTLINE_SIGMA_PIXELS)
+    return smoothstep(*ALPHA_RAMP, resize_image(smoothed, image.shape))
 
 
 def remove_fringe(image: RgbImage, alpha: Mask) -> RgbImage:

@@ -10,7 +10,7 @@ from vision.raster import resize_image
 
 WEIGHTS_FILE_NAME = "garments.onnx"
 NETWORK_STRIDE = 32
-TRAINING_PIXEL_COUNT = 256 * 192
+TRAINING_PIXEL_COUNT = 224 * 192
 MAX_ASPECT_RATIO = 3.0
 
 

@@ -2,6 +2,7 @@
 
 from functools import cache
 from importlib.resources import files
+from typing import Any
 
 import cv2
 import numpy as np
@@ -39,14 +40,23 @@ def crop_line(image: np.ndarray, corners: Points) -> np.ndarray:
     return cv2.warpPerspective(image, cv2.getPerspectiveTransform(corners, target_corners), (width, height))
 
 
-def read_text_lines(image: RgbImage) -> list[str]:
-    """Return the tallest lines of text in reading order."""
-    engine = load_ocr_engine()
-    bgr_image = cv2.cvtColor(image, cv2.COLOR_RGB2BGR)
-    boxes = engine(bgr_image, use_det=True, use_cls=False, use_rec=False).boxes
-    if boxes is None:
+def find_tallest_lines(bgr_image: np.ndarray) -> list[Points]:
+    """Return the corners of each line, in reading order."""
+    result: Any = load_ocr_engine()(bgr_image, use_det=True, use_cls=False, use_rec=False)
+    if result.boxes is None:
         return []
-    heights = np.linalg.norm(boxes[:, 3] - boxes[:, 0], axis=1)
-    tallest_boxes = boxes[np.sort(np.argsort(-heights)[:MAX_LINE_COUNT])].astype(np.float32)
-    results = [engine(crop_line(bgr_image, box), use_det=False, use_cls=False, use_rec=True) for box in tallest_boxes]
-    return [result.txts[0] for result in results if result.txts and result.scores[0] >= MIN_TEXT_SCORE]
+    widths, heights = np.linalg.norm(result.boxes[:, [1, 3]] - result.boxes[:, :1], axis=2).T
+    # An upright box is a zip, a row of buttons or a knitted cable.
+    horizontal_indices = [index for index in np.argsort(-heights) if widths[index] > heights[index]]
+    return [result.boxes[index].astype(np.float32) for index in sorted(horizontal_indices[:MAX_LINE_COUNT])]
+
+
+def recognize_line(bgr_line: np.ndarray) -> str | None:
+    result: Any = load_ocr_engine()(bgr_line, use_det=False, use_cls=False, use_rec=True)
+    return result.txts[0] if result.txts and result.scores[0] >= MIN_TEXT_SCORE else None
+
+
+def read_text_lines(image: RgbImage) -> list[str]:
+    bgr_image = cv2.cvtColor(image, cv2.COLOR_RGB2BGR)
+    texts = [recognize_line(crop_line(bgr_image, corners)) for corners in find_tallest_lines(bgr_image)]
+    return [text for text in texts if text]

@@ -1,9 +1,11 @@
 """Background removal."""
 
+from dataclasses import dataclass
+
 import cv2
 import numpy as np
 
-from vision.arrays import RgbaImage, RgbImage
+from vision.arrays import FloatArray, RgbaImage, RgbImage
 from vision.detection.matting import estimate_alpha, estimate_mask, remove_fringe
 from vision.detection.network import run_network
 from vision.errors import RejectionReason, UnusablePhotoError
@@ -23,6 +25,13 @@ MAX_CONTRAST_GAIN = 4.0
 DETAIL_PIXEL_COUNT = 320 * 256
 
 
+@dataclass(frozen=True)
+class Segmentation:
+    cutout: RgbaImage
+    # A by-product of the network's passes. None for an image that was already transparent.
+    type_logits: FloatArray | None
+
+
 def find_garment_bounds(mask: np.ndarray) -> Box:
     area_ratio = mask.mean()
     if area_ratio < MIN_AREA_RATIO:
@@ -36,6 +45,10 @@ def crop_image(image: np.ndarray, box: Box, margin_ratio: float = 0) -> np.ndarr
     """Crop to `box`, extended by `margin_ratio` of its longer side as far as the image allows."""
     margin = round(margin_ratio * max(box.shape))
     return image[max(box.top - margin, 0) : box.bottom + margin, max(box.left - margin, 0) : box.right + margin].copy()
+
+
+def crop_to_alpha(image: RgbaImage) -> RgbaImage:
+    return crop_image(image, find_garment_bounds(image[..., 3] > 0))
 
 
 def remove_drop_shadow(image: RgbaImage) -> RgbaImage:
@@ -54,20 +67,27 @@ def stretch_contrast(image: RgbImage) -> RgbImage:
     return np.asarray(cv2.LUT(image, levels), np.uint8)
 
 
-def remove_background(image: RgbImage) -> RgbaImage:
+def segment_photo(image: RgbImage) -> Segmentation:
     """Locate the garment in the whole photo, then segment a crop of it, plain and mirrored."""
-    coarse_mask = estimate_mask(image, run_network(image).mask_logits)
-    bounds = find_garment_bounds(resize_image(coarse_mask, image.shape) > 0.5)
+    overview = run_network(image)
+    bounds = find_garment_bounds(resize_image(estimate_mask(image, overview.mask_logits), image.shape) > 0.5)
     crop = crop_image(image, bounds, CROP_MARGIN_RATIO)
     enhanced = stretch_contrast(crop)
     detail_logits = run_network(enhanced, DETAIL_PIXEL_COUNT).mask_logits
-    mirrored_logits = resize_image(np.fliplr(run_network(np.fliplr(enhanced)).mask_logits), detail_logits.shape)
+    mirrored = run_network(np.fliplr(enhanced))
+    mirrored_logits = resize_image(np.fliplr(mirrored.mask_logits), detail_logits.shape)
     alpha = estimate_alpha(enhanced, (detail_logits + mirrored_logits) / 2)
-    return np.dstack([remove_fringe(crop, alpha), (255 * alpha).round().astype(np.uint8)])
+    cutout = np.dstack([remove_fringe(crop, alpha), (255 * alpha).round().astype(np.uint8)])
+    return Segmentation(crop_to_alpha(cutout), (overview.type_logits + mirrored.type_logits) / 2)
+
+
+def segment_garment(image: RgbImage | RgbaImage) -> Segmentation:
+    """Raise UnusablePhotoError if `image` shows no garment."""
+    if image.shape[2] == 4 and (image[..., 3] < HALF_OPAQUE_ALPHA).mean() >= MIN_TRANSPARENT_RATIO:
+        return Segmentation(crop_to_alpha(remove_drop_shadow(image)), type_logits=None)
+    return segment_photo(image[..., :3])
 
 
 def cut_out_garment(image: RgbImage | RgbaImage) -> RgbaImage:
-    """Return the garment on a transparent background, cropped to its bounds. Raise UnusablePhotoError if none is found."""
-    is_cutout = image.shape[2] == 4 and (image[..., 3] < HALF_OPAQUE_ALPHA).mean() >= MIN_TRANSPARENT_RATIO
-    cutout = remove_drop_shadow(image) if is_cutout else remove_background(image[..., :3])
-    return crop_image(cutout, find_garment_bounds(cutout[..., 3] > 0))
+    """Return the garment on a transparent background, cropped to its bounds, or raise UnusablePhotoError."""
+    return segment_garment(image).cutout

@@ -40,7 +40,7 @@ def load_backdrop(background: Background, lighting: Lighting) -> RgbImage:
 def compose_scene(figure: RgbaImage, sole_points: Points, background: Background, lighting: Lighting) -> RgbImage:
     """Light `figure`, which covers the canvas, and stand it on the backdrop's floor at `sole_points`, (count, 2)."""
     rig = LIGHT_RIGS[lighting]
-    alpha = figure[..., 3] / np.float32(255)
+    alpha = np.divide(figure[..., 3], 255, dtype=np.float32)
     scene = load_backdrop(background, lighting).copy()
     draw_floor_shadows(scene, alpha, sole_points, rig)
 
