@@ -23,7 +23,9 @@ def compute_crease_strength(cutout: Cutout) -> FloatArray:
     depth = cv2.morphologyEx(luminance, cv2.MORPH_BLACKHAT, kernel)
     # Stripes and ribs are dark lines too, so a crease has to stand out from its surroundings.
     strength = depth / (depth + HALF_STRENGTH_DEPTH + blur_image(depth, CREASE_WIDTH_PIXELS))
-    return np.where(cutout.mask, strength, 1)
+    columns = np.arange(cutout.width)
+    is_gap = (columns > cutout.row_extents[:, :1]) & (columns < cutout.row_extents[:, 1:])
+    return np.where(cutout.mask, strength, is_gap)
 
 
 def trace_crease(strength: FloatArray, start: Points, end: Points, tolerances: FloatArray) -> tuple[Points, float]:

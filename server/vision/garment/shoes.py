@@ -5,7 +5,7 @@ import numpy as np
 
 from vision.arrays import FloatArray
 from vision.garment.cutout import create_cutout, rotate_layer, scale_layer, transform_layer
-from vision.garment.outline import find_column_extents, find_row_extents, measure_principal_axis, trace_contour
+from vision.garment.outline import find_column_extents, find_row_extents, measure_principal_axis
 from vision.garment.parts import Shoe, ShoeView
 from vision.garment.shoe_pairs import find_near_toe, remove_far_shoe, separate_adjacent_shoe
 from vision.layer import Layer
@@ -18,7 +18,7 @@ MIN_FRONT_VIEW_ELONGATION = 1.9
 MAX_FRONT_VIEW_TILT_DEGREES = 50
 # Largest sideways wander of the centre line, per width, of a shoe that is seen from above.
 MAX_FRONT_VIEW_BEND = 0.2
-MIN_FRONT_VIEW_SOLIDITY = 0.87
+MIN_FRONT_VIEW_SOLIDITY = 0.89
 MIN_THREE_QUARTER_SLOPE = 0.12
 GROUND_SLOPES = np.linspace(-0.6, 0.9, 76)
 MIRROR = np.diag([-1.0, 1.0])
@@ -43,7 +43,7 @@ def _straighten_front_view(layer: Layer) -> Layer | None:
     margin = len(extents) // 6
     if np.ptp(extents[margin:-margin].mean(axis=1)) > MAX_FRONT_VIEW_BEND * layer.box.shape[1]:
         return None
-    hull_area = cv2.contourArea(cv2.convexHull(trace_contour(layer.alpha >= 0.5).astype(np.float32)))
+    hull_area = cv2.contourArea(cv2.convexHull(np.argwhere(layer.alpha >= 0.5).astype(np.float32)))
     return layer if layer.alpha.sum() >= MIN_FRONT_VIEW_SOLIDITY * hull_area else None
 
 

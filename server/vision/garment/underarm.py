@@ -47,7 +47,7 @@ def find_underarm_line(cutout: Cutout, armhole: ArmholeRows, may_hide_sleeves: b
         return np.vstack([line, notch + NOTCH_OVERSHOOT_PIXELS])
     if not may_hide_sleeves:
         return None
-    hem_x = cutout.centre_x - BODY_WIDTH_SHARE * _measure_left_widths(cutout)[armhole.armpit_y :].max()
+    hem_x = cutout.centre_x - BODY_WIDTH_SHARE * np.median(_measure_left_widths(cutout)[armhole.armpit_y :])
     hem_corner = np.array([hem_x, cutout.bounds.bottom])
     line, strength = _trace_contact_line(cutout, armhole.armpit_y, hem_corner, UNKNOWN_END_TOLERANCE)
     return line if strength >= MIN_HIDDEN_SLEEVE_CREASE_STRENGTH else None
