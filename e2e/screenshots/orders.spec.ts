@@ -1,10 +1,10 @@
 import type { Cart } from '@/api/generated/api.schemas';
 
 import { captureScreen, getAccount, getButton, openApp, setOffline, stubApiState, test } from '../support';
+import { LONG_PRODUCT_FIELDS } from '../support/longProducts';
 import { fillAddress, listOrders, openCardPage, submitCard } from '../support/shop';
 
 const LIST_PATHS = { cart: '/cart', list: '/orders', earnings: '/earnings' };
-const LONG_TITLE = 'Double-breasted recycled cashmere overcoat with horn buttons';
 
 async function getSampleCart() {
   const { api } = await getAccount('ines@example.com');
@@ -57,7 +57,7 @@ test('cart with problems', async ({ page, account }) => {
       qty: 3,
       stock: 2,
       size: 'One size',
-      product: { ...line!.product, title: LONG_TITLE, priceMinor: 1249900 },
+      product: { ...line!.product, ...LONG_PRODUCT_FIELDS },
     },
     { ...line, variantId: 'b', stock: 0 },
     { ...line, variantId: 'c', isAvailable: false },
@@ -117,14 +117,16 @@ test('earnings', async ({ page }) => {
 
 for (const [name, path] of Object.entries(LIST_PATHS)) {
   test(`states of ${path}`, async ({ page, account }) => {
-    await openApp(page, account, path);
-    await page.getByRole('heading', { name: /empty|yet/ }).waitFor();
-    await captureScreen(page, `orders-${name}-empty`);
     for (const state of ['loading', 'error'] as const) {
       await stubApiState(page, path, state);
-      await page.reload();
+      await openApp(page, account, path);
       await (state === 'error' ? getButton(page, 'Retry') : page.getByRole('progressbar')).waitFor();
       await captureScreen(page, `orders-${name}-${state}`);
     }
+    // Last, because a cached cart shows neither of the other states.
+    await page.unrouteAll();
+    await getButton(page, 'Retry').click();
+    await page.getByRole('heading', { name: /empty|yet/ }).waitFor();
+    await captureScreen(page, `orders-${name}-empty`);
   });
 }
