@@ -38,6 +38,8 @@ OPERATIONS = {
 @contextmanager
 def roll_back_changes():
     """Undo the block's writes, after checking the deferred constraints as a commit would."""
+    # A rollback restores the checks that were pending before it, so each block would repeat those of the test data.
+    connection.check_constraints()
     with transaction.atomic():
         yield
         # When a non-atomic view raises, DRF marks the enclosing transaction for rollback.

@@ -1,7 +1,9 @@
 from django.contrib import admin
+from django.forms import ModelForm
 from django.http import HttpRequest
 
 from twirl.accounts.models import User
+from twirl.accounts.services.sessions import revoke_tokens
 
 
 @admin.register(User)
@@ -18,3 +20,8 @@ class UserAdmin(admin.ModelAdmin):
     def has_delete_permission(self, request: HttpRequest, obj: User | None = None) -> bool:
         # Account deletion has retention rules that a plain row deletion would bypass.
         return False
+
+    def save_model(self, request: HttpRequest, obj: User, form: ModelForm, change: bool) -> None:
+        super().save_model(request, obj, form, change)
+        if not obj.is_active:
+            revoke_tokens(obj.device_tokens.all())

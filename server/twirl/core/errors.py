@@ -35,7 +35,8 @@ def handle_exception(exception: Exception, context: dict[str, Any]) -> Response 
 
 def build_error_body(error: exceptions.APIException) -> dict[str, Any]:
     if isinstance(error, exceptions.ValidationError):
-        messages = dict(flatten_messages(error.detail))
+        # A message can quote the input, which JSON allows to hold a lone surrogate that UTF-8 cannot encode.
+        messages = {path: text.encode(errors="replace").decode() for path, text in flatten_messages(error.detail)}
         fields = {path: message for path, message in messages.items() if path}
         return {"code": "invalid", "message": next(iter(messages.values())), "fields": fields}
     return {"code": error.get_codes(), "message": str(error.detail)}

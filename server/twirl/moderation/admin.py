@@ -2,7 +2,7 @@ from uuid import UUID
 
 from django.contrib import admin
 from django.core.exceptions import PermissionDenied
-from django.db.models import F, QuerySet
+from django.db.models import QuerySet
 from django.http import HttpRequest, HttpResponseBase
 from django.shortcuts import get_object_or_404
 from django.urls import URLPattern, path, reverse
@@ -14,17 +14,20 @@ from twirl.moderation.models import Report, ReportStatus
 from twirl.moderation.services import resolve_report
 from twirl.moderation.targets import find_target, list_media
 
+SUMMARY_FIELDS = ("created_at", "status", "target_type", "reason", "reported_user", "reported_text")
+
 
 @admin.register(Report)
 class ReportAdmin(ReadOnlyAdmin):
     """The moderation queue: open reports come first, oldest first."""
 
-    list_display = ["created_at", "status", "target_type", "reason", "reported_user", "reported_text"]
+    list_display = [*SUMMARY_FIELDS]
     list_filter = ["status", "reason", "target_type"]
     list_select_related = ["reported_user"]
     search_fields = ["=reported_user__handle", "=reporter__handle"]
-    ordering = [F("resolved_at").desc(nulls_first=True), "created_at"]
-    readonly_fields = fields = [*list_display, "render_media", "reporter", "details", "target_id", "resolved_at"]
+    # PostgreSQL sorts nulls first in descending order.
+    ordering = ["-resolved_at", "created_at"]
+    readonly_fields = fields = (*SUMMARY_FIELDS, "render_media", "reporter", "details", "target_id", "resolved_at")
     actions = ["dismiss_reports", "remove_content", "suspend_accounts"]
 
     def has_moderate_permission(self, request: HttpRequest) -> bool:

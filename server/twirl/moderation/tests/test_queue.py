@@ -142,3 +142,9 @@ def test_other_staff_do_not_see_the_reported_photo(client, report, look):
     client.force_login(UserFactory(is_staff=True))
 
     assert client.get(f"{QUEUE_PATH}{report.id}/media/{look.media_items.get().media_id}").status_code == 403
+
+
+def test_deactivation_on_the_user_page_revokes_the_tokens(admin_client, api_client, user):
+    admin_client.post(f"/admin/accounts/user/{user.id}/change/", {"is_active": False})
+
+    assert user.device_tokens.count() == 0
