@@ -1,6 +1,6 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
-import { isNotFoundError } from '@/api/errors';
+import { ignoreNotFound } from '@/api/errors';
 import { getDataExport, requestDataExport } from '@/api/generated/privacy';
 import { downloadFile } from '@/api/mediaFiles';
 import { queryClient } from '@/api/queryClient';
@@ -15,7 +15,7 @@ const ARCHIVE_FILE_NAME = 'twirl-data.zip';
 export function useDataExport() {
   return useQuery({
     queryKey: EXPORT_QUERY_KEY,
-    queryFn: () => getDataExport().catch((error) => (isNotFoundError(error) ? null : Promise.reject(error))),
+    queryFn: () => getDataExport().catch(ignoreNotFound),
     refetchInterval: ({ state }) => state.data?.status === 'preparing' && POLL_INTERVAL_MS,
     staleTime: 0,
   });

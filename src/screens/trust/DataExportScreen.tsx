@@ -17,7 +17,7 @@ const CONTENTS: Fact[] = [
   { icon: 'image-multiple-outline', title: 'Photos and videos', description: 'Avatars, try-ons, garments and looks' },
   { icon: 'hanger', title: 'Wardrobe', description: 'Garments, outfits and plans' },
   { icon: 'comment-outline', title: 'Activity', description: 'Comments, likes, folders and alerts' },
-  { icon: 'receipt', title: 'Orders and earnings', description: 'Purchases, returns and payouts' },
+  { icon: 'receipt-text-outline', title: 'Orders and earnings', description: 'Purchases, returns and payouts' },
 ];
 
 export function DataExportScreen() {
@@ -70,7 +70,7 @@ function ExportActions({ dataExport }: { dataExport: DataExport | null }) {
   const sharing = useShareArchive();
   const requestProps = { isLoading: exportRequest.isPending, onPress: exportRequest.mutate };
 
-  if (dataExport?.status === 'preparing') return <Button label="Request my data" {...requestProps} isLoading />;
+  if (dataExport?.status === 'preparing') return <Button label="Preparing" {...requestProps} isLoading />;
   if (!dataExport?.downloadUrl) return <Button label="Request my data" {...requestProps} />;
 
   const { downloadUrl, byteCount } = dataExport;
