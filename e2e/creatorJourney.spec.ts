@@ -1,4 +1,4 @@
-import { createAccount, expect, getButton, openApp, runDjango, runManage, test } from './support';
+import { createAccount, expect, getButton, openApp, runManage, test } from './support';
 import { addComposerPhotos, chooseTagProduct, LOOK_SAMPLE_PATH, tapComposerPhoto } from './support/looks';
 import { fillAddress, listOrders, openCardPage, submitCard } from './support/shop';
 import { createReadyAvatar, getResultImage, JOB_TIMEOUT_MS } from './support/tryOn';
@@ -9,9 +9,6 @@ test("a sale through a look's try-on ends in the creator's withdrawal", async ({
   openSecondDevice,
 }) => {
   test.slow();
-  await runDjango(`
-Product.objects.filter(sku="jacket_biker").update(is_drop=False, price_minor=24900)
-Variant.objects.filter(product__sku="jacket_biker").update(stock=10)`);
   const shopper = await createAccount();
   await createReadyAvatar(shopper);
 
