@@ -21,7 +21,7 @@ TRUNK_RADIUS = 0.25
 FINGER_RADIUS = 0.025
 MAX_SKIN_DISTANCE = 0.12
 # Skin colour further from the fingers than this is a belt or a bag that the hand touches.
-MAX_FINGER_DISTANCE = 0.04
+MAX_FINGER_DISTANCE = 0.03
 CHEST_BOTTOM_LEVEL = 0.3
 THIGH_TOP_LEVEL = 1.1
 
@@ -39,8 +39,9 @@ def divide_skin(figure: Figure, label_map: np.ndarray) -> SkinMasks:
     points = np.argwhere(skin)[:, ::-1].astype(np.float32)
     levels = figure.convert_to_level(points[:, 1])
     arm_distances = [_measure_from_arm(landmarks, points, side) for side in SIDES]
+    could_be_leg = (levels > THIGH_TOP_LEVEL) & (np.minimum(*arm_distances) > MAX_FINGER_DISTANCE)
     leg_distances = [
-        np.where(levels > THIGH_TOP_LEVEL, _measure_from_bones(landmarks, points, bones, LEG_RADIUS), np.inf)
+        np.where(could_be_leg, _measure_from_bones(landmarks, points, bones, LEG_RADIUS), np.inf)
         for bones in (landmarks.get_chain(LEG_JOINTS + FOOT_JOINTS, side) for side in SIDES)
     ]
     # Below the chest, an arm is in front of the torso.
