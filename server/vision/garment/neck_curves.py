@@ -38,6 +38,8 @@ class SearchRange:
     base_cost: float = 0
     # An edge that runs less than this below the outline is the seam of the back collar, not the front.
     min_back_height: float = 0.22
+    # A deep cut that follows no clear edge would spoil the garment, whatever else it avoids.
+    min_edge_strength: float = 0
 
 
 SEARCH_RANGES = {
@@ -46,14 +48,18 @@ SEARCH_RANGES = {
     Neckline.V_NECK: [SearchRange((0.3, 0.72), (0.4, 1.4), 0.6, V_EXPONENTS, depth_cost=0.1, base_cost=0.08)],
     Neckline.COLLAR: [
         SearchRange((0.2, 0.44), (0.1, 0.55), 0.22, (*V_EXPONENTS, 2.2), depth_cost=0.4, min_back_height=0.38),
-        SearchRange((0.24, 0.48), (0.5, 1.15), 0.6, V_EXPONENTS, depth_cost=0.1, base_cost=0.17),
+        SearchRange(
+            (0.24, 0.48), (0.5, 1.15), 0.6, V_EXPONENTS, depth_cost=0.1, base_cost=0.17, min_edge_strength=0.38
+        ),
     ],
     Neckline.HIGH_NECK: [
         SearchRange((0.24, 0.42), (-0.4, 0.14), 0, U_EXPONENTS, depth_cost=0.1, base_cost=0.08, min_back_height=0.12)
     ],
     Neckline.HOOD: [SearchRange((0.36, 0.44), (0.02, 0.45), 0.16, (1.3, 1.7, 2.2), depth_cost=0.6)],
 }
-LAPEL_RANGE = SearchRange((0.24, 0.44), (0.7, 1.9), 1.3, V_EXPONENTS, depth_cost=0.02, base_cost=0.06)
+LAPEL_RANGE = SearchRange(
+    (0.24, 0.44), (0.7, 1.9), 1.3, V_EXPONENTS, depth_cost=0.02, base_cost=0.06, min_edge_strength=0.38
+)
 
 
 def generate_curves(

@@ -78,7 +78,9 @@ def find_neck_opening(
     for neckline, search_range in ranges:
         curves, costs = generate_curves(search_range, shoulders, column_tops)
         scores = score_candidates(curves) - costs
-        candidates.append((scores.max(), neckline, curves[scores.argmax()]))
+        best_curve = curves[scores.argmax()]
+        if score_curves(best_curve[None], gradients)[0] >= search_range.min_edge_strength:
+            candidates.append((scores.max(), neckline, best_curve))
     _, neckline, curve = max(candidates, key=lambda candidate: candidate[0])
     if neckline in (Neckline.CREW, Neckline.SCOOP):
         curve = move_inside_neckband(curve, unit, score_candidates)

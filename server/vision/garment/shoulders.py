@@ -14,6 +14,9 @@ MIN_SHOULDER_SLOPE = 0.2
 TYPICAL_SHOULDER_SLOPE = 0.33
 MAX_SHOULDER_SLOPE = 0.5
 # In half chest widths.
+MAX_STRAP_INSET = 0.55
+STRAP_WIDTH = 0.14
+MAX_COLLAR_RISE = 0.25
 MIN_STRAP_LENGTH = 0.3
 STRAPLESS_ARMHOLE_DEPTH = 0.95
 TYPICAL_NECK_HALF_WIDTH = 0.4
@@ -53,7 +56,9 @@ def find_shoulders(cutout: Cutout, armpits: Points, has_sleeves: bool) -> Should
     tops = column_tops[armpits[:, :1].astype(int) + np.outer([1, -1], insets)]
     if not has_sleeves:
         # The line rests on top of the straps, or where a strapless garment would have them.
-        row = (tops + TYPICAL_SHOULDER_SLOPE * insets)[:, : int(0.55 * half_width) + 1].min()
+        rows = (tops.mean(axis=0) + TYPICAL_SHOULDER_SLOPE * insets)[: int(MAX_STRAP_INSET * half_width) + 1]
+        outer_edge = int(np.argmax(rows < rows.min() + MAX_COLLAR_RISE * half_width))
+        row = rows[outer_edge : outer_edge + int(STRAP_WIDTH * half_width) + 1].min()
         if armpits[:, 1].mean() - row < MIN_STRAP_LENGTH * half_width:
             row = armpits[:, 1].mean() - STRAPLESS_ARMHOLE_DEPTH * half_width
         return Shoulders(np.column_stack([armpits[:, 0], [row, row]]), TYPICAL_SHOULDER_SLOPE)

@@ -15,7 +15,7 @@ from vision.render.figure import Material
 
 # Crease strength by position along a limb: fabric bunches in the joints and stacks above cuffs and shoes.
 SLEEVE_AMPLITUDES = {0: 0.1, 0.2: 0.45, 0.36: 0.4, 0.52: 1.0, 0.7: 0.5, 0.88: 0.85, 1: 0.2}
-TROUSER_AMPLITUDES = {0: 0.25, 0.1: 0.7, 0.3: 0.25, 0.52: 0.8, 0.7: 0.35, 0.9: 0.95, 1: 0.6}
+TROUSER_AMPLITUDES = {0: 0.2, 0.1: 0.5, 0.3: 0.18, 0.52: 0.58, 0.7: 0.25, 0.9: 0.72, 1: 0.5}
 # Angle in radians between a crease and the line across the limb. Creases run towards the armpit and the crotch.
 CREASE_TILTS = {0: 0.9, 0.3: 0.8, 0.5: 0.25, 0.7: 0.7, 1: 0.3}
 CHEST_AMPLITUDE = 0.2

@@ -21,7 +21,7 @@ HEM_CURVE_DEPTH = 0.07
 WAISTBAND_DEPTH_PIXELS = 3
 # How quickly a tucked top narrows into the waistband, in columns per row.
 TUCK_SLOPE = 0.5
-ARM_BLEND_LENGTH = 0.05
+ARM_BLEND_LENGTH = 0.1
 
 
 def list_pieces(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:

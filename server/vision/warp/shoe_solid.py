@@ -43,10 +43,10 @@ SIDE_SPAN = (0.02, 0.96)
 THREE_QUARTER_SPAN = (0.02, 0.93)
 # Positions over which the vamp and the toe begin.
 VAMP_RANGE = (0.3, 0.5)
-TOE_RANGE = (0.55, 0.8)
+TOE_RANGE = (0.52, 0.72)
 TOE_SPRING_LOSS = 0.75
 TOE_RIM_WIDTH = 0.09
-FAR_VAMP_SHARE = 0.14
+FAR_VAMP_SHARE = 0.2
 # Gives the crown of an arch more of the photo than a side view would, so that laces are not smeared.
 CROWN_SPREAD = 0.15
 # A three-quarter view foreshortens the length, so heights per length appear larger.
@@ -95,9 +95,12 @@ def _map_side_view(texture: Layer, is_three_quarter: bool) -> ShoeSolid:
     tops, bottoms = interpolate_points(columns, np.arange(width), extents).T[..., None]
     toe_share = smoothstep(*TOE_RANGE, positions)
     top_heights, sole_heights = (height - tops) / width, (height - bottoms) / width
+    # The top of the vamp in a photo is its far half, or the reflection of the backdrop.
+    tops = tops + FAR_VAMP_SHARE * (bottoms - tops) * smoothstep(
+        *(VAMP_RANGE if is_three_quarter else TOE_RANGE), positions
+    )
     if is_three_quarter:
-        # The photo also shows the far half of the vamp, and the toe curves away, not up.
-        tops = tops + FAR_VAMP_SHARE * (bottoms - tops) * smoothstep(*VAMP_RANGE, positions)
+        # The toe curves away, not up.
         top_heights = THREE_QUARTER_HEIGHT_SHARE * top_heights * (1 - toe_share) + TYPICAL_HEIGHTS * toe_share
         sole_heights *= THREE_QUARTER_HEIGHT_SHARE * (1 - toe_share)
     else:

@@ -7,7 +7,7 @@ from vision.body.shape import OUTWARD_SIGNS, Limb
 from vision.garment.outline import compute_arc_fractions, compute_arc_lengths, sample_polyline, smooth_sequence
 from vision.garment.parts import Sleeve
 from vision.geometry import compute_distance, normalize_vectors, project_on_polyline
-from vision.layer import Layer
+from vision.layer import Layer, composite_layers
 from vision.raster import smoothstep
 from vision.warp.fit import drape_profile
 from vision.warp.mesh import Mesh, warp_layer
@@ -24,6 +24,7 @@ from vision.warp.tube import (
 
 CAP_ROW_COUNT = 6
 ARM_ROW_COUNT = 20
+MIDDLE_ROW = CAP_ROW_COUNT + ARM_ROW_COUNT // 2 - 1
 # Position along the arm at which the curve over the shoulder joins the side of the arm.
 CAP_END_POSITION = 0.1
 SLEEVE_EASE_SHARE = 0.7
@@ -57,7 +58,9 @@ def warp_sleeve(sleeve: Sleeve, cuff_position: float, arm: Limb, side: int, tors
     length_scale = compute_arc_lengths(outer_edge)[-1] / max(compute_arc_lengths(sleeve.outer_edge)[-1], 1)
     mesh = extend_mesh(mesh, side_scale, axis=1, margins=(SOURCE_MARGIN_PIXELS / 2, SEAM_OVERLAP_PIXELS))
     mesh = extend_mesh(mesh, length_scale, axis=0, margins=(SEAM_OVERLAP_PIXELS, SOURCE_MARGIN_PIXELS))
-    return warp_layer(sleeve.layer, mesh)
+    # Drawn in one pass, the transparent margin of a raised forearm would erase the upper arm behind it.
+    halves = (slice(MIDDLE_ROW + 2), slice(MIDDLE_ROW, None))
+    return composite_layers(warp_layer(sleeve.layer, mesh.select_vertices(rows)) for rows in halves)
 
 
 def _fit_edges(arm: Limb, side: int, positions: FloatArray, radii: FloatArray, torso: TorsoFit) -> Points:
@@ -107,8 +110,8 @@ def _attach_to_armpit(inner_edge: Points, centres: Points, armpit: Points) -> Po
     blend_length = min(compute_distance(armpit, centres[0]) / 2, distances[-1] - start)
     weights = smoothstep(start, start + blend_length, distances)[:, None]
     first_point = np.array([np.interp(start, distances, coordinates) for coordinates in inner_edge.T])
-    if (armpit - first_point) @ (centres[0] - inner_edge[0]) > 0:
-        # The arm is in front of the armpit, so the sleeve overlaps the chest.
+    if armpit_distance > distances[-1] or (armpit - first_point) @ (centres[0] - inner_edge[0]) > 0:
+        # The sleeve ends above the armpit or is in front of it, so it overlaps the chest.
         armpit = first_point
     shifted = inner_edge + (armpit - first_point) * (1 - weights)
     return np.where((distances > start)[:, None], shifted, armpit)
