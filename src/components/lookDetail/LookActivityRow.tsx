@@ -2,9 +2,10 @@ import { StyleSheet } from 'react-native';
 
 import type { Look } from '@/api/generated/api.schemas';
 import { Icon, Row, Text, Touchable } from '@/components/common';
+import { SaveButton } from '@/components/folders/SaveButton';
 import { LikeButton } from '@/components/looks/LikeButton';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
-import { sizes } from '@/styles/tokens';
+import { sizes, spacing } from '@/styles/tokens';
 import { formatCount, formatPlural } from '@/utils/format';
 
 type Props = { look: Look };
@@ -25,11 +26,12 @@ export function LookActivityRow({ look }: Props) {
           </Text>
         </Row>
       </Touchable>
-      <Row gap="xs" style={styles.tryOnCount}>
+      <Row gap="xs" style={styles.trailing}>
         <Icon name="auto-fix" size={16} color="textSecondary" />
         <Text variant="secondary" color="textSecondary">
           {formatPlural(look.tryOnCount, 'try-on')}
         </Text>
+        <SaveButton refType="look" refId={look.id} />
       </Row>
     </Row>
   );
@@ -37,5 +39,5 @@ export function LookActivityRow({ look }: Props) {
 
 const styles = StyleSheet.create({
   commentButton: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
-  tryOnCount: { marginLeft: 'auto' },
+  trailing: { marginLeft: 'auto', marginRight: -spacing.md },
 });

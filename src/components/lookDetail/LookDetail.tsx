@@ -14,7 +14,6 @@ import {
   useOverlayBarHeight,
 } from '@/components/common';
 import { FeedGrid } from '@/components/feed/FeedGrid';
-import { SaveButton } from '@/components/folders/SaveButton';
 import { LookOptionsSheet } from '@/components/looks/LookOptionsSheet';
 import { LookStatusNotice } from '@/components/looks/LookStatus';
 import { ShareButton } from '@/components/social/ShareButton';
@@ -59,7 +58,6 @@ export function LookDetail({ look, onRefresh }: Props) {
   return (
     <Screen isFullBleed footer={look.tags.length > 0 && <LookFooter look={look} />}>
       <OverlayBar isOpaque={isPastMedia || isMediaBelowBar}>
-        <SaveButton variant="overlay" refType="look" refId={look.id} />
         <ShareButton variant="overlay" path={`/looks/${look.id}`} title={`A look by ${look.author.handle}`} />
         <IconButton
           variant="overlay"
