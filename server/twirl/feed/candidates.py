@@ -13,7 +13,8 @@ from uuid import UUID
 from django.db.models import QuerySet, Window
 from django.db.models.functions import RowNumber
 
-from twirl.accounts.models import Style
+from twirl.accounts.models import Style, User
+from twirl.accounts.selectors import select_followee_ids
 from twirl.feed.models import FeedSort
 from twirl.looks.models import FeedEntry
 
@@ -37,6 +38,10 @@ class FeedQuery:
     price_band: str = ""
     hashtag: str = ""
     occasion: str = ""
+
+    @property
+    def styles(self) -> list[str]:
+        return [self.style] if self.style else ENTRY_STYLES
 
 
 class Candidate(NamedTuple):
@@ -63,22 +68,24 @@ def filter_entries(query: FeedQuery, *, posted_until: datetime, excluded_ids: Co
     return entries.exclude(look_id__in=excluded_ids)
 
 
-def select_candidates(
-    entries: QuerySet[FeedEntry], query: FeedQuery, *, author_ids: Collection[UUID], limit: int
-) -> list[Candidate]:
-    """Return the first `limit` public entries of each style, and the first `limit` of each style by `author_ids`."""
+def select_public_candidates(entries: QuerySet[FeedEntry], query: FeedQuery, *, limit: int) -> list[Candidate]:
+    """Return the first `limit` public entries: of each style for "For you", and of all styles for the other sorts."""
     ordering = ORDERINGS[query.sort]
-    rows = entries.values_list(*Candidate._fields)
-    first_branch, *other_branches = (
-        rows.filter(is_public=True, style=style).order_by(*ordering)[:limit]
-        for style in ([query.style] if query.style else ENTRY_STYLES)
-    )
-    public_rows = first_branch.union(*other_branches, all=True) if other_branches else first_branch
-    author_rows = (
-        entries.filter(author_id__in=author_ids)
-        .alias(rank=Window(RowNumber(), partition_by="style", order_by=ordering))
-        .filter(rank__lte=limit)
-        .values_list(*Candidate._fields)
-    )
-    candidates = map(Candidate._make, [*public_rows, *author_rows])
-    return list({candidate.look_id: candidate for candidate in candidates}.values())
+    public_ids = entries.filter(is_public=True).order_by(*ordering).values("id")
+    first_branch, *other_branches = (public_ids.filter(style=style)[:limit] for style in query.styles)
+    entry_ids = first_branch.union(*other_branches, all=True) if other_branches else first_branch
+    rows = FeedEntry.objects.filter(id__in=entry_ids).order_by(*ordering)
+    return _load_candidates(rows if query.sort == FeedSort.FOR_YOU else rows[:limit])
+
+
+def select_followed_candidates(
+    entries: QuerySet[FeedEntry], query: FeedQuery, *, viewer: User, limit: int
+) -> list[Candidate]:
+    """Return the first `limit` entries of each style by `viewer` and the creators whom they follow."""
+    author_ids = select_followee_ids(viewer).union(User.objects.filter(id=viewer.id).values("id"), all=True)
+    rank = Window(RowNumber(), partition_by="style", order_by=ORDERINGS[query.sort])
+    return _load_candidates(entries.filter(author_id__in=author_ids).alias(rank=rank).filter(rank__lte=limit))
+
+
+def _load_candidates(entries: QuerySet[FeedEntry]) -> list[Candidate]:
+    return [Candidate(*row) for row in entries.values_list(*Candidate._fields)]

@@ -28,5 +28,9 @@ def compute_decayed_count(log_engagement: float, now: datetime) -> float:
     return 2 ** (log_engagement - _count_half_lives(now))
 
 
+def compute_log_engagement(decayed_count: float, now: datetime) -> float:
+    return math.log2(decayed_count) + _count_half_lives(now)
+
+
 def _count_half_lives(time: datetime) -> float:
     return time.timestamp() / HALF_LIFE.total_seconds()

@@ -155,10 +155,12 @@ class Hashtag(models.Model):
         return f"#{self.name}"
 
 
+# At the end of an index, these let PostgreSQL apply the remaining filters without reading the table.
+FILTER_COLUMNS = ["occasion", *(f"has_price_{band}" for band in PriceBand.values)]
+
+
 def _build_feed_index(name: str, *ordering: str) -> models.Index:
-    # The trailing columns let PostgreSQL apply the remaining filters without reading the table.
-    filter_columns = ["occasion", *(f"has_price_{band}" for band in PriceBand.values)]
-    return models.Index(fields=["hashtag", "style", *ordering, *filter_columns], condition=Q(is_public=True), name=name)
+    return models.Index(fields=["hashtag", "style", *ordering, *FILTER_COLUMNS], condition=Q(is_public=True), name=name)
 
 
 class FeedEntry(models.Model):
@@ -186,7 +188,10 @@ class FeedEntry(models.Model):
             _build_feed_index("feed_entry_trending", "-log_engagement", "-created_at"),
             _build_feed_index("feed_entry_newest", "-created_at"),
             _build_feed_index("feed_entry_most_tried_on", "-try_on_count", "-created_at"),
-            models.Index(fields=["author", "hashtag"], name="feed_entry_by_author"),
+            models.Index(
+                fields=["author", "hashtag", "log_engagement", "created_at", "try_on_count", "style", *FILTER_COLUMNS],
+                name="feed_entry_by_author",
+            ),
         ]
 
     def __str__(self) -> str:

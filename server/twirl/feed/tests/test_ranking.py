@@ -7,6 +7,7 @@ from twirl.accounts.models import Style
 from twirl.accounts.tests.factories import FollowFactory, UserFactory
 from twirl.core.tests.clients import create_client
 from twirl.feed.tests.feed_client import list_captions
+from twirl.looks.engagement import compute_log_engagement
 from twirl.looks.services.interactions import record_try_on
 from twirl.looks.services.likes import like_look
 from twirl.looks.tests.factories import LookFactory, TagFactory
@@ -72,6 +73,26 @@ def test_forty_recent_events_weigh_as_much_as_follow(api_client, user, try_on_co
         record_try_on(look_id=look.id, user=look.author)
 
     assert list_captions(api_client)[0] == expected
+
+
+@pytest.mark.parametrize(("decayed_count", "expected_index"), [(6, 5), (7, 0)])
+def test_followed_look_competes_with_a_full_batch_of_popular_looks(
+    api_client, user, time_machine, decayed_count, expected_index
+):
+    time_machine.move_to(NOW, tick=False)
+    LookFactory.create_batch(5, style="boho", log_engagement=compute_log_engagement(180, NOW))
+    look = LookFactory(caption="Followed", style="boho", log_engagement=compute_log_engagement(decayed_count, NOW))
+    FollowFactory(follower=user, followee=look.author)
+
+    assert list_captions(api_client).index("Followed") == expected_index
+
+
+def test_followers_only_look_is_ordered_among_a_full_batch_of_public_looks(api_client, user):
+    LookFactory.create_batch(4)
+    FollowFactory(follower=user, followee=LookFactory(caption="Followed", visibility="followers").author)
+    LookFactory.create_batch(2)
+
+    assert list_captions(api_client, sort="newest").index("Followed") == 2
 
 
 def test_brand_then_price_range_break_ties(api_client):
