@@ -69,6 +69,7 @@ class Product(BaseModel):
         indexes = [
             models.Index(fields=["-created_at"], name="product_search_sample"),
             models.Index(fields=["price_minor", "id"], name="product_by_price"),
+            models.Index(fields=["brand"], name="product_by_brand"),
             models.Index(fields=["drop_starts_at"], condition=Q(is_drop=True), name="product_drops"),
             build_full_text_index(PRODUCT_SEARCH_TEXT, "product_search_words"),
             build_trigram_index(PRODUCT_SEARCH_TEXT, "product_search_trigrams"),

@@ -1,15 +1,13 @@
 from datetime import timedelta
 
-from django.db.models import Case, Expression, F, QuerySet, Value, When
+from django.db.models import QuerySet
 from django.utils import timezone
 
 from twirl.accounts.models import User
 from twirl.catalog.models import Product, ProductSort
+from twirl.catalog.recommendations import build_recommendation_key
 
 LIVE_DROP_DURATION = timedelta(days=7)
-# Longer than the age of any product, so that recency only orders products with equal matches.
-PRICE_MATCH_BONUS = timedelta(days=100 * 365)
-BRAND_MATCH_BONUS = 2 * PRICE_MATCH_BONUS
 ORDERING_BY_SORT: dict[str, list[str]] = {
     ProductSort.RECOMMENDED: ["-recommendation_key", "-id"],
     ProductSort.NEWEST: ["-created_at", "-id"],
@@ -24,7 +22,7 @@ def list_available_products() -> QuerySet[Product]:
 
 
 def list_sorted_products(viewer: User, sort: str) -> QuerySet[Product]:
-    products = list_available_products().annotate(recommendation_key=_build_recommendation_key(viewer))
+    products = list_available_products().annotate(recommendation_key=build_recommendation_key(viewer))
     return products.order_by(*ORDERING_BY_SORT[sort])
 
 
@@ -32,14 +30,3 @@ def list_drops() -> QuerySet[Product]:
     """Return the live and upcoming drops in order of their start."""
     drops = list_available_products().filter(is_drop=True, drop_starts_at__gt=timezone.now() - LIVE_DROP_DURATION)
     return drops.order_by("drop_starts_at", "id")
-
-
-def _build_recommendation_key(viewer: User) -> Expression:
-    """Combine brand match, price match and recency, in that order, into the single value that a cursor holds."""
-    no_bonus = Value(timedelta())
-    price_range = (viewer.price_min, viewer.price_max)
-    return (
-        F("created_at")
-        + Case(When(brand__in=viewer.brands, then=Value(BRAND_MATCH_BONUS)), default=no_bonus)
-        + Case(When(price_minor__range=price_range, then=Value(PRICE_MATCH_BONUS)), default=no_bonus)
-    )

@@ -13,6 +13,7 @@ from twirl.accounts.authentication import UserRequest
 from twirl.catalog.barcodes import normalize_barcode
 from twirl.catalog.filters import ProductFilter
 from twirl.catalog.models import Product, ProductImage
+from twirl.catalog.pagination import ProductPagination
 from twirl.catalog.selectors import list_available_products, list_drops, list_sorted_products
 from twirl.catalog.serializers import ProductQuerySerializer, ProductSerializer, ProductSummarySerializer
 from twirl.core.validation import validate_query
@@ -26,6 +27,7 @@ class ProductListView(generics.ListAPIView):
     queryset = Product.objects.none()
     serializer_class = ProductSummarySerializer
     filterset_class = ProductFilter
+    pagination_class = ProductPagination
 
     def get_queryset(self) -> QuerySet[Product]:
         return list_sorted_products(self.request.user, **validate_query(ProductQuerySerializer, self.request))

@@ -5,6 +5,8 @@ from django.contrib.postgres.search import SearchVector
 from django.db.models import Func, TextField, Value
 from django.db.models.functions import Concat
 
+TRIGRAM_LENGTH = 3
+
 
 class SearchText(Func):
     """A text and an optional array of keywords, in lower case, without accents, and with spaces for punctuation."""

@@ -1,3 +1,4 @@
+from base64 import b64encode
 from datetime import timedelta
 
 import pytest
@@ -27,6 +28,7 @@ def test_only_active_products_of_verified_stores_are_listed(api_client):
         ({"season": "summer"}, {"Crêpe dress", "T-shirt"}),
         ({"priceMin": 5000, "priceMax": 9000}, {"Crêpe dress"}),
         ({"query": "CREPE"}, {"Crêpe dress"}),
+        ({"query": "dr"}, {"Crêpe dress"}),
     ],
 )
 def test_filter_selects_matching_products(api_client, query, expected_titles):
@@ -48,6 +50,23 @@ def test_default_order_pages_by_brand_match_then_price_match(api_client):
 
     assert list_titles(api_client, limit=1) == ["Both"]
     assert list_titles(api_client, cursor=cursor) == ["Brand", "Price", "Neither"]
+
+
+def test_default_order_pages_through_products_of_equal_age(api_client):
+    products = ProductFactory.create_batch(5, created_at=timezone.now())
+    page = api_client.get("/products", {"limit": 2}).json()
+    results = page["results"]
+
+    while page["nextCursor"]:
+        page = api_client.get("/products", {"limit": 2, "cursor": page["nextCursor"]}).json()
+        results += page["results"]
+
+    assert sorted(result["id"] for result in results) == sorted(str(product.id) for product in products)
+
+
+@pytest.mark.parametrize("position", [b"p=soon", b"p=0001-01-02"])
+def test_default_order_rejects_an_invalid_cursor(api_client, position):
+    assert api_client.get("/products", {"cursor": b64encode(position).decode()}).status_code == 404
 
 
 def test_products_sort_by_price(api_client):
