@@ -19,6 +19,7 @@ from vision.raster import dilate_mask, keep_largest_component, smoothstep
 
 MIN_SECOND_SHOE_AREA_SHARE = 0.3
 MIN_SHOE_ELONGATION = 1.8
+MIN_DIVIDER_SLOPE = 0.6
 MIN_PAIR_SYMMETRY = 0.82
 # Depth of the notches between two heels and between two toes, per square root of the pair's area.
 MIN_NOTCH_DEPTH = 0.045
@@ -50,7 +51,12 @@ def separate_adjacent_shoe(layer: Layer) -> Layer | None:
 
 def _list_dividers(mask: np.ndarray) -> list[tuple[FloatArray, FloatArray]]:
     """Return two points of each line that may run between the shoes, the most likely first."""
-    dividers = list(combinations(_find_notches(mask), 2))
+    # A level line through two boots would part their shafts from their feet.
+    dividers = [
+        (start, end)
+        for start, end in combinations(_find_notches(mask), 2)
+        if abs(end[1] - start[1]) > MIN_DIVIDER_SLOPE * abs(end[0] - start[0])
+    ]
     if (mask & mask[:, ::-1]).sum() >= MIN_PAIR_SYMMETRY * (mask | mask[:, ::-1]).sum():
         height, width = mask.shape
         dividers.append((np.array([width / 2, 0]), np.array([width / 2, height])))

@@ -47,7 +47,12 @@ def render_base_garment(shape: BodyShape, clothes: Iterable[Layer]) -> Layer:
     alpha = np.clip(np.minimum(depths, _measure_neckline_depths(shape, box)), 0, 1) * dilate_mask(
         is_uncovered, GAP_MARGIN * shape.torso_length
     )
-    gains = compute_cylinder_gains(1 - depths / depths.max(axis=1, keepdims=True))
+    return paint_base_fabric(shape, alpha, box)
+
+
+def paint_base_fabric(shape: BodyShape, alpha: Mask, box: Box) -> Layer:
+    depths = _measure_depths(shape, box)
+    gains = compute_cylinder_gains(1 - depths / depths.max(axis=1, keepdims=True, initial=1))
     return Layer.from_colour(BASE_GARMENT_COLOUR * gains[..., None], alpha, box)
 
 

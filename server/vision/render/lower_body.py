@@ -6,6 +6,7 @@ from vision.body.posing import PosedBody
 from vision.body.shape import LIMB_POSITIONS
 from vision.layer import Layer
 from vision.raster import sample_image, smoothstep
+from vision.render.bare_skin import cover_bare_skin
 from vision.render.clipping import keep_rows_above, keep_rows_below
 from vision.render.figure import Material, Piece
 from vision.render.fitting import FittedOutfit
@@ -24,7 +25,7 @@ def create_bottom_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
         return Piece(
             outfit.bottom.layer if outfit.bottom else Layer.create_empty(), Material.BOTTOM, HEM_SHADOW_STRENGTH
         )
-    layer = body.render_original_lower()
+    layer = cover_bare_skin(body.render_original_lower(), body)
     if not outfit.shoes:
         return Piece(layer, Material.KEPT_FABRIC)
     bare_leg_y = body.outfit.lower_hem_y + HEM_OVERLAP * body.shape.torso_length

@@ -141,6 +141,18 @@ def test_plus_size_body_keeps_its_width():
     assert measure_width_change(avatar, expand_material_map(figure)) <= 0.03
 
 
+def test_trousers_alone_on_a_bare_chest_add_the_base_garment():
+    dressed = load_avatar("figure_2")
+    photo = dressed.framed_photo.copy()
+    photo[dressed.label_map == Region.UPPER] = np.median(photo[dressed.label_map == Region.SKIN], axis=0)
+    avatar = analyze_avatar(photo)
+
+    result = render_tryon(avatar, [load_garment("jeans_blue", "bottom")], OPTIONS)
+
+    shape = avatar.body.shape
+    assert get_colour(result, (shape.shoulder_centre + shape.hip_centre) / 2).max() < 70
+
+
 def test_top_alone_on_a_dress_keeps_its_skirt():
     figure = render_figure(
         create_avatar_wearing("dress_floral", "dress"), [load_garment("tshirt_white", "top")], OPTIONS

@@ -6,7 +6,7 @@ from vision.arrays import FloatArray, Points
 from vision.body.shape import OUTWARD_SIGNS, Limb
 from vision.garment.outline import compute_arc_fractions, compute_arc_lengths, sample_polyline, smooth_sequence
 from vision.garment.parts import Sleeve
-from vision.geometry import compute_distance, normalize_vectors, project_on_polyline
+from vision.geometry import compute_distance, interpolate_points, normalize_vectors, project_on_polyline
 from vision.layer import Layer, composite_layers
 from vision.raster import smoothstep
 from vision.warp.fit import drape_profile
@@ -69,7 +69,7 @@ def _fit_edges(arm: Limb, side: int, positions: FloatArray, radii: FloatArray, t
     outward = OUTWARD_SIGNS[side] * arm.compute_normals(positions) * radii[:, None]
     cap = _create_cap(torso.shoulder_points[side], centres[0] + outward[0], centres[1] - centres[0], side)
     outer_edge = smooth_sequence(np.vstack([cap, centres + outward]), EDGE_SMOOTHING_ROWS)
-    inner_edge = _attach_to_armpit(centres - outward, centres, torso.armpits[side])
+    inner_edge = _attach_to_armpit(centres - outward, centres, torso.shoulder_points[side], torso.armpits[side])
     return np.stack([outer_edge, np.pad(inner_edge, ((CAP_ROW_COUNT, 0), (0, 0)), mode="edge")])
 
 
@@ -102,16 +102,20 @@ def _create_cap(shoulder_point: Points, end: Points, arm_direction: Points, side
     return weights @ np.array([shoulder_point, first_handle, second_handle, end])
 
 
-def _attach_to_armpit(inner_edge: Points, centres: Points, armpit: Points) -> Points:
+def _attach_to_armpit(inner_edge: Points, centres: Points, shoulder_point: Points, armpit: Points) -> Points:
     """Return `inner_edge` with every point above the armpit moved to `armpit`."""
     distances = compute_arc_lengths(centres)
-    armpit_distance = (armpit - centres[0]) @ normalize_vectors(centres[1] - centres[0])
-    start = np.clip(armpit_distance, 0, MAX_ARMPIT_SHARE * distances[-1])
+    armhole = np.array([shoulder_point, armpit])
+    armhole_distances = (armhole - centres[0]) @ normalize_vectors(centres[1] - centres[0])
+    start = np.clip(armhole_distances[1], 0, MAX_ARMPIT_SHARE * distances[-1])
+    if start < armhole_distances[1]:
+        # The sleeve is too short to reach the armpit, so it joins the armhole higher up.
+        armpit = interpolate_points(start, armhole_distances, armhole)
     blend_length = min(compute_distance(armpit, centres[0]) / 2, distances[-1] - start)
     weights = smoothstep(start, start + blend_length, distances)[:, None]
     first_point = np.array([np.interp(start, distances, coordinates) for coordinates in inner_edge.T])
-    if armpit_distance > distances[-1] or (armpit - first_point) @ (centres[0] - inner_edge[0]) > 0:
-        # The sleeve ends above the armpit or is in front of it, so it overlaps the chest.
+    if (armpit - first_point) @ (centres[0] - inner_edge[0]) > 0:
+        # The arm is in front of the armpit, so the sleeve overlaps the chest.
         armpit = first_point
     shifted = inner_edge + (armpit - first_point) * (1 - weights)
     return np.where((distances > start)[:, None], shifted, armpit)
