@@ -151,7 +151,11 @@ class Follow(BaseModel):
             models.UniqueConstraint(fields=["follower", "followee"], name="follow_unique"),
             models.CheckConstraint(condition=~Q(follower=F("followee")), name="follow_not_self"),
         ]
-        indexes = [models.Index(fields=["followee", "is_approved", "-created_at"], name="follow_by_followee")]
+        indexes = [
+            models.Index(fields=["followee", "is_approved", "-created_at"], name="follow_by_followee"),
+            # Makes the visibility filter's subquery cheap. The planner otherwise avoids it by scanning all users.
+            models.Index(fields=["follower", "followee"], condition=Q(is_approved=True), name="follow_approved"),
+        ]
 
     def __str__(self) -> str:
         return f"{self.follower_id} follows {self.followee_id}"

@@ -11,14 +11,18 @@ from typing import Any
 from django.db import connection
 from django.db.models import Q, QuerySet
 
+from twirl.core.search_text import TRIGRAM_LENGTH
 from twirl.search.sources import SearchSource
 from twirl.search.terms import MIN_TYPO_TERM_LENGTH, build_search_query, list_corrections
 
 SAMPLE_ROW_COUNT = 500
+# With this many matches in the sample, a longer sample costs less than reading the index entry.
+COMMON_TERM_MATCH_COUNT = 20
 SUFFICIENT_MATCH_COUNT = 50
+# The matches expected of the longer sample, with a margin for chance.
+EXTENDED_SAMPLE_MATCH_COUNT = 70
 MAX_INDEX_MATCH_COUNT = 300
 MAX_SIMILAR_ROW_COUNT = 100
-TRIGRAM_LENGTH = 3
 MIN_WORD_SIMILARITY = 0.4
 
 
@@ -39,8 +43,10 @@ def _match_rows(source: SearchSource, terms: list[str], vocabulary: set[str]) ->
     if source.is_compound and len(compound) >= TRIGRAM_LENGTH:
         condition |= Q(search_text__contains=compound)
 
-    matches = _select_sample(source).annotate(is_match=condition).values_list("pk", "is_match")
-    candidate_ids = {pk for pk, is_match in matches if is_match}
+    candidate_ids = _match_sample(source, condition, SAMPLE_ROW_COUNT)
+    if COMMON_TERM_MATCH_COUNT <= len(candidate_ids) < SUFFICIENT_MATCH_COUNT:
+        row_count = SAMPLE_ROW_COUNT * EXTENDED_SAMPLE_MATCH_COUNT // len(candidate_ids)
+        candidate_ids = _match_sample(source, condition, row_count)
     if len(candidate_ids) < SUFFICIENT_MATCH_COUNT:
         rows = source.select_rows().filter(condition)
         with _force_bitmap_scan():
@@ -48,9 +54,14 @@ def _match_rows(source: SearchSource, terms: list[str], vocabulary: set[str]) ->
     return candidate_ids
 
 
+def _match_sample(source: SearchSource, condition: Q, row_count: int) -> set[Any]:
+    rows = _select_sample(source, row_count).annotate(is_match=condition).values_list("pk", "is_match")
+    return {pk for pk, is_match in rows if is_match}
+
+
 def _build_vocabulary(source: SearchSource, terms: list[str], dictionaries: Sequence[SearchSource]) -> set[str]:
     """Return the words of the sample, and of dictionary rows that resemble a term that the sample does not explain."""
-    vocabulary = _list_words(_select_sample(source))
+    vocabulary = _list_words(_select_sample(source, SAMPLE_ROW_COUNT))
     for term in terms:
         if len(term) < MIN_TYPO_TERM_LENGTH or term in vocabulary or list_corrections(term, vocabulary):
             continue
@@ -61,8 +72,8 @@ def _build_vocabulary(source: SearchSource, terms: list[str], dictionaries: Sequ
     return vocabulary
 
 
-def _select_sample(source: SearchSource) -> QuerySet[Any]:
-    return source.select_rows().order_by(*source.ordering)[:SAMPLE_ROW_COUNT]
+def _select_sample(source: SearchSource, row_count: int) -> QuerySet[Any]:
+    return source.select_rows().order_by(*source.ordering)[:row_count]
 
 
 def _list_words(rows: QuerySet[Any]) -> set[str]:

@@ -86,6 +86,16 @@ def test_exact_handle_ranks_first_when_the_term_is_common(search_labels, one_row
     assert search_labels("users", "@mara") == ["mara", "mara.c"]
 
 
+def test_common_term_yields_its_newest_matches(search_labels, one_row_sample, monkeypatch):
+    monkeypatch.setattr("twirl.search.candidates.COMMON_TERM_MATCH_COUNT", 1)
+    monkeypatch.setattr("twirl.search.candidates.SUFFICIENT_MATCH_COUNT", 2)
+    monkeypatch.setattr("twirl.search.candidates.EXTENDED_SAMPLE_MATCH_COUNT", 2)
+    for caption in ["Oldest coat", "Older coat", "Newest coat"]:
+        LookFactory(caption=caption)
+
+    assert search_labels("looks", "coat") == ["Newest coat", "Older coat"]
+
+
 def test_hashtags_rank_by_exact_name_then_by_use(search_labels):
     for name, look_count in [("coat", 1), ("coats", 2), ("coatseason", 9)]:
         Hashtag.objects.create(name=name, look_count=look_count)
