@@ -28,7 +28,7 @@ test.describe('checkout', () => {
     await expect(page.getByRole('alert')).toContainText('Your card was declined.');
   });
 
-  test('acceptance check 6: a sold-out size blocks payment', async ({ page, account, context }) => {
+  test('acceptance 6: a sold-out size blocks payment', async ({ page, account, context }) => {
     await runDjango(`Variant.objects.filter(id="${variantId}").update(stock=0)`);
 
     await getButton(page, 'Pay €150.00').click();
@@ -51,7 +51,7 @@ test('a cart edit made offline reaches the server on reconnect', async ({ page, 
   await expect.poll(async () => (await account.api.get('/cart')).data.lines).toMatchObject([{ qty: 2 }]);
 });
 
-test('acceptance check 7: a delivered order fills the wardrobe', async ({ page, account }) => {
+test('acceptance 7: a delivered order fills the wardrobe', async ({ page, account }) => {
   const order = await buyTestCoat(account);
   await openApp(page, account);
   await runManage('deliver_order', order.number);
@@ -62,7 +62,7 @@ test('acceptance check 7: a delivered order fills the wardrobe', async ({ page, 
   expect((await account.api.get('/wardrobe')).data.results).toMatchObject([{ source: 'purchase' }]);
 });
 
-test('acceptance check 8: the return window closes', async ({ page, account }) => {
+test('acceptance 8: the return window closes', async ({ page, account }) => {
   const order = await buyTestCoat(account);
   await runManage('deliver_order', order.number, '--days-ago', '15');
 
@@ -86,7 +86,7 @@ test('a confirmed return is refunded while the order is on screen', async ({ pag
   await expect(page.getByText('We sent €150.00 back to your card.')).toBeVisible();
 });
 
-test('acceptance check 11: a withdrawal below the minimum is refused', async ({ page, account }) => {
+test('acceptance 11: a withdrawal below the minimum is refused', async ({ page, account }) => {
   const order = await buyTestCoat(await createAccount(), account);
   await runManage('deliver_order', order.number, '--days-ago', '15');
   await openApp(page, account, '/earnings');

@@ -29,7 +29,7 @@ test('a product found in the Shop reaches the cart', async ({ page, account }) =
     .toMatchObject([{ size: '39', qty: 1, product: { title } }]);
 });
 
-test('acceptance check 9: a back-in-stock alert fires once', async ({ page, account }) => {
+test('acceptance 9: a back-in-stock alert fires once', async ({ page, account }) => {
   const coat = await createSoldOutCoat();
   await openApp(page, account, `/products/${coat.id}`);
   await Promise.all([

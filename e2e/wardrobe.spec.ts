@@ -35,7 +35,7 @@ async function openCalendarAt(page: Page, account: Account, timestamp: string) {
   await openCalendar(page);
 }
 
-test('a photographed red jacket is detected and saved under Outerwear', async ({ page, account }) => {
+test('acceptance 2: a photographed red jacket is detected and saved under Outerwear', async ({ page, account }) => {
   await openApp(page, account);
   await openTab(page, 'Wardrobe');
 
@@ -48,7 +48,7 @@ test('a photographed red jacket is detected and saved under Outerwear', async ({
   await expect(getButton(page, 'Red outerwear')).toBeVisible();
 });
 
-test('an unknown barcode switches to photo capture with a notice', async ({ page, account }) => {
+test('acceptance 3: an unknown barcode switches to photo capture with a notice', async ({ page, account }) => {
   await openApp(page, account);
   await openTab(page, 'Wardrobe');
   await startAdding(page, 'Scan a barcode');
@@ -60,7 +60,11 @@ test('an unknown barcode switches to photo capture with a notice', async ({ page
   await expect(getButton(page, 'Take photo')).toBeVisible();
 });
 
-test('an outfit added to tomorrow offline syncs to another device', async ({ page, account, openSecondDevice }) => {
+test('acceptance 12: an outfit added to tomorrow offline syncs to another device', async ({
+  page,
+  account,
+  openSecondDevice,
+}) => {
   await planOutfitOffline(page, account);
 
   await setOffline(page, false);
