@@ -13,7 +13,7 @@ from uuid import UUID
 from django.db.models import QuerySet, Window
 from django.db.models.functions import RowNumber
 
-from twirl.accounts.models import Style, User
+from twirl.accounts.models import Style, User, Visibility
 from twirl.accounts.selectors import select_followee_ids
 from twirl.feed.models import FeedSort
 from twirl.looks.models import FeedEntry
@@ -82,7 +82,8 @@ def select_followed_candidates(
     entries: QuerySet[FeedEntry], query: FeedQuery, *, viewer: User, limit: int
 ) -> list[Candidate]:
     """Return the first `limit` entries of each style by `viewer` and the creators whom they follow."""
-    author_ids = select_followee_ids(viewer).union(User.objects.filter(id=viewer.id).values("id"), all=True)
+    followee_ids = select_followee_ids(viewer).exclude(followee__profile_visibility=Visibility.PRIVATE)
+    author_ids = followee_ids.union(User.objects.filter(id=viewer.id).values("id"), all=True)
     rank = Window(RowNumber(), partition_by="style", order_by=ORDERINGS[query.sort])
     return _load_candidates(entries.filter(author_id__in=author_ids).alias(rank=rank).filter(rank__lte=limit))
 
