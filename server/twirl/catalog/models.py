@@ -104,6 +104,8 @@ class Variant(BaseModel):
     product = models.ForeignKey(Product, models.CASCADE, related_name="variants")
     size = models.CharField(max_length=20)
     stock = models.PositiveIntegerField()
+    # The sold, unshipped units beyond those that the store last reported. Cancelling them frees no stock.
+    shortfall = models.PositiveIntegerField(default=0, editable=False)
     index = models.PositiveSmallIntegerField(default=0, help_text="Display order among the product's sizes.")
 
     class Meta:

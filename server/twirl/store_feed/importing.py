@@ -92,12 +92,13 @@ def _save_variants(store: Store, entries: dict[Product, ProductEntry]) -> None:
         for row in entry.get("variants", []):
             variant = variants.setdefault(row["size"], Variant(product=product, size=row["size"], index=len(variants)))
             # The feed counts the units on the store's shelves, of which the unshipped ones are already sold.
-            stock = max(0, row["stock"] - unshipped_units.get(variant.id, 0))
-            if stock != variant.stock:
-                variant.stock = stock
+            unsold_count = row["stock"] - unshipped_units.get(variant.id, 0)
+            stock, shortfall = max(0, unsold_count), max(0, -unsold_count)
+            if (stock, shortfall) != (variant.stock, variant.shortfall):
+                variant.stock, variant.shortfall = stock, shortfall
                 changed_variants.append(variant)
     Variant.objects.bulk_create(
-        changed_variants, BATCH_SIZE, update_conflicts=True, unique_fields=["id"], update_fields=["stock"]
+        changed_variants, BATCH_SIZE, update_conflicts=True, unique_fields=["id"], update_fields=["stock", "shortfall"]
     )
 
 

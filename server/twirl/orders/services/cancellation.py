@@ -13,6 +13,8 @@ from twirl.orders.state_machine import lock_order, transition_order
 def cancel_order_as_shopper(*, order: Order) -> Order:
     order = lock_order(order.id)
     if order.status != OrderStatus.CANCELLED:
+        if order.status == OrderStatus.SHIPPED:
+            raise InvalidTransitionError("This order has been shipped. You can return it when it arrives.")
         _cancel_paid_order(order, "You cancelled this order")
         restore_stock(list(order.lines.all()))
     return order
@@ -20,7 +22,7 @@ def cancel_order_as_shopper(*, order: Order) -> Order:
 
 @transaction.atomic
 def cancel_order_as_store(*, order: Order, note: str) -> Order:
-    """The units do not go back on sale: a store usually cancels because it does not have them."""
+    """The units do not go back on sale: a store cancels when it lacks them, or when the parcel is lost."""
     order = lock_order(order.id)
     if order.status != OrderStatus.CANCELLED:
         _cancel_paid_order(order, note)
@@ -30,8 +32,8 @@ def cancel_order_as_store(*, order: Order, note: str) -> Order:
 
 def _cancel_paid_order(order: Order, note: str) -> None:
     # An unpaid order is cancelled only with its whole checkout, once the payment page has expired.
-    if order.status != OrderStatus.PAID:
-        raise InvalidTransitionError("Only a paid order that hasn't been shipped can be cancelled.")
+    if order.status not in {OrderStatus.PAID, OrderStatus.SHIPPED}:
+        raise InvalidTransitionError("Only a paid order that hasn't been delivered can be cancelled.")
     transition_order(order, OrderStatus.CANCELLED, note=note)
     lines = list(order.lines.all())
     queue_mail(order, lines, subject=f"Your Twirl order {order.number} is cancelled", template="order_cancelled")

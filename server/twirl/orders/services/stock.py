@@ -26,5 +26,7 @@ def restore_stock(lines: Sequence[OrderLine]) -> None:
     variants = lock_variants(line.variant_id for line in lines)
     for line in lines:
         variant = variants[line.variant_id]
-        variant.stock += line.deducted_qty
-        variant.save(update_fields=["stock"])
+        missing_qty = min(variant.shortfall, line.deducted_qty)
+        variant.shortfall -= missing_qty
+        variant.stock += line.deducted_qty - missing_qty
+        variant.save(update_fields=["stock", "shortfall"])

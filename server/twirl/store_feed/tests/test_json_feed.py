@@ -6,6 +6,7 @@ from twirl.catalog.models import Product, Variant
 from twirl.catalog.tests.factories import ProductFactory
 from twirl.core.tests.clients import count_queries
 from twirl.looks.tests.factories import TagFactory
+from twirl.orders.services.cancellation import cancel_order_as_shopper
 from twirl.orders.tests.factories import OrderLineFactory
 from twirl.store_feed.tests.clients import PRODUCT, post_products
 
@@ -122,3 +123,13 @@ def test_key_issued_in_the_admin_authenticates(admin_client, anonymous_client, s
 
 def test_shoppers_token_is_not_a_store_key(api_client):
     assert api_client.get("/store/products").status_code == 401
+
+
+def test_cancellation_frees_only_the_units_that_the_store_reported(store_client, store):
+    post_products(store_client, PRODUCT)
+    line = OrderLineFactory(order__store=store, variant=Variant.objects.get(size="S"), qty=3)
+    post_products(store_client, {"sku": "COAT-1", "variants": [{"size": "S", "stock": 1}]})
+
+    cancel_order_as_shopper(order=line.order)
+
+    assert get_stock_by_size()["S"] == 1

@@ -54,3 +54,11 @@ def test_rejected_return_restores_the_delivered_status(store_client, order_with_
     response = store_client.post(f"/store/orders/{order_with_return.id}/return/reject", {"note": "Worn"})
 
     assert response.json()["status"] == "delivered"
+
+
+def test_store_refunds_a_lost_parcel_by_cancelling_it(store_client, store, skip_refund_task):
+    order = OrderLineFactory(order__store=store, order__status="shipped").order
+
+    store_client.post(f"/store/orders/{order.id}/cancel", {"note": "Lost by the carrier"})
+
+    assert order.refunds.get().amount_minor == 5000
