@@ -3,11 +3,13 @@ from io import BytesIO
 
 import pytest
 from django.apps import apps
+from django.core.management import call_command
 from django.db import connection
 from django.utils import timezone
 
 from twirl.accounts.models import User
 from twirl.accounts.services.sessions import create_session
+from twirl.accounts.tests.factories import UserFactory
 from twirl.core.tests.clients import create_client, run_commit_hooks
 from twirl.earnings.bank_accounts import read_bank_account
 from twirl.earnings.services.withdrawals import pay_withdrawal
@@ -179,3 +181,11 @@ def test_email_address_can_start_a_new_account(api_client):
     delete_account(api_client)
 
     assert create_session(email="quist@example.com").user.onboarding_step == "profile"
+
+
+def test_operator_can_delete_a_suspended_account(db):
+    user = UserFactory(is_active=False)
+
+    call_command("delete_account", user.email)
+
+    assert not User.objects.filter(id=user.id).exists()

@@ -3,7 +3,6 @@ from typing import Any
 
 from django.conf import settings
 from django.core.management import BaseCommand, CommandError
-from django.utils import timezone
 
 from twirl.media.models import Media, MediaStatus
 from twirl.privacy import keysets
@@ -13,11 +12,10 @@ from twirl.privacy.services.reencryption import reencrypt_stored_data
 def finish_rotation(keyset: str) -> str:
     if not keysets.is_newest_key_primary(keyset):
         raise CommandError("the newest key in ENCRYPTION_KEYSET is not primary: deploy the output of `promote` first")
-    start_time = timezone.now()
-    reencrypt_stored_data()
-    # Transcoding replaces a video's file, so until then the upload may need an older key.
-    if video_count := Media.objects.filter(status=MediaStatus.PROCESSING, created_at__lt=start_time).count():
+    # Re-encryption skips a video until it is transcoded. One that is uploaded after this check has the newest key.
+    if video_count := Media.objects.filter(status=MediaStatus.PROCESSING).count():
         raise CommandError(f"{video_count} videos have status=processing: run `finish` again when they are transcoded")
+    reencrypt_stored_data()
     return keysets.remove_older_keys(keyset)
 
 
