@@ -1,15 +1,16 @@
 from typing import Any
 from uuid import UUID
 
-from django.db.models.signals import post_save, pre_delete
+from django.db.models.signals import post_delete, post_save, pre_delete
 from django.dispatch import receiver
 
 from twirl.accounts.models import User
 from twirl.catalog.models import Product, Store
 from twirl.catalog.signals import products_imported
 from twirl.core.task_queue import enqueue_on_commit
-from twirl.looks.models import ENGAGEMENT_FIELDS, Look, LookMedia, Tag
+from twirl.looks.models import ENGAGEMENT_FIELDS, Look, LookComment, LookMedia, Tag
 from twirl.looks.services import feed_entries
+from twirl.looks.services.comments import delete_comment_notifications
 from twirl.looks.services.likes import remove_user_likes
 from twirl.looks.tasks import check_look_media
 from twirl.media.models import Media
@@ -66,3 +67,8 @@ def remove_likes_of_user(instance: User, **kwargs: Any) -> None:
 def check_transcoded_look(media: Media, **kwargs: Any) -> None:
     if item := LookMedia.objects.filter(media=media).first():
         enqueue_on_commit(check_look_media, str(item.look_id))
+
+
+@receiver(post_delete, sender=LookComment)
+def delete_quotes_of_comment(instance: LookComment, **kwargs: Any) -> None:
+    delete_comment_notifications(instance)

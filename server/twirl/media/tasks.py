@@ -9,6 +9,7 @@ from twirl.media.models import Media, MediaStatus
 
 UNATTACHED_UPLOAD_LIFETIME = timedelta(days=1)
 TRANSCODE_TIMEOUT = timedelta(minutes=10)
+TRANSCODE_RETRY_PERIOD = timedelta(hours=6)
 
 
 @periodic_task(timedelta(minutes=10))
@@ -28,5 +29,7 @@ def transcode_video(media_id: str) -> None:
 
 @periodic_task(TRANSCODE_TIMEOUT)
 def enqueue_overdue_transcodes() -> None:
-    for media in Media.objects.filter(status=MediaStatus.PROCESSING, created_at__lt=timezone.now() - TRANSCODE_TIMEOUT):
+    videos = Media.objects.filter(status=MediaStatus.PROCESSING)
+    videos.filter(created_at__lt=timezone.now() - TRANSCODE_RETRY_PERIOD).update(status=MediaStatus.FAILED)
+    for media in videos.filter(created_at__lt=timezone.now() - TRANSCODE_TIMEOUT):
         transcode_video.delay(str(media.id))

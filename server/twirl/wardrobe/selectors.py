@@ -5,6 +5,10 @@ from twirl.accounts.selectors import build_visibility_condition, list_reachable_
 from twirl.media.models import Media
 from twirl.wardrobe.models import DetectionFailure, DetectionStatus, Garment, GarmentPhoto, Outfit, OutfitItem
 
+PASSED_CONTENT_CHECK = (
+    Q(photo=None) | Q(photo__status=DetectionStatus.READY) | Q(photo__reason=DetectionFailure.NO_GARMENT)
+)
+
 
 def list_garments(owner: User) -> QuerySet[Garment]:
     return Garment.objects.filter(user=owner).select_related("photo")
@@ -19,10 +23,7 @@ def list_wardrobe_owners(viewer: User) -> QuerySet[User]:
 
 def list_visible_garments(viewer: User) -> QuerySet[Garment]:
     """Return the garments that `viewer` can see. Another user's photo must have passed the content check."""
-    has_passed_check = (
-        Q(photo=None) | Q(photo__status=DetectionStatus.READY) | Q(photo__reason=DetectionFailure.NO_GARMENT)
-    )
-    garments = Garment.objects.filter(Q(user=viewer) | has_passed_check, user__in=list_wardrobe_owners(viewer))
+    garments = Garment.objects.filter(Q(user=viewer) | PASSED_CONTENT_CHECK, user__in=list_wardrobe_owners(viewer))
     return garments.select_related("photo")
 
 

@@ -8,7 +8,7 @@ from twirl.folders.events import FOLDER_COMMENT
 from twirl.folders.models import FolderComment
 from twirl.folders.services.activity import emit_to_members, notify_item_viewers
 from twirl.folders.services.items import lock_item
-from twirl.looks.services.comments import build_notification_key, create_comment, delete_comment, edit_comment
+from twirl.looks.services.comments import build_notification_key, create_comment, edit_comment
 
 
 @transaction.atomic
@@ -36,5 +36,5 @@ def delete_item_comment(*, item_id: UUID, comment_id: UUID, actor: User) -> None
     """Delete `actor`'s own comment, or any comment in a folder that they own."""
     item = lock_item(item_id, actor)
     comments = item.comments.all() if item.folder.owner_id == actor.id else item.comments.filter(author=actor)
-    delete_comment(comment=get_object_or_404(comments, id=comment_id))
+    get_object_or_404(comments, id=comment_id).delete()
     emit_to_members(item.folder, FOLDER_COMMENT, item)

@@ -15,8 +15,7 @@ from twirl.folders.services.folders import lock_folder
 from twirl.looks.selectors import list_visible_looks
 from twirl.looks.services.interactions import record_save
 from twirl.media.services import copy_media
-from twirl.wardrobe.models import DetectionFailure, DetectionStatus
-from twirl.wardrobe.selectors import get_garment_cutout, list_garments
+from twirl.wardrobe.selectors import PASSED_CONTENT_CHECK, get_garment_cutout, list_garments
 
 
 def lock_item(item_id: UUID, member: User) -> FolderItem:
@@ -79,8 +78,7 @@ def _resolve_target(actor: User, ref_type: str, ref_id: UUID) -> dict[str, Any]:
         return {"product": get_object_or_404(list_available_products(), id=ref_id)}
     garment = get_object_or_404(list_garments(actor), id=ref_id)
     cutout = get_garment_cutout(garment)
-    photo = garment.photo
-    is_checked = photo is None or photo.status == DetectionStatus.READY or photo.reason == DetectionFailure.NO_GARMENT
+    is_checked = list_garments(actor).filter(PASSED_CONTENT_CHECK, id=ref_id).exists()
     if cutout is None or not is_checked:
         raise GarmentNotShareableError
     return {"garment_title": garment.title, "garment_image": copy_media(cutout, owner_id=actor.id)}

@@ -1,4 +1,3 @@
-import math
 import uuid
 from typing import Any
 
@@ -49,13 +48,6 @@ class LookCountSerializer(serializers.Serializer):
 class FractionField(serializers.FloatField):
     def __init__(self, **kwargs: Any) -> None:
         super().__init__(min_value=0, max_value=1, **kwargs)
-
-    def to_internal_value(self, data: Any) -> float:
-        value = super().to_internal_value(data)
-        # NaN passes both range checks.
-        if math.isnan(value):
-            self.fail("invalid")
-        return value
 
 
 class TagInputSerializer(serializers.Serializer):

@@ -42,20 +42,14 @@ def edit_comment(*, comment: BaseComment, body: str) -> None:
         comment.body = body
         comment.is_edited = True
         comment.save(update_fields=["body", "is_edited"])
-        _delete_notifications(comment)
+        delete_comment_notifications(comment)
 
 
 @transaction.atomic
 def hide_comment(*, comment: BaseComment) -> None:
     comment.is_hidden = True
     comment.save(update_fields=["is_hidden"])
-    _delete_notifications(comment)
-
-
-@transaction.atomic
-def delete_comment(*, comment: BaseComment) -> None:
-    _delete_notifications(comment)
-    comment.delete()
+    delete_comment_notifications(comment)
 
 
 def build_notification_key(comment: BaseComment) -> str:
@@ -63,5 +57,5 @@ def build_notification_key(comment: BaseComment) -> str:
     return f"comment:{comment.id}"
 
 
-def _delete_notifications(comment: BaseComment) -> None:
+def delete_comment_notifications(comment: BaseComment) -> None:
     Notification.objects.filter(actor_id=comment.author_id, idempotency_key=build_notification_key(comment)).delete()

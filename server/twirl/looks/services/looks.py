@@ -13,6 +13,7 @@ from twirl.core.locks import acquire_transaction_lock
 from twirl.core.task_queue import enqueue_on_commit
 from twirl.looks.errors import ProductUnavailableError
 from twirl.looks.models import Look, LookMedia, LookStatus, Tag
+from twirl.looks.selectors import list_available_tags
 from twirl.looks.tasks import check_look_media
 from twirl.media.services import claim_upload
 
@@ -84,7 +85,8 @@ def _replace_tags(look: Look, tags: Sequence[TagInput]) -> None:
     product_ids = {tag["product_id"] for tag in tags}
     if list_available_products().filter(id__in=product_ids).count() < len(product_ids):
         raise ProductUnavailableError
-    look.tags.all().delete()
+    # The author was not shown the tags of withdrawn products, so those are kept.
+    list_available_tags().filter(look=look).delete()
     Tag.objects.bulk_create(_build_tag(look, tag) for tag in tags)
 
 

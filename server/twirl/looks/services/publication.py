@@ -16,7 +16,7 @@ from vision.errors import UnusablePhotoError
 
 FAILURE_MESSAGES = {
     LookStatus.REJECTED: "It seems to show something that isn't allowed on Twirl.",
-    LookStatus.FAILED: "We couldn't process its video. Please try another one.",
+    LookStatus.FAILED: "We couldn't process it. Please try posting it again.",
 }
 
 
@@ -26,7 +26,7 @@ def check_look_media(*, look_id: UUID | str) -> None:
     media_list = [item.media for item in items]
     if not media_list or any(media.status == MediaStatus.PROCESSING for media in media_list):
         return
-    _save_status(look_id, _determine_status(media_list))
+    save_check_result(look_id, _determine_status(media_list))
 
 
 def _determine_status(media_list: list[Media]) -> LookStatus:
@@ -42,7 +42,7 @@ def _determine_status(media_list: list[Media]) -> LookStatus:
 
 
 @transaction.atomic
-def _save_status(look_id: UUID | str, status: LookStatus) -> None:
+def save_check_result(look_id: UUID | str, status: LookStatus) -> None:
     look = Look.objects.select_for_update(no_key=True).filter(id=look_id, status=LookStatus.PENDING).first()
     if look is None:
         return

@@ -4,7 +4,7 @@ import pytest
 
 from twirl.accounts.tests.factories import BlockFactory
 from twirl.looks.models import LookComment
-from twirl.looks.services.comments import hide_comment
+from twirl.looks.services.comments import comment_on_look, hide_comment
 from twirl.looks.tests.factories import LookCommentFactory, LookFactory
 
 
@@ -104,3 +104,12 @@ def test_comment_author_and_look_author_can_delete_comment(api_client, user, fie
 
 def test_stranger_cannot_delete_comment(api_client):
     assert api_client.delete(get_comment_path(LookCommentFactory())).status_code == 404
+
+
+def test_deleting_a_look_deletes_the_notifications_that_quote_its_comments(user):
+    look = LookFactory()
+    comment_on_look(look=look, author=user, body="Lovely")
+
+    look.delete()
+
+    assert not look.author.notifications.exists()

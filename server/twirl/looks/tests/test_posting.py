@@ -229,3 +229,20 @@ def test_deleting_look_deletes_its_media(api_client, user):
     api_client.delete(f"/looks/{LookFactory(author=user).id}")
 
     assert not Media.objects.exists()
+
+
+def test_edit_keeps_the_tag_of_a_withdrawn_product(api_client, user):
+    tag = TagFactory(look__author=user, product__is_active=False)
+
+    response = api_client.patch(f"/looks/{tag.look_id}", {"caption": "Edited", "tags": []})
+
+    assert (response.status_code, list(tag.look.tags.all())) == (200, [tag])
+
+
+def test_look_that_is_still_pending_after_six_hours_fails(db):
+    look = LookFactory(status="pending", created_at=timezone.now() - timedelta(hours=7))
+
+    enqueue_overdue_look_checks()
+
+    look.refresh_from_db()
+    assert look.status == "failed"

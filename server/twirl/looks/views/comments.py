@@ -12,7 +12,7 @@ from twirl.core.validation import validate_body
 from twirl.looks.models import Look, LookComment
 from twirl.looks.selectors import filter_visible_comments, list_visible_looks
 from twirl.looks.serializers.comments import CommentCreateSerializer, CommentSerializer, CommentUpdateSerializer
-from twirl.looks.services.comments import comment_on_look, delete_comment, edit_comment
+from twirl.looks.services.comments import comment_on_look, edit_comment
 
 
 @extend_schema_view(get=extend_schema(operation_id="listLookComments"))
@@ -48,5 +48,5 @@ class LookCommentDetailView(APIView):
     def delete(self, request: UserRequest, pk: UUID, comment_id: UUID) -> Response:
         """Delete one's own comment, or any comment on one's own look."""
         comments = LookComment.objects.filter(Q(author=request.user) | Q(look__author=request.user))
-        delete_comment(comment=get_object_or_404(comments, id=comment_id, look_id=pk))
+        get_object_or_404(comments, id=comment_id, look_id=pk).delete()
         return Response(status=204)

@@ -11,9 +11,9 @@ MAX_PRICE_MINOR = 100_000_000
 
 
 def build_garment_image_url(garment: Garment, *, thumbnail: bool = False) -> str:
-    """Return the URL of the garment's image. It changes when detection replaces the photo with a cut-out."""
-    cutout_id = garment.photo.cutout_id if garment.photo else None
-    return build_media_url(f"/wardrobe/{garment.id}/image", cutout_id or garment.id, thumbnail=thumbnail)
+    """Return the URL of the garment's image. It changes with the photo, and when detection adds a cut-out."""
+    version_id = (garment.photo.cutout_id or garment.photo.original_id) if garment.photo else garment.id
+    return build_media_url(f"/wardrobe/{garment.id}/image", version_id, thumbnail=thumbnail)
 
 
 class GarmentSummarySerializer(serializers.ModelSerializer):
