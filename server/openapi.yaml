@@ -6463,7 +6463,6 @@ components:
       - not_full_body
       - not_facing_camera
       - no_garment
-      - garment_cropped
       - garment_not_flat
       - flagged_content
       type: string

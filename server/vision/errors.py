@@ -10,7 +10,6 @@ class RejectionReason(StrEnum):
     NOT_FULL_BODY = auto()
     NOT_FACING_CAMERA = auto()
     NO_GARMENT = auto()
-    GARMENT_CROPPED = auto()
     GARMENT_NOT_FLAT = auto()
     FLAGGED_CONTENT = auto()
 

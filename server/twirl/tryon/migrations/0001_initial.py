@@ -60,7 +60,6 @@ class Migration(migrations.Migration):
                             ("not_full_body", "Not full body"),
                             ("not_facing_camera", "Not facing camera"),
                             ("no_garment", "No garment"),
-                            ("garment_cropped", "Garment cropped"),
                             ("garment_not_flat", "Garment not flat"),
                             ("flagged_content", "Flagged content"),
                         ],

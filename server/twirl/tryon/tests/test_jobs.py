@@ -65,11 +65,11 @@ def test_failed_render_check_fails_the_job_and_refunds_it(api_client, run_job, m
 
 
 def test_unusable_garment_photo_says_how_to_retake_it(run_job, mock_engine):
-    mock_engine.load_garment_analysis.side_effect = UnusablePhotoError(RejectionReason.GARMENT_CROPPED, "border")
+    mock_engine.load_garment_analysis.side_effect = UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, "symmetry")
 
     job = run_job(productIds=[ProductFactory(title="Linen shirt").id])
 
-    assert job["error"] == "Linen shirt: Part of the garment is cut off. Retake the photo with all of it in view."
+    assert job["error"] == "Linen shirt: Spread the garment out flat, front side up, and retake the photo from above."
 
 
 def test_job_queued_for_over_90_seconds_fails_and_is_refunded(api_client, post_job, drop_enqueued_tasks, time_machine):
