@@ -17,7 +17,7 @@ const CONTENTS: Fact[] = [
   { icon: 'image-multiple-outline', title: 'Photos and videos', description: 'Avatars, try-ons, garments and looks' },
   { icon: 'hanger', title: 'Wardrobe', description: 'Garments, outfits and plans' },
   { icon: 'comment-outline', title: 'Activity', description: 'Comments, likes, folders and alerts' },
-  { icon: 'receipt-text-outline', title: 'Orders and earnings', description: 'Purchases, returns and payouts' },
+  { icon: 'package-variant-closed', title: 'Orders and earnings', description: 'Purchases, returns and payouts' },
 ];
 
 export function DataExportScreen() {

@@ -28,7 +28,7 @@ const CONSEQUENCES: Fact[] = [
     description: 'Each passes to the member who joined first.',
   },
   {
-    icon: 'receipt-text-outline',
+    icon: 'package-variant-closed',
     title: 'Orders become anonymous',
     description: 'We keep them for accounting, without your name or address.',
   },
