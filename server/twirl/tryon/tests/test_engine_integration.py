@@ -32,8 +32,9 @@ def test_result_shows_the_green_jumper_on_the_chest(api_client, finished_job):
     assert green > max(red, blue) + 10
 
 
-def test_deleting_an_avatar_deletes_its_photo_analysis_and_results(api_client, finished_job, settings, user):
-    api_client.delete(f"/avatars/{finished_job['avatarId']}")
+def test_deleting_avatars_deletes_their_photos_analyses_and_results(api_client, finished_job, settings, user):
+    for avatar in user.avatars.all():
+        api_client.delete(f"/avatars/{avatar.id}")
 
     assert list((settings.MEDIA_ROOT / "users" / str(user.id)).iterdir()) == []
 
