@@ -29,7 +29,9 @@ export function SwitchRow({ value, onChange, disabled, ...rowProps }: Props) {
       {...rowProps}
       trailing={
         <Switch
+          accessible
           accessibilityLabel={rowProps.title}
+          accessibilityState={{ checked: value }}
           value={value}
           disabled={disabled}
           onValueChange={handleValueChange}
