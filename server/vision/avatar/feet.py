@@ -10,7 +10,7 @@ from vision.avatar.figure import Figure
 from vision.avatar.landmarks import SHIN_JOINTS, Joint
 from vision.avatar.regions import Region
 from vision.avatar.silhouette import ANKLE_RADIUS
-from vision.body.shape import OUTWARD_SIGNS, Foot
+from vision.body.shape import OUTWARD_SIGNS, SIDES, Foot
 from vision.raster import dilate_mask, keep_largest_component, open_mask
 
 # Lengths are in torso lengths.
@@ -48,6 +48,10 @@ class FootRegion:
 
     def exclude_leather(self, skin: np.ndarray) -> np.ndarray:
         return skin if self.has_bare_ankle else skin & ~dilate_mask(self.mask, SLIVER_RADIUS_PIXELS)
+
+
+def find_feet(figure: Figure, label_map: np.ndarray) -> tuple[FootRegion, ...]:
+    return tuple(find_foot(figure, label_map, side) for side in SIDES)
 
 
 def find_foot(figure: Figure, label_map: np.ndarray, side: int) -> FootRegion:

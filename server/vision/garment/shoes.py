@@ -6,7 +6,7 @@ import numpy as np
 from vision.arrays import FloatArray
 from vision.garment.cutout import create_cutout, rotate_layer, scale_layer, transform_layer
 from vision.garment.outline import find_column_extents, find_row_extents, measure_principal_axis
-from vision.garment.parts import Shoe, ShoeView
+from vision.garment.shoe_model import Shoe, ShoeView
 from vision.garment.shoe_pairs import find_near_toe, remove_far_shoe, separate_adjacent_shoe
 from vision.layer import Layer
 from vision.raster import dilate_mask, keep_largest_component

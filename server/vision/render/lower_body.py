@@ -3,7 +3,7 @@
 import numpy as np
 
 from vision.body.posing import PosedBody
-from vision.body.shape import LIMB_POSITIONS
+from vision.body.shape import LIMB_POSITIONS, SIDES
 from vision.layer import Layer
 from vision.raster import sample_image, smoothstep
 from vision.render.bare_skin import cover_bare_skin
@@ -33,6 +33,11 @@ def create_bottom_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
         # The layer includes the bare legs, which must not cover the new shoes.
         return Piece(keep_rows_above(layer, bare_leg_y), Material.KEPT_FABRIC)
     return Piece(layer, Material.KEPT_FABRIC, HEM_SHADOW_STRENGTH)
+
+
+def list_legs_and_shoes(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
+    sides = sorted(SIDES, key=lambda side: body.shape.feet[side].outline[:, 1].max())
+    return [piece for side in sides for piece in list_leg_pieces(body, outfit, side)]
 
 
 def list_leg_pieces(body: PosedBody, outfit: FittedOutfit, side: int) -> list[Piece]:

@@ -5,9 +5,11 @@ from dataclasses import dataclass, replace
 import numpy as np
 
 from vision.arrays import FloatArray, Points
-from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, BodyShape
+from vision.body.posing import PosedBody
+from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, BodyShape
+from vision.garment.cutout import compute_mean_colour
 from vision.garment.lengths import evaluate_curve
-from vision.garment.parts import Shoe
+from vision.garment.shoe_model import Shoe
 from vision.layer import Box, Layer
 from vision.raster import resize_image, smoothstep
 from vision.warp.mesh import Mesh, warp_layer
@@ -36,6 +38,13 @@ class WarpedShoe:
     heel: Layer  # behind the leg
     vamp: Layer  # in front of the leg
     collar: Points  # (2,), the centre of the opening
+
+
+def warp_shoes(shoe: Shoe, body: PosedBody) -> tuple[WarpedShoe, ...]:
+    leg = body.body.shape.legs[0]
+    shin = Box.from_points(leg.compute_centres((0.85, 0.95)), margin=leg.radii[-1] / 2)
+    skin_colour = compute_mean_colour(body.body.legs[0].layer.crop_to(shin))
+    return tuple(warp_shoe(shoe, body.shape, side, skin_colour) for side in SIDES)
 
 
 def warp_shoe(shoe: Shoe, shape: BodyShape, side: int, skin_colour: FloatArray) -> WarpedShoe:

@@ -9,7 +9,7 @@ import numpy as np
 
 from vision.arrays import FloatArray, Points
 from vision.garment.outline import find_column_extents, find_row_extents, smooth_sequence
-from vision.garment.parts import Shoe, ShoeView
+from vision.garment.shoe_model import Shoe, ShoeView
 from vision.geometry import interpolate_points
 from vision.layer import Box, Layer, composite_layers
 from vision.raster import fill_polygon, smoothstep
