@@ -11,6 +11,8 @@ class RejectionReason(StrEnum):
     NOT_FACING_CAMERA = auto()
     NO_GARMENT = auto()
     GARMENT_NOT_FLAT = auto()
+    GARMENT_CROPPED = auto()
+    SHOE_NOT_CLEAR = auto()
     FLAGGED_CONTENT = auto()
 
 

@@ -19,7 +19,8 @@ from vision.garment.cutout import (
 from vision.garment.jumpsuit import split_jumpsuit
 from vision.garment.lengths import CUFF_POSITIONS, HEM_LEVELS, find_nearest_label
 from vision.garment.orientation import find_upright_rotation
-from vision.garment.parts import Bodice, Bottom, Shoe
+from vision.garment.parts import Bodice, Bottom
+from vision.garment.shoe_model import Shoe
 from vision.garment.shoes import analyze_shoes
 from vision.garment.validation import check_size, check_symmetry, check_unfolded
 from vision.garment.waistband import remove_back_waistband
@@ -27,7 +28,7 @@ from vision.labels import TRYON_CATEGORIES, Category
 from vision.layer import Layer
 from vision.serialization import deserialize_dataclass, serialize_dataclass
 
-ANALYSIS_VERSION = 5
+ANALYSIS_VERSION = 6
 # A coat whose waist is this much narrower than its chest and its hem is belted.
 MAX_BELTED_WAIST_SHARE = 0.9
 

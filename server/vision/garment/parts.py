@@ -1,7 +1,6 @@
 """The parts of an analysed garment. Coordinates are pixels of the normalised cut-out; pairs are (left, right)."""
 
 from dataclasses import dataclass
-from enum import StrEnum, auto
 
 from vision.arrays import Points
 from vision.geometry import compute_distance
@@ -70,18 +69,3 @@ class Bottom:
     def has_narrow_legs(self) -> bool:
         hem_width = compute_distance(*self.tubes[0].side_edges[:, -1])
         return len(self.tubes) == 2 and hem_width < MAX_NARROW_HEM_SHARE * self.hip_width
-
-
-class ShoeView(StrEnum):
-    SIDE = auto()
-    THREE_QUARTER = auto()
-    FRONT = auto()
-
-
-@dataclass(frozen=True)
-class Shoe:
-    """One shoe. In a side or three-quarter view its sole is level and its toe points right; in a front view, down."""
-
-    layer: Layer
-    view: ShoeView
-    is_from_pair: bool

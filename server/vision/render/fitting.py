@@ -3,21 +3,15 @@
 from dataclasses import dataclass
 
 from vision.body.posing import PosedBody
-from vision.body.shape import SIDES
-from vision.garment.cutout import compute_mean_colour
-from vision.garment.parts import Shoe
-from vision.layer import Box
 from vision.render.outfit import Outfit
 from vision.warp.bodice import WarpedBodice, warp_bodice
 from vision.warp.bottom import WarpedBottom, compute_waistband_y, warp_bottom
-from vision.warp.shoe import WarpedShoe, warp_shoe
+from vision.warp.shoe import WarpedShoe, warp_shoes
 
 TOP_EASE = 0.011
 OUTERWEAR_EASE = 0.022
 MIN_WAIST_OVERLAP = 0.05
 MAX_WAIST_RAISE = 0.08
-# The part of the leg whose colour a foot in an open shoe takes.
-SHIN_POSITIONS = (0.85, 0.95)
 
 
 @dataclass(frozen=True)
@@ -50,12 +44,5 @@ def fit_outfit(outfit: Outfit, body: PosedBody) -> FittedOutfit:
             overlap_y = top.torso.hem_y - MIN_WAIST_OVERLAP * shape.torso_length
             waist_y = max(min(waist_y, overlap_y), shape.waist_y - MAX_WAIST_RAISE * shape.torso_length)
         bottom = warp_bottom(outfit.bottom, shape, waist_y)
-    shoes = _fit_shoes(outfit.shoe, body) if outfit.shoe else ()
+    shoes = warp_shoes(outfit.shoe, body) if outfit.shoe else ()
     return FittedOutfit(top, bottom, outer, shoes, outfit.replaces_lower, outfit.is_top_hooded)
-
-
-def _fit_shoes(shoe: Shoe, body: PosedBody) -> tuple[WarpedShoe, ...]:
-    leg = body.body.shape.legs[0]
-    shin = Box.from_points(leg.compute_centres(SHIN_POSITIONS), margin=leg.radii[-1] / 2)
-    skin_colour = compute_mean_colour(body.body.legs[0].layer.crop_to(shin))
-    return tuple(warp_shoe(shoe, body.shape, side, skin_colour) for side in SIDES)

@@ -10,7 +10,7 @@ from vision.render.clipping import confine_to_bodice, confine_to_width, keep_row
 from vision.render.coverage import render_base_garment
 from vision.render.figure import SHADOW_FADE_LENGTH, Material, Piece
 from vision.render.fitting import FittedOutfit
-from vision.render.lower_body import create_bottom_piece, list_leg_pieces
+from vision.render.lower_body import create_bottom_piece, list_legs_and_shoes
 from vision.render.upper_body import create_hood_piece, create_neck_piece, create_top_piece, list_arm_pieces
 from vision.warp.bodice import WarpedBodice
 
@@ -35,7 +35,7 @@ def list_pieces(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
     return [
         Piece(body.render_back_hair(), Material.BODY),
         *(Piece(bodice.back, Material.LINING) for bodice in reversed(outfit.bodices)),
-        *(piece for side in SIDES for piece in list_leg_pieces(body, outfit, side)),
+        *list_legs_and_shoes(body, outfit),
         create_neck_piece(body, outfit),
         Piece(render_base_garment(body.shape, [piece.layer for piece in clothes]), Material.BASE_GARMENT),
         *clothes[:-1],

@@ -5,7 +5,8 @@ from dataclasses import dataclass
 
 from vision.garment.analysis import GarmentAnalysis
 from vision.garment.attributes import Closure, Neckline
-from vision.garment.parts import Bodice, Bottom, Shoe
+from vision.garment.parts import Bodice, Bottom
+from vision.garment.shoe_model import Shoe
 from vision.labels import Category
 
 MAX_GARMENT_COUNT = 4
