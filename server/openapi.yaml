@@ -4694,6 +4694,11 @@ components:
           readOnly: true
         status:
           $ref: '#/components/schemas/DetectionStatus'
+        isDetecting:
+          type: boolean
+          description: Whether the app shows progress. An older pending photo is still
+            detected once a worker is available.
+          readOnly: true
         reason:
           allOf:
           - $ref: '#/components/schemas/DetectionFailure'
@@ -4727,6 +4732,7 @@ components:
       - colour
       - cutoutUrl
       - id
+      - isDetecting
       - reason
       - season
       - status
@@ -5493,9 +5499,10 @@ components:
         totalMinor:
           type: integer
           readOnly: true
-        isRefunded:
-          type: boolean
-          readOnly: true
+        refundedQty:
+          type: integer
+          maximum: 32767
+          minimum: 0
         product:
           $ref: '#/components/schemas/ProductSummary'
         attributedLookId:
@@ -5506,9 +5513,9 @@ components:
       required:
       - attributedLookId
       - id
-      - isRefunded
       - product
       - qty
+      - refundedQty
       - size
       - sku
       - title
@@ -5525,12 +5532,10 @@ components:
           $ref: '#/components/schemas/ReturnStatus'
         reason:
           $ref: '#/components/schemas/ReturnReason'
-        lineIds:
+        items:
           type: array
           items:
-            type: string
-            format: uuid
-          readOnly: true
+            $ref: '#/components/schemas/ReturnItem'
         createdAt:
           type: string
           format: date-time
@@ -5538,7 +5543,7 @@ components:
       required:
       - createdAt
       - id
-      - lineIds
+      - items
       - reason
       - status
     OrderStatus:
@@ -6508,6 +6513,32 @@ components:
       - folder_comment
       - user
       type: string
+    ReturnItem:
+      type: object
+      properties:
+        lineId:
+          type: string
+          format: uuid
+        qty:
+          type: integer
+          maximum: 10
+          minimum: 1
+      required:
+      - lineId
+      - qty
+    ReturnItemRequest:
+      type: object
+      properties:
+        lineId:
+          type: string
+          format: uuid
+        qty:
+          type: integer
+          maximum: 10
+          minimum: 1
+      required:
+      - lineId
+      - qty
     ReturnReason:
       enum:
       - too_small
@@ -6653,12 +6684,11 @@ components:
     StartReturnRequest:
       type: object
       properties:
-        lineIds:
+        items:
           type: array
           items:
-            type: string
-            format: uuid
-          description: Defaults to every line that has not been returned.
+            $ref: '#/components/schemas/ReturnItemRequest'
+          description: Defaults to every unit that has not been returned.
           maxItems: 50
           minItems: 1
         reason:
@@ -6825,13 +6855,14 @@ components:
         totalMinor:
           type: integer
           readOnly: true
-        isRefunded:
-          type: boolean
-          readOnly: true
+        refundedQty:
+          type: integer
+          maximum: 32767
+          minimum: 0
       required:
       - id
-      - isRefunded
       - qty
+      - refundedQty
       - size
       - sku
       - title

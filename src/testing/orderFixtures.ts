@@ -66,7 +66,7 @@ export function buildOrderLine(product: Product, fields: Partial<OrderLine> = {}
     title,
     size: 'M',
     qty: 1,
-    isRefunded: false,
+    refundedQty: 0,
     attributedLookId: null,
     product,
     ...prices,

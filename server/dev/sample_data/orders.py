@@ -141,7 +141,7 @@ def cancel_order(order: Order) -> None:
 
 
 def return_first_line(order: Order) -> None:
-    request_return(order=order, reason=ReturnReason.TOO_SMALL, line_ids=[order.lines.all()[0].id])
+    request_return(order=order, reason=ReturnReason.TOO_SMALL, qty_by_line_id={order.lines.all()[0].id: 1})
 
 
 def accept_return(order: Order) -> None:

@@ -6,7 +6,7 @@ from twirl.catalog.models import Store
 from twirl.core.models import BaseModel
 from twirl.core.money import format_price
 from twirl.looks.models import Look
-from twirl.orders.models import OrderLine
+from twirl.orders.models import OrderLine, RefundItem
 
 MIN_WITHDRAWAL_MINOR = 2000
 
@@ -24,8 +24,12 @@ class WithdrawalStatus(models.TextChoices):
 
 
 class Commission(BaseModel):
+    """The commission on `qty` units of a line. A line has one row for its kept units, and one per refund."""
+
     creator = models.ForeignKey(User, models.SET_NULL, null=True, related_name="commissions", db_index=False)
-    line = models.OneToOneField(OrderLine, models.PROTECT, related_name="commission")
+    line = models.ForeignKey(OrderLine, models.PROTECT, related_name="commissions")
+    qty = models.PositiveSmallIntegerField(default=1)
+    refund_item = models.OneToOneField(RefundItem, models.PROTECT, null=True, related_name="commission")
     look = models.ForeignKey(Look, models.SET_NULL, null=True, related_name="+")
     amount_minor = models.PositiveIntegerField()
     status = models.CharField(choices=CommissionStatus, default=CommissionStatus.PENDING)
@@ -35,9 +39,16 @@ class Commission(BaseModel):
             models.Index(fields=["creator", "-created_at"], name="commission_by_creator"),
             models.Index(fields=["created_at"], condition=Q(status="pending"), name="commission_pending"),
         ]
+        constraints = [
+            models.UniqueConstraint(fields=["line"], condition=~Q(status="reversed"), name="commission_one_per_line")
+        ]
 
     def __str__(self) -> str:
         return f"commission of {format_price(self.amount_minor)}"
+
+    @property
+    def sale_minor(self) -> int:
+        return self.line.unit_price_minor * self.qty
 
 
 class Withdrawal(BaseModel):

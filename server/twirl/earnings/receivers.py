@@ -6,8 +6,8 @@ from django.dispatch import receiver
 from twirl.accounts.models import User
 from twirl.earnings.models import WithdrawalStatus
 from twirl.earnings.services.commissions import create_commissions, reverse_commissions
-from twirl.orders.models import Order, OrderLine
-from twirl.orders.signals import order_lines_refunded, order_paid
+from twirl.orders.models import Order, Refund
+from twirl.orders.signals import order_paid, refund_created
 
 
 @receiver(order_paid)
@@ -15,9 +15,9 @@ def handle_order_paid(order: Order, **kwargs: Any) -> None:
     create_commissions(order=order)
 
 
-@receiver(order_lines_refunded)
-def handle_lines_refunded(lines: list[OrderLine], **kwargs: Any) -> None:
-    reverse_commissions(lines=lines)
+@receiver(refund_created)
+def handle_refund_created(refund: Refund, **kwargs: Any) -> None:
+    reverse_commissions(refund=refund)
 
 
 @receiver(pre_delete, sender=User)

@@ -26,7 +26,7 @@ class BalanceSerializer(serializers.Serializer):
 class CommissionSerializer(serializers.ModelSerializer):
     # A creator learns what was sold, never to whom.
     product = ProductSummarySerializer(source="line.product")
-    sale_minor = serializers.IntegerField(source="line.total_minor")
+    sale_minor = serializers.IntegerField()
     available_at = serializers.DateTimeField(
         source="line.order.return_deadline", allow_null=True, help_text="Null until the order is delivered."
     )

@@ -1,11 +1,9 @@
 """What the two parties are told about a decision. The reported user never learns who reported them."""
 
 from twirl.accounts.models import NotificationKind
-from twirl.core.task_queue import enqueue_on_commit
 from twirl.moderation.models import Report, ReportStatus, ReportTargetType
 from twirl.notifications.services import send_notification
-from twirl.orders.models import PendingMail
-from twirl.orders.services.messages import send_pending_mail
+from twirl.orders.services.mail import queue_mail
 
 OUTCOME_TEXTS: dict[str, str] = {
     ReportStatus.DISMISSED: "It doesn't break our rules, so it stays. You can still block the account.",
@@ -38,9 +36,10 @@ def notify_reported_user(report: Report) -> None:
         title=title,
         body=f"{body} We've emailed you how to appeal.",
     )
-    mail_body = f"{body}\n\nIf you think this is a mistake, reply to this email and we'll look at it again."
-    mail = PendingMail.objects.create(user=report.reported_user, subject=title, body=mail_body)
-    enqueue_on_commit(send_pending_mail, str(mail.id))
+    paragraphs = [body, "If you think this is a mistake, reply to this email and we'll look at it again."]
+    if report.status == ReportStatus.ACCOUNT_SUSPENDED:
+        paragraphs.append("You can also reply to ask for a copy of your data, or to have it deleted.")
+    queue_mail(user=report.reported_user, subject=title, body="\n\n".join(paragraphs))
 
 
 def _describe_measure(report: Report) -> str:

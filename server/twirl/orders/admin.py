@@ -51,7 +51,7 @@ class RecordInline(admin.TabularInline):
 
 class OrderLineInline(RecordInline):
     model = OrderLine
-    fields = readonly_fields = ("title", "size", "qty", "format_total", "refund")
+    fields = readonly_fields = ("title", "size", "qty", "format_total", "refunded_qty")
 
     @admin.display(description="total")
     def format_total(self, line: OrderLine) -> str:
@@ -65,7 +65,11 @@ class TrackingEventInline(RecordInline):
 
 class OrderReturnInline(RecordInline):
     model = OrderReturn
-    fields = readonly_fields = ("created_at", "status", "reason", "lines")
+    fields = readonly_fields = ("created_at", "status", "reason", "format_items")
+
+    @admin.display(description="items")
+    def format_items(self, order_return: OrderReturn) -> str:
+        return ", ".join(map(str, order_return.items.all()))
 
 
 @admin.register(Order)

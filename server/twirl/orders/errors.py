@@ -62,7 +62,7 @@ class ReturnWindowClosedError(ConflictError):
 
 class NothingToReturnError(ConflictError):
     default_code = "nothing_to_return"
-    default_detail = "Those items have already been returned."
+    default_detail = "You don't have that many left to return."
 
 
 class PaymentServiceError(APIException):

@@ -1,7 +1,7 @@
 from datetime import datetime, timedelta
 
 from django.db import models
-from django.db.models import Q
+from django.db.models import F, Q
 from django.utils import timezone
 from django.utils.crypto import get_random_string
 
@@ -159,10 +159,12 @@ class OrderLine(BaseModel):
     # Below qty when the store lowered its stock while the payment page was open.
     deducted_qty = models.PositiveSmallIntegerField(default=0, help_text="The units that payment took from stock.")
     attributed_look = models.ForeignKey(Look, models.SET_NULL, null=True, related_name="+")
-    refund = models.ForeignKey(Refund, models.PROTECT, null=True, related_name="lines")
+    # The sum of the line's RefundItem rows.
+    refunded_qty = models.PositiveSmallIntegerField(default=0)
 
     class Meta:
         ordering = ["created_at", "id"]
+        constraints = [models.CheckConstraint(condition=Q(refunded_qty__lte=F("qty")), name="order_line_refund_limit")]
 
     def __str__(self) -> str:
         return self.title
@@ -170,6 +172,10 @@ class OrderLine(BaseModel):
     @property
     def total_minor(self) -> int:
         return self.unit_price_minor * self.qty
+
+    @property
+    def kept_qty(self) -> int:
+        return self.qty - self.refunded_qty
 
 
 class TrackingEvent(BaseModel):
@@ -187,7 +193,6 @@ class TrackingEvent(BaseModel):
 
 class OrderReturn(BaseModel):
     order = models.ForeignKey(Order, models.CASCADE, related_name="returns")
-    lines = models.ManyToManyField(OrderLine, related_name="+")
     reason = models.CharField(choices=ReturnReason)
     status = models.CharField(choices=ReturnStatus, default=ReturnStatus.REQUESTED)
 
@@ -199,6 +204,28 @@ class OrderReturn(BaseModel):
 
     def __str__(self) -> str:
         return f"return {self.id}"
+
+
+class LineItem(BaseModel):
+    """Some or all units of an order line."""
+
+    line = models.ForeignKey(OrderLine, models.PROTECT, related_name="+")
+    qty = models.PositiveSmallIntegerField()
+
+    class Meta:
+        abstract = True
+        ordering = ["created_at", "id"]
+
+    def __str__(self) -> str:
+        return f"{self.qty} of {self.line}"
+
+
+class ReturnItem(LineItem):
+    order_return = models.ForeignKey(OrderReturn, models.CASCADE, related_name="items")
+
+
+class RefundItem(LineItem):
+    refund = models.ForeignKey(Refund, models.CASCADE, related_name="items")
 
 
 class PendingMail(BaseModel):

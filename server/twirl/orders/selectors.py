@@ -3,7 +3,7 @@ from dataclasses import dataclass
 from datetime import timedelta
 from uuid import UUID
 
-from django.db.models import Exists, OuterRef, Prefetch, QuerySet, Subquery, Sum
+from django.db.models import Exists, F, OuterRef, Prefetch, QuerySet, Subquery, Sum
 from django.db.models.functions import Coalesce
 from django.utils import timezone
 
@@ -89,12 +89,12 @@ def count_unshipped_units(store: Store) -> dict[UUID, int]:
 
 
 def count_purchased_units(user: User, product_id: UUID) -> int:
-    lines = OrderLine.objects.filter(order__user=user, order__paid_at__isnull=False, product_id=product_id, refund=None)
-    return lines.aggregate(total=Sum("qty", default=0))["total"]
+    lines = OrderLine.objects.filter(order__user=user, order__paid_at__isnull=False, product_id=product_id)
+    return lines.aggregate(total=Sum(F("qty") - F("refunded_qty"), default=0))["total"]
 
 
 def _prefetch_order_details(orders: QuerySet[Order]) -> QuerySet[Order]:
     lines = Prefetch("lines", OrderLine.objects.select_related("product"))
     return orders.select_related("store", "checkout").prefetch_related(
-        lines, "tracking_events", "refunds", "returns__lines"
+        lines, "tracking_events", "refunds", "returns__items"
     )

@@ -13,7 +13,7 @@ from twirl.orders.errors import PaymentServiceError
 from twirl.orders.models import Attribution, Checkout, PendingMail, Refund
 from twirl.orders.selectors import ATTRIBUTION_WINDOW
 from twirl.orders.services.checkout import refresh_checkout
-from twirl.orders.services.messages import send_pending_mail
+from twirl.orders.services.mail import send_pending_mail
 from twirl.orders.services.payments import expire_unpublished_checkout
 from twirl.orders.services.refunds import submit_refund
 

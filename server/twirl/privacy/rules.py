@@ -106,7 +106,9 @@ DATA_RULES = [
     DataRule("orders.OrderLine", "order__user", Erasure.ANONYMIZE, Export("shop/order_lines")),
     DataRule("orders.TrackingEvent", "order__user", Erasure.ANONYMIZE, Export("shop/tracking_events")),
     DataRule("orders.OrderReturn", "order__user", Erasure.ANONYMIZE, Export("shop/returns")),
+    DataRule("orders.ReturnItem", "line__order__user", Erasure.ANONYMIZE, Export("shop/return_items")),
     DataRule("orders.Refund", "order__user", Erasure.ANONYMIZE, Export("shop/refunds")),
+    DataRule("orders.RefundItem", "line__order__user", Erasure.ANONYMIZE, Export("shop/refund_items")),
     DataRule("earnings.Commission", "creator", Erasure.ANONYMIZE, Export("earnings/commissions")),
     DataRule(
         "earnings.Withdrawal", "creator", Erasure.ANONYMIZE, Export("earnings/withdrawals", ("encrypted_bank_account",))

@@ -4,7 +4,10 @@ import { StoreName } from '@/components/cart/StoreName';
 import { TotalRow } from '@/components/cart/TotalRow';
 import { Column, Divider, Text, Touchable } from '@/components/common';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
-import { formatSizeAndQty } from '@/utils/cart';
+import { countUnits, formatSizeAndQty } from '@/utils/cart';
+import { toOptions } from '@/utils/labels';
+
+const RETURN_LABELS = toOptions({ confirmed: 'Sent back', requested: 'Being returned' });
 
 type Props = { order: Order };
 
@@ -27,7 +30,7 @@ export function OrderLines({ order }: Props) {
               detail={formatSizeAndQty(line)}
               amountMinor={line.totalMinor}
             >
-              {returnLabel && (
+              {returnLabel !== '' && (
                 <Text variant="caption" weight="semibold" color="success">
                   {returnLabel}
                 </Text>
@@ -43,8 +46,13 @@ export function OrderLines({ order }: Props) {
   );
 }
 
-function getReturnLabel(line: OrderLine, order: Order) {
-  const lineReturn = order.returns.find(({ status, lineIds }) => status !== 'rejected' && lineIds.includes(line.id));
-  if (!lineReturn) return null;
-  return lineReturn.status === 'confirmed' ? 'Sent back' : 'Being returned';
+/** "Sent back", or "1 sent back · 1 being returned" when a return covers only some of the line's units. */
+function getReturnLabel(line: OrderLine, { returns }: Order) {
+  const labels = RETURN_LABELS.flatMap(({ value: status, label }) => {
+    const items = returns.filter((orderReturn) => orderReturn.status === status).flatMap(({ items }) => items);
+    const qty = countUnits(items.filter(({ lineId }) => lineId === line.id));
+    if (qty === 0) return [];
+    return qty === line.qty ? label : `${qty} ${label.toLowerCase()}`;
+  });
+  return labels.join(' · ');
 }

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import type { Order } from '@/api/generated/api.schemas';
 import { fakeServices, mockApi, pressControl, pressDialogButton, renderScreen } from '@/testing';
-import { buildOrder } from '@/testing/orderFixtures';
+import { buildOrder, buildOrderLine, JEANS } from '@/testing/orderFixtures';
 
 import { OrderDetailScreen } from './OrderDetailScreen';
 
@@ -47,4 +47,15 @@ it('copies the return address of an open return', async () => {
   await pressControl('Copy the return address');
 
   expect(fakeServices.sharing.copyText).toHaveBeenCalledWith('Rua do Almada 210, Porto');
+});
+
+it('counts the units of a line that is partly being returned', async () => {
+  const items = [{ lineId: 'line-jeans', qty: 1 }];
+
+  await renderOrder({
+    lines: [buildOrderLine(JEANS, { qty: 2 })],
+    returns: [{ id: 'return-1', status: 'requested', reason: 'other', items, createdAt: '2027-01-05T12:00:00Z' }],
+  });
+
+  expect(screen.getByText('1 being returned')).toBeOnTheScreen();
 });

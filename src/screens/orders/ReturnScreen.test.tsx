@@ -24,7 +24,9 @@ it('sends the chosen lines and reason', async () => {
 
   await returnJeans();
 
-  expect(listRequestBodies('post', RETURN_PATH)).toEqual([{ lineIds: ['line-jeans'], reason: 'too_small' }]);
+  expect(listRequestBodies('post', RETURN_PATH)).toEqual([
+    { items: [{ lineId: 'line-jeans', qty: 1 }], reason: 'too_small' },
+  ]);
 });
 
 it('keeps the selection when the server refuses', async () => {
@@ -38,7 +40,21 @@ it('keeps the selection when the server refuses', async () => {
 });
 
 it('preselects the only line that has not been refunded', async () => {
-  renderReturn(buildOrder({ lines: [buildOrderLine(COAT), buildOrderLine(JEANS, { isRefunded: true })] }));
+  renderReturn(buildOrder({ lines: [buildOrderLine(COAT), buildOrderLine(JEANS, { refundedQty: 1 })] }));
 
   expect(await screen.findByRole('checkbox')).toBeChecked();
+});
+
+it('refunds only the chosen units of a line', async () => {
+  renderReturn(buildOrder({ lines: [buildOrderLine(JEANS, { qty: 2 })] }));
+
+  await pressControl('One fewer Blue jeans');
+
+  expect(screen.getByLabelText('Your refund: €59.50')).toBeOnTheScreen();
+});
+
+it('offers only the units that have not been refunded', async () => {
+  renderReturn(buildOrder({ lines: [buildOrderLine(JEANS, { qty: 3, refundedQty: 1 })] }));
+
+  expect(await screen.findByLabelText('Your refund: €119.00')).toBeOnTheScreen();
 });

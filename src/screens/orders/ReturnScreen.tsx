@@ -2,8 +2,9 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
-import type { Order, OrderLine, ReturnReason } from '@/api/generated/api.schemas';
+import type { OrderLine, ReturnReason } from '@/api/generated/api.schemas';
 import { ItemRow } from '@/components/cart/ItemRow';
+import { QuantityStepper } from '@/components/cart/QuantityStepper';
 import { TotalRow } from '@/components/cart/TotalRow';
 import {
   Button,
@@ -17,6 +18,7 @@ import {
   ScrollContent,
   SectionHeader,
   SkeletonRows,
+  Text,
   Touchable,
 } from '@/components/common';
 import { ReturnAddressCard } from '@/components/orders/ReturnAddressCard';
@@ -38,23 +40,22 @@ const REASON_LABELS: Record<ReturnReason, string> = {
   other: 'Rather not say',
 };
 
-function listReturnableLines(order: Order | undefined) {
-  return order?.lines.filter((line) => !line.isRefunded) ?? [];
-}
+const getKeptQty = (line: OrderLine) => line.qty - line.refundedQty;
 
 export function ReturnScreen({ navigation, route }: RootScreenProps<'Return'>) {
   const { orderId } = route.params;
   const query = useOrder(orderId);
   const returnRequest = useRequestReturn(orderId);
   const [reason, setReason] = useState<ReturnReason>();
-  const [selection, setSelection] = useState<Record<string, boolean>>({});
-  const lines = listReturnableLines(query.data);
+  const [qtyByLineId, setQtyByLineId] = useState<Record<string, number>>({});
+  const lines = query.data?.lines.filter((line) => getKeptQty(line) > 0) ?? [];
   // An order's only line starts selected.
-  const selectedLines = lines.filter((line) => selection[line.id] ?? lines.length === 1);
+  const getReturnQty = (line: OrderLine) => qtyByLineId[line.id] ?? (lines.length === 1 ? getKeptQty(line) : 0);
+  const items = lines.map((line) => ({ lineId: line.id, qty: getReturnQty(line) })).filter(({ qty }) => qty > 0);
 
   function submitReturn() {
     returnRequest.mutate(
-      { lineIds: selectedLines.map((line) => line.id), reason },
+      { items, reason },
       {
         onSuccess: () => {
           showToast("Return requested. We've emailed you the details.");
@@ -69,12 +70,12 @@ export function ReturnScreen({ navigation, route }: RootScreenProps<'Return'>) {
       {returnRequest.isError && <FieldError message={getErrorMessage(returnRequest.error)} />}
       <TotalRow
         label="Your refund"
-        amountMinor={selectedLines.reduce((total, line) => total + line.totalMinor, 0)}
+        amountMinor={lines.reduce((total, line) => total + line.unitPriceMinor * getReturnQty(line), 0)}
         isProminent
       />
       <Button
         label="Confirm return"
-        disabled={selectedLines.length === 0 || !reason}
+        disabled={items.length === 0 || !reason}
         isLoading={returnRequest.isPending}
         onPress={submitReturn}
       />
@@ -89,11 +90,11 @@ export function ReturnScreen({ navigation, route }: RootScreenProps<'Return'>) {
             <Column gap="sm">
               <SectionHeader title="What are you sending back?" />
               {lines.map((line) => (
-                <LineCheckbox
+                <ReturnLine
                   key={line.id}
                   line={line}
-                  isChecked={selectedLines.includes(line)}
-                  onChange={(isChecked) => setSelection({ ...selection, [line.id]: isChecked })}
+                  qty={getReturnQty(line)}
+                  onChange={(qty) => setQtyByLineId({ ...qtyByLineId, [line.id]: qty })}
                 />
               ))}
             </Column>
@@ -113,26 +114,40 @@ export function ReturnScreen({ navigation, route }: RootScreenProps<'Return'>) {
   );
 }
 
-type LineCheckboxProps = { line: OrderLine; isChecked: boolean; onChange: (isChecked: boolean) => void };
+type ReturnLineProps = { line: OrderLine; qty: number; onChange: (qty: number) => void };
 
-function LineCheckbox({ line, isChecked, onChange }: LineCheckboxProps) {
+/** A checkbox that selects all of the line's kept units, and a stepper when there are several. */
+function ReturnLine({ line, qty, onChange }: ReturnLineProps) {
+  const keptQty = getKeptQty(line);
+  const isChecked = qty > 0;
+  const sizeAndQty = formatSizeAndQty({ size: line.size, qty: keptQty });
   return (
-    <Touchable
-      role="checkbox"
-      aria-checked={isChecked}
-      accessibilityLabel={`${line.title}, ${formatSizeAndQty(line)}`}
-      haptic="selection"
-      onPress={() => onChange(!isChecked)}
-    >
-      <ItemRow
-        imageUrl={line.product.thumbnailUrl}
-        title={line.title}
-        detail={`${formatSizeAndQty(line)} · ${formatMoney(line.totalMinor)}`}
-        trailing={
-          isChecked ? <Icon name="checkbox-marked" /> : <Icon name="checkbox-blank-outline" color="textMuted" />
-        }
-      />
-    </Touchable>
+    <Column gap="xs">
+      <Touchable
+        role="checkbox"
+        aria-checked={isChecked}
+        accessibilityLabel={`${line.title}, ${sizeAndQty}`}
+        haptic="selection"
+        onPress={() => onChange(isChecked ? 0 : keptQty)}
+      >
+        <ItemRow
+          imageUrl={line.product.thumbnailUrl}
+          title={line.title}
+          detail={`${sizeAndQty} · ${formatMoney(line.unitPriceMinor * keptQty)}`}
+          trailing={
+            isChecked ? <Icon name="checkbox-marked" /> : <Icon name="checkbox-blank-outline" color="textMuted" />
+          }
+        />
+      </Touchable>
+      {isChecked && keptQty > 1 && (
+        <Row gap="md" justify="flex-end" wrap>
+          <Text variant="secondary" color="textSecondary">
+            How many?
+          </Text>
+          <QuantityStepper itemName={line.title} value={qty} maximum={keptQty} onChange={onChange} />
+        </Row>
+      )}
+    </Column>
   );
 }
 

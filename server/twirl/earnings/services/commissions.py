@@ -11,25 +11,45 @@ from twirl.core.money import format_price
 from twirl.earnings.models import Commission, CommissionStatus
 from twirl.notifications.services import send_notification
 from twirl.orders.choices import OrderStatus
-from twirl.orders.models import Order, OrderLine
+from twirl.orders.models import Order, OrderLine, Refund
 from twirl.orders.state_machine import lock_order
 
 COMMISSION_PERCENT = 10
 
 
 def create_commissions(*, order: Order) -> None:
-    """Credit each attributed line's look with COMMISSION_PERCENT of the line's total, rounded down."""
+    """Credit the author of each line's attributed look."""
     for line in order.lines.select_related("attributed_look__author", "product"):
         look = line.attributed_look
-        amount_minor = line.total_minor * COMMISSION_PERCENT // 100
+        amount_minor = _compute_commission_minor(line, line.qty)
         if look and amount_minor:
-            commission = Commission.objects.create(creator=look.author, line=line, look=look, amount_minor=amount_minor)
+            commission = line.commissions.create(
+                creator=look.author, look=look, qty=line.qty, amount_minor=amount_minor
+            )
             body = f"{line.title} earns you {format_price(amount_minor)} once its return window closes."
             _notify_creator(commission, title="Your look made a sale", body=body)
 
 
-def reverse_commissions(*, lines: list[OrderLine]) -> None:
-    Commission.objects.filter(line__in=lines).update(status=CommissionStatus.REVERSED)
+def reverse_commissions(*, refund: Refund) -> None:
+    """Reverse the commission on the refunded units. The kept units earn what they would have earned alone."""
+    for item in refund.items.select_related("line"):
+        line = item.line
+        for commission in line.commissions.exclude(status=CommissionStatus.REVERSED):
+            kept_minor = _compute_commission_minor(line, line.kept_qty)
+            line.commissions.filter(id=commission.id).update(
+                status=CommissionStatus.REVERSED,
+                refund_item=item,
+                qty=item.qty,
+                amount_minor=commission.amount_minor - kept_minor,
+            )
+            if kept_minor:
+                line.commissions.create(
+                    creator_id=commission.creator_id,
+                    look_id=commission.look_id,
+                    created_at=commission.created_at,
+                    qty=line.kept_qty,
+                    amount_minor=kept_minor,
+                )
 
 
 def release_commissions() -> None:
@@ -40,6 +60,11 @@ def release_commissions() -> None:
     ).filter(status=CommissionStatus.PENDING, return_deadline__lt=timezone.now())
     for order_id in set(due_commissions.values_list("line__order_id", flat=True)):
         _release_order_commissions(order_id)
+
+
+def _compute_commission_minor(line: OrderLine, qty: int) -> int:
+    """Return COMMISSION_PERCENT of the price of `qty` units, rounded down."""
+    return line.unit_price_minor * qty * COMMISSION_PERCENT // 100
 
 
 @transaction.atomic

@@ -16,6 +16,7 @@ class CommissionFactory(factory.django.DjangoModelFactory):
 
     creator = factory.SubFactory(UserFactory)
     line = factory.SubFactory(OrderLineFactory)
+    qty = factory.SelfAttribute("line.qty")
     amount_minor = 500
     status = "available"
 

@@ -7,6 +7,7 @@ from twirl.accounts.tests.factories import UserFactory
 from twirl.earnings.models import Withdrawal
 from twirl.earnings.tests.factories import CommissionFactory, WithdrawalFactory
 from twirl.orders.services.cancellation import cancel_order_as_store
+from twirl.orders.services.refunds import create_refund
 from twirl.orders.tests.factories import OrderLineFactory
 
 PRINTED_IBAN = "DE89 3704 0044 0532 0130 00"
@@ -48,6 +49,16 @@ def test_refund_is_settled_in_its_own_period(admin_client, line):
     assert export_rows(admin_client, line.order.store, "2027-02-01", "2027-02-28")[1:] == [
         "2027-02-01,refund,4F7K2M9Q,C-1,Coat,M,2,-100.00,-10.00,-90.00",
         ",total,,,,,,-100.00,-10.00,-90.00",
+    ]
+
+
+def test_refund_of_one_unit_leaves_the_sale_row_unchanged(admin_client, line):
+    create_refund(line.order, {line: 1})
+    line.order.refunds.update(created_at=datetime(2027, 2, 1, tzinfo=UTC))
+
+    assert export_rows(admin_client, line.order.store, end_date="2027-02-01")[1:3] == [
+        "2027-01-31,sale,4F7K2M9Q,C-1,Coat,M,2,100.00,10.00,90.00",
+        "2027-02-01,refund,4F7K2M9Q,C-1,Coat,M,1,-50.00,-5.00,-45.00",
     ]
 
 

@@ -10,7 +10,7 @@ from twirl.earnings.tests.factories import CommissionFactory
 from twirl.looks.tests.factories import LookFactory, TagFactory
 from twirl.orders.services.cancellation import cancel_order_as_shopper
 from twirl.orders.services.returns import confirm_return, reject_return, request_return
-from twirl.orders.tests.factories import CartLineFactory, OrderFactory
+from twirl.orders.tests.factories import CartLineFactory, OrderFactory, OrderLineFactory
 from twirl.orders.tests.fake_payments import run_fake_payments
 
 
@@ -128,11 +128,21 @@ def test_commission_is_released_after_a_rejected_return(order, time_machine):
 
 def test_return_reverses_only_its_lines_commission(order):
     returned = CommissionFactory(status="pending", line__order=order)
-    request_return(order=order, reason="damaged", line_ids=[returned.line_id])
+    request_return(order=order, reason="damaged", qty_by_line_id={returned.line_id: 1})
 
     confirm_return(order=order)
 
     assert Commission.objects.get(status="reversed") == returned
+
+
+def test_kept_units_earn_what_they_would_have_earned_alone(order):
+    line = OrderLineFactory(order=order, qty=3, unit_price_minor=1999)
+    CommissionFactory(status="pending", line=line, amount_minor=599)
+    request_return(order=order, reason="damaged", qty_by_line_id={line.id: 1})
+
+    confirm_return(order=order)
+
+    assert dict(line.commissions.values_list("status", "amount_minor")) == {"pending": 399, "reversed": 200}
 
 
 def test_cancellation_reverses_the_commission(db):

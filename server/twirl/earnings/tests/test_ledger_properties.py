@@ -6,7 +6,7 @@ from datetime import timedelta
 
 import time_machine
 from django.db import transaction
-from django.db.models import Sum
+from django.db.models import F, Sum
 from django.utils import timezone
 from hypothesis import HealthCheck, settings
 from hypothesis import strategies as st
@@ -86,8 +86,8 @@ class ShopMachine(RuleBasedStateMachine):
         """Start with commission that can be withdrawn and with a return that can be decided."""
         self.complete_purchase(0, (2, 0, 0), is_delivered=True)
         self.advance_clock(15 * 24)
-        [order] = self.complete_purchase(1, (1, 1, 0), is_delivered=True)
-        self.ask_for_return(order, line_count)
+        [order] = self.complete_purchase(1, (2, 1, 0), is_delivered=True)
+        self.open_return(order, line_count)
         return order
 
     @rule(target=checkouts, shopper_index=st.integers(0, 1), qtys=quantities)
@@ -134,9 +134,10 @@ class ShopMachine(RuleBasedStateMachine):
             cancel_order_as_shopper(order=order)
 
     @rule(order=orders, line_count=st.integers(1, 2))
-    def ask_for_return(self, order, line_count):
+    def open_return(self, order, line_count):
+        qty_by_line_id = {line.id: 1 for line in order.lines.all()[:line_count]}
         with suppress(ConflictError):
-            request_return(order=order, reason="other", line_ids=[line.id for line in order.lines.all()[:line_count]])
+            request_return(order=order, reason="other", qty_by_line_id=qty_by_line_id)
 
     @rule(is_accepted=st.booleans())
     def decide_returns(self, is_accepted):
@@ -147,7 +148,7 @@ class ShopMachine(RuleBasedStateMachine):
     @rule(order=orders, line_count=st.integers(1, 2))
     def complete_return(self, order, line_count):
         self.post_shipment_event(order, "delivered")
-        self.ask_for_return(order, line_count)
+        self.open_return(order, line_count)
         self.decide_returns(is_accepted=True)
 
     @rule(hours=st.sampled_from([1, 8 * 24, 15 * 24]))
@@ -160,7 +161,7 @@ class ShopMachine(RuleBasedStateMachine):
         task()
 
     @rule(target=withdrawals, amount_minor=st.integers(1999, 6000), key=st.integers(0, 3))
-    def ask_for_withdrawal(self, amount_minor, key):
+    def open_withdrawal(self, amount_minor, key):
         with suppress(ConflictError):
             return request_withdrawal(
                 creator=self.look.author,
@@ -185,28 +186,32 @@ class ShopMachine(RuleBasedStateMachine):
 
     @invariant()
     def check_that_commission_follows_its_line(self):
-        paid_lines = OrderLine.objects.exclude(order__paid_at=None).select_related("order", "commission")
-        for line in paid_lines:
-            assert line.commission.amount_minor == line.total_minor // 10
-            assert (line.commission.status == "reversed") == (line.refund_id is not None)
-            if line.commission.status == "available":
-                assert line.order.return_deadline < timezone.now()
-                assert line.order.status != "return_requested"
-        assert Commission.objects.count() == len(paid_lines)
+        assert not Commission.objects.filter(line__order__paid_at=None).exists()
+        for line in OrderLine.objects.exclude(order__paid_at=None).prefetch_related("commissions"):
+            commissions = line.commissions.all()
+            kept_minor = sum(commission.amount_minor for commission in commissions if commission.status != "reversed")
+            assert kept_minor == line.unit_price_minor * line.kept_qty // 10
+            assert sum(commission.amount_minor for commission in commissions) == line.total_minor // 10
+
+    @invariant()
+    def check_that_available_commission_is_final(self):
+        for order in Order.objects.filter(lines__commissions__status="available"):
+            assert order.return_deadline < timezone.now()
+            assert order.status != "return_requested"
 
     @invariant()
     def check_that_the_balance_is_not_overdrawn(self):
         assert get_balance(self.look.author).available_minor >= 0
 
     def teardown(self):
-        """Once the periodic tasks have caught up, the payment service holds exactly the price of the kept lines."""
+        """Once the periodic tasks have caught up, the payment service holds exactly the price of the kept units."""
         with self.resources:
             self.clock.shift(timedelta(hours=1))
             reconcile_checkouts()
             submit_pending_refunds()
 
-            kept_lines = OrderLine.objects.exclude(order__paid_at=None).filter(refund=None)
-            kept_minor = sum(line.total_minor for line in kept_lines)
+            kept_lines = OrderLine.objects.exclude(order__paid_at=None).filter(refunded_qty__lt=F("qty"))
+            kept_minor = sum(line.unit_price_minor * line.kept_qty for line in kept_lines)
             assert self.payments.charged_minor - self.payments.refunded_minor == kept_minor
             assert Garment.objects.count() == kept_lines.exclude(order__delivered_at=None).count()
             assert not Order.objects.filter(status__in=["pending_payment", "returned"]).exists()

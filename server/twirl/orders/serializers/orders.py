@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from django.core.validators import URLValidator
@@ -5,7 +6,7 @@ from rest_framework import serializers
 
 from twirl.catalog.serializers import ProductSummarySerializer, StoreSerializer
 from twirl.orders.choices import OrderStatus, RefundStatus, ReturnReason, ShipmentStatus
-from twirl.orders.models import MAX_NOTE_LENGTH, Order, OrderLine, OrderReturn, TrackingEvent
+from twirl.orders.models import MAX_LINE_QTY, MAX_NOTE_LENGTH, Order, OrderLine, OrderReturn, TrackingEvent
 from twirl.orders.serializers.checkout import AddressSerializer
 from twirl.orders.services.cart import MAX_CART_LINE_COUNT
 from twirl.orders.state_machine import can_transition
@@ -17,27 +18,25 @@ class TrackingEventSerializer(serializers.ModelSerializer):
         fields = ["id", "at", "status", "note"]
 
 
+class ReturnItemSerializer(serializers.Serializer):
+    line_id = serializers.UUIDField()
+    qty = serializers.IntegerField(min_value=1, max_value=MAX_LINE_QTY)
+
+
 class OrderReturnSerializer(serializers.ModelSerializer):
-    line_ids = serializers.SerializerMethodField()
+    items = ReturnItemSerializer(many=True)
 
     class Meta:
         model = OrderReturn
-        fields = ["id", "status", "reason", "line_ids", "created_at"]
-
-    def get_line_ids(self, order_return: OrderReturn) -> list[UUID]:
-        return [line.id for line in order_return.lines.all()]
+        fields = ["id", "status", "reason", "items", "created_at"]
 
 
 class StoreOrderLineSerializer(serializers.ModelSerializer):
     sku = serializers.CharField(source="product.sku")
-    is_refunded = serializers.SerializerMethodField()
 
     class Meta:
         model = OrderLine
-        fields = ["id", "sku", "title", "size", "qty", "unit_price_minor", "total_minor", "is_refunded"]
-
-    def get_is_refunded(self, line: OrderLine) -> bool:
-        return line.refund_id is not None
+        fields = ["id", "sku", "title", "size", "qty", "unit_price_minor", "total_minor", "refunded_qty"]
 
 
 class OrderLineSerializer(StoreOrderLineSerializer):
@@ -103,19 +102,26 @@ class OrderSerializer(StoreOrderSerializer):
         return sum(refund.amount_minor for refund in order.refunds.all() if refund.status == RefundStatus.SUCCEEDED)
 
     def get_can_request_return(self, order: Order) -> bool:
-        has_kept_lines = any(line.refund_id is None for line in order.lines.all())
-        return order.is_return_window_open and has_kept_lines and can_transition(order, OrderStatus.RETURN_REQUESTED)
+        has_kept_units = any(line.kept_qty for line in order.lines.all())
+        return order.is_return_window_open and has_kept_units and can_transition(order, OrderStatus.RETURN_REQUESTED)
 
 
 class StartReturnSerializer(serializers.Serializer):
-    line_ids = serializers.ListField(
-        child=serializers.UUIDField(),
+    items = serializers.ListField(
+        source="qty_by_line_id",
+        child=ReturnItemSerializer(),
         min_length=1,
         max_length=MAX_CART_LINE_COUNT,
         required=False,
-        help_text="Defaults to every line that has not been returned.",
+        help_text="Defaults to every unit that has not been returned.",
     )
     reason = serializers.ChoiceField(ReturnReason.choices, default=ReturnReason.OTHER)
+
+    def validate_items(self, items: list[dict[str, Any]]) -> dict[UUID, int]:
+        qty_by_line_id = {item["line_id"]: item["qty"] for item in items}
+        if len(qty_by_line_id) < len(items):
+            raise serializers.ValidationError("Each item can be in a return once.")
+        return qty_by_line_id
 
 
 class ShipmentEventSerializer(serializers.Serializer):

@@ -3,7 +3,8 @@ from django.db import transaction
 from twirl.orders.choices import OrderStatus
 from twirl.orders.errors import InvalidTransitionError
 from twirl.orders.models import Order
-from twirl.orders.services.messages import notify_shopper, queue_mail
+from twirl.orders.quantities import get_kept_quantities
+from twirl.orders.services.messages import mail_shopper, notify_shopper
 from twirl.orders.services.refunds import create_refund
 from twirl.orders.services.stock import restore_stock
 from twirl.orders.state_machine import lock_order, transition_order
@@ -35,6 +36,6 @@ def _cancel_paid_order(order: Order, note: str) -> None:
     if order.status not in {OrderStatus.PAID, OrderStatus.SHIPPED}:
         raise InvalidTransitionError("Only a paid order that hasn't been delivered can be cancelled.")
     transition_order(order, OrderStatus.CANCELLED, note=note)
-    lines = list(order.lines.all())
-    queue_mail(order, lines, subject=f"Your Twirl order {order.number} is cancelled", template="order_cancelled")
-    create_refund(order, lines)
+    quantities = get_kept_quantities(order)
+    mail_shopper(order, quantities, subject=f"Your Twirl order {order.number} is cancelled", template="order_cancelled")
+    create_refund(order, quantities)

@@ -9,8 +9,9 @@ from twirl.looks.services.interactions import record_purchase
 from twirl.orders.choices import CheckoutStatus, OrderStatus
 from twirl.orders.models import Checkout, Order, OrderLine
 from twirl.orders.payment_gateway import PaymentSession
+from twirl.orders.quantities import get_kept_quantities
 from twirl.orders.services.cart import remove_purchased_units
-from twirl.orders.services.messages import notify_shopper, queue_mail
+from twirl.orders.services.messages import mail_shopper, notify_shopper
 from twirl.orders.services.refunds import create_refund
 from twirl.orders.services.stock import deduct_stock
 from twirl.orders.signals import order_paid
@@ -79,11 +80,11 @@ def _mark_order_paid(order: Order) -> None:
     order.paid_at = timezone.now()
     transition_order(order, OrderStatus.PAID, at=order.paid_at)
     order_paid.send(Order, order=order)
-    lines = list(order.lines.all())
+    quantities = get_kept_quantities(order)
     notify_shopper(order, title="Order confirmed", body=f"{order.store.name} is getting order {order.number} ready.")
-    queue_mail(order, lines, subject=f"Your Twirl order {order.number} is confirmed", template="order_confirmed")
+    mail_shopper(order, quantities, subject=f"Your Twirl order {order.number} is confirmed", template="order_confirmed")
     if order.user:
-        for look_id in {line.attributed_look_id for line in lines if line.attributed_look_id}:
+        for look_id in {line.attributed_look_id for line in quantities if line.attributed_look_id}:
             record_purchase(look_id=look_id, user=order.user)
 
 
@@ -102,4 +103,4 @@ def _refund_late_payment(checkout: Checkout, payment_ref: str) -> None:
     for order in _lock_orders(checkout):
         order.paid_at = timezone.now()
         order.save()
-        create_refund(order, list(order.lines.all()))
+        create_refund(order, get_kept_quantities(order))

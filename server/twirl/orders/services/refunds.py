@@ -1,5 +1,4 @@
 import logging
-from collections.abc import Sequence
 
 from celery import shared_task
 from django.db import transaction
@@ -9,20 +8,24 @@ from twirl.core.money import format_price
 from twirl.core.task_queue import enqueue_on_commit
 from twirl.orders.choices import OrderStatus, RefundStatus, TrackingStatus
 from twirl.orders.errors import PaymentServiceError
-from twirl.orders.models import Order, OrderLine, Refund
+from twirl.orders.models import Order, Refund
 from twirl.orders.payment_gateway import RefundResult, ensure_refund
-from twirl.orders.services.messages import notify_shopper, queue_mail
-from twirl.orders.signals import order_lines_refunded
+from twirl.orders.quantities import QtyByLine, compute_total_minor, get_item_quantities
+from twirl.orders.services.messages import mail_shopper, notify_shopper
+from twirl.orders.signals import refund_created
 from twirl.orders.state_machine import add_tracking_event, lock_order, transition_order
 
 logger = logging.getLogger(__name__)
 
 
-def create_refund(order: Order, lines: Sequence[OrderLine]) -> None:
-    """Record that the price of `lines` is owed to the shopper. The caller holds the order's lock."""
-    refund = order.refunds.create(amount_minor=sum(line.total_minor for line in lines))
-    refund.lines.set(lines)
-    order_lines_refunded.send(Order, order=order, lines=lines)
+def create_refund(order: Order, quantities: QtyByLine) -> None:
+    """Record that the price of `quantities` is owed to the shopper. The caller holds the order's lock."""
+    refund = order.refunds.create(amount_minor=compute_total_minor(quantities))
+    for line, qty in quantities.items():
+        refund.items.create(line=line, qty=qty)
+        line.refunded_qty += qty
+        line.save(update_fields=["refunded_qty"])
+    refund_created.send(Refund, refund=refund)
     enqueue_on_commit(submit_refund, str(refund.id))
 
 
@@ -75,4 +78,5 @@ def _complete_refund(order: Order, refund: Refund) -> None:
     else:
         add_tracking_event(order, TrackingStatus.REFUNDED, note=note)
     notify_shopper(order, title=f"{amount} refunded", body="It can take 5 to 10 days to show on your card.")
-    queue_mail(order, list(refund.lines.all()), subject=f"Your refund for order {order.number}", template="refund_sent")
+    quantities = get_item_quantities(refund.items.all())
+    mail_shopper(order, quantities, subject=f"Your refund for order {order.number}", template="refund_sent")

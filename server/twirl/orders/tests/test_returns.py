@@ -9,13 +9,20 @@ from twirl.orders.services.returns import confirm_return, reject_return
 from twirl.orders.tests.factories import OrderLineFactory
 
 
-def post_return(client, order, *titles):
-    line_ids = [line.id for line in order.lines.filter(title__in=titles)]
-    return client.post(f"/orders/{order.id}/return", {"lineIds": line_ids, "reason": "too_small"})
+@pytest.fixture
+def shirt_order(user):
+    """A delivered order of three €19.99 shirts in one line."""
+    line = OrderLineFactory(order__user=user, title="Shirt", qty=3, unit_price_minor=1999)
+    return record_shipment_event(order=line.order, status="delivered")
 
 
-def complete_return(client, order, *titles):
-    post_return(client, order, *titles)
+def post_return(client, order, title, qty=1):
+    items = [{"lineId": order.lines.get(title=title).id, "qty": qty}]
+    return client.post(f"/orders/{order.id}/return", {"items": items, "reason": "too_small"})
+
+
+def complete_return(client, order, title, qty=1):
+    post_return(client, order, title, qty)
     with run_commit_hooks():
         confirm_return(order=order)
 
@@ -54,7 +61,9 @@ def test_undelivered_order_cannot_be_returned(api_client, paid_order):
 
 
 def test_line_of_another_order_is_not_found(api_client, delivered_order):
-    response = api_client.post(f"/orders/{delivered_order.id}/return", {"lineIds": [OrderLineFactory().id]})
+    items = [{"lineId": OrderLineFactory().id, "qty": 1}]
+
+    response = api_client.post(f"/orders/{delivered_order.id}/return", {"items": items})
 
     assert response.status_code == 404
 
@@ -128,3 +137,49 @@ def test_rejected_return_cannot_be_confirmed(api_client, delivered_order):
 
     with pytest.raises(InvalidTransitionError):
         confirm_return(order=delivered_order)
+
+
+def test_return_of_part_of_a_line_refunds_those_units(api_client, shirt_order, fake_payments):
+    complete_return(api_client, shirt_order, "Shirt", qty=2)
+
+    assert fake_payments.refunded_minor == 3998
+
+
+def test_return_mail_lists_the_returned_units(api_client, shirt_order, mailoutbox):
+    post_return(api_client, shirt_order, "Shirt", qty=2)
+
+    assert "2 \N{MULTIPLICATION SIGN} Shirt (M): €39.98" in mailoutbox[0].body
+
+
+def test_garment_stays_while_a_unit_is_kept(api_client, user, shirt_order, fake_payments):
+    complete_return(api_client, shirt_order, "Shirt", qty=2)
+
+    assert user.garments.count() == 1
+
+
+def test_garment_is_removed_with_the_last_unit(api_client, user, shirt_order, fake_payments):
+    complete_return(api_client, shirt_order, "Shirt", qty=2)
+
+    complete_return(api_client, shirt_order, "Shirt", qty=1)
+
+    assert user.garments.count() == 0
+
+
+def test_return_of_more_than_the_kept_units_is_refused(api_client, shirt_order, fake_payments):
+    complete_return(api_client, shirt_order, "Shirt", qty=2)
+
+    assert post_return(api_client, shirt_order, "Shirt", qty=2).json()["code"] == "nothing_to_return"
+
+
+def test_return_without_items_takes_the_kept_units(api_client, shirt_order, fake_payments):
+    complete_return(api_client, shirt_order, "Shirt", qty=1)
+
+    response = api_client.post(f"/orders/{shirt_order.id}/return")
+
+    assert response.json()["returns"][1]["items"][0]["qty"] == 2
+
+
+def test_line_that_occurs_twice_in_a_return_is_refused(api_client, shirt_order):
+    item = {"lineId": shirt_order.lines.get().id, "qty": 1}
+
+    assert api_client.post(f"/orders/{shirt_order.id}/return", {"items": [item, item]}).status_code == 400

@@ -130,8 +130,10 @@ def _add_shop(account, user, name):
     account.delivered_order = create_order(status="delivered", delivered_at=now, tracking_number=name)
     account.delivered_order.tracking_events.create(status="delivered", at=now, note=f"Signed by {name}")
     account.returning_order = create_order(status="return_requested", delivered_at=now)
-    account.returning_order.returns.create(reason="damaged").lines.set(account.returning_order.lines.all())
-    create_order(status="cancelled").refunds.create(amount_minor=5000, status="succeeded")
+    order_return = account.returning_order.returns.create(reason="damaged")
+    order_return.items.create(line=account.returning_order.lines.get(), qty=1)
+    refund = create_order(status="cancelled").refunds.create(amount_minor=5000, status="succeeded")
+    refund.items.create(line=refund.order.lines.get(), qty=1)
 
 
 def _add_earnings(account, user, name):
