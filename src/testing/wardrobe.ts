@@ -31,6 +31,7 @@ export function buildGarmentPhoto(overrides: Partial<GarmentPhoto> = {}): Garmen
   return {
     id: 'photo-1',
     status: 'pending',
+    isDetecting: (overrides.status ?? 'pending') === 'pending',
     reason: null,
     cutoutUrl: null,
     thumbnailUrl: null,

@@ -1,5 +1,7 @@
 """Wardrobe tables. Each has row-level security policies, which migration 0002_row_security defines."""
 
+from datetime import timedelta
+
 from django.contrib.postgres.fields import ArrayField
 from django.db import models
 from django.db.models import F, Q
@@ -12,6 +14,7 @@ from twirl.media.models import Media, cascade_to_media
 from vision.labels import Category, Colour, Season
 
 MAX_TAG_LENGTH = 30
+DETECTION_PROGRESS_TIMEOUT = timedelta(minutes=1)
 
 
 class DetectionStatus(models.TextChoices):
@@ -63,6 +66,11 @@ class GarmentPhoto(BaseModel):
 
     def __str__(self) -> str:
         return f"garment photo {self.id}"
+
+    @property
+    def is_detecting(self) -> bool:
+        """Whether the app shows progress. An older pending photo is still detected once a worker is available."""
+        return self.status == DetectionStatus.PENDING and timezone.now() < self.created_at + DETECTION_PROGRESS_TIMEOUT
 
 
 class Garment(BaseModel):

@@ -7,7 +7,8 @@ from twirl.core.task_queue import enqueue_on_commit, periodic_task
 from twirl.wardrobe.services import maintenance
 
 
-@shared_task
+# The third retry is the one that finds MAX_ATTEMPT_COUNT failed attempts and rejects the photo.
+@shared_task(autoretry_for=(Exception,), max_retries=3, retry_backoff=True, retry_jitter=False)
 def detect_garment_photo(photo_id: str) -> None:
     # Imported here, so that the API process does not load vision.
     from twirl.wardrobe.services.detection import run_detection

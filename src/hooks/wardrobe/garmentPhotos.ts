@@ -44,7 +44,7 @@ export function buildDetectionQuery(photo: DraftPhoto) {
     queryKey: getDetectionQueryKey(photo),
     queryFn: ({ signal }) =>
       getCachedDetection(photo) ? getGarmentPhoto(photo.id) : runUpload(() => uploadPhoto(photo, { signal })),
-    refetchInterval: ({ state }) => state.data?.status === 'pending' && POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) => !!state.data?.isDetecting && POLL_INTERVAL_MS,
     staleTime: Infinity,
   });
 }

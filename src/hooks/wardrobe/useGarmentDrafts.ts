@@ -44,7 +44,7 @@ function createEntry(source: DraftSource): DraftEntry {
 function getDraftStatus({ data, error, fetchStatus }: UseQueryResult<GarmentPhoto>): DraftStatus {
   if (data && data.status !== 'pending') return data.category ? 'detected' : 'undetected';
   if (fetchStatus === 'paused' || isOfflineError(error)) return 'offline';
-  if (!error) return 'detecting';
+  if (!error) return data?.isDetecting === false ? 'interrupted' : 'detecting';
   return isTransientError(error) ? 'interrupted' : 'unusable';
 }
 

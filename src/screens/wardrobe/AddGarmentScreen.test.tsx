@@ -104,3 +104,11 @@ test("a scanned garment is saved with its product's details", async () => {
 
   await waitForCreation({ productId: 'product-1', name: 'Wool coat', season: 'winter', priceMinor: 21900 });
 });
+
+test('stops showing progress when detection is overdue', async () => {
+  mockApi.onPost('/wardrobe/photos').reply(201, buildGarmentPhoto({ isDetecting: false }));
+
+  renderWithPhoto();
+
+  expect(await screen.findByText(/We couldn't look at this photo just now/)).toBeOnTheScreen();
+});

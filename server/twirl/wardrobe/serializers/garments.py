@@ -4,7 +4,7 @@ from rest_framework import serializers
 
 from twirl.media.responses import build_media_url
 from twirl.media.serializers import MediaUrlField
-from twirl.wardrobe.models import MAX_TAG_LENGTH, DetectionStatus, Garment, GarmentPhoto
+from twirl.wardrobe.models import MAX_TAG_LENGTH, Garment, GarmentPhoto
 
 MAX_TAG_COUNT = 20
 MAX_PRICE_MINOR = 100_000_000
@@ -52,7 +52,7 @@ class GarmentSerializer(GarmentSummarySerializer):
         ]
 
     def get_is_detecting(self, garment: Garment) -> bool:
-        return garment.photo is not None and garment.photo.status == DetectionStatus.PENDING
+        return garment.photo is not None and garment.photo.is_detecting
 
 
 class GarmentUpdateSerializer(serializers.ModelSerializer):
@@ -95,4 +95,15 @@ class GarmentPhotoSerializer(serializers.ModelSerializer):
 
     class Meta:
         model = GarmentPhoto
-        fields = ["id", "status", "reason", "cutout_url", "thumbnail_url", "category", "colour", "season", "brand"]
+        fields = [
+            "id",
+            "status",
+            "is_detecting",
+            "reason",
+            "cutout_url",
+            "thumbnail_url",
+            "category",
+            "colour",
+            "season",
+            "brand",
+        ]

@@ -1,4 +1,3 @@
-from contextlib import suppress
 from datetime import timedelta
 from unittest.mock import Mock
 from uuid import uuid4
@@ -153,14 +152,20 @@ def test_lost_task_is_enqueued_again_after_a_minute(db, age_seconds, expected):
     assert read_outcome(photo) == (expected, None)
 
 
-def test_photo_is_rejected_after_three_crashes(photo, mock_detector):
-    mock_detector.side_effect = MemoryError
+def test_photo_is_rejected_after_three_crashes_without_waiting_for_beat(photo, mock_detector, settings):
+    settings.CELERY_TASK_EAGER_PROPAGATES = False
+    mock_detector.side_effect = RuntimeError
 
-    for _ in range(4):
-        with suppress(MemoryError):
-            run_detection(photo_id=photo.id)
+    tasks.detect_garment_photo.delay(str(photo.id))
 
-    assert read_outcome(photo) == ("rejected", "processing_error")
+    assert (read_outcome(photo), mock_detector.call_count) == (("rejected", "processing_error"), 3)
+
+
+@pytest.mark.parametrize(("age_seconds", "expected"), [(0, True), (61, False)])
+def test_progress_of_a_pending_photo_ends_after_a_minute(api_client, user, age_seconds, expected):
+    photo = GarmentPhotoFactory(user=user, status="pending", created_at=now() - timedelta(seconds=age_seconds))
+
+    assert api_client.get(f"/wardrobe/photos/{photo.id}").json()["isDetecting"] is expected
 
 
 def test_only_old_photos_without_a_garment_expire(db):
