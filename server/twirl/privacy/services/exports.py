@@ -3,6 +3,8 @@ from tempfile import TemporaryFile
 from typing import IO
 from uuid import UUID
 
+from django.conf import settings
+from django.core.signing import Signer
 from django.db import transaction
 from django.utils import timezone
 
@@ -10,6 +12,7 @@ from twirl.accounts.models import NotificationKind, User
 from twirl.core.locks import acquire_transaction_lock
 from twirl.media.services import store_data
 from twirl.notifications.services import send_notification
+from twirl.orders.services.mail import queue_mail
 from twirl.privacy.archive import write_archive
 from twirl.privacy.errors import ExportTooRecentError
 from twirl.privacy.models import DataExport, DataExportStatus
@@ -32,6 +35,11 @@ def request_export(*, user: User) -> tuple[DataExport, bool]:
     return DataExport.objects.create(user=user, expires_at=now + EXPORT_LIFETIME), True
 
 
+def create_link_signer() -> Signer:
+    """Return the signer of the export id in a mailed download link."""
+    return Signer(salt="data-export", sep=".")
+
+
 def build_export(*, export_id: UUID) -> None:
     if export := DataExport.objects.filter(id=export_id, status=DataExportStatus.PREPARING).first():
         with TemporaryFile() as archive_file:
@@ -48,11 +56,21 @@ def _complete_export(export_id: UUID, archive_file: IO[bytes]) -> None:
     export.archive = store_data(archive_file, owner_id=export.user_id, content_type="application/zip")
     export.status = DataExportStatus.READY
     export.save()
-    send_notification(
-        user=export.user,
-        kind=NotificationKind.ACCOUNT,
-        idempotency_key=f"data-export:{export.id}",
-        title="Your data is ready",
-        body=f"You can download it for {EXPORT_LIFETIME.days} days.",
-        link="/my-data",
-    )
+    _announce_export(export)
+
+
+def _announce_export(export: DataExport) -> None:
+    title = "Your data is ready"
+    body = f"You can download it for {EXPORT_LIFETIME.days} days."
+    if export.user.is_active:
+        send_notification(
+            user=export.user,
+            kind=NotificationKind.ACCOUNT,
+            idempotency_key=f"data-export:{export.id}",
+            title=title,
+            body=body,
+            link="/my-data",
+        )
+    elif export.user.deleted_at is None:
+        url = f"{settings.PUBLIC_URL}/exports/{create_link_signer().sign(str(export.id))}"
+        queue_mail(user=export.user, subject=title, body=f"{body} Keep this link private.\n\n{url}")

@@ -6,11 +6,13 @@ from zipfile import ZipFile
 
 import pytest
 from django.core.files.storage import default_storage
+from django.core.management import call_command
 from django.utils import timezone
 
 from twirl.core.tests.clients import read_streamed_body, run_commit_hooks
 from twirl.media.files import read_file
 from twirl.privacy.rules import DATA_RULES, Export
+from twirl.privacy.services.deletion import close_account
 from twirl.privacy.services.exports import request_export
 from twirl.privacy.tasks import delete_expired_exports, recover_stalled_exports
 
@@ -27,6 +29,16 @@ def read_all_json(archive):
 @pytest.fixture
 def archive(api_client):
     return download_archive(api_client)
+
+
+@pytest.fixture
+def mailed_url(user, mailoutbox):
+    """The download link that `user` is mailed while their account is suspended."""
+    user.is_active = False
+    user.save()
+    with run_commit_hooks():
+        call_command("export_account", user.email)
+    return mailoutbox[0].body.splitlines()[-1]
 
 
 def test_archive_has_the_rows_of_every_exported_rule(archive):
@@ -103,3 +115,25 @@ def test_export_whose_task_was_lost_does_not_stay_pending(api_client, user, time
     recover_stalled_exports()
 
     assert api_client.get("/me/export").json()["status"] == expected_status
+
+
+def test_suspended_user_downloads_the_archive_from_the_mailed_link(client, user, mailed_url):
+    archive = ZipFile(BytesIO(read_streamed_body(client.get(mailed_url))))
+
+    assert json.loads(archive.read("profile.json"))[0]["email"] == user.email
+
+
+def test_mailed_link_with_a_changed_signature_is_not_found(client, mailed_url):
+    assert client.get(f"{mailed_url}A").status_code == 404
+
+
+def test_mailed_link_expires_with_its_export(client, mailed_url, time_machine):
+    time_machine.move_to(timezone.now() + timedelta(days=8))
+
+    assert client.get(mailed_url).status_code == 404
+
+
+def test_mailed_link_ends_when_the_account_is_closed(client, user, mailed_url):
+    close_account(user=user)
+
+    assert client.get(mailed_url).status_code == 404
