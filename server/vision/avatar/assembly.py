@@ -9,6 +9,7 @@ from vision.avatar.regions import Region
 from vision.avatar.skin_samples import select_face_skin
 from vision.avatar.skin_surfaces import build_limb_surface, build_torso_surface
 from vision.avatar.skin_tone import measure_skin_tone
+from vision.avatar.stance import build_stance
 from vision.avatar.subject import Subject
 from vision.avatar.synthetic_arm import build_synthetic_arm
 from vision.avatar.torso import build_torso
@@ -48,4 +49,5 @@ def assemble_body(subject: Subject) -> Body:
         legs=tuple(build_leg(subject, legs[side], tone, side) for side in SIDES),
         feet=tuple(build_foot(subject, tone, side) for side in SIDES),
         clothes=clothes,
+        stance=build_stance(subject, tone),
     )

@@ -6,10 +6,11 @@ import numpy as np
 from scipy.ndimage import gaussian_filter1d
 
 from vision.arrays import FloatArray, Points
-from vision.avatar.feet import FootRegion, find_foot
+from vision.avatar.feet import FootRegion, find_feet
 from vision.avatar.figure import Figure
-from vision.avatar.landmarks import LEG_JOINTS, Joint
-from vision.avatar.limb_fitting import ARM_TEMPLATE, LEG_TEMPLATE, fit_limb
+from vision.avatar.landmarks import Joint
+from vision.avatar.leg_fitting import fit_legs
+from vision.avatar.limb_fitting import ARM_TEMPLATE, fit_limb
 from vision.avatar.ownership import SkinMasks, divide_skin
 from vision.avatar.shoulders import Neck, locate_shoulder_joint, measure_neck, trace_shoulder_line
 from vision.avatar.sleeves import find_sleeve, measure_sleeve_ease
@@ -43,7 +44,7 @@ class Measurement:
 def measure_body(figure: Figure, label_map: np.ndarray) -> Measurement:
     landmarks, torso_length = figure.landmarks, figure.landmarks.torso_length
     skin = divide_skin(figure, label_map)
-    feet = tuple(find_foot(figure, label_map, side) for side in SIDES)
+    feet = find_feet(figure, label_map)
     skin = replace(skin, legs=tuple(feet[side].exclude_leather(skin.legs[side]) for side in SIDES))
     neck = measure_neck(label_map, landmarks)
     arms = tuple(_fit_arm(figure, label_map, skin.arms[side], side) for side in SIDES)
@@ -52,7 +53,7 @@ def measure_body(figure: Figure, label_map: np.ndarray) -> Measurement:
     ease = min(measure_sleeve_ease(sleeve, arm) for sleeve, arm in zip(sleeves, arms, strict=True))
     rows, edges = estimate_torso_edges(figure, label_map, np.any([*sleeves, *skin.arms], axis=0), ease)
     hip_edges = interpolate_points(landmarks.get_centre(Joint.HIP)[1], rows, edges)
-    legs = tuple(_fit_leg(figure, skin.legs[side], hip_edges, feet[side].ankle, side) for side in SIDES)
+    legs = fit_legs(figure, skin.legs, feet, hip_edges, _estimate_arm_scale(figure))
     shape = BodyShape(
         torso_length=torso_length,
         face_outline=landmarks.face_outline,
@@ -97,21 +98,6 @@ def _fit_wrist_to_hand(arm: Limb, skin: np.ndarray, torso_length: float) -> Limb
     widening = np.clip(np.ptp(edges) / 2 / arm.radii[-1], 1, MAX_WRIST_WIDENING)
     joints = np.vstack([arm.joints[:2], arm.joints[2] + edges.mean() * normal])
     return Limb(joints, arm.radii * np.interp(LIMB_POSITIONS, [0.65, 1], [1, widening]), arm.centre_offsets)
-
-
-def _fit_leg(figure: Figure, skin: np.ndarray, hip_edges: FloatArray, ankle: Points, side: int) -> Limb:
-    """The two thighs together are as wide as the hips; the ankles depend less on that width."""
-    torso_length = figure.landmarks.torso_length
-    thigh_radius = (hip_edges[1] - hip_edges[0]) / 4
-    joints = figure.landmarks.get_chain(LEG_JOINTS, side)
-    joints[0, 0] = hip_edges[side] - OUTWARD_SIGNS[side] * thigh_radius
-    is_ankle_fixed = not np.array_equal(joints[2], ankle)
-    joints[2] = ankle
-    thigh_scale = thigh_radius / LEG_TEMPLATE.radii[0]
-    scales = np.interp(LIMB_POSITIONS, [0, 1], [thigh_scale, (thigh_scale + _estimate_arm_scale(figure)) / 2])
-    return fit_limb(
-        joints, LEG_TEMPLATE.scale(scales, OUTWARD_SIGNS[side]), skin, figure.silhouette, torso_length, is_ankle_fixed
-    )
 
 
 def _extend_edges(rows: np.ndarray, edges: FloatArray, shoulder_tips: Points, legs: tuple[Limb, ...]) -> FloatArray:

@@ -1,6 +1,6 @@
 """The layers of an avatar in the photo's pose. Pairs are ordered (image left, image right)."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from vision.arrays import FloatArray, Points
 from vision.body.limb_model import Surface
@@ -52,6 +52,15 @@ class OriginalClothes:
 
 
 @dataclass(frozen=True)
+class Stance:
+    """Straight legs that replace crossed or striding ones, and the shape of the body on them."""
+
+    shape: BodyShape
+    legs: tuple[SkinPart, ...]
+    feet: tuple[Layer, ...]
+
+
+@dataclass(frozen=True)
 class Body:
     shape: BodyShape
     outfit: OriginalOutfit
@@ -63,3 +72,9 @@ class Body:
     legs: tuple[SkinPart, ...]
     feet: tuple[Layer, ...]
     clothes: OriginalClothes
+    stance: Stance | None
+
+    def apply_stance(self) -> "Body":
+        if self.stance is None:
+            return self
+        return replace(self, shape=self.stance.shape, legs=self.stance.legs, feet=self.stance.feet)
