@@ -206,6 +206,7 @@ REST_FRAMEWORK: dict[str, Any] = {
         "write": env.str("WRITE_RATE_LIMIT", default="300/min"),
         "sign_in_code": env.str("SIGN_IN_RATE_LIMIT", default="30/hour"),
         "sign_in_verify": env.str("VERIFY_RATE_LIMIT", default="100/hour"),
+        "admin_login": env.str("ADMIN_LOGIN_RATE_LIMIT", default="20/hour"),
     },
     "EXCEPTION_HANDLER": "twirl.core.errors.handle_exception",
     "NUM_PROXIES": env.int("PROXY_COUNT", default=1),

@@ -2,8 +2,11 @@ from django.contrib import admin
 from django.forms import ModelForm
 from django.http import HttpRequest
 
+from twirl.accounts.admin_login import ThrottledAdminLoginForm
 from twirl.accounts.models import User
 from twirl.accounts.services.sessions import revoke_tokens
+
+admin.site.login_form = ThrottledAdminLoginForm
 
 
 @admin.register(User)

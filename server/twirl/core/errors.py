@@ -15,6 +15,7 @@ from rest_framework.views import exception_handler
 logger = logging.getLogger(__name__)
 
 NOT_FOUND_MESSAGE = "We couldn't find that. It may have been removed."
+THROTTLED_MESSAGE = "Too many attempts. Please try again later."
 
 
 class ServiceUnavailableError(exceptions.APIException):
@@ -60,7 +61,7 @@ def _to_api_exception(exception: Exception) -> Exception:
         case OperationalError() | RedisError():
             return ServiceUnavailableError()
         case exceptions.Throttled():
-            exception.detail = exceptions.ErrorDetail("Too many attempts. Please try again later.", "throttled")
+            exception.detail = exceptions.ErrorDetail(THROTTLED_MESSAGE, "throttled")
     return exception
 
 
