@@ -6,6 +6,7 @@ from uuid import UUID
 
 from django.core.files import File
 from django.core.files.storage import default_storage
+from django.db.models import QuerySet
 
 from twirl.media.models import PendingFileDeletion
 
@@ -30,6 +31,10 @@ def read_file(file_name: str) -> bytes:
 
 
 def delete_pending_files() -> None:
-    for deletion in PendingFileDeletion.objects.iterator():
+    delete_files(PendingFileDeletion.objects.all())
+
+
+def delete_files(deletions: QuerySet[PendingFileDeletion]) -> None:
+    for deletion in deletions.iterator():
         default_storage.delete(deletion.file_name)
         deletion.delete()

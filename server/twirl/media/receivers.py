@@ -5,11 +5,11 @@ from django.dispatch import receiver
 
 from twirl.core.task_queue import enqueue_on_commit
 from twirl.media.models import Media, PendingFileDeletion
-from twirl.media.tasks import delete_pending_files
+from twirl.media.tasks import delete_files
 
 
 @receiver(post_delete, sender=Media)
 def schedule_file_deletion(instance: Media, **kwargs: Any) -> None:
     file_names = filter(None, [instance.file_name, instance.thumbnail_name])
-    PendingFileDeletion.objects.bulk_create(PendingFileDeletion(file_name=name) for name in file_names)
-    enqueue_on_commit(delete_pending_files)
+    deletions = PendingFileDeletion.objects.bulk_create(PendingFileDeletion(file_name=name) for name in file_names)
+    enqueue_on_commit(delete_files, [deletion.id for deletion in deletions])

@@ -5,11 +5,16 @@ from django.utils import timezone
 
 from twirl.core.task_queue import periodic_task
 from twirl.media import files, video_services
-from twirl.media.models import Media, MediaStatus
+from twirl.media.models import Media, MediaStatus, PendingFileDeletion
 
 UNATTACHED_UPLOAD_LIFETIME = timedelta(days=1)
 TRANSCODE_TIMEOUT = timedelta(minutes=10)
 TRANSCODE_RETRY_PERIOD = timedelta(hours=6)
+
+
+@shared_task
+def delete_files(deletion_ids: list[int]) -> None:
+    files.delete_files(PendingFileDeletion.objects.filter(id__in=deletion_ids))
 
 
 @periodic_task(timedelta(minutes=10))

@@ -8,9 +8,9 @@ from twirl.accounts.tests.factories import UserFactory
 from twirl.core.tests.clients import run_commit_hooks
 from twirl.media.errors import UploadUnavailableError
 from twirl.media.files import read_file
-from twirl.media.models import Media
+from twirl.media.models import Media, PendingFileDeletion
 from twirl.media.services import claim_upload, copy_media, store_data
-from twirl.media.tasks import delete_unattached_uploads
+from twirl.media.tasks import delete_pending_files, delete_unattached_uploads
 from twirl.media.tests.factories import MediaFactory, UploadFactory
 
 
@@ -30,6 +30,24 @@ def test_deleting_media_deletes_both_files(db):
 
     assert not default_storage.exists(media.file_name)
     assert not default_storage.exists(media.thumbnail_name)
+
+
+def test_deleting_media_leaves_other_pending_files_to_the_periodic_task(db):
+    PendingFileDeletion.objects.create(file_name="earlier")
+
+    with run_commit_hooks():
+        MediaFactory().delete()
+
+    assert PendingFileDeletion.objects.get().file_name == "earlier"
+
+
+def test_periodic_task_deletes_the_files_of_a_lost_task(db):
+    media = MediaFactory()
+    media.delete()
+
+    delete_pending_files()
+
+    assert not default_storage.exists(media.file_name)
 
 
 def test_copy_outlives_its_source(user):
