@@ -1,6 +1,6 @@
 from datetime import timedelta
 
-from django.db.models import QuerySet
+from django.db.models import Q, QuerySet
 from django.utils import timezone
 
 from twirl.accounts.models import User
@@ -16,9 +16,17 @@ ORDERING_BY_SORT: dict[str, list[str]] = {
 }
 
 
+def build_available_condition(product_field: str = "") -> Q:
+    """Match the products that shoppers can see: the active ones of verified stores.
+
+    `product_field` is a foreign key path such as "product"; it is empty for a queryset of products.
+    """
+    prefix = f"{product_field}__" if product_field else ""
+    return Q(**{f"{prefix}is_active": True, f"{prefix}store__verified": True})
+
+
 def list_available_products() -> QuerySet[Product]:
-    """Return the products that shoppers can see: the active ones of verified stores."""
-    return Product.objects.filter(is_active=True, store__verified=True)
+    return Product.objects.filter(build_available_condition())
 
 
 def list_sorted_products(viewer: User, sort: str) -> QuerySet[Product]:

@@ -1,11 +1,12 @@
 from uuid import UUID
 
-from django.db.models import Count, Exists, F, OuterRef, Prefetch, Q, QuerySet, Subquery
+from django.db.models import Exists, F, OuterRef, Prefetch, Q, QuerySet, Subquery
 from django.db.models.functions import Coalesce
 from django.shortcuts import get_object_or_404
 
 from twirl.accounts.models import User
 from twirl.accounts.selectors import build_reachable_condition
+from twirl.core.subqueries import count_related
 from twirl.folders.models import Folder, FolderComment, FolderItem, FolderItemSort, FolderMember, Vote
 from twirl.looks.models import LookMedia
 from twirl.looks.selectors import filter_visible_comments, list_visible_looks
@@ -32,7 +33,7 @@ def list_invitable_folders(viewer: User) -> QuerySet[Folder]:
 
 def get_invite(viewer: User, invite_code: str) -> Folder:
     folders = list_invitable_folders(viewer).annotate(
-        member_count=_count_related(FolderMember.objects.filter(user__is_active=True), "folder"),
+        member_count=count_related(FolderMember.objects.filter(user__is_active=True), "folder"),
         is_member=Exists(FolderMember.objects.filter(folder=OuterRef("pk"), user=viewer)),
     )
     return get_object_or_404(folders, invite_code=invite_code)
@@ -45,7 +46,7 @@ def list_folder_cards(viewer: User) -> QuerySet[Folder]:
     members = FolderMember.objects.filter(build_reachable_condition(viewer, "user")).select_related("user")
     return (
         list_folders(viewer)
-        .annotate(item_count=_count_related(items, "folder"))
+        .annotate(item_count=count_related(items, "folder"))
         .prefetch_related(
             Prefetch("items", previews, to_attr="previews"), Prefetch("members", members, to_attr="member_list")
         )
@@ -81,7 +82,7 @@ def list_item_cards(viewer: User, sort: FolderItemSort = FolderItemSort.NEWEST) 
         .annotate(
             score=F("up_votes") - F("down_votes"),
             my_vote=Coalesce(Subquery(own_vote), 0),
-            comment_count=_count_related(filter_visible_comments(FolderComment.objects.all(), viewer), "item"),
+            comment_count=count_related(filter_visible_comments(FolderComment.objects.all(), viewer), "item"),
         )
         .order_by(*ITEM_ORDERINGS[sort])
     )
@@ -90,16 +91,11 @@ def list_item_cards(viewer: User, sort: FolderItemSort = FolderItemSort.NEWEST) 
 def annotate_vote_counts(items: QuerySet[FolderItem]) -> QuerySet[FolderItem]:
     votes = Vote.objects.filter(user__is_active=True)
     return items.annotate(
-        up_votes=_count_related(votes.filter(value=1), "item"),
-        down_votes=_count_related(votes.filter(value=-1), "item"),
+        up_votes=count_related(votes.filter(value=1), "item"),
+        down_votes=count_related(votes.filter(value=-1), "item"),
     )
 
 
 def _prefetch_targets(items: QuerySet[FolderItem]) -> QuerySet[FolderItem]:
     covers = Prefetch("look__media_items", LookMedia.objects.filter(index=0))
     return items.select_related("look__author", "product").prefetch_related(covers)
-
-
-def _count_related(rows: QuerySet, parent_field: str) -> Coalesce:
-    groups = rows.filter(**{parent_field: OuterRef("pk")}).order_by().values(parent_field)
-    return Coalesce(Subquery(groups.annotate(row_count=Count("pk")).values("row_count")), 0)

@@ -1,12 +1,13 @@
 from typing import TypeVar
 from uuid import UUID
 
-from django.db.models import Count, Exists, OuterRef, Prefetch, Q, QuerySet, Subquery
-from django.db.models.functions import Coalesce
+from django.db.models import Count, Exists, OuterRef, Prefetch, Q, QuerySet
 from django.shortcuts import get_object_or_404
 
 from twirl.accounts.models import User, Visibility
 from twirl.accounts.selectors import build_reachable_condition, build_visibility_condition
+from twirl.catalog.selectors import build_available_condition
+from twirl.core.subqueries import count_related
 from twirl.looks.models import BaseComment, Like, Look, LookComment, LookMedia, LookStatus, Tag
 
 CommentT = TypeVar("CommentT", bound=BaseComment)
@@ -42,7 +43,7 @@ def count_visible_looks(author: User, viewer: User) -> int:
 
 def list_available_tags() -> QuerySet[Tag]:
     """Return the tags whose product is still in the shop."""
-    return Tag.objects.filter(product__is_active=True, product__store__verified=True)
+    return Tag.objects.filter(build_available_condition("product"))
 
 
 def prefetch_look_cards(queryset: QuerySet[Look], viewer: User) -> QuerySet[Look]:
@@ -51,7 +52,7 @@ def prefetch_look_cards(queryset: QuerySet[Look], viewer: User) -> QuerySet[Look
         queryset.select_related("author")
         .prefetch_related(Prefetch("media_items", LookMedia.objects.select_related("media"), to_attr="media_list"))
         .annotate(
-            item_count=_count_per_look(list_available_tags(), Count("product", distinct=True)),
+            item_count=count_related(list_available_tags(), "look", Count("product", distinct=True)),
             is_liked=Exists(Like.objects.filter(look=OuterRef("pk"), user=viewer)),
         )
     )
@@ -63,7 +64,7 @@ def get_look_detail(viewer: User, look_id: UUID) -> Look:
     looks = (
         prefetch_look_cards(list_visible_looks(viewer), viewer)
         .prefetch_related(Prefetch("tags", list_available_tags().select_related("product"), to_attr="tag_list"))
-        .annotate(comment_count=_count_per_look(comments, Count("id")))
+        .annotate(comment_count=count_related(comments, "look"))
     )
     return get_object_or_404(looks, id=look_id)
 
@@ -71,8 +72,3 @@ def get_look_detail(viewer: User, look_id: UUID) -> Look:
 def filter_visible_comments(queryset: QuerySet[CommentT], viewer: User) -> QuerySet[CommentT]:
     """Keep the comments that `viewer` may read. The caller checks access to their target."""
     return queryset.filter(build_reachable_condition(viewer, "author"), is_hidden=False).select_related("author")
-
-
-def _count_per_look(rows: QuerySet, count: Count) -> Coalesce:
-    counts = rows.filter(look=OuterRef("pk")).values("look").annotate(row_count=count).values("row_count")
-    return Coalesce(Subquery(counts), 0)
