@@ -8,7 +8,13 @@ from django.db.models import F, Q
 
 from twirl.core.models import BaseModel
 from twirl.core.money import CURRENCY
-from twirl.core.search_text import build_full_text_index, build_trigram_index, join_search_text
+from twirl.core.search_text import (
+    build_full_text_index,
+    build_search_text_field,
+    build_search_vector_field,
+    build_trigram_index,
+    join_search_text,
+)
 from twirl.media.models import Media
 
 MAX_HANDLE_LENGTH = 24
@@ -93,6 +99,8 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
     # False for a suspended or deleted account, which cannot sign in and is visible to nobody.
     is_active = models.BooleanField(default=True)
     deleted_at = models.DateTimeField(null=True, blank=True)
+    search_text = build_search_text_field(USER_SEARCH_TEXT)
+    search_vector = build_search_vector_field(USER_SEARCH_TEXT)
 
     objects: ClassVar[UserManager] = UserManager()
 
@@ -102,8 +110,8 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
         constraints = [models.CheckConstraint(condition=Q(price_min__lte=F("price_max")), name="user_price_range")]
         indexes = [
             models.Index(fields=["-created_at"], name="user_search_sample"),
-            build_full_text_index(USER_SEARCH_TEXT, "user_search_words"),
-            build_trigram_index(USER_SEARCH_TEXT, "user_search_trigrams"),
+            build_full_text_index("user_search_words"),
+            build_trigram_index("user_search_trigrams"),
         ]
 
     def __str__(self) -> str:

@@ -1,7 +1,7 @@
 import django_filters
 from django.db.models import Q, QuerySet, Value
 
-from twirl.catalog.models import PRODUCT_SEARCH_TEXT, Gender, Product
+from twirl.catalog.models import Gender, Product
 from twirl.core.models import build_choices
 from twirl.core.search_text import TRIGRAM_LENGTH, SearchText
 from vision.labels import Season
@@ -26,8 +26,9 @@ class ProductFilter(django_filters.FilterSet):
         return products.filter(season__in=[season, Season.ALL])
 
     def filter_query(self, products: QuerySet[Product], name: str, query: str) -> QuerySet[Product]:
-        condition = Q(text__contains=SearchText(Value(query)))
+        condition = Q(search_text__contains=SearchText(Value(query)))
         if len(query) < TRIGRAM_LENGTH:
             # The trigram index finds so short a text only at the start of a word.
-            condition = Q(text__startswith=SearchText(Value(query))) | Q(text__contains=SearchText(Value(f" {query}")))
-        return products.alias(text=PRODUCT_SEARCH_TEXT).filter(condition)
+            condition = Q(search_text__startswith=SearchText(Value(query)))
+            condition |= Q(search_text__contains=SearchText(Value(f" {query}")))
+        return products.filter(condition)

@@ -4,7 +4,13 @@ from django.utils import timezone
 
 from twirl.core.models import BaseModel, build_choices
 from twirl.core.money import CURRENCY
-from twirl.core.search_text import build_full_text_index, build_trigram_index, join_search_text
+from twirl.core.search_text import (
+    build_full_text_index,
+    build_search_text_field,
+    build_search_vector_field,
+    build_trigram_index,
+    join_search_text,
+)
 from twirl.media.models import Media, cascade_to_media
 from vision.labels import Category, Colour, Season
 
@@ -58,6 +64,8 @@ class Product(BaseModel):
     # The first image with its background removed, for tiles and try-on.
     cutout = models.OneToOneField(Media, models.SET_NULL, null=True, editable=False, related_name="+")
     tryon_overrides = models.JSONField(default=dict, blank=True, help_text="Replaces detected garment attributes.")
+    search_text = build_search_text_field(PRODUCT_SEARCH_TEXT)
+    search_vector = build_search_vector_field(PRODUCT_SEARCH_TEXT)
 
     class Meta:
         constraints = [
@@ -71,8 +79,8 @@ class Product(BaseModel):
             models.Index(fields=["price_minor", "id"], name="product_by_price"),
             models.Index(fields=["brand"], name="product_by_brand"),
             models.Index(fields=["drop_starts_at"], condition=Q(is_drop=True), name="product_drops"),
-            build_full_text_index(PRODUCT_SEARCH_TEXT, "product_search_words"),
-            build_trigram_index(PRODUCT_SEARCH_TEXT, "product_search_trigrams"),
+            build_full_text_index("product_search_words"),
+            build_trigram_index("product_search_trigrams"),
         ]
 
     def __str__(self) -> str:

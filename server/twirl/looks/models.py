@@ -5,7 +5,13 @@ from django.db.models import Q
 from twirl.accounts.models import Style, User, Visibility
 from twirl.catalog.models import Product
 from twirl.core.models import BaseModel
-from twirl.core.search_text import SearchText, build_full_text_index, build_trigram_index
+from twirl.core.search_text import (
+    SearchText,
+    build_full_text_index,
+    build_search_text_field,
+    build_search_vector_field,
+    build_trigram_index,
+)
 from twirl.looks.engagement import NO_ENGAGEMENT
 from twirl.media.models import Media, MediaType, cascade_to_media
 from twirl.wardrobe.models import Garment
@@ -61,13 +67,14 @@ class Look(BaseModel):
     like_count = models.PositiveIntegerField(default=0, editable=False)
     try_on_count = models.PositiveIntegerField(default=0, editable=False)
     log_engagement = models.FloatField(default=NO_ENGAGEMENT, editable=False)
+    search_vector = build_search_vector_field(LOOK_SEARCH_TEXT)
 
     class Meta:
         indexes = [
             models.Index(fields=["author", "-created_at"], name="look_by_author"),
             models.Index(fields=["created_at"], condition=Q(status="pending"), name="look_pending"),
             models.Index(fields=["-created_at"], name="look_search_sample"),
-            build_full_text_index(LOOK_SEARCH_TEXT, "look_search_words"),
+            build_full_text_index("look_search_words"),
         ]
 
     def __str__(self) -> str:
@@ -143,12 +150,14 @@ class Hashtag(models.Model):
 
     name = models.CharField(max_length=MAX_HASHTAG_LENGTH, primary_key=True)
     look_count = models.IntegerField(default=0, help_text="The number of public looks that carry it.")
+    search_text = build_search_text_field(HASHTAG_SEARCH_TEXT)
+    search_vector = build_search_vector_field(HASHTAG_SEARCH_TEXT)
 
     class Meta:
         indexes = [
             models.Index(fields=["-look_count", "name"], name="hashtag_by_look_count"),
-            build_full_text_index(HASHTAG_SEARCH_TEXT, "hashtag_search_words"),
-            build_trigram_index(HASHTAG_SEARCH_TEXT, "hashtag_search_trigrams"),
+            build_full_text_index("hashtag_search_words"),
+            build_trigram_index("hashtag_search_trigrams"),
         ]
 
     def __str__(self) -> str:

@@ -8,8 +8,9 @@ from collections.abc import Iterator, Sequence
 from contextlib import contextmanager
 from typing import Any
 
+from django.contrib.postgres.fields import ArrayField
 from django.db import connection
-from django.db.models import Q, QuerySet
+from django.db.models import Func, Q, QuerySet, TextField
 
 from twirl.core.search_text import TRIGRAM_LENGTH
 from twirl.search.sources import SearchSource
@@ -48,7 +49,7 @@ def _match_rows(source: SearchSource, terms: list[str], vocabulary: set[str]) ->
         row_count = SAMPLE_ROW_COUNT * EXTENDED_SAMPLE_MATCH_COUNT // len(candidate_ids)
         candidate_ids = _match_sample(source, condition, row_count)
     if len(candidate_ids) < SUFFICIENT_MATCH_COUNT:
-        rows = source.select_rows().filter(condition)
+        rows = source.rows.filter(condition)
         with _force_bitmap_scan():
             candidate_ids.update(rows.values_list("pk", flat=True)[:MAX_INDEX_MATCH_COUNT])
     return candidate_ids
@@ -67,17 +68,18 @@ def _build_vocabulary(source: SearchSource, terms: list[str], dictionaries: Sequ
             continue
         with _force_bitmap_scan():
             for dictionary in dictionaries:
-                similar_rows = dictionary.select_rows().filter(search_text__trigram_word_similar=term)
+                similar_rows = dictionary.rows.filter(search_text__trigram_word_similar=term)
                 vocabulary |= _list_words(similar_rows[:MAX_SIMILAR_ROW_COUNT])
     return vocabulary
 
 
 def _select_sample(source: SearchSource, row_count: int) -> QuerySet[Any]:
-    return source.select_rows().order_by(*source.ordering)[:row_count]
+    return source.select_sample(row_count)
 
 
 def _list_words(rows: QuerySet[Any]) -> set[str]:
-    return {word for text in rows.values_list("search_text", flat=True) for word in text.split()}
+    words = Func("search_vector", function="tsvector_to_array", output_field=ArrayField(TextField()))
+    return set().union(*rows.values_list(words, flat=True))
 
 
 @contextmanager

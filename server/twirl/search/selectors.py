@@ -15,7 +15,7 @@ from twirl.catalog.selectors import list_available_products
 from twirl.looks.models import Hashtag, Look
 from twirl.looks.selectors import list_visible_looks, prefetch_look_cards
 from twirl.search.candidates import find_candidate_ids
-from twirl.search.sources import HASHTAGS, LOOKS, PRODUCTS, USERS, SearchSource
+from twirl.search.sources import HASHTAGS, LOOKS, PRODUCTS, USERS
 from twirl.search.terms import parse_terms
 
 # Ranks are integers, because a cursor must reproduce them exactly.
@@ -29,7 +29,7 @@ def search_users(viewer: User, query: str) -> QuerySet[User]:
     terms = parse_terms(query)
     is_exact = Q(handle=query.lower().removeprefix("@"))
     user_ids = find_candidate_ids(USERS, terms, [USERS]).union(USERS.rows.filter(is_exact).values_list("id", flat=True))
-    rank = Case(When(is_exact, then=EXACT_MATCH_RANK), default=_build_similarity_rank(USERS, terms))
+    rank = Case(When(is_exact, then=EXACT_MATCH_RANK), default=_build_similarity_rank(terms))
     return list_users_with_follow_status(viewer).filter(id__in=user_ids).annotate(rank=rank).order_by("-rank", "handle")
 
 
@@ -43,7 +43,7 @@ def search_looks(viewer: User, query: str) -> QuerySet[Look]:
 def search_products(viewer: User, query: str) -> QuerySet[Product]:
     terms = parse_terms(query)
     products = list_available_products().filter(id__in=find_candidate_ids(PRODUCTS, terms, [PRODUCTS]))
-    return products.annotate(rank=_build_similarity_rank(PRODUCTS, terms)).order_by("-rank", "-created_at", "pk")
+    return products.annotate(rank=_build_similarity_rank(terms)).order_by("-rank", "-created_at", "pk")
 
 
 def search_hashtags(viewer: User, query: str) -> QuerySet[Hashtag]:
@@ -71,8 +71,8 @@ def _slugify_brand(name: str) -> str:
     return slugify(name) or name.casefold()
 
 
-def _build_similarity_rank(source: SearchSource, terms: list[str]) -> Expression:
+def _build_similarity_rank(terms: list[str]) -> Expression:
     """Rank whole-word matches first, and among them the shorter texts."""
     phrase = " ".join(terms)
-    similarity = TrigramStrictWordSimilarity(phrase, source.text) + TrigramSimilarity(source.text, phrase)
+    similarity = TrigramStrictWordSimilarity(phrase, "search_text") + TrigramSimilarity("search_text", phrase)
     return Cast(similarity * RANK_SCALE, IntegerField())
