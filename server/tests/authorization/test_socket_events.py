@@ -2,6 +2,7 @@ import pytest
 
 from tests.operations import OPENAPI_DOCUMENT, send_request
 from twirl.core.tests.clients import run_commit_hooks
+from twirl.tryon.models import TryOnJob
 from twirl.tryon.services.jobs import set_stage
 
 RECIPIENTS_BY_EVENT = {
@@ -25,7 +26,7 @@ def emit_every_event(clients, users, account):
     send_request(clients["store"], "addStoreTrackingEvent", account)
     job = send_request(clients["owner"], "createTryOnJob", account).json()
     with run_commit_hooks():
-        set_stage(job_id=job["id"], stage="preparing")
+        set_stage(job=TryOnJob.objects.get(id=job["id"]), stage="preparing")
 
 
 def test_every_event_has_a_row():

@@ -4,6 +4,7 @@ from twirl.tryon.limits import MAX_AVATAR_COUNT, MAX_GARMENT_COUNT, MAX_JOBS_PER
 from vision.errors import RejectionReason
 
 ANALYSIS_FAILED_MESSAGE = "We couldn't check this photo. Please try again."
+GARMENT_DELETED_MESSAGE = "This garment is no longer in your wardrobe."
 RENDER_FAILED_MESSAGE = "We couldn't finish this try-on. It hasn't used any of today's try-ons."
 TIMEOUT_MESSAGE = "This try-on took too long. It hasn't used any of today's try-ons."
 

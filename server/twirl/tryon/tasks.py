@@ -11,6 +11,7 @@ from twirl.core.task_queue import periodic_task
 from twirl.media.tasks import UNATTACHED_UPLOAD_LIFETIME
 from twirl.tryon.limits import AVATAR_ANALYSIS_TIMEOUT, JOB_TIMEOUT
 from twirl.tryon.models import UNFINISHED_STATUSES, Avatar, AvatarStatus, DailyUsage, TryOnJob, TryOnPhoto
+from twirl.tryon.selectors import prefetch_job_details
 from twirl.tryon.services.avatars import reject_avatar
 from twirl.tryon.services.jobs import fail_overdue_jobs
 from vision.errors import UnusablePhotoError
@@ -25,7 +26,7 @@ def render_job(job_id: str) -> None:
 
     jobs = TryOnJob.objects.filter(id=job_id, status__in=UNFINISHED_STATUSES)
     fail_overdue_jobs(jobs)
-    if job := jobs.first():
+    if job := prefetch_job_details(jobs).first():
         process_job(job)
 
 

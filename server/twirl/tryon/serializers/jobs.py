@@ -8,7 +8,7 @@ from twirl.media.responses import build_media_url
 from twirl.media.serializers import MediaUrlField
 from twirl.tryon.models import TryOnItem, TryOnJob, TryOnStage
 from twirl.tryon.serializers.avatars import AvatarSerializer
-from twirl.wardrobe.serializers.garments import GarmentSummarySerializer
+from twirl.wardrobe.serializers.garments import build_garment_image_url
 from vision.labels import Category
 
 
@@ -27,8 +27,11 @@ class TryOnItemSerializer(serializers.ModelSerializer):
     def get_image_url(self, item: TryOnItem) -> str | None:
         if item.photo_id:
             return build_media_url(f"/media/{item.photo_id}", item.photo_id, thumbnail=True)
-        summary = GarmentSummarySerializer(item.garment) if item.garment else ProductSummarySerializer(item.product)
-        return summary.data["thumbnail_url"]
+        if item.garment:
+            return build_garment_image_url(item.garment, thumbnail=True)
+        if item.product and item.product.cutout_id:
+            return build_media_url(f"/products/{item.product_id}/cutout", item.product.cutout_id, thumbnail=True)
+        return None
 
 
 class TryOnJobSerializer(serializers.ModelSerializer):

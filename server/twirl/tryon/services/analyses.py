@@ -55,7 +55,8 @@ def _read_or_compute(photo: Media, key: str, analyze_image: Callable[[Image.Imag
 
 @transaction.atomic
 def _store_analysis(photo: Media, key: str, data: bytes) -> None:
-    """Store `data`, unless the photo was deleted or another worker stored the same analysis meanwhile."""
+    """Replace the photo's analysis, unless the photo was deleted or another worker stored the same one meanwhile."""
     photo_exists = Media.objects.select_for_update(no_key=True).filter(id=photo.id).exists()
     if photo_exists and not StoredAnalysis.objects.filter(source=photo, key=key).exists():
+        StoredAnalysis.objects.filter(source=photo).delete()
         StoredAnalysis.objects.create(source=photo, key=key, data=store_data(io.BytesIO(data), owner_id=photo.owner_id))

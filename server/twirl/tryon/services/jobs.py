@@ -1,4 +1,4 @@
-"""A job's life cycle. Each transition locks an unfinished job, so duplicate or late tasks have no effect."""
+"""A job's life cycle. A transition requires an unfinished job, so duplicate or late tasks have no effect."""
 
 import secrets
 from collections.abc import Sequence
@@ -59,12 +59,12 @@ def create_job(
     return job
 
 
-@transaction.atomic
-def set_stage(*, job_id: UUID, stage: str) -> None:
-    if job := _lock_unfinished_job(job_id):
-        job.status = TryOnStatus.RUNNING
-        job.stage = stage
-        _save_and_emit(job)
+def set_stage(*, job: TryOnJob, stage: str) -> None:
+    """Store and emit the progress of `job`. It runs inside the render, so it does not reload the job."""
+    job.status, job.stage, job.updated_at = TryOnStatus.RUNNING, stage, timezone.now()
+    unfinished_jobs = TryOnJob.objects.filter(id=job.id, status__in=UNFINISHED_STATUSES)
+    if unfinished_jobs.update(status=job.status, stage=job.stage, updated_at=job.updated_at):
+        emit_to_users(TRYON_UPDATE, job, [job.user_id])
 
 
 @transaction.atomic

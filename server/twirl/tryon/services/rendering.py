@@ -5,7 +5,8 @@ import logging
 from django.db import OperationalError
 from PIL import Image
 
-from twirl.tryon.errors import REJECTION_MESSAGES, RENDER_FAILED_MESSAGE
+from twirl.media.errors import StorageUnavailableError
+from twirl.tryon.errors import GARMENT_DELETED_MESSAGE, REJECTION_MESSAGES, RENDER_FAILED_MESSAGE
 from twirl.tryon.models import Avatar, TryOnItem, TryOnJob, TryOnStage, TryOnStatus
 from twirl.tryon.selectors import get_item_media
 from twirl.tryon.services.analyses import load_avatar_analysis, load_garment_analysis
@@ -20,15 +21,21 @@ logger = logging.getLogger(__name__)
 
 
 class UnusableItemError(Exception):
-    """Its message names the item and tells the user how to retake the photo."""
+    """Its message is text for the user."""
 
 
 def process_avatar(avatar: Avatar) -> None:
-    """Accept or reject `avatar`. After any other exception it stays pending, and is retried until its timeout."""
+    """Accept or reject `avatar`. During an outage it stays pending, and is retried until its timeout."""
     try:
         analysis = load_avatar_analysis(avatar.photo)
     except UnusablePhotoError as error:
         reject_avatar(avatar_id=avatar.id, reason=error.reason)
+    except (OperationalError, StorageUnavailableError):
+        raise
+    except Exception:
+        # The analysis is deterministic, so a retry would fail again.
+        logger.exception("analysis of avatar %s failed", avatar.id)
+        reject_avatar(avatar_id=avatar.id, reason=None)
     else:
         accept_avatar(avatar_id=avatar.id, framed_photo=Image.fromarray(analysis.framed_photo))
 
@@ -51,12 +58,15 @@ def process_job(job: TryOnJob) -> None:
 
 
 def _render_job(job: TryOnJob) -> Image.Image:
-    set_stage(job_id=job.id, stage=TryOnStage.PREPARING)
+    items = job.items.all()
+    if not items:
+        raise UnusableItemError(GARMENT_DELETED_MESSAGE)
+    set_stage(job=job, stage=TryOnStage.PREPARING)
     pixels = render_tryon(
         load_avatar_analysis(job.avatar.photo),
-        [_load_item_analysis(item) for item in job.items.all()],
+        [_load_item_analysis(item) for item in items],
         RenderOptions(Pose(job.pose), Background(job.background), Lighting(job.lighting), job.seed),
-        lambda stage: set_stage(job_id=job.id, stage=stage.value),
+        lambda stage: set_stage(job=job, stage=stage.value),
     )
     return Image.fromarray(pixels)
 

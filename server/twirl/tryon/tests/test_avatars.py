@@ -6,8 +6,9 @@ from django.utils import timezone
 
 from twirl.accounts.tests.factories import UserFactory
 from twirl.core.tests.clients import create_client, run_concurrently
+from twirl.media.errors import StorageUnavailableError
 from twirl.media.tests.factories import UploadFactory
-from twirl.tryon.tasks import recover_stalled_avatars
+from twirl.tryon.tasks import analyze_avatar, recover_stalled_avatars
 from twirl.tryon.tests.factories import AvatarFactory, TryOnJobFactory
 
 pytestmark = pytest.mark.usefixtures("drop_enqueued_tasks")
@@ -91,3 +92,22 @@ def test_avatar_pending_for_ten_minutes_is_rejected(api_client, user):
 
     message = api_client.get(f"/avatars/{avatar.id}").json()["rejectionMessage"]
     assert message == "We couldn't check this photo. Please try again."
+
+
+def test_avatar_is_rejected_as_soon_as_its_analysis_crashes(user, mock_engine):
+    avatar = AvatarFactory(user=user, status="pending")
+    mock_engine.load_avatar_analysis.side_effect = ValueError
+
+    analyze_avatar(avatar.id)
+
+    assert user.avatars.get().status == "rejected"
+
+
+def test_avatar_stays_pending_while_the_storage_is_unavailable(user, mock_engine):
+    avatar = AvatarFactory(user=user, status="pending")
+    mock_engine.load_avatar_analysis.side_effect = StorageUnavailableError
+
+    with pytest.raises(StorageUnavailableError):
+        analyze_avatar(avatar.id)
+
+    assert user.avatars.get().status == "pending"

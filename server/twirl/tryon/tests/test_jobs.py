@@ -10,8 +10,10 @@ from twirl.catalog.tests.factories import ProductFactory
 from twirl.core.tests.clients import count_queries, create_client, run_concurrently
 from twirl.looks.tests.factories import TagFactory
 from twirl.tryon.models import TryOnJob
+from twirl.tryon.services.jobs import fail_job, set_stage
 from twirl.tryon.tasks import recover_stalled_jobs, render_job
 from twirl.tryon.tests.factories import TryOnJobFactory
+from twirl.wardrobe.tests.factories import GarmentFactory
 from vision.errors import RejectionReason, RenderCheckError, UnusablePhotoError
 
 pytestmark = pytest.mark.usefixtures("mock_engine")
@@ -89,6 +91,25 @@ def test_late_task_does_not_render_a_timed_out_job(post_job, drop_enqueued_tasks
     render_job(job_id)
 
     mock_engine.render_tryon.assert_not_called()
+
+
+def test_late_stage_does_not_reopen_a_failed_job(post_job, drop_enqueued_tasks):
+    job = TryOnJob.objects.get(id=post_job().json()["id"])
+    fail_job(job_id=job.id, message="Timed out")
+
+    set_stage(job=job, stage="warping")
+
+    assert TryOnJob.objects.get().status == "failed"
+
+
+def test_job_fails_when_its_only_garment_was_deleted(post_job, drop_enqueued_tasks, user):
+    garment = GarmentFactory(user=user)
+    job_id = post_job(productIds=[], garmentIds=[garment.id]).json()["id"]
+    garment.delete()
+
+    render_job(job_id)
+
+    assert TryOnJob.objects.get().error == "This garment is no longer in your wardrobe."
 
 
 def test_job_whose_task_was_lost_is_rendered_by_the_periodic_task(post_job, drop_enqueued_tasks, time_machine):
