@@ -20,5 +20,6 @@ if __name__ == "__main__":
         reload_dirs=["config", "dev", "twirl"] if arguments.reload else None,
         log_level="warning",
         lifespan="off",
+        timeout_keep_alive=75,
         timeout_graceful_shutdown=2,
     )

@@ -4,6 +4,8 @@ import os
 
 WORKER_OPTIONS = [
     "--concurrency=2",
+    # Imports the engine at start-up instead of during the first job.
+    "--include=twirl.tryon.services.rendering",
     "--beat",
     "--scheduler=celery.beat.Scheduler",
     "--without-gossip",
