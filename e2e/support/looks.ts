@@ -32,4 +32,5 @@ export async function tapComposerPhoto(page: Page, x: number, y: number) {
 export async function chooseTagProduct(page: Page, searchText: string) {
   await page.getByLabel('Search by name or brand').fill(searchText);
   await getButton(page.getByRole('dialog'), new RegExp(searchText, 'i')).first().click();
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
 }
