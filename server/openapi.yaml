@@ -6469,6 +6469,8 @@ components:
       - not_facing_camera
       - no_garment
       - garment_not_flat
+      - garment_cropped
+      - shoe_not_clear
       - flagged_content
       type: string
     RememberedAddress:
