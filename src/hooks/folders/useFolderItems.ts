@@ -1,7 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { ignoreNotFound } from '@/api/errors';
-import type { FolderItem, ListFolderItemsSort } from '@/api/generated/api.schemas';
+import type { FolderItem, ListFolderItemsSort, VoteCount } from '@/api/generated/api.schemas';
 import {
   createFolderComment,
   deleteFolderComment,
@@ -11,6 +11,7 @@ import {
   setVote,
   updateFolderComment,
 } from '@/api/generated/folders';
+import { subscribeToSocketEvent } from '@/api/socket';
 import type { CommentSource } from '@/hooks/comments/useComments';
 import { useCursorQuery } from '@/hooks/common/useCursorQuery';
 import { showErrorToast } from '@/stores/toastStore';
@@ -43,13 +44,23 @@ function applyVote(item: FolderItem, myVote: number): FolderItem {
   return { ...item, myVote, upVotes: item.upVotes + getCountChange(1), downVotes: item.downVotes + getCountChange(-1) };
 }
 
+/** Another member's vote can overtake the response, so counts from an event during the request take precedence. */
+async function sendVote({ id, myVote }: FolderItem): Promise<FolderItem> {
+  let latestCounts: Partial<VoteCount> = {};
+  const unsubscribe = subscribeToSocketEvent('folder:vote', (counts) => {
+    if (counts.id === id) latestCounts = counts;
+  });
+  const item = await setVote(id, { value: myVote }).finally(unsubscribe);
+  return { ...item, ...latestCounts };
+}
+
 /** The votes of `item`, which change at once and roll back when the request fails. */
 export function useVote(item: FolderItem) {
   const { mutate, isPending, variables } = useMutation({
     mutationKey: ['vote', item.id],
     // Requests in one scope are sent in order, so the last tap wins.
     scope: { id: 'vote' },
-    mutationFn: ({ id, myVote }: FolderItem) => setVote(id, { value: myVote }),
+    mutationFn: sendVote,
     onSuccess: updateCachedItem,
     onError: showErrorToast,
   });

@@ -12,6 +12,7 @@ import {
   pressDialogButton,
   renderScreen,
 } from '@/testing';
+import { fakeSocket } from '@/testing/fakeSocket';
 import { buildFolder, buildFolderItem } from '@/testing/folderFixtures';
 import { buildComment } from '@/testing/lookFixtures';
 
@@ -82,6 +83,18 @@ test("another member's vote arrives live", async () => {
   emitSocketEvent('folder:vote', { id: 'item-1', folderId: 'folder-1', upVotes: 3, downVotes: 0 });
 
   expect(await findUpvoteButton('3 votes')).toBeOnTheScreen();
+});
+
+test("another member's vote that overtakes the response stays counted", async () => {
+  mockApi.onPut(VOTE_URL).reply(() => {
+    fakeSocket.emit('folder:vote', { id: 'item-1', folderId: 'folder-1', upVotes: 3, downVotes: 0 });
+    return [200, buildFolderItem({ upVotes: 2, myVote: 1 })];
+  });
+  renderFolder();
+
+  await pressControl(/^Vote for/, 'radio');
+
+  expect(await findUpvoteButton('3 votes')).toBeChecked();
 });
 
 test("another member's comment arrives live", async () => {
