@@ -3,7 +3,10 @@ import { launchImageLibraryAsync } from 'expo-image-picker';
 import { fileService } from './files';
 import { galleryService } from './gallery';
 
-jest.mock('expo-image-picker', () => ({ launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchImageLibraryAsync: jest.fn(),
+}));
 
 function mockPickedAssets(assets: object[] | null) {
   jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: assets === null, assets });
@@ -37,4 +40,14 @@ test("a picked video's duration is in seconds", async () => {
   mockPickedAssets([{ uri: 'file:///picked', type: 'video', duration: 61_500 }]);
 
   expect(await galleryService.pickVideo()).toMatchObject({ mimeType: 'video/mp4', durationSeconds: 61.5 });
+});
+
+test('a video is requested in the compatible format', async () => {
+  mockPickedAssets(null);
+
+  await galleryService.pickVideo();
+
+  expect(launchImageLibraryAsync).toHaveBeenLastCalledWith(
+    expect.objectContaining({ preferredAssetRepresentationMode: 'compatible' }),
+  );
 });

@@ -37,7 +37,11 @@ export const galleryService: GalleryService = {
   },
 
   async pickVideo() {
-    const [video] = await pickMedia({ mediaTypes: 'videos' });
+    const [video] = await pickMedia({
+      mediaTypes: 'videos',
+      // iPhones record HDR by default, and the server does no tone mapping. In this mode iOS converts the video.
+      preferredAssetRepresentationMode: ImagePicker.UIImagePickerPreferredAssetRepresentationMode.Compatible,
+    });
     return video ?? null;
   },
 };
