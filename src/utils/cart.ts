@@ -1,5 +1,7 @@
 import type { CartLine, Product, Store, Variant } from '@/api/generated/api.schemas';
 
+import { getSalePhase } from './drops';
+
 export const MAX_LINE_QTY = 10;
 
 export type SizeChoice = { product: Product; variant: Variant };
@@ -35,8 +37,9 @@ export function groupByStore(lines: CartLine[]): { store: Store; lines: CartLine
 }
 
 /** Returns why `line` cannot be paid for, or null. */
-export function getStockProblem({ isAvailable, stock, qty }: CartLine) {
+export function getStockProblem({ product, isAvailable, stock, qty }: CartLine) {
   if (!isAvailable) return 'No longer available';
+  if (getSalePhase(product) !== 'on_sale') return 'Not on sale yet';
   if (stock === 0) return 'Size sold out';
   return stock < qty ? `Only ${stock} left` : null;
 }

@@ -18,7 +18,7 @@ const DROP_PAGE_SIZE = 100;
 
 const PRICE_RANGES: Record<PriceBand, Partial<PriceRange>> = {
   under_50: { priceMax: 4_999 },
-  from_50_to_100: { priceMin: 5_000, priceMax: 10_000 },
+  from_50_to_100: { priceMin: 5_000, priceMax: 9_999 },
   from_100_to_200: { priceMin: 10_000, priceMax: 20_000 },
   over_200: { priceMin: 20_001 },
 };

@@ -63,7 +63,7 @@ test('a category combines with the filters', async () => {
     gender: 'women',
     season: 'summer',
     priceMin: 5000,
-    priceMax: 10000,
+    priceMax: 9999,
   });
 });
 
