@@ -1,4 +1,4 @@
-import { useCatalogSession } from '@/hooks/catalog/useCatalogSession';
+import { useNotificationSession } from '@/hooks/notifications/useNotificationSession';
 import { useSocketConnection } from '@/hooks/common/useSocket';
 import { useMutationReplay } from '@/hooks/offline/useMutationReplay';
 import { useOrdersSession } from '@/hooks/orders/useOrdersSession';
@@ -10,7 +10,7 @@ import { useWardrobeSession } from '@/hooks/wardrobe/useWardrobeSession';
 export function SessionEffects() {
   useSocketConnection();
   useMutationReplay();
-  useCatalogSession();
+  useNotificationSession();
   useOrdersSession();
   useSocialSession();
   useTryOnSession();

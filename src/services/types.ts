@@ -6,7 +6,7 @@ export type LocalFile = { uri: string; fileName: string; mimeType: string };
 
 export type LocalMedia = LocalFile & { width: number; height: number; byteCount?: number; durationSeconds?: number };
 
-export type MediaSource = { uri: string; headers?: Record<string, string> };
+type MediaSource = { uri: string; headers?: Record<string, string> };
 
 export type SecureStorageService = {
   getItem: (key: string) => Promise<string | null>;

@@ -12,7 +12,7 @@ export const DROP_NOTICE_SECONDS = 15 * secondsInMinute;
 export type Drop<Item = ProductSummary> = Item & { dropStartsAt: string };
 
 /** `imminent` begins when the drop's reminders are sent. A product that is no drop is `on_sale`. */
-export type SalePhase = 'upcoming' | 'imminent' | 'on_sale';
+type SalePhase = 'upcoming' | 'imminent' | 'on_sale';
 
 export function isDrop<Item extends ProductSummary>(product: Item): product is Drop<Item> {
   return product.isDrop && product.dropStartsAt !== null;

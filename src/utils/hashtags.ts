@@ -4,7 +4,7 @@ export const MAX_HASHTAG_LENGTH = 30;
 const NAME_PATTERN = /[\p{L}\p{M}\p{N}_]+/gu;
 const INLINE_HASHTAG_PATTERN = /(#[\p{L}\p{M}\p{N}_]+)/u;
 
-export type CaptionPart = { text: string; hashtag?: string };
+type CaptionPart = { text: string; hashtag?: string };
 
 /** "#Denim, layers #denim" becomes ["denim", "layers"]. */
 export function parseHashtags(text: string) {

@@ -16,7 +16,7 @@ const logSchema = z
   })
   .catch({ presentedIds: [], reminderIds: [] });
 
-export type PushLog = z.infer<typeof logSchema>;
+type PushLog = z.infer<typeof logSchema>;
 
 const runSerially = createSerialRunner();
 

@@ -11,7 +11,7 @@ type OfflineQueryDefinition<Data> = PersistedQuery & {
   staleTimeMs?: number;
 };
 
-export type OfflineQuery<Data extends object> = ReturnType<typeof defineOfflineQuery<Data>>;
+type OfflineQuery<Data extends object> = ReturnType<typeof defineOfflineQuery<Data>>;
 
 /** Defines a query that is persisted per user. Its cache holds only what the server has confirmed. */
 export function defineOfflineQuery<Data extends object>({

@@ -26,7 +26,7 @@ type DraftSource = WardrobeParamList['AddGarment'];
 type DraftEntry = { id: string; photo?: DraftPhoto; product?: ProductSummary; edits: Partial<GarmentFormValues> };
 
 /** Only an `unusable` draft cannot be saved: the server has refused its file. */
-export type DraftStatus = 'scanned' | 'detecting' | 'detected' | 'undetected' | 'offline' | 'interrupted' | 'unusable';
+type DraftStatus = 'scanned' | 'detecting' | 'detected' | 'undetected' | 'offline' | 'interrupted' | 'unusable';
 
 export type GarmentDraft = ReturnType<typeof buildDraft>;
 

@@ -34,7 +34,7 @@ export function sortPlans(plans: Plan[], today: string) {
   ];
 }
 
-export type PackingItem = OutfitPiece & { outfitCount: number };
+type PackingItem = OutfitPiece & { outfitCount: number };
 
 /** Lists each distinct piece of `pieces` once, by category, with the number of outfits that use it. */
 export function buildPackingList(pieces: OutfitPiece[]) {

@@ -1,15 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { InboxButton } from '@/components/alerts/InboxButton';
-import { scheduleDropReminders } from '@/hooks/notifications/pushDelivery';
 import { endSession } from '@/stores/authStore';
 import { emitSocketEvent, fakeServices, listRequestBodies, mockApi, renderScreen } from '@/testing';
 import { buildAlert, buildDrop, buildNotification, mockAlertApi } from '@/testing/catalogFixtures';
 
-import { useCatalogSession } from './useCatalogSession';
+import { scheduleDropReminders } from './pushDelivery';
+import { useNotificationSession } from './useNotificationSession';
 
 function Session() {
-  useCatalogSession();
+  useNotificationSession();
   return <InboxButton />;
 }
 

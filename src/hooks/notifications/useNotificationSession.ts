@@ -1,14 +1,14 @@
 import { AlertKind } from '@/api/generated/api.schemas';
 import { invalidateAlerts } from '@/hooks/alerts/useAlerts';
+import { invalidateCatalog } from '@/hooks/catalog/useProducts';
 import { useSocketEvent, useSocketReconnect } from '@/hooks/common/useSocket';
-import { invalidateNotifications } from '@/hooks/notifications/useNotifications';
-import { usePushSession } from '@/hooks/notifications/usePushSession';
 
-import { invalidateCatalog } from './useProducts';
+import { invalidateNotifications } from './useNotifications';
+import { usePushSession } from './usePushSession';
 
 const ALERT_KINDS: string[] = Object.values(AlertKind);
 
-export function useCatalogSession() {
+export function useNotificationSession() {
   usePushSession();
   useSocketReconnect(invalidateNotifications);
   useSocketReconnect(invalidateAlerts);
