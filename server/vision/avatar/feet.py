@@ -1,4 +1,4 @@
-"""Finds each foot or shoe in the photo, and where a bare ankle has to enter it."""
+"""Finds each foot or shoe in the photo, and the opening through which the leg enters it."""
 
 from dataclasses import dataclass
 
@@ -7,34 +7,42 @@ import numpy as np
 
 from vision.arrays import Points
 from vision.avatar.figure import Figure
+from vision.avatar.foot_confidence import is_foot_hidden, is_foot_intact
+from vision.avatar.framing import SOLE_Y
 from vision.avatar.landmarks import SHIN_JOINTS, Joint
 from vision.avatar.regions import Region
-from vision.avatar.silhouette import ANKLE_RADIUS
 from vision.body.shape import OUTWARD_SIGNS, SIDES, Foot
-from vision.raster import dilate_mask, keep_largest_component, open_mask
+from vision.garment.outline import find_row_extents
+from vision.layer import Box
+from vision.raster import blur_image, dilate_mask, keep_largest_component, keep_seeded_components, open_mask
 
 # Lengths are in torso lengths.
-FOOT_REACH = 0.2
-# A smaller foot, in squared torso lengths, is under a floor-length hem.
-MIN_FOOT_AREA = 0.012
-MIN_ANKLE_VISIBILITY = 0.5
-OPENING_DEPTH = 0.07
-MAX_OPENING_WIDTH = 0.29
-COLLAR_RADIUS = 0.055
-CORNER_WIDTH = 0.075
-CORNER_DEPTH = 0.085
+FOOT_REACH = 0.24
+BONE_RADIUS = 0.04
 HEEL_DEPTH = 0.12
 SLIVER_RADIUS_PIXELS = 7
-# Whatever starts higher above the ankle than this is a leg or a tall boot, and needs no joining.
-MAX_OPENING_HEIGHT = 0.2
-MAX_OPENING_BELOW_ANKLE = 0.06
-# The visible top of a shoe is its instep; the ankle is this share of the way to the toes behind it.
-HEEL_BIAS = 0.14
-# Skin-coloured pixels that are wider than this at the ankle are a tan boot.
-MAX_ANKLE_WIDTH = 0.145
+# The colours of the shoe are sampled up to this height, and those of the hem within this distance of the foot.
+TOE_HEIGHT = 0.15
+HEM_REACH = 0.15
+MIN_HEM_ODDS = 6
+MIN_HEM_CONTRAST = 12  # in CIELAB
+HEM_SMOOTHING_PIXELS = 2
+FULL_TURNOUT_OFFSET = 0.09
+OPENING_DEPTH = 0.06
+# Skin that starts higher above the ankle than this is a bare shin, whatever its width.
+MIN_BARE_SHIN_LENGTH = 0.2
+# Skin-coloured pixels that are wider than this at the ankle, and do not narrow towards it, are a tan shoe.
+MAX_ANKLE_WIDTH_PIXELS = 39
+MAX_ANKLE_TAPER = 0.9
+MIN_SKIN_SHARE = 0.78
+# A bare ankle is joined to the leg this far above the shoe or the ankle joint.
+JOIN_LENGTH = 0.05
+# A row with less than this width in the shoe's own colours is a scrap of a hem or a sock.
+MIN_COLLAR_WIDTH = 0.075
+MIN_SHOE_LIKELIHOOD = 6e-4
 # The outline of a foot seen from the front, from the ankle: away from the body's centre, and down.
-HIDDEN_FOOT_OUTLINE = np.array(
-    [(-0.06, 0), (-0.07, 0.12), (-0.065, 0.24), (-0.02, 0.3), (0.06, 0.3), (0.115, 0.24), (0.085, 0.12), (0.06, 0)]
+AVERAGE_FOOT_OUTLINE = np.array(
+    [(-0.06, 0), (-0.07, 0.12), (-0.02, 0.24), (0.07, 0.28), (0.17, 0.28), (0.2, 0.23), (0.12, 0.1), (0.06, 0)]
 )
 
 
@@ -43,77 +51,100 @@ class FootRegion:
     mask: np.ndarray  # the shoe, and the skin up to the knee; empty if a hem hides the foot
     ankle: Points
     foot: Foot
+    # (2, 2): the left and right end of the row on which the leg joins the foot. None unless the foot is intact.
+    opening: Points | None = None
     # If false, any skin colour in `mask` is leather.
-    has_bare_ankle: bool
+    has_bare_ankle: bool = False
 
     def exclude_leather(self, skin: np.ndarray) -> np.ndarray:
         return skin if self.has_bare_ankle else skin & ~dilate_mask(self.mask, SLIVER_RADIUS_PIXELS)
 
+    def measure_turnout(self, torso_length: float) -> float:
+        """Return the direction of the toe: from -1, turned to the image's left, to 1."""
+        columns, rows = self.foot.outline.T
+        is_toe = rows > rows.max() - TOE_HEIGHT * torso_length / 2
+        ankle_x = self.ankle[0] if self.opening is None else self.opening[:, 0].mean()
+        return float(np.clip((columns[is_toe].mean() - ankle_x) / (FULL_TURNOUT_OFFSET * torso_length), -1, 1))
+
 
 def find_feet(figure: Figure, label_map: np.ndarray) -> tuple[FootRegion, ...]:
-    return tuple(find_foot(figure, label_map, side) for side in SIDES)
+    bones = (figure.select_stroke(figure.landmarks.get_chain(SHIN_JOINTS, side)) for side in SIDES)
+    distances = [figure.compute_distance_to(mask) for mask in bones]
+    masks = [_remove_hem(figure, label_map, _select_foot(figure, label_map, distances, side)) for side in SIDES]
+    return tuple(_describe_foot(figure, label_map, masks[side], side) for side in SIDES)
 
 
-def find_foot(figure: Figure, label_map: np.ndarray, side: int) -> FootRegion:
-    torso_length = figure.landmarks.torso_length
-    ankle, toe = figure.landmarks.get_chain((Joint.ANKLE, Joint.TOE), side)
-    mask = _remove_hem(_select_foot(figure, label_map, side), torso_length)
-    points = np.argwhere(mask)[:, ::-1]
-    is_in_view = figure.landmarks.get_visibility(Joint.ANKLE).max() >= MIN_ANKLE_VISIBILITY
-    if not is_in_view or (points[:, 1] > ankle[1]).sum() < MIN_FOOT_AREA * torso_length**2:
-        return _place_hidden_foot(figure, side)
-
-    top = np.percentile(points[:, 1], 2)
-    opening = points[(points[:, 1] > top) & (points[:, 1] <= top + OPENING_DEPTH * torso_length)]
-    has_bare_ankle = True
-    if top > ankle[1] - MAX_OPENING_HEIGHT * torso_length:
-        skin_area = (label_map[opening[:, 1], opening[:, 0]] == Region.SKIN).sum()
-        has_bare_ankle = len(opening) / 2 < skin_area < MAX_ANKLE_WIDTH * OPENING_DEPTH * torso_length**2
-        ankle_x = opening[:, 0].mean() - (0 if has_bare_ankle else HEEL_BIAS) * (toe[0] - opening[:, 0].mean())
-        ankle = np.array([ankle_x, max(ankle[1], top - MAX_OPENING_BELOW_ANKLE * torso_length)])
-    if not has_bare_ankle:
-        mask = _taper_opening(mask, ankle[0], torso_length)
-    outline = cv2.convexHull(points[points[:, 1] >= ankle[1]].astype(np.float32))[:, 0]
-    return FootRegion(mask, ankle, Foot(toe, outline.astype(float)), has_bare_ankle)
+def place_average_foot(ankle_x: float, sole_y: float, side: int, torso_length: float) -> tuple[Points, Foot]:
+    """Return the ankle and the foot."""
+    outline = AVERAGE_FOOT_OUTLINE * (OUTWARD_SIGNS[side], 1) * torso_length
+    ankle = np.array([ankle_x, sole_y - outline[:, 1].max()])
+    return ankle, Foot(toe=ankle + outline[3:5].mean(axis=0), outline=ankle + outline)
 
 
-def _select_foot(figure: Figure, label_map: np.ndarray, side: int) -> np.ndarray:
-    own_distance, other_distance = (
-        figure.compute_distance_to(figure.select_stroke(figure.landmarks.get_chain(SHIN_JOINTS, leg)))
-        for leg in (side, 1 - side)
-    )
-    below_knee = figure.levels > figure.convert_to_level(figure.landmarks.get_pair(Joint.KNEE)[side, 1])
-    mask = ((label_map == Region.SHOES) | (label_map == Region.SKIN)) & below_knee
-    mask &= own_distance <= np.minimum(other_distance, FOOT_REACH)
+def _select_foot(figure: Figure, label_map: np.ndarray, bone_distances: list[np.ndarray], side: int) -> np.ndarray:
+    knee_level, ankle_level = figure.convert_to_level(figure.landmarks.get_chain((Joint.KNEE, Joint.ANKLE), side)[:, 1])
+    mask = ((label_map == Region.SHOES) | (label_map == Region.SKIN)) & (figure.levels > knee_level)
+    mask &= bone_distances[side] <= np.minimum(bone_distances[1 - side], FOOT_REACH)
     # Slivers of the trouser hem cling to the top of the shoe; lower down, a sliver is a heel.
-    is_low = figure.levels > figure.convert_to_level(figure.landmarks.get_pair(Joint.ANKLE)[side, 1]) + HEEL_DEPTH
-    on_bones = own_distance < ANKLE_RADIUS
+    is_low = figure.levels > ankle_level + HEEL_DEPTH
+    on_bones = bone_distances[side] < BONE_RADIUS
     return keep_largest_component(mask & (open_mask(mask, SLIVER_RADIUS_PIXELS) | is_low | on_bones))
 
 
-def _remove_hem(mask: np.ndarray, torso_length: float) -> np.ndarray:
-    """A shoe is narrow at its opening; wide rows there are the hem of flared trousers or a long skirt."""
-    widths = mask.sum(axis=1) / torso_length
-    opening_row = min(int((widths > 0).argmax() + OPENING_DEPTH * torso_length), len(mask) - 1)
-    wide_row_count = (widths[opening_row:] < MAX_OPENING_WIDTH).argmax()
-    return mask & (np.arange(len(mask)) > opening_row + wide_row_count)[:, None] if wide_row_count else mask
+def _remove_hem(figure: Figure, label_map: np.ndarray, mask: np.ndarray) -> np.ndarray:
+    """Remove what continues the lower garment in its own colours, which the toe of the shoe does not have."""
+    hem = (label_map == Region.LOWER) & (figure.compute_distance_to(mask) < HEM_REACH)
+    toe = mask & (figure.levels > figure.convert_to_level(np.array(Box.from_mask(mask).bottom)) - TOE_HEIGHT)
+    if not hem.any():
+        return mask
+    hem_colour, toe_colour = (np.median(figure.lab_image[samples], axis=0) for samples in (hem, toe))
+    if np.linalg.norm(hem_colour - toe_colour) < MIN_HEM_CONTRAST:
+        return mask
+    odds = figure.colours.compute_likelihood(hem) / figure.colours.compute_likelihood(toe)
+    is_hem = (blur_image(odds > MIN_HEM_ODDS, HEM_SMOOTHING_PIXELS) > 0.5) & (label_map == Region.SHOES) & ~toe
+    return keep_largest_component(mask & ~keep_seeded_components(is_hem | hem, hem))
 
 
-def _taper_opening(mask: np.ndarray, ankle_x: float, torso_length: float) -> np.ndarray:
-    """Round the corners that a trouser hem leaves at the top of a shoe, so that it narrows into the ankle."""
-    rows, columns = np.nonzero(mask)
-    overhangs = np.abs(columns - ankle_x) / torso_length - COLLAR_RADIUS
-    top = rows[overhangs <= overhangs.min() + COLLAR_RADIUS / 2].min()
-    is_corner = (rows - top) / torso_length < CORNER_DEPTH * np.tanh(overhangs / CORNER_WIDTH)
-    tapered = mask.copy()
-    tapered[rows[is_corner], columns[is_corner]] = False
-    return tapered
+def _describe_foot(figure: Figure, label_map: np.ndarray, mask: np.ndarray, side: int) -> FootRegion:
+    torso_length = figure.landmarks.torso_length
+    ankle, toe = figure.landmarks.get_chain((Joint.ANKLE, Joint.TOE), side)
+    if is_foot_hidden(figure, label_map, mask, side):
+        return FootRegion(np.zeros_like(mask), *place_average_foot(ankle[0], SOLE_Y, side, torso_length))
+
+    points = np.argwhere(mask)[:, ::-1].astype(np.float32)
+    foot = Foot(toe, cv2.convexHull(points[points[:, 1] >= ankle[1]])[:, 0].astype(float))
+    skin = mask & (label_map == Region.SKIN)
+    has_bare_ankle = _has_bare_ankle(mask, skin, ankle[1], torso_length)
+    opening = _find_bare_opening(mask, skin, ankle[1], torso_length) if has_bare_ankle else _find_collar(figure, mask)
+    return FootRegion(
+        mask, ankle, foot, opening if is_foot_intact(figure, mask, opening, toe) else None, has_bare_ankle
+    )
 
 
-def _place_hidden_foot(figure: Figure, side: int) -> FootRegion:
-    """Stand an average foot on the lowest row of the silhouette."""
-    outline = HIDDEN_FOOT_OUTLINE * (OUTWARD_SIGNS[side], 1) * figure.landmarks.torso_length
-    floor_y = np.flatnonzero(figure.silhouette.any(axis=1))[-1]
-    ankle = np.array([figure.landmarks.get_pair(Joint.ANKLE)[side, 0], floor_y - outline[:, 1].max()])
-    foot = Foot(toe=ankle + outline[3:5].mean(axis=0), outline=ankle + outline)
-    return FootRegion(np.zeros_like(figure.silhouette), ankle, foot, has_bare_ankle=False)
+def _has_bare_ankle(mask: np.ndarray, skin: np.ndarray, ankle_y: float, torso_length: float) -> bool:
+    top = Box.from_mask(mask).top
+    opening_end = top + round(OPENING_DEPTH * torso_length)
+    widths = mask[top : max(opening_end, round(ankle_y))].sum(axis=1)
+    is_narrow = np.median(widths) < MAX_ANKLE_WIDTH_PIXELS
+    is_long = top < ankle_y - MIN_BARE_SHIN_LENGTH * torso_length
+    is_tapered = (widths < MAX_ANKLE_TAPER * np.maximum.accumulate(widths)).any()
+    is_skin = skin[:opening_end].sum() > MIN_SKIN_SHARE * mask[:opening_end].sum()
+    return bool(is_skin and (is_narrow or is_long or is_tapered))
+
+
+def _find_bare_opening(mask: np.ndarray, skin: np.ndarray, ankle_y: float, torso_length: float) -> Points:
+    """Return the row of skin just above the shoe, the sock or the ankle joint."""
+    top, join_length = Box.from_mask(mask).top, round(JOIN_LENGTH * torso_length)
+    shoe_rows = np.flatnonzero(2 * skin.sum(axis=1) < mask.sum(axis=1))
+    shoe_y = shoe_rows[shoe_rows > top + join_length].min(initial=round(ankle_y))
+    row = max(shoe_y - join_length, top + join_length // 2)
+    return np.column_stack([find_row_extents(mask)[row], [row, row]])
+
+
+def _find_collar(figure: Figure, mask: np.ndarray) -> Points:
+    """Return the top row of a shoe that a hem reaches, with the width that the shoe has a little lower."""
+    depth, top = round(OPENING_DEPTH * figure.landmarks.torso_length), Box.from_mask(mask).top
+    vamp = mask & (np.arange(len(mask)) > top + depth)[:, None]
+    widths = (vamp | mask & (figure.colours.compute_likelihood(vamp) > MIN_SHOE_LIKELIHOOD)).sum(axis=1)
+    row = np.argmax(widths >= MIN_COLLAR_WIDTH * figure.landmarks.torso_length)
+    return np.column_stack([np.median(find_row_extents(mask)[row : row + depth], axis=0), [row, row]])

@@ -1,4 +1,6 @@
-"""Fits both legs between the hips and the feet."""
+"""Fits both legs between the hips and the feet. Lengths are in torso lengths."""
+
+from dataclasses import replace
 
 import numpy as np
 
@@ -8,26 +10,60 @@ from vision.avatar.figure import Figure
 from vision.avatar.landmarks import LEG_JOINTS
 from vision.avatar.limb_fitting import LEG_TEMPLATE, fit_limb
 from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, Limb
+from vision.raster import smoothstep
+from vision.warp.ankle import measure_leg_on_rows
+
+# How far a knee under clothes may lie beside the line from hip to ankle. A synthesised leg that bends more looks bowed.
+MAX_COVERED_KNEE_OFFSET = 0.025
+COLLAR_THICKNESS = 0.014
+# Of the room that a shoe's opening has to spare, this share is in front of the leg.
+HEEL_BIAS = 0.7
+ANKLE_SCALE_RANGE = (0.88, 1.08)
+ANKLE_SCALE_POSITIONS = (0.65, 0.97)
 
 
 def fit_legs(
     figure: Figure, skin: tuple[np.ndarray, ...], feet: tuple[FootRegion, ...], hip_edges: FloatArray, arm_scale: float
 ) -> tuple[Limb, ...]:
-    return tuple(_fit_leg(figure, skin[side], feet[side], hip_edges, arm_scale, side) for side in SIDES)
+    legs = (_fit_leg(figure, skin[side], feet[side], hip_edges, arm_scale, side) for side in SIDES)
+    return tuple(_join_foot(leg, foot, figure.landmarks.torso_length) for leg, foot in zip(legs, feet, strict=True))
 
 
 def _fit_leg(
-    figure: Figure, skin: np.ndarray, foot: FootRegion, hip_edges: FloatArray, arm_scale: float, side: int
+    figure: Figure, skin: np.ndarray, region: FootRegion, hip_edges: FloatArray, arm_scale: float, side: int
 ) -> Limb:
     """The two thighs together are as wide as the hips; the ankles depend less on that width."""
     torso_length = figure.landmarks.torso_length
     thigh_radius = (hip_edges[1] - hip_edges[0]) / 4
     joints = figure.landmarks.get_chain(LEG_JOINTS, side)
     joints[0, 0] = hip_edges[side] - OUTWARD_SIGNS[side] * thigh_radius
-    is_ankle_fixed = not np.array_equal(joints[2], foot.ankle)
-    joints[2] = foot.ankle
+    joints[2] = region.ankle
     thigh_scale = thigh_radius / LEG_TEMPLATE.radii[0]
     scales = np.interp(LIMB_POSITIONS, [0, 1], [thigh_scale, (thigh_scale + arm_scale) / 2])
-    return fit_limb(
-        joints, LEG_TEMPLATE.scale(scales, OUTWARD_SIGNS[side]), skin, figure.silhouette, torso_length, is_ankle_fixed
+    template = LEG_TEMPLATE.scale(scales, OUTWARD_SIGNS[side])
+    leg = fit_limb(joints, template, skin, figure.silhouette, torso_length, is_end_fixed=not region.mask.any())
+    if (skin & figure.select_stroke(leg.joints[1])).any():
+        return leg
+    hip, knee, ankle = leg.joints
+    straight_x, max_offset = (
+        np.interp(knee[1], [hip[1], ankle[1]], [hip[0], ankle[0]]),
+        MAX_COVERED_KNEE_OFFSET * torso_length,
     )
+    knee_x = np.clip(knee[0], straight_x - max_offset, straight_x + max_offset)
+    return replace(leg, joints=np.array([hip, (knee_x, knee[1]), ankle]))
+
+
+def _join_foot(leg: Limb, region: FootRegion, torso_length: float) -> Limb:
+    """Move and scale the end of `leg` so that it fills the opening of an intact foot."""
+    if region.opening is None:
+        return leg
+    centre_x, radius = measure_leg_on_rows(leg, region.opening[0, 1])
+    opening_x, opening_radius = region.opening[:, 0].mean(), np.ptp(region.opening[:, 0]) / 2
+    if not region.has_bare_ankle:
+        opening_radius -= COLLAR_THICKNESS * torso_length
+    scale = np.clip(opening_radius / radius, *ANKLE_SCALE_RANGE)
+    if not region.has_bare_ankle:
+        opening_x -= HEEL_BIAS * region.measure_turnout(torso_length) * max(opening_radius - scale * radius, 0)
+    joints = leg.joints + np.outer([0, 0.5, 1], [opening_x - centre_x, 0])
+    radii = leg.radii * (1 + (scale - 1) * smoothstep(*ANKLE_SCALE_POSITIONS, LIMB_POSITIONS))
+    return replace(leg, joints=joints, radii=radii)

@@ -1,15 +1,18 @@
 """Splits trousers into two legs, and measures trousers and skirts."""
 
 import numpy as np
+from scipy.ndimage import median_filter
 
 from vision.arrays import Points
 from vision.detection.garment_types import GarmentType
+from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment import lengths
 from vision.garment.attributes import GarmentAttributes, LegStyle
 from vision.garment.creases import compute_crease_strength, trace_crease
 from vision.garment.cutout import Cutout
 from vision.garment.outline import (
     compute_arc_lengths,
+    fill_between,
     find_row_extents,
     sample_polyline,
     smooth_sequence,
@@ -18,7 +21,8 @@ from vision.garment.outline import (
 from vision.garment.parts import Bottom, Tube
 from vision.garment.waistband import WAIST_CORNER_DIRECTIONS
 from vision.geometry import compute_distance, compute_normals, normalize_vectors
-from vision.raster import dilate_mask, keep_largest_component
+from vision.layer import Layer
+from vision.raster import blur_image, dilate_mask, keep_largest_component, open_mask
 
 EDGE_FRACTIONS = np.linspace(0, 1, 48)
 # Shares of the hip width.
@@ -35,6 +39,12 @@ INSEAM_TOLERANCES = np.array([0.01, 0.04, 0.04, 0.01])
 # Shares of the length between which a leg points towards its hem.
 LOWER_LEG_SHARES = (0.55, 0.8)
 SEAM_OVERLAP_PIXELS = 3
+# Whatever is narrower is a drawstring, a tag or a piece of the background.
+TAG_RADIUS_PIXELS = 12
+NICK_SAMPLE_COUNT = 7
+EDGE_SMOOTHING_SAMPLES = 1.2
+# A narrower outline is a garment that is folded lengthwise.
+MAX_LENGTH_PER_WIDTH = 3.7
 
 
 def detect_leg_style(cutout: Cutout) -> LegStyle:
@@ -66,6 +76,11 @@ def _find_leg_gap(cutout: Cutout) -> Points | None:
 
 
 def analyze_bottom(cutout: Cutout, leg_style: LegStyle, overrides: GarmentAttributes) -> Bottom:
+    """Raises UnusablePhotoError if the garment is folded lengthwise."""
+    length, width = cutout.bounds.shape
+    if length > MAX_LENGTH_PER_WIDTH * width and _find_leg_gap(cutout) is None:
+        detail = f"no leg gap, and shape {cutout.bounds.shape} exceeds MAX_LENGTH_PER_WIDTH={MAX_LENGTH_PER_WIDTH}"
+        raise UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, detail)
     if leg_style == LegStyle.TROUSERS:
         return _analyze_trousers(cutout, overrides)
     tube = _create_tube(cutout, cutout.mask)
@@ -115,6 +130,7 @@ def _trace_divider(cutout: Cutout, gap: Points | None, crotch_y: float) -> Point
 
 def _create_tube(cutout: Cutout, region: np.ndarray) -> Tube:
     """Find the four corners of `region` and trace the sides between them."""
+    region = region & dilate_mask(open_mask(region, TAG_RADIUS_PIXELS), TAG_RADIUS_PIXELS / 3)
     contour = trace_contour(region)
     top, bottom = contour[:, 1].min(), contour[:, 1].max()
     centres = find_row_extents(region).mean(axis=1)
@@ -127,5 +143,20 @@ def _create_tube(cutout: Cutout, region: np.ndarray) -> Tube:
         for direction in (axis - rightward, axis + rightward, WAIST_CORNER_DIRECTIONS[1])
     )
     edges = (contour[: left_hem + 1], contour[right_hem : max(right_waist or len(contour), right_hem) + 1][::-1])
-    side_edges = np.stack([smooth_sequence(sample_polyline(edge, EDGE_FRACTIONS), 1.2) for edge in edges])
-    return Tube(cutout.extract_tube(dilate_mask(region, SEAM_OVERLAP_PIXELS), side_edges), side_edges)
+    side_edges = np.stack([_smooth_edge(edge) for edge in edges])
+    return Tube(_extract_tube_layer(cutout, region, side_edges, axis), side_edges)
+
+
+def _smooth_edge(edge: Points) -> Points:
+    """Resample `edge` without its nicks and bumps."""
+    points = median_filter(sample_polyline(edge, EDGE_FRACTIONS), (NICK_SAMPLE_COUNT, 1), mode="nearest")
+    return smooth_sequence(sample_polyline(points, EDGE_FRACTIONS), EDGE_SMOOTHING_SAMPLES)
+
+
+def _extract_tube_layer(cutout: Cutout, region: np.ndarray, side_edges: Points, axis: Points) -> Layer:
+    """`side_edges` form the sides, and the photo's outline the waist and the hem. `axis` points towards the hem."""
+    shape = cutout.alpha.shape
+    band = np.hstack([side_edges[:, :1] - (0, shape[0]), side_edges, side_edges[:, -1:] + shape[0] * axis])
+    extent = dilate_mask(region * fill_between(band, shape), SEAM_OVERLAP_PIXELS)
+    alpha = np.maximum(cutout.alpha * blur_image(extent, 1), fill_between(side_edges[:, 2:-2], shape))
+    return Layer.from_colour(cutout.colour, alpha, cutout.box).trim_margins()

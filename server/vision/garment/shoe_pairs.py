@@ -14,8 +14,8 @@ from vision.garment.outline import (
     trace_contour,
 )
 from vision.geometry import compute_normals
-from vision.layer import Layer
-from vision.raster import dilate_mask, keep_largest_component, smoothstep
+from vision.layer import Box, Layer
+from vision.raster import smoothstep
 
 MIN_SECOND_SHOE_AREA_SHARE = 0.3
 MIN_SHOE_ELONGATION = 1.8
@@ -25,19 +25,23 @@ MIN_PAIR_SYMMETRY = 0.82
 MIN_NOTCH_DEPTH = 0.045
 # Depth of the step between two toes in the lower outline, per width of the pair.
 MIN_TOE_STEP_DEPTH = 0.022
+MIN_FAR_TOE_RISE = 0.045
 MIN_NEAR_SHOE_WIDTH = 0.6
 MIN_FAR_TOE_WIDTH = 0.07
 # Height of a shoe's top edge per length, at equal steps from heel to toe.
 LOW_SHOE_PROFILE = np.array([0.42, 0.42, 0.42, 0.44, 0.47, 0.47, 0.43, 0.38, 0.33, 0.27, 0.16])
+MIN_BOOT_HEIGHT = 0.62
+# Positions from heel to toe.
+HEEL_END = 0.17
+SHAFT_END = 0.3
+BOOT_FRONT_RANGE = (0.75, 0.4)
 
 
-def separate_adjacent_shoe(layer: Layer) -> Layer | None:
-    """Return the larger of two shoes that lie apart or side by side, or None if the outline is not such a pair."""
-    mask = keep_largest_component(layer.alpha)
-    if mask.sum() < (1 - MIN_SECOND_SHOE_AREA_SHARE) * layer.alpha.sum():
-        return layer.apply_mask(dilate_mask(mask, 2)).trim_margins()
+def split_adjacent_shoes(layer: Layer) -> list[Layer]:
+    """Return two shoes that lie side by side, the larger first, or nothing if the outline is not such a pair."""
+    mask = layer.alpha >= 0.5
     if measure_principal_axis(mask)[1] >= MIN_SHOE_ELONGATION:
-        return None
+        return []
     points = layer.box.create_grid() - layer.box.origin
     for first_notch, second_notch in _list_dividers(mask):
         is_on_first_side = (points - first_notch) @ compute_normals(second_notch - first_notch) > 0
@@ -45,8 +49,8 @@ def separate_adjacent_shoe(layer: Layer) -> Layer | None:
         if smaller.sum() > MIN_SECOND_SHOE_AREA_SHARE * mask.sum() and all(
             measure_principal_axis(half)[1] >= MIN_SHOE_ELONGATION for half in (smaller, larger)
         ):
-            return layer.apply_mask(larger).trim_margins()
-    return None
+            return [layer.apply_mask(larger), layer.apply_mask(smaller)]
+    return []
 
 
 def _list_dividers(mask: np.ndarray) -> list[tuple[FloatArray, FloatArray]]:
@@ -78,15 +82,20 @@ def find_near_toe(bottoms: FloatArray) -> int | None:
     depths = measure_hull_depths(np.vstack([outline, [width, 0], [outline[0, 0], 0]]))[: len(outline)]
     depths[: outline[:, 1].argmax()] = 0
     depths[outline[:, 0] > (1 - MIN_FAR_TOE_WIDTH) * width] = 0
-    return int(outline[depths.argmax(), 0]) if depths.max() > MIN_TOE_STEP_DEPTH * width else None
+    column, row = outline[depths.argmax()]
+    is_step = depths.max() > MIN_TOE_STEP_DEPTH * width and bottoms.max() - row > MIN_FAR_TOE_RISE * width
+    return int(column) if is_step else None
 
 
-def remove_far_shoe(layer: Layer, toe_column: int, ground_rows: FloatArray) -> Layer:
-    """Keep what lies within a shoe's profile above the near shoe's `ground_rows`, one per column."""
-    height, width = layer.box.shape
-    positions = np.arange(width) / toe_column
-    profile = np.interp(positions, np.linspace(0, 1, len(LOW_SHOE_PROFILE)), LOW_SHOE_PROFILE) * toe_column
-    # Nothing stands behind the near heel, so its height tells a boot from a low shoe.
-    heel_height = (ground_rows - find_column_extents(layer.alpha >= 0.5)[:, 0])[: toe_column // 6].max()
-    profile += max(heel_height - profile[0], 0) * smoothstep(0.75, 0.4, positions)
-    return layer.apply_mask((np.arange(height)[:, None] > ground_rows - profile) & (positions <= 1))
+def remove_far_shoe(layer: Layer, ground_rows: FloatArray) -> Layer:
+    """Keep what lies within a shoe's profile above `ground_rows`, which has one row per column of the near shoe."""
+    length, box = len(ground_rows), layer.box
+    layer = layer.crop_to(Box(box.left, box.top, box.left + length, box.bottom))
+    positions = np.linspace(0, 1, length)
+    profile = np.interp(positions, np.linspace(0, 1, len(LOW_SHOE_PROFILE)), LOW_SHOE_PROFILE)
+    heights = (ground_rows - find_column_extents(layer.alpha >= 0.5)[:, 0]) / length
+    # Nothing stands behind the near heel. A boot's shaft starts further forward.
+    shaft_height, heel_height = heights[positions < SHAFT_END].max(), heights[positions < HEEL_END].max()
+    back_height = shaft_height if shaft_height > MIN_BOOT_HEIGHT else heel_height
+    profile += max(back_height - profile[0], 0) * smoothstep(*BOOT_FRONT_RANGE, positions)
+    return layer.apply_mask(np.arange(box.shape[0])[:, None] > ground_rows - length * profile)

@@ -1,75 +1,128 @@
-"""Detects the view of a shoe photo, and brings one shoe to that view's standard direction."""
+"""Finds one shoe in a photo, detects the view, and brings the shoe to that view's standard direction."""
 
 import cv2
 import numpy as np
 
 from vision.arrays import FloatArray
-from vision.garment.cutout import create_cutout, rotate_layer, scale_layer, transform_layer
+from vision.errors import RejectionReason, UnusablePhotoError
+from vision.garment.cutout import Cutout, create_cutout, rotate_layer, scale_layer, transform_layer
+from vision.garment.lengths import evaluate_curve
 from vision.garment.outline import find_column_extents, find_row_extents, measure_principal_axis
-from vision.garment.shoe_model import Shoe, ShoeView
-from vision.garment.shoe_pairs import find_near_toe, remove_far_shoe, separate_adjacent_shoe
+from vision.garment.shoe_model import Shoe
+from vision.garment.shoe_pairs import find_near_toe, remove_far_shoe, split_adjacent_shoes
+from vision.garment.shoe_solid import build_shoe_from_above, build_shoe_from_side
 from vision.layer import Layer
-from vision.raster import dilate_mask, keep_largest_component
+from vision.raster import dilate_mask, keep_largest_component, open_mask
 
 # Square root of the shoe's area in pixels.
 SHOE_SIZE = 170
-MIN_FRONT_VIEW_ELONGATION = 1.9
+LACE_RADIUS_PIXELS = 14
+MIN_TOP_VIEW_ELONGATION = 1.75
 # Seen from the side, a shoe's long axis is never this near to vertical, unless it is a tall boot.
-MAX_FRONT_VIEW_TILT_DEGREES = 50
+MAX_TOP_VIEW_TILT_DEGREES = 50
 # Largest sideways wander of the centre line, per width, of a shoe that is seen from above.
-MAX_FRONT_VIEW_BEND = 0.2
-MIN_FRONT_VIEW_SOLIDITY = 0.89
-MIN_THREE_QUARTER_SLOPE = 0.12
+MAX_TOP_VIEW_BEND = 0.2
+MIN_TOP_VIEW_SOLIDITY = 0.94
+MIN_TOP_VIEW_AREA_SHARE = 0.94
 GROUND_SLOPES = np.linspace(-0.6, 0.9, 76)
+MAX_GROUND_SLOPE = 0.8
+# The ground line is the one that passes nearest to the sole at this position from heel to toe.
+SUPPORT_POSITION = 0.4
+FOREFOOT_POSITION = 0.8
+# Height of the forefoot per shoe length, by the ground line's slope. A taller outline is not one shoe.
+MAX_FOREFOOT_HEIGHT_BY_SLOPE = {0.0: 0.38, 0.5: 0.66}
+MAX_PAIR_HEIGHT_PER_LENGTH = 1.25
+MIN_NEAR_SHOE_AREA_SHARE = 0.52
+# A shadow on the floor behind the heel, per shoe length.
+MAX_SHADOW_LENGTH = 0.14
+MAX_SHADOW_THICKNESS = 0.2
 MIRROR = np.diag([-1.0, 1.0])
 
 
 def analyze_shoes(layer: Layer) -> Shoe:
-    layer = scale_layer(layer, SHOE_SIZE)
-    single = separate_adjacent_shoe(layer)
-    layer = scale_layer(single or layer.apply_mask(dilate_mask(keep_largest_component(layer.alpha), 2)), SHOE_SIZE)
-    if upright := _straighten_front_view(layer):
-        return _create_shoe(upright, ShoeView.FRONT, is_from_pair=single is not None)
-    return _analyze_side_view(layer, is_from_pair=single is not None)
+    """Raises UnusablePhotoError unless the outline is that of one shoe, or of a pair from which one can be taken."""
+    layer = _isolate_largest_part(scale_layer(layer, SHOE_SIZE))
+    shoe = _analyze_single_shoe(layer)
+    for half in split_adjacent_shoes(layer) if shoe is None else ():
+        shoe = shoe or _analyze_single_shoe(_isolate_largest_part(half))
+    shoe = shoe or _analyze_overlapping_pair(layer)
+    if shoe is None:
+        raise UnusablePhotoError(
+            RejectionReason.SHOE_NOT_CLEAR, f"outline of shape {layer.box.shape} fits no shoe view"
+        )
+    return shoe
 
 
-def _straighten_front_view(layer: Layer) -> Layer | None:
-    """Return the shoe with its toe down, or None if it is not seen from the front or from above."""
-    tilt_degrees, elongation = measure_principal_axis(layer.alpha >= 0.5)
-    if elongation < MIN_FRONT_VIEW_ELONGATION or abs(tilt_degrees) > MAX_FRONT_VIEW_TILT_DEGREES:
+def _isolate_largest_part(layer: Layer) -> Layer:
+    return scale_layer(layer.apply_mask(dilate_mask(keep_largest_component(layer.alpha), 2)), SHOE_SIZE)
+
+
+def _analyze_single_shoe(layer: Layer) -> Shoe | None:
+    if upright := _straighten_top_view(layer):
+        return build_shoe_from_above(create_cutout(upright))
+    layer = _point_toe_right(layer)
+    tops, bottoms = find_column_extents(layer.alpha >= 0.5).T
+    slope, ground_rows = _fit_ground_line(bottoms)
+    forefoot_height = (ground_rows - tops)[int(FOREFOOT_POSITION * len(tops))] / len(tops)
+    is_too_tall = forefoot_height > evaluate_curve(MAX_FOREFOOT_HEIGHT_BY_SLOPE, slope)
+    if is_too_tall or slope > MAX_GROUND_SLOPE or find_near_toe(bottoms) is not None:
         return None
-    layer = rotate_layer(layer, -tilt_degrees)
+    return build_shoe_from_side(_level_sole(layer, slope), abs(slope))
+
+
+def _analyze_overlapping_pair(layer: Layer) -> Shoe | None:
+    layer = _point_toe_right(layer)
+    bottoms = find_column_extents(layer.alpha >= 0.5)[:, 1]
+    toe_column = find_near_toe(bottoms)
+    if toe_column is None:
+        return None
+    slope, ground_rows = _fit_ground_line(bottoms[:toe_column])
+    cutout = _level_sole(remove_far_shoe(layer, ground_rows), slope)
+    height, length = cutout.bounds.shape
+    if height > MAX_PAIR_HEIGHT_PER_LENGTH * length or cutout.mask.sum() < MIN_NEAR_SHOE_AREA_SHARE * SHOE_SIZE**2:
+        return None
+    return build_shoe_from_side(cutout, abs(slope))
+
+
+def _straighten_top_view(layer: Layer) -> Layer | None:
+    """Return the shoe without loose laces and with its toe down, or None if it is not seen from above."""
+    mask = open_mask(np.pad(layer.alpha, 1), LACE_RADIUS_PIXELS)[1:-1, 1:-1]
+    if mask.sum() < MIN_TOP_VIEW_AREA_SHARE * SHOE_SIZE**2:
+        return None
+    tilt_degrees, elongation = measure_principal_axis(mask)
+    if elongation < MIN_TOP_VIEW_ELONGATION or abs(tilt_degrees) > MAX_TOP_VIEW_TILT_DEGREES:
+        return None
+    layer = rotate_layer(layer.apply_mask(mask), -tilt_degrees)
     extents = find_row_extents(layer.alpha >= 0.5)
     margin = len(extents) // 6
-    if np.ptp(extents[margin:-margin].mean(axis=1)) > MAX_FRONT_VIEW_BEND * layer.box.shape[1]:
+    if np.ptp(extents[margin:-margin].mean(axis=1)) > MAX_TOP_VIEW_BEND * layer.box.shape[1]:
         return None
-    hull_area = cv2.contourArea(cv2.convexHull(np.argwhere(layer.alpha >= 0.5).astype(np.float32)))
-    return layer if layer.alpha.sum() >= MIN_FRONT_VIEW_SOLIDITY * hull_area else None
+    return layer if _measure_solidity(layer) >= MIN_TOP_VIEW_SOLIDITY else None
 
 
-def _analyze_side_view(layer: Layer, is_from_pair: bool) -> Shoe:
+def _measure_solidity(layer: Layer) -> float:
+    points = np.argwhere(layer.alpha >= 0.5).astype(np.float32)
+    return len(points) / cv2.contourArea(cv2.convexHull(points))
+
+
+def _point_toe_right(layer: Layer) -> Layer:
     tops, bottoms = find_column_extents(layer.alpha >= 0.5).T
     # The heel end is the thicker and the higher one.
     left_height, _, right_height = (third.mean() for third in np.array_split(bottoms / 4 - tops, 3))
-    if left_height < right_height:
-        layer = transform_layer(layer, MIRROR)
-    bottoms = find_column_extents(layer.alpha >= 0.5)[:, 1]
-    toe_column = None if is_from_pair else find_near_toe(bottoms)
-    slope, intercept = _fit_ground_line(bottoms[:toe_column])
-    if toe_column is not None:
-        layer = remove_far_shoe(layer, toe_column, intercept + slope * np.arange(len(bottoms)))
-    view = ShoeView.THREE_QUARTER if abs(slope) > MIN_THREE_QUARTER_SLOPE else ShoeView.SIDE
+    return transform_layer(layer, MIRROR) if left_height < right_height else layer
+
+
+def _fit_ground_line(bottoms: FloatArray) -> tuple[float, FloatArray]:
+    """Return the slope of the line on which both the heel and the ball of the foot rest, and its row per column."""
+    lines = GROUND_SLOPES[:, None] * np.arange(len(bottoms))
+    lines += (bottoms - lines).max(axis=1, keepdims=True)
+    best_index = np.argmin(lines[:, int(SUPPORT_POSITION * len(bottoms))])
+    return float(GROUND_SLOPES[best_index]), lines[best_index]
+
+
+def _level_sole(layer: Layer, slope: float) -> Cutout:
     levelled = transform_layer(layer, np.array([[1, 0], [-slope, 1]]))
-    return _create_shoe(levelled, view, is_from_pair or toe_column is not None)
-
-
-def _fit_ground_line(bottoms: FloatArray) -> tuple[float, float]:
-    """Return the slope and intercept of the line on which both the heel and the ball of the foot rest."""
-    intercepts = (bottoms - GROUND_SLOPES[:, None] * np.arange(len(bottoms))).max(axis=1)
-    best_index = np.argmin(intercepts + GROUND_SLOPES * 0.4 * len(bottoms))
-    return float(GROUND_SLOPES[best_index]), float(intercepts[best_index])
-
-
-def _create_shoe(layer: Layer, view: ShoeView, is_from_pair: bool) -> Shoe:
-    cutout = create_cutout(layer)
-    return Shoe(cutout.extract_layer(dilate_mask(keep_largest_component(cutout.mask), 2)), view, is_from_pair)
+    mask = keep_largest_component(levelled.alpha)
+    length = mask.shape[1]
+    heel_column = np.argmax(mask.sum(axis=0)[: int(MAX_SHADOW_LENGTH * length)] > MAX_SHADOW_THICKNESS * length)
+    return create_cutout(levelled.apply_mask(dilate_mask(mask & (np.arange(length) >= heel_column), 2)))

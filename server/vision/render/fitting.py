@@ -3,10 +3,11 @@
 from dataclasses import dataclass
 
 from vision.body.posing import PosedBody
+from vision.layer import Layer
 from vision.render.outfit import Outfit
 from vision.warp.bodice import WarpedBodice, warp_bodice
 from vision.warp.bottom import WarpedBottom, compute_waistband_y, warp_bottom
-from vision.warp.shoe import WarpedShoe, warp_shoes
+from vision.warp.shoe import warp_shoes
 
 TOP_EASE = 0.011
 OUTERWEAR_EASE = 0.022
@@ -19,7 +20,7 @@ class FittedOutfit:
     top: WarpedBodice | None
     bottom: WarpedBottom | None
     outer: WarpedBodice | None
-    shoes: tuple[WarpedShoe, ...]
+    shoes: tuple[Layer, ...]
     replaces_lower: bool
     is_top_hooded: bool
 

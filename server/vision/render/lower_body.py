@@ -3,75 +3,89 @@
 import numpy as np
 
 from vision.body.posing import PosedBody
-from vision.body.shape import LIMB_POSITIONS, SIDES
-from vision.layer import Layer
-from vision.raster import sample_image, smoothstep
+from vision.body.shape import LIMB_POSITIONS, SIDES, Limb
+from vision.layer import Box, Layer
+from vision.raster import dilate_mask, sample_image, smoothstep
 from vision.render.bare_skin import cover_bare_skin
 from vision.render.clipping import keep_rows_above, keep_rows_below
 from vision.render.figure import Material, Piece
 from vision.render.fitting import FittedOutfit
-from vision.warp.shoe import WarpedShoe
+from vision.warp.ankle import measure_leg_on_rows
 
 HEM_SHADOW_STRENGTH = 0.6
-SHOE_SHADOW_STRENGTH = 0.35
 # How far a leg continues under a hem.
 HEM_OVERLAP = 0.16
-# How far the front of a shoe's opening is below its centre.
-SHOE_OPENING_DEPTH = 0.06
+KEPT_HEM_MARGIN = 0.02
+OLD_FOOT_MARGIN_PIXELS = 1
+# The width of a trouser leg is measured this far above its hem.
+CUFF_HEIGHT = 0.03
+# Below that row a shoe may widen along a parabola, by this many columns per squared row.
+SHOE_RELEASE_RATE = 0.12
 
 
 def create_bottom_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
     if outfit.replaces_lower:
-        return Piece(
-            outfit.bottom.layer if outfit.bottom else Layer.create_empty(), Material.BOTTOM, HEM_SHADOW_STRENGTH
-        )
-    layer = cover_bare_skin(body.render_original_lower(), body)
-    if not outfit.shoes:
-        return Piece(layer, Material.KEPT_FABRIC)
-    bare_leg_y = body.outfit.lower_hem_y + HEM_OVERLAP * body.shape.torso_length
-    if bare_leg_y < min(leg.joints[2, 1] for leg in body.shape.legs):
-        # The layer includes the bare legs, which must not cover the new shoes.
-        return Piece(keep_rows_above(layer, bare_leg_y), Material.KEPT_FABRIC)
-    return Piece(layer, Material.KEPT_FABRIC, HEM_SHADOW_STRENGTH)
+        layer = outfit.bottom.layer if outfit.bottom else Layer.create_empty()
+        return Piece(layer, Material.BOTTOM, HEM_SHADOW_STRENGTH)
+    if outfit.shoes:
+        return Piece(cover_bare_skin(_render_lower_without_feet(body), body), Material.KEPT_FABRIC, HEM_SHADOW_STRENGTH)
+    return Piece(cover_bare_skin(body.render_original_lower(), body), Material.KEPT_FABRIC)
 
 
 def list_legs_and_shoes(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
+    # The foot that is lower in the image is nearer to the camera.
     sides = sorted(SIDES, key=lambda side: body.shape.feet[side].outline[:, 1].max())
-    return [piece for side in sides for piece in list_leg_pieces(body, outfit, side)]
-
-
-def list_leg_pieces(body: PosedBody, outfit: FittedOutfit, side: int) -> list[Piece]:
     if not outfit.replaces_lower and not outfit.shoes:
-        return [Piece(body.render_foot(side), Material.BODY)]
-    leg = _render_visible_leg(body, outfit, side)
-    if not outfit.shoes:
-        return [Piece(leg, Material.BARE_SKIN), Piece(body.render_foot(side), Material.BODY)]
-    shoe = outfit.shoes[side]
-    return [
-        Piece(shoe.heel, Material.SHOE),
-        Piece(_end_leg_in_shoe(leg, shoe, body, side), Material.BARE_SKIN, SHOE_SHADOW_STRENGTH),
-        Piece(shoe.vamp, Material.SHOE),
-    ]
+        return [Piece(body.render_foot(side), Material.BODY) for side in sides]
+    cover, pieces = _get_leg_cover(body, outfit), []
+    for side in sides:
+        foot = outfit.shoes[side] if outfit.shoes else body.render_foot(side)
+        leg = _end_leg_in_foot(_render_visible_leg(body, cover, side), foot)
+        foot = _tuck_under_hem(foot, cover, body.shape.legs[side], body.shape.torso_length)
+        pieces += [Piece(leg, Material.BARE_SKIN), Piece(foot, Material.SHOE if outfit.shoes else Material.BODY)]
+    return pieces
 
 
-def _render_visible_leg(body: PosedBody, outfit: FittedOutfit, side: int) -> Layer:
-    """Return the leg below the hem that covers it, and behind new fabric where a slit or uneven hem may show it."""
-    leg, overlap = body.render_leg(side), HEM_OVERLAP * body.shape.torso_length
+def _get_leg_cover(body: PosedBody, outfit: FittedOutfit) -> Layer:
     if outfit.bottom:
-        cover, hem_y = outfit.bottom.layer, outfit.bottom.hem_rows[side]
-    elif outfit.top and outfit.replaces_lower:
-        cover, hem_y = outfit.top.front, outfit.top.torso.hem_y
-    else:
-        return keep_rows_below(leg, body.outfit.lower_hem_y - overlap)
+        return outfit.bottom.layer
+    return outfit.top.front if outfit.top and outfit.replaces_lower else _render_lower_without_feet(body)
+
+
+def _render_lower_without_feet(body: PosedBody) -> Layer:
+    """The photographed layer includes the skin below the hem, which must not cover new shoes."""
+    end_y = body.outfit.lower_hem_y + KEPT_HEM_MARGIN * body.shape.torso_length
+    layer = keep_rows_above(body.render_original_lower(), end_y)
+    left_foot, right_foot = (body.render_foot(side).crop_to(layer.box).alpha for side in SIDES)
+    return layer.apply_mask(~dilate_mask(left_foot + right_foot, OLD_FOOT_MARGIN_PIXELS))
+
+
+def _render_visible_leg(body: PosedBody, cover: Layer, side: int) -> Layer:
+    """Return the leg below the hem of `cover`, and behind it where a slit or an uneven hem may show it."""
     centres = body.shape.legs[side].compute_centres(LIMB_POSITIONS)
-    is_bare = sample_image(cover.alpha, (centres - cover.box.origin)[None])[0] < 0.5
-    return keep_rows_below(leg, centres[is_bare, 1].min(initial=hem_y) - overlap)
+    is_bare = sample_image(cover.pixels, (centres - cover.box.origin)[None])[0, :, 3] < 0.5
+    hem_y = centres[is_bare, 1].min(initial=centres[-1, 1])
+    return keep_rows_below(body.render_leg(side), hem_y - HEM_OVERLAP * body.shape.torso_length)
 
 
-def _end_leg_in_shoe(leg: Layer, shoe: WarpedShoe, body: PosedBody, side: int) -> Layer:
-    """Cut the leg along the front half of the ellipse that the shoe's opening forms."""
-    depth = SHOE_OPENING_DEPTH * body.shape.torso_length
-    leg = keep_rows_above(leg, shoe.collar[1] + depth + 1)
-    offsets = leg.box.create_grid() - shoe.collar
-    drops = depth * np.sqrt(np.maximum(1 - (offsets[..., 0] / (1.15 * body.shape.legs[side].radii[-1])) ** 2, 0))
-    return leg.apply_mask(smoothstep(1, -1, offsets[..., 1] - drops))
+def _end_leg_in_foot(leg: Layer, foot: Layer) -> Layer:
+    """Cut `leg` on the first row on which `foot` hides it, or hides the most of it."""
+    visible_widths = (leg.alpha * (1 - foot.crop_to(leg.box).alpha)).sum(axis=1)
+    visible_widths[leg.alpha.max(axis=1) < 0.5] = np.inf
+    return keep_rows_above(leg, leg.box.top + np.argmax(visible_widths <= visible_widths.min() + 1) + 1)
+
+
+def _tuck_under_hem(foot: Layer, cover: Layer, leg: Limb, torso_length: float) -> Layer:
+    """Remove the parts of a shoe's collar or shaft that would show beside the trouser leg over it."""
+    box = foot.box
+    rows = np.arange(box.top, box.bottom, dtype=float)
+    centres, _ = measure_leg_on_rows(leg, rows)
+    is_covered = sample_image(cover.pixels, np.dstack([centres, rows]) - cover.box.origin)[0, :, 3] > 0.5
+    if not is_covered.any():
+        return foot
+    cuff_y = round(rows[is_covered].max() - CUFF_HEIGHT * torso_length)
+    columns = np.arange(box.left, box.right)
+    cuff_columns = columns[cover.crop_to(Box(box.left, cuff_y, box.right, cuff_y + 1)).alpha[0] > 0.5]
+    overhangs = np.abs(columns[:, None] - cuff_columns).min(axis=1, initial=len(columns))
+    depths = rows[:, None] - cuff_y
+    return foot.apply_mask(smoothstep(1, 0, overhangs - SHOE_RELEASE_RATE * depths * np.abs(depths)))

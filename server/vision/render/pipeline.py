@@ -44,7 +44,7 @@ def render_figure(
     """Return the dressed and checked person, without background or scene light."""
     outfit = create_outfit(garments)
     report_stage(RenderStage.POSING)
-    body = pose_body(avatar.body, options.pose, options.seed)
+    body = pose_body(avatar.body.apply_stance() if outfit.replaces_lower else avatar.body, options.pose, options.seed)
 
     report_stage(RenderStage.WARPING)
     pieces = list_pieces(body, fit_outfit(outfit, body))

@@ -5,15 +5,17 @@ from dataclasses import dataclass
 import numpy as np
 
 from vision.arrays import FloatArray, Points
-from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, BodyShape
+from vision.body.shape import OUTWARD_SIGNS, SIDES, BodyShape
 from vision.garment.lengths import evaluate_curve
 from vision.garment.outline import compute_arc_lengths, create_edges, sample_polyline, smooth_sequence
 from vision.garment.parts import Bottom, Tube
 from vision.geometry import interpolate_points
 from vision.layer import Layer, composite_layers
 from vision.raster import smoothstep
+from vision.warp.ankle import measure_leg_on_rows
 from vision.warp.fit import OUTWARD, compute_level_y, drape_edges, drape_profile
 from vision.warp.mesh import Mesh, warp_layer
+from vision.warp.trouser_hem import break_over_shoe
 from vision.warp.tube import (
     COLUMN_OFFSETS,
     SAG_CENTRE,
@@ -37,17 +39,18 @@ LEG_SEPARATION_RANGE = (-0.12, 0.08)
 HANG_SMOOTHING_ROWS = 7
 # How far the waistband sits below the natural waist, by the trousers' rise per hip width.
 WAIST_DROP_BY_RISE = {0.55: 0.16, 0.85: 0.04}
+SIDE_MARGINS_PIXELS = (8, 8)
 MAX_LEG_STRETCH = 1.15
 SKIRT_STIFFNESS = 0.85
 TROUSER_STIFFNESS = 0.9
 SKIRT_HEM_SAG = 0.07
-WIDE_HEM_SAG = 0.11
 # A hem curves down at the front, unless the shoe holds it up.
-TROUSER_SAG_BY_HEM_LEVEL = {2.85: 0.14, 3: -0.13}
+TROUSER_SAG_BY_HEM_LEVEL = {2.85: 0.14, 3: 0.03}
 WAIST_SAG = 0.07
 # Full-length trousers end on the shoe: this far above its toe, and within this range below the ankle.
-HEM_CLEARANCE = 0.2
-HEM_DROP_RANGE = (0.03, 0.1)
+HEM_CLEARANCE = 0.18
+HEM_DROP_RANGE = (0.04, 0.11)
+MIN_FULL_LENGTH_LEVEL = 2.95
 
 
 @dataclass(frozen=True)
@@ -116,11 +119,14 @@ def _warp_trouser_leg(bottom: Bottom, shape: BodyShape, side: int, waist_y: floa
     hip_offsets = (1 + sign * COLUMN_OFFSETS) / 2
     gains = compute_cylinder_gains(hip_offsets + separation * (sign * COLUMN_OFFSETS - hip_offsets))
     target = span_edges(target_edges, COLUMN_OFFSETS)
-    sag = evaluate_curve(TROUSER_SAG_BY_HEM_LEVEL, bottom.hem_level) if bottom.has_narrow_legs else WIDE_HEM_SAG
+    sag = evaluate_curve(TROUSER_SAG_BY_HEM_LEVEL, bottom.hem_level)
     target += compute_sag(target_edges, sag * smoothstep(crotch_y, hem_y, rows))
     waist_sag = WAIST_SAG * np.ptp(columns[0]) * (SAG_CENTRE - hip_offsets**2)
     target[..., 1] += waist_sag * smoothstep(crotch_y, waist_y, rows)[:, None]
-    return _warp_tube(tube, Mesh(span_edges(source_edges, COLUMN_OFFSETS), target, gains), scale)
+    layer = _warp_tube(tube, Mesh(span_edges(source_edges, COLUMN_OFFSETS), target, gains), scale)
+    if bottom.hem_level > MIN_FULL_LENGTH_LEVEL:
+        break_over_shoe(layer, target_edges[:, -1], side, shape.torso_length)
+    return layer
 
 
 def _space_rows(waist: float, crotch: float, hem: float) -> FloatArray:
@@ -148,10 +154,8 @@ def _fit_leg_columns(
 ) -> FloatArray:
     """Return the left and right x of one trouser leg on each of `rows`."""
     leg, sign = shape.legs[side], OUTWARD_SIGNS[side]
-    centre_line = leg.compute_centres(LIMB_POSITIONS)
-    leg_rows = np.maximum.accumulate(centre_line[:, 1])
-    centres = sign * np.interp(rows, leg_rows, centre_line[:, 0])
-    radii = np.interp(rows, leg_rows, leg.radii) + ease
+    centres, radii = measure_leg_on_rows(leg, rows)
+    centres, radii = sign * centres, radii + ease
     hanging_centres = smooth_sequence(centres, HANG_SMOOTHING_ROWS)
     hip_edges = shape.compute_edges(rows)
     crotch_y = rows[HIP_ROW_COUNT]
@@ -170,4 +174,6 @@ def _fit_leg_columns(
 
 
 def _warp_tube(tube: Tube, mesh: Mesh, scale: float) -> Layer:
-    return warp_layer(tube.layer, extend_mesh(extend_mesh(mesh, scale, axis=0), scale, axis=1))
+    return warp_layer(
+        tube.layer, extend_mesh(extend_mesh(mesh, scale, axis=0), scale, axis=1, margins=SIDE_MARGINS_PIXELS)
+    )

@@ -1,4 +1,4 @@
-"""Stands a shoe's solid where the photographed foot is, and draws it from the camera's position."""
+"""Stands a shoe's solid where the foot is, and draws it from the camera's position. Lengths are in shoe lengths."""
 
 from dataclasses import dataclass, replace
 
@@ -9,78 +9,139 @@ from vision.body.posing import PosedBody
 from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, BodyShape
 from vision.garment.cutout import compute_mean_colour
 from vision.garment.lengths import evaluate_curve
-from vision.garment.shoe_model import Shoe
-from vision.layer import Box, Layer
+from vision.garment.shoe_model import (
+    ANKLE_ARCH,
+    ANKLE_POSITION,
+    ARCH_OFFSETS,
+    ARCH_POSITIONS,
+    TEXEL_POSITIONS,
+    TEXEL_RISES,
+    TONGUE_ARCH,
+    Shaft,
+    Shoe,
+)
+from vision.layer import Box, Layer, composite_layers
 from vision.raster import resize_image, smoothstep
+from vision.warp.ankle import add_collar_shadow, draw_lower_leg
 from vision.warp.mesh import Mesh, warp_layer
-from vision.warp.shoe_solid import ARCH_OFFSETS, ARCH_POSITIONS, ARCH_RISES, HALF_WIDTHS, build_shoe_solid
+from vision.warp.shoe_shading import add_highlight, compute_gains, compute_surface_normals, insert_foot
 
-SHOE_LENGTH_PER_BODY_HEIGHT = 0.178  # from the shoulders to the soles
-# A raised heel shortens a shoe's footprint: share of the full length, by the shoe's height per length.
-FOOTPRINT_BY_HEIGHT = {0.45: 1.0, 0.8: 0.8}
-CAMERA_PITCH_RADIANS = np.radians(18)
-MIN_TURNOUT_RADIANS = np.radians(16)
-MAX_TURNOUT_RADIANS = np.radians(55)
-# Positions from heel to toe.
-ANKLE_POSITION = 0.22
-TONGUE_POSITION = 0.36
-COLLAR_EASE = 1.1
-TAPER_HEIGHTS = (0.08, 0.4)
+SHOE_LENGTH_PER_BODY_HEIGHT = 0.19  # from the shoulders to the soles
+# A thick ankle goes with a large foot: factor on the length, by ankle radius per body height.
+SIZE_BY_ANKLE_RADIUS = {0.016: 0.95, 0.023: 1.08}
+# A raised heel shortens the footprint: factor on the length, by heel height.
+FOOTPRINT_BY_HEEL_HEIGHT = {0.05: 1.0, 0.4: 0.82}
+CAMERA_PITCH_RADIANS = np.radians(15)
+MIN_TURNOUT_RADIANS = np.radians(22)
+MAX_TURNOUT_RADIANS = np.radians(42)
+# The big toe draws the tip of a shoe towards the other foot.
+INWARD_SHIFTS = 0.03 * smoothstep(0.55, 1.1, ARCH_POSITIONS)
+# Widths per width of the ankle.
+COLLAR_EASE = 1.12
+INSTEP_EASE = 0.8
+# Heights above the heel over which a shoe narrows from its sole's width to the leg's.
+TAPER_HEIGHTS = (0.06, 0.38)
+# The share of its distance from the ankle by which the back of a shoe leans in over those heights.
+COUNTER_LEAN = 0.55
+# The sole is this much wider than the upper, which begins between these heights.
+WELT_SHARE = 0.06
+WELT_HEIGHTS = (0.04, 0.09)
+# The part of the leg whose colour a foot in an open shoe takes.
+SHIN_POSITIONS = (0.9, 0.97)
+OPEN_COLLAR_DROP = 0.26
+# Half of a boot shaft's depth from front to back, and the angles of its columns from the line of sight.
+SHAFT_HALF_DEPTH = 0.17
+SHAFT_ANGLES = np.linspace(-np.pi / 2, np.pi / 2, 11)
+SHAFT_ROW_COUNT = 8
+MIN_SHAFT_EASE = 1.25
+SHAFT_GAINS = 0.68 + 0.3 * np.cos(SHAFT_ANGLES)
+# The top of a boot's vamp fades into its shaft.
+BOOT_VAMP_ALPHA = 1 - smoothstep(0.5, 0.38, TEXEL_POSITIONS) * smoothstep(0.55, 0.85, TEXEL_RISES)
+HEEL_POSITION = 0.13
+HEEL_OVERLAP = 0.05
+MAX_HEEL_HALF_WIDTH = 0.11
 EDGE_SUPERSAMPLING = 2
-# The sides turn away from the light, except at the toe, and the sole is in the floor's shadow.
-SIDE_DARKENING = 0.22 * ARCH_OFFSETS**2 * smoothstep(1.05, 0.55, ARCH_POSITIONS[:, None])
-SOLE_DARKENING = 0.12 * (1 - ARCH_RISES) ** 4
-GAINS = 1.02 - SIDE_DARKENING - SOLE_DARKENING
 
 
 @dataclass(frozen=True)
-class WarpedShoe:
-    heel: Layer  # behind the leg
-    vamp: Layer  # in front of the leg
-    collar: Points  # (2,), the centre of the opening
+class _Placement:
+    length: float  # in pixels
+    yaw: float  # between the foot and the line of sight, positive towards the image's right
+    ground_y: float  # of the floor under the ankle
+    leg_centres: Points
+
+    def rotate_points(self, forward: FloatArray, sideways: FloatArray, heights: FloatArray) -> FloatArray:
+        """Return (..., 3) pixels from the floor under the ankle: rightward, downward and towards the camera."""
+        rightward = forward * np.sin(self.yaw) + sideways * np.cos(self.yaw)
+        nearness = forward * np.cos(self.yaw) - sideways * np.sin(self.yaw)
+        sine, cosine = np.sin(CAMERA_PITCH_RADIANS), np.cos(CAMERA_PITCH_RADIANS)
+        components = (rightward, nearness * sine - heights * cosine, nearness * cosine + heights * sine)
+        return self.length * np.stack(np.broadcast_arrays(*components), axis=-1)
+
+    def project_points(self, points: FloatArray) -> Points:
+        """Return the canvas coordinates of rotated `points`, which lean with the leg."""
+        rows = self.ground_y + points[..., 1]
+        return np.stack([np.interp(rows, *self.leg_centres.T[::-1]) + points[..., 0], rows], axis=-1)
+
+    def locate_axis(self, heights: FloatArray, position: float = ANKLE_POSITION) -> Points:
+        """Return the canvas coordinates of `heights` above `position` on the sole's centre line."""
+        return self.project_points(self.rotate_points(np.array(position - ANKLE_POSITION), np.array(0.0), heights))
 
 
-def warp_shoes(shoe: Shoe, body: PosedBody) -> tuple[WarpedShoe, ...]:
-    leg = body.body.shape.legs[0]
-    shin = Box.from_points(leg.compute_centres((0.85, 0.95)), margin=leg.radii[-1] / 2)
-    skin_colour = compute_mean_colour(body.body.legs[0].layer.crop_to(shin))
-    return tuple(warp_shoe(shoe, body.shape, side, skin_colour) for side in SIDES)
+def warp_shoes(shoe: Shoe, body: PosedBody) -> tuple[Layer, ...]:
+    return tuple(warp_shoe(_put_on_foot(shoe, body, side), body.shape, side) for side in SIDES)
 
 
-def warp_shoe(shoe: Shoe, shape: BodyShape, side: int, skin_colour: FloatArray) -> WarpedShoe:
-    solid, leg = build_shoe_solid(shoe, skin_colour), shape.legs[side]
-    sole_y = shape.feet[side].outline[:, 1].max()
-    length = SHOE_LENGTH_PER_BODY_HEIGHT * (sole_y - shape.shoulder_centre[1])
-    length *= evaluate_curve(FOOTPRINT_BY_HEIGHT, solid.heights.max())
-    heights, positions = length * solid.heights, ARCH_POSITIONS[:, None]
-    ankle_arch = int(np.searchsorted(ARCH_POSITIONS, ANKLE_POSITION))
+def _put_on_foot(shoe: Shoe, body: PosedBody, side: int) -> Shoe:
+    if not shoe.is_open:
+        return shoe
+    leg = body.body.shape.legs[side]
+    shin = Box.from_points(leg.compute_centres(SHIN_POSITIONS), margin=leg.radii[-1] / 2)
+    skin_colour = compute_mean_colour(body.body.legs[side].layer.crop_to(shin))
+    return replace(shoe, texture=insert_foot(shoe.texture, skin_colour))
 
-    # The sole has the width of a shoe, and the collar that of the leg.
-    collar_scale = COLLAR_EASE * leg.radii[-2] / (length * HALF_WIDTHS[ankle_arch])
-    collar_widths = collar_scale * np.minimum(HALF_WIDTHS, HALF_WIDTHS[ankle_arch])
-    half_widths = HALF_WIDTHS + smoothstep(*TAPER_HEIGHTS, solid.heights) * (collar_widths - HALF_WIDTHS)
-    forward, sideways = length * (positions - ANKLE_POSITION), length * half_widths * ARCH_OFFSETS
 
-    yaw, pitch = _estimate_yaw(shape, side, length), CAMERA_PITCH_RADIANS
-    nearness = forward * np.cos(yaw) - sideways * np.sin(yaw)
-    drops = nearness * np.sin(pitch) - heights * np.cos(pitch)
-    ground_y = sole_y - drops.max()
-    leg_columns, leg_rows = leg.compute_centres(LIMB_POSITIONS).T
-    columns = np.interp(ground_y + drops, leg_rows, leg_columns) + forward * np.sin(yaw) + sideways * np.cos(yaw)
-    mesh = Mesh(solid.source, np.dstack([columns, ground_y + drops]), GAINS)
+def warp_shoe(shoe: Shoe, shape: BodyShape, side: int) -> Layer:
+    """Return a layer that is drawn over the leg: it is transparent where the leg hides the shoe."""
+    leg, sole_y = shape.legs[side], shape.feet[side].outline[:, 1].max()
+    body_height = sole_y - shape.shoulder_centre[1]
+    length = SHOE_LENGTH_PER_BODY_HEIGHT * body_height * evaluate_curve(FOOTPRINT_BY_HEEL_HEIGHT, shoe.heel_height)
+    length *= evaluate_curve(SIZE_BY_ANKLE_RADIUS, leg.radii[-2] / body_height)
+    placement = _Placement(length, _estimate_yaw(shape, side, length), sole_y, leg.compute_centres(LIMB_POSITIONS))
 
-    depths = nearness * np.cos(pitch) + heights * np.sin(pitch)
-    tongue_arch = int(np.searchsorted(ARCH_POSITIONS, TONGUE_POSITION))
-    heel, vamp = (
-        _render_solid(solid.texture, mesh.select_vertices(arches), depths[arches])
-        for arches in (slice(tongue_arch + 2), slice(tongue_arch, None))
+    forward, sideways = _fit_to_ankle(shoe, leg.radii[-2] / length)
+    points = placement.rotate_points(forward, OUTWARD_SIGNS[side] * sideways, shoe.heights)
+    placement = replace(placement, ground_y=sole_y - points[..., 1].max())
+    normals = OUTWARD_SIGNS[side] * compute_surface_normals(points)
+    texture = add_highlight(shoe.texture, normals, shoe.gloss)
+    texture = texture.apply_mask(BOOT_VAMP_ALPHA) if shoe.shaft else texture
+    mesh = Mesh(_span_texture(texture, points.shape), placement.project_points(points), compute_gains(normals))
+    back, front = (
+        _render_mesh(texture, mesh.select_vertices(arches), points[arches, :, 2])
+        for arches in (slice(TONGUE_ARCH + 2), slice(TONGUE_ARCH, None))
     )
-    collar_y = ground_y - heights[ankle_arch].max() * np.cos(pitch)
-    return WarpedShoe(heel, vamp, np.array([np.interp(collar_y, leg_rows, leg_columns), collar_y]))
+
+    if shoe.heel:
+        back = composite_layers([_render_heel(shoe.heel, shoe.heel_height, placement), back])
+    if shoe.shaft:
+        front = composite_layers([_render_shaft(shoe.shaft, leg.radii, placement), front])
+    collar_y = placement.locate_axis(np.array(shoe.heights[ANKLE_ARCH].max() - OPEN_COLLAR_DROP * shoe.is_open))[1]
+    layer = composite_layers([back.apply_mask(1 - draw_lower_leg(leg, back.box, collar_y)), front])
+    return layer if shoe.is_open else add_collar_shadow(layer, leg)
+
+
+def _fit_to_ankle(shoe: Shoe, ankle_radius: float) -> tuple[FloatArray, FloatArray]:
+    """Return each vertex's offsets from the ankle, forward and outward. The collar closes round the leg."""
+    ease = INSTEP_EASE if shoe.is_open else COLLAR_EASE
+    collar_widths = ease * ankle_radius * np.minimum(shoe.half_widths / shoe.half_widths[ANKLE_ARCH], 1)
+    shares = smoothstep(*TAPER_HEIGHTS, shoe.heights - shoe.heel_height / 2)
+    upper_widths = shoe.half_widths * (1 - WELT_SHARE * smoothstep(*WELT_HEIGHTS, shoe.heights - shoe.heights[:, :1]))
+    half_widths = upper_widths + shares * (collar_widths - upper_widths)
+    forward = ARCH_POSITIONS - ANKLE_POSITION
+    return forward - COUNTER_LEAN * shares * np.minimum(forward, 0), half_widths * ARCH_OFFSETS - INWARD_SHIFTS
 
 
 def _estimate_yaw(shape: BodyShape, side: int, length: float) -> float:
-    """Return the angle between the foot and the line of sight, positive towards the image's right."""
     sign = OUTWARD_SIGNS[side]
     reach = sign * (shape.feet[side].toe[0] - shape.legs[side].joints[2, 0]) / ((1 - ANKLE_POSITION) * length)
     turnout = np.arcsin(np.clip(reach, -1, 1))
@@ -89,7 +150,37 @@ def _estimate_yaw(shape: BodyShape, side: int, length: float) -> float:
     return sign * float(np.clip(turnout, -MAX_TURNOUT_RADIANS, MAX_TURNOUT_RADIANS))
 
 
-def _render_solid(texture: Layer, mesh: Mesh, depths: FloatArray) -> Layer:
+def _render_shaft(shaft: Shaft, leg_radii: FloatArray, placement: _Placement) -> Layer:
+    centres = placement.locate_axis(np.linspace(shaft.top_height, shaft.base_height, SHAFT_ROW_COUNT))
+    radii = COLLAR_EASE * np.interp(centres[:, 1], placement.leg_centres[:, 1], leg_radii)
+    radii = np.maximum(radii, MIN_SHAFT_EASE * leg_radii[-2])
+    half_depths = np.maximum(radii, SHAFT_HALF_DEPTH * placement.length)
+    radii = np.hypot(radii * np.cos(placement.yaw), half_depths * np.sin(placement.yaw))
+    ring = np.column_stack([np.sin(SHAFT_ANGLES), np.cos(SHAFT_ANGLES) * np.sin(CAMERA_PITCH_RADIANS)])
+    target = centres[:, None] + radii[:, None, None] * ring
+    source = _span_texture(shaft.texture, target.shape)
+    source[..., 0] = source[..., 0].max() * (1 - np.abs(SHAFT_ANGLES - placement.yaw) / np.pi)
+    fade = smoothstep(1, 0.85, np.linspace(0, 1, shaft.texture.box.shape[0]))[:, None]
+    return _render_mesh(shaft.texture.apply_mask(fade), Mesh(source, target, np.tile(SHAFT_GAINS, (len(target), 1))))
+
+
+def _render_heel(heel: Layer, heel_height: float, placement: _Placement) -> Layer:
+    """A heel is about as wide as it is deep, so its photo serves for any yaw."""
+    row_count, column_count = heel.box.shape
+    half_width = placement.length * min(heel_height * column_count / row_count / 2, MAX_HEEL_HALF_WIDTH)
+    centres = placement.locate_axis(np.array([heel_height + HEEL_OVERLAP, 0]), HEEL_POSITION)
+    target = centres[:, None] + np.array([(-half_width, 0), (half_width, 0)])
+    return _render_mesh(heel, Mesh(_span_texture(heel, target.shape), target, np.full((2, 2), SHAFT_GAINS.mean())))
+
+
+def _span_texture(texture: Layer, grid_shape: tuple[int, ...]) -> Points:
+    """Return a regular grid over `texture`. It is inset, so that no sample blends with the transparent surround."""
+    box = texture.box
+    columns = np.linspace(box.left + 1, box.right - 2, grid_shape[1])
+    return np.dstack(np.meshgrid(columns, np.linspace(box.top + 1, box.bottom - 2, grid_shape[0])))
+
+
+def _render_mesh(texture: Layer, mesh: Mesh, depths: FloatArray | None = None) -> Layer:
     """Draw enlarged and shrink, because the mesh and not the texture forms a solid's outline."""
     box = Box.from_points(mesh.target, margin=1)
     enlarged = warp_layer(texture, replace(mesh, target=(mesh.target - box.origin) * EDGE_SUPERSAMPLING), depths)

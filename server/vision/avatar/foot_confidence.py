@@ -1,0 +1,83 @@
+"""Decides whether a photographed foot can stand without the old clothes. Lengths are in torso lengths."""
+
+from dataclasses import dataclass
+
+import cv2
+import numpy as np
+
+from vision.arrays import Points
+from vision.avatar.figure import Figure
+from vision.avatar.landmarks import Joint
+from vision.avatar.regions import Region
+from vision.garment.outline import smooth_sequence, trace_contour
+from vision.geometry import compute_normals
+from vision.raster import dilate_mask, sample_image
+
+# In squared torso lengths, below the ankle.
+MIN_VISIBLE_AREA = 0.012
+MIN_ANKLE_VISIBILITY = 0.5
+MAX_HEM_CONTACT_SHARE = 0.3
+MAX_VISIBLE_AREA = 0.14
+# Colours are compared this far inside and outside the outline.
+EDGE_REACH_PIXELS = 3
+MIN_EDGE_CONTRAST = 3.0  # in CIELAB
+
+
+@dataclass(frozen=True)
+class FootMeasures:
+    height: float  # from the opening to the sole
+    width: float
+    opening_width: float
+    toe_distance: float  # of the toe landmark outside the outline
+    solidity: float
+    # Shares of the outline below the opening: that borders on the backdrop, and that follows an edge of the photo.
+    free_share: float
+    edge_share: float
+
+
+INTACT_RANGES = {
+    "height": (0.17, 1.0),
+    "width": (0.14, 0.6),
+    "opening_width": (0.08, 0.26),
+    "toe_distance": (0.0, 0.09),
+    "solidity": (0.7, 1.0),
+    "free_share": (0.88, 1.0),
+    "edge_share": (0.7, 1.0),
+}
+
+
+def is_foot_hidden(figure: Figure, label_map: np.ndarray, mask: np.ndarray, side: int) -> bool:
+    """Return whether `mask` is too small for a foot, or is itself part of a floor-length hem."""
+    landmarks = figure.landmarks
+    foot = mask & (figure.levels > figure.convert_to_level(landmarks.get_pair(Joint.ANKLE)[side, 1]))
+    if landmarks.get_visibility(Joint.ANKLE).max() < MIN_ANKLE_VISIBILITY:
+        return True
+    if not MIN_VISIBLE_AREA < foot.sum() / landmarks.torso_length**2 < MAX_VISIBLE_AREA:
+        return True
+    surround = dilate_mask(foot, EDGE_REACH_PIXELS) & ~foot
+    return bool((label_map[surround] == Region.LOWER).mean() > MAX_HEM_CONTACT_SHARE)
+
+
+def is_foot_intact(figure: Figure, mask: np.ndarray, opening: Points, toe: Points) -> bool:
+    """Return whether `mask` has the shape of one whole foot below `opening`."""
+    measures = measure_foot(figure, mask, opening, toe)
+    return all(low <= getattr(measures, name) <= high for name, (low, high) in INTACT_RANGES.items())
+
+
+def measure_foot(figure: Figure, mask: np.ndarray, opening: Points, toe: Points) -> FootMeasures:
+    torso_length, top = figure.landmarks.torso_length, opening[0, 1]
+    contour = trace_contour(mask & (np.arange(len(mask)) >= top)[:, None]).astype(np.float32)
+    width, height = np.ptp(contour, axis=0)
+    is_low = contour[:, 1] >= top + height / 4
+    inward = EDGE_REACH_PIXELS * compute_normals(np.gradient(smooth_sequence(contour, 2), axis=0))
+    inside, outside = (contour + inward)[None, is_low], (contour - inward)[None, is_low]
+    contrasts = np.linalg.norm(sample_image(figure.lab_image, inside) - sample_image(figure.lab_image, outside), axis=2)
+    return FootMeasures(
+        height=height / torso_length,
+        width=width / torso_length,
+        opening_width=np.ptp(opening[:, 0]) / torso_length,
+        toe_distance=max(-cv2.pointPolygonTest(contour, toe.tolist(), True), 0) / torso_length,
+        solidity=cv2.contourArea(contour) / max(cv2.contourArea(cv2.convexHull(contour)), 1),
+        free_share=float((sample_image(figure.silhouette.view(np.uint8), outside) == 0).mean()),
+        edge_share=float((contrasts > MIN_EDGE_CONTRAST).mean()),
+    )

@@ -1,0 +1,71 @@
+"""Detects legs that are crossed, bent or in mid-stride, and stands them side by side. Lengths are in torso lengths."""
+
+from dataclasses import replace
+
+import numpy as np
+
+from vision.arrays import FloatArray, Points
+from vision.avatar.feet import place_average_foot
+from vision.avatar.limb_fitting import LEG_TEMPLATE
+from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, BodyShape, Limb
+from vision.geometry import compute_angle
+from vision.raster import smoothstep
+from vision.warp.ankle import measure_leg_on_rows
+
+ANKLE_GAP_RANGE = (0.15, 1.0)
+MIN_KNEE_GAP = 0.17
+MAX_ANKLE_HEIGHT_DIFFERENCE = 0.18
+MAX_KNEE_BEND_RADIANS = np.radians(28)
+# Distance of a straightened ankle from the body's midline, per that of the hip joint.
+ANKLE_SPREAD = 0.95
+# The share of the way from hip to ankle at which the knee is.
+KNEE_SHARE = 0.53
+GIRTH_RANGE = (0.88, 1.02)
+
+
+def is_standing(shape: BodyShape) -> bool:
+    """Return whether both legs are nearly straight, uncrossed and on the same floor line."""
+    _, (knee_gap, _), (ankle_gap, ankle_step) = (shape.legs[1].joints - shape.legs[0].joints) / shape.torso_length
+    bends = [np.ptp([compute_angle(bone) for bone in np.diff(leg.joints, axis=0)]) for leg in shape.legs]
+    return bool(
+        ANKLE_GAP_RANGE[0] < ankle_gap < ANKLE_GAP_RANGE[1]
+        and knee_gap > MIN_KNEE_GAP
+        and abs(ankle_step) < MAX_ANKLE_HEIGHT_DIFFERENCE
+        and max(bends) < MAX_KNEE_BEND_RADIANS
+    )
+
+
+def straighten_legs(shape: BodyShape) -> BodyShape:
+    """Return `shape` with its feet under its centre of mass, on the floor line of the nearer foot."""
+    sole_y = max(foot.outline[:, 1].max() for foot in shape.feet)
+    midline_x = (2 * shape.hip_centre[0] + shape.shoulder_centre[0]) / 3
+    legs, feet = [], []
+    for side in SIDES:
+        ankle_x = midline_x + ANKLE_SPREAD * (shape.legs[side].joints[0, 0] - shape.hip_centre[0])
+        ankle, foot = place_average_foot(ankle_x, sole_y, side, shape.torso_length)
+        legs.append(_create_straight_leg(shape, ankle, side))
+        feet.append(foot)
+    return replace(shape, legs=tuple(legs), feet=tuple(feet), row_edges=_follow_legs(shape, legs))
+
+
+def _create_straight_leg(shape: BodyShape, ankle: Points, side: int) -> Limb:
+    """The photographed legs overlap, so only their overall girth is trusted."""
+    hip = shape.legs[side].joints[0]
+    scales = np.mean([leg.radii for leg in shape.legs], axis=0) / LEG_TEMPLATE.radii
+    girth = np.clip(np.median(scales) / scales[0], *GIRTH_RANGE)
+    template = LEG_TEMPLATE.scale(
+        np.interp(LIMB_POSITIONS, [0, 0.3, 0.7, 1], [scales[0], girth * scales[0], girth * scales[0], scales[-2]]),
+        OUTWARD_SIGNS[side],
+    )
+    return Limb(np.array([hip, hip + KNEE_SHARE * (ankle - hip), ankle]), template.radii, template.centre_offsets)
+
+
+def _follow_legs(shape: BodyShape, legs: list[Limb]) -> FloatArray:
+    """Return the row edges of `shape`, which from the hips down follow the outside of `legs`."""
+    rows = np.arange(len(shape.row_edges), dtype=float)
+    sections = [measure_leg_on_rows(leg, rows) for leg in legs]
+    leg_edges = np.column_stack(
+        [centres + sign * radii for sign, (centres, radii) in zip(OUTWARD_SIGNS, sections, strict=True)]
+    )
+    shares = smoothstep(shape.hip_centre[1], shape.crotch[1] + legs[0].radii[0], rows)[:, None]
+    return shape.row_edges + shares * (leg_edges - shape.row_edges)
