@@ -5,18 +5,21 @@ from dataclasses import replace
 import numpy as np
 
 from vision.arrays import FloatArray
+from vision.avatar.arm_checks import is_hand_intact
+from vision.avatar.arm_substitution import ArmSource
 from vision.avatar.extraction import extract_part
-from vision.avatar.hands import attach_hand
-from vision.avatar.skin_surfaces import SkinSurface
+from vision.avatar.hands import attach_model_hand, attach_photographed_hand
+from vision.avatar.regions import Region
+from vision.avatar.skin_surfaces import build_limb_surface
 from vision.avatar.skin_synthesis import paint_skin
-from vision.avatar.skin_tone import SkinTone
+from vision.avatar.skin_tone import FLUSH_RESPONSE, SkinTone
 from vision.avatar.sleeves import SLEEVE_START
 from vision.avatar.subject import Subject
-from vision.body.parts import ArmParts
+from vision.body.limb_model import Surface
+from vision.body.parts import ArmParts, PhotographedArm
 from vision.body.shape import OUTWARD_SIGNS, Limb
-from vision.geometry import compute_angle
 from vision.layer import CANVAS, Layer, composite_layers
-from vision.raster import compute_inner_distance, dilate_mask, erode_mask, smoothstep
+from vision.raster import blur_image, compute_inner_distance, dilate_mask, erode_mask, smoothstep
 
 # Positions along the arm.
 HAND_LAYER_FADE = (0.78, 0.84)
@@ -25,29 +28,49 @@ HEM_CLEARANCE = 0.025
 ARMPIT_FADE = (0.07, 0.16)
 # Offsets from the arm's centre, in radii, over which its inner edge fades in above the armpit.
 INNER_EDGE_FADE = (-1.0, 0.0)
-MAX_HANGING_ANGLE_RADIANS = 0.55
 TORSO_EDGE_FADE_PIXELS = 7.0
 SLEEVE_OVERLAP_PIXELS = 12.0
+RIM_SIGMA_PIXELS = 1.6
+# In log luminance.
+RIM_DEPTH = 0.2
+# In torso lengths.
+HAND_RADIUS = 0.08
 
 
-def build_arm_parts(
-    subject: Subject, surface: SkinSurface, tone: SkinTone, side: int, bare_torso: Layer, clothed_torso: Layer
-) -> ArmParts:
-    arm, sleeve = subject.measurement.shape.arms[side], subject.measurement.sleeves[side]
-    joined = attach_hand(subject, surface, side)
+def build_arm_parts(source: ArmSource, tone: SkinTone, side: int, bare_torso: Layer, clothed_torso: Layer) -> ArmParts:
+    subject, shape = source.subject, source.subject.measurement.shape
+    arm, sleeve = shape.arms[side], subject.measurement.sleeves[side]
+    surface = build_limb_surface(Surface.ARM, arm, side, shape.torso_length)
+    joined = (attach_photographed_hand if source.has_hand else attach_model_hand)(subject, surface, side)
     cap_distance = np.linalg.norm(surface.box.create_grid() - arm.compute_centres(0), axis=2) * (surface.positions < 0)
     alpha = joined.alpha * smoothstep(arm.radii[0], arm.radii[0] - 2, cap_distance)
     bare = paint_skin(subject, joined.skin, replace(surface, alpha=alpha), joined.shading, tone)
+    bare = replace(bare, layer=_finish_skin(bare.layer, joined.flush[bare.layer.box.get_slices(surface.box)], tone))
     positions = surface.positions[bare.layer.box.get_slices(surface.box)]
     original = _build_original_arm(subject.person, sleeve, joined.skin, bare.layer, positions)
-    bone_angles = np.array([0, *map(compute_angle, np.diff(arm.joints, axis=0))])
     return ArmParts(
         bare=replace(bare, layer=_blend_into_torso(bare.layer, bare_torso, arm, side)),
         hand=bare.layer.apply_mask(smoothstep(*HAND_LAYER_FADE, positions)).trim_margins(),
         original=_blend_into_torso(original, clothed_torso, arm, side),
         hand_direction=joined.direction,
-        is_hanging=joined.is_photographed and bool(np.ptp(bone_angles) < MAX_HANGING_ANGLE_RADIANS),
     )
+
+
+def extract_photographed_arm(subject: Subject, side: int, clothed_torso: Layer) -> PhotographedArm:
+    measurement, arm = subject.measurement, subject.measurement.shape.arms[side]
+    layer = extract_part(subject.person, measurement.skin.arms[side] | measurement.sleeves[side])
+    around_hand = subject.figure.select_stroke(subject.figure.landmarks.get_hand_axis(side), HAND_RADIUS)
+    touches_lower = bool((subject.label_map[around_hand] == Region.LOWER).any())
+    return PhotographedArm(
+        _blend_into_torso(layer, clothed_torso, arm, side), touches_lower and not is_hand_intact(subject, side)
+    )
+
+
+def _finish_skin(layer: Layer, flush: FloatArray, tone: SkinTone) -> Layer:
+    """Add the redness of knuckles and fingertips, and the dark rim that the cut-out removes with the backdrop."""
+    rim = 2 * RIM_DEPTH * (1 - blur_image(layer.alpha, RIM_SIGMA_PIXELS))
+    gain = np.exp(flush[..., None] * FLUSH_RESPONSE - rim[..., None] * tone.shading_response)
+    return Layer.from_colour(np.minimum(layer.colour * gain, 1), layer.alpha, layer.box)
 
 
 def _build_original_arm(
@@ -57,7 +80,7 @@ def _build_original_arm(
     crop = bare.box.get_slices(CANVAS)
     sleeve_end = np.percentile(np.append(positions[sleeve[crop] & (bare.alpha > 0.5)], SLEEVE_START), 98)
     is_bare = dilate_mask(skin[crop], 2) | (positions > sleeve_end + HEM_CLEARANCE)
-    below_sleeve = bare.apply_mask(is_bare | dilate_mask(is_bare, SLEEVE_OVERLAP_PIXELS) & (person.alpha[crop] == 1))
+    below_sleeve = bare.apply_mask(is_bare | dilate_mask(is_bare, SLEEVE_OVERLAP_PIXELS) & (person.alpha[crop] > 0.99))
     photographed_skin = extract_part(person, skin).crop_to(bare.box).apply_mask(erode_mask(bare.alpha, 1))
     return composite_layers([below_sleeve, photographed_skin, extract_part(person, sleeve)])
 

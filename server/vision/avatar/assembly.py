@@ -1,17 +1,20 @@
 """Builds every layer of the body from the parsed and measured photo."""
 
-from vision.avatar.arms import build_arm_parts
+from dataclasses import replace
+
+from vision.avatar.arm_substitution import select_arm_source
+from vision.avatar.arms import build_arm_parts, extract_photographed_arm
 from vision.avatar.cloth_outline import find_row_range
 from vision.avatar.clothes import build_original_clothes
+from vision.avatar.foot_layers import build_photographed_foot
 from vision.avatar.head import build_head
-from vision.avatar.legs import build_foot, build_leg
+from vision.avatar.legs import build_leg
 from vision.avatar.regions import Region
 from vision.avatar.skin_samples import select_face_skin
 from vision.avatar.skin_surfaces import build_limb_surface, build_torso_surface
 from vision.avatar.skin_tone import measure_skin_tone
 from vision.avatar.stance import build_stance
 from vision.avatar.subject import Subject
-from vision.avatar.synthetic_arm import build_synthetic_arm
 from vision.avatar.torso import build_torso
 from vision.body.limb_model import Surface
 from vision.body.parts import Body, OriginalOutfit
@@ -29,25 +32,23 @@ def assemble_body(subject: Subject) -> Body:
     head = build_head(subject)
     bare_torso = build_torso(subject, torso, tone)
     clothes = build_original_clothes(subject, bare_torso.layer)
-    arm_parts = tuple(
-        build_arm_parts(subject, arms[side], tone, side, bare_torso.layer, clothes.upper) for side in SIDES
-    )
-    has_hanging_arm = any(parts.is_hanging for parts in arm_parts)
+    arm_sources = [select_arm_source(subject, side) for side in SIDES]
+    standing = replace(shape, arms=tuple(arm_sources[side].subject.measurement.shape.arms[side] for side in SIDES))
     outfit = OriginalOutfit(
         is_one_piece=subject.is_one_piece,
         upper_hem_y=find_row_range(clothes.upper.crop_to(CANVAS).alpha > 0.5, shape.waist_y)[1],
         lower_hem_y=find_row_range(label_map == Region.LOWER, shape.crotch[1])[1],
     )
     return Body(
-        shape=shape,
+        shape=standing,
         outfit=outfit,
         head=head.front,
         back_hair=head.back_hair,
         torso=bare_torso,
-        arms=arm_parts,
-        synthetic_arm=None if has_hanging_arm else build_synthetic_arm(subject, tone, bare_torso.layer),
+        arms=tuple(build_arm_parts(arm_sources[side], tone, side, bare_torso.layer, clothes.upper) for side in SIDES),
+        photographed_arms=tuple(extract_photographed_arm(subject, side, clothes.upper) for side in SIDES),
         legs=tuple(build_leg(subject, legs[side], tone, side) for side in SIDES),
-        feet=tuple(build_foot(subject, tone, side) for side in SIDES),
+        feet=tuple(build_photographed_foot(subject, side) for side in SIDES),
         clothes=clothes,
         stance=build_stance(subject, tone),
     )

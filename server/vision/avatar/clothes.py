@@ -16,13 +16,16 @@ from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
 from vision.body.parts import OriginalClothes
 from vision.body.shape import BodyShape
-from vision.layer import CANVAS, CANVAS_WIDTH, Layer, composite_layers
-from vision.raster import compute_inner_distance, dilate_mask
+from vision.layer import CANVAS, CANVAS_HEIGHT, CANVAS_WIDTH, Layer, composite_layers
+from vision.raster import compute_inner_distance, dilate_mask, smoothstep
 
 # Each layer continues this far under its neighbours, so that no seam opens between them.
 OVERLAP = 3.0
 # An arm's shadow on the clothes has to go when the arm moves.
 ARM_SHADOW_REACH = 8.0
+# So has the shadow of a top that hangs over the waistband, which is about this far above the hip joints.
+HEM_SHADOW_REACH = 11.0
+WAISTBAND_HEIGHT = 25.0
 # Trousers and skirts do not narrow suddenly: what is wider than this above the thighs is a jacket or a bag.
 MAX_OVERHANG = 6.0
 
@@ -71,8 +74,15 @@ def _build_upper(subject: Subject, upper: np.ndarray, behind_arms: np.ndarray, t
     flanks = dilate_mask(behind_arms, OVERLAP) & outline & select_rows(shape.armpits[0, 1], hem_y)
     lower = (subject.label_map == Region.LOWER) & ~upper & ~behind_arms
     flanks &= compute_inner_distance(~cloth) < compute_inner_distance(~lower)
-    behind_hair = (subject.label_map == Region.HAIR) & torso & select_rows(shape.neck_points[:, 1].max())
-    return extract_part(subject.person, cloth, flanks | behind_hair)
+    head = np.isin(subject.label_map, (Region.FACE, Region.HAIR))
+    # Hair that a new top would cover still lies on this one.
+    chest_hair = (subject.label_map == Region.HAIR) & dilate_mask(torso, OVERLAP)
+    return composite_layers(
+        [
+            extract_part(subject.person, cloth, flanks | head & dilate_mask(cloth, OVERLAP)),
+            extract_part(subject.person, chest_hair, dilate_mask(chest_hair, 1) & subject.figure.silhouette),
+        ]
+    )
 
 
 def _build_lower(subject: Subject, lower: np.ndarray, behind_arms: np.ndarray) -> Layer:
@@ -88,10 +98,17 @@ def _build_lower(subject: Subject, lower: np.ndarray, behind_arms: np.ndarray) -
     outline = select_body_width(shape, np.minimum(ease, max_ease))
     outline |= lower & _select_sleeve_seams(subject, cloth)
     is_covered = (behind_arms | (label_map == Region.UPPER)) & outline
-    pelvis = select_body_width(shape, -1) & select_rows(shape.waist_y, shape.crotch[1])
+    # Under the old top, the garment narrows from its last visible width to the waist.
+    pelvis_ease = (
+        np.minimum(ease, max_ease)[min(top_y + EASE_WINDOW, hem_y)]
+        * smoothstep(shape.waist_y - 1, max(top_y, shape.waist_y), np.arange(CANVAS_HEIGHT))[:, None]
+    )
+    pelvis = select_body_width(shape, pelvis_ease - 1) & select_rows(shape.waist_y, shape.crotch[1])
     hidden_cloth = is_covered & select_rows(top_y, hem_y) | (pelvis | dilate_mask(cloth, 1)) & silhouette
     legs = remove_slivers((label_map == Region.SKIN) & select_rows(shape.hip_centre[1]) & ~behind_arms, outline)
     hidden_legs = is_covered & select_rows(hem_y) | dilate_mask(legs, OVERLAP) & silhouette
+    untucked_hem = (label_map == Region.UPPER) & ~lower & select_rows(shape.hip_centre[1] - WAISTBAND_HEIGHT)
+    cloth &= ~dilate_mask(untucked_hem, HEM_SHADOW_REACH)
     return composite_layers(
         [extract_part(subject.person, legs, hidden_legs), extract_part(subject.person, cloth, hidden_cloth)]
     )

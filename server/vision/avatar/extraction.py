@@ -6,6 +6,7 @@ from scipy.ndimage import distance_transform_edt
 
 from vision.arrays import FloatArray, Mask
 from vision.avatar.matte import MIXED_EDGE_RANGE, smooth_outline
+from vision.geometry import EPSILON
 from vision.layer import CANVAS, Box, Layer
 from vision.raster import blur_image, compute_inner_distance, fill_unknown, sample_image, smoothstep
 
@@ -14,12 +15,11 @@ CROP_MARGIN = 12
 OUTLINE_SIGMA = 1.1
 COMPLETED_OUTLINE_SIGMA = 2.1
 DETAIL_SIGMA = 5.0
-# Stronger detail than this is a button or a crease, and is not repeated.
-WEAVE_PERCENTILE = 75
-
-
-def find_crop(mask: np.ndarray) -> Box:
-    return Box.from_mask(mask).expand(CROP_MARGIN).intersect(CANVAS)
+SHADOW_FADE = (4.0, 60.0)
+# Detail that is this many times stronger than the median is a button or a crease, and is weakened.
+MAX_WEAVE_RATIO = 4.0
+# Costs of a step along y and x. Pleats and seams run downwards, so detail is taken from above or below.
+MIRROR_SAMPLING = (0.2, 1.0)
 
 
 def extract_part(person: Layer, mask: np.ndarray, hidden: np.ndarray | None = None) -> Layer:
@@ -27,7 +27,7 @@ def extract_part(person: Layer, mask: np.ndarray, hidden: np.ndarray | None = No
     if not mask.any():
         return Layer.create_empty()
     extent = mask if hidden is None else mask | hidden
-    box = find_crop(extent)
+    box = Box.from_mask(extent).expand(CROP_MARGIN).intersect(CANVAS)
     crop = box.get_slices(CANVAS)
     source = person.crop_to(box)
     is_person = source.alpha > 0.5
@@ -38,7 +38,7 @@ def extract_part(person: Layer, mask: np.ndarray, hidden: np.ndarray | None = No
     if hidden is None:
         alpha = source.alpha * soften_boundary(mask[crop], is_person)
     else:
-        colour, alpha = _mirror_detail(colour, purity), smooth_outline(extent[crop], COMPLETED_OUTLINE_SIGMA)
+        colour, alpha = _fill_hidden(colour, purity), smooth_outline(extent[crop], COMPLETED_OUTLINE_SIGMA)
     return Layer.from_colour(np.clip(colour, 0, 1), alpha, box).trim_margins()
 
 
@@ -53,11 +53,15 @@ def soften_boundary(mask: np.ndarray, is_person: np.ndarray) -> Mask:
     return smooth_outline(is_nearer, OUTLINE_SIGMA)
 
 
-def _mirror_detail(colour: FloatArray, purity: Mask) -> FloatArray:
-    """Give smoothly filled pixels the weave or print that lies across the nearest boundary."""
+def _fill_hidden(colour: FloatArray, purity: Mask) -> FloatArray:
+    """Give smoothly filled pixels the weave, pleats or print that lie across the nearest boundary."""
     is_known = purity == purity.max()
-    nearest = distance_transform_edt(~is_known, return_distances=False, return_indices=True)
+    nearest = distance_transform_edt(~is_known, MIRROR_SAMPLING, return_distances=False, return_indices=True)
     mirrored = np.dstack((2 * nearest - np.indices(purity.shape))[::-1])
     detail = (colour - blur_image(colour, DETAIL_SIGMA)) * is_known[..., None]
-    limit = np.percentile(np.abs(detail[is_known]), WEAVE_PERCENTILE)
-    return colour + sample_image(np.clip(detail, -limit, limit), mirrored, cv2.BORDER_REFLECT) * (1 - purity[..., None])
+    strength = np.abs(detail).max(axis=2, keepdims=True)
+    detail /= np.hypot(1, strength / (MAX_WEAVE_RATIO * np.median(strength[is_known]) + EPSILON))
+    # The boundary lies in the shadow of what hides the part, which must not spread.
+    shadow_fade = smoothstep(*SHADOW_FADE, compute_inner_distance(~is_known))[..., None]
+    colour = colour + shadow_fade * (np.median(colour[is_known], axis=0) - colour)
+    return colour + sample_image(detail, mirrored, cv2.BORDER_REFLECT) * (1 - purity[..., None])

@@ -12,6 +12,7 @@ from vision.avatar.landmarks import Joint, Landmarks
 from vision.raster import compute_inner_distance, fill_polygon
 
 BONE_RADIUS = 0.01
+LIGHTNESS_OFFSET = 16.0
 
 
 @dataclass(frozen=True)
@@ -25,6 +26,11 @@ class Figure:
     @cached_property
     def colours(self) -> ColourIndex:
         return ColourIndex.from_lab(self.lab_image)
+
+    @cached_property
+    def relative_chroma(self) -> FloatArray:
+        """CIELAB a and b per lightness, (height, width, 2), which is nearly independent of shading."""
+        return self.lab_image[..., 1:] / (self.lab_image[..., :1] + LIGHTNESS_OFFSET)
 
     @cached_property
     def face(self) -> np.ndarray:

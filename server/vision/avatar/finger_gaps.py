@@ -15,7 +15,7 @@ ARM_EDGE_PIXELS = 5
 # Shading changes lightness far more than hue, so lightness counts less in colour distances.
 LAB_WEIGHTS = np.array([0.35, 1, 1], np.float32)
 # A pixel leaves the hand when it is this much nearer to another region's colour than to the skin's.
-MAX_DISTANCE_RATIO = 0.6
+MAX_DISTANCE_RATIO = 0.8
 # How far from a region its colour may show through a gap, in pixels.
 REGION_REACHES = {Region.BACKGROUND: 40, Region.UPPER: 8, Region.LOWER: 8}
 # Below this CIELAB lightness, shadowed skin and dark cloth look alike.

@@ -1,5 +1,7 @@
 """Estimates the opacity of hair from its colour. Distances are in pixels, and colours in 0..1."""
 
+from dataclasses import dataclass
+
 import numpy as np
 
 from vision.arrays import FloatArray, Mask
@@ -26,7 +28,14 @@ GAP_CONTRASTS = (0.45, 0.7)
 GAP_DEPTHS = (3.0, 24.0)
 
 
-def refine_hair_edge(cutout: Layer, photo: FloatArray, hair: np.ndarray, backdrop: np.ndarray) -> Layer:
+@dataclass(frozen=True)
+class HairMatte:
+    layer: Layer
+    # Distance between the colours of the hair and of the backdrop near each pixel.
+    contrast: Mask
+
+
+def refine_hair_edge(cutout: Layer, photo: FloatArray, hair: np.ndarray, backdrop: np.ndarray) -> HairMatte:
     """Rework the edge of `cutout` where `hair` meets `backdrop`. All arguments cover `cutout.box`."""
     backdrop_samples = erode_mask(backdrop, SAMPLE_MARGIN)
     backdrop_colour = fill_unknown(photo, backdrop_samples)
@@ -47,7 +56,8 @@ def refine_hair_edge(cutout: Layer, photo: FloatArray, hair: np.ndarray, backdro
     confidence *= smoothstep(*SKIN_CLEARANCE, compute_inner_distance(hair | backdrop))
     gap_depth = np.interp(-difference.mean(axis=2), GAP_CONTRASTS, GAP_DEPTHS)
     confidence *= smoothstep(gap_depth, gap_depth / 2, depth)
-    return Layer(cutout.pixels + confidence[..., None] * (matted.pixels - cutout.pixels), cutout.box)
+    pixels = cutout.pixels + confidence[..., None] * (matted.pixels - cutout.pixels)
+    return HairMatte(Layer(pixels, cutout.box), contrast)
 
 
 def _estimate_hair_colour(photo: FloatArray, hair: np.ndarray, backdrop_colour: FloatArray) -> FloatArray:

@@ -19,6 +19,7 @@ FINGER_CHAINS = [[0, *range(first, first + 4)] for first in range(1, 21, 4)]
 # Across the web of the thumb and along the knuckles.
 PALM_CHAIN = [4, 6, 3, 5, 2, 9, 13, 17]
 KNUCKLE_INDICES = [5, 9, 13, 17]
+THUMB_JOINT_INDEX = 3
 
 
 class Joint(Enum):

@@ -12,11 +12,11 @@ from vision.avatar.landmarks import Joint
 from vision.avatar.leg_fitting import fit_legs
 from vision.avatar.limb_fitting import ARM_TEMPLATE, fit_limb
 from vision.avatar.ownership import SkinMasks, divide_skin
-from vision.avatar.shoulders import Neck, locate_shoulder_joint, measure_neck, trace_shoulder_line
+from vision.avatar.shoulders import Neck, locate_shoulder_joint, measure_neck, trace_shoulder_lines
 from vision.avatar.sleeves import find_sleeve, measure_sleeve_ease
 from vision.avatar.torso_outline import WAIST_LEVEL, estimate_torso_edges
 from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, BodyShape, Limb
-from vision.geometry import compute_distance, interpolate_points, normalize_vectors
+from vision.geometry import compute_distance, interpolate_points
 from vision.layer import CANVAS_HEIGHT
 from vision.raster import smoothstep
 
@@ -28,6 +28,8 @@ CUFF_BAND = 0.05
 # A cuff further up the forearm than this leaves the wrist bare.
 MAX_CUFF_HEIGHT = 0.12
 MAX_WRIST_WIDENING = 1.3
+# Positions along the arm, and the exponent of the widening at each: a broad hand goes with a thick arm.
+WIDENING_EXPONENTS = ((0.0, 0.3, 0.9, 1.0), (0.0, 0.35, 0.45, 1.0))
 
 
 @dataclass(frozen=True)
@@ -49,9 +51,10 @@ def measure_body(figure: Figure, label_map: np.ndarray) -> Measurement:
     neck = measure_neck(label_map, landmarks)
     arms = tuple(_fit_arm(figure, label_map, skin.arms[side], side) for side in SIDES)
     sleeves = tuple(find_sleeve(label_map, arms[side], skin.arms[side], torso_length) for side in SIDES)
-    shoulder_lines = np.array([trace_shoulder_line(label_map, neck, arms[side], side, torso_length) for side in SIDES])
+    shoulder_lines = trace_shoulder_lines(label_map, neck, arms, torso_length)
     ease = min(measure_sleeve_ease(sleeve, arm) for sleeve, arm in zip(sleeves, arms, strict=True))
-    rows, edges = estimate_torso_edges(figure, label_map, np.any([*sleeves, *skin.arms], axis=0), ease)
+    girth = float(np.median([arm.radii / ARM_TEMPLATE.radii for arm in arms])) / _estimate_arm_scale(figure)
+    rows, edges = estimate_torso_edges(figure, label_map, np.any([*sleeves, *skin.arms], axis=0), ease, girth)
     hip_edges = interpolate_points(landmarks.get_centre(Joint.HIP)[1], rows, edges)
     legs = fit_legs(figure, skin.legs, feet, hip_edges, _estimate_arm_scale(figure))
     shape = BodyShape(
@@ -91,13 +94,13 @@ def _fit_wrist_to_hand(arm: Limb, skin: np.ndarray, torso_length: float) -> Limb
     wrist, normal = arm.compute_centres(1), arm.compute_normals(1)
     vectors = (np.argwhere(skin)[:, ::-1] - wrist) / torso_length
     vectors = vectors[np.linalg.norm(vectors, axis=1) < HAND_REACH]
-    advances = vectors @ normalize_vectors(arm.joints[2] - arm.joints[1])
+    advances = vectors @ arm.end_direction
     if len(vectors) < 0.01 * torso_length**2 or (cuff := np.percentile(advances, 2)) < -MAX_CUFF_HEIGHT:
         return arm
     edges = np.percentile(vectors[advances < cuff + CUFF_BAND] @ normal, [4, 96]) * torso_length
     widening = np.clip(np.ptp(edges) / 2 / arm.radii[-1], 1, MAX_WRIST_WIDENING)
     joints = np.vstack([arm.joints[:2], arm.joints[2] + edges.mean() * normal])
-    return Limb(joints, arm.radii * np.interp(LIMB_POSITIONS, [0.65, 1], [1, widening]), arm.centre_offsets)
+    return Limb(joints, arm.radii * widening ** np.interp(LIMB_POSITIONS, *WIDENING_EXPONENTS), arm.centre_offsets)
 
 
 def _extend_edges(rows: np.ndarray, edges: FloatArray, shoulder_tips: Points, legs: tuple[Limb, ...]) -> FloatArray:

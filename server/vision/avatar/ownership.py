@@ -10,7 +10,7 @@ from vision.avatar.landmarks import FINGER_CHAINS, FOOT_JOINTS, LEG_JOINTS, PALM
 from vision.avatar.regions import Region
 from vision.body.shape import SIDES
 from vision.geometry import project_on_polyline
-from vision.raster import erode_mask, keep_seeded_components
+from vision.raster import dilate_mask, erode_mask, keep_seeded_components
 
 # Lengths and levels are in torso lengths.
 ARM_RADIUS = 0.075
@@ -24,6 +24,9 @@ MAX_SKIN_DISTANCE = 0.12
 MAX_FINGER_DISTANCE = 0.03
 CHEST_BOTTOM_LEVEL = 0.3
 THIGH_TOP_LEVEL = 1.1
+# In `Figure.relative_chroma`.
+MAX_CHROMA_DISTANCE = 0.24
+MIN_PATCH_RADIUS_PIXELS = 2.0
 
 
 @dataclass(frozen=True)
@@ -54,9 +57,21 @@ def divide_skin(figure: Figure, label_map: np.ndarray) -> SkinMasks:
     # Skin colour on a thigh that does not continue down the shin is a bag or a rip in the jeans.
     shins = [figure.select_stroke(landmarks.get_chain(SHIN_JOINTS, side)) for side in SIDES]
     legs = tuple(keep_seeded_components(masks[2 + side], shins[side]) for side in SIDES)
-    return SkinMasks(
-        torso=masks[4], arms=tuple(_remove_stray_patches(figure, masks[side], side) for side in SIDES), legs=legs
-    )
+    arms = (_remove_stray_patches(figure, _remove_foreign_colours(figure, masks[side], side), side) for side in SIDES)
+    return SkinMasks(torso=masks[4], arms=tuple(arms), legs=legs)
+
+
+def _remove_foreign_colours(figure: Figure, skin: np.ndarray, side: int) -> np.ndarray:
+    """Above the hand, a patch of another hue is a watch, or the arm's shadow on a red or brown top."""
+    core = skin & figure.select_stroke(figure.landmarks.get_arm(side), FINGER_RADIUS) | skin & figure.select_hand(side)
+    if not core.any():
+        return skin
+    distances = np.linalg.norm(figure.relative_chroma[skin] - np.median(figure.relative_chroma[core], axis=0), axis=1)
+    wrist, knuckles = figure.landmarks.get_hand_axis(side)
+    is_above_hand = (np.argwhere(skin)[:, ::-1] - (3 * wrist + knuckles) / 4) @ (knuckles - wrist) < 0
+    is_foreign = np.zeros_like(skin)
+    is_foreign[skin] = is_above_hand & (distances > MAX_CHROMA_DISTANCE)
+    return skin & ~dilate_mask(erode_mask(is_foreign, MIN_PATCH_RADIUS_PIXELS), 2 * MIN_PATCH_RADIUS_PIXELS)
 
 
 def _remove_stray_patches(figure: Figure, skin: np.ndarray, side: int) -> np.ndarray:

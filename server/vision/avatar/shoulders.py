@@ -8,8 +8,8 @@ from vision.arrays import Points
 from vision.avatar.landmarks import Joint, Landmarks
 from vision.avatar.profiles import find_central_runs
 from vision.avatar.regions import Region
-from vision.body.shape import OUTWARD_SIGNS, Limb
-from vision.geometry import rotate_vectors
+from vision.body.shape import OUTWARD_SIGNS, SIDES, Limb
+from vision.geometry import compute_angle, rotate_vectors
 from vision.raster import sample_image
 
 # In face widths.
@@ -20,6 +20,11 @@ CLOTH_THICKNESS = 0.016
 MAX_RAY_LENGTH = 0.3
 MAX_JOINT_SHIFT = 0.045
 NECK_BASE_FLARE = 0.018
+MAX_SHRUG = 0.045
+# Angles of the upper arm from straight down, in radians, over which its shoulder rises.
+SHRUG_ANGLES = (0.4, 0.8)
+# The share of the shoulders' tilt that the base of the neck does not follow.
+NECK_LEVELLING = 0.6
 # Rise over run of the line from the shoulder tip to the neck.
 SHOULDER_SLOPE_RANGE = (0.28, 0.5)
 AVERAGE_SHOULDER_SLOPE = 0.36
@@ -70,10 +75,27 @@ def locate_shoulder_joint(label_map: np.ndarray, landmarks: Landmarks, side: int
     shift = np.linalg.solve(normal_matrix, directions[is_seen].T @ (distances[is_seen] - radius))
     outward_shift = np.clip(shift[0] * OUTWARD_SIGNS[side] / torso_length, -MAX_JOINT_SHIFT, MAX_JOINT_SHIFT / 4)
     downward_shift = np.clip(shift[1] / torso_length, -MAX_JOINT_SHIFT / 4, MAX_JOINT_SHIFT)
+    downward_shift += _measure_shrug(landmarks, side)
     return landmark + np.array([outward_shift * OUTWARD_SIGNS[side], downward_shift]) * torso_length
 
 
-def trace_shoulder_line(label_map: np.ndarray, neck: Neck, arm: Limb, side: int, torso_length: float) -> Points:
+def _measure_shrug(landmarks: Landmarks, side: int) -> float:
+    """Return how far a raised elbow lifts this shoulder above the other one."""
+    shoulders = landmarks.get_pair(Joint.SHOULDER)
+    abduction = abs(compute_angle(landmarks.get_pair(Joint.ELBOW)[side] - shoulders[side]))
+    lift = (shoulders[1 - side, 1] - shoulders[side, 1]) / landmarks.torso_length
+    return float(np.clip(lift, 0, np.interp(abduction, SHRUG_ANGLES, (0, MAX_SHRUG))))
+
+
+def trace_shoulder_lines(label_map: np.ndarray, neck: Neck, arms: tuple[Limb, ...], torso_length: float) -> Points:
+    """Return `BodyShape.shoulder_lines`. The base of the neck tilts less than the shoulders do."""
+    lines = np.array([_trace_shoulder_line(label_map, neck, arms[side], side, torso_length) for side in SIDES])
+    corrections = NECK_LEVELLING * (lines[:, 0, 1].mean() - lines[:, 0, 1])
+    lines[..., 1] += np.outer(corrections, np.linspace(1, 0, SHOULDER_LINE_POINT_COUNT))
+    return lines
+
+
+def _trace_shoulder_line(label_map: np.ndarray, neck: Neck, arm: Limb, side: int, torso_length: float) -> Points:
     """Return the top of the shoulder, from the base of the neck to the deltoid."""
     sign, joint, radius = OUTWARD_SIGNS[side], arm.joints[0], arm.radii[0]
     tip = joint + radius * rotate_vectors(UPWARD, -sign * TIP_ANGLE)

@@ -15,8 +15,6 @@ from vision.raster import blur_image, erode_mask, sample_image
 FACE_MARGIN = 0.025
 THROAT_RADIUS = 0.05
 LIMB_CORE_RADIUS = 0.028
-# Chroma is divided by lightness plus this offset, which makes it nearly independent of shading.
-LIGHTNESS_OFFSET = 16.0
 # How far body skin strays from the face: in CIELAB lightness, in relative chroma, and across the hue.
 SKIN_SIGMAS = (22.0, 0.1, 0.05)
 # Densities on the scale of `ColourIndex.compute_likelihood`.
@@ -68,7 +66,7 @@ def find_skin_samples(figure: Figure, cloth: np.ndarray, hair: np.ndarray) -> Sk
 def _compute_squared_distance(figure: Figure, samples: np.ndarray) -> Mask:
     """Return each pixel's squared distance from the median colour of `samples`, in SKIN_SIGMAS."""
     lightness = figure.lab_image[..., 0]
-    redness, yellowness = (figure.lab_image[..., axis] / (lightness + LIGHTNESS_OFFSET) for axis in (1, 2))
+    redness, yellowness = np.moveaxis(figure.relative_chroma, -1, 0)
     hue = np.arctan2(np.median(yellowness[samples]), np.median(redness[samples]))
     features = (
         lightness,

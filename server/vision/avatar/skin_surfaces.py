@@ -15,12 +15,15 @@ from vision.raster import fill_polygon, smoothstep
 # Positions along a limb at the top and bottom of its texture.
 LIMB_TEXTURE_RANGE = (-0.1, 1.15)
 # Lengths are in torso lengths.
-HAND_REACH = 0.48
+EXTREMITY_REACHES = {Surface.ARM: 0.48, Surface.LEG: 0.25}
 NECK_TOP_ABOVE_CHIN = 0.16
 NECK_FILLET = 0.05
 TORSO_BELOW_WAIST = 0.25
-# Left, top, width and height of the hand's texture, from the wrist, across and along the hand.
-HAND_TEXTURE_BOUNDS = (-0.15, -0.08, 0.3, 0.5)
+# In arm lengths: from the wrist, across and along the hand.
+HAND_TEXTURE_ORIGIN = np.array([-0.14, -0.075])
+HAND_TEXTURE_SIZE = np.array([0.28, 0.47])
+AVERAGE_WRIST_RADIUS = 0.046
+WRIST_POSITION = 0.93
 # Texture v at the top of the neck, the chin, the sternal notch, the armpits and the waist.
 TORSO_TEXTURE_ROWS = (0.0, 0.17, 0.42, 0.8, 1.0)
 # Distance in texture u from the middle to the side of the neck and to the shoulder joint.
@@ -49,9 +52,7 @@ class SkinSurface:
 def build_limb_surface(surface: Surface, limb: Limb, side: int, torso_length: float) -> SkinSurface:
     """Return the limb as an endless tube. Texture u runs from its inner edge to its outer edge."""
     box = Box.from_points(limb.joints, limb.radii.max() + BOX_MARGIN_PIXELS)
-    if surface is Surface.ARM:
-        box = box.union(Box.from_points(limb.joints[2], HAND_REACH * torso_length))
-    box = box.intersect(CANVAS)
+    box = box.union(Box.from_points(limb.joints[2], EXTREMITY_REACHES[surface] * torso_length)).intersect(CANVAS)
     positions, offsets = limb.locate_points(box.create_grid())
     radii = limb.compute_radii(positions)
     facing = np.clip(offsets / radii, -1, 1).astype(np.float32)
@@ -61,11 +62,11 @@ def build_limb_surface(surface: Surface, limb: Limb, side: int, torso_length: fl
     return SkinSurface(surface, box, alpha, texture_points.astype(np.float32), facing)
 
 
-def compute_hand_texture_points(
-    points: Points, wrist: Points, direction: Points, side: int, torso_length: float
-) -> Points:
-    axes = np.column_stack([OUTWARD_SIGNS[side] * compute_normals(direction), direction])
-    return ((points - wrist) @ axes / torso_length - HAND_TEXTURE_BOUNDS[:2]) / HAND_TEXTURE_BOUNDS[2:]
+def locate_hand_texture(arm: Limb, side: int) -> tuple[Points, Points]:
+    """Return the canvas point of the hand texture's origin, and the vectors that its u and v span, (2, 2)."""
+    axes = arm.length * np.array([OUTWARD_SIGNS[side] * compute_normals(arm.end_direction), arm.end_direction])
+    axes[0] *= np.sqrt(arm.compute_radii(WRIST_POSITION) / (AVERAGE_WRIST_RADIUS * arm.length))
+    return arm.compute_centres(1) + HAND_TEXTURE_ORIGIN @ axes, HAND_TEXTURE_SIZE[:, None] * axes
 
 
 def build_torso_surface(shape: BodyShape, neck: Neck) -> SkinSurface:

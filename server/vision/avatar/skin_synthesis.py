@@ -6,11 +6,11 @@ from vision.arrays import FloatArray, Mask
 from vision.avatar.extraction import compute_purity
 from vision.avatar.regions import Region
 from vision.avatar.skin_surfaces import SkinSurface
-from vision.avatar.skin_tone import LUMINANCE_WEIGHTS, SkinTone, convert_from_log, convert_to_log
+from vision.avatar.skin_tone import FLUSH_RESPONSE, LUMINANCE_WEIGHTS, SkinTone, convert_from_log, convert_to_log
 from vision.avatar.subject import Subject
 from vision.body.limb_model import Surface
 from vision.body.parts import SkinPart
-from vision.layer import CANVAS, Layer
+from vision.layer import CANVAS, Box, Layer
 from vision.raster import blur_image, compute_inner_distance, erode_mask, fill_unknown, resize_image, smoothstep
 
 # Lengths are in torso lengths.
@@ -24,6 +24,8 @@ MAX_TINT_LUMINANCE = 0.3
 MAX_TINT_CHROMA = 0.1
 # Relative strength and blur sigma in pixels of each octave of skin texture.
 GRAIN_OCTAVES = ((0.6, 0.6), (0.3, 1.6), (0.22, 5.0))
+# Standard deviation and blur sigma of the variation in redness.
+FLUSH_OCTAVES = ((0.008, 9.0), (0.006, 2.0))
 # Real skin's colour is continued this far, to reach the modelled outline.
 REAL_MARGIN_PIXELS = 4
 TEXTURE_MAP_STEP_PIXELS = 3
@@ -41,7 +43,8 @@ def paint_skin(
     synthetic = tone.compute_log_colour(shading, surface.facing)
     tint_weights = real_share * purity * surface.alpha
     synthetic += _compute_tint(real - synthetic, tint_weights, surface.surface, subject.measurement.shape.torso_length)
-    synthetic += tone.grain * _generate_grain(surface.box.shape)[..., None] * tone.shading_response
+    synthetic += tone.grain * _generate_noise(surface.box, GRAIN_OCTAVES)[..., None] * tone.shading_response
+    synthetic += _generate_noise(surface.box, FLUSH_OCTAVES)[..., None] * FLUSH_RESPONSE
     colour = convert_from_log(synthetic + real_share[..., None] * (real - synthetic))
 
     layer = Layer.from_colour(colour, surface.alpha, surface.box).trim_margins()
@@ -56,6 +59,9 @@ def _compute_real_share(subject: Subject, purity: Mask, surface: SkinSurface) ->
     real_distance = compute_inner_distance(purity < 0.5)
     is_head = (label_map == Region.FACE) | (label_map == Region.HAIR)
     is_clothed = erode_mask(surface.alpha, 2) & (real_distance > REAL_MARGIN_PIXELS) & ~is_head
+    if surface.surface is Surface.TORSO:
+        # A collar that stands beside the neck shades it too.
+        is_clothed |= label_map == Region.UPPER
     cloth_distance = (
         np.minimum(compute_inner_distance(~is_clothed), CANVAS.bottom) - REAL_MARGIN_PIXELS
     ) / subject.measurement.shape.torso_length
@@ -74,10 +80,10 @@ def _compute_tint(residual: FloatArray, weights: Mask, surface: Surface, torso_l
     return blur_image(tint, TINT_SIGMA * torso_length) * np.exp(-distance / TINT_REACHES[surface])[..., None]
 
 
-def _generate_grain(shape: tuple[int, int]) -> FloatArray:
+def _generate_noise(box: Box, octaves: tuple[tuple[float, float], ...]) -> FloatArray:
     generator = np.random.default_rng(0)
-    grain = np.zeros(shape, np.float32)
-    for deviation, sigma in GRAIN_OCTAVES:
-        octave = blur_image(generator.standard_normal(shape, np.float32), sigma)
-        grain += deviation * octave / octave.std()
-    return grain
+    noise = np.zeros(box.shape, np.float32)
+    for deviation, sigma in octaves:
+        octave = blur_image(generator.standard_normal(box.shape, np.float32), sigma)
+        noise += deviation * octave / octave.std()
+    return noise

@@ -18,6 +18,8 @@ LOG_OFFSET = 0.02
 LUMINANCE_WEIGHTS = np.array([0.3, 0.59, 0.11], np.float32)
 # Change of each channel's logarithm with log luminance: light scatters in skin, so its shadows are redder.
 AVERAGE_SHADING_RESPONSE = np.array([0.8, 1.06, 1.24], np.float32)
+# Change of each channel's logarithm per unit of flush.
+FLUSH_RESPONSE = np.array([0.6, -0.4, 0.1], np.float32)
 MAX_RESPONSE_DEVIATION = 0.25
 MAX_SIDE_LIGHT = 0.2
 CONTRAST_RANGE = (0.75, 2.0)
@@ -26,11 +28,17 @@ CONTRAST_LUMINANCES = (0.28, 0.5, 0.8)
 EXPECTED_CONTRASTS = (1.7, 1.3, 0.95)
 CONTRAST_PRIOR_WEIGHT = 40.0
 # The face catches more light than the limbs, in log luminance.
-FACE_HIGHLIGHT = 0.06
+FACE_HIGHLIGHT = 0.1
 # Cheeks and knuckles are redder than the rest of the skin. On a limb, log(red / green) is rarely more
 # than this share of log(red / blue).
 MAX_LIMB_REDNESS = 0.6
 MAX_FLUSH = 0.07
+# Log(red / green) of a pale limb at these log luminances, and its log(green / blue). Less looks grey.
+PALLOR_LUMINANCES = (-0.8, -0.5, -0.25)
+PALE_REDNESSES = (0.36, 0.29, 0.17)
+PALE_YELLOWNESS = 0.14
+# Relative to the measured saturation, so that the skin of a monochrome photo stays monochrome.
+MAX_SATURATION_GAIN = 0.2
 GRAIN_RANGE = (0.008, 0.035)
 AVERAGE_GRAIN = 0.02
 GRAIN_SIGMA_PIXELS = 1.5
@@ -88,14 +96,22 @@ def measure_skin_tone(
 
     red, green, blue = np.median(samples.log_colours - contrast * samples.shading[:, None] * response, axis=0)
     flush = np.clip(red - green - MAX_LIMB_REDNESS * (red - blue), 0, MAX_FLUSH) * (1 - samples.is_arm.mean())
-    log_colour = np.array([red - flush / 3, green + flush / 3, blue])
     return SkinTone(
-        log_colour,
+        _correct_pallor(np.array([red - flush / 3, green + flush / 3, blue])),
         response,
         float(np.clip(side_light, -MAX_SIDE_LIGHT, MAX_SIDE_LIGHT)),
         contrast,
         _measure_grain(samples),
     )
+
+
+def _correct_pallor(log_colour: FloatArray) -> FloatArray:
+    """A face in blue shade or in a muted photo looks natural, but a whole limb of its median colour does not."""
+    red, green, blue = log_colour
+    pale_redness = np.interp(log_colour @ LUMINANCE_WEIGHTS, PALLOR_LUMINANCES, PALE_REDNESSES)
+    deficits = np.array([pale_redness - (red - green), 0, PALE_YELLOWNESS - (green - blue)])
+    shift = np.clip(deficits * 2 / 3, 0, MAX_SATURATION_GAIN * max(red - blue, 0)) * (1, 0, -1)
+    return log_colour + shift - shift @ LUMINANCE_WEIGHTS
 
 
 def _sample_face(person: Layer, face_skin: np.ndarray) -> _SkinPixels:

@@ -5,7 +5,9 @@ from dataclasses import dataclass
 import numpy as np
 
 from vision.arrays import RgbImage
+from vision.avatar.arm_shadows import relabel_arm_shadows
 from vision.avatar.colour_model import convert_to_lab
+from vision.avatar.fair_hair import relabel_fair_hair
 from vision.avatar.figure import Figure
 from vision.avatar.finger_gaps import open_finger_gaps
 from vision.avatar.framing import FramedPerson
@@ -36,6 +38,7 @@ class Subject:
 def describe_subject(framed: FramedPerson) -> Subject:
     label_map, is_one_piece = _label_pixels(framed)
     figure = Figure(convert_to_lab(framed.photo), label_map != Region.BACKGROUND, framed.landmarks)
+    label_map = relabel_arm_shadows(figure, relabel_fair_hair(figure, label_map))
     person = cut_out_person(framed.photo, figure.silhouette)
     return Subject(framed.photo, figure, person, label_map, is_one_piece, measure_body(figure, label_map))
 

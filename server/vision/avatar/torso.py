@@ -4,6 +4,7 @@ from dataclasses import replace
 
 import numpy as np
 
+from vision.arrays import FloatArray
 from vision.avatar.matte import smooth_outline
 from vision.avatar.regions import Region
 from vision.avatar.skin_surfaces import SkinSurface
@@ -11,23 +12,61 @@ from vision.avatar.skin_synthesis import paint_skin
 from vision.avatar.skin_tone import SkinTone, compute_mean_shading
 from vision.avatar.subject import Subject
 from vision.body.parts import SkinPart
+from vision.geometry import EPSILON
 from vision.layer import CANVAS
-from vision.raster import blur_image, dilate_mask
+from vision.raster import blur_image, compute_inner_distance, dilate_mask, erode_mask
 
 # In pixels.
 REAL_OUTLINE_REACH = 6.0
+BACKDROP_REACH = 16.0
 OUTLINE_SIGMA = 3.9
 RIM_SIGMA = 5.0
+STRAP_SIGMA = 7.0
 # How much darker the outline is, in log luminance: the skin turns away from the camera there.
-RIM_DEPTH = 0.22
+RIM_DEPTH = 0.17
+# In CIELAB lightness.
+MAX_SKIN_DETAIL = 13.0
+# In texture coordinates: the distance from the middle, and v.
+SHOULDER_START = (0.2, 0.3)
+# Gaussians: distance from the middle, v, width and length in texture coordinates, and height in log luminance.
+CHEST_FEATURES = {
+    "upper chest": (0.15, 0.66, 0.17, 0.13, 0.05),
+    "sternal notch": (0.0, 0.43, 0.04, 0.03, -0.06),
+    "breastbone": (0.0, 0.83, 0.06, 0.13, -0.08),
+    "below the collarbone": (0.33, 0.53, 0.06, 0.07, -0.06),
+    "side of the chest": (0.38, 0.76, 0.08, 0.18, -0.09),
+}
 
 
 def build_torso(subject: Subject, surface: SkinSurface, tone: SkinTone) -> SkinPart:
     """The photo's outline replaces the modelled one wherever the neck is bare."""
-    skin = subject.measurement.skin.torso
     crop = surface.box.get_slices(CANVAS)
-    is_beside_neck = dilate_mask(skin[crop], REAL_OUTLINE_REACH) & (subject.label_map[crop] == Region.BACKGROUND)
-    extent = np.maximum(surface.alpha, skin[crop] & dilate_mask(surface.alpha, REAL_OUTLINE_REACH)) * ~is_beside_neck
-    alpha = smooth_outline(extent, OUTLINE_SIGMA)
-    shading = compute_mean_shading(surface) - 2 * RIM_DEPTH * (1 - blur_image(alpha, RIM_SIGMA))
+    skin, label_map = subject.measurement.skin.torso.copy(), subject.label_map[crop]
+    is_beside_neck = dilate_mask(skin[crop], BACKDROP_REACH) & (label_map == Region.BACKGROUND)
+    # The real outline returns to the modelled one as it nears the old collar.
+    reach = np.minimum(compute_inner_distance(label_map != Region.UPPER) / 3, REAL_OUTLINE_REACH)
+    extent = np.maximum(surface.alpha, skin[crop] & (compute_inner_distance(surface.alpha < 0.5) <= reach))
+    alpha = smooth_outline(extent * ~is_beside_neck, OUTLINE_SIGMA)
+    shading = compute_mean_shading(surface) + _shade_chest(surface) - 2 * RIM_DEPTH * (1 - blur_image(alpha, RIM_SIGMA))
+    skin[crop] &= ~_select_straps(subject.figure.lab_image[crop][..., 0], skin[crop], surface)
     return paint_skin(subject, skin, replace(surface, alpha=alpha), shading, tone)
+
+
+def _shade_chest(surface: SkinSurface) -> FloatArray:
+    """Return the form of the chest in log luminance, which the limb model's training photos do not show."""
+    from_middle, rows = np.abs(surface.texture_points[..., 0] - 0.5), surface.texture_points[..., 1]
+    return np.sum(
+        [
+            height * np.exp(-np.square((from_middle - column) / width) - np.square((rows - row) / length))
+            for column, row, width, length, height in CHEST_FEATURES.values()
+        ],
+        axis=0,
+    )
+
+
+def _select_straps(lightness: FloatArray, skin: np.ndarray, surface: SkinSurface) -> np.ndarray:
+    """Return the thin straps, strands of hair and patches of sunlight that were parsed as skin of the shoulders."""
+    from_middle, rows = np.abs(surface.texture_points[..., 0] - 0.5), surface.texture_points[..., 1]
+    shoulders = erode_mask(skin, 2) & (from_middle > SHOULDER_START[0]) & (rows > SHOULDER_START[1])
+    local_mean = blur_image(lightness * skin, STRAP_SIGMA) / (blur_image(skin, STRAP_SIGMA) + EPSILON)
+    return dilate_mask(shoulders & (np.abs(lightness - local_mean) > MAX_SKIN_DETAIL), STRAP_SIGMA)

@@ -24,6 +24,7 @@ MAX_ASYMMETRY = 0.07
 MAX_AXIS_SHIFT = 0.06
 MAX_THIGH_GAP = 0.24
 MIN_SHOULDER_SPAN = 0.58
+MIN_HIP_SPAN = 0.35
 # Width at the knees, relative to that at the hips.
 MIN_SKIRT_WIDTH = 0.95
 # Half widths at these levels, as multiples of half the distance between the shoulder landmarks.
@@ -31,6 +32,8 @@ PROFILE_LEVELS = (ARMPIT_LEVEL, WAIST_LEVEL, HIP_LEVEL, CROTCH_LEVEL)
 MIN_PROFILE = (0.72, 0.58, 0.74, 0.74)
 AVERAGE_PROFILE = (0.84, 0.78, 0.96, 0.98)
 MAX_PROFILE = (1.02, 1.25, 1.45, 1.48)
+# As multiples of half the distance between the hip landmarks.
+MAX_SKIRTED_PROFILE = (1.75, 1.8, 2.05, 2.1)
 # How fast a body can widen downwards at each of FLARE_LEVELS; a skirt or coat flares faster.
 FLARE_LEVELS = (WAIST_LEVEL, 0.85, HIP_LEVEL, CROTCH_LEVEL)
 MAX_FLARE = (0.42, 0.35, 0.18, 0.08)
@@ -44,9 +47,12 @@ ROW_SIGMA_PIXELS = 6
 
 
 def estimate_torso_edges(
-    figure: Figure, label_map: np.ndarray, arm_mask: np.ndarray, ease: float
+    figure: Figure, label_map: np.ndarray, arm_mask: np.ndarray, ease: float, arm_girth: float
 ) -> tuple[np.ndarray, FloatArray]:
-    """Return the torso's rows and their left and right x. `ease` is how loosely the top fits, in pixels."""
+    """Return the torso's rows and their left and right x.
+
+    `ease` is how loosely the top fits, in pixels. `arm_girth` is 1 for arms of average thickness.
+    """
     landmarks, torso_length = figure.landmarks, figure.landmarks.torso_length
     rows = np.flatnonzero((figure.levels >= ARMPIT_LEVEL) & (figure.levels <= THIGH_LEVEL))
     levels = figure.levels[rows, 0]
@@ -61,6 +67,10 @@ def estimate_torso_edges(
         for profile in (MIN_PROFILE, AVERAGE_PROFILE, MAX_PROFILE)
     )
     is_skirted = _is_skirted(figure, label_map)
+    if is_skirted:
+        # A coat or a full skirt hides the hips, so the skeleton and the arms limit their width.
+        hip_span = max(compute_distance(*landmarks.get_pair(Joint.HIP)), MIN_HIP_SPAN * torso_length)
+        widest = hip_span / 2 * max(arm_girth, 1) ** 2 * np.interp(levels, PROFILE_LEVELS, MAX_SKIRTED_PROFILE)
     is_under_top = ((label_map[rows] == Region.UPPER) & ~arm_mask[rows]).any(axis=1) | is_skirted
     looseness = ease * gaussian_filter1d(is_under_top.astype(float), ROW_SIGMA_PIXELS)
     max_flare = np.interp(levels, FLARE_LEVELS, AVERAGE_FLARE if is_skirted else MAX_FLARE)

@@ -35,7 +35,7 @@ class SurfaceModel:
 @dataclass(frozen=True)
 class LimbModel:
     surfaces: tuple[SurfaceModel, ...]  # indexed by Surface
-    # (height, width, 2): log luminance and opacity of the mean hanging hand.
+    # (height, width, 3): log luminance, opacity and flush of the mean hanging hand.
     hand: FloatArray
 
 

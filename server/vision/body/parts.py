@@ -1,10 +1,10 @@
-"""The layers of an avatar in the photo's pose. Pairs are ordered (image left, image right)."""
+"""The layers of an avatar in the standing pose. Pairs are ordered (image left, image right)."""
 
 from dataclasses import dataclass, replace
 
 from vision.arrays import FloatArray, Points
 from vision.body.limb_model import Surface
-from vision.body.shape import BodyShape, Limb
+from vision.body.shape import BodyShape
 from vision.layer import Layer
 
 
@@ -20,19 +20,21 @@ class SkinPart:
 
 @dataclass(frozen=True)
 class ArmParts:
+    """An arm that hangs at the side: the photographed one, or a substitute for it."""
+
     bare: SkinPart  # shoulder to fingertips
     hand: Layer  # the end of `bare`
-    original: Layer  # sleeve, skin and hand as photographed
+    original: Layer  # in the photographed sleeve
     hand_direction: Points  # (2,) unit vector from the wrist
-    is_hanging: bool  # nearly straight down, with the hand in view
 
 
 @dataclass(frozen=True)
-class SyntheticArm:
-    """A bare arm that hangs on the image's left."""
+class PhotographedArm:
+    """Sleeve, skin and hand in the photo's pose."""
 
-    limb: Limb
-    parts: ArmParts
+    layer: Layer
+    # The hand is cut off by the trousers or the skirt, as in a pocket, or is merged with them.
+    depends_on_lower: bool
 
 
 @dataclass(frozen=True)
@@ -53,10 +55,10 @@ class OriginalClothes:
 
 @dataclass(frozen=True)
 class Stance:
-    """Straight legs that replace crossed or striding ones, and the shape of the body on them."""
+    """The legs and feet under a new bottom or dress, and the shape of the body on them."""
 
     shape: BodyShape
-    legs: tuple[SkinPart, ...]
+    legs: tuple[SkinPart, ...]  # empty if they are the photographed ones
     feet: tuple[Layer, ...]
 
 
@@ -68,13 +70,12 @@ class Body:
     back_hair: Layer
     torso: SkinPart
     arms: tuple[ArmParts, ...]
-    synthetic_arm: SyntheticArm | None  # only if neither of `arms` hangs
+    photographed_arms: tuple[PhotographedArm, ...]
     legs: tuple[SkinPart, ...]
     feet: tuple[Layer, ...]
     clothes: OriginalClothes
-    stance: Stance | None
+    stance: Stance
 
     def apply_stance(self) -> "Body":
-        if self.stance is None:
-            return self
-        return replace(self, shape=self.stance.shape, legs=self.stance.legs, feet=self.stance.feet)
+        shape = replace(self.stance.shape, arms=self.shape.arms)
+        return replace(self, shape=shape, legs=self.stance.legs or self.legs, feet=self.stance.feet)

@@ -65,7 +65,7 @@ class PosePreset:
     arms: tuple[HangingArm | HandOnHip, ...]
 
 
-# Pose.STANDING has no entry: it keeps the photo's pose.
+# Pose.STANDING has no entry: it is the pose in which a body is stored.
 POSE_PRESETS = {
     Pose.RELAXED: PosePreset(-0.06, (HangingArm(0.17, 0.03, -0.08), HangingArm(0.19, -0.02, -0.14))),
     Pose.HAND_ON_HIP: PosePreset(0.05, (HangingArm(0.14, 0.05, -0.06), HandOnHip())),

@@ -1,16 +1,15 @@
 """An avatar in a pose. Each layer is computed when it is asked for, and must not be modified."""
 
-from collections.abc import Callable
 from dataclasses import dataclass, replace
 
 import cv2
 import numpy as np
 
-from vision.body.arm_motion import ArmPlan, plan_arm
+from vision.body.arm_motion import ArmMotion
 from vision.body.layer_warp import warp_layer
 from vision.body.limb_model import sample_texture, sample_variation
-from vision.body.parts import ArmParts, Body, OriginalOutfit, SkinPart
-from vision.body.pose_presets import POSE_PRESETS
+from vision.body.parts import Body, OriginalOutfit, SkinPart
+from vision.body.pose_presets import POSE_PRESETS, PosedArm
 from vision.body.shape import SIDES, BodyShape
 from vision.body.sway import Sway, plan_sway
 from vision.layer import Layer
@@ -24,7 +23,7 @@ class PosedBody:
     shape: BodyShape
     seed: int
     sway: Sway | None = None
-    arm_plans: tuple[ArmPlan, ...] = ()
+    arm_motions: tuple[ArmMotion, ...] = ()
 
     @property
     def outfit(self) -> OriginalOutfit:
@@ -50,17 +49,21 @@ class PosedBody:
 
     def render_arm(self, side: int) -> Layer:
         """The bare arm with its hand."""
-        return self._move_bare_arm(lambda parts: self._vary_skin(parts.bare), side)
+        return self._move_arm(self._vary_skin(self.body.arms[side].bare), side)
 
     def render_hand(self, side: int) -> Layer:
-        return self._move_bare_arm(lambda parts: parts.hand, side)
+        return self._move_arm(self.body.arms[side].hand, side)
 
     def render_original_arm(self, side: int) -> Layer:
-        """The photographed sleeve and skin, with the hand."""
-        if not self.arm_plans:
-            return self.body.arms[side].original
-        motion = self.arm_plans[side].original
-        return motion.move_layer(motion.parts.original, self.shape.torso_length)
+        """The arm in the photographed sleeve, with the hand."""
+        return self._move_arm(self.body.arms[side].original, side)
+
+    def render_kept_arm(self, side: int, replaces_lower: bool) -> Layer:
+        """The arm when no new garment covers it. Standing keeps the photo's pose, which may differ from `shape`."""
+        arm = self.body.photographed_arms[side]
+        if self.arm_motions or (replaces_lower and arm.depends_on_lower):
+            return self.render_original_arm(side)
+        return arm.layer
 
     def render_original_neck(self) -> Layer:
         """The skin that the photographed top leaves bare."""
@@ -78,11 +81,8 @@ class PosedBody:
         """The photographed trousers or skirt, continued up to the waist, with the bare legs below it."""
         return self._apply_sway(self.body.clothes.lower)
 
-    def _move_bare_arm(self, select_layer: Callable[[ArmParts], Layer], side: int) -> Layer:
-        if not self.arm_plans:
-            return select_layer(self.body.arms[side])
-        motion = self.arm_plans[side].bare
-        return motion.move_layer(select_layer(motion.parts), self.shape.torso_length)
+    def _move_arm(self, layer: Layer, side: int) -> Layer:
+        return self.arm_motions[side].move_layer(layer, self.shape.torso_length) if self.arm_motions else layer
 
     def _apply_sway(self, layer: Layer) -> Layer:
         if self.sway is None:
@@ -106,5 +106,8 @@ def pose_body(body: Body, pose: Pose, seed: int) -> PosedBody:
     preset = POSE_PRESETS[pose]
     sway = plan_sway(body.shape, preset.hip_shift)
     swayed = sway.move_shape() if sway else body.shape
-    plans = tuple(plan_arm(body, swayed, preset.arms[side], side) for side in SIDES)
-    return PosedBody(body, replace(swayed, arms=tuple(plan.bare.target.limb for plan in plans)), seed, sway, plans)
+    motions = tuple(
+        ArmMotion(PosedArm(limb, parts.hand_direction), placement.place_arm(limb, swayed, side), side)
+        for side, limb, parts, placement in zip(SIDES, body.shape.arms, body.arms, preset.arms, strict=True)
+    )
+    return PosedBody(body, replace(swayed, arms=tuple(motion.target.limb for motion in motions)), seed, sway, motions)

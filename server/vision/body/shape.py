@@ -7,7 +7,7 @@ import numpy as np
 from numpy.typing import ArrayLike
 
 from vision.arrays import FloatArray, Points
-from vision.geometry import compute_normals, interpolate_points, project_on_polyline
+from vision.geometry import compute_normals, interpolate_points, normalize_vectors, project_on_polyline
 
 SIDES = (0, 1)
 # Direction along x that leads away from the body's centre, by side.
@@ -30,6 +30,11 @@ class Limb:
     @cached_property
     def length(self) -> float:
         return float(np.linalg.norm(np.diff(self.joints, axis=0), axis=1).sum())
+
+    @property
+    def end_direction(self) -> Points:
+        """The unit vector along the forearm or the shin."""
+        return normalize_vectors(self.joints[2] - self.joints[1])
 
     def compute_centres(self, positions: ArrayLike) -> Points:
         """Return points of the centre line, which is rounded at the middle joint and continues beyond 0 and 1."""

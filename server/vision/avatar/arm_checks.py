@@ -1,0 +1,76 @@
+"""Decides whether a photographed arm and hand can be shown with new clothes. Lengths are in torso lengths."""
+
+import numpy as np
+
+from vision.arrays import Points
+from vision.avatar.drawing import draw_fingers, draw_stroke
+from vision.avatar.landmarks import KNUCKLE_INDICES, PALM_CHAIN, THUMB_JOINT_INDEX, Joint
+from vision.avatar.subject import Subject
+from vision.body.shape import OUTWARD_SIGNS, BodyShape
+from vision.geometry import compute_angle, compute_distance, interpolate_points
+from vision.layer import CANVAS, Box
+
+# Of the upper arm and the forearm. Angles are in radians from straight down, away from the body.
+MIN_HANGING_ANGLES = (-0.12, -0.4)
+MAX_HANGING_ANGLES = (0.55, 0.7)
+# A shorter bone points at the camera.
+MIN_HANGING_LENGTHS = (0.45, 0.4)
+MAX_HANGING_BEND = 0.6
+# Between the wrists that the pose model and the hand model report.
+MAX_WRIST_DISAGREEMENT = 0.08
+# From the wrist to the furthest fingertip. A fist or a gripping hand is shorter.
+MIN_FINGER_REACH = 0.26
+FINGER_RADIUS = 0.035
+PALM_RADIUS = 0.035
+WRIST_RADIUS = 0.075
+HAND_MARGIN = 0.08
+# Shares of the way from the wrist to the knuckles. A cuff may cover what comes before.
+PALM_RANGE = (0.3, 0.7)
+# Shares of the finger bones and of the palm that were parsed as skin.
+MIN_FINGER_COVERAGE = 0.8
+MIN_PALM_COVERAGE = 0.7
+# In squared torso lengths. A whole hand covers about 0.035.
+MIN_HAND_AREA = 0.025
+# More skin colour than this around the hand is a bag, a belt or a print.
+MAX_STRAY_AREA = 0.0004
+
+
+def is_arm_hanging(shape: BodyShape, side: int) -> bool:
+    bones = np.diff(shape.arms[side].joints, axis=0) / shape.torso_length
+    angles = OUTWARD_SIGNS[side] * np.array([compute_angle(bone) for bone in bones])
+    return bool(
+        ((angles > MIN_HANGING_ANGLES) & (angles < MAX_HANGING_ANGLES)).all()
+        and np.ptp(angles) < MAX_HANGING_BEND
+        and (np.linalg.norm(bones, axis=1) > MIN_HANGING_LENGTHS).all()
+    )
+
+
+def is_hand_intact(subject: Subject, side: int) -> bool:
+    """Return whether the hand is open, wholly in view, and parsed without anything that it touches."""
+    landmarks = subject.figure.landmarks
+    hand, torso_length = landmarks.hands[side], landmarks.torso_length
+    return (
+        hand is not None
+        and compute_distance(hand[0], landmarks.get_pair(Joint.WRIST)[side]) < MAX_WRIST_DISAGREEMENT * torso_length
+        and max(compute_distance(hand[0], point) for point in hand) > MIN_FINGER_REACH * torso_length
+        and _does_skin_match_hand(subject.measurement.skin.arms[side], hand, torso_length)
+    )
+
+
+def _does_skin_match_hand(skin: np.ndarray, hand: Points, torso_length: float) -> bool:
+    box = Box.from_points(hand, HAND_MARGIN * torso_length)
+    if box.intersect(CANVAS) != box:
+        return False
+    skin, hand = skin[box.get_slices(CANVAS)], hand - box.origin
+    wrist, knuckles = hand[0], (2 * hand[KNUCKLE_INDICES].mean(axis=0) + hand[THUMB_JOINT_INDEX]) / 3
+    palm_axis = interpolate_points(PALM_RANGE, (0, 1), np.array([wrist, knuckles]))
+    outline = draw_fingers(hand, FINGER_RADIUS * torso_length, box.shape)
+    outline |= draw_stroke(hand[PALM_CHAIN], FINGER_RADIUS * torso_length, box.shape)
+    outline |= draw_stroke(np.array([2 * wrist - knuckles, knuckles]), WRIST_RADIUS * torso_length, box.shape)
+    is_beyond_wrist = (box.create_grid() - box.origin - wrist) @ (knuckles - wrist) > 0
+    return bool(
+        skin[draw_fingers(hand, 1, box.shape)].mean() > MIN_FINGER_COVERAGE
+        and skin[draw_stroke(palm_axis, PALM_RADIUS * torso_length, box.shape)].mean() > MIN_PALM_COVERAGE
+        and (skin & is_beyond_wrist).sum() > MIN_HAND_AREA * torso_length**2
+        and (skin & is_beyond_wrist & ~outline).sum() < MAX_STRAY_AREA * torso_length**2
+    )

@@ -1,0 +1,83 @@
+"""Replaces a bent, hidden or damaged arm of the photo by one that hangs at the side."""
+
+from dataclasses import dataclass, replace
+from typing import TypeVar
+
+import cv2
+import numpy as np
+
+from vision.avatar.arm_checks import is_arm_hanging, is_hand_intact
+from vision.avatar.limb_fitting import ARM_TEMPLATE
+from vision.avatar.subject import Subject
+from vision.body.arm_motion import ArmMotion
+from vision.body.pose_presets import HangingArm, PosedArm
+from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, BodyShape, Limb
+from vision.layer import CANVAS, Layer
+from vision.raster import sample_image
+
+Item = TypeVar("Item")
+
+# The mean angles of people who stand as the photo guide asks.
+REST_POSE = HangingArm(0.16, 0.07, 0.07)
+# Of the upper arm and the forearm, in torso lengths.
+AVERAGE_BONE_LENGTHS = (0.56, 0.5)
+
+
+@dataclass(frozen=True)
+class ArmSource:
+    subject: Subject  # in which the arm hangs
+    has_hand: bool
+
+
+def select_arm_source(subject: Subject, side: int) -> ArmSource:
+    """Prefer the arm itself, then the mirror image of the other arm, then an arm of the limb model."""
+    shape = subject.measurement.shape
+    if is_arm_hanging(shape, side) and is_hand_intact(subject, side):
+        return ArmSource(subject, has_hand=True)
+    if is_arm_hanging(shape, 1 - side) and is_hand_intact(subject, 1 - side):
+        other = shape.arms[1 - side]
+        mirrored = replace(other, centre_offsets=-other.centre_offsets)
+        return ArmSource(_move_to_rest(subject, 1 - side, mirrored, side), has_hand=True)
+    skin = subject.measurement.skin
+    skin = replace(skin, arms=_replace_item(skin.arms, side, np.zeros(CANVAS.shape, bool)))
+    sleeve_only = replace(subject, measurement=replace(subject.measurement, skin=skin))
+    return ArmSource(_move_to_rest(sleeve_only, side, _create_average_arm(shape, side), side), has_hand=False)
+
+
+def _create_average_arm(shape: BodyShape, side: int) -> Limb:
+    """Return an arm of average proportions with the person's girth."""
+    arm = shape.arms[side]
+    girth = np.median([limb.radii / ARM_TEMPLATE.radii for limb in shape.arms])
+    scales = np.interp(LIMB_POSITIONS, [0, 0.3], [arm.radii[0] / ARM_TEMPLATE.radii[0], girth])
+    template = ARM_TEMPLATE.scale(scales, OUTWARD_SIGNS[side])
+    joints = arm.joints[0] + np.outer(np.cumsum([0, *AVERAGE_BONE_LENGTHS]), (0, shape.torso_length))
+    return Limb(joints, template.radii, template.centre_offsets)
+
+
+def _move_to_rest(subject: Subject, source_side: int, limb: Limb, side: int) -> Subject:
+    """Return `subject` with `limb` hanging on `side`, covered with the pixels of the arm on `source_side`."""
+    measurement, shape = subject.measurement, subject.measurement.shape
+    source, target = shape.arms[source_side], REST_POSE.place_arm(limb, shape, side)
+    motion = ArmMotion(PosedArm(source, source.end_direction), target, side, is_mirrored=source_side != side)
+    box = motion.compute_box(shape.torso_length).intersect(CANVAS)
+    sources = motion.find_sources(box.create_grid()).astype(np.float32)
+
+    def move_mask(mask: np.ndarray) -> np.ndarray:
+        moved = np.zeros(CANVAS.shape, bool)
+        moved[box.get_slices(CANVAS)] = sample_image(mask.astype(np.float32), sources) > 0.5
+        return moved
+
+    # Bilinear sampling would blur the fingers.
+    pixels = np.clip(cv2.remap(subject.person.pixels, sources[..., 0], sources[..., 1], cv2.INTER_CUBIC), 0, 1)
+    arm_skins = _replace_item(measurement.skin.arms, side, move_mask(measurement.skin.arms[source_side]))
+    measurement = replace(
+        measurement,
+        shape=replace(shape, arms=_replace_item(shape.arms, side, target.limb)),
+        skin=replace(measurement.skin, arms=arm_skins),
+        sleeves=_replace_item(measurement.sleeves, side, move_mask(measurement.sleeves[source_side])),
+    )
+    return replace(subject, person=Layer(pixels, box).crop_to(CANVAS), measurement=measurement)
+
+
+def _replace_item(items: tuple[Item, ...], index: int, item: Item) -> tuple[Item, ...]:
+    return (*items[:index], item, *items[index + 1 :])

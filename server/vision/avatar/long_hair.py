@@ -1,0 +1,88 @@
+"""Decides which hair lies in front of new clothes, and continues the rest behind the neck and shoulders."""
+
+import numpy as np
+
+from vision.arrays import FloatArray, Mask
+from vision.avatar.extraction import extract_part
+from vision.avatar.regions import Region
+from vision.avatar.subject import Subject
+from vision.body.shape import OUTWARD_SIGNS
+from vision.layer import CANVAS, Box, Layer
+from vision.raster import blur_image, dilate_mask, erode_mask, open_mask, smoothstep
+
+# Lengths are in torso lengths.
+BEARD_THICKNESS = 0.04
+# Hair that reaches this far below the shoulder line lies on the chest.
+CHEST_HAIR_DEPTH = 0.06
+# Heights above the shoulder line between which hair that falls behind it passes to the back layer.
+BACK_HAIR_FADE = (0.08, 0.05)
+THROAT_RADIUS = 0.04
+MIN_SCARF_SHARE = 0.8
+# Distance between the sRGB colours, in 0..1, of hair and what it lies on. Below it the hair's ends cannot be matted.
+MIN_CHEST_CONTRAST = 0.45
+# In pixels. Only a solid sheet of hair can end in a visible cut; loose curls end naturally.
+MIN_SHEET_RADIUS = 5
+CONTACT_REACH = 4
+MIN_CONTACT_WIDTH = 8
+SHADOW_PERCENTILE = 70
+
+
+def is_throat_covered(subject: Subject) -> bool:
+    """Return whether a headscarf or a long beard reaches from the chin to the chest."""
+    shape = subject.measurement.shape
+    throat = subject.figure.select_stroke(np.array([shape.chin, shape.sternal_notch]), THROAT_RADIUS)
+    return bool(np.isin(subject.label_map[throat], (Region.FACE, Region.HAIR)).sum() > MIN_SCARF_SHARE * throat.sum())
+
+
+def compute_shoulder_heights(subject: Subject, box: Box) -> FloatArray:
+    """Return each pixel's height above the bare shoulders."""
+    shape = subject.measurement.shape
+    shoulder_rows = shape.compute_shoulder_rows(np.arange(box.left, box.right))
+    return (shoulder_rows - np.arange(box.top, box.bottom)[:, None]) / shape.torso_length
+
+
+def compute_back_share(subject: Subject, hair: np.ndarray, contrast: Mask, box: Box) -> Mask:
+    """Return 1 where `hair` goes behind the shoulders: it ends there, or its ends blend into the old clothes."""
+    neck, heights = subject.measurement.neck, compute_shoulder_heights(subject, box)
+    on_chest = hair & (heights < -CHEST_HAIR_DEPTH)
+    ends = on_chest & ~erode_mask(hair, 2)
+    has_scarf = is_throat_covered(subject)
+    is_behind = np.zeros(box.shape[1], bool)
+    for sign in OUTWARD_SIGNS:
+        from_neck = sign * (np.arange(box.left, box.right) - neck.centre[0])
+        if not erode_mask(on_chest, 2)[:, from_neck > 0].any():
+            is_behind |= from_neck > neck.radius
+        elif not has_scarf and np.median(contrast[ends & (from_neck > 0)]) < MIN_CHEST_CONTRAST:
+            is_behind |= from_neck >= 0
+    return is_behind * _select_clear_of_face(subject, box) * smoothstep(*BACK_HAIR_FADE, heights)
+
+
+def continue_hair(subject: Subject, hair: np.ndarray, box: Box) -> Layer:
+    """Continue `hair` where the old collar and shoulders hide it, so that slimmer clothes leave no gap under it."""
+    neck, heights = subject.measurement.neck, compute_shoulder_heights(subject, box)
+    above_chest = heights > -CHEST_HAIR_DEPTH
+    sheets = open_mask(hair & _select_clear_of_face(subject, box), MIN_SHEET_RADIUS) & above_chest
+    clothes = (subject.label_map[box.get_slices(CANVAS)] == Region.UPPER) & above_chest
+    is_contact_column = (sheets & np.roll(clothes, -CONTACT_REACH, axis=0)).any(axis=0)
+    source, hidden = np.zeros((2, *CANVAS.shape), bool)
+    for sign in OUTWARD_SIGNS:
+        from_neck = sign * (np.arange(box.left, box.right) - neck.centre[0])
+        contacts = from_neck[is_contact_column & (from_neck > neck.radius)]
+        if len(contacts) >= MIN_CONTACT_WIDTH:
+            hidden[box.get_slices(CANVAS)] |= clothes & (from_neck > 0) & (from_neck < contacts.max())
+    if not hidden.any():
+        return Layer.create_empty()
+    # Hair behind the neck is in shadow, and the lighter pixels may be backdrop.
+    lightness = subject.figure.lab_image[box.get_slices(CANVAS)][..., 0]
+    source[box.get_slices(CANVAS)] = sheets & (
+        blur_image(lightness, 1) <= np.percentile(lightness[sheets], SHADOW_PERCENTILE) + 1
+    )
+    hidden = dilate_mask(hidden, CONTACT_REACH) & subject.figure.silhouette
+    layer = extract_part(subject.person, source, hidden)
+    near_hidden = dilate_mask(hidden[layer.box.get_slices(CANVAS)], CONTACT_REACH)
+    return layer.apply_mask(blur_image(near_hidden, 1))
+
+
+def _select_clear_of_face(subject: Subject, box: Box) -> np.ndarray:
+    face = subject.figure.face[box.get_slices(CANVAS)]
+    return ~dilate_mask(face, BEARD_THICKNESS * subject.measurement.shape.torso_length)
