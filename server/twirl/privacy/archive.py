@@ -34,7 +34,8 @@ def write_archive(user: User, destination: IO[bytes]) -> None:
 
 
 def _serialize_rows(rows: QuerySet[Any], export: Export) -> str:
-    columns = [field.attname for field in rows.model._meta.concrete_fields if field.name not in export.omitted_fields]
+    fields = rows.model._meta.concrete_fields
+    columns = [field.attname for field in fields if field.name not in export.omitted_fields and not field.generated]
     records = list(rows.values(*columns, *export.extra_fields))
     return json.dumps(records, cls=DjangoJSONEncoder, ensure_ascii=False, indent=2)
 

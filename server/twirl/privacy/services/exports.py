@@ -56,10 +56,10 @@ def _complete_export(export_id: UUID, archive_file: IO[bytes]) -> None:
     export.archive = store_data(archive_file, owner_id=export.user_id, content_type="application/zip")
     export.status = DataExportStatus.READY
     export.save()
-    _announce_export(export)
+    _notify_owner(export)
 
 
-def _announce_export(export: DataExport) -> None:
+def _notify_owner(export: DataExport) -> None:
     title = "Your data is ready"
     body = f"You can download it for {EXPORT_LIFETIME.days} days."
     if export.user.is_active:
