@@ -3,7 +3,6 @@
 import csv
 import io
 import re
-import unicodedata
 from collections import Counter
 from collections.abc import Iterator
 from dataclasses import dataclass
@@ -12,6 +11,7 @@ from itertools import islice, zip_longest
 from rest_framework.exceptions import ValidationError
 
 from twirl.store_feed.errors import MAX_ROW_COUNT, FeedTooLargeError
+from twirl.store_feed.text import normalize_text
 
 DELIMITERS = ",;\t"
 KEY_COLUMN = "sku"
@@ -28,8 +28,7 @@ class Row:
 
 def read_rows(content: bytes) -> list[Row]:
     try:
-        # Cells that look the same must compare equal, or a pasted size would become a second variant.
-        text = unicodedata.normalize("NFC", content.decode("utf-8-sig")).replace("\N{NO-BREAK SPACE}", " ")
+        text = normalize_text(content.decode("utf-8-sig"))
         rows = list(islice(_iterate_rows(text, *_find_header(text)), MAX_ROW_COUNT + 1))
     except UnicodeDecodeError as error:
         line_number = content.count(b"\n", 0, error.start) + 1

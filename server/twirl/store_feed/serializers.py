@@ -3,6 +3,7 @@ from datetime import datetime
 from typing import Any
 
 from django.core.validators import URLValidator
+from django.db import models
 from django.utils import timezone
 from rest_framework import serializers
 
@@ -12,6 +13,7 @@ from twirl.catalog.serializers import ProductSummarySerializer, VariantSerialize
 from twirl.orders.models import MAX_NOTE_LENGTH
 from twirl.store_feed.downloads import DownloadError, check_image_url
 from twirl.store_feed.errors import MAX_ROW_COUNT, FeedTooLargeError
+from twirl.store_feed.text import normalize_text
 from vision.garment.attributes import parse_overrides
 
 MIN_PRICE_MINOR = 50
@@ -33,14 +35,33 @@ class OffsetDateTimeField(serializers.DateTimeField):
         return super().enforce_timezone(value)
 
 
-class FeedVariantSerializer(serializers.ModelSerializer):
+class NormalizedCharField(serializers.CharField):
+    def to_internal_value(self, data: str) -> str:
+        return normalize_text(super().to_internal_value(data))
+
+
+class FeedEntrySerializer(serializers.ModelSerializer):
+    serializer_field_mapping = {
+        **serializers.ModelSerializer.serializer_field_mapping,
+        models.CharField: NormalizedCharField,
+    }
+
+    def to_internal_value(self, data: Any) -> Any:
+        entry = super().to_internal_value(data)
+        # Omitted fields are kept, so ignoring a misspelt one would report an update that did not happen.
+        if unknown_names := sorted(data.keys() - self.fields.keys()):
+            raise serializers.ValidationError({"non_field_errors": [f'The field "{unknown_names[0]}" is unknown.']})
+        return entry
+
+
+class FeedVariantSerializer(FeedEntrySerializer):
     class Meta:
         model = Variant
         fields = ["size", "stock"]
         extra_kwargs = {"stock": {"max_value": MAX_STOCK}}
 
 
-class FeedProductSerializer(serializers.ModelSerializer):
+class FeedProductSerializer(FeedEntrySerializer):
     """A new product needs title, brand, category, gender, season, priceMinor and variants. Omitted fields are kept."""
 
     price_minor = serializers.IntegerField(

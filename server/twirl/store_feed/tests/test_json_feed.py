@@ -35,6 +35,14 @@ def test_partial_update_keeps_omitted_values(store_client):
     assert (Product.objects.get().price_minor, get_stock_by_size()) == (18900, {"S": 4, "M": 3})
 
 
+def test_size_with_a_no_break_space_updates_the_same_variant(store_client):
+    post_products(store_client, PRODUCT | {"variants": [{"size": "One size", "stock": 4}]})
+
+    post_products(store_client, {"sku": "COAT-1", "variants": [{"size": "One\u00a0size", "stock": 0}]})
+
+    assert get_stock_by_size() == {"One size": 0}
+
+
 def test_reduction_sets_the_crossed_out_price(store_client):
     post_products(store_client, PRODUCT)
 
@@ -93,6 +101,7 @@ def test_store_lists_only_its_own_products(store_client, store):
         ({"variants": [{"size": "S", "stock": -1}]}, "products.1.variants.0.stock"),
         ({"dropStartsAt": "2099-03-01T18:00"}, "products.1.dropStartsAt"),
         ({"tryonOverrides": {"neckline": "square"}}, "products.1.tryonOverrides"),
+        ({"price": 49.9}, "products.1"),
         ({"sku": "COAT-1"}, "products"),
     ],
 )
