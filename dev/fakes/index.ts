@@ -7,6 +7,7 @@ import { showToast } from '@/stores/toastStore';
 import offlineIllustration from '@assets/illustrations/offline.webp';
 
 import { fakeCameraService } from './camera';
+import { preserveCoveredScreenLayout } from './coveredScreens';
 import { FakeDatePicker } from './DatePicker';
 import { fakeFileService } from './files';
 import { fakePaymentBrowserService } from './paymentBrowser';
@@ -50,6 +51,7 @@ function preloadImage(assetId: number) {
 }
 
 export function createBrowserServices(apiUrl: string): Services {
+  preserveCoveredScreenLayout();
   NetInfo.configure({ reachabilityShouldRun: () => false });
   preloadImage(offlineIllustration);
   return {
