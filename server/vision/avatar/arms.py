@@ -8,7 +8,7 @@ from vision.arrays import FloatArray
 from vision.avatar.arm_checks import is_hand_intact
 from vision.avatar.arm_substitution import ArmSource
 from vision.avatar.extraction import extract_part
-from vision.avatar.hands import attach_model_hand, attach_photographed_hand
+from vision.avatar.hands import WRIST_FADE, attach_model_hand, attach_photographed_hand
 from vision.avatar.regions import Region
 from vision.avatar.skin_surfaces import build_limb_surface
 from vision.avatar.skin_synthesis import paint_skin
@@ -28,6 +28,7 @@ HEM_CLEARANCE = 0.025
 ARMPIT_FADE = (0.07, 0.16)
 # Offsets from the arm's centre, in radii, over which its inner edge fades in above the armpit.
 INNER_EDGE_FADE = (-1.0, 0.0)
+HAND_ROUNDNESS = 0.4
 TORSO_EDGE_FADE_PIXELS = 7.0
 SLEEVE_OVERLAP_PIXELS = 12.0
 RIM_SIGMA_PIXELS = 1.6
@@ -44,7 +45,9 @@ def build_arm_parts(source: ArmSource, tone: SkinTone, side: int, bare_torso: La
     joined = (attach_photographed_hand if source.has_hand else attach_model_hand)(subject, surface, side)
     cap_distance = np.linalg.norm(surface.box.create_grid() - arm.compute_centres(0), axis=2) * (surface.positions < 0)
     alpha = joined.alpha * smoothstep(arm.radii[0], arm.radii[0] - 2, cap_distance)
-    bare = paint_skin(subject, joined.skin, replace(surface, alpha=alpha), joined.shading, tone)
+    # A hand is wider and flatter than the tube of the arm.
+    facing = surface.facing * np.interp(surface.positions, WRIST_FADE, (1, HAND_ROUNDNESS))
+    bare = paint_skin(subject, joined.skin, replace(surface, alpha=alpha, facing=facing), joined.shading, tone)
     bare = replace(bare, layer=_finish_skin(bare.layer, joined.flush[bare.layer.box.get_slices(surface.box)], tone))
     positions = surface.positions[bare.layer.box.get_slices(surface.box)]
     original = _build_original_arm(subject.person, sleeve, joined.skin, bare.layer, positions)

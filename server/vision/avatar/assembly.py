@@ -4,6 +4,7 @@ from dataclasses import replace
 
 from vision.avatar.arm_substitution import select_arm_source
 from vision.avatar.arms import build_arm_parts, extract_photographed_arm
+from vision.avatar.bare_regions import is_chest_bare, is_pelvis_bare
 from vision.avatar.cloth_outline import find_row_range
 from vision.avatar.clothes import build_original_clothes
 from vision.avatar.foot_layers import build_photographed_foot
@@ -38,6 +39,8 @@ def assemble_body(subject: Subject) -> Body:
         is_one_piece=subject.is_one_piece,
         upper_hem_y=find_row_range(clothes.upper.crop_to(CANVAS).alpha > 0.5, shape.waist_y)[1],
         lower_hem_y=find_row_range(label_map == Region.LOWER, shape.crotch[1])[1],
+        is_chest_bare=is_chest_bare(subject),
+        is_pelvis_bare=is_pelvis_bare(subject),
     )
     return Body(
         shape=standing,

@@ -39,11 +39,13 @@ def build_original_clothes(subject: Subject, bare_torso: Layer) -> OriginalCloth
         dress = upper | lower
         upper, lower = dress & select_rows(bottom=shape.waist_y + 2 * OVERLAP), dress & select_rows(shape.waist_y)
     tail = select_body_width(shape) & select_rows(shape.armpits[0, 1], shape.hip_centre[1])
+    lower_layer, legs = _build_lower_and_legs(subject, lower, behind_arms)
     return OriginalClothes(
         neck=_build_neck(subject, bare_torso),
         upper=_build_upper(subject, upper, behind_arms, bare_torso.crop_to(CANVAS).alpha > 0.5),
         upper_tail=extract_part(subject.person, upper & tail & ~behind_arms, tail),
-        lower=_build_lower(subject, lower, behind_arms),
+        lower=lower_layer,
+        legs=legs,
     )
 
 
@@ -85,7 +87,7 @@ def _build_upper(subject: Subject, upper: np.ndarray, behind_arms: np.ndarray, t
     )
 
 
-def _build_lower(subject: Subject, lower: np.ndarray, behind_arms: np.ndarray) -> Layer:
+def _build_lower_and_legs(subject: Subject, lower: np.ndarray, behind_arms: np.ndarray) -> tuple[Layer, Layer]:
     shape, label_map, silhouette = subject.measurement.shape, subject.label_map, subject.figure.silhouette
     left_foot, right_foot = subject.measurement.feet
     hems = (label_map == Region.SHOES) & ~left_foot.mask & ~right_foot.mask
@@ -109,9 +111,7 @@ def _build_lower(subject: Subject, lower: np.ndarray, behind_arms: np.ndarray) -
     hidden_legs = is_covered & select_rows(hem_y) | dilate_mask(legs, OVERLAP) & silhouette
     untucked_hem = (label_map == Region.UPPER) & ~lower & select_rows(shape.hip_centre[1] - WAISTBAND_HEIGHT)
     cloth &= ~dilate_mask(untucked_hem, HEM_SHADOW_REACH)
-    return composite_layers(
-        [extract_part(subject.person, legs, hidden_legs), extract_part(subject.person, cloth, hidden_cloth)]
-    )
+    return extract_part(subject.person, cloth, hidden_cloth), extract_part(subject.person, legs, hidden_legs)
 
 
 def _select_sleeve_seams(subject: Subject, cloth: np.ndarray) -> np.ndarray:

@@ -23,6 +23,8 @@ WRIST_SMOOTHING_OVERRUN = (0.07, 0.03)
 # The forearm continues under this much of the hand, to fill behind a slanted cuff.
 HAND_OVERLAP_PERCENT = 12
 WRIST_SMOOTHING_PIXELS = 3.9
+# A hand gets less light than the rest of the arm, in log luminance.
+HAND_SHADE = 0.05
 # In wrist radii.
 HEEL_LENGTH = 2.0
 HEEL_RADIUS = 0.9
@@ -61,7 +63,7 @@ def attach_model_hand(subject: Subject, surface: SkinSurface, side: int) -> Join
     points = (surface.box.create_grid() - origin) @ np.linalg.inv(axes)
     hand_shading, hand_alpha, flush = np.moveaxis(sample_texture(load_limb_model().hand, points), -1, 0)
     share = smoothstep(*WRIST_FADE, surface.positions)
-    shading = (1 - share) * compute_mean_shading(surface) + share * hand_shading
+    shading = (1 - share) * compute_mean_shading(surface) + share * (hand_shading - HAND_SHADE)
     skin = subject.measurement.skin.arms[side]
     return JoinedHand(_join_outlines(surface, hand_alpha), shading, share * flush, skin, arm.end_direction)
 

@@ -35,7 +35,7 @@ MAX_LIMB_REDNESS = 0.6
 MAX_FLUSH = 0.07
 # Log(red / green) of a pale limb at these log luminances, and its log(green / blue). Less looks grey.
 PALLOR_LUMINANCES = (-0.8, -0.5, -0.25)
-PALE_REDNESSES = (0.36, 0.29, 0.17)
+PALE_REDNESSES = (0.33, 0.25, 0.16)
 PALE_YELLOWNESS = 0.14
 # Relative to the measured saturation, so that the skin of a monochrome photo stays monochrome.
 MAX_SATURATION_GAIN = 0.2

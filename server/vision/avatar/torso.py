@@ -14,20 +14,23 @@ from vision.avatar.subject import Subject
 from vision.body.parts import SkinPart
 from vision.geometry import EPSILON
 from vision.layer import CANVAS
-from vision.raster import blur_image, compute_inner_distance, dilate_mask, erode_mask
+from vision.raster import blur_image, dilate_mask, erode_mask
 
 # In pixels.
-REAL_OUTLINE_REACH = 6.0
+REAL_OUTLINE_REACH = 9.0
 BACKDROP_REACH = 16.0
 OUTLINE_SIGMA = 3.9
 RIM_SIGMA = 5.0
 STRAP_SIGMA = 7.0
+HEAD_SHADOW_SIGMA = 7.0
 # How much darker the outline is, in log luminance: the skin turns away from the camera there.
 RIM_DEPTH = 0.17
+HEAD_SHADOW_DEPTH = 0.4
 # In CIELAB lightness.
 MAX_SKIN_DETAIL = 13.0
 # In texture coordinates: the distance from the middle, and v.
 SHOULDER_START = (0.2, 0.3)
+COLLAR_END = 0.42
 # Gaussians: distance from the middle, v, width and length in texture coordinates, and height in log luminance.
 CHEST_FEATURES = {
     "upper chest": (0.15, 0.66, 0.17, 0.13, 0.05),
@@ -43,11 +46,16 @@ def build_torso(subject: Subject, surface: SkinSurface, tone: SkinTone) -> SkinP
     crop = surface.box.get_slices(CANVAS)
     skin, label_map = subject.measurement.skin.torso.copy(), subject.label_map[crop]
     is_beside_neck = dilate_mask(skin[crop], BACKDROP_REACH) & (label_map == Region.BACKGROUND)
-    # The real outline returns to the modelled one as it nears the old collar.
-    reach = np.minimum(compute_inner_distance(label_map != Region.UPPER) / 3, REAL_OUTLINE_REACH)
-    extent = np.maximum(surface.alpha, skin[crop] & (compute_inner_distance(surface.alpha < 0.5) <= reach))
+    real_extent = skin[crop] & dilate_mask(surface.alpha, REAL_OUTLINE_REACH)
+    # The neck does not narrow again inside the old collar.
+    in_collar = (label_map == Region.UPPER) & (surface.texture_points[..., 1] < COLLAR_END)
+    extent = np.maximum(surface.alpha, real_extent | np.logical_or.accumulate(real_extent) & in_collar)
     alpha = smooth_outline(extent * ~is_beside_neck, OUTLINE_SIGMA)
     shading = compute_mean_shading(surface) + _shade_chest(surface) - 2 * RIM_DEPTH * (1 - blur_image(alpha, RIM_SIGMA))
+    shading -= HEAD_SHADOW_DEPTH * blur_image(
+        np.isin(label_map, (Region.FACE, Region.HAIR)) & (surface.texture_points[..., 1] < SHOULDER_START[1]),
+        HEAD_SHADOW_SIGMA,
+    )
     skin[crop] &= ~_select_straps(subject.figure.lab_image[crop][..., 0], skin[crop], surface)
     return paint_skin(subject, skin, replace(surface, alpha=alpha), shading, tone)
 

@@ -25,7 +25,8 @@ MAX_AXIS_SHIFT = 0.06
 MAX_THIGH_GAP = 0.24
 MIN_SHOULDER_SPAN = 0.58
 MIN_HIP_SPAN = 0.35
-# Width at the knees, relative to that at the hips.
+# Shares of the way from the crotch to the knees, and the width there relative to that at the hips.
+SKIRT_WIDTH_POSITIONS = (0.7, 1.0)
 MIN_SKIRT_WIDTH = 0.95
 # Half widths at these levels, as multiples of half the distance between the shoulder landmarks.
 PROFILE_LEVELS = (ARMPIT_LEVEL, WAIST_LEVEL, HIP_LEVEL, CROTCH_LEVEL)
@@ -35,11 +36,11 @@ MAX_PROFILE = (1.02, 1.25, 1.45, 1.48)
 # As multiples of half the distance between the hip landmarks.
 MAX_SKIRTED_PROFILE = (1.75, 1.8, 2.05, 2.1)
 # How fast a body can widen downwards at each of FLARE_LEVELS; a skirt or coat flares faster.
-FLARE_LEVELS = (WAIST_LEVEL, 0.85, HIP_LEVEL, CROTCH_LEVEL)
-MAX_FLARE = (0.42, 0.35, 0.18, 0.08)
-AVERAGE_FLARE = (0.32, 0.26, 0.08, 0.0)
+FLARE_LEVELS = (0.45, WAIST_LEVEL, 0.85, HIP_LEVEL, CROTCH_LEVEL)
+MAX_FLARE = (0.2, 0.42, 0.35, 0.18, 0.08)
+AVERAGE_FLARE = (0.15, 0.32, 0.26, 0.08, 0.0)
 # How fast it can narrow; the tail of a jacket ends more abruptly.
-MAX_TAPER = (1.0, 0.6, 0.25, 0.25)
+MAX_TAPER = (0.3, 0.3, 0.4, 0.25, 0.25)
 HIDDEN_EDGE_WEIGHT = 0.02
 STIFFNESS = 3000.0
 FOLD_HEIGHT_PIXELS = 15
@@ -89,10 +90,10 @@ def _is_skirted(figure: Figure, label_map: np.ndarray) -> bool:
     """Return whether the clothes close the gap between the knees and are as wide there as at the hips."""
     knees = np.round(figure.landmarks.get_centre(Joint.KNEE))
     widths = ((label_map == Region.UPPER) | (label_map == Region.LOWER)).sum(axis=1)
-    hip_width, knee_width = np.interp([CROTCH_LEVEL, figure.convert_to_level(knees[1])], figure.levels[:, 0], widths)
-    return (
-        sample_image(label_map, knees[None, None]).item() == Region.LOWER and knee_width > MIN_SKIRT_WIDTH * hip_width
-    )
+    levels = np.interp([0, *SKIRT_WIDTH_POSITIONS], [0, 1], [CROTCH_LEVEL, figure.convert_to_level(knees[1])])
+    hip_width, *thigh_widths = np.interp(levels, figure.levels[:, 0], widths)
+    is_gap_closed = sample_image(label_map, knees[None, None]).item() == Region.LOWER
+    return is_gap_closed and max(thigh_widths) > MIN_SKIRT_WIDTH * hip_width
 
 
 def _balance_extents(extents: FloatArray, is_seen: np.ndarray, torso_length: float) -> tuple[float, FloatArray]:

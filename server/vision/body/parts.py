@@ -43,6 +43,9 @@ class OriginalOutfit:
     is_one_piece: bool
     upper_hem_y: float
     lower_hem_y: float
+    # What was parsed as the top, or as the bottom, is skin.
+    is_chest_bare: bool
+    is_pelvis_bare: bool
 
 
 @dataclass(frozen=True)
@@ -51,6 +54,7 @@ class OriginalClothes:
     upper: Layer
     upper_tail: Layer
     lower: Layer
+    legs: Layer  # the skin below `lower`
 
 
 @dataclass(frozen=True)

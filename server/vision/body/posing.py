@@ -78,8 +78,12 @@ class PosedBody:
         return self._apply_sway(self.body.clothes.upper_tail)
 
     def render_original_lower(self) -> Layer:
-        """The photographed trousers or skirt, continued up to the waist, with the bare legs below it."""
+        """The photographed trousers or skirt, continued up to the waist."""
         return self._apply_sway(self.body.clothes.lower)
+
+    def render_original_legs(self) -> Layer:
+        """The skin that the photographed trousers or skirt leave bare."""
+        return self._apply_sway(self.body.clothes.legs)
 
     def _move_arm(self, layer: Layer, side: int) -> Layer:
         return self.arm_motions[side].move_layer(layer, self.shape.torso_length) if self.arm_motions else layer

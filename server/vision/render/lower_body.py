@@ -6,7 +6,7 @@ from vision.body.posing import PosedBody
 from vision.body.shape import LIMB_POSITIONS, SIDES, Limb
 from vision.layer import Box, Layer
 from vision.raster import dilate_mask, sample_image, smoothstep
-from vision.render.bare_skin import cover_bare_skin
+from vision.render.bare_skin import cover_bare_pelvis
 from vision.render.clipping import keep_rows_above, keep_rows_below
 from vision.render.figure import Material, Piece
 from vision.render.fitting import FittedOutfit
@@ -28,15 +28,18 @@ def create_bottom_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
         layer = outfit.bottom.layer if outfit.bottom else Layer.create_empty()
         return Piece(layer, Material.BOTTOM, HEM_SHADOW_STRENGTH)
     if outfit.shoes:
-        return Piece(cover_bare_skin(_render_lower_without_feet(body), body), Material.KEPT_FABRIC, HEM_SHADOW_STRENGTH)
-    return Piece(cover_bare_skin(body.render_original_lower(), body), Material.KEPT_FABRIC)
+        return Piece(
+            cover_bare_pelvis(_render_lower_without_feet(body), body), Material.KEPT_FABRIC, HEM_SHADOW_STRENGTH
+        )
+    return Piece(cover_bare_pelvis(body.render_original_lower(), body), Material.KEPT_FABRIC)
 
 
 def list_legs_and_shoes(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
     # The foot that is lower in the image is nearer to the camera.
     sides = sorted(SIDES, key=lambda side: body.shape.feet[side].outline[:, 1].max())
     if not outfit.replaces_lower and not outfit.shoes:
-        return [Piece(body.render_foot(side), Material.BODY) for side in sides]
+        feet = [Piece(body.render_foot(side), Material.BODY) for side in sides]
+        return [*feet, Piece(body.render_original_legs(), Material.BARE_SKIN)]
     cover, pieces = _get_leg_cover(body, outfit), []
     for side in sides:
         foot = outfit.shoes[side] if outfit.shoes else body.render_foot(side)

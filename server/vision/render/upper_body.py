@@ -5,7 +5,7 @@ import numpy as np
 from vision.body.posing import PosedBody
 from vision.layer import Layer
 from vision.raster import smoothstep
-from vision.render.bare_skin import cover_bare_skin
+from vision.render.bare_skin import cover_bare_chest
 from vision.render.clipping import confine_to_bodice, keep_rows_above, remove_inside_sleeve
 from vision.render.coverage import compute_chest_line_y
 from vision.render.figure import Material, Piece
@@ -32,7 +32,7 @@ def create_top_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
         return Piece(outfit.top.front, Material.TOP, TOP_SHADOW_STRENGTH)
     shadow_strength = TOP_SHADOW_STRENGTH if outfit.bottom else 0
     return Piece(
-        cover_bare_skin(body.render_original_upper(), body), Material.KEPT_FABRIC, shadow_strength, body.shape.waist_y
+        cover_bare_chest(body.render_original_upper(), body), Material.KEPT_FABRIC, shadow_strength, body.shape.waist_y
     )
 
 
