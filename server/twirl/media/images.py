@@ -1,7 +1,6 @@
 """Decoding of uploaded photos to upright sRGB pixels, and encoding for storage."""
 
 import io
-from pathlib import Path
 from typing import IO
 
 import numpy as np
@@ -48,11 +47,6 @@ def decode_image(file: IO[bytes]) -> Image.Image:
         raise MediaTooLargeError("This photo is over 120 megapixels. Choose a smaller one.") from error
     except (EOFError, ImageCms.PyCMSError, OSError, RuntimeError, SyntaxError, ValueError) as error:
         raise UnreadableMediaError("We couldn't read this photo. Choose a JPEG, PNG, HEIC or WebP.") from error
-
-
-def decode_image_file(path: Path) -> Image.Image:
-    with path.open("rb") as file:
-        return decode_image(file)
 
 
 def to_rgb_array(image: Image.Image) -> RgbImage:

@@ -1,6 +1,7 @@
 """HTTP delivery of stored files. The view of the object that holds the file checks permission first."""
 
 from enum import StrEnum
+from functools import lru_cache
 from uuid import UUID
 
 from django.http import Http404, HttpRequest, HttpResponse, HttpResponseBase
@@ -11,6 +12,8 @@ from rest_framework.request import Request
 from twirl.media.files import read_file
 from twirl.media.models import Media, MediaKind, MediaStatus
 from twirl.media.streaming import stream_file
+
+MAX_CACHED_THUMBNAIL_COUNT = 512
 
 
 class CachePolicy(StrEnum):
@@ -40,7 +43,9 @@ def build_media_response(
         raise Http404
     response: HttpResponseBase
     if request.GET.get("size") == "list" and media.thumbnail_name:
-        response = HttpResponse(read_file(media.thumbnail_name), content_type="image/webp")
+        is_cacheable = cache_policy != CachePolicy.NONE
+        thumbnail = _read_cached_thumbnail(media) if is_cacheable else read_file(media.thumbnail_name)
+        response = HttpResponse(thumbnail, content_type="image/webp")
     elif media.kind == MediaKind.PHOTO:
         response = HttpResponse(read_file(media.file_name), content_type=media.content_type)
     elif media.status == MediaStatus.READY:
@@ -49,3 +54,9 @@ def build_media_response(
         raise Http404
     response["Cache-Control"] = cache_policy.value
     return response
+
+
+@lru_cache(MAX_CACHED_THUMBNAIL_COUNT)
+def _read_cached_thumbnail(media: Media) -> bytes:
+    """Spare the bucket the images that every feed shows. The content of a row's thumbnail never changes."""
+    return read_file(media.thumbnail_name)
