@@ -140,6 +140,7 @@ CELERY_TASK_ROUTES = {
     "twirl.tryon.tasks.analyze_avatar": {"queue": "analysis"},
     "twirl.wardrobe.tasks.detect_garment_photo": {"queue": "analysis"},
     "twirl.looks.tasks.check_look_media": {"queue": "analysis"},
+    "twirl.moderation.tasks.check_profile_photo": {"queue": "analysis"},
     "twirl.media.tasks.transcode_video": {"queue": "bulk"},
     "twirl.privacy.tasks.build_export": {"queue": "bulk"},
     "twirl.store_feed.tasks.download_pending_images": {"queue": "bulk"},

@@ -6,14 +6,19 @@ from django.db.models import Case, Exists, OuterRef, Q, QuerySet, Value, When
 from django.shortcuts import get_object_or_404
 
 from twirl.accounts.models import Block, Follow, FollowStatus, User, Visibility
+from twirl.core.compiled_queries import ID_TYPE, Parameter
+
+# Takes the viewer's place in a CompiledQuery.
+VIEWER_ID = Parameter("viewer_id", ID_TYPE)
+Viewer = User | Parameter
 
 
-def select_followee_ids(viewer: User) -> QuerySet:
+def select_followee_ids(viewer: Viewer) -> QuerySet:
     """Return a subquery of the ids of the users whom `viewer` follows with approval."""
     return Follow.objects.filter(follower=viewer, is_approved=True).values("followee_id")
 
 
-def build_reachable_condition(viewer: User, user_field: str = "") -> Q:
+def build_reachable_condition(viewer: Viewer, user_field: str = "") -> Q:
     """Match rows whose `user_field` is an active user with no block to or from `viewer`.
 
     `user_field` is a foreign key path such as "author"; it is empty for a queryset of users.
@@ -26,16 +31,16 @@ def build_reachable_condition(viewer: User, user_field: str = "") -> Q:
     )
 
 
-def build_visibility_condition(viewer: User, *, visibility_field: str, owner_field: str) -> Q:
+def build_visibility_condition(viewer: Viewer, *, visibility_field: str, owner_field: str) -> Q:
     """Match rows that `viewer` owns, or whose Visibility in `visibility_field` admits `viewer`."""
     return (
         Q(**{visibility_field: Visibility.PUBLIC})
-        | Q(**{owner_field: viewer.id})
+        | Q(**{owner_field: viewer.id if isinstance(viewer, User) else viewer})
         | Q(**{visibility_field: Visibility.FOLLOWERS, f"{owner_field}__in": select_followee_ids(viewer)})
     )
 
 
-def list_reachable_users(viewer: User) -> QuerySet[User]:
+def list_reachable_users(viewer: Viewer) -> QuerySet[User]:
     """Return the users whose name, handle and profile photo `viewer` can see."""
     return User.objects.filter(build_reachable_condition(viewer))
 

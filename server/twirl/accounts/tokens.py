@@ -1,6 +1,17 @@
 import hashlib
+from typing import Any
 
-from twirl.accounts.models import DeviceToken
+from django.db import DEFAULT_DB_ALIAS
+from django.db.models import F
+
+from twirl.accounts.models import DeviceToken, User
+from twirl.core.compiled_queries import TEXT_TYPE, CompiledQuery, Parameter
+
+USER_BY_TOKEN: CompiledQuery[Any] = CompiledQuery(
+    User.objects.filter(is_active=True, device_tokens__token_hash=Parameter("token_hash", TEXT_TYPE)).annotate(
+        device_token_id=F("device_tokens__id")
+    )
+)
 
 
 def hash_token(token: str) -> str:
@@ -9,4 +20,10 @@ def hash_token(token: str) -> str:
 
 
 def find_device_token(token: str) -> DeviceToken | None:
-    return DeviceToken.objects.select_related("user").filter(token_hash=hash_token(token), user__is_active=True).first()
+    users = USER_BY_TOKEN.fetch_objects(token_hash=hash_token(token))
+    if not users:
+        return None
+    # The token's other fields are deferred.
+    device_token = DeviceToken.from_db(DEFAULT_DB_ALIAS, ["id"], [users[0].device_token_id])
+    device_token.user = users[0]
+    return device_token

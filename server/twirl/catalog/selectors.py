@@ -30,7 +30,9 @@ def list_available_products() -> QuerySet[Product]:
 
 
 def list_sorted_products(viewer: User, sort: str) -> QuerySet[Product]:
-    products = list_available_products().annotate(recommendation_key=build_recommendation_key(viewer))
+    products = list_available_products()
+    if sort == ProductSort.RECOMMENDED:
+        products = products.annotate(recommendation_key=build_recommendation_key(viewer))
     return products.order_by(*ORDERING_BY_SORT[sort])
 
 

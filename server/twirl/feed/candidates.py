@@ -4,29 +4,42 @@ Among looks of one style whose creators are all followed, or all not followed, t
 The top N by score are therefore within the top N public entries of each style, plus the top N followed ones.
 """
 
-from collections.abc import Collection
 from dataclasses import dataclass
-from datetime import datetime
-from typing import NamedTuple
+from functools import cache
+from typing import Any, NamedTuple
 from uuid import UUID
 
-from django.db.models import QuerySet, Window
-from django.db.models.functions import RowNumber
+from django.db.models import BooleanField, Case, DateTimeField, F, Q, QuerySet, When
+from django.db.models.lookups import Exact, IsNull
 
 from twirl.accounts.models import Style, User, Visibility
-from twirl.accounts.selectors import select_followee_ids
+from twirl.accounts.selectors import VIEWER_ID, select_followee_ids
+from twirl.core.compiled_queries import ID_LIST_TYPE, TEXT_TYPE, CompiledQuery, EqualsAny, Parameter
 from twirl.feed.models import FeedSort
-from twirl.looks.models import FeedEntry
+from twirl.feed.score import build_score_annotations
+from twirl.looks.models import FeedEntry, PriceBand
 
-# Each ordering has an index on FeedEntry.
-ORDERINGS: dict[str, list[str]] = {
-    FeedSort.FOR_YOU: ["-log_engagement", "-created_at"],
-    FeedSort.TRENDING: ["-log_engagement", "-created_at"],
-    FeedSort.NEWEST: ["-created_at"],
-    FeedSort.MOST_TRIED_ON: ["-try_on_count", "-created_at"],
+# The values that order each feed, all descending.
+SORT_KEYS: dict[str, list[str]] = {
+    FeedSort.FOR_YOU: ["score", "has_preferred_brand", "has_preferred_price", "created_at"],
+    FeedSort.TRENDING: ["log_engagement", "created_at"],
+    FeedSort.NEWEST: ["created_at"],
+    FeedSort.MOST_TRIED_ON: ["try_on_count", "created_at"],
 }
+# The order of one style's public entries. Each has an index on FeedEntry.
+PUBLIC_KEYS = SORT_KEYS | {FeedSort.FOR_YOU: SORT_KEYS[FeedSort.TRENDING]}
+# The order of followed entries. Each needs only the columns of the index by author.
+FOLLOWED_KEYS = SORT_KEYS | {FeedSort.FOR_YOU: ["score", "created_at"]}
 # A look without a style has an empty one in FeedEntry.
 ENTRY_STYLES = [*Style.values, ""]
+PRICE_BAND = Parameter("price_band", TEXT_TYPE)
+PRICE_BAND_CASES = [When(Exact(PRICE_BAND, band), then=f"has_price_{band}") for band in PriceBand.values]
+FILTER_CONDITIONS = {
+    "style": Q(style=Parameter("style", TEXT_TYPE)),
+    "occasion": Q(occasion=Parameter("occasion", TEXT_TYPE)),
+    # PostgreSQL reduces this to the band's column before it chooses an index.
+    "price_band": Q(Case(*PRICE_BAND_CASES, output_field=BooleanField())),
+}
 
 
 @dataclass(frozen=True)
@@ -43,50 +56,64 @@ class FeedQuery:
     def styles(self) -> list[str]:
         return [self.style] if self.style else ENTRY_STYLES
 
+    @property
+    def filter_names(self) -> tuple[str, ...]:
+        return tuple(name for name in FILTER_CONDITIONS if getattr(self, name))
+
 
 class Candidate(NamedTuple):
-    """Columns of FeedEntry."""
-
+    sort_key: list[Any]
     look_id: UUID
-    author_id: UUID
-    style: str
-    log_engagement: float
-    try_on_count: int
-    created_at: datetime
-    brands: list[str]
-    prices_minor: list[int]
 
 
-def filter_entries(query: FeedQuery, *, posted_until: datetime, excluded_ids: Collection[UUID]) -> QuerySet[FeedEntry]:
-    entries = FeedEntry.objects.filter(hashtag=query.hashtag, created_at__lte=posted_until)
-    if query.style:
-        entries = entries.filter(style=query.style)
-    if query.occasion:
-        entries = entries.filter(occasion=query.occasion)
-    if query.price_band:
-        entries = entries.filter(**{f"has_price_{query.price_band}": True})
-    return entries.exclude(look_id__in=excluded_ids)
+class CandidateQueries(NamedTuple):
+    public: CompiledQuery[FeedEntry]
+    # By the viewer and the creators whom they follow. It also takes `lower_bound`: the least value of the first of
+    # PUBLIC_KEYS, or None.
+    followed: CompiledQuery[FeedEntry]
 
 
-def select_public_candidates(entries: QuerySet[FeedEntry], query: FeedQuery, *, limit: int) -> list[Candidate]:
-    """Return the first `limit` public entries: of each style for "For you", and of all styles for the other sorts."""
-    ordering = ORDERINGS[query.sort]
-    public_ids = entries.filter(is_public=True).order_by(*ordering).values("id")
-    first_branch, *other_branches = (public_ids.filter(style=style)[:limit] for style in query.styles)
-    entry_ids = first_branch.union(*other_branches, all=True) if other_branches else first_branch
-    rows = FeedEntry.objects.filter(id__in=entry_ids).order_by(*ordering)
-    return _load_candidates(rows if query.sort == FeedSort.FOR_YOU else rows[:limit])
+@cache
+def compile_candidate_queries(sort: str, filter_names: tuple[str, ...], limit: int) -> CandidateQueries:
+    """Return queries that take FeedQuery's fields, `viewer_id`, `posted_until`, `excluded_ids` and those of a score."""
+    entries = FeedEntry.objects.filter(
+        *(FILTER_CONDITIONS[name] for name in filter_names),
+        hashtag=Parameter("hashtag", TEXT_TYPE),
+        created_at__lte=Parameter("posted_until", DateTimeField()),
+    ).exclude(EqualsAny(F("look_id"), Parameter("excluded_ids", ID_LIST_TYPE)))
+    return CandidateQueries(
+        public=_compile_top_entries(_select_public_ids(entries, sort, filter_names, limit), sort, limit),
+        followed=_compile_top_entries(_select_followed_ids(entries, sort, limit), sort, limit),
+    )
 
 
-def select_followed_candidates(
-    entries: QuerySet[FeedEntry], query: FeedQuery, *, viewer: User, limit: int
-) -> list[Candidate]:
-    """Return the first `limit` entries of each style by `viewer` and the creators whom they follow."""
-    followee_ids = select_followee_ids(viewer).exclude(followee__profile_visibility=Visibility.PRIVATE)
-    author_ids = followee_ids.union(User.objects.filter(id=viewer.id).values("id"), all=True)
-    rank = Window(RowNumber(), partition_by="style", order_by=ORDERINGS[query.sort])
-    return _load_candidates(entries.filter(author_id__in=author_ids).alias(rank=rank).filter(rank__lte=limit))
+def fetch_candidates(query: CompiledQuery[FeedEntry], **arguments: Any) -> list[Candidate]:
+    return [Candidate(sort_key, look_id) for look_id, *sort_key in query.fetch_rows(**arguments)]
 
 
-def _load_candidates(entries: QuerySet[FeedEntry]) -> list[Candidate]:
-    return [Candidate(*row) for row in entries.values_list(*Candidate._fields)]
+def _select_public_ids(entries: QuerySet[FeedEntry], sort: str, filter_names: tuple[str, ...], limit: int) -> QuerySet:
+    entry_ids = _sort_entries(entries.filter(is_public=True), PUBLIC_KEYS[sort]).values("id")
+    if "style" in filter_names:
+        return entry_ids[:limit]
+    first_branch, *other_branches = (entry_ids.filter(style=style)[:limit] for style in ENTRY_STYLES)
+    return first_branch.union(*other_branches, all=True)
+
+
+def _select_followed_ids(entries: QuerySet[FeedEntry], sort: str, limit: int) -> QuerySet:
+    followee_ids = select_followee_ids(VIEWER_ID).exclude(followee__profile_visibility=Visibility.PRIVATE)
+    author_ids = followee_ids.union(User.objects.filter(id=VIEWER_ID).values("id"), all=True)
+    column: Any = FeedEntry._meta.get_field(PUBLIC_KEYS[sort][0])
+    lower_bound = Parameter("lower_bound", column)
+    is_within_bound = Q(IsNull(lower_bound, True)) | Q(**{f"{column.name}__gte": lower_bound})
+    followed_entries = entries.filter(is_within_bound, author_id__in=author_ids)
+    return _sort_entries(followed_entries, FOLLOWED_KEYS[sort]).values("id")[:limit]
+
+
+def _compile_top_entries(entry_ids: QuerySet, sort: str, limit: int) -> CompiledQuery[FeedEntry]:
+    entries = _sort_entries(FeedEntry.objects.filter(id__in=entry_ids), SORT_KEYS[sort])
+    return CompiledQuery(entries.values_list("look_id", *SORT_KEYS[sort])[:limit])
+
+
+def _sort_entries(entries: QuerySet[FeedEntry], keys: list[str]) -> QuerySet[FeedEntry]:
+    annotations = {name: value for name, value in build_score_annotations().items() if name in keys}
+    return entries.annotate(**annotations).order_by(*(f"-{key}" for key in keys))

@@ -20,9 +20,9 @@ from twirl.core.locks import acquire_transaction_lock
 from twirl.feed.candidates import FeedQuery
 from twirl.feed.errors import FeedCursorExpiredError
 from twirl.feed.ranking import rank_looks
-from twirl.feed.taste import select_dismissed_look_ids
+from twirl.feed.taste import exclude_dismissed_looks
+from twirl.looks.cards import load_look_cards
 from twirl.looks.models import Look
-from twirl.looks.selectors import list_visible_looks, prefetch_look_cards
 
 logger = logging.getLogger(__name__)
 
@@ -61,7 +61,7 @@ def get_feed_page(viewer: User, query: FeedQuery, *, cursor: FeedCursor | None, 
             offset = len(ranking.look_ids)
             _extend_ranking(ranking, viewer)
         look_ids = ranking.look_ids[offset : offset + limit - len(looks)]
-        looks += _load_cards(viewer, look_ids)
+        looks += load_look_cards(viewer, exclude_dismissed_looks(viewer, look_ids))
         offset += len(look_ids)
 
     _save_ranking(cache_key, ranking)
@@ -78,12 +78,6 @@ def _extend_ranking(ranking: Ranking, viewer: User) -> None:
     )
     ranking.look_ids += batch
     ranking.is_complete = len(batch) < RANKING_BATCH_SIZE
-
-
-def _load_cards(viewer: User, look_ids: list[UUID]) -> list[Look]:
-    looks = list_visible_looks(viewer).exclude(id__in=select_dismissed_look_ids(viewer))
-    looks_by_id = prefetch_look_cards(looks, viewer).in_bulk(look_ids)
-    return [looks_by_id[look_id] for look_id in look_ids if look_id in looks_by_id]
 
 
 def _load_ranking(cache_key: str) -> Ranking:

@@ -1,9 +1,13 @@
 """A user's affinity for each style, in 0..1, and how interactions with looks move it."""
 
+from uuid import UUID
+
 from django.db import transaction
-from django.db.models import QuerySet
+from django.db.models import F
 
 from twirl.accounts.models import Style, User
+from twirl.accounts.selectors import VIEWER_ID
+from twirl.core.compiled_queries import ID_LIST_TYPE, CompiledQuery, EqualsAny, Parameter
 from twirl.core.locks import acquire_transaction_lock
 from twirl.feed.models import Interaction, StyleAffinity
 from twirl.looks.models import Look
@@ -20,15 +24,25 @@ LEARNING_RATES = {
 # Interest in one style lowers the others at this fraction of the rate, so that the chosen styles do not stay level.
 OTHER_STYLE_DECAY_RATIO = 0.1
 
+LEARNED_AFFINITIES = CompiledQuery(StyleAffinity.objects.filter(user=VIEWER_ID).values_list("style", "value"))
+DISMISSED_LOOK_IDS = CompiledQuery(
+    Interaction.objects.filter(
+        EqualsAny(F("look_id"), Parameter("look_ids", ID_LIST_TYPE)),
+        user=VIEWER_ID,
+        kind=InteractionKind.NOT_INTERESTED,
+    ).values_list("look_id")
+)
+
 
 def get_style_affinities(user: User) -> dict[str, float]:
     initial_affinities = {style: float(style in user.styles) for style in Style.values}
-    return initial_affinities | dict(user.style_affinities.values_list("style", "value"))
+    return initial_affinities | dict(LEARNED_AFFINITIES.fetch_rows(viewer_id=user.id))
 
 
-def select_dismissed_look_ids(user: User) -> QuerySet:
-    """Return a subquery of the looks that `user` marked "Not interested"."""
-    return user.interactions.filter(kind=InteractionKind.NOT_INTERESTED).values("look_id")
+def exclude_dismissed_looks(user: User, look_ids: list[UUID]) -> list[UUID]:
+    """Return `look_ids` without the looks that `user` marked "Not interested"."""
+    dismissed_ids = {look_id for [look_id] in DISMISSED_LOOK_IDS.fetch_rows(viewer_id=user.id, look_ids=look_ids)}
+    return [look_id for look_id in look_ids if look_id not in dismissed_ids]
 
 
 @transaction.atomic

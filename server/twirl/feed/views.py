@@ -6,6 +6,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from twirl.accounts.authentication import UserRequest
+from twirl.core.serialization import serialize_instance
 from twirl.core.validation import validate_query
 from twirl.feed.candidates import FeedQuery
 from twirl.feed.pages import get_feed_page
@@ -22,7 +23,7 @@ class FeedView(APIView):
         parameters = validate_query(FeedQuerySerializer, request)
         cursor, limit = parameters.pop("cursor", None), parameters.pop("limit")
         page = get_feed_page(request.user, FeedQuery(**parameters), cursor=cursor, limit=limit)
-        return Response(FeedPageSerializer(page).data)
+        return Response(serialize_instance(FeedPageSerializer, page))
 
 
 class DismissalView(APIView):

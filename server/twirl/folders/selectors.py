@@ -5,13 +5,12 @@ from django.db.models.functions import Coalesce
 from django.shortcuts import get_object_or_404
 
 from twirl.accounts.models import User
-from twirl.accounts.selectors import build_reachable_condition
+from twirl.accounts.selectors import Viewer, build_reachable_condition
 from twirl.core.subqueries import count_related
 from twirl.folders.models import Folder, FolderComment, FolderItem, FolderItemSort, FolderMember, Vote
 from twirl.looks.models import LookMedia
 from twirl.looks.selectors import filter_visible_comments, list_visible_looks
 
-PREVIEW_COUNT = 3
 ITEM_ORDERINGS = {
     FolderItemSort.NEWEST: ["-created_at", "-pk"],
     FolderItemSort.TOP_VOTED: ["-score", "-created_at", "-pk"],
@@ -39,22 +38,7 @@ def get_invite(viewer: User, invite_code: str) -> Folder:
     return get_object_or_404(folders, invite_code=invite_code)
 
 
-def list_folder_cards(viewer: User) -> QuerySet[Folder]:
-    """Return `viewer`'s folders with all that FolderSerializer reads."""
-    items = filter_visible_items(FolderItem.objects.all(), viewer)
-    previews = _prefetch_targets(items).order_by("-created_at")[:PREVIEW_COUNT]
-    members = FolderMember.objects.filter(build_reachable_condition(viewer, "user")).select_related("user")
-    return (
-        list_folders(viewer)
-        .annotate(item_count=count_related(items, "folder"))
-        .prefetch_related(
-            Prefetch("items", previews, to_attr="previews"), Prefetch("members", members, to_attr="member_list")
-        )
-        .order_by("-updated_at", "-pk")
-    )
-
-
-def filter_visible_items(items: QuerySet[FolderItem], viewer: User) -> QuerySet[FolderItem]:
+def filter_visible_items(items: QuerySet[FolderItem], viewer: Viewer) -> QuerySet[FolderItem]:
     """Drop the looks that `viewer` may not see, and the items of blocked or inactive members."""
     # A scalar subquery is always a primary key lookup. PostgreSQL may turn EXISTS into a scan of all looks.
     visible_look_id = Subquery(list_visible_looks(viewer).filter(id=OuterRef("look_id")).values("id"))
@@ -77,7 +61,7 @@ def list_item_cards(viewer: User, sort: FolderItemSort = FolderItemSort.NEWEST) 
     """Return `list_items` with all that FolderItemSerializer reads."""
     own_vote = Vote.objects.filter(item=OuterRef("pk"), user=viewer).values("value")
     return (
-        annotate_vote_counts(_prefetch_targets(list_items(viewer)))
+        annotate_vote_counts(prefetch_targets(list_items(viewer)))
         .select_related("added_by")
         .annotate(
             score=F("up_votes") - F("down_votes"),
@@ -96,6 +80,6 @@ def annotate_vote_counts(items: QuerySet[FolderItem]) -> QuerySet[FolderItem]:
     )
 
 
-def _prefetch_targets(items: QuerySet[FolderItem]) -> QuerySet[FolderItem]:
+def prefetch_targets(items: QuerySet[FolderItem]) -> QuerySet[FolderItem]:
     covers = Prefetch("look__media_items", LookMedia.objects.filter(index=0))
     return items.select_related("look__author", "product").prefetch_related(covers)

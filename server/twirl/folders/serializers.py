@@ -75,7 +75,7 @@ class FolderMemberSerializer(serializers.ModelSerializer):
 
 
 class FolderSerializer(serializers.ModelSerializer):
-    # Requires a queryset from list_folder_cards.
+    # Requires prefetch_folder_cards.
     shared = serializers.SerializerMethodField()
     item_count = serializers.IntegerField(read_only=True)
     previews = FolderPreviewSerializer(many=True, read_only=True)

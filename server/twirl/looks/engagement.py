@@ -24,10 +24,6 @@ def remove_event(log_engagement: float, event_time: datetime) -> float:
     return log_engagement + math.log2(remaining_share) if remaining_share > 0 else NO_ENGAGEMENT
 
 
-def compute_decayed_count(log_engagement: float, now: datetime) -> float:
-    return 2 ** (log_engagement - _count_half_lives(now))
-
-
 def compute_log_engagement(decayed_count: float, now: datetime) -> float:
     return math.log2(decayed_count) + _count_half_lives(now)
 

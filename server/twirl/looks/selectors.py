@@ -1,19 +1,16 @@
 from typing import TypeVar
-from uuid import UUID
 
-from django.db.models import Count, Exists, OuterRef, Prefetch, Q, QuerySet
-from django.shortcuts import get_object_or_404
+from django.db.models import Q, QuerySet
 
 from twirl.accounts.models import User, Visibility
-from twirl.accounts.selectors import build_reachable_condition, build_visibility_condition
+from twirl.accounts.selectors import Viewer, build_reachable_condition, build_visibility_condition
 from twirl.catalog.selectors import build_available_condition
-from twirl.core.subqueries import count_related
-from twirl.looks.models import BaseComment, Like, Look, LookComment, LookMedia, LookStatus, Tag
+from twirl.looks.models import BaseComment, Look, LookStatus, Tag
 
 CommentT = TypeVar("CommentT", bound=BaseComment)
 
 
-def filter_visible_looks(queryset: QuerySet[Look], viewer: User) -> QuerySet[Look]:
+def filter_visible_looks(queryset: QuerySet[Look], viewer: Viewer) -> QuerySet[Look]:
     """Keep the viewer's own looks, and published ones whose own setting and author's profile both admit `viewer`."""
     return queryset.filter(
         Q(status=LookStatus.PUBLISHED) | Q(author=viewer),
@@ -33,7 +30,7 @@ def filter_public_looks(queryset: QuerySet[Look]) -> QuerySet[Look]:
     )
 
 
-def list_visible_looks(viewer: User) -> QuerySet[Look]:
+def list_visible_looks(viewer: Viewer) -> QuerySet[Look]:
     return filter_visible_looks(Look.objects.all(), viewer)
 
 
@@ -46,29 +43,6 @@ def list_available_tags() -> QuerySet[Tag]:
     return Tag.objects.filter(build_available_condition("product"))
 
 
-def prefetch_look_cards(queryset: QuerySet[Look], viewer: User) -> QuerySet[Look]:
-    """Load all that LookCardSerializer reads, in two queries for any number of looks."""
-    return (
-        queryset.select_related("author")
-        .prefetch_related(Prefetch("media_items", LookMedia.objects.select_related("media"), to_attr="media_list"))
-        .annotate(
-            item_count=count_related(list_available_tags(), "look", Count("product", distinct=True)),
-            is_liked=Exists(Like.objects.filter(look=OuterRef("pk"), user=viewer)),
-        )
-    )
-
-
-def get_look_detail(viewer: User, look_id: UUID) -> Look:
-    """Return the look with all that LookSerializer reads, or raise Http404 if `viewer` cannot see it."""
-    comments = filter_visible_comments(LookComment.objects.all(), viewer)
-    looks = (
-        prefetch_look_cards(list_visible_looks(viewer), viewer)
-        .prefetch_related(Prefetch("tags", list_available_tags().select_related("product"), to_attr="tag_list"))
-        .annotate(comment_count=count_related(comments, "look"))
-    )
-    return get_object_or_404(looks, id=look_id)
-
-
-def filter_visible_comments(queryset: QuerySet[CommentT], viewer: User) -> QuerySet[CommentT]:
+def filter_visible_comments(queryset: QuerySet[CommentT], viewer: Viewer) -> QuerySet[CommentT]:
     """Keep the comments that `viewer` may read. The caller checks access to their target."""
     return queryset.filter(build_reachable_condition(viewer, "author"), is_hidden=False).select_related("author")

@@ -13,7 +13,7 @@ from twirl.accounts.profiles import list_users_with_follow_status
 from twirl.catalog.models import Product
 from twirl.catalog.selectors import list_available_products
 from twirl.looks.models import Hashtag, Look
-from twirl.looks.selectors import list_visible_looks, prefetch_look_cards
+from twirl.looks.selectors import list_visible_looks
 from twirl.search.candidates import find_candidate_ids
 from twirl.search.sources import HASHTAGS, LOOKS, PRODUCTS, USERS
 from twirl.search.terms import parse_terms
@@ -37,7 +37,7 @@ def search_looks(viewer: User, query: str) -> QuerySet[Look]:
     # A trigram index of captions is too slow, so rare words are corrected from hashtags and product names.
     look_ids = find_candidate_ids(LOOKS, parse_terms(query), [HASHTAGS, PRODUCTS])
     looks = list_visible_looks(viewer).filter(id__in=look_ids)
-    return prefetch_look_cards(looks, viewer).order_by("-log_engagement", "-created_at", "pk")
+    return looks.only("log_engagement").order_by("-log_engagement", "-created_at", "pk")
 
 
 def search_products(viewer: User, query: str) -> QuerySet[Product]:

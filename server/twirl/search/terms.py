@@ -7,7 +7,9 @@ from django.contrib.postgres.search import SearchQuery
 from django.db import connection
 
 MAX_TERM_COUNT = 6
-MIN_TYPO_TERM_LENGTH = 4
+
+# The words that each term may be a typo of.
+Corrections = dict[str, list[str]]
 
 
 def parse_terms(text: str) -> list[str]:
@@ -17,13 +19,13 @@ def parse_terms(text: str) -> list[str]:
         return cursor.fetchone()[0].split()[:MAX_TERM_COUNT]
 
 
-def build_search_query(terms: list[str], *, vocabulary: set[str], use_stems: bool) -> SearchQuery:
-    """Require every term: as a prefix, as the stem of a word, or as a typo of a word in `vocabulary`."""
+def build_search_query(terms: list[str], *, corrections: Corrections, use_stems: bool) -> SearchQuery:
+    """Require every term: as a prefix, as the stem of a word, or as one of its `corrections`."""
     term_queries = []
     for term in terms:
         # A one-letter prefix would read most of the index.
         pattern = f"'{term}':*" if len(term) > 1 else f"'{term}'"
-        patterns = [pattern, *(f"'{word}'" for word in list_corrections(term, vocabulary))]
+        patterns = [pattern, *(f"'{word}'" for word in corrections.get(term, []))]
         alternatives = [SearchQuery(" | ".join(patterns), config="simple", search_type="raw")]
         if use_stems:
             alternatives.append(SearchQuery(term, config="english"))
@@ -32,9 +34,11 @@ def build_search_query(terms: list[str], *, vocabulary: set[str], use_stems: boo
 
 
 def list_corrections(term: str, vocabulary: set[str]) -> list[str]:
-    if len(term) < MIN_TYPO_TERM_LENGTH or term in vocabulary:
+    if term in vocabulary:
         return []
-    return sorted(word for word in vocabulary if is_within_one_edit(term, word))
+    # One edit of a word of three or more letters leaves its first or its last letter in place.
+    words = [word for word in vocabulary if word[0] == term[0] or word[-1] == term[-1]]
+    return sorted(word for word in words if is_within_one_edit(term, word))
 
 
 def is_within_one_edit(first: str, second: str) -> bool:

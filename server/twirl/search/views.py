@@ -11,7 +11,9 @@ from twirl.accounts.authentication import UserRequest
 from twirl.accounts.models import User
 from twirl.accounts.serializers import UserListItemSerializer
 from twirl.catalog.serializers import ProductSummarySerializer
+from twirl.core.serialization import serialize_instance
 from twirl.core.validation import validate_query
+from twirl.looks.cards import load_look_cards
 from twirl.looks.serializers.cards import LookCardSerializer
 from twirl.looks.serializers.hashtags import HashtagSerializer
 from twirl.search import selectors
@@ -39,8 +41,10 @@ class SearchView(generics.GenericAPIView):
         """The best matches of one `type`."""
         parameters = validate_query(SearchQuerySerializer, request)
         search_rows, serializer_class = SEARCHES[parameters["type"]]
-        page = self.paginate_queryset(search_rows(request.user, parameters["query"]))
-        return self.get_paginated_response(serializer_class(page, many=True).data)
+        page = self.paginate_queryset(search_rows(request.user, parameters["query"])) or []
+        if parameters["type"] == SearchType.LOOKS:
+            page = load_look_cards(request.user, [look.id for look in page])
+        return self.get_paginated_response([serialize_instance(serializer_class, row) for row in page])
 
 
 class BrandListView(APIView):

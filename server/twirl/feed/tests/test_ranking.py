@@ -103,6 +103,19 @@ def test_brand_then_price_range_break_ties(api_client):
     assert list_captions(api_client) == ["Brand", "Price", "Neither"]
 
 
+def test_followed_look_precedes_a_full_batch_of_own_looks(api_client, user):
+    FollowFactory(follower=user, followee=LookFactory(caption="Followed", style="boho").author)
+    LookFactory.create_batch(5, author=user, style="boho")
+
+    assert list_captions(api_client)[0] == "Followed"
+
+
+def test_price_range_can_end_at_the_largest_integer(db):
+    TagFactory(look__caption="Listed")
+
+    assert list_captions(create_client(UserFactory(price_max=2**31 - 1))) == ["Listed"]
+
+
 def test_newest_sort_orders_by_posting_time(api_client):
     for caption, style in [("Oldest", "boho"), ("Middle", None), ("Newest", "romantic")]:
         LookFactory(caption=caption, style=style)

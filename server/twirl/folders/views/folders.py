@@ -1,7 +1,8 @@
+from collections.abc import Sequence
+from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet
-from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema, extend_schema_view
 from rest_framework import generics
 from rest_framework.response import Response
@@ -9,14 +10,16 @@ from rest_framework.views import APIView
 
 from twirl.accounts.authentication import UserRequest
 from twirl.core.validation import validate_body
+from twirl.folders.cards import prefetch_folder_cards
 from twirl.folders.models import Folder
-from twirl.folders.selectors import get_invite, list_folder_cards
+from twirl.folders.selectors import get_folder, get_invite, list_folders
 from twirl.folders.serializers import FolderInviteSerializer, FolderSerializer
 from twirl.folders.services import folders
 
 
 def build_folder_response(request: UserRequest, folder_id: UUID, status: int = 200) -> Response:
-    folder = get_object_or_404(list_folder_cards(request.user), id=folder_id)
+    folder = get_folder(request.user, folder_id)
+    prefetch_folder_cards(request.user, [folder])
     return Response(FolderSerializer(folder).data, status=status)
 
 
@@ -27,7 +30,12 @@ class FolderListView(generics.ListAPIView):
     serializer_class = FolderSerializer
 
     def get_queryset(self) -> QuerySet[Folder]:
-        return list_folder_cards(self.request.user)
+        return list_folders(self.request.user).order_by("-updated_at", "-pk")
+
+    def paginate_queryset(self, queryset: Any) -> Sequence[Folder]:
+        page = super().paginate_queryset(queryset) or []
+        prefetch_folder_cards(self.request.user, page)
+        return page
 
     @extend_schema(operation_id="createFolder", responses={201: FolderSerializer})
     def post(self, request: UserRequest) -> Response:

@@ -12,9 +12,9 @@ LOOK_MEDIA_PATH = "/look-media/{id}"
 class LookMediaSerializer(serializers.ModelSerializer):
     url = MediaUrlField(LOOK_MEDIA_PATH, "media_id")
     thumbnail_url = MediaUrlField(LOOK_MEDIA_PATH, "media_id", thumbnail=True)
-    width = serializers.IntegerField(source="media.width")
-    height = serializers.IntegerField(source="media.height")
-    is_ai_generated = serializers.BooleanField(source="media.is_ai_generated")
+    width = serializers.IntegerField()
+    height = serializers.IntegerField()
+    is_ai_generated = serializers.BooleanField()
 
     class Meta:
         model = LookMedia
@@ -27,7 +27,7 @@ class LookCoverSerializer(LookMediaSerializer):
 
 
 class LookCardSerializer(serializers.ModelSerializer):
-    # Requires a queryset from prefetch_look_cards.
+    # Requires looks from load_look_cards.
     author = UserSummarySerializer()
     cover = LookCoverSerializer()
     item_count = serializers.IntegerField(help_text="The number of distinct tagged products.")

@@ -7,14 +7,14 @@ from django.utils import timezone
 
 from twirl.accounts.tests.factories import UserFactory
 from twirl.core.tests.clients import create_client, run_concurrently
-from twirl.looks.engagement import compute_decayed_count
+from twirl.looks.engagement import compute_log_engagement
 from twirl.looks.models import Look
 from twirl.looks.services.interactions import record_try_on
 from twirl.looks.tests.factories import LookFactory
 
 
 def get_decayed_count():
-    return compute_decayed_count(Look.objects.get().log_engagement, timezone.now())
+    return 2 ** (Look.objects.get().log_engagement - compute_log_engagement(1, timezone.now()))
 
 
 def test_repeated_like_counts_once(api_client):

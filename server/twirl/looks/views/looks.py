@@ -1,3 +1,4 @@
+from typing import Any
 from uuid import UUID
 
 from django.db.models import QuerySet
@@ -10,8 +11,9 @@ from rest_framework.views import APIView
 from twirl.accounts.authentication import UserRequest
 from twirl.accounts.selectors import get_reachable_user
 from twirl.core.validation import validate_body, validate_query
+from twirl.looks.cards import get_look_detail, load_look_cards
 from twirl.looks.models import Hashtag, Look
-from twirl.looks.selectors import count_visible_looks, get_look_detail, list_visible_looks, prefetch_look_cards
+from twirl.looks.selectors import count_visible_looks, list_visible_looks
 from twirl.looks.serializers.cards import LookCardSerializer
 from twirl.looks.serializers.hashtags import HashtagQuerySerializer, HashtagSerializer
 from twirl.looks.serializers.looks import (
@@ -72,7 +74,10 @@ class UserLookListView(generics.ListAPIView):
     def get_queryset(self) -> QuerySet[Look]:
         viewer = self.request.user
         author = get_reachable_user(viewer, self.kwargs["handle"])
-        return prefetch_look_cards(list_visible_looks(viewer).filter(author=author), viewer)
+        return list_visible_looks(viewer).filter(author=author).only("created_at")
+
+    def paginate_queryset(self, queryset: Any) -> list[Look]:
+        return load_look_cards(self.request.user, [look.id for look in super().paginate_queryset(queryset) or []])
 
 
 class UserLookCountView(APIView):

@@ -7,18 +7,29 @@ from rest_framework.request import Request
 from rest_framework.views import APIView
 
 from twirl.accounts.authentication import UserRequest
+from twirl.accounts.selectors import VIEWER_ID
+from twirl.core.compiled_queries import ID_TYPE, CompiledQuery, Parameter
 from twirl.core.views import PublicAPIView
 from twirl.looks.models import Look, LookMedia
 from twirl.looks.selectors import filter_public_looks, list_visible_looks
+from twirl.media.models import Media
 from twirl.media.responses import CachePolicy, build_media_response, media_schema
+
+VISIBLE_MEDIA = CompiledQuery(
+    Media.objects.filter(
+        id__in=list_visible_looks(VIEWER_ID)
+        .filter(media_items=Parameter("item_id", ID_TYPE))
+        .values("media_items__media")
+    )
+)
 
 
 class LookMediaView(APIView):
     @media_schema
     @extend_schema(operation_id="getLookMedia", tags=["looks"])
     def get(self, request: UserRequest, pk: UUID) -> HttpResponseBase:
-        items = LookMedia.objects.filter(look__in=list_visible_looks(request.user)).select_related("media")
-        return build_media_response(request, get_object_or_404(items, id=pk).media, CachePolicy.PRIVATE)
+        media_list = VISIBLE_MEDIA.fetch_objects(viewer_id=request.user.id, item_id=pk)
+        return build_media_response(request, next(iter(media_list), None), CachePolicy.PRIVATE)
 
 
 class LookPreviewView(PublicAPIView):
