@@ -2,7 +2,6 @@
 
 import cv2
 import numpy as np
-from scipy.ndimage import correlate1d
 
 from vision.arrays import FloatArray, RgbImage
 from vision.raster import blur_image, erode_mask, fill_unknown, resize_image, smoothstep
@@ -11,10 +10,15 @@ from vision.raster import blur_image, erode_mask, fill_unknown, resize_image, sm
 SAMPLE_LOGIT = 1.5
 
 BINS_PER_CHANNEL = 64
-NEIGHBOUR_BIN_WEIGHTS = (0.6, 1.0, 0.6)
+NEIGHBOUR_BIN_WEIGHT = 0.6
 # Shares of a region at which a colour counts as absent and as fully present.
 COLOUR_FREQUENCY_RANGE = (0.0002, 0.006)
 HISTOGRAM_WEIGHT = 1.2
+
+TINT_BINS_PER_CHANNEL = 13
+# Added to each channel, so that the noise of a dark pixel is not a tint.
+TINT_OFFSET_LEVELS = 40
+MIN_TINT_SHARE = 0.001
 
 LOCAL_MODEL_STRIDE = 5
 LOCAL_MODEL_SIGMA_PIXELS = 1.5
@@ -26,7 +30,7 @@ RELIABLE_CONTRAST_RAMP = (-0.1, 0.25)
 PATTERN_DEVIATION_COUNT = 1.5
 
 
-def quantize_colours(image: RgbImage, bins_per_channel: int) -> np.ndarray:
+def quantize_colours(image: np.ndarray, bins_per_channel: int) -> np.ndarray:
     """Return each pixel's index in a flattened colour histogram."""
     red, green, blue = (image.astype(np.int32) * bins_per_channel // 256).transpose(2, 0, 1)
     return (red * bins_per_channel + green) * bins_per_channel + blue
@@ -37,15 +41,40 @@ def estimate_colour_frequencies(colour_bins: np.ndarray) -> FloatArray:
     counts = np.bincount(colour_bins, minlength=BINS_PER_CHANNEL**3).reshape((BINS_PER_CHANNEL,) * 3)
     frequencies = counts.astype(np.float32) / max(len(colour_bins), 1)
     for axis in range(3):
-        frequencies = correlate1d(frequencies, NEIGHBOUR_BIN_WEIGHTS, axis, mode="constant")
+        # A view, so the additions write to `frequencies`.
+        planes = frequencies.swapaxes(0, axis)
+        weighted_planes = NEIGHBOUR_BIN_WEIGHT * planes
+        planes[1:] += weighted_planes[:-1]
+        planes[:-1] += weighted_planes[1:]
     return frequencies.clip(*COLOUR_FREQUENCY_RANGE).ravel()
+
+
+def fill_convex_hull(mask: np.ndarray) -> np.ndarray:
+    hull = mask.astype(np.uint8)
+    contours, _ = cv2.findContours(hull, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)
+    if contours:
+        cv2.fillConvexPoly(hull, cv2.convexHull(np.concatenate(contours)), (1,))
+    return hull > 0
+
+
+def select_background_samples(image: RgbImage, mask_logits: FloatArray) -> np.ndarray:
+    """Return the network's background, less the parts of the garment that the network may have missed.
+
+    Those lie within the garment's convex hull and, unlike a shadow, have a tint that is absent outside it.
+    """
+    background = mask_logits < -SAMPLE_LOGIT
+    surroundings = background & ~fill_convex_hull(mask_logits > SAMPLE_LOGIT)
+    colours = image.astype(np.float32) + TINT_OFFSET_LEVELS
+    tint_bins = quantize_colours(255 * colours / np.sqrt(sum_squares(colours))[..., None], TINT_BINS_PER_CHANNEL)
+    tint_counts = np.bincount(tint_bins[surroundings], minlength=TINT_BINS_PER_CHANNEL**3)
+    return surroundings | (background & (tint_counts >= MIN_TINT_SHARE * tint_counts.sum())[tint_bins])
 
 
 def compute_histogram_logits(image: RgbImage, mask_logits: FloatArray) -> FloatArray:
     """Favour the side that alone contains a pixel's colour, which recovers straps and narrow gaps."""
     colour_bins = quantize_colours(image, BINS_PER_CHANNEL)
     garment_frequencies = estimate_colour_frequencies(colour_bins[mask_logits > SAMPLE_LOGIT])
-    background_frequencies = estimate_colour_frequencies(colour_bins[mask_logits < -SAMPLE_LOGIT])
+    background_frequencies = estimate_colour_frequencies(colour_bins[select_background_samples(image, mask_logits)])
     return (HISTOGRAM_WEIGHT * np.log(garment_frequencies / background_frequencies))[colour_bins]
 
 

@@ -10,7 +10,7 @@ from vision.detection.matting import estimate_alpha, estimate_mask, remove_fring
 from vision.detection.network import run_network
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.layer import Box
-from vision.raster import dilate_mask, resize_image
+from vision.raster import blur_image, dilate_mask, resize_image
 
 MIN_AREA_RATIO = 0.003
 # Rounded corners and stray transparent pixels do not make an image a cut-out.
@@ -23,6 +23,10 @@ CONTRAST_PERCENTILES = (0.5, 99.5)
 MIN_TONAL_RANGE = 150
 MAX_CONTRAST_GAIN = 4.0
 DETAIL_PIXEL_COUNT = 320 * 256
+# The detail pass sees little context and can take a busy print for background, so the overview has a vote.
+MAX_VOTE_LOGIT = 1.5
+# On the logit grid of the detail pass.
+VOTE_SIGMA_CELLS = 5
 
 
 @dataclass(frozen=True)
@@ -67,16 +71,26 @@ def stretch_contrast(image: RgbImage) -> RgbImage:
     return np.asarray(cv2.LUT(image, levels), np.uint8)
 
 
+def combine_mask_logits(detail: FloatArray, mirrored: FloatArray, overview: FloatArray) -> FloatArray:
+    """Average two aligned passes over the crop. `overview` corrects the large regions on which it disagrees."""
+    logits = (detail + resize_image(mirrored, detail.shape)) / 2
+    overview_votes, votes = np.clip([resize_image(overview, detail.shape), logits], -MAX_VOTE_LOGIT, MAX_VOTE_LOGIT)
+    return logits + blur_image(overview_votes - votes, VOTE_SIGMA_CELLS)
+
+
 def segment_photo(image: RgbImage) -> Segmentation:
     """Locate the garment in the whole photo, then segment a crop of it, plain and mirrored."""
     overview = run_network(image)
     bounds = find_garment_bounds(resize_image(estimate_mask(image, overview.mask_logits), image.shape) > 0.5)
     crop = crop_image(image, bounds, CROP_MARGIN_RATIO)
     enhanced = stretch_contrast(crop)
-    detail_logits = run_network(enhanced, DETAIL_PIXEL_COUNT).mask_logits
     mirrored = run_network(np.fliplr(enhanced))
-    mirrored_logits = resize_image(np.fliplr(mirrored.mask_logits), detail_logits.shape)
-    alpha = estimate_alpha(enhanced, (detail_logits + mirrored_logits) / 2)
+    mask_logits = combine_mask_logits(
+        detail=run_network(enhanced, DETAIL_PIXEL_COUNT).mask_logits,
+        mirrored=np.fliplr(mirrored.mask_logits),
+        overview=crop_image(resize_image(overview.mask_logits, image.shape), bounds, CROP_MARGIN_RATIO),
+    )
+    alpha = estimate_alpha(enhanced, mask_logits)
     cutout = np.dstack([remove_fringe(crop, alpha), (255 * alpha).round().astype(np.uint8)])
     return Segmentation(crop_to_alpha(cutout), (overview.type_logits + mirrored.type_logits) / 2)
 

@@ -19,6 +19,7 @@ def create_transparent_image():
         pytest.param("jumper_green.svg", create_striped_bedding(), id="patterned background"),
         pytest.param("dress_floral.svg", create_plain_background(240), id="patterned garment"),
         pytest.param("tshirt_white.svg", create_plain_background(255), id="white on white"),
+        pytest.param("dress_slip.svg", create_plain_background(244), id="thin straps"),
     ],
 )
 def test_cutout_has_size_and_area_of_garment(file_name, background):
