@@ -10,7 +10,6 @@ from vision.avatar.clothes import build_original_clothes
 from vision.avatar.foot_layers import build_photographed_foot
 from vision.avatar.head import build_head
 from vision.avatar.legs import build_leg
-from vision.avatar.regions import Region
 from vision.avatar.skin_samples import select_face_skin
 from vision.avatar.skin_surfaces import build_limb_surface, build_torso_surface
 from vision.avatar.skin_tone import measure_skin_tone
@@ -24,7 +23,7 @@ from vision.layer import CANVAS
 
 
 def assemble_body(subject: Subject) -> Body:
-    person, label_map, measurement = subject.person, subject.label_map, subject.measurement
+    person, measurement = subject.person, subject.measurement
     shape, skin = measurement.shape, measurement.skin
     torso = build_torso_surface(shape, measurement.neck)
     arms = [build_limb_surface(Surface.ARM, shape.arms[side], side, shape.torso_length) for side in SIDES]
@@ -38,7 +37,6 @@ def assemble_body(subject: Subject) -> Body:
     outfit = OriginalOutfit(
         is_one_piece=subject.is_one_piece,
         upper_hem_y=find_row_range(clothes.upper.crop_to(CANVAS).alpha > 0.5, shape.waist_y)[1],
-        lower_hem_y=find_row_range(label_map == Region.LOWER, shape.crotch[1])[1],
         is_chest_bare=is_chest_bare(subject),
         is_pelvis_bare=is_pelvis_bare(subject),
     )

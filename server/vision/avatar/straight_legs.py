@@ -20,6 +20,8 @@ MAX_KNEE_BEND_RADIANS = np.radians(28)
 ANKLE_SPREAD = 0.95
 # The share of the way from hip to ankle at which the knee is.
 KNEE_SHARE = 0.53
+MID_THIGH_POSITION = 0.3
+# Scale of the template at mid-thigh, per its scale at the hip.
 GIRTH_RANGE = (0.88, 1.02)
 
 
@@ -53,10 +55,8 @@ def _create_straight_leg(shape: BodyShape, ankle: Points, side: int) -> Limb:
     hip = shape.legs[side].joints[0]
     scales = np.mean([leg.radii for leg in shape.legs], axis=0) / LEG_TEMPLATE.radii
     girth = np.clip(np.median(scales) / scales[0], *GIRTH_RANGE)
-    template = LEG_TEMPLATE.scale(
-        np.interp(LIMB_POSITIONS, [0, 0.3, 0.7, 1], [scales[0], girth * scales[0], girth * scales[0], scales[-2]]),
-        OUTWARD_SIGNS[side],
-    )
+    scales = np.interp(LIMB_POSITIONS, [0, MID_THIGH_POSITION, 1], [scales[0], girth * scales[0], scales[-2]])
+    template = LEG_TEMPLATE.scale(scales, OUTWARD_SIGNS[side])
     return Limb(np.array([hip, hip + KNEE_SHARE * (ankle - hip), ankle]), template.radii, template.centre_offsets)
 
 

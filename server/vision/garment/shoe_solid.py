@@ -42,14 +42,15 @@ IS_SOLE = TEXEL_RISES < 0.1
 # The slope of the ground line in the photo tells how far the toe is turned towards the camera.
 TURN_BY_SLOPE = {0.07: 0.0, 0.17: 1.0}
 # A turned shoe is foreshortened, so heights per length appear larger.
-HEIGHT_SHARE_BY_SLOPE = {0.07: 1.0, 0.2: 0.8, 0.6: 0.62}
+HEIGHT_SHARE_BY_SLOPE = {0.07: 1.0, 0.2: 0.8, 0.6: 0.56}
+# In a turned shoe, the near base of an arch appears behind its crown, by this share of its half width.
+ARCH_SKEW_BY_SLOPE = {0.07: 0.0, 0.2: 0.5}
 # The columns of the photo that are used, as shares of its width.
 FIRST_COLUMN_SHARE = 0.02
 LAST_COLUMN_SHARE_BY_SLOPE = {0.07: 0.95, 0.17: 0.91}
-# Positions over which the vamp and the toe begin.
-VAMP_RANGE = (0.3, 0.5)
-TOE_RANGE = (0.52, 0.72)
-TOE_SHARES = smoothstep(*TOE_RANGE, ARCH_POSITIONS)
+# How far each arch belongs to the vamp, and to the toe.
+VAMP_SHARES = smoothstep(0.3, 0.5, ARCH_POSITIONS)
+TOE_SHARES = smoothstep(0.52, 0.72, ARCH_POSITIONS)
 # The positions between which the sole rises from the ball of the foot to the heel.
 SHANK_RANGE = (0.16, 0.62)
 TOE_SPRING_LOSS = 0.75
@@ -64,9 +65,10 @@ POINTEDNESS_BY_HEEL_HEIGHT = {0.08: 0.0, 0.32: 1.0}
 ANKLE_HEIGHT = 0.36
 MAX_VAMP_HEIGHT = 0.43
 MIN_BOOT_HEIGHT = 0.47
-SHAFT_BASE_HEIGHT = 0.2
+SHAFT_BASE_HEIGHT = 0.09
 MAX_OPEN_SHOE_HEIGHT = 0.72
 COLLAR_RANGE = (0.14, 0.34)
+IS_COUNTER = ARCH_POSITIONS < 0.14
 SHAFT_FRONT_POSITION = 0.54
 SHAFT_TEXTURE_BOX = Box(0, 0, 48, 96)
 # The top of a bare foot in front of the ankle.
@@ -112,7 +114,8 @@ def build_shoe_from_above(cutout: Cutout) -> Shoe:
     rows = np.interp(positions, [0, 1], [bounds.top + 2 * inset, bounds.bottom - 2 * inset])
     extents = smooth_sequence(cutout.row_extents, 4) + 2 * np.array([inset, -inset])
     lefts, rights = np.moveaxis(interpolate_points(rows, np.arange(len(extents)), extents), -1, 0)
-    shares = ((ARCH_OFFSETS + 1) / 2 + 1 - ARCH_ANGLES / np.pi) / 2
+    # Behind the vamp, only the margins of the photo show the outside of the shoe.
+    shares = (1 + ARCH_OFFSETS + VAMP_SHARES * (1 - 2 * ARCH_ANGLES / np.pi - ARCH_OFFSETS) / 2) / 2
     texture, gloss = _unwrap_texture(cutout, np.dstack([lefts + shares * (rights - lefts), rows]), has_gaps=False)
     return Shoe(texture, ARCH_RISES * LOW_SHOE_HEIGHTS, ROUND_HALF_WIDTHS, gloss, is_open=_has_holes(texture))
 
@@ -125,7 +128,7 @@ def build_shoe_from_side(cutout: Cutout, slope: float) -> Shoe:
     soles = _exclude_heel(soles)
     heel_height = float(soles[0, 0])
     collar_height = float(np.median(photo.measure_heights(np.linspace(*COLLAR_RANGE))[0]))
-    ankle_height = float(np.clip(tops[ARCH_POSITIONS < COLLAR_RANGE[0]].max(), ANKLE_HEIGHT, MAX_OPEN_SHOE_HEIGHT))
+    ankle_height = float(np.clip(tops[IS_COUNTER].max(), ANKLE_HEIGHT, MAX_OPEN_SHOE_HEIGHT))
     ankle_front = photo.locate_points(ANKLE_FRONT_POSITIONS, ankle_height - ANKLE_FRONT_DEPTHS)
     has_gaps = bool(sample_image(cutout.alpha, ankle_front).mean() <= MAX_OPEN_ANKLE_COVERAGE)
     if has_gaps:
@@ -135,8 +138,10 @@ def build_shoe_from_side(cutout: Cutout, slope: float) -> Shoe:
         tops = np.minimum(tops, heel_height + MAX_VAMP_HEIGHT)
 
     # The top of the vamp in a photo is its far half, or the reflection of the backdrop.
-    far_shares = FAR_VAMP_SHARE * np.maximum(turn * smoothstep(*VAMP_RANGE, ARCH_POSITIONS), TOE_SHARES)
-    source = photo.locate_points(ARCH_POSITIONS, soles + PHOTO_RISES * (1 - far_shares) * (tops - soles))
+    far_shares = FAR_VAMP_SHARE * np.maximum(turn * VAMP_SHARES, TOE_SHARES)
+    positions = ARCH_POSITIONS - evaluate_curve(ARCH_SKEW_BY_SLOPE, slope) * ROUND_HALF_WIDTHS * np.abs(ARCH_OFFSETS)
+    bases = np.interp(positions[:, :1], ARCH_POSITIONS[:, 0], soles[:, 0])
+    source = photo.locate_points(positions, bases + PHOTO_RISES * (1 - far_shares) * (tops - bases))
     texture, gloss = _unwrap_texture(cutout, source, has_gaps)
     is_open = _has_holes(texture)
     is_boot = not is_open and collar_height > heel_height + MIN_BOOT_HEIGHT

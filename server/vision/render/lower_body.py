@@ -5,7 +5,7 @@ import numpy as np
 from vision.body.posing import PosedBody
 from vision.body.shape import LIMB_POSITIONS, SIDES, Limb
 from vision.layer import Box, Layer
-from vision.raster import dilate_mask, sample_image, smoothstep
+from vision.raster import sample_image, smoothstep
 from vision.render.bare_skin import cover_bare_pelvis
 from vision.render.clipping import keep_rows_above, keep_rows_below
 from vision.render.figure import Material, Piece
@@ -15,8 +15,7 @@ from vision.warp.ankle import measure_leg_on_rows
 HEM_SHADOW_STRENGTH = 0.6
 # How far a leg continues under a hem.
 HEM_OVERLAP = 0.16
-KEPT_HEM_MARGIN = 0.02
-OLD_FOOT_MARGIN_PIXELS = 1
+MAX_SLIVER_PIXELS = 2.5
 # The width of a trouser leg is measured this far above its hem.
 CUFF_HEIGHT = 0.03
 # Below that row a shoe may widen along a parabola, by this many columns per squared row.
@@ -27,11 +26,8 @@ def create_bottom_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
     if outfit.replaces_lower:
         layer = outfit.bottom.layer if outfit.bottom else Layer.create_empty()
         return Piece(layer, Material.BOTTOM, HEM_SHADOW_STRENGTH)
-    if outfit.shoes:
-        return Piece(
-            cover_bare_pelvis(_render_lower_without_feet(body), body), Material.KEPT_FABRIC, HEM_SHADOW_STRENGTH
-        )
-    return Piece(cover_bare_pelvis(body.render_original_lower(), body), Material.KEPT_FABRIC)
+    shadow_strength = HEM_SHADOW_STRENGTH if outfit.shoes else 0
+    return Piece(cover_bare_pelvis(body.render_original_lower(), body), Material.KEPT_FABRIC, shadow_strength)
 
 
 def list_legs_and_shoes(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
@@ -52,15 +48,7 @@ def list_legs_and_shoes(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
 def _get_leg_cover(body: PosedBody, outfit: FittedOutfit) -> Layer:
     if outfit.bottom:
         return outfit.bottom.layer
-    return outfit.top.front if outfit.top and outfit.replaces_lower else _render_lower_without_feet(body)
-
-
-def _render_lower_without_feet(body: PosedBody) -> Layer:
-    """The photographed layer includes the skin below the hem, which must not cover new shoes."""
-    end_y = body.outfit.lower_hem_y + KEPT_HEM_MARGIN * body.shape.torso_length
-    layer = keep_rows_above(body.render_original_lower(), end_y)
-    left_foot, right_foot = (body.render_foot(side).crop_to(layer.box).alpha for side in SIDES)
-    return layer.apply_mask(~dilate_mask(left_foot + right_foot, OLD_FOOT_MARGIN_PIXELS))
+    return outfit.top.front if outfit.top and outfit.replaces_lower else body.render_original_lower()
 
 
 def _render_visible_leg(body: PosedBody, cover: Layer, side: int) -> Layer:
@@ -75,7 +63,7 @@ def _end_leg_in_foot(leg: Layer, foot: Layer) -> Layer:
     """Cut `leg` on the first row on which `foot` hides it, or hides the most of it."""
     visible_widths = (leg.alpha * (1 - foot.crop_to(leg.box).alpha)).sum(axis=1)
     visible_widths[leg.alpha.max(axis=1) < 0.5] = np.inf
-    return keep_rows_above(leg, leg.box.top + np.argmax(visible_widths <= visible_widths.min() + 1) + 1)
+    return keep_rows_above(leg, leg.box.top + np.argmax(visible_widths <= visible_widths.min() + MAX_SLIVER_PIXELS) + 2)
 
 
 def _tuck_under_hem(foot: Layer, cover: Layer, leg: Limb, torso_length: float) -> Layer:

@@ -6,7 +6,7 @@ import numpy as np
 
 from vision.arrays import FloatArray, Points
 from vision.body.posing import PosedBody
-from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, BodyShape
+from vision.body.shape import OUTWARD_SIGNS, SIDES, BodyShape, Limb
 from vision.garment.cutout import compute_mean_colour
 from vision.garment.lengths import evaluate_curve
 from vision.garment.shoe_model import (
@@ -16,21 +16,23 @@ from vision.garment.shoe_model import (
     ARCH_POSITIONS,
     TEXEL_POSITIONS,
     TEXEL_RISES,
-    TONGUE_ARCH,
     Shaft,
     Shoe,
+    interpolate_texels,
 )
 from vision.layer import Box, Layer, composite_layers
 from vision.raster import resize_image, smoothstep
-from vision.warp.ankle import add_collar_shadow, draw_lower_leg
+from vision.warp.ankle import add_collar_shadow, draw_lower_leg, extend_leg, measure_leg_on_rows
 from vision.warp.mesh import Mesh, warp_layer
 from vision.warp.shoe_shading import add_highlight, compute_gains, compute_surface_normals, insert_foot
 
 SHOE_LENGTH_PER_BODY_HEIGHT = 0.19  # from the shoulders to the soles
 # A thick ankle goes with a large foot: factor on the length, by ankle radius per body height.
-SIZE_BY_ANKLE_RADIUS = {0.016: 0.95, 0.023: 1.08}
+SIZE_BY_ANKLE_RADIUS = {0.016: 0.88, 0.024: 1.06}
 # A raised heel shortens the footprint: factor on the length, by heel height.
 FOOTPRINT_BY_HEEL_HEIGHT = {0.05: 1.0, 0.4: 0.82}
+# In the image, from the toe of a flat shoe.
+ANKLE_HEIGHT = 0.48
 CAMERA_PITCH_RADIANS = np.radians(15)
 MIN_TURNOUT_RADIANS = np.radians(22)
 MAX_TURNOUT_RADIANS = np.radians(42)
@@ -38,7 +40,7 @@ MAX_TURNOUT_RADIANS = np.radians(42)
 INWARD_SHIFTS = 0.03 * smoothstep(0.55, 1.1, ARCH_POSITIONS)
 # Widths per width of the ankle.
 COLLAR_EASE = 1.12
-INSTEP_EASE = 0.8
+OPEN_SHOE_EASES = np.interp(ARCH_POSITIONS, [ANKLE_POSITION, 0.4], [COLLAR_EASE, 0.8])
 # Heights above the heel over which a shoe narrows from its sole's width to the leg's.
 TAPER_HEIGHTS = (0.06, 0.38)
 # The share of its distance from the ankle by which the back of a shoe leans in over those heights.
@@ -48,15 +50,18 @@ WELT_SHARE = 0.06
 WELT_HEIGHTS = (0.04, 0.09)
 # The part of the leg whose colour a foot in an open shoe takes.
 SHIN_POSITIONS = (0.9, 0.97)
-OPEN_COLLAR_DROP = 0.26
 # Half of a boot shaft's depth from front to back, and the angles of its columns from the line of sight.
 SHAFT_HALF_DEPTH = 0.17
 SHAFT_ANGLES = np.linspace(-np.pi / 2, np.pi / 2, 11)
 SHAFT_ROW_COUNT = 8
 MIN_SHAFT_EASE = 1.25
 SHAFT_GAINS = 0.68 + 0.3 * np.cos(SHAFT_ANGLES)
-# The top of a boot's vamp fades into its shaft.
-BOOT_VAMP_ALPHA = 1 - smoothstep(0.5, 0.38, TEXEL_POSITIONS) * smoothstep(0.55, 0.85, TEXEL_RISES)
+# The component of a normal towards the camera, from hidden to visible.
+FACING_RANGE = (-0.25, -0.1)
+IS_FOREFOOT = TEXEL_POSITIONS > 0.5
+# A shoe has an elliptic opening for the leg. The top of a boot's vamp fades into its shaft.
+SHOE_ALPHA = smoothstep(0.95, 1.05, np.hypot((TEXEL_POSITIONS - 0.2) / 0.17, (1 - TEXEL_RISES) / 0.27))
+BOOT_ALPHA = 1 - smoothstep(0.5, 0.38, TEXEL_POSITIONS) * smoothstep(0.55, 0.85, TEXEL_RISES)
 HEEL_POSITION = 0.13
 HEEL_OVERLAP = 0.05
 MAX_HEEL_HALF_WIDTH = 0.11
@@ -68,24 +73,16 @@ class _Placement:
     length: float  # in pixels
     yaw: float  # between the foot and the line of sight, positive towards the image's right
     ground_y: float  # of the floor under the ankle
-    leg_centres: Points
-
-    def rotate_points(self, forward: FloatArray, sideways: FloatArray, heights: FloatArray) -> FloatArray:
-        """Return (..., 3) pixels from the floor under the ankle: rightward, downward and towards the camera."""
-        rightward = forward * np.sin(self.yaw) + sideways * np.cos(self.yaw)
-        nearness = forward * np.cos(self.yaw) - sideways * np.sin(self.yaw)
-        sine, cosine = np.sin(CAMERA_PITCH_RADIANS), np.cos(CAMERA_PITCH_RADIANS)
-        components = (rightward, nearness * sine - heights * cosine, nearness * cosine + heights * sine)
-        return self.length * np.stack(np.broadcast_arrays(*components), axis=-1)
+    leg: Limb
 
     def project_points(self, points: FloatArray) -> Points:
         """Return the canvas coordinates of rotated `points`, which lean with the leg."""
-        rows = self.ground_y + points[..., 1]
-        return np.stack([np.interp(rows, *self.leg_centres.T[::-1]) + points[..., 0], rows], axis=-1)
+        rows = self.ground_y + self.length * points[..., 1]
+        return np.stack([measure_leg_on_rows(self.leg, rows)[0] + self.length * points[..., 0], rows], axis=-1)
 
     def locate_axis(self, heights: FloatArray, position: float = ANKLE_POSITION) -> Points:
         """Return the canvas coordinates of `heights` above `position` on the sole's centre line."""
-        return self.project_points(self.rotate_points(np.array(position - ANKLE_POSITION), np.array(0.0), heights))
+        return self.project_points(_rotate_to_camera(position - ANKLE_POSITION, 0, heights, self.yaw))
 
 
 def warp_shoes(shoe: Shoe, body: PosedBody) -> tuple[Layer, ...]:
@@ -106,39 +103,48 @@ def warp_shoe(shoe: Shoe, shape: BodyShape, side: int) -> Layer:
     leg, sole_y = shape.legs[side], shape.feet[side].outline[:, 1].max()
     body_height = sole_y - shape.shoulder_centre[1]
     length = SHOE_LENGTH_PER_BODY_HEIGHT * body_height * evaluate_curve(FOOTPRINT_BY_HEEL_HEIGHT, shoe.heel_height)
-    length *= evaluate_curve(SIZE_BY_ANKLE_RADIUS, leg.radii[-2] / body_height)
-    placement = _Placement(length, _estimate_yaw(shape, side, length), sole_y, leg.compute_centres(LIMB_POSITIONS))
+    length *= evaluate_curve(SIZE_BY_ANKLE_RADIUS, np.mean([limb.radii[-2] for limb in shape.legs]) / body_height)
+    leg = extend_leg(leg, sole_y - length * (ANKLE_HEIGHT + shoe.heel_height))
+    placement = _Placement(length, _estimate_yaw(shape, side, length), sole_y, leg)
 
     forward, sideways = _fit_to_ankle(shoe, leg.radii[-2] / length)
-    points = placement.rotate_points(forward, OUTWARD_SIGNS[side] * sideways, shoe.heights)
-    placement = replace(placement, ground_y=sole_y - points[..., 1].max())
+    points = _rotate_to_camera(forward, OUTWARD_SIGNS[side] * sideways, shoe.heights, placement.yaw)
+    placement = replace(placement, ground_y=sole_y - length * points[..., 1].max())
     normals = OUTWARD_SIGNS[side] * compute_surface_normals(points)
-    texture = add_highlight(shoe.texture, normals, shoe.gloss)
-    texture = texture.apply_mask(BOOT_VAMP_ALPHA) if shoe.shaft else texture
+    texture = add_highlight(shoe.texture, normals, shoe.gloss).apply_mask(_compute_visibility(shoe, normals))
     mesh = Mesh(_span_texture(texture, points.shape), placement.project_points(points), compute_gains(normals))
-    back, front = (
-        _render_mesh(texture, mesh.select_vertices(arches), points[arches, :, 2])
-        for arches in (slice(TONGUE_ARCH + 2), slice(TONGUE_ARCH, None))
-    )
-
-    if shoe.heel:
-        back = composite_layers([_render_heel(shoe.heel, shoe.heel_height, placement), back])
-    if shoe.shaft:
-        front = composite_layers([_render_shaft(shoe.shaft, leg.radii, placement), front])
-    collar_y = placement.locate_axis(np.array(shoe.heights[ANKLE_ARCH].max() - OPEN_COLLAR_DROP * shoe.is_open))[1]
-    layer = composite_layers([back.apply_mask(1 - draw_lower_leg(leg, back.box, collar_y)), front])
+    layers = [_render_heel(shoe.heel, shoe.heel_height, placement)] if shoe.heel else []
+    layers += [_render_shaft(shoe.shaft, placement)] if shoe.shaft else []
+    layer = composite_layers([*layers, _render_mesh(texture, mesh, points[..., 2])])
     return layer if shoe.is_open else add_collar_shadow(layer, leg)
+
+
+def _rotate_to_camera(
+    forward: FloatArray | float, sideways: FloatArray | float, heights: FloatArray, yaw: float
+) -> FloatArray:
+    """Return (..., 3): rightward, downward and towards the camera. A positive `yaw` turns the toe to the right."""
+    rightward = forward * np.sin(yaw) + sideways * np.cos(yaw)
+    nearness = forward * np.cos(yaw) - sideways * np.sin(yaw)
+    sine, cosine = np.sin(CAMERA_PITCH_RADIANS), np.cos(CAMERA_PITCH_RADIANS)
+    components = (rightward, nearness * sine - heights * cosine, nearness * cosine + heights * sine)
+    return np.stack(np.broadcast_arrays(*components), axis=-1)
 
 
 def _fit_to_ankle(shoe: Shoe, ankle_radius: float) -> tuple[FloatArray, FloatArray]:
     """Return each vertex's offsets from the ankle, forward and outward. The collar closes round the leg."""
-    ease = INSTEP_EASE if shoe.is_open else COLLAR_EASE
+    ease = OPEN_SHOE_EASES if shoe.is_open else COLLAR_EASE
     collar_widths = ease * ankle_radius * np.minimum(shoe.half_widths / shoe.half_widths[ANKLE_ARCH], 1)
     shares = smoothstep(*TAPER_HEIGHTS, shoe.heights - shoe.heel_height / 2)
     upper_widths = shoe.half_widths * (1 - WELT_SHARE * smoothstep(*WELT_HEIGHTS, shoe.heights - shoe.heights[:, :1]))
     half_widths = upper_widths + shares * (collar_widths - upper_widths)
     forward = ARCH_POSITIONS - ANKLE_POSITION
     return forward - COUNTER_LEAN * shares * np.minimum(forward, 0), half_widths * ARCH_OFFSETS - INWARD_SHIFTS
+
+
+def _compute_visibility(shoe: Shoe, normals: FloatArray) -> FloatArray:
+    """Return 0 on the texels that the leg hides: the opening, and whatever faces away from the camera near it."""
+    visibility = np.maximum(smoothstep(*FACING_RANGE, interpolate_texels(normals[..., 2])), IS_FOREFOOT)
+    return visibility if shoe.is_open else visibility * (BOOT_ALPHA if shoe.shaft else SHOE_ALPHA)
 
 
 def _estimate_yaw(shape: BodyShape, side: int, length: float) -> float:
@@ -150,17 +156,17 @@ def _estimate_yaw(shape: BodyShape, side: int, length: float) -> float:
     return sign * float(np.clip(turnout, -MAX_TURNOUT_RADIANS, MAX_TURNOUT_RADIANS))
 
 
-def _render_shaft(shaft: Shaft, leg_radii: FloatArray, placement: _Placement) -> Layer:
+def _render_shaft(shaft: Shaft, placement: _Placement) -> Layer:
     centres = placement.locate_axis(np.linspace(shaft.top_height, shaft.base_height, SHAFT_ROW_COUNT))
-    radii = COLLAR_EASE * np.interp(centres[:, 1], placement.leg_centres[:, 1], leg_radii)
-    radii = np.maximum(radii, MIN_SHAFT_EASE * leg_radii[-2])
+    radii = COLLAR_EASE * measure_leg_on_rows(placement.leg, centres[:, 1])[1]
+    radii = np.maximum(radii, MIN_SHAFT_EASE * placement.leg.radii[-2])
     half_depths = np.maximum(radii, SHAFT_HALF_DEPTH * placement.length)
     radii = np.hypot(radii * np.cos(placement.yaw), half_depths * np.sin(placement.yaw))
     ring = np.column_stack([np.sin(SHAFT_ANGLES), np.cos(SHAFT_ANGLES) * np.sin(CAMERA_PITCH_RADIANS)])
     target = centres[:, None] + radii[:, None, None] * ring
     source = _span_texture(shaft.texture, target.shape)
     source[..., 0] = source[..., 0].max() * (1 - np.abs(SHAFT_ANGLES - placement.yaw) / np.pi)
-    fade = smoothstep(1, 0.85, np.linspace(0, 1, shaft.texture.box.shape[0]))[:, None]
+    fade = smoothstep(1, 0.9, np.linspace(0, 1, shaft.texture.box.shape[0]))[:, None]
     return _render_mesh(shaft.texture.apply_mask(fade), Mesh(source, target, np.tile(SHAFT_GAINS, (len(target), 1))))
 
 
@@ -170,7 +176,10 @@ def _render_heel(heel: Layer, heel_height: float, placement: _Placement) -> Laye
     half_width = placement.length * min(heel_height * column_count / row_count / 2, MAX_HEEL_HALF_WIDTH)
     centres = placement.locate_axis(np.array([heel_height + HEEL_OVERLAP, 0]), HEEL_POSITION)
     target = centres[:, None] + np.array([(-half_width, 0), (half_width, 0)])
-    return _render_mesh(heel, Mesh(_span_texture(heel, target.shape), target, np.full((2, 2), SHAFT_GAINS.mean())))
+    layer = _render_mesh(heel, Mesh(_span_texture(heel, target.shape), target, np.full((2, 2), SHAFT_GAINS.mean())))
+    return layer.apply_mask(
+        1 - draw_lower_leg(placement.leg, layer.box, collar_y=centres[0, 1] + HEEL_OVERLAP * placement.length)
+    )
 
 
 def _span_texture(texture: Layer, grid_shape: tuple[int, ...]) -> Points:

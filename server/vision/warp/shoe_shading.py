@@ -31,7 +31,7 @@ HIGHLIGHT_PATTERN = smoothstep(0.42, 0.75, TEXEL_POSITIONS) * np.clip(
 # Sideways offsets of the gaps between the toes, from the big toe outwards.
 TOE_GAP_OFFSETS = np.array([-0.28, 0.12, 0.45, 0.72])
 TOE_GAPS = np.exp(-(((TEXEL_OFFSETS[..., None] - TOE_GAP_OFFSETS) / 0.06) ** 2)).sum(axis=2)
-FOOT_GAINS = 1.04 - 0.4 * TOE_GAPS * smoothstep(0.78, 0.86, TEXEL_POSITIONS)
+FOOT_GAINS = 1.06 - 0.14 * TEXEL_OFFSETS**2 - 0.4 * TOE_GAPS * smoothstep(0.78, 0.86, TEXEL_POSITIONS)
 # The top of the foot fades into the leg behind it.
 FOOT_ALPHA = 1 - smoothstep(0.56, 0.38, TEXEL_POSITIONS) * smoothstep(0.45, 0.8, TEXEL_RISES)
 STRAP_SHADOW_STRENGTH = 0.4

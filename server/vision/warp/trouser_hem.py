@@ -9,6 +9,7 @@ import numpy as np
 
 from vision.arrays import Points
 from vision.body.shape import OUTWARD_SIGNS
+from vision.garment.lengths import evaluate_curve
 from vision.layer import Layer
 from vision.raster import sample_image, smoothstep
 from vision.warp.mesh import shade_pixels
@@ -38,6 +39,8 @@ FOLDS_BY_SIDE = (
 )
 FOLD_SAG = 0.02
 FOLD_SPREAD = 0.8
+# A wide leg falls round the shoe without buckling.
+BUCKLING_BY_RADIUS = {0.1: 1.0, 0.15: 0.15}
 
 
 def break_over_shoe(layer: Layer, hem_corners: Points, side: int, torso_length: float) -> None:
@@ -48,10 +51,11 @@ def break_over_shoe(layer: Layer, hem_corners: Points, side: int, torso_length: 
     rows = np.arange(box.top, box.bottom, dtype=np.float32)[:, None]
     offsets, heights = OUTWARD_SIGNS[side] * (columns - centre_x) / radius, (hem_y - rows) / torso_length
 
+    buckling = evaluate_curve(BUCKLING_BY_RADIUS, radius / torso_length)
     relief, slopes = np.zeros((2, *box.shape), np.float32)
     for fold in FOLDS_BY_SIDE[side]:
         distances = (heights - fold.height - fold.tilt * offsets - FOLD_SAG * offsets**2) / fold.thickness
-        ridge = fold.strength * np.exp(-(distances**2) / 2 - ((offsets - fold.offset) / FOLD_SPREAD) ** 2)
+        ridge = buckling * fold.strength * np.exp(-(distances**2) / 2 - ((offsets - fold.offset) / FOLD_SPREAD) ** 2)
         relief += ridge
         slopes += ridge * distances
     instep = np.exp(-(((offsets - INSTEP_OFFSET) * radius / (INSTEP_HALF_WIDTH * torso_length)) ** 2))

@@ -1,0 +1,53 @@
+import cv2
+import numpy as np
+import pytest
+
+from vision.errors import RejectionReason, UnusablePhotoError
+from vision.garment.analysis import analyze_garment
+from vision.layer import Box, Layer
+from vision.warp.trouser_hem import break_over_shoe
+
+BLUE = (40, 70, 140, 255)
+RED = (220, 20, 20, 255)
+TROUSERS_OUTLINE = [(220, 100), (480, 100), (520, 850), (400, 850), (350, 300), (300, 850), (180, 850)]
+
+
+def draw_polygon(points):
+    return cv2.fillPoly(np.zeros((900, 700, 4), np.uint8), [np.array(points)], BLUE)
+
+
+def count_red_pixels(image):
+    tubes = analyze_garment(image, "bottom", {"leg_style": "trousers"}).bottom.tubes
+    return sum((tube.layer.pixels[..., 0] > 0.5).sum() for tube in tubes)
+
+
+def test_clip_hanger_is_removed():
+    image = cv2.rectangle(draw_polygon(TROUSERS_OUTLINE), (215, 55), (485, 80), RED, cv2.FILLED)
+    for column in (250, 450):
+        cv2.line(image, (column, 80), (column, 92), RED, 14)
+
+    assert count_red_pixels(image) == 0
+
+
+def test_tag_on_a_side_seam_is_removed():
+    image = cv2.line(draw_polygon(TROUSERS_OUTLINE), (500, 500), (515, 505), BLUE, 12)
+    cv2.line(image, (520, 507), (560, 520), RED, 12)
+
+    assert count_red_pixels(image) == 0
+
+
+def test_trousers_folded_lengthwise_are_refused():
+    with pytest.raises(UnusablePhotoError) as error:
+        analyze_garment(draw_polygon([(260, 50), (440, 50), (410, 850), (290, 850)]), "bottom")
+
+    assert error.value.reason == RejectionReason.GARMENT_NOT_FLAT
+
+
+def test_hem_arches_over_the_instep():
+    box = Box(80, 0, 131, 200)
+    leg = Layer.from_colour(np.full(3, 0.5), np.ones(box.shape), box).crop_to(box.expand(10))
+
+    break_over_shoe(leg, np.array([(80, 200), (130, 200)]), side=1, torso_length=260)
+
+    lengths = leg.crop_to(box).alpha.sum(axis=0)
+    assert lengths[3] - lengths[31] == pytest.approx(8, abs=2)

@@ -1,0 +1,134 @@
+from dataclasses import replace
+
+import numpy as np
+import pytest
+
+from benchmarks.tryon_quality.metrics import expand_material_map
+from vision.avatar.analysis import analyze_avatar
+from vision.avatar.colour_model import convert_to_lab
+from vision.avatar.feet import find_feet
+from vision.avatar.figure import Figure
+from vision.avatar.landmarks import Joint, Landmarks
+from vision.avatar.regions import Region
+from vision.avatar.straight_legs import is_standing, straighten_legs
+from vision.layer import CANVAS, Box
+from vision.presets import RenderOptions
+from vision.raster import fill_polygon
+from vision.render.figure import Material
+from vision.render.pipeline import render_figure
+from vision.tests.sample_analyses import load_avatar, load_garment
+
+OPTIONS = RenderOptions()
+DENIM = (40, 70, 140)
+RED = (170, 30, 30)
+SKIN = (200, 150, 120)
+# Of the leg on the image's left, which is mirrored for the other one.
+JOINT_POINTS = {
+    Joint.SHOULDER: (300, 220),
+    Joint.HIP: (330, 480),
+    Joint.KNEE: (330, 700),
+    Joint.ANKLE: (330, 900),
+    Joint.HEEL: (335, 930),
+    Joint.TOE: (310, 960),
+}
+TROUSER_LEG = ([(305, 480), (355, 480), (355, 900), (305, 900)], Region.LOWER, DENIM)
+SHOE = ([(310, 900), (350, 900), (352, 945), (330, 970), (285, 970), (285, 945)], Region.SHOES, RED)
+
+
+def find_left_foot(*parts):
+    """Each part is the outline, region and colour of a polygon."""
+    photo, label_map = np.full((*CANVAS.shape, 3), 235, np.uint8), np.zeros(CANVAS.shape, np.uint8)
+    for outline, region, colour in parts:
+        mask = fill_polygon(np.array(outline), CANVAS.shape) > 0.5
+        photo[mask | mask[:, ::-1]], label_map[mask | mask[:, ::-1]] = colour, region
+    points = np.zeros((33, 2))
+    for joint, (column, row) in JOINT_POINTS.items():
+        points[list(joint.value)] = [(column, row), (CANVAS.right - 1 - column, row)]
+    figure = Figure(convert_to_lab(photo), label_map > 0, Landmarks(points, np.ones(33), None, (None, None)))
+    return find_feet(figure, label_map)[0]
+
+
+def move_left_ankle(shape, offset):
+    leg = replace(shape.legs[0], joints=shape.legs[0].joints + np.outer([0, 0.5, 1], offset))
+    return replace(shape, legs=(leg, shape.legs[1]))
+
+
+def render_materials(avatar, *garments):
+    figure = render_figure(avatar, [load_garment(*garment) for garment in garments], OPTIONS)
+    return expand_material_map(figure), figure.shape
+
+
+def test_whole_shoe_is_intact():
+    assert find_left_foot(TROUSER_LEG, SHOE).opening[0, 1] == pytest.approx(900, abs=3)
+
+
+def test_shoe_that_a_hem_half_covers_is_not_intact():
+    hem = ([(280, 800), (360, 800), (360, 935), (280, 935)], Region.LOWER, DENIM)
+
+    assert find_left_foot(TROUSER_LEG, SHOE, hem).opening is None
+
+
+def test_shoe_that_merges_with_the_other_is_not_intact():
+    bridge = ([(340, 915), (384, 915), (384, 965), (330, 965)], Region.SHOES, RED)
+
+    assert find_left_foot(TROUSER_LEG, SHOE, bridge).opening is None
+
+
+def test_cuff_that_is_labelled_as_shoe_is_removed():
+    cuff = ([(305, 875), (355, 875), (355, 900), (305, 900)], Region.SHOES, DENIM)
+
+    assert Box.from_mask(find_left_foot(TROUSER_LEG, cuff, SHOE).mask).top == pytest.approx(900, abs=3)
+
+
+def test_narrow_skin_above_the_shoe_is_a_bare_ankle():
+    cropped_leg = ([(305, 480), (355, 480), (355, 870), (305, 870)], Region.LOWER, DENIM)
+    ankle = ([(315, 870), (345, 870), (345, 900), (315, 900)], Region.SKIN, SKIN)
+
+    assert find_left_foot(cropped_leg, ankle, SHOE).has_bare_ankle
+
+
+def test_skin_coloured_shoe_is_not_a_bare_ankle():
+    assert not find_left_foot(TROUSER_LEG, (SHOE[0], Region.SKIN, SKIN)).has_bare_ankle
+
+
+def test_standing_person_keeps_the_photographed_legs():
+    body = load_avatar("figure_1").body
+
+    assert body.apply_stance().legs is body.legs
+
+
+@pytest.mark.parametrize("offset", [(140, 0), (0, -80), (-260, 0)], ids=["crossed", "striding", "straddling"])
+def test_other_poses_are_not_standing(offset):
+    assert not is_standing(move_left_ankle(load_avatar("figure_1").body.shape, offset))
+
+
+def test_straightened_legs_stand_under_the_hips():
+    shape = straighten_legs(move_left_ankle(load_avatar("figure_1").body.shape, (140, 0)))
+
+    assert is_standing(shape)
+    assert shape.legs[0].joints[2, 0] == pytest.approx(shape.legs[0].joints[0, 0], abs=6)
+
+
+def test_feet_under_a_floor_length_skirt_get_plain_shoes():
+    photo = load_avatar("figure_1").framed_photo.copy()
+    photo[fill_polygon(np.array([(310, 560), (458, 560), (540, 985), (228, 985)]), CANVAS.shape) > 0.5] = RED
+
+    feet = analyze_avatar(photo).body.stance.feet
+
+    colours = np.vstack([foot.colour[foot.alpha > 0.9] for foot in feet])
+    assert len(colours) > 4000
+    assert np.ptp(colours, axis=1).max() < 0.1
+
+
+@pytest.mark.parametrize("shoes", [[], [("trainers_white", "shoes")], [("heels_red", "shoes")]])
+def test_bare_leg_meets_the_shoe(shoes):
+    materials, shape = render_materials(load_avatar("figure_1"), ("skirt_mini", "bottom"), *shoes)
+
+    column, row = shape.legs[0].joints[2].astype(int)
+    assert Material.BACKGROUND not in materials[row - 40 : row + 25, column - 6 : column + 6]
+
+
+def test_trouser_leg_hides_the_shaft_of_a_boot():
+    materials, shape = render_materials(load_avatar("figure_1"), ("leggings_purple", "bottom"), ("boots_tan", "shoes"))
+
+    assert Material.SHOE not in materials[: int(min(leg.joints[2, 1] for leg in shape.legs)) - 10]
