@@ -8,16 +8,16 @@ from vision.inference import load_session
 from vision.raster import resize_image
 
 WEIGHTS_FILE_NAME = "folds.onnx"
-# Pixels per torso length on the model's grid: fewer than in training, because worn fabric has wider folds.
-FOLD_TORSO_LENGTH = 64
+# Pixels per torso length on the model's grid.
+FOLD_TORSO_LENGTH = 80
 NETWORK_STRIDE = 8
-STEP_COUNT = 4
+STEP_COUNT = 3
 # Below 1, samples have fewer small creases between the main folds.
 NOISE_TEMPERATURE = 0.92
 # How strictly the folds follow the direction field, in 0..1.
 DIRECTION_COHERENCE = 0.95
 # Standard deviation of the log luminance at amplitude 1.
-FOLD_STRENGTH = 0.07
+FOLD_STRENGTH = 0.1
 
 
 def encode_orientation(direction: FloatArray) -> FloatArray:

@@ -1,7 +1,7 @@
 """Entry point of garment analysis, which runs once per garment."""
 
 from collections.abc import Mapping
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from vision.arrays import RgbaImage
 from vision.garment.attributes import Closure, GarmentAttributes, LegStyle, parse_overrides
@@ -16,13 +16,15 @@ from vision.garment.cutout import (
     rotate_layer,
     scale_layer,
 )
+from vision.garment.fabric import estimate_fold_amplitude
 from vision.garment.jumpsuit import split_jumpsuit
 from vision.garment.lengths import CUFF_POSITIONS, HEM_LEVELS, find_nearest_label
 from vision.garment.orientation import find_upright_rotation
 from vision.garment.parts import Bodice, Bottom
 from vision.garment.shoe_model import Shoe
 from vision.garment.shoes import analyze_shoes
-from vision.garment.validation import check_size, check_symmetry, check_unfolded
+from vision.garment.side_light import even_out_side_light
+from vision.garment.validation import check_size, check_symmetry, check_uncropped, check_unfolded
 from vision.garment.waistband import remove_back_waistband
 from vision.labels import TRYON_CATEGORIES, Category
 from vision.layer import Layer
@@ -40,6 +42,7 @@ class GarmentAnalysis:
     bodice: Bodice | None = None
     bottom: Bottom | None = None
     shoe: Shoe | None = None
+    fold_amplitude: float = 1.0
 
     def to_bytes(self) -> bytes:
         return serialize_dataclass(self)
@@ -64,17 +67,20 @@ def analyze_garment(
     layer = convert_to_layer(cutout)
     if category == Category.SHOES:
         return GarmentAnalysis(category, GarmentAttributes(), shoe=analyze_shoes(layer))
+    check_uncropped(cutout, category)
     upright = _normalize_layer(layer)
     if category == Category.BOTTOM:
-        return _analyze_lower_garment(upright, known_attributes)
-    return _analyze_upper_garment(upright, category, known_attributes)
+        analysis = _analyze_lower_garment(upright, known_attributes)
+    else:
+        analysis = _analyze_upper_garment(upright, category, known_attributes)
+    return replace(analysis, fold_amplitude=estimate_fold_amplitude(upright, category))
 
 
 def _normalize_layer(layer: Layer) -> Cutout:
     layer = scale_layer(layer, NORMALIZED_SIZE)
     degrees, symmetry = find_upright_rotation(layer.alpha)
     check_symmetry(symmetry)
-    return create_cutout(remove_hanger_hook(rotate_layer(layer, degrees)))
+    return even_out_side_light(create_cutout(remove_hanger_hook(rotate_layer(layer, degrees))))
 
 
 def _analyze_lower_garment(cutout: Cutout, overrides: GarmentAttributes) -> GarmentAnalysis:
@@ -85,14 +91,14 @@ def _analyze_lower_garment(cutout: Cutout, overrides: GarmentAttributes) -> Garm
 
 
 def _analyze_upper_garment(cutout: Cutout, category: Category, overrides: GarmentAttributes) -> GarmentAnalysis:
-    bodice, neckline = analyze_bodice(cutout, category, overrides)
+    bodice = analyze_bodice(cutout, category, overrides)
     check_unfolded(cutout, bodice)
     leg_style = (overrides.leg_style or detect_leg_style(cutout)) if category == Category.DRESS else None
     bottom = None
     if leg_style == LegStyle.TROUSERS:
         bodice, bottom = split_jumpsuit(cutout, bodice, overrides)
     attributes = GarmentAttributes(
-        neckline=neckline,
+        neckline=bodice.neckline,
         sleeve_length=find_nearest_label(CUFF_POSITIONS, bodice.cuff_position),
         length=find_nearest_label(HEM_LEVELS, (bottom or bodice).hem_level),
         leg_style=leg_style,

@@ -20,7 +20,9 @@ MAX_ARMHOLE_DEPTH_PER_LENGTH = 0.65
 MIN_BARE_ARMHOLE_HOLLOW = 0.07
 # A bare armhole ends where the outline gains less than this many columns per row.
 MIN_ARMHOLE_SLOPE = 0.33
-# A strapless garment has this share of its chest width already at its top.
+# A deep armhole runs straight down first, and ends only after a section that is this steep.
+MIN_DEEP_ARMHOLE_SLOPE = 0.65
+# A strapless garment has this share of its chest width on every row from its top.
 MIN_STRAPLESS_WIDTH_SHARE = 0.9
 
 
@@ -65,12 +67,19 @@ def find_bare_armpits(cutout: Cutout, armhole: ArmholeRows) -> Points:
     """Return the armpits of a sleeveless garment: the corners at which its outline stops widening quickly."""
     half_widths = _measure_half_widths(cutout)
     tolerance = armhole.depth // 5
-    row = cutout.bounds.top + tolerance
-    is_strapless = cutout.mask[row].sum() > MIN_STRAPLESS_WIDTH_SHARE * 2 * half_widths[armhole.armpit_y]
-    if not is_strapless:
-        last_row = min(armhole.armpit_y + armhole.depth, (armhole.armpit_y + cutout.bounds.bottom) // 2)
-        rows = np.arange(armhole.armpit_y - tolerance, last_row + 1)
-        row = int(rows[np.argmax(half_widths[rows] - MIN_ARMHOLE_SLOPE * rows)])
+    last_row = min(armhole.armpit_y + armhole.depth, (armhole.armpit_y + cutout.bounds.bottom) // 2)
+    rows = np.arange(armhole.armpit_y - tolerance, last_row + 1)
+    slopes = (half_widths[rows] - half_widths[rows - tolerance]) / max(tolerance, 1)
+    if slopes.max() > MIN_DEEP_ARMHOLE_SLOPE:
+        rows = rows[slopes.argmax() :]
+    row = int(rows[np.argmax(half_widths[rows] - MIN_ARMHOLE_SLOPE * rows)])
+    top_row = cutout.bounds.top + tolerance
+    is_strapless = cutout.mask[top_row].sum() > MIN_STRAPLESS_WIDTH_SHARE * 2 * half_widths[row]
+    if (
+        is_strapless
+        and half_widths[top_row : row + 1].min(initial=np.inf) > MIN_STRAPLESS_WIDTH_SHARE * half_widths[row]
+    ):
+        row = top_row
     return np.column_stack([cutout.row_extents[row], [row, row]])
 
 

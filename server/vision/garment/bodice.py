@@ -1,109 +1,144 @@
 """Splits a top, outer layer or dress into front, back collar and sleeves."""
 
 import numpy as np
-from scipy.ndimage import binary_fill_holes, median_filter
+from scipy.ndimage import binary_fill_holes
 
 from vision.arrays import Mask, Points
-from vision.body.shape import OUTWARD_SIGNS
 from vision.detection.garment_types import GarmentType
-from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment.armholes import estimate_armhole_rows, find_bare_armpits, has_bare_armholes
 from vision.garment.attributes import GarmentAttributes, Neckline, SleeveLength
 from vision.garment.cutout import Cutout
-from vision.garment.hood import fold_hood
+from vision.garment.fastening import trace_front_edges
+from vision.garment.finishing import finish_neck_opening, smooth_armpits
+from vision.garment.hood import FOLDED_HALF_WIDTH, fold_hood
 from vision.garment.lengths import estimate_bodice_lengths
-from vision.garment.neckline import COLLARLESS_NECKLINES, NeckOpening, find_neck_opening, list_plausible_necklines
-from vision.garment.outline import (
-    create_edges,
-    fill_above,
-    fill_between,
-    find_column_extents,
-    find_row_extents,
-    smooth_sequence,
-)
+from vision.garment.neck_types import COLLARLESS_NECKLINES, list_plausible_necklines
+from vision.garment.neckline import NeckOpening, find_neck_opening
+from vision.garment.outline import fill_above, fill_between
 from vision.garment.parts import Bodice
-from vision.garment.shoulders import Shoulders, find_shoulders
-from vision.garment.sleeves import CUT_THICKNESS_PIXELS, SleeveCut, cut_sleeves
+from vision.garment.shoulders import Shoulders, find_sleeved_shoulders, find_sleeveless_shoulders
+from vision.garment.sleeves import CUT_THICKNESS_PIXELS, SEAM_OVERLAP_PIXELS, SleeveCut, cut_sleeves, extract_sleeves
+from vision.garment.straps import redraw_thin_straps
+from vision.garment.tags import remove_tags
+from vision.garment.trunk import Trunk, trace_trunk
+from vision.garment.underarm import SleeveEvidence
+from vision.garment.validation import check_chest_width
 from vision.labels import Category
 from vision.layer import Layer
-from vision.raster import dilate_mask, erode_mask, keep_largest_component
+from vision.raster import blur_image, dilate_mask, erode_mask, keep_largest_component, smoothstep
 
-SIDE_EDGE_ROW_COUNT = 24
-SIDE_EDGE_SMOOTHING_ROWS = 0.8
-HEM_ROW_COUNT = 4
-HEM_PERCENTILE = 70
-MIN_CHEST_WIDTH_PIXELS = 80
-# A part continues this far under its neighbour, so that no gap opens along the seam.
-SEAM_OVERLAP_PIXELS = 5
-# Steepest narrowing per row that counts as the side of a garment; anything steeper is its hem.
-MAX_SIDE_SLOPE = 0.3
+# Offsets from the neck's centre, in half chest widths, between which a collar ends.
+COLLAR_END_OFFSETS = (FOLDED_HALF_WIDTH, FOLDED_HALF_WIDTH + 0.15)
+# In half chest widths. Whatever rises further above the shoulder lines of a collarless garment is a hanger.
+MAX_NECKBAND_RISE = 0.08
+CUT_BLUR_PIXELS = 0.8
+LONG_SLEEVED_TYPES = (
+    GarmentType.LONG_SLEEVE,
+    GarmentType.SHIRT,
+    GarmentType.HOODIE,
+    GarmentType.JACKET,
+    GarmentType.BLAZER,
+)
 
 
-def analyze_bodice(cutout: Cutout, category: Category, overrides: GarmentAttributes) -> tuple[Bodice, Neckline]:
-    armpits, sleeve_cuts = _separate_sleeves(cutout, category, overrides.sleeve_length)
-    chest_width = armpits[1, 0] - armpits[0, 0]
-    if chest_width < MIN_CHEST_WIDTH_PIXELS:
-        detail = f"chest width {chest_width:.0f} is below MIN_CHEST_WIDTH_PIXELS={MIN_CHEST_WIDTH_PIXELS}"
-        raise UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, detail)
-
-    shoulders = find_shoulders(cutout, armpits, has_sleeves=bool(sleeve_cuts))
-    necklines = [overrides.neckline] if overrides.neckline else list_plausible_necklines(cutout, shoulders)
-    if necklines == [Neckline.HOOD]:
-        cutout = fold_hood(cutout, shoulders)
-    opening = find_neck_opening(cutout, shoulders, necklines, may_have_lapels=category == Category.OUTERWEAR)
-    neck_points = _find_neck_points(opening, shoulders)
-
-    body_region = _find_body_region(cutout, sleeve_cuts)
-    side_edges = _trace_side_edges(body_region, armpits)
-    front_alpha = _create_body_alpha(cutout, body_region, side_edges)
+def analyze_bodice(cutout: Cutout, category: Category, overrides: GarmentAttributes) -> Bodice:
+    sleeve_cuts = _separate_sleeves(cutout, category, overrides.sleeve_length)
     if sleeve_cuts:
-        yoke_edges = np.stack([neck_points, shoulders.points, armpits], axis=1)
-        front_alpha = _straighten_shoulders(front_alpha, yoke_edges, opening.neckline)
-    front_alpha *= 1 - fill_above(opening.edge, body_region.shape)
-    sleeves = tuple(cut.sleeve for cut in sleeve_cuts)
-    body_length = side_edges[0, -1, 1] - neck_points[:, 1].mean()
-    hem_level, cuff_position = estimate_bodice_lengths(category, chest_width, body_length, sleeves, overrides)
-    bodice = Bodice(
-        front=Layer.from_colour(cutout.colour, front_alpha, cutout.box).trim_margins(),
+        seam_tops, armpits = np.stack([cut.edges[:, 0] for cut in sleeve_cuts], axis=1)
+        check_chest_width(armpits)
+        cutout = smooth_armpits(cutout, armpits)
+        shoulders = find_sleeved_shoulders(cutout, seam_tops, np.ptp(armpits[:, 0]) / 2)
+    else:
+        cutout = redraw_thin_straps(cutout, _find_bare_armpits(cutout))
+        armpits = _find_bare_armpits(cutout)
+        shoulders = find_sleeveless_shoulders(cutout, armpits)
+    sleeves = extract_sleeves(cutout, sleeve_cuts)
+
+    cutout, opening = _prepare_neck(cutout, shoulders, category, overrides.neckline)
+    neck_points = _find_neck_points(cutout, opening, shoulders)
+    body_region = _find_body_region(cutout, sleeve_cuts)
+    trunk = trace_trunk(cutout, body_region, armpits)
+    alpha = _create_body_alpha(cutout, body_region, trunk)
+    if sleeves:
+        # A body fills out the sags of an empty garment.
+        alpha = np.maximum(alpha, fill_between(np.stack([neck_points, shoulders.points, armpits], axis=1), alpha.shape))
+    alpha *= 1 - _create_cut_mask(opening, neck_points, shoulders, alpha.shape)
+
+    unit, hem_centre = shoulders.half_width, trunk.side_edges[:, -1].mean(axis=0)
+    body_length = hem_centre[1] - neck_points[:, 1].mean()
+    hem_level, cuff_position = estimate_bodice_lengths(category, 2 * unit, body_length, sleeves, overrides)
+    return Bodice(
+        front=Layer.from_colour(cutout.colour, alpha, cutout.box).trim_margins(),
         back_collar=_extract_back_collar(cutout, opening, neck_points),
+        neckline=opening.neckline,
         neck_points=neck_points,
         neckline_bottom=opening.bottom,
         shoulder_points=shoulders.points,
-        side_edges=side_edges,
+        side_edges=trunk.side_edges,
+        front_edges=trace_front_edges(cutout, opening, hem_centre, unit) if category == Category.OUTERWEAR else None,
         hem_level=hem_level,
+        hem_sag=trunk.hem_sag,
         sleeves=sleeves,
         cuff_position=cuff_position,
     )
-    return bodice, opening.neckline
 
 
-def _separate_sleeves(
-    cutout: Cutout, category: Category, override: SleeveLength | None
-) -> tuple[Points, list[SleeveCut]]:
-    """Return the armpits, and two sleeves or none."""
+def _separate_sleeves(cutout: Cutout, category: Category, override: SleeveLength | None) -> list[SleeveCut]:
+    """Return two sleeves or none."""
+    if override == SleeveLength.SLEEVELESS:
+        return []
     armhole = estimate_armhole_rows(cutout)
-    may_hide_sleeves = override == SleeveLength.LONG or not (
+    if override == SleeveLength.LONG:
+        evidence = SleeveEvidence.CREASE
+    elif (
         category == Category.DRESS
         or has_bare_armholes(cutout, armhole)
-        or cutout.is_classified_as(GarmentType.SLEEVELESS_TOP, GarmentType.T_SHIRT)
-    )
-    cuts = [] if override == SleeveLength.SLEEVELESS else cut_sleeves(cutout, armhole, may_hide_sleeves)
-    return (np.array([cut.sleeve.inner_edge[0] for cut in cuts]) if cuts else find_bare_armpits(cutout, armhole)), cuts
+        or cutout.is_classified_as(GarmentType.SLEEVELESS_TOP)
+    ):
+        evidence = SleeveEvidence.NOTCH
+    elif category == Category.OUTERWEAR or cutout.is_classified_as(*LONG_SLEEVED_TYPES):
+        evidence = SleeveEvidence.CREASE
+    else:
+        evidence = SleeveEvidence.STEP
+    return cut_sleeves(cutout, armhole, evidence)
 
 
-def _find_neck_points(opening: NeckOpening, shoulders: Shoulders) -> Points:
-    columns, outline_rows = opening.edge[[0, -1]].T
+def _find_bare_armpits(cutout: Cutout) -> Points:
+    armpits = find_bare_armpits(cutout, estimate_armhole_rows(cutout))
+    check_chest_width(armpits)
+    return armpits
+
+
+def _prepare_neck(
+    cutout: Cutout, shoulders: Shoulders, category: Category, override: Neckline | None
+) -> tuple[Cutout, NeckOpening]:
+    """Return the cut-out as it is worn, with its hood down and without tags, and its neck opening."""
+    is_outerwear = category == Category.OUTERWEAR
+    necklines = [override] if override else list_plausible_necklines(cutout, shoulders, is_outerwear)
+    if necklines == [Neckline.HOOD]:
+        cutout = fold_hood(cutout, shoulders)
+    opening = find_neck_opening(cutout, shoulders, necklines, may_have_lapels=is_outerwear)
+    cutout = remove_tags(cutout, opening, shoulders.half_width)
+    return finish_neck_opening(cutout, opening, shoulders.half_width), opening
+
+
+def _find_neck_points(cutout: Cutout, opening: NeckOpening, shoulders: Shoulders) -> Points:
+    columns = opening.edge[[0, -1], 0]
     rows = shoulders.compute_rows(columns)
-    return np.column_stack(
-        [columns, np.minimum(rows, outline_rows) if opening.neckline in COLLARLESS_NECKLINES else rows]
-    )
+    if opening.neckline in COLLARLESS_NECKLINES and opening.shows_back:
+        left_x, right_x = columns.astype(int)
+        peak_rows = [cutout.column_tops[: left_x + 1].min(), cutout.column_tops[right_x:].min()]
+        rows = np.maximum(peak_rows, rows - MAX_NECKBAND_RISE * shoulders.half_width)
+    return np.column_stack([columns, rows])
 
 
 def _extract_back_collar(cutout: Cutout, opening: NeckOpening, neck_points: Points) -> Layer:
+    if not opening.shows_back:
+        return Layer.create_empty()
     region = dilate_mask(fill_above(opening.edge, cutout.mask.shape), SEAM_OVERLAP_PIXELS)
     if opening.neckline in COLLARLESS_NECKLINES:
         # Only a hanger rises above the neck points.
-        region[: max(int(neck_points[:, 1].min()), 0)] = False
+        region &= np.arange(len(region))[:, None] > np.interp(np.arange(cutout.width), *neck_points.T)
     return cutout.extract_layer(region)
 
 
@@ -114,31 +149,25 @@ def _find_body_region(cutout: Cutout, sleeve_cuts: list[SleeveCut]) -> np.ndarra
     return keep_largest_component(region)
 
 
-def _create_body_alpha(cutout: Cutout, body_region: np.ndarray, side_edges: Points) -> Mask:
+def _create_body_alpha(cutout: Cutout, body_region: np.ndarray, trunk: Trunk) -> Mask:
     """Return the body's opacity, continued under the sleeves and solid where the segmentation left a hole."""
-    region = dilate_mask(body_region, CUT_THICKNESS_PIXELS)
-    armhole_rows = slice(int(side_edges[0, 0, 1]))
-    region[armhole_rows] = dilate_mask(body_region, SEAM_OVERLAP_PIXELS)[armhole_rows]
     interior = erode_mask(binary_fill_holes(body_region), CUT_THICKNESS_PIXELS)
-    between_sides = fill_between(side_edges[:, :-HEM_ROW_COUNT], region.shape)
-    return np.maximum(cutout.alpha * region, np.maximum(interior, between_sides))
+    alpha = np.maximum(cutout.alpha * dilate_mask(body_region, SEAM_OVERLAP_PIXELS), interior)
+    # A plunging neckline with no back behind it continues below the armpits.
+    is_below_outline = np.arange(len(alpha))[:, None] >= cutout.column_tops
+    trunk_rows = slice(int(trunk.side_edges[0, 0, 1]), None)
+    alpha[trunk_rows] = (trunk.create_alpha(alpha.shape) * is_below_outline)[trunk_rows]
+    return alpha
 
 
-def _straighten_shoulders(alpha: Mask, yoke_edges: Points, neckline: Neckline) -> Mask:
-    """A body fills out the sags and bumps of an empty garment. `yoke_edges` are neck, shoulder and armpit points."""
-    if neckline in COLLARLESS_NECKLINES:
-        alpha = alpha * (1 - fill_above(np.vstack([yoke_edges[0, 1::-1], yoke_edges[1, :2]]), alpha.shape))
-    return np.maximum(alpha, fill_between(yoke_edges, alpha.shape))
-
-
-def _trace_side_edges(body_region: np.ndarray, armpits: Points) -> Points:
-    left_x, right_x = armpits[:, 0].astype(int)
-    hem_y = np.percentile(find_column_extents(body_region)[left_x:right_x, 1], HEM_PERCENTILE)
-    rows = np.linspace(min(armpits[:, 1].mean(), hem_y - SIDE_EDGE_ROW_COUNT), hem_y, SIDE_EDGE_ROW_COUNT)
-    reaches = find_row_extents(body_region)[rows.astype(int)] * OUTWARD_SIGNS
-    reaches[0] = armpits[:, 0] * OUTWARD_SIGNS
-    # The median removes belt ends and bows, and the running maximum removes the rounding of the hem.
-    reaches = median_filter(reaches, size=(3, 1), mode="nearest")
-    ramp = MAX_SIDE_SLOPE * rows[:, None]
-    columns = smooth_sequence(np.maximum.accumulate(reaches + ramp) - ramp, SIDE_EDGE_SMOOTHING_ROWS) * OUTWARD_SIGNS
-    return create_edges(columns, rows)
+def _create_cut_mask(opening: NeckOpening, neck_points: Points, shoulders: Shoulders, shape: tuple[int, ...]) -> Mask:
+    """Return what the front loses: the neck opening, and the bumps of an empty garment above its shoulder lines."""
+    rows, columns = np.ogrid[: shape[0], : shape[1]]
+    line = np.array([shoulders.points[0], *neck_points, shoulders.points[1]])
+    overhangs = np.maximum(np.maximum(line[0, 0] - columns, columns - line[-1, 0]), 0)
+    top_rows = np.interp(columns, *line.T) + shoulders.slope * overhangs
+    if opening.neckline not in COLLARLESS_NECKLINES:
+        offsets = np.abs(columns - shoulders.centre_x) / shoulders.half_width
+        top_rows -= shoulders.half_width * (1 - smoothstep(*COLLAR_END_OFFSETS, offsets)) ** 2 * (overhangs == 0)
+    opening_mask = blur_image(fill_above(opening.edge, shape), CUT_BLUR_PIXELS)
+    return np.maximum(smoothstep(0.5, -1.5, rows - top_rows), opening_mask)

@@ -6,10 +6,10 @@ from functools import cached_property
 import cv2
 import numpy as np
 
-from vision.arrays import FloatArray, Mask, Points, RgbaImage
+from vision.arrays import FloatArray, Mask, RgbaImage
 from vision.detection.classifier import classify_garment
 from vision.detection.garment_types import GarmentType
-from vision.garment.outline import fill_between, find_row_extents
+from vision.garment.outline import find_column_extents, find_row_extents
 from vision.layer import Box, Layer
 from vision.raster import blur_image, dilate_mask, erode_mask, fill_unknown, resize_image, smoothstep
 
@@ -41,6 +41,11 @@ class Cutout:
     def log_luminance(self) -> FloatArray:
         return np.log(self.colour.mean(axis=2) + LUMINANCE_OFFSET)
 
+    @cached_property
+    def log_colour(self) -> FloatArray:
+        """Blurred, so that a weave counts as one colour."""
+        return blur_image(np.log(self.colour + LUMINANCE_OFFSET), 1.5)
+
     @property
     def width(self) -> int:
         return self.alpha.shape[1]
@@ -56,6 +61,10 @@ class Cutout:
     @cached_property
     def row_extents(self) -> FloatArray:
         return find_row_extents(self.mask)
+
+    @cached_property
+    def column_tops(self) -> FloatArray:
+        return find_column_extents(self.mask)[:, 0]
 
     @cached_property
     def centre_x(self) -> float:
@@ -74,15 +83,13 @@ class Cutout:
     def flip_horizontally(self) -> "Cutout":
         return Cutout(self.colour[:, ::-1].copy(), self.alpha[:, ::-1].copy())
 
+    def apply_gains(self, gains: FloatArray) -> "Cutout":
+        """Multiply the light on each pixel by `gains`. LUMINANCE_OFFSET makes that show on black fabric too."""
+        colour = (self.colour + LUMINANCE_OFFSET) * gains[..., None].astype(np.float32) - LUMINANCE_OFFSET
+        return Cutout(np.clip(colour, 0, 1), self.alpha)
+
     def extract_layer(self, region: np.ndarray) -> Layer:
         return Layer.from_colour(self.colour, self.alpha * region, self.box).trim_margins()
-
-    def extract_tube(self, region: np.ndarray, edges: Points) -> Layer:
-        """Return `region` without the nicks that its outline has between the smooth `edges`, (2, n, 2)."""
-        solid = fill_between(edges[:, :-2], self.alpha.shape)
-        return Layer.from_colour(
-            self.colour, np.maximum(self.alpha * blur_image(region, 1), solid), self.box
-        ).trim_margins()
 
 
 def convert_to_layer(image: RgbaImage) -> Layer:

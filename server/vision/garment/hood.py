@@ -6,30 +6,41 @@ Lengths are in half chest widths.
 import numpy as np
 
 from vision.garment.cutout import Cutout
-from vision.garment.outline import find_row_extents, smooth_sequence
+from vision.garment.outline import smooth_sequence
 from vision.garment.shoulders import Shoulders
 from vision.raster import sample_image, smoothstep
 
-FOLDED_HALF_WIDTH = 0.74
+FOLDED_HALF_WIDTH = 0.72
 FOLDED_HEIGHT = 0.56
 # Exponent of the superellipse that outlines the folded hood.
 OUTLINE_EXPONENT = 2.2
+OUTLINE_CLEARANCE_PIXELS = 4
+# Share of the dome's height over which the photo blends into the folded hood.
+BLEND_HEIGHT = 0.12
+# The fabric turns away from the light between this share of the dome's radius and its outline.
+RIM_START = 0.8
+RIM_DARKENING = 0.2
 
 
 def fold_hood(cutout: Cutout, shoulders: Shoulders) -> Cutout:
     """Stretch or squeeze each row of the hood to the width of a dome that stands on the shoulders."""
     unit = shoulders.half_width
-    base_y = shoulders.compute_rows(shoulders.centre_x + FOLDED_HALF_WIDTH * unit * np.array([-1, 1])).min()
-    points = cutout.box.create_grid()
-    heights = (base_y - points[:, :1, 1]) / (FOLDED_HEIGHT * unit)
-    dome_shares = (1 - np.clip(heights, 0, 0.999) ** OUTLINE_EXPONENT) ** (1 / OUTLINE_EXPONENT)
-    offsets = (points[..., 0] - shoulders.centre_x) / (FOLDED_HALF_WIDTH * unit * dome_shares)
+    base_columns = shoulders.centre_x + FOLDED_HALF_WIDTH * unit * np.array([-1, 1])
+    base_rows = shoulders.compute_rows(base_columns)
+    columns, rows = np.moveaxis(cutout.box.create_grid(), -1, 0)
+    dome_height = min(FOLDED_HEIGHT * unit, max(base_rows.mean() - cutout.bounds.top, 1))
+    heights = (np.interp(columns, base_columns, base_rows) - rows) / dome_height
+    offsets = (columns - shoulders.centre_x) / (FOLDED_HALF_WIDTH * unit)
+    radii = np.linalg.norm([offsets, np.maximum(heights, 0)], OUTLINE_EXPONENT, axis=0)
+    dome = smoothstep(1.015, 0.985, radii)
 
-    extents = smooth_sequence(find_row_extents(cutout.mask), 2)
-    half_widths = np.minimum(np.diff(extents) / 2 - 4, FOLDED_HALF_WIDTH * unit)
+    extents = smooth_sequence(cutout.row_extents, 2)
+    half_widths = np.minimum(np.diff(extents) / 2 - OUTLINE_CLEARANCE_PIXELS, FOLDED_HALF_WIDTH * unit)
     centres = np.clip(shoulders.centre_x, extents[:, :1] + half_widths, extents[:, 1:] - half_widths)
-    folded_points = np.dstack([centres + np.clip(offsets, -1, 1) * half_widths, points[..., 1]])
-    dome = smoothstep(1.01, 0.99, np.abs(offsets)) * (heights < 1)
-    weights = (dome * smoothstep(0, 0.12, heights))[..., None]
-    colour = cutout.colour + weights * (sample_image(cutout.colour, folded_points) - cutout.colour)
-    return Cutout(colour, np.where(heights > 0, dome, cutout.alpha))
+    dome_shares = (1 - np.clip(heights, 0, 0.999) ** OUTLINE_EXPONENT) ** (1 / OUTLINE_EXPONENT)
+    folded_points = np.dstack([centres + np.clip(offsets / dome_shares, -1, 1) * half_widths, rows])
+    weights = smoothstep(0, BLEND_HEIGHT, heights) * (dome > 0)
+    colour = cutout.colour + weights[..., None] * (sample_image(cutout.colour, folded_points) - cutout.colour)
+    is_above_shoulders = rows < np.maximum(shoulders.compute_rows(columns), base_rows.min())
+    alpha = np.where(is_above_shoulders, dome, np.maximum(cutout.alpha, dome * (heights > -BLEND_HEIGHT)))
+    return Cutout(colour, alpha).apply_gains(1 - RIM_DARKENING * weights * smoothstep(RIM_START, 1, radii))

@@ -18,7 +18,7 @@ Label = TypeVar("Label")
 
 HEM_LEVELS = {
     GarmentLength.CROP: 0.68,
-    GarmentLength.HIP: 0.98,
+    GarmentLength.HIP: 1.0,
     GarmentLength.THIGH: 1.55,
     GarmentLength.KNEE: 2.0,
     GarmentLength.MIDI: 2.5,
@@ -34,8 +34,8 @@ MAX_SHORT_CUFF_POSITION = 0.32
 
 # Each curve maps a proportion of the photo to a length on the body. A garment that lies flat is about a third
 # wider than the same garment on a mannequin, so the curves are nearly level across the most common length.
-TOP_LEVEL_BY_CHEST_WIDTHS = {0.8: 0.68, 1.05: 0.86, 1.3: 0.93, 1.7: 0.95, 2.1: 0.98, 2.7: 1.5}
-OUTERWEAR_LEVEL_BY_CHEST_WIDTHS = {0.8: 0.76, 1.15: 0.95, 1.45: 1.04, 1.8: 1.18, 2.2: 1.75, 3.0: 2.1, 3.8: 2.5}
+TOP_LEVEL_BY_CHEST_WIDTHS = {0.8: 0.68, 1.05: 0.92, 1.3: 0.98, 1.7: 1.0, 2.1: 1.05, 2.7: 1.5}
+OUTERWEAR_LEVEL_BY_CHEST_WIDTHS = {0.8: 0.76, 1.15: 0.98, 1.45: 1.07, 1.8: 1.18, 2.2: 1.75, 3.0: 2.1, 3.8: 2.5}
 DRESS_LEVEL_BY_CHEST_WIDTHS = {1.4: 1.55, 2.0: 1.78, 2.6: 1.88, 3.2: 2.05, 3.9: 2.5, 4.8: 2.9}
 HEM_CURVES = {
     Category.TOP: TOP_LEVEL_BY_CHEST_WIDTHS,
@@ -44,10 +44,11 @@ HEM_CURVES = {
 }
 SKIRT_LEVEL_BY_HIP_WIDTHS = {0.8: 1.5, 1.35: 1.72, 1.6: 2.2, 2.0: 2.5, 2.65: 2.62, 2.95: 2.92}
 TROUSER_LEVEL_BY_HIP_WIDTHS = {0.45: 1.36, 0.65: 1.52, 0.9: 1.62, 1.1: 1.7, 1.35: 2.0, 1.55: 2.55, 1.7: 3.0}
-LEVEL_BY_LONG_SLEEVE_LENGTHS = {0.62: 0.66, 0.8: 0.9, 1.1: 1.08, 1.25: 1.3, 1.5: 1.8, 1.75: 2.15, 2.3: 2.9}
-CUFF_POSITION_BY_OUTER_EDGE = {0.2: 0.17, 0.45: 0.25, 0.72: 0.3, 0.92: 0.75, 1.05: 1.0}
+LEVEL_BY_LONG_SLEEVE_LENGTHS = {0.62: 0.66, 0.8: 0.94, 1.1: 1.12, 1.25: 1.3, 1.5: 1.8, 1.75: 2.15, 2.3: 2.9}
+CUFF_POSITION_BY_OUTER_EDGE = {0.12: 0.19, 0.28: 0.25, 0.72: 0.3, 0.92: 0.75, 1.05: 1.0}
 CUFF_POSITION_BY_BODY_LENGTHS = {0.6: 0.3, 0.7: 0.72, 0.78: 1.0}
-CUFF_POSITION_BY_INNER_EDGE = {0.05: 0.24, 0.4: 0.31, 0.52: 0.72, 0.6: 1.0}
+MAX_TOP_CUFF_POSITION_BY_BODY_LENGTHS = {0.54: 0.32, 0.6: 0.72, 0.68: 1.0}
+CUFF_POSITION_BY_INNER_EDGE = {0.05: 0.25, 0.4: 0.31, 0.52: 0.72, 0.6: 1.0}
 
 
 def estimate_bodice_lengths(
@@ -60,6 +61,9 @@ def estimate_bodice_lengths(
         outer_length = max(compute_arc_lengths(sleeve.outer_edge)[-1] for sleeve in sleeves)
         inner_length = max(compute_arc_lengths(sleeve.inner_edge)[-1] for sleeve in sleeves)
         estimate = _estimate_cuff_position(outer_length, inner_length, chest_width, body_length)
+        if category == Category.TOP:
+            # On a hanger the chest is narrow, which makes short sleeves seem long.
+            estimate = min(estimate, evaluate_curve(MAX_TOP_CUFF_POSITION_BY_BODY_LENGTHS, outer_length / body_length))
         cuff_position = apply_override(CUFF_POSITIONS, estimate, overrides.sleeve_length)
         if cuff_position == CUFF_POSITIONS[SleeveLength.LONG]:
             # Long sleeves hide part of the chest, which makes the garment seem longer; they are the better ruler.

@@ -5,8 +5,8 @@ import numpy as np
 from scipy.spatial.distance import cdist
 
 from vision.arrays import FloatArray, Points
-from vision.garment.cutout import LUMINANCE_OFFSET, Cutout
-from vision.raster import blur_image, sample_image, smoothstep
+from vision.garment.cutout import Cutout
+from vision.raster import sample_image, smoothstep
 
 STEP = 0.015
 NECK_DEPTHS = np.arange(-0.2, 0.62, STEP)
@@ -25,17 +25,25 @@ BAND_WEIGHT = 0.08
 PRINT_DEPTHS = (0.36, 0.62)
 # Weight of a patch by its number of rows below a curve.
 ROW_WEIGHTS = np.interp(np.arange(26), [10, 14, 26], [1, 0.35, 0.1])
+# Distance in log colour from the garment's median. Shading changes mainly the luminance, so that counts for less.
+MIN_CONTRAST_DISTANCE = 0.75
+LUMINANCE_WEIGHT = 0.5
+
+
+def find_contrasting_pixels(cutout: Cutout) -> np.ndarray:
+    differences = cutout.log_colour - np.median(cutout.log_colour[::3, ::3][cutout.mask[::3, ::3]], axis=0)
+    differences = cv2.transform(differences, np.eye(3) - (1 - LUMINANCE_WEIGHT) / 3)
+    return cutout.mask & (np.einsum("ijk,ijk->ij", differences, differences) > MIN_CONTRAST_DISTANCE**2)
 
 
 def measure_foreign_area(cutout: Cutout, neck_centre: Points, unit: float, rows: FloatArray) -> FloatArray:
     """Return the area of foreign patches just below each of `rows`. `unit` is in pixels."""
-    log_colour = blur_image(np.log(cutout.colour + LUMINANCE_OFFSET), 1.5)
 
     def sample_grid(image: FloatArray, offsets: FloatArray, depths: FloatArray) -> FloatArray:
         return sample_image(image, neck_centre + unit * np.dstack(np.meshgrid(offsets, depths)))
 
-    fabric = sample_grid(log_colour, FABRIC_OFFSETS, FABRIC_DEPTHS).reshape(-1, 3)
-    neck = sample_grid(log_colour, NECK_OFFSETS, NECK_DEPTHS)
+    fabric = sample_grid(cutout.log_colour, FABRIC_OFFSETS, FABRIC_DEPTHS).reshape(-1, 3)
+    neck = sample_grid(cutout.log_colour, NECK_OFFSETS, NECK_DEPTHS)
     distances = np.percentile(cdist(neck.reshape(-1, 3), fabric), 10, axis=1).reshape(neck.shape[:2])
     is_foreign = smoothstep(*FOREIGN_DISTANCES, distances) * sample_grid(cutout.alpha, NECK_OFFSETS, NECK_DEPTHS)
     patches = cv2.morphologyEx(cv2.medianBlur(is_foreign, 3), cv2.MORPH_OPEN, np.ones(MIN_PATCH_SHAPE, np.uint8))

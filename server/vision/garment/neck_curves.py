@@ -16,12 +16,18 @@ from vision.garment.shoulders import Shoulders
 # Points are denser towards the ends, where a curve is steep.
 CURVE_OFFSETS = np.sin(np.linspace(-1.2, 1.2, 41)) / np.sin(1.2)
 CENTRE_SHIFTS = np.linspace(-0.08, 0.08, 5)
+END_SKEWS = np.linspace(-0.15, 0.15, 7)
+BOTTOM_SKEWS = np.linspace(-0.12, 0.12, 7)
+DEPTH_CHANGES = np.linspace(-0.24, 0.24, 5)
 WIDTH_COUNT = 9
 DEPTH_COUNT = 26
 # Exponents of the curve 1 - |x| ** exponent: 1 is a V, 3 is a U and 9 is square.
 V_EXPONENTS = (1.0, 1.3, 1.7)
 U_EXPONENTS = (2.0, 2.5, 3.2)
 ASYMMETRY_COST = 0.6
+# A stripe or a line of text resembles a square neckline.
+SQUARE_EXPONENT = 9
+SQUARE_COST = 0.12
 THIN_BACK_COST = 0.45
 # A curve that starts further than this below the top of the collar cuts the collar off.
 MAX_END_DROP = 0.07
@@ -44,21 +50,33 @@ class SearchRange:
 
 SEARCH_RANGES = {
     Neckline.CREW: [SearchRange((0.26, 0.56), (0.13, 0.48), 0.28, U_EXPONENTS, depth_cost=0.5)],
-    Neckline.SCOOP: [SearchRange((0.4, 0.78), (0.3, 0.9), 0.5, (2.2, 3.2, 9), depth_cost=0.2, base_cost=0.1)],
-    Neckline.V_NECK: [SearchRange((0.3, 0.72), (0.4, 1.4), 0.6, V_EXPONENTS, depth_cost=0.1, base_cost=0.08)],
+    Neckline.SCOOP: [
+        SearchRange(
+            (0.4, 0.78),
+            (0.3, 0.9),
+            0.5,
+            (2.2, 3.2, SQUARE_EXPONENT),
+            depth_cost=0.2,
+            base_cost=0.1,
+            min_edge_strength=0.3,
+        )
+    ],
+    Neckline.V_NECK: [
+        SearchRange((0.3, 0.72), (0.4, 1.7), 0.6, V_EXPONENTS, depth_cost=0.1, base_cost=0.08, min_edge_strength=0.3)
+    ],
     Neckline.COLLAR: [
         SearchRange((0.2, 0.44), (0.1, 0.55), 0.22, (*V_EXPONENTS, 2.2), depth_cost=0.4, min_back_height=0.38),
         SearchRange(
-            (0.24, 0.48), (0.5, 1.15), 0.6, V_EXPONENTS, depth_cost=0.1, base_cost=0.17, min_edge_strength=0.38
+            (0.24, 0.48), (0.5, 1.15), 0.6, V_EXPONENTS, depth_cost=0.1, base_cost=0.17, min_edge_strength=0.42
         ),
     ],
     Neckline.HIGH_NECK: [
-        SearchRange((0.24, 0.42), (-0.4, 0.14), 0, U_EXPONENTS, depth_cost=0.1, base_cost=0.08, min_back_height=0.12)
+        SearchRange((0.24, 0.42), (-0.4, 0.2), 0, U_EXPONENTS, depth_cost=0.1, base_cost=0.06, min_back_height=0.12)
     ],
-    Neckline.HOOD: [SearchRange((0.36, 0.44), (0.02, 0.45), 0.16, (1.3, 1.7, 2.2), depth_cost=0.6)],
+    Neckline.HOOD: [SearchRange((0.36, 0.44), (0.08, 0.42), 0.2, (1.2, 1.5, 1.8), depth_cost=0.7)],
 }
 LAPEL_RANGE = SearchRange(
-    (0.24, 0.44), (0.7, 1.9), 1.3, V_EXPONENTS, depth_cost=0.02, base_cost=0.06, min_edge_strength=0.38
+    (0.24, 0.5), (0.7, 2.1), 1.3, V_EXPONENTS, depth_cost=0.02, base_cost=0.06, min_edge_strength=0.33
 )
 
 
@@ -86,7 +104,20 @@ def generate_curves(
         search_range.base_cost
         + search_range.depth_cost * np.abs(depths - search_range.typical_depth)
         + ASYMMETRY_COST * np.abs(shifts)
+        + SQUARE_COST * (exponents == SQUARE_EXPONENT)
         + THIN_BACK_COST * np.maximum(1 - back_heights / search_range.min_back_height, 0)
         + END_DROP_COST * np.maximum(end_drops - MAX_END_DROP, 0)
     )
     return np.stack([columns, rows], axis=-1, dtype=np.float32), costs[:, 0]
+
+
+def skew_curve(curve: Points, column_tops: FloatArray, unit: float) -> Points:
+    """Return variants of `curve` whose ends and bottom move independently, as on a garment that is turned."""
+    shifts = unit * np.array(list(product(END_SKEWS, END_SKEWS, BOTTOM_SKEWS, DEPTH_CHANGES)))
+    end_columns = curve[[0, -1], 0] + shifts[:, :2]
+    ends = np.dstack([end_columns, column_tops.take(end_columns.astype(int), mode="clip")])
+    bottom, sides = curve[len(curve) // 2], (CURVE_OFFSETS > 0).astype(int)
+    spans = curve[[0, -1]][sides] - bottom
+    shares = np.divide(curve - bottom, spans, out=np.zeros_like(spans), where=spans != 0)
+    bottoms = bottom + shifts[:, None, 2:]
+    return (bottoms + shares * (ends[:, sides] - bottoms)).astype(np.float32)

@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 
 from vision.arrays import Points
+from vision.garment.attributes import Neckline
 from vision.geometry import compute_distance
 from vision.layer import Layer
 
@@ -23,11 +24,14 @@ class Bodice:
 
     front: Layer  # without the sleeves and the neck opening
     back_collar: Layer  # what the photo shows through the neck opening
+    neckline: Neckline
     neck_points: Points  # (2, 2), where the sides of the opening meet the shoulder lines
     neckline_bottom: Points  # (2,)
     shoulder_points: Points  # (2, 2)
     side_edges: Points  # (2, n, 2), on equally spaced rows from the armpits to the hem
+    front_edges: Points | None  # (2, n, 2), along which an outer layer opens
     hem_level: float
+    hem_sag: float  # how far the middle of the hem is below its ends in the photo, per half width
     sleeves: tuple[Sleeve, ...]  # two, or none
     cuff_position: float  # along the arm: 0 at the shoulder, 1 at the wrist
 

@@ -6,28 +6,49 @@ import cv2
 import numpy as np
 
 from vision.arrays import Points
+from vision.body.shape import OUTWARD_SIGNS
+from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment.armholes import ArmholeRows
 from vision.garment.cutout import Cutout
 from vision.garment.outline import (
-    find_column_extents,
+    compute_arc_lengths,
+    fill_between,
     mirror_points,
     sample_polyline,
     smooth_sequence,
     trace_contour,
 )
 from vision.garment.parts import Sleeve
-from vision.garment.underarm import find_underarm_line, transfer_underarm_line
+from vision.garment.shoulders import find_left_seam_top
+from vision.garment.side_trim import trim_edge
+from vision.garment.underarm import SleeveEvidence, find_underarm_line, transfer_underarm_line
 from vision.geometry import compute_distance, compute_normals, normalize_vectors
-from vision.layer import Box, Layer
-from vision.raster import dilate_mask, keep_largest_component
+from vision.layer import Layer
+from vision.raster import blur_image, dilate_mask, erode_mask, fill_polygon, keep_largest_component, smoothstep
 
 EDGE_FRACTIONS = np.linspace(0, 1, 32)
 EDGE_SMOOTHING_SAMPLES = 1.5
+FAN_SAMPLE_COUNT = 12
 CUT_THICKNESS_PIXELS = 2
+# A part continues this far under its neighbour, so that no gap opens along the seam.
+SEAM_OVERLAP_PIXELS = 5
+# How far folds and quilting may stand out from the smooth outer edge, at each of EDGE_FRACTIONS.
+MAX_BUMP_PIXELS = np.interp(EDGE_FRACTIONS, [0.1, 0.3, 0.85, 0.95], [0, 5, 5, 0])
+CORNER_BLUR_PIXELS = 2
+OUTLINE_ALPHA_RANGE = (0.2, 0.66)
+# The fringe of a cut-out has lost its texture, so the outer edge runs inside it.
+OUTER_INSET_PIXELS = np.interp(EDGE_FRACTIONS, [0, 0.1], [0, 2.5])
 # Shares of the garment's area.
-MIN_SLEEVE_AREA = 0.008
+MIN_SLEEVE_AREA = 0.006
 MAX_SLEEVE_AREA = 0.33
 MIN_PAIR_AREA_RATIO = 0.4
+# Anything narrower is a strip of the body's side that came off with the sleeve.
+MIN_WIDTH_PIXELS = 12
+# Intersection over union between a sleeve and the tube that its edges span, from which it lies straight enough.
+MIN_TUBE_OVERLAP = 0.75
+MIN_OUTER_TO_INNER_LENGTH = 0.85
+# A sleeve with less than this share of the other's area is partly hidden or cropped.
+MIN_WHOLE_AREA_RATIO = 0.6
 # A sleeve that reaches further than this from the armpit, per armhole depth, may bend before its cuff.
 MIN_BENT_SLEEVE_REACH = 1.15
 # Shares of that reach that belong to the forearm, and from which the cuff starts.
@@ -35,27 +56,33 @@ FOREARM_REACHES = (0.6, 0.8)
 CUFF_REACH = 0.88
 # Shares of a short sleeve's outline between which its upper edge is straight.
 UPPER_EDGE_FRACTIONS = (0.15, 0.42)
+# How far the outline may bulge beyond the line between the corners of a cuff, per length of that line.
+MAX_CUFF_BULGE = 0.22
 
 
 @dataclass(frozen=True)
 class SleeveCut:
-    sleeve: Sleeve
+    edges: Points  # (2, n, 2): the outer and the inner edge, as in Sleeve
     region: np.ndarray  # boolean, covering the cut-out
 
+    @property
+    def is_tube(self) -> bool:
+        outer_length, inner_length = (compute_arc_lengths(edge)[-1] for edge in self.edges)
+        tube = np.zeros(self.region.shape, np.uint8)
+        for start in range(self.edges.shape[1] - 1):
+            corners = self.edges[:, start : start + 2].reshape(-1, 2).astype(np.int32)
+            cv2.fillConvexPoly(tube, cv2.convexHull(corners), (1,))
+        overlap = np.count_nonzero(tube & self.region) / np.count_nonzero(tube | self.region)
+        return bool(overlap >= MIN_TUBE_OVERLAP and outer_length >= MIN_OUTER_TO_INNER_LENGTH * inner_length)
+
     def flip_horizontally(self) -> "SleeveCut":
-        width = self.region.shape[1]
-        box = self.sleeve.layer.box
-        layer = Layer(
-            self.sleeve.layer.pixels[:, ::-1].copy(), Box(width - box.right, box.top, width - box.left, box.bottom)
-        )
-        edges = (mirror_points(edge, width) for edge in (self.sleeve.outer_edge, self.sleeve.inner_edge))
-        return SleeveCut(Sleeve(layer, *edges), self.region[:, ::-1])
+        return SleeveCut(mirror_points(self.edges, self.region.shape[1]), self.region[:, ::-1])
 
 
-def cut_sleeves(cutout: Cutout, armhole: ArmholeRows, may_hide_sleeves: bool) -> list[SleeveCut]:
+def cut_sleeves(cutout: Cutout, armhole: ArmholeRows, weakest_evidence: SleeveEvidence) -> list[SleeveCut]:
     """Return the left and the right sleeve, or an empty list."""
     views = [cutout, cutout.flip_horizontally()]
-    lines = [find_underarm_line(view, armhole, may_hide_sleeves) for view in views]
+    lines = [find_underarm_line(view, armhole, weakest_evidence) for view in views]
     cuts = [None if line is None else _cut_left_sleeve(view, line) for view, line in zip(views, lines, strict=True)]
     areas = [cut.region.sum() if cut else 0 for cut in cuts]
     missed_side, found_side = np.argsort(areas)
@@ -68,21 +95,51 @@ def cut_sleeves(cutout: Cutout, armhole: ArmholeRows, may_hide_sleeves: bool) ->
     return [left_cut, right_cut.flip_horizontally()] if left_cut and right_cut else []
 
 
+def extract_sleeves(cutout: Cutout, cuts: list[SleeveCut]) -> tuple[Sleeve, ...]:
+    """Return a sleeve per cut. One that is folded, hidden or cropped is replaced by the other, which the warp mirrors.
+
+    Raises UnusablePhotoError if neither lies straight.
+    """
+    areas = [cut.region.sum() if cut.is_tube else 0 for cut in cuts]
+    if cuts and not any(areas):
+        detail = f"neither sleeve reaches MIN_TUBE_OVERLAP={MIN_TUBE_OVERLAP} with the tube between its edges"
+        raise UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, detail)
+    sides = (side if area >= MIN_WHOLE_AREA_RATIO * max(areas) else 1 - side for side, area in enumerate(areas))
+    return tuple(_extract_sleeve(cutout, cuts[side].edges, side) for side in sides)
+
+
+def _extract_sleeve(cutout: Cutout, edges: Points, side: int) -> Sleeve:
+    """Return the fabric between `edges`. It ends in a straight cuff, however ragged the cut was there."""
+    outer_edge, inner_edge = edges
+    seam = edges[:, :1] - OUTWARD_SIGNS[side] * np.array([[(SEAM_OVERLAP_PIXELS, 0)], [(1, 0)]])
+    solid = fill_between(np.concatenate([seam, edges], axis=1), cutout.alpha.shape)
+    # The rows of the warp fan out from the armpit, and cross any hollow in the inner edge.
+    solid = np.maximum(solid, fill_polygon(np.vstack([inner_edge[0], outer_edge[:FAN_SAMPLE_COUNT]]), solid.shape))
+    bump_edge = outer_edge + MAX_BUMP_PIXELS[:, None] * normalize_vectors(outer_edge - inner_edge)
+    bumps = erode_mask(cutout.mask, OUTER_INSET_PIXELS[-1]) * fill_between(
+        np.stack([bump_edge, inner_edge]), solid.shape
+    )
+    alpha = smoothstep(*OUTLINE_ALPHA_RANGE, blur_image(np.maximum(solid, bumps), CORNER_BLUR_PIXELS))
+    return Sleeve(Layer.from_colour(cutout.colour, alpha, cutout.box).trim_margins(), outer_edge, inner_edge)
+
+
 def _cut_left_sleeve(cutout: Cutout, underarm_line: Points) -> SleeveCut | None:
     """Cut straight up from the armpit and down along `underarm_line`. Return None if no sleeve comes off."""
     armpit = underarm_line[0]
-    shoulder_point = np.array([armpit[0], find_column_extents(cutout.mask)[int(armpit[0]), 0]])
-    cut_line = np.vstack([[armpit[0], 0], underarm_line])
+    shoulder_point = find_left_seam_top(cutout, armpit)
+    cut_line = np.vstack([[shoulder_point[0], 0], shoulder_point, underarm_line])
     pieces = cutout.mask.astype(np.uint8)
     cv2.polylines(pieces, [np.round(cut_line).astype(np.int32)], False, (0,), CUT_THICKNESS_PIXELS)
     remainder = (pieces > 0) & ~keep_largest_component(pieces)
     remainder[:, int(cutout.centre_x) :] = False
-    region = keep_largest_component(remainder)
+    region = keep_largest_component(
+        remainder & dilate_mask(erode_mask(remainder, MIN_WIDTH_PIXELS / 2), MIN_WIDTH_PIXELS)
+    )
     if not MIN_SLEEVE_AREA < region.sum() / cutout.mask.sum() < MAX_SLEEVE_AREA:
         return None
     outer_edge, inner_edge = _trace_edges(region, shoulder_point, armpit)
-    layer = cutout.extract_tube(dilate_mask(region, CUT_THICKNESS_PIXELS + 2), np.stack([outer_edge, inner_edge]))
-    return SleeveCut(Sleeve(layer, outer_edge, inner_edge), region)
+    outer_edge += OUTER_INSET_PIXELS[:, None] * normalize_vectors(inner_edge - outer_edge)
+    return SleeveCut(np.stack([outer_edge, trim_edge(cutout, inner_edge, outer_edge)]), region)
 
 
 def _trace_edges(region: np.ndarray, shoulder_point: Points, armpit: Points) -> tuple[Points, Points]:
@@ -116,4 +173,11 @@ def _find_cuff_corners(outline: Points) -> tuple[int, int]:
     axis = _estimate_cuff_direction(outline)
     inward = compute_normals(axis)
     outer_index = max(int(np.argmax(outline[:-1] @ (axis - inward))), 1)
-    return outer_index, outer_index + 1 + int(np.argmax(outline[outer_index + 1 :] @ (axis + 0.8 * inward)))
+    inner_index = outer_index + 1 + int(np.argmax(outline[outer_index + 1 :] @ (axis + 0.8 * inward)))
+    chord = outline[inner_index] - outline[outer_index]
+    bulges = (outline[outer_index] - outline[outer_index:inner_index]) @ compute_normals(chord)
+    if bulges.max() <= MAX_CUFF_BULGE * np.linalg.norm(chord):
+        return outer_index, inner_index
+    # One corner was found on the gathered fabric above a narrow cuff.
+    corner_index = outer_index + int(bulges.argmax())
+    return (corner_index, inner_index) if chord @ axis > 0 else (outer_index, corner_index)

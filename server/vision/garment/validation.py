@@ -2,19 +2,29 @@
 
 import numpy as np
 
-from vision.arrays import RgbaImage
+from vision.arrays import Points, RgbaImage
 from vision.detection.garment_types import GarmentType
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment.cutout import Cutout
 from vision.garment.parts import Bodice
+from vision.labels import Category
 from vision.layer import Box
 
 MIN_AREA_PIXELS = 64**2
 MAX_ASPECT_RATIO = 6
 MIN_FILL_SHARE = 0.1
-MIN_SYMMETRY = 0.66
+MIN_SYMMETRY = 0.7
 # A garment without sleeves that fills this share of its bounding box is folded, unless it is a tube top or dress.
 MIN_FOLDED_FILL_SHARE = 0.88
+MIN_CHEST_WIDTH_PIXELS = 80
+# An outline that only touches the frame covers much less of the border than of a line this far inside it, as a
+# share of the garment's size. One that the frame cuts covers at least MIN_CUT_SQUARENESS of that.
+CUT_PROBE_DEPTH = 0.02
+MIN_CUT_SQUARENESS = 0.85
+# Longest cuts that lose only the top of a collar, the tip of a sleeve or a corner of the hem, per side of its bounds.
+MAX_TOP_CUT_SPAN = 0.4
+MAX_SIDE_CUT_SHARE = 0.27
+MAX_HEM_CUT_SHARE = 0.45
 
 
 def check_size(image: RgbaImage) -> None:
@@ -25,6 +35,27 @@ def check_size(image: RgbaImage) -> None:
         raise UnusablePhotoError(RejectionReason.NO_GARMENT, detail)
     if max(shape) > MAX_ASPECT_RATIO * min(shape):
         detail = f"garment shape {shape} exceeds MAX_ASPECT_RATIO={MAX_ASPECT_RATIO}"
+        raise UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, detail)
+
+
+def check_uncropped(image: RgbaImage, category: Category) -> None:
+    """Refuse a garment that runs out of the photo, which leaves a straight cut along the cut-out's border."""
+    mask = image[..., 3] > 127
+    top, bottom, left, right = (_find_cut(view) for view in (mask, mask[::-1], mask.T, mask.T[::-1]))
+    # A waistband is straight by design, and a cut through both shoulders has the neck opening in its middle.
+    top_span = np.ptp(np.flatnonzero(top)) / len(top) if top.any() and category != Category.BOTTOM else 0
+    for name, share, limit in (
+        ("MAX_TOP_CUT_SPAN", top_span, MAX_TOP_CUT_SPAN),
+        ("MAX_SIDE_CUT_SHARE", max(left.mean(), right.mean()), MAX_SIDE_CUT_SHARE),
+        ("MAX_HEM_CUT_SHARE", bottom.mean(), MAX_HEM_CUT_SHARE),
+    ):
+        if share > limit:
+            raise UnusablePhotoError(RejectionReason.GARMENT_CROPPED, f"cut share {share:.2f} exceeds {name}={limit}")
+
+
+def check_chest_width(armpits: Points) -> None:
+    if (width := armpits[1, 0] - armpits[0, 0]) < MIN_CHEST_WIDTH_PIXELS:
+        detail = f"chest width {width:.0f} is below MIN_CHEST_WIDTH_PIXELS={MIN_CHEST_WIDTH_PIXELS}"
         raise UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, detail)
 
 
@@ -41,3 +72,11 @@ def check_unfolded(cutout: Cutout, bodice: Bodice) -> None:
     if not cutout.is_classified_as(GarmentType.SLEEVELESS_TOP, GarmentType.DRESS):
         detail = f"no sleeves, and fill share {fill_share:.2f} reaches MIN_FOLDED_FILL_SHARE={MIN_FOLDED_FILL_SHARE}"
         raise UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, detail)
+
+
+def _find_cut(mask: np.ndarray) -> np.ndarray:
+    """Return the first row of `mask` if the frame cuts the garment there, and an empty row otherwise."""
+    bounds = Box.from_mask(mask)
+    mask = mask[: bounds.bottom, bounds.left : bounds.right]
+    inner_row = mask[int(CUT_PROBE_DEPTH * len(mask)) + 1]
+    return mask[0] & (mask[0].sum() >= MIN_CUT_SQUARENESS * inner_row.sum())

@@ -1,28 +1,47 @@
 """Removes the parts of a layer that would show from under the garment that covers it."""
 
+import math
+from dataclasses import replace
+
 import numpy as np
 
-from vision.body.shape import Limb
-from vision.garment.outline import find_column_extents, find_row_extents
+from vision.arrays import Points
+from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, BodyShape, Limb
+from vision.garment.outline import create_edges, find_column_extents, find_row_extents
 from vision.geometry import project_on_polyline
-from vision.layer import Layer
-from vision.raster import smoothstep
+from vision.layer import Box, Layer
 from vision.warp.bodice import WarpedBodice
 
 INSET_PIXELS = 1.5
 # How quickly fabric spreads again below the hem that confines it, in columns per row.
 RELEASE_SLOPE = 0.35
+# The neck and an inner collar may rise above the shoulders this close to the neck opening.
+COLLAR_WIDTH_PIXELS = 7
+COLLAR_SLOPE = 5
+# The crease between arm and chest: its outward offset by height above the armpit, in torso lengths.
+ARMPIT_CREASE_HEIGHTS = (0, 0.06, 0.12, 0.18, 0.3)
+ARMPIT_CREASE_OFFSETS = (0, -0.004, 0.002, 0.025, 0.12)
 # How far the arm continues inside a sleeve, as a position along the arm.
 CUFF_OVERLAP = 0.06
 
 
-def keep_rows_below(layer: Layer, start_y: float, feather: float = 1) -> Layer:
-    rows = np.arange(layer.box.top, layer.box.bottom)
-    return layer.apply_mask(smoothstep(start_y - feather, start_y, rows)[:, None]).trim_margins()
+def keep_rows_below(layer: Layer, start_y: float) -> Layer:
+    return _crop_layer(layer, replace(layer.box, top=math.ceil(start_y)))
 
 
 def keep_rows_above(layer: Layer, end_y: float) -> Layer:
-    return layer.apply_mask(np.arange(layer.box.top, layer.box.bottom)[:, None] < end_y).trim_margins()
+    return _crop_layer(layer, replace(layer.box, bottom=math.ceil(end_y)))
+
+
+def keep_beside_armpit(layer: Layer, shape: BodyShape, side: int) -> Layer:
+    """Keep the arm below the armpit, and above it what is outside the crease that runs up from there."""
+    arm, sign, armpit_y = shape.arms[side], OUTWARD_SIGNS[side], shape.armpits[side, 1]
+    positions = LIMB_POSITIONS[LIMB_POSITIONS < 0.5]
+    inner_edge = arm.compute_points(positions, -sign * (arm.compute_radii(positions) + INSET_PIXELS))
+    crease_x = np.interp(armpit_y, inner_edge[:, 1], inner_edge[:, 0])
+    rows, columns = np.ogrid[layer.box.top : layer.box.bottom, layer.box.left : layer.box.right]
+    offsets = np.interp((armpit_y - rows) / shape.torso_length, ARMPIT_CREASE_HEIGHTS, ARMPIT_CREASE_OFFSETS)
+    return layer.apply_mask(np.clip(sign * (columns - crease_x) - shape.torso_length * offsets, rows > armpit_y, 1))
 
 
 def confine_to_width(layer: Layer, cover: Layer, start_y: float, end_y: float, approach_slope: float = np.inf) -> Layer:
@@ -32,13 +51,9 @@ def confine_to_width(layer: Layer, cover: Layer, start_y: float, end_y: float, a
     """
     if layer.is_empty or not (cover.alpha > 0.5).any():
         return layer
-    rows, columns = np.arange(layer.box.top, layer.box.bottom), np.arange(layer.box.left, layer.box.right)
-    cover_rows = np.clip(np.clip(rows, start_y, end_y), cover.box.top, cover.box.bottom - 1).astype(int)
-    extents = find_row_extents(cover.alpha > 0.5)[cover_rows - cover.box.top] + cover.box.left
-    approach = np.where(rows < start_y, approach_slope * np.maximum(start_y - rows, 1), 0)
-    slack = (approach + RELEASE_SLOPE * np.maximum(rows - end_y, 0) - INSET_PIXELS)[:, None]
-    depths = np.minimum(columns - extents[:, :1], extents[:, 1:] - columns) + slack
-    return layer.apply_mask(np.clip(depths, 0, 1))
+    extents = find_row_extents(cover.alpha > 0.5) + cover.box.left
+    edges = create_edges(extents, np.arange(cover.box.top, cover.box.bottom, dtype=float))
+    return _confine_to_edges(layer, edges, start_y, end_y, approach_slope)
 
 
 def confine_to_bodice(layer: Layer, bodice: WarpedBodice) -> Layer:
@@ -46,17 +61,42 @@ def confine_to_bodice(layer: Layer, bodice: WarpedBodice) -> Layer:
     torso = bodice.torso
     shoulder_y = torso.shoulder_points[:, 1].max() + 2 * INSET_PIXELS
     start_y = shoulder_y if bodice.cuff_position else torso.armpits[:, 1].max()
-    layer = confine_to_width(layer, bodice.front, start_y, torso.side_end_y)
+    edges = np.concatenate([torso.shoulder_points[:, None], torso.side_edges], axis=1)
+    layer = _confine_to_edges(layer, edges, start_y, torso.side_end_y)
     if not bodice.cuff_position or layer.box.top > shoulder_y:
         return layer
     rows, columns = np.arange(layer.box.top, layer.box.bottom), np.arange(layer.box.left, layer.box.right)
     box = bodice.front.box
     tops = np.interp(columns, np.arange(box.left, box.right), find_column_extents(bodice.front.alpha > 0.5)[:, 0])
-    is_neck = (columns > torso.neck_points[0, 0] - INSET_PIXELS) & (columns < torso.neck_points[1, 0] + INSET_PIXELS)
-    return layer.apply_mask(is_neck | (rows[:, None] > box.top + tops + INSET_PIXELS))
+    neck_distances = np.maximum(torso.neck_points[0, 0] - columns, columns - torso.neck_points[1, 0])
+    collar_heights = COLLAR_SLOPE * np.maximum(COLLAR_WIDTH_PIXELS - neck_distances, 0)
+    limits = np.where(neck_distances < INSET_PIXELS, -np.inf, box.top + tops + INSET_PIXELS - collar_heights)
+    limits[(columns < torso.shoulder_points[0, 0]) | (columns > torso.shoulder_points[1, 0])] = torso.armpits[
+        :, 1
+    ].min()
+    return layer.apply_mask(np.clip(rows[:, None] - limits, 0, 1))
 
 
 def remove_inside_sleeve(layer: Layer, arm: Limb, cuff_position: float) -> Layer:
     positions = np.linspace(0, 1.25, 6)
     indices, _ = project_on_polyline(layer.box.create_grid(), arm.compute_centres(positions))
     return layer.apply_mask(indices * positions[1] > cuff_position - CUFF_OVERLAP).trim_margins()
+
+
+def _crop_layer(layer: Layer, box: Box) -> Layer:
+    overlap = layer.box.intersect(box)
+    return Layer.create_empty() if overlap.is_empty else layer.crop_to(overlap).trim_margins()
+
+
+def _confine_to_edges(
+    layer: Layer, edges: Points, start_y: float, end_y: float, approach_slope: float = np.inf
+) -> Layer:
+    rows = np.arange(layer.box.top, layer.box.bottom)
+    approach = np.where(rows < start_y, approach_slope * np.maximum(start_y - rows, 1), 0)
+    slack = approach + RELEASE_SLOPE * np.maximum(rows - end_y, 0) - INSET_PIXELS
+    left_limits, right_limits = (
+        (np.interp(np.clip(rows, start_y, end_y), edge[:, 1], edge[:, 0]) + sign * slack).astype(np.float32)[:, None]
+        for edge, sign in zip(edges, OUTWARD_SIGNS, strict=True)
+    )
+    columns = np.arange(layer.box.left, layer.box.right, dtype=np.float32)
+    return layer.apply_mask(np.clip(np.minimum(columns - left_limits, right_limits - columns), 0, 1))

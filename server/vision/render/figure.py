@@ -13,9 +13,11 @@ from vision.layer import CANVAS, Box, Layer, draw_layer
 from vision.raster import blur_image, smoothstep
 
 # In torso lengths.
-SHADOW_BLUR = 0.013
-SHADOW_DROP = 0.005
+CONTACT_SHADOW_BLUR = 0.009
+AMBIENT_SHADOW_BLUR = 0.026
+SHADOW_DROP = 0.007
 SHADOW_FADE_LENGTH = 0.1
+AMBIENT_SHADOW_SHARE = 0.33
 
 
 class Material(IntEnum):
@@ -70,12 +72,14 @@ def composite_pieces(pieces: Iterable[Piece], shape: BodyShape) -> Figure:
 
 
 def _cast_shadow(target: Layer, piece: Piece, torso_length: float) -> None:
-    sigma, drop = SHADOW_BLUR * torso_length, round(SHADOW_DROP * torso_length)
-    margin, box = round(3 * sigma), piece.layer.box
+    drop, box = round(SHADOW_DROP * torso_length), piece.layer.box
+    margin = round(2 * AMBIENT_SHADOW_BLUR * torso_length)
     box = Box(box.left - margin, box.top - margin + drop, box.right + margin, box.bottom + margin + drop)
     fade_start_y = piece.shadow_start_y - SHADOW_FADE_LENGTH * torso_length
     strengths = piece.shadow_strength * smoothstep(fade_start_y, piece.shadow_start_y, np.arange(box.top, box.bottom))
-    gain = 1 - blur_image(np.pad(piece.layer.alpha, margin), sigma) * strengths[:, None]
+    alpha = cv2.copyMakeBorder(piece.layer.alpha, margin, margin, margin, margin, cv2.BORDER_CONSTANT)
+    contact, ambient = (blur_image(alpha, blur * torso_length) for blur in (CONTACT_SHADOW_BLUR, AMBIENT_SHADOW_BLUR))
+    gain = 1 - cv2.addWeighted(contact, 1 - AMBIENT_SHADOW_SHARE, ambient, AMBIENT_SHADOW_SHARE, 0) * strengths[:, None]
     overlap = target.box.intersect(box)
     gain = gain[overlap.get_slices(box)]
     target.pixels[overlap.get_slices(target.box)] *= cv2.merge([gain, gain, gain, np.ones_like(gain)])

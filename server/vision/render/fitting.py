@@ -1,18 +1,26 @@
 """Warps every garment of an outfit onto a posed body. Lengths are in torso lengths."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 from vision.body.posing import PosedBody
+from vision.body.shape import BodyShape
+from vision.garment.parts import Bodice
 from vision.layer import Layer
+from vision.render.coverage import compute_chest_line_y
 from vision.render.outfit import Outfit
 from vision.warp.bodice import WarpedBodice, warp_bodice
 from vision.warp.bottom import WarpedBottom, compute_waistband_y, warp_bottom
+from vision.warp.fit import compute_level_y
 from vision.warp.shoe import warp_shoes
 
 TOP_EASE = 0.011
 OUTERWEAR_EASE = 0.022
 MIN_WAIST_OVERLAP = 0.05
 MAX_WAIST_RAISE = 0.08
+NECKLINE_CLEARANCE = 0.02
+# A garment is lengthened by at most MAX_HEM_DROP to end HEM_OVERLAP below the hem under it.
+MAX_HEM_DROP = 0.11
+HEM_OVERLAP = 0.04
 
 
 @dataclass(frozen=True)
@@ -22,7 +30,6 @@ class FittedOutfit:
     outer: WarpedBodice | None
     shoes: tuple[Layer, ...]
     replaces_lower: bool
-    is_top_hooded: bool
 
     @property
     def bodices(self) -> list[WarpedBodice]:
@@ -33,11 +40,15 @@ class FittedOutfit:
 def fit_outfit(outfit: Outfit, body: PosedBody) -> FittedOutfit:
     shape = body.shape
     outer = top = bottom = None
-    if outfit.outer:
-        outer = warp_bodice(outfit.outer, shape, OUTERWEAR_EASE, is_open=outfit.is_outer_open)
     if outfit.top:
-        has_hidden_sleeves = outer is not None and outer.cuff_position >= outfit.top.cuff_position
-        top = warp_bodice(outfit.top, shape, TOP_EASE, has_hidden_sleeves=has_hidden_sleeves)
+        # The photo does not show a kept bottom above the old top's hem.
+        bodice = outfit.top if outfit.replaces_lower else _cover_hem(outfit.top, shape, body.outfit.upper_hem_y)
+        has_hidden_sleeves = outfit.outer is not None and outfit.outer.cuff_position >= bodice.cuff_position
+        max_neckline_y = compute_chest_line_y(shape) - NECKLINE_CLEARANCE * shape.torso_length
+        top = warp_bodice(bodice, shape, TOP_EASE, has_hidden_sleeves=has_hidden_sleeves, max_neckline_y=max_neckline_y)
+    if outfit.outer:
+        bodice = _cover_hem(outfit.outer, shape, top.torso.hem_y if top else body.outfit.upper_hem_y)
+        outer = warp_bodice(bodice, shape, OUTERWEAR_EASE, is_open=outfit.is_outer_open)
     if outfit.bottom:
         waist_y = compute_waistband_y(outfit.bottom, shape)
         if top:
@@ -46,4 +57,10 @@ def fit_outfit(outfit: Outfit, body: PosedBody) -> FittedOutfit:
             waist_y = max(min(waist_y, overlap_y), shape.waist_y - MAX_WAIST_RAISE * shape.torso_length)
         bottom = warp_bottom(outfit.bottom, shape, waist_y)
     shoes = warp_shoes(outfit.shoe, body) if outfit.shoe else ()
-    return FittedOutfit(top, bottom, outer, shoes, outfit.replaces_lower, outfit.is_top_hooded)
+    return FittedOutfit(top, bottom, outer, shoes, outfit.replaces_lower)
+
+
+def _cover_hem(bodice: Bodice, shape: BodyShape, inner_hem_y: float) -> Bodice:
+    """Lengthen a garment that would leave only a sliver of the hem at `inner_hem_y` in view."""
+    drop = (inner_hem_y - compute_level_y(shape, bodice.hem_level)) / shape.torso_length + HEM_OVERLAP
+    return replace(bodice, hem_level=bodice.hem_level + drop) if 0 < drop < MAX_HEM_DROP else bodice

@@ -1,66 +1,87 @@
 """Derives from the pose where fabric folds and in which direction. Lengths are in torso lengths."""
 
-from collections.abc import Mapping
+from dataclasses import dataclass
 
-import cv2
 import numpy as np
 
-from vision.arrays import FloatArray, Mask
-from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, BodyShape, Limb
-from vision.garment.lengths import evaluate_curve
-from vision.geometry import normalize_vectors, rotate_vectors
-from vision.layer import Box
+from vision.arrays import FloatArray, Mask, Points
+from vision.body.shape import OUTWARD_SIGNS, BodyShape, Limb
 from vision.raster import blur_image
 from vision.render.figure import Material
+from vision.render.outfit import Outfit
 
-# Crease strength by position along a limb: fabric bunches in the joints and stacks above cuffs and shoes.
-SLEEVE_AMPLITUDES = {0: 0.1, 0.2: 0.45, 0.36: 0.4, 0.52: 1.0, 0.7: 0.5, 0.88: 0.85, 1: 0.2}
-TROUSER_AMPLITUDES = {0: 0.2, 0.1: 0.5, 0.3: 0.18, 0.52: 0.58, 0.7: 0.25, 0.9: 0.72, 1: 0.5}
-# Angle in radians between a crease and the line across the limb. Creases run towards the armpit and the crotch.
-CREASE_TILTS = {0: 0.9, 0.3: 0.8, 0.5: 0.25, 0.7: 0.7, 1: 0.3}
-CHEST_AMPLITUDE = 0.2
-WAIST_AMPLITUDE = 0.75
-SKIRT_AMPLITUDE = 0.45
+
+@dataclass(frozen=True)
+class LimbCreases:
+    """Fabric bunches in a joint and stacks above a cuff or a shoe."""
+
+    positions: tuple[float, ...]
+    amplitudes: tuple[float, ...]
+    # Drop of a crease along the limb per unit of width towards the armpit or the crotch.
+    slopes: tuple[float, ...]
+
+
+SLEEVE_CREASES = LimbCreases(
+    positions=(0, 0.18, 0.34, 0.5, 0.68, 0.86, 0.97),
+    amplitudes=(0.1, 0.6, 0.6, 1.25, 0.65, 1.0, 0.15),
+    slopes=(2.2, 1.8, 1.3, 0.2, -0.8, 0.35, 0.1),
+)
+TROUSER_CREASES = LimbCreases(
+    positions=(0, 0.12, 0.3, 0.52, 0.7, 0.9, 1),
+    amplitudes=(0.25, 0.6, 0.2, 0.6, 0.25, 0.85, 0.5),
+    slopes=(0.2, 0.55, 2.2, 0.3, 2.2, 0.45, 0.2),
+)
+# A crease runs round the limb, so from the front it sags by this slope at its ends.
+CREASE_CURVATURE = 0.45
+# Creases are stronger by this share on the inner side of a limb, and weaker on the outer.
+INNER_SIDE_GAIN = 0.3
+# At the shoulders, the armpits, below the bust, at the waist, the hips and the thighs.
+TRUNK_SWEEPS = (-0.6, -0.7, 0.25, 0.7, 1.3, -0.1)
+TRUNK_CENTRE_AMPLITUDES = (0.05, 0.06, 0.2, 0.36, 0.3, 0.45)
+TRUNK_SIDE_AMPLITUDES = (0.15, 0.6, 0.65, 1.0, 0.7, 0.5)
+THIGH_DEPTH = 0.2
 
 
 def create_fold_field(
-    shape: BodyShape, materials: np.ndarray, box: Box, has_narrow_trousers: bool
+    shape: BodyShape, outfit: Outfit, materials: np.ndarray, points: Points
 ) -> tuple[FloatArray, Mask]:
-    """Return the direction along the folds and their amplitude on the grid of `materials`, which covers `box`."""
-    scale = len(materials) / box.shape[0]
-    points = Box(0, 0, *materials.shape[::-1]).create_grid() / scale + box.origin
+    """Return the direction along the folds and their amplitude at `points`, a grid that shows `materials`."""
     field = _create_trunk_field(shape, points)
-    limb_groups = [(shape.arms, SLEEVE_AMPLITUDES, Material.SLEEVE)]
-    if has_narrow_trousers:
-        limb_groups.append((shape.legs, TROUSER_AMPLITUDES, Material.BOTTOM))
-    for limbs, amplitudes, material in limb_groups:
-        limb_field = field.copy()
-        for side in SIDES:
-            _draw_limb_field(limb_field, limbs[side], side, amplitudes, box, scale)
-        field = np.where((materials == material)[..., None], limb_field, field)
-    return field[..., :2], blur_image(field[..., 2], 1)
+    limb_groups = [(shape.arms, SLEEVE_CREASES, Material.SLEEVE)]
+    if outfit.has_narrow_trousers:
+        limb_groups.append((shape.legs, TROUSER_CREASES, Material.BOTTOM))
+    for limbs, creases, material in limb_groups:
+        is_covered = materials == material
+        field[is_covered] = _create_limb_field(limbs, creases, points[is_covered])
+    fabric_amplitudes = np.array([outfit.fold_amplitudes.get(material, 0) for material in Material], np.float32)
+    amplitudes = field[..., 2] * fabric_amplitudes[materials]
+    # Normalised, so that folds keep their strength up to the outline.
+    return field[..., :2], blur_image(amplitudes, 1) / np.maximum(blur_image(amplitudes > 0, 1), 0.05)
 
 
-def _create_trunk_field(shape: BodyShape, points: FloatArray) -> FloatArray:
+def _create_trunk_field(shape: BodyShape, points: Points) -> FloatArray:
     """Return direction x, direction y and amplitude. Folds sweep in from the sides, and hang straight below."""
     rows = points[:, :1, 1]
     edges = shape.compute_edges(rows[:, 0])
     offsets = np.clip(2 * (points[..., 0] - edges[:, :1]) / np.maximum(np.diff(edges), 1) - 1, -1, 1)
-    levels = [shape.shoulder_centre[1], shape.waist_y, shape.hip_centre[1], shape.crotch[1] + 0.2 * shape.torso_length]
-    sweeps = np.interp(rows, levels, [0.2, 0.9, 1.2, -0.1])
-    amplitudes = np.interp(rows, levels, [CHEST_AMPLITUDE, WAIST_AMPLITUDE, WAIST_AMPLITUDE, SKIRT_AMPLITUDE])
-    return np.dstack([-sweeps * offsets, np.ones_like(offsets), amplitudes * (0.55 + 0.45 * offsets**2)]).astype(
-        np.float32
+    armpit_y, thigh_y = shape.armpits[:, 1].mean(), shape.crotch[1] + THIGH_DEPTH * shape.torso_length
+    levels = [shape.shoulder_centre[1], *np.linspace(armpit_y, shape.waist_y, 3), shape.hip_centre[1], thigh_y]
+    sweeps, centre_amplitudes, side_amplitudes = (
+        np.interp(rows, levels, values) for values in (TRUNK_SWEEPS, TRUNK_CENTRE_AMPLITUDES, TRUNK_SIDE_AMPLITUDES)
     )
+    amplitudes = centre_amplitudes + (side_amplitudes - centre_amplitudes) * offsets**2
+    return np.stack([-sweeps * offsets, np.ones_like(offsets), amplitudes], axis=-1, dtype=np.float32)
 
 
-def _draw_limb_field(
-    field: FloatArray, limb: Limb, side: int, amplitudes: Mapping[float, float], box: Box, scale: float
-) -> None:
-    centres = np.round((limb.compute_centres(LIMB_POSITIONS) - box.origin) * scale).astype(int)
-    normals = normalize_vectors(limb.compute_normals(LIMB_POSITIONS))
-    for position, centre, normal, radius in zip(LIMB_POSITIONS, centres, normals, limb.radii, strict=True):
-        direction = rotate_vectors(normal, OUTWARD_SIGNS[side] * evaluate_curve(CREASE_TILTS, position))
-        reach = np.round(1.5 * radius * scale * normal).astype(int)
-        values = (*direction.tolist(), evaluate_curve(amplitudes, position))
-        cv2.line(field, centre - reach, centre + reach, values, int(limb.length * scale * LIMB_POSITIONS[1]) + 3)
+def _create_limb_field(limbs: tuple[Limb, ...], creases: LimbCreases, points: Points) -> FloatArray:
+    """Return direction x, direction y and amplitude, (n, 3), on whichever of `limbs` is nearer to each point."""
+    fields, distances = [], []
+    for limb, sign in zip(limbs, OUTWARD_SIGNS, strict=True):
+        positions, offsets = limb.locate_points(points)
+        shares = np.clip(offsets / limb.compute_radii(positions), -1, 1)
+        slopes = -sign * np.interp(positions, creases.positions, creases.slopes) - CREASE_CURVATURE * shares
+        amplitudes = np.interp(positions, creases.positions, creases.amplitudes) * (1 - INNER_SIDE_GAIN * sign * shares)
+        normal_x, normal_y = limb.compute_normals(positions).T
+        fields.append(np.column_stack([normal_x - slopes * normal_y, normal_y + slopes * normal_x, amplitudes]))
+        distances.append(np.abs(offsets))
+    return np.where((distances[0] < distances[1])[:, None], *fields)

@@ -3,10 +3,10 @@
 from dataclasses import replace
 
 from vision.body.posing import PosedBody
-from vision.body.shape import SIDES
+from vision.body.shape import SIDES, BodyShape
 from vision.layer import composite_layers
 from vision.render.bare_skin import cover_bare_chest
-from vision.render.clipping import confine_to_bodice, confine_to_width, keep_rows_above, keep_rows_below
+from vision.render.clipping import confine_to_bodice, confine_to_width, keep_beside_armpit, keep_rows_above
 from vision.render.coverage import render_base_garment
 from vision.render.figure import SHADOW_FADE_LENGTH, Material, Piece
 from vision.render.fitting import FittedOutfit
@@ -22,7 +22,6 @@ HEM_CURVE_DEPTH = 0.07
 WAISTBAND_DEPTH_PIXELS = 3
 # How quickly a tucked top narrows into the waistband, in columns per row.
 TUCK_SLOPE = 0.5
-ARM_BLEND_LENGTH = 0.1
 
 
 def list_pieces(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
@@ -70,11 +69,10 @@ def _list_arms(body: PosedBody, outfit: FittedOutfit) -> tuple[list[Piece], list
     arms = [list_arm_pieces(body, outfit, side) for side in SIDES]
     if not outfit.bodices or outfit.bodices[-1].sleeves:
         return [], [piece for arm in arms for piece in arm]
-    # A shoulder comes out of a bare armhole, and only the arm below it is in front of the garment.
-    armpit_rows = outfit.bodices[-1].torso.armpits[:, 1]
+    # A shoulder comes out of a bare armhole, and only the arm beside it is in front of the garment.
     return (
         [replace(piece, shadow_strength=0) for arm in arms for piece in arm],
-        [_keep_below_row(piece, armpit_rows[side], body.shape.torso_length) for side in SIDES for piece in arms[side]],
+        [_remove_shoulder(piece, body.shape, side) for side in SIDES for piece in arms[side]],
     )
 
 
@@ -82,6 +80,6 @@ def _confine_piece(piece: Piece, bodice: WarpedBodice) -> Piece:
     return replace(piece, layer=confine_to_bodice(piece.layer, bodice))
 
 
-def _keep_below_row(piece: Piece, start_y: float, torso_length: float) -> Piece:
-    layer = keep_rows_below(piece.layer, start_y, feather=ARM_BLEND_LENGTH * torso_length)
-    return replace(piece, layer=layer, shadow_start_y=start_y + SHADOW_FADE_LENGTH * torso_length)
+def _remove_shoulder(piece: Piece, shape: BodyShape, side: int) -> Piece:
+    shadow_start_y = shape.armpits[side, 1] + SHADOW_FADE_LENGTH * shape.torso_length
+    return replace(piece, layer=keep_beside_armpit(piece.layer, shape, side), shadow_start_y=shadow_start_y)

@@ -1,13 +1,14 @@
 """Assigns the selected garments to the four slots of an outfit."""
 
-from collections.abc import Sequence
+from collections.abc import Mapping, Sequence
 from dataclasses import dataclass
 
 from vision.garment.analysis import GarmentAnalysis
-from vision.garment.attributes import Closure, Neckline
+from vision.garment.attributes import Closure
 from vision.garment.parts import Bodice, Bottom
 from vision.garment.shoe_model import Shoe
 from vision.labels import Category
+from vision.render.figure import Material
 
 MAX_GARMENT_COUNT = 4
 
@@ -21,8 +22,8 @@ class Outfit:
     outer: Bodice | None
     shoe: Shoe | None
     is_top_one_piece: bool
-    is_top_hooded: bool
     is_outer_open: bool
+    fold_amplitudes: Mapping[Material, float]
 
     @property
     def has_narrow_trousers(self) -> bool:
@@ -44,12 +45,14 @@ def create_outfit(garments: Sequence[GarmentAnalysis]) -> Outfit:
         slots[garment.category] = garment
     dress, outer, shoes = slots.get(Category.DRESS), slots.get(Category.OUTERWEAR), slots.get(Category.SHOES)
     top, bottom = dress or slots.get(Category.TOP), dress or slots.get(Category.BOTTOM)
+    sleeved = outer if outer and outer.bodice and outer.bodice.sleeves else top
+    fabrics = {Material.TOP: top, Material.BOTTOM: bottom, Material.OUTER: outer, Material.SLEEVE: sleeved}
     return Outfit(
         top=top.bodice if top else None,
         bottom=bottom.bottom if bottom else None,
         outer=outer.bodice if outer else None,
         shoe=shoes.shoe if shoes else None,
         is_top_one_piece=dress is not None,
-        is_top_hooded=bool(top and top.attributes.neckline == Neckline.HOOD),
         is_outer_open=bool(top and outer and outer.attributes.closure == Closure.OPEN),
+        fold_amplitudes={material: garment.fold_amplitude for material, garment in fabrics.items() if garment},
     )

@@ -51,7 +51,7 @@ def render_figure(
 
     report_stage(RenderStage.SHADING)
     figure = composite_pieces(pieces, body.shape)
-    shade_fabric(figure, body, estimate_exposure_gain(avatar.framed_photo), outfit.has_narrow_trousers)
+    shade_fabric(figure, body, estimate_exposure_gain(avatar.framed_photo), outfit)
     check_figure(figure, body)
     return figure
 

@@ -3,18 +3,24 @@
 import numpy as np
 
 from vision.body.posing import PosedBody
-from vision.layer import Layer
+from vision.garment.attributes import Neckline
+from vision.geometry import compute_normals
+from vision.layer import Box, Layer
 from vision.raster import smoothstep
 from vision.render.bare_skin import cover_bare_chest
 from vision.render.clipping import confine_to_bodice, keep_rows_above, remove_inside_sleeve
 from vision.render.coverage import compute_chest_line_y
 from vision.render.figure import Material, Piece
 from vision.render.fitting import FittedOutfit
+from vision.warp.mesh import shade_pixels
 
 TOP_SHADOW_STRENGTH = 0.5
-ARM_SHADOW_STRENGTH = 0.52
+ARM_SHADOW_STRENGTH = 0.48
 # Half width and depth of a hood, per width of the neck opening.
-HOOD_RADII = np.array([0.9, 0.52])
+HOOD_RADII = np.array([0.98, 0.62])
+# Below 2, the sides of the hood meet in a point.
+HOOD_OUTLINE_EXPONENT = 1.4
+HOOD_RIM_DARKENING = 0.2
 # Beyond this cuff position only the hand shows.
 MIN_LONG_CUFF_POSITION = 0.95
 
@@ -38,15 +44,17 @@ def create_top_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
 
 def create_hood_piece(outfit: FittedOutfit) -> Piece:
     """Return the part of a hooded top that lies on the collar of an outer layer; empty for any other outfit."""
-    top = outfit.top
-    if not (top and outfit.outer and outfit.is_top_hooded):
+    top, outer = outfit.top, outfit.outer
+    if not (top and outer and top.neckline == Neckline.HOOD and outer.neckline != Neckline.HOOD):
         return Piece(Layer.create_empty(), Material.TOP)
     neck_points = top.torso.neck_points
-    offsets = (top.front.box.create_grid() - neck_points.mean(axis=0)) / (HOOD_RADII * np.ptp(neck_points[:, 0]))
-    distances = np.hypot(offsets[..., 0], np.maximum(offsets[..., 1], 0))
-    return Piece(
-        top.front.apply_mask(smoothstep(1.02, 0.98, distances)).trim_margins(), Material.TOP, TOP_SHADOW_STRENGTH
-    )
+    centre, across = neck_points.mean(axis=0), neck_points[1] - neck_points[0]
+    hood = top.front.crop_to(Box.from_points(centre, margin=float(np.linalg.norm(across))))
+    axes = np.array([across, -compute_normals(across) * np.linalg.norm(across)]) / (across @ across)
+    sideways, downward = np.moveaxis((hood.box.create_grid() - centre) @ axes.T / HOOD_RADII, -1, 0)
+    radii = np.linalg.norm([sideways, np.maximum(downward, 0)], HOOD_OUTLINE_EXPONENT, axis=0)
+    pixels = shade_pixels(hood.pixels, 1 - HOOD_RIM_DARKENING * smoothstep(0.8, 1, radii))
+    return Piece(Layer(pixels, hood.box).apply_mask(smoothstep(1.02, 0.98, radii)), Material.TOP, TOP_SHADOW_STRENGTH)
 
 
 def list_arm_pieces(body: PosedBody, outfit: FittedOutfit, side: int) -> list[Piece]:
@@ -54,8 +62,10 @@ def list_arm_pieces(body: PosedBody, outfit: FittedOutfit, side: int) -> list[Pi
     bodices = [bodice for bodice in outfit.bodices if bodice.sleeves]
     if any(bodice.cuff_position >= MIN_LONG_CUFF_POSITION for bodice in bodices):
         layer = body.render_hand(side)
+    elif outfit.top:
+        layer = body.render_arm(side)
     else:
-        layer = body.render_arm(side) if outfit.top else body.render_original_arm(side)
+        layer = body.render_original_arm(side) if bodices else body.render_kept_arm(side, outfit.replaces_lower)
     armpit_y = body.shape.armpits[side, 1]
     pieces, material = [], Material.BODY
     for bodice in bodices:

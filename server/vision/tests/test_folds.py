@@ -2,6 +2,7 @@ import numpy as np
 import pytest
 
 from vision.folds.sampler import sample_folds
+from vision.render.fold_relief import compute_relief, light_relief
 
 SHAPE = (150, 110)
 
@@ -46,3 +47,13 @@ def test_folds_preserve_mean_luminance():
 
 def test_region_smaller_than_network_stride_is_supported():
     assert sample_uniform_folds(shape=(3, 2)).shape == (3, 2)
+
+
+def test_crease_is_shadowed_above_and_lit_below():
+    folds = np.zeros((21, 8), np.float32)
+    folds[9:12] = -0.1
+
+    log_gains = light_relief(compute_relief(folds), (63, 24))[:, 12]
+
+    assert log_gains[28] < -0.03
+    assert log_gains[34] > 0.01

@@ -4,23 +4,25 @@ from dataclasses import dataclass, replace
 
 import numpy as np
 
+from vision.arrays import Points
 from vision.body.shape import OUTWARD_SIGNS, SIDES, BodyShape
+from vision.garment.attributes import Neckline
 from vision.garment.cutout import compute_mean_colour
+from vision.garment.finishing import compute_edge_gains
 from vision.garment.outline import fill_between
 from vision.garment.parts import Bodice
 from vision.layer import Box, Layer, composite_layers
 from vision.raster import smoothstep
-from vision.warp.mesh import warp_layer
+from vision.warp.mesh import shade_pixels, warp_layer
 from vision.warp.sleeve import warp_sleeve
 from vision.warp.torso import ARMPIT_ROW, TorsoFit, fit_torso
 from vision.warp.tube import span_edges
 
 # Half of the gap between the fronts of an open jacket.
-OPENING_AT_NECK = 0.05
-OPENING_AT_HIPS = 0.11
-# The cut runs beside the centre line, so that it halves no button. Per chest width, from the neckline to the hem.
-FASTENING_SHARES = np.array([0, 0.08, 1])
-BUTTON_CLEARANCES = np.array([0, 0.028, 0.028])
+OPENING_AT_NECK = 0.055
+OPENING_AT_HIPS = 0.12
+COLLAR_OPENING_LENGTH = 0.13
+EDGE_MARGIN_PIXELS = 12
 LINING_OFFSETS = np.array([-0.7, 0.7])
 LINING_BRIGHTNESS = 0.45
 
@@ -32,16 +34,25 @@ class WarpedBodice:
     sleeves: tuple[Layer, ...]
     cuff_position: float
     torso: TorsoFit
+    neckline: Neckline
 
 
 def warp_bodice(
-    bodice: Bodice, shape: BodyShape, ease: float, *, is_open: bool = False, has_hidden_sleeves: bool = False
+    bodice: Bodice,
+    shape: BodyShape,
+    ease: float,
+    *,
+    is_open: bool = False,
+    has_hidden_sleeves: bool = False,
+    max_neckline_y: float = np.inf,
 ) -> WarpedBodice:
     ease_pixels = ease * shape.torso_length
-    torso = fit_torso(bodice, shape, ease_pixels)
+    torso = fit_torso(bodice, shape, ease_pixels, max_neckline_y)
     back = warp_layer(bodice.back_collar, torso.mesh.select_vertices(slice(ARMPIT_ROW)))
-    if is_open:
-        front = composite_layers(_warp_open_half(bodice, shape, torso, side) for side in SIDES)
+    if is_open and bodice.front_edges is not None:
+        front = composite_layers(
+            _warp_open_half(bodice, bodice.front_edges[side], shape, torso, side) for side in SIDES
+        )
         back = composite_layers([_render_lining(bodice, torso), back])
     else:
         front = warp_layer(bodice.front, torso.mesh)
@@ -49,31 +60,36 @@ def warp_bodice(
         warp_sleeve(sleeve, bodice.cuff_position, shape.arms[side], side, torso, ease_pixels)
         for side, sleeve in enumerate(() if has_hidden_sleeves else bodice.sleeves)
     )
-    return WarpedBodice(back, front, sleeves, bodice.cuff_position, torso)
+    return WarpedBodice(back, front, sleeves, bodice.cuff_position, torso, bodice.neckline)
 
 
-def _warp_open_half(bodice: Bodice, shape: BodyShape, torso: TorsoFit, side: int) -> Layer:
-    """Cut the front along its fastening, and push one half towards its side seam."""
+def _warp_open_half(bodice: Bodice, edge: Points, shape: BodyShape, torso: TorsoFit, side: int) -> Layer:
+    """Cut the front along `edge`, and push one half towards its side seam."""
     sign, mesh = OUTWARD_SIGNS[side], torso.mesh
-    fastening_rows = bodice.neckline_bottom[1] + FASTENING_SHARES * (bodice.hem_y - bodice.neckline_bottom[1])
-    centre_columns = np.interp(
-        FASTENING_SHARES, [0, 1], [bodice.neckline_bottom[0], bodice.side_edges[:, -1, 0].mean()]
-    )
-    fastening_columns = centre_columns + BUTTON_CLEARANCES * bodice.chest_width
-
-    def compute_offsets(points: np.ndarray) -> np.ndarray:
-        return sign * (points[..., 0] - np.interp(points[..., :1, 1], fastening_rows, fastening_columns))
-
-    texture = bodice.front.apply_mask(smoothstep(-1, 1, compute_offsets(bodice.front.box.create_grid())))
-    rows = [torso.neck_points[:, 1].mean(), shape.shoulder_centre[1], shape.hip_centre[1]]
-    gaps = shape.torso_length * np.interp(mesh.target[..., 1], rows, [0, OPENING_AT_NECK, OPENING_AT_HIPS])
-    offsets = compute_offsets(mesh.source)
-    seam_offsets = offsets[:, [1, -2][side], None]
+    neck_y, rows = torso.neck_points[:, 1].mean(), mesh.target[..., 1]
+    collar_shares = np.tanh(np.maximum(rows - neck_y, 0) / (COLLAR_OPENING_LENGTH * shape.torso_length))
+    gaps = collar_shares * np.interp(rows, [neck_y, shape.hip_centre[1]], [OPENING_AT_NECK, OPENING_AT_HIPS])
+    offsets = sign * (mesh.source[..., 0] - np.interp(mesh.source[..., :1, 1], edge[:, 1], edge[:, 0]))
+    seam_offsets = np.maximum(offsets[:, [1, -2][side], None], 1)
     target = mesh.target.copy()
-    target[..., 0] += sign * gaps * np.clip(1 - offsets / seam_offsets, 0, None)
-    visible_columns = np.flatnonzero((offsets > 0).any(axis=0))
+    target[..., 0] += sign * shape.torso_length * gaps * np.clip(1 - offsets / seam_offsets, 0, 1)
+    visible_columns = np.flatnonzero((offsets > -EDGE_MARGIN_PIXELS).any(axis=0))
     columns = slice(max(visible_columns[0] - 1, 0), visible_columns[-1] + 2)
+    texture = _cut_front(bodice, edge, side)
     return warp_layer(texture, replace(mesh, target=target).select_vertices((slice(None), columns)))
+
+
+def _cut_front(bodice: Bodice, edge: Points, side: int) -> Layer:
+    """Return the part of the front on `side` of `edge`, with that edge rolled."""
+    box = bodice.front.box
+    strip = replace(Box.from_points(edge, EDGE_MARGIN_PIXELS), top=box.top, bottom=box.bottom)
+    half = bodice.front.crop_to(strip.union(replace(box, left=strip.left) if side else replace(box, right=strip.right)))
+    rows, columns = np.ogrid[strip.top : strip.bottom, strip.left : strip.right]
+    depths = OUTWARD_SIGNS[side] * (columns - np.interp(rows, edge[:, 1], edge[:, 0]))
+    pixels = half.pixels[strip.get_slices(half.box)]
+    pixels[:] = shade_pixels(pixels, compute_edge_gains(2 * depths / bodice.chest_width))
+    pixels *= smoothstep(-1.5, 1.5, depths)[..., None]
+    return half
 
 
 def _render_lining(bodice: Bodice, torso: TorsoFit) -> Layer:

@@ -1,5 +1,7 @@
 """Decides where fabric lies: on the body where the body is wider, and hanging free where the garment is."""
 
+from functools import cache
+
 import numpy as np
 
 from vision.arrays import FloatArray
@@ -23,7 +25,7 @@ def drape_profile(body_profile: FloatArray, garment_profile: FloatArray, stiffne
     """Return a smooth outward reach per row that clears the body and keeps `stiffness` of the garment's excess."""
     profile: FloatArray = body_profile + stiffness * np.maximum(garment_profile - body_profile, 0)
     for _ in range(SMOOTHING_PASSES):
-        profile = smooth_sequence(np.maximum(profile, body_profile), SMOOTHING_ROWS)
+        profile = _create_smoothing_matrix(len(profile)) @ np.maximum(profile, body_profile)
     return profile
 
 
@@ -34,3 +36,8 @@ def drape_edges(rows: FloatArray, body_edges: FloatArray, garment_widths: FloatA
     centres = smooth_sequence(body_edges.mean(axis=1), len(body_edges) / 6)
     garment_reaches = centres[:, None] * OUTWARD + garment_widths[:, None] / 2
     return drape_profile(body_edges * OUTWARD, garment_reaches, stiffness) * OUTWARD
+
+
+@cache
+def _create_smoothing_matrix(row_count: int) -> FloatArray:
+    return smooth_sequence(np.eye(row_count), SMOOTHING_ROWS)

@@ -38,9 +38,12 @@ def warp_layer(texture: Layer, mesh: Mesh, depths: FloatArray | None = None) -> 
     fine_shape = (SUPERSAMPLING * box.shape[0], SUPERSAMPLING * box.shape[1])
     fine_columns, fine_rows = resize_image(columns, fine_shape), resize_image(rows, fine_shape)
     # Resampling 8-bit pixels is several times faster than resampling floats.
-    fine_pixels = cv2.remap(cv2.convertScaleAbs(texture.pixels, alpha=255), fine_columns, fine_rows, cv2.INTER_LINEAR)
+    texture_pixels = cv2.convertScaleAbs(texture.pixels, alpha=255)
+    fine_pixels = cv2.remap(texture_pixels, fine_columns, fine_rows, cv2.INTER_LINEAR)
     pixels = resize_image(fine_pixels, box.shape) * np.float32(1 / 255)
-    gains = np.clip(gains, 0, float(mesh.gains.max()))
+    # Brightening a pale fabric would clip its texture.
+    *mean_colour, mean_alpha = cv2.mean(texture_pixels[::8])
+    gains = np.clip(gains, 0, min(float(mesh.gains.max()), mean_alpha / max(*mean_colour, 1)))
     return Layer(shade_pixels(pixels, gains), box)
 
 

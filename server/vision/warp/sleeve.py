@@ -14,8 +14,6 @@ from vision.warp.mesh import Mesh, warp_layer
 from vision.warp.torso import TorsoFit
 from vision.warp.tube import (
     COLUMN_OFFSETS,
-    EDGE_FORESHORTENING,
-    SOURCE_MARGIN_PIXELS,
     compute_cylinder_gains,
     compute_sag,
     extend_mesh,
@@ -32,12 +30,16 @@ SLEEVE_STIFFNESS = 0.42
 # Largest distance between arm and sleeve, per radius of the arm.
 MAX_SLACK = 0.7
 FULL_SLACK_POSITION = 0.6
-# A long sleeve ends just above the wrist joint.
-MAX_CUFF_POSITION = 0.98
-SEAM_OVERLAP_PIXELS = 12
-CUFF_SAG = 0.16
-SHOULDER_SLOPE = 0.55
-CAP_HANDLE_SHARE = 0.32
+# A long sleeve ends at the wrist joint.
+MAX_CUFF_POSITION = 0.995
+MARGINS_PIXELS = (12, 12)
+CUFF_SAG = 0.28
+# A long sleeve keeps this share of its slack at the cuff, narrowing over these positions along the arm.
+CUFF_SLACK_SHARE = 0.6
+CUFF_TAPER_POSITIONS = (0.8, 1.0)
+# The cap leaves the shoulder line with this much more drop per unit of length.
+CAP_DROP = 0.12
+CAP_HANDLE_SHARE = 0.34
 EDGE_SMOOTHING_ROWS = 0.8
 # The armpit is at most this share of the way down a sleeve.
 MAX_ARMPIT_SHARE = 0.85
@@ -54,10 +56,11 @@ def warp_sleeve(sleeve: Sleeve, cuff_position: float, arm: Limb, side: int, tors
     sag = compute_sag(target_edges, -OUTWARD_SIGNS[side] * np.linspace(0, CUFF_SAG, len(outer_edge)))
     source = span_edges(np.stack([source_outer_edge, source_inner_edge]), COLUMN_OFFSETS)
     mesh = Mesh(source, span_edges(target_edges, COLUMN_OFFSETS) + sag, _compute_gains())
-    side_scale = EDGE_FORESHORTENING * torso.horizontal_scale
-    length_scale = compute_arc_lengths(outer_edge)[-1] / max(compute_arc_lengths(sleeve.outer_edge)[-1], 1)
-    mesh = extend_mesh(mesh, side_scale, axis=1, margins=(SOURCE_MARGIN_PIXELS / 2, SEAM_OVERLAP_PIXELS))
-    mesh = extend_mesh(mesh, length_scale, axis=0, margins=(SEAM_OVERLAP_PIXELS, SOURCE_MARGIN_PIXELS))
+    for axis in (1, 0):
+        mesh = extend_mesh(mesh, torso.horizontal_scale, axis, MARGINS_PIXELS)
+    upper_bone, lower_bone = np.diff(arm.joints, axis=0)
+    if upper_bone @ lower_bone > 0:
+        return warp_layer(sleeve.layer, mesh)
     # Drawn in one pass, the transparent margin of a raised forearm would erase the upper arm behind it.
     halves = (slice(MIDDLE_ROW + 2), slice(MIDDLE_ROW, None))
     return composite_layers(warp_layer(sleeve.layer, mesh.select_vertices(rows)) for rows in halves)
@@ -67,7 +70,8 @@ def _fit_edges(arm: Limb, side: int, positions: FloatArray, radii: FloatArray, t
     """Return the outer and the inner edge on the canvas. The rows of the cap fan out from the armpit."""
     centres = arm.compute_centres(positions)
     outward = OUTWARD_SIGNS[side] * arm.compute_normals(positions) * radii[:, None]
-    cap = _create_cap(torso.shoulder_points[side], centres[0] + outward[0], centres[1] - centres[0], side)
+    shoulder_line = np.array([torso.neck_points[side], torso.shoulder_points[side]])
+    cap = _create_cap(shoulder_line, (centres + outward)[[0, ARM_ROW_COUNT // 5]])
     outer_edge = smooth_sequence(np.vstack([cap, centres + outward]), EDGE_SMOOTHING_ROWS)
     inner_edge = _attach_to_armpit(centres - outward, centres, torso.shoulder_points[side], torso.armpits[side])
     return np.stack([outer_edge, np.pad(inner_edge, ((CAP_ROW_COUNT, 0), (0, 0)), mode="edge")])
@@ -76,7 +80,7 @@ def _fit_edges(arm: Limb, side: int, positions: FloatArray, radii: FloatArray, t
 def _compute_gains() -> FloatArray:
     """At the seam the shading equals the torso's, flat at the shoulder and dark in the armpit; then it is round."""
     seam_offsets = smoothstep(-1, 1, COLUMN_OFFSETS)
-    roundness = smoothstep(0, CAP_ROW_COUNT, np.arange(CAP_ROW_COUNT + ARM_ROW_COUNT))[:, None]
+    roundness = smoothstep(0, CAP_ROW_COUNT + 2, np.arange(CAP_ROW_COUNT + ARM_ROW_COUNT))[:, None]
     return compute_cylinder_gains(seam_offsets + roundness * (np.abs(COLUMN_OFFSETS) - seam_offsets))
 
 
@@ -87,14 +91,17 @@ def _fit_radii(sleeve: Sleeve, arm_radii: FloatArray, positions: FloatArray, sca
     _, widths = project_on_polyline(outer_points, sleeve.inner_edge[::-3])
     # Fabric rests on the shoulder, and can stand away from the arm only further down.
     max_radii = arm_radii * (1 + MAX_SLACK * smoothstep(0, FULL_SLACK_POSITION, positions))
-    return drape_profile(arm_radii, np.minimum(scale * widths / 2, max_radii), SLEEVE_STIFFNESS)
+    radii = drape_profile(arm_radii, np.minimum(scale * widths / 2, max_radii), SLEEVE_STIFFNESS)
+    return radii - (1 - CUFF_SLACK_SHARE) * (radii - arm_radii) * smoothstep(*CUFF_TAPER_POSITIONS, positions)
 
 
-def _create_cap(shoulder_point: Points, end: Points, arm_direction: Points, side: int) -> Points:
-    """Return a cubic Bézier curve that leaves along the shoulder line and arrives along the arm."""
+def _create_cap(shoulder_line: Points, arm_line: Points) -> Points:
+    """Return a cubic Bézier curve that continues `shoulder_line` and arrives along `arm_line`; each is two points."""
+    shoulder_point, end = shoulder_line[1], arm_line[0]
     handle_length = CAP_HANDLE_SHARE * compute_distance(shoulder_point, end)
-    first_handle = shoulder_point + handle_length * normalize_vectors(np.array([OUTWARD_SIGNS[side], SHOULDER_SLOPE]))
-    second_handle = end - handle_length * normalize_vectors(arm_direction)
+    direction = normalize_vectors(shoulder_point - shoulder_line[0]) + np.array([0, CAP_DROP])
+    first_handle = shoulder_point + handle_length * normalize_vectors(direction)
+    second_handle = end - handle_length * normalize_vectors(arm_line[1] - end)
     shares = np.linspace(0, 1, CAP_ROW_COUNT, endpoint=False)
     weights = np.column_stack(
         [(1 - shares) ** 3, 3 * shares * (1 - shares) ** 2, 3 * shares**2 * (1 - shares), shares**3]

@@ -47,8 +47,14 @@ MIN_SKIRT_SCALE_PER_CHEST_SCALE = 0.85
 # A waist is shaped below this share of the chest width; it moves by at most this share of its depth.
 MAX_SHAPED_WAIST_SHARE = 0.96
 MAX_WAIST_SHIFT_SHARE = 0.35
-HEM_SAG = 0.11
+# A top hangs straight from the chest, however its hem spreads on a bed or in perspective.
+MAX_TOP_FLARE = 1.1
+# Seen from above, a hem is the front of an ellipse with this depth per radius.
+HEM_SAG = 0.16
+# The ellipse opens between these body levels, as the hem drops below the camera.
+HEM_SAG_LEVELS = (0.55, 0.95)
 HEM_CURVE_DEPTH_PER_CHEST_WIDTH = 0.12
+MAX_PLACKET_OFFSET_PER_CHEST_WIDTH = 0.035
 
 
 @dataclass(frozen=True)
@@ -70,7 +76,7 @@ class TorsoFit:
         return self.hem_y - HEM_CURVE_DEPTH_PER_CHEST_WIDTH * float(np.ptp(self.armpits[:, 0]))
 
 
-def fit_torso(bodice: Bodice, shape: BodyShape, ease: float) -> TorsoFit:
+def fit_torso(bodice: Bodice, shape: BodyShape, ease: float, max_neckline_y: float) -> TorsoFit:
     """`ease` is the distance between body and fabric in pixels."""
     chest_edges = shape.compute_edges(shape.armpits[:, 1].mean() + MAX_ARMPIT_OFFSET * shape.torso_length)
     horizontal_scale = float(np.ptp(chest_edges) + 2 * (ease + ARMHOLE_EASE * shape.torso_length)) / bodice.chest_width
@@ -80,9 +86,9 @@ def fit_torso(bodice: Bodice, shape: BodyShape, ease: float) -> TorsoFit:
     shoulders = fit_shoulder_row(bodice, shape, source_offsets, SHOULDER_EASE_SHARE * ease)
     collar_source, collar_target = fit_collar_rows(bodice, shape, shoulders, vertical_scale)
     trunk_target = _fit_trunk_rows(bodice, shape, rows, ease)
-    source = _stack_rows(collar_source, shoulders.source, span_edges(bodice.side_edges, source_offsets))
+    source = _stack_rows(collar_source, shoulders.source, _span_trunk(bodice, source_offsets))
     target = _stack_rows(collar_target, shoulders.target, trunk_target)
-    target[..., 1] += compute_neckline_pull(bodice, shape, shoulders, source, vertical_scale)
+    target[..., 1] += compute_neckline_pull(bodice, shape, source, target, max_neckline_y)
 
     roundness = smoothstep(SHOULDER_ROW + 1, ARMPIT_ROW, np.arange(len(source)))
     mesh = Mesh(source, target, compute_cylinder_gains(roundness[:, None] * COLUMN_OFFSETS))
@@ -94,6 +100,17 @@ def fit_torso(bodice: Bodice, shape: BodyShape, ease: float) -> TorsoFit:
         hem_y=float(rows[-1]),
         horizontal_scale=horizontal_scale,
     )
+
+
+def _span_trunk(bodice: Bodice, offsets: FloatArray) -> Points:
+    """Return the source grid below the armpits. Its middle follows the fastening of a garment that is turned."""
+    grid = span_edges(bodice.side_edges, offsets)
+    if bodice.front_edges is not None:
+        centres, fastening = bodice.side_edges.mean(axis=0), bodice.front_edges.mean(axis=0)
+        shifts = np.interp(centres[:, 1], fastening[:, 1], fastening[:, 0]) - centres[:, 0]
+        tolerance = MAX_PLACKET_OFFSET_PER_CHEST_WIDTH * bodice.chest_width
+        grid[..., 0] += np.outer(shifts - np.clip(shifts, -tolerance, tolerance), 1 - offsets**2)
+    return grid
 
 
 def _stack_rows(collar_rows: Points, shoulder_row: Points, trunk_rows: Points) -> Points:
@@ -113,8 +130,10 @@ def _place_trunk_rows(
     scale = np.clip(mean_scale, horizontal_scale / MAX_PREFERRED_WRAP, horizontal_scale / MIN_PREFERRED_WRAP)
     scale = np.clip(scale, MIN_CHEST_SCALE * mean_scale, MAX_CHEST_SCALE * mean_scale)
     rows = neck_y + depths * (scale + (mean_scale - scale) * np.abs(depths / depths[-1]) ** HEM_CORRECTION_EXPONENT)
-    highest_armpit_y = shape.armpits[:, 1].min() - MAX_ARMPIT_OFFSET * shape.torso_length
-    rows += max(highest_armpit_y - rows[0], 0) * np.linspace(1, 0, len(rows)) ** 2
+    armpit_y, max_offset = shape.armpits[:, 1].min(), MAX_ARMPIT_OFFSET * shape.torso_length
+    # Straps can be shortened, so without sleeves the armpits are not far below the body's either.
+    first_row = np.clip(rows[0], armpit_y - max_offset, np.inf if bodice.sleeves else armpit_y + max_offset)
+    rows += (first_row - rows[0]) * np.linspace(1, 0, len(rows)) ** 2
     return _align_waist(bodice, shape, rows), float(scale)
 
 
@@ -138,11 +157,12 @@ def _fit_trunk_rows(bodice: Bodice, shape: BodyShape, rows: FloatArray, ease: fl
     side_shifts = armpit_shifts * smoothstep(ARMPIT_SHIFT_LENGTH, 0, depths)[:, None]
     side_rows = np.maximum(rows[:, None] + side_shifts, armpit_rows)
 
-    armhole_ease = ARMHOLE_EASE * shape.torso_length if bodice.sleeves else 0
+    armhole_ease = ARMHOLE_EASE * shape.torso_length if bodice.sleeves else -ease
     eases = ease + armhole_ease * smoothstep(ARMHOLE_EASE_LENGTH, 0, depths)
     body_edges = np.diagonal(shape.compute_edges(side_rows), axis1=1, axis2=2) + eases[:, None] * OUTWARD
     edges = create_edges(_drape_trunk(bodice, shape, rows, body_edges), rows)
-    target = span_edges(edges, COLUMN_OFFSETS) + compute_sag(edges, HEM_SAG * np.linspace(0, 1, len(rows)) ** 2)
+    missing_sag = np.clip(HEM_SAG - bodice.hem_sag, 0, 2 * HEM_SAG) * smoothstep(*HEM_SAG_LEVELS, bodice.hem_level)
+    target = span_edges(edges, COLUMN_OFFSETS) + compute_sag(edges, missing_sag * np.linspace(0, 1, len(rows)) ** 2)
     target[..., 1] += side_shifts[:, (COLUMN_OFFSETS > 0).astype(int)] * COLUMN_OFFSETS**4
     return target
 
@@ -153,6 +173,7 @@ def _drape_trunk(bodice: Bodice, shape: BodyShape, rows: FloatArray, body_edges:
     fitting_scales = np.ptp(body_edges, axis=1) / np.maximum(source_widths, 1)
     chest_scale, hip_y = fitting_scales[:3].mean(), shape.hip_centre[1]
     if bodice.hem_level < MIN_SKIRT_LEVEL:
+        source_widths = np.minimum(source_widths, MAX_TOP_FLARE * bodice.chest_width)
         return drape_edges(rows, body_edges, chest_scale * source_widths, TOP_STIFFNESS)
     skirt_scale = max(np.interp(hip_y, rows, fitting_scales), MIN_SKIRT_SCALE_PER_CHEST_SCALE * chest_scale)
     scales = np.interp(rows, [rows[0], hip_y], [chest_scale, skirt_scale])

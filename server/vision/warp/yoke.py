@@ -6,6 +6,7 @@ import numpy as np
 
 from vision.arrays import FloatArray, Points
 from vision.body.shape import BodyShape
+from vision.garment.attributes import Neckline
 from vision.garment.parts import Bodice
 from vision.raster import smoothstep
 from vision.warp.fit import OUTWARD
@@ -13,13 +14,20 @@ from vision.warp.fit import OUTWARD
 # Height of each collar row, as a share of the collar's height.
 COLLAR_ROW_HEIGHTS = np.array([1, 0.65, 0.35, 0.125])
 MAX_COLLAR_HEIGHT = 0.105
+# Shares of the ease: beside the neck, and above the shoulder line from the neck to its tip.
+NECK_EASE_SHARE = 0.2
+SLEEVED_LIFTS = (1.7, 0.9)
+STRAP_LIFTS = (0.6, 0.2)
 # Position of a sleeve's seam between the armpit, 0, and the tip of the shoulder, 1.
 SLEEVE_SEAM_POSITION = 0.75
-# Range of an opening's width, per shoulder width, over which it goes from lying against the neck to standing off.
+# Range of an opening's width, per chest width, over which it goes from lying against the neck to standing off.
 WIDE_OPENING_RANGE = (0.4, 0.55)
+# Straps that are further apart, per chest width, would slip off the shoulders.
+MAX_STRAP_DISTANCE = 0.72
 # The front of a neckline is at most this far above the sternal notch.
 MAX_NECKLINE_RISE = 0.015
 MAX_NECKLINE_PULL = 0.045
+MAX_HIGH_NECK_RISE = 0.09
 NECKLINE_PULL_REACH_PER_OPENING_WIDTH = 0.7
 UPWARD = np.array([0, -1])
 
@@ -32,19 +40,26 @@ class ShoulderRow:
 
 
 def fit_shoulder_row(bodice: Bodice, shape: BodyShape, source_offsets: FloatArray, ease: float) -> ShoulderRow:
-    """Lay the garment's shoulder lines `ease` pixels above the body's."""
+    """Lay the garment's shoulder lines about `ease` pixels above the body's."""
     source_knots = np.array([bodice.shoulder_points[0], *bodice.neck_points, bodice.shoulder_points[1]])
     source_columns = np.interp(source_offsets, [-1, 1], bodice.shoulder_points[:, 0])
 
     seam_position = SLEEVE_SEAM_POSITION if bodice.sleeves else 0
     shoulder_columns = shape.armpits[:, 0] + seam_position * (shape.shoulder_tips[:, 0] - shape.armpits[:, 0])
-    opening_share = np.ptp(bodice.neck_points[:, 0]) / np.ptp(bodice.shoulder_points[:, 0])
-    gap = max(opening_share * np.ptp(shoulder_columns) - np.ptp(shape.neck_points[:, 0]), 0) / 2
+    chest_width = np.ptp(shape.armpits[:, 0])
+    opening_share = np.ptp(bodice.neck_points[:, 0]) / bodice.chest_width
+    if not bodice.sleeves and opening_share > MAX_STRAP_DISTANCE:
+        shoulder_columns -= (opening_share - MAX_STRAP_DISTANCE) * chest_width / 2 * OUTWARD
+        opening_share = MAX_STRAP_DISTANCE
+    gap = max(opening_share * chest_width - np.ptp(shape.neck_points[:, 0]), 0) / 2
     neck_columns = shape.neck_points[:, 0] + gap * smoothstep(*WIDE_OPENING_RANGE, opening_share) * OUTWARD
+    neck_columns += NECK_EASE_SHARE * ease * OUTWARD
     target_knots = [shoulder_columns[0], *neck_columns, shoulder_columns[1]]
     target_columns = np.interp(source_columns, source_knots[:, 0], target_knots)
 
-    outline = np.vstack([shape.shoulder_lines[0, ::-1], shape.shoulder_lines[1]]) + ease * UPWARD
+    lifts = np.linspace(*(SLEEVED_LIFTS if bodice.sleeves else STRAP_LIFTS), shape.shoulder_lines.shape[1])
+    left_line, right_line = shape.shoulder_lines + ease * lifts[:, None] * UPWARD
+    outline = np.vstack([left_line[::-1], right_line])
     return ShoulderRow(
         source=_place_on_line(source_columns, source_knots),
         target=_place_on_line(target_columns, outline),
@@ -62,15 +77,21 @@ def fit_collar_rows(bodice: Bodice, shape: BodyShape, shoulders: ShoulderRow, sc
 
 
 def compute_neckline_pull(
-    bodice: Bodice, shape: BodyShape, shoulders: ShoulderRow, source: Points, scale: float
+    bodice: Bodice, shape: BodyShape, source: Points, target: Points, max_neckline_y: float
 ) -> FloatArray:
-    """Return how far the neck pushes each vertex down: a neckline is shallower when the garment lies flat."""
-    neckline_y = shoulders.neck_points[:, 1].mean() + scale * (bodice.neckline_bottom[1] - bodice.neck_y)
-    highest_y = shape.sternal_notch[1] - MAX_NECKLINE_RISE * shape.torso_length
-    pull = np.clip(highest_y - neckline_y, 0, MAX_NECKLINE_PULL * shape.torso_length)
+    """Return how far each vertex moves down. The neck deepens a shallow neckline, and `max_neckline_y` limits it."""
+    middle = source.shape[1] // 2
+    neckline_y = np.interp(bodice.neckline_bottom[1], source[:, middle, 1], target[:, middle, 1])
+    max_rise = MAX_HIGH_NECK_RISE if bodice.neckline == Neckline.HIGH_NECK else MAX_NECKLINE_RISE
+    highest_y = shape.sternal_notch[1] - max_rise * shape.torso_length
+    pull = min(np.clip(highest_y - neckline_y, 0, MAX_NECKLINE_PULL * shape.torso_length), max_neckline_y - neckline_y)
     offsets = source - bodice.neckline_bottom
     reach = NECKLINE_PULL_REACH_PER_OPENING_WIDTH * np.ptp(bodice.neck_points[:, 0]) + np.maximum(offsets[..., 1], 1)
-    return pull * smoothstep(reach, 0, np.abs(offsets[..., 0])) * smoothstep(bodice.chest_width, 0, offsets[..., 1])
+    weights = smoothstep(reach, 0, np.abs(offsets[..., 0])) * smoothstep(bodice.chest_width, 0, offsets[..., 1])
+    if pull < 0:
+        # The shoulders stay in place.
+        weights = weights * np.interp(source[..., 1], [bodice.neck_y, bodice.neckline_bottom[1]], [0, 1])
+    return pull * weights
 
 
 def _place_on_line(columns: FloatArray, line: Points) -> Points:

@@ -1,0 +1,69 @@
+"""Finds the edges along which an outer layer opens. Lengths are in half chest widths."""
+
+from itertools import product
+
+import numpy as np
+
+from vision.arrays import FloatArray, Points
+from vision.body.shape import OUTWARD_SIGNS
+from vision.garment.creases import compute_crease_strength
+from vision.garment.cutout import Cutout
+from vision.garment.neckline import MIN_LAPEL_DEPTH, NeckOpening
+from vision.garment.outline import create_edges
+from vision.raster import sample_image
+
+ROW_COUNT = 96
+# Offsets of a zip, or the edge of a placket, from the line between neckline and mid-hem: at the top, the change
+# towards the hem, and the bulge in between.
+FASTENING_SHIFTS = np.linspace(-0.15, 0.15, 21)
+FASTENING_TILTS = np.linspace(-0.24, 0.24, 25)
+FASTENING_BULGES = np.linspace(-0.09, 0.09, 7)
+FASTENING_FRACTIONS = np.linspace(0.02, 0.85, 96)
+DEVIATION_COST = 0.5
+# Per unit of mean change in log luminance along the line, which is high where it crosses buttons.
+BUTTON_COST = 2.5
+MIN_FASTENING_SCORE = 0.05
+# Without a visible fastening the cut runs this far beside the centre line, so that it halves no button.
+BUTTON_CLEARANCE = 0.056
+# Both fronts keep this much of the fastening, as each has half of a zip.
+SHARED_WIDTH = 0.014
+OVERLAP_SLOPE = 0.6
+CORNER_RADIUS = 0.26
+MAX_CORNER_SLOPE = 0.3
+# The fronts of a blazer curve apart above the hem.
+BLAZER_LENGTHS = (2.6, 3.9)
+CUTAWAY_HEIGHT = 0.85
+CUTAWAY_WIDTH = 0.3
+
+
+def trace_front_edges(cutout: Cutout, opening: NeckOpening, hem_centre: Points, unit: float) -> Points:
+    """Return the edge of the left and of the right front, (2, n, 2), from the neck to the hem."""
+    top_y = opening.edge[:, 1].min()
+    rows = np.linspace(top_y, hem_centre[1], ROW_COUNT)
+    # A hyperbola rounds the corner between the neck opening and the fastening.
+    depths = (rows - opening.bottom[1]) / unit
+    slope = min(0.4 * np.ptp(opening.edge[:, 0]) / opening.depth, MAX_CORNER_SLOPE)
+    insets = slope * (np.hypot(depths, CORNER_RADIUS) - depths) / 2 - SHARED_WIDTH
+    columns = _trace_fastening(cutout, opening.bottom, hem_centre, rows, unit)
+    if opening.depth > MIN_LAPEL_DEPTH * unit and BLAZER_LENGTHS[0] < (rows[-1] - top_y) / unit < BLAZER_LENGTHS[1]:
+        shares = np.maximum(1 - (rows[-1] - rows) / (CUTAWAY_HEIGHT * unit), 0)
+        insets += CUTAWAY_WIDTH * (0.7 * shares**1.3 + 0.3 * shares**12)
+        columns += shares * np.clip(hem_centre[0] - columns, -BUTTON_CLEARANCE * unit, BUTTON_CLEARANCE * unit)
+    reaches = np.outer(columns - opening.bottom[0], OUTWARD_SIGNS)
+    # The front that overlaps the other crosses the centre only below the neck opening.
+    reaches = np.maximum(reaches, -OVERLAP_SLOPE * unit * np.maximum(depths[:, None], 0)) + unit * insets[:, None]
+    return create_edges(opening.bottom[0] + reaches * OUTWARD_SIGNS, rows)
+
+
+def _trace_fastening(cutout: Cutout, start: Points, end: Points, rows: FloatArray, unit: float) -> FloatArray:
+    parameters = np.array(list(product(FASTENING_SHIFTS, FASTENING_TILTS, FASTENING_BULGES)))
+    fractions = FASTENING_FRACTIONS
+    offsets = parameters @ np.array([np.ones_like(fractions), fractions, 4 * fractions * (1 - fractions)])
+    lines = start + np.outer(fractions, end - start) + offsets[..., None] * (unit, 0)
+    strengths = sample_image(compute_crease_strength(cutout), lines)
+    changes = np.abs(np.gradient(sample_image(cutout.log_colour[..., 1], lines), axis=1))
+    scores = (strengths - BUTTON_COST * changes).mean(axis=1) - DEVIATION_COST * np.abs(parameters).sum(axis=1)
+    if scores.max() < MIN_FASTENING_SCORE:
+        return np.interp(rows, [start[1], end[1]], [start[0], end[0]]) + BUTTON_CLEARANCE * unit
+    line = lines[scores.argmax()]
+    return np.interp(rows, line[:, 1], line[:, 0])

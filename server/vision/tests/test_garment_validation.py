@@ -1,0 +1,48 @@
+import numpy as np
+import pytest
+
+from vision.errors import RejectionReason, UnusablePhotoError
+from vision.garment.analysis import analyze_garment
+from vision.layer import Box
+from vision.tests.garment_drawings import draw_jacket, draw_polygon
+from vision.tests.sample_analyses import load_cutout, load_garment
+
+
+@pytest.mark.parametrize(
+    ("outline", "expected_reason"),
+    [
+        ([(5, 5), (30, 5), (30, 30), (5, 30)], RejectionReason.NO_GARMENT),
+        ([(5, 5), (690, 5), (690, 40), (5, 40)], RejectionReason.GARMENT_NOT_FLAT),
+        (
+            [(5, 5), (400, 5), (400, 560), (690, 560), (690, 660), (300, 660), (300, 100), (5, 100)],
+            RejectionReason.GARMENT_NOT_FLAT,
+        ),
+        ([(5, 5), (505, 5), (505, 425), (5, 425)], RejectionReason.GARMENT_NOT_FLAT),
+    ],
+    ids=["speck", "strip", "zigzag", "folded"],
+)
+def test_shape_that_is_no_garment_is_refused(outline, expected_reason):
+    with pytest.raises(UnusablePhotoError) as error:
+        analyze_garment(draw_polygon(outline), "top")
+
+    assert error.value.reason == expected_reason
+
+
+@pytest.mark.parametrize("frame", [np.s_[110:], np.s_[:400], np.s_[:, 130:]], ids=["shoulders", "hem", "sleeve"])
+def test_garment_that_the_frame_cuts_is_refused(frame):
+    with pytest.raises(UnusablePhotoError) as error:
+        analyze_garment(draw_jacket()[frame], "top")
+
+    assert error.value.reason == RejectionReason.GARMENT_CROPPED
+
+
+@pytest.mark.parametrize(
+    ("name", "category"), [("tshirt_white", "top"), ("dress_black", "dress"), ("jeans_blue", "bottom")]
+)
+def test_garment_that_touches_the_frame_on_every_side_is_accepted(name, category):
+    image = load_cutout(name)
+    box = Box.from_mask(image[..., 3] > 127)
+
+    garment = analyze_garment(image[box.top : box.bottom, box.left : box.right], category)
+
+    assert garment.attributes == load_garment(name, category).attributes
