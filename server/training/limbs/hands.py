@@ -1,4 +1,4 @@
-"""Averages hanging hands into the hand that stands for one in a pocket."""
+"""Averages hanging hands into the hand of a synthesised arm."""
 
 from collections.abc import Sequence
 
@@ -6,7 +6,7 @@ import cv2
 import numpy as np
 
 from vision.arrays import FloatArray
-from vision.avatar.arm_checks import is_arm_hanging, is_hand_intact
+from vision.avatar.arm_checks import is_arm_intact
 from vision.avatar.skin_surfaces import locate_hand_texture
 from vision.avatar.skin_tone import AVERAGE_SHADING_RESPONSE, FLUSH_RESPONSE, convert_to_log
 from vision.avatar.subject import Subject
@@ -31,10 +31,7 @@ OUTLINE_RANGE = (0.15, 0.9)
 
 def collect_hands(subject: Subject) -> list[FloatArray]:
     """Return log luminance, opacity and flush, (height, width, 3), of each hand that hangs in full view."""
-    shape = subject.measurement.shape
-    hands = [
-        _unwrap_hand(subject, side) for side in SIDES if is_arm_hanging(shape, side) and is_hand_intact(subject, side)
-    ]
+    hands = [_unwrap_hand(subject, side) for side in SIDES if is_arm_intact(subject, side)]
     return [hand for hand in hands if hand[0, :, 1].mean() > MIN_WRIST_COVERAGE]
 
 

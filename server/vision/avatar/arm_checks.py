@@ -35,6 +35,10 @@ MIN_HAND_AREA = 0.025
 MAX_STRAY_AREA = 0.0004
 
 
+def is_arm_intact(subject: Subject, side: int) -> bool:
+    return is_arm_hanging(subject.measurement.shape, side) and is_hand_intact(subject, side)
+
+
 def is_arm_hanging(shape: BodyShape, side: int) -> bool:
     bones = np.diff(shape.arms[side].joints, axis=0) / shape.torso_length
     angles = OUTWARD_SIGNS[side] * np.array([compute_angle(bone) for bone in bones])

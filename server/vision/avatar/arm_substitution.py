@@ -6,7 +6,7 @@ from typing import TypeVar
 import cv2
 import numpy as np
 
-from vision.avatar.arm_checks import is_arm_hanging, is_hand_intact
+from vision.avatar.arm_checks import is_arm_intact
 from vision.avatar.limb_fitting import ARM_TEMPLATE
 from vision.avatar.subject import Subject
 from vision.body.arm_motion import ArmMotion
@@ -32,9 +32,9 @@ class ArmSource:
 def select_arm_source(subject: Subject, side: int) -> ArmSource:
     """Prefer the arm itself, then the mirror image of the other arm, then an arm of the limb model."""
     shape = subject.measurement.shape
-    if is_arm_hanging(shape, side) and is_hand_intact(subject, side):
+    if is_arm_intact(subject, side):
         return ArmSource(subject, has_hand=True)
-    if is_arm_hanging(shape, 1 - side) and is_hand_intact(subject, 1 - side):
+    if is_arm_intact(subject, 1 - side):
         other = shape.arms[1 - side]
         mirrored = replace(other, centre_offsets=-other.centre_offsets)
         return ArmSource(_move_to_rest(subject, 1 - side, mirrored, side), has_hand=True)

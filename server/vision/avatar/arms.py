@@ -5,8 +5,10 @@ from dataclasses import replace
 import numpy as np
 
 from vision.arrays import FloatArray
-from vision.avatar.arm_checks import is_hand_intact
+from vision.avatar.arm_checks import is_arm_hanging, is_arm_intact, is_hand_intact
 from vision.avatar.arm_substitution import ArmSource
+from vision.avatar.cloth_outline import select_rows
+from vision.avatar.clothes import ARM_SHADOW_REACH, OVERLAP
 from vision.avatar.extraction import extract_part
 from vision.avatar.hands import WRIST_FADE, attach_model_hand, attach_photographed_hand
 from vision.avatar.regions import Region
@@ -25,7 +27,7 @@ from vision.raster import blur_image, compute_inner_distance, dilate_mask, erode
 HAND_LAYER_FADE = (0.78, 0.84)
 SHOULDER_FADE = (SLEEVE_START, 0.05)
 HEM_CLEARANCE = 0.025
-ARMPIT_FADE = (0.07, 0.16)
+ARMPIT_FADE = (0.05, 0.13)
 # Offsets from the arm's centre, in radii, over which its inner edge fades in above the armpit.
 INNER_EDGE_FADE = (-1.0, 0.0)
 HAND_ROUNDNESS = 0.4
@@ -42,7 +44,10 @@ def build_arm_parts(source: ArmSource, tone: SkinTone, side: int, bare_torso: La
     subject, shape = source.subject, source.subject.measurement.shape
     arm, sleeve = shape.arms[side], subject.measurement.sleeves[side]
     surface = build_limb_surface(Surface.ARM, arm, side, shape.torso_length)
-    joined = (attach_photographed_hand if source.has_hand else attach_model_hand)(subject, surface, side)
+    if source.has_hand:
+        joined = attach_photographed_hand(subject, surface, side)
+    else:
+        joined = attach_model_hand(subject, surface, side, tone.contrast)
     cap_distance = np.linalg.norm(surface.box.create_grid() - arm.compute_centres(0), axis=2) * (surface.positions < 0)
     alpha = joined.alpha * smoothstep(arm.radii[0], arm.radii[0] - 2, cap_distance)
     # A hand is wider and flatter than the tube of the arm.
@@ -60,12 +65,16 @@ def build_arm_parts(source: ArmSource, tone: SkinTone, side: int, bare_torso: La
 
 
 def extract_photographed_arm(subject: Subject, side: int, clothed_torso: Layer) -> PhotographedArm:
-    measurement, arm = subject.measurement, subject.measurement.shape.arms[side]
-    layer = extract_part(subject.person, measurement.skin.arms[side] | measurement.sleeves[side])
-    around_hand = subject.figure.select_stroke(subject.figure.landmarks.get_hand_axis(side), HAND_RADIUS)
-    touches_lower = bool((subject.label_map[around_hand] == Region.LOWER).any())
+    figure, measurement, shape = subject.figure, subject.measurement, subject.measurement.shape
+    arm = measurement.skin.arms[side] | measurement.sleeves[side]
+    shadow_on_top = dilate_mask(arm, ARM_SHADOW_REACH + OVERLAP) & (subject.label_map == Region.UPPER)
+    layer = extract_part(subject.person, arm | shadow_on_top & select_rows(bottom=shape.waist_y))
+    hand = figure.select_stroke(figure.landmarks.get_hand_axis(side), HAND_RADIUS)
+    is_cut_off = (subject.label_map[hand] == Region.LOWER).any() and not is_hand_intact(subject, side)
+    # Straightening a bent sleeve does more harm than a cut-off hand.
+    has_straight_sleeve = is_arm_hanging(shape, side) or is_arm_intact(subject, 1 - side)
     return PhotographedArm(
-        _blend_into_torso(layer, clothed_torso, arm, side), touches_lower and not is_hand_intact(subject, side)
+        _blend_into_torso(layer, clothed_torso, shape.arms[side], side), bool(is_cut_off and has_straight_sleeve)
     )
 
 

@@ -15,11 +15,12 @@ CROP_MARGIN = 12
 OUTLINE_SIGMA = 1.1
 COMPLETED_OUTLINE_SIGMA = 2.1
 DETAIL_SIGMA = 5.0
+MIRROR_SIGMA = 2.0
 SHADOW_FADE = (4.0, 60.0)
 # Detail that is this many times stronger than the median is a button or a crease, and is weakened.
 MAX_WEAVE_RATIO = 4.0
 # Costs of a step along y and x. Pleats and seams run downwards, so detail is taken from above or below.
-MIRROR_SAMPLING = (0.2, 1.0)
+MIRROR_SAMPLING = (0.3, 1.0)
 
 
 def extract_part(person: Layer, mask: np.ndarray, hidden: np.ndarray | None = None) -> Layer:
@@ -57,7 +58,7 @@ def _fill_hidden(colour: FloatArray, purity: Mask) -> FloatArray:
     """Give smoothly filled pixels the weave, pleats or print that lie across the nearest boundary."""
     is_known = purity == purity.max()
     nearest = distance_transform_edt(~is_known, MIRROR_SAMPLING, return_distances=False, return_indices=True)
-    mirrored = np.dstack((2 * nearest - np.indices(purity.shape))[::-1])
+    mirrored = blur_image(np.dstack((2 * nearest - np.indices(purity.shape))[::-1]), MIRROR_SIGMA)
     detail = (colour - blur_image(colour, DETAIL_SIGMA)) * is_known[..., None]
     strength = np.abs(detail).max(axis=2, keepdims=True)
     detail /= np.hypot(1, strength / (MAX_WEAVE_RATIO * np.median(strength[is_known]) + EPSILON))

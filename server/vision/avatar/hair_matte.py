@@ -23,6 +23,8 @@ UNMIXING_RANGE = (0.7, 1.0)
 # Ratios of hair-to-backdrop contrast to the backdrop's own variation, over which colour starts to give opacity.
 CONTRAST_RATIO_RANGE = (2.5, 5.0)
 COLOUR_NOISE = 0.04
+# A darker backdrop looks like the shadows inside the hair.
+BACKDROP_BRIGHTNESS_RANGE = (0.2, 0.5)
 # Only a backdrop much lighter than the hair can be recognised in gaps deep inside it.
 GAP_CONTRASTS = (0.45, 0.7)
 GAP_DEPTHS = (3.0, 24.0)
@@ -54,6 +56,7 @@ def refine_hair_edge(cutout: Layer, photo: FloatArray, hair: np.ndarray, backdro
 
     confidence = smoothstep(*CONTRAST_RATIO_RANGE, contrast / _measure_clutter(backdrop_colour, backdrop_samples))
     confidence *= smoothstep(*SKIN_CLEARANCE, compute_inner_distance(hair | backdrop))
+    confidence *= smoothstep(*BACKDROP_BRIGHTNESS_RANGE, backdrop_colour.max(axis=2))
     gap_depth = np.interp(-difference.mean(axis=2), GAP_CONTRASTS, GAP_DEPTHS)
     confidence *= smoothstep(gap_depth, gap_depth / 2, depth)
     pixels = cutout.pixels + confidence[..., None] * (matted.pixels - cutout.pixels)

@@ -25,6 +25,8 @@ HAND_OVERLAP_PERCENT = 12
 WRIST_SMOOTHING_PIXELS = 3.9
 # A hand gets less light than the rest of the arm, in log luminance.
 HAND_SHADE = 0.05
+# The model is a mean of broad hands.
+MODEL_HAND_WIDTH = 0.92
 # In wrist radii.
 HEEL_LENGTH = 2.0
 HEEL_RADIUS = 0.9
@@ -57,13 +59,14 @@ def attach_photographed_hand(subject: Subject, surface: SkinSurface, side: int) 
     return JoinedHand(alpha, compute_mean_shading(surface), np.zeros_like(alpha), skin, direction)
 
 
-def attach_model_hand(subject: Subject, surface: SkinSurface, side: int) -> JoinedHand:
+def attach_model_hand(subject: Subject, surface: SkinSurface, side: int, contrast: float) -> JoinedHand:
+    """`contrast` is the skin tone's. It applies to the roundness of a limb, and would exaggerate the knuckles."""
     arm = subject.measurement.shape.arms[side]
-    origin, axes = locate_hand_texture(arm, side)
+    origin, axes = locate_hand_texture(arm, side, MODEL_HAND_WIDTH)
     points = (surface.box.create_grid() - origin) @ np.linalg.inv(axes)
     hand_shading, hand_alpha, flush = np.moveaxis(sample_texture(load_limb_model().hand, points), -1, 0)
     share = smoothstep(*WRIST_FADE, surface.positions)
-    shading = (1 - share) * compute_mean_shading(surface) + share * (hand_shading - HAND_SHADE)
+    shading = (1 - share) * compute_mean_shading(surface) + share * (hand_shading - HAND_SHADE) / max(contrast, 1)
     skin = subject.measurement.skin.arms[side]
     return JoinedHand(_join_outlines(surface, hand_alpha), shading, share * flush, skin, arm.end_direction)
 

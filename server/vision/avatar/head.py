@@ -8,9 +8,11 @@ from vision.avatar.cloth_outline import select_rows
 from vision.avatar.extraction import extract_part
 from vision.avatar.hair_matte import HairMatte, refine_hair_edge
 from vision.avatar.hair_outline import round_hair_outline
+from vision.avatar.landmarks import Joint
 from vision.avatar.long_hair import compute_back_share, compute_shoulder_heights, continue_hair
 from vision.avatar.regions import Region
-from vision.avatar.seeds import EAR_WIDTH
+from vision.avatar.seeds import EAR_WIDTH, POSSIBLE_SKIN_DISTANCE
+from vision.avatar.skin_samples import compute_skin_distance
 from vision.avatar.subject import Subject
 from vision.body.shape import SIDES
 from vision.layer import CANVAS, Box, Layer, composite_layers
@@ -19,14 +21,17 @@ from vision.raster import dilate_mask, erode_mask, keep_seeded_components, open_
 # Lengths are in torso lengths.
 JAW_HEIGHT = 0.11
 CROP_MARGIN = 0.15
-HAND_RADIUS = 0.12
+HAND_RADIUS = 0.2
 # Skin colour within this distance of the face is an ear, an earring, a nose in profile or a wisp of hair.
 WISP_REACH = 0.12
+# Above the shoulder line. Lower skin is the shoulder itself, and would show above a new top.
+MIN_NAPE_HEIGHT = 0.04
 # In neck radii. Further out, skin under the hair is a bare shoulder.
 NECK_CLEARANCE = 1.2
 MIN_LOCK_RADIUS_PIXELS = 5
 COLLAR_REACH_PIXELS = 10
 MAX_HOLE_RADIUS_PIXELS = 6
+MIN_WRIST_VISIBILITY = 0.8
 SOLID_HAIR_ALPHA = 0.9
 
 
@@ -37,14 +42,15 @@ class HeadLayers:
 
 
 def build_head(subject: Subject) -> HeadLayers:
-    head = _select_head(subject)
+    arms = _select_arms(subject)
+    head = _select_head(subject, arms)
     box = Box.from_mask(head).expand(round(CROP_MARGIN * subject.measurement.shape.torso_length)).intersect(CANVAS)
     hair = (head & (subject.label_map == Region.HAIR))[box.get_slices(CANVAS)]
     matte = _cut_out_head(subject, head, hair, box)
     back_share = compute_back_share(subject, hair, matte.contrast, box)
     back_layers = [
         continue_hair(subject, hair & (matte.layer.alpha > SOLID_HAIR_ALPHA), box),
-        _extract_nape(subject, head),
+        _extract_nape(subject, head, arms),
         matte.layer.apply_mask(back_share > 0),
     ]
     return HeadLayers(
@@ -63,11 +69,13 @@ def _cut_out_head(subject: Subject, head: np.ndarray, hair: np.ndarray, box: Box
     return refine_hair_edge(cutout, subject.photo[crop].astype(np.float32) / 255, hair, backdrop)
 
 
-def _extract_nape(subject: Subject, head: np.ndarray) -> Layer:
+def _extract_nape(subject: Subject, head: np.ndarray, arms: np.ndarray) -> Layer:
     """Return what lies between the head and the neck and belongs to neither, overlapping both."""
     figure, label_map = subject.figure, subject.label_map
-    nape = np.isin(label_map, (Region.SKIN, Region.HAIR)) & ~head & ~_select_arms(subject)
-    nape &= (figure.compute_distance_to(head) < WISP_REACH) & (compute_shoulder_heights(subject, CANVAS) > 0)
+    nape = np.isin(label_map, (Region.SKIN, Region.HAIR)) & ~head & ~arms
+    nape &= (figure.compute_distance_to(head) < WISP_REACH) & (
+        compute_shoulder_heights(subject, CANVAS) > MIN_NAPE_HEIGHT
+    )
     # Where the neck meets the old collar, its outline has a corner.
     nape &= ~dilate_mask(label_map == Region.UPPER, COLLAR_REACH_PIXELS) | erode_mask(
         figure.silhouette, COLLAR_REACH_PIXELS
@@ -78,18 +86,22 @@ def _extract_nape(subject: Subject, head: np.ndarray) -> Layer:
 
 def _select_arms(subject: Subject) -> np.ndarray:
     figure, measurement = subject.figure, subject.measurement
-    left, right = (figure.select_stroke(figure.landmarks.get_hand_axis(side), HAND_RADIUS) for side in SIDES)
-    hands = (left | right) & (figure.compute_distance_to(figure.face) > EAR_WIDTH)
+    hands = np.zeros_like(figure.silhouette)
+    for side in SIDES:
+        if figure.landmarks.get_visibility(Joint.WRIST)[side] > MIN_WRIST_VISIBILITY:
+            hands |= figure.select_stroke(figure.landmarks.get_hand_axis(side), HAND_RADIUS)
+    hands &= figure.compute_distance_to(figure.face) > EAR_WIDTH
+    hands &= dilate_mask(compute_skin_distance(figure) < POSSIBLE_SKIN_DISTANCE, 2)
     return np.any([*measurement.skin.arms, *measurement.sleeves, hands], axis=0)
 
 
-def _select_head(subject: Subject) -> np.ndarray:
+def _select_head(subject: Subject, arms: np.ndarray) -> np.ndarray:
     """Return face and hair, and whatever else adjoins them above the jaw: ears, glasses, a hat's band."""
     label_map, measurement = subject.label_map, subject.measurement
     jaw_y = measurement.shape.chin[1] - JAW_HEIGHT * measurement.shape.torso_length
     above_jaw = select_rows(bottom=jaw_y) & (label_map != Region.BACKGROUND)
     head = keep_seeded_components(
-        subject.figure.face | (label_map == Region.HAIR) | above_jaw & ~_select_arms(subject), subject.figure.face
+        subject.figure.face | ((label_map == Region.HAIR) | above_jaw) & ~arms, subject.figure.face
     )
     # A small dark spur that touches the top is the shadowed inside of its collar.
     collar = (label_map == Region.UPPER) & select_rows(bottom=measurement.shape.sternal_notch[1])

@@ -15,8 +15,10 @@ BEARD_THICKNESS = 0.04
 # Hair that reaches this far below the shoulder line lies on the chest.
 CHEST_HAIR_DEPTH = 0.06
 # Heights above the shoulder line between which hair that falls behind it passes to the back layer.
-BACK_HAIR_FADE = (0.08, 0.05)
+BACK_HAIR_FADE = (0.15, 0.12)
 THROAT_RADIUS = 0.04
+# In neck radii from the neck's centre. Hair nearer to it is a beard, which stays in front.
+BEARD_FADE = (0.6, 0.9)
 MIN_SCARF_SHARE = 0.8
 # Distance between the sRGB colours, in 0..1, of hair and what it lies on. Below it the hair's ends cannot be matted.
 MIN_CHEST_CONTRAST = 0.45
@@ -47,14 +49,14 @@ def compute_back_share(subject: Subject, hair: np.ndarray, contrast: Mask, box: 
     on_chest = hair & (heights < -CHEST_HAIR_DEPTH)
     ends = on_chest & ~erode_mask(hair, 2)
     has_scarf = is_throat_covered(subject)
-    is_behind = np.zeros(box.shape[1], bool)
+    column_shares = np.zeros(box.shape[1], np.float32)
     for sign in OUTWARD_SIGNS:
         from_neck = sign * (np.arange(box.left, box.right) - neck.centre[0])
         if not erode_mask(on_chest, 2)[:, from_neck > 0].any():
-            is_behind |= from_neck > neck.radius
+            column_shares += smoothstep(*BEARD_FADE, from_neck / neck.radius)
         elif not has_scarf and np.median(contrast[ends & (from_neck > 0)]) < MIN_CHEST_CONTRAST:
-            is_behind |= from_neck >= 0
-    return is_behind * _select_clear_of_face(subject, box) * smoothstep(*BACK_HAIR_FADE, heights)
+            column_shares[from_neck >= 0] = 1
+    return column_shares * blur_image(_select_clear_of_face(subject, box), 1.5) * smoothstep(*BACK_HAIR_FADE, heights)
 
 
 def continue_hair(subject: Subject, hair: np.ndarray, box: Box) -> Layer:
@@ -62,14 +64,14 @@ def continue_hair(subject: Subject, hair: np.ndarray, box: Box) -> Layer:
     neck, heights = subject.measurement.neck, compute_shoulder_heights(subject, box)
     above_chest = heights > -CHEST_HAIR_DEPTH
     sheets = open_mask(hair & _select_clear_of_face(subject, box), MIN_SHEET_RADIUS) & above_chest
-    clothes = (subject.label_map[box.get_slices(CANVAS)] == Region.UPPER) & above_chest
-    is_contact_column = (sheets & np.roll(clothes, -CONTACT_REACH, axis=0)).any(axis=0)
+    shoulders = np.isin(subject.label_map[box.get_slices(CANVAS)], (Region.UPPER, Region.SKIN)) & above_chest
+    is_contact_column = (sheets & np.roll(shoulders, -CONTACT_REACH, axis=0)).any(axis=0)
     source, hidden = np.zeros((2, *CANVAS.shape), bool)
     for sign in OUTWARD_SIGNS:
         from_neck = sign * (np.arange(box.left, box.right) - neck.centre[0])
         contacts = from_neck[is_contact_column & (from_neck > neck.radius)]
         if len(contacts) >= MIN_CONTACT_WIDTH:
-            hidden[box.get_slices(CANVAS)] |= clothes & (from_neck > 0) & (from_neck < contacts.max())
+            hidden[box.get_slices(CANVAS)] |= shoulders & (from_neck > 0) & (from_neck < contacts.max())
     if not hidden.any():
         return Layer.create_empty()
     # Hair behind the neck is in shadow, and the lighter pixels may be backdrop.

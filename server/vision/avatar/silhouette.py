@@ -6,7 +6,7 @@ from scipy.special import expit, logit
 from vision.arrays import FloatArray, Mask
 from vision.avatar.colour_model import ColourIndex
 from vision.avatar.drawing import draw_fingers, draw_stroke
-from vision.avatar.landmarks import FOOT_JOINTS, LEG_JOINTS, Landmarks
+from vision.avatar.landmarks import FOOT_JOINTS, LEG_JOINTS, Joint, Landmarks
 from vision.avatar.random_walker import smooth_probabilities
 from vision.body.shape import SIDES
 from vision.raster import (
@@ -39,7 +39,8 @@ INNER_SETTLED_LOG_ODDS = 3.0
 SETTLED_LOG_ODDS = 8.0
 HISTOGRAM_WEIGHT = 0.7
 PRIOR_WEIGHT = 0.03
-# CIELAB distances.
+# In CIELAB.
+MAX_DARK_LIGHTNESS = 25.0
 BACKDROP_NOISE = 1.2
 MAX_PLAIN_CLUTTER = 2.5
 # The outline lies at this share of the way from the backdrop's colour to the person's.
@@ -64,6 +65,7 @@ def find_silhouette(lab_image: FloatArray, coarse_mask: Mask, landmarks: Landmar
 
     core = face_and_chest | _draw_leg_bones(landmarks, depth.shape, BONE_RADIUS) & (coarse_mask > CORE_CONFIDENCE)
     core |= _draw_leg_bones(landmarks, depth.shape, ANKLE_RADIUS) & (coarse_mask > SAMPLE_CONFIDENCE)
+    core |= _select_dark_crown(lab_image, coarse_mask, landmarks)
     is_person = core | (depth > INNER_BAND_WIDTH) & (log_odds > INNER_SETTLED_LOG_ODDS)
     is_in_reach = depth > -OUTER_BAND_WIDTH
     is_free = is_in_reach & ~is_person & (np.abs(log_odds) < SETTLED_LOG_ODDS)
@@ -76,6 +78,12 @@ def find_silhouette(lab_image: FloatArray, coarse_mask: Mask, landmarks: Landmar
 def _draw_face_and_chest(landmarks: Landmarks, shape: tuple[int, ...]) -> np.ndarray:
     chest = (2 * landmarks.torso_corners + landmarks.torso_corners.mean(axis=0)) / 3
     return fill_polygon(chest, shape) + fill_polygon(landmarks.face_outline, shape) > 0.5
+
+
+def _select_dark_crown(lab_image: FloatArray, coarse_mask: Mask, landmarks: Landmarks) -> np.ndarray:
+    """Colour cannot separate dark hair or a dark hat from a dark backdrop, but the networks know a head's shape."""
+    above_eyes = np.arange(len(coarse_mask))[:, None] < landmarks.get_pair(Joint.EYE)[:, 1].min()
+    return above_eyes & (coarse_mask > CORE_CONFIDENCE) & (lab_image[..., 0] < MAX_DARK_LIGHTNESS)
 
 
 def _draw_leg_bones(landmarks: Landmarks, shape: tuple[int, ...], radius: float) -> np.ndarray:

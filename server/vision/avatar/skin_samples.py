@@ -17,6 +17,8 @@ THROAT_RADIUS = 0.05
 LIMB_CORE_RADIUS = 0.028
 # How far body skin strays from the face: in CIELAB lightness, in relative chroma, and across the hue.
 SKIN_SIGMAS = (22.0, 0.1, 0.05)
+# CIELAB hue of skin in white light, in radians.
+DAYLIGHT_HUE_RANGE = (0.8, 1.1)
 # Densities on the scale of `ColourIndex.compute_likelihood`.
 PEAK_SKIN_LIKELIHOOD = 4e-3
 UNKNOWN_COLOUR_LIKELIHOOD = 3e-5
@@ -67,16 +69,16 @@ def _compute_squared_distance(figure: Figure, samples: np.ndarray) -> Mask:
     """Return each pixel's squared distance from the median colour of `samples`, in SKIN_SIGMAS."""
     lightness = figure.lab_image[..., 0]
     redness, yellowness = np.moveaxis(figure.relative_chroma, -1, 0)
-    hue = np.arctan2(np.median(yellowness[samples]), np.median(redness[samples]))
-    features = (
-        lightness,
-        redness * np.cos(hue) + yellowness * np.sin(hue),
-        yellowness * np.cos(hue) - redness * np.sin(hue),
+    sample_redness, sample_yellowness = np.median(figure.relative_chroma[samples], axis=0)
+    sample_hue = np.arctan2(sample_yellowness, sample_redness)
+    # Under a face in blue shade, limbs in the sun have any hue between the face's and the usual one.
+    hues = np.clip(np.arctan2(yellowness, redness), *sorted([sample_hue, np.clip(sample_hue, *DAYLIGHT_HUE_RANGE)]))
+    differences = (
+        lightness - np.median(lightness[samples]),
+        redness * np.cos(hues) + yellowness * np.sin(hues) - np.hypot(sample_redness, sample_yellowness),
+        yellowness * np.cos(hues) - redness * np.sin(hues),
     )
-    squared_distance = np.zeros(lightness.shape, np.float32)
-    for feature, sigma in zip(features, SKIN_SIGMAS, strict=True):
-        squared_distance += np.square((feature - np.median(feature[samples])) / sigma)
-    return squared_distance
+    return np.square(np.dstack(differences) / SKIN_SIGMAS).sum(axis=2, dtype=np.float32)
 
 
 def _compute_log_odds(figure: Figure, skin: np.ndarray, cloth_likelihood: FloatArray) -> FloatArray:

@@ -62,10 +62,10 @@ def build_limb_surface(surface: Surface, limb: Limb, side: int, torso_length: fl
     return SkinSurface(surface, box, alpha, texture_points.astype(np.float32), facing)
 
 
-def locate_hand_texture(arm: Limb, side: int) -> tuple[Points, Points]:
+def locate_hand_texture(arm: Limb, side: int, width_scale: float = 1) -> tuple[Points, Points]:
     """Return the canvas point of the hand texture's origin, and the vectors that its u and v span, (2, 2)."""
     axes = arm.length * np.array([OUTWARD_SIGNS[side] * compute_normals(arm.end_direction), arm.end_direction])
-    axes[0] *= np.sqrt(arm.compute_radii(WRIST_POSITION) / (AVERAGE_WRIST_RADIUS * arm.length))
+    axes[0] *= width_scale * np.sqrt(arm.compute_radii(WRIST_POSITION) / (AVERAGE_WRIST_RADIUS * arm.length))
     return arm.compute_centres(1) + HAND_TEXTURE_ORIGIN @ axes, HAND_TEXTURE_SIZE[:, None] * axes
 
 

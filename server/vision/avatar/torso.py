@@ -14,15 +14,17 @@ from vision.avatar.subject import Subject
 from vision.body.parts import SkinPart
 from vision.geometry import EPSILON
 from vision.layer import CANVAS
-from vision.raster import blur_image, dilate_mask, erode_mask
+from vision.raster import blur_image, compute_inner_distance, dilate_mask, erode_mask
 
 # In pixels.
 REAL_OUTLINE_REACH = 9.0
-BACKDROP_REACH = 16.0
+NECK_FILLET_RADIUS = 40.0
 OUTLINE_SIGMA = 3.9
 RIM_SIGMA = 5.0
 STRAP_SIGMA = 7.0
 HEAD_SHADOW_SIGMA = 7.0
+# How far the modelled outline may leave the photo's, per distance from the real skin.
+OUTLINE_SLOPE = 0.5
 # How much darker the outline is, in log luminance: the skin turns away from the camera there.
 RIM_DEPTH = 0.17
 HEAD_SHADOW_DEPTH = 0.4
@@ -45,11 +47,14 @@ def build_torso(subject: Subject, surface: SkinSurface, tone: SkinTone) -> SkinP
     """The photo's outline replaces the modelled one wherever the neck is bare."""
     crop = surface.box.get_slices(CANVAS)
     skin, label_map = subject.measurement.skin.torso.copy(), subject.label_map[crop]
-    is_beside_neck = dilate_mask(skin[crop], BACKDROP_REACH) & (label_map == Region.BACKGROUND)
+    is_beside_neck = compute_inner_distance(label_map == Region.BACKGROUND) > OUTLINE_SLOPE * compute_inner_distance(
+        ~skin[crop]
+    )
     real_extent = skin[crop] & dilate_mask(surface.alpha, REAL_OUTLINE_REACH)
     # The neck does not narrow again inside the old collar.
     in_collar = (label_map == Region.UPPER) & (surface.texture_points[..., 1] < COLLAR_END)
     extent = np.maximum(surface.alpha, real_extent | np.logical_or.accumulate(real_extent) & in_collar)
+    extent = np.maximum(extent, erode_mask(dilate_mask(extent, NECK_FILLET_RADIUS), NECK_FILLET_RADIUS) & in_collar)
     alpha = smooth_outline(extent * ~is_beside_neck, OUTLINE_SIGMA)
     shading = compute_mean_shading(surface) + _shade_chest(surface) - 2 * RIM_DEPTH * (1 - blur_image(alpha, RIM_SIGMA))
     shading -= HEAD_SHADOW_DEPTH * blur_image(

@@ -69,7 +69,7 @@ class PosePreset:
 POSE_PRESETS = {
     Pose.RELAXED: PosePreset(-0.06, (HangingArm(0.17, 0.03, -0.08), HangingArm(0.19, -0.02, -0.14))),
     Pose.HAND_ON_HIP: PosePreset(0.05, (HangingArm(0.14, 0.05, -0.06), HandOnHip())),
-    Pose.ARMS_OPEN: PosePreset(0.0, (HangingArm(0.32, 0.52, 0.55), HangingArm(0.32, 0.52, 0.55))),
+    Pose.ARMS_OPEN: PosePreset(0.0, (HangingArm(0.34, 0.45, 0.46), HangingArm(0.34, 0.45, 0.46))),
 }
 
 
