@@ -18,10 +18,9 @@ export const fakePaymentBrowserService: PaymentBrowserService = {
     while (popup && !popup.closed) {
       if (readUrl(popup)?.startsWith(returnUrl)) {
         popup.close();
-        return returnUrl;
+        return;
       }
       await new Promise((resolve) => setTimeout(resolve, POLL_INTERVAL_MS));
     }
-    return null;
   },
 };

@@ -68,8 +68,8 @@ export type DatePickerProps = DatePickerOptions & { onChange: (date: string) => 
 export type MediaLibraryService = { saveImage: (uri: string) => Promise<'saved' | 'denied'> };
 
 export type PaymentBrowserService = {
-  /** Resolves to the URL under `returnUrl` that the page redirected to, or null when the user closed it. */
-  openPaymentPage: (url: string, returnUrl: string) => Promise<string | null>;
+  /** Resolves when the page has redirected to `returnUrl` or the user has closed it. */
+  openPaymentPage: (url: string, returnUrl: string) => Promise<void>;
 };
 
 /** Everything that differs between a phone, the browser preview and tests. */

@@ -62,7 +62,7 @@ export function createFakeServices() {
     DatePicker: FakeDatePicker,
     openDateDialog: undefined,
     mediaLibrary: { saveImage: jest.fn(async () => 'saved') },
-    paymentBrowser: { openPaymentPage: jest.fn(async () => null) },
+    paymentBrowser: { openPaymentPage: jest.fn(async () => undefined) },
     push: createFakePushService(),
     openSettings: jest.fn(async () => undefined),
   });

@@ -14,7 +14,7 @@ import { applyCartEdit, createCartLine } from '@/utils/cart';
 
 import { mockApi } from './network';
 
-export const STORE: Store = { id: 'store-1', name: 'Maison Vale', verified: true, returnDays: 14 };
+const STORE: Store = { id: 'store-1', name: 'Maison Vale', verified: true, returnDays: 14 };
 
 export const ADDRESS: Address = {
   name: 'Inês Costa',
