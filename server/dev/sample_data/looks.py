@@ -16,8 +16,8 @@ from twirl.looks.engagement import NO_ENGAGEMENT, add_event
 from twirl.looks.models import Look, LookComment, LookMedia, LookStatus, Tag
 from twirl.looks.services.comments import comment_on_look
 from twirl.looks.services.likes import like_look
-from twirl.media.models import Media, MediaType
-from twirl.media.services import store_image
+from twirl.media.models import Media, MediaKind, MediaType
+from twirl.media.services import claim_upload, store_image
 from twirl.media.video_services import transcode_video, upload_video
 
 POSTING_INTERVAL = timedelta(hours=3)
@@ -98,7 +98,7 @@ def store_media(look: Look, image_path: Path) -> Media:
         return store_image(image, owner_id=look.author_id)
     media = upload_video(encode_zoom_video(image), owner_id=look.author_id)
     transcode_video(media_id=media.id)
-    return media
+    return claim_upload(media.id, owner_id=look.author_id, kind=MediaKind.VIDEO)
 
 
 def build_tag(look: Look, row: ManifestRow) -> Tag:

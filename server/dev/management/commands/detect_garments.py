@@ -1,15 +1,13 @@
 import json
 from argparse import ArgumentParser
-from io import BytesIO
+from pathlib import Path
 from typing import Any
 
 import numpy as np
 from django.core.management.base import BaseCommand, CommandError
 
-from dev.paths import resolve_argument_path
-from dev.sample_files import read_sample_bytes
+from dev.sample_data.manifests import load_sample_image
 from twirl.media.errors import MediaTooLargeError, UnreadableMediaError
-from twirl.media.images import decode_image
 from vision.detection.detect import detect_garment
 
 FIELD_NAMES = ("category", "colour", "season", "brand")
@@ -27,7 +25,7 @@ class Command(BaseCommand):
         errors = []
         for file in options["files"]:
             try:
-                image = decode_image(BytesIO(read_sample_bytes(resolve_argument_path(file))))
+                image = load_sample_image(Path(file))
             except (MediaTooLargeError, OSError, UnreadableMediaError, ValueError) as error:
                 errors.append(f"{file}: {error}")
                 continue

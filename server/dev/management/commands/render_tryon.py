@@ -7,7 +7,6 @@ from typing import Any
 from django.core.management.base import BaseCommand, CommandError
 from PIL import Image
 
-from dev.paths import resolve_argument_path
 from dev.tryon_inputs import analyze_avatar_file, analyze_garment_file
 from twirl.media.errors import MediaTooLargeError, UnreadableMediaError
 from vision.errors import RenderCheckError, UnusablePhotoError
@@ -23,7 +22,7 @@ def parse_garment(value: str) -> tuple[Category, Path]:
     category, _, path = value.partition("=")
     if category not in TRYON_CATEGORIES or not path:
         raise ArgumentTypeError(f"{value!r} is not CATEGORY=FILE with a CATEGORY of {', '.join(TRYON_CATEGORIES)}")
-    return Category(category), resolve_argument_path(path)
+    return Category(category), Path(path)
 
 
 def parse_seed(value: str) -> int:
@@ -48,13 +47,13 @@ class Command(BaseCommand):
 
     def add_arguments(self, parser: ArgumentParser) -> None:
         defaults = RenderOptions()
-        parser.add_argument("--avatar", required=True, type=resolve_argument_path, metavar="FILE")
+        parser.add_argument("--avatar", required=True, type=Path, metavar="FILE")
         parser.add_argument("--garment", required=True, type=parse_garment, action="append", metavar="CATEGORY=FILE")
         parser.add_argument("--pose", type=Pose, choices=Pose, default=defaults.pose)
         parser.add_argument("--background", type=Background, choices=Background, default=defaults.background)
         parser.add_argument("--lighting", type=Lighting, choices=Lighting, default=defaults.lighting)
         parser.add_argument("--seed", type=parse_seed, default=defaults.seed)
-        parser.add_argument("--output", required=True, type=resolve_argument_path, metavar="FILE")
+        parser.add_argument("--output", required=True, type=Path, metavar="FILE")
 
     def handle(self, *args: Any, **options: Any) -> None:
         if len(options["garment"]) > MAX_GARMENT_COUNT:
