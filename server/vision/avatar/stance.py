@@ -30,7 +30,7 @@ MAX_SKIN_SHARE = 0.25
 # A paler shoe is taken to be white, with a colour cast.
 MAX_COLOURED_LUMINANCE = 0.55
 # Distance in log chromaticity from the skin tone, below which a foot is bare.
-MIN_SKIN_DISTANCE = 0.2
+MIN_SKIN_DISTANCE = 0.33
 
 
 def build_stance(subject: Subject, tone: SkinTone) -> Stance:

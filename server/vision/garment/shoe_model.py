@@ -9,7 +9,7 @@ import numpy as np
 
 from vision.arrays import FloatArray
 from vision.layer import Box, Layer
-from vision.raster import sample_image
+from vision.raster import sample_image, smoothstep
 
 ARCH_COUNT = 26
 ARCH_VERTEX_COUNT = 19
@@ -33,6 +33,9 @@ ROUND_HALF_WIDTHS, POINTED_HALF_WIDTHS, LOW_SHOE_HEIGHTS = (
 ANKLE_POSITION = 0.24
 TONGUE_POSITION = 0.36
 ANKLE_ARCH = int(np.searchsorted(ARCH_POSITIONS[:, 0], ANKLE_POSITION))
+# How far each arch belongs to the vamp, and to the toe.
+VAMP_SHARES = smoothstep(0.3, 0.5, ARCH_POSITIONS)
+TOE_SHARES = smoothstep(0.52, 0.72, ARCH_POSITIONS)
 
 TEXELS_PER_CELL = 5
 TEXTURE_BOX = Box(0, 0, (ARCH_VERTEX_COUNT - 1) * TEXELS_PER_CELL + 1, (ARCH_COUNT - 1) * TEXELS_PER_CELL + 1)

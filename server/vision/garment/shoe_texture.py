@@ -1,17 +1,30 @@
-"""Finds what a shoe's photo shows but a worn shoe does not: its lining, and the photo's own reflections."""
+"""Unwraps a shoe's photo into a texture, without the lining and the reflections that a worn shoe would not show."""
 
 import cv2
 import numpy as np
 
-from vision.arrays import FloatArray
+from vision.arrays import FloatArray, Points
+from vision.garment.cutout import Cutout
 from vision.garment.lengths import evaluate_curve
-from vision.garment.shoe_model import TEXEL_POSITIONS, TEXEL_RISES
-from vision.raster import blur_image, dilate_mask, keep_seeded_components, smoothstep
+from vision.garment.shoe_model import TEXEL_POSITIONS, TEXEL_RISES, TEXTURE_BOX, interpolate_texels
+from vision.layer import Layer
+from vision.raster import (
+    blur_image,
+    dilate_mask,
+    erode_mask,
+    fill_unknown,
+    keep_seeded_components,
+    sample_image,
+    smoothstep,
+)
 
+OUTLINE_INSET_PIXELS = 2
 # Zones of the texture. Every view shows the inside of the shoe at the top of IS_OPENING.
 IS_OPENING = (TEXEL_POSITIONS > 0.2) & (TEXEL_POSITIONS < 0.36)
 IS_CROWN = TEXEL_RISES > 0.99
 OPENING_DEPTH_TEXELS = 6
+IS_SOLE = TEXEL_RISES < 0.1
+IS_ANKLE = (TEXEL_POSITIONS < 0.46) & (TEXEL_RISES > 0.8)
 IS_INSTEP = (TEXEL_POSITIONS > 0.42) & (TEXEL_POSITIONS < 0.6) & (TEXEL_RISES > 0.75)
 IS_UPPER = (TEXEL_POSITIONS > 0.36) & (TEXEL_POSITIONS < 0.96) & (TEXEL_RISES > 0.45)
 # Shadows change the lightness of a lining more than its hue.
@@ -38,7 +51,21 @@ PANEL_CHROMA_RANGE = (0.3, 0.18)
 GLOSS_BY_HIGHLIGHT = {0.03: 0.04, 0.25: 0.42}
 
 
-def find_lining(colour: FloatArray, is_solid: np.ndarray) -> np.ndarray:
+def unwrap_texture(cutout: Cutout, source: Points, has_gaps: bool) -> tuple[Layer, float]:
+    """Return the texture and the gloss. `source` holds each vertex's point in `cutout`."""
+    points = interpolate_texels(source)
+    colour = sample_image(cutout.colour, points)
+    is_solid = (sample_image(cutout.alpha, points) > 0.5) & ~IS_ANKLE | IS_SOLE | (not has_gaps)
+    is_solid = keep_seeded_components(is_solid & ~_find_lining(colour, is_solid), IS_SOLE)
+    colour, gloss = _remove_highlights(fill_unknown(colour, erode_mask(is_solid, 1)))
+    return Layer.from_colour(colour, smoothstep(0.25, 0.75, blur_image(is_solid, 0.8)), TEXTURE_BOX), gloss
+
+
+def has_holes(texture: Layer) -> bool:
+    return bool(texture.alpha.min() < 0.5)
+
+
+def _find_lining(colour: FloatArray, is_solid: np.ndarray) -> np.ndarray:
     """Return the texels that show the inside of an open shoe; none for a closed shoe or one lined in its own colour."""
     no_lining = np.zeros_like(is_solid)
     is_sample = IS_OPENING & is_solid & dilate_mask(IS_CROWN | ~is_solid, OPENING_DEPTH_TEXELS)
@@ -69,7 +96,7 @@ def _is_tan(lab_colour: FloatArray) -> bool:
     return bool(TAN_HUE_DEGREES[0] < hue < TAN_HUE_DEGREES[1] and TAN_CHROMAS[0] < chroma < TAN_CHROMAS[1])
 
 
-def remove_highlights(colour: FloatArray) -> tuple[FloatArray, float]:
+def _remove_highlights(colour: FloatArray) -> tuple[FloatArray, float]:
     """Return `colour` without the reflections on its toe, and the gloss that they indicate."""
     crown = colour[:, TEXEL_RISES[0] > 0.5]
     leather = blur_image(np.percentile(crown, LEATHER_PERCENTILE, axis=1, keepdims=True), 2)

@@ -10,7 +10,8 @@ from vision.garment.lengths import evaluate_curve
 from vision.garment.outline import find_column_extents, find_row_extents, measure_principal_axis
 from vision.garment.shoe_model import Shoe
 from vision.garment.shoe_pairs import find_near_toe, remove_far_shoe, split_adjacent_shoes
-from vision.garment.shoe_solid import build_shoe_from_above, build_shoe_from_side
+from vision.garment.shoe_side_view import build_shoe_from_side
+from vision.garment.shoe_top_view import build_shoe_from_above
 from vision.layer import Layer
 from vision.raster import dilate_mask, keep_largest_component, open_mask
 
@@ -42,10 +43,7 @@ MIRROR = np.diag([-1.0, 1.0])
 def analyze_shoes(layer: Layer) -> Shoe:
     """Raises UnusablePhotoError unless the outline is that of one shoe, or of a pair from which one can be taken."""
     layer = _isolate_largest_part(scale_layer(layer, SHOE_SIZE))
-    shoe = _analyze_single_shoe(layer)
-    for half in split_adjacent_shoes(layer) if shoe is None else ():
-        shoe = shoe or _analyze_single_shoe(_isolate_largest_part(half))
-    shoe = shoe or _analyze_overlapping_pair(layer)
+    shoe = _analyze_single_shoe(layer) or _analyze_adjacent_pair(layer) or _analyze_overlapping_pair(layer)
     if shoe is None:
         raise UnusablePhotoError(
             RejectionReason.SHOE_NOT_CLEAR, f"outline of shape {layer.box.shape} fits no shoe view"
@@ -68,6 +66,13 @@ def _analyze_single_shoe(layer: Layer) -> Shoe | None:
     if is_too_tall or slope > MAX_GROUND_SLOPE or find_near_toe(bottoms) is not None:
         return None
     return build_shoe_from_side(_level_sole(layer, slope), abs(slope))
+
+
+def _analyze_adjacent_pair(layer: Layer) -> Shoe | None:
+    for half in split_adjacent_shoes(layer):
+        if shoe := _analyze_single_shoe(_isolate_largest_part(half)):
+            return shoe
+    return None
 
 
 def _analyze_overlapping_pair(layer: Layer) -> Shoe | None:

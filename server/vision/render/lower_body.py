@@ -3,8 +3,8 @@
 import numpy as np
 
 from vision.body.posing import PosedBody
-from vision.body.shape import LIMB_POSITIONS, SIDES, Limb
-from vision.layer import Box, Layer
+from vision.body.shape import SIDES, BodyShape
+from vision.layer import CANVAS_HEIGHT, Box, Layer
 from vision.raster import sample_image, smoothstep
 from vision.render.bare_skin import cover_bare_pelvis
 from vision.render.clipping import keep_rows_above, keep_rows_below
@@ -13,6 +13,9 @@ from vision.render.fitting import FittedOutfit
 from vision.warp.ankle import measure_leg_on_rows
 
 HEM_SHADOW_STRENGTH = 0.6
+# Beyond its contact shadow, a hem keeps this share of the ambient light from what is just below it.
+HEM_OCCLUSION = 0.2
+HEM_OCCLUSION_REACH = 0.055
 # How far a leg continues under a hem.
 HEM_OVERLAP = 0.16
 MAX_SLIVER_PIXELS = 2.5
@@ -36,13 +39,20 @@ def list_legs_and_shoes(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
     if not outfit.replaces_lower and not outfit.shoes:
         feet = [Piece(body.render_foot(side), Material.BODY) for side in sides]
         return [*feet, Piece(body.render_original_legs(), Material.BARE_SKIN)]
-    cover, pieces = _get_leg_cover(body, outfit), []
-    for side in sides:
-        foot = outfit.shoes[side] if outfit.shoes else body.render_foot(side)
-        leg = _end_leg_in_foot(_render_visible_leg(body, cover, side), foot)
-        foot = _tuck_under_hem(foot, cover, body.shape.legs[side], body.shape.torso_length)
-        pieces += [Piece(leg, Material.BARE_SKIN), Piece(foot, Material.SHOE if outfit.shoes else Material.BODY)]
-    return pieces
+    cover = _get_leg_cover(body, outfit)
+    return [piece for side in sides for piece in _list_leg_pieces(body, outfit, cover, side)]
+
+
+def _list_leg_pieces(body: PosedBody, outfit: FittedOutfit, cover: Layer, side: int) -> list[Piece]:
+    torso_length = body.shape.torso_length
+    foot = outfit.shoes[side] if outfit.shoes else body.render_foot(side)
+    bare_y, hem_y = _find_hem_rows(cover, body.shape, side)
+    leg = _end_leg_in_foot(keep_rows_below(body.render_leg(side), bare_y - HEM_OVERLAP * torso_length), foot)
+    foot = _tuck_under_hem(foot, cover, round(hem_y - CUFF_HEIGHT * torso_length))
+    return [
+        Piece(_shade_below_hem(leg, hem_y, torso_length), Material.BARE_SKIN),
+        Piece(_shade_below_hem(foot, hem_y, torso_length), Material.SHOE if outfit.shoes else Material.BODY),
+    ]
 
 
 def _get_leg_cover(body: PosedBody, outfit: FittedOutfit) -> Layer:
@@ -51,12 +61,12 @@ def _get_leg_cover(body: PosedBody, outfit: FittedOutfit) -> Layer:
     return outfit.top.front if outfit.top and outfit.replaces_lower else body.render_original_lower()
 
 
-def _render_visible_leg(body: PosedBody, cover: Layer, side: int) -> Layer:
-    """Return the leg below the hem of `cover`, and behind it where a slit or an uneven hem may show it."""
-    centres = body.shape.legs[side].compute_centres(LIMB_POSITIONS)
-    is_bare = sample_image(cover.pixels, (centres - cover.box.origin)[None])[0, :, 3] < 0.5
-    hem_y = centres[is_bare, 1].min(initial=centres[-1, 1])
-    return keep_rows_below(body.render_leg(side), hem_y - HEM_OVERLAP * body.shape.torso_length)
+def _find_hem_rows(cover: Layer, shape: BodyShape, side: int) -> tuple[float, float]:
+    """Return the first bare row of the leg's centre line and its last covered row, which differ under a slit."""
+    rows = np.arange(shape.crotch[1], CANVAS_HEIGHT)
+    centres, _ = measure_leg_on_rows(shape.legs[side], rows)
+    is_covered = sample_image(cover.pixels, np.dstack([centres, rows]) - cover.box.origin)[0, :, 3] > 0.5
+    return rows[~is_covered].min(initial=shape.legs[side].joints[2, 1]), rows[is_covered].max(initial=rows[0])
 
 
 def _end_leg_in_foot(leg: Layer, foot: Layer) -> Layer:
@@ -66,17 +76,19 @@ def _end_leg_in_foot(leg: Layer, foot: Layer) -> Layer:
     return keep_rows_above(leg, leg.box.top + np.argmax(visible_widths <= visible_widths.min() + MAX_SLIVER_PIXELS) + 2)
 
 
-def _tuck_under_hem(foot: Layer, cover: Layer, leg: Limb, torso_length: float) -> Layer:
+def _tuck_under_hem(foot: Layer, cover: Layer, cuff_y: int) -> Layer:
     """Remove the parts of a shoe's collar or shaft that would show beside the trouser leg over it."""
     box = foot.box
-    rows = np.arange(box.top, box.bottom, dtype=float)
-    centres, _ = measure_leg_on_rows(leg, rows)
-    is_covered = sample_image(cover.pixels, np.dstack([centres, rows]) - cover.box.origin)[0, :, 3] > 0.5
-    if not is_covered.any():
+    if cuff_y < box.top:
         return foot
-    cuff_y = round(rows[is_covered].max() - CUFF_HEIGHT * torso_length)
-    columns = np.arange(box.left, box.right)
+    columns, depths = np.arange(box.left, box.right), np.arange(box.top, box.bottom)[:, None] - cuff_y
     cuff_columns = columns[cover.crop_to(Box(box.left, cuff_y, box.right, cuff_y + 1)).alpha[0] > 0.5]
     overhangs = np.abs(columns[:, None] - cuff_columns).min(axis=1, initial=len(columns))
-    depths = rows[:, None] - cuff_y
     return foot.apply_mask(smoothstep(1, 0, overhangs - SHOE_RELEASE_RATE * depths * np.abs(depths)))
+
+
+def _shade_below_hem(layer: Layer, hem_y: float, torso_length: float) -> Layer:
+    depths = np.maximum(np.arange(layer.box.top, layer.box.bottom) - hem_y, 0) / torso_length
+    gains = np.ones((len(depths), 1, 4), np.float32)
+    gains[..., :3] -= HEM_OCCLUSION * np.exp(-depths / HEM_OCCLUSION_REACH)[:, None, None]
+    return Layer(layer.pixels * gains, layer.box)

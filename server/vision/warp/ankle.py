@@ -4,15 +4,12 @@ from dataclasses import replace
 
 import numpy as np
 
-from vision.arrays import FloatArray, Mask
+from vision.arrays import FloatArray
 from vision.body.shape import LIMB_POSITIONS, Limb
 from vision.geometry import compute_distance
-from vision.layer import Box, Layer, composite_layers
+from vision.layer import Layer, composite_layers
 from vision.raster import blur_image, smoothstep
 
-# The ellipse that a shoe's opening forms, in ankle radii.
-OPENING_HALF_WIDTH = 1.15
-OPENING_DEPTH = 1.0
 COLLAR_SHADOW_STRENGTH = 0.6
 COLLAR_SHADOW_PIXELS = 3
 
@@ -31,19 +28,11 @@ def extend_leg(leg: Limb, ankle_y: float) -> Limb:
     return replace(leg, joints=np.array([hip, knee, ankle + stretch * (ankle - knee)]))
 
 
-def draw_lower_leg(leg: Limb, box: Box, collar_y: float) -> Mask:
-    """Return the leg's coverage of `box`, down to the front half of an opening that is centred on `collar_y`."""
+def add_collar_shadow(shoe: Layer, leg: Limb) -> Layer:
+    """Add the shadow that the upper half of `shoe` casts on the ankle, as translucent black."""
+    box = shoe.box.expand(2 * COLLAR_SHADOW_PIXELS)
     rows = np.arange(box.top, box.bottom, dtype=float)[:, None]
     centres, radii = measure_leg_on_rows(leg, rows)
-    distances = np.abs(np.arange(box.left, box.right) - centres)
-    drops = OPENING_DEPTH * radii * np.sqrt(np.maximum(1 - (distances / (OPENING_HALF_WIDTH * radii)) ** 2, 0))
-    return smoothstep(0, 2, np.minimum(radii - distances, collar_y + drops - rows))
-
-
-def add_collar_shadow(shoe: Layer, leg: Limb) -> Layer:
-    """Add the shadow that `shoe` casts on the ankle, as translucent black."""
-    shoe = shoe.crop_to(shoe.box.expand(2 * COLLAR_SHADOW_PIXELS))
-    opacity = COLLAR_SHADOW_STRENGTH * blur_image(shoe.alpha, COLLAR_SHADOW_PIXELS)
-    opacity *= draw_lower_leg(leg, shoe.box, collar_y=shoe.box.top + shoe.box.shape[0] / 3)
-    shadow = Layer.from_colour(np.zeros(3), opacity, shoe.box)
-    return composite_layers([shadow, shoe])
+    on_ankle = smoothstep(0, 2, radii - np.abs(np.arange(box.left, box.right) - centres)) * (rows < rows.mean())
+    opacity = COLLAR_SHADOW_STRENGTH * on_ankle * blur_image(shoe.crop_to(box).alpha, COLLAR_SHADOW_PIXELS)
+    return composite_layers([Layer.from_colour(np.zeros(3), opacity, box), shoe])

@@ -40,6 +40,11 @@ HANG_SMOOTHING_ROWS = 7
 # How far the waistband sits below the natural waist, by the trousers' rise per hip width.
 WAIST_DROP_BY_RISE = {0.55: 0.16, 0.85: 0.04}
 SIDE_MARGINS_PIXELS = (8, 8)
+FLY_OVERLAP_PIXELS = 1
+# The hem of a slanted leg turns by this share of the slant.
+HEM_TILT_SHARE = 0.7
+# Rows are denser at the waist of a skirt, where its outline curves most.
+SKIRT_ROW_FRACTIONS = np.linspace(0, 1, HIP_ROW_COUNT + LEG_ROW_COUNT) ** 1.4
 MAX_LEG_STRETCH = 1.15
 SKIRT_STIFFNESS = 0.85
 TROUSER_STIFFNESS = 0.9
@@ -57,7 +62,6 @@ MIN_FULL_LENGTH_LEVEL = 2.95
 class WarpedBottom:
     layer: Layer
     waist_y: float
-    hem_rows: tuple[float, ...]  # one per leg
 
 
 def compute_waistband_y(bottom: Bottom, shape: BodyShape) -> float:
@@ -70,24 +74,23 @@ def warp_bottom(bottom: Bottom, shape: BodyShape, waist_y: float) -> WarpedBotto
     min_hem_y = shape.crotch[1] + MIN_INSEAM * shape.torso_length
     if len(bottom.tubes) == 1:
         hem_y = max(compute_level_y(shape, bottom.hem_level), min_hem_y)
-        return WarpedBottom(_warp_skirt(bottom, shape, waist_y, hem_y), waist_y, (hem_y, hem_y))
+        return WarpedBottom(_warp_skirt(bottom, shape, waist_y, hem_y), waist_y)
     hem_rows = tuple(max(_compute_trouser_hem_y(shape, side, bottom.hem_level), min_hem_y) for side in SIDES)
     # The foot that is lower in the photo is nearer to the camera.
     sides = sorted(SIDES, key=lambda side: hem_rows[side])
     legs = (_warp_trouser_leg(bottom, shape, side, waist_y, hem_rows[side]) for side in sides)
-    return WarpedBottom(composite_layers(legs), waist_y, hem_rows)
+    return WarpedBottom(composite_layers(legs), waist_y)
 
 
 def _compute_trouser_hem_y(shape: BodyShape, side: int, hem_level: float) -> float:
-    hip_y, knee_y, ankle_y = shape.legs[side].joints[:, 1]
+    ankle_y = shape.legs[side].joints[2, 1]
     shoe_top_y = shape.feet[side].outline[:, 1].max() - HEM_CLEARANCE * shape.torso_length
     full_length_y = ankle_y + shape.torso_length * np.clip((shoe_top_y - ankle_y) / shape.torso_length, *HEM_DROP_RANGE)
-    return float(np.interp(hem_level, [1, 2, 3], [hip_y, knee_y, full_length_y]))
+    return float(np.interp(hem_level, [1, 2, 3], [compute_level_y(shape, 1), compute_level_y(shape, 2), full_length_y]))
 
 
 def _warp_skirt(bottom: Bottom, shape: BodyShape, waist_y: float, hem_y: float) -> Layer:
-    tube = bottom.tubes[0]
-    fractions = np.linspace(0, 1, HIP_ROW_COUNT + LEG_ROW_COUNT) ** 1.4
+    tube, fractions = bottom.tubes[0], SKIRT_ROW_FRACTIONS
     rows = waist_y + fractions * (hem_y - waist_y)
     source_edges = np.stack([sample_polyline(edge, fractions) for edge in tube.side_edges])
     source_widths = np.linalg.norm(source_edges[1] - source_edges[0], axis=1)
@@ -104,13 +107,15 @@ def _warp_skirt(bottom: Bottom, shape: BodyShape, waist_y: float, hem_y: float) 
 
 
 def _warp_trouser_leg(bottom: Bottom, shape: BodyShape, side: int, waist_y: float, hem_y: float) -> Layer:
-    tube, sign = bottom.tubes[side], OUTWARD_SIGNS[side]
+    sign = OUTWARD_SIGNS[side]
     crotch_y = shape.crotch[1] + CROTCH_DROP * shape.torso_length
     rows = _space_rows(waist_y, crotch_y, hem_y)
-    source_edges = _sample_leg_edges(tube, bottom.rise, leg_share=(hem_y - crotch_y) / (hem_y - waist_y))
+    leg_share = (hem_y - crotch_y) / (hem_y - waist_y)
+    source_edges = np.stack([_sample_leg_edges(tube, bottom.rise, leg_share) for tube in bottom.tubes])
     ease = BOTTOM_EASE * shape.torso_length
     scale = float(np.ptp(shape.compute_edges(shape.hip_centre[1])) + 2 * ease) / bottom.hip_width
-    garment_radii = scale * np.linalg.norm(source_edges[1] - source_edges[0], axis=1) / 2
+    # One leg often lies flatter than the other in the photo, so both get their mean width.
+    garment_radii = scale * np.linalg.norm(source_edges[:, 1] - source_edges[:, 0], axis=2).mean(axis=0) / 2
     columns = _fit_leg_columns(shape, side, rows, garment_radii, ease)
     target_edges = create_edges(columns, rows)
 
@@ -121,9 +126,12 @@ def _warp_trouser_leg(bottom: Bottom, shape: BodyShape, side: int, waist_y: floa
     target = span_edges(target_edges, COLUMN_OFFSETS)
     sag = evaluate_curve(TROUSER_SAG_BY_HEM_LEVEL, bottom.hem_level)
     target += compute_sag(target_edges, sag * smoothstep(crotch_y, hem_y, rows))
+    centres = columns.mean(axis=1, keepdims=True)
+    slant = (centres[-1] - centres[0]) / (hem_y - waist_y)
+    target[..., 1] -= HEM_TILT_SHARE * slant * (target[..., 0] - centres) * smoothstep(crotch_y, hem_y, rows)[:, None]
     waist_sag = WAIST_SAG * np.ptp(columns[0]) * (SAG_CENTRE - hip_offsets**2)
     target[..., 1] += waist_sag * smoothstep(crotch_y, waist_y, rows)[:, None]
-    layer = _warp_tube(tube, Mesh(span_edges(source_edges, COLUMN_OFFSETS), target, gains), scale)
+    layer = _warp_tube(bottom.tubes[side], Mesh(span_edges(source_edges[side], COLUMN_OFFSETS), target, gains), scale)
     if bottom.hem_level > MIN_FULL_LENGTH_LEVEL:
         break_over_shoe(layer, target_edges[:, -1], side, shape.torso_length)
     return layer
@@ -139,13 +147,8 @@ def _sample_leg_edges(tube: Tube, rise: float, leg_share: float) -> Points:
     edges = []
     for edge in tube.side_edges:
         distances = compute_arc_lengths(edge)
-        edges.append(
-            interpolate_points(
-                _space_rows(0, min(rise, (1 - leg_share / MAX_LEG_STRETCH) * distances[-1]), distances[-1]),
-                distances,
-                edge,
-            )
-        )
+        crotch_distance = min(rise, (1 - leg_share / MAX_LEG_STRETCH) * distances[-1])
+        edges.append(interpolate_points(_space_rows(0, crotch_distance, distances[-1]), distances, edge))
     return np.stack(edges)
 
 
@@ -168,7 +171,7 @@ def _fit_leg_columns(
     outer = drape_profile(body_reach, body_reach + slack, TROUSER_STIFFNESS)
 
     inner = -drape_profile(radii - centres, garment_radii - hanging_centres, TROUSER_STIFFNESS)
-    fly = sign * np.interp(rows, [rows[0], crotch_y], [hip_edges[0].mean(), shape.crotch[0]])
+    fly = sign * np.interp(rows, [rows[0], crotch_y], [hip_edges[0].mean(), shape.crotch[0]]) - FLY_OVERLAP_PIXELS
     inner = fly + np.clip((rows - crotch_y) / (INSEAM_BLEND_LENGTH * shape.torso_length), 0, 1) * (inner - fly)
     return np.sort(sign * np.column_stack([outer, inner]), axis=1)
 

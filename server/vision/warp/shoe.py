@@ -1,14 +1,13 @@
-"""Stands a shoe's solid where the foot is, and draws it from the camera's position. Lengths are in shoe lengths."""
+"""Draws a shoe's solid round the ankle. Lengths are in shoe lengths."""
 
-from dataclasses import dataclass, replace
+from dataclasses import replace
 
 import numpy as np
 
 from vision.arrays import FloatArray, Points
 from vision.body.posing import PosedBody
-from vision.body.shape import OUTWARD_SIGNS, SIDES, BodyShape, Limb
+from vision.body.shape import OUTWARD_SIGNS, SIDES, BodyShape
 from vision.garment.cutout import compute_mean_colour
-from vision.garment.lengths import evaluate_curve
 from vision.garment.shoe_model import (
     ANKLE_ARCH,
     ANKLE_POSITION,
@@ -22,20 +21,11 @@ from vision.garment.shoe_model import (
 )
 from vision.layer import Box, Layer, composite_layers
 from vision.raster import resize_image, smoothstep
-from vision.warp.ankle import add_collar_shadow, draw_lower_leg, extend_leg, measure_leg_on_rows
+from vision.warp.ankle import add_collar_shadow, measure_leg_on_rows
 from vision.warp.mesh import Mesh, warp_layer
+from vision.warp.shoe_placement import ShoePlacement, place_shoe
 from vision.warp.shoe_shading import add_highlight, compute_gains, compute_surface_normals, insert_foot
 
-SHOE_LENGTH_PER_BODY_HEIGHT = 0.19  # from the shoulders to the soles
-# A thick ankle goes with a large foot: factor on the length, by ankle radius per body height.
-SIZE_BY_ANKLE_RADIUS = {0.016: 0.88, 0.024: 1.06}
-# A raised heel shortens the footprint: factor on the length, by heel height.
-FOOTPRINT_BY_HEEL_HEIGHT = {0.05: 1.0, 0.4: 0.82}
-# In the image, from the toe of a flat shoe.
-ANKLE_HEIGHT = 0.48
-CAMERA_PITCH_RADIANS = np.radians(15)
-MIN_TURNOUT_RADIANS = np.radians(22)
-MAX_TURNOUT_RADIANS = np.radians(42)
 # The big toe draws the tip of a shoe towards the other foot.
 INWARD_SHIFTS = 0.03 * smoothstep(0.55, 1.1, ARCH_POSITIONS)
 # Widths per width of the ankle.
@@ -54,6 +44,8 @@ SHIN_POSITIONS = (0.9, 0.97)
 SHAFT_HALF_DEPTH = 0.17
 SHAFT_ANGLES = np.linspace(-np.pi / 2, np.pi / 2, 11)
 SHAFT_ROW_COUNT = 8
+SHAFT_BASE_FADE = (1, 0.9)  # shares of its height, from the top
+SHAFT_TOP_SAG = 0.14  # in radii
 MIN_SHAFT_EASE = 1.25
 SHAFT_GAINS = 0.68 + 0.3 * np.cos(SHAFT_ANGLES)
 # The component of a normal towards the camera, from hidden to visible.
@@ -63,26 +55,9 @@ IS_FOREFOOT = TEXEL_POSITIONS > 0.5
 SHOE_ALPHA = smoothstep(0.95, 1.05, np.hypot((TEXEL_POSITIONS - 0.2) / 0.17, (1 - TEXEL_RISES) / 0.27))
 BOOT_ALPHA = 1 - smoothstep(0.5, 0.38, TEXEL_POSITIONS) * smoothstep(0.55, 0.85, TEXEL_RISES)
 HEEL_POSITION = 0.13
-HEEL_OVERLAP = 0.05
+HEEL_OVERLAP = 0.1
 MAX_HEEL_HALF_WIDTH = 0.11
 EDGE_SUPERSAMPLING = 2
-
-
-@dataclass(frozen=True)
-class _Placement:
-    length: float  # in pixels
-    yaw: float  # between the foot and the line of sight, positive towards the image's right
-    ground_y: float  # of the floor under the ankle
-    leg: Limb
-
-    def project_points(self, points: FloatArray) -> Points:
-        """Return the canvas coordinates of rotated `points`, which lean with the leg."""
-        rows = self.ground_y + self.length * points[..., 1]
-        return np.stack([measure_leg_on_rows(self.leg, rows)[0] + self.length * points[..., 0], rows], axis=-1)
-
-    def locate_axis(self, heights: FloatArray, position: float = ANKLE_POSITION) -> Points:
-        """Return the canvas coordinates of `heights` above `position` on the sole's centre line."""
-        return self.project_points(_rotate_to_camera(position - ANKLE_POSITION, 0, heights, self.yaw))
 
 
 def warp_shoes(shoe: Shoe, body: PosedBody) -> tuple[Layer, ...]:
@@ -95,39 +70,22 @@ def _put_on_foot(shoe: Shoe, body: PosedBody, side: int) -> Shoe:
     leg = body.body.shape.legs[side]
     shin = Box.from_points(leg.compute_centres(SHIN_POSITIONS), margin=leg.radii[-1] / 2)
     skin_colour = compute_mean_colour(body.body.legs[side].layer.crop_to(shin))
-    return replace(shoe, texture=insert_foot(shoe.texture, skin_colour))
+    return replace(shoe, texture=insert_foot(shoe, skin_colour))
 
 
 def warp_shoe(shoe: Shoe, shape: BodyShape, side: int) -> Layer:
     """Return a layer that is drawn over the leg: it is transparent where the leg hides the shoe."""
-    leg, sole_y = shape.legs[side], shape.feet[side].outline[:, 1].max()
-    body_height = sole_y - shape.shoulder_centre[1]
-    length = SHOE_LENGTH_PER_BODY_HEIGHT * body_height * evaluate_curve(FOOTPRINT_BY_HEEL_HEIGHT, shoe.heel_height)
-    length *= evaluate_curve(SIZE_BY_ANKLE_RADIUS, np.mean([limb.radii[-2] for limb in shape.legs]) / body_height)
-    leg = extend_leg(leg, sole_y - length * (ANKLE_HEIGHT + shoe.heel_height))
-    placement = _Placement(length, _estimate_yaw(shape, side, length), sole_y, leg)
-
-    forward, sideways = _fit_to_ankle(shoe, leg.radii[-2] / length)
-    points = _rotate_to_camera(forward, OUTWARD_SIGNS[side] * sideways, shoe.heights, placement.yaw)
-    placement = replace(placement, ground_y=sole_y - length * points[..., 1].max())
+    placement = place_shoe(shoe, shape, side)
+    forward, sideways = _fit_to_ankle(shoe, placement.ankle_radius / placement.length)
+    points = placement.rotate_points(forward, OUTWARD_SIGNS[side] * sideways, shoe.heights)
+    placement = placement.raise_onto_floor(points)
     normals = OUTWARD_SIGNS[side] * compute_surface_normals(points)
     texture = add_highlight(shoe.texture, normals, shoe.gloss).apply_mask(_compute_visibility(shoe, normals))
     mesh = Mesh(_span_texture(texture, points.shape), placement.project_points(points), compute_gains(normals))
     layers = [_render_heel(shoe.heel, shoe.heel_height, placement)] if shoe.heel else []
     layers += [_render_shaft(shoe.shaft, placement)] if shoe.shaft else []
     layer = composite_layers([*layers, _render_mesh(texture, mesh, points[..., 2])])
-    return layer if shoe.is_open else add_collar_shadow(layer, leg)
-
-
-def _rotate_to_camera(
-    forward: FloatArray | float, sideways: FloatArray | float, heights: FloatArray, yaw: float
-) -> FloatArray:
-    """Return (..., 3): rightward, downward and towards the camera. A positive `yaw` turns the toe to the right."""
-    rightward = forward * np.sin(yaw) + sideways * np.cos(yaw)
-    nearness = forward * np.cos(yaw) - sideways * np.sin(yaw)
-    sine, cosine = np.sin(CAMERA_PITCH_RADIANS), np.cos(CAMERA_PITCH_RADIANS)
-    components = (rightward, nearness * sine - heights * cosine, nearness * cosine + heights * sine)
-    return np.stack(np.broadcast_arrays(*components), axis=-1)
+    return layer if shoe.is_open else add_collar_shadow(layer, placement.leg)
 
 
 def _fit_to_ankle(shoe: Shoe, ankle_radius: float) -> tuple[FloatArray, FloatArray]:
@@ -147,39 +105,27 @@ def _compute_visibility(shoe: Shoe, normals: FloatArray) -> FloatArray:
     return visibility if shoe.is_open else visibility * (BOOT_ALPHA if shoe.shaft else SHOE_ALPHA)
 
 
-def _estimate_yaw(shape: BodyShape, side: int, length: float) -> float:
-    sign = OUTWARD_SIGNS[side]
-    reach = sign * (shape.feet[side].toe[0] - shape.legs[side].joints[2, 0]) / ((1 - ANKLE_POSITION) * length)
-    turnout = np.arcsin(np.clip(reach, -1, 1))
-    if turnout > -MIN_TURNOUT_RADIANS:
-        turnout = max(turnout, MIN_TURNOUT_RADIANS)
-    return sign * float(np.clip(turnout, -MAX_TURNOUT_RADIANS, MAX_TURNOUT_RADIANS))
-
-
-def _render_shaft(shaft: Shaft, placement: _Placement) -> Layer:
+def _render_shaft(shaft: Shaft, placement: ShoePlacement) -> Layer:
     centres = placement.locate_axis(np.linspace(shaft.top_height, shaft.base_height, SHAFT_ROW_COUNT))
     radii = COLLAR_EASE * measure_leg_on_rows(placement.leg, centres[:, 1])[1]
-    radii = np.maximum(radii, MIN_SHAFT_EASE * placement.leg.radii[-2])
+    radii = np.maximum(radii, MIN_SHAFT_EASE * placement.ankle_radius)
     half_depths = np.maximum(radii, SHAFT_HALF_DEPTH * placement.length)
     radii = np.hypot(radii * np.cos(placement.yaw), half_depths * np.sin(placement.yaw))
-    ring = np.column_stack([np.sin(SHAFT_ANGLES), np.cos(SHAFT_ANGLES) * np.sin(CAMERA_PITCH_RADIANS)])
+    ring = np.column_stack([np.sin(SHAFT_ANGLES), SHAFT_TOP_SAG * np.cos(SHAFT_ANGLES) ** 2])
     target = centres[:, None] + radii[:, None, None] * ring
     source = _span_texture(shaft.texture, target.shape)
     source[..., 0] = source[..., 0].max() * (1 - np.abs(SHAFT_ANGLES - placement.yaw) / np.pi)
-    fade = smoothstep(1, 0.9, np.linspace(0, 1, shaft.texture.box.shape[0]))[:, None]
+    fade = smoothstep(*SHAFT_BASE_FADE, np.linspace(0, 1, shaft.texture.box.shape[0]))[:, None]
     return _render_mesh(shaft.texture.apply_mask(fade), Mesh(source, target, np.tile(SHAFT_GAINS, (len(target), 1))))
 
 
-def _render_heel(heel: Layer, heel_height: float, placement: _Placement) -> Layer:
+def _render_heel(heel: Layer, heel_height: float, placement: ShoePlacement) -> Layer:
     """A heel is about as wide as it is deep, so its photo serves for any yaw."""
     row_count, column_count = heel.box.shape
     half_width = placement.length * min(heel_height * column_count / row_count / 2, MAX_HEEL_HALF_WIDTH)
     centres = placement.locate_axis(np.array([heel_height + HEEL_OVERLAP, 0]), HEEL_POSITION)
     target = centres[:, None] + np.array([(-half_width, 0), (half_width, 0)])
-    layer = _render_mesh(heel, Mesh(_span_texture(heel, target.shape), target, np.full((2, 2), SHAFT_GAINS.mean())))
-    return layer.apply_mask(
-        1 - draw_lower_leg(placement.leg, layer.box, collar_y=centres[0, 1] + HEEL_OVERLAP * placement.length)
-    )
+    return _render_mesh(heel, Mesh(_span_texture(heel, target.shape), target, np.full((2, 2), SHAFT_GAINS.mean())))
 
 
 def _span_texture(texture: Layer, grid_shape: tuple[int, ...]) -> Points:

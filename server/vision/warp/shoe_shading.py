@@ -9,6 +9,7 @@ from vision.garment.shoe_model import (
     TEXEL_OFFSETS,
     TEXEL_POSITIONS,
     TEXEL_RISES,
+    Shoe,
     interpolate_texels,
 )
 from vision.geometry import normalize_vectors
@@ -34,6 +35,7 @@ TOE_GAPS = np.exp(-(((TEXEL_OFFSETS[..., None] - TOE_GAP_OFFSETS) / 0.06) ** 2))
 FOOT_GAINS = 1.06 - 0.14 * TEXEL_OFFSETS**2 - 0.4 * TOE_GAPS * smoothstep(0.78, 0.86, TEXEL_POSITIONS)
 # The top of the foot fades into the leg behind it.
 FOOT_ALPHA = 1 - smoothstep(0.56, 0.38, TEXEL_POSITIONS) * smoothstep(0.45, 0.8, TEXEL_RISES)
+FOOT_FADE_HEIGHTS = (0.26, 0.15)  # above the heel
 STRAP_SHADOW_STRENGTH = 0.4
 STRAP_SHADOW_TEXELS = 2.0
 
@@ -56,7 +58,10 @@ def add_highlight(texture: Layer, normals: FloatArray, gloss: float) -> Layer:
     return Layer(texture.pixels + strengths * (texture.pixels[..., 3:] - texture.pixels), texture.box)
 
 
-def insert_foot(texture: Layer, skin_colour: FloatArray) -> Layer:
+def insert_foot(shoe: Shoe, skin_colour: FloatArray) -> Layer:
+    """Return the texture of `shoe` with skin in its holes."""
+    texture, heights = shoe.texture, interpolate_texels(shoe.heights) - shoe.heel_height
+    alpha = np.maximum(FOOT_ALPHA, smoothstep(*FOOT_FADE_HEIGHTS, heights))
     gains = FOOT_GAINS * (1 - STRAP_SHADOW_STRENGTH * blur_image(texture.alpha, STRAP_SHADOW_TEXELS))
-    foot = Layer.from_colour(np.minimum(gains[..., None] * skin_colour, 1), FOOT_ALPHA, texture.box)
+    foot = Layer.from_colour(np.minimum(gains[..., None] * skin_colour, 1), alpha, texture.box)
     return composite_layers([foot, texture])

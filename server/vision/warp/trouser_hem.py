@@ -15,9 +15,9 @@ from vision.raster import sample_image, smoothstep
 from vision.warp.mesh import shade_pixels
 
 BREAK_HEIGHT = 0.34
-INSTEP_LIFT = 0.034
+INSTEP_LIFT = 0.038
 INSTEP_OFFSET = 0.25
-INSTEP_HALF_WIDTH = 0.068
+INSTEP_HALF_WIDTH = 0.075
 # Per unit of a fold's strength: the log luminance on its upper side, and how far it pushes the outline out.
 FOLD_CONTRAST = 0.3
 FOLD_BULGE = 0.009

@@ -1,4 +1,4 @@
-"""Builds a shoe's solid from its photo. Lengths are shares of the shoe's length."""
+"""Builds a shoe's solid from a side or three-quarter view. Lengths are shares of the shoe's length."""
 
 from dataclasses import dataclass
 
@@ -17,28 +17,20 @@ from vision.garment.shoe_model import (
     LOW_SHOE_HEIGHTS,
     POINTED_HALF_WIDTHS,
     ROUND_HALF_WIDTHS,
-    TEXEL_RISES,
-    TEXTURE_BOX,
+    TOE_SHARES,
     TONGUE_POSITION,
+    VAMP_SHARES,
     Shaft,
     Shoe,
-    interpolate_texels,
 )
-from vision.garment.shoe_texture import find_lining, remove_highlights
+from vision.garment.shoe_texture import OUTLINE_INSET_PIXELS, has_holes, unwrap_texture
 from vision.geometry import interpolate_points
 from vision.layer import Box, Layer
 from vision.raster import (
-    blur_image,
-    erode_mask,
-    fill_unknown,
     keep_largest_component,
-    keep_seeded_components,
     sample_image,
-    smoothstep,
 )
 
-OUTLINE_INSET_PIXELS = 2
-IS_SOLE = TEXEL_RISES < 0.1
 # The slope of the ground line in the photo tells how far the toe is turned towards the camera.
 TURN_BY_SLOPE = {0.07: 0.0, 0.17: 1.0}
 # A turned shoe is foreshortened, so heights per length appear larger.
@@ -48,13 +40,9 @@ ARCH_SKEW_BY_SLOPE = {0.07: 0.0, 0.2: 0.5}
 # The columns of the photo that are used, as shares of its width.
 FIRST_COLUMN_SHARE = 0.02
 LAST_COLUMN_SHARE_BY_SLOPE = {0.07: 0.95, 0.17: 0.91}
-# How far each arch belongs to the vamp, and to the toe.
-VAMP_SHARES = smoothstep(0.3, 0.5, ARCH_POSITIONS)
-TOE_SHARES = smoothstep(0.52, 0.72, ARCH_POSITIONS)
 # The positions between which the sole rises from the ball of the foot to the heel.
 SHANK_RANGE = (0.16, 0.62)
 TOE_SPRING_LOSS = 0.75
-TOE_RIM_WIDTH = 0.09
 FAR_VAMP_SHARE = 0.2
 # Gives the crown of an arch more of the photo than a side view would, so that laces are not smeared.
 CROWN_SPREAD = 0.15
@@ -106,20 +94,6 @@ class _SidePhoto:
         return (floor_rows - rows) / self.pixels_per_height
 
 
-def build_shoe_from_above(cutout: Cutout) -> Shoe:
-    """Each arch shows one row of the photo, in which the toe points down."""
-    inset, bounds = OUTLINE_INSET_PIXELS, cutout.bounds
-    # The rim of the sole surrounds the toe in the photo, so an arch's base is further forward than its top.
-    positions = ARCH_POSITIONS * (1 - TOE_RIM_WIDTH * ARCH_RISES)
-    rows = np.interp(positions, [0, 1], [bounds.top + 2 * inset, bounds.bottom - 2 * inset])
-    extents = smooth_sequence(cutout.row_extents, 4) + 2 * np.array([inset, -inset])
-    lefts, rights = np.moveaxis(interpolate_points(rows, np.arange(len(extents)), extents), -1, 0)
-    # Behind the vamp, only the margins of the photo show the outside of the shoe.
-    shares = (1 + ARCH_OFFSETS + VAMP_SHARES * (1 - 2 * ARCH_ANGLES / np.pi - ARCH_OFFSETS) / 2) / 2
-    texture, gloss = _unwrap_texture(cutout, np.dstack([lefts + shares * (rights - lefts), rows]), has_gaps=False)
-    return Shoe(texture, ARCH_RISES * LOW_SHOE_HEIGHTS, ROUND_HALF_WIDTHS, gloss, is_open=_has_holes(texture))
-
-
 def build_shoe_from_side(cutout: Cutout, slope: float) -> Shoe:
     """Both sides of an arch show the same column of the photo. `slope` is that of the sole before it was levelled."""
     photo = _SidePhoto(cutout, slope)
@@ -142,8 +116,8 @@ def build_shoe_from_side(cutout: Cutout, slope: float) -> Shoe:
     positions = ARCH_POSITIONS - evaluate_curve(ARCH_SKEW_BY_SLOPE, slope) * ROUND_HALF_WIDTHS * np.abs(ARCH_OFFSETS)
     bases = np.interp(positions[:, :1], ARCH_POSITIONS[:, 0], soles[:, 0])
     source = photo.locate_points(positions, bases + PHOTO_RISES * (1 - far_shares) * (tops - bases))
-    texture, gloss = _unwrap_texture(cutout, source, has_gaps)
-    is_open = _has_holes(texture)
+    texture, gloss = unwrap_texture(cutout, source, has_gaps)
+    is_open = has_holes(texture)
     is_boot = not is_open and collar_height > heel_height + MIN_BOOT_HEIGHT
     pointedness = evaluate_curve(POINTEDNESS_BY_HEEL_HEIGHT, heel_height)
     return Shoe(
@@ -170,20 +144,6 @@ def _compute_heights(tops: FloatArray, soles: FloatArray, turn: float) -> FloatA
     tops, soles = tops - toe_drops, (soles - toe_drops) * (1 - turn * TOE_SHARES)
     tops += turn * TOE_SHARES * (LOW_SHOE_HEIGHTS - tops)
     return soles + ARCH_RISES * (smooth_sequence(tops, 0.8) - soles)
-
-
-def _unwrap_texture(cutout: Cutout, source: Points, has_gaps: bool) -> tuple[Layer, float]:
-    """Return the texture and the gloss. `source` holds each vertex's point in `cutout`."""
-    points = interpolate_texels(source)
-    colour = sample_image(cutout.colour, points)
-    is_solid = (sample_image(cutout.alpha, points) > 0.5) | IS_SOLE | (not has_gaps)
-    is_solid = keep_seeded_components(is_solid & ~find_lining(colour, is_solid), IS_SOLE)
-    colour, gloss = remove_highlights(fill_unknown(colour, erode_mask(is_solid, 1)))
-    return Layer.from_colour(colour, smoothstep(0.25, 0.75, blur_image(is_solid, 0.8)), TEXTURE_BOX), gloss
-
-
-def _has_holes(texture: Layer) -> bool:
-    return bool(texture.alpha.min() < 0.5)
 
 
 def _extract_shaft(photo: _SidePhoto, base_height: float, top_height: float) -> Shaft:
