@@ -62,7 +62,9 @@ def estimate_mask(image: RgbImage, mask_logits: FloatArray) -> Mask:
 def estimate_snapped_mask(image: RgbImage, mask_logits: FloatArray) -> Mask:
     """Return a mask, REGION_SIDE_PIXELS long, whose outline follows the edges of `image`."""
     reduced = resize_image(image, scale_shape(image.shape, REGION_SIDE_PIXELS))
-    return despeckle_mask(snap_to_edges(reduced, add_colour_evidence(reduced, mask_logits)))
+    logits = add_colour_evidence(reduced, mask_logits)
+    # Snapping removes a strap whose edges are faint.
+    return despeckle_mask(attach_straps(snap_to_edges(reduced, logits), logits > 0))
 
 
 def compute_prior_logits(mask: Mask) -> FloatArray:

@@ -17,13 +17,13 @@ MAX_DETACHED_RATIO = 0.001
 MAX_HOOK_OFFSET_RATIO = 0.08
 
 
-def attach_straps(mask: np.ndarray, has_garment_colour: np.ndarray) -> np.ndarray:
-    """Add to boolean `mask` the thin lines of `has_garment_colour` that lead away from it."""
-    candidates = has_garment_colour & ~mask
+def attach_straps(mask: np.ndarray, resembles_garment: np.ndarray) -> np.ndarray:
+    """Add to boolean `mask` the thin lines of `resembles_garment` that lead away from it."""
+    candidates = resembles_garment & ~mask
     distance = compute_inner_distance(~mask)
     is_root = distance <= MAX_ROOT_DISTANCE_PIXELS
     lines = keep_seeded_components(dilate_mask(candidates, 1) & ~mask, seeds=is_root)
-    # Where the background has the garment's colour too, a line is a floorboard's edge or a fold of the bedding.
+    # Where the background resembles the garment too, a line is a floorboard's edge or a fold of the bedding.
     if not lines.any() or (candidates & ~lines).mean() > MAX_DETACHED_RATIO:
         return mask
 

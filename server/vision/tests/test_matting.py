@@ -70,7 +70,7 @@ def test_shadow_in_gap_is_a_background_sample():
 def test_strap_from_shoulder_is_attached():
     garment, strap = create_garment_mask(), create_line_mask(np.s_[5:40, 26:28])
 
-    assert attach_straps(garment, has_garment_colour=garment | strap)[strap].all()
+    assert attach_straps(garment, resembles_garment=garment | strap)[strap].all()
 
 
 @pytest.mark.parametrize(
@@ -85,7 +85,7 @@ def test_strap_from_shoulder_is_attached():
 def test_other_object_of_garment_colour_is_not_attached(region):
     garment = create_garment_mask()
 
-    mask = attach_straps(garment, has_garment_colour=garment | create_line_mask(region))
+    mask = attach_straps(garment, resembles_garment=garment | create_line_mask(region))
 
     assert np.array_equal(mask, garment)
 
@@ -93,6 +93,6 @@ def test_other_object_of_garment_colour_is_not_attached(region):
 def test_line_is_not_attached_when_background_has_garment_colour():
     garment, floorboard_edges = create_garment_mask(), create_line_mask(np.s_[:, 6::20])
 
-    mask = attach_straps(garment, has_garment_colour=garment | floorboard_edges)
+    mask = attach_straps(garment, resembles_garment=garment | floorboard_edges)
 
     assert np.array_equal(mask, garment)
