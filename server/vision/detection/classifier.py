@@ -22,11 +22,11 @@ CUTOUT_MARGIN_RATIO = 0.05
 CATEGORY_PRIORS = {Category.OUTERWEAR: 2}
 
 
-def flatten_cutout(cutout: RgbaImage) -> RgbImage:
-    """Composite `cutout` on a plain background with a margin."""
+def flatten_cutout(cutout: RgbaImage, background: tuple[int, int, int] = CUTOUT_BACKGROUND) -> RgbImage:
+    """Composite `cutout` on the colour `background`, with a margin."""
     garment = Image.fromarray(cutout)
     margin = round(CUTOUT_MARGIN_RATIO * max(garment.size))
-    canvas = Image.new("RGB", (garment.width + 2 * margin, garment.height + 2 * margin), CUTOUT_BACKGROUND)
+    canvas = Image.new("RGB", (garment.width + 2 * margin, garment.height + 2 * margin), background)
     canvas.paste(garment, (margin, margin), garment)
     return np.array(canvas)
 

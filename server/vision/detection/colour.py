@@ -50,6 +50,11 @@ def sample_pixels(image: np.ndarray) -> FloatArray:
     return cv2.resize(image, SAMPLE_GRID_SIZE, interpolation=cv2.INTER_NEAREST).astype(np.float32) / 255
 
 
+def sample_opaque_colours(cutout: RgbaImage) -> FloatArray:
+    pixels = sample_pixels(cutout).reshape(-1, 4)
+    return pixels[pixels[:, 3] >= pixels[:, 3].max() / 2, :3]
+
+
 def estimate_white(pixels: FloatArray) -> FloatArray:
     brightness = pixels.mean(axis=-1)
     return np.maximum(pixels[brightness >= np.percentile(brightness, WHITE_PERCENTILE)].mean(axis=0), 1e-3)
@@ -96,8 +101,7 @@ def name_colour(lab_colour: FloatArray) -> Colour:
 
 def detect_colour(cutout: RgbaImage, photo: RgbImage) -> Colour | None:
     """Name the colour of `cutout`, taken from `photo`, or return None if no name fits."""
-    pixels = sample_pixels(cutout).reshape(-1, 4)
-    colours = convert_to_lab(correct_lighting(pixels[pixels[:, 3] >= pixels[:, 3].max() / 2, :3], photo))
+    colours = convert_to_lab(correct_lighting(sample_opaque_colours(cutout), photo))
     weighted_colours = colours * CLUSTER_CHANNEL_WEIGHTS
     is_neighbour = cdist(weighted_colours, weighted_colours) <= CLUSTER_RADIUS
     is_dominant = is_neighbour[is_neighbour.sum(axis=1).argmax()]

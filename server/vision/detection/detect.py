@@ -3,10 +3,12 @@
 from collections.abc import Sequence
 from dataclasses import dataclass
 
+import numpy as np
+
 from vision.arrays import RgbaImage, RgbImage
 from vision.detection.brand import match_brand
 from vision.detection.classifier import classify_garment, compute_type_probabilities, flatten_cutout, select_label
-from vision.detection.colour import detect_colour
+from vision.detection.colour import detect_colour, sample_opaque_colours
 from vision.detection.garment_types import CATEGORY_BY_TYPE, SEASON_BY_TYPE
 from vision.detection.ocr import read_text_lines
 from vision.detection.segmentation import segment_garment
@@ -28,6 +30,12 @@ class GarmentDetection:
     brand: str | None = None
 
 
+def read_garment_text(cutout: RgbaImage) -> list[str]:
+    """Read `cutout` on its own median colour: on any other, the detector takes the silhouette for one character."""
+    red, green, blue = np.median(sample_opaque_colours(cutout), axis=0) * 255
+    return read_text_lines(flatten_cutout(cutout, background=(round(red), round(green), round(blue))))
+
+
 def detect_garment(image: RgbImage | RgbaImage, known_brands: Sequence[str]) -> GarmentDetection:
     """Analyse a photo of one garment. `known_brands` extends the built-in list of well-known brands."""
     try:
@@ -42,5 +50,5 @@ def detect_garment(image: RgbImage | RgbaImage, known_brands: Sequence[str]) -> 
         category=select_label(probabilities, CATEGORY_BY_TYPE, MIN_CATEGORY_PROBABILITY),
         colour=detect_colour(cutout, photo),
         season=select_label(probabilities, SEASON_BY_TYPE, MIN_SEASON_PROBABILITY),
-        brand=match_brand(read_text_lines(flatten_cutout(cutout)), known_brands),
+        brand=match_brand(read_garment_text(cutout), known_brands),
     )

@@ -9,7 +9,9 @@ import numpy as np
 from rapidocr import RapidOCR
 
 from vision.arrays import Points, RgbImage
+from vision.detection.matting import scale_shape
 from vision.inference import INFERENCE_THREAD_COUNT
+from vision.raster import resize_image
 
 DETECTION_SIDE_PIXELS = 512
 # Recognition time grows with the line count, and a brand is among the largest lines.
@@ -28,6 +30,8 @@ def load_ocr_engine() -> RapidOCR:
             "Det.model_path": str(model_directory / "PP-OCRv6_det_small.onnx"),
             "Det.limit_type": "max",
             "Det.limit_side_len": DETECTION_SIDE_PIXELS,
+            # Scores a line by its contour. Its bounding box scores too low when the line is curved.
+            "Det.score_mode": "slow",
             "Rec.model_path": str(model_directory / "PP-OCRv6_rec_small.onnx"),
         }
     )
@@ -42,13 +46,15 @@ def crop_line(image: np.ndarray, corners: Points) -> np.ndarray:
 
 def find_tallest_lines(bgr_image: np.ndarray) -> list[Points]:
     """Return the corners of each line, in reading order."""
-    result: Any = load_ocr_engine()(bgr_image, use_det=True, use_cls=False, use_rec=False)
+    resized = resize_image(bgr_image, scale_shape(bgr_image.shape, DETECTION_SIDE_PIXELS))
+    result: Any = load_ocr_engine()(resized, use_det=True, use_cls=False, use_rec=False)
     if result.boxes is None:
         return []
-    widths, heights = np.linalg.norm(result.boxes[:, [1, 3]] - result.boxes[:, :1], axis=2).T
+    boxes = result.boxes.astype(np.float32) * max(bgr_image.shape) / DETECTION_SIDE_PIXELS
+    widths, heights = np.linalg.norm(boxes[:, [1, 3]] - boxes[:, :1], axis=2).T
     # An upright box is a zip, a row of buttons or a knitted cable.
     horizontal_indices = [index for index in np.argsort(-heights) if widths[index] > heights[index]]
-    return [result.boxes[index].astype(np.float32) for index in sorted(horizontal_indices[:MAX_LINE_COUNT])]
+    return [boxes[index] for index in sorted(horizontal_indices[:MAX_LINE_COUNT])]
 
 
 def recognize_line(bgr_line: np.ndarray) -> str | None:

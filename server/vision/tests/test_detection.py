@@ -30,6 +30,13 @@ def test_brand_is_read_from_logo():
     assert detect_garment(np.array(photo), known_brands=["Norrform"]).brand == "Norrform"
 
 
+def test_brand_is_read_from_small_photo_of_dark_garment():
+    photo = Image.fromarray(photograph_garment("tank_black.svg", create_plain_background(230))[0])
+    ImageDraw.Draw(photo).text((280, 320), "NORRFORM", fill="white", anchor="mm", font_size=26)
+
+    assert detect_garment(np.array(photo.reduce(2)), known_brands=["Norrform"]).brand == "Norrform"
+
+
 def test_text_on_background_is_not_a_brand():
     photo = Image.fromarray(photograph_garment("tshirt_white.svg", create_plain_background(150))[0])
     ImageDraw.Draw(photo).text((20, 590), "NORRFORM", fill="navy", font_size=30)
