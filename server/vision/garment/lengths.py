@@ -64,6 +64,8 @@ def estimate_bodice_lengths(
         if category == Category.TOP:
             # On a hanger the chest is narrow, which makes short sleeves seem long.
             estimate = min(estimate, evaluate_curve(MAX_TOP_CUFF_POSITION_BY_BODY_LENGTHS, outer_length / body_length))
+        elif category == Category.OUTERWEAR and estimate > MAX_SHORT_CUFF_POSITION:
+            estimate = CUFF_POSITIONS[SleeveLength.LONG]
         cuff_position = apply_override(CUFF_POSITIONS, estimate, overrides.sleeve_length)
         if cuff_position == CUFF_POSITIONS[SleeveLength.LONG]:
             # Long sleeves hide part of the chest, which makes the garment seem longer; they are the better ruler.

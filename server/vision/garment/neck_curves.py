@@ -32,6 +32,9 @@ THIN_BACK_COST = 0.45
 # A curve that starts further than this below the top of the collar cuts the collar off.
 MAX_END_DROP = 0.07
 END_DROP_COST = 1.5
+# One that starts further than this below the outline outside it starts on the back of the neck.
+MAX_END_DIP = 0.03
+END_DIP_COST = 3
 
 
 @dataclass(frozen=True)
@@ -58,7 +61,7 @@ SEARCH_RANGES = {
             (2.2, 3.2, SQUARE_EXPONENT),
             depth_cost=0.2,
             base_cost=0.1,
-            min_edge_strength=0.3,
+            min_edge_strength=0.22,
         )
     ],
     Neckline.V_NECK: [
@@ -100,12 +103,15 @@ def generate_curves(
 
     back_heights = (bottom_rows - column_tops[int(shoulders.centre_x)]) / unit
     end_drops = (end_rows.max(axis=1, keepdims=True) - end_rows.max(axis=1).min()) / unit
+    outer_peaks = np.maximum(np.minimum.accumulate(column_tops), np.minimum.accumulate(column_tops[::-1])[::-1])
+    end_dips = (end_rows - outer_peaks[columns[:, [0, -1]].astype(int)]).min(axis=1, keepdims=True) / unit
     costs = (
         search_range.base_cost
         + search_range.depth_cost * np.abs(depths - search_range.typical_depth)
         + ASYMMETRY_COST * np.abs(shifts)
         + SQUARE_COST * (exponents == SQUARE_EXPONENT)
         + THIN_BACK_COST * np.maximum(1 - back_heights / search_range.min_back_height, 0)
+        + END_DIP_COST * np.maximum(end_dips - MAX_END_DIP, 0)
         + END_DROP_COST * np.maximum(end_drops - MAX_END_DROP, 0)
     )
     return np.stack([columns, rows], axis=-1, dtype=np.float32), costs[:, 0]

@@ -77,7 +77,7 @@ def snap_to_edges(curve: Points, gradients: FloatArray, unit: float) -> Points:
     candidates = curve[:, None] + SNAP_RANGE * unit * shares[:, None] * normals
     path = find_cheapest_path(SNAP_DISTANCE_COST * shares**2 - _sample_strengths(candidates, normals, gradients))
     shifts = SNAP_RANGE * unit * smooth_sequence(shares[path], SNAP_SMOOTHING_SAMPLES) - EDGE_CLEARANCE_PIXELS
-    return curve + shifts[:, None] * normals[:, 0]
+    return smooth_sequence(curve + shifts[:, None] * normals[:, 0], 1)
 
 
 def sharpen_tip(curve: Points, gradients: FloatArray) -> Points:

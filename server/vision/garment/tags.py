@@ -21,6 +21,7 @@ MIN_PATCH_WIDTH = 0.07
 MAX_LABEL_SIZE = 0.42
 MAX_LABEL_OFFSET = 0.14
 MAX_LABEL_DEPTH = 0.08
+MAX_HOOD_LABEL_DEPTH = 0.2
 MAX_LINING_WIDTH = 0.22
 MIN_HIDDEN_LINING_SHARE = 0.3
 TAG_WIDTHS = (0.14, 0.45)
@@ -58,7 +59,8 @@ def _is_label(outline: Points, opening: NeckOpening, unit: float) -> bool:
     """A label is small, in the middle, and on the edge of the opening."""
     (left, top), (right, bottom) = (bound(outline - opening.bottom, axis=0) / unit for bound in (np.min, np.max))
     is_small = max(right - left, bottom - top) < MAX_LABEL_SIZE
-    is_on_edge = abs(left + right) / 2 < MAX_LABEL_OFFSET and top < MAX_LABEL_DEPTH and bottom > -MARGIN
+    max_depth = MAX_HOOD_LABEL_DEPTH if opening.neckline == Neckline.HOOD else MAX_LABEL_DEPTH
+    is_on_edge = abs(left + right) / 2 < MAX_LABEL_OFFSET and top < max_depth and bottom > -MARGIN
     return bool(is_small and is_on_edge)
 
 

@@ -21,6 +21,7 @@ CONTACT_LINE_TOLERANCES = (0.09, 0.12, 0.14, 0.14, 0.14, 0.12)
 KNOWN_END_TOLERANCE = 0.01
 UNKNOWN_END_TOLERANCE = 0.15
 MIN_HIDDEN_SLEEVE_CREASE_STRENGTH = 0.2
+CERTAIN_CREASE_STRENGTH = 0.5
 CONTACT_LINE_SMOOTHING_ROWS = 14
 
 NOTCH_SCALES_PIXELS = (10, 24, 48)
@@ -49,15 +50,15 @@ MAX_STEP_POSITION = 0.68
 STEP_END_SLOPE = 0.25
 # The end of a step is this far inside the convex hull, per half width, unlike the forearm of a bent sleeve.
 MIN_STEP_HOLLOW = 0.055
-# A notch below this share of the garment's length may be a wave in the hem, so a step takes precedence.
-MIN_HEM_POSITION = 0.9
+# A notch below this share of the garment's length may be a wave in the hem.
+MIN_HEM_POSITION = 0.86
 
 
 class SleeveEvidence(IntEnum):
     """What shows a sleeve, from the most to the least certain."""
 
     NOTCH = auto()  # a wedge of background under it
-    STEP = auto()  # the outline narrows below its cuff
+    STEP = auto()  # the outline narrows slightly below its cuff
     CREASE = auto()  # a dark line between it and the body
 
 
@@ -66,11 +67,13 @@ def find_underarm_line(cutout: Cutout, armhole: ArmholeRows, weakest_evidence: S
     wedge, score = _find_wedge(cutout, armhole)
     notch = wedge if score >= MIN_NOTCH_SCORE else None
     hem_y = armhole.shoulder_y + MIN_HEM_POSITION * (cutout.bounds.bottom - armhole.shoulder_y)
-    if weakest_evidence >= SleeveEvidence.STEP and (notch is None or notch[1] > hem_y):
-        step = _find_step(cutout, armhole)
-        notch = notch if step is None else step
+    if notch is not None and notch[1] <= hem_y:
+        return _trace_from_notch(cutout, armhole, notch)[0]
+    if weakest_evidence >= SleeveEvidence.STEP and (step := _find_step(cutout, armhole)) is not None:
+        return _trace_from_notch(cutout, armhole, step)[0]
     if notch is not None:
-        return _trace_from_notch(cutout, armhole, notch)
+        line, strength = _trace_from_notch(cutout, armhole, notch)
+        return line if weakest_evidence == SleeveEvidence.CREASE or strength >= CERTAIN_CREASE_STRENGTH else None
     if weakest_evidence < SleeveEvidence.CREASE:
         return None
     hem_x = cutout.centre_x - BODY_WIDTH_SHARE * np.median(_measure_left_widths(cutout)[armhole.armpit_y :])
@@ -79,20 +82,22 @@ def find_underarm_line(cutout: Cutout, armhole: ArmholeRows, weakest_evidence: S
     if strength < MIN_HIDDEN_SLEEVE_CREASE_STRENGTH:
         return None
     has_cuff = score >= MIN_CUFF_NICK_SCORE and wedge[1] > armhole.armpit_y + armhole.depth / 2
-    return _trace_from_notch(cutout, armhole, wedge) if has_cuff else line
+    return _trace_from_notch(cutout, armhole, wedge)[0] if has_cuff else line
 
 
-def _trace_from_notch(cutout: Cutout, armhole: ArmholeRows, notch: Points) -> Points:
+def _trace_from_notch(cutout: Cutout, armhole: ArmholeRows, notch: Points) -> tuple[Points, float]:
+    """Return the line from the armpit to `notch`, and the strength of the crease along it."""
     body_half_width = cutout.centre_x - notch[0]
     armpit_y = int(armhole.shoulder_y + min(armhole.depth, ARMHOLE_DEPTH_PER_BODY_HALF_WIDTH * body_half_width))
     if notch[1] <= armpit_y + MIN_CONTACT_LENGTH_PIXELS:
-        return notch[None]
+        return notch[None], 1
     line, strength = _trace_contact_line(cutout, armpit_y, notch, KNOWN_END_TOLERANCE)
     if notch[1] > armpit_y + body_half_width:
         cuff_corner = notch + CUFF_OVERLAP * body_half_width * CUFF_DIRECTION
         inner_line, inner_strength = _trace_contact_line(cutout, armpit_y, cuff_corner, UNKNOWN_END_TOLERANCE)
-        line = inner_line if inner_strength > strength + MIN_OVERLAP_STRENGTH_GAIN else line
-    return np.vstack([line, notch, notch + NOTCH_OVERSHOOT_PIXELS])
+        if inner_strength > strength + MIN_OVERLAP_STRENGTH_GAIN:
+            line, strength = inner_line, inner_strength
+    return np.vstack([line, notch, notch + NOTCH_OVERSHOOT_PIXELS]), strength
 
 
 def transfer_underarm_line(line: Points, source: Cutout, mirror_image: Cutout) -> Points:
@@ -110,12 +115,15 @@ def _find_wedge(cutout: Cutout, armhole: ArmholeRows) -> tuple[Points, float]:
     """Return the apex of the sharpest wedge of background that opens downwards, and its score."""
     contour, half_widths = trace_contour(cutout.mask), _measure_left_widths(cutout)
     rows = contour[:, 1].astype(int)
-    depths = (rows - armhole.shoulder_y) / armhole.depth
-    widths_below = half_widths.take(rows + armhole.depth // 3, mode="clip")
+    offsets = cutout.centre_x - contour[:, 0]
+    # Spread sleeves make the garment seem wider, and so its armholes deeper, than they are.
+    depths = (rows - armhole.shoulder_y) / np.clip(ARMHOLE_DEPTH_PER_BODY_HALF_WIDTH * offsets, 1, armhole.depth)
+    body_widths = np.argmin(cutout.mask[:, int(cutout.centre_x) :: -1], axis=1)
+    widths_below = body_widths.take(rows + armhole.depth // 3, mode="clip")
     is_plausible = (
-        (cutout.centre_x - contour[:, 0] > MIN_NOTCH_OFFSET * np.maximum(half_widths[rows], armhole.depth))
+        (offsets > MIN_NOTCH_OFFSET * np.maximum(half_widths[rows], armhole.depth))
         & (depths > NOTCH_DEPTH_RANGE[0])
-        & (depths < NOTCH_DEPTH_RANGE[1])
+        & (rows < armhole.shoulder_y + NOTCH_DEPTH_RANGE[1] * armhole.depth)
         & (widths_below < MAX_WIDENING_BELOW_NOTCH * np.maximum.accumulate(half_widths)[rows])
     )
     scores = is_plausible * np.mean([_score_wedges(contour, scale) for scale in NOTCH_SCALES_PIXELS], axis=0)

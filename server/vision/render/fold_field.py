@@ -6,7 +6,7 @@ import numpy as np
 
 from vision.arrays import FloatArray, Mask, Points
 from vision.body.shape import OUTWARD_SIGNS, BodyShape, Limb
-from vision.raster import blur_image
+from vision.raster import blur_image, smoothstep
 from vision.render.figure import Material
 from vision.render.outfit import Outfit
 
@@ -19,6 +19,13 @@ class LimbCreases:
     amplitudes: tuple[float, ...]
     # Drop of a crease along the limb per unit of width towards the armpit or the crotch.
     slopes: tuple[float, ...]
+
+
+@dataclass(frozen=True)
+class FoldField:
+    directions: FloatArray  # (rows, columns, 2), along the folds
+    amplitudes: Mask
+    hanging_shares: Mask  # 1 where fabric hangs free below the hips
 
 
 SLEEVE_CREASES = LimbCreases(
@@ -40,23 +47,27 @@ TRUNK_SWEEPS = (-0.6, -0.7, 0.25, 0.7, 1.3, -0.1)
 TRUNK_CENTRE_AMPLITUDES = (0.05, 0.06, 0.2, 0.36, 0.3, 0.45)
 TRUNK_SIDE_AMPLITUDES = (0.15, 0.6, 0.65, 1.0, 0.7, 0.5)
 THIGH_DEPTH = 0.2
+MIN_BLUR_WEIGHT = 0.05
 
 
-def create_fold_field(
-    shape: BodyShape, outfit: Outfit, materials: np.ndarray, points: Points
-) -> tuple[FloatArray, Mask]:
-    """Return the direction along the folds and their amplitude at `points`, a grid that shows `materials`."""
+def create_fold_field(shape: BodyShape, outfit: Outfit, materials: np.ndarray, points: Points) -> FoldField:
+    """Return the field at `points`, a grid that shows `materials`."""
     field = _create_trunk_field(shape, points)
+    hanging_shares = smoothstep(
+        shape.hip_centre[1], shape.hip_centre[1] + THIGH_DEPTH * shape.torso_length, points[..., 1]
+    )
     limb_groups = [(shape.arms, SLEEVE_CREASES, Material.SLEEVE)]
     if outfit.has_narrow_trousers:
         limb_groups.append((shape.legs, TROUSER_CREASES, Material.BOTTOM))
     for limbs, creases, material in limb_groups:
         is_covered = materials == material
         field[is_covered] = _create_limb_field(limbs, creases, points[is_covered])
+        hanging_shares[is_covered] = 0
     fabric_amplitudes = np.array([outfit.fold_amplitudes.get(material, 0) for material in Material], np.float32)
     amplitudes = field[..., 2] * fabric_amplitudes[materials]
     # Normalised, so that folds keep their strength up to the outline.
-    return field[..., :2], blur_image(amplitudes, 1) / np.maximum(blur_image(amplitudes > 0, 1), 0.05)
+    amplitudes = blur_image(amplitudes, 1) / np.maximum(blur_image(amplitudes > 0, 1), MIN_BLUR_WEIGHT)
+    return FoldField(field[..., :2], amplitudes, blur_image(hanging_shares, 1))
 
 
 def _create_trunk_field(shape: BodyShape, points: Points) -> FloatArray:

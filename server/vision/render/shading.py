@@ -48,10 +48,12 @@ def shade_fabric(figure: Figure, body: PosedBody, exposure_gain: float, outfit: 
     materials = figure.material_map[window][::GRID_STEP, ::GRID_STEP]
     grid_torso_length = body.shape.torso_length / GRID_STEP
     points = GRID_STEP * Box(0, 0, *materials.shape[::-1]).create_grid() + box.origin
-    direction, amplitude = create_fold_field(body.shape, outfit, materials, points)
-    relief = compute_relief(sample_folds(direction, amplitude, grid_torso_length, body.seed))
+    field = create_fold_field(body.shape, outfit, materials, points)
+    folds = sample_folds(field.directions, field.amplitudes, grid_torso_length, body.seed)
+    relief = compute_relief(folds, field.hanging_shares)
     form = extract_body_shading(body.render_original_upper(), box, materials.shape, grid_torso_length)
     form_shares = (materials == Material.TOP) + OUTER_FORM_SHARE * (materials == Material.OUTER)
+    form_shares *= smoothstep(body.shape.hip_centre[1], body.shape.waist_y, points[..., 1])
     pixels = figure.layer.pixels[window]
     brightness = pixels[..., 1].copy()
     fold_contrast = BLACK_FOLD_CONTRAST + (WHITE_FOLD_CONTRAST - BLACK_FOLD_CONTRAST) * brightness

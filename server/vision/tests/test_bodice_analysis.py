@@ -99,6 +99,36 @@ def test_short_sleeves_that_hang_against_the_body_are_short():
     assert analyze_garment(image, "top").attributes.sleeve_length == "short"
 
 
+def test_spread_sleeves_start_at_the_armpits():
+    image = drawings.draw_symmetric_polygon([(310, 60), (250, 85), (15, 290), (50, 325), (245, 200), (245, 400)])
+
+    bodice = analyze_garment(image, "top").bodice
+
+    assert (bodice.armpits[0, 1] - bodice.neck_y) / bodice.chest_width == pytest.approx(0.62, abs=0.08)
+
+
+def test_sleeve_that_is_folded_under_is_replaced_by_the_other():
+    image = drawings.draw_jacket()
+    image[280:, :198] = 0
+
+    left_sleeve, right_sleeve = analyze_garment(image, "outerwear").bodice.sleeves
+
+    assert np.array_equal(left_sleeve.outer_edge, right_sleeve.outer_edge)
+
+
+def test_waves_in_the_hem_of_a_dress_are_not_cuffs():
+    outline = [(290, 62), (245, 70), (250, 190), (215, 240), (150, 600), (235, 600), (255, 565), (275, 600)]
+
+    assert analyze_garment(drawings.draw_symmetric_polygon(outline), "dress").attributes.sleeve_length == "sleeveless"
+
+
+def test_hanger_above_a_jumper_is_not_a_high_neck():
+    image = drawings.draw_jacket()
+    image[:68, :, :3] = (120, 40, 10)
+
+    assert analyze_garment(image, "top").attributes.neckline == "crew"
+
+
 def test_nick_in_the_hem_is_filled():
     image = cv2.rectangle(drawings.draw_t_shirt(), (300, 535), (312, 565), (0, 0, 0, 0), cv2.FILLED)
 

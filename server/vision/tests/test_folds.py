@@ -51,9 +51,17 @@ def test_region_smaller_than_network_stride_is_supported():
 
 def test_crease_is_shadowed_above_and_lit_below():
     folds = np.zeros((21, 8), np.float32)
-    folds[9:12] = -0.1
+    folds[9:12] = -0.2
 
-    log_gains = light_relief(compute_relief(folds), (63, 24))[:, 12]
+    log_gains = light_relief(compute_relief(folds, hanging_shares=0), (63, 24))[:, 12]
 
     assert log_gains[28] < -0.03
     assert log_gains[34] > 0.01
+
+
+def test_hanging_fabric_has_longer_folds():
+    folds = sample_uniform_folds()
+
+    creased, hanging = (compute_relief(folds, hanging_shares=share) for share in (0, 1))
+
+    assert np.diff(hanging, axis=0).std() / hanging.std() < 0.5 * np.diff(creased, axis=0).std() / creased.std()

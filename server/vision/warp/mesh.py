@@ -50,11 +50,13 @@ def warp_layer(texture: Layer, mesh: Mesh, depths: FloatArray | None = None) -> 
 def shade_pixels(pixels: FloatArray, gains: FloatArray) -> FloatArray:
     """Scale the light that premultiplied `pixels` reflect, which includes SHEEN, by `gains`."""
     *channels, alpha = cv2.split(pixels)
+    gains = gains.astype(np.float32, copy=False)
     offsets = SHEEN * alpha * (gains - 1)
     for channel in channels:
         channel *= gains
         channel += offsets
-        np.clip(channel, 0, alpha, out=channel)
+        # Twice as fast as np.clip with an array as its bound.
+        np.maximum(np.minimum(channel, alpha, out=channel), 0, out=channel)
     return np.asarray(cv2.merge([*channels, alpha]))
 
 

@@ -32,7 +32,9 @@ MAX_SLACK = 0.7
 FULL_SLACK_POSITION = 0.6
 # A long sleeve ends at the wrist joint.
 MAX_CUFF_POSITION = 0.995
-MARGINS_PIXELS = (12, 12)
+MARGIN_PIXELS = 12
+INNER_MARGIN_PIXELS = 6
+MIN_STRAIGHT_ELBOW_COSINE = 0.85
 CUFF_SAG = 0.28
 # A long sleeve keeps this share of its slack at the cuff, narrowing over these positions along the arm.
 CUFF_SLACK_SHARE = 0.6
@@ -56,10 +58,10 @@ def warp_sleeve(sleeve: Sleeve, cuff_position: float, arm: Limb, side: int, tors
     sag = compute_sag(target_edges, -OUTWARD_SIGNS[side] * np.linspace(0, CUFF_SAG, len(outer_edge)))
     source = span_edges(np.stack([source_outer_edge, source_inner_edge]), COLUMN_OFFSETS)
     mesh = Mesh(source, span_edges(target_edges, COLUMN_OFFSETS) + sag, _compute_gains())
-    for axis in (1, 0):
-        mesh = extend_mesh(mesh, torso.horizontal_scale, axis, MARGINS_PIXELS)
-    upper_bone, lower_bone = np.diff(arm.joints, axis=0)
-    if upper_bone @ lower_bone > 0:
+    mesh = extend_mesh(mesh, torso.horizontal_scale, axis=1, margins=(MARGIN_PIXELS, INNER_MARGIN_PIXELS))
+    mesh = extend_mesh(mesh, torso.horizontal_scale, axis=0, margins=(MARGIN_PIXELS, MARGIN_PIXELS))
+    upper_bone, lower_bone = normalize_vectors(np.diff(arm.joints, axis=0))
+    if upper_bone @ lower_bone > MIN_STRAIGHT_ELBOW_COSINE:
         return warp_layer(sleeve.layer, mesh)
     # Drawn in one pass, the transparent margin of a raised forearm would erase the upper arm behind it.
     halves = (slice(MIDDLE_ROW + 2), slice(MIDDLE_ROW, None))
