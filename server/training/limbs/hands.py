@@ -21,10 +21,12 @@ WRIST_ROW_COUNT = 50
 # Share of the texture's first row that a bare wrist covers.
 MIN_WRIST_COVERAGE = 0.2
 AVERAGED_HAND_COUNT = 6
-SHARPENING = 0.9
+SHARPENING = 0.7
 SHARPENING_SIGMA_TEXELS = 2.5
+# The highlights of dark skin would burn out on pale skin.
+HIGHLIGHT_GAIN = 0.45
 # In log luminance.
-SHADING_RANGE = (-0.6, 0.25)
+MIN_SHADING = -0.6
 # Shares of the hands that cover a texel, between which it becomes opaque.
 OUTLINE_RANGE = (0.15, 0.9)
 
@@ -57,7 +59,8 @@ def average_hands(hands: Sequence[FloatArray]) -> FloatArray:
     luminance, alpha, flush = np.moveaxis(np.mean(aligned, axis=0), -1, 0)
     # Averaging weakens knuckles and nails; an unsharp mask restores their contrast.
     shading = luminance + SHARPENING * (luminance - blur_image(luminance, SHARPENING_SIGMA_TEXELS))
-    return np.dstack([np.clip(shading, *SHADING_RANGE), smoothstep(*OUTLINE_RANGE, alpha), flush])
+    shading = np.maximum(np.where(shading > 0, HIGHLIGHT_GAIN * shading, shading), MIN_SHADING)
+    return np.dstack([shading, smoothstep(*OUTLINE_RANGE, alpha), flush])
 
 
 def _align_hand(hand: FloatArray, reference: FloatArray) -> FloatArray:

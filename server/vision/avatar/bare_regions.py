@@ -3,7 +3,7 @@
 import numpy as np
 
 from vision.arrays import FloatArray
-from vision.avatar.cloth_outline import select_body_width, select_rows
+from vision.avatar.cloth_outline import select_rows
 from vision.avatar.regions import Region
 from vision.avatar.skin_samples import select_face_skin
 from vision.avatar.subject import Subject
@@ -13,6 +13,8 @@ CHEST_TOLERANCES = (28, 12, 15)
 # Narrower, because camel and khaki trousers are common.
 PELVIS_TOLERANCES = (22, 10, 13)
 MIN_BARE_SHARE = 0.4
+# In torso lengths. Further out, an open camel coat would count as skin.
+TRUNK_RADIUS = 0.2
 MIN_REFERENCE_PIXEL_COUNT = 100
 # Positions along the legs, and the most that two bare legs measure there per width of the hips.
 LEG_POSITIONS = (0.5, 0.88)
@@ -31,14 +33,14 @@ def is_pelvis_bare(subject: Subject) -> bool:
 def _measure_skin_share(subject: Subject, region: Region, tolerances: tuple[int, ...]) -> float:
     """Return the share of `region`, between armpits and crotch, that has the colour of the face, neck or arms."""
     shape, skin, lab_image = subject.measurement.shape, subject.measurement.skin, subject.figure.lab_image
-    trunk = select_body_width(shape) & select_rows(shape.armpits[0, 1], shape.crotch[1])
+    trunk = subject.figure.select_spine(TRUNK_RADIUS) & select_rows(shape.armpits[0, 1], shape.crotch[1])
     colours = _convert_to_lch(lab_image[trunk & (subject.label_map == region)])
     is_skin = np.zeros(len(colours), bool)
     for reference in (select_face_skin(subject.figure), skin.torso, skin.arms[0] | skin.arms[1]):
         if reference.sum() >= MIN_REFERENCE_PIXEL_COUNT:
             skin_colour = np.median(_convert_to_lch(lab_image[reference]), axis=0)
             is_skin |= (np.abs(colours - skin_colour) <= tolerances).all(axis=1)
-    return np.count_nonzero(is_skin) / max(len(colours), 1)
+    return int(is_skin.sum()) / max(len(colours), 1)
 
 
 def _is_lower_wider_than_legs(subject: Subject) -> bool:

@@ -23,8 +23,9 @@ WRIST_SMOOTHING_OVERRUN = (0.07, 0.03)
 # The forearm continues under this much of the hand, to fill behind a slanted cuff.
 HAND_OVERLAP_PERCENT = 12
 WRIST_SMOOTHING_PIXELS = 3.9
-# A hand gets less light than the rest of the arm, in log luminance.
-HAND_SHADE = 0.05
+# A hand is darker, in log luminance, and redder than the person's mean tone.
+HAND_SHADE = 0.04
+HAND_FLUSH = 0.025
 # The model is a mean of broad hands.
 MODEL_HAND_WIDTH = 0.92
 # In wrist radii.
@@ -68,7 +69,9 @@ def attach_model_hand(subject: Subject, surface: SkinSurface, side: int, contras
     share = smoothstep(*WRIST_FADE, surface.positions)
     shading = (1 - share) * compute_mean_shading(surface) + share * (hand_shading - HAND_SHADE) / max(contrast, 1)
     skin = subject.measurement.skin.arms[side]
-    return JoinedHand(_join_outlines(surface, hand_alpha), shading, share * flush, skin, arm.end_direction)
+    return JoinedHand(
+        _join_outlines(surface, hand_alpha), shading, share * (flush + HAND_FLUSH), skin, arm.end_direction
+    )
 
 
 def _join_outlines(surface: SkinSurface, hand_alpha: Mask) -> Mask:

@@ -22,8 +22,8 @@ from vision.raster import dilate_mask, erode_mask, keep_seeded_components, open_
 JAW_HEIGHT = 0.11
 CROP_MARGIN = 0.15
 HAND_RADIUS = 0.2
-# Skin colour within this distance of the face is an ear, an earring, a nose in profile or a wisp of hair.
-WISP_REACH = 0.12
+# Skin colour within this distance of the head is an ear, an earring, a nose in profile or a wisp of hair.
+WISP_REACH = 0.09
 # Above the shoulder line. Lower skin is the shoulder itself, and would show above a new top.
 MIN_NAPE_HEIGHT = 0.04
 # In neck radii. Further out, skin under the hair is a bare shoulder.
@@ -73,13 +73,12 @@ def _extract_nape(subject: Subject, head: np.ndarray, arms: np.ndarray) -> Layer
     """Return what lies between the head and the neck and belongs to neither, overlapping both."""
     figure, label_map = subject.figure, subject.label_map
     nape = np.isin(label_map, (Region.SKIN, Region.HAIR)) & ~head & ~arms
-    nape &= (figure.compute_distance_to(head) < WISP_REACH) & (
-        compute_shoulder_heights(subject, CANVAS) > MIN_NAPE_HEIGHT
-    )
+    nape &= compute_shoulder_heights(subject, CANVAS) > MIN_NAPE_HEIGHT
     # Where the neck meets the old collar, its outline has a corner.
     nape &= ~dilate_mask(label_map == Region.UPPER, COLLAR_REACH_PIXELS) | erode_mask(
         figure.silhouette, COLLAR_REACH_PIXELS
     )
+    nape &= figure.compute_distance_to(figure.face | (label_map == Region.HAIR)) < WISP_REACH
     nape = keep_seeded_components(nape, dilate_mask(head, 1))
     return extract_part(subject.person, nape | head & dilate_mask(nape, MIN_LOCK_RADIUS_PIXELS))
 

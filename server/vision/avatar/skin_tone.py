@@ -22,7 +22,9 @@ AVERAGE_SHADING_RESPONSE = np.array([0.8, 1.06, 1.24], np.float32)
 FLUSH_RESPONSE = np.array([0.6, -0.4, 0.1], np.float32)
 MAX_RESPONSE_DEVIATION = 0.25
 MAX_SIDE_LIGHT = 0.2
-CONTRAST_RANGE = (0.75, 2.0)
+MAX_CONTRAST = 2.0
+# Relative to the expected contrast. An arm in deep shade shows none, but a synthesised one then looks flat.
+MIN_CONTRAST_RATIO = 0.8
 # Contrast expected at these luminances when no bare arm shows it: highlights stand out more on dark skin.
 CONTRAST_LUMINANCES = (0.28, 0.5, 0.8)
 EXPECTED_CONTRASTS = (1.7, 1.3, 0.95)
@@ -147,7 +149,9 @@ def _fit_contrast(samples: _SkinPixels) -> float:
         return float(expected)
     relief = samples.shading[samples.is_arm] - samples.shading[samples.is_arm].mean()
     covariance = luminance[samples.is_arm] @ relief + CONTRAST_PRIOR_WEIGHT * expected
-    return float(np.clip(covariance / (relief @ relief + CONTRAST_PRIOR_WEIGHT), *CONTRAST_RANGE))
+    return float(
+        np.clip(covariance / (relief @ relief + CONTRAST_PRIOR_WEIGHT), MIN_CONTRAST_RATIO * expected, MAX_CONTRAST)
+    )
 
 
 def _measure_grain(samples: _SkinPixels) -> float:

@@ -17,8 +17,8 @@ from vision.layer import CANVAS
 from vision.raster import blur_image, compute_inner_distance, dilate_mask, erode_mask
 
 # In pixels.
-REAL_OUTLINE_REACH = 9.0
-NECK_FILLET_RADIUS = 40.0
+REAL_OUTLINE_REACH = 5.0
+NECK_FILLET_RADIUS = 16.0
 OUTLINE_SIGMA = 3.9
 RIM_SIGMA = 5.0
 STRAP_SIGMA = 7.0
@@ -51,6 +51,7 @@ def build_torso(subject: Subject, surface: SkinSurface, tone: SkinTone) -> SkinP
         ~skin[crop]
     )
     real_extent = skin[crop] & dilate_mask(surface.alpha, REAL_OUTLINE_REACH)
+    real_extent &= ~dilate_mask(label_map == Region.UPPER, REAL_OUTLINE_REACH)
     # The neck does not narrow again inside the old collar.
     in_collar = (label_map == Region.UPPER) & (surface.texture_points[..., 1] < COLLAR_END)
     extent = np.maximum(surface.alpha, real_extent | np.logical_or.accumulate(real_extent) & in_collar)

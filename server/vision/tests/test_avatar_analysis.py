@@ -9,13 +9,10 @@ from vision.layer import CANVAS
 from vision.presets import Pose
 from vision.raster import fill_polygon
 from vision.tests.sample_analyses import load_avatar
+from vision.tests.sample_subjects import get_pixel
 
 BACKDROP_COLOUR = (236, 235, 232)
 GREEN = (40, 120, 70)
-
-
-def get_pixel(image, point):
-    return image[round(point[1]), round(point[0])]
 
 
 def get_width(shape, row):

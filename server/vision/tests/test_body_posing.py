@@ -17,7 +17,8 @@ def avatar():
 
 def render_original_clothes(posed):
     layers = [posed.render_back_hair(), *map(posed.render_foot, SIDES), posed.render_original_neck()]
-    layers += [posed.render_original_lower(), posed.render_original_upper(), *map(posed.render_original_arm, SIDES)]
+    layers += [posed.render_original_lower(), posed.render_original_upper(), posed.render_original_legs()]
+    layers += [posed.render_kept_arm(side, replaces_lower=False) for side in SIDES]
     return composite_layers([*layers, posed.render_head()], CANVAS)
 
 

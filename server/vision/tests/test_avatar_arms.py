@@ -1,0 +1,108 @@
+from dataclasses import replace
+
+import numpy as np
+import pytest
+
+from vision.avatar.arm_checks import is_arm_intact
+from vision.avatar.arm_shadows import relabel_arm_shadows
+from vision.avatar.arm_substitution import select_arm_source
+from vision.avatar.assembly import assemble_body
+from vision.avatar.cloth_outline import select_rows
+from vision.avatar.drawing import draw_stroke
+from vision.avatar.ownership import divide_skin
+from vision.avatar.regions import Region
+from vision.avatar.skin_samples import compute_skin_distance
+from vision.body.posing import pose_body
+from vision.layer import CANVAS
+from vision.presets import Pose
+from vision.raster import dilate_mask
+from vision.tests.sample_subjects import get_pixel, load_subject, paint_subject
+
+
+@pytest.fixture
+def subject():
+    return load_subject("figure_1")
+
+
+def replace_arm_skin(subject, left_skin, right_skin):
+    skin = replace(subject.measurement.skin, arms=(left_skin, right_skin))
+    return replace(subject, measurement=replace(subject.measurement, skin=skin))
+
+
+def fold_right_arm(subject):
+    shape = subject.measurement.shape
+    left, right = shape.arms
+    folded = replace(right, joints=np.array([*right.joints[:2], right.joints[1] - (120, 0)]))
+    return replace(subject, measurement=replace(subject.measurement, shape=replace(shape, arms=(left, folded))))
+
+
+def test_hanging_arm_with_an_open_hand_is_kept(subject):
+    assert select_arm_source(subject, 0).subject is subject
+
+
+def test_hand_in_a_pocket_is_not_intact(subject):
+    left_skin, right_skin = subject.measurement.skin.arms
+    above_pocket = select_rows(bottom=subject.measurement.shape.arms[0].joints[2, 1] + 30)
+
+    assert not is_arm_intact(replace_arm_skin(subject, left_skin & above_pocket, right_skin), 0)
+
+
+def test_hand_that_is_merged_with_a_bag_is_not_intact(subject):
+    left_skin, right_skin = subject.measurement.skin.arms
+    bag = draw_stroke(subject.measurement.shape.arms[0].compute_centres([1.35]), 30, CANVAS.shape)
+
+    assert not is_arm_intact(replace_arm_skin(subject, left_skin | bag, right_skin), 0)
+
+
+def test_folded_arm_is_replaced_by_a_hanging_one(subject):
+    shape = select_arm_source(fold_right_arm(subject), 1).subject.measurement.shape
+
+    assert shape.arms[1].end_direction[1] > 0.95
+
+
+def test_substitute_arm_has_the_pixels_of_the_other_arm(subject):
+    birthmark = draw_stroke(subject.measurement.shape.arms[0].compute_centres([0.7]), 6, CANVAS.shape)
+
+    moved = select_arm_source(fold_right_arm(paint_subject(subject, birthmark, (120, 70, 50))), 1).subject
+
+    actual = get_pixel(moved.person.colour, moved.measurement.shape.arms[1].compute_centres(0.7)) * 255
+    assert actual == pytest.approx((120, 70, 50), abs=2)
+
+
+def test_arm_under_no_new_garment_keeps_the_pose_of_the_photo(subject):
+    forearm = subject.measurement.shape.arms[1].compute_centres(0.9)
+    posed = pose_body(assemble_body(fold_right_arm(subject)), Pose.STANDING, seed=0)
+
+    layer = posed.render_kept_arm(1, replaces_lower=False).crop_to(CANVAS)
+
+    assert get_pixel(layer.pixels, forearm)[:3] * 255 == pytest.approx(get_pixel(subject.photo, forearm), abs=0.1)
+
+
+def test_red_cloth_that_was_parsed_as_skin_is_not_part_of_the_arm(subject):
+    centre = subject.measurement.shape.arms[0].compute_points(0.6, 10)
+    painted = paint_subject(subject, draw_stroke(centre, 7, CANVAS.shape), (110, 5, 20))
+
+    assert not get_pixel(divide_skin(painted.figure, painted.label_map).arms[0], centre)
+
+
+def test_shadow_of_a_hand_on_khaki_trousers_is_relabelled(subject):
+    hand = subject.measurement.skin.arms[0]
+    below_wrist = select_rows(subject.measurement.shape.arms[0].joints[2, 1])
+    trousers, shadow = (dilate_mask(hand, radius) & ~hand & below_wrist for radius in (40, 6))
+    painted = paint_subject(paint_subject(subject, trousers, (180, 165, 120)), shadow, (90, 82, 58))
+    label_map = subject.label_map.copy()
+    label_map[trousers], label_map[shadow] = Region.LOWER, Region.SKIN
+
+    actual = relabel_arm_shadows(painted.figure, label_map)
+
+    assert (actual[shadow] == Region.LOWER).mean() > 0.9
+    assert (actual[hand & below_wrist] == Region.SKIN).mean() > 0.95
+
+
+def test_sunlit_arm_is_like_a_face_in_blue_shade(subject):
+    shaded = paint_subject(subject, subject.figure.face, (105, 62, 64))
+    painted = paint_subject(shaded, subject.measurement.skin.arms[0], (150, 98, 76))
+
+    distances = compute_skin_distance(painted.figure)
+
+    assert get_pixel(distances, subject.measurement.shape.arms[0].compute_centres(0.7)) < 1.8

@@ -1,0 +1,84 @@
+from dataclasses import replace
+
+import numpy as np
+import pytest
+
+from vision.avatar.cloth_outline import select_rows
+from vision.avatar.fair_hair import relabel_fair_hair
+from vision.avatar.hair_outline import round_hair_outline
+from vision.avatar.head import build_head
+from vision.avatar.regions import Region
+from vision.avatar.silhouette import find_silhouette
+from vision.layer import CANVAS, Box, Layer
+from vision.raster import erode_mask
+from vision.tests.sample_subjects import load_framed_person, load_subject, paint_subject
+
+
+@pytest.fixture
+def subject():
+    return load_subject("figure_1")
+
+
+def select_hair(subject, top=0, bottom=CANVAS.bottom):
+    return erode_mask(subject.label_map == Region.HAIR, 4) & select_rows(top, bottom)
+
+
+def measure_chest_hair_opacity(subject):
+    on_chest = select_hair(subject, top=subject.measurement.shape.sternal_notch[1] + 10)
+    return build_head(subject).front.crop_to(CANVAS).alpha[on_chest].mean()
+
+
+def paint_top_like_hair(subject):
+    hair_colour = np.median(subject.photo[select_hair(subject)], axis=0)
+    return paint_subject(subject, subject.label_map == Region.UPPER, hair_colour)
+
+
+def test_long_hair_on_a_contrasting_top_stays_in_front_of_new_clothes(subject):
+    assert measure_chest_hair_opacity(subject) > 0.95
+
+
+def test_long_hair_on_a_top_of_its_own_colour_goes_behind_new_clothes(subject):
+    assert measure_chest_hair_opacity(paint_top_like_hair(subject)) == pytest.approx(0, abs=0.001)
+
+
+def test_headscarf_on_a_top_of_its_own_colour_stays_in_front_of_new_clothes():
+    assert measure_chest_hair_opacity(paint_top_like_hair(load_subject("figure_4"))) > 0.95
+
+
+def test_hair_continues_where_a_high_collar_hid_it(subject):
+    chin_y = subject.measurement.shape.chin[1]
+    label_map = subject.label_map.copy()
+    label_map[(label_map == Region.HAIR) & select_rows(chin_y)] = Region.UPPER
+
+    back_hair = build_head(replace(subject, label_map=label_map)).back_hair.crop_to(CANVAS)
+
+    assert back_hair.alpha[select_hair(subject, chin_y + 8, chin_y + 18)].mean() > 0.85
+
+
+def test_lock_that_was_parsed_as_skin_becomes_hair(subject):
+    chin_y = subject.measurement.shape.chin[1]
+    lock = select_hair(subject, chin_y + 50, chin_y + 60)
+    label_map = np.where(lock, Region.SKIN, subject.label_map)
+
+    assert (relabel_fair_hair(subject.figure, label_map)[lock] == Region.HAIR).mean() > 0.9
+
+
+def test_black_crown_is_kept_against_a_black_backdrop(subject):
+    framed = load_framed_person("figure_1")
+    above_forehead = select_rows(bottom=framed.landmarks.face_outline[0, 1] - 15)
+    painted = paint_subject(subject, ~subject.figure.silhouette | above_forehead, (15, 15, 15))
+
+    silhouette = find_silhouette(painted.figure.lab_image, framed.coarse_mask, framed.landmarks)
+
+    assert silhouette[select_hair(subject) & above_forehead].mean() > 0.95
+
+
+def test_notch_in_the_outline_of_the_hair_is_closed(subject):
+    alpha = np.zeros((60, 60), np.float32)
+    alpha[20:] = 1
+    alpha[20:35, 28:32] = 0
+    hair = Layer.from_colour(np.full(3, 0.1), alpha, Box(0, 0, 60, 60))
+
+    rounded = round_hair_outline(hair, np.zeros((60, 60), bool), subject.figure.landmarks)
+
+    assert rounded.alpha[30, 30] == 1
