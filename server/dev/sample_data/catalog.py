@@ -1,6 +1,7 @@
 import random
 from pathlib import Path
 
+from PIL import Image, ImageOps
 from stdnum import ean
 
 from dev.sample_data.manifests import ManifestRow, load_sample_image, read_manifest
@@ -32,6 +33,9 @@ COLOUR_BY_SHADE = {
     "olive": Colour.GREEN,
     "tan": Colour.BROWN,
 }
+CLOSE_UP_SIZE = (640, 640)
+CLOSE_UP_BLEED_RATIO = 0.1
+CLOSE_UP_BACKDROP_COLOUR = "#E4DCCB"
 
 
 def load_catalog(directory: Path) -> None:
@@ -47,8 +51,22 @@ def load_catalog(directory: Path) -> None:
     for index, row in enumerate(rows):
         store = store_by_name.get(row.get("brand", ""), stores[index % len(stores)])
         product = create_product(row, store, index)
-        image = load_sample_image(directory / "products" / row["file"])
-        store_product_image(product_image=ProductImage(product=product, index=0), image=image)
+        add_product_images(product, load_sample_image(directory / "products" / row["file"]))
+
+
+def add_product_images(product: Product, image: Image.Image) -> None:
+    product_image = ProductImage(product=product, index=0)
+    store_product_image(product_image=product_image, image=image)
+    if image.mode == "RGBA":
+        # Transparent artwork equals its cut-out, so a close-up replaces it. Only index 0 updates the cut-out.
+        product_image.index = 1
+        store_product_image(product_image=product_image, image=crop_close_up(image))
+
+
+def crop_close_up(artwork: Image.Image) -> Image.Image:
+    close_up = ImageOps.fit(artwork, CLOSE_UP_SIZE, bleed=CLOSE_UP_BLEED_RATIO, centering=(0.5, 0))
+    backdrop = Image.new("RGBA", CLOSE_UP_SIZE, CLOSE_UP_BACKDROP_COLOUR)
+    return Image.alpha_composite(backdrop, close_up).convert("RGB")
 
 
 def is_featured(row: ManifestRow) -> bool:
