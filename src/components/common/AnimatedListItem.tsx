@@ -9,7 +9,7 @@ const TRANSITIONS = {
   layout: LinearTransition.duration(durationsMs.normal),
 };
 
-/** A keyed item that fades in and out and slides when its siblings change. Not for `List`, which recycles its cells. */
+/** A keyed item that fades in and out and slides when its siblings change. `List` animates its own cells. */
 export function AnimatedListItem(props: ViewProps) {
   return <Animated.View {...TRANSITIONS} {...props} />;
 }

@@ -6,6 +6,8 @@ import { usePullToRefresh } from '@/hooks/common/usePullToRefresh';
 import { useBottomInset } from '@/hooks/common/useScreenInsets';
 import { spacing } from '@/styles/tokens';
 
+import { ListCell, ListKeysProvider } from './ListCell';
+
 // FlashList otherwise keeps the old first row in view and hides rows that a refetch prepends.
 const SCROLL_ANCHORING = { disabled: true };
 
@@ -40,22 +42,25 @@ export function List<Item>({
   const listPadding = spacing.page - cellPadding;
   const fullWidth = { marginHorizontal: -listPadding };
   return (
-    <FlashList
-      renderItem={({ item, index }) => <View style={{ padding: cellPadding }}>{renderItem(item, index)}</View>}
-      ListHeaderComponent={header && <View style={fullWidth}>{header}</View>}
-      ListEmptyComponent={<View style={[fullWidth, { flexGrow: 1 }]}>{empty}</View>}
-      contentContainerStyle={{
-        flexGrow: 1,
-        paddingHorizontal: listPadding,
-        paddingBottom: bottomInset + bottomPadding,
-      }}
-      // Without items there is nothing else to focus, and a keyboard could not scroll the list.
-      tabIndex={flashListProps.data?.length ? undefined : 0}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      {...(onRefresh && refreshProps)}
-      {...flashListProps}
-    />
+    <ListKeysProvider keys={flashListProps.data?.map(flashListProps.keyExtractor) ?? []}>
+      <FlashList
+        CellRendererComponent={ListCell}
+        renderItem={({ item, index }) => <View style={{ padding: cellPadding }}>{renderItem(item, index)}</View>}
+        ListHeaderComponent={header && <View style={fullWidth}>{header}</View>}
+        ListEmptyComponent={<View style={[fullWidth, { flexGrow: 1 }]}>{empty}</View>}
+        contentContainerStyle={{
+          flexGrow: 1,
+          paddingHorizontal: listPadding,
+          paddingBottom: bottomInset + bottomPadding,
+        }}
+        // Without items there is nothing else to focus, and a keyboard could not scroll the list.
+        tabIndex={flashListProps.data?.length ? undefined : 0}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        {...(onRefresh && refreshProps)}
+        {...flashListProps}
+      />
+    </ListKeysProvider>
   );
 }
