@@ -56,3 +56,5 @@ export const typography = {
 
 /** Upper bound of the system's text scaling. */
 export const MAX_FONT_SCALE = 1.6;
+/** The bound for text that cannot wrap, which a larger scale would truncate. */
+export const MAX_SINGLE_LINE_FONT_SCALE = 1.25;

@@ -1,14 +1,16 @@
-import { StyleSheet } from 'react-native';
+import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Button, Card, Icon, Text } from '@/components/common';
 import { requestPushPermission, useIsPushRegistered } from '@/hooks/notifications/pushRegistration';
 import { spacing } from '@/styles/tokens';
 
+type Props = { style?: StyleProp<ViewStyle> };
+
 /** Renders nothing while the notification permission is granted or unknown. */
-export function PushPermissionCard() {
+export function PushPermissionCard({ style }: Props) {
   if (useIsPushRegistered() !== false) return null;
   return (
-    <Card fill="accentSubtle" style={styles.card}>
+    <Card fill="accentSubtle" style={[styles.card, style]}>
       <Icon name="bell-off-outline" />
       <Text variant="secondary" weight="medium" style={styles.message}>
         Notifications are off on this phone.

@@ -46,7 +46,7 @@ export function DayOutfits({ date, outfits, onOpen }: Props) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  card: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', padding: spacing.md },
+  summary: { flex: 1, minWidth: 160, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   collage: { width: 60 },
 });

@@ -73,7 +73,7 @@ function LineControls({ line }: Props) {
         onPress={sizeSheet.open}
         style={styles.sizeButton}
       >
-        <Text variant="secondary" weight="semibold">
+        <Text variant="secondary" weight="semibold" numberOfLines={1}>
           {sizeLabel}
         </Text>
         <Icon name="chevron-down" size={18} />

@@ -41,21 +41,24 @@ export function ChooseSizesSheet({ productIds, lookId, ...sheetProps }: Props) {
     navigation.navigate('Cart');
   }
 
+  const footer = (
+    <Button
+      label={
+        lines.length > 0 ? `Add ${lines.length} to cart · ${formatMoney(computeTotalMinor(lines))}` : 'Add to cart'
+      }
+      disabled={lines.length === 0}
+      onPress={fillCart}
+    />
+  );
+
   return (
-    <Sheet {...sheetProps} title="Choose sizes">
+    <Sheet {...sheetProps} title="Choose sizes" footer={!!products.data?.length && footer}>
       {productIds.length > 1 && (
         <Text variant="secondary" color="textSecondary">
           Pick a size for each piece you want.
         </Text>
       )}
       <ProductSizes query={products} selectedVariantIds={selectedVariantIds} onSelect={toggleChoice} />
-      <Button
-        label={
-          lines.length > 0 ? `Add ${lines.length} to cart · ${formatMoney(computeTotalMinor(lines))}` : 'Add to cart'
-        }
-        disabled={lines.length === 0}
-        onPress={fillCart}
-      />
     </Sheet>
   );
 }

@@ -20,7 +20,7 @@ export function ProductSizes({ query, selectedVariantIds, onSelect }: Props) {
   return (
     <QueryView
       query={query}
-      skeleton={<SkeletonRows rowCount={2} imageSize={64} />}
+      skeleton={<SkeletonRows hasPageMargin={false} rowCount={2} imageSize={64} />}
       empty={
         <EmptyState
           icon="tag-off-outline"
@@ -35,7 +35,7 @@ export function ProductSizes({ query, selectedVariantIds, onSelect }: Props) {
             <ItemRow
               imageUrl={product.thumbnailUrl}
               title={product.title}
-              detail={product.variants.some((variant) => variant.stock > 0) ? product.store.name : 'Sold out'}
+              detail={product.variants.some((variant) => variant.stock > 0) ? product.brand : 'Sold out'}
               amountMinor={product.priceMinor}
             />
             <SizeSelector

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Variant } from '@/api/generated/api.schemas';
 import { Column, Row, Text, Touchable } from '@/components/common';
@@ -6,6 +6,7 @@ import { colors, radii, sizes, spacing } from '@/styles/tokens';
 import { formatSize } from '@/utils/cart';
 
 const LOW_STOCK_THRESHOLD = 3;
+const COLUMN_COUNT = 5;
 
 type Props = {
   variants: Variant[];
@@ -43,6 +44,8 @@ export function SizeSelector({ variants, selectedId, onSelect, onSelectSoldOut, 
 type OptionProps = { variant: Variant; isSelected: boolean; onSelect?: (variant: Variant) => void };
 
 function SizeOption({ variant, isSelected, onSelect }: OptionProps) {
+  const rowWidth = useWindowDimensions().width - 2 * spacing.page;
+  const minWidth = Math.floor((rowWidth + spacing.sm) / COLUMN_COUNT) - spacing.sm;
   const isSoldOut = variant.stock === 0;
   const unselectedColor = isSoldOut ? 'textMuted' : 'text';
   return (
@@ -53,7 +56,7 @@ function SizeOption({ variant, isSelected, onSelect }: OptionProps) {
       disabled={!onSelect}
       haptic="selection"
       onPress={() => onSelect?.(variant)}
-      style={[styles.option, isSoldOut && styles.soldOut, isSelected && styles.selected]}
+      style={[styles.option, { minWidth }, isSoldOut && styles.soldOut, isSelected && styles.selected]}
     >
       <Text
         variant="secondary"
@@ -71,7 +74,6 @@ const styles = StyleSheet.create({
   option: {
     alignItems: 'center',
     justifyContent: 'center',
-    minWidth: 58,
     minHeight: sizes.touchTarget,
     paddingHorizontal: spacing.md,
     borderWidth: 1,

@@ -7,6 +7,7 @@ import { useDrops } from '@/hooks/catalog/useProducts';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { colors, radii, sizes, spacing } from '@/styles/tokens';
 import { type Drop, formatCountdown, getSalePhase } from '@/utils/drops';
+import { formatShortMoney } from '@/utils/format';
 
 const BANNER_HEIGHT = 156;
 
@@ -31,11 +32,21 @@ function FeaturedDrop({ drop }: { drop: Drop }) {
           onPress={openProduct}
           style={styles.titles}
         >
-          <Text variant="caption" weight="bold" color="accent" style={styles.countdown}>
+          <Text
+            variant="caption"
+            weight="bold"
+            color="accent"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.countdown}
+          >
             {isLive ? 'LIVE NOW' : `NEXT DROP · ${formatCountdown(remainingSeconds)}`}
           </Text>
           <Text variant="heading" color="textInverse" numberOfLines={2}>
             {drop.title}
+          </Text>
+          <Text variant="caption" color="textInverse" numberOfLines={1}>
+            {drop.brand} · {formatShortMoney(drop.priceMinor)}
           </Text>
         </Touchable>
         {isLive ? (

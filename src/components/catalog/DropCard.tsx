@@ -12,7 +12,7 @@ import { formatMoney, formatPlural } from '@/utils/format';
 import { Countdown } from './Countdown';
 import { Price } from './Price';
 
-const IMAGE_SIZE = 140;
+const IMAGE_SIZE = 136;
 
 type Props = { drop: Drop<Product> };
 
@@ -29,7 +29,7 @@ export function DropCard({ drop }: Props) {
         onPress={openProduct}
         style={styles.summary}
       >
-        <Column flex={1} gap="md" align="flex-start">
+        <Column flex={1} gap="md" align="flex-start" style={styles.details}>
           {isLive ? (
             <Badge tone="accent" icon="lightning-bolt" label="Live now" />
           ) : (
@@ -69,6 +69,7 @@ export function DropCard({ drop }: Props) {
 const styles = StyleSheet.create({
   card: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.surface },
   summary: { flexDirection: 'row', alignItems: 'center', paddingLeft: spacing.lg, paddingVertical: spacing.xs },
+  details: { paddingVertical: spacing.sm },
   titles: { alignSelf: 'stretch' },
   footer: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md, backgroundColor: colors.surfaceInverse },
 });

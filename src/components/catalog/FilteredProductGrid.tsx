@@ -15,7 +15,7 @@ import { ProductGrid } from './ProductGrid';
 type Props = {
   category: Category | undefined;
   initialFilters?: ProductFilters;
-  /** Shown first, unless a filter is active. */
+  /** Shown first, unless a filter is active or the products failed to load. */
   banner?: ReactNode;
   /** Shown above the filter bar. */
   header?: ReactNode;
@@ -37,7 +37,7 @@ export function FilteredProductGrid({ category, initialFilters = {}, banner, hea
       onRefresh={invalidateCatalog}
       header={
         <>
-          {!hasFilters && banner}
+          {!hasFilters && !query.isLoadingError && banner}
           {header}
           <ProductFilterBar filters={filters} sort={sort} onFiltersChange={setFilters} onSortChange={setSort} />
         </>

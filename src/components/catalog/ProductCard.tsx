@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { ProductSummary } from '@/api/generated/api.schemas';
-import { Badge, GarmentTile, IconButton, Text, Touchable } from '@/components/common';
+import { Badge, GarmentTile, IconCircle, Text, Touchable } from '@/components/common';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useStartTryOn } from '@/hooks/tryon/useStartTryOn';
 import { spacing } from '@/styles/tokens';
@@ -13,6 +13,7 @@ import { canTryOn } from '@/utils/tryOnSlots';
 import { Price } from './Price';
 
 export const PRODUCT_TILE_ASPECT_RATIO = 6 / 7;
+const TRY_ON_ICON_SIZE = 36;
 
 type Props = { product: ProductSummary };
 
@@ -40,12 +41,13 @@ export function ProductCard({ product }: Props) {
       </Touchable>
       {canTryOn(product.category) && (
         <View style={styles.tileOverlay}>
-          <IconButton
-            variant="overlay"
-            icon="auto-fix"
+          <Touchable
             accessibilityLabel={`Try on ${title}`}
             onPress={() => startTryOn([toSelectionItem(product)])}
-          />
+            style={styles.tryOnButton}
+          >
+            <IconCircle icon="auto-fix" size={TRY_ON_ICON_SIZE} fill="surfaceTranslucent" />
+          </Touchable>
         </View>
       )}
     </View>
@@ -70,7 +72,7 @@ const styles = StyleSheet.create({
     aspectRatio: PRODUCT_TILE_ASPECT_RATIO,
     alignItems: 'flex-end',
     justifyContent: 'flex-end',
-    padding: spacing.sm,
     pointerEvents: 'box-none',
   },
+  tryOnButton: { padding: 6 },
 });

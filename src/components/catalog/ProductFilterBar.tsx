@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
 
 import type { ListProductsSort } from '@/api/generated/api.schemas';
-import { Chip, HorizontalScroll, SelectSheet, Sheet } from '@/components/common';
+import { Chip, HorizontalScroll, SelectSheet } from '@/components/common';
 import type { ProductFilters } from '@/hooks/catalog/useProducts';
 import { useSheet } from '@/hooks/common/useSheet';
 import { spacing } from '@/styles/tokens';
 import { GENDER_LABELS, SEASON_LABELS, toOptions } from '@/utils/labels';
 import { PRICE_BAND_LABELS } from '@/utils/lookLabels';
 
-import { ProductFilterForm } from './ProductFilterForm';
+import { ProductFilterSheet } from './ProductFilterSheet';
 
 const SORT_LABELS: Record<ListProductsSort, string> = {
   recommended: 'For you',
@@ -31,11 +31,6 @@ export function ProductFilterBar({ filters, sort, onFiltersChange, onSortChange 
   const { gender, season, priceBand } = filters;
   const filterCount = Object.values(filters).filter(Boolean).length;
 
-  function applyFilters(newFilters: ProductFilters) {
-    filterSheet.close();
-    onFiltersChange(newFilters);
-  }
-
   function renderActiveFilter(name: keyof ProductFilters, label: string) {
     return <Chip label={label} isSelected onPress={() => onFiltersChange({ ...filters, [name]: undefined })} />;
   }
@@ -54,9 +49,7 @@ export function ProductFilterBar({ filters, sort, onFiltersChange, onSortChange 
         {season && renderActiveFilter('season', SEASON_LABELS[season])}
         {priceBand && renderActiveFilter('priceBand', PRICE_BAND_LABELS[priceBand])}
       </HorizontalScroll>
-      <Sheet {...filterSheet.props} title="Filter products">
-        <ProductFilterForm filters={filters} onApply={applyFilters} />
-      </Sheet>
+      <ProductFilterSheet {...filterSheet.props} filters={filters} onApply={onFiltersChange} />
       <SelectSheet
         {...sortSheet.props}
         title="Sort by"

@@ -23,7 +23,7 @@ export function CommentRow({ comment: { author, body, isEdited, createdAt }, onO
           <Text variant="secondary" weight="semibold" numberOfLines={1} style={styles.handle}>
             {author.handle}
           </Text>
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" numberOfLines={1}>
             {formatRelativeTime(createdAt)}
             {isEdited && ' · Edited'}
           </Text>

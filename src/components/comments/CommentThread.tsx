@@ -61,11 +61,13 @@ export function CommentThread({ source, reportType, canModerate, header }: Props
     const editOption: SheetOption = {
       icon: 'pencil-outline',
       title: 'Edit comment',
+      description: 'Change what you wrote',
       onPress: () => setEditedComment(comment),
     };
     const deleteOption: SheetOption = {
       icon: 'trash-can-outline',
       title: 'Delete comment',
+      description: 'Remove it for everyone',
       isDestructive: true,
       onPress: () => confirmDeletion(comment),
     };

@@ -56,6 +56,7 @@ export function Button({
         weight={isSmall ? 'semibold' : 'bold'}
         color={color}
         align="center"
+        numberOfLines={isSmall ? 1 : undefined}
         style={styles.label}
       >
         {label}

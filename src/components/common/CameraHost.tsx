@@ -14,6 +14,7 @@ import { IconButton } from './IconButton';
 import { Notice } from './Notice';
 import { Row } from './Stack';
 import { Text } from './Text';
+import { ToastHost } from './ToastHost';
 import { Touchable } from './Touchable';
 
 const SHUTTER_SIZE = 76;
@@ -40,6 +41,7 @@ export function CameraHost() {
         />
         <CameraContent hint={request.hint} notice={request.notice} />
       </View>
+      <ToastHost />
     </Modal>
   );
 }

@@ -1,4 +1,4 @@
-import { Modal, StyleSheet, View } from 'react-native';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 
 import { closeDialog, useDialogStore } from '@/stores/dialogStore';
 import { colors, radii, shadows, spacing } from '@/styles/tokens';
@@ -20,7 +20,7 @@ export function DialogHost() {
       navigationBarTranslucent
       onRequestClose={() => closeDialog(false)}
     >
-      <View style={styles.backdrop}>
+      <ScrollView bounces={false} contentContainerStyle={styles.backdrop}>
         <View testID="confirm-dialog" style={styles.dialog}>
           <Text role="heading" variant="heading" align="center">
             {title}
@@ -35,14 +35,14 @@ export function DialogHost() {
           />
           <Button label={cancelLabel} variant="secondary" onPress={() => closeDialog(false)} />
         </View>
-      </View>
+      </ScrollView>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
   backdrop: {
-    flex: 1,
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     padding: spacing.xl,

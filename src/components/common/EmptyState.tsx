@@ -1,5 +1,5 @@
 import { Image } from 'expo-image';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing } from '@/styles/tokens';
 
@@ -25,17 +25,14 @@ type Props = {
   secondaryAction?: Action;
 };
 
+/** Fills the free space, and scrolls when large text makes it taller than that. */
 export function EmptyState({ illustration, icon = 'hanger', title, message, action, secondaryAction }: Props) {
-  const size = Math.min(useWindowDimensions().height * ILLUSTRATION_HEIGHT_RATIO, MAX_ILLUSTRATION_SIZE);
+  const { height, fontScale } = useWindowDimensions();
+  const size = Math.min((height * ILLUSTRATION_HEIGHT_RATIO) / fontScale, MAX_ILLUSTRATION_SIZE);
   return (
-    <View style={styles.container}>
+    <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {illustration ? (
-        <Image
-          source={illustration}
-          accessibilityLabel=""
-          contentFit="contain"
-          style={[styles.illustration, { width: size, height: size }]}
-        />
+        <Image source={illustration} accessibilityLabel="" contentFit="contain" style={{ width: size, height: size }} />
       ) : (
         <IconCircle icon={icon} size={104} fill="accentSubtle" />
       )}
@@ -47,21 +44,12 @@ export function EmptyState({ illustration, icon = 'hanger', title, message, acti
       </Text>
       {action && <Button {...action} style={styles.action} />}
       {secondaryAction && <Button {...secondaryAction} variant="text" size="small" />}
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {
-    flexGrow: 1,
-    flexShrink: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: spacing.sm,
-    padding: spacing.xl,
-  },
-  // Gives way to large text where the state does not scroll.
-  illustration: { flexShrink: 1 },
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.xl },
   title: { marginTop: spacing.sm },
   message: { maxWidth: 300 },
   action: { minWidth: 200, marginTop: spacing.md },

@@ -3,6 +3,7 @@ import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { colors, radii } from '@/styles/tokens';
 
+import { Icon } from './Icon';
 import { RemoteImage } from './RemoteImage';
 import { SelectionOutline } from './SelectionOutline';
 import { Touchable } from './Touchable';
@@ -44,6 +45,11 @@ export function GarmentTile({
         accessibilityLabel={onPress ? '' : accessibilityLabel}
         style={styles.image}
       />
+      {!imageUrl && (
+        <View style={styles.placeholder}>
+          <Icon name="hanger" color="borderStrong" />
+        </View>
+      )}
       {children}
       {isSelected && <SelectionOutline />}
     </>
@@ -65,5 +71,6 @@ export function GarmentTile({
 
 const styles = StyleSheet.create({
   tile: { overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.surface },
+  placeholder: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   image: { position: 'absolute', top: '9%', right: '9%', bottom: '9%', left: '9%' },
 });

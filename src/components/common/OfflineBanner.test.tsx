@@ -1,6 +1,7 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { enqueuePlanCreation } from '@/hooks/wardrobe/planMutations';
+import { showToast } from '@/stores/toastStore';
 import { mockApi, pressControl, pressDialogButton, renderScreen, setOnline } from '@/testing';
 import { buildPlan } from '@/testing/wardrobe';
 
@@ -19,6 +20,15 @@ test('counts the changes that wait for a connection', async () => {
   await addPlan('Lisbon');
 
   expect(screen.getByText("You're offline. 2 changes waiting.")).toBeOnTheScreen();
+});
+
+test('a toast appears below the banner', () => {
+  setOnline(false);
+  fireEvent(screen.getByText("You're offline"), 'layout', { nativeEvent: { layout: { width: 400, height: 52 } } });
+
+  act(() => showToast('Copied'));
+
+  expect(screen.getByTestId('toast')).toHaveStyle({ top: 108 });
 });
 
 test("shows a rejected change with the server's message", async () => {

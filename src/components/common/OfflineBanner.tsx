@@ -1,5 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { type LayoutChangeEvent, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
+import { create } from 'zustand';
 
 import { OFFLINE_MESSAGE } from '@/api/errors';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
@@ -14,6 +15,14 @@ import { Text } from './Text';
 import { type Tone, TONES } from './tones';
 import { Touchable } from './Touchable';
 
+/** The height of the banners in points, which is the same on every screen. */
+export const useOfflineBannerHeight = create(() => 0);
+
+function reportHeight({ nativeEvent: { layout } }: LayoutChangeEvent) {
+  // A hidden screen has no width.
+  if (layout.width > 0) useOfflineBannerHeight.setState(layout.height);
+}
+
 /** Reports a lost connection, the edits that wait for it, and the edits that the server has rejected. */
 export function OfflineBanner() {
   const isOnline = useIsOnline();
@@ -21,11 +30,11 @@ export function OfflineBanner() {
   const rejectedCount = useMutationQueueStore((state) => state.rejectedMutations.length);
   const hasSendFailed = useMutationQueueStore((state) => state.failureCount > 0);
   return (
-    <>
+    <View onLayout={reportHeight}>
       {!isOnline && pendingCount === 0 && <Banner icon="cloud-off-outline" tone="dark" message={OFFLINE_MESSAGE} />}
       {(!isOnline || hasSendFailed) && pendingCount > 0 && <PendingBanner count={pendingCount} isOnline={isOnline} />}
       {rejectedCount > 0 && <RejectedBanner count={rejectedCount} />}
-    </>
+    </View>
   );
 }
 

@@ -1,6 +1,8 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 
+import { useCameraStore } from '@/stores/cameraStore';
+
 import { CameraHost } from './CameraHost';
 import { DialogHost } from './DialogHost';
 import { ToastHost } from './ToastHost';
@@ -9,12 +11,14 @@ type Props = { children: ReactNode };
 
 /** Draws sheets, the camera, dialogs and toasts above its children. */
 export function OverlayProvider({ children }: Props) {
+  const isCameraOpen = useCameraStore((state) => state.request !== null);
   return (
     <>
       <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
       <CameraHost />
       <DialogHost />
-      <ToastHost />
+      {/* The camera is a native modal above this view, so it presents toasts itself. */}
+      {!isCameraOpen && <ToastHost />}
     </>
   );
 }

@@ -1,5 +1,6 @@
+import { onlineManager } from '@tanstack/react-query';
 import { Image, type ImageProps } from 'expo-image';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useMediaSource } from '@/hooks/common/useMediaSource';
@@ -19,7 +20,7 @@ type Props = Omit<ImageProps, 'source' | 'style'> & {
   style?: StyleProp<ViewStyle>;
 };
 
-/** An image loaded with the session token. Without an `accessibilityLabel` it is decorative. */
+/** An image loaded with the session token, and again on reconnection if it failed. Decorative without a label. */
 export function RemoteImage({
   url,
   isPrivate,
@@ -32,11 +33,19 @@ export function RemoteImage({
 }: Props) {
   const source = useMediaSource(url);
   const [failedUrl, setFailedUrl] = useState<Props['url']>();
+  const [retryCount, setRetryCount] = useState(0);
+  const hasFailed = !!source && failedUrl === url;
+
+  useEffect(() => {
+    if (hasFailed) return onlineManager.subscribe((isOnline) => isOnline && setRetryCount((count) => count + 1));
+  }, [hasFailed]);
+
   return (
     <View style={[styles.frame, !isTransparent && styles.placeholder, { aspectRatio, borderRadius: radius }, style]}>
-      {source && failedUrl === url && <Icon name="image-off-outline" color="borderStrong" />}
+      {hasFailed && <Icon name="image-off-outline" color="borderStrong" />}
       {source && (
         <Image
+          key={retryCount}
           source={source}
           recyclingKey={source.uri}
           cachePolicy={isPrivate ? 'memory' : 'memory-disk'}

@@ -6,14 +6,14 @@ import {
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
-import { type ReactNode, useContext, useEffect, useRef } from 'react';
+import { type ReactNode, useContext, useEffect, useRef, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBackButton } from '@/hooks/common/useAndroidBackButton';
 import { useScrollToFocusedField } from '@/hooks/common/useScrollToFocusedField';
-import { colors, durationsMs, radii, spacing } from '@/styles/tokens';
+import { colors, durationsMs, radii, sizes, spacing } from '@/styles/tokens';
 
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
@@ -24,17 +24,20 @@ const ANIMATION_CONFIG = { duration: durationsMs.normal };
 const SCROLL_DELAY_MS = ANIMATION_CONFIG.duration + durationsMs.fast;
 /** A drag that leaves this range sideways first, in points, scrolls a horizontal row instead of moving the sheet. */
 const DRAG_OFFSET_RANGE: [number, number] = [-8, 8];
+const ONE_ROW_FOOTER_HEIGHT = sizes.control + 2 * spacing.md;
 
 export type SheetProps = {
   isOpen: boolean;
   /** Called when the user dismisses the sheet. */
   onClose: () => void;
   title: string;
+  /** Stays in view while the content scrolls. */
+  footer?: ReactNode;
   children: ReactNode;
 };
 
 /** A bottom sheet as tall as its content, which scrolls when it exceeds the screen. */
-export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
+export function Sheet({ isOpen, onClose, ...contentProps }: SheetProps) {
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresentedRef = useRef(false);
   const insets = useSafeAreaInsets();
@@ -85,38 +88,40 @@ export function Sheet({ isOpen, onClose, title, children }: SheetProps) {
       handleComponent={Handle}
       onDismiss={handleDismiss}
     >
-      <SheetContent title={title} onClose={onClose}>
-        {children}
-      </SheetContent>
+      <SheetContent {...contentProps} onClose={onClose} />
     </BottomSheetModal>
   );
 }
 
-/** Ends in a spacer that lifts the content above the home bar, or above the keyboard while it is open. */
-function SheetContent({ title, onClose, children }: Omit<SheetProps, 'isOpen'>) {
+function SheetContent({ title, onClose, footer, children }: Omit<SheetProps, 'isOpen'>) {
   const { bottom: bottomInset } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const { scrollViewRef, contentRef } = useScrollToFocusedField(keyboardHeight, SCROLL_DELAY_MS);
+  const [footerHeight, setFooterHeight] = useState(ONE_ROW_FOOTER_HEIGHT);
+  const obscuredHeight = Math.max(bottomInset, keyboardHeight, spacing.xs);
+  // The sheet takes its height from the scrolling content, so that content reserves the footer's space.
+  const paddingBottom = obscuredHeight + spacing.md + (footer ? footerHeight : 0);
   return (
-    <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
-      <View
-        ref={contentRef}
-        role="dialog"
-        aria-modal
-        aria-label={title}
-        onAccessibilityEscape={onClose}
-        style={styles.content}
-      >
-        <Row>
-          <Text role="heading" variant="heading" style={styles.title}>
-            {title}
-          </Text>
-          <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} style={styles.closeButton} />
-        </Row>
-        {children}
-        <View style={{ height: Math.max(bottomInset, keyboardHeight, spacing.xs) }} />
-      </View>
-    </BottomSheetScrollView>
+    <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={styles.dialog}>
+      <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+        <View ref={contentRef} style={[styles.content, { paddingBottom }]}>
+          <Row>
+            <Text role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Text>
+            <IconButton icon="close" accessibilityLabel="Close" onPress={onClose} style={styles.closeButton} />
+          </Row>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+      {!!footer && (
+        <View style={[styles.footer, { paddingBottom: obscuredHeight }]}>
+          <View onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)} style={styles.footerContent}>
+            {footer}
+          </View>
+        </View>
+      )}
+    </View>
   );
 }
 
@@ -148,7 +153,18 @@ const styles = StyleSheet.create({
     borderRadius: radii.circle,
     backgroundColor: colors.borderStrong,
   },
+  dialog: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.page },
   title: { flex: 1 },
   closeButton: { marginRight: -spacing.sm },
+  footer: {
+    position: 'absolute',
+    right: 0,
+    bottom: 0,
+    left: 0,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  footerContent: { paddingHorizontal: spacing.page, paddingVertical: spacing.md },
 });

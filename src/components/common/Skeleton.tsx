@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { type DimensionValue, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { type DimensionValue, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
 
 import { colors, durationsMs, radii, spacing } from '@/styles/tokens';
@@ -30,7 +30,7 @@ type GridProps = { columnCount?: number; rowCount?: number; aspectRatio?: number
 /** Includes the page margin. */
 export function SkeletonGrid({ columnCount = 2, rowCount = 3, aspectRatio = 1, hasCaption }: GridProps) {
   return (
-    <View style={styles.page}>
+    <Column hasPageMargin style={styles.rows}>
       {Array.from({ length: rowCount }, (_, rowIndex) => (
         <Row key={rowIndex} gap="md">
           {Array.from({ length: columnCount }, (_, columnIndex) => (
@@ -41,16 +41,15 @@ export function SkeletonGrid({ columnCount = 2, rowCount = 3, aspectRatio = 1, h
           ))}
         </Row>
       ))}
-    </View>
+    </Column>
   );
 }
 
-type RowsProps = { rowCount?: number; imageSize?: number; isImageRound?: boolean };
+type RowsProps = { rowCount?: number; imageSize?: number; isImageRound?: boolean; hasPageMargin?: boolean };
 
-/** Includes the page margin. */
-export function SkeletonRows({ rowCount = 6, imageSize = 56, isImageRound }: RowsProps) {
+export function SkeletonRows({ rowCount = 6, imageSize = 56, isImageRound, hasPageMargin = true }: RowsProps) {
   return (
-    <View style={styles.page}>
+    <Column hasPageMargin={hasPageMargin} style={styles.rows}>
       {Array.from({ length: rowCount }, (_, rowIndex) => (
         <Row key={rowIndex} gap="md">
           <Skeleton width={imageSize} height={imageSize} radius={isImageRound ? radii.circle : radii.card} />
@@ -60,11 +59,11 @@ export function SkeletonRows({ rowCount = 6, imageSize = 56, isImageRound }: Row
           </Column>
         </Row>
       ))}
-    </View>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
   block: { backgroundColor: colors.border },
-  page: { gap: spacing.md, paddingHorizontal: spacing.page, paddingTop: spacing.sm },
+  rows: { gap: spacing.md, paddingTop: spacing.sm },
 });

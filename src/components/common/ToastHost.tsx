@@ -7,16 +7,18 @@ import { hideToast, useToastStore } from '@/stores/toastStore';
 import { colors, durationsMs, radii, shadows, sizes, spacing } from '@/styles/tokens';
 
 import { Icon } from './Icon';
+import { useOfflineBannerHeight } from './OfflineBanner';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = 4000;
 const ICONS = { success: 'check-circle', info: 'information', error: 'alert-circle' } as const;
 
-/** Presents the latest toast below the header, clear of the keyboard. */
+/** Presents the latest toast below the header and the offline banner, clear of the keyboard. */
 export function ToastHost() {
   const toast = useToastStore((state) => state.toast);
   const { top: topInset } = useSafeAreaInsets();
+  const bannerHeight = useOfflineBannerHeight();
 
   useEffect(() => {
     if (!toast) return;
@@ -31,8 +33,9 @@ export function ToastHost() {
     <Animated.View
       key={message}
       role="status"
+      testID="toast"
       entering={FadeInUp.duration(durationsMs.normal)}
-      style={[styles.toast, { top: topInset + sizes.header }]}
+      style={[styles.toast, { top: topInset + sizes.header + bannerHeight }]}
     >
       <View style={styles.content}>
         <Icon name={ICONS[kind]} size={20} color="accent" />

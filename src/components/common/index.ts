@@ -1,5 +1,6 @@
 export * from './AnimatedListItem';
 export * from './Badge';
+export * from './BlurredBackdrop';
 export * from './Button';
 export * from './CameraDeniedState';
 export * from './Card';
@@ -9,7 +10,7 @@ export * from './Divider';
 export * from './EmptyState';
 export * from './ErrorState';
 export * from './FieldError';
-export * from './FilterActions';
+export * from './FilterSheet';
 export * from './FormScreen';
 export * from './FormTextField';
 export * from './GarmentTile';

@@ -56,7 +56,7 @@ function FolderChoices({ target, onFolderCreated }: { target: SaveTarget; onFold
     );
   }
   return (
-    <QueryView query={query} skeleton={<SkeletonRows rowCount={3} />}>
+    <QueryView query={query} skeleton={<SkeletonRows hasPageMargin={false} rowCount={3} />}>
       {(folders) => (
         <View>
           <ListRow

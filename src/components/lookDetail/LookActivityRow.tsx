@@ -13,7 +13,7 @@ type Props = { look: Look };
 export function LookActivityRow({ look }: Props) {
   const navigation = useAppNavigation();
   return (
-    <Row gap="lg" wrap>
+    <Row wrap style={styles.row}>
       <LikeButton look={look} variant="inline" />
       <Touchable
         accessibilityLabel={`Comments, ${formatCount(look.commentCount)}`}
@@ -38,6 +38,7 @@ export function LookActivityRow({ look }: Props) {
 }
 
 const styles = StyleSheet.create({
+  row: { columnGap: spacing.lg },
   commentButton: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget },
   trailing: { marginLeft: 'auto', marginRight: -spacing.md },
 });

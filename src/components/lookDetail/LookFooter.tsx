@@ -16,7 +16,7 @@ export function LookFooter({ look: { id, tags } }: Props) {
   const isWearable = tags.some((tag) => canTryOn(tag.product.category));
   const productIds = [...new Set(tags.map((tag) => tag.product.id))];
   return (
-    <Row gap="sm">
+    <Row gap="sm" align="stretch">
       <Button
         label="Shop"
         accessibilityLabel="Shop this look"

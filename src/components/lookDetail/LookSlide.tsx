@@ -3,13 +3,12 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import type { LookMedia, Tag } from '@/api/generated/api.schemas';
-import { RemoteImage, Touchable } from '@/components/common';
+import { BlurredBackdrop, RemoteImage, Touchable } from '@/components/common';
 import { LookVideo } from '@/components/looks/LookVideo';
 import { describeTaggedItem, getPinContainerStyle, TagPin } from '@/components/looks/TagPin';
 import { createTapGesture } from '@/utils/gestures';
 import { placePins, type Size } from '@/utils/pinLayout';
 
-const BACKDROP_BLUR_RADIUS = 30;
 const PIN_STAGGER_MS = 70;
 
 type Props = {
@@ -34,7 +33,7 @@ export function LookSlide({ media, content, frame, tags, accessibilityLabel, onT
     <View style={frame}>
       <GestureDetector gesture={taps} touchAction="pan-y">
         <View accessible role="img" aria-label={accessibilityLabel} style={StyleSheet.absoluteFill}>
-          <RemoteImage url={media.thumbnailUrl} blurRadius={BACKDROP_BLUR_RADIUS} style={StyleSheet.absoluteFill} />
+          <BlurredBackdrop url={media.thumbnailUrl} />
           <RemoteImage
             url={media.thumbnailUrl}
             isTransparent

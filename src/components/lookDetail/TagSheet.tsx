@@ -28,7 +28,7 @@ export function TagSheet({ lookId, tag, ...sheetProps }: Props) {
   return (
     <Sheet {...sheetProps} title={tag.isSimilar ? 'A similar piece' : 'Worn in this look'}>
       <TaggedItemSummary item={tag} size="large" />
-      <Row gap="md" style={styles.buttons}>
+      <Row gap="md" align="stretch" style={styles.buttons}>
         <Button
           label="View product"
           variant={isWearable ? 'secondary' : 'primary'}

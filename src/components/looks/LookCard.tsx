@@ -53,7 +53,7 @@ export const LookCard = memo(function LookCard({ look, onLongPress }: Props) {
           </Text>
           <Row gap="xs">
             <Icon name="auto-fix" size={14} color="textSecondary" />
-            <Text variant="caption" color="textSecondary">
+            <Text variant="caption" color="textSecondary" numberOfLines={1}>
               {formatCompactCount(tryOnCount)}
             </Text>
           </Row>

@@ -34,7 +34,7 @@ export function TagPin({ item: { product, isSimilar }, labelSide }: Props) {
         <Text variant="caption" weight="medium" numberOfLines={1} style={styles.title}>
           {isSimilar ? 'Similar' : product.title}
         </Text>
-        <Text variant="caption" weight="bold">
+        <Text variant="caption" weight="bold" numberOfLines={1} style={styles.price}>
           {formatShortMoney(product.priceMinor)}
         </Text>
       </Row>
@@ -63,4 +63,5 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   title: { flexShrink: 1 },
+  price: { flexShrink: 0 },
 });

@@ -48,7 +48,7 @@ export function CollageCanvas({ pieces, selectedId, width, onChange, onSelect, o
           Start with one piece
         </Text>
         <Text variant="secondary" color="textSecondary" align="center">
-          Tap to add from your wardrobe or the shop, or let us suggest an outfit.
+          Tap to add it, or let us suggest an outfit.
         </Text>
       </Touchable>
     );
@@ -91,5 +91,5 @@ const styles = StyleSheet.create({
   },
   surface: { flex: 1, backgroundColor: colors.surface },
   emptyCanvas: { alignItems: 'center', justifyContent: 'center', gap: spacing.xs, padding: spacing.lg },
-  illustration: { width: '60%', aspectRatio: 1 },
+  illustration: { flexShrink: 1, width: '60%', aspectRatio: 1 },
 });

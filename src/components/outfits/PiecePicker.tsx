@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
 import type { OutfitItem } from '@/api/generated/api.schemas';
-import { Button, Column, QueryView, Screen, SkeletonGrid, UnderlineTabs } from '@/components/common';
+import { Button, Column, QueryView, Screen, UnderlineTabs } from '@/components/common';
 import { EmptyWardrobe } from '@/components/wardrobe/EmptyWardrobe';
-import { GarmentBrowser } from '@/components/wardrobe/GarmentBrowser';
+import { GarmentBrowser, GarmentBrowserSkeleton } from '@/components/wardrobe/GarmentBrowser';
 import { ProductBrowser } from '@/components/wardrobe/ProductBrowser';
 import { useGarments } from '@/hooks/wardrobe/queries';
 import { triggerHaptic } from '@/services/haptics';
@@ -57,7 +57,7 @@ export function PiecePicker({ initialItems, onConfirm, onClose }: Props) {
       ) : (
         <QueryView
           query={garments}
-          skeleton={<SkeletonGrid columnCount={3} />}
+          skeleton={<GarmentBrowserSkeleton />}
           empty={<EmptyWardrobe onRefresh={garments.refetch} />}
         >
           {(data) => (

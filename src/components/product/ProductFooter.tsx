@@ -22,7 +22,7 @@ export function ProductFooter({ lookId, ...actionProps }: Props) {
   const startTryOn = useStartTryOn();
   const { product } = actionProps;
   return (
-    <Row gap="sm">
+    <Row gap="sm" align="stretch">
       {canTryOn(product.category) && (
         <Button
           label="Try on"

@@ -3,7 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Product } from '@/api/generated/api.schemas';
-import { Column, Icon, PhotoCarousel, RemoteImage, Text } from '@/components/common';
+import { BlurredBackdrop, Column, Icon, PhotoCarousel, RemoteImage, Text } from '@/components/common';
 import { colors, sizes, spacing } from '@/styles/tokens';
 
 /** Of the window's height. It leaves the price and the sizes in view on a small phone. */
@@ -39,12 +39,16 @@ export function ProductGallery({ product: { title, cutoutUrl, imageUrls } }: Pro
         index={imageIndex}
         onIndexChange={setImageIndex}
         renderSlide={(url, index) => (
-          <RemoteImage
-            url={url}
-            contentFit="contain"
-            accessibilityLabel={`${title}, photo ${index + 1} of ${urls.length}`}
-            style={[styles.image, url === cutoutUrl && cutoutMargins]}
-          />
+          <View style={styles.image}>
+            {url !== cutoutUrl && <BlurredBackdrop url={url} />}
+            <RemoteImage
+              isTransparent
+              url={url}
+              contentFit="contain"
+              accessibilityLabel={`${title}, photo ${index + 1} of ${urls.length}`}
+              style={[styles.image, url === cutoutUrl && cutoutMargins]}
+            />
+          </View>
         )}
       />
     </View>

@@ -21,7 +21,7 @@ export function ProductHeading({ product }: Props) {
         {store.verified && (
           <>
             <Icon name="check-decagram" size={16} color="success" />
-            <Text variant="caption" weight="medium" color="success">
+            <Text variant="caption" weight="medium" color="success" numberOfLines={1}>
               Verified store
             </Text>
           </>

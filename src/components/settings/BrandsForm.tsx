@@ -77,6 +77,6 @@ export function BrandsForm({ me, ...sectionProps }: SectionProps) {
 }
 
 const styles = StyleSheet.create({
-  tile: { justifyContent: 'center', minHeight: TILE_HEIGHT, padding: spacing.md },
-  name: { letterSpacing: 1.2, textTransform: 'uppercase' },
+  tile: { justifyContent: 'center', minHeight: TILE_HEIGHT, padding: spacing.xs },
+  name: { letterSpacing: 0.8, textTransform: 'uppercase' },
 });

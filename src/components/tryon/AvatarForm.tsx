@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 
 import type { Avatar } from '@/api/generated/api.schemas';
-import { Button, Checkbox, Chip, FormScreen, FormTextField, Notice, PhotoSourceSheet, Text } from '@/components/common';
+import { Button, Checkbox, FormScreen, FormTextField, Notice, PhotoSourceSheet, Pill, Text } from '@/components/common';
 import { PrivacyNoticeButton } from '@/components/trust/PrivacyNoticeButton';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useSheet } from '@/hooks/common/useSheet';
@@ -71,8 +71,8 @@ export function AvatarForm({ header, onCreated, secondaryAction }: Props) {
             <Text variant="secondary" weight="semibold">
               Who is this?
             </Text>
-            <Chip label="It's me" isSelected={isSelf} onPress={() => setIsSelf(true)} />
-            <Chip label="Someone else" isSelected={!isSelf} onPress={() => setIsSelf(false)} />
+            <Pill label="It's me" isSelected={isSelf} onPress={() => setIsSelf(true)} />
+            <Pill label="Someone else" isSelected={!isSelf} onPress={() => setIsSelf(false)} />
           </AvatarPhotoPreview>
           <FormTextField
             control={form.control}

@@ -15,7 +15,7 @@ type Props = {
 export function AvatarPhotoPreview({ uri, processingCaption, onChange, children }: Props) {
   return (
     <Row gap="lg">
-      <Column flex={6}>
+      <Column flex={1}>
         <Touchable
           accessibilityLabel={processingCaption ?? 'Change photo'}
           disabled={!!processingCaption}
@@ -26,7 +26,7 @@ export function AvatarPhotoPreview({ uri, processingCaption, onChange, children 
           </AvatarPhoto>
         </Touchable>
       </Column>
-      <Column flex={5} gap="xs">
+      <Column flex={1} gap="xs">
         {children}
       </Column>
     </Row>

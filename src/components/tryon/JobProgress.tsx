@@ -53,7 +53,7 @@ export function JobProgress({ job }: Props) {
         ))}
       </Row>
       <Text variant="secondary" color="textSecondary" align="center">
-        {"You can keep browsing. We'll tell you when it's ready."}
+        {"Keep browsing. We'll tell you when it's ready."}
       </Text>
     </ScrollContent>
   );

@@ -37,6 +37,8 @@ export function PresetPicker() {
                 weight={isSelected ? 'semibold' : 'medium'}
                 color={isSelected ? 'text' : 'textSecondary'}
                 align="center"
+                numberOfLines={1}
+                adjustsFontSizeToFit
               >
                 {label}
               </Text>

@@ -58,7 +58,7 @@ export function ResultImage({ job, shouldReveal }: Props) {
         onPressOut={() => setIsComparing(false)}
         style={styles.compareButton}
       >
-        <Badge label="Hold to compare" icon="compare" tone="overlay" />
+        <Badge label="Compare" icon="compare" tone="overlay" />
       </Touchable>
     </View>
   );

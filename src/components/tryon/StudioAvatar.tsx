@@ -22,16 +22,16 @@ export function StudioAvatar() {
     if (pendingAvatar) return <AvatarPhoto url={pendingAvatar.thumbnailUrl} processingCaption="Checking photo" />;
     return (
       <Touchable
-        accessibilityLabel="Start with a photo of you"
+        accessibilityLabel="Start with a photo"
         onPress={() => navigation.navigate('AddAvatar')}
         style={styles.prompt}
       >
         <Image source={avatarsIllustration} accessibilityLabel="" contentFit="contain" style={styles.illustration} />
         <Text variant="subheading" align="center">
-          Start with a photo of you
+          Start with a photo
         </Text>
         <Text variant="secondary" color="textSecondary" align="center">
-          One full-body photo, and you can try on anything.
+          Then try on anything.
         </Text>
       </Touchable>
     );
@@ -83,8 +83,7 @@ const styles = StyleSheet.create({
   prompt: {
     aspectRatio: PORTRAIT_ASPECT_RATIO,
     gap: spacing.xs,
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xl,
+    padding: spacing.lg,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },

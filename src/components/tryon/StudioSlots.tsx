@@ -9,7 +9,6 @@ import { colors, radii, spacing } from '@/styles/tokens';
 import { findItemInSlot, TRY_ON_SLOTS, type TryOnSelectionItem, type TryOnSlot } from '@/utils/tryOnSlots';
 
 const SLOT_LABELS: Record<TryOnSlot, string> = { top: 'Top', bottom: 'Bottom', outerwear: 'Layer', shoes: 'Shoes' };
-const MAX_LABEL_FONT_SCALE = 1.15;
 
 /** The four slots. A dress is one tile that spans top and bottom. */
 export function StudioSlots() {
@@ -32,7 +31,7 @@ function EmptySlot({ slot }: { slot: TryOnSlot }) {
       <CategoryIcon category={slot} />
       <Row>
         <Icon name="plus" size={14} color="textSecondary" />
-        <Text variant="caption" weight="medium" color="textSecondary" maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+        <Text variant="caption" weight="medium" color="textSecondary" numberOfLines={1}>
           {SLOT_LABELS[slot]}
         </Text>
       </Row>

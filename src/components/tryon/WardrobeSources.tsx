@@ -1,6 +1,6 @@
 import { EmptyState, QueryView, SkeletonGrid } from '@/components/common';
 import { OutfitGrid } from '@/components/outfits/OutfitGrid';
-import { GarmentBrowser } from '@/components/wardrobe/GarmentBrowser';
+import { GarmentBrowser, GarmentBrowserSkeleton } from '@/components/wardrobe/GarmentBrowser';
 import { useAppNavigation, useOpenTab } from '@/hooks/common/useAppNavigation';
 import { useStartTryOn } from '@/hooks/tryon/useStartTryOn';
 import { useGarments, useGarmentsById, useOutfits } from '@/hooks/wardrobe/queries';
@@ -19,7 +19,7 @@ export function GarmentSource({ selectedIds }: { selectedIds: string[] }) {
   return (
     <QueryView
       query={query}
-      skeleton={<SkeletonGrid columnCount={3} />}
+      skeleton={<GarmentBrowserSkeleton />}
       isEmpty={() => garments.length === 0}
       empty={
         <EmptyState

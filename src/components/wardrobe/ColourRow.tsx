@@ -47,7 +47,7 @@ export function ColourRow({ colour, onChange }: Props) {
               style={[styles.option, value === colour && styles.selectedOption]}
             >
               <Swatch colour={value} size={40} />
-              <Text variant="caption" weight="medium" align="center">
+              <Text variant="caption" weight="medium" numberOfLines={1} adjustsFontSizeToFit>
                 {label}
               </Text>
             </Touchable>

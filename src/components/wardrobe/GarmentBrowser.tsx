@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { Garment } from '@/api/generated/api.schemas';
-import { GarmentTile, List, Row, Text } from '@/components/common';
+import { Column, GarmentTile, List, Row, Skeleton, SkeletonGrid, Text } from '@/components/common';
 import { colors, spacing } from '@/styles/tokens';
 import { CATEGORY_PLURAL_LABELS } from '@/utils/labels';
 import {
@@ -31,11 +31,10 @@ type Props = TileProps & { garments: Garment[]; onRefresh?: () => Promise<unknow
 
 function buildRows({ category, garments }: CategoryGroup): GridRow[] {
   if (garments.length === 0) return [];
-  const tileRows = Array.from({ length: Math.ceil(garments.length / COLUMN_COUNT) }, (_, index) => ({
-    type: 'tiles' as const,
-    key: `${category}-${index}`,
-    garments: garments.slice(index * COLUMN_COUNT, (index + 1) * COLUMN_COUNT),
-  }));
+  const tileRows = Array.from({ length: Math.ceil(garments.length / COLUMN_COUNT) }, (_, index) => {
+    const rowGarments = garments.slice(index * COLUMN_COUNT, (index + 1) * COLUMN_COUNT);
+    return { type: 'tiles' as const, key: rowGarments.map(({ id }) => id).join(), garments: rowGarments };
+  });
   return [{ type: 'heading', key: category, title: CATEGORY_PLURAL_LABELS[category] }, ...tileRows];
 }
 
@@ -83,6 +82,19 @@ export function GarmentBrowser({ garments, onRefresh, bottomPadding, ...tileProp
   );
 }
 
+export function GarmentBrowserSkeleton() {
+  return (
+    <>
+      <Column gap="sm" hasPageMargin style={styles.skeletonFilters}>
+        <Skeleton height={36} />
+        <Skeleton width="80%" height={36} />
+        <Skeleton width="20%" height={20} style={styles.heading} />
+      </Column>
+      <SkeletonGrid columnCount={COLUMN_COUNT} rowCount={5} />
+    </>
+  );
+}
+
 function TileRow({ garments, onPress, onLongPress, selectedIds }: TileProps & { garments: Garment[] }) {
   const cells = Array.from({ length: COLUMN_COUNT }, (_, index) => garments[index]);
   return (
@@ -111,6 +123,7 @@ function TileRow({ garments, onPress, onLongPress, selectedIds }: TileProps & { 
 
 const styles = StyleSheet.create({
   heading: { marginTop: spacing.sm },
+  skeletonFilters: { paddingTop: spacing.md, paddingBottom: spacing.sm },
   cell: { flex: 1 },
   spinner: { position: 'absolute', top: spacing.xs, left: spacing.xs },
 });

@@ -39,7 +39,7 @@ export function GarmentPreview({ imageUrl, fallbackUrl, isDetecting, onReplace }
           <BlurView intensity={30} tint="light" style={StyleSheet.absoluteFill} />
           <Row role="status" gap="sm" style={styles.caption}>
             <ActivityIndicator aria-hidden color={colors.text} />
-            <Text variant="secondary" weight="semibold">
+            <Text variant="secondary" weight="semibold" numberOfLines={1}>
               Removing the background
             </Text>
           </Row>

@@ -16,7 +16,7 @@ export function StatRow({ stats }: Props) {
           aria-label={`${label}: ${value}`}
           style={[styles.stat, index > 0 && styles.divider]}
         >
-          <Text variant="subheading" weight="bold" align="center">
+          <Text variant="subheading" weight="bold" align="center" numberOfLines={1} adjustsFontSizeToFit>
             {value}
           </Text>
           <Text variant="caption" color="textSecondary" align="center">

@@ -61,7 +61,7 @@ function RankingRow({ garment, maxWearCount, onPress }: RowProps) {
           <Text weight="semibold" numberOfLines={1} style={styles.title}>
             {title}
           </Text>
-          <Text variant="secondary" weight="semibold">
+          <Text variant="secondary" weight="semibold" numberOfLines={1}>
             {wearText}
           </Text>
         </Row>

@@ -22,7 +22,7 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
           <Image
             source={welcomeImage}
             accessibilityLabel=""
-            contentPosition={{ top: '45%' }}
+            contentPosition={{ top: '18%' }}
             style={StyleSheet.absoluteFill}
           />
         </View>
@@ -43,5 +43,5 @@ export function WelcomeScreen({ navigation }: RootScreenProps<'Welcome'>) {
 
 const styles = StyleSheet.create({
   logo: { width: 32, height: 32 },
-  hero: { flex: 1, minHeight: 240, overflow: 'hidden', borderRadius: spacing.xl, backgroundColor: colors.accent },
+  hero: { flex: 1, minHeight: 160, overflow: 'hidden', borderRadius: spacing.xl, backgroundColor: colors.accent },
 });

@@ -73,5 +73,5 @@ function StoreSection({ store, lines }: { store: Store; lines: CartLine[] }) {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.lg, paddingBottom: spacing.lg },
+  section: { gap: spacing.lg, paddingVertical: spacing.sm },
 });

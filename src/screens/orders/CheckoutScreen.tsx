@@ -66,7 +66,11 @@ export function CheckoutScreen({ navigation }: RootScreenProps<'Checkout'>) {
 
   return (
     <FormScreen title="Checkout" footer={footer}>
-      <QueryView query={{ ...cart, data: lines }} skeleton={<SkeletonRows rowCount={4} />} empty={<EmptyCart />}>
+      <QueryView
+        query={{ ...cart, data: lines }}
+        skeleton={<SkeletonRows hasPageMargin={false} rowCount={4} />}
+        empty={<EmptyCart />}
+      >
         {(summaryLines) => (
           <>
             <Column>

@@ -1,5 +1,6 @@
 import type { Me, OnboardingStep } from '@/api/generated/api.schemas';
-import { QueryView, Screen, SkeletonGrid } from '@/components/common';
+import { LaunchPlaceholder } from '@/components/auth/LaunchPlaceholder';
+import { QueryView, Screen } from '@/components/common';
 import { SECTIONS } from '@/components/settings/sections';
 import { OnboardingHeader } from '@/components/social/OnboardingHeader';
 import { AvatarForm } from '@/components/tryon/AvatarForm';
@@ -7,7 +8,6 @@ import { useMe, useUpdateMe } from '@/hooks/auth/useMe';
 import { useAndroidBackButton } from '@/hooks/common/useAndroidBackButton';
 import { useSignOutConfirmation } from '@/hooks/social/useSignOutConfirmation';
 import { showErrorToast } from '@/stores/toastStore';
-import { PORTRAIT_ASPECT_RATIO } from '@/styles/tokens';
 
 const STEPS: OnboardingStep[] = ['profile', 'styles', 'brands', 'price', 'avatar'];
 const AVATAR_HEADING = { question: 'See clothes on you', description: 'One full-body photo lets you try on anything.' };
@@ -17,8 +17,8 @@ export function OnboardingScreen() {
   const query = useMe();
   if (query.data) return <CurrentStep me={query.data} />;
   return (
-    <Screen header={<></>}>
-      <QueryView query={query} skeleton={<SkeletonGrid aspectRatio={PORTRAIT_ASPECT_RATIO} />}>
+    <Screen isFullBleed>
+      <QueryView query={query} skeleton={<LaunchPlaceholder />}>
         {() => null}
       </QueryView>
     </Screen>

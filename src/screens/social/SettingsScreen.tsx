@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { PushPermissionCard } from '@/components/alerts/PushPermissionCard';
 import {
   Button,
   Card,
@@ -68,6 +69,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
           <Text variant="secondary" color="textSecondary">
             Choose what reaches your phone. Everything still shows in Alerts.
           </Text>
+          <PushPermissionCard style={styles.permissionCard} />
           <NotificationSwitches me={me} />
         </View>
         <DataSettings me={me} />
@@ -79,4 +81,5 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
 
 const styles = StyleSheet.create({
   account: { paddingVertical: spacing.xs },
+  permissionCard: { marginHorizontal: 0, marginTop: spacing.md },
 });

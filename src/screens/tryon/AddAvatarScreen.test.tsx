@@ -44,6 +44,17 @@ test('the gallery is offered when the camera is denied', async () => {
   expect(await screen.findByRole('button', { name: 'Save avatar' })).toBeOnTheScreen();
 });
 
+test('a gallery failure is reported inside the camera', async () => {
+  fakeServices.gallery.pickPhotos.mockRejectedValue(new Error('decoding failed'));
+  renderScreen(AddAvatarScreen);
+  await pressControl('Add a photo');
+  await pressControl('Take a photo');
+
+  await pressControl('Open gallery');
+
+  expect(screen.getByLabelText('Camera')).toHaveTextContent(/We couldn't open that photo/);
+});
+
 test('a rejected photo says what to change', async () => {
   mockAnalysisResult({ status: 'rejected', rejectionMessage: 'We need the whole body.' });
   renderScreen(AddAvatarScreen);
@@ -93,7 +104,7 @@ describe("another person's photo", () => {
   beforeEach(async () => {
     renderScreen(AddAvatarScreen);
     await pickGalleryPhoto();
-    await pressControl('Someone else', 'checkbox');
+    await pressControl('Someone else', 'radio');
     await fillField('Name', 'Noor');
   });
 

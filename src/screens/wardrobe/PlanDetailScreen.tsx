@@ -77,7 +77,7 @@ function PlanDetail({ plan, refetchPlan }: { plan: Plan; refetchPlan: () => Prom
           </Column>
         </Row>
         <UnderlineTabs options={TABS} value={tab} onChange={setTab} />
-        <QueryView query={query} skeleton={<SkeletonRows />}>
+        <QueryView query={query} skeleton={<SkeletonRows hasPageMargin={false} />}>
           {(allOutfits) => {
             const outfits = allOutfits.filter((outfit) => outfit.planId === plan.id);
             return tab === 'days' ? (

@@ -87,7 +87,7 @@ export function ReviewGarmentsScreen({ route, navigation }: RootScreenProps<'Rev
           />
         ))}
       </ScrollContent>
-      <Sheet {...sheet.props} title="Details">
+      <Sheet {...sheet.props} title="Details" footer={<Button label="Done" onPress={sheet.close} />}>
         {editedDraft && (
           <>
             <Row gap="md">
@@ -101,7 +101,6 @@ export function ReviewGarmentsScreen({ route, navigation }: RootScreenProps<'Rev
               errors={editedDraft.errors}
               onChange={(changes) => editDraft(editedDraft.id, changes)}
             />
-            <Button label="Done" onPress={sheet.close} />
           </>
         )}
       </Sheet>

@@ -1,8 +1,13 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { fakeServices, fillField, mockApi, pressControl, renderScreen, TEST_PHOTO } from '@/testing';
 
 import { ScanBarcodeScreen } from './ScanBarcodeScreen';
+
+async function scanUnknownBarcode() {
+  fireEvent.changeText(await screen.findByLabelText('Fake barcode'), '4006381333931');
+  await screen.findByRole('button', { name: 'Take photo', disabled: false });
+}
 
 test('a known barcode opens Add Garment with its product', async () => {
   mockApi.onGet('/barcode/036000291452').reply(200, { id: 'product-1' });
@@ -13,10 +18,17 @@ test('a known barcode opens Add Garment with its product', async () => {
   await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('AddGarment', { product: { id: 'product-1' } }));
 });
 
+test('an unknown barcode opens the camera with an explanation', async () => {
+  renderScreen(ScanBarcodeScreen);
+
+  await scanUnknownBarcode();
+
+  expect(screen.getByText("We don't know that barcode. Take a photo instead.")).toBeOnTheScreen();
+});
+
 test('an unknown barcode continues with a photo', async () => {
   const { onNavigate } = renderScreen(ScanBarcodeScreen);
-  await fillField('Fake barcode', '4006381333931');
-  await screen.findByText("We don't know that barcode. Take a photo instead.");
+  await scanUnknownBarcode();
 
   await pressControl('Take photo');
 

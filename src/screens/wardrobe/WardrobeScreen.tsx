@@ -2,21 +2,11 @@ import { useState } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import type { Garment } from '@/api/generated/api.schemas';
-import {
-  Button,
-  Chip,
-  Column,
-  QueryView,
-  Row,
-  Screen,
-  SkeletonGrid,
-  SkeletonRows,
-  UnderlineTabs,
-} from '@/components/common';
+import { Button, Chip, Column, QueryView, Row, Screen, SkeletonRows, UnderlineTabs } from '@/components/common';
 import { AddGarmentMenu } from '@/components/wardrobe/AddGarmentMenu';
 import { EmptyWardrobe } from '@/components/wardrobe/EmptyWardrobe';
 import { FLOATING_BUTTON_CLEARANCE } from '@/components/wardrobe/FloatingButton';
-import { GarmentBrowser } from '@/components/wardrobe/GarmentBrowser';
+import { GarmentBrowser, GarmentBrowserSkeleton } from '@/components/wardrobe/GarmentBrowser';
 import { MissingCategories } from '@/components/wardrobe/MissingCategories';
 import { SelectionHeader } from '@/components/wardrobe/SelectionHeader';
 import { WearRanking } from '@/components/wardrobe/WearRanking';
@@ -75,10 +65,7 @@ export function WardrobeScreen() {
         <Column hasPageMargin>
           <UnderlineTabs options={TABS} value={tab} onChange={changeTab} />
         </Column>
-        <QueryView
-          query={query}
-          skeleton={tab === 'owned' ? <SkeletonGrid columnCount={3} rowCount={6} /> : <SkeletonRows />}
-        >
+        <QueryView query={query} skeleton={tab === 'owned' ? <GarmentBrowserSkeleton /> : <SkeletonRows />}>
           {renderTab}
         </QueryView>
       </Screen>
@@ -124,16 +111,22 @@ function SelectionActions({ garments, selection }: { garments: Garment[]; select
     );
 
   return (
-    <Row gap="sm">
+    <Row gap="sm" align="stretch">
       <Button
         label="Delete"
         icon="trash-can-outline"
         variant="danger"
         onPress={deleteSelection}
-        style={styles.action}
+        style={styles.deleteButton}
       />
       {selection.ids.length <= MAX_OUTFIT_PIECE_COUNT && (
-        <Button label="Create outfit" icon="hanger" variant="secondary" onPress={createOutfit} style={styles.action} />
+        <Button
+          label="Create outfit"
+          icon="hanger"
+          variant="secondary"
+          onPress={createOutfit}
+          style={styles.outfitButton}
+        />
       )}
     </Row>
   );
@@ -142,5 +135,6 @@ function SelectionActions({ garments, selection }: { garments: Garment[]; select
 const styles = StyleSheet.create({
   // Completes the header's padding, which is sized for icon buttons, to the page margin.
   links: { marginRight: (sizes.touchTarget - sizes.icon) / 2 },
-  action: { flexGrow: 1, flexShrink: 1 },
+  deleteButton: { flexGrow: 1 },
+  outfitButton: { flexGrow: 1, flexShrink: 1 },
 });
