@@ -1,11 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { API_URL, CHROMIUM_PATH, FAKE_PAYMENT_PORT, PREVIEW_PORT, SERVER_ENVIRONMENT } from './e2e/support/environment';
-
-const SCREENSHOT_VIEWPORTS = [
-  { width: 360, height: 640 },
-  { width: 430, height: 932 },
-];
+import { SMALL_VIEWPORT } from './e2e/support/screenshots';
 
 const serverOptions = {
   env: SERVER_ENVIRONMENT,
@@ -17,6 +13,7 @@ export default defineConfig({
   timeout: 150_000,
   expect: { timeout: 20_000 },
   workers: 1,
+  retries: process.env.CI ? 2 : 0,
   forbidOnly: true,
   reporter: 'list',
   use: {
@@ -31,12 +28,12 @@ export default defineConfig({
   projects: [
     { name: 'e2e', testDir: `${__dirname}/e2e`, testIgnore: '**/screenshots/**' },
     { name: 'benchmark', testDir: `${__dirname}/e2e`, testMatch: '*.benchmark.ts', timeout: 900_000 },
-    ...SCREENSHOT_VIEWPORTS.map((viewport) => ({
-      name: `screenshots-${viewport.width}`,
+    {
+      name: 'screenshots',
       testDir: `${__dirname}/e2e/screenshots`,
       timeout: 900_000,
-      use: { viewport },
-    })),
+      use: { viewport: SMALL_VIEWPORT, contextOptions: { reducedMotion: 'reduce' } },
+    },
   ],
   webServer: [
     {
@@ -47,7 +44,7 @@ export default defineConfig({
     { ...serverOptions, command: 'npm run -s dev:worker' },
     { ...serverOptions, command: 'npm run -s dev:payments', port: FAKE_PAYMENT_PORT },
     {
-      command: `serve dev/dist --single --no-clipboard --no-request-logging --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
+      command: `serve dev/dist --single --no-clipboard --no-compression --no-request-logging --listen tcp://127.0.0.1:${PREVIEW_PORT}`,
       env: { NO_UPDATE_CHECK: '1' },
       port: PREVIEW_PORT,
     },

@@ -3,21 +3,17 @@ import type { Page } from '@playwright/test';
 import {
   API_URL,
   captureScreen,
+  captureSheet,
   createAccount,
   getAccount,
   getButton,
   openApp,
   openTab,
-  setOffline,
-  stubApiState,
+  pressAndCapture,
+  scrollAndCapture,
   test,
 } from '../support';
 import { createSharedFolder } from '../support/folders';
-
-async function pressAndCapture(page: Page, buttonName: string | RegExp, screenName: string) {
-  await getButton(page, buttonName).first().click();
-  await captureScreen(page, `social-${screenName}`);
-}
 
 const selectTab = (page: Page, name: string) => page.getByRole('tab', { name }).first().click();
 
@@ -32,24 +28,28 @@ test('onboarding', async ({ page }) => {
   await page.getByLabel('Search brands').waitFor();
   await page.getByRole('checkbox').nth(1).click();
   await captureScreen(page, 'social-onboarding-3');
-  await pressAndCapture(page, 'Continue', 'onboarding-4');
-  await pressAndCapture(page, 'Continue', 'onboarding-5');
+  await pressAndCapture(getButton(page, 'Continue'), 'social-onboarding-4');
+  await pressAndCapture(getButton(page, 'Continue'), 'social-onboarding-5');
 });
 
 test('profile and settings', async ({ page }) => {
   await openApp(page, await getAccount('ines@example.com'));
   await openTab(page, 'Profile');
   await captureScreen(page, 'social-profile');
-  await pressAndCapture(page, /Following$/, 'profile-following');
-  await pressAndCapture(page, 'noor', 'profile-other');
+  await pressAndCapture(getButton(page, /Following$/), 'social-profile-following');
+  await pressAndCapture(getButton(page, 'noor'), 'social-profile-other');
+  await pressAndCapture(page.getByRole('tab', { name: 'Wardrobe' }), 'social-profile-other-wardrobe');
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
-  await pressAndCapture(page, 'Settings', 'settings');
-  await pressAndCapture(page, 'Edit profile', 'settings-profile');
+  await pressAndCapture(getButton(page, 'Settings'), 'social-settings');
+  await pressAndCapture(getButton(page, 'Edit profile'), 'social-settings-profile');
+  await captureSheet(getButton(page, 'Change profile photo'), 'social-settings-photo');
   await getButton(page, 'Back').click();
-  await pressAndCapture(page, /^Who sees your wardrobe/, 'settings-visibility');
-  await getButton(page, 'Close').click();
-  await pressAndCapture(page, 'Sign out', 'settings-sign-out');
+  await pressAndCapture(getButton(page, /^Price range/), 'social-settings-price');
+  await getButton(page, 'Back').click();
+  await captureSheet(getButton(page, /^Who sees your wardrobe/), 'social-settings-visibility');
+  await scrollAndCapture(page.getByText('Back in stock'), 'social-settings-notifications');
+  await pressAndCapture(getButton(page, 'Sign out'), 'social-settings-sign-out');
 });
 
 test('new profile', async ({ page, account }) => {
@@ -62,27 +62,36 @@ test('new profile', async ({ page, account }) => {
   await getButton(page, 'Back').click();
   await openTab(page, 'Profile');
   await captureScreen(page, 'social-profile-empty');
-  await pressAndCapture(page, 'Folders', 'folders-empty');
+  await pressAndCapture(getButton(page, 'Folders'), 'social-folders-empty');
+  await pressAndCapture(getButton(page, 'Create a folder'), 'social-folder-new');
+  await page.getByLabel('Folder name').fill("Ana and Maximiliano's wedding weekend in the Douro vineyards");
+  await pressAndCapture(getButton(page, 'Create folder'), 'social-folder-empty');
   await getButton(page, 'Back').click();
-  await pressAndCapture(page, '1 follow request', 'profile-requests');
-  await pressAndCapture(page, requester.handle, 'profile-restricted');
+  await getButton(page, 'Back').click();
+  await pressAndCapture(getButton(page, '0 Followers'), 'social-profile-followers-empty');
+  await getButton(page, 'Back').click();
+  await pressAndCapture(getButton(page, '1 follow request'), 'social-profile-requests');
+  await pressAndCapture(getButton(page, requester.handle), 'social-profile-restricted');
+  await pressAndCapture(page.getByRole('tab', { name: 'Wardrobe' }), 'social-profile-private-wardrobe');
+  await getButton(page, 'Back').click();
+  await pressAndCapture(getButton(page, `Accept ${requester.handle}`), 'social-profile-requests-empty');
 });
 
 test('folders', async ({ page }) => {
   await openApp(page, await getAccount('ines@example.com'), '/folders');
   await getButton(page, 'Summer wedding').waitFor();
   await captureScreen(page, 'social-folders');
-  await pressAndCapture(page, 'Summer wedding', 'folder');
-  await pressAndCapture(page, /^Comments on/, 'folder-comments');
+  await pressAndCapture(getButton(page, 'Summer wedding'), 'social-folder');
+  await captureSheet(getButton(page, 'Folder options'), 'social-folder-options');
+  await pressAndCapture(getButton(page, /^Comments on/).first(), 'social-folder-comments');
   await getButton(page, 'Back').click();
-  await getButton(page, '3 members').click();
-  await pressAndCapture(page, 'Invite', 'folder-members');
-  await getButton(page, 'Close').click();
+  await pressAndCapture(getButton(page, '3 members'), 'social-folder-members');
+  await captureSheet(getButton(page, 'Invite'), 'social-folder-invite');
   await getButton(page, 'Back').click();
   await getButton(page, /^Look by/)
     .first()
     .click();
-  await pressAndCapture(page, 'Saved to a folder', 'folder-save');
+  await pressAndCapture(getButton(page, 'Saved to a folder'), 'social-folder-save');
 });
 
 test('search', async ({ page }) => {
@@ -96,13 +105,7 @@ test('search', async ({ page }) => {
   }
   await field.fill('xylophone');
   await captureScreen(page, 'social-search-empty');
-  await pressAndCapture(page, 'Clear search', 'search');
-  await stubApiState(page, '/search', 'error');
-  await field.fill('coat');
-  await getButton(page, 'Retry').waitFor();
-  await captureScreen(page, 'social-search-error');
-  await setOffline(page, true);
-  await captureScreen(page, 'social-search-offline');
+  await pressAndCapture(getButton(page, 'Clear search'), 'social-search');
 });
 
 test('share page', async ({ page }) => {

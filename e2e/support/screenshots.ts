@@ -1,64 +1,120 @@
 import path from 'node:path';
 
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type BrowserContext, type Page, type Request } from '@playwright/test';
+import { expect, type BrowserContext, type Locator, type Page, type Request } from '@playwright/test';
 
 import { REPOSITORY_DIRECTORY } from './environment';
+import { enlargeText } from './largeText';
 
-const OFFLINE_ILLUSTRATION_PATH = path.join(REPOSITORY_DIRECTORY, 'assets/illustrations/offline.webp');
-const TRANSITION_DURATION_MS = 400;
-const MIN_IDLE_ROUND_COUNT = 3;
-const MAX_SETTLE_ROUND_COUNT = 25;
+export const SMALL_VIEWPORT = { width: 360, height: 640 };
+const LARGE_VIEWPORT = { width: 430, height: 932 };
+/** Longer than the debounce delay of the search fields. */
+const INPUT_IDLE_DURATION_MS = 350;
+const LAYOUT_IDLE_DURATION_MS = 80;
+const MAX_SETTLE_ROUND_COUNT = 12;
 
 const pendingRequests = new Set<Request>();
 
 export function trackPendingRequests(context: BrowserContext) {
   pendingRequests.clear();
-  context.on('request', (request) => ['fetch', 'xhr'].includes(request.resourceType()) && pendingRequests.add(request));
-  context.on('requestfinished', (request) => pendingRequests.delete(request));
-  context.on('requestfailed', (request) => pendingRequests.delete(request));
+  context.on('request', (request) => {
+    if (['fetch', 'xhr', 'image'].includes(request.resourceType())) pendingRequests.add(request);
+  });
+  context.on('requestfinished', ignorePendingRequest);
+  context.on('requestfailed', ignorePendingRequest);
 }
 
-/** Waits for data, images and the transitions that follow them. */
-async function waitUntilSettled(page: Page) {
-  let idleRoundCount = 0;
-  for (let round = 0; round < MAX_SETTLE_ROUND_COUNT && idleRoundCount < MIN_IDLE_ROUND_COUNT; round++) {
-    await page.waitForTimeout(TRANSITION_DURATION_MS);
-    // A busy page starts its requests only after it has rendered.
-    await page.evaluate('new Promise(requestAnimationFrame)');
-    idleRoundCount = pendingRequests.size === 0 ? idleRoundCount + 1 : 0;
+export function ignorePendingRequest(request: Request) {
+  pendingRequests.delete(request);
+}
+
+/** Resolves to whether the page changes within `durationMs` and the frame that follows. */
+function detectMutation(page: Page, durationMs: number) {
+  return page.evaluate(async (timeout) => {
+    let hasMutated = false;
+    const observer = new MutationObserver(() => (hasMutated = true));
+    observer.observe(document.body, { subtree: true, childList: true, attributes: true });
+    await new Promise(requestAnimationFrame);
+    await new Promise((resolve) => setTimeout(resolve, timeout));
+    await new Promise(requestAnimationFrame);
+    observer.disconnect();
+    return hasMutated;
+  }, durationMs);
+}
+
+/** Waits for data, images and layout. */
+async function waitUntilSettled(page: Page, idleDurationMs = LAYOUT_IDLE_DURATION_MS) {
+  for (let round = 0; round < MAX_SETTLE_ROUND_COUNT; round++) {
+    await expect.poll(() => [...pendingRequests].map((request) => request.url()), { intervals: [50] }).toEqual([]);
+    const hasMutated = await detectMutation(page, idleDurationMs);
+    if (!hasMutated && pendingRequests.size === 0) return;
   }
-  pendingRequests.clear();
 }
 
-/** Writes screenshots/NAME-WIDTH.png and fails the test on a serious accessibility violation. */
-export async function captureScreen(page: Page, name: string) {
-  await waitUntilSettled(page);
+async function saveScreenshot(page: Page, fileStem: string) {
   await page.screenshot({
-    path: path.join(REPOSITORY_DIRECTORY, 'screenshots', `${name}-${page.viewportSize()?.width}.png`),
+    path: path.join(REPOSITORY_DIRECTORY, 'screenshots', `${fileStem}.png`),
+    animations: 'disabled',
     style: '[data-testid="test-logins"] { display: none !important; }',
   });
+}
 
+async function listSeriousViolations(page: Page) {
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
+    // This rule visits every node, and its impact is only moderate.
+    .disableRules('region')
     .analyze();
-  const seriousViolations = violations
+  return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-  expect.soft(seriousViolations, `accessibility violations in ${name}`).toEqual([]);
 }
 
-/** Makes API requests to `pathname` hang or fail, for a loading or an error state. `page.unrouteAll()` undoes it. */
-export async function stubApiState(page: Page, pathname: string, state: 'loading' | 'error') {
-  // Routing disables the HTTP cache, from which the preview loads this image when it is offline.
-  await page.route(/offline\.(\w+\.)?webp/, (route) => route.fulfill({ path: OFFLINE_ILLUSTRATION_PATH }));
-  await page.route(
-    (url) => url.pathname === pathname,
-    async (route) => {
-      if (route.request().isNavigationRequest()) await route.fallback();
-      else if (state === 'loading') pendingRequests.delete(route.request());
-      else await route.fulfill({ status: 500, headers: { 'Access-Control-Allow-Origin': '*' } });
-    },
-  );
+/**
+ * Writes NAME-360.png, NAME-360-large-text.png and NAME-430.png to screenshots/, and fails the test on a serious
+ * accessibility violation. The page has the small viewport before and after.
+ */
+export async function captureScreen(page: Page, name: string, { includesLargeText = true } = {}) {
+  await waitUntilSettled(page, INPUT_IDLE_DURATION_MS);
+  await saveScreenshot(page, `${name}-${SMALL_VIEWPORT.width}`);
+
+  if (includesLargeText) {
+    const restoreText = await enlargeText(page);
+    await waitUntilSettled(page);
+    await saveScreenshot(page, `${name}-${SMALL_VIEWPORT.width}-large-text`);
+    await restoreText.evaluate((restore) => restore());
+  }
+
+  await page.setViewportSize(LARGE_VIEWPORT);
+  await waitUntilSettled(page);
+  await saveScreenshot(page, `${name}-${LARGE_VIEWPORT.width}`);
+  expect.soft(await listSeriousViolations(page), `accessibility violations in ${name}`).toEqual([]);
+
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await waitUntilSettled(page);
+}
+
+export async function pressAndCapture(control: Locator, name: string) {
+  await control.click();
+  await captureScreen(control.page(), name);
+}
+
+export async function scrollAndCapture(target: Locator, name: string) {
+  await target.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  await captureScreen(target.page(), name);
+}
+
+/** Opens a sheet with `control`, captures it and closes it. */
+export async function captureSheet(control: Locator, name: string) {
+  await pressAndCapture(control, name);
+  const sheet = control.page().getByRole('dialog');
+  await sheet.getByRole('button', { name: 'Close', exact: true }).click();
+  await sheet.waitFor({ state: 'detached' });
+}
+
+/** Opens a confirmation dialog with `control`, captures it and declines it. */
+export async function captureDialog(control: Locator, name: string) {
+  await pressAndCapture(control, name);
+  await control.page().getByTestId('confirm-dialog').getByRole('button').last().click();
 }

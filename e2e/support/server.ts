@@ -1,4 +1,7 @@
 import { execFile } from 'node:child_process';
+import { createHash } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import path from 'node:path';
 import { promisify } from 'node:util';
 
 import { REPOSITORY_DIRECTORY, SERVER_ENVIRONMENT } from './environment';
@@ -22,19 +25,10 @@ export function runDjango(code: string) {
   return runManage('shell', '--verbosity', '0', '--command', code);
 }
 
-const sampleImages = new Map<string, TestFile>();
-
-/** Returns a file under server/dev/samples, such as `people/figure_1.svg`, as a PNG. */
-export async function loadSampleImage(samplePath: string) {
-  const image = sampleImages.get(samplePath) ?? (await rasterizeSample(samplePath));
-  sampleImages.set(samplePath, image);
-  return image;
-}
-
-async function rasterizeSample(samplePath: string): Promise<TestFile> {
-  const base64Png = await runDjango(`
-import base64
-from dev.sample_files import SAMPLES_DIRECTORY, read_sample_bytes
-print(base64.b64encode(read_sample_bytes(SAMPLES_DIRECTORY / ${JSON.stringify(samplePath)})).decode())`);
-  return { name: 'photo.png', mimeType: 'image/png', buffer: Buffer.from(base64Png, 'base64') };
+/** Returns a file under server/dev/samples, such as `people/figure_1.svg`, as the PNG that `load_sample_data` cached. */
+export async function loadSampleImage(samplePath: string): Promise<TestFile> {
+  const svg = await readFile(path.join(REPOSITORY_DIRECTORY, 'server/dev/samples', samplePath));
+  const digest = createHash('sha256').update(svg).digest('hex');
+  const buffer = await readFile(path.join(REPOSITORY_DIRECTORY, 'server/var/sample-rasters', `${digest}.png`));
+  return { name: 'photo.png', mimeType: 'image/png', buffer };
 }
