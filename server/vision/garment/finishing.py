@@ -14,7 +14,7 @@ from vision.raster import compute_signed_distance, smoothstep
 ROLLED_EDGE_GAINS = {0: 0.7, 0.012: 0.86, 0.03: 1.04, 0.06: 1}
 NECKBAND_SEAM_GAINS = {0.06: 1, 0.078: 0.88, 0.096: 1.02, 0.12: 1}
 ARMPIT_RADIUS_PIXELS = 18
-# Largest difference of a colour channel from its median round the armpit, beyond that of a pattern.
+# Largest excess of a colour channel over its median round the armpit, beyond that of a pattern.
 MAX_ARMPIT_CONTRAST = 0.08
 
 
@@ -32,7 +32,7 @@ def finish_neck_opening(cutout: Cutout, opening: NeckOpening, unit: float) -> Cu
 
 
 def smooth_armpits(cutout: Cutout, armpits: Points) -> Cutout:
-    """Fade the speck of shadow or background in each armpit, which the warp would spread into a blot."""
+    """Fade the speck of pale background in each armpit, which the warp would spread into a blot."""
     colour = cutout.colour.copy()
     for armpit in armpits:
         box = Box.from_points(armpit, ARMPIT_RADIUS_PIXELS).intersect(cutout.box)
@@ -40,5 +40,5 @@ def smooth_armpits(cutout: Cutout, armpits: Points) -> Cutout:
         differences = patch - np.median(patch, axis=(0, 1))
         weights = smoothstep(1, 0.5, np.linalg.norm(box.create_grid() - armpit, axis=2) / ARMPIT_RADIUS_PIXELS)
         limit = MAX_ARMPIT_CONTRAST + np.median(np.abs(differences))
-        patch -= weights[..., None] * (differences - np.clip(differences, -limit, limit))
+        patch -= weights[..., None] * np.maximum(differences - limit, 0)
     return Cutout(colour, cutout.alpha)

@@ -24,7 +24,9 @@ MIN_CUT_SQUARENESS = 0.85
 # Longest cuts that lose only the top of a collar, the tip of a sleeve or a corner of the hem, per side of its bounds.
 MAX_TOP_CUT_SPAN = 0.4
 MAX_SIDE_CUT_SHARE = 0.27
-MAX_HEM_CUT_SHARE = 0.45
+MAX_HEM_CUT_SHARE = 0.3
+# The hem of one trouser leg may lie along the border.
+MAX_LEG_CUT_SHARE = 0.45
 
 
 def check_size(image: RgbaImage) -> None:
@@ -42,13 +44,17 @@ def check_uncropped(image: RgbaImage, category: Category) -> None:
     """Refuse a garment that runs out of the photo, which leaves a straight cut along the cut-out's border."""
     mask = image[..., 3] > 127
     top, bottom, left, right = (_find_cut(view) for view in (mask, mask[::-1], mask.T, mask.T[::-1]))
-    # A waistband is straight by design, and a cut through both shoulders has the neck opening in its middle.
-    top_span = np.ptp(np.flatnonzero(top)) / len(top) if top.any() and category != Category.BOTTOM else 0
-    for name, share, limit in (
-        ("MAX_TOP_CUT_SPAN", top_span, MAX_TOP_CUT_SPAN),
-        ("MAX_SIDE_CUT_SHARE", max(left.mean(), right.mean()), MAX_SIDE_CUT_SHARE),
-        ("MAX_HEM_CUT_SHARE", bottom.mean(), MAX_HEM_CUT_SHARE),
-    ):
+    cuts = [("MAX_SIDE_CUT_SHARE", max(left.mean(), right.mean()), MAX_SIDE_CUT_SHARE)]
+    if category == Category.BOTTOM:
+        cuts.append(("MAX_LEG_CUT_SHARE", bottom.mean(), MAX_LEG_CUT_SHARE))
+    else:
+        # A cut through both shoulders has the neck opening in its middle.
+        top_span = np.ptp(np.flatnonzero(top)) / len(top) if top.any() else 0
+        cuts += [
+            ("MAX_TOP_CUT_SPAN", top_span, MAX_TOP_CUT_SPAN),
+            ("MAX_HEM_CUT_SHARE", bottom.mean(), MAX_HEM_CUT_SHARE),
+        ]
+    for name, share, limit in cuts:
         if share > limit:
             raise UnusablePhotoError(RejectionReason.GARMENT_CROPPED, f"cut share {share:.2f} exceeds {name}={limit}")
 

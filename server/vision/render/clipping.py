@@ -6,7 +6,7 @@ from dataclasses import replace
 import numpy as np
 
 from vision.arrays import Points
-from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, BodyShape, Limb
+from vision.body.shape import OUTWARD_SIGNS, BodyShape, Limb
 from vision.garment.outline import create_edges, find_column_extents, find_row_extents
 from vision.geometry import project_on_polyline
 from vision.layer import Box, Layer
@@ -16,11 +16,14 @@ INSET_PIXELS = 1.5
 # How quickly fabric spreads again below the hem that confines it, in columns per row.
 RELEASE_SLOPE = 0.35
 # The neck and an inner collar may rise above the shoulders this close to the neck opening.
-COLLAR_WIDTH_PIXELS = 7
+COLLAR_WIDTH_PIXELS = 4
 COLLAR_SLOPE = 5
 # The crease between arm and chest: its outward offset by height above the armpit, in torso lengths.
-ARMPIT_CREASE_HEIGHTS = (0, 0.06, 0.12, 0.18, 0.3)
-ARMPIT_CREASE_OFFSETS = (0, -0.004, 0.002, 0.025, 0.12)
+ARMPIT_CREASE_HEIGHTS = (-0.03, 0, 0.06, 0.12, 0.18, 0.3)
+ARMPIT_CREASE_OFFSETS = (0.015, 0, -0.004, 0.002, 0.025, 0.12)
+# What is under a sleeveless garment stays whole on this many rows of its mesh below the armpits.
+BARE_ARMHOLE_ROW_COUNT = 2
+UPPER_ARM_POSITIONS = np.linspace(0, 0.5, 12)
 # How far the arm continues inside a sleeve, as a position along the arm.
 CUFF_OVERLAP = 0.06
 
@@ -33,15 +36,20 @@ def keep_rows_above(layer: Layer, end_y: float) -> Layer:
     return _crop_layer(layer, replace(layer.box, bottom=math.ceil(end_y)))
 
 
-def keep_beside_armpit(layer: Layer, shape: BodyShape, side: int) -> Layer:
-    """Keep the arm below the armpit, and above it what is outside the crease that runs up from there."""
-    arm, sign, armpit_y = shape.arms[side], OUTWARD_SIGNS[side], shape.armpits[side, 1]
-    positions = LIMB_POSITIONS[LIMB_POSITIONS < 0.5]
-    inner_edge = arm.compute_points(positions, -sign * (arm.compute_radii(positions) + INSET_PIXELS))
-    crease_x = np.interp(armpit_y, inner_edge[:, 1], inner_edge[:, 0])
-    rows, columns = np.ogrid[layer.box.top : layer.box.bottom, layer.box.left : layer.box.right]
-    offsets = np.interp((armpit_y - rows) / shape.torso_length, ARMPIT_CREASE_HEIGHTS, ARMPIT_CREASE_OFFSETS)
-    return layer.apply_mask(np.clip(sign * (columns - crease_x) - shape.torso_length * offsets, rows > armpit_y, 1))
+def cut_armholes(layer: Layer, shape: BodyShape) -> Layer:
+    """Remove the fabric outside the creases that run up from the armpits, where the arms cover a sleeveless garment."""
+    layer = layer.crop_to(layer.box)
+    for arm, sign, (_, armpit_y) in zip(shape.arms, OUTWARD_SIGNS, shape.armpits, strict=True):
+        inner_edge = arm.compute_points(UPPER_ARM_POSITIONS, -sign * arm.compute_radii(UPPER_ARM_POSITIONS))
+        crease_x = np.interp(armpit_y, inner_edge[:, 1], inner_edge[:, 0])
+        box = layer.box.intersect(
+            replace(layer.box, bottom=round(armpit_y - ARMPIT_CREASE_HEIGHTS[0] * shape.torso_length))
+        )
+        rows, columns = np.ogrid[box.top : box.bottom, box.left : box.right]
+        offsets = np.interp((armpit_y - rows) / shape.torso_length, ARMPIT_CREASE_HEIGHTS, ARMPIT_CREASE_OFFSETS)
+        depths = shape.torso_length * offsets - sign * (columns - crease_x)
+        layer.pixels[box.get_slices(layer.box)] *= np.clip(depths + 1, 0, 1)[..., None]
+    return layer
 
 
 def confine_to_width(layer: Layer, cover: Layer, start_y: float, end_y: float, approach_slope: float = np.inf) -> Layer:
@@ -60,7 +68,7 @@ def confine_to_bodice(layer: Layer, bodice: WarpedBodice) -> Layer:
     """Keep `layer` below the shoulders and between the sides of `bodice`. The neck stays free."""
     torso = bodice.torso
     shoulder_y = torso.shoulder_points[:, 1].max() + 2 * INSET_PIXELS
-    start_y = shoulder_y if bodice.cuff_position else torso.armpits[:, 1].max()
+    start_y = shoulder_y if bodice.cuff_position else torso.side_edges[:, BARE_ARMHOLE_ROW_COUNT, 1].max()
     edges = np.concatenate([torso.shoulder_points[:, None], torso.side_edges], axis=1)
     layer = _confine_to_edges(layer, edges, start_y, torso.side_end_y)
     if not bodice.cuff_position or layer.box.top > shoulder_y:

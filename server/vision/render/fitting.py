@@ -36,6 +36,10 @@ class FittedOutfit:
         """From the innermost to the outermost."""
         return [bodice for bodice in (self.top, self.outer) if bodice]
 
+    @property
+    def is_sleeveless(self) -> bool:
+        return bool(self.bodices) and not self.bodices[-1].sleeves
+
 
 def fit_outfit(outfit: Outfit, body: PosedBody) -> FittedOutfit:
     shape = body.shape

@@ -10,8 +10,8 @@ from vision.render.figure import NEW_FABRICS, Material
 
 # Blurs, in cells, that bound the band of the pattern that holds creases. Wider shading would look like stains.
 CREASE_BAND_CELLS = (0.5, 2.8)
-DRAPE_BLUR_CELLS = (0.9, 9)
-DRAPE_GAIN = 2.6
+DRAPE_BLUR_CELLS = (1.6, 11)
+DRAPE_GAIN = 2.7
 # The light travels along this direction.
 LIGHT_DIRECTION = (0.55, 0.83)
 # Log gain per unit of the relief's height, of its slope per cell, and of a valley's depth.

@@ -6,7 +6,7 @@ from vision.body.posing import PosedBody
 from vision.body.shape import SIDES, BodyShape
 from vision.layer import composite_layers
 from vision.render.bare_skin import cover_bare_chest
-from vision.render.clipping import confine_to_bodice, confine_to_width, keep_beside_armpit, keep_rows_above
+from vision.render.clipping import confine_to_bodice, confine_to_width, cut_armholes, keep_rows_above, keep_rows_below
 from vision.render.coverage import render_base_garment
 from vision.render.figure import SHADOW_FADE_LENGTH, Material, Piece
 from vision.render.fitting import FittedOutfit
@@ -30,6 +30,9 @@ def list_pieces(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
     if outfit.outer:
         clothes = [_confine_piece(piece, outfit.outer) for piece in clothes]
         clothes.append(Piece(outfit.outer.front, Material.OUTER, OUTER_SHADOW_STRENGTH))
+    outermost = clothes[-1]
+    if outfit.is_sleeveless:
+        outermost = replace(outermost, layer=cut_armholes(outermost.layer, body.shape))
     shoulder_pieces, arm_pieces = _list_arms(body, outfit)
     return [
         Piece(body.render_back_hair(), Material.BODY),
@@ -39,7 +42,7 @@ def list_pieces(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
         Piece(render_base_garment(body.shape, [piece.layer for piece in clothes]), Material.BASE_GARMENT),
         *clothes[:-1],
         *shoulder_pieces,
-        clothes[-1],
+        outermost,
         create_hood_piece(outfit),
         *arm_pieces,
         Piece(body.render_head(), Material.BODY, HEAD_SHADOW_STRENGTH if outfit.bodices else 0),
@@ -67,9 +70,9 @@ def _list_inner_clothes(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
 def _list_arms(body: PosedBody, outfit: FittedOutfit) -> tuple[list[Piece], list[Piece]]:
     """Return the arm pieces behind and in front of the outermost garment."""
     arms = [list_arm_pieces(body, outfit, side) for side in SIDES]
-    if not outfit.bodices or outfit.bodices[-1].sleeves:
+    if not outfit.is_sleeveless:
         return [], [piece for arm in arms for piece in arm]
-    # A shoulder comes out of a bare armhole, and only the arm beside it is in front of the garment.
+    # A shoulder comes out of a bare armhole, and only the arm below it is in front of the garment.
     return (
         [replace(piece, shadow_strength=0) for arm in arms for piece in arm],
         [_remove_shoulder(piece, body.shape, side) for side in SIDES for piece in arms[side]],
@@ -82,4 +85,4 @@ def _confine_piece(piece: Piece, bodice: WarpedBodice) -> Piece:
 
 def _remove_shoulder(piece: Piece, shape: BodyShape, side: int) -> Piece:
     shadow_start_y = shape.armpits[side, 1] + SHADOW_FADE_LENGTH * shape.torso_length
-    return replace(piece, layer=keep_beside_armpit(piece.layer, shape, side), shadow_start_y=shadow_start_y)
+    return replace(piece, layer=keep_rows_below(piece.layer, shape.armpits[side, 1]), shadow_start_y=shadow_start_y)

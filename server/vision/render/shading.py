@@ -27,6 +27,7 @@ WHITE_GAIN = 0.972
 BLACK_FOLD_CONTRAST = 1.9
 WHITE_FOLD_CONTRAST = 0.65
 HIGHLIGHT_HEADROOM_SHARE = 0.5
+INTERREFLECTION = 0.7
 # An outer layer hides this much of the body's form.
 OUTER_FORM_SHARE = 0.5
 
@@ -63,4 +64,4 @@ def shade_fabric(figure: Figure, body: PosedBody, exposure_gain: float, outfit: 
     gains = np.minimum(dimming * np.exp(log_gain, dtype=np.float32), 1 + HIGHLIGHT_HEADROOM_SHARE * (1 - brightness))
 
     gains = 1 + (gains - 1) * blur_image(is_new_fabric[window], 0.7)
-    pixels[:] = ripple_outline(shade_pixels(pixels, gains), relief, materials)
+    pixels[:] = ripple_outline(shade_pixels(pixels, gains, INTERREFLECTION), relief, materials)

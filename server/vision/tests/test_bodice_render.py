@@ -70,3 +70,12 @@ def test_jacket_is_lengthened_only_to_hide_a_sliver_of_the_top(avatar, jacket_le
     outfit = fit_garments(avatar, top, jacket)
 
     assert (outfit.outer.torso.hem_y > outfit.top.torso.hem_y) == is_top_covered
+
+
+def test_sleeveless_garment_with_wide_shoulders_leaves_the_arms_bare(avatar):
+    vest = analyze_garment(drawings.draw_t_shirt(), "top", {"sleeve_length": "sleeveless"})
+
+    figure = render_figure(avatar, [vest], RenderOptions())
+
+    columns, rows = np.array([arm.compute_centres(0.12) for arm in figure.shape.arms], int).T
+    assert Material.TOP not in expand_material_map(figure)[rows, columns]

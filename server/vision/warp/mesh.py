@@ -47,11 +47,17 @@ def warp_layer(texture: Layer, mesh: Mesh, depths: FloatArray | None = None) -> 
     return Layer(shade_pixels(pixels, gains), box)
 
 
-def shade_pixels(pixels: FloatArray, gains: FloatArray) -> FloatArray:
-    """Scale the light that premultiplied `pixels` reflect, which includes SHEEN, by `gains`."""
+def shade_pixels(pixels: FloatArray, gains: FloatArray, interreflection: float = 0) -> FloatArray:
+    """Scale the light that premultiplied `pixels` reflect, which includes SHEEN, by `gains`.
+
+    `interreflection` is the share of the chroma that is not scaled: light that bounces in a fold keeps it colourful.
+    """
     *channels, alpha = cv2.split(pixels)
     gains = gains.astype(np.float32, copy=False)
     offsets = SHEEN * alpha * (gains - 1)
+    if interreflection:
+        offsets += interreflection * cv2.cvtColor(pixels, cv2.COLOR_RGBA2GRAY) * (gains - 1)
+        gains = gains - interreflection * (gains - 1)
     for channel in channels:
         channel *= gains
         channel += offsets
