@@ -33,6 +33,8 @@ MIN_PALM_COVERAGE = 0.7
 MIN_HAND_AREA = 0.025
 # More skin colour than this around the hand is a bag, a belt or a print.
 MAX_STRAY_AREA = 0.0004
+# Area per squared reach. A hand around a bag's handle is broader.
+MAX_HAND_FULLNESS = 0.52
 
 
 def is_arm_intact(subject: Subject, side: int) -> bool:
@@ -56,9 +58,13 @@ def is_hand_intact(subject: Subject, side: int) -> bool:
     return (
         hand is not None
         and compute_distance(hand[0], landmarks.get_pair(Joint.WRIST)[side]) < MAX_WRIST_DISAGREEMENT * torso_length
-        and max(compute_distance(hand[0], point) for point in hand) > MIN_FINGER_REACH * torso_length
+        and _measure_reach(hand) > MIN_FINGER_REACH * torso_length
         and _does_skin_match_hand(subject.measurement.skin.arms[side], hand, torso_length)
     )
+
+
+def _measure_reach(hand: Points) -> float:
+    return max(compute_distance(hand[0], point) for point in hand)
 
 
 def _does_skin_match_hand(skin: np.ndarray, hand: Points, torso_length: float) -> bool:
@@ -75,6 +81,8 @@ def _does_skin_match_hand(skin: np.ndarray, hand: Points, torso_length: float) -
     return bool(
         skin[draw_fingers(hand, 1, box.shape)].mean() > MIN_FINGER_COVERAGE
         and skin[draw_stroke(palm_axis, PALM_RADIUS * torso_length, box.shape)].mean() > MIN_PALM_COVERAGE
-        and (skin & is_beyond_wrist).sum() > MIN_HAND_AREA * torso_length**2
+        and MIN_HAND_AREA * torso_length**2
+        < (skin & is_beyond_wrist).sum()
+        < MAX_HAND_FULLNESS * _measure_reach(hand) ** 2
         and (skin & is_beyond_wrist & ~outline).sum() < MAX_STRAY_AREA * torso_length**2
     )

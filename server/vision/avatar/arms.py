@@ -38,6 +38,7 @@ RIM_SIGMA_PIXELS = 1.6
 RIM_DEPTH = 0.2
 # In torso lengths.
 HAND_RADIUS = 0.08
+BONE_REACH = 0.07
 
 
 def build_arm_parts(source: ArmSource, tone: SkinTone, side: int, bare_torso: Layer, clothed_torso: Layer) -> ArmParts:
@@ -57,9 +58,9 @@ def build_arm_parts(source: ArmSource, tone: SkinTone, side: int, bare_torso: La
     positions = surface.positions[bare.layer.box.get_slices(surface.box)]
     original = _build_original_arm(subject.person, sleeve, joined.skin, bare.layer, positions)
     return ArmParts(
-        bare=replace(bare, layer=_blend_into_torso(bare.layer, bare_torso, arm, side)),
+        bare=replace(bare, layer=blend_into_torso(bare.layer, bare_torso, arm, side)),
         hand=bare.layer.apply_mask(smoothstep(*HAND_LAYER_FADE, positions)).trim_margins(),
-        original=_blend_into_torso(original, clothed_torso, arm, side),
+        original=blend_into_torso(original, clothed_torso, arm, side),
         hand_direction=joined.direction,
     )
 
@@ -67,6 +68,9 @@ def build_arm_parts(source: ArmSource, tone: SkinTone, side: int, bare_torso: La
 def extract_photographed_arm(subject: Subject, side: int, clothed_torso: Layer) -> PhotographedArm:
     figure, measurement, shape = subject.figure, subject.measurement, subject.measurement.shape
     arm = measurement.skin.arms[side] | measurement.sleeves[side]
+    # A watch or a cuff may belong to neither mask.
+    bones = figure.select_stroke(figure.landmarks.get_arm(side), BONE_REACH) | figure.select_hand(side, BONE_REACH / 2)
+    arm |= bones & np.isin(subject.label_map, (Region.SKIN, Region.UPPER))
     shadow_on_top = dilate_mask(arm, ARM_SHADOW_REACH + OVERLAP) & (subject.label_map == Region.UPPER)
     layer = extract_part(subject.person, arm | shadow_on_top & select_rows(bottom=shape.waist_y))
     hand = figure.select_stroke(figure.landmarks.get_hand_axis(side), HAND_RADIUS)
@@ -74,7 +78,7 @@ def extract_photographed_arm(subject: Subject, side: int, clothed_torso: Layer) 
     # Straightening a bent sleeve does more harm than a cut-off hand.
     has_straight_sleeve = is_arm_hanging(shape, side) or is_arm_intact(subject, 1 - side)
     return PhotographedArm(
-        _blend_into_torso(layer, clothed_torso, shape.arms[side], side), bool(is_cut_off and has_straight_sleeve)
+        blend_into_torso(layer, clothed_torso, shape.arms[side], side), bool(is_cut_off and has_straight_sleeve)
     )
 
 
@@ -97,7 +101,7 @@ def _build_original_arm(
     return composite_layers([below_sleeve, photographed_skin, extract_part(person, sleeve)])
 
 
-def _blend_into_torso(layer: Layer, torso: Layer, arm: Limb, side: int) -> Layer:
+def blend_into_torso(layer: Layer, torso: Layer, arm: Limb, side: int) -> Layer:
     """Fade the top of the arm, and its inner edge above the armpit, wherever `torso` lies behind it."""
     positions, offsets = arm.locate_points(layer.box.create_grid())
     outward = OUTWARD_SIGNS[side] * offsets / arm.compute_radii(positions)

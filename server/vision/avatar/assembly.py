@@ -5,6 +5,7 @@ from dataclasses import replace
 from vision.avatar.arm_substitution import select_arm_source
 from vision.avatar.arms import build_arm_parts, extract_photographed_arm
 from vision.avatar.bare_regions import is_chest_bare, is_pelvis_bare
+from vision.avatar.base_clothes import add_base_bottom, add_base_top
 from vision.avatar.cloth_outline import find_row_range
 from vision.avatar.clothes import build_original_clothes
 from vision.avatar.foot_layers import build_photographed_foot
@@ -37,10 +38,8 @@ def assemble_body(subject: Subject) -> Body:
     outfit = OriginalOutfit(
         is_one_piece=subject.is_one_piece,
         upper_hem_y=find_row_range(clothes.upper.crop_to(CANVAS).alpha > 0.5, shape.waist_y)[1],
-        is_chest_bare=is_chest_bare(subject),
-        is_pelvis_bare=is_pelvis_bare(subject),
     )
-    return Body(
+    body = Body(
         shape=standing,
         outfit=outfit,
         head=head.front,
@@ -53,3 +52,6 @@ def assemble_body(subject: Subject) -> Body:
         clothes=clothes,
         stance=build_stance(subject, tone),
     )
+    if is_chest_bare(subject):
+        body = add_base_top(body)
+    return add_base_bottom(body) if is_pelvis_bare(subject) else body

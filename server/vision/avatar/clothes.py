@@ -15,7 +15,7 @@ from vision.avatar.extraction import extract_part
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
 from vision.body.parts import OriginalClothes
-from vision.body.shape import BodyShape
+from vision.body.shape import SIDES, BodyShape
 from vision.layer import CANVAS, CANVAS_HEIGHT, CANVAS_WIDTH, Layer, composite_layers
 from vision.raster import compute_inner_distance, dilate_mask, smoothstep
 
@@ -32,7 +32,11 @@ MAX_OVERHANG = 6.0
 
 def build_original_clothes(subject: Subject, bare_torso: Layer) -> OriginalClothes:
     shape, skin, sleeves = subject.measurement.shape, subject.measurement.skin, subject.measurement.sleeves
-    behind_arms = dilate_mask(skin.arms[0] | skin.arms[1], ARM_SHADOW_REACH) | sleeves[0] | sleeves[1]
+    behind_arms = (
+        dilate_mask(skin.arms[0] | skin.arms[1] | _select_detected_hands(subject), ARM_SHADOW_REACH)
+        | sleeves[0]
+        | sleeves[1]
+    )
     behind_arms |= dilate_mask(sleeves[0] | sleeves[1], ARM_SHADOW_REACH / 2) & select_rows(shape.armpits[0, 1])
     upper, lower = subject.label_map == Region.UPPER, subject.label_map == Region.LOWER
     if subject.is_one_piece:
@@ -47,6 +51,13 @@ def build_original_clothes(subject: Subject, bare_torso: Layer) -> OriginalCloth
         lower=lower_layer,
         legs=legs,
     )
+
+
+def _select_detected_hands(subject: Subject) -> np.ndarray:
+    """Shadowed fingers may have been parsed as the clothes behind them."""
+    figure = subject.figure
+    left, right = (figure.select_hand(side) & (figure.landmarks.hands[side] is not None) for side in SIDES)
+    return left | right
 
 
 def _build_neck(subject: Subject, bare_torso: Layer) -> Layer:

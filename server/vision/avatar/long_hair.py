@@ -17,6 +17,7 @@ CHEST_HAIR_DEPTH = 0.06
 # Heights above the shoulder line between which hair that falls behind it passes to the back layer.
 BACK_HAIR_FADE = (0.15, 0.12)
 THROAT_RADIUS = 0.04
+MAX_COLLAR_HEIGHT = 0.18
 # In neck radii from the neck's centre. Hair nearer to it is a beard, which stays in front.
 BEARD_FADE = (0.6, 0.9)
 MIN_SCARF_SHARE = 0.8
@@ -26,6 +27,8 @@ MIN_CHEST_CONTRAST = 0.45
 MIN_SHEET_RADIUS = 5
 CONTACT_REACH = 4
 MIN_CONTACT_WIDTH = 8
+# The outer edge of continued hair turns towards the neck, in columns per squared row.
+INWARD_CURVATURE = 0.006
 SHADOW_PERCENTILE = 70
 
 
@@ -65,13 +68,16 @@ def continue_hair(subject: Subject, hair: np.ndarray, box: Box) -> Layer:
     above_chest = heights > -CHEST_HAIR_DEPTH
     sheets = open_mask(hair & _select_clear_of_face(subject, box), MIN_SHEET_RADIUS) & above_chest
     shoulders = np.isin(subject.label_map[box.get_slices(CANVAS)], (Region.UPPER, Region.SKIN)) & above_chest
-    is_contact_column = (sheets & np.roll(shoulders, -CONTACT_REACH, axis=0)).any(axis=0)
+    contacts = sheets & np.roll(shoulders, -CONTACT_REACH, axis=0) & (heights < MAX_COLLAR_HEIGHT)
     source, hidden = np.zeros((2, *CANVAS.shape), bool)
     for sign in OUTWARD_SIGNS:
         from_neck = sign * (np.arange(box.left, box.right) - neck.centre[0])
-        contacts = from_neck[is_contact_column & (from_neck > neck.radius)]
-        if len(contacts) >= MIN_CONTACT_WIDTH:
-            hidden[box.get_slices(CANVAS)] |= shoulders & (from_neck > 0) & (from_neck < contacts.max())
+        rows, columns = np.nonzero(contacts & (from_neck > neck.radius))
+        if len(np.unique(columns)) >= MIN_CONTACT_WIDTH:
+            outermost = from_neck[columns].argmax()
+            drops = np.maximum(np.arange(box.shape[0]) - rows[outermost], 0)[:, None]
+            is_inside = from_neck < from_neck[columns[outermost]] - CONTACT_REACH - INWARD_CURVATURE * drops**2
+            hidden[box.get_slices(CANVAS)] |= shoulders & (from_neck > 0) & is_inside
     if not hidden.any():
         return Layer.create_empty()
     # Hair behind the neck is in shadow, and the lighter pixels may be backdrop.

@@ -42,9 +42,6 @@ class OriginalOutfit:
     # A dress or tunic, which is split into upper and lower at the waist.
     is_one_piece: bool
     upper_hem_y: float
-    # What was parsed as the top, or as the bottom, is skin.
-    is_chest_bare: bool
-    is_pelvis_bare: bool
 
 
 @dataclass(frozen=True)

@@ -5,8 +5,7 @@ from dataclasses import replace
 from vision.body.posing import PosedBody
 from vision.body.shape import SIDES, BodyShape
 from vision.layer import composite_layers
-from vision.render.bare_skin import cover_bare_chest
-from vision.render.clipping import confine_to_bodice, confine_to_width, cut_armholes, keep_rows_above, keep_rows_below
+from vision.render.clipping import confine_to_bodice, confine_to_width, keep_beside_armpit, keep_rows_above
 from vision.render.coverage import render_base_garment
 from vision.render.figure import SHADOW_FADE_LENGTH, Material, Piece
 from vision.render.fitting import FittedOutfit
@@ -59,7 +58,7 @@ def _list_inner_clothes(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
     waist_y, torso_length = outfit.bottom.waist_y, body.shape.torso_length
     tucked_hem_y = waist_y + MAX_TUCKED_LENGTH * torso_length
     if body.outfit.is_one_piece or body.outfit.upper_hem_y < tucked_hem_y:
-        tail = cover_bare_chest(body.render_original_upper_tail(), body)
+        tail = body.render_original_upper_tail()
         layer = keep_rows_above(composite_layers([tail, top.layer]), tucked_hem_y)
         layer = confine_to_width(layer, bottom.layer, waist_y + WAISTBAND_DEPTH_PIXELS, tucked_hem_y, TUCK_SLOPE)
         return [Piece(layer, top.material), bottom]

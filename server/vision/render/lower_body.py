@@ -6,8 +6,7 @@ from vision.body.posing import PosedBody
 from vision.body.shape import SIDES, BodyShape
 from vision.layer import CANVAS_HEIGHT, Box, Layer
 from vision.raster import sample_image, smoothstep
-from vision.render.bare_skin import cover_bare_pelvis
-from vision.render.clipping import keep_rows_above, keep_rows_below
+from vision.render.clipping import keep_rows_below
 from vision.render.figure import Material, Piece
 from vision.render.fitting import FittedOutfit
 from vision.warp.ankle import measure_leg_on_rows
@@ -19,6 +18,7 @@ HEM_OCCLUSION_REACH = 0.055
 # How far a leg continues under a hem.
 HEM_OVERLAP = 0.16
 MAX_SLIVER_PIXELS = 2.5
+LEG_FADE_PIXELS = 8
 # The width of a trouser leg is measured this far above its hem.
 CUFF_HEIGHT = 0.03
 # Below that row a shoe may widen along a parabola, by this many columns per squared row.
@@ -30,7 +30,7 @@ def create_bottom_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
         layer = outfit.bottom.layer if outfit.bottom else Layer.create_empty()
         return Piece(layer, Material.BOTTOM, HEM_SHADOW_STRENGTH)
     shadow_strength = HEM_SHADOW_STRENGTH if outfit.shoes else 0
-    return Piece(cover_bare_pelvis(body.render_original_lower(), body), Material.KEPT_FABRIC, shadow_strength)
+    return Piece(body.render_original_lower(), Material.KEPT_FABRIC, shadow_strength)
 
 
 def list_legs_and_shoes(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
@@ -70,10 +70,11 @@ def _find_hem_rows(cover: Layer, shape: BodyShape, side: int) -> tuple[float, fl
 
 
 def _end_leg_in_foot(leg: Layer, foot: Layer) -> Layer:
-    """Cut `leg` on the first row on which `foot` hides it, or hides the most of it."""
+    """Fade `leg` out from the first row on which `foot` hides it, or hides the most of it."""
     visible_widths = (leg.alpha * (1 - foot.crop_to(leg.box).alpha)).sum(axis=1)
     visible_widths[leg.alpha.max(axis=1) < 0.5] = np.inf
-    return keep_rows_above(leg, leg.box.top + np.argmax(visible_widths <= visible_widths.min() + MAX_SLIVER_PIXELS) + 2)
+    end_row = np.argmax(visible_widths <= visible_widths.min() + MAX_SLIVER_PIXELS)
+    return leg.apply_mask(smoothstep(LEG_FADE_PIXELS, 0, np.arange(len(visible_widths))[:, None] - end_row))
 
 
 def _tuck_under_hem(foot: Layer, cover: Layer, cuff_y: int) -> Layer:

@@ -7,7 +7,6 @@ from vision.garment.attributes import Neckline
 from vision.geometry import compute_normals
 from vision.layer import Box, Layer
 from vision.raster import smoothstep
-from vision.render.bare_skin import cover_bare_chest
 from vision.render.clipping import confine_to_bodice, keep_rows_above, remove_inside_sleeve
 from vision.render.coverage import compute_chest_line_y
 from vision.render.figure import Material, Piece
@@ -37,9 +36,7 @@ def create_top_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
     if outfit.top:
         return Piece(outfit.top.front, Material.TOP, TOP_SHADOW_STRENGTH)
     shadow_strength = TOP_SHADOW_STRENGTH if outfit.bottom else 0
-    return Piece(
-        cover_bare_chest(body.render_original_upper(), body), Material.KEPT_FABRIC, shadow_strength, body.shape.waist_y
-    )
+    return Piece(body.render_original_upper(), Material.KEPT_FABRIC, shadow_strength, body.shape.waist_y)
 
 
 def create_hood_piece(outfit: FittedOutfit) -> Piece:
