@@ -5,7 +5,7 @@ from dataclasses import replace
 from vision.body.posing import PosedBody
 from vision.body.shape import SIDES, BodyShape
 from vision.layer import composite_layers
-from vision.render.clipping import confine_to_bodice, confine_to_width, keep_beside_armpit, keep_rows_above
+from vision.render.clipping import confine_to_bodice, confine_to_width, cut_armholes, keep_rows_above, keep_rows_below
 from vision.render.coverage import render_base_garment
 from vision.render.figure import SHADOW_FADE_LENGTH, Material, Piece
 from vision.render.fitting import FittedOutfit
