@@ -8,12 +8,13 @@ import numpy as np
 
 from vision.avatar.arm_checks import is_arm_intact
 from vision.avatar.limb_fitting import ARM_TEMPLATE
+from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
 from vision.body.arm_motion import ArmMotion
 from vision.body.pose_presets import HangingArm, PosedArm
 from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, BodyShape, Limb
 from vision.layer import CANVAS, Layer
-from vision.raster import sample_image
+from vision.raster import dilate_mask, sample_image
 
 Item = TypeVar("Item")
 
@@ -21,6 +22,8 @@ Item = TypeVar("Item")
 REST_POSE = HangingArm(0.16, 0.07, 0.07)
 # Of the upper arm and the forearm, in torso lengths.
 AVERAGE_BONE_LENGTHS = (0.56, 0.5)
+# In torso lengths. Skin this near to the hair has strands on it, which must not move to the other arm.
+STRAY_HAIR_REACH = 0.1
 
 
 @dataclass(frozen=True)
@@ -69,14 +72,17 @@ def _move_to_rest(subject: Subject, source_side: int, limb: Limb, side: int) -> 
 
     # Bilinear sampling would blur the fingers.
     pixels = np.clip(cv2.remap(subject.person.pixels, sources[..., 0], sources[..., 1], cv2.INTER_CUBIC), 0, 1)
-    arm_skins = _replace_item(measurement.skin.arms, side, move_mask(measurement.skin.arms[source_side]))
+    skin = measurement.skin.arms[source_side] & ~dilate_mask(
+        subject.label_map == Region.HAIR, STRAY_HAIR_REACH * shape.torso_length
+    )
+    arm_skins = _replace_item(measurement.skin.arms, side, move_mask(skin))
     measurement = replace(
         measurement,
         shape=replace(shape, arms=_replace_item(shape.arms, side, target.limb)),
         skin=replace(measurement.skin, arms=arm_skins),
         sleeves=_replace_item(measurement.sleeves, side, move_mask(measurement.sleeves[source_side])),
     )
-    return replace(subject, person=Layer(pixels, box).crop_to(CANVAS), measurement=measurement)
+    return replace(subject, person=Layer(pixels.astype(np.float32), box).crop_to(CANVAS), measurement=measurement)
 
 
 def _replace_item(items: tuple[Item, ...], index: int, item: Item) -> tuple[Item, ...]:

@@ -65,14 +65,19 @@ def build_arm_parts(source: ArmSource, tone: SkinTone, side: int, bare_torso: La
     )
 
 
-def extract_photographed_arm(subject: Subject, side: int, clothed_torso: Layer) -> PhotographedArm:
+def extract_photographed_arm(subject: Subject, side: int, parts: ArmParts, clothed_torso: Layer) -> PhotographedArm:
     figure, measurement, shape = subject.figure, subject.measurement, subject.measurement.shape
     arm = measurement.skin.arms[side] | measurement.sleeves[side]
     # A watch or a cuff may belong to neither mask.
     bones = figure.select_stroke(figure.landmarks.get_arm(side), BONE_REACH) | figure.select_hand(side, BONE_REACH / 2)
     arm |= bones & np.isin(subject.label_map, (Region.SKIN, Region.UPPER))
     shadow_on_top = dilate_mask(arm, ARM_SHADOW_REACH + OVERLAP) & (subject.label_map == Region.UPPER)
-    layer = extract_part(subject.person, arm | shadow_on_top & select_rows(bottom=shape.waist_y))
+    shadow_on_top &= select_rows(bottom=shape.waist_y)
+    if is_arm_intact(subject, side):
+        return PhotographedArm(
+            composite_layers([extract_part(subject.person, shadow_on_top), parts.original]), depends_on_lower=False
+        )
+    layer = extract_part(subject.person, arm | shadow_on_top)
     hand = figure.select_stroke(figure.landmarks.get_hand_axis(side), HAND_RADIUS)
     is_cut_off = (subject.label_map[hand] == Region.LOWER).any() and not is_hand_intact(subject, side)
     # Straightening a bent sleeve does more harm than a cut-off hand.

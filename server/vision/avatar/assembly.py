@@ -34,6 +34,7 @@ def assemble_body(subject: Subject) -> Body:
     bare_torso = build_torso(subject, torso, tone)
     clothes = build_original_clothes(subject, bare_torso.layer)
     arm_sources = [select_arm_source(subject, side) for side in SIDES]
+    arm_parts = tuple(build_arm_parts(arm_sources[side], tone, side, bare_torso.layer, clothes.upper) for side in SIDES)
     standing = replace(shape, arms=tuple(arm_sources[side].subject.measurement.shape.arms[side] for side in SIDES))
     outfit = OriginalOutfit(
         is_one_piece=subject.is_one_piece,
@@ -45,8 +46,10 @@ def assemble_body(subject: Subject) -> Body:
         head=head.front,
         back_hair=head.back_hair,
         torso=bare_torso,
-        arms=tuple(build_arm_parts(arm_sources[side], tone, side, bare_torso.layer, clothes.upper) for side in SIDES),
-        photographed_arms=tuple(extract_photographed_arm(subject, side, clothes.upper) for side in SIDES),
+        arms=arm_parts,
+        photographed_arms=tuple(
+            extract_photographed_arm(subject, side, arm_parts[side], clothes.upper) for side in SIDES
+        ),
         legs=tuple(build_leg(subject, legs[side], tone, side) for side in SIDES),
         feet=tuple(build_photographed_foot(subject, side) for side in SIDES),
         clothes=clothes,

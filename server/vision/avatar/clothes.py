@@ -17,7 +17,7 @@ from vision.avatar.subject import Subject
 from vision.body.parts import OriginalClothes
 from vision.body.shape import SIDES, BodyShape
 from vision.layer import CANVAS, CANVAS_HEIGHT, CANVAS_WIDTH, Layer, composite_layers
-from vision.raster import compute_inner_distance, dilate_mask, smoothstep
+from vision.raster import compute_inner_distance, dilate_mask, erode_mask, smoothstep
 
 # Each layer continues this far under its neighbours, so that no seam opens between them.
 OVERLAP = 3.0
@@ -26,6 +26,8 @@ ARM_SHADOW_REACH = 8.0
 # So has the shadow of a top that hangs over the waistband, which is about this far above the hip joints.
 HEM_SHADOW_REACH = 11.0
 WAISTBAND_HEIGHT = 25.0
+# The last rows of a top are its hem, or are gathered into the old waistband.
+HEM_BAND_HEIGHT = 16
 # Trousers and skirts do not narrow suddenly: what is wider than this above the thighs is a jacket or a bag.
 MAX_OVERHANG = 6.0
 
@@ -39,15 +41,15 @@ def build_original_clothes(subject: Subject, bare_torso: Layer) -> OriginalCloth
     )
     behind_arms |= dilate_mask(sleeves[0] | sleeves[1], ARM_SHADOW_REACH / 2) & select_rows(shape.armpits[0, 1])
     upper, lower = subject.label_map == Region.UPPER, subject.label_map == Region.LOWER
+    tail = _build_tail(subject, (upper | lower if subject.is_one_piece else upper) & ~behind_arms)
     if subject.is_one_piece:
         dress = upper | lower
         upper, lower = dress & select_rows(bottom=shape.waist_y + 2 * OVERLAP), dress & select_rows(shape.waist_y)
-    tail = select_body_width(shape) & select_rows(shape.armpits[0, 1], shape.hip_centre[1])
     lower_layer, legs = _build_lower_and_legs(subject, lower, behind_arms)
     return OriginalClothes(
         neck=_build_neck(subject, bare_torso),
         upper=_build_upper(subject, upper, behind_arms, bare_torso.crop_to(CANVAS).alpha > 0.5),
-        upper_tail=extract_part(subject.person, upper & tail & ~behind_arms, tail),
+        upper_tail=tail,
         lower=lower_layer,
         legs=legs,
     )
@@ -89,13 +91,27 @@ def _build_upper(subject: Subject, upper: np.ndarray, behind_arms: np.ndarray, t
     flanks &= compute_inner_distance(~cloth) < compute_inner_distance(~lower)
     head = np.isin(subject.label_map, (Region.FACE, Region.HAIR))
     # Hair that a new top would cover still lies on this one.
-    chest_hair = (subject.label_map == Region.HAIR) & dilate_mask(torso, OVERLAP)
+    chest_hair = remove_slivers(
+        (subject.label_map == Region.HAIR) & dilate_mask(torso, OVERLAP), erode_mask(torso, 4 * OVERLAP)
+    )
     return composite_layers(
         [
             extract_part(subject.person, cloth, flanks | head & dilate_mask(cloth, OVERLAP)),
             extract_part(subject.person, chest_hair, dilate_mask(chest_hair, 1) & subject.figure.silhouette),
         ]
     )
+
+
+def _build_tail(subject: Subject, cloth: np.ndarray) -> Layer:
+    """Continue `cloth` to the hips. The layer fades in above the old hem or waistband, which it replaces."""
+    shape = subject.measurement.shape
+    trunk = select_body_width(shape) & select_rows(shape.armpits[0, 1], shape.hip_centre[1])
+    end_y = find_row_range(cloth & trunk, shape.waist_y)[1] - HEM_BAND_HEIGHT
+    tail = extract_part(subject.person, cloth & trunk & select_rows(bottom=end_y), trunk)
+    # The upper layer of a dress ends at the waist.
+    opaque_y = min(end_y, shape.waist_y)
+    opacity = smoothstep(opaque_y - HEM_BAND_HEIGHT, opaque_y, np.arange(tail.box.top, tail.box.bottom))
+    return tail.apply_mask(opacity[:, None]).trim_margins()
 
 
 def _build_lower_and_legs(subject: Subject, lower: np.ndarray, behind_arms: np.ndarray) -> tuple[Layer, Layer]:

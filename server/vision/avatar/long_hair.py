@@ -27,8 +27,10 @@ MIN_CHEST_CONTRAST = 0.45
 MIN_SHEET_RADIUS = 5
 CONTACT_REACH = 4
 MIN_CONTACT_WIDTH = 8
+# The share of the hair's width, from the neck outwards, that has to end on the clothes.
+MIN_CONTACT_SHARE = 0.7
 # The outer edge of continued hair turns towards the neck, in columns per squared row.
-INWARD_CURVATURE = 0.006
+INWARD_CURVATURE = 0.004
 SHADOW_PERCENTILE = 70
 
 
@@ -73,11 +75,14 @@ def continue_hair(subject: Subject, hair: np.ndarray, box: Box) -> Layer:
     for sign in OUTWARD_SIGNS:
         from_neck = sign * (np.arange(box.left, box.right) - neck.centre[0])
         rows, columns = np.nonzero(contacts & (from_neck > neck.radius))
-        if len(np.unique(columns)) >= MIN_CONTACT_WIDTH:
-            outermost = from_neck[columns].argmax()
+        if len(np.unique(columns)) < MIN_CONTACT_WIDTH:
+            continue
+        outermost = from_neck[columns].argmax()
+        reach = from_neck[columns[outermost]]
+        if reach > MIN_CONTACT_SHARE * from_neck[sheets.any(axis=0)].max():
             drops = np.maximum(np.arange(box.shape[0]) - rows[outermost], 0)[:, None]
-            is_inside = from_neck < from_neck[columns[outermost]] - CONTACT_REACH - INWARD_CURVATURE * drops**2
-            hidden[box.get_slices(CANVAS)] |= shoulders & (from_neck > 0) & is_inside
+            is_inside = (from_neck > 0) & (from_neck < reach - INWARD_CURVATURE * drops**2)
+            hidden[box.get_slices(CANVAS)] |= shoulders & is_inside
     if not hidden.any():
         return Layer.create_empty()
     # Hair behind the neck is in shadow, and the lighter pixels may be backdrop.

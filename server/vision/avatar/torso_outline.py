@@ -90,7 +90,7 @@ def _is_skirted(figure: Figure, label_map: np.ndarray) -> bool:
     """Return whether the clothes close the gap between the knees and are as wide there as at the hips."""
     knees = np.round(figure.landmarks.get_centre(Joint.KNEE))
     widths = ((label_map == Region.UPPER) | (label_map == Region.LOWER)).sum(axis=1)
-    levels = np.interp([0, *SKIRT_WIDTH_POSITIONS], [0, 1], [CROTCH_LEVEL, figure.convert_to_level(knees[1])])
+    levels = np.interp([0, *SKIRT_WIDTH_POSITIONS], [0, 1], [CROTCH_LEVEL, float(figure.convert_to_level(knees[1]))])
     hip_width, *thigh_widths = np.interp(levels, figure.levels[:, 0], widths)
     is_gap_closed = sample_image(label_map, knees[None, None]).item() == Region.LOWER
     return is_gap_closed and max(thigh_widths) > MIN_SKIRT_WIDTH * hip_width

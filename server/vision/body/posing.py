@@ -74,7 +74,7 @@ class PosedBody:
         return self._apply_sway(self.body.clothes.upper)
 
     def render_original_upper_tail(self) -> Layer:
-        """The photographed top continued to the hips, to go under a new bottom with a lower waistband."""
+        """The photographed top from its waist to the hips, for a new bottom with a lower waistband."""
         return self._apply_sway(self.body.clothes.upper_tail)
 
     def render_original_lower(self) -> Layer:

@@ -11,9 +11,9 @@ from vision.avatar.landmarks import Joint
 from vision.avatar.regions import Region
 from vision.avatar.shoulders import locate_shoulder_joint
 from vision.avatar.torso_outline import estimate_torso_edges
-from vision.layer import CANVAS
+from vision.layer import CANVAS, composite_layers
 from vision.raster import dilate_mask
-from vision.tests.sample_subjects import load_subject, paint_subject
+from vision.tests.sample_subjects import get_pixel, load_subject, paint_subject
 
 
 @pytest.fixture
@@ -38,10 +38,14 @@ def test_chest_in_the_same_shade_as_the_arms_is_bare(subject):
     assert is_chest_bare(in_shade)
 
 
-def test_skin_colour_in_the_shape_of_legs_is_a_bare_pelvis(subject):
+def test_bare_pelvis_gets_dark_shorts(subject):
     left, right = (draw_stroke(leg.joints, 15, CANVAS.shape) for leg in subject.measurement.shape.legs)
 
-    assert is_pelvis_bare(paint_lower_like_skin(subject, left | right))
+    body = assemble_body(paint_lower_like_skin(subject, left | right))
+
+    assert (
+        0 < get_pixel(body.clothes.lower.crop_to(CANVAS).colour, body.shape.legs[0].compute_centres(0.1)).max() < 0.25
+    )
 
 
 def test_skin_coloured_wide_trousers_are_not_a_bare_pelvis(subject):
@@ -58,6 +62,15 @@ def test_shadow_under_the_old_hem_is_removed_from_kept_trousers(subject):
     kept_trousers = assemble_body(painted).clothes.lower.crop_to(CANVAS)
 
     assert np.median(kept_trousers.colour[shadow]) * 255 == pytest.approx(200, abs=10)
+
+
+def test_kept_dress_has_no_gap_between_its_top_and_the_hips(subject):
+    body = assemble_body(replace(subject, is_one_piece=True))
+    spine = subject.figure.select_spine() & select_rows(body.shape.armpits[0, 1], body.shape.hip_centre[1] - 5)
+
+    top = composite_layers([body.clothes.upper, body.clothes.upper_tail], CANVAS)
+
+    assert top.alpha[spine].min() > 0.99
 
 
 def test_long_coat_does_not_widen_the_hips(subject):
