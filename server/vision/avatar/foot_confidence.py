@@ -15,16 +15,16 @@ from vision.raster import dilate_mask, sample_image
 
 # In squared torso lengths, below the ankle.
 MIN_VISIBLE_AREA = 0.012
+MAX_VISIBLE_AREA = 0.14
 MIN_ANKLE_VISIBILITY = 0.5
 MAX_HEM_CONTACT_SHARE = 0.3
-MAX_VISIBLE_AREA = 0.14
 # Colours are compared this far inside and outside the outline.
 EDGE_REACH_PIXELS = 3
 MIN_EDGE_CONTRAST = 3.0  # in CIELAB
 
 
 @dataclass(frozen=True)
-class FootMeasures:
+class _FootMeasures:
     height: float  # from the opening to the sole
     width: float
     opening_width: float
@@ -60,11 +60,11 @@ def is_foot_hidden(figure: Figure, label_map: np.ndarray, mask: np.ndarray, side
 
 def is_foot_intact(figure: Figure, mask: np.ndarray, opening: Points, toe: Points) -> bool:
     """Return whether `mask` has the shape of one whole foot below `opening`."""
-    measures = measure_foot(figure, mask, opening, toe)
+    measures = _measure_foot(figure, mask, opening, toe)
     return all(low <= getattr(measures, name) <= high for name, (low, high) in INTACT_RANGES.items())
 
 
-def measure_foot(figure: Figure, mask: np.ndarray, opening: Points, toe: Points) -> FootMeasures:
+def _measure_foot(figure: Figure, mask: np.ndarray, opening: Points, toe: Points) -> _FootMeasures:
     torso_length, top = figure.landmarks.torso_length, opening[0, 1]
     contour = trace_contour(mask & (np.arange(len(mask)) >= top)[:, None]).astype(np.float32)
     width, height = np.ptp(contour, axis=0)
@@ -72,10 +72,10 @@ def measure_foot(figure: Figure, mask: np.ndarray, opening: Points, toe: Points)
     inward = EDGE_REACH_PIXELS * compute_normals(np.gradient(smooth_sequence(contour, 2), axis=0))
     inside, outside = (contour + inward)[None, is_low], (contour - inward)[None, is_low]
     contrasts = np.linalg.norm(sample_image(figure.lab_image, inside) - sample_image(figure.lab_image, outside), axis=2)
-    return FootMeasures(
+    return _FootMeasures(
         height=height / torso_length,
         width=width / torso_length,
-        opening_width=np.ptp(opening[:, 0]) / torso_length,
+        opening_width=float(np.ptp(opening[:, 0])) / torso_length,
         toe_distance=max(-cv2.pointPolygonTest(contour, toe.tolist(), True), 0) / torso_length,
         solidity=cv2.contourArea(contour) / max(cv2.contourArea(cv2.convexHull(contour)), 1),
         free_share=float((sample_image(figure.silhouette.view(np.uint8), outside) == 0).mean()),

@@ -6,7 +6,6 @@ import numpy as np
 
 from vision.arrays import Mask, Points
 from vision.avatar.extraction import extract_part
-from vision.avatar.feet import JOIN_LENGTH
 from vision.avatar.matte import smooth_outline
 from vision.avatar.subject import Subject
 from vision.body.shape import Limb
@@ -23,17 +22,18 @@ NOTCH_DEPTH_PIXELS = 5
 LOW_SHOE_HEIGHT_PIXELS = 68
 MIN_BOOT_HEIGHT_PIXELS = 84
 # The share of a foot's height, from the top, that is deformed to meet the leg.
-DEFORMED_SHARE = 0.6
+DEFORMED_SHARE = 0.75
+ANKLE_FADE_PIXELS = 10
 # The top edge of a shoe, in ankle radii: its half width, how far the tongue moves towards a turned toe, where the
 # edge descends from the tongue to the collar, and by how much.
-COLLAR_RADIUS = 1.2
+COLLAR_RADIUS = 1.1
 TONGUE_SHIFT = 0.4
 TONGUE_EDGE_RANGE = (0.35, 1.0)
 COLLAR_DROP = 0.5
 BOOT_TOP_SAG = 0.2
 # Beside the leg the edge falls away further.
 CORNER_RANGE = (0.9, 1.6)
-CORNER_DROP = 0.35
+CORNER_DROP = 0.25
 
 
 @dataclass(frozen=True)
@@ -83,12 +83,12 @@ def cut_out_foot(subject: Subject, side: int) -> FootCutout | None:
     return FootCutout(layer, region.opening, region.measure_turnout(torso_length), region.has_bare_ankle)
 
 
-def join_foot_to_leg(foot: FootCutout, leg: Limb, torso_length: float) -> Layer:
+def join_foot_to_leg(foot: FootCutout, leg: Limb) -> Layer:
     """Return a layer that is drawn over `leg`."""
     if foot.has_bare_ankle:
         layer = _deform_top(foot, leg, foot.layer.box.top, radius_scale=1)
         rows = np.arange(layer.box.shape[0])[:, None]
-        return layer.apply_mask(smoothstep(0, JOIN_LENGTH * torso_length, rows))
+        return layer.apply_mask(smoothstep(0, ANKLE_FADE_PIXELS, rows))
     layer = _deform_top(
         foot, leg, min(foot.layer.box.top, foot.layer.box.bottom - LOW_SHOE_HEIGHT_PIXELS), COLLAR_RADIUS
     )

@@ -20,6 +20,8 @@ MAX_EDGE_STRENGTH = 4.0
 EDGE_WEIGHT = 3.0
 # Added to one garment's likelihood, this gives it the colours that neither garment's samples have.
 UNKNOWN_COLOUR_LIKELIHOOD = 2e-5
+# The odds that such a colour belongs to the upper garment, as a print or a stripe.
+UNKNOWN_COLOUR_ODDS = 1.3
 
 
 def find_hem_level(figure: Figure, chest: np.ndarray, cloth: np.ndarray) -> float | None:
@@ -29,7 +31,7 @@ def find_hem_level(figure: Figure, chest: np.ndarray, cloth: np.ndarray) -> floa
     thighs = cloth & figure.select_levels(min(THIGH_LEVELS[0], last_level - MIN_THIGH_BAND), last_level)
     upper = figure.colours.compute_likelihood(chest, includes_shadows=True)
     lower = figure.colours.compute_likelihood(thighs) + UNKNOWN_COLOUR_LIKELIHOOD
-    log_odds = _average_rows(_compute_log_odds(upper + 1.3 * UNKNOWN_COLOUR_LIKELIHOOD, lower), cloth)
+    log_odds = _average_rows(_compute_log_odds(upper + UNKNOWN_COLOUR_ODDS * UNKNOWN_COLOUR_LIKELIHOOD, lower), cloth)
     edge_strength = np.abs(gaussian_filter1d(_average_rows(np.gradient(figure.lab_image[..., 0], axis=0), cloth), 1))
     edge_bonus = EDGE_WEIGHT * np.minimum(edge_strength, MAX_EDGE_STRENGTH)
 

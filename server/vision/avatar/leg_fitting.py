@@ -17,7 +17,7 @@ from vision.warp.ankle import measure_leg_on_rows
 MAX_COVERED_KNEE_OFFSET = 0.025
 COLLAR_THICKNESS = 0.014
 # Of the room that a shoe's opening has to spare, this share is in front of the leg.
-HEEL_BIAS = 0.7
+HEEL_BIAS = 0.9
 ANKLE_SCALE_RANGE = (0.88, 1.08)
 ANKLE_SCALE_POSITIONS = (0.65, 0.97)
 
@@ -63,7 +63,7 @@ def _join_foot(leg: Limb, region: FootRegion, torso_length: float) -> Limb:
         opening_radius -= COLLAR_THICKNESS * torso_length
     scale = np.clip(opening_radius / radius, *ANKLE_SCALE_RANGE)
     if not region.has_bare_ankle:
-        opening_x -= HEEL_BIAS * region.measure_turnout(torso_length) * max(opening_radius - scale * radius, 0)
+        opening_x -= HEEL_BIAS * region.measure_turnout(torso_length) * np.maximum(opening_radius - scale * radius, 0)
     joints = leg.joints + np.outer([0, 0.5, 1], [opening_x - centre_x, 0])
     radii = leg.radii * (1 + (scale - 1) * smoothstep(*ANKLE_SCALE_POSITIONS, LIMB_POSITIONS))
     return replace(leg, joints=joints, radii=radii)

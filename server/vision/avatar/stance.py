@@ -46,7 +46,7 @@ def build_stance(subject: Subject, tone: SkinTone) -> Stance:
         shape, own_feet = straighten_legs(shape), [None, None]
         legs = tuple(_synthesize_leg(subject, shape, tone, side) for side in SIDES)
     feet = [own_feet[side] or (spare_foot and _place_spare_foot(spare_foot, shape, side)) for side in SIDES]
-    layers = [join_foot_to_leg(foot, shape.legs[side], shape.torso_length) for side, foot in enumerate(feet) if foot]
+    layers = [join_foot_to_leg(foot, shape.legs[side]) for side, foot in enumerate(feet) if foot]
     if len(layers) < len(SIDES):
         shoe = draw_plain_shoe(_estimate_shoe_colour(subject, tone))
         layers = [warp_shoe(shoe, shape, side) for side in SIDES]

@@ -11,6 +11,8 @@ from vision.avatar.figure import Figure
 from vision.avatar.landmarks import Joint, Landmarks
 from vision.avatar.regions import Region
 from vision.avatar.straight_legs import is_standing, straighten_legs
+from vision.body.posing import pose_body
+from vision.garment.cutout import compute_mean_colour
 from vision.layer import CANVAS, Box
 from vision.presets import RenderOptions
 from vision.raster import fill_polygon
@@ -118,6 +120,29 @@ def test_feet_under_a_floor_length_skirt_get_plain_shoes():
     colours = np.vstack([foot.colour[foot.alpha > 0.9] for foot in feet])
     assert len(colours) > 4000
     assert np.ptp(colours, axis=1).max() < 0.1
+
+
+def test_missing_shoe_is_replaced_by_the_other_one_mirrored():
+    avatar = load_avatar("figure_1")
+    photo, shoe = avatar.framed_photo.copy(), avatar.body.feet[0].box
+    photo[shoe.top + 35 : shoe.bottom + 10, shoe.left - 10 : shoe.right + 5] = photo[shoe.bottom, shoe.left - 40]
+
+    left_foot, right_foot = analyze_avatar(photo).body.stance.feet
+
+    assert left_foot.pixels.sum(axis=(0, 1)) == pytest.approx(right_foot.pixels.sum(axis=(0, 1)), rel=0.1)
+    assert compute_mean_colour(left_foot) == pytest.approx(compute_mean_colour(avatar.body.feet[0]), abs=0.05)
+
+
+def test_leg_is_darker_just_below_a_hem():
+    avatar = load_avatar("figure_1")
+
+    figure = render_figure(avatar, [load_garment("skirt_mini", "bottom")], OPTIONS)
+
+    column = round(figure.shape.legs[0].joints[1, 0])
+    row = np.flatnonzero(expand_material_map(figure)[:, column] == Material.BOTTOM)[-1] + 12
+    unshaded = pose_body(avatar.body, OPTIONS.pose, OPTIONS.seed).render_leg(0)
+    actual, unshaded_red = (layer.crop_to(CANVAS).pixels[row, column, 0] for layer in (figure.layer, unshaded))
+    assert actual / unshaded_red == pytest.approx(0.91, abs=0.04)
 
 
 @pytest.mark.parametrize("shoes", [[], [("trainers_white", "shoes")], [("heels_red", "shoes")]])
