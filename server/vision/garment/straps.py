@@ -28,7 +28,7 @@ MIN_CUP_WIDTH = 0.48
 
 def redraw_thin_straps(cutout: Cutout, armpits: Points) -> Cutout:
     """Return a sleeveless garment with clean straps. One with wide straps or none is unchanged."""
-    unit, centre_x = np.ptp(armpits[:, 0]) / 2, armpits[:, 0].mean()
+    unit, centre_x = float(np.ptp(armpits[:, 0])) / 2, armpits[:, 0].mean()
     offsets = (np.arange(cutout.width) - centre_x) / unit
     halves = [cutout.mask & (sign * offsets > MIN_ANCHOR_OFFSET) for sign in OUTWARD_SIGNS]
     widths = np.sum(halves, axis=2) / unit

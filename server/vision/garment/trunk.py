@@ -71,6 +71,9 @@ def _trace_side_edges(body_region: np.ndarray, armpits: Points) -> Points:
     if rows[-1] - rows[0] < MIN_FLARED_LENGTH_PER_CHEST_WIDTH * (right_x - left_x):
         # The hem stands out below a cuff that lay on the body.
         reaches = np.minimum.accumulate(reaches - ramp) + ramp
+    elif (widest_row := reaches.sum(axis=1).argmax()) >= len(rows) - HEM_ROW_COUNT:
+        # Below its corners, the outline of a flared skirt is the hem.
+        reaches[widest_row:] = np.maximum.accumulate(reaches[widest_row:])
     return create_edges(smooth_sequence(reaches, SIDE_EDGE_SMOOTHING_ROWS) * OUTWARD_SIGNS, rows)
 
 

@@ -15,8 +15,7 @@ from vision.warp.bodice import WarpedBodice
 INSET_PIXELS = 1.5
 # How quickly fabric spreads again below the hem that confines it, in columns per row.
 RELEASE_SLOPE = 0.35
-# The neck and an inner collar may rise above the shoulders this close to the neck opening.
-COLLAR_WIDTH_PIXELS = 4
+# Rows by which an inner collar may rise per column towards the neck.
 COLLAR_SLOPE = 5
 # The crease between arm and chest: its outward offset by height above the armpit, in torso lengths.
 ARMPIT_CREASE_HEIGHTS = (-0.03, 0, 0.06, 0.12, 0.18, 0.3)
@@ -64,8 +63,8 @@ def confine_to_width(layer: Layer, cover: Layer, start_y: float, end_y: float, a
     return _confine_to_edges(layer, edges, start_y, end_y, approach_slope)
 
 
-def confine_to_bodice(layer: Layer, bodice: WarpedBodice) -> Layer:
-    """Keep `layer` below the shoulders and between the sides of `bodice`. The neck stays free."""
+def confine_to_bodice(layer: Layer, bodice: WarpedBodice, collar_width: float = 0) -> Layer:
+    """Keep `layer` below the shoulders and between the sides of `bodice`, except within `collar_width` of the neck."""
     torso = bodice.torso
     shoulder_y = torso.shoulder_points[:, 1].max() + 2 * INSET_PIXELS
     start_y = shoulder_y if bodice.cuff_position else torso.side_edges[:, BARE_ARMHOLE_ROW_COUNT, 1].max()
@@ -77,8 +76,8 @@ def confine_to_bodice(layer: Layer, bodice: WarpedBodice) -> Layer:
     box = bodice.front.box
     tops = np.interp(columns, np.arange(box.left, box.right), find_column_extents(bodice.front.alpha > 0.5)[:, 0])
     neck_distances = np.maximum(torso.neck_points[0, 0] - columns, columns - torso.neck_points[1, 0])
-    collar_heights = COLLAR_SLOPE * np.maximum(COLLAR_WIDTH_PIXELS - neck_distances, 0)
-    limits = np.where(neck_distances < INSET_PIXELS, -np.inf, box.top + tops + INSET_PIXELS - collar_heights)
+    collar_heights = COLLAR_SLOPE * np.maximum(collar_width - neck_distances, 0)
+    limits = np.where(neck_distances < 0, -np.inf, box.top + tops + INSET_PIXELS - collar_heights)
     limits[(columns < torso.shoulder_points[0, 0]) | (columns > torso.shoulder_points[1, 0])] = torso.armpits[
         :, 1
     ].min()

@@ -24,7 +24,7 @@ class LimbCreases:
 @dataclass(frozen=True)
 class FoldField:
     directions: FloatArray  # (rows, columns, 2), along the folds
-    amplitudes: Mask
+    amplitudes: FloatArray
     hanging_shares: Mask  # 1 where fabric hangs free below the hips
 
 

@@ -41,8 +41,8 @@ def compute_relief(folds: FloatArray, hanging_shares: FloatArray | float) -> Flo
 def light_relief(relief: FloatArray, shape: tuple[int, int]) -> FloatArray:
     """Return a log gain of `shape`. The shadowed and the lit wall of a valley meet in a line that stays sharp."""
     light_x, light_y = LIGHT_DIRECTION
-    slopes = cv2.Sobel(relief, -1, 1, 0, scale=light_x / 8) + cv2.Sobel(relief, -1, 0, 1, scale=light_y / 8)
-    heights, slopes = (cv2.resize(grid, shape[::-1], interpolation=cv2.INTER_CUBIC) for grid in (relief, slopes))
+    coarse_slopes = cv2.Sobel(relief, -1, 1, 0, scale=light_x / 8) + cv2.Sobel(relief, -1, 0, 1, scale=light_y / 8)
+    heights, slopes = (cv2.resize(grid, shape[::-1], interpolation=cv2.INTER_CUBIC) for grid in (relief, coarse_slopes))
     depths = np.maximum(-heights - MIN_VALLEY_DEPTH, 0)
     walls = depths * slopes / (np.abs(slopes) + VALLEY_ROUNDING * depths + EPSILON)
     return OCCLUSION_GAIN * heights + SLOPE_GAIN * slopes + VALLEY_WALL_GAIN * walls

@@ -19,6 +19,7 @@ HEAD_SHADOW_STRENGTH = 0.22
 MAX_TUCKED_LENGTH = 0.14
 HEM_CURVE_DEPTH = 0.07
 WAISTBAND_DEPTH_PIXELS = 3
+COLLAR_WIDTH_PIXELS = 7
 # How quickly a tucked top narrows into the waistband, in columns per row.
 TUCK_SLOPE = 0.5
 
@@ -59,7 +60,7 @@ def _list_inner_clothes(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
     tucked_hem_y = waist_y + MAX_TUCKED_LENGTH * torso_length
     if body.outfit.is_one_piece or body.outfit.upper_hem_y < tucked_hem_y:
         tail = body.render_original_upper_tail()
-        layer = keep_rows_above(composite_layers([tail, top.layer]), tucked_hem_y)
+        layer = keep_rows_above(composite_layers([top.layer, tail]), tucked_hem_y)
         layer = confine_to_width(layer, bottom.layer, waist_y + WAISTBAND_DEPTH_PIXELS, tucked_hem_y, TUCK_SLOPE)
         return [Piece(layer, top.material), bottom]
     hem_y = body.outfit.upper_hem_y - HEM_CURVE_DEPTH * torso_length
@@ -79,7 +80,7 @@ def _list_arms(body: PosedBody, outfit: FittedOutfit) -> tuple[list[Piece], list
 
 
 def _confine_piece(piece: Piece, bodice: WarpedBodice) -> Piece:
-    return replace(piece, layer=confine_to_bodice(piece.layer, bodice))
+    return replace(piece, layer=confine_to_bodice(piece.layer, bodice, COLLAR_WIDTH_PIXELS))
 
 
 def _remove_shoulder(piece: Piece, shape: BodyShape, side: int) -> Piece:

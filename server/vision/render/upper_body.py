@@ -57,12 +57,14 @@ def create_hood_piece(outfit: FittedOutfit) -> Piece:
 def list_arm_pieces(body: PosedBody, outfit: FittedOutfit, side: int) -> list[Piece]:
     """Return the arm and the sleeves over it, each reduced to what shows beyond the next one's cuff."""
     bodices = [bodice for bodice in outfit.bodices if bodice.sleeves]
+    if not outfit.top and not bodices:
+        # The photo already shows the arm's shadow on the kept top.
+        layer = body.render_kept_arm(side, outfit.replaces_lower)
+        return [Piece(layer, Material.BODY, ARM_SHADOW_STRENGTH, body.shape.hip_centre[1])]
     if any(bodice.cuff_position >= MIN_LONG_CUFF_POSITION for bodice in bodices):
         layer = body.render_hand(side)
-    elif outfit.top:
-        layer = body.render_arm(side)
     else:
-        layer = body.render_original_arm(side) if bodices else body.render_kept_arm(side, outfit.replaces_lower)
+        layer = body.render_arm(side) if outfit.top else body.render_original_arm(side)
     armpit_y = body.shape.armpits[side, 1]
     pieces, material = [], Material.BODY
     for bodice in bodices:

@@ -46,12 +46,12 @@ def fit_shoulder_row(bodice: Bodice, shape: BodyShape, source_offsets: FloatArra
 
     seam_position = SLEEVE_SEAM_POSITION if bodice.sleeves else 0
     shoulder_columns = shape.armpits[:, 0] + seam_position * (shape.shoulder_tips[:, 0] - shape.armpits[:, 0])
-    chest_width = np.ptp(shape.armpits[:, 0])
-    opening_share = np.ptp(bodice.neck_points[:, 0]) / bodice.chest_width
+    chest_width = float(np.ptp(shape.armpits[:, 0]))
+    opening_share = float(np.ptp(bodice.neck_points[:, 0])) / bodice.chest_width
     if not bodice.sleeves and opening_share > MAX_STRAP_DISTANCE:
         shoulder_columns -= (opening_share - MAX_STRAP_DISTANCE) * chest_width / 2 * OUTWARD
         opening_share = MAX_STRAP_DISTANCE
-    gap = max(opening_share * chest_width - np.ptp(shape.neck_points[:, 0]), 0) / 2
+    gap = max(opening_share * chest_width - float(np.ptp(shape.neck_points[:, 0])), 0) / 2
     neck_columns = shape.neck_points[:, 0] + gap * smoothstep(*WIDE_OPENING_RANGE, opening_share) * OUTWARD
     neck_columns += NECK_EASE_SHARE * ease * OUTWARD
     target_knots = [shoulder_columns[0], *neck_columns, shoulder_columns[1]]
