@@ -15,8 +15,9 @@ HEM_SHADOW_STRENGTH = 0.6
 # Beyond its contact shadow, a hem keeps this share of the ambient light from what is just below it.
 HEM_OCCLUSION = 0.2
 HEM_OCCLUSION_REACH = 0.055
-# How far a leg continues under a hem.
+# How far a leg continues under a hem. Kept trousers are not fitted round it, so it could show beside them.
 HEM_OVERLAP = 0.16
+KEPT_HEM_OVERLAP = 0.035
 MAX_SLIVER_PIXELS = 2.5
 LEG_FADE_PIXELS = 8
 # The width of a trouser leg is measured this far above its hem.
@@ -47,7 +48,8 @@ def _list_leg_pieces(body: PosedBody, outfit: FittedOutfit, cover: Layer, side: 
     torso_length = body.shape.torso_length
     foot = outfit.shoes[side] if outfit.shoes else body.render_foot(side)
     bare_y, hem_y = _find_hem_rows(cover, body.shape, side)
-    leg = _end_leg_in_foot(keep_rows_below(body.render_leg(side), bare_y - HEM_OVERLAP * torso_length), foot)
+    overlap = HEM_OVERLAP if outfit.replaces_lower else KEPT_HEM_OVERLAP
+    leg = _end_leg_in_foot(keep_rows_below(body.render_leg(side), bare_y - overlap * torso_length), foot)
     foot = _tuck_under_hem(foot, cover, round(hem_y - CUFF_HEIGHT * torso_length))
     return [
         Piece(_shade_below_hem(leg, hem_y, torso_length), Material.BARE_SKIN),

@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 import numpy as np
 
 from vision.arrays import FloatArray, Points
-from vision.body.shape import OUTWARD_SIGNS, BodyShape, Limb
+from vision.body.shape import BodyShape, Limb
 from vision.garment.lengths import evaluate_curve
 from vision.garment.shoe_model import ANKLE_POSITION, Shoe
 from vision.warp.ankle import extend_leg, measure_leg_on_rows
@@ -69,8 +69,10 @@ def place_shoe(shoe: Shoe, shape: BodyShape, side: int) -> ShoePlacement:
 
 
 def _estimate_yaw(shape: BodyShape, side: int, length: float) -> float:
-    sign = OUTWARD_SIGNS[side]
-    reach = sign * (shape.feet[side].toe[0] - shape.legs[side].joints[2, 0]) / ((1 - ANKLE_POSITION) * length)
+    """A foot that points at the camera is turned away from the other one, also when the legs are crossed."""
+    ankle_x = shape.legs[side].joints[2, 0]
+    sign = 1 if ankle_x > shape.legs[1 - side].joints[2, 0] else -1
+    reach = sign * (shape.feet[side].toe[0] - ankle_x) / ((1 - ANKLE_POSITION) * length)
     turnout = np.arcsin(np.clip(reach, -1, 1))
     if turnout > -MIN_TURNOUT_RADIANS:
         turnout = max(turnout, MIN_TURNOUT_RADIANS)
