@@ -10,6 +10,9 @@ from django.conf import settings
 
 os.environ.setdefault("DJANGO_SETTINGS_MODULE", "config.settings")
 
+# With the default of 700, every request triggers collections that traverse and promote its live objects.
+GC_ALLOCATION_THRESHOLD = 10_000
+
 
 def create_application() -> socketio.ASGIApp:
     django.setup(set_prefix=False)
@@ -22,6 +25,7 @@ def create_application() -> socketio.ASGIApp:
     import_module(settings.ROOT_URLCONF)
     # A full collection pauses all requests, so it must not traverse the imported modules.
     gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     return socketio.ASGIApp(create_socket_server(), BodySizeLimitMiddleware(SyncChainASGIHandler()))
 
 

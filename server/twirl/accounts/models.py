@@ -110,6 +110,8 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
         constraints = [models.CheckConstraint(condition=Q(price_min__lte=F("price_max")), name="user_price_range")]
         indexes = [
             models.Index(fields=["-created_at"], name="user_search_sample"),
+            # The feed checks every followee against this, instead of reading their rows.
+            models.Index(fields=["id"], condition=Q(profile_visibility="private"), name="user_private_profile"),
             build_full_text_index("user_search_words"),
             build_trigram_index("user_search_trigrams"),
         ]

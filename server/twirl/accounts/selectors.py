@@ -15,7 +15,7 @@ Viewer = User | Parameter
 
 def select_followee_ids(viewer: Viewer) -> QuerySet:
     """Return a subquery of the ids of the users whom `viewer` follows with approval."""
-    return Follow.objects.filter(follower=viewer, is_approved=True).values("followee_id")
+    return Follow.objects.filter(Q(follower=viewer), is_approved=True).values("followee_id")
 
 
 def build_reachable_condition(viewer: Viewer, user_field: str = "") -> Q:
@@ -26,8 +26,8 @@ def build_reachable_condition(viewer: Viewer, user_field: str = "") -> Q:
     prefix = f"{user_field}__" if user_field else ""
     return (
         Q(**{f"{prefix}is_active": True})
-        & ~Q(**{f"{prefix}id__in": Block.objects.filter(blocker=viewer).values("blocked_id")})
-        & ~Q(**{f"{prefix}id__in": Block.objects.filter(blocked=viewer).values("blocker_id")})
+        & ~Q(**{f"{prefix}id__in": Block.objects.filter(Q(blocker=viewer)).values("blocked_id")})
+        & ~Q(**{f"{prefix}id__in": Block.objects.filter(Q(blocked=viewer)).values("blocker_id")})
     )
 
 

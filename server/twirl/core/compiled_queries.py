@@ -25,7 +25,7 @@ class Parameter(Expression):
         self.name = name
 
     def as_sql(self, compiler: Any, connection: Any) -> tuple[str, list[Any]]:
-        return f"%s::{self.output_field.cast_db_type(connection)}", [self]
+        return f"%s::{self.output_field.db_type(connection)}", [self]
 
     def get_group_by_cols(self) -> list[Any]:
         return []

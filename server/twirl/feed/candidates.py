@@ -9,7 +9,7 @@ from functools import cache
 from typing import Any, NamedTuple
 from uuid import UUID
 
-from django.db.models import BooleanField, Case, DateTimeField, F, Q, QuerySet, When
+from django.db.models import BooleanField, Case, DateTimeField, Exists, F, OuterRef, Q, QuerySet, When
 from django.db.models.lookups import Exact, IsNull
 
 from twirl.accounts.models import Style, User, Visibility
@@ -29,7 +29,7 @@ SORT_KEYS: dict[str, list[str]] = {
 # The order of one style's public entries. Each has an index on FeedEntry.
 PUBLIC_KEYS = SORT_KEYS | {FeedSort.FOR_YOU: SORT_KEYS[FeedSort.TRENDING]}
 # The order of followed entries. Each needs only the columns of the index by author.
-FOLLOWED_KEYS = SORT_KEYS | {FeedSort.FOR_YOU: ["score", "created_at"]}
+FOLLOWED_KEYS = SORT_KEYS | {FeedSort.FOR_YOU: ["score", "log_engagement", "created_at"]}
 # A look without a style has an empty one in FeedEntry.
 ENTRY_STYLES = [*Style.values, ""]
 PRICE_BAND = Parameter("price_band", TEXT_TYPE)
@@ -82,8 +82,8 @@ def compile_candidate_queries(sort: str, filter_names: tuple[str, ...], limit: i
         created_at__lte=Parameter("posted_until", DateTimeField()),
     ).exclude(EqualsAny(F("look_id"), Parameter("excluded_ids", ID_LIST_TYPE)))
     return CandidateQueries(
-        public=_compile_top_entries(_select_public_ids(entries, sort, filter_names, limit), sort, limit),
-        followed=_compile_top_entries(_select_followed_ids(entries, sort, limit), sort, limit),
+        public=CompiledQuery(_select_public_rows(entries.filter(is_public=True), sort, filter_names, limit)),
+        followed=CompiledQuery(_select_followed_rows(entries, sort, limit)),
     )
 
 
@@ -91,29 +91,42 @@ def fetch_candidates(query: CompiledQuery[FeedEntry], **arguments: Any) -> list[
     return [Candidate(sort_key, look_id) for look_id, *sort_key in query.fetch_rows(**arguments)]
 
 
-def _select_public_ids(entries: QuerySet[FeedEntry], sort: str, filter_names: tuple[str, ...], limit: int) -> QuerySet:
-    entry_ids = _sort_entries(entries.filter(is_public=True), PUBLIC_KEYS[sort]).values("id")
+def _select_public_rows(entries: QuerySet[FeedEntry], sort: str, filter_names: tuple[str, ...], limit: int) -> QuerySet:
+    if sort == FeedSort.FOR_YOU:
+        entry_ids = _limit_each_style(_sort_entries(entries, PUBLIC_KEYS[sort]).values("id"), filter_names, limit)
+        return _select_rows(FeedEntry.objects.filter(id__in=entry_ids), sort)[:limit]
+    rows = _limit_each_style(_select_rows(entries, sort), filter_names, limit)
+    # PostgreSQL merges the sorted branches, and so reads few rows of each.
+    return rows if "style" in filter_names else rows.order_by(*_build_ordering(SORT_KEYS[sort]))[:limit]
+
+
+def _limit_each_style(rows: QuerySet, filter_names: tuple[str, ...], limit: int) -> QuerySet:
     if "style" in filter_names:
-        return entry_ids[:limit]
-    first_branch, *other_branches = (entry_ids.filter(style=style)[:limit] for style in ENTRY_STYLES)
+        return rows[:limit]
+    first_branch, *other_branches = (rows.filter(style=style)[:limit] for style in ENTRY_STYLES)
     return first_branch.union(*other_branches, all=True)
 
 
-def _select_followed_ids(entries: QuerySet[FeedEntry], sort: str, limit: int) -> QuerySet:
-    followee_ids = select_followee_ids(VIEWER_ID).exclude(followee__profile_visibility=Visibility.PRIVATE)
+def _select_followed_rows(entries: QuerySet[FeedEntry], sort: str, limit: int) -> QuerySet:
+    is_private = Exists(User.objects.filter(id=OuterRef("followee_id"), profile_visibility=Visibility.PRIVATE))
+    followee_ids = select_followee_ids(VIEWER_ID).exclude(is_private)
     author_ids = followee_ids.union(User.objects.filter(id=VIEWER_ID).values("id"), all=True)
     column: Any = FeedEntry._meta.get_field(PUBLIC_KEYS[sort][0])
     lower_bound = Parameter("lower_bound", column)
     is_within_bound = Q(IsNull(lower_bound, True)) | Q(**{f"{column.name}__gte": lower_bound})
     followed_entries = entries.filter(is_within_bound, author_id__in=author_ids)
-    return _sort_entries(followed_entries, FOLLOWED_KEYS[sort]).values("id")[:limit]
+    entry_ids = _sort_entries(followed_entries, FOLLOWED_KEYS[sort]).values("id")[:limit]
+    return _select_rows(FeedEntry.objects.filter(id__in=entry_ids), sort)
 
 
-def _compile_top_entries(entry_ids: QuerySet, sort: str, limit: int) -> CompiledQuery[FeedEntry]:
-    entries = _sort_entries(FeedEntry.objects.filter(id__in=entry_ids), SORT_KEYS[sort])
-    return CompiledQuery(entries.values_list("look_id", *SORT_KEYS[sort])[:limit])
+def _select_rows(entries: QuerySet[FeedEntry], sort: str) -> QuerySet:
+    return _sort_entries(entries, SORT_KEYS[sort]).values_list("look_id", *SORT_KEYS[sort])
 
 
 def _sort_entries(entries: QuerySet[FeedEntry], keys: list[str]) -> QuerySet[FeedEntry]:
     annotations = {name: value for name, value in build_score_annotations().items() if name in keys}
-    return entries.annotate(**annotations).order_by(*(f"-{key}" for key in keys))
+    return entries.annotate(**annotations).order_by(*_build_ordering(keys))
+
+
+def _build_ordering(keys: list[str]) -> list[str]:
+    return [f"-{key}" for key in keys]

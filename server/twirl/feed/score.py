@@ -37,6 +37,7 @@ def build_score_annotations() -> dict[str, Any]:
     )
     exponent = F("log_engagement") - Parameter("log_engagement_of_one_event", FloatField())
     decayed_count = Power(2.0, Greatest(exponent, MIN_DECAY_EXPONENT))
+    # Equals n / (n + HALF_SATURATION_COUNT), with one evaluation of n.
     engagement = 1 / (1 + HALF_SATURATION_COUNT / decayed_count)
     is_followed = Case(When(author_id__in=select_followee_ids(VIEWER_ID), then=1), default=0)
     # An inclusive range up to the largest integer needs a wider type.

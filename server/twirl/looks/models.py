@@ -199,7 +199,7 @@ class FeedEntry(models.Model):
             _build_feed_index("feed_entry_most_tried_on", "-try_on_count", "-created_at"),
             models.Index(
                 fields=["author", "hashtag", "log_engagement", "created_at", "try_on_count", "style", *FILTER_COLUMNS],
-                include=["id"],
+                include=["id", "look"],
                 name="feed_entry_by_author",
             ),
         ]

@@ -1,4 +1,3 @@
-from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
@@ -32,7 +31,7 @@ class FolderListView(generics.ListAPIView):
     def get_queryset(self) -> QuerySet[Folder]:
         return list_folders(self.request.user).order_by("-updated_at", "-pk")
 
-    def paginate_queryset(self, queryset: Any) -> Sequence[Folder]:
+    def paginate_queryset(self, queryset: Any) -> list[Any]:
         page = super().paginate_queryset(queryset) or []
         prefetch_folder_cards(self.request.user, page)
         return page

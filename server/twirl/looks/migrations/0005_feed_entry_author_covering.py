@@ -31,7 +31,7 @@ class Migration(migrations.Migration):
                     "has_price_from_100_to_200",
                     "has_price_over_200",
                 ],
-                include=("id",),
+                include=("id", "look"),
                 name="feed_entry_by_author",
             ),
         ),

@@ -76,7 +76,7 @@ class UserLookListView(generics.ListAPIView):
         author = get_reachable_user(viewer, self.kwargs["handle"])
         return list_visible_looks(viewer).filter(author=author).only("created_at")
 
-    def paginate_queryset(self, queryset: Any) -> list[Look]:
+    def paginate_queryset(self, queryset: Any) -> list[Any]:
         return load_look_cards(self.request.user, [look.id for look in super().paginate_queryset(queryset) or []])
 
 
