@@ -16,8 +16,8 @@ from twirl.core.search_text import TRIGRAM_LENGTH
 from twirl.search.sources import SearchSource
 from twirl.search.terms import Corrections, build_search_query, list_corrections
 
-SAMPLE_ROW_COUNT = 4000
-SUFFICIENT_MATCH_COUNT = 40
+SAMPLE_ROW_COUNT = 2500
+SUFFICIENT_MATCH_COUNT = 50
 MAX_MATCH_COUNT = 150
 VOCABULARY_ROW_COUNT = 500
 MIN_TYPO_TERM_LENGTH = 4
@@ -47,16 +47,27 @@ def find_candidate_ids(source: SearchSource, terms: list[str], dictionaries: Seq
 
 
 def _match_rows(source: SearchSource, terms: list[str], corrections: Corrections) -> set[Any]:
-    condition = Q(search_vector=build_search_query(terms, corrections=corrections, use_stems=not source.is_compound))
+    condition = _build_condition(source, terms, corrections, use_prefixes=True)
+    candidate_ids = _match_sample(source, condition)
+    if len(candidate_ids) < SUFFICIENT_MATCH_COUNT and len(terms) > 1:
+        # The index skips through a common word's entry to the rows of a rarer word, but reads all of a prefix's.
+        candidate_ids |= _match_index(source, _build_condition(source, terms, corrections, use_prefixes=False))
+    if len(candidate_ids) < SUFFICIENT_MATCH_COUNT:
+        candidate_ids |= _match_index(source, condition)
+    return candidate_ids
+
+
+def _build_condition(source: SearchSource, terms: list[str], corrections: Corrections, *, use_prefixes: bool) -> Q:
+    query = build_search_query(terms, corrections, use_prefixes=use_prefixes, use_stems=not source.is_compound)
     compound = "".join(terms)
     if source.is_compound and len(compound) >= TRIGRAM_LENGTH:
-        condition |= Q(search_text__contains=compound)
+        return Q(search_vector=query) | Q(search_text__contains=compound)
+    return Q(search_vector=query)
 
-    candidate_ids = _match_sample(source, condition)
-    if len(candidate_ids) < SUFFICIENT_MATCH_COUNT:
-        with _force_bitmap_scan():
-            candidate_ids.update(source.rows.filter(condition).values_list("pk", flat=True)[:MAX_MATCH_COUNT])
-    return candidate_ids
+
+def _match_index(source: SearchSource, condition: Q) -> set[Any]:
+    with _force_bitmap_scan():
+        return set(source.rows.filter(condition).values_list("pk", flat=True)[:MAX_MATCH_COUNT])
 
 
 def _match_sample(source: SearchSource, condition: Q) -> set[Any]:

@@ -1,10 +1,11 @@
 """Each search applies the viewer's visibility to the candidates, and orders them best first."""
 
 from datetime import timedelta
+from uuid import UUID
 
 from django.contrib.postgres.search import TrigramSimilarity, TrigramStrictWordSimilarity
 from django.core.cache import cache
-from django.db.models import Case, Count, Expression, IntegerField, Q, QuerySet, When
+from django.db.models import Case, Count, Expression, F, IntegerField, Q, QuerySet, Value, When
 from django.db.models.functions import Cast
 from django.utils.text import slugify
 
@@ -12,6 +13,7 @@ from twirl.accounts.models import User
 from twirl.accounts.profiles import list_users_with_follow_status
 from twirl.catalog.models import Product
 from twirl.catalog.selectors import list_available_products
+from twirl.core.compiled_queries import ID_LIST_TYPE, EqualsAny
 from twirl.looks.models import Hashtag, Look
 from twirl.looks.selectors import list_visible_looks
 from twirl.search.candidates import find_candidate_ids
@@ -30,19 +32,24 @@ def search_users(viewer: User, query: str) -> QuerySet[User]:
     is_exact = Q(handle=query.lower().removeprefix("@"))
     user_ids = find_candidate_ids(USERS, terms, [USERS]).union(USERS.rows.filter(is_exact).values_list("id", flat=True))
     rank = Case(When(is_exact, then=EXACT_MATCH_RANK), default=_build_similarity_rank(terms))
-    return list_users_with_follow_status(viewer).filter(id__in=user_ids).annotate(rank=rank).order_by("-rank", "handle")
+    return (
+        list_users_with_follow_status(viewer)
+        .filter(_build_id_condition(user_ids))
+        .annotate(rank=rank)
+        .order_by("-rank", "handle")
+    )
 
 
 def search_looks(viewer: User, query: str) -> QuerySet[Look]:
     # A trigram index of captions is too slow, so rare words are corrected from hashtags and product names.
     look_ids = find_candidate_ids(LOOKS, parse_terms(query), [HASHTAGS, PRODUCTS])
-    looks = list_visible_looks(viewer).filter(id__in=look_ids)
+    looks = list_visible_looks(viewer).filter(_build_id_condition(look_ids))
     return looks.only("log_engagement").order_by("-log_engagement", "-created_at", "pk")
 
 
 def search_products(viewer: User, query: str) -> QuerySet[Product]:
     terms = parse_terms(query)
-    products = list_available_products().filter(id__in=find_candidate_ids(PRODUCTS, terms, [PRODUCTS]))
+    products = list_available_products().filter(_build_id_condition(find_candidate_ids(PRODUCTS, terms, [PRODUCTS])))
     return products.annotate(rank=_build_similarity_rank(terms)).order_by("-rank", "-created_at", "pk")
 
 
@@ -69,6 +76,11 @@ def _list_brands() -> list[tuple[str, str]]:
 def _slugify_brand(name: str) -> str:
     # A name in a non-Latin script has an empty slug.
     return slugify(name) or name.casefold()
+
+
+def _build_id_condition(ids: set[UUID]) -> EqualsAny:
+    """Pass `ids` as one array. With `id__in`, each is prepared as a parameter of its own."""
+    return EqualsAny(F("id"), Value(list(ids), ID_LIST_TYPE))
 
 
 def _build_similarity_rank(terms: list[str]) -> Expression:

@@ -19,12 +19,14 @@ def parse_terms(text: str) -> list[str]:
         return cursor.fetchone()[0].split()[:MAX_TERM_COUNT]
 
 
-def build_search_query(terms: list[str], *, corrections: Corrections, use_stems: bool) -> SearchQuery:
-    """Require every term: as a prefix, as the stem of a word, or as one of its `corrections`."""
+def build_search_query(
+    terms: list[str], corrections: Corrections, *, use_prefixes: bool, use_stems: bool
+) -> SearchQuery:
+    """Require every term: as a word, as its prefix or stem, or as one of its `corrections`."""
     term_queries = []
     for term in terms:
         # A one-letter prefix would read most of the index.
-        pattern = f"'{term}':*" if len(term) > 1 else f"'{term}'"
+        pattern = f"'{term}':*" if use_prefixes and len(term) > 1 else f"'{term}'"
         patterns = [pattern, *(f"'{word}'" for word in corrections.get(term, []))]
         alternatives = [SearchQuery(" | ".join(patterns), config="simple", search_type="raw")]
         if use_stems:

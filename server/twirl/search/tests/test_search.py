@@ -96,6 +96,19 @@ def test_common_term_yields_its_newest_matches(search_labels, monkeypatch):
     assert search_labels("looks", "coat") == ["Newest coat", "Older coat"]
 
 
+@pytest.mark.parametrize(
+    ("sufficient_count", "expected"), [(1, {"Black coat"}), (2, {"Black coat", "Black coated jeans"})]
+)
+def test_prefixes_of_several_words_only_supplement_whole_words(
+    search_labels, one_row_sample, monkeypatch, sufficient_count, expected
+):
+    monkeypatch.setattr("twirl.search.candidates.SUFFICIENT_MATCH_COUNT", sufficient_count)
+    for caption in ["Black coat", "Black coated jeans", "Office"]:
+        LookFactory(caption=caption)
+
+    assert set(search_labels("looks", "black coat")) == expected
+
+
 def test_hashtags_rank_by_exact_name_then_by_use(search_labels):
     for name, look_count in [("coat", 1), ("coats", 2), ("coatseason", 9)]:
         Hashtag.objects.create(name=name, look_count=look_count)
