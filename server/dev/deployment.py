@@ -22,7 +22,10 @@ from dev.processes import (
 from dev.settings import ENVIRONMENT_DEFAULTS, env
 
 API_PROCESS_COUNT = 2
-QUEUES_BY_WORKER = {"render": "render", "general": "default,analysis,bulk"}
+OPTIONS_BY_WORKER = {
+    "render": ["--queues=render", "--include=twirl.tryon.services.rendering"],
+    "general": ["--queues=default,analysis,bulk"],
+}
 S3_ENVIRONMENT = {
     "S3_BUCKET": "twirl",
     "S3_ACCESS_KEY_ID": "local",
@@ -64,8 +67,8 @@ def run_deployment(database_url: str, log_directory: Path) -> Iterator[Deploymen
         api_ports = [find_free_port() for _ in range(API_PROCESS_COUNT)]
         api_processes = [start_process(build_api_command(port), "api.log") for port in api_ports]
         worker_processes = [
-            start_process(build_worker_command(f"--hostname={name}", f"--queues={queues}"), "workers.log")
-            for name, queues in QUEUES_BY_WORKER.items()
+            start_process(build_worker_command(f"--hostname={name}", *options), "workers.log")
+            for name, options in OPTIONS_BY_WORKER.items()
         ]
         for port in api_ports:
             wait_until_listening(port)
