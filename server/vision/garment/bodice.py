@@ -46,24 +46,24 @@ def analyze_bodice(cutout: Cutout, category: Category, overrides: GarmentAttribu
     if sleeve_cuts:
         seam_tops, armpits = np.stack([cut.edges[:, 0] for cut in sleeve_cuts], axis=1)
         check_chest_width(armpits)
-        cutout = smooth_armpits(cutout, armpits)
         shoulders = find_sleeved_shoulders(cutout, seam_tops, np.ptp(armpits[:, 0]) / 2)
     else:
         cutout = redraw_thin_straps(cutout, _find_bare_armpits(cutout))
         armpits = _find_bare_armpits(cutout)
         shoulders = find_sleeveless_shoulders(cutout, armpits)
-    sleeves = extract_sleeves(cutout, sleeve_cuts)
 
     cutout, opening = _prepare_neck(cutout, shoulders, category, overrides.neckline)
     neck_points = _find_neck_points(cutout, opening, shoulders)
     body_region = _find_body_region(cutout, sleeve_cuts)
     trunk = trace_trunk(cutout, body_region, armpits)
     alpha = _create_body_alpha(cutout, body_region, trunk)
-    if sleeves:
+    if sleeve_cuts:
+        cutout = smooth_armpits(cutout, armpits)
         # A body fills out the sags of an empty garment.
         alpha = np.maximum(alpha, fill_between(np.stack([neck_points, shoulders.points, armpits], axis=1), alpha.shape))
     alpha *= 1 - _create_cut_mask(opening, neck_points, shoulders, alpha.shape)
 
+    sleeves = extract_sleeves(cutout, sleeve_cuts)
     unit, hem_centre = shoulders.half_width, trunk.side_edges[:, -1].mean(axis=0)
     body_length = hem_centre[1] - neck_points[:, 1].mean()
     hem_level, cuff_position = estimate_bodice_lengths(category, 2 * unit, body_length, sleeves, overrides)

@@ -39,7 +39,7 @@ class Cutout:
 
     @cached_property
     def log_luminance(self) -> FloatArray:
-        return np.log(self.colour.mean(axis=2) + LUMINANCE_OFFSET)
+        return np.log(self.colour @ np.full(3, 1 / 3, np.float32) + LUMINANCE_OFFSET)
 
     @cached_property
     def log_colour(self) -> FloatArray:

@@ -13,7 +13,8 @@ SAMPLE_FRACTIONS = np.linspace(0.1, 0.92, 48)
 MAX_TRIM_PIXELS = 14
 FABRIC_WIDTH_PIXELS = 10
 CLEARANCE_PIXELS = 2
-# A sample is foreign at this distance in log colour from the nearest of the fabric's.
+# A sample is foreign at this distance in log colour from the fabric's NEIGHBOUR_RANK-th nearest.
+NEIGHBOUR_RANK = 14
 MIN_FOREIGN_DISTANCE = 0.17
 MAX_FOREIGN_SHARE = 0.06
 SHADOW_WEIGHT = 0.4
@@ -29,7 +30,7 @@ def trim_edge(cutout: Cutout, edge: Points, opposite_edge: Points) -> Points:
     border, fabric = (part.reshape(-1, 3) for part in np.split(samples, [MAX_TRIM_PIXELS]))
     # Fabric is darker where it turns away, and that shading is worth keeping.
     weights = np.where(border.mean(axis=1) < fabric.mean(), SHADOW_WEIGHT, 1)
-    is_foreign = weights * np.percentile(cdist(border, fabric), 3, axis=1) > MIN_FOREIGN_DISTANCE
+    is_foreign = weights * np.partition(cdist(border, fabric), NEIGHBOUR_RANK)[:, NEIGHBOUR_RANK] > MIN_FOREIGN_DISTANCE
     foreign_depths = np.flatnonzero(is_foreign.reshape(MAX_TRIM_PIXELS, -1).mean(axis=1) > MAX_FOREIGN_SHARE)
     trim = foreign_depths.max(initial=0) + CLEARANCE_PIXELS
     trims = trim * smoothstep(0, FULL_TRIM_FRACTION, np.linspace(0, 1, len(edge)))
