@@ -37,7 +37,7 @@ def compute_outline_costs(image: RgbImage) -> FloatArray:
 
 
 def compute_outline_weight(logits: FloatArray) -> float:
-    uncertain_share = np.count_nonzero(np.abs(logits) < UNCERTAIN_LOGIT) / max(np.count_nonzero(logits > 0), 1)
+    uncertain_share = np.count_nonzero(np.abs(logits) < UNCERTAIN_LOGIT) / max(int((logits > 0).sum()), 1)
     uncertainty = float(smoothstep(*UNCERTAIN_SHARE_RAMP, uncertain_share))
     return max(MAX_OUTLINE_WEIGHT_LOGITS * uncertainty, MIN_OUTLINE_WEIGHT_LOGITS)
 
