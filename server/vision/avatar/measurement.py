@@ -29,7 +29,7 @@ CUFF_BAND = 0.05
 MAX_CUFF_HEIGHT = 0.12
 MAX_WRIST_WIDENING = 1.3
 # Positions along the arm, and the exponent of the widening at each: a broad hand goes with a thick arm.
-WIDENING_EXPONENTS = ((0.0, 0.3, 0.9, 1.0), (0.0, 0.35, 0.45, 1.0))
+WIDENING_EXPONENTS = ((0.0, 0.3, 0.75, 1.0), (0.0, 0.3, 0.4, 1.0))
 
 
 @dataclass(frozen=True)
