@@ -5,7 +5,6 @@ import numpy as np
 from vision.detection.garment_types import GarmentType
 from vision.garment.attributes import Neckline
 from vision.garment.cutout import Cutout
-from vision.garment.lining import find_contrasting_pixels
 from vision.garment.shoulders import TYPICAL_NECK_HALF_WIDTH, Shoulders
 
 COLLARLESS_NECKLINES = [Neckline.CREW, Neckline.SCOOP, Neckline.V_NECK]
@@ -21,8 +20,6 @@ MIN_COLLAR_STEP = 0.055
 COLLAR_SIDE_WIDTH = 0.12
 COLLAR_SIDE_OFFSETS = np.linspace(0.3, 0.6, 16)
 MAX_PULLOVER_FASTENED_PROBABILITY = 0.15
-# Share of what rises above the shoulders of a pullover that is not its fabric.
-MIN_HANGER_SHARE = 0.2
 
 
 def list_plausible_necklines(cutout: Cutout, shoulders: Shoulders, is_outerwear: bool) -> list[Neckline]:
@@ -38,8 +35,6 @@ def list_plausible_necklines(cutout: Cutout, shoulders: Shoulders, is_outerwear:
     fastened_probability = 1 if is_outerwear else cutout.compute_probability(*FASTENED_TYPES)
     if fastened_probability > 0.5:
         return [Neckline.COLLAR] if height >= CERTAIN_COLLAR_HEIGHT else [Neckline.COLLAR, *COLLARLESS_NECKLINES]
-    if _shows_hanger(cutout, shoulders):
-        return COLLARLESS_NECKLINES
     if height < CERTAIN_HIGH_NECK_HEIGHT and _measure_collar_step(cutout, shoulders) < MIN_COLLAR_STEP:
         return [Neckline.COLLAR, *COLLARLESS_NECKLINES]
     is_pullover = fastened_probability < MAX_PULLOVER_FASTENED_PROBABILITY
@@ -59,8 +54,3 @@ def _measure_collar_step(cutout: Cutout, shoulders: Shoulders) -> float:
     columns = shoulders.centre_x + shoulders.half_width * np.multiply.outer([-1, 1], offsets)
     steps = -np.diff(cutout.column_tops[columns.astype(int)], n=2, axis=1)
     return float(steps.max(axis=2).min()) / shoulders.half_width
-
-
-def _shows_hanger(cutout: Cutout, shoulders: Shoulders) -> bool:
-    rows = slice(max(int(shoulders.neck_y), 0))
-    return bool(find_contrasting_pixels(cutout)[rows].sum() > MIN_HANGER_SHARE * cutout.mask[rows].sum())

@@ -11,6 +11,7 @@ from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment.armholes import ArmholeRows
 from vision.garment.cutout import Cutout
 from vision.garment.outline import (
+    compute_arc_fractions,
     compute_arc_lengths,
     fill_between,
     mirror_points,
@@ -55,7 +56,7 @@ MIN_BENT_SLEEVE_REACH = 1.15
 FOREARM_REACHES = (0.6, 0.8)
 CUFF_REACH = 0.88
 # Shares of a short sleeve's outline between which its upper edge is straight.
-UPPER_EDGE_FRACTIONS = (0.15, 0.42)
+UPPER_EDGE_FRACTIONS = np.array([0.15, 0.42])
 # How far the outline may bulge beyond the line between the corners of a cuff, per length of that line.
 MAX_CUFF_BULGE = 0.22
 
@@ -159,7 +160,9 @@ def _estimate_cuff_direction(outline: Points) -> Points:
     shoulder_point, armpit = outline[0], outline[-1]
     distances = np.linalg.norm(outline - armpit, axis=1)
     if distances.max() < MIN_BENT_SLEEVE_REACH * compute_distance(shoulder_point, armpit):
-        start, end = sample_polyline(outline, UPPER_EDGE_FRACTIONS)
+        # On a very short sleeve the cuff starts sooner, at the outermost point.
+        corner_fraction = compute_arc_fractions(outline)[outline[:, 0].argmin()]
+        start, end = sample_polyline(outline, UPPER_EDGE_FRACTIONS * min(corner_fraction / UPPER_EDGE_FRACTIONS[1], 1))
         return normalize_vectors(end - start)
     reaches = distances / distances.max()
     cuff = outline[reaches > CUFF_REACH].mean(axis=0)
@@ -178,6 +181,7 @@ def _find_cuff_corners(outline: Points) -> tuple[int, int]:
     bulges = (outline[outer_index] - outline[outer_index:inner_index]) @ compute_normals(chord)
     if bulges.max() <= MAX_CUFF_BULGE * np.linalg.norm(chord):
         return outer_index, inner_index
-    # One corner was found on the gathered fabric above a narrow cuff.
+    # One corner was found on the side of the sleeve. The cuff is the longer of the two lines from the bulge.
     corner_index = outer_index + int(bulges.argmax())
-    return (corner_index, inner_index) if chord @ axis > 0 else (outer_index, corner_index)
+    outer_length, inner_length = np.linalg.norm(outline[[outer_index, inner_index]] - outline[corner_index], axis=1)
+    return (corner_index, inner_index) if inner_length > outer_length else (outer_index, corner_index)

@@ -75,9 +75,12 @@ def confine_to_bodice(layer: Layer, bodice: WarpedBodice, collar_width: float = 
     rows, columns = np.arange(layer.box.top, layer.box.bottom), np.arange(layer.box.left, layer.box.right)
     box = bodice.front.box
     tops = np.interp(columns, np.arange(box.left, box.right), find_column_extents(bodice.front.alpha > 0.5)[:, 0])
+    # The edge of the neck opening can lie slightly outside the neck points.
+    shoulder_line = np.array([torso.shoulder_points[0], *torso.neck_points, torso.shoulder_points[1]])
+    tops = np.minimum(box.top + tops, np.interp(columns, *shoulder_line.T) + 2 * INSET_PIXELS)
     neck_distances = np.maximum(torso.neck_points[0, 0] - columns, columns - torso.neck_points[1, 0])
     collar_heights = COLLAR_SLOPE * np.maximum(collar_width - neck_distances, 0)
-    limits = np.where(neck_distances < 0, -np.inf, box.top + tops + INSET_PIXELS - collar_heights)
+    limits = np.where(neck_distances < 0, -np.inf, tops + INSET_PIXELS - collar_heights)
     limits[(columns < torso.shoulder_points[0, 0]) | (columns > torso.shoulder_points[1, 0])] = torso.armpits[
         :, 1
     ].min()
