@@ -40,7 +40,7 @@ def build_visibility_condition(viewer: Viewer, *, visibility_field: str, owner_f
     )
 
 
-def list_reachable_users(viewer: Viewer) -> QuerySet[User]:
+def list_reachable_users(viewer: User) -> QuerySet[User]:
     """Return the users whose name, handle and profile photo `viewer` can see."""
     return User.objects.filter(build_reachable_condition(viewer))
 

@@ -43,6 +43,6 @@ def list_available_tags() -> QuerySet[Tag]:
     return Tag.objects.filter(build_available_condition("product"))
 
 
-def filter_visible_comments(queryset: QuerySet[CommentT], viewer: Viewer) -> QuerySet[CommentT]:
+def filter_visible_comments(queryset: QuerySet[CommentT], viewer: User) -> QuerySet[CommentT]:
     """Keep the comments that `viewer` may read. The caller checks access to their target."""
     return queryset.filter(build_reachable_condition(viewer, "author"), is_hidden=False).select_related("author")
