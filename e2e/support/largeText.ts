@@ -2,11 +2,15 @@ import type { Page } from '@playwright/test';
 
 import { fontFamilies, MAX_FONT_SCALE, MAX_SINGLE_LINE_FONT_SCALE } from '@/styles/tokens';
 
-/** Emulates the system's largest text size, except in the tab bar. Resolves to a function that undoes it. */
+/** Emulates the system's largest text size, except for the tab bar and initials. Resolves to an undo function. */
 export function enlargeText(page: Page) {
   return page.evaluateHandle(
     ({ families, scale, singleLineScale }) => {
-      const texts = [...document.querySelectorAll(':is([dir], span, input, textarea):not([data-testid^="tab-"] *)')]
+      const texts = [
+        ...document.querySelectorAll(
+          ':is([dir], span, input, textarea):not([data-testid^="tab-"] *, [aria-hidden="true"] > *)',
+        ),
+      ]
         .map((element) => {
           const { fontFamily, fontSize, lineHeight, whiteSpace } = getComputedStyle(element);
           return {

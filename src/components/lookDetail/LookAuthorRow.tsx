@@ -12,7 +12,7 @@ import { VISIBILITY_LABELS } from '@/utils/labels';
 
 type Props = { look: Look };
 
-export function LookAuthorRow({ look: { author, createdAt, itemCount, visibility } }: Props) {
+export function LookAuthorRow({ look: { author, createdAt, itemCount, status, visibility } }: Props) {
   const navigation = useAppNavigation();
   const isOwnLook = useAuthStore((state) => state.userId === author.id);
   const { data: profile } = useProfile(author.handle);
@@ -35,7 +35,7 @@ export function LookAuthorRow({ look: { author, createdAt, itemCount, visibility
           </Text>
         </Column>
       </Touchable>
-      {isOwnLook && (
+      {isOwnLook && status === 'published' && (
         <Badge icon={visibility === 'public' ? 'earth' : 'lock-outline'} label={VISIBILITY_LABELS[visibility]} />
       )}
       {!isOwnLook && profile && <FollowButton user={profile} />}

@@ -87,6 +87,7 @@ test('clearing the filters of an empty product list keeps its category', async (
 });
 
 test('the banner prefers the next drop to a live one', async () => {
+  mockProducts();
   mockApi.onGet('/drops').reply(200, buildPage([buildDrop(-60), buildDrop(3600, { id: 'cape', title: 'Silk cape' })]));
   renderScreen(ShopScreen);
 

@@ -38,7 +38,7 @@ export function EarningsScreen({ navigation }: RootScreenProps<'Earnings'>) {
       secondaryAction: { label: 'Post a look', onPress: () => navigation.navigate('PostComposer') },
     },
     withdrawals: {
-      icon: 'bank-outline' as const,
+      illustration: earningsIllustration,
       title: 'No withdrawals yet',
       message: 'Money that you send to your bank account shows up here.',
     },
