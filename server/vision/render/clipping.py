@@ -3,6 +3,7 @@
 import math
 from dataclasses import replace
 
+import cv2
 import numpy as np
 
 from vision.arrays import Points
@@ -84,7 +85,10 @@ def confine_to_bodice(layer: Layer, bodice: WarpedBodice, collar_width: float = 
     limits[(columns < torso.shoulder_points[0, 0]) | (columns > torso.shoulder_points[1, 0])] = torso.armpits[
         :, 1
     ].min()
-    return layer.apply_mask(np.clip(rows[:, None] - limits, 0, 1))
+    # `layer` is a copy by now, and only its rows above the armpits change.
+    rows = rows[rows <= limits.max() + 1]
+    layer.pixels[: len(rows)] *= cv2.merge([np.clip(rows[:, None] - limits, 0, 1).astype(np.float32)] * 4)
+    return layer
 
 
 def remove_inside_sleeve(layer: Layer, arm: Limb, cuff_position: float) -> Layer:

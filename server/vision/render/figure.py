@@ -67,7 +67,7 @@ def composite_pieces(pieces: Iterable[Piece], shape: BodyShape) -> Figure:
             _cast_shadow(figure.layer, piece, shape.torso_length)
         draw_layer(figure.layer, piece.layer)
         is_covered = piece.layer.alpha[overlap.get_slices(piece.layer.box)] > 0.5
-        figure.material_map[overlap.get_slices(box)][is_covered] = piece.material
+        np.copyto(figure.material_map[overlap.get_slices(box)], np.uint8(piece.material), where=is_covered)
     return figure
 
 

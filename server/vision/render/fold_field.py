@@ -3,9 +3,10 @@
 from dataclasses import dataclass
 
 import numpy as np
+from scipy.spatial.distance import cdist
 
 from vision.arrays import FloatArray, Mask, Points
-from vision.body.shape import OUTWARD_SIGNS, BodyShape, Limb
+from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, BodyShape, Limb
 from vision.raster import blur_image, smoothstep
 from vision.render.figure import Material
 from vision.render.outfit import Outfit
@@ -86,13 +87,14 @@ def _create_trunk_field(shape: BodyShape, points: Points) -> FloatArray:
 
 def _create_limb_field(limbs: tuple[Limb, ...], creases: LimbCreases, points: Points) -> FloatArray:
     """Return direction x, direction y and amplitude, (n, 3), on whichever of `limbs` is nearer to each point."""
-    fields, distances = [], []
-    for limb, sign in zip(limbs, OUTWARD_SIGNS, strict=True):
-        positions, offsets = limb.locate_points(points)
+    distances = [cdist(limb.compute_centres(LIMB_POSITIONS), points).min(axis=0) for limb in limbs]
+    sides = np.argmin(distances, axis=0)
+    field = np.empty((len(points), 3))
+    for side, (limb, sign) in enumerate(zip(limbs, OUTWARD_SIGNS, strict=True)):
+        positions, offsets = limb.locate_points(points[sides == side])
         shares = np.clip(offsets / limb.compute_radii(positions), -1, 1)
         slopes = -sign * np.interp(positions, creases.positions, creases.slopes) - CREASE_CURVATURE * shares
         amplitudes = np.interp(positions, creases.positions, creases.amplitudes) * (1 - INNER_SIDE_GAIN * sign * shares)
         normal_x, normal_y = limb.compute_normals(positions).T
-        fields.append(np.column_stack([normal_x - slopes * normal_y, normal_y + slopes * normal_x, amplitudes]))
-        distances.append(np.abs(offsets))
-    return np.where((distances[0] < distances[1])[:, None], *fields)
+        field[sides == side] = np.column_stack([normal_x - slopes * normal_y, normal_y + slopes * normal_x, amplitudes])
+    return field

@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass, replace
 
+import cv2
 import numpy as np
 
 from vision.arrays import Points
@@ -88,7 +89,7 @@ def _cut_front(bodice: Bodice, edge: Points, side: int) -> Layer:
     depths = OUTWARD_SIGNS[side] * (columns - np.interp(rows, edge[:, 1], edge[:, 0]))
     pixels = half.pixels[strip.get_slices(half.box)]
     pixels[:] = shade_pixels(pixels, compute_edge_gains(2 * depths / bodice.chest_width))
-    pixels *= smoothstep(-1.5, 1.5, depths)[..., None]
+    pixels *= cv2.merge([smoothstep(-1.5, 1.5, depths)] * 4)
     return half
 
 
