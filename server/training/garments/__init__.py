@@ -1,1 +1,1 @@
-"""Training of the garment network, which classifies and segments."""
+"""Training of the garment segmenter and the garment classifier."""

@@ -11,7 +11,7 @@ from training.garments.grabcut import is_reliable_mask, run_grabcut
 from training.garments.photos import LabelledPhoto, list_home_photos, list_products, load_image
 from vision.arrays import Mask, RgbImage
 from vision.detection.matting import estimate_mask
-from vision.detection.network import run_network
+from vision.detection.network import run_segmenter
 from vision.raster import resize_image
 
 MIN_MIRROR_OVERLAP = 0.94
@@ -27,7 +27,7 @@ def generate_grabcut_mask(photo: LabelledPhoto, image: RgbImage) -> Mask | None:
 
 def generate_network_mask(image: RgbImage) -> Mask | None:
     """Return the network's refined mask if its predictions for the photo and for the mirror image agree."""
-    logits = np.stack([run_network(image).mask_logits, np.fliplr(run_network(np.fliplr(image)).mask_logits)])
+    logits = np.stack([run_segmenter(image).mask_logits, np.fliplr(run_segmenter(np.fliplr(image)).mask_logits)])
     if (logits > 0).all(axis=0).sum() <= MIN_MIRROR_OVERLAP * (logits > 0).any(axis=0).sum():
         return None
     return resize_image(estimate_mask(image, logits.mean(axis=0)), image.shape)

@@ -8,7 +8,7 @@ from pathlib import Path
 import numpy as np
 from PIL import Image
 
-from dev.sample_files import read_sample_bytes
+from dev.sample_files import SAMPLES_DIRECTORY, read_sample_bytes
 from vision.arrays import RgbaImage, RgbImage
 from vision.detection.garment_types import CATEGORY_BY_TYPE, GarmentType
 from vision.labels import Category
@@ -79,6 +79,11 @@ def list_products(photo_directory: Path) -> list[LabelledPhoto]:
         )
         for index, row in enumerate(read_manifest(directory))
     ]
+
+
+def list_training_photos(photo_directory: Path) -> list[LabelledPhoto]:
+    photos = list_home_photos(photo_directory) + list_products(photo_directory) + list_products(SAMPLES_DIRECTORY)
+    return [photo for photo in photos if not photo.is_held_out]
 
 
 def load_image(path: Path, max_side: int) -> RgbImage | RgbaImage:

@@ -1,7 +1,7 @@
 """Classification of a garment by type, and the category and season that follow from it."""
 
 from collections import defaultdict
-from collections.abc import Mapping
+from collections.abc import Mapping, Sequence
 from typing import TypeVar
 
 import numpy as np
@@ -10,7 +10,7 @@ from scipy.special import softmax
 
 from vision.arrays import FloatArray, RgbaImage, RgbImage
 from vision.detection.garment_types import CATEGORY_BY_TYPE, GarmentType
-from vision.detection.network import run_network
+from vision.detection.network import Prediction, run_classifier, run_segmenter
 from vision.labels import Category
 
 Label = TypeVar("Label")
@@ -18,8 +18,11 @@ Label = TypeVar("Label")
 # A pale grey, like a shop's backdrop, on which white garments keep their outline.
 CUTOUT_BACKGROUND = (224, 224, 224)
 CUTOUT_MARGIN_RATIO = 0.05
-# Tops outnumber outerwear in the training data, so the network leans towards them.
-CATEGORY_PRIORS = {Category.OUTERWEAR: 2}
+# Tops outnumber outerwear in the training data, so both networks lean towards them, the classifier more.
+SEGMENTER_OUTERWEAR_PRIOR = 2
+ENSEMBLE_OUTERWEAR_PRIOR = 4
+# The classifier's share of the ensemble's logits.
+CLASSIFIER_WEIGHT = 0.33
 
 
 def flatten_cutout(cutout: RgbaImage, background: tuple[int, int, int] = CUTOUT_BACKGROUND) -> RgbImage:
@@ -31,15 +34,22 @@ def flatten_cutout(cutout: RgbaImage, background: tuple[int, int, int] = CUTOUT_
     return np.array(canvas)
 
 
-def compute_type_probabilities(type_logits: FloatArray) -> dict[GarmentType, float]:
-    priors = [CATEGORY_PRIORS.get(CATEGORY_BY_TYPE[garment_type], 1) for garment_type in GarmentType]
-    return dict(zip(GarmentType, softmax(type_logits + np.log(priors)).tolist(), strict=True))
+def compute_type_probabilities(type_logits: FloatArray, outerwear_prior: float) -> dict[GarmentType, float]:
+    is_outerwear = np.array([CATEGORY_BY_TYPE[garment_type] == Category.OUTERWEAR for garment_type in GarmentType])
+    return dict(zip(GarmentType, softmax(type_logits + is_outerwear * np.log(outerwear_prior)).tolist(), strict=True))
 
 
-def classify_garment(image: RgbImage | RgbaImage) -> dict[GarmentType, float]:
-    """Return the probability of each type for a photo or a cut-out."""
-    prediction = run_network(flatten_cutout(image) if image.shape[2] == 4 else image)
-    return compute_type_probabilities(prediction.type_logits)
+def classify_garment(cutout: RgbaImage) -> dict[GarmentType, float]:
+    """Return the probability of each type from one pass of the segmenter: faster than `classify_views`."""
+    return compute_type_probabilities(run_segmenter(flatten_cutout(cutout)).type_logits, SEGMENTER_OUTERWEAR_PRIOR)
+
+
+def classify_views(predictions: Sequence[Prediction]) -> dict[GarmentType, float]:
+    """Return the probability of each type from both networks, given the segmenter's passes over views of a garment."""
+    segmenter_logits = np.mean([prediction.type_logits for prediction in predictions], axis=0)
+    classifier_logits = np.mean([run_classifier(prediction.image) for prediction in predictions], axis=0)
+    type_logits = CLASSIFIER_WEIGHT * classifier_logits + (1 - CLASSIFIER_WEIGHT) * segmenter_logits
+    return compute_type_probabilities(type_logits, ENSEMBLE_OUTERWEAR_PRIOR)
 
 
 def select_label(

@@ -7,9 +7,10 @@ import numpy as np
 
 from vision.arrays import RgbaImage, RgbImage
 from vision.detection.brand import match_brand
-from vision.detection.classifier import classify_garment, compute_type_probabilities, flatten_cutout, select_label
+from vision.detection.classifier import classify_views, flatten_cutout, select_label
 from vision.detection.colour import detect_colour, sample_opaque_colours
 from vision.detection.garment_types import CATEGORY_BY_TYPE, SEASON_BY_TYPE
+from vision.detection.network import run_segmenter
 from vision.detection.ocr import read_text_lines
 from vision.detection.segmentation import segment_garment
 from vision.errors import UnusablePhotoError
@@ -43,8 +44,8 @@ def detect_garment(image: RgbImage | RgbaImage, known_brands: Sequence[str]) -> 
     except UnusablePhotoError:
         return GarmentDetection()
     photo = flatten_cutout(image) if image.shape[2] == 4 else image
-    cutout, type_logits = segmentation.cutout, segmentation.type_logits
-    probabilities = classify_garment(cutout) if type_logits is None else compute_type_probabilities(type_logits)
+    cutout = segmentation.cutout
+    probabilities = classify_views([*segmentation.predictions, run_segmenter(flatten_cutout(cutout))])
     return GarmentDetection(
         cutout=cutout,
         category=select_label(probabilities, CATEGORY_BY_TYPE, MIN_CATEGORY_PROBABILITY),

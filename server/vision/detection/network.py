@@ -1,4 +1,4 @@
-"""Inference with the garment network, which classifies and segments in one pass."""
+"""Inference with the garment networks: the segmenter, which also scores garment types, and the classifier."""
 
 from dataclasses import dataclass
 
@@ -8,17 +8,21 @@ from vision.arrays import FloatArray, RgbImage
 from vision.inference import load_session
 from vision.raster import resize_image
 
-WEIGHTS_FILE_NAME = "garments.onnx"
+SEGMENTER_FILE_NAME = "garments.onnx"
+CLASSIFIER_FILE_NAME = "garments_classifier.onnx"
 NETWORK_STRIDE = 32
-TRAINING_PIXEL_COUNT = 224 * 192
+INPUT_PIXEL_COUNT = 224 * 192
 MAX_ASPECT_RATIO = 3.0
 
 
 @dataclass(frozen=True)
 class Prediction:
+    """The segmenter's outputs for `image`."""
+
+    image: RgbImage
     # In the order of GarmentType.
     type_logits: FloatArray
-    # Log odds of garment, on a grid that covers the input image.
+    # Log odds of garment, on a grid that covers `image`.
     mask_logits: FloatArray
 
 
@@ -29,8 +33,17 @@ def compute_input_shape(image: RgbImage, pixel_count: int) -> tuple[int, ...]:
     return tuple(NETWORK_STRIDE * round(size / NETWORK_STRIDE) for size in sizes)
 
 
-def run_network(image: RgbImage, pixel_count: int = TRAINING_PIXEL_COUNT) -> Prediction:
-    """Run the network on `image` resized to about `pixel_count` pixels."""
-    batch = resize_image(image, compute_input_shape(image, pixel_count)).transpose(2, 0, 1)[None].astype(np.float32)
-    type_logits, mask_logits = load_session(WEIGHTS_FILE_NAME).run(None, {"images": batch})
-    return Prediction(type_logits[0], mask_logits[0])
+def create_batch(image: RgbImage, pixel_count: int) -> FloatArray:
+    """Return `image` as (1, 3, height, width), resized to about `pixel_count` pixels."""
+    return resize_image(image, compute_input_shape(image, pixel_count)).transpose(2, 0, 1)[None].astype(np.float32)
+
+
+def run_segmenter(image: RgbImage, pixel_count: int = INPUT_PIXEL_COUNT) -> Prediction:
+    type_logits, mask_logits = load_session(SEGMENTER_FILE_NAME).run(None, {"images": create_batch(image, pixel_count)})
+    return Prediction(image, type_logits[0], mask_logits[0])
+
+
+def run_classifier(image: RgbImage) -> FloatArray:
+    """Return logits in the order of GarmentType."""
+    (type_logits,) = load_session(CLASSIFIER_FILE_NAME).run(None, {"images": create_batch(image, INPUT_PIXEL_COUNT)})
+    return type_logits[0]

@@ -7,7 +7,7 @@ import numpy as np
 
 from vision.arrays import FloatArray, RgbaImage, RgbImage
 from vision.detection.matting import estimate_alpha, estimate_mask, remove_fringe
-from vision.detection.network import run_network
+from vision.detection.network import Prediction, run_segmenter
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.layer import Box
 from vision.raster import blur_image, dilate_mask, resize_image
@@ -32,8 +32,8 @@ VOTE_SIGMA_CELLS = 5
 @dataclass(frozen=True)
 class Segmentation:
     cutout: RgbaImage
-    # A by-product of the network's passes. None for an image that was already transparent.
-    type_logits: FloatArray | None
+    # The passes whose type logits classification reuses. Empty for an image that was already transparent.
+    predictions: tuple[Prediction, ...] = ()
 
 
 def find_garment_bounds(mask: np.ndarray) -> Box:
@@ -80,25 +80,25 @@ def combine_mask_logits(detail: FloatArray, mirrored: FloatArray, overview: Floa
 
 def segment_photo(image: RgbImage) -> Segmentation:
     """Locate the garment in the whole photo, then segment a crop of it, plain and mirrored."""
-    overview = run_network(image)
+    overview = run_segmenter(image)
     bounds = find_garment_bounds(resize_image(estimate_mask(image, overview.mask_logits), image.shape) > 0.5)
     crop = crop_image(image, bounds, CROP_MARGIN_RATIO)
     enhanced = stretch_contrast(crop)
-    mirrored = run_network(np.fliplr(enhanced))
+    mirrored = run_segmenter(np.fliplr(enhanced))
     mask_logits = combine_mask_logits(
-        detail=run_network(enhanced, DETAIL_PIXEL_COUNT).mask_logits,
+        detail=run_segmenter(enhanced, DETAIL_PIXEL_COUNT).mask_logits,
         mirrored=np.fliplr(mirrored.mask_logits),
         overview=crop_image(resize_image(overview.mask_logits, image.shape), bounds, CROP_MARGIN_RATIO),
     )
     alpha = estimate_alpha(enhanced, mask_logits)
     cutout = np.dstack([remove_fringe(crop, alpha), (255 * alpha).round().astype(np.uint8)])
-    return Segmentation(crop_to_alpha(cutout), (overview.type_logits + mirrored.type_logits) / 2)
+    return Segmentation(crop_to_alpha(cutout), (overview, mirrored))
 
 
 def segment_garment(image: RgbImage | RgbaImage) -> Segmentation:
     """Raise UnusablePhotoError if `image` shows no garment."""
     if image.shape[2] == 4 and (image[..., 3] < HALF_OPAQUE_ALPHA).mean() >= MIN_TRANSPARENT_RATIO:
-        return Segmentation(crop_to_alpha(remove_drop_shadow(image)), type_logits=None)
+        return Segmentation(crop_to_alpha(remove_drop_shadow(image)))
     return segment_photo(image[..., :3])
 
 

@@ -1,4 +1,5 @@
 import numpy as np
+import pytest
 from PIL import Image, ImageDraw
 
 from dev.sample_files import load_sample_array
@@ -15,6 +16,16 @@ def test_red_jacket_on_bed_is_red_outerwear():
     detection = detect_garment(photo, known_brands=[])
 
     assert (detection.colour, detection.category) == ("red", "outerwear")
+
+
+@pytest.mark.parametrize(
+    ("file_name", "expected"),
+    [("jeans_blue.svg", "bottom"), ("dress_floral.svg", "dress"), ("boots_tan.svg", "shoes")],
+)
+def test_category_of_garment_on_bed_is_detected(file_name, expected):
+    photo, _ = photograph_garment(file_name, create_striped_bedding())
+
+    assert detect_garment(photo, known_brands=[]).category == expected
 
 
 def test_white_tshirt_on_transparent_image_is_white_summer_top():
