@@ -47,7 +47,7 @@ def classify_garment(cutout: RgbaImage) -> dict[GarmentType, float]:
 def classify_views(predictions: Sequence[Prediction]) -> dict[GarmentType, float]:
     """Return the probability of each type from both networks, given the segmenter's passes over views of a garment."""
     segmenter_logits = np.mean([prediction.type_logits for prediction in predictions], axis=0)
-    classifier_logits = np.mean([run_classifier(prediction.image) for prediction in predictions], axis=0)
+    classifier_logits = np.mean([run_classifier(prediction.batch) for prediction in predictions], axis=0)
     type_logits = CLASSIFIER_WEIGHT * classifier_logits + (1 - CLASSIFIER_WEIGHT) * segmenter_logits
     return compute_type_probabilities(type_logits, ENSEMBLE_OUTERWEAR_PRIOR)
 

@@ -1,6 +1,7 @@
 """Detection of every field that the Add Garment screen prefills."""
 
 from collections.abc import Sequence
+from concurrent.futures import ThreadPoolExecutor
 from dataclasses import dataclass
 
 import numpy as np
@@ -45,11 +46,14 @@ def detect_garment(image: RgbImage | RgbaImage, known_brands: Sequence[str]) -> 
         return GarmentDetection()
     photo = flatten_cutout(image) if image.shape[2] == 4 else image
     cutout = segmentation.cutout
-    probabilities = classify_views([*segmentation.predictions, run_segmenter(flatten_cutout(cutout))])
+    # OCR, the slowest step, runs on a second core.
+    with ThreadPoolExecutor(max_workers=1) as executor:
+        text_future = executor.submit(read_garment_text, cutout)
+        probabilities = classify_views([*segmentation.predictions, run_segmenter(flatten_cutout(cutout))])
     return GarmentDetection(
         cutout=cutout,
         category=select_label(probabilities, CATEGORY_BY_TYPE, MIN_CATEGORY_PROBABILITY),
         colour=detect_colour(cutout, photo),
         season=select_label(probabilities, SEASON_BY_TYPE, MIN_SEASON_PROBABILITY),
-        brand=match_brand(read_garment_text(cutout), known_brands),
+        brand=match_brand(text_future.result(), known_brands),
     )

@@ -17,12 +17,13 @@ MAX_ASPECT_RATIO = 3.0
 
 @dataclass(frozen=True)
 class Prediction:
-    """The segmenter's outputs for `image`."""
+    """The segmenter's outputs for one image."""
 
-    image: RgbImage
+    # The input, which the classifier reuses.
+    batch: FloatArray
     # In the order of GarmentType.
     type_logits: FloatArray
-    # Log odds of garment, on a grid that covers `image`.
+    # Log odds of garment, on a grid that covers the image.
     mask_logits: FloatArray
 
 
@@ -39,11 +40,12 @@ def create_batch(image: RgbImage, pixel_count: int) -> FloatArray:
 
 
 def run_segmenter(image: RgbImage, pixel_count: int = INPUT_PIXEL_COUNT) -> Prediction:
-    type_logits, mask_logits = load_session(SEGMENTER_FILE_NAME).run(None, {"images": create_batch(image, pixel_count)})
-    return Prediction(image, type_logits[0], mask_logits[0])
+    batch = create_batch(image, pixel_count)
+    type_logits, mask_logits = load_session(SEGMENTER_FILE_NAME).run(None, {"images": batch})
+    return Prediction(batch, type_logits[0], mask_logits[0])
 
 
-def run_classifier(image: RgbImage) -> FloatArray:
-    """Return logits in the order of GarmentType."""
-    (type_logits,) = load_session(CLASSIFIER_FILE_NAME).run(None, {"images": create_batch(image, INPUT_PIXEL_COUNT)})
+def run_classifier(batch: FloatArray) -> FloatArray:
+    """Return the logits of a `batch` of one image, in the order of GarmentType."""
+    (type_logits,) = load_session(CLASSIFIER_FILE_NAME).run(None, {"images": batch})
     return type_logits[0]
