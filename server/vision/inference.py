@@ -6,13 +6,14 @@ from pathlib import Path
 import onnxruntime
 
 WEIGHTS_DIRECTORY = Path(__file__).parent / "weights"
-# Workers scale by process, and a second thread only spins while other processes hold the cores.
-INFERENCE_THREAD_COUNT = 1
+INFERENCE_THREAD_COUNT = 2
 
 
 def create_session(model: Path | bytes) -> onnxruntime.InferenceSession:
     options = onnxruntime.SessionOptions()
     options.intra_op_num_threads = INFERENCE_THREAD_COUNT
+    # An idle thread would otherwise spin, and take a core from another worker process.
+    options.add_session_config_entry("session.intra_op.allow_spinning", "0")
     return onnxruntime.InferenceSession(model, options, providers=["CPUExecutionProvider"])
 
 

@@ -10,6 +10,9 @@ MAX_DIRECT_BLUR_SIGMA = 4.0
 MIN_FILL_WEIGHT = 1e-4
 SUBPIXEL_BITS = 4
 
+# The operations are short, and between them OpenCV's idle threads spin on the cores that other work needs.
+cv2.setNumThreads(1)
+
 
 def smoothstep(start: float | np.ndarray, end: float | np.ndarray, values: ArrayLike) -> Mask:
     """Return 0 at `start` and 1 at `end`, with a cubic ramp between. `start` may exceed `end`."""

@@ -50,10 +50,11 @@ def detect_garment(image: RgbImage | RgbaImage, known_brands: Sequence[str]) -> 
     with ThreadPoolExecutor(max_workers=1) as executor:
         text_future = executor.submit(read_garment_text, cutout)
         probabilities = classify_views([*segmentation.predictions, run_segmenter(flatten_cutout(cutout))])
+        colour = detect_colour(cutout, photo)
     return GarmentDetection(
         cutout=cutout,
         category=select_label(probabilities, CATEGORY_BY_TYPE, MIN_CATEGORY_PROBABILITY),
-        colour=detect_colour(cutout, photo),
+        colour=colour,
         season=select_label(probabilities, SEASON_BY_TYPE, MIN_SEASON_PROBABILITY),
         brand=match_brand(text_future.result(), known_brands),
     )

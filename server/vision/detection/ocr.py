@@ -27,6 +27,7 @@ def load_ocr_engine() -> RapidOCR:
         params={
             "Global.log_level": "error",
             "EngineConfig.onnxruntime.intra_op_num_threads": INFERENCE_THREAD_COUNT,
+            "EngineConfig.onnxruntime.enable_cpu_mem_arena": True,
             "Det.model_path": str(model_directory / "PP-OCRv6_det_small.onnx"),
             "Det.limit_type": "max",
             "Det.limit_side_len": DETECTION_SIDE_PIXELS,

@@ -6,7 +6,14 @@ import cv2
 import numpy as np
 
 from vision.arrays import FloatArray, RgbaImage, RgbImage
-from vision.detection.matting import estimate_alpha, estimate_mask, remove_fringe
+from vision.detection.matting import (
+    OUTLINE_SIDE_PIXELS,
+    REGION_SIDE_PIXELS,
+    estimate_alpha,
+    estimate_mask,
+    remove_fringe,
+    scale_shape,
+)
 from vision.detection.network import Prediction, run_segmenter
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.layer import Box
@@ -51,6 +58,10 @@ def crop_image(image: np.ndarray, box: Box, margin_ratio: float = 0) -> np.ndarr
     return image[max(box.top - margin, 0) : box.bottom + margin, max(box.left - margin, 0) : box.right + margin].copy()
 
 
+def shrink_image(image: RgbImage, max_side: int) -> RgbImage:
+    return resize_image(image, scale_shape(image.shape, min(max_side, max(image.shape))))
+
+
 def crop_to_alpha(image: RgbaImage) -> RgbaImage:
     return crop_image(image, find_garment_bounds(image[..., 3] > 0))
 
@@ -80,9 +91,10 @@ def combine_mask_logits(detail: FloatArray, mirrored: FloatArray, overview: Floa
 
 def segment_photo(image: RgbImage) -> Segmentation:
     """Locate the garment in the whole photo, then segment a crop of it, plain and mirrored."""
-    overview = run_segmenter(image)
-    bounds = find_garment_bounds(resize_image(estimate_mask(image, overview.mask_logits), image.shape) > 0.5)
-    crop = crop_image(image, bounds, CROP_MARGIN_RATIO)
+    reduced = shrink_image(image, REGION_SIDE_PIXELS)
+    overview = run_segmenter(reduced)
+    bounds = find_garment_bounds(resize_image(estimate_mask(reduced, overview.mask_logits), image.shape) > 0.5)
+    crop = shrink_image(crop_image(image, bounds, CROP_MARGIN_RATIO), OUTLINE_SIDE_PIXELS)
     enhanced = stretch_contrast(crop)
     mirrored = run_segmenter(np.fliplr(enhanced))
     mask_logits = combine_mask_logits(
