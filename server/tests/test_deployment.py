@@ -5,7 +5,7 @@ import pytest
 import socketio
 from django.db import connection
 
-from benchmarks.tryon.jobs import prepare_job
+from benchmarks.tryon.jobs import prepare_job, receive_finished_job
 from dev.deployment import build_database_url, build_request_headers, run_deployment
 from twirl.accounts.services.sessions import issue_token
 
@@ -22,13 +22,6 @@ def create_client(api_url, token):
     return httpx.Client(
         base_url=api_url, headers=build_request_headers(token), timeout=TIMEOUT_SECONDS, trust_env=False
     )
-
-
-def receive_finished_job(socket):
-    while True:
-        event, job = socket.receive(timeout=TIMEOUT_SECONDS)
-        if event == "tryon:update" and job["status"] in ("done", "failed"):
-            return job
 
 
 def test_tryon_requested_through_one_process_is_delivered_by_the_other(deployment, user):

@@ -13,9 +13,10 @@ from uuid import UUID
 import socketio
 from django.conf import settings
 from django.db import transaction
-from djangorestframework_camel_case.render import CamelCaseJSONRenderer
 
 from twirl.accounts.models import DeviceToken
+from twirl.core.renderers import CamelCaseJSONRenderer
+from twirl.core.serialization import serialize_instance
 from twirl.core.socket_events import SocketEvent
 
 
@@ -39,7 +40,7 @@ def emit_to_devices(event: SocketEvent, instance: Any, device_token_ids: Iterabl
     if not rooms:
         # Socket.IO treats an empty recipient list as a broadcast.
         return
-    payload = json.loads(CamelCaseJSONRenderer().render(event.serializer_class(instance).data))
+    payload = json.loads(CamelCaseJSONRenderer().render(serialize_instance(event.serializer_class, instance)))
     transaction.on_commit(lambda: get_emitter().emit(event.name, payload, to=rooms), robust=True)
 
 

@@ -9,6 +9,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from twirl.accounts.authentication import UserRequest
+from twirl.core.serialization import serialize_instance
 from twirl.core.task_queue import enqueue_on_commit
 from twirl.core.validation import validate_body
 from twirl.media.models import Media
@@ -37,7 +38,7 @@ class JobListView(generics.ListAPIView):
     def post(self, request: UserRequest) -> Response:
         job = create_job(user=request.user, **validate_body(TryOnCreateSerializer, request))
         enqueue_on_commit(render_job, str(job.id))
-        return Response(TryOnJobSerializer(self.get_queryset().get(id=job.id)).data, status=201)
+        return Response(serialize_instance(TryOnJobSerializer, self.get_queryset().get(id=job.id)), status=201)
 
 
 class JobDetailView(APIView):
@@ -46,7 +47,7 @@ class JobDetailView(APIView):
         jobs = request.user.tryon_jobs.filter(id=pk)
         # The timeout also has to apply while no worker is running.
         fail_overdue_jobs(jobs)
-        return Response(TryOnJobSerializer(get_object_or_404(prefetch_job_details(jobs))).data)
+        return Response(serialize_instance(TryOnJobSerializer, get_object_or_404(prefetch_job_details(jobs))))
 
     @extend_schema(operation_id="deleteTryOnJob", responses={204: None})
     def delete(self, request: UserRequest, pk: UUID) -> Response:
