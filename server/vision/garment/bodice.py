@@ -1,5 +1,7 @@
 """Splits a top, outer layer or dress into front, back collar and sleeves."""
 
+from dataclasses import replace
+
 import numpy as np
 from scipy.ndimage import binary_fill_holes
 
@@ -8,7 +10,7 @@ from vision.detection.garment_types import GarmentType
 from vision.garment.armholes import estimate_armhole_rows, find_bare_armpits, has_bare_armholes
 from vision.garment.attributes import GarmentAttributes, Neckline, SleeveLength
 from vision.garment.cutout import Cutout
-from vision.garment.fastening import trace_front_edges
+from vision.garment.fastening import find_off_centre_zip, trace_front_edges
 from vision.garment.finishing import finish_neck_opening, smooth_armpits
 from vision.garment.hood import FOLDED_HALF_WIDTH, fold_hood
 from vision.garment.lengths import estimate_bodice_lengths
@@ -32,6 +34,8 @@ COLLAR_END_OFFSETS = (FOLDED_HALF_WIDTH, FOLDED_HALF_WIDTH + 0.15)
 # In half chest widths. Whatever rises further above the shoulder lines of a collarless garment is a hanger.
 MAX_NECKBAND_RISE = 0.08
 CUT_BLUR_PIXELS = 0.8
+# The opening of a turned collar is off the centre by this share of its zip's offset.
+COLLAR_TURN_SHARE = 0.6
 LONG_SLEEVED_TYPES = (
     GarmentType.LONG_SLEEVE,
     GarmentType.SHIRT,
@@ -52,7 +56,9 @@ def analyze_bodice(cutout: Cutout, category: Category, overrides: GarmentAttribu
         armpits = _find_bare_armpits(cutout)
         shoulders = find_sleeveless_shoulders(cutout, armpits)
 
-    cutout, opening = _prepare_neck(cutout, shoulders, category, overrides.neckline)
+    zip_ends = find_off_centre_zip(cutout, shoulders) if category == Category.OUTERWEAR else None
+    front_x = shoulders.centre_x if zip_ends is None else zip_ends[0, 0]
+    cutout, opening = _prepare_neck(cutout, shoulders, front_x, category, overrides.neckline)
     neck_points = _find_neck_points(cutout, opening, shoulders)
     body_region = _find_body_region(cutout, sleeve_cuts)
     trunk = trace_trunk(cutout, body_region, armpits)
@@ -66,7 +72,13 @@ def analyze_bodice(cutout: Cutout, category: Category, overrides: GarmentAttribu
     sleeves = extract_sleeves(cutout, sleeve_cuts)
     unit, hem_centre = shoulders.half_width, trunk.side_edges[:, -1].mean(axis=0)
     body_length = hem_centre[1] - neck_points[:, 1].mean()
-    hem_level, cuff_position = estimate_bodice_lengths(category, 2 * unit, body_length, sleeves, overrides)
+    shoulder_width = _measure_shoulder_width(cutout, opening, has_sleeves=bool(sleeves))
+    hem_level, cuff_position = estimate_bodice_lengths(
+        category, 2 * unit, shoulder_width, body_length, sleeves, overrides
+    )
+    front_edges = None
+    if category == Category.OUTERWEAR:
+        front_edges = trace_front_edges(cutout, opening, zip_ends, hem_centre, hem_level, unit)
     return Bodice(
         front=Layer.from_colour(cutout.colour, alpha, cutout.box).trim_margins(),
         back_collar=_extract_back_collar(cutout, opening, neck_points),
@@ -75,7 +87,7 @@ def analyze_bodice(cutout: Cutout, category: Category, overrides: GarmentAttribu
         neckline_bottom=opening.bottom,
         shoulder_points=shoulders.points,
         side_edges=trunk.side_edges,
-        front_edges=trace_front_edges(cutout, opening, hem_centre, unit) if category == Category.OUTERWEAR else None,
+        front_edges=front_edges,
         hem_level=hem_level,
         hem_sag=trunk.hem_sag,
         sleeves=sleeves,
@@ -100,7 +112,11 @@ def _separate_sleeves(cutout: Cutout, category: Category, override: SleeveLength
         evidence = SleeveEvidence.CREASE
     else:
         evidence = SleeveEvidence.STEP
-    return cut_sleeves(cutout, armhole, evidence)
+    cuts = cut_sleeves(cutout, armhole, evidence)
+    if cuts or category != Category.TOP or not cutout.is_classified_as(GarmentType.T_SHIRT, GarmentType.POLO):
+        return cuts
+    cap_cuts = cut_sleeves(cutout, armhole, SleeveEvidence.SLIGHT_STEP)
+    return cap_cuts if any(cut.is_tube for cut in cap_cuts) else []
 
 
 def _find_bare_armpits(cutout: Cutout) -> Points:
@@ -110,16 +126,28 @@ def _find_bare_armpits(cutout: Cutout) -> Points:
 
 
 def _prepare_neck(
-    cutout: Cutout, shoulders: Shoulders, category: Category, override: Neckline | None
+    cutout: Cutout, shoulders: Shoulders, front_x: float, category: Category, override: Neckline | None
 ) -> tuple[Cutout, NeckOpening]:
-    """Return the cut-out as it is worn, with its hood down and without tags, and its neck opening."""
+    """Return the cut-out as it is worn, with its hood down and without tags, and its neck opening round `front_x`."""
     is_outerwear = category == Category.OUTERWEAR
     necklines = [override] if override else list_plausible_necklines(cutout, shoulders, is_outerwear)
     if necklines == [Neckline.HOOD]:
         cutout = fold_hood(cutout, shoulders)
-    opening = find_neck_opening(cutout, shoulders, necklines, may_have_lapels=is_outerwear)
+    else:
+        front_x = shoulders.centre_x + COLLAR_TURN_SHARE * (front_x - shoulders.centre_x)
+    opening = find_neck_opening(
+        cutout, replace(shoulders, centre_x=front_x), necklines, may_have_lapels=is_outerwear, may_be_open=not override
+    )
     cutout = remove_tags(cutout, opening, shoulders.half_width)
     return finish_neck_opening(cutout, opening, shoulders.half_width), opening
+
+
+def _measure_shoulder_width(cutout: Cutout, opening: NeckOpening, has_sleeves: bool) -> float | None:
+    """Return the outline's largest width above the armpits, or None if the garment leaves the shoulders bare."""
+    armhole = estimate_armhole_rows(cutout)
+    if not has_sleeves and (not opening.shows_back or has_bare_armholes(cutout, armhole)):
+        return None
+    return float(np.ptp(cutout.row_extents[: armhole.armpit_y + 1], axis=1).max())
 
 
 def _find_neck_points(cutout: Cutout, opening: NeckOpening, shoulders: Shoulders) -> Points:

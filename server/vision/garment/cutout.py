@@ -23,6 +23,8 @@ WEAVE_BLUR_PIXELS = 0.65
 DETAIL_BLUR_PIXELS = 1.9
 OUTLINE_ALPHA_RANGE = (0.42, 0.66)
 MAX_HOOK_WIDTH_SHARE = 0.17
+# Between spread sleeves, that share would include a collar.
+MAX_HOOK_WIDTH_PIXELS = 70
 MIN_HOOK_HEIGHT_PIXELS = 30
 # Added to the luminance before its logarithm, so that noise in black fabric does not count as contrast.
 LUMINANCE_OFFSET = 0.08
@@ -125,9 +127,9 @@ def scale_layer(layer: Layer, size: float) -> Layer:
 
 
 def remove_hanger_hook(layer: Layer) -> Layer:
-    """Remove the narrow rows at the top of an upright garment."""
+    """Remove the narrow rows at the top of an upright garment of NORMALIZED_SIZE."""
     widths = np.ptp(find_row_extents(layer.alpha >= 0.5), axis=1)
-    first_row = np.argmax(widths > MAX_HOOK_WIDTH_SHARE * widths.max())
+    first_row = np.argmax(widths > min(MAX_HOOK_WIDTH_SHARE * widths.max(), MAX_HOOK_WIDTH_PIXELS))
     if first_row < MIN_HOOK_HEIGHT_PIXELS:
         return layer
     return layer.apply_mask(np.arange(len(widths))[:, None] >= first_row).trim_margins()

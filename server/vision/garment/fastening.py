@@ -8,8 +8,10 @@ from vision.arrays import FloatArray, Points
 from vision.body.shape import OUTWARD_SIGNS
 from vision.garment.creases import compute_crease_strength
 from vision.garment.cutout import Cutout
+from vision.garment.lengths import evaluate_curve
 from vision.garment.neckline import MIN_LAPEL_DEPTH, NeckOpening
 from vision.garment.outline import create_edges
+from vision.garment.shoulders import Shoulders
 from vision.raster import sample_image
 
 ROW_COUNT = 96
@@ -30,13 +32,44 @@ SHARED_WIDTH = 0.014
 OVERLAP_SLOPE = 0.6
 CORNER_RADIUS = 0.26
 MAX_CORNER_SLOPE = 0.3
-# The fronts of a blazer curve apart above the hem.
-BLAZER_LENGTHS = (2.6, 3.9)
+# The fronts of a blazer curve apart above the hem. A biker jacket has lapels too, but ends above this body level.
+MIN_BLAZER_HEM_LEVEL = 1.03
+MAX_BLAZER_LENGTH = 3.9
 CUTAWAY_HEIGHT = 0.85
 CUTAWAY_WIDTH = 0.3
+# The zip of a turned jacket, as offsets from the neck's centre. A lapel or a biker jacket's zip tilts further.
+ZIP_SHIFTS = np.linspace(-0.5, 0.5, 51)
+ZIP_TILTS = np.linspace(-0.16, 0.16, 17)
+# The search for the neck opening reaches a zip that is nearer to the centre.
+MIN_ZIP_SHIFT = 0.07
+# A line's strength is that of its weakest section.
+ZIP_SECTION_COUNT = 4
+# Panel seams, stripes and open fronts come in pairs, so a zip has to exceed the strongest separate line.
+MIN_SECOND_LINE_DISTANCE = 0.14
+MIN_ZIP_STRENGTH_BY_SECOND_STRENGTH = {0: 0.3, 0.3: 0.45, 0.55: 0.63, 1: 1.08}
 
 
-def trace_front_edges(cutout: Cutout, opening: NeckOpening, hem_centre: Points, unit: float) -> Points:
+def find_off_centre_zip(cutout: Cutout, shoulders: Shoulders) -> Points | None:
+    """Return the ends, (2, 2), of the one dark or bright line from the neck to the hem, if it is off the centre."""
+    unit = shoulders.half_width
+    ends = np.array([[shoulders.centre_x, shoulders.neck_y], [shoulders.centre_x, cutout.bounds.bottom]])
+    parameters = np.array(list(product(ZIP_SHIFTS, ZIP_TILTS, FASTENING_BULGES)))
+    lines = _create_lines(ends[0], ends[1], parameters, unit)
+    negative = Cutout(1 - cutout.colour, cutout.alpha)
+    line_map = cutout.mask * np.maximum(compute_crease_strength(cutout), compute_crease_strength(negative))
+    strengths = sample_image(line_map, lines).reshape(len(lines), ZIP_SECTION_COUNT, -1).mean(axis=2).min(axis=1)
+    index = strengths.argmax()
+    is_separate = np.abs(lines[..., 0] - lines[index, :, 0]).min(axis=1) > MIN_SECOND_LINE_DISTANCE * unit
+    min_strength = evaluate_curve(MIN_ZIP_STRENGTH_BY_SECOND_STRENGTH, strengths[is_separate].max())
+    shift, tilt, _ = parameters[index]
+    if strengths[index] < min_strength or abs(shift) < MIN_ZIP_SHIFT:
+        return None
+    return ends + np.outer([shift, shift + tilt], (unit, 0))
+
+
+def trace_front_edges(
+    cutout: Cutout, opening: NeckOpening, zip_ends: Points | None, hem_centre: Points, hem_level: float, unit: float
+) -> Points:
     """Return the edge of the left and of the right front, (2, n, 2), from the neck to the hem."""
     top_y = opening.edge[:, 1].min()
     rows = np.linspace(top_y, hem_centre[1], ROW_COUNT)
@@ -44,8 +77,12 @@ def trace_front_edges(cutout: Cutout, opening: NeckOpening, hem_centre: Points, 
     depths = (rows - opening.bottom[1]) / unit
     slope = min(0.4 * np.ptp(opening.edge[:, 0]) / opening.depth, MAX_CORNER_SLOPE)
     insets = slope * (np.hypot(depths, CORNER_RADIUS) - depths) / 2 - SHARED_WIDTH
-    columns = _trace_fastening(cutout, opening.bottom, hem_centre, rows, unit)
-    if opening.depth > MIN_LAPEL_DEPTH * unit and BLAZER_LENGTHS[0] < (rows[-1] - top_y) / unit < BLAZER_LENGTHS[1]:
+    ends = np.array([opening.bottom, hem_centre])
+    if zip_ends is not None:
+        ends[:, 0] = np.interp(ends[:, 1], zip_ends[:, 1], zip_ends[:, 0])
+    columns = _trace_fastening(cutout, ends[0], ends[1], rows, unit)
+    has_blazer_length = hem_level >= MIN_BLAZER_HEM_LEVEL and rows[-1] - top_y < MAX_BLAZER_LENGTH * unit
+    if opening.depth > MIN_LAPEL_DEPTH * unit and has_blazer_length:
         shares = np.maximum(1 - (rows[-1] - rows) / (CUTAWAY_HEIGHT * unit), 0)
         insets += CUTAWAY_WIDTH * (0.7 * shares**1.3 + 0.3 * shares**12)
         columns += shares * np.clip(hem_centre[0] - columns, -BUTTON_CLEARANCE * unit, BUTTON_CLEARANCE * unit)
@@ -55,11 +92,16 @@ def trace_front_edges(cutout: Cutout, opening: NeckOpening, hem_centre: Points, 
     return create_edges(opening.bottom[0] + reaches * OUTWARD_SIGNS, rows)
 
 
-def _trace_fastening(cutout: Cutout, start: Points, end: Points, rows: FloatArray, unit: float) -> FloatArray:
-    parameters = np.array(list(product(FASTENING_SHIFTS, FASTENING_TILTS, FASTENING_BULGES)))
+def _create_lines(start: Points, end: Points, parameters: FloatArray, unit: float) -> Points:
+    """Return a line per row of `parameters`: its shift, tilt and bulge from the line between `start` and `end`."""
     fractions = FASTENING_FRACTIONS
     offsets = parameters @ np.array([np.ones_like(fractions), fractions, 4 * fractions * (1 - fractions)])
-    lines = start + np.outer(fractions, end - start) + offsets[..., None] * (unit, 0)
+    return start + np.outer(fractions, end - start) + offsets[..., None] * (unit, 0)
+
+
+def _trace_fastening(cutout: Cutout, start: Points, end: Points, rows: FloatArray, unit: float) -> FloatArray:
+    parameters = np.array(list(product(FASTENING_SHIFTS, FASTENING_TILTS, FASTENING_BULGES)))
+    lines = _create_lines(start, end, parameters, unit)
     strengths = sample_image(compute_crease_strength(cutout), lines)
     changes = np.abs(np.gradient(sample_image(cutout.log_colour[..., 1], lines), axis=1))
     scores = (strengths - BUTTON_COST * changes).mean(axis=1) - DEVIATION_COST * np.abs(parameters).sum(axis=1)

@@ -37,6 +37,7 @@ MAX_SHORT_CUFF_POSITION = 0.32
 TOP_LEVEL_BY_CHEST_WIDTHS = {0.8: 0.68, 1.05: 0.92, 1.3: 0.98, 1.7: 1.0, 2.1: 1.05, 2.7: 1.5}
 OUTERWEAR_LEVEL_BY_CHEST_WIDTHS = {0.8: 0.76, 1.15: 0.98, 1.45: 1.07, 1.8: 1.18, 2.2: 1.75, 3.0: 2.1, 3.8: 2.5}
 DRESS_LEVEL_BY_CHEST_WIDTHS = {1.4: 1.55, 2.0: 1.78, 2.6: 1.88, 3.2: 2.05, 3.9: 2.5, 4.8: 2.9}
+MIN_DRESS_LEVEL_BY_SHOULDER_WIDTHS = {1.9: 1.55, 2.3: 1.95, 2.6: 2.35, 3.0: 2.6, 3.4: 2.85}
 HEM_CURVES = {
     Category.TOP: TOP_LEVEL_BY_CHEST_WIDTHS,
     Category.OUTERWEAR: OUTERWEAR_LEVEL_BY_CHEST_WIDTHS,
@@ -52,9 +53,14 @@ CUFF_POSITION_BY_INNER_EDGE = {0.05: 0.25, 0.4: 0.31, 0.52: 0.72, 0.6: 1.0}
 
 
 def estimate_bodice_lengths(
-    category: Category, chest_width: float, body_length: float, sleeves: Sequence[Sleeve], overrides: GarmentAttributes
+    category: Category,
+    chest_width: float,
+    shoulder_width: float | None,
+    body_length: float,
+    sleeves: Sequence[Sleeve],
+    overrides: GarmentAttributes,
 ) -> tuple[float, float]:
-    """Return the hem level and the cuff position."""
+    """Return the hem level and the cuff position. `shoulder_width` includes the sleeves; None for bare shoulders."""
     hem_level = evaluate_curve(HEM_CURVES[category], body_length / chest_width)
     cuff_position = CUFF_POSITIONS[SleeveLength.SLEEVELESS]
     if sleeves:
@@ -70,6 +76,9 @@ def estimate_bodice_lengths(
         if cuff_position == CUFF_POSITIONS[SleeveLength.LONG]:
             # Long sleeves hide part of the chest, which makes the garment seem longer; they are the better ruler.
             hem_level = min(hem_level, evaluate_curve(LEVEL_BY_LONG_SLEEVE_LENGTHS, body_length / outer_length))
+    if category == Category.DRESS and shoulder_width:
+        # Unlike the chest and the sleeves, this width does not depend on where the sleeves were cut.
+        hem_level = max(hem_level, evaluate_curve(MIN_DRESS_LEVEL_BY_SHOULDER_WIDTHS, body_length / shoulder_width))
     hem_level = apply_override(HEM_LEVELS, hem_level, overrides.length)
     return max(hem_level, min(HEM_CURVES[category].values())), cuff_position
 

@@ -78,6 +78,10 @@ SEARCH_RANGES = {
     ],
     Neckline.HOOD: [SearchRange((0.36, 0.44), (0.08, 0.42), 0.2, (1.2, 1.5, 1.8), depth_cost=0.7)],
 }
+# A narrower or deeper V would follow a zip or the ribs of a knit.
+OPEN_COLLAR_RANGE = SearchRange((0.26, 0.5), (0.38, 1.05), 0.6, (1.0, 1.3), depth_cost=0, min_edge_strength=0.32)
+# The seam at the base of a standing collar.
+COLLAR_SEAM_RANGE = SearchRange((0.26, 0.56), (0.2, 0.48), 0.3, U_EXPONENTS, depth_cost=0, base_cost=0.05)
 LAPEL_RANGE = SearchRange(
     (0.24, 0.5), (0.7, 2.1), 1.3, V_EXPONENTS, depth_cost=0.02, base_cost=0.06, min_edge_strength=0.33
 )

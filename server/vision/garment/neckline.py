@@ -15,8 +15,10 @@ from vision.garment.attributes import Neckline
 from vision.garment.cutout import Cutout
 from vision.garment.lining import find_contrasting_pixels, measure_foreign_area
 from vision.garment.neck_curves import (
+    COLLAR_SEAM_RANGE,
     CURVE_OFFSETS,
     LAPEL_RANGE,
+    OPEN_COLLAR_RANGE,
     SEARCH_RANGES,
     SearchRange,
     generate_curves,
@@ -35,6 +37,7 @@ from vision.garment.shoulders import Shoulders
 from vision.raster import sample_image
 
 MIN_OUTLINE_DEPTH = 0.4
+MAX_OPEN_COLLAR_HEIGHT = 0.42
 MIN_LAPEL_DEPTH = 1.1
 # Lapels with edges this strong win even over a stronger collar, which belongs to a shirt under them.
 CERTAIN_LAPEL_STRENGTH = 0.52
@@ -75,9 +78,9 @@ class Candidate(NamedTuple):
 
 
 def find_neck_opening(
-    cutout: Cutout, shoulders: Shoulders, necklines: list[Neckline], may_have_lapels: bool
+    cutout: Cutout, shoulders: Shoulders, necklines: list[Neckline], may_have_lapels: bool, may_be_open: bool
 ) -> NeckOpening:
-    """Return the best-fitting opening among `necklines`."""
+    """Return the best-fitting opening among `necklines`. With `may_be_open`, a V can replace a high neck."""
     column_tops, unit = cutout.column_tops, shoulders.half_width
     if -measure_outline_height(cutout, shoulders, width_share=0.4) > MIN_OUTLINE_DEPTH:
         return _trace_outline_opening(column_tops, shoulders)
@@ -100,6 +103,12 @@ def find_neck_opening(
         return Candidate(neckline, curve, scores.max() - WEAK_EDGE_COST * is_weak)
 
     candidates = [find_candidate(neckline, search) for neckline in necklines for search in SEARCH_RANGES[neckline]]
+    may_be_open &= measure_outline_height(cutout, shoulders, width_share=0.7) < MAX_OPEN_COLLAR_HEIGHT
+    if may_be_open and max(candidates, key=lambda candidate: candidate.score).neckline == Neckline.HIGH_NECK:
+        # The seam inside the back of an open collar resembles the rim of a standing one, so the edge below decides.
+        open_collar = find_candidate(Neckline.COLLAR, OPEN_COLLAR_RANGE)
+        if open_collar.score > find_candidate(Neckline.HIGH_NECK, COLLAR_SEAM_RANGE).score:
+            candidates = [open_collar]
     if may_have_lapels and Neckline.HOOD not in necklines:
         candidates.append(_fit_lapels(cutout, find_candidate(Neckline.COLLAR, LAPEL_RANGE), gradients, unit))
     neckline, curve, _ = max(candidates, key=lambda candidate: candidate.score)

@@ -16,6 +16,7 @@ class Sleeve:
     layer: Layer
     outer_edge: Points  # (n, 2), from the shoulder point to the cuff
     inner_edge: Points  # (n, 2), from the armpit to the cuff
+    flare: float  # gain in width from the elbow to a flared cuff, per width at the elbow; 0 for any other cuff
 
 
 @dataclass(frozen=True)

@@ -23,7 +23,7 @@ from vision.garment.parts import Sleeve
 from vision.garment.shoulders import find_left_seam_top
 from vision.garment.side_trim import trim_edge
 from vision.garment.underarm import SleeveEvidence, find_underarm_line, transfer_underarm_line
-from vision.geometry import compute_distance, compute_normals, normalize_vectors
+from vision.geometry import compute_distance, compute_normals, normalize_vectors, project_on_polyline
 from vision.layer import Layer
 from vision.raster import blur_image, dilate_mask, erode_mask, fill_polygon, keep_largest_component, smoothstep
 
@@ -59,6 +59,10 @@ CUFF_REACH = 0.88
 UPPER_EDGE_FRACTIONS = np.array([0.15, 0.42])
 # How far the outline may bulge beyond the line between the corners of a cuff, per length of that line.
 MAX_CUFF_BULGE = 0.22
+# Per chest width. A narrower cuff only seems flared, because the body hides part of the elbow.
+MIN_FLARED_CUFF_WIDTH = 0.3
+MIN_FLARE = 0.25
+MAX_FLARE = 0.7
 
 
 @dataclass(frozen=True)
@@ -106,10 +110,20 @@ def extract_sleeves(cutout: Cutout, cuts: list[SleeveCut]) -> tuple[Sleeve, ...]
         detail = f"neither sleeve reaches MIN_TUBE_OVERLAP={MIN_TUBE_OVERLAP} with the tube between its edges"
         raise UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, detail)
     sides = (side if area >= MIN_WHOLE_AREA_RATIO * max(areas) else 1 - side for side, area in enumerate(areas))
-    return tuple(_extract_sleeve(cutout, cuts[side].edges, side) for side in sides)
+    flare = _measure_flare(cuts) if cuts else 0
+    return tuple(_extract_sleeve(cutout, cuts[side].edges, side, flare) for side in sides)
 
 
-def _extract_sleeve(cutout: Cutout, edges: Points, side: int) -> Sleeve:
+def _measure_flare(cuts: list[SleeveCut]) -> float:
+    """Return the flare, as in Sleeve, that both sleeves reach."""
+    chest_width = np.ptp([cut.edges[1, 0, 0] for cut in cuts])
+    widths = np.array([project_on_polyline(cut.edges[0, EDGE_FRACTIONS > 0.5], cut.edges[1])[1] for cut in cuts])
+    flare = float(np.min(widths[:, -1] / np.maximum(widths.min(axis=1), 1))) - 1
+    is_flared = flare >= MIN_FLARE and widths[:, -1].min() >= MIN_FLARED_CUFF_WIDTH * chest_width
+    return min(flare, MAX_FLARE) if is_flared else 0.0
+
+
+def _extract_sleeve(cutout: Cutout, edges: Points, side: int, flare: float) -> Sleeve:
     """Return the fabric between `edges`. It ends in a straight cuff, however ragged the cut was there."""
     outer_edge, inner_edge = edges
     seam = edges[:, :1] - OUTWARD_SIGNS[side] * np.array([[(SEAM_OVERLAP_PIXELS, 0)], [(1, 0)]])
@@ -121,7 +135,7 @@ def _extract_sleeve(cutout: Cutout, edges: Points, side: int) -> Sleeve:
         np.stack([bump_edge, inner_edge]), solid.shape
     )
     alpha = smoothstep(*OUTLINE_ALPHA_RANGE, blur_image(np.maximum(solid, bumps), CORNER_BLUR_PIXELS))
-    return Sleeve(Layer.from_colour(cutout.colour, alpha, cutout.box).trim_margins(), outer_edge, inner_edge)
+    return Sleeve(Layer.from_colour(cutout.colour, alpha, cutout.box).trim_margins(), outer_edge, inner_edge, flare)
 
 
 def _cut_left_sleeve(cutout: Cutout, underarm_line: Points) -> SleeveCut | None:

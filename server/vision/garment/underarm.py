@@ -50,6 +50,10 @@ MAX_STEP_POSITION = 0.68
 STEP_END_SLOPE = 0.25
 # The end of a step is this far inside the convex hull, per half width, unlike the forearm of a bent sleeve.
 MIN_STEP_HOLLOW = 0.055
+# A cap sleeve ends within this range of armhole depths. Its seam is at least MIN_CAP_WIDTH_SHARE of the half width
+# inside its tip.
+CAP_END_DEPTHS = (0.7, 1.25)
+MIN_CAP_WIDTH_SHARE = 0.2
 # A notch below this share of the garment's length may be a wave in the hem.
 MIN_HEM_POSITION = 0.86
 
@@ -58,7 +62,8 @@ class SleeveEvidence(IntEnum):
     """What shows a sleeve, from the most to the least certain."""
 
     NOTCH = auto()  # a wedge of background under it
-    STEP = auto()  # the outline narrows slightly below its cuff
+    STEP = auto()  # the outline narrows below its cuff
+    SLIGHT_STEP = auto()  # it barely narrows, as below a cap sleeve
     CREASE = auto()  # a dark line between it and the body
 
 
@@ -71,6 +76,8 @@ def find_underarm_line(cutout: Cutout, armhole: ArmholeRows, weakest_evidence: S
         return _trace_from_notch(cutout, armhole, notch)[0]
     if weakest_evidence >= SleeveEvidence.STEP and (step := _find_step(cutout, armhole)) is not None:
         return _trace_from_notch(cutout, armhole, step)[0]
+    if weakest_evidence == SleeveEvidence.SLIGHT_STEP:
+        return _find_cap_underarm_line(cutout, armhole)
     if notch is not None:
         line, strength = _trace_from_notch(cutout, armhole, notch)
         return line if weakest_evidence == SleeveEvidence.CREASE or strength >= CERTAIN_CREASE_STRENGTH else None
@@ -147,6 +154,19 @@ def _find_step(cutout: Cutout, armhole: ArmholeRows) -> Points | None:
     centre_line = [[cutout.centre_x, first_row], [cutout.centre_x, cutout.bounds.bottom]]
     hollow = measure_hull_depths(np.vstack([outline, centre_line]))[row - first_row]
     return outline[row - first_row] if hollow > MIN_STEP_HOLLOW * widths[row] else None
+
+
+def _find_cap_underarm_line(cutout: Cutout, armhole: ArmholeRows) -> Points | None:
+    """Return the line from the armpit of a cap sleeve out to the outline, or None if the armhole is bare."""
+    widths = _measure_left_widths(cutout)
+    first_row, last_row = (armhole.shoulder_y + int(depth * armhole.depth) for depth in CAP_END_DEPTHS)
+    rows = np.arange(first_row, min(last_row, cutout.bounds.bottom) + 1)
+    row = rows[np.argmin(widths[rows] + STEP_END_SLOPE * rows)]
+    tip_width = widths[:first_row].max()
+    if tip_width <= widths[row]:
+        return None
+    armpit_width = min(widths[row], (1 - MIN_CAP_WIDTH_SHARE) * tip_width)
+    return np.array([[cutout.centre_x - armpit_width, row], [0, row]])
 
 
 def _score_wedges(contour: Points, scale: int) -> FloatArray:

@@ -39,6 +39,9 @@ CUFF_SAG = 0.28
 # A long sleeve keeps this share of its slack at the cuff, narrowing over these positions along the arm.
 CUFF_SLACK_SHARE = 0.6
 CUFF_TAPER_POSITIONS = (0.8, 1.0)
+# A flared sleeve widens from this position, by this share of its flare in the photo.
+FLARE_START_POSITION = 0.5
+FLARE_SHARE = 0.45
 # The cap leaves the shoulder line with this much more drop per unit of length.
 CAP_DROP = 0.12
 CAP_HANDLE_SHARE = 0.34
@@ -94,6 +97,11 @@ def _fit_radii(sleeve: Sleeve, arm_radii: FloatArray, positions: FloatArray, sca
     # Fabric rests on the shoulder, and can stand away from the arm only further down.
     max_radii = arm_radii * (1 + MAX_SLACK * smoothstep(0, FULL_SLACK_POSITION, positions))
     radii = drape_profile(arm_radii, np.minimum(scale * widths / 2, max_radii), SLEEVE_STIFFNESS)
+    if sleeve.flare and positions[-1] > FLARE_START_POSITION:
+        growths = np.interp(
+            positions, [FLARE_START_POSITION, positions[-1]], [1, 1 + FLARE_SHARE * sleeve.flare], left=0
+        )
+        return np.maximum(radii, growths * np.interp(FLARE_START_POSITION, positions, radii))
     return radii - (1 - CUFF_SLACK_SHARE) * (radii - arm_radii) * smoothstep(*CUFF_TAPER_POSITIONS, positions)
 
 

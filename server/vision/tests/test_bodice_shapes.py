@@ -1,0 +1,79 @@
+import cv2
+import numpy as np
+import pytest
+
+from vision.garment.analysis import analyze_garment
+from vision.garment.armholes import estimate_armhole_rows
+from vision.garment.cutout import convert_to_layer, create_cutout
+from vision.garment.sleeves import cut_sleeves
+from vision.garment.underarm import SleeveEvidence
+from vision.tests import garment_drawings as drawings
+from vision.tests.sample_analyses import load_avatar, load_garment
+from vision.warp.bodice import warp_bodice
+
+
+def measure_hem_gap(bodice):
+    return np.ptp(bodice.front_edges[:, -1, 0]) / bodice.chest_width
+
+
+def measure_worn_cuff_per_elbow_width(image):
+    sleeve = warp_bodice(analyze_garment(image, "top").bodice, load_avatar("figure_2").body.shape, ease=0.01).sleeves[0]
+    widths = (sleeve.alpha > 0.5).sum(axis=1)
+    widths = widths[widths > 0]
+    return widths[int(0.88 * len(widths))] / widths[len(widths) // 2]
+
+
+@pytest.mark.parametrize("zip_colour", [drawings.CREASE_GREY, (240, 240, 240, 255)])
+def test_turned_jacket_opens_along_its_zip(zip_colour):
+    image = cv2.line(drawings.draw_jacket(), (395, 72), (395, 558), zip_colour, 3)
+
+    bodice = analyze_garment(image, "outerwear").bodice
+
+    offsets = bodice.front_edges[:, 32:, 0].mean(axis=0) - bodice.armpits[:, 0].mean()
+    assert offsets / bodice.chest_width == pytest.approx(0.15, abs=0.02)
+
+
+def test_pair_of_panel_seams_is_not_a_zip():
+    image = drawings.draw_symmetric_crease(drawings.draw_jacket(), [(295, 72), (295, 558)])
+
+    bodice = analyze_garment(image, "outerwear").bodice
+
+    assert abs(bodice.neckline_bottom[0] - bodice.armpits[:, 0].mean()) < 0.05 * bodice.chest_width
+
+
+def test_fronts_of_a_biker_jacket_stay_straight():
+    assert measure_hem_gap(load_garment("jacket_biker", "outerwear").bodice) < 0.03
+
+
+def test_fronts_of_a_blazer_curve_apart():
+    assert measure_hem_gap(load_garment("blazer_navy", "outerwear").bodice) > 0.25
+
+
+def test_long_dress_with_sleeves_against_the_body_ends_below_the_knee():
+    image = drawings.draw_symmetric_polygon(
+        [(315, 20), (262, 40), (238, 130), (225, 480), (262, 484), (272, 440), (268, 680)]
+    )
+
+    assert analyze_garment(image, "dress", {"leg_style": "skirt"}).attributes.length == "midi"
+
+
+@pytest.mark.parametrize(
+    ("evidence", "expected"), [(SleeveEvidence.STEP, []), (SleeveEvidence.SLIGHT_STEP, [True, True])]
+)
+def test_cap_sleeves_are_cut_at_a_slight_step(evidence, expected):
+    image = drawings.draw_symmetric_polygon([(285, 60), (200, 88), (170, 170), (180, 250), (176, 560)])
+    cutout = create_cutout(convert_to_layer(image))
+
+    cuts = cut_sleeves(cutout, estimate_armhole_rows(cutout), evidence)
+
+    assert [cut.is_tube for cut in cuts] == expected
+
+
+def test_flared_cuff_stays_wider_than_the_elbow():
+    outline = [(292, 70), (195, 102), (120, 300), (15, 480), (140, 530), (180, 320), (200, 250), (200, 560)]
+
+    assert measure_worn_cuff_per_elbow_width(drawings.draw_symmetric_polygon(outline)) > 1.1
+
+
+def test_straight_sleeve_narrows_to_the_wrist():
+    assert measure_worn_cuff_per_elbow_width(drawings.draw_jacket()) < 0.95
