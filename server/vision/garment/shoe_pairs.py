@@ -1,7 +1,8 @@
 """Separates one shoe from a photo of a pair."""
 
-from itertools import combinations
+from itertools import combinations, product
 
+import cv2
 import numpy as np
 from scipy.signal import find_peaks
 
@@ -15,12 +16,15 @@ from vision.garment.outline import (
 )
 from vision.geometry import compute_normals
 from vision.layer import Box, Layer
-from vision.raster import smoothstep
+from vision.raster import dilate_mask, open_mask, smoothstep
 
-MIN_SECOND_SHOE_AREA_SHARE = 0.3
+# A smaller half is partly hidden, so the pair is not seen from above.
+MIN_SECOND_SHOE_AREA_SHARE = 0.415
 MIN_SHOE_ELONGATION = 1.8
 MIN_DIVIDER_SLOPE = 0.6
 MIN_PAIR_SYMMETRY = 0.82
+# Thickness of a strap or lace that joins two shoes, per height of the pair.
+MAX_BRIDGE_THICKNESS = 0.2
 # Depth of the notches between two heels and between two toes, per square root of the pair's area.
 MIN_NOTCH_DEPTH = 0.045
 # Depth of the step between two toes in the lower outline, per width of the pair.
@@ -35,6 +39,12 @@ MIN_BOOT_HEIGHT = 0.62
 HEEL_END = 0.17
 SHAFT_END = 0.3
 BOOT_FRONT_RANGE = (0.75, 0.4)
+OFFSET_STEP_PIXELS = 3
+# Any short offset reproduces the outline, so the area of one copy is penalised with this weight.
+COPY_AREA_WEIGHT = 0.5
+MIN_COPY_COVERAGE = 0.9
+# The far shoe is smaller and shows its other side.
+COPY_TOLERANCE_PIXELS = 3
 
 
 def split_adjacent_shoes(layer: Layer) -> list[Layer]:
@@ -61,8 +71,11 @@ def _list_dividers(mask: np.ndarray) -> list[tuple[FloatArray, FloatArray]]:
         for start, end in combinations(_find_notches(mask), 2)
         if abs(end[1] - start[1]) > MIN_DIVIDER_SLOPE * abs(end[0] - start[0])
     ]
+    height, width = mask.shape
+    bridge_column = width // 3 + mask[:, width // 3 : -width // 3].sum(axis=0).argmin()
+    if mask[:, bridge_column].sum() < MAX_BRIDGE_THICKNESS * height:
+        dividers.insert(0, (np.array([bridge_column, 0.0]), np.array([bridge_column, float(height)])))
     if (mask & mask[:, ::-1]).sum() >= MIN_PAIR_SYMMETRY * (mask | mask[:, ::-1]).sum():
-        height, width = mask.shape
         dividers.append((np.array([width / 2, 0]), np.array([width / 2, height])))
     return dividers
 
@@ -73,6 +86,32 @@ def _find_notches(mask: np.ndarray) -> list[FloatArray]:
     depths = measure_hull_depths(contour)
     indices, _ = find_peaks(depths, prominence=MIN_NOTCH_DEPTH * np.sqrt(mask.sum()))
     return list(contour[indices[np.argsort(-depths[indices])]])
+
+
+def extract_near_copy(layer: Layer) -> Layer | None:
+    """Return the lower of two translated copies of one shape whose union is `layer`, or None if there are none."""
+    mask = layer.alpha >= 0.5
+    coarse_mask = mask[::OFFSET_STEP_PIXELS, ::OFFSET_STEP_PIXELS]
+    height, width = coarse_mask.shape
+    offsets = np.array(list(product(range(height // 3), range(-width // 2, width // 2))))
+    coverages, area_shares = np.transpose([_measure_copies(coarse_mask, offset) for offset in offsets])
+    best_index = np.argmax(coverages - COPY_AREA_WEIGHT * area_shares)
+    if coverages[best_index] < MIN_COPY_COVERAGE:
+        return None
+    near_copy = mask & _shift_mask(mask, OFFSET_STEP_PIXELS * offsets[best_index])
+    return layer.apply_mask(dilate_mask(open_mask(near_copy, 1), COPY_TOLERANCE_PIXELS))
+
+
+def _measure_copies(mask: np.ndarray, offset: np.ndarray) -> tuple[float, float]:
+    """Return the shares of `mask` that both copies, and one copy, of the largest shape repeated at `offset` cover."""
+    near_copy, area = mask & _shift_mask(mask, offset), np.count_nonzero(mask)
+    return np.count_nonzero(near_copy | _shift_mask(near_copy, -offset)) / area, np.count_nonzero(near_copy) / area
+
+
+def _shift_mask(mask: np.ndarray, offset: np.ndarray) -> np.ndarray:
+    """`offset` is in rows and columns."""
+    translation = np.column_stack([np.eye(2), offset[::-1]])
+    return cv2.warpAffine(mask.astype(np.uint8), translation, mask.shape[::-1], flags=cv2.INTER_NEAREST) > 0
 
 
 def find_near_toe(bottoms: FloatArray) -> int | None:

@@ -3,6 +3,7 @@
 import numpy as np
 
 from vision.arrays import FloatArray
+from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment.cutout import Cutout
 from vision.garment.outline import smooth_sequence
 from vision.garment.shoe_model import (
@@ -21,15 +22,39 @@ from vision.garment.shoe_model import (
 from vision.garment.shoe_texture import IS_SOLE, OUTLINE_INSET_PIXELS, has_holes, unwrap_texture
 from vision.geometry import interpolate_points
 from vision.layer import Layer, composite_layers
-from vision.raster import (
-    smoothstep,
-)
+from vision.raster import sample_image, smoothstep
 
 TOE_RIM_WIDTH = 0.09
 IS_TOE_RIM = (TEXEL_POSITIONS > 0.9) & IS_SOLE
 FLAT_SOLE_HEIGHT = 0.062
 WELT_SEAM_WIDTH = 0.008
 WELT_SEAM_DARKENING = 0.22
+# A sandal shows one footbed at both of these positions. In a closed shoe, the heel is lined or in shadow.
+HEEL_POSITIONS = np.linspace(0.1, 0.25, 16)
+TOE_POSITIONS = np.linspace(0.81, 0.92, 12)
+FOOTBED_WIDTH_SHARES = np.linspace(0.28, 0.72, 16)
+# Differences in log colour.
+MAX_FOOTBED_HUE_DIFFERENCE = 0.3
+MAX_FOOTBED_SHADOW = 0.16
+# The counter of a closed shoe adds to its apparent length.
+MAX_SANDAL_LENGTH_PER_WIDTH = 2.5
+
+
+def check_closed_toe(cutout: Cutout) -> None:
+    """Refuse a sandal: seen from above, its footbed cannot be separated from its straps."""
+    difference = _measure_log_colour(cutout, TOE_POSITIONS) - _measure_log_colour(cutout, HEEL_POSITIONS)
+    is_short = cutout.bounds.shape[0] < MAX_SANDAL_LENGTH_PER_WIDTH * np.ptp(cutout.row_extents, axis=1).max()
+    if is_short and np.ptp(difference) < MAX_FOOTBED_HUE_DIFFERENCE and difference.mean() < MAX_FOOTBED_SHADOW:
+        detail = f"top view shows a footbed: log colours of toe and heel differ by {difference.round(2)}"
+        raise UnusablePhotoError(RejectionReason.SHOE_NOT_CLEAR, detail)
+
+
+def _measure_log_colour(cutout: Cutout, positions: FloatArray) -> FloatArray:
+    rows = np.interp(positions, [0, 1], [cutout.bounds.top, cutout.bounds.bottom - 1]).astype(int)
+    extents = cutout.row_extents[rows]
+    columns = extents[:, :1] + FOOTBED_WIDTH_SHARES * np.diff(extents)
+    points = np.dstack(np.broadcast_arrays(columns, rows[:, None]))
+    return np.median(sample_image(cutout.log_colour, points), axis=(0, 1))
 
 
 def build_shoe_from_above(cutout: Cutout) -> Shoe:

@@ -9,9 +9,9 @@ from vision.garment.cutout import Cutout, create_cutout, rotate_layer, scale_lay
 from vision.garment.lengths import evaluate_curve
 from vision.garment.outline import find_column_extents, find_row_extents, measure_principal_axis
 from vision.garment.shoe_model import Shoe
-from vision.garment.shoe_pairs import find_near_toe, remove_far_shoe, split_adjacent_shoes
+from vision.garment.shoe_pairs import extract_near_copy, find_near_toe, remove_far_shoe, split_adjacent_shoes
 from vision.garment.shoe_side_view import build_shoe_from_side
-from vision.garment.shoe_top_view import build_shoe_from_above
+from vision.garment.shoe_top_view import build_shoe_from_above, check_closed_toe
 from vision.layer import Layer
 from vision.raster import dilate_mask, keep_largest_component, open_mask
 
@@ -27,6 +27,8 @@ MIN_TOP_VIEW_SOLIDITY = 0.94
 MIN_TOP_VIEW_AREA_SHARE = 0.94
 GROUND_SLOPES = np.linspace(-0.6, 0.9, 76)
 MAX_GROUND_SLOPE = 0.8
+# Below this slope, the apparent shaft of an incongruent pair is the far shoe above the near one.
+MIN_TURNED_SLOPE = 0.12
 # The ground line is the one that passes nearest to the sole at this position from heel to toe.
 SUPPORT_POSITION = 0.4
 FOREFOOT_POSITION = 0.8
@@ -43,7 +45,12 @@ MIRROR = np.diag([-1.0, 1.0])
 def analyze_shoes(layer: Layer) -> Shoe:
     """Raises UnusablePhotoError unless the outline is that of one shoe, or of a pair from which one can be taken."""
     layer = _isolate_largest_part(scale_layer(layer, SHOE_SIZE))
-    shoe = _analyze_single_shoe(layer) or _analyze_adjacent_pair(layer) or _analyze_overlapping_pair(layer)
+    shoe = (
+        _analyze_single_shoe(layer)
+        or _analyze_boot_pair(layer)
+        or _analyze_adjacent_pair(layer)
+        or _analyze_overlapping_pair(layer)
+    )
     if shoe is None:
         raise UnusablePhotoError(
             RejectionReason.SHOE_NOT_CLEAR, f"outline of shape {layer.box.shape} fits no shoe view"
@@ -57,7 +64,13 @@ def _isolate_largest_part(layer: Layer) -> Layer:
 
 def _analyze_single_shoe(layer: Layer) -> Shoe | None:
     if upright := _straighten_top_view(layer):
-        return build_shoe_from_above(create_cutout(upright))
+        cutout = create_cutout(upright)
+        check_closed_toe(cutout)
+        return build_shoe_from_above(cutout)
+    return _analyze_side_view(layer)
+
+
+def _analyze_side_view(layer: Layer) -> Shoe | None:
     layer = _point_toe_right(layer)
     tops, bottoms = find_column_extents(layer.alpha >= 0.5).T
     slope, ground_rows = _fit_ground_line(bottoms)
@@ -66,6 +79,16 @@ def _analyze_single_shoe(layer: Layer) -> Shoe | None:
     if is_too_tall or slope > MAX_GROUND_SLOPE or find_near_toe(bottoms) is not None:
         return None
     return build_shoe_from_side(_level_sole(layer, slope), abs(slope))
+
+
+def _analyze_boot_pair(layer: Layer) -> Shoe | None:
+    """No straight line separates two boots, and their profile is unknown, but their outlines are congruent."""
+    near_copy = extract_near_copy(_point_toe_right(layer))
+    if near_copy is None:
+        return None
+    near_copy = _isolate_largest_part(near_copy)
+    shoe = None if _straighten_top_view(near_copy) else _analyze_side_view(near_copy)
+    return shoe if shoe and shoe.shaft else None
 
 
 def _analyze_adjacent_pair(layer: Layer) -> Shoe | None:
@@ -86,7 +109,9 @@ def _analyze_overlapping_pair(layer: Layer) -> Shoe | None:
     height, length = cutout.bounds.shape
     if height > MAX_PAIR_HEIGHT_PER_LENGTH * length or cutout.mask.sum() < MIN_NEAR_SHOE_AREA_SHARE * SHOE_SIZE**2:
         return None
-    return build_shoe_from_side(cutout, abs(slope))
+    shoe = build_shoe_from_side(cutout, abs(slope))
+    is_stacked = shoe.shaft is not None and slope < MIN_TURNED_SLOPE
+    return None if is_stacked or slope > MAX_GROUND_SLOPE else shoe
 
 
 def _straighten_top_view(layer: Layer) -> Layer | None:

@@ -37,6 +37,15 @@ def draw_top_views(*columns):
     return image
 
 
+def draw_turned_boots(*offsets):
+    image, boot = create_canvas(), load_cutout("boots_tan")
+    matrix = np.array([[0.75, 0], [0.25, 1]]) * 360 / boot.shape[1]
+    for offset in offsets:
+        copy = cv2.warpAffine(boot, np.column_stack([matrix, np.add(offset, 60)]), image.shape[:2])
+        image = np.where(copy[..., 3:] > 127, copy, image)
+    return image
+
+
 def analyze_shoe(image):
     return analyze_garment(image, "shoes").shoe
 
@@ -66,6 +75,31 @@ def test_boot_from_an_overlapping_pair_keeps_its_shaft():
     shoe = analyze_shoe(draw_side_views(BOOT_OUTLINE, (40, 500), (170, 440)))
 
     assert shoe.shaft.top_height == pytest.approx(0.75, abs=0.06)
+
+
+@pytest.mark.parametrize("far_offset", [(90, -25), (130, -30)])
+def test_boot_from_a_turned_pair_matches_the_single_boot(far_offset):
+    expected = analyze_shoe(draw_turned_boots((0, 0)))
+
+    actual = analyze_shoe(draw_turned_boots(far_offset, (0, 0)))
+
+    assert actual.shaft.top_height == pytest.approx(expected.shaft.top_height, abs=0.05)
+    assert np.abs(actual.texture.pixels - expected.texture.pixels).mean() < 0.03
+
+
+def test_one_shoe_is_taken_from_a_pair_that_a_lace_joins():
+    image = np.maximum(draw_top_views(210), np.roll(draw_top_views(430), 70, axis=0))
+    cv2.line(image, (250, 180), (400, 330), BROWN, 14)
+
+    assert analyze_shoe(image).heights.max() == pytest.approx(0.34, abs=0.03)
+
+
+def test_sandal_seen_from_above_is_refused():
+    image = cv2.ellipse(create_canvas(), (320, 320), (100, 220), 0, 0, 360, TAN, cv2.FILLED)
+    image[300:410, :, :3] = BROWN[:3]
+
+    with pytest.raises(UnusablePhotoError, match="footbed"):
+        analyze_shoe(image)
 
 
 @pytest.mark.parametrize(
