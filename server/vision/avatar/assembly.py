@@ -31,7 +31,7 @@ def assemble_body(subject: Subject) -> Body:
     legs = [build_limb_surface(Surface.LEG, shape.legs[side], side, shape.torso_length) for side in SIDES]
     tone = measure_skin_tone(person, select_face_skin(subject.figure), [torso, *arms], [skin.torso, *skin.arms])
     head = build_head(subject)
-    bare_torso = build_torso(subject, torso, tone)
+    bare_torso = build_torso(subject, torso, tone, head.front)
     clothes = build_original_clothes(subject, bare_torso.layer)
     arm_sources = [select_arm_source(subject, side) for side in SIDES]
     arm_parts = tuple(build_arm_parts(arm_sources[side], tone, side, bare_torso.layer, clothes.upper) for side in SIDES)

@@ -12,6 +12,7 @@ from vision.avatar.cloth_outline import (
     select_rows,
 )
 from vision.avatar.extraction import extract_part
+from vision.avatar.overhangs import select_overhangs
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
 from vision.body.parts import OriginalClothes
@@ -120,6 +121,8 @@ def _build_lower_and_legs(subject: Subject, lower: np.ndarray, behind_arms: np.n
     hems = (label_map == Region.SHOES) & ~left_foot.mask & ~right_foot.mask
     cloth = remove_slivers((lower | hems) & ~behind_arms, select_body_width(shape))
     top_y, hem_y = find_row_range(cloth, shape.crotch[1])
+    overhangs = select_overhangs(cloth, silhouette, shape)
+    cloth &= ~overhangs
     ease = estimate_ease(cloth, behind_arms, shape)
     max_ease = _limit_overhang(ease, shape, hem_y)
     cloth &= select_body_width(shape, max_ease)
@@ -134,6 +137,7 @@ def _build_lower_and_legs(subject: Subject, lower: np.ndarray, behind_arms: np.n
     )
     pelvis = select_body_width(shape, pelvis_ease - 1) & select_rows(shape.waist_y, shape.crotch[1])
     hidden_cloth = is_covered & select_rows(top_y, hem_y) | (pelvis | dilate_mask(cloth, 1)) & silhouette
+    hidden_cloth &= ~overhangs
     legs = remove_slivers((label_map == Region.SKIN) & select_rows(shape.hip_centre[1]) & ~behind_arms, outline)
     hidden_legs = is_covered & select_rows(hem_y) | dilate_mask(legs, OVERLAP) & silhouette
     untucked_hem = (label_map == Region.UPPER) & ~lower & select_rows(shape.hip_centre[1] - WAISTBAND_HEIGHT)

@@ -20,6 +20,7 @@ THROAT_RADIUS = 0.04
 MAX_COLLAR_HEIGHT = 0.18
 # In neck radii from the neck's centre. Hair nearer to it is a beard, which stays in front.
 BEARD_FADE = (0.6, 0.9)
+MAX_BEARD_ROOT_OFFSET = 0.25
 MIN_SCARF_SHARE = 0.8
 # Distance between the sRGB colours, in 0..1, of hair and what it lies on. Below it the hair's ends cannot be matted.
 MIN_CHEST_CONTRAST = 0.45
@@ -27,6 +28,8 @@ MIN_CHEST_CONTRAST = 0.45
 MIN_SHEET_RADIUS = 5
 CONTACT_REACH = 4
 MIN_CONTACT_WIDTH = 8
+MIN_STRAND_RADIUS = 2
+STRAND_REACH = 14
 # The share of the hair's width, from the neck outwards, that has to end on the clothes.
 MIN_CONTACT_SHARE = 0.7
 # The outer edge of continued hair turns towards the neck, in columns per squared row.
@@ -54,14 +57,26 @@ def compute_back_share(subject: Subject, hair: np.ndarray, contrast: Mask, box: 
     on_chest = hair & (heights < -CHEST_HAIR_DEPTH)
     ends = on_chest & ~erode_mask(hair, 2)
     has_scarf = is_throat_covered(subject)
+    is_clear = _select_clear_of_face(subject, box)
+    offsets = np.abs(np.arange(box.left, box.right) - neck.centre[0]) / neck.radius
+    below_chin = np.arange(box.top, box.bottom)[:, None] > subject.measurement.shape.chin[1]
+    has_beard = (hair & below_chin & (offsets < MAX_BEARD_ROOT_OFFSET)).any()
     column_shares = np.zeros(box.shape[1], np.float32)
     for sign in OUTWARD_SIGNS:
         from_neck = sign * (np.arange(box.left, box.right) - neck.centre[0])
         if not erode_mask(on_chest, 2)[:, from_neck > 0].any():
-            column_shares += smoothstep(*BEARD_FADE, from_neck / neck.radius)
+            column_shares += smoothstep(*BEARD_FADE, from_neck / neck.radius) if has_beard else from_neck > 0
         elif not has_scarf and np.median(contrast[ends & (from_neck > 0)]) < MIN_CHEST_CONTRAST:
             column_shares[from_neck >= 0] = 1
-    return column_shares * blur_image(_select_clear_of_face(subject, box), 1.5) * smoothstep(*BACK_HAIR_FADE, heights)
+    height_shares = np.maximum(smoothstep(*BACK_HAIR_FADE, heights), blur_image(below_chin & ~has_beard, 1.5))
+    return column_shares * blur_image(is_clear, 1.5) * height_shares
+
+
+def select_moved_strands(subject: Subject, front: Layer, torso: np.ndarray, box: Box) -> np.ndarray:
+    """Return the hair that lay on `torso` and is not in `front`, with the strands and shadows on the skin beside it."""
+    is_moved = (subject.label_map[box.get_slices(CANVAS)] == Region.HAIR) & (front.crop_to(box).alpha < 0.5)
+    locks = open_mask(is_moved & erode_mask(torso, CONTACT_REACH), MIN_STRAND_RADIUS)
+    return dilate_mask(locks, STRAND_REACH) & _select_clear_of_face(subject, box)
 
 
 def continue_hair(subject: Subject, hair: np.ndarray, box: Box) -> Layer:

@@ -12,7 +12,11 @@ WHITE = np.array([0.93, 0.925, 0.915])
 BLACK = np.array([0.09, 0.085, 0.085])
 # A darker shoe is polished leather on a black sole, and a paler one a trainer on a white sole.
 MAX_LEATHER_LUMINANCE = 0.35
-LEATHER_GLOSS = 0.3
+LEATHER_GLOSS = 0.4
+# Differences between sRGB channels, from a colour cast on a neutral shoe to a dye.
+CHROMA_RANGE = (0.09, 0.15)
+# Seams and shading are multiplicative, so they vanish on a darker upper.
+MIN_UPPER_LUMINANCE = 0.15
 TRAINER_GLOSS = 0.08
 GRAIN_STRENGTH = 0.03
 # Positions are in shoe lengths, and offsets in half widths.
@@ -29,10 +33,11 @@ SEAM_DARKENING = 0.12
 TONGUE_DARKENING = 0.17
 EYELET_DARKENING = 0.45
 EYELET_RADIUS = 0.008
-LACE_SHEEN = 0.04
+LACE_SHEEN = 0.06
 
 
 def draw_plain_shoe(colour: FloatArray) -> Shoe:
+    colour = _remove_colour_cast(colour)
     offsets, behind_throat = np.abs(TEXEL_OFFSETS), THROAT_POSITION - TEXEL_POSITIONS
     vamp_seam = _draw_line(behind_throat - VAMP_SEAM_SWEEP * offsets**4, VAMP_SEAM_HALF_WIDTH)
     seams = np.maximum(vamp_seam, _draw_line(offsets - EYESTAY_OFFSET, EYESTAY_HALF_WIDTH) * (behind_throat > 0))
@@ -50,6 +55,11 @@ def draw_plain_shoe(colour: FloatArray) -> Shoe:
     if colour.mean() < MAX_LEATHER_LUMINANCE:
         return build_flat_shoe(upper, BLACK, LEATHER_GLOSS)
     return build_flat_shoe(upper, WHITE, TRAINER_GLOSS)
+
+
+def _remove_colour_cast(colour: FloatArray) -> FloatArray:
+    luminance = float(colour.mean())
+    return max(luminance, MIN_UPPER_LUMINANCE) + (colour - luminance) * smoothstep(*CHROMA_RANGE, np.ptp(colour))
 
 
 def _draw_line(distances: FloatArray, half_width: float) -> Mask:

@@ -24,8 +24,9 @@ from vision.layer import CANVAS, Box
 from vision.warp.shoe import warp_shoe
 
 MAX_MOVABLE_WIDTH = 0.36
-MIN_MOVABLE_HEIGHT_PIXELS = 56
+MIN_MOVABLE_HEIGHT_PIXELS = 50
 MAX_MOVABLE_TILT_RADIANS = np.radians(12)
+MAX_MOVABLE_SKIN_SHARE = 0.8
 MAX_SKIN_SHARE = 0.25
 # A paler shoe is taken to be white, with a colour cast.
 MAX_COLOURED_LUMINANCE = 0.55
@@ -54,7 +55,7 @@ def build_stance(subject: Subject, tone: SkinTone) -> Stance:
 
 
 def _is_movable(subject: Subject, foot: FootCutout, side: int) -> bool:
-    """Return whether `foot` suits another leg: it is a whole closed shoe, upright and seen from the front."""
+    """Return whether `foot` suits another leg: it is a whole shoe, upright and seen from the front."""
     shape, crop = subject.measurement.shape, foot.layer.box.get_slices(CANVAS)
     _, knee, ankle = shape.legs[side].joints
     return bool(
@@ -62,7 +63,7 @@ def _is_movable(subject: Subject, foot: FootCutout, side: int) -> bool:
         and foot.height > MIN_MOVABLE_HEIGHT_PIXELS
         and abs(compute_angle(ankle - knee)) < MAX_MOVABLE_TILT_RADIANS
         and (subject.measurement.skin.legs[side][crop] * foot.layer.alpha).sum()
-        < MAX_SKIN_SHARE * foot.layer.alpha.sum()
+        < MAX_MOVABLE_SKIN_SHARE * foot.layer.alpha.sum()
     )
 
 

@@ -5,6 +5,7 @@ from dataclasses import replace
 import numpy as np
 
 from vision.arrays import FloatArray
+from vision.avatar.long_hair import select_moved_strands
 from vision.avatar.matte import smooth_outline
 from vision.avatar.regions import Region
 from vision.avatar.skin_surfaces import SkinSurface
@@ -13,7 +14,7 @@ from vision.avatar.skin_tone import SkinTone, compute_mean_shading
 from vision.avatar.subject import Subject
 from vision.body.parts import SkinPart
 from vision.geometry import EPSILON
-from vision.layer import CANVAS
+from vision.layer import CANVAS, Layer
 from vision.raster import blur_image, compute_inner_distance, dilate_mask, erode_mask
 
 # In pixels.
@@ -43,7 +44,7 @@ CHEST_FEATURES = {
 }
 
 
-def build_torso(subject: Subject, surface: SkinSurface, tone: SkinTone) -> SkinPart:
+def build_torso(subject: Subject, surface: SkinSurface, tone: SkinTone, head: Layer) -> SkinPart:
     """The photo's outline replaces the modelled one wherever the neck is bare."""
     crop = surface.box.get_slices(CANVAS)
     skin, label_map = subject.measurement.skin.torso.copy(), subject.label_map[crop]
@@ -58,11 +59,10 @@ def build_torso(subject: Subject, surface: SkinSurface, tone: SkinTone) -> SkinP
     extent = np.maximum(extent, erode_mask(dilate_mask(extent, NECK_FILLET_RADIUS), NECK_FILLET_RADIUS) & in_collar)
     alpha = smooth_outline(extent * ~is_beside_neck, OUTLINE_SIGMA)
     shading = compute_mean_shading(surface) + _shade_chest(surface) - 2 * RIM_DEPTH * (1 - blur_image(alpha, RIM_SIGMA))
-    shading -= HEAD_SHADOW_DEPTH * blur_image(
-        np.isin(label_map, (Region.FACE, Region.HAIR)) & (surface.texture_points[..., 1] < SHOULDER_START[1]),
-        HEAD_SHADOW_SIGMA,
-    )
-    skin[crop] &= ~_select_straps(subject.figure.lab_image[crop][..., 0], skin[crop], surface)
+    strands = select_moved_strands(subject, head, alpha, surface.box)
+    casts_shadow = np.isin(label_map, (Region.FACE, Region.HAIR)) & (surface.texture_points[..., 1] < SHOULDER_START[1])
+    shading -= HEAD_SHADOW_DEPTH * blur_image(casts_shadow & ~strands, HEAD_SHADOW_SIGMA)
+    skin[crop] &= ~_select_straps(subject.figure.lab_image[crop][..., 0], skin[crop], surface) & ~strands
     return paint_skin(subject, skin, replace(surface, alpha=alpha), shading, tone)
 
 

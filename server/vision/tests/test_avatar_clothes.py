@@ -8,6 +8,7 @@ from vision.avatar.bare_regions import is_chest_bare, is_pelvis_bare
 from vision.avatar.cloth_outline import select_body_width, select_rows
 from vision.avatar.drawing import draw_stroke
 from vision.avatar.landmarks import Joint
+from vision.avatar.measurement import measure_body
 from vision.avatar.regions import Region
 from vision.avatar.shoulders import locate_shoulder_joint
 from vision.avatar.torso_outline import estimate_torso_edges
@@ -62,6 +63,18 @@ def test_shadow_under_the_old_hem_is_removed_from_kept_trousers(subject):
     kept_trousers = assemble_body(painted).clothes.lower.crop_to(CANVAS)
 
     assert np.median(kept_trousers.colour[shadow]) * 255 == pytest.approx(200, abs=10)
+
+
+def test_jacket_tail_is_cut_off_kept_trousers(subject):
+    shape, label_map = subject.measurement.shape, subject.label_map.copy()
+    edge_x, crotch_y = round(shape.compute_edges(shape.crotch[1])[1]), round(shape.crotch[1])
+    label_map[round(shape.waist_y) : crotch_y, edge_x - 40 : edge_x + 16] = Region.LOWER
+    figure = replace(subject.figure, silhouette=label_map != Region.BACKGROUND)
+    jacketed = replace(subject, figure=figure, label_map=label_map, measurement=measure_body(figure, label_map))
+
+    kept_trousers = assemble_body(jacketed).clothes.lower.crop_to(CANVAS)
+
+    assert np.flatnonzero(kept_trousers.alpha[crotch_y - 25] > 0.5)[-1] == pytest.approx(edge_x, abs=6)
 
 
 def test_kept_dress_has_no_gap_between_its_top_and_the_hips(subject):

@@ -41,6 +41,19 @@ def test_long_hair_on_a_top_of_its_own_colour_goes_behind_new_clothes(subject):
     assert measure_chest_hair_opacity(paint_top_like_hair(subject)) == pytest.approx(0, abs=0.001)
 
 
+def test_strand_on_the_neck_goes_behind_with_the_rest_of_the_hair(subject):
+    neck, shape = subject.measurement.neck, subject.measurement.shape
+    strand_x = neck.centre[0] - 0.75 * neck.radius
+    strand = subject.figure.select_stroke(np.array([(strand_x, shape.chin[1]), (strand_x, shape.chin[1] + 30)]), 0.03)
+    painted = paint_subject(subject, strand, np.median(subject.photo[select_hair(subject)], axis=0))
+    label_map = np.where(strand, Region.HAIR, subject.label_map).astype(np.uint8)
+    label_map[(label_map == Region.HAIR) & select_rows(shape.chin[1] + 30)] = Region.UPPER
+
+    front = build_head(replace(painted, label_map=label_map)).front.crop_to(CANVAS)
+
+    assert front.alpha[strand & select_rows(shape.chin[1] + 12)].max() < 0.1
+
+
 def test_headscarf_on_a_top_of_its_own_colour_stays_in_front_of_new_clothes():
     assert measure_chest_hair_opacity(paint_top_like_hair(load_subject("figure_4"))) > 0.95
 

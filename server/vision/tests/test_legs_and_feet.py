@@ -9,6 +9,7 @@ from vision.avatar.colour_model import convert_to_lab
 from vision.avatar.feet import find_feet
 from vision.avatar.figure import Figure
 from vision.avatar.landmarks import Joint, Landmarks
+from vision.avatar.plain_shoe import draw_plain_shoe
 from vision.avatar.regions import Region
 from vision.avatar.straight_legs import is_standing, straighten_legs
 from vision.body.posing import pose_body
@@ -68,6 +69,16 @@ def test_shoe_that_a_hem_half_covers_is_not_intact():
     hem = ([(280, 800), (360, 800), (360, 935), (280, 935)], Region.LOWER, DENIM)
 
     assert find_left_foot(TROUSER_LEG, SHOE, hem).opening is None
+
+
+def test_plain_shoe_loses_the_colour_cast_of_a_black_shoe():
+    assert np.ptp(draw_plain_shoe(np.array([0.04, 0.1, 0.11])).texture.colour, axis=2).max() < 0.01
+
+
+def test_plain_shoe_keeps_the_colour_of_a_brown_shoe():
+    brown = np.array([0.4, 0.24, 0.14])
+
+    assert np.median(draw_plain_shoe(brown).texture.colour, axis=(0, 1)) == pytest.approx(brown, abs=0.02)
 
 
 def test_shoe_that_merges_with_the_other_is_not_intact():
