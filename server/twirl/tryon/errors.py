@@ -17,10 +17,7 @@ REJECTION_MESSAGES: dict[str, str] = {
     RejectionReason.NO_GARMENT: "We couldn't find a garment. Lay it flat on a plain surface and retake the photo.",
     RejectionReason.GARMENT_NOT_FLAT: "Spread the garment out flat, front side up, and retake the photo from above.",
     RejectionReason.GARMENT_CROPPED: "Part of the garment is cut off. Retake the photo with all of it in view.",
-    RejectionReason.SHOE_NOT_CLEAR: (
-        "We couldn't make out the shoe. Photograph one shoe from the side, "
-        "or the pair from above with a gap between them, on a plain floor."
-    ),
+    RejectionReason.SHOE_NOT_CLEAR: "We couldn't make out the shoe. Photograph one from the side, on a plain floor.",
     RejectionReason.FLAGGED_CONTENT: "This image can't be used for try-on.",
 }
 
