@@ -7,10 +7,10 @@ import { showToast } from '@/stores/toastStore';
 import offlineIllustration from '@assets/illustrations/offline.webp';
 
 import { fakeCameraService } from './camera';
-import { preserveCoveredScreenLayout } from './coveredScreens';
 import { FakeDatePicker } from './DatePicker';
 import { fakeFileService } from './files';
 import { fakePaymentBrowserService } from './paymentBrowser';
+import { applyPhoneLayoutRules } from './phoneLayout';
 import { fakePushService } from './push';
 
 function saveAsDownload(uri: string) {
@@ -51,7 +51,7 @@ function preloadImage(assetId: number) {
 }
 
 export function createBrowserServices(apiUrl: string): Services {
-  preserveCoveredScreenLayout();
+  applyPhoneLayoutRules();
   NetInfo.configure({ reachabilityShouldRun: () => false });
   preloadImage(offlineIllustration);
   return {

@@ -30,7 +30,8 @@ export async function tapComposerPhoto(page: Page, x: number, y: number) {
 }
 
 export async function chooseTagProduct(page: Page, searchText: string) {
-  await page.getByLabel('Search by name or brand').fill(searchText);
-  await getButton(page.getByRole('dialog'), new RegExp(searchText, 'i')).first().click();
-  await page.getByRole('dialog').waitFor({ state: 'detached' });
+  const picker = page.getByRole('dialog', { name: 'Tag an item' });
+  await picker.getByLabel('Search by name or brand').fill(searchText);
+  await getButton(picker, new RegExp(searchText, 'i')).first().click();
+  await picker.waitFor({ state: 'detached' });
 }
