@@ -4,6 +4,7 @@ from rest_framework import serializers
 
 from twirl.catalog.serializers import ProductSummarySerializer
 from twirl.core.models import build_choices
+from twirl.core.serialization import serialize_instance
 from twirl.media.responses import build_media_url
 from twirl.media.serializers import MediaUrlField
 from twirl.tryon.models import TryOnItem, TryOnJob, TryOnStage
@@ -29,9 +30,7 @@ class TryOnItemSerializer(serializers.ModelSerializer):
             return build_media_url(f"/media/{item.photo_id}", item.photo_id, thumbnail=True)
         if item.garment:
             return build_garment_image_url(item.garment, thumbnail=True)
-        if item.product and item.product.cutout_id:
-            return build_media_url(f"/products/{item.product_id}/cutout", item.product.cutout_id, thumbnail=True)
-        return None
+        return serialize_instance(ProductSummarySerializer, item.product)["thumbnail_url"]
 
 
 class TryOnJobSerializer(serializers.ModelSerializer):
