@@ -12,7 +12,7 @@ const API_PORT = env.E2E_API_PORT ?? '8010';
 
 export const API_URL = `http://127.0.0.1:${API_PORT}`;
 export const FAKE_PAYMENT_PORT = Number(env.E2E_FAKE_PAYMENT_PORT ?? 8011);
-export const PREVIEW_PORT = 8012;
+export const PREVIEW_PORT = Number(env.E2E_PREVIEW_PORT ?? 8012);
 
 export const REPOSITORY_DIRECTORY = path.resolve(__dirname, '../..');
 export const MAIL_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'server/var/e2e-mail');
