@@ -2,7 +2,9 @@ import type { CartLine, Product, Store, Variant } from '@/api/generated/api.sche
 
 import { getSalePhase } from './drops';
 
-export const MAX_LINE_QTY = 10;
+const MAX_LINE_QTY = 10;
+/** Per shopper, across all sizes of a drop. */
+export const MAX_DROP_QTY = 2;
 
 export type SizeChoice = { product: Product; variant: Variant };
 
@@ -26,6 +28,14 @@ export function computeTotalMinor(lines: CartLine[]) {
 
 export function countUnits(lines: { qty: number }[]) {
   return lines.reduce((total, line) => total + line.qty, 0);
+}
+
+/** Returns how many more units of `line`'s size fit in a cart that holds `lines`. */
+export function countAddableUnits({ variantId, product, stock }: CartLine, lines: CartLine[]) {
+  const sizeQty = countUnits(lines.filter((line) => line.variantId === variantId));
+  const productQty = countUnits(lines.filter((line) => line.product.id === product.id));
+  const allowedQty = product.isDrop ? MAX_DROP_QTY - productQty : MAX_LINE_QTY - sizeQty;
+  return Math.max(0, Math.min(allowedQty, stock - sizeQty));
 }
 
 export function groupByStore(lines: CartLine[]): { store: Store; lines: CartLine[] }[] {

@@ -54,7 +54,7 @@ export type LookDraft = {
   visibility: Visibility;
 };
 
-export const EMPTY_DRAFT: LookDraft = {
+const EMPTY_DRAFT: LookDraft = {
   mediaType: 'photo',
   media: [],
   tags: [],
@@ -64,6 +64,10 @@ export const EMPTY_DRAFT: LookDraft = {
   occasion: null,
   visibility: 'public',
 };
+
+export function createEmptyDraft(hashtag: string | undefined): LookDraft {
+  return hashtag ? { ...EMPTY_DRAFT, hashtagText: `#${hashtag} ` } : EMPTY_DRAFT;
+}
 
 export function createDraftFromLook({
   mediaType,

@@ -8,7 +8,7 @@ export type PinPlacement = Point & { labelSide: LabelSide };
 const MIN_FRAME_ASPECT_RATIO = 2 / 3;
 const MAX_FRAME_ASPECT_RATIO = 5 / 4;
 /** Labels closer than this vertically, in points, would overlap on the same side. */
-const MIN_LABEL_DISTANCE = 34;
+const MIN_LABEL_DISTANCE = 44;
 
 /** Returns the aspect ratio of the frame for `media`, which bounds panoramas and very tall media. */
 export function getFrameAspectRatio(media: Size) {

@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     marginHorizontal: spacing.page,
-    marginVertical: spacing.xs,
+    marginVertical: spacing.sm,
     padding: spacing.md,
   },
   message: { flex: 1 },

@@ -2,11 +2,12 @@ import { StyleSheet } from 'react-native';
 
 import type { CartLine } from '@/api/generated/api.schemas';
 import { Column, GarmentTile, Icon, IconButton, Row, Text, Touchable } from '@/components/common';
-import { removeCartLine, setCartQty } from '@/hooks/cart/useCart';
+import { removeCartLine } from '@/hooks/cart/cartActions';
+import { setCartQty } from '@/hooks/cart/useCart';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useSheet } from '@/hooks/common/useSheet';
 import { colors, radii, sizes, spacing } from '@/styles/tokens';
-import { computeTotalMinor, formatSize, getStockProblem, MAX_LINE_QTY } from '@/utils/cart';
+import { computeTotalMinor, countAddableUnits, formatSize, getStockProblem } from '@/utils/cart';
 import { formatMoney } from '@/utils/format';
 
 import { ChangeSizeSheet } from './ChangeSizeSheet';
@@ -15,9 +16,13 @@ import { QuantityStepper } from './QuantityStepper';
 export const CART_IMAGE_WIDTH = 88;
 const CART_IMAGE_ASPECT_RATIO = 0.88;
 
-type Props = { line: CartLine };
+type Props = {
+  line: CartLine;
+  /** The lines of the same store, because a drop's limit spans its sizes. */
+  storeLines: CartLine[];
+};
 
-export function CartLineRow({ line }: Props) {
+export function CartLineRow({ line, storeLines }: Props) {
   const navigation = useAppNavigation();
   const { product } = line;
   const problem = getStockProblem(line);
@@ -48,7 +53,7 @@ export function CartLineRow({ line }: Props) {
             </Text>
           )}
         </Row>
-        {line.isAvailable && <LineControls line={line} />}
+        {line.isAvailable && <LineControls line={line} storeLines={storeLines} />}
       </Column>
       <IconButton
         icon="trash-can-outline"
@@ -61,7 +66,7 @@ export function CartLineRow({ line }: Props) {
   );
 }
 
-function LineControls({ line }: Props) {
+function LineControls({ line, storeLines }: Props) {
   const sizeSheet = useSheet();
   const isSoldOut = line.stock === 0;
   const sizeLabel = isSoldOut ? 'Choose another size' : formatSize(line.size);
@@ -82,7 +87,7 @@ function LineControls({ line }: Props) {
         <QuantityStepper
           itemName={line.product.title}
           value={line.qty}
-          maximum={Math.min(line.stock, MAX_LINE_QTY)}
+          maximum={line.qty + countAddableUnits(line, storeLines)}
           onChange={(qty) => setCartQty(line, qty)}
         />
       )}

@@ -1,6 +1,6 @@
 import type { CartLine } from '@/api/generated/api.schemas';
 import { Sheet } from '@/components/common';
-import { changeCartSize } from '@/hooks/cart/useCart';
+import { changeCartSize } from '@/hooks/cart/cartActions';
 import { useProductsWithStock } from '@/hooks/cart/useProductsWithStock';
 
 import { ProductSizes } from './ProductSizes';

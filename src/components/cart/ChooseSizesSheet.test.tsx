@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { listRequestBodies, mockApi, pressControl, renderScreen } from '@/testing';
+import { buildDrop } from '@/testing/catalogFixtures';
 import { buildCartLine, COAT, mockCartApi } from '@/testing/orderFixtures';
 
 import { CartButton } from './CartButton';
@@ -63,4 +64,23 @@ it('warns when the chosen size is low in stock', async () => {
   await selectSize('Wool coat', 'Size M');
 
   expect(screen.getByText('Only 2 left in M')).toBeOnTheScreen();
+});
+
+it('offers no size of a drop that has not started', async () => {
+  mockCartApi([]);
+  mockApi.onGet('/products/coat').reply(200, buildDrop(3600));
+
+  renderSheet();
+
+  expect(within(await screen.findByLabelText('Wool coat')).queryByRole('radio')).toBeNull();
+});
+
+it('names a product that could not be added', async () => {
+  mockCartApi([buildCartLine(COAT, { qty: 2 })]);
+  renderSheet();
+  await selectSize('Wool coat', 'Size M');
+
+  await pressControl(/^Add 1 to cart/);
+
+  expect(await screen.findByText("You can't add any more of Wool coat")).toBeOnTheScreen();
 });

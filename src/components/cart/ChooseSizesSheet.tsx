@@ -1,10 +1,11 @@
 import { useState } from 'react';
 
 import { Button, Sheet, Text } from '@/components/common';
-import { addCartUnits } from '@/hooks/cart/useCart';
+import { addCartUnit } from '@/hooks/cart/cartActions';
 import { attributeToLook } from '@/hooks/cart/useLookAttribution';
 import { useProductsWithStock } from '@/hooks/cart/useProductsWithStock';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
+import { showToast } from '@/stores/toastStore';
 import { computeTotalMinor, createCartLine, type SizeChoice } from '@/utils/cart';
 import { formatMoney } from '@/utils/format';
 
@@ -32,9 +33,10 @@ export function ChooseSizesSheet({ productIds, lookId, ...sheetProps }: Props) {
   }
 
   function fillCart() {
-    for (const line of lines) {
-      if (lookId) attributeToLook(line.product.id, lookId);
-      addCartUnits(line);
+    for (const choice of choices) {
+      const { id, title } = choice.product;
+      if (lookId) attributeToLook(id, lookId);
+      if (!addCartUnit(choice)) showToast(`You can't add any more of ${title}`, { kind: 'info' });
     }
     setChoices([]);
     sheetProps.onClose();

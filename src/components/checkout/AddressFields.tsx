@@ -1,19 +1,14 @@
-import { useController, type UseFormReturn } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { Platform, StyleSheet } from 'react-native';
 
-import { Column, FieldError, FormTextField, Row, SelectSheet, ValueRow } from '@/components/common';
-import { useSheet } from '@/hooks/common/useSheet';
-import { type AddressValues, COUNTRY_LABELS } from '@/utils/addresses';
-import { toOptions } from '@/utils/labels';
+import { Column, FormTextField, Row } from '@/components/common';
+import type { AddressValues } from '@/utils/addresses';
 
-const COUNTRY_OPTIONS = toOptions(COUNTRY_LABELS);
+import { CountryField } from './CountryField';
 
 type Props = { form: UseFormReturn<AddressValues> };
 
 export function AddressFields({ form: { control, setFocus } }: Props) {
-  const countrySheet = useSheet();
-  const { field: country, fieldState: countryState } = useController({ control, name: 'country' });
-
   function getChainProps(nextField: keyof AddressValues) {
     const onSubmitEditing = () => setFocus(nextField);
     return {
@@ -66,20 +61,7 @@ export function AddressFields({ form: { control, setFocus } }: Props) {
           containerStyle={styles.city}
         />
       </Row>
-      <ValueRow
-        label="Country"
-        value={COUNTRY_LABELS[country.value]}
-        placeholder="Choose one"
-        onPress={countrySheet.open}
-      />
-      <FieldError message={countryState.error?.message} />
-      <SelectSheet
-        {...countrySheet.props}
-        title="Country"
-        options={COUNTRY_OPTIONS}
-        value={country.value}
-        onChange={country.onChange}
-      />
+      <CountryField control={control} />
     </Column>
   );
 }

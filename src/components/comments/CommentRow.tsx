@@ -43,5 +43,5 @@ export function CommentRow({ comment: { author, body, isEdited, createdAt }, onO
 
 const styles = StyleSheet.create({
   handle: { flexShrink: 1 },
-  optionsButton: { marginHorizontal: -spacing.sm },
+  optionsButton: { marginTop: -spacing.md, marginHorizontal: -spacing.sm },
 });

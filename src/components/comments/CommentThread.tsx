@@ -6,14 +6,17 @@ import { EmptyState, OptionSheet, PaginatedList, Screen, type SheetOption, Skele
 import { ReportSheet } from '@/components/trust/ReportSheet';
 import { createBlockOption, createReportOption, type ReportTarget } from '@/components/trust/safetyOptions';
 import { type CommentSource, useComments } from '@/hooks/comments/useComments';
+import { useNewComment } from '@/hooks/comments/useNewComment';
+import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { useSheet } from '@/hooks/common/useSheet';
 import { useAuthStore } from '@/stores/authStore';
 import { confirmAction } from '@/stores/dialogStore';
 import { sizes, spacing } from '@/styles/tokens';
 import commentsIllustration from '@assets/illustrations/comments.webp';
 
-import { EditCommentForm, NewCommentForm } from './CommentForms';
+import { CommentInput } from './CommentInput';
 import { CommentRow } from './CommentRow';
+import { EditCommentForm } from './EditCommentForm';
 
 type Props = {
   source: CommentSource;
@@ -33,6 +36,8 @@ export function CommentThread({ source, reportType, canModerate, header }: Props
   const [selectedComment, setSelectedComment] = useState<Comment>();
   const optionSheet = useSheet();
   const reportSheet = useSheet();
+  const newCommentProps = useNewComment(addComment);
+  useDiscardConfirmation(newCommentProps.value.trim() !== '' || editedComment !== undefined);
   const stopEditing = () => setEditedComment(undefined);
   const toReportTarget = ({ id, author }: Comment): ReportTarget => ({
     type: reportType,
@@ -90,11 +95,12 @@ export function CommentThread({ source, reportType, canModerate, header }: Props
           <EditCommentForm
             key={editedComment.id}
             comment={editedComment}
+            onChange={setEditedComment}
             onSubmit={(comment) => updateMutation.mutate(comment, { onSuccess: stopEditing })}
             onCancel={stopEditing}
           />
         ) : (
-          <NewCommentForm onSubmit={addComment} />
+          <CommentInput {...newCommentProps} />
         )
       }
     >

@@ -40,7 +40,7 @@ export function CandidateGrid<Item extends Candidate>({ query, empty, getCaption
                 style={styles.cell}
               >
                 <GarmentTile imageUrl={item.thumbnailUrl} accessibilityLabel="" style={styles.tile} />
-                <Text variant="caption" weight="semibold" numberOfLines={1}>
+                <Text variant="caption" weight="semibold" numberOfLines={2}>
                   {item.title}
                 </Text>
                 <Text variant="caption" color="textSecondary" numberOfLines={1}>

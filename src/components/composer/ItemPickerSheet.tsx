@@ -43,12 +43,15 @@ export function ItemPickerSheet({ onSelect, ...sheetProps }: Pick<SheetProps, 'i
 function ItemPicker({ onSelect }: PickerProps) {
   const [source, setSource] = useState<keyof typeof SOURCE_LABELS>('shop');
   const [unmatchedGarment, setUnmatchedGarment] = useState<Garment>();
-  const { mutate: selectGarment } = useMutation({
-    mutationFn: findGarmentProduct,
-    onSuccess: (product, garment) =>
-      product ? onSelect({ product, garmentId: garment.id, isSimilar: false }) : setUnmatchedGarment(garment),
-    onError: showErrorToast,
-  });
+  const productLookup = useMutation({ mutationFn: findGarmentProduct, onError: showErrorToast });
+
+  function selectGarment(garment: Garment) {
+    // A callback passed to `mutate` runs only for the last tap, and not after the sheet has closed.
+    productLookup.mutate(garment, {
+      onSuccess: (product) =>
+        product ? onSelect({ product, garmentId: garment.id, isSimilar: false }) : setUnmatchedGarment(garment),
+    });
+  }
 
   if (unmatchedGarment) {
     return (
@@ -67,13 +70,15 @@ function ItemPicker({ onSelect }: PickerProps) {
       {source === 'shop' ? (
         <ProductCandidates onSelect={(product) => onSelect({ product, garmentId: null, isSimilar: false })} />
       ) : (
-        <GarmentCandidates onSelect={selectGarment} />
+        <GarmentCandidates onSelect={selectGarment} onOpenShop={() => setSource('shop')} />
       )}
     </>
   );
 }
 
-function GarmentCandidates({ onSelect }: { onSelect: (garment: Garment) => void }) {
+type GarmentCandidatesProps = { onSelect: (garment: Garment) => void; onOpenShop: () => void };
+
+function GarmentCandidates({ onSelect, onOpenShop }: GarmentCandidatesProps) {
   const query = useTaggableGarments();
   return (
     <CandidateGrid
@@ -85,6 +90,7 @@ function GarmentCandidates({ onSelect }: { onSelect: (garment: Garment) => void 
           illustration={wardrobeIllustration}
           title="Your wardrobe is empty"
           message="You can still tag anything from the Shop."
+          action={{ label: 'Tag from the Shop', onPress: onOpenShop }}
         />
       }
     />

@@ -33,40 +33,33 @@ export function TagCanvas({ media, isVideo, tags, onTap, onMoveTag, children }: 
   const tap = createTapGesture().onStart((event) => onTap(toPosition(event)));
 
   return (
-    <View style={styles.canvas}>
-      <View style={size}>
-        <GestureDetector gesture={tap} touchAction="pan-y">
-          <View
-            accessible
-            role="img"
-            aria-label={isVideo ? 'Your video' : 'Your photo'}
-            style={StyleSheet.absoluteFill}
-          >
-            {!isVideo && <RemoteImage url={media.url} isPrivate style={StyleSheet.absoluteFill} />}
-          </View>
-        </GestureDetector>
-        {isVideo && <LookVideo url={media.url} />}
-        {media.isAiGenerated && <Badge tone="overlay" icon="creation" label="AI image" style={styles.aiBadge} />}
-        {tags.length === 0 && (
-          <Badge tone="dark" icon="gesture-tap" label="Tap a garment to tag it" style={styles.hint} />
-        )}
-        {placePins(tags, media, size).map(({ tag, ...placement }) => (
-          <DraggablePin
-            key={tag.id}
-            tag={tag}
-            placement={placement}
-            frameWidth={size.width}
-            onDrop={(centre) => onMoveTag(tag, toPosition(centre))}
-          />
-        ))}
-      </View>
+    <View style={[size, styles.canvas]}>
+      <GestureDetector gesture={tap} touchAction="pan-y">
+        <View accessible role="img" aria-label={isVideo ? 'Your video' : 'Your photo'} style={StyleSheet.absoluteFill}>
+          {!isVideo && <RemoteImage url={media.url} isPrivate style={StyleSheet.absoluteFill} />}
+        </View>
+      </GestureDetector>
+      {isVideo && <LookVideo url={media.url} />}
+      {media.isAiGenerated && <Badge tone="overlay" icon="creation" label="AI image" style={styles.aiBadge} />}
+      {tags.length === 0 && (
+        <Badge tone="dark" icon="gesture-tap" label="Tap a garment to tag it" style={styles.hint} />
+      )}
+      {placePins(tags, media, size).map(({ tag, ...placement }) => (
+        <DraggablePin
+          key={tag.id}
+          tag={tag}
+          placement={placement}
+          frameWidth={size.width}
+          onDrop={(centre) => onMoveTag(tag, toPosition(centre))}
+        />
+      ))}
       {children}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  canvas: { alignItems: 'center', overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.surface },
+  canvas: { alignSelf: 'center', overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.surface },
   hint: { position: 'absolute', top: '50%', alignSelf: 'center', pointerEvents: 'none' },
   aiBadge: { position: 'absolute', top: spacing.md, left: spacing.md },
 });

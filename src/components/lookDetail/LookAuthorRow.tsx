@@ -2,9 +2,9 @@ import { StyleSheet } from 'react-native';
 
 import type { Look } from '@/api/generated/api.schemas';
 import { Badge, Column, Row, Text, Touchable, UserAvatar } from '@/components/common';
-import { FollowButton } from '@/components/looks/FollowButton';
+import { FollowButton } from '@/components/social/FollowButton';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
-import { useProfile } from '@/hooks/looks/useFollow';
+import { useProfile } from '@/hooks/social/useProfile';
 import { useAuthStore } from '@/stores/authStore';
 import { sizes, spacing } from '@/styles/tokens';
 import { formatRelativeTime } from '@/utils/dates';

@@ -1,6 +1,6 @@
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { Row, Text } from '@/components/common';
+import { Text } from '@/components/common';
 import { colors, radii, shadows, sizes, spacing } from '@/styles/tokens';
 import { formatShortMoney } from '@/utils/format';
 import type { TaggedItem } from '@/utils/lookDraft';
@@ -8,6 +8,8 @@ import type { LabelSide, PinPlacement } from '@/utils/pinLayout';
 
 const DOT_SIZE = 18;
 const MAX_PIN_WIDTH = 220;
+/** Larger labels would cover the outfit. The list of tagged items repeats them at the full text size. */
+const MAX_LABEL_FONT_SCALE = 1.15;
 
 export function describeTaggedItem({ product, isSimilar }: TaggedItem) {
   return `${isSimilar ? 'Similar: ' : ''}${product.title}, ${formatShortMoney(product.priceMinor)}`;
@@ -30,14 +32,14 @@ export function TagPin({ item: { product, isSimilar }, labelSide }: Props) {
   return (
     <View style={[styles.pin, labelSide === 'left' && styles.reversed]}>
       <View style={styles.dot} />
-      <Row gap="xs" style={styles.label}>
-        <Text variant="caption" weight="medium" numberOfLines={1} style={styles.title}>
+      <View style={styles.label}>
+        <Text variant="caption" weight="medium" numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
           {isSimilar ? 'Similar' : product.title}
         </Text>
-        <Text variant="caption" weight="bold" numberOfLines={1} style={styles.price}>
+        <Text variant="caption" weight="bold" numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
           {formatShortMoney(product.priceMinor)}
         </Text>
-      </Row>
+      </View>
     </View>
   );
 }
@@ -56,12 +58,10 @@ const styles = StyleSheet.create({
   },
   label: {
     flexShrink: 1,
-    paddingHorizontal: 10,
-    paddingVertical: 6,
-    borderRadius: radii.pill,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 3,
+    borderRadius: radii.chip,
     backgroundColor: colors.surfaceTranslucent,
     boxShadow: shadows.floating,
   },
-  title: { flexShrink: 1 },
-  price: { flexShrink: 0 },
 });

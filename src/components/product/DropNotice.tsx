@@ -1,6 +1,7 @@
 import { Countdown } from '@/components/catalog/Countdown';
 import { Badge, Card, Column, Row, Text } from '@/components/common';
 import { useSalePhase } from '@/hooks/catalog/useDropClock';
+import { MAX_DROP_QTY } from '@/utils/cart';
 import { type Drop, formatDropStart } from '@/utils/drops';
 
 type Props = { drop: Drop };
@@ -15,7 +16,7 @@ export function DropNotice({ drop }: Props) {
             {isLive ? 'Limited drop' : formatDropStart(drop)}
           </Text>
           <Text variant="caption" color="textInverse">
-            Limited to 2 per person
+            Limited to {MAX_DROP_QTY} per person
           </Text>
         </Column>
         {isLive ? <Badge tone="accent" icon="lightning-bolt" label="Live now" /> : <Countdown drop={drop} />}

@@ -1,7 +1,8 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Product } from '@/api/generated/api.schemas';
 import { SectionHeader, Text, ValueRow } from '@/components/common';
+import { spacing } from '@/styles/tokens';
 import { formatPlural } from '@/utils/format';
 import { COLOUR_LABELS } from '@/utils/labels';
 
@@ -11,7 +12,11 @@ export function ProductFacts({ product: { description, brand, colour, store } }:
   return (
     <View>
       <SectionHeader title="Details" />
-      {!!description && <Text color="textSecondary">{description}</Text>}
+      {!!description && (
+        <Text color="textSecondary" style={styles.description}>
+          {description}
+        </Text>
+      )}
       <ValueRow label="Brand" value={brand} />
       {!!colour && <ValueRow label="Colour" value={COLOUR_LABELS[colour]} />}
       <ValueRow label="Delivery and VAT" value="Included" />
@@ -19,3 +24,7 @@ export function ProductFacts({ product: { description, brand, colour, store } }:
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  description: { marginBottom: spacing.sm },
+});

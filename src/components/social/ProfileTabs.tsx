@@ -16,8 +16,8 @@ import {
 import { LookStatusBadge } from '@/components/looks/LookStatus';
 import { UserWardrobeGrid } from '@/components/wardrobe/UserWardrobeGrid';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
-import { useUserLooks } from '@/hooks/looks/useLooks';
-import { invalidateUsers } from '@/hooks/social/useFollows';
+import { usePendingLookPolling, useUserLooks } from '@/hooks/looks/useLooks';
+import { invalidateUsers } from '@/hooks/social/userCache';
 import { PORTRAIT_ASPECT_RATIO, radii, spacing } from '@/styles/tokens';
 import { toOptions } from '@/utils/labels';
 
@@ -65,6 +65,7 @@ function getTileIcon({ visibility, mediaType, mediaCount }: LookCard): IconName 
 function LookTile({ look }: { look: LookCard }) {
   const navigation = useAppNavigation();
   const icon = getTileIcon(look);
+  usePendingLookPolling(look);
   return (
     <Touchable
       accessibilityLabel={look.caption || `Look by ${look.author.handle}`}

@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 
 import type { UserListItem, UserSummary } from '@/api/generated/api.schemas';
 import { Column, Row, SkeletonRows, Text, Touchable, UserAvatar } from '@/components/common';
-import { FollowButton } from '@/components/looks/FollowButton';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useAuthStore } from '@/stores/authStore';
 import { spacing } from '@/styles/tokens';
+import { FollowButton } from './FollowButton';
 
 const AVATAR_SIZE = 48;
 

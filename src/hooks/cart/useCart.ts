@@ -7,8 +7,7 @@ import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { defineQueuedMutation } from '@/hooks/offline/mutationQueue';
 import { defineOfflineQuery, useOfflineQuery } from '@/hooks/offline/offlineQuery';
 import { useMutationQueueStore } from '@/stores/mutationQueueStore';
-import { showToast } from '@/stores/toastStore';
-import { applyCartEdit, createCartLine, MAX_LINE_QTY, type SizeChoice } from '@/utils/cart';
+import { applyCartEdit } from '@/utils/cart';
 
 export const cartQuery = defineOfflineQuery({
   name: 'cart',
@@ -45,24 +44,4 @@ export function refreshCart() {
 
 export function setCartQty(line: CartLine, qty: number) {
   void enqueueCartLine({ ...line, qty });
-}
-
-/** Adds `line` to any units of its size in the cart, up to the stock. Returns the number of units added. */
-export function addCartUnits(line: CartLine) {
-  const currentQty = cartQuery.getData()?.find(({ variantId }) => variantId === line.variantId)?.qty ?? 0;
-  const addedQty = Math.max(0, Math.min(line.qty, line.stock - currentQty, MAX_LINE_QTY - currentQty));
-  if (addedQty > 0) setCartQty(line, currentQty + addedQty);
-  return addedQty;
-}
-
-export function changeCartSize(line: CartLine, choice: SizeChoice) {
-  if (choice.variant.id === line.variantId) return;
-  setCartQty(line, 0);
-  addCartUnits(createCartLine(choice, line.qty));
-}
-
-export function removeCartLine(line: CartLine) {
-  setCartQty(line, 0);
-  const action = { label: 'Undo', onPress: () => setCartQty(line, line.qty) };
-  showToast('Removed from your cart', { kind: 'info', action });
 }

@@ -10,7 +10,7 @@ export type SizeSelection = ReturnType<typeof useSizeSelection>;
 
 /** The selected size of a product, and the sheet that asks for one when Add to cart is pressed first. */
 export function useSizeSelection(product: Product) {
-  const addChoices = useAddToCart();
+  const addChoice = useAddToCart();
   const sheet = useSheet();
   const [selectedId, setSelectedId] = useState<string>();
   const { variants } = product;
@@ -25,7 +25,7 @@ export function useSizeSelection(product: Product) {
   function confirmVariant(chosenVariant: Variant) {
     sheet.close();
     selectVariant(chosenVariant);
-    if (chosenVariant.stock > 0) addChoices([{ product, variant: chosenVariant }]);
+    if (chosenVariant.stock > 0) addChoice({ product, variant: chosenVariant });
   }
 
   return {

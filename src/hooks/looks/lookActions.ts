@@ -2,10 +2,11 @@ import { dismissLook, undoLookDismissal } from '@/api/generated/feed';
 import { deleteLook } from '@/api/generated/looks';
 import { queryClient } from '@/api/queryClient';
 import { confirmAndSend } from '@/hooks/common/confirmAndSend';
+import { invalidateFolders } from '@/hooks/folders/folderCache';
+import { userKeys } from '@/hooks/social/userCache';
 import { showErrorToast, showToast } from '@/stores/toastStore';
 
 import { lookKeys, removeCachedCard } from './lookCache';
-import { userKeys } from './useFollow';
 
 /** Asks, then deletes the look. Resolves to whether it was deleted. */
 export async function confirmAndDeleteLook(lookId: string) {
@@ -16,6 +17,7 @@ export async function confirmAndDeleteLook(lookId: string) {
   });
   if (!isDeleted) return false;
   removeCachedCard(lookKeys.lists, lookId);
+  void invalidateFolders();
   showToast('Look deleted');
   return true;
 }

@@ -1,11 +1,12 @@
-import { keepPreviousData, useQuery } from '@tanstack/react-query';
+import { keepPreviousData, queryOptions, useQuery } from '@tanstack/react-query';
 
 import { ignoreNotFound } from '@/api/errors';
-import type { Look } from '@/api/generated/api.schemas';
+import type { Look, LookCard } from '@/api/generated/api.schemas';
 import { getLook, listHashtags, listUserLooks } from '@/api/generated/looks';
 import { queryClient } from '@/api/queryClient';
 import { useCursorQuery } from '@/hooks/common/useCursorQuery';
 import { useDebouncedValue } from '@/hooks/common/useDebouncedValue';
+import { invalidateUsers } from '@/hooks/social/userCache';
 import { MAX_HASHTAG_LENGTH } from '@/utils/hashtags';
 
 import { lookKeys, reloadLookLists, removeCachedCard, replaceCachedCard } from './lookCache';
@@ -18,17 +19,29 @@ async function fetchLook(lookId: string) {
   const look = await getLook(lookId).catch(ignoreNotFound);
   if (look) replaceCachedCard(look);
   else removeCachedCard(lookKeys.lists, lookId);
-  if (previousStatus === 'pending' && look?.status === 'published') void reloadLookLists();
+  if (previousStatus === 'pending' && look?.status === 'published') {
+    void reloadLookLists();
+    void invalidateUsers();
+  }
   return look;
 }
 
-export function useLook(lookId: string) {
-  return useQuery({
+function getLookQueryOptions(lookId: string) {
+  return queryOptions({
     queryKey: lookKeys.detail(lookId),
     queryFn: () => fetchLook(lookId),
     staleTime: 0,
     refetchInterval: ({ state }) => state.data?.status === 'pending' && PENDING_POLL_INTERVAL_MS,
   });
+}
+
+export function useLook(lookId: string) {
+  return useQuery(getLookQueryOptions(lookId));
+}
+
+/** Polls a look that is still being processed, so that its cached cards receive the outcome. */
+export function usePendingLookPolling({ id, status }: LookCard) {
+  useQuery({ ...getLookQueryOptions(id), enabled: status === 'pending' });
 }
 
 export function useUserLooks(handle: string) {

@@ -9,8 +9,8 @@ import { uploadFile } from '@/api/mediaFiles';
 import { queryClient } from '@/api/queryClient';
 import { buildLookFields, type DraftMedia, type LookDraft } from '@/utils/lookDraft';
 
+import { invalidateUsers } from '@/hooks/social/userCache';
 import { lookKeys, reloadLookLists, replaceCachedCard } from './lookCache';
-import { userKeys } from './useFollow';
 
 function uploadDraftMedia({ source, url }: DraftMedia, onProgress: (progress: number) => void, signal: AbortSignal) {
   if (!source) throw new Error(`draft media ${url} has no source`);
@@ -55,7 +55,7 @@ export function useSaveLook(editedLookId: string | undefined) {
       queryClient.setQueryData(lookKeys.detail(look.id), look);
       replaceCachedCard(look);
       void reloadLookLists(lookKeys.byAuthor(look.author.handle));
-      void queryClient.invalidateQueries({ queryKey: userKeys.all });
+      void invalidateUsers();
     },
     onError: (error) => {
       if (hasErrorCode(error, 'upload_unavailable')) mediaIdsByUrl.current.clear();

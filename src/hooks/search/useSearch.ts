@@ -11,7 +11,7 @@ import { listBrands, listSearchResults } from '@/api/generated/search';
 import { type CursorPage, useCursorQuery } from '@/hooks/common/useCursorQuery';
 import { useDebouncedValue } from '@/hooks/common/useDebouncedValue';
 import { lookKeys } from '@/hooks/looks/lookCache';
-import { userKeys } from '@/hooks/looks/useFollow';
+import { userKeys } from '@/hooks/social/userCache';
 
 type ResultByType = { users: UserListItem; looks: LookCard; products: ProductSummary; hashtags: Hashtag };
 

@@ -1,23 +1,13 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
-import { countUserLooks } from '@/api/generated/looks';
 import { listFollowRequests, removeFollower } from '@/api/generated/me';
 import { listFollowers, listFollowing } from '@/api/generated/users';
-import { queryClient } from '@/api/queryClient';
 import { confirmAndSend } from '@/hooks/common/confirmAndSend';
 import { useCursorQuery } from '@/hooks/common/useCursorQuery';
-import { userKeys } from '@/hooks/looks/useFollow';
 import { showErrorToast } from '@/stores/toastStore';
 import type { FollowRelation } from '@/types/navigation/social';
 
-export function invalidateUsers() {
-  return queryClient.invalidateQueries({ queryKey: userKeys.all });
-}
-
-export function useLookCount(handle: string) {
-  return useQuery({ queryKey: [...userKeys.all, 'look-count', handle], queryFn: () => countUserLooks(handle) }).data
-    ?.lookCount;
-}
+import { invalidateUsers, userKeys } from './userCache';
 
 export function useFollows(handle: string, relation: FollowRelation) {
   const listUsers = relation === 'followers' ? listFollowers : listFollowing;

@@ -8,7 +8,7 @@ import { reloadLookLists } from '@/hooks/looks/lookCache';
 import { showToast } from '@/stores/toastStore';
 import { setFormErrors } from '@/utils/formErrors';
 
-import { invalidateUsers } from './useFollows';
+import { invalidateUsers } from './userCache';
 
 /** Saves `form` to the account. With `nextStep` it advances onboarding; without, it closes the screen. */
 export function useProfileEditor<Values extends FieldValues, Changes extends PatchedMeRequest>(

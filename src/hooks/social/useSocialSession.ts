@@ -5,7 +5,7 @@ import { useSocketEvent } from '@/hooks/common/useSocket';
 import { useFolderEvents } from '@/hooks/folders/useFolderEvents';
 import { usePendingLinkStore } from '@/stores/pendingLinkStore';
 
-import { invalidateUsers } from './useFollows';
+import { invalidateUsers } from './userCache';
 
 export function useSocialSession() {
   useFolderEvents();

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { listRequestBodies, mockApi, pressControl, renderScreen, setOnline } from '@/testing';
+import { buildDrop } from '@/testing/catalogFixtures';
 import { buildCartLine, COAT, JEANS, mockCartApi } from '@/testing/orderFixtures';
 
 import { CartScreen } from './CartScreen';
@@ -87,4 +88,33 @@ it('offers Retry when the cart cannot load', async () => {
   renderScreen(CartScreen);
 
   expect(await screen.findByRole('button', { name: 'Retry' })).toBeOnTheScreen();
+});
+
+it("does not offer more units than a drop's limit across sizes", async () => {
+  const drop = buildDrop(-60);
+  mockCartApi([buildCartLine(drop), buildCartLine(drop, { variantId: 'coat-L', size: 'L', stock: 9 })]);
+
+  renderScreen(CartScreen);
+
+  expect(await screen.findAllByRole('button', { name: 'One more Wool coat', disabled: true })).toHaveLength(2);
+});
+
+it('says when a new size has fewer units than the line', async () => {
+  mockCartApi([buildCartLine(COAT, { variantId: 'coat-L', size: 'L', stock: 9, qty: 3 })]);
+  renderScreen(CartScreen);
+
+  await pressControl('Size L, Wool coat');
+  await pressControl('Size M', 'radio');
+
+  expect(await screen.findByText('We could only add 2 in M')).toBeOnTheScreen();
+});
+
+it('keeps a line when the cart already holds every unit of its new size', async () => {
+  mockCartApi([buildCartLine(COAT, { qty: 2 }), buildCartLine(COAT, { variantId: 'coat-L', size: 'L', stock: 9 })]);
+  renderScreen(CartScreen);
+
+  await pressControl('Size L, Wool coat');
+  await pressControl('Size M', 'radio');
+
+  expect(screen.getByLabelText('Store total: €567.00')).toBeOnTheScreen();
 });

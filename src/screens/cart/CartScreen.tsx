@@ -63,7 +63,7 @@ function StoreSection({ store, lines }: { store: Store; lines: CartLine[] }) {
       </Row>
       {lines.map((line) => (
         <AnimatedListItem key={line.variantId}>
-          <CartLineRow line={line} />
+          <CartLineRow line={line} storeLines={lines} />
         </AnimatedListItem>
       ))}
       <Divider />

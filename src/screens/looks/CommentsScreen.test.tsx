@@ -81,3 +81,23 @@ test("the look's author deletes another user's comment", async () => {
 
   expect(await screen.findByText('No comments yet')).toBeOnTheScreen();
 });
+
+test('a typed comment outlasts the edit of another', async () => {
+  renderComments([buildComment({ author: TEST_USER })]);
+  await fillField('Add a comment', 'One more thing');
+  await pressControl("Options for ines's comment");
+  await pressControl('Edit comment');
+
+  await pressControl('Cancel');
+
+  expect(screen.getByDisplayValue('One more thing')).toBeOnTheScreen();
+});
+
+test('leaving a typed comment asks first', async () => {
+  renderComments([]);
+  await fillField('Add a comment', 'So good');
+
+  await pressControl('Back');
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   buildPage,
@@ -167,4 +167,30 @@ test('an edit keeps the tags and hashtags that were not changed', async () => {
   expect(listRequestBodies('patch', '/looks/look-1')).toMatchObject([
     { caption: 'Changed', hashtags: ['wool'], tags: [{ productId: 'product-1', x: 0.4, y: 0.4 }] },
   ]);
+});
+
+test("a look started from a hashtag's feed has that hashtag", async () => {
+  renderScreen(PostComposerScreen, { params: { hashtag: 'layers' } });
+  await pressControl('Add photos or a video');
+  await pressControl('Choose from gallery');
+
+  expect((await postLook()).hashtags).toEqual(['layers']);
+});
+
+test('a garment that is tapped twice is tagged once', async () => {
+  const garment = { id: 'garment-1', title: 'My coat', brand: '', category: 'outerwear', productId: 'product-1' };
+  const pendingReplies: (() => void)[] = [];
+  mockApi.onGet('/wardrobe').reply(200, buildPage([garment]));
+  mockApi
+    .onGet('/products/product-1')
+    .reply(() => new Promise((resolve) => pendingReplies.push(() => resolve([200, buildTaggedProduct()]))));
+  await renderWithMedia();
+  await pressControl('Add a tag');
+  await pressControl('My wardrobe', 'tab');
+
+  await pressControl('My coat');
+  await pressControl('My coat');
+  await act(async () => pendingReplies.forEach((sendReply) => sendReply()));
+
+  expect((await postLook()).tags).toHaveLength(1);
 });

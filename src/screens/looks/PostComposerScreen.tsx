@@ -8,8 +8,8 @@ import { PORTRAIT_ASPECT_RATIO } from '@/styles/tokens';
 import type { RootScreenProps } from '@/types/navigation';
 
 export function PostComposerScreen({ navigation, route }: RootScreenProps<'PostComposer'>) {
-  const { lookId, tryOnJobId } = route.params ?? {};
-  const draftQuery = useInitialDraft({ lookId, tryOnJobId });
+  const { lookId, tryOnJobId, hashtag } = route.params ?? {};
+  const draftQuery = useInitialDraft({ lookId, tryOnJobId, hashtag });
   const title = lookId ? 'Edit look' : 'New look';
 
   function leaveComposer(look: Look) {

@@ -1,5 +1,7 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { queryClient } from '@/api/queryClient';
+import { checkoutKeys } from '@/hooks/orders/useCheckout';
 import { fakeServices, fillField, listRequestBodies, mockApi, pressControl, renderScreen, setOnline } from '@/testing';
 import { ADDRESS, buildCartLine, buildCheckout, COAT, mockCartApi } from '@/testing/orderFixtures';
 
@@ -121,4 +123,28 @@ it('keeps a changed address after a failure', async () => {
 
   await screen.findByText('Something went wrong. Please try again.');
   expect(screen.getByText(/1200-195 Porto, Portugal/)).toBeOnTheScreen();
+});
+
+it('opens the countries when only the country is missing', async () => {
+  mockApi.onGet('/checkout/address').reply(200, { address: null });
+  await renderCheckout();
+  await fillField('Full name', ADDRESS.name);
+  await fillField('Street and number', ADDRESS.street);
+  await fillField('Postcode', ADDRESS.postcode);
+  await fillField('Town or city', ADDRESS.city);
+
+  await pressControl('Pay €189.00');
+
+  expect(await screen.findByRole('radio', { name: 'Portugal' })).toBeOnTheScreen();
+});
+
+it('keeps a typed address when the remembered one arrives late', async () => {
+  mockApi.onGet('/checkout/address').reply(400);
+  await renderCheckout();
+  await fillField('Town or city', 'Porto');
+  mockApi.onGet('/checkout/address').reply(200, { address: ADDRESS });
+
+  await act(() => queryClient.refetchQueries({ queryKey: checkoutKeys.address }));
+
+  expect(screen.getByDisplayValue('Porto')).toBeOnTheScreen();
 });

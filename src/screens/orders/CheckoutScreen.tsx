@@ -30,12 +30,18 @@ export function CheckoutScreen({ navigation }: RootScreenProps<'Checkout'>) {
   const form = useForm<AddressValues>({
     resolver: zodResolver(addressSchema),
     defaultValues: EMPTY_ADDRESS,
-    values: rememberedAddress,
   });
-  const allowLeaving = useDiscardConfirmation(form.formState.isDirty);
+  const { isDirty } = form.formState;
+  const allowLeaving = useDiscardConfirmation(isDirty);
   // Payment empties the cart while this screen is still behind the payment page.
   const lines = payment.isPending ? payment.variables.lines : cart.data;
-  const shownAddress = isEditingAddress ? undefined : rememberedAddress;
+  // The remembered address can arrive after a reconnection, when another is half typed.
+  const shownAddress = isEditingAddress || isDirty ? undefined : rememberedAddress;
+
+  function editAddress() {
+    form.reset(rememberedAddress);
+    setIsEditingAddress(true);
+  }
 
   function showResult({ id, status }: Checkout) {
     if (status === 'expired') return;
@@ -45,10 +51,13 @@ export function CheckoutScreen({ navigation }: RootScreenProps<'Checkout'>) {
   }
 
   function payForLines(paidLines: CartLine[]) {
-    void form.handleSubmit((address) => {
+    function payWithAddress(address: AddressValues) {
+      form.reset(address);
       setIsEditingAddress(false);
       payment.mutate({ address, lines: paidLines }, { onSuccess: showResult });
-    })();
+    }
+    if (shownAddress) payWithAddress(shownAddress);
+    else void form.handleSubmit(payWithAddress)();
   }
 
   const footer = !!lines?.length && (
@@ -74,10 +83,7 @@ export function CheckoutScreen({ navigation }: RootScreenProps<'Checkout'>) {
         {(summaryLines) => (
           <>
             <Column>
-              <SectionHeader
-                title="Deliver to"
-                action={shownAddress && { label: 'Change', onPress: () => setIsEditingAddress(true) }}
-              />
+              <SectionHeader title="Deliver to" action={shownAddress && { label: 'Change', onPress: editAddress }} />
               {remembered.isLoading && <Skeleton height={ADDRESS_CARD_HEIGHT} />}
               {shownAddress && (
                 <InfoCard icon="map-marker-outline" title={shownAddress.name} text={formatAddress(shownAddress)} />

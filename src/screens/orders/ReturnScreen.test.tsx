@@ -58,3 +58,11 @@ it('offers only the units that have not been refunded', async () => {
 
   expect(await screen.findByLabelText('Your refund: €119.00')).toBeOnTheScreen();
 });
+
+it('says that the reason is missing', async () => {
+  renderReturn();
+
+  await pressControl('Blue jeans, Size M', 'checkbox');
+
+  expect(screen.getByRole('button', { name: 'Choose a reason' })).toBeDisabled();
+});

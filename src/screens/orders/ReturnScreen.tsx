@@ -65,6 +65,11 @@ export function ReturnScreen({ navigation, route }: RootScreenProps<'Return'>) {
     );
   }
 
+  function getSubmitLabel() {
+    if (items.length === 0) return 'Choose an item';
+    return reason ? 'Confirm return' : 'Choose a reason';
+  }
+
   const footer = query.data && (
     <>
       {returnRequest.isError && <FieldError message={getErrorMessage(returnRequest.error)} />}
@@ -74,7 +79,7 @@ export function ReturnScreen({ navigation, route }: RootScreenProps<'Return'>) {
         isProminent
       />
       <Button
-        label="Confirm return"
+        label={getSubmitLabel()}
         disabled={items.length === 0 || !reason}
         isLoading={returnRequest.isPending}
         onPress={submitReturn}

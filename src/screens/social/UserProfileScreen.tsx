@@ -1,7 +1,7 @@
 import { isNotFoundError } from '@/api/errors';
 import type { Profile } from '@/api/generated/api.schemas';
 import { EmptyState, QueryView, Screen } from '@/components/common';
-import { FollowButton } from '@/components/looks/FollowButton';
+import { FollowButton } from '@/components/social/FollowButton';
 import { ProfileSkeleton } from '@/components/social/ProfileSkeleton';
 import { ProfileSummary } from '@/components/social/ProfileSummary';
 import { ProfileTabs } from '@/components/social/ProfileTabs';
@@ -9,7 +9,7 @@ import { ShareButton } from '@/components/social/ShareButton';
 import { ProfileOptionsButton } from '@/components/trust/ProfileOptionsButton';
 import { useMe } from '@/hooks/auth/useMe';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
-import { useProfile } from '@/hooks/looks/useFollow';
+import { useProfile } from '@/hooks/social/useProfile';
 import type { RootScreenProps } from '@/types/navigation';
 import feedIllustration from '@assets/illustrations/feed.webp';
 import lockedIllustration from '@assets/illustrations/locked.webp';

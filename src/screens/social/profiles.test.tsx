@@ -11,7 +11,7 @@ import {
   renderScreen,
   setOnline,
 } from '@/testing';
-import { LOOK_AUTHOR } from '@/testing/lookFixtures';
+import { buildLook, LOOK_AUTHOR } from '@/testing/lookFixtures';
 
 import { FollowRequestsScreen } from './FollowRequestsScreen';
 import { FollowsScreen } from './FollowsScreen';
@@ -97,4 +97,13 @@ test('the user removes a follower after confirming', async () => {
   await pressDialogButton('Remove');
 
   expect(listRequestBodies('delete', '/me/followers/noor')).toHaveLength(1);
+});
+
+test('a look that was being posted shows its outcome', async () => {
+  mockApi.onGet('/users/ines/looks').reply(200, buildPage([buildLook({ status: 'pending' })]));
+  mockApi.onGet('/looks/look-1').reply(200, buildLook({ status: 'rejected' }));
+
+  renderScreen(ProfileScreen);
+
+  expect(await screen.findByText('Not posted')).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 export type LooksParamList = {
   LookDetail: { lookId: string };
   Comments: { lookId: string };
-  PostComposer: { tryOnJobId?: string; lookId?: string } | undefined;
+  PostComposer: { tryOnJobId?: string; lookId?: string; hashtag?: string } | undefined;
   HashtagFeed: { hashtag: string };
 };

@@ -1,23 +1,14 @@
-import { useMutation, useQuery } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 
 import type { FollowStatus, Profile } from '@/api/generated/api.schemas';
-import { followUser, getProfile, unfollowUser } from '@/api/generated/users';
+import { followUser, unfollowUser } from '@/api/generated/users';
 import { queryClient } from '@/api/queryClient';
+import { lookKeys, reloadLookLists } from '@/hooks/looks/lookCache';
 import { showErrorToast } from '@/stores/toastStore';
 
-import { lookKeys, reloadLookLists } from './lookCache';
+import { invalidateUsers, userKeys } from './userCache';
 
 export type FollowTarget = Pick<Profile, 'handle' | 'followStatus'> & Partial<Pick<Profile, 'profileVisibility'>>;
-
-export const userKeys = {
-  /** The prefix of every query whose data has a `followStatus` or a count of follows or looks. */
-  all: ['users'],
-  profile: (handle: string) => ['users', 'profile', handle],
-};
-
-export function useProfile(handle: string) {
-  return useQuery({ queryKey: userKeys.profile(handle), queryFn: () => getProfile(handle) });
-}
 
 function predictNextStatus({ profileVisibility = 'public' }: FollowTarget, status: FollowStatus): FollowStatus {
   if (status !== 'none') return 'none';
@@ -35,7 +26,7 @@ export function useFollow(user: FollowTarget) {
       queryClient.setQueryData(userKeys.profile(handle), profile);
       void reloadLookLists(lookKeys.byAuthor(handle));
       // The mutation stays pending, and its status shown, until `user` has been refetched.
-      return queryClient.invalidateQueries({ queryKey: userKeys.all });
+      return invalidateUsers();
     },
     onError: showErrorToast,
   });

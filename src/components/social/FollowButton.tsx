@@ -2,7 +2,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { FollowStatus } from '@/api/generated/api.schemas';
 import { Button } from '@/components/common';
-import { type FollowTarget, useFollow } from '@/hooks/looks/useFollow';
+import { type FollowTarget, useFollow } from '@/hooks/social/useFollow';
 import { triggerHaptic } from '@/services/haptics';
 
 const LABELS: Record<FollowStatus, string> = { none: 'Follow', requested: 'Requested', following: 'Following' };
