@@ -145,6 +145,7 @@ CELERY_TASK_ROUTES = {
     "twirl.privacy.tasks.build_export": {"queue": "bulk"},
     "twirl.store_feed.tasks.download_pending_images": {"queue": "bulk"},
     "twirl.tryon.tasks.analyze_product": {"queue": "bulk"},
+    "twirl.tryon.tasks.analyze_wardrobe_garment": {"queue": "bulk"},
 }
 CELERY_TASK_IGNORE_RESULT = True
 # A killed worker's task is redelivered only when both of these are set.

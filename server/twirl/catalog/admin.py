@@ -4,6 +4,7 @@ from django.http import HttpRequest
 
 from twirl.catalog.models import Product, Store, Variant
 from twirl.catalog.prices import record_price_changes
+from twirl.catalog.signals import product_tryon_input_changed
 
 
 @admin.register(Store)
@@ -47,3 +48,5 @@ class ProductAdmin(admin.ModelAdmin):
         super().save_model(request, obj, form, change)
         if change and "price_minor" in form.changed_data:
             record_price_changes({obj.id: form.initial["price_minor"]})
+        if change and "category" in form.changed_data:
+            product_tryon_input_changed.send(Product, product_id=obj.id)

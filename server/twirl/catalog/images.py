@@ -5,7 +5,7 @@ from django.db import transaction
 from PIL import Image
 
 from twirl.catalog.models import Product, ProductImage
-from twirl.catalog.signals import product_cutout_changed
+from twirl.catalog.signals import product_tryon_input_changed
 from twirl.media.services import store_image
 from vision.detection.segmentation import cut_out_garment
 from vision.errors import UnusablePhotoError
@@ -31,4 +31,4 @@ def _replace_cutout(product: Product, image: Image.Image) -> None:
         product.cutout.delete()
     product.cutout = store_image(cutout, owner_id=None)
     product.save(update_fields=["cutout"])
-    product_cutout_changed.send(Product, product=product)
+    product_tryon_input_changed.send(Product, product_id=product.id)

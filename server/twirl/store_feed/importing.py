@@ -9,7 +9,7 @@ from django.db import transaction
 
 from twirl.catalog.models import Product, ProductImage, Store, Variant
 from twirl.catalog.prices import record_price_changes
-from twirl.catalog.signals import products_imported
+from twirl.catalog.signals import product_tryon_input_changed, products_imported
 from twirl.core.task_queue import enqueue_on_commit
 from twirl.orders.selectors import count_unshipped_units
 from twirl.store_feed.locks import lock_store_catalog
@@ -63,6 +63,8 @@ def _save_products(entries: dict[Product, ProductEntry]) -> list[UUID]:
             old_prices[product.id] = product.price_minor
         if "drop_starts_at" in changes:
             changes["is_drop"] = changes["drop_starts_at"] is not None
+        if product.cutout_id and changes.keys() & {"category", "tryon_overrides"}:
+            product_tryon_input_changed.send(Product, product_id=product.id)
         for name, value in changes.items():
             setattr(product, name, value)
         if changes:

@@ -1,6 +1,5 @@
 """The tasks import the engine in their bodies, so that the API process never loads it."""
 
-from contextlib import suppress
 from datetime import timedelta
 
 from celery import shared_task
@@ -11,13 +10,15 @@ from twirl.core.task_queue import periodic_task
 from twirl.media.tasks import UNATTACHED_UPLOAD_LIFETIME
 from twirl.tryon.limits import AVATAR_ANALYSIS_TIMEOUT, JOB_TIMEOUT
 from twirl.tryon.models import UNFINISHED_STATUSES, Avatar, AvatarStatus, DailyUsage, TryOnJob, TryOnPhoto
-from twirl.tryon.selectors import prefetch_job_details
+from twirl.tryon.selectors import list_analyzable_garments, prefetch_job_details
 from twirl.tryon.services.avatars import reject_avatar
 from twirl.tryon.services.jobs import fail_overdue_jobs
-from vision.errors import UnusablePhotoError
 
 # Work without progress for this long is assumed to be lost by the broker or a worker.
 STALL_INTERVAL = timedelta(seconds=20)
+
+# No attempt count limits these tasks, so a photo that crashes its worker would be redelivered forever.
+precomputation_task = shared_task(soft_time_limit=JOB_TIMEOUT.seconds, reject_on_worker_lost=False)
 
 
 @shared_task(soft_time_limit=JOB_TIMEOUT.seconds)
@@ -38,16 +39,20 @@ def analyze_avatar(avatar_id: str) -> None:
         process_avatar(avatar)
 
 
-@shared_task(soft_time_limit=JOB_TIMEOUT.seconds)
+@precomputation_task
 def analyze_product(product_id: str) -> None:
-    """Store a product's analysis ahead of its first try-on, which would otherwise compute it."""
-    from twirl.tryon.services.analyses import load_garment_analysis
+    from twirl.tryon.services.analyses import precompute_product_analysis
 
-    product = Product.objects.filter(id=product_id).first()
-    if product and product.cutout:
-        # The first job with this product reports the reason to its user.
-        with suppress(UnusablePhotoError):
-            load_garment_analysis(product.cutout, product.category, product.tryon_overrides)
+    if product := Product.objects.filter(id=product_id).first():
+        precompute_product_analysis(product)
+
+
+@precomputation_task
+def analyze_wardrobe_garment(garment_id: str) -> None:
+    from twirl.tryon.services.analyses import precompute_wardrobe_analysis
+
+    if garment := list_analyzable_garments().filter(id=garment_id).first():
+        precompute_wardrobe_analysis(garment)
 
 
 @periodic_task(timedelta(seconds=5))

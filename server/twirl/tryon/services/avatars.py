@@ -40,11 +40,16 @@ def create_avatar(*, user: User, name: str, media_id: UUID, is_self: bool, conse
 
 
 @transaction.atomic
-def accept_avatar(*, avatar_id: UUID, framed_photo: Image.Image) -> None:
-    if avatar := Avatar.objects.select_for_update().filter(id=avatar_id, status=AvatarStatus.PENDING).first():
-        avatar.framed_photo = store_image(framed_photo, owner_id=avatar.user_id)
-        avatar.status = AvatarStatus.READY
+def replace_framed_photo(*, avatar_id: UUID, image: Image.Image) -> None:
+    if avatar := Avatar.objects.select_for_update(no_key=True).filter(id=avatar_id).first():
+        if avatar.framed_photo:
+            avatar.framed_photo.delete()
+        avatar.framed_photo = store_image(image, owner_id=avatar.user_id)
         avatar.save()
+
+
+def accept_avatar(*, avatar_id: UUID) -> None:
+    Avatar.objects.filter(id=avatar_id, status=AvatarStatus.PENDING).update(status=AvatarStatus.READY)
 
 
 def reject_avatar(*, avatar_id: UUID, reason: RejectionReason | None) -> None:

@@ -2,6 +2,7 @@
 
 import logging
 
+from celery.exceptions import SoftTimeLimitExceeded
 from django.db import OperationalError
 from PIL import Image
 
@@ -25,19 +26,19 @@ class UnusableItemError(Exception):
 
 
 def process_avatar(avatar: Avatar) -> None:
-    """Accept or reject `avatar`. During an outage it stays pending, and is retried until its timeout."""
+    """Accept or reject `avatar`. During an outage or overload it stays pending, and is retried until its timeout."""
     try:
-        analysis = load_avatar_analysis(avatar.photo)
+        load_avatar_analysis(avatar)
     except UnusablePhotoError as error:
         reject_avatar(avatar_id=avatar.id, reason=error.reason)
-    except (OperationalError, StorageUnavailableError):
+    except (OperationalError, SoftTimeLimitExceeded, StorageUnavailableError):
         raise
     except Exception:
         # The analysis is deterministic, so a retry would fail again.
         logger.exception("analysis of avatar %s failed", avatar.id)
         reject_avatar(avatar_id=avatar.id, reason=None)
     else:
-        accept_avatar(avatar_id=avatar.id, framed_photo=Image.fromarray(analysis.framed_photo))
+        accept_avatar(avatar_id=avatar.id)
 
 
 def process_job(job: TryOnJob) -> None:
@@ -63,7 +64,7 @@ def _render_job(job: TryOnJob) -> Image.Image:
         raise UnusableItemError(GARMENT_DELETED_MESSAGE)
     set_stage(job=job, stage=TryOnStage.PREPARING)
     pixels = render_tryon(
-        load_avatar_analysis(job.avatar.photo),
+        load_avatar_analysis(job.avatar),
         [_load_item_analysis(item) for item in items],
         RenderOptions(Pose(job.pose), Background(job.background), Lighting(job.lighting), job.seed),
         lambda stage: set_stage(job=job, stage=stage.value),
@@ -76,7 +77,7 @@ def _load_item_analysis(item: TryOnItem) -> GarmentAnalysis:
     if media is None:
         raise UnusableItemError(f"{item.title} doesn't have a photo to try on yet.")
     try:
-        return load_garment_analysis(media, item.category, item.product.tryon_overrides if item.product else {})
+        return load_garment_analysis(item, media)
     except UnusablePhotoError as error:
         if error.reason == RejectionReason.FLAGGED_CONTENT:
             raise

@@ -2,6 +2,7 @@ from datetime import timedelta
 from functools import partial
 
 import pytest
+from celery.exceptions import SoftTimeLimitExceeded
 from django.utils import timezone
 
 from twirl.accounts.tests.factories import UserFactory
@@ -103,11 +104,12 @@ def test_avatar_is_rejected_as_soon_as_its_analysis_crashes(user, mock_engine):
     assert user.avatars.get().status == "rejected"
 
 
-def test_avatar_stays_pending_while_the_storage_is_unavailable(user, mock_engine):
+@pytest.mark.parametrize("error_class", [SoftTimeLimitExceeded, StorageUnavailableError])
+def test_avatar_stays_pending_after_a_failure_that_its_photo_did_not_cause(user, mock_engine, error_class):
     avatar = AvatarFactory(user=user, status="pending")
-    mock_engine.load_avatar_analysis.side_effect = StorageUnavailableError
+    mock_engine.load_avatar_analysis.side_effect = error_class
 
-    with pytest.raises(StorageUnavailableError):
+    with pytest.raises(error_class):
         analyze_avatar(avatar.id)
 
     assert user.avatars.get().status == "pending"

@@ -1,13 +1,16 @@
 """Avatars and jobs through the API, with the real engine and the sample artwork."""
 
 import io
+import re
 
 import pytest
 from PIL import ExifTags, Image, ImageOps
 
 from dev.sample_files import SAMPLES_DIRECTORY, load_sample_array, read_sample_bytes
 from twirl.catalog.tests.factories import ProductFactory
+from twirl.media.services import store_data
 from twirl.media.tests.samples import encode_image, upload_file
+from twirl.tryon.models import StoredAnalysis
 
 BLOCKED_MESSAGE = "This image can't be used for try-on."
 
@@ -30,6 +33,17 @@ def test_result_shows_the_green_jumper_on_the_chest(api_client, finished_job):
 
     red, green, blue = result.getpixel((384, 340))
     assert green > max(red, blue) + 10
+
+
+def test_avatar_and_product_with_unreadable_analyses_of_an_earlier_version_render(finished_job, run_job):
+    for analysis in StoredAnalysis.objects.all():
+        analysis.key = re.sub(r":\d+", ":0", analysis.key, count=1)
+        analysis.data = store_data(io.BytesIO(b"earlier format"), owner_id=analysis.source.owner_id)
+        analysis.save()
+
+    job = run_job(avatarId=finished_job["avatarId"], productIds=finished_job["productIds"])
+
+    assert job["status"] == "done"
 
 
 def test_deleting_avatars_deletes_their_photos_analyses_and_results(api_client, finished_job, settings, user):

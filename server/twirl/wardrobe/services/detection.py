@@ -13,6 +13,7 @@ from twirl.media.services import load_image, store_image
 from twirl.wardrobe.models import DetectionFailure, DetectionStatus, Garment, GarmentPhoto
 from twirl.wardrobe.selectors import list_pending_photos
 from twirl.wardrobe.services.idempotency import lock_wardrobe
+from twirl.wardrobe.signals import garment_tryon_input_changed
 from vision.content_check import check_content
 from vision.detection.detect import GarmentDetection, detect_garment
 from vision.errors import UnusablePhotoError
@@ -69,3 +70,5 @@ def _store_detection(photo: GarmentPhoto, detection: GarmentDetection) -> None:
     garments.filter(colour=None).update(colour=detection.colour)
     garments.filter(season=None).update(season=detection.season)
     garments.filter(brand="").update(brand=brand)
+    if garment := garments.first():
+        garment_tryon_input_changed.send(Garment, garment_id=garment.id)

@@ -11,6 +11,7 @@ from twirl.media.errors import UploadUnavailableError
 from twirl.wardrobe.models import Garment, GarmentPhoto, GarmentSource
 from twirl.wardrobe.selectors import list_garments
 from twirl.wardrobe.services.idempotency import create_once, lock_wardrobe
+from twirl.wardrobe.signals import garment_tryon_input_changed
 
 DETECTED_FIELDS = ["brand", "colour", "season"]
 
@@ -34,6 +35,7 @@ def create_garment(
             if field_name not in fields:
                 setattr(garment, field_name, getattr(origin, field_name))
         garment.save(force_insert=True)
+        garment_tryon_input_changed.send(Garment, garment_id=id)
 
     lock_wardrobe(user.id)
     return create_once(list_garments(user), id, create_row)
@@ -43,12 +45,16 @@ def create_garment(
 def update_garment(*, user: User, garment_id: UUID, photo_id: UUID | None = None, **changes: Any) -> Garment:
     lock_wardrobe(user.id)
     garments = list_garments(user).filter(id=garment_id)
-    previous_photo_id = get_object_or_404(garments).photo_id
+    previous = get_object_or_404(garments)
     garments.update(**changes)
-    if photo_id and photo_id != previous_photo_id:
+    if photo_id and photo_id != previous.photo_id:
         garments.update(photo=_get_unsaved_photo(user, photo_id))
-        user.garment_photos.filter(id__in=[previous_photo_id]).delete()
-    return garments.get()
+        if previous.photo:
+            previous.photo.delete()
+    garment = garments.get()
+    if (garment.photo_id, garment.category) != (previous.photo_id, previous.category):
+        garment_tryon_input_changed.send(Garment, garment_id=garment_id)
+    return garment
 
 
 @transaction.atomic
