@@ -85,6 +85,8 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
     display_name = models.CharField(max_length=60, blank=True)
     bio = models.CharField(max_length=160, blank=True)
     profile_photo = models.OneToOneField(Media, models.SET_NULL, null=True, blank=True, related_name="+")
+    # Until the content check has passed, the profile photo is served only to its owner.
+    is_photo_check_pending = models.BooleanField(default=False, db_default=False)
     profile_visibility = models.CharField(choices=Visibility, default=Visibility.PUBLIC)
     wardrobe_visibility = models.CharField(choices=Visibility, default=Visibility.PRIVATE)
     styles = ArrayField(models.CharField(choices=Style), default=list, blank=True)
@@ -112,6 +114,7 @@ class User(BaseModel, AbstractBaseUser, PermissionsMixin):
             models.Index(fields=["-created_at"], name="user_search_sample"),
             # The feed checks every followee against this, instead of reading their rows.
             models.Index(fields=["id"], condition=Q(profile_visibility="private"), name="user_private_profile"),
+            models.Index(fields=["id"], condition=Q(is_photo_check_pending=True), name="user_photo_check_pending"),
             build_full_text_index("user_search_words"),
             build_trigram_index("user_search_trigrams"),
         ]

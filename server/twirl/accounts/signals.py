@@ -6,5 +6,5 @@ follow_created = Signal()
 follow_approved = Signal()
 # Arguments: user, previous_styles.
 styles_changed = Signal()
-# Arguments: photo. Sent when a profile photo has been added or replaced.
+# Arguments: user. Sent when a profile photo has been added or replaced.
 profile_photo_changed = Signal()

@@ -3,7 +3,6 @@ from django.db.models import Q
 
 from twirl.accounts.models import User
 from twirl.core.models import BaseModel
-from twirl.media.models import Media
 
 
 class ReportTargetType(models.TextChoices):
@@ -50,12 +49,3 @@ class Report(BaseModel):
 
     def __str__(self) -> str:
         return f"report {self.id}"
-
-
-class PendingPhotoCheck(BaseModel):
-    """A profile photo that awaits the content check."""
-
-    media = models.OneToOneField(Media, models.CASCADE, related_name="+")
-
-    def __str__(self) -> str:
-        return f"check of media {self.media_id}"

@@ -1,7 +1,6 @@
 """What the two parties are told about a decision. The reported user never learns who reported them."""
 
-from twirl.accounts.models import NotificationKind
-from twirl.media.models import Media
+from twirl.accounts.models import NotificationKind, User
 from twirl.moderation.models import Report, ReportStatus, ReportTargetType
 from twirl.notifications.services import send_notification
 from twirl.orders.services.mail import queue_mail
@@ -43,15 +42,14 @@ def notify_reported_user(report: Report) -> None:
     queue_mail(user=report.reported_user, subject=title, body="\n\n".join(paragraphs))
 
 
-def notify_photo_owner(photo: Media) -> None:
-    if photo.owner:
-        send_notification(
-            user=photo.owner,
-            kind=NotificationKind.ACCOUNT,
-            idempotency_key=f"profile-photo:{photo.id}",
-            title="We removed your profile photo",
-            body="It seems to show something that isn't allowed on Twirl.",
-        )
+def notify_photo_owner(user: User) -> None:
+    send_notification(
+        user=user,
+        kind=NotificationKind.ACCOUNT,
+        idempotency_key=f"profile-photo:{user.profile_photo_id}",
+        title="We removed your profile photo",
+        body="It seems to show something that isn't allowed on Twirl.",
+    )
 
 
 def _describe_measure(report: Report) -> str:

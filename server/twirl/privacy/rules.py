@@ -116,7 +116,6 @@ DATA_RULES = [
     # Moderation and exports. A reported user never learns who reported them.
     DataRule("moderation.Report", "reporter", Erasure.DELETE, Export("reports/sent", ("reported_text",))),
     DataRule("moderation.Report", "reported_user", Erasure.DELETE, OTHER_USER),
-    DataRule("moderation.PendingPhotoCheck", "media__owner", Erasure.DELETE, DERIVED),
     DataRule("privacy.DataExport", "user", Erasure.DELETE, Export("data_export")),
 ]
 

@@ -27,7 +27,7 @@ def update_profile(*, user: User, changes: dict[str, Any]) -> User:
     if user.styles != previous_styles:
         styles_changed.send(User, user=user, previous_styles=previous_styles)
     if user.profile_photo_id not in {None, previous_photo_id}:
-        profile_photo_changed.send(User, photo=user.profile_photo)
+        profile_photo_changed.send(User, user=user)
     return user
 
 
@@ -37,3 +37,4 @@ def _replace_profile_photo(user: User, media_id: UUID | None) -> None:
     if user.profile_photo:
         user.profile_photo.delete()
     user.profile_photo = claim_upload(media_id, owner_id=user.id) if media_id else None
+    user.is_photo_check_pending = media_id is not None

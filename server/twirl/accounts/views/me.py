@@ -1,5 +1,6 @@
 from uuid import UUID
 
+from django.db.models import Q
 from django.http import HttpResponseBase
 from django.shortcuts import get_object_or_404
 from drf_spectacular.utils import extend_schema
@@ -29,5 +30,6 @@ class ProfilePhotoView(APIView):
     @media_schema
     @extend_schema(operation_id="getProfilePhoto", tags=["users"])
     def get(self, request: UserRequest, pk: UUID) -> HttpResponseBase:
-        user = get_object_or_404(list_reachable_users(request.user).select_related("profile_photo"), id=pk)
+        users = list_reachable_users(request.user).filter(Q(is_photo_check_pending=False) | Q(id=request.user.id))
+        user = get_object_or_404(users.select_related("profile_photo"), id=pk)
         return build_media_response(request, user.profile_photo, CachePolicy.PRIVATE)

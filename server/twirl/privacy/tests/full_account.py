@@ -20,7 +20,6 @@ from twirl.looks.services.likes import like_look
 from twirl.looks.tests.factories import LookCommentFactory, LookFactory, TagFactory
 from twirl.media.services import store_data
 from twirl.media.tests.factories import MediaFactory, UploadFactory
-from twirl.moderation.models import PendingPhotoCheck
 from twirl.moderation.services import create_report
 from twirl.notifications.models import PushToken
 from twirl.orders.models import PendingMail
@@ -49,7 +48,6 @@ def create_full_account(name):
 
 def _add_profile(account, user, name):
     user.profile_photo = MediaFactory(owner=user)
-    PendingPhotoCheck.objects.create(media=user.profile_photo)
     user.save()
     issue_token(user=user)
     device_token = user.device_tokens.get()
