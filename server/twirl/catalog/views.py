@@ -10,7 +10,7 @@ from rest_framework.response import Response
 from rest_framework.views import APIView
 
 from twirl.accounts.authentication import UserRequest
-from twirl.catalog.barcodes import normalize_barcode
+from twirl.catalog.barcodes import parse_barcode
 from twirl.catalog.filters import ProductFilter
 from twirl.catalog.models import Product, ProductImage
 from twirl.catalog.pagination import ProductPagination
@@ -50,7 +50,7 @@ class ProductDetailView(generics.RetrieveAPIView):
 class BarcodeView(APIView):
     @extend_schema(operation_id="getProductByBarcode", tags=["products"], responses=ProductSerializer)
     def get(self, request: Request, code: str) -> Response:
-        product = list_available_products().filter(barcode=normalize_barcode(code)).select_related("store").first()
+        product = list_available_products().filter(barcode__in=parse_barcode(code)).select_related("store").first()
         if product is None:
             raise Http404
         return Response(ProductSerializer(product).data)

@@ -7,7 +7,7 @@ from django.db import models
 from django.utils import timezone
 from rest_framework import serializers
 
-from twirl.catalog.barcodes import normalize_barcode
+from twirl.catalog.barcodes import parse_barcode
 from twirl.catalog.models import Product, ProductImage, Variant
 from twirl.catalog.serializers import ProductSummarySerializer, VariantSerializer
 from twirl.orders.models import MAX_NOTE_LENGTH
@@ -98,10 +98,12 @@ class FeedProductSerializer(FeedEntrySerializer):
         }
 
     def validate_barcode(self, code: str) -> str:
-        barcode = normalize_barcode(code) if code else ""
-        if barcode is None:
+        if not code:
+            return ""
+        gtins = parse_barcode(code)
+        if not gtins:
             raise serializers.ValidationError(f'"{code}" is not an EAN or UPC with a valid check digit.')
-        return barcode
+        return gtins[0]
 
     def validate_tryon_overrides(self, overrides: dict[str, str]) -> dict[str, str]:
         try:

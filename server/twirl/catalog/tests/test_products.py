@@ -113,6 +113,28 @@ def test_upc_and_ean_forms_of_a_barcode_find_the_same_product(api_client, code):
     assert api_client.get(f"/barcode/{code}").json()["id"] == str(product.id)
 
 
+@pytest.mark.parametrize(
+    ("upc_e", "upc_a"),
+    [
+        ("04252614", "042100005264"),
+        ("01234531", "012300000451"),
+        ("01234543", "012340000053"),
+        # Also a valid EAN-8.
+        ("01234565", "012345000065"),
+    ],
+)
+def test_upc_e_finds_the_product_with_its_upc_a(api_client, upc_e, upc_a):
+    product = ProductFactory(barcode=f"00{upc_a}")
+
+    assert api_client.get(f"/barcode/{upc_e}").json()["id"] == str(product.id)
+
+
+def test_ean_8_that_is_also_a_valid_upc_e_finds_its_product(api_client):
+    product = ProductFactory(barcode="00000001234565")
+
+    assert api_client.get("/barcode/01234565").json()["id"] == str(product.id)
+
+
 @pytest.mark.parametrize("code", ["4006381333931", "not-a-barcode", "0"])
 def test_unknown_barcode_is_not_found(api_client, code):
     ProductFactory(barcode="")

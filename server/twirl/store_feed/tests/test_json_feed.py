@@ -27,6 +27,12 @@ def test_repeated_feed_updates_instead_of_duplicating(store_client):
     assert post_products(store_client, PRODUCT).json() == {"createdCount": 0, "updatedCount": 1, "variantCount": 2}
 
 
+def test_upc_e_barcode_is_stored_expanded(store_client):
+    post_products(store_client, PRODUCT | {"barcode": "04252614"})
+
+    assert Product.objects.get().barcode == "00042100005264"
+
+
 def test_partial_update_keeps_omitted_values(store_client):
     post_products(store_client, PRODUCT)
 
