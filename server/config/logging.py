@@ -10,6 +10,7 @@ SENSITIVE_TEXT_PATTERN = re.compile(
     (?<=DETAIL:\ \ ).*                                   # the row or key in a PostgreSQL error
     | (?<=Bearer\ )[\w-]+                                # a token
     | (?<=/invites/)[\w-]+                               # an invite code
+    | (?<=/exports/)[\w.-]+                              # the signed link to a data export
     | [\w.+-]{1,64}@[\w-]+(?:\.[\w-]+)+                  # an email address
     | \b[A-Z]{2}\d{2}(?:\ ?[A-Z\d]){11,30}\b             # an IBAN
     """,

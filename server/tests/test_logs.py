@@ -11,7 +11,9 @@ from config.logging import build_logging_config
 from tests.operations import send_request
 from twirl.core.tests.clients import create_client
 from twirl.earnings.tests.factories import IBAN
+from twirl.media.errors import StorageUnavailableError
 from twirl.orders.tests.factories import ADDRESS, OrderFactory
+from twirl.privacy.services.exports import create_link_signer
 
 
 @pytest.fixture(autouse=True)
@@ -57,6 +59,16 @@ def test_server_error_logs_no_invite_code(api_client, monkeypatch, caplog):
     api_client.get("/invites/abc123")
 
     assert find_in_log(caplog, "abc123") == []
+
+
+def test_server_error_logs_no_export_link(account, anonymous_client, monkeypatch, caplog):
+    monkeypatch.setattr("twirl.privacy.views.build_archive_response", Mock(side_effect=StorageUnavailableError))
+    signed_id = create_link_signer().sign(str(account.export.id))
+    anonymous_client.raise_request_exception = False
+
+    anonymous_client.get(f"/exports/{signed_id}")
+
+    assert signed_id not in caplog.text
 
 
 def test_database_error_logs_no_row(db, caplog):
