@@ -10,7 +10,7 @@ from twirl.accounts.models import NotificationKind
 from twirl.alerts.models import Alert, AlertKind
 from twirl.catalog.models import Variant
 from twirl.catalog.selectors import list_available_products
-from twirl.catalog.serializers import ProductSummarySerializer
+from twirl.catalog.serializers import build_product_thumbnail_url
 from twirl.core.money import format_price
 from twirl.notifications.services import send_notification
 
@@ -50,7 +50,7 @@ def _fire_alert(alert: Alert) -> None:
         title=title,
         body=body,
         link=f"/products/{alert.product_id}",
-        image_url=ProductSummarySerializer(alert.product).data["thumbnail_url"],
+        image_url=build_product_thumbnail_url(alert.product),
     )
 
 

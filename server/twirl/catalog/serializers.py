@@ -1,6 +1,7 @@
 from rest_framework import serializers
 
 from twirl.catalog.models import Product, ProductSort, Store, Variant
+from twirl.core.serialization import serialize_instance
 from twirl.media.responses import build_media_url
 from twirl.media.serializers import MediaUrlField
 
@@ -39,6 +40,10 @@ class ProductSummarySerializer(serializers.ModelSerializer):
             "is_drop",
             "drop_starts_at",
         ]
+
+
+def build_product_thumbnail_url(product: Product) -> str | None:
+    return serialize_instance(ProductSummarySerializer, product)["thumbnail_url"]
 
 
 class ProductSerializer(ProductSummarySerializer):

@@ -3,9 +3,9 @@ from typing import Any
 from rest_framework import serializers
 
 from twirl.accounts.serializers import UserSummarySerializer
-from twirl.catalog.serializers import ProductSummarySerializer
+from twirl.catalog.serializers import ProductSummarySerializer, build_product_thumbnail_url
 from twirl.folders.models import Folder, FolderItem, FolderItemSort, FolderMember, FolderRefType, FolderRole
-from twirl.looks.serializers.cards import LOOK_MEDIA_PATH
+from twirl.looks.serializers.cards import build_look_thumbnail_url
 from twirl.media.responses import build_media_url
 
 
@@ -18,10 +18,9 @@ class FolderPreviewSerializer(serializers.ModelSerializer):
 
     def get_thumbnail_url(self, item: FolderItem) -> str | None:
         if item.look:
-            cover = item.look.media_items.all()[0]
-            return build_media_url(LOOK_MEDIA_PATH.format(id=cover.id), cover.media_id, thumbnail=True)
-        if item.product and item.product.cutout_id:
-            return build_media_url(f"/products/{item.product_id}/cutout", item.product.cutout_id, thumbnail=True)
+            return build_look_thumbnail_url(item.look.media_items.all()[0])
+        if item.product:
+            return build_product_thumbnail_url(item.product)
         if item.garment_image_id:
             return build_media_url(f"/folder-items/{item.id}/image", item.garment_image_id, thumbnail=True)
         return None

@@ -6,7 +6,7 @@ from django.db.models import DateTimeField, ExpressionWrapper, F
 from django.utils import timezone
 
 from twirl.accounts.models import NotificationKind
-from twirl.catalog.serializers import ProductSummarySerializer
+from twirl.catalog.serializers import build_product_thumbnail_url
 from twirl.core.money import format_price
 from twirl.earnings.models import Commission, CommissionStatus
 from twirl.notifications.services import send_notification
@@ -89,5 +89,5 @@ def _notify_creator(commission: Commission, *, title: str, body: str) -> None:
         title=title,
         body=body,
         link="/earnings",
-        image_url=ProductSummarySerializer(commission.line.product).data["thumbnail_url"],
+        image_url=build_product_thumbnail_url(commission.line.product),
     )

@@ -4,9 +4,14 @@ from rest_framework import serializers
 
 from twirl.accounts.serializers import UserSummarySerializer
 from twirl.looks.models import Look, LookMedia
+from twirl.media.responses import build_media_url
 from twirl.media.serializers import MediaUrlField
 
 LOOK_MEDIA_PATH = "/look-media/{id}"
+
+
+def build_look_thumbnail_url(item: LookMedia) -> str:
+    return build_media_url(LOOK_MEDIA_PATH.format(id=item.id), item.media_id, thumbnail=True)
 
 
 class LookMediaSerializer(serializers.ModelSerializer):

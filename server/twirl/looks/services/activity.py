@@ -1,13 +1,11 @@
 from twirl.accounts.models import NotificationKind, User
 from twirl.looks.models import Look
-from twirl.looks.serializers.cards import LOOK_MEDIA_PATH
-from twirl.media.responses import build_media_url
+from twirl.looks.serializers.cards import build_look_thumbnail_url
 from twirl.notifications.services import send_notification
 
 
 def notify_author(*, look: Look, actor: User, action: str, idempotency_key: str, body: str = "") -> None:
     """Notify the author of `look`. `action` completes the title, such as "liked"."""
-    cover = look.media_items.get(index=0)
     send_notification(
         user=look.author,
         actor=actor,
@@ -16,5 +14,5 @@ def notify_author(*, look: Look, actor: User, action: str, idempotency_key: str,
         title=f"{actor.handle} {action} your look",
         body=body,
         link=f"/looks/{look.id}",
-        image_url=build_media_url(LOOK_MEDIA_PATH.format(id=cover.id), cover.media_id, thumbnail=True),
+        image_url=build_look_thumbnail_url(look.media_items.get(index=0)),
     )

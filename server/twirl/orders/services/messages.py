@@ -3,7 +3,7 @@
 from django.template.loader import render_to_string
 
 from twirl.accounts.models import NotificationKind
-from twirl.catalog.serializers import ProductSummarySerializer
+from twirl.catalog.serializers import build_product_thumbnail_url
 from twirl.core.money import format_price
 from twirl.notifications.services import send_notification
 from twirl.orders.addresses import format_address
@@ -24,7 +24,7 @@ def notify_shopper(order: Order, *, title: str, body: str) -> None:
         title=title,
         body=body,
         link=f"/orders/{order.id}",
-        image_url=ProductSummarySerializer(first_line.product).data["thumbnail_url"] if first_line else None,
+        image_url=build_product_thumbnail_url(first_line.product) if first_line else None,
     )
 
 

@@ -2,9 +2,8 @@ from uuid import UUID
 
 from rest_framework import serializers
 
-from twirl.catalog.serializers import ProductSummarySerializer
+from twirl.catalog.serializers import ProductSummarySerializer, build_product_thumbnail_url
 from twirl.core.models import build_choices
-from twirl.core.serialization import serialize_instance
 from twirl.media.responses import build_media_url
 from twirl.media.serializers import MediaUrlField
 from twirl.tryon.models import TryOnItem, TryOnJob, TryOnStage
@@ -30,7 +29,7 @@ class TryOnItemSerializer(serializers.ModelSerializer):
             return build_media_url(f"/media/{item.photo_id}", item.photo_id, thumbnail=True)
         if item.garment:
             return build_garment_image_url(item.garment, thumbnail=True)
-        return serialize_instance(ProductSummarySerializer, item.product)["thumbnail_url"]
+        return build_product_thumbnail_url(item.product) if item.product else None
 
 
 class TryOnJobSerializer(serializers.ModelSerializer):
