@@ -12,6 +12,7 @@ import boto3
 
 from dev.processes import (
     HOST,
+    PRELOAD_ENGINE_OPTION,
     build_api_command,
     build_redis_command,
     build_worker_command,
@@ -23,7 +24,7 @@ from dev.settings import ENVIRONMENT_DEFAULTS, env
 
 API_PROCESS_COUNT = 2
 OPTIONS_BY_WORKER = {
-    "render": ["--queues=render", "--include=twirl.tryon.services.rendering"],
+    "render": ["--queues=render", PRELOAD_ENGINE_OPTION],
     "general": ["--queues=default,analysis,bulk"],
 }
 S3_ENVIRONMENT = {

@@ -14,6 +14,8 @@ HOST = "127.0.0.1"
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 START_TIMEOUT_SECONDS = 180
 POLL_INTERVAL_SECONDS = 0.05
+# Makes a worker import the try-on engine at start-up instead of during its first job.
+PRELOAD_ENGINE_OPTION = "--include=twirl.tryon.services.rendering"
 
 
 @contextmanager

@@ -2,10 +2,11 @@
 
 import os
 
+from dev.processes import PRELOAD_ENGINE_OPTION
+
 WORKER_OPTIONS = [
     "--concurrency=2",
-    # Imports the engine at start-up instead of during the first job.
-    "--include=twirl.tryon.services.rendering",
+    PRELOAD_ENGINE_OPTION,
     "--beat",
     "--scheduler=celery.beat.Scheduler",
     "--without-gossip",
