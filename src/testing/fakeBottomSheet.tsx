@@ -1,13 +1,14 @@
-import { type ReactNode, type Ref, useImperativeHandle, useState } from 'react';
+import { type ReactNode, type Ref, useImperativeHandle } from 'react';
 
 export { ScrollView as BottomSheetScrollView } from 'react-native';
-export { Fragment as BottomSheetModalProvider } from 'react';
 
-type Props = { ref: Ref<unknown>; children: ReactNode };
+type Props = { ref: Ref<unknown>; onClose: () => void; children: ReactNode };
 
-/** The library's own mock renders a closed sheet's content too. */
-export function BottomSheetModal({ ref, children }: Props) {
-  const [isPresented, setIsPresented] = useState(false);
-  useImperativeHandle(ref, () => ({ present: () => setIsPresented(true), dismiss: () => setIsPresented(false) }));
-  return isPresented ? children : null;
+/** Ends at once, unless a test replaces `runClosing`. */
+export const fakeSheetAnimation = { runClosing: (onEnd: () => void) => onEnd() };
+
+/** The library's own mock never calls `onClose`. */
+export default function BottomSheet({ ref, onClose, children }: Props) {
+  useImperativeHandle(ref, () => ({ forceClose: () => fakeSheetAnimation.runClosing(onClose) }));
+  return children;
 }

@@ -9,6 +9,7 @@ import { useAuthStore } from '@/stores/authStore';
 import { useCameraStore } from '@/stores/cameraStore';
 import { useDialogStore } from '@/stores/dialogStore';
 import { resetMutationQueue } from '@/stores/mutationQueueStore';
+import { useSheetStore } from '@/stores/sheetStore';
 import { hideToast } from '@/stores/toastStore';
 
 import { createFakeServices, fakeServices } from './fakeServices';
@@ -37,6 +38,7 @@ beforeEach(async () => {
   useAuthStore.setState({ status: 'signedIn', token: 'test-token', userId: 'user-1' });
   useCameraStore.setState({ request: null });
   useDialogStore.setState({ request: null });
+  useSheetStore.setState({ presentations: [] });
   hideToast();
   resetMutationQueue();
   await AsyncStorage.clear();

@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
 
 import { useCameraStore } from '@/stores/cameraStore';
 
 import { CameraHost } from './CameraHost';
 import { DialogHost } from './DialogHost';
+import { SheetHost } from './SheetHost';
 import { ToastHost } from './ToastHost';
 
 type Props = { children: ReactNode };
@@ -14,7 +14,8 @@ export function OverlayProvider({ children }: Props) {
   const isCameraOpen = useCameraStore((state) => state.request !== null);
   return (
     <>
-      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      {children}
+      <SheetHost />
       <CameraHost />
       <DialogHost />
       {/* The camera is a native modal above this view, so it presents toasts itself. */}

@@ -1,29 +1,20 @@
-import {
-  BottomSheetBackdrop,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-  BottomSheetModal,
-  BottomSheetScrollView,
-} from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { NavigationContext } from '@react-navigation/native';
-import { type ReactNode, useContext, useEffect, useRef, useState } from 'react';
+import { type ReactNode, useContext, useEffect, useId, useLayoutEffect, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAndroidBackButton } from '@/hooks/common/useAndroidBackButton';
 import { useScrollToFocusedField } from '@/hooks/common/useScrollToFocusedField';
-import { colors, durationsMs, radii, sizes, spacing } from '@/styles/tokens';
+import { closeSheet, showSheet } from '@/stores/sheetStore';
+import { colors, sizes, spacing } from '@/styles/tokens';
 
 import { IconButton } from './IconButton';
+import { SHEET_SETTLE_DELAY_MS } from './SheetHost';
 import { Row } from './Stack';
 import { Text } from './Text';
 
-const ANIMATION_CONFIG = { duration: durationsMs.normal };
-/** The sheet locks its scroll view until it has finished resizing. */
-const SCROLL_DELAY_MS = ANIMATION_CONFIG.duration + durationsMs.fast;
-/** A drag that leaves this range sideways first, in points, scrolls a horizontal row instead of moving the sheet. */
-const DRAG_OFFSET_RANGE: [number, number] = [-8, 8];
 const ONE_ROW_FOOTER_HEIGHT = sizes.control + 2 * spacing.md;
 
 export type SheetProps = {
@@ -36,67 +27,40 @@ export type SheetProps = {
   children: ReactNode;
 };
 
-/** A bottom sheet as tall as its content, which scrolls when it exceeds the screen. */
-export function Sheet({ isOpen, onClose, ...contentProps }: SheetProps) {
-  const modalRef = useRef<BottomSheetModal>(null);
-  const isPresentedRef = useRef(false);
-  const insets = useSafeAreaInsets();
-  const navigation = useContext(NavigationContext);
-  useAndroidBackButton(isOpen, onClose);
+type OpenSheetProps = Omit<SheetProps, 'isOpen'>;
 
-  // Sheets are drawn above the navigator, so one would cover a screen that a link or a notification opens.
-  useEffect(
-    () => (isOpen ? navigation?.addListener('blur', () => onClose()) : undefined),
-    [isOpen, navigation, onClose],
-  );
-
-  useEffect(() => {
-    if (!isOpen) return;
-    Keyboard.dismiss();
-    isPresentedRef.current = true;
-    modalRef.current?.present();
-    return dismissModal;
-
-    function dismissModal() {
-      Keyboard.dismiss();
-      // After a swipe the modal is already gone, and dismissing it again would block its next presentation.
-      if (!isPresentedRef.current) return;
-      isPresentedRef.current = false;
-      modalRef.current?.dismiss();
-    }
-  }, [isOpen]);
-
-  function handleDismiss() {
-    if (!isPresentedRef.current) return;
-    isPresentedRef.current = false;
-    onClose();
-  }
-
-  return (
-    <BottomSheetModal
-      ref={modalRef}
-      accessible={false}
-      accessibilityRole="none"
-      accessibilityLabel={null}
-      stackBehavior="push"
-      activeOffsetY={DRAG_OFFSET_RANGE}
-      failOffsetX={DRAG_OFFSET_RANGE}
-      topInset={insets.top + spacing.xl}
-      animationConfigs={ANIMATION_CONFIG}
-      backdropComponent={Backdrop}
-      backgroundComponent={Background}
-      handleComponent={Handle}
-      onDismiss={handleDismiss}
-    >
-      <SheetContent {...contentProps} onClose={onClose} />
-    </BottomSheetModal>
-  );
+/** A bottom sheet as tall as its content, which scrolls when it exceeds the screen. `SheetHost` draws it. */
+export function Sheet({ isOpen, ...props }: SheetProps) {
+  return isOpen ? <OpenSheet {...props} /> : null;
 }
 
-function SheetContent({ title, onClose, footer, children }: Omit<SheetProps, 'isOpen'>) {
+/** Keeps the sheet in the store, with its current content, until it unmounts. */
+function OpenSheet(props: OpenSheetProps) {
+  const { onClose } = props;
+  const id = useId();
+  const navigation = useContext(NavigationContext);
+  useAndroidBackButton(true, onClose);
+
+  // Sheets are drawn above the navigator, so one would cover a screen that a link or a notification opens.
+  useEffect(() => navigation?.addListener('blur', () => onClose()), [navigation, onClose]);
+
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    return () => {
+      Keyboard.dismiss();
+      closeSheet(id);
+    };
+  }, [id]);
+
+  useLayoutEffect(() => showSheet({ id, content: <SheetContent {...props} />, onClose }));
+  return null;
+}
+
+function SheetContent({ title, onClose, footer, children }: OpenSheetProps) {
   const { bottom: bottomInset } = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
-  const { scrollViewRef, contentRef } = useScrollToFocusedField(keyboardHeight, SCROLL_DELAY_MS);
+  // The sheet locks its scroll view until it has finished resizing.
+  const { scrollViewRef, contentRef } = useScrollToFocusedField(keyboardHeight, SHEET_SETTLE_DELAY_MS);
   const [footerHeight, setFooterHeight] = useState(ONE_ROW_FOOTER_HEIGHT);
   const obscuredHeight = Math.max(bottomInset, keyboardHeight, spacing.xs);
   // The sheet takes its height from the scrolling content, so that content reserves the footer's space.
@@ -125,34 +89,7 @@ function SheetContent({ title, onClose, footer, children }: Omit<SheetProps, 'is
   );
 }
 
-function Backdrop(props: BottomSheetBackdropProps) {
-  return <BottomSheetBackdrop {...props} appearsOnIndex={0} disappearsOnIndex={-1} opacity={0.4} />;
-}
-
-function Background({ style }: BottomSheetBackgroundProps) {
-  return <View style={[style, styles.background]} />;
-}
-
-function Handle() {
-  return <View style={styles.handle} />;
-}
-
 const styles = StyleSheet.create({
-  background: {
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    backgroundColor: colors.background,
-    pointerEvents: 'none',
-  },
-  handle: {
-    alignSelf: 'center',
-    width: 40,
-    height: 4,
-    marginTop: spacing.sm,
-    marginBottom: spacing.xs,
-    borderRadius: radii.circle,
-    backgroundColor: colors.borderStrong,
-  },
   dialog: { flex: 1 },
   content: { gap: spacing.md, paddingHorizontal: spacing.page },
   title: { flex: 1 },
