@@ -30,6 +30,7 @@ export function ListCell({ index, style, ...viewProps }: Props) {
   const { left, top } = style;
   const key = keys[index];
   const previousRef = useRef<{ key?: string; index: number; left: number; top: number }>(null);
+  const slideOriginRef = useRef<{ left: number; top: number }>(null);
   const transition = useSharedValue(REST_STATE);
 
   useLayoutEffect(() => {
@@ -40,11 +41,17 @@ export function ListCell({ index, style, ...viewProps }: Props) {
 
     const previous = previousRef.current;
     previousRef.current = { key, index, left, top };
-    if (previous && previous.key === key) {
-      if (previous.index !== index) startTransition({ x: previous.left - left, y: previous.top - top });
-    } else if (key && insertedKeys.includes(key)) {
-      startTransition({ opacity: 0 });
+    if (!previous || previous.key !== key) {
+      slideOriginRef.current = null;
+      if (key && insertedKeys.includes(key)) startTransition({ opacity: 0 });
+      return;
     }
+    if (previous.index !== index) slideOriginRef.current = { left: previous.left, top: previous.top };
+    if (!slideOriginRef.current) return;
+    startTransition({ x: slideOriginRef.current.left - left, y: slideOriginRef.current.top - top });
+    // FlashList corrects an estimated position before the next frame, and the slide then restarts from its origin.
+    const frameId = requestAnimationFrame(() => (slideOriginRef.current = null));
+    return () => cancelAnimationFrame(frameId);
   }, [key, index, left, top, insertedKeys, transition]);
 
   const animatedStyle = useAnimatedStyle(() => {

@@ -1,14 +1,16 @@
-import { useMemo, useState } from 'react';
+import type { FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import type { Garment } from '@/api/generated/api.schemas';
-import { Column, GarmentTile, List, Row, Skeleton, SkeletonGrid, Text } from '@/components/common';
+import { Column, GarmentTile, List, Skeleton, SkeletonGrid, Text } from '@/components/common';
 import { colors, spacing } from '@/styles/tokens';
 import { CATEGORY_PLURAL_LABELS } from '@/utils/labels';
 import {
   type CategoryGroup,
   EMPTY_FILTERS,
   filterGarments,
+  type GarmentFilters,
   groupByCategory,
   listTags,
 } from '@/utils/wardrobe/garments';
@@ -18,7 +20,7 @@ import { NoMatchState } from './NoMatchState';
 
 const COLUMN_COUNT = 3;
 
-type GridRow = { key: string } & ({ type: 'heading'; title: string } | { type: 'tiles'; garments: Garment[] });
+type GridCell = { key: string } & ({ type: 'heading'; title: string } | { type: 'tile'; garment: Garment });
 
 type TileProps = {
   onPress: (garment: Garment) => void;
@@ -29,20 +31,22 @@ type TileProps = {
 
 type Props = TileProps & { garments: Garment[]; onRefresh?: () => Promise<unknown>; bottomPadding?: number };
 
-function buildRows({ category, garments }: CategoryGroup): GridRow[] {
+function buildCells({ category, garments }: CategoryGroup): GridCell[] {
   if (garments.length === 0) return [];
-  const tileRows = Array.from({ length: Math.ceil(garments.length / COLUMN_COUNT) }, (_, index) => {
-    const rowGarments = garments.slice(index * COLUMN_COUNT, (index + 1) * COLUMN_COUNT);
-    return { type: 'tiles' as const, key: rowGarments.map(({ id }) => id).join(), garments: rowGarments };
-  });
-  return [{ type: 'heading', key: category, title: CATEGORY_PLURAL_LABELS[category] }, ...tileRows];
+  const tiles = garments.map((garment) => ({ type: 'tile' as const, key: garment.id, garment }));
+  return [{ type: 'heading', key: category, title: CATEGORY_PLURAL_LABELS[category] }, ...tiles];
+}
+
+function setColumnSpan(layout: { span?: number }, cell: GridCell) {
+  layout.span = cell.type === 'heading' ? COLUMN_COUNT : 1;
 }
 
 /** The filters and the grid of garments by category. */
 export function GarmentBrowser({ garments, onRefresh, bottomPadding, ...tileProps }: Props) {
   const [filters, setFilters] = useState(EMPTY_FILTERS);
+  const listRef = useRef<FlashListRef<GridCell>>(null);
   const tags = useMemo(() => listTags(garments), [garments]);
-  const { categories, rows } = useMemo(() => {
+  const { categories, cells } = useMemo(() => {
     const matches = filterGarments(garments, filters);
     const groups = groupByCategory(matches).filter(
       (group) => group.garments.length > 0 || group.category === filters.category,
@@ -52,26 +56,32 @@ export function GarmentBrowser({ garments, onRefresh, bottomPadding, ...tileProp
         { category: null, count: matches.length },
         ...groups.map((group) => ({ category: group.category, count: group.garments.length })),
       ],
-      rows: groups.filter((group) => !filters.category || group.category === filters.category).flatMap(buildRows),
+      cells: groups.filter((group) => !filters.category || group.category === filters.category).flatMap(buildCells),
     };
   }, [garments, filters]);
 
+  function changeFilters(newFilters: GarmentFilters) {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    setFilters(newFilters);
+  }
+
   return (
     <>
-      <GarmentFilterBar filters={filters} onChange={setFilters} categories={categories} tags={tags} />
+      <GarmentFilterBar filters={filters} onChange={changeFilters} categories={categories} tags={tags} />
       <List
-        // A new filter starts at the top of the list.
-        key={JSON.stringify(filters)}
-        data={rows}
-        keyExtractor={(row) => row.key}
-        getItemType={(row) => row.type}
-        renderItem={(row) =>
-          row.type === 'heading' ? (
+        ref={listRef}
+        data={cells}
+        numColumns={COLUMN_COUNT}
+        overrideItemLayout={setColumnSpan}
+        keyExtractor={(cell) => cell.key}
+        getItemType={(cell) => cell.type}
+        renderItem={(cell) =>
+          cell.type === 'heading' ? (
             <Text role="heading" variant="subheading" style={styles.heading}>
-              {row.title}
+              {cell.title}
             </Text>
           ) : (
-            <TileRow garments={row.garments} {...tileProps} />
+            <BrowserTile garment={cell.garment} {...tileProps} />
           )
         }
         empty={<NoMatchState onClear={() => setFilters(EMPTY_FILTERS)} />}
@@ -95,35 +105,24 @@ export function GarmentBrowserSkeleton() {
   );
 }
 
-function TileRow({ garments, onPress, onLongPress, selectedIds }: TileProps & { garments: Garment[] }) {
-  const cells = Array.from({ length: COLUMN_COUNT }, (_, index) => garments[index]);
+function BrowserTile({ garment, onPress, onLongPress, selectedIds }: TileProps & { garment: Garment }) {
   return (
-    <Row testID="garment-row" gap="md">
-      {cells.map((garment, index) => (
-        // The index as key lets FlashList recycle the row's views.
-        <View key={index} style={styles.cell}>
-          {garment && (
-            <GarmentTile
-              imageUrl={garment.thumbnailUrl}
-              accessibilityLabel={garment.title}
-              isSelected={selectedIds?.includes(garment.id)}
-              onPress={() => onPress(garment)}
-              onLongPress={onLongPress && (() => onLongPress(garment))}
-            >
-              {garment.isDetecting && (
-                <ActivityIndicator aria-hidden color={colors.textSecondary} style={styles.spinner} />
-              )}
-            </GarmentTile>
-          )}
-        </View>
-      ))}
-    </Row>
+    <View testID="garment-tile">
+      <GarmentTile
+        imageUrl={garment.thumbnailUrl}
+        accessibilityLabel={garment.title}
+        isSelected={selectedIds?.includes(garment.id)}
+        onPress={() => onPress(garment)}
+        onLongPress={onLongPress && (() => onLongPress(garment))}
+      >
+        {garment.isDetecting && <ActivityIndicator aria-hidden color={colors.textSecondary} style={styles.spinner} />}
+      </GarmentTile>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   heading: { marginTop: spacing.sm },
   skeletonFilters: { paddingTop: spacing.md, paddingBottom: spacing.sm },
-  cell: { flex: 1 },
   spinner: { position: 'absolute', top: spacing.xs, left: spacing.xs },
 });
