@@ -9,6 +9,7 @@ import offlineIllustration from '@assets/illustrations/offline.webp';
 import { fakeCameraService } from './camera';
 import { FakeDatePicker } from './DatePicker';
 import { fakeFileService } from './files';
+import { installFakeFontScale } from './fontScale';
 import { fakePaymentBrowserService } from './paymentBrowser';
 import { applyPhoneLayoutRules } from './phoneLayout';
 import { fakePushService } from './push';
@@ -52,6 +53,7 @@ function preloadImage(assetId: number) {
 
 export function createBrowserServices(apiUrl: string): Services {
   applyPhoneLayoutRules();
+  installFakeFontScale();
   NetInfo.configure({ reachabilityShouldRun: () => false });
   preloadImage(offlineIllustration);
   return {

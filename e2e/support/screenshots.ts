@@ -83,7 +83,7 @@ export async function captureScreen(page: Page, name: string, { includesLargeTex
     const restoreText = await enlargeText(page);
     await waitUntilSettled(page);
     await saveScreenshot(page, `${name}-${SMALL_VIEWPORT.width}-large-text`);
-    await restoreText.evaluate((restore) => restore());
+    await restoreText();
   }
 
   await page.setViewportSize(LARGE_VIEWPORT);

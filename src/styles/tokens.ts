@@ -56,5 +56,14 @@ export const typography = {
 
 /** Upper bound of the system's text scaling. */
 export const MAX_FONT_SCALE = 1.6;
-/** The bound for text that cannot wrap, which a larger scale would truncate. */
-export const MAX_SINGLE_LINE_FONT_SCALE = 1.25;
+
+/** Large type grows less, as in the system's own text styles, and still stays larger than body text. */
+export const maxFontScales: Record<keyof typeof typography, number> = {
+  display: 1.15,
+  title: 1.25,
+  heading: 1.35,
+  subheading: MAX_FONT_SCALE,
+  body: MAX_FONT_SCALE,
+  secondary: MAX_FONT_SCALE,
+  caption: MAX_FONT_SCALE,
+};

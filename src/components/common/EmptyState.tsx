@@ -1,16 +1,18 @@
 import { Image } from 'expo-image';
-import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
+import { useContext, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/styles/tokens';
 
 import { Button } from './Button';
 import type { IconName } from './Icon';
 import { IconCircle } from './IconCircle';
+import { IsInSheetContext } from './SheetHost';
 import { Text } from './Text';
 
 const MAX_ILLUSTRATION_SIZE = 176;
-/** The illustration's share of the window height, which keeps the action in view on a short screen. */
-const ILLUSTRATION_HEIGHT_RATIO = 0.2;
+const MIN_ILLUSTRATION_SIZE = 56;
+const SHEET_ILLUSTRATION_SIZE = 120;
 
 type Action = { label: string; onPress: () => void; isLoading?: boolean };
 
@@ -25,18 +27,16 @@ type Props = {
   secondaryAction?: Action;
 };
 
-/** Fills the free space, and scrolls when large text makes it taller than that. */
+/** Fills the free space. The illustration takes what the text and actions leave, so that those stay in view. */
 export function EmptyState({ illustration, icon = 'hanger', title, message, action, secondaryAction }: Props) {
-  const { height, fontScale } = useWindowDimensions();
-  const size = Math.min((height * ILLUSTRATION_HEIGHT_RATIO) / fontScale, MAX_ILLUSTRATION_SIZE);
   return (
     <ScrollView alwaysBounceVertical={false} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
       {illustration ? (
-        <Image source={illustration} accessibilityLabel="" contentFit="contain" style={{ width: size, height: size }} />
+        <Illustration source={illustration} />
       ) : (
         <IconCircle icon={icon} size={104} fill="accentSubtle" />
       )}
-      <Text role="heading" variant="heading" align="center" style={styles.title}>
+      <Text role="heading" variant="heading" align="center">
         {title}
       </Text>
       <Text variant="secondary" color="textSecondary" align="center" style={styles.message}>
@@ -48,9 +48,33 @@ export function EmptyState({ illustration, icon = 'hanger', title, message, acti
   );
 }
 
+function Illustration({ source }: { source: number }) {
+  const isInSheet = useContext(IsInSheetContext);
+  const [isLegible, setIsLegible] = useState(true);
+  return (
+    <View
+      onLayout={({ nativeEvent }) => setIsLegible(nativeEvent.layout.height >= MIN_ILLUSTRATION_SIZE)}
+      style={[styles.illustration, isInSheet && styles.sheetIllustration]}
+    >
+      {isLegible && (
+        <Image source={source} accessibilityLabel="" contentFit="contain" style={StyleSheet.absoluteFill} />
+      )}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.sm, padding: spacing.xl },
-  title: { marginTop: spacing.sm },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.xl,
+    paddingVertical: spacing.sm,
+  },
+  illustration: { flexGrow: 1, width: MAX_ILLUSTRATION_SIZE, maxHeight: MAX_ILLUSTRATION_SIZE },
+  // A sheet is as tall as its content, and so has no free space to take.
+  sheetIllustration: { height: SHEET_ILLUSTRATION_SIZE },
   message: { maxWidth: 300 },
-  action: { minWidth: 200, marginTop: spacing.md },
+  action: { minWidth: 200, marginTop: spacing.sm },
 });

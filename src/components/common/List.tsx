@@ -38,6 +38,7 @@ export function List<Item>({
 }: ListProps<Item>) {
   const refreshProps = usePullToRefresh(onRefresh);
   const bottomInset = useBottomInset();
+  const hasItems = !!flashListProps.data?.length;
   const cellPadding = gap / 2;
   const listPadding = spacing.page - cellPadding;
   const fullWidth = { marginHorizontal: -listPadding };
@@ -51,10 +52,10 @@ export function List<Item>({
         contentContainerStyle={{
           flexGrow: 1,
           paddingHorizontal: listPadding,
-          paddingBottom: bottomInset + bottomPadding,
+          paddingBottom: bottomInset + (hasItems ? bottomPadding : 0),
         }}
         // Without items there is nothing else to focus, and a keyboard could not scroll the list.
-        tabIndex={flashListProps.data?.length ? undefined : 0}
+        tabIndex={hasItems ? undefined : 0}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         maintainVisibleContentPosition={SCROLL_ANCHORING}

@@ -8,10 +8,13 @@ import { colors, durationsMs, sizes, spacing } from '@/styles/tokens';
 import { OfflineBanner } from './OfflineBanner';
 import { BackButton } from './ScreenHeader';
 import { Row } from './Stack';
+import { Text } from './Text';
 
 type Props = {
   /** Set once the photo has scrolled away, so that text does not run under the buttons. */
   isOpaque?: boolean;
+  /** Shown only while `isOpaque`. */
+  title?: string;
   children?: ReactNode;
 };
 
@@ -21,14 +24,19 @@ export function useOverlayBarHeight() {
 }
 
 /** The back button and `children`, floating over the top of a full-bleed screen. */
-export function OverlayBar({ isOpaque = false, children }: Props) {
+export function OverlayBar({ isOpaque = false, title, children }: Props) {
   const { top: topInset } = useSafeAreaInsets();
   const fillStyle = useAnimatedStyle(() => ({ opacity: withTiming(Number(isOpaque), { duration: durationsMs.fast }) }));
   return (
     <View style={[styles.bar, { paddingTop: topInset }]}>
       <Animated.View style={[StyleSheet.absoluteFill, styles.fill, fillStyle]} />
-      <Row justify="space-between" hasPageMargin style={styles.buttons}>
+      <Row justify="space-between" gap="sm" hasPageMargin style={styles.buttons}>
         <BackButton variant="overlay" />
+        {isOpaque && !!title && (
+          <Text variant="subheading" numberOfLines={1} style={styles.title}>
+            {title}
+          </Text>
+        )}
         <Row gap="sm">{children}</Row>
       </Row>
       <OfflineBanner />
@@ -44,5 +52,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.background,
     pointerEvents: 'none',
   },
+  title: { flex: 1 },
   buttons: { paddingVertical: spacing.sm, pointerEvents: 'box-none' },
 });

@@ -1,13 +1,6 @@
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 
-import {
-  type ColorName,
-  colors,
-  fontFamilies,
-  MAX_FONT_SCALE,
-  MAX_SINGLE_LINE_FONT_SCALE,
-  typography,
-} from '@/styles/tokens';
+import { type ColorName, colors, fontFamilies, maxFontScales, typography } from '@/styles/tokens';
 
 type Props = TextProps & {
   variant?: keyof typeof typography;
@@ -19,7 +12,7 @@ type Props = TextProps & {
 export function Text({ variant = 'body', weight, color = 'text', align, style, ...textProps }: Props) {
   return (
     <NativeText
-      maxFontSizeMultiplier={textProps.numberOfLines === 1 ? MAX_SINGLE_LINE_FONT_SCALE : MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScales[variant]}
       style={[
         typography[variant],
         { color: colors[color], textAlign: align },

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
 import { colors, durationsMs, sizes, spacing } from '@/styles/tokens';
@@ -15,39 +15,49 @@ type Props<Value extends string> = {
   onChange: (value: Value) => void;
 };
 
+/** Tabs that share the width, and scroll sideways when large text makes them wider than that. */
 export function UnderlineTabs<Value extends string>({ options, value, onChange }: Props<Value>) {
   const [tabLayouts, setTabLayouts] = useState<Partial<Record<Value, LayoutRectangle>>>({});
   const selectedLayout = tabLayouts[value];
   return (
-    <View role="tablist" style={styles.tabs}>
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={option.value}
-            role="tab"
-            aria-selected={isSelected}
-            accessibilityLabel={option.label}
-            haptic="selection"
-            onPress={() => onChange(option.value)}
-            onLayout={({ nativeEvent: { layout } }) =>
-              setTabLayouts((layouts) => ({ ...layouts, [option.value]: layout }))
-            }
-            style={styles.tab}
-          >
-            <Text
-              variant="secondary"
-              weight={isSelected ? 'semibold' : 'medium'}
-              color={isSelected ? 'text' : 'textSecondary'}
-              numberOfLines={1}
+    <ScrollView
+      horizontal
+      alwaysBounceHorizontal={false}
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroll}
+      contentContainerStyle={styles.scrollContent}
+    >
+      <View role="tablist" style={styles.tabs}>
+        {options.map((option) => {
+          const isSelected = option.value === value;
+          return (
+            <Touchable
+              key={option.value}
+              role="tab"
+              aria-selected={isSelected}
+              accessibilityLabel={option.label}
+              haptic="selection"
+              onPress={() => onChange(option.value)}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setTabLayouts((layouts) => ({ ...layouts, [option.value]: layout }))
+              }
+              style={styles.tab}
             >
-              {option.label}
-            </Text>
-          </Touchable>
-        );
-      })}
-      {selectedLayout && <Underline x={selectedLayout.x} width={selectedLayout.width} />}
-    </View>
+              <Text
+                variant="secondary"
+                weight={isSelected ? 'semibold' : 'medium'}
+                color={isSelected ? 'text' : 'textSecondary'}
+                numberOfLines={1}
+              >
+                {option.label}
+              </Text>
+            </Touchable>
+          );
+        })}
+        {selectedLayout && <Underline x={selectedLayout.x} width={selectedLayout.width} />}
+      </View>
+    </ScrollView>
   );
 }
 
@@ -60,14 +70,15 @@ function Underline({ x, width }: { x: number; width: number }) {
 }
 
 const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.border },
+  scroll: { flexGrow: 0, flexShrink: 0 },
+  scrollContent: { flexGrow: 1 },
+  tabs: { flexGrow: 1, flexDirection: 'row', borderBottomWidth: 1, borderBottomColor: colors.border },
   tab: {
     flexGrow: 1,
-    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: sizes.touchTarget,
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: spacing.sm,
   },
   underline: { position: 'absolute', left: 0, bottom: -1, height: 2, backgroundColor: colors.text },
 });

@@ -2,6 +2,7 @@ import { type Ref } from 'react';
 import { StyleSheet, useWindowDimensions, type View } from 'react-native';
 
 import { Column, Icon, Row, Text, Touchable } from '@/components/common';
+import { useFontScale } from '@/hooks/common/useFontScale';
 import type { OutfitEditor } from '@/hooks/wardrobe/useOutfitEditor';
 import { colors, opacities, radii, spacing } from '@/styles/tokens';
 import { canTryOn } from '@/utils/tryOnSlots';
@@ -9,7 +10,7 @@ import { canTryOn } from '@/utils/tryOnSlots';
 import { CollageCanvas } from './CollageCanvas';
 import { PieceToolbar } from './PieceToolbar';
 
-const TOOL_WIDTH = 68;
+const TOOL_LABEL_WIDTH = 52;
 
 type Props = {
   editor: OutfitEditor;
@@ -22,7 +23,8 @@ type Props = {
 /** The canvas with the outfit's tools beside it and the selected piece's tools below. */
 export function CanvasWorkspace({ editor, selectedId, onSelect, onAdd, canvasRef }: Props) {
   const { pieces, setItems } = editor;
-  const canvasWidth = useWindowDimensions().width - 2 * spacing.page - spacing.sm - TOOL_WIDTH;
+  const toolWidth = TOOL_LABEL_WIDTH * useFontScale() + 2 * spacing.sm;
+  const canvasWidth = useWindowDimensions().width - 2 * spacing.page - spacing.sm - toolWidth;
   const hasWearablePiece = pieces.some((piece) => canTryOn(piece.category));
   const tools = [
     { icon: 'plus', label: 'Add', name: 'Add pieces', isEnabled: true, onPress: onAdd },
@@ -71,7 +73,7 @@ export function CanvasWorkspace({ editor, selectedId, onSelect, onAdd, canvasRef
               style={[styles.tool, !isEnabled && styles.disabled]}
             >
               <Icon name={icon} />
-              <Text variant="caption" weight="medium" numberOfLines={1} adjustsFontSizeToFit>
+              <Text variant="caption" weight="medium" numberOfLines={1}>
                 {label}
               </Text>
             </Touchable>

@@ -3,11 +3,14 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Colour } from '@/api/generated/api.schemas';
 import { Button, Row, Sheet, Text, Touchable, ValueRow } from '@/components/common';
+import { useFontScale } from '@/hooks/common/useFontScale';
 import { useSheet } from '@/hooks/common/useSheet';
 import { SWATCH_COLORS } from '@/styles/garmentColours';
 import { colors, radii, spacing } from '@/styles/tokens';
 import { COLOUR_LABELS, toOptions } from '@/utils/labels';
 
+/** At the default text size. */
+const COLUMN_COUNT = 4;
 const MULTICOLOUR_GRADIENT = [
   SWATCH_COLORS.red,
   SWATCH_COLORS.yellow,
@@ -19,6 +22,7 @@ type Props = { colour: Colour | null; onChange: (colour: Colour | null) => void 
 
 export function ColourRow({ colour, onChange }: Props) {
   const sheet = useSheet();
+  const columnCount = Math.round(COLUMN_COUNT / useFontScale());
 
   function chooseColour(newColour: Colour | null) {
     sheet.close();
@@ -44,10 +48,10 @@ export function ColourRow({ colour, onChange }: Props) {
               accessibilityLabel={label}
               haptic="selection"
               onPress={() => chooseColour(value)}
-              style={[styles.option, value === colour && styles.selectedOption]}
+              style={[styles.option, { width: `${100 / columnCount}%` }, value === colour && styles.selectedOption]}
             >
               <Swatch colour={value} size={40} />
-              <Text variant="caption" weight="medium" numberOfLines={1} adjustsFontSizeToFit>
+              <Text variant="caption" weight="medium" numberOfLines={1}>
                 {label}
               </Text>
             </Touchable>
@@ -70,7 +74,6 @@ function Swatch({ colour, size }: { colour: Colour; size: number }) {
 
 const styles = StyleSheet.create({
   option: {
-    width: '25%',
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.sm,
