@@ -2,9 +2,9 @@
 
 from collections.abc import Sequence
 
-import cv2
 import numpy as np
 
+from training.limbs.alignment import align_image
 from vision.arrays import FloatArray
 from vision.avatar.arm_checks import is_arm_intact
 from vision.avatar.skin_surfaces import locate_hand_texture
@@ -21,6 +21,7 @@ WRIST_ROW_COUNT = 50
 # Share of the texture's first row that a bare wrist covers.
 MIN_WRIST_COVERAGE = 0.2
 AVERAGED_HAND_COUNT = 6
+FLOW_SIGMA_TEXELS = 1.5
 SHARPENING = 0.7
 SHARPENING_SIGMA_TEXELS = 2.5
 # The highlights of dark skin would burn out on pale skin.
@@ -67,8 +68,4 @@ def _align_hand(hand: FloatArray, reference: FloatArray) -> FloatArray:
     def convert_to_grey(texture: FloatArray) -> np.ndarray:
         return np.clip(texture[..., 1] * (170 + 140 * texture[..., 0]), 0, 255).astype(np.uint8)
 
-    estimator = cv2.DISOpticalFlow.create(cv2.DISOPTICAL_FLOW_PRESET_MEDIUM)
-    estimator.setFinestScale(0)
-    height, width = HAND_TEXTURE_SHAPE
-    flow = estimator.calc(convert_to_grey(reference), convert_to_grey(hand), np.zeros((height, width, 2), np.float32))
-    return sample_image(hand, Box(0, 0, width, height).create_grid() + blur_image(flow, 1.5), cv2.BORDER_REPLICATE)
+    return align_image(hand, convert_to_grey(hand), convert_to_grey(reference), FLOW_SIGMA_TEXELS)

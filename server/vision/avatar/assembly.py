@@ -40,6 +40,7 @@ def assemble_body(subject: Subject) -> Body:
         is_one_piece=subject.is_one_piece,
         upper_hem_y=find_row_range(clothes.upper.crop_to(CANVAS).alpha > 0.5, shape.waist_y)[1],
     )
+    bare_legs = tuple(build_leg(subject, legs[side], tone, side) for side in SIDES)
     body = Body(
         shape=standing,
         outfit=outfit,
@@ -50,10 +51,10 @@ def assemble_body(subject: Subject) -> Body:
         photographed_arms=tuple(
             extract_photographed_arm(subject, side, arm_parts[side], clothes.upper) for side in SIDES
         ),
-        legs=tuple(build_leg(subject, legs[side], tone, side) for side in SIDES),
+        legs=bare_legs,
         feet=tuple(build_photographed_foot(subject, side) for side in SIDES),
         clothes=clothes,
-        stance=build_stance(subject, tone),
+        stance=build_stance(subject, tone, bare_legs),
     )
     if is_chest_bare(subject):
         body = add_base_top(body)

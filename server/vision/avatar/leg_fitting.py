@@ -8,17 +8,36 @@ from vision.arrays import FloatArray
 from vision.avatar.feet import FootRegion
 from vision.avatar.figure import Figure
 from vision.avatar.landmarks import LEG_JOINTS
-from vision.avatar.limb_fitting import LEG_TEMPLATE, fit_limb
+from vision.avatar.limb_fitting import LimbTemplate, fit_limb
 from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, Limb
 from vision.raster import smoothstep
 from vision.warp.ankle import measure_leg_on_rows
 
-# How far a knee under clothes may lie beside the line from hip to ankle. A synthesised leg that bends more looks bowed.
-MAX_COVERED_KNEE_OFFSET = 0.025
+# The outer curve of the calf lies higher than the inner one, and the inner ankle bone higher than the outer one.
+LEG_TEMPLATE = LimbTemplate.from_knots(
+    [
+        (0.0, 0.165, 0.0),
+        (0.13, 0.168, 0.002),
+        (0.3, 0.148, 0.004),
+        (0.41, 0.123, -0.002),
+        (0.46, 0.111, -0.004),
+        (0.5, 0.109, -0.007),
+        (0.56, 0.1, 0.002),
+        (0.63, 0.109, 0.01),
+        (0.69, 0.112, 0.006),
+        (0.76, 0.098, 0.007),
+        (0.84, 0.074, 0.007),
+        (0.93, 0.059, 0.002),
+        (0.97, 0.061, -0.002),
+        (1.0, 0.065, -0.001),
+    ]
+)
+# How far a knee may lie outside the line from hip to ankle. Beyond this range a leg looks knock-kneed or bowed.
+KNEE_OFFSET_RANGE = (-0.035, 0.005)
 COLLAR_THICKNESS = 0.014
 # Of the room that a shoe's opening has to spare, this share is in front of the leg.
 HEEL_BIAS = 0.9
-ANKLE_SCALE_RANGE = (0.88, 1.08)
+ANKLE_SCALE_RANGE = (0.84, 1.12)
 ANKLE_SCALE_POSITIONS = (0.65, 0.97)
 
 
@@ -27,6 +46,14 @@ def fit_legs(
 ) -> tuple[Limb, ...]:
     legs = (_fit_leg(figure, skin[side], feet[side], hip_edges, arm_scale, side) for side in SIDES)
     return tuple(_join_foot(leg, foot, figure.landmarks.torso_length) for leg, foot in zip(legs, feet, strict=True))
+
+
+def align_knee(leg: Limb, side: int, torso_length: float) -> Limb:
+    """Move the knee sideways into KNEE_OFFSET_RANGE."""
+    hip, knee, ankle = leg.joints
+    straight_x = np.interp(knee[1], [hip[1], ankle[1]], [hip[0], ankle[0]])
+    limits = straight_x + OUTWARD_SIGNS[side] * torso_length * np.array(KNEE_OFFSET_RANGE)
+    return replace(leg, joints=np.array([hip, (np.clip(knee[0], *np.sort(limits)), knee[1]), ankle]))
 
 
 def _fit_leg(
@@ -42,15 +69,8 @@ def _fit_leg(
     scales = np.interp(LIMB_POSITIONS, [0, 1], [thigh_scale, (thigh_scale + arm_scale) / 2])
     template = LEG_TEMPLATE.scale(scales, OUTWARD_SIGNS[side])
     leg = fit_limb(joints, template, skin, figure.silhouette, torso_length, is_end_fixed=not region.mask.any())
-    if (skin & figure.select_stroke(leg.joints[1])).any():
-        return leg
-    hip, knee, ankle = leg.joints
-    straight_x, max_offset = (
-        np.interp(knee[1], [hip[1], ankle[1]], [hip[0], ankle[0]]),
-        MAX_COVERED_KNEE_OFFSET * torso_length,
-    )
-    knee_x = np.clip(knee[0], straight_x - max_offset, straight_x + max_offset)
-    return replace(leg, joints=np.array([hip, (knee_x, knee[1]), ankle]))
+    is_knee_bare = (skin & figure.select_stroke(leg.joints[1])).any()
+    return leg if is_knee_bare else align_knee(leg, side, torso_length)
 
 
 def _join_foot(leg: Limb, region: FootRegion, torso_length: float) -> Limb:

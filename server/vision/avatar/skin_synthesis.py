@@ -5,12 +5,13 @@ import numpy as np
 from vision.arrays import FloatArray, Mask
 from vision.avatar.extraction import compute_purity
 from vision.avatar.regions import Region
+from vision.avatar.skin_lighting import light_skin
 from vision.avatar.skin_surfaces import SkinSurface
-from vision.avatar.skin_tone import FLUSH_RESPONSE, LUMINANCE_WEIGHTS, SkinTone, convert_from_log, convert_to_log
+from vision.avatar.skin_tone import LUMINANCE_WEIGHTS, SkinTone, convert_from_log, convert_to_log
 from vision.avatar.subject import Subject
 from vision.body.limb_model import Surface
 from vision.body.parts import SkinPart
-from vision.layer import CANVAS, Box, Layer
+from vision.layer import CANVAS, Layer
 from vision.raster import blur_image, compute_inner_distance, erode_mask, fill_unknown, resize_image, smoothstep
 
 # Lengths are in torso lengths.
@@ -22,10 +23,6 @@ TINT_SIGMA = 0.012
 # Larger differences in log luminance and log chroma are a watch, a tattoo or a cast shadow, and are not continued.
 MAX_TINT_LUMINANCE = 0.3
 MAX_TINT_CHROMA = 0.1
-# Relative strength and blur sigma in pixels of each octave of skin texture.
-GRAIN_OCTAVES = ((0.6, 0.6), (0.3, 1.6), (0.22, 5.0))
-# Standard deviation and blur sigma of the variation in redness.
-FLUSH_OCTAVES = ((0.008, 9.0), (0.006, 2.0))
 # Real skin's colour is continued this far, to reach the modelled outline.
 REAL_MARGIN_PIXELS = 4
 TEXTURE_MAP_STEP_PIXELS = 3
@@ -40,11 +37,9 @@ def paint_skin(
     real_share = _compute_real_share(subject, purity, surface)
     real = convert_to_log(fill_unknown(source.colour, purity))
 
-    synthetic = tone.compute_log_colour(shading, surface.facing)
+    synthetic = light_skin(surface, shading, tone, subject.measurement.shape)
     tint_weights = real_share * purity * surface.alpha
     synthetic += _compute_tint(real - synthetic, tint_weights, surface.surface, subject.measurement.shape.torso_length)
-    synthetic += tone.grain * _generate_noise(surface.box, GRAIN_OCTAVES)[..., None] * tone.shading_response
-    synthetic += _generate_noise(surface.box, FLUSH_OCTAVES)[..., None] * FLUSH_RESPONSE
     colour = convert_from_log(synthetic + real_share[..., None] * (real - synthetic))
 
     layer = Layer.from_colour(colour, surface.alpha, surface.box).trim_margins()
@@ -78,12 +73,3 @@ def _compute_tint(residual: FloatArray, weights: Mask, surface: Surface, torso_l
     tint = fill_unknown(np.clip(luminance, -MAX_TINT_LUMINANCE, MAX_TINT_LUMINANCE) + chroma, plausibility * weights**2)
     distance = np.minimum(compute_inner_distance(weights < 0.3), CANVAS.bottom) / torso_length
     return blur_image(tint, TINT_SIGMA * torso_length) * np.exp(-distance / TINT_REACHES[surface])[..., None]
-
-
-def _generate_noise(box: Box, octaves: tuple[tuple[float, float], ...]) -> FloatArray:
-    generator = np.random.default_rng(0)
-    noise = np.zeros(box.shape, np.float32)
-    for deviation, sigma in octaves:
-        octave = blur_image(generator.standard_normal(box.shape, np.float32), sigma)
-        noise += deviation * octave / octave.std()
-    return noise

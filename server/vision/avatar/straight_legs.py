@@ -6,7 +6,7 @@ import numpy as np
 
 from vision.arrays import FloatArray, Points
 from vision.avatar.feet import place_average_foot
-from vision.avatar.limb_fitting import LEG_TEMPLATE
+from vision.avatar.leg_fitting import LEG_TEMPLATE, align_knee
 from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, BodyShape, Limb
 from vision.geometry import compute_angle
 from vision.raster import smoothstep
@@ -16,6 +16,7 @@ ANKLE_GAP_RANGE = (0.15, 1.0)
 MIN_KNEE_GAP = 0.17
 MAX_ANKLE_HEIGHT_DIFFERENCE = 0.18
 MAX_KNEE_BEND_RADIANS = np.radians(28)
+MIN_KNEE_SHIFT_PIXELS = 2
 # Distance of a straightened ankle from the body's midline, per that of the hip joint.
 ANKLE_SPREAD = 0.95
 # The share of the way from hip to ankle at which the knee is.
@@ -48,6 +49,15 @@ def straighten_legs(shape: BodyShape) -> BodyShape:
         legs.append(_create_straight_leg(shape, ankle, side))
         feet.append(foot)
     return replace(shape, legs=tuple(legs), feet=tuple(feet), row_edges=_follow_legs(shape, legs))
+
+
+def straighten_knees(shape: BodyShape) -> BodyShape:
+    """Return `shape` itself unless a knee is bent sideways. The feet stay where they are."""
+    legs = [align_knee(shape.legs[side], side, shape.torso_length) for side in SIDES]
+    shift = max(abs(legs[side].joints[1, 0] - shape.legs[side].joints[1, 0]) for side in SIDES)
+    if shift < MIN_KNEE_SHIFT_PIXELS:
+        return shape
+    return replace(shape, legs=tuple(legs), row_edges=_follow_legs(shape, legs))
 
 
 def _create_straight_leg(shape: BodyShape, ankle: Points, side: int) -> Limb:

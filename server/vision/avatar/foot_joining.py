@@ -1,0 +1,113 @@
+"""Fits the top of a cut-out foot to a leg, in outline and in colour. Depths are in pixels below the foot's top."""
+
+from dataclasses import replace
+
+import numpy as np
+
+from vision.arrays import FloatArray, Mask
+from vision.avatar.foot_layers import JOIN_DEPTH_PIXELS, FootCutout
+from vision.avatar.matte import smooth_outline
+from vision.avatar.skin_tone import convert_from_log, convert_to_log
+from vision.body.shape import Limb
+from vision.layer import Box, Layer
+from vision.raster import blur_image, sample_image, smoothstep
+from vision.warp.ankle import add_collar_shadow, measure_leg_on_rows
+
+# A hem that rests on a low shoe hides its tongue and collar. What it leaves is stretched to this height.
+LOW_SHOE_HEIGHT_PIXELS = 68
+MIN_BOOT_HEIGHT_PIXELS = 84
+# The share of a foot's height, from the top, that is deformed to meet the leg.
+DEFORMED_SHARE = 0.8
+ANKLE_FADE_DEPTH = 12
+# Below the join, a bare ankle may leave the leg's outline along a parabola, by this many columns per squared row.
+ANKLE_RELEASE_RATE = 0.06
+# Differences in log colour: the largest that is corrected, and those in chromaticity between skin and a shoe.
+MAX_COLOUR_CORRECTION = 0.4
+SKIN_DISTANCE_RANGE = (0.3, 0.12)
+# The share of the correction that is left at the toes.
+TOE_CORRECTION_SHARE = 0.6
+# The top edge of a shoe, in ankle radii: its half width, how far the tongue moves towards a turned toe, where the
+# edge descends from the tongue to the collar, and by how much.
+COLLAR_RADIUS = 1.06
+TONGUE_SHIFT = 0.35
+TONGUE_EDGE_RANGE = (0.1, 1.1)
+COLLAR_DROP = 0.55
+BOOT_TOP_SAG = 0.2
+# Beside the leg the edge falls away further.
+CORNER_RANGE = (0.9, 1.5)
+CORNER_DROP = 0.4
+# The top edge rolls away from the light.
+COLLAR_ROLL_SIGMA_PIXELS = 1.5
+COLLAR_ROLL_DARKENING = 0.35
+
+
+def join_foot_to_leg(foot: FootCutout, leg: Limb, leg_layer: Layer) -> Layer:
+    """Return a layer that is drawn over `leg_layer`."""
+    if foot.has_bare_ankle:
+        layer = _match_skin_colour(_fit_width(foot, leg, radius_scale=1), leg_layer)
+        return layer.apply_mask(_draw_ankle_fade(leg, layer.box))
+    layer = _fit_width(replace(foot, layer=_restore_height(foot.layer)), leg, COLLAR_RADIUS)
+    collar = _draw_collar(foot, leg, layer.box)
+    roll = 1 - blur_image(np.pad(collar, ((1, 0), (0, 0))), COLLAR_ROLL_SIGMA_PIXELS)[1:]
+    colour = layer.colour * (1 - COLLAR_ROLL_DARKENING * roll[..., None])
+    return add_collar_shadow(Layer.from_colour(colour, layer.alpha * collar, layer.box), leg)
+
+
+def _restore_height(shoe: Layer) -> Layer:
+    box = replace(shoe.box, top=min(shoe.box.top, shoe.box.bottom - LOW_SHOE_HEIGHT_PIXELS))
+    points = box.create_grid()
+    shares = np.maximum(1 - (points[..., 1] - box.top) / (DEFORMED_SHARE * box.shape[0]), 0)
+    points[..., 1] += shares**2 * (shoe.box.top - box.top)
+    return Layer(sample_image(shoe.pixels, points - shoe.box.origin), box)
+
+
+def _fit_width(foot: FootCutout, leg: Limb, radius_scale: float) -> Layer:
+    """Give the foot, at JOIN_DEPTH_PIXELS, `radius_scale` times the width that `leg` has there."""
+    source_box = foot.layer.box
+    centre_x, radius = measure_leg_on_rows(leg, source_box.top + JOIN_DEPTH_PIXELS)
+    leg_box = Box.from_points(np.array([centre_x, source_box.top]), 2 * float(radius))
+    box = replace(source_box.union(leg_box), top=source_box.top, bottom=source_box.bottom)
+    points = box.create_grid()
+    columns, depths = points[..., 0], points[..., 1] - box.top - JOIN_DEPTH_PIXELS
+    shares = np.clip(1 - depths / (DEFORMED_SHARE * box.shape[0]), 0, 1) ** 2
+    edges = foot.measure_edges(JOIN_DEPTH_PIXELS)
+    leg_edges = centre_x + radius_scale * radius * np.array([-1, 1])
+    points[..., 0] += shares * np.interp(columns, leg_edges, edges - leg_edges)
+    return Layer(sample_image(foot.layer.pixels, points - source_box.origin), box)
+
+
+def _match_skin_colour(foot: Layer, leg: Layer) -> Layer:
+    """Give the skin of `foot` the colour of `leg`. A foot near the floor, or from another place, has other light."""
+    ankle_box = replace(foot.box, bottom=foot.box.top + JOIN_DEPTH_PIXELS)
+    ankles = [layer.crop_to(ankle_box) for layer in (foot, leg)]
+    is_overlap = ankles[0].alpha * ankles[1].alpha > 0.9
+    if not is_overlap.any():
+        return foot
+    foot_colour, leg_colour = (convert_to_log(np.median(ankle.colour[is_overlap], axis=0)) for ankle in ankles)
+    log_colours = convert_to_log(foot.colour)
+    is_skin = smoothstep(*SKIN_DISTANCE_RANGE, blur_image(np.ptp(log_colours - foot_colour, axis=2), 1))
+    shares = is_skin * np.linspace(1, TOE_CORRECTION_SHARE, len(is_skin))[:, None]
+    correction: FloatArray = np.clip(leg_colour - foot_colour, -MAX_COLOUR_CORRECTION, MAX_COLOUR_CORRECTION)
+    return Layer.from_colour(convert_from_log(log_colours + shares[..., None] * correction), foot.alpha, foot.box)
+
+
+def _draw_ankle_fade(leg: Limb, box: Box) -> Mask:
+    columns, rows = np.moveaxis(box.create_grid(), -1, 0)
+    centres, radii = measure_leg_on_rows(leg, rows[:, :1])
+    overhangs = ANKLE_RELEASE_RATE * np.maximum(rows - box.top - JOIN_DEPTH_PIXELS, 0) ** 2
+    return smoothstep(0, ANKLE_FADE_DEPTH, rows - box.top) * smoothstep(
+        -1, 1, radii + overhangs - np.abs(columns - centres)
+    )
+
+
+def _draw_collar(foot: FootCutout, leg: Limb, box: Box) -> Mask:
+    """Return the coverage of `box` below the top edge of the shoe, in place of the edge that the old hem left."""
+    centre_x, radius = measure_leg_on_rows(leg, box.top)
+    columns, rows = np.moveaxis(box.create_grid(), -1, 0)
+    offsets = (columns - centre_x) / radius
+    if foot.layer.box.shape[0] > MIN_BOOT_HEIGHT_PIXELS:
+        drops = BOOT_TOP_SAG * np.maximum(1 - offsets**2, 0)
+    else:
+        drops = COLLAR_DROP * smoothstep(*TONGUE_EDGE_RANGE, np.abs(offsets - TONGUE_SHIFT * foot.turnout))
+    drops += CORNER_DROP * smoothstep(*CORNER_RANGE, np.abs(offsets))
+    return smooth_outline(rows > box.top + 1 + radius * drops)

@@ -1,0 +1,93 @@
+"""Chooses the foot that stands in for one that is hidden, overlapped or in mid-stride. Lengths are in torso lengths."""
+
+from collections.abc import Sequence
+
+import numpy as np
+
+from vision.arrays import FloatArray
+from vision.avatar.feet import TOE_HEIGHT
+from vision.avatar.foot_layers import FootCutout
+from vision.avatar.foot_model import FootKind, render_model_foot
+from vision.avatar.sandal import add_sandal
+from vision.avatar.skin_tone import SkinTone, convert_from_log, convert_to_log
+from vision.avatar.subject import Subject
+from vision.body.shape import SIDES
+from vision.geometry import compute_angle
+from vision.layer import CANVAS, Box
+from vision.raster import smoothstep
+
+MAX_MOVABLE_WIDTH = 0.36
+MIN_MOVABLE_HEIGHT_PIXELS = 50
+MAX_MOVABLE_TILT_RADIANS = np.radians(12)
+MAX_MOVABLE_SKIN_SHARE = 0.8
+# Differences in log colour from the skin tone, below which a pixel is skin: in chromaticity and in luminance.
+MAX_SKIN_CHROMA_DISTANCE = 0.3
+MAX_SKIN_LUMINANCE_DISTANCE = 0.6
+# Shares of skin in the toes.
+MIN_SANDAL_SKIN_SHARE = 0.3
+MIN_BAREFOOT_SKIN_SHARE = 0.85
+WHITE = np.array([0.9, 0.895, 0.885])
+# A paler shoe that is not dyed is a white trainer in shade.
+MAX_LEATHER_LUMINANCE = 0.36
+MIN_DYE_CHROMA = 0.3
+MIN_SHOE_LUMINANCE = 0.08
+# Differences between sRGB channels, from a colour cast on a neutral shoe to a dye.
+CHROMA_RANGE = (0.09, 0.15)
+# Less light reaches the feet than the face. In log luminance.
+BARE_FOOT_SHADE = 0.05
+# A thick ankle goes with a large foot: the model's scale, by the ankle's radius in pixels.
+ANKLE_RADII = (12, 20)
+MODEL_SCALES = (0.9, 1.14)
+
+
+def select_movable_foot(subject: Subject, own_feet: Sequence[FootCutout | None]) -> FootCutout | None:
+    """Return the one of `own_feet` that best suits another leg."""
+    movable_feet = [foot for side in SIDES if (foot := own_feet[side]) and _is_movable(subject, foot, side)]
+    # In a stride, the nearer foot is flat on the floor.
+    return max(movable_feet, key=lambda foot: foot.layer.box.bottom, default=None)
+
+
+def _is_movable(subject: Subject, foot: FootCutout, side: int) -> bool:
+    """Return whether `foot` is a whole shoe, upright and seen from the front."""
+    shape, alpha = subject.measurement.shape, foot.layer.alpha
+    skin = subject.measurement.skin.legs[side][foot.layer.box.get_slices(CANVAS)]
+    _, knee, ankle = shape.legs[side].joints
+    height, width = foot.layer.box.shape
+    return bool(
+        width < MAX_MOVABLE_WIDTH * shape.torso_length
+        and height > MIN_MOVABLE_HEIGHT_PIXELS
+        and abs(compute_angle(ankle - knee)) < MAX_MOVABLE_TILT_RADIANS
+        and (skin * alpha).sum() < MAX_MOVABLE_SKIN_SHARE * alpha.sum()
+    )
+
+
+def create_model_foot(subject: Subject, tone: SkinTone) -> FootCutout:
+    """Return the foot model's kind and colour that are most like the toes in the photo."""
+    shape, regions = subject.measurement.shape, subject.measurement.feet
+    scale = float(np.interp(np.mean([leg.radii[-2] for leg in shape.legs]), ANKLE_RADII, MODEL_SCALES))
+    toes = regions[0].mask | regions[1].mask
+    toes[: round(Box.from_mask(toes).bottom - TOE_HEIGHT * shape.torso_length)] = False
+    colours = subject.photo[toes] / 255
+    differences = convert_to_log(colours) - tone.log_colour
+    is_skin = np.ptp(differences, axis=1) < MAX_SKIN_CHROMA_DISTANCE
+    is_skin &= np.abs(differences.mean(axis=1)) < MAX_SKIN_LUMINANCE_DISTANCE
+    # Without a bare ankle, toes in the skin's colour are tan leather.
+    skin_share = is_skin.mean() if any(region.has_bare_ankle for region in regions) else 0
+
+    if skin_share < MIN_SANDAL_SKIN_SHARE:
+        colour = _estimate_shoe_colour(colours)
+        kind = FootKind.TRAINER if colour is WHITE else FootKind.LEATHER
+        return FootCutout(render_model_foot(kind, colour, scale), turnout=-1, has_bare_ankle=False)
+    layer = render_model_foot(FootKind.BARE, convert_from_log(tone.log_colour - BARE_FOOT_SHADE), scale)
+    if skin_share < MIN_BAREFOOT_SKIN_SHARE:
+        layer = add_sandal(layer, _estimate_shoe_colour(colours[~is_skin]))
+    return FootCutout(layer, turnout=-1, has_bare_ankle=True)
+
+
+def _estimate_shoe_colour(colours: FloatArray) -> FloatArray:
+    """Return the median of `colours`, (n, 3), without the photo's colour cast; white if there are none."""
+    colour = np.median(colours, axis=0) if len(colours) else WHITE
+    luminance = float(colour.mean())
+    if luminance > MAX_LEATHER_LUMINANCE and np.ptp(colour) < MIN_DYE_CHROMA:
+        return WHITE
+    return max(luminance, MIN_SHOE_LUMINANCE) + (colour - luminance) * smoothstep(*CHROMA_RANGE, np.ptp(colour))

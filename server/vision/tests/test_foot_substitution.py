@@ -1,0 +1,59 @@
+from dataclasses import replace
+
+import numpy as np
+import pytest
+
+from training.limbs.train_feet import TEXTURE_BOX, average_feet
+from vision.avatar.foot_model import FootKind
+from vision.avatar.foot_substitution import create_model_foot
+from vision.avatar.skin_tone import AVERAGE_SHADING_RESPONSE, SkinTone, convert_to_log
+from vision.tests.sample_subjects import load_subject, paint_subject
+
+SKIN = np.array([170, 120, 90])
+TONE = SkinTone(convert_to_log(SKIN / 255), AVERAGE_SHADING_RESPONSE, side_light=0, contrast=1, grain=0.02)
+
+
+def list_model_foot_colours(left_colour, right_colour, has_bare_ankle=False):
+    """Return the opaque sRGB pixels of the model foot, for a photo whose feet have these colours."""
+    subject = load_subject("figure_1")
+    feet = tuple(replace(region, has_bare_ankle=has_bare_ankle) for region in subject.measurement.feet)
+    subject = replace(subject, measurement=replace(subject.measurement, feet=feet))
+    subject = paint_subject(paint_subject(subject, feet[0].mask, left_colour), feet[1].mask, right_colour)
+    layer = create_model_foot(subject, TONE).layer
+    return 255 * layer.colour[layer.alpha > 0.9]
+
+
+def test_black_shoe_loses_its_colour_cast():
+    assert np.ptp(list_model_foot_colours((10, 26, 28), (10, 26, 28)), axis=1).max() < 2
+
+
+def test_brown_shoe_keeps_its_colour():
+    colours = list_model_foot_colours((102, 61, 36), (102, 61, 36))
+
+    assert np.median(colours, axis=0) == pytest.approx((102, 61, 36), abs=14)
+
+
+def test_white_shoe_in_shade_becomes_a_white_trainer():
+    assert np.median(list_model_foot_colours((130, 135, 150), (130, 135, 150))) > 210
+
+
+def test_bare_foot_stays_bare():
+    colours = list_model_foot_colours(SKIN, SKIN, has_bare_ankle=True)
+
+    assert np.median(colours, axis=0) == pytest.approx(SKIN, abs=16)
+
+
+def test_toes_that_are_partly_bare_get_a_sandal_in_the_other_colour():
+    colours = list_model_foot_colours(SKIN, (20, 40, 120), has_bare_ankle=True)
+
+    assert 0.15 < (colours[:, 2] > colours[:, 0]).mean() < 0.5
+
+
+def test_averaging_keeps_a_seam_that_lies_on_different_rows():
+    images = np.full((3, *TEXTURE_BOX.shape, 3), (0.5, 0.3, 0.2), np.float32)
+    for image, row in zip(images, (80, 83, 77), strict=True):
+        image[row - 1 : row + 2] /= 2
+
+    texture = average_feet(images, np.array([(10, 10), (130, 10), (130, 150), (10, 150)]), FootKind.LEATHER)
+
+    assert texture[80, 70, 0] < 0.65
