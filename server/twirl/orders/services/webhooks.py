@@ -1,4 +1,5 @@
 from typing import Any
+from uuid import UUID
 
 import stripe
 
@@ -23,5 +24,8 @@ def handle_payment_event(event: stripe.Event) -> None:
 
 
 def _find_checkout(resource: stripe.checkout.Session | stripe.PaymentIntent) -> Checkout | None:
-    checkout_id = get_metadata(resource, "checkout_id")
-    return Checkout.objects.filter(id=checkout_id).first() if checkout_id else None
+    try:
+        return Checkout.objects.filter(id=UUID(get_metadata(resource, "checkout_id") or "")).first()
+    except ValueError:
+        # Another integration on the same Stripe account can use this key for its own ids.
+        return None

@@ -81,8 +81,9 @@ def test_completed_but_unpaid_session_does_not_confirm_the_order(paid_event):
     assert Order.objects.get().status == "pending_payment"
 
 
-def test_payment_that_twirl_did_not_start_is_acknowledged(paid_event):
-    paid_event["data"]["object"]["metadata"] = {}
+@pytest.mark.parametrize("metadata", [{}, {"checkout_id": "1042"}])
+def test_payment_that_twirl_did_not_start_is_acknowledged(paid_event, metadata):
+    paid_event["data"]["object"]["metadata"] = metadata
 
     assert post_webhook(paid_event).status_code == 204
 
