@@ -16,6 +16,7 @@ from twirl.looks.services.comments import hide_comment
 from twirl.looks.services.looks import hide_look
 from twirl.media.models import Media
 from twirl.moderation.models import Report, ReportTargetType
+from twirl.notifications.models import Notification
 
 Target = Look | BaseComment | User
 
@@ -59,6 +60,8 @@ def remove_content(target: Target) -> None:
     if isinstance(target, User):
         changes = {"handle": generate_handle(), "display_name": "Twirl member", "bio": "", "avatar_media_id": None}
         update_profile(user=target, changes=changes)
+        # Their titles quote the previous handle.
+        Notification.objects.filter(actor=target).delete()
     elif isinstance(target, Look):
         hide_look(look=target)
     else:

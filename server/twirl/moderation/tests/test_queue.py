@@ -1,6 +1,7 @@
 import pytest
 from django.contrib.auth.models import Permission
 
+from twirl.accounts.services.follows import follow_user
 from twirl.accounts.tests.factories import UserFactory
 from twirl.core.tests.clients import create_client, run_commit_hooks
 from twirl.looks.tests.factories import LookCommentFactory, LookFactory
@@ -59,6 +60,15 @@ def test_removed_profile_is_reset(admin_client):
 
     author.refresh_from_db()
     assert (author.display_name, author.bio, author.profile_photo) == ("Twirl member", "", None)
+
+
+def test_removed_handle_leaves_other_users_inboxes(admin_client, api_client, user):
+    author = UserFactory(handle="buy.followers")
+    follow_user(follower=author, followee=user)
+
+    run_action(admin_client, "remove_content", report_target("user", author))
+
+    assert "buy.followers" not in api_client.get("/notifications").text
 
 
 def test_reporter_is_told_the_outcome(admin_client, report):
