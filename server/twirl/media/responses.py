@@ -58,5 +58,5 @@ def build_media_response(
 
 @lru_cache(MAX_CACHED_THUMBNAIL_COUNT)
 def _read_cached_thumbnail(media: Media) -> bytes:
-    """Spare the bucket the images that every feed shows. The content of a row's thumbnail never changes."""
+    """Avoid a bucket read for the images that every feed shows. The content of a row's thumbnail never changes."""
     return read_file(media.thumbnail_name)

@@ -45,14 +45,14 @@ def create_garment(
 def update_garment(*, user: User, garment_id: UUID, photo_id: UUID | None = None, **changes: Any) -> Garment:
     lock_wardrobe(user.id)
     garments = list_garments(user).filter(id=garment_id)
-    previous = get_object_or_404(garments)
+    previous_garment = get_object_or_404(garments)
     garments.update(**changes)
-    if photo_id and photo_id != previous.photo_id:
+    if photo_id and photo_id != previous_garment.photo_id:
         garments.update(photo=_get_unsaved_photo(user, photo_id))
-        if previous.photo:
-            previous.photo.delete()
+        if previous_garment.photo:
+            previous_garment.photo.delete()
     garment = garments.get()
-    if (garment.photo_id, garment.category) != (previous.photo_id, previous.category):
+    if (garment.photo_id, garment.category) != (previous_garment.photo_id, previous_garment.category):
         garment_tryon_input_changed.send(Garment, garment_id=garment_id)
     return garment
 
