@@ -17,6 +17,10 @@ import { addComposerPhotos, chooseTagProduct, LOOK_SAMPLE_PATH, tapComposerPhoto
 
 test('feed', async ({ page }) => {
   await openApp(page, await getAccount('ines@example.com'));
+  await getButton(page, /^Look by/)
+    .first()
+    .waitFor();
+  await captureScreen(page, 'looks-feed');
   await getButton(page, 'Filters').click();
   await page.getByRole('checkbox', { name: 'Boho' }).click();
   await page.getByRole('checkbox', { name: 'Workout' }).click();
@@ -24,6 +28,8 @@ test('feed', async ({ page }) => {
   await getButton(page, 'Show looks').click();
   await expect(page.getByText('No looks match')).toBeVisible();
   await captureScreen(page, 'looks-feed-empty');
+  await page.getByRole('checkbox', { name: 'Workout' }).click();
+  await scrollAndCapture(getButton(page, 'Browse the shop'), 'looks-feed-end');
 });
 
 test('look detail', async ({ page, account }) => {

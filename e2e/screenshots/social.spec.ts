@@ -105,6 +105,9 @@ test('search', async ({ page }) => {
   }
   await field.fill('xylophone');
   await captureScreen(page, 'social-search-empty');
+  await field.fill('noor');
+  await selectTab(page, 'Looks');
+  await captureScreen(page, 'social-search-other-tab');
   await pressAndCapture(getButton(page, 'Clear search'), 'social-search');
 });
 

@@ -1,6 +1,7 @@
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { Button, Card, Icon, Text } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { requestPushPermission, useIsPushRegistered } from '@/hooks/notifications/pushRegistration';
 import { spacing } from '@/styles/tokens';
 
@@ -8,10 +9,11 @@ type Props = { style?: StyleProp<ViewStyle> };
 
 /** Renders nothing while the notification permission is granted or unknown. */
 export function PushPermissionCard({ style }: Props) {
+  const isLargeText = useIsLargeText();
   if (useIsPushRegistered() !== false) return null;
   return (
     <Card fill="accentSubtle" style={[styles.card, style]}>
-      <Icon name="bell-off-outline" />
+      {!isLargeText && <Icon name="bell-off-outline" />}
       <Text variant="secondary" weight="medium" style={styles.message}>
         Notifications are off on this phone.
       </Text>

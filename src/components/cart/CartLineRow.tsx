@@ -4,6 +4,7 @@ import type { CartLine } from '@/api/generated/api.schemas';
 import { Column, GarmentTile, Icon, IconButton, Row, Text, Touchable } from '@/components/common';
 import { removeCartLine } from '@/hooks/cart/cartActions';
 import { setCartQty } from '@/hooks/cart/useCart';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useSheet } from '@/hooks/common/useSheet';
 import { colors, radii, sizes, spacing } from '@/styles/tokens';
@@ -14,6 +15,7 @@ import { ChangeSizeSheet } from './ChangeSizeSheet';
 import { QuantityStepper } from './QuantityStepper';
 
 export const CART_IMAGE_WIDTH = 88;
+const LARGE_TEXT_IMAGE_WIDTH = 56;
 const CART_IMAGE_ASPECT_RATIO = 0.88;
 
 type Props = {
@@ -24,6 +26,7 @@ type Props = {
 
 export function CartLineRow({ line, storeLines }: Props) {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const { product } = line;
   const problem = getStockProblem(line);
 
@@ -32,7 +35,7 @@ export function CartLineRow({ line, storeLines }: Props) {
       <GarmentTile
         imageUrl={product.thumbnailUrl}
         accessibilityLabel={product.title}
-        size={CART_IMAGE_WIDTH}
+        size={isLargeText ? LARGE_TEXT_IMAGE_WIDTH : CART_IMAGE_WIDTH}
         aspectRatio={CART_IMAGE_ASPECT_RATIO}
         onPress={line.isAvailable ? () => navigation.navigate('Product', { productId: product.id }) : undefined}
       />
@@ -40,6 +43,11 @@ export function CartLineRow({ line, storeLines }: Props) {
         <Text variant="secondary" weight="semibold" numberOfLines={2} style={styles.title}>
           {product.title}
         </Text>
+        {line.stock === 0 && (
+          <Text variant="secondary" color="textSecondary">
+            {formatSize(line.size)}
+          </Text>
+        )}
         <Row wrap style={styles.priceRow}>
           <Text weight="bold">{formatMoney(computeTotalMinor([line]))}</Text>
           {problem && (

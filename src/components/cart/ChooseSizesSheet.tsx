@@ -24,6 +24,7 @@ export function ChooseSizesSheet({ productIds, lookId, ...sheetProps }: Props) {
   const navigation = useAppNavigation();
   const products = useProductsWithStock(productIds, { enabled: sheetProps.isOpen });
   const [choices, setChoices] = useState<SizeChoice[]>([]);
+  const productCount = products.data?.length ?? 0;
   const lines = choices.map((choice) => createCartLine(choice, 1));
   const selectedVariantIds = lines.map((line) => line.variantId);
 
@@ -54,8 +55,8 @@ export function ChooseSizesSheet({ productIds, lookId, ...sheetProps }: Props) {
   );
 
   return (
-    <Sheet {...sheetProps} title="Choose sizes" footer={!!products.data?.length && footer}>
-      {productIds.length > 1 && (
+    <Sheet {...sheetProps} title="Choose sizes" footer={productCount > 0 && footer}>
+      {productCount > 1 && (
         <Text variant="secondary" color="textSecondary">
           Pick a size for each piece you want.
         </Text>

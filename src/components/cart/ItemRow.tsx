@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import { Column, GarmentTile, Row, Text } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { formatMoney } from '@/utils/format';
 
 const IMAGE_SIZE = 64;
@@ -17,6 +18,12 @@ type Props = {
 
 /** A product's image, title and amount in one row. */
 export function ItemRow({ imageUrl, title, detail, amountMinor, children, trailing }: Props) {
+  const isLargeText = useIsLargeText();
+  const amount = amountMinor !== undefined && (
+    <Text variant="secondary" weight="semibold">
+      {formatMoney(amountMinor)}
+    </Text>
+  );
   return (
     <Row gap="md">
       <GarmentTile imageUrl={imageUrl} accessibilityLabel="" size={IMAGE_SIZE} />
@@ -27,13 +34,10 @@ export function ItemRow({ imageUrl, title, detail, amountMinor, children, traili
         <Text variant="secondary" color="textSecondary">
           {detail}
         </Text>
+        {isLargeText && amount}
         {children}
       </Column>
-      {amountMinor !== undefined && (
-        <Text variant="secondary" weight="semibold">
-          {formatMoney(amountMinor)}
-        </Text>
-      )}
+      {!isLargeText && amount}
       {trailing}
     </Row>
   );

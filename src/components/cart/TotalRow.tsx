@@ -9,7 +9,11 @@ export function TotalRow({ label, amountMinor, isProminent }: Props) {
   const amount = formatMoney(amountMinor);
   return (
     <Row accessible role="group" aria-label={`${label}: ${amount}`} gap="md">
-      <Text variant="secondary" color="textSecondary" style={styles.label}>
+      <Text
+        variant={isProminent ? 'subheading' : 'secondary'}
+        color={isProminent ? 'text' : 'textSecondary'}
+        style={styles.label}
+      >
         {label}
       </Text>
       <Text variant={isProminent ? 'heading' : 'secondary'} weight={isProminent ? 'bold' : 'semibold'}>

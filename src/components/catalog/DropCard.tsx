@@ -4,6 +4,7 @@ import type { Product } from '@/api/generated/api.schemas';
 import { DropReminderButton } from '@/components/alerts/AlertButtons';
 import { Badge, Button, Column, GarmentTile, Row, Text, Touchable } from '@/components/common';
 import { useSalePhase } from '@/hooks/catalog/useDropClock';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { colors, radii, spacing } from '@/styles/tokens';
 import { type Drop, formatDropStart } from '@/utils/drops';
@@ -13,11 +14,13 @@ import { Countdown } from './Countdown';
 import { Price } from './Price';
 
 const IMAGE_SIZE = 136;
+const LARGE_TEXT_IMAGE_SIZE = 96;
 
 type Props = { drop: Drop<Product> };
 
 export function DropCard({ drop }: Props) {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const isLive = useSalePhase(drop) === 'on_sale';
   const unitCount = drop.variants.reduce((total, variant) => total + variant.stock, 0);
   const openProduct = () => navigation.push('Product', { productId: drop.id });
@@ -45,7 +48,12 @@ export function DropCard({ drop }: Props) {
             <Price product={drop} />
           </Column>
         </Column>
-        <GarmentTile imageUrl={drop.thumbnailUrl} accessibilityLabel="" size={IMAGE_SIZE} aspectRatio={0.85} />
+        <GarmentTile
+          imageUrl={drop.thumbnailUrl}
+          accessibilityLabel=""
+          size={isLargeText ? LARGE_TEXT_IMAGE_SIZE : IMAGE_SIZE}
+          aspectRatio={0.85}
+        />
       </Touchable>
       <Row justify="space-between" gap="sm" wrap style={styles.footer}>
         {isLive ? (

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ProductSummary } from '@/api/generated/api.schemas';
 import { Badge, GarmentTile, IconCircle, Text, Touchable } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useStartTryOn } from '@/hooks/tryon/useStartTryOn';
 import { spacing } from '@/styles/tokens';
@@ -20,6 +21,7 @@ type Props = { product: ProductSummary };
 export function ProductCard({ product }: Props) {
   const navigation = useAppNavigation();
   const startTryOn = useStartTryOn();
+  const isLargeText = useIsLargeText();
   const { id, title, brand, priceMinor, thumbnailUrl } = product;
   return (
     <View>
@@ -34,7 +36,7 @@ export function ProductCard({ product }: Props) {
         <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.brand}>
           {brand}
         </Text>
-        <Text variant="secondary" weight="medium" numberOfLines={1}>
+        <Text variant="secondary" weight="medium" numberOfLines={isLargeText ? 2 : 1}>
           {title}
         </Text>
         <Price product={product} />

@@ -1,6 +1,6 @@
 import type { CartLine } from '@/api/generated/api.schemas';
+import { CartTotal } from '@/components/cart/CartTotal';
 import { ItemRow } from '@/components/cart/ItemRow';
-import { TotalRow } from '@/components/cart/TotalRow';
 import { Column, Divider, SectionHeader, Text } from '@/components/common';
 import { computeTotalMinor, formatSizeAndQty, getStockProblem, groupByStore } from '@/utils/cart';
 
@@ -24,7 +24,7 @@ export function CheckoutSummary({ lines, onEdit }: Props) {
           </Column>
         ))}
         <Divider />
-        <TotalRow label="Total, VAT and delivery included" amountMinor={computeTotalMinor(lines)} isProminent />
+        <CartTotal lines={lines} />
       </Column>
     </Column>
   );

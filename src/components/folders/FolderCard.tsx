@@ -36,10 +36,10 @@ export function FolderCard({ folder }: Props) {
           </View>
         )}
       </View>
-      <Text variant="subheading" numberOfLines={1}>
+      <Text variant="subheading" numberOfLines={2}>
         {name}
       </Text>
-      <Text variant="caption" color="textSecondary" numberOfLines={1}>
+      <Text variant="caption" color="textSecondary">
         {summary}
       </Text>
     </Touchable>

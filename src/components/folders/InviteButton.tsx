@@ -11,10 +11,10 @@ import { useShareLink } from '@/hooks/social/useShareLink';
 import { showErrorToast, showToast } from '@/stores/toastStore';
 import { colors, radii, spacing } from '@/styles/tokens';
 
-type Props = { folder: Folder; size?: 'small' };
+type Props = { folder: Folder; size?: 'small'; variant?: 'primary' | 'dark' };
 
 /** Any member can pass on the invite link. Only the owner can create it or turn it off. */
-export function InviteButton({ folder, size }: Props) {
+export function InviteButton({ folder, ...appearanceProps }: Props) {
   const { id, name, inviteCode } = folder;
   const isOwner = useIsFolderOwner(folder);
   const creation = useFolderMutation(() => createFolderInvite(id));
@@ -38,7 +38,13 @@ export function InviteButton({ folder, size }: Props) {
 
   return (
     <>
-      <Button label="Invite" icon="link-variant" size={size} isLoading={creation.isPending} onPress={openSheet} />
+      <Button
+        label="Invite"
+        icon="link-variant"
+        {...appearanceProps}
+        isLoading={creation.isPending}
+        onPress={openSheet}
+      />
       <Sheet {...sheet.props} title="Invite friends">
         {!!inviteCode && <InviteLink inviteCode={inviteCode} folderName={name} />}
         {isOwner && <Button label="Turn off this link" variant="text" size="small" onPress={confirmAndRevokeLink} />}

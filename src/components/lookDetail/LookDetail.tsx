@@ -57,7 +57,7 @@ export function LookDetail({ look, onRefresh }: Props) {
 
   return (
     <Screen isFullBleed footer={look.tags.length > 0 && <LookFooter look={look} />}>
-      <OverlayBar isOpaque={isPastMedia || isMediaBelowBar}>
+      <OverlayBar isOpaque={isPastMedia || isMediaBelowBar} title={look.author.handle}>
         <ShareButton variant="overlay" path={`/looks/${look.id}`} title={`A look by ${look.author.handle}`} />
         <IconButton
           variant="overlay"

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Look } from '@/api/generated/api.schemas';
 import { ChooseSizesSheet } from '@/components/cart/ChooseSizesSheet';
 import { Button, Row } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useSheet } from '@/hooks/common/useSheet';
 import { useTryOnTags } from '@/hooks/looks/useTryOnTags';
 import { canTryOn } from '@/utils/tryOnSlots';
@@ -13,6 +14,7 @@ type Props = { look: Look };
 export function LookFooter({ look: { id, tags } }: Props) {
   const tryOnTags = useTryOnTags(id);
   const sizeSheet = useSheet();
+  const isLargeText = useIsLargeText();
   const isWearable = tags.some((tag) => canTryOn(tag.product.category));
   const productIds = [...new Set(tags.map((tag) => tag.product.id))];
   return (
@@ -26,7 +28,13 @@ export function LookFooter({ look: { id, tags } }: Props) {
         style={!isWearable && styles.mainButton}
       />
       {isWearable && (
-        <Button label="Try on this look" icon="auto-fix" onPress={() => tryOnTags(tags)} style={styles.mainButton} />
+        <Button
+          label={isLargeText ? 'Try on' : 'Try on this look'}
+          accessibilityLabel="Try on this look"
+          icon="auto-fix"
+          onPress={() => tryOnTags(tags)}
+          style={styles.mainButton}
+        />
       )}
       <ChooseSizesSheet {...sizeSheet.props} productIds={productIds} lookId={id} />
     </Row>

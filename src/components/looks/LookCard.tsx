@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { LookCard as LookCardData } from '@/api/generated/api.schemas';
 import { Badge, Column, Icon, IconCircle, RemoteImage, Row, Text, Touchable, UserAvatar } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { radii, spacing } from '@/styles/tokens';
 import { formatCompactCount, formatPlural } from '@/utils/format';
@@ -18,6 +19,7 @@ type Props = { look: LookCardData; onLongPress?: (look: LookCardData) => void };
 
 export const LookCard = memo(function LookCard({ look, onLongPress }: Props) {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const { author, cover, caption, itemCount, tryOnCount } = look;
   const isVideo = look.mediaType === 'video';
   return (
@@ -43,11 +45,16 @@ export const LookCard = memo(function LookCard({ look, onLongPress }: Props) {
             </View>
           )}
           {itemCount > 0 && (
-            <Badge tone="overlay" icon="tag-outline" label={formatPlural(itemCount, 'item')} style={styles.itemCount} />
+            <Badge
+              tone="overlay"
+              icon="tag-outline"
+              label={isLargeText ? String(itemCount) : formatPlural(itemCount, 'item')}
+              style={styles.itemCount}
+            />
           )}
         </View>
         <Row gap="sm" style={styles.footer}>
-          <UserAvatar url={author.avatarMediaUrl} name={author.handle} size={22} />
+          {!isLargeText && <UserAvatar url={author.avatarMediaUrl} name={author.handle} size={22} />}
           <Text variant="caption" weight="semibold" numberOfLines={1} style={styles.handle}>
             {author.handle}
           </Text>

@@ -1,6 +1,7 @@
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { Text } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { colors, radii, shadows, sizes, spacing } from '@/styles/tokens';
 import { formatShortMoney } from '@/utils/format';
 import type { TaggedItem } from '@/utils/lookDraft';
@@ -8,8 +9,6 @@ import type { LabelSide, PinPlacement } from '@/utils/pinLayout';
 
 const DOT_SIZE = 18;
 const MAX_PIN_WIDTH = 220;
-/** Larger labels would cover the outfit. The list of tagged items repeats them at the full text size. */
-const MAX_LABEL_FONT_SCALE = 1.15;
 
 export function describeTaggedItem({ product, isSimilar }: TaggedItem) {
   return `${isSimilar ? 'Similar: ' : ''}${product.title}, ${formatShortMoney(product.priceMinor)}`;
@@ -29,14 +28,18 @@ export function getPinContainerStyle({ x, y, labelSide }: PinPlacement, frameWid
 type Props = { item: TaggedItem; labelSide: LabelSide };
 
 export function TagPin({ item: { product, isSimilar }, labelSide }: Props) {
+  // Titles in large text would cover the outfit. The list of tagged items repeats them.
+  const isTitleShown = !useIsLargeText() || isSimilar;
   return (
     <View style={[styles.pin, labelSide === 'left' && styles.reversed]}>
       <View style={styles.dot} />
       <View style={styles.label}>
-        <Text variant="caption" weight="medium" numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
-          {isSimilar ? 'Similar' : product.title}
-        </Text>
-        <Text variant="caption" weight="bold" numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+        {isTitleShown && (
+          <Text variant="caption" weight="medium" numberOfLines={1}>
+            {isSimilar ? 'Similar' : product.title}
+          </Text>
+        )}
+        <Text variant="caption" weight="bold" numberOfLines={1}>
           {formatShortMoney(product.priceMinor)}
         </Text>
       </View>

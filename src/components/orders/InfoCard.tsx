@@ -1,14 +1,16 @@
 import type { ReactNode } from 'react';
 
 import { Card, Column, IconCircle, type IconName, Row, Text } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 
 type Props = { icon: IconName; title: string; text: string; action?: ReactNode };
 
 export function InfoCard({ icon, title, text, action }: Props) {
+  const isLargeText = useIsLargeText();
   return (
     <Card>
       <Row gap="md">
-        <IconCircle icon={icon} size={40} fill="background" />
+        {!isLargeText && <IconCircle icon={icon} size={40} fill="background" />}
         <Column flex={1}>
           <Text variant="secondary" weight="semibold">
             {title}

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Order } from '@/api/generated/api.schemas';
 import { StoreName } from '@/components/cart/StoreName';
 import { Badge, Button, Column, GarmentTile, Row, RowChevron, Text, Touchable } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { colors, radii, spacing } from '@/styles/tokens';
 import { countUnits } from '@/utils/cart';
@@ -20,6 +21,7 @@ type Props = { order: Order };
 
 export function OrderCard({ order }: Props) {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const status = ORDER_STATUSES[order.status];
   const unitCount = countUnits(order.lines);
 
@@ -30,12 +32,12 @@ export function OrderCard({ order }: Props) {
         onPress={() => navigation.navigate('OrderDetail', { orderId: order.id })}
         style={styles.body}
       >
-        <Row gap="sm" justify="space-between">
+        <Row gap="sm" justify="space-between" wrap>
           <StoreName store={order.store} />
           <Badge {...status} />
         </Row>
         <Row gap="sm">
-          {order.lines.slice(0, MAX_THUMBNAIL_COUNT).map((line) => (
+          {order.lines.slice(0, isLargeText ? 1 : MAX_THUMBNAIL_COUNT).map((line) => (
             <GarmentTile
               key={line.id}
               imageUrl={line.product.thumbnailUrl}

@@ -42,7 +42,7 @@ export function ProductDetail({ product, lookId }: Props) {
         />
       }
     >
-      <OverlayBar isOpaque={isPastGallery}>
+      <OverlayBar isOpaque={isPastGallery} title={product.title}>
         <SaveButton variant="overlay" refType="product" refId={product.id} />
         <ShareButton variant="overlay" path={`/products/${product.id}`} title={product.title} />
         <CartButton variant="overlay" />

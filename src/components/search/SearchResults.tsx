@@ -2,14 +2,15 @@ import type { ComponentType, ReactElement } from 'react';
 
 import type { ListSearchResultsType as SearchType } from '@/api/generated/api.schemas';
 import { ProductGrid } from '@/components/catalog/ProductGrid';
-import { EmptyState, IconCircle, ListRow, OfflineState, PaginatedList } from '@/components/common';
+import { IconCircle, ListRow, OfflineState, PaginatedList } from '@/components/common';
 import { LookGrid } from '@/components/looks/LookGrid';
 import { FollowableUserRow, UserRowSkeleton } from '@/components/social/UserRow';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useIsOnline } from '@/hooks/common/useIsOnline';
 import { useSearchResults } from '@/hooks/search/useSearch';
 import { formatPlural } from '@/utils/format';
-import searchIllustration from '@assets/illustrations/search.webp';
+
+import { NoResultsState } from './NoResultsState';
 
 type ResultsProps = { query: string; empty: ReactElement };
 
@@ -20,25 +21,14 @@ const RESULT_LISTS: Record<SearchType, ComponentType<ResultsProps>> = {
   hashtags: HashtagResults,
 };
 
-type Props = { type: SearchType; query: string };
+type Props = { type: SearchType; query: string; onSelectType: (type: SearchType) => void };
 
-export function SearchResults({ type, query }: Props) {
+export function SearchResults(props: Props) {
+  const { type, query } = props;
   const isOnline = useIsOnline();
   const Results = RESULT_LISTS[type];
   if (!isOnline) return <OfflineState />;
-  return (
-    <Results
-      key={query}
-      query={query}
-      empty={
-        <EmptyState
-          illustration={searchIllustration}
-          title={`No ${type} found`}
-          message={`Nothing here matches “${query}”. Try fewer words, or another tab.`}
-        />
-      }
-    />
-  );
+  return <Results key={query} query={query} empty={<NoResultsState {...props} />} />;
 }
 
 function UserResults({ query, empty }: ResultsProps) {

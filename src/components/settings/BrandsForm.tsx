@@ -3,6 +3,7 @@ import { useController, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
 import { Button, QueryView, SearchField, Skeleton, Text } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useBrands } from '@/hooks/search/useSearch';
 import { showToast } from '@/stores/toastStore';
 import { spacing } from '@/styles/tokens';
@@ -16,6 +17,7 @@ const MAX_BRAND_LENGTH = 80;
 const TILE_HEIGHT = 84;
 
 export function BrandsForm({ me, ...sectionProps }: SectionProps) {
+  const isLargeText = useIsLargeText();
   const form = useForm({ defaultValues: { brands: me.brands } });
   const { value: selectedBrands, onChange } = useController({ control: form.control, name: 'brands' }).field;
   const [searchText, setSearchText] = useState('');
@@ -45,6 +47,7 @@ export function BrandsForm({ me, ...sectionProps }: SectionProps) {
               label={brand}
               isSelected={selectedBrands.includes(brand)}
               onPress={() => toggleBrand(brand)}
+              isFullWidth={isLargeText}
               style={styles.tile}
             >
               <Text variant="secondary" weight="bold" align="center" numberOfLines={2} style={styles.name}>

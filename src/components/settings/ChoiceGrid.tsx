@@ -15,14 +15,15 @@ type TileProps = {
   label: string;
   role?: 'checkbox' | 'radio';
   isSelected: boolean;
+  isFullWidth?: boolean;
   onPress: () => void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 };
 
-export function ChoiceTile({ label, role = 'checkbox', isSelected, onPress, style, children }: TileProps) {
+export function ChoiceTile({ label, role = 'checkbox', isSelected, isFullWidth, onPress, style, children }: TileProps) {
   return (
-    <View style={styles.cell}>
+    <View style={[styles.cell, isFullWidth && styles.fullWidth]}>
       <Touchable
         role={role}
         aria-checked={isSelected}
@@ -41,6 +42,7 @@ export function ChoiceTile({ label, role = 'checkbox', isSelected, onPress, styl
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -CELL_PADDING },
   cell: { width: '50%', padding: CELL_PADDING },
+  fullWidth: { width: '100%' },
   tile: { flexGrow: 1, overflow: 'hidden', borderRadius: radii.card, backgroundColor: colors.surface },
   selected: { backgroundColor: colors.accentSubtle },
 });

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 
 import { FormTextField, IconCircle, Row, Text } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { spacing } from '@/styles/tokens';
 import { formatMoneyInput, parseMoney } from '@/utils/format';
 import { formatPriceRange, type PriceRange } from '@/utils/priceRange';
@@ -33,6 +34,7 @@ const formSchema = z
 const formatAmount = (amountMinor: number) => formatMoneyInput(amountMinor).replace('.00', '');
 
 export function PriceForm({ me, ...sectionProps }: SectionProps) {
+  const isLargeText = useIsLargeText();
   const form = useForm({
     resolver: zodResolver(formSchema),
     defaultValues: { priceMin: formatAmount(me.priceMin), priceMax: formatAmount(me.priceMax) },
@@ -54,10 +56,11 @@ export function PriceForm({ me, ...sectionProps }: SectionProps) {
             label={`${preset.label}, ${formatPriceRange(preset)}`}
             isSelected={preset.priceMin === priceMin && preset.priceMax === priceMax}
             onPress={() => applyPreset(preset)}
+            isFullWidth={isLargeText}
             style={styles.tile}
           >
-            <IconCircle icon={preset.icon} size={44} fill="background" />
-            <Text variant="subheading" style={styles.presetName}>
+            {!isLargeText && <IconCircle icon={preset.icon} size={44} fill="background" />}
+            <Text variant="subheading" style={!isLargeText && styles.presetName}>
               {preset.label}
             </Text>
             <Text variant="secondary" color="textSecondary">

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Style } from '@/api/generated/api.schemas';
 import { Text } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { colors, radii, spacing } from '@/styles/tokens';
 import { STYLE_LABELS, toOptions } from '@/utils/labels';
 import { toggleValue } from '@/utils/toggleValue';
@@ -21,6 +22,7 @@ const MIN_STYLE_COUNT = 3;
 const STYLE_IMAGES: Record<Style, number> = { minimalist, streetwear, boho, sporty, classic, romantic };
 
 export function StylesForm({ me, ...sectionProps }: SectionProps) {
+  const isLargeText = useIsLargeText();
   const form = useForm({ defaultValues: { styles: me.styles } });
   const { value: selectedStyles, onChange } = useController({ control: form.control, name: 'styles' }).field;
   const missingCount = MIN_STYLE_COUNT - selectedStyles.length;
@@ -41,7 +43,7 @@ export function StylesForm({ me, ...sectionProps }: SectionProps) {
           >
             <Image source={STYLE_IMAGES[value]} accessibilityLabel="" style={StyleSheet.absoluteFill} />
             <View style={styles.label}>
-              <Text variant="secondary" weight="semibold">
+              <Text variant={isLargeText ? 'caption' : 'secondary'} weight="semibold">
                 {label}
               </Text>
             </View>

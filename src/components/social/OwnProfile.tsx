@@ -2,6 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Me } from '@/api/generated/api.schemas';
 import { EmptyState, Icon, Row, RowChevron, Text, Touchable } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useFollowRequests } from '@/hooks/social/useFollows';
 import { colors, radii, spacing } from '@/styles/tokens';
@@ -22,6 +23,7 @@ type Props = { me: Me };
 
 export function OwnProfile({ me }: Props) {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   return (
     <ProfileTabs
       handle={me.handle}
@@ -29,20 +31,20 @@ export function OwnProfile({ me }: Props) {
         <EmptyState
           illustration={feedIllustration}
           title="Post your first look"
-          message="Tag what you're wearing, and earn 10% when someone buys it."
+          message="Tag what you wear and earn 10% of each sale."
           action={{ label: 'Post a look', onPress: () => navigation.navigate('PostComposer') }}
         />
       }
     >
       <ProfileSummary user={me} />
       <FollowRequestBanner />
-      <Row gap="sm">
+      <Row gap="sm" wrap>
         {SHORTCUTS.map(({ route, icon }) => (
           <Touchable
             key={route}
             accessibilityLabel={route}
             onPress={() => navigation.navigate(route)}
-            style={styles.shortcut}
+            style={[styles.shortcut, isLargeText && styles.wideShortcut]}
           >
             <Icon name={icon} />
             <Text variant="caption" weight="medium" numberOfLines={1}>
@@ -73,13 +75,15 @@ function FollowRequestBanner() {
 
 const styles = StyleSheet.create({
   shortcut: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  wideShortcut: { flexBasis: '40%', flexDirection: 'row', justifyContent: 'center', gap: spacing.sm },
   banner: {
     flexDirection: 'row',
     alignItems: 'center',

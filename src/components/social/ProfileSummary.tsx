@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Profile } from '@/api/generated/api.schemas';
 import { Column, Row, Text, Touchable, UserAvatar } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useLookCount, useProfile } from '@/hooks/social/useProfile';
 import { sizes } from '@/styles/tokens';
@@ -14,6 +15,7 @@ type Props = { user: Pick<Profile, 'handle' | 'displayName' | 'bio' | 'avatarMed
 
 export function ProfileSummary({ user: { handle, displayName, bio, avatarMediaUrl } }: Props) {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const { data: profile } = useProfile(handle);
   const lookCount = useLookCount(handle);
 
@@ -21,31 +23,33 @@ export function ProfileSummary({ user: { handle, displayName, bio, avatarMediaUr
     return profile?.canViewProfile ? () => navigation.push('Follows', { handle, relation }) : undefined;
   }
 
+  const statistics = (
+    <Row>
+      <Statistic label={lookCount === 1 ? 'Look' : 'Looks'} count={profile?.canViewProfile ? lookCount : undefined} />
+      <Statistic
+        label={profile?.followerCount === 1 ? 'Follower' : 'Followers'}
+        count={profile?.followerCount}
+        onPress={getOpenHandler('followers')}
+      />
+      <Statistic label="Following" count={profile?.followingCount} onPress={getOpenHandler('following')} />
+    </Row>
+  );
+  const name = <Text variant="subheading">{displayName}</Text>;
+
   return (
     <Column gap="md">
       <Row gap="md">
         <UserAvatar url={avatarMediaUrl} name={handle} size={PROFILE_PHOTO_SIZE} />
-        <Row flex={1}>
-          <Statistic
-            label={lookCount === 1 ? 'Look' : 'Looks'}
-            count={profile?.canViewProfile ? lookCount : undefined}
-          />
-          <Statistic
-            label={profile?.followerCount === 1 ? 'Follower' : 'Followers'}
-            count={profile?.followerCount}
-            onPress={getOpenHandler('followers')}
-          />
-          <Statistic label="Following" count={profile?.followingCount} onPress={getOpenHandler('following')} />
-        </Row>
+        <Column flex={1}>{isLargeText ? name : statistics}</Column>
       </Row>
-      <View>
-        <Text variant="subheading">{displayName}</Text>
+      <Column gap={isLargeText ? 'sm' : undefined}>
+        {isLargeText ? statistics : name}
         {bio !== '' && (
           <Text variant="secondary" color="textSecondary">
             {bio}
           </Text>
         )}
-      </View>
+      </Column>
     </Column>
   );
 }

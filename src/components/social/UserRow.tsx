@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { UserListItem, UserSummary } from '@/api/generated/api.schemas';
 import { Column, Row, SkeletonRows, Text, Touchable, UserAvatar } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useAuthStore } from '@/stores/authStore';
 import { spacing } from '@/styles/tokens';
@@ -18,13 +19,14 @@ type Props = {
 
 export function UserRow({ user: { handle, displayName, avatarMediaUrl }, children }: Props) {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   return (
-    <Row gap="sm">
+    <Row gap="sm" justify="flex-end" wrap>
       <Touchable
         accessibilityLabel={handle}
         accessibilityHint={displayName}
         onPress={() => navigation.push('UserProfile', { handle })}
-        style={styles.user}
+        style={[styles.user, isLargeText && styles.fullWidth]}
       >
         <UserAvatar url={avatarMediaUrl} name={handle} size={AVATAR_SIZE} />
         <Column flex={1}>
@@ -51,6 +53,7 @@ export function UserRowSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  user: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  fullWidth: { flexBasis: '100%' },
+  user: { flexGrow: 1, flexShrink: 1, flexBasis: 0, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   followButton: { minWidth: 104 },
 });

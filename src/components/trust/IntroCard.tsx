@@ -2,10 +2,12 @@ import { Image } from 'expo-image';
 import { StyleSheet } from 'react-native';
 
 import { Card, Column, Row, Skeleton, SkeletonRows, Text } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 
 type Props = { illustration: number; title: string; message: string };
 
 export function IntroCard({ illustration, title, message }: Props) {
+  const isLargeText = useIsLargeText();
   return (
     <Card>
       <Row gap="sm">
@@ -17,7 +19,9 @@ export function IntroCard({ illustration, title, message }: Props) {
             {message}
           </Text>
         </Column>
-        <Image source={illustration} accessibilityLabel="" contentFit="contain" style={styles.illustration} />
+        {!isLargeText && (
+          <Image source={illustration} accessibilityLabel="" contentFit="contain" style={styles.illustration} />
+        )}
       </Row>
     </Card>
   );

@@ -1,6 +1,6 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { getErrorMessage } from '@/api/errors';
 import type { ReportReason, ReportRequest } from '@/api/generated/api.schemas';
@@ -17,6 +17,7 @@ import {
   Text,
   TextField,
 } from '@/components/common';
+import { spacing } from '@/styles/tokens';
 import { toOptions } from '@/utils/labels';
 
 import { createBlockOption, REPORT_TITLES, type ReportTarget } from './safetyOptions';
@@ -112,7 +113,7 @@ function ReportConfirmation({ target, onClose, onBlocked }: Omit<Props, 'isOpen'
   const blockOption = createBlockOption(target, onBlocked);
   return (
     <>
-      <Column align="center" gap="sm" aria-live="polite">
+      <Column align="center" gap="sm" aria-live="polite" style={styles.confirmation}>
         <IconCircle icon="shield-check-outline" size={72} fill="accentSubtle" />
         <Text variant="subheading">Thanks for telling us</Text>
         <Text variant="secondary" color="textSecondary" align="center">
@@ -132,3 +133,7 @@ function ReportConfirmation({ target, onClose, onBlocked }: Omit<Props, 'isOpen'
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  confirmation: { paddingBottom: spacing.md },
+});

@@ -25,6 +25,17 @@ export function useSearchResults<Type extends SearchType>(type: Type, query: str
   });
 }
 
+/** Returns the first type of result that has a match for `query`. */
+export function useFirstMatchingType(query: string) {
+  const queries = {
+    users: useSearchResults('users', query),
+    looks: useSearchResults('looks', query),
+    products: useSearchResults('products', query),
+    hashtags: useSearchResults('hashtags', query),
+  };
+  return (Object.keys(queries) as SearchType[]).find((type) => queries[type].data?.length);
+}
+
 export function useBrands(searchText: string) {
   const query = useDebouncedValue(searchText);
   return useQuery({

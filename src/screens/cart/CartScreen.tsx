@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { CartLine, Store } from '@/api/generated/api.schemas';
 import { CART_IMAGE_WIDTH, CartLineRow } from '@/components/cart/CartLineRow';
+import { CartTotal } from '@/components/cart/CartTotal';
 import { EmptyCart } from '@/components/cart/EmptyCart';
 import { StoreName } from '@/components/cart/StoreName';
 import { TotalRow } from '@/components/cart/TotalRow';
@@ -28,7 +29,7 @@ export function CartScreen({ navigation }: RootScreenProps<'Cart'>) {
   useEffect(refreshCart, []);
   const footer = !!cart.data?.length && (
     <>
-      <TotalRow label="Total, VAT and delivery included" amountMinor={computeTotalMinor(cart.data)} isProminent />
+      <CartTotal lines={cart.data} />
       <Button label="Checkout" onPress={() => navigation.navigate('Checkout')} />
     </>
   );
@@ -55,7 +56,7 @@ export function CartScreen({ navigation }: RootScreenProps<'Cart'>) {
 function StoreSection({ store, lines }: { store: Store; lines: CartLine[] }) {
   return (
     <AnimatedListItem style={styles.section}>
-      <Row gap="md" justify="space-between">
+      <Row justify="space-between" wrap style={styles.heading}>
         <StoreName store={store} />
         <Text variant="caption" color="textSecondary">
           {store.returnDays}-day returns
@@ -73,5 +74,6 @@ function StoreSection({ store, lines }: { store: Store; lines: CartLine[] }) {
 }
 
 const styles = StyleSheet.create({
+  heading: { columnGap: spacing.md },
   section: { gap: spacing.lg, paddingVertical: spacing.sm },
 });

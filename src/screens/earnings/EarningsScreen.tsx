@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import earningsIllustration from '@assets/illustrations/earnings.webp';
@@ -26,15 +25,15 @@ const TABS = [
   { value: 'withdrawals', label: 'Withdrawals' },
 ] as const;
 
-export function EarningsScreen({ navigation }: RootScreenProps<'Earnings'>) {
-  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('commissions');
+export function EarningsScreen({ navigation, route }: RootScreenProps<'Earnings'>) {
+  const tab = route.params?.tab ?? 'commissions';
   const balanceQuery = useBalance();
   const listQueries = { commissions: useCommissions(), withdrawals: useWithdrawals() };
   const emptyStates = {
     commissions: {
       illustration: earningsIllustration,
       title: 'No sales yet',
-      message: 'Post a look and tag its pieces, so that people can shop it.',
+      message: 'Tag what you wear and earn 10% of each sale.',
       secondaryAction: { label: 'Post a look', onPress: () => navigation.navigate('PostComposer') },
     },
     withdrawals: {
@@ -54,10 +53,16 @@ export function EarningsScreen({ navigation }: RootScreenProps<'Earnings'>) {
             header={
               <Column gap="md" hasPageMargin style={styles.header}>
                 <BalanceCard balance={balance} onWithdraw={() => navigation.navigate('Withdrawal')} />
-                <Text variant="caption" color="textSecondary">
-                  {"You earn 10% when someone buys from your looks. It's pending until their return window closes."}
-                </Text>
-                <UnderlineTabs options={TABS} value={tab} onChange={setTab} />
+                <UnderlineTabs
+                  options={TABS}
+                  value={tab}
+                  onChange={(newTab) => navigation.setParams({ tab: newTab })}
+                />
+                {tab === 'commissions' && !!listQueries.commissions.data?.length && (
+                  <Text variant="caption" color="textSecondary">
+                    {"You earn 10% when someone buys from your looks. It's pending until their return window closes."}
+                  </Text>
+                )}
               </Column>
             }
             renderItem={(item) =>

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { fillField, listRequestBodies, mockApi, pressControl, renderScreen } from '@/testing';
 import { buildBalance } from '@/testing/orderFixtures';
@@ -9,11 +9,12 @@ const WITHDRAWALS_PATH = '/earnings/withdrawals';
 
 async function submitAmount(amount: string) {
   mockApi.onGet('/earnings').reply(200, buildBalance(5000));
-  renderScreen(WithdrawalScreen);
+  const result = renderScreen(WithdrawalScreen);
   await fillField('Amount', amount);
   await fillField('Account holder', 'Inês Costa');
   await fillField('IBAN', 'DE89 3704 0044 0532 0130 00');
   await pressControl('Send request');
+  return result;
 }
 
 it.each(['20,00', '20.00', '20'])('reads "%s" as 2000 cents', async (amount) => {
@@ -55,4 +56,12 @@ it('repeats the idempotency key after a lost response', async () => {
   const [firstBody, secondBody] = listRequestBodies('post', WITHDRAWALS_PATH);
   expect(firstBody.idempotencyKey).toEqual(expect.any(String));
   expect(secondBody).toEqual(firstBody);
+});
+
+it('opens the withdrawals after a request', async () => {
+  mockApi.onPost(WITHDRAWALS_PATH).reply(201, { amountMinor: 2000 });
+
+  const { onNavigate } = await submitAmount('20');
+
+  await waitFor(() => expect(onNavigate).toHaveBeenCalledWith('Earnings', { tab: 'withdrawals' }));
 });

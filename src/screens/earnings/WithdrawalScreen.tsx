@@ -20,7 +20,8 @@ const FIELD_ASPECT_RATIO = 5;
 
 export function WithdrawalScreen({ navigation }: RootScreenProps<'Withdrawal'>) {
   const query = useBalance();
-  if (query.data) return <WithdrawalForm balance={query.data} onRequested={navigation.goBack} />;
+  const showWithdrawals = () => navigation.popTo('Earnings', { tab: 'withdrawals' });
+  if (query.data) return <WithdrawalForm balance={query.data} onRequested={showWithdrawals} />;
   return (
     <Screen title={TITLE}>
       <QueryView query={query} skeleton={<SkeletonGrid columnCount={1} aspectRatio={FIELD_ASPECT_RATIO} />}>
@@ -84,7 +85,7 @@ function WithdrawalForm({ balance, onRequested }: { balance: Balance; onRequeste
         control={form.control}
         name="holderName"
         label="Account holder"
-        placeholder="As it appears at your bank"
+        placeholder="Name at your bank"
         autoCapitalize="words"
         autoComplete="name"
         maxLength={70}
@@ -96,7 +97,7 @@ function WithdrawalForm({ balance, onRequested }: { balance: Balance; onRequeste
         control={form.control}
         name="iban"
         label="IBAN"
-        placeholder="DE00 0000 0000 0000 0000 00"
+        placeholder="DE00 0000 0000…"
         autoCapitalize="characters"
         autoComplete="off"
         autoCorrect={false}

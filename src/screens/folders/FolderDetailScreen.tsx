@@ -19,6 +19,7 @@ import { FolderMenu } from '@/components/folders/FolderMenu';
 import { FolderUnavailableState } from '@/components/folders/FolderUnavailableState';
 import { InviteButton } from '@/components/folders/InviteButton';
 import { MemberAvatars } from '@/components/folders/MemberAvatars';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useAppNavigation, useOpenTab } from '@/hooks/common/useAppNavigation';
 import { invalidateFolders } from '@/hooks/folders/folderCache';
 import { useFolderItems } from '@/hooks/folders/useFolderItems';
@@ -82,6 +83,7 @@ function FolderItems({ folder }: { folder: Folder }) {
 function MemberSummary({ folder }: { folder: Folder }) {
   const navigation = useAppNavigation();
   const audience = formatFolderAudience(folder);
+  const isLargeText = useIsLargeText();
   return (
     <Row justify="space-between" gap="sm" wrap>
       <Touchable
@@ -89,12 +91,12 @@ function MemberSummary({ folder }: { folder: Folder }) {
         onPress={() => navigation.navigate('FolderMembers', { folderId: folder.id })}
         style={styles.members}
       >
-        <MemberAvatars members={folder.members} size={36} />
+        {!isLargeText && <MemberAvatars members={folder.members} size={36} />}
         <Text variant="secondary" color="textSecondary">
           {audience}
         </Text>
       </Touchable>
-      <InviteButton folder={folder} size="small" />
+      <InviteButton folder={folder} size="small" variant={folder.itemCount > 0 ? 'primary' : 'dark'} />
     </Row>
   );
 }

@@ -127,3 +127,11 @@ test("a hashtag's feed lists its trending looks", async () => {
 
   expect(getLastFeedParameters()).toEqual({ sort: 'trending', hashtag: 'linen' });
 });
+
+test('the last page is followed by a closing note', async () => {
+  mockFeed('look-1');
+
+  renderScreen(FeedScreen);
+
+  expect(await screen.findByText("You're all caught up")).toBeOnTheScreen();
+});

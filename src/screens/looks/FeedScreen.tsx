@@ -35,6 +35,7 @@ export function FeedScreen() {
         // Another sort or filter starts at the top.
         key={JSON.stringify(parameters)}
         ref={listRef}
+        hasEndNote
         parameters={parameters}
         empty={
           listActiveFilters(parameters).length > 0 ? (

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import type { Look } from '@/api/generated/api.schemas';
 import { useTryOnStore } from '@/stores/tryOnStore';
@@ -33,7 +33,7 @@ test('a pin sends only its product to the try-on', async () => {
   renderLook({ tags: [buildTag(), BOOTS_TAG] });
 
   await pressControl('Tag: Boots, €189');
-  await pressControl('Try on');
+  fireEvent.press(await screen.findByLabelText('Try on'));
 
   expect(useTryOnStore.getState()).toMatchObject({ items: [{ id: 'boots' }], lookId: 'look-1' });
 });

@@ -3,6 +3,8 @@ import { useEffect } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { ZoomIn } from 'react-native-reanimated';
 
+import cartIllustration from '@assets/illustrations/cart.webp';
+import dropsIllustration from '@assets/illustrations/drops.webp';
 import successIllustration from '@assets/illustrations/success.webp';
 import type { Checkout } from '@/api/generated/api.schemas';
 import { Button, Column, EmptyState, QueryView, Screen, ScrollContent, Skeleton, Text } from '@/components/common';
@@ -24,16 +26,17 @@ export function OrderConfirmationScreen({ navigation, route }: RootScreenProps<'
     <Screen title="Payment">
       {checkout?.status === 'expired' ? (
         <EmptyState
-          icon="credit-card-off-outline"
+          illustration={cartIllustration}
           title="Payment not completed"
           message={`${checkout.declineMessage} You haven't been charged, and your cart is as you left it.`.trim()}
           action={{ label: 'Back to cart', onPress: () => navigation.replace('Cart') }}
         />
       ) : (
         <EmptyState
-          icon="timer-sand"
+          illustration={dropsIllustration}
           title="Checking your payment"
           message="There's no need to pay again. This page updates as soon as we know, and we'll email you if it went through."
+          secondaryAction={{ label: 'See your orders', onPress: () => navigation.navigate('Orders') }}
         />
       )}
     </Screen>

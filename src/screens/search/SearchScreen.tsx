@@ -5,6 +5,7 @@ import type { ListSearchResultsType as SearchType } from '@/api/generated/api.sc
 import { BackButton, Column, Row, Screen, SearchField, UnderlineTabs } from '@/components/common';
 import { SearchResults } from '@/components/search/SearchResults';
 import { SearchSuggestions } from '@/components/search/SearchSuggestions';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useDebouncedValue } from '@/hooks/common/useDebouncedValue';
 import { useAuthStore } from '@/stores/authStore';
 import { addRecentSearch, restoreRecentSearches } from '@/stores/recentSearchStore';
@@ -26,6 +27,7 @@ function recordQuery(query: string) {
 }
 
 export function SearchScreen({ route, navigation }: RootScreenProps<'Search'>) {
+  const isLargeText = useIsLargeText();
   const [text, setText] = useState('');
   const [type, setType] = useState(route.params?.type ?? 'looks');
   const query = useDebouncedValue(text.trim(), DEBOUNCE_DELAY_MS);
@@ -48,7 +50,7 @@ export function SearchScreen({ route, navigation }: RootScreenProps<'Search'>) {
       <BackButton />
       <SearchField
         label="Search Twirl"
-        placeholder="Looks, products or people"
+        placeholder={isLargeText ? 'Search' : 'Looks, products or people'}
         autoFocus
         maxLength={MAX_QUERY_LENGTH}
         value={text}
@@ -66,7 +68,7 @@ export function SearchScreen({ route, navigation }: RootScreenProps<'Search'>) {
           <Column hasPageMargin>
             <UnderlineTabs options={TABS} value={type} onChange={setType} />
           </Column>
-          <SearchResults type={type} query={query} />
+          <SearchResults type={type} query={query} onSelectType={setType} />
         </Column>
       ) : (
         <SearchSuggestions onSelectQuery={changeText} />

@@ -38,7 +38,9 @@ export function FollowsScreen({ route, navigation }: RootScreenProps<'Follows'>)
               illustration={peopleIllustration}
               title={isFollowerList ? 'No followers yet' : 'Not following anyone yet'}
               message={
-                isFollowerList ? `People who follow ${name} show up here.` : `People followed by ${name} show up here.`
+                isFollowerList
+                  ? `People who follow ${name} show up here.`
+                  : `People ${name} ${isOwnProfile ? 'follow' : 'follows'} show up here.`
               }
               action={{ label: 'Find people', onPress: () => navigation.push('Search', { type: 'users' }) }}
             />

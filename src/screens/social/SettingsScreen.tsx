@@ -16,6 +16,7 @@ import { NotificationSwitches } from '@/components/settings/NotificationSwitches
 import { VisibilityRow } from '@/components/settings/VisibilityRow';
 import { DataSettings } from '@/components/trust/DataSettings';
 import { useMe } from '@/hooks/auth/useMe';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useSignOutConfirmation } from '@/hooks/social/useSignOutConfirmation';
 import { spacing } from '@/styles/tokens';
 import type { RootScreenProps, RootStackParamList } from '@/types/navigation';
@@ -25,6 +26,7 @@ import { formatPriceRange } from '@/utils/priceRange';
 export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
   const { data: me, refetch } = useMe();
   const confirmAndSignOut = useSignOutConfirmation();
+  const isLargeText = useIsLargeText();
   const editSection = (section: RootStackParamList['EditProfile']['section']) =>
     navigation.navigate('EditProfile', { section });
   if (!me) return null;
@@ -37,7 +39,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>) {
             title={me.displayName}
             description={me.email}
             accessibilityLabel="Edit profile"
-            leading={<UserAvatar url={me.avatarMediaUrl} name={me.handle} size={52} />}
+            leading={!isLargeText && <UserAvatar url={me.avatarMediaUrl} name={me.handle} size={52} />}
             hasDivider={false}
             onPress={() => editSection('profile')}
           />

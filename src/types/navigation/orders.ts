@@ -5,6 +5,6 @@ export type OrdersParamList = {
   Orders: undefined;
   OrderDetail: { orderId: string };
   Return: { orderId: string };
-  Earnings: undefined;
+  Earnings: { tab: 'commissions' | 'withdrawals' } | undefined;
   Withdrawal: undefined;
 };
