@@ -35,11 +35,6 @@ SHARPENING_SIGMA = 4.0
 SHARPENINGS = {FootKind.TRAINER: 0.9, FootKind.LEATHER: 0.3, FootKind.BARE: 0.0}
 # The trainers stood on a white floor, which lit them from below, and the toes have dark knuckles.
 CONTRASTS = {FootKind.TRAINER: 1.9, FootKind.LEATHER: 1.0, FootKind.BARE: 0.8}
-# The outline turns away from the light, and the sole meets its own shadow.
-RIM_SIGMA = 4.0
-RIM_DARKENING = 0.25
-SOLE_SHADOW_HEIGHT = 4
-SOLE_SHADOW_DARKENING = 0.35
 # Ridge penalty on the highlight, which a pale material cannot be told from.
 HIGHLIGHT_PENALTY = 0.06
 
@@ -59,15 +54,10 @@ def average_feet(images: Sequence[FloatArray], outline: Points, kind: FootKind) 
     mean = np.mean([align_image(*pair, greys[0], FLOW_SIGMA) for pair in zip(images, greys, strict=True)], axis=0)
     mean += SHARPENINGS[kind] * (mean - blur_image(mean, SHARPENING_SIGMA))
     colour = np.median(mean[is_inside], axis=0)
-    mean = (colour + CONTRASTS[kind] * (mean - colour)) * _compute_rim_gains(mask)[..., None]
+    mean = colour + CONTRASTS[kind] * (mean - colour)
     basis = np.array([colour, np.ones(3)])
     factors = mean @ basis.T @ np.linalg.inv(basis @ basis.T + np.diag([0, HIGHLIGHT_PENALTY]))
     return np.dstack([factors, smooth_outline(mask, OUTLINE_SIGMA)])
-
-
-def _compute_rim_gains(mask: np.ndarray) -> FloatArray:
-    is_sole_edge = ~np.roll(mask, -SOLE_SHADOW_HEIGHT, axis=0) & np.roll(mask, 2 * SOLE_SHADOW_HEIGHT, axis=0)
-    return 1 - RIM_DARKENING * blur_image(~mask, RIM_SIGMA) - SOLE_SHADOW_DARKENING * blur_image(is_sole_edge, 1.5)
 
 
 def _normalize_contrast(image: FloatArray) -> np.ndarray:

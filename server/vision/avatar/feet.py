@@ -8,6 +8,7 @@ import numpy as np
 from vision.arrays import Points
 from vision.avatar.figure import Figure
 from vision.avatar.foot_confidence import is_foot_hidden, is_foot_intact
+from vision.avatar.foot_separation import are_feet_abutting, split_abutting_feet
 from vision.avatar.framing import SOLE_Y
 from vision.avatar.landmarks import SHIN_JOINTS, Joint
 from vision.avatar.regions import Region
@@ -32,9 +33,14 @@ OPENING_DEPTH = 0.06
 # Skin that starts higher above the ankle than this is a bare shin, whatever its width.
 MIN_BARE_SHIN_LENGTH = 0.2
 # Skin-coloured pixels that are wider than this at the ankle, and do not narrow towards it, are a tan shoe.
-MAX_ANKLE_WIDTH_PIXELS = 39
+# The limit is higher the nearer their `Figure.relative_chroma` is to the face's.
+FACE_CHROMA_DISTANCES = (0.04, 0.16)
+MAX_ANKLE_WIDTHS_PIXELS = (47, 38)
 MAX_ANKLE_TAPER = 0.9
 MIN_SKIN_SHARE = 0.78
+# Of the face's `Figure.relative_chroma`.
+MIN_ANKLE_CHROMA_SHARE = 0.47
+CHROMA_NOISE = 0.01
 # A bare ankle is joined to the leg this far above the shoe or the ankle joint.
 JOIN_LENGTH = 0.05
 # A row with less than this width in the shoe's own colours is a scrap of a hem or a sock.
@@ -71,7 +77,10 @@ def find_feet(figure: Figure, label_map: np.ndarray) -> tuple[FootRegion, ...]:
     bones = (figure.select_stroke(figure.landmarks.get_chain(SHIN_JOINTS, side)) for side in SIDES)
     distances = [figure.compute_distance_to(mask) for mask in bones]
     masks = [_remove_hem(figure, label_map, _select_foot(figure, label_map, distances, side)) for side in SIDES]
-    return tuple(_describe_foot(figure, label_map, masks[side], side) for side in SIDES)
+    is_abutting = are_feet_abutting(figure, masks)
+    occluders = figure.silhouette & ~(is_abutting & (masks[0] | masks[1]))
+    masks = split_abutting_feet(figure, masks) if is_abutting else masks
+    return tuple(_describe_foot(figure, label_map, masks[side], occluders, side) for side in SIDES)
 
 
 def place_average_foot(ankle_x: float, sole_y: float, side: int, torso_length: float) -> tuple[Points, Foot]:
@@ -105,7 +114,10 @@ def _remove_hem(figure: Figure, label_map: np.ndarray, mask: np.ndarray) -> np.n
     return keep_largest_component(mask & ~keep_seeded_components(is_hem | hem, hem))
 
 
-def _describe_foot(figure: Figure, label_map: np.ndarray, mask: np.ndarray, side: int) -> FootRegion:
+def _describe_foot(
+    figure: Figure, label_map: np.ndarray, mask: np.ndarray, occluders: np.ndarray, side: int
+) -> FootRegion:
+    """`occluders` marks the pixels that may hide a part of the foot."""
     torso_length = figure.landmarks.torso_length
     ankle, toe = figure.landmarks.get_chain((Joint.ANKLE, Joint.TOE), side)
     if is_foot_hidden(figure, label_map, mask, side):
@@ -114,22 +126,26 @@ def _describe_foot(figure: Figure, label_map: np.ndarray, mask: np.ndarray, side
     points = np.argwhere(mask)[:, ::-1].astype(np.float32)
     foot = Foot(toe, cv2.convexHull(points[points[:, 1] >= ankle[1]])[:, 0].astype(float))
     skin = mask & (label_map == Region.SKIN)
-    has_bare_ankle = _has_bare_ankle(mask, skin, ankle[1], torso_length)
+    has_bare_ankle = _has_bare_ankle(figure, mask, skin, ankle[1])
     opening = _find_bare_opening(mask, skin, ankle[1], torso_length) if has_bare_ankle else _find_collar(figure, mask)
     return FootRegion(
-        mask, ankle, foot, opening if is_foot_intact(figure, mask, opening, toe) else None, has_bare_ankle
+        mask, ankle, foot, opening if is_foot_intact(figure, mask, occluders, opening, toe) else None, has_bare_ankle
     )
 
 
-def _has_bare_ankle(mask: np.ndarray, skin: np.ndarray, ankle_y: float, torso_length: float) -> bool:
-    top = Box.from_mask(mask).top
+def _has_bare_ankle(figure: Figure, mask: np.ndarray, skin: np.ndarray, ankle_y: float) -> bool:
+    top, torso_length = Box.from_mask(mask).top, figure.landmarks.torso_length
     opening_end = top + round(OPENING_DEPTH * torso_length)
+    if skin[:opening_end].sum() <= MIN_SKIN_SHARE * mask[:opening_end].sum():
+        return False
+    chroma, face_chroma = (np.median(figure.relative_chroma[each], axis=0) for each in (skin, figure.face))
+    # In a dim or muted photo, parsing takes a grey boot or black tights for skin.
+    is_grey = np.linalg.norm(chroma) + CHROMA_NOISE < MIN_ANKLE_CHROMA_SHARE * np.linalg.norm(face_chroma)
     widths = mask[top : max(opening_end, round(ankle_y))].sum(axis=1)
-    is_narrow = np.median(widths) < MAX_ANKLE_WIDTH_PIXELS
+    max_width = np.interp(np.linalg.norm(chroma - face_chroma), FACE_CHROMA_DISTANCES, MAX_ANKLE_WIDTHS_PIXELS)
     is_long = top < ankle_y - MIN_BARE_SHIN_LENGTH * torso_length
     is_tapered = (widths < MAX_ANKLE_TAPER * np.maximum.accumulate(widths)).any()
-    is_skin = skin[:opening_end].sum() > MIN_SKIN_SHARE * mask[:opening_end].sum()
-    return bool(is_skin and (is_narrow or is_long or is_tapered))
+    return bool(not is_grey and (np.median(widths) < max_width or is_long or is_tapered))
 
 
 def _find_bare_opening(mask: np.ndarray, skin: np.ndarray, ankle_y: float, torso_length: float) -> Points:

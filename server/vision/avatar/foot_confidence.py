@@ -30,7 +30,8 @@ class _FootMeasures:
     opening_width: float
     toe_distance: float  # of the toe landmark outside the outline
     solidity: float
-    # Shares of the outline below the opening: that borders on the backdrop, and that follows an edge of the photo.
+    # Shares of the outline below the opening: that borders on no occluder, and that follows an edge of the photo
+    # or the other foot.
     free_share: float
     edge_share: float
 
@@ -58,13 +59,15 @@ def is_foot_hidden(figure: Figure, label_map: np.ndarray, mask: np.ndarray, side
     return bool((label_map[surround] == Region.LOWER).mean() > MAX_HEM_CONTACT_SHARE)
 
 
-def is_foot_intact(figure: Figure, mask: np.ndarray, opening: Points, toe: Points) -> bool:
+def is_foot_intact(figure: Figure, mask: np.ndarray, occluders: np.ndarray, opening: Points, toe: Points) -> bool:
     """Return whether `mask` has the shape of one whole foot below `opening`."""
-    measures = _measure_foot(figure, mask, opening, toe)
+    measures = _measure_foot(figure, mask, occluders, opening, toe)
     return all(low <= getattr(measures, name) <= high for name, (low, high) in INTACT_RANGES.items())
 
 
-def _measure_foot(figure: Figure, mask: np.ndarray, opening: Points, toe: Points) -> _FootMeasures:
+def _measure_foot(
+    figure: Figure, mask: np.ndarray, occluders: np.ndarray, opening: Points, toe: Points
+) -> _FootMeasures:
     torso_length, top = figure.landmarks.torso_length, opening[0, 1]
     contour = trace_contour(mask & (np.arange(len(mask)) >= top)[:, None]).astype(np.float32)
     width, height = np.ptp(contour, axis=0)
@@ -72,12 +75,15 @@ def _measure_foot(figure: Figure, mask: np.ndarray, opening: Points, toe: Points
     inward = EDGE_REACH_PIXELS * compute_normals(np.gradient(smooth_sequence(contour, 2), axis=0))
     inside, outside = (contour + inward)[None, is_low], (contour - inward)[None, is_low]
     contrasts = np.linalg.norm(sample_image(figure.lab_image, inside) - sample_image(figure.lab_image, outside), axis=2)
+    is_on_person, is_occluded = (
+        sample_image(each.view(np.uint8), outside) > 0 for each in (figure.silhouette, occluders)
+    )
     return _FootMeasures(
         height=height / torso_length,
         width=width / torso_length,
         opening_width=float(np.ptp(opening[:, 0])) / torso_length,
         toe_distance=max(-cv2.pointPolygonTest(contour, toe.tolist(), True), 0) / torso_length,
         solidity=cv2.contourArea(contour) / max(cv2.contourArea(cv2.convexHull(contour)), 1),
-        free_share=float((sample_image(figure.silhouette.view(np.uint8), outside) == 0).mean()),
-        edge_share=float((contrasts > MIN_EDGE_CONTRAST).mean()),
+        free_share=1 - float(is_occluded.mean()),
+        edge_share=float(((contrasts > MIN_EDGE_CONTRAST) | is_on_person & ~is_occluded).mean()),
     )

@@ -19,6 +19,7 @@ MIN_BOOT_HEIGHT_PIXELS = 84
 # The share of a foot's height, from the top, that is deformed to meet the leg.
 DEFORMED_SHARE = 0.8
 ANKLE_FADE_DEPTH = 12
+TONGUE_DEPTH = 14
 # Below the join, a bare ankle may leave the leg's outline along a parabola, by this many columns per squared row.
 ANKLE_RELEASE_RATE = 0.06
 # Differences in log colour: the largest that is corrected, and those in chromaticity between skin and a shoe.
@@ -36,17 +37,26 @@ BOOT_TOP_SAG = 0.2
 # Beside the leg the edge falls away further.
 CORNER_RANGE = (0.9, 1.5)
 CORNER_DROP = 0.4
+HEEL_SLOPE = 1.5
 # The top edge rolls away from the light.
 COLLAR_ROLL_SIGMA_PIXELS = 1.5
-COLLAR_ROLL_DARKENING = 0.35
+COLLAR_ROLL_DARKENING = 0.22
+RIM_SIGMA_PIXELS = 2.5
+RIM_DARKENING = 0.25
+SOLE_LINE_PIXELS = 2
+SOLE_LINE_DARKENING = 0.35
+OUTLINE_MARGIN_PIXELS = 8
+# Shares of the foot's height, from the top.
+RIM_START_SHARES = (0.1, 0.3)
+SOLE_LINE_START_SHARES = (0.75, 0.95)
 
 
 def join_foot_to_leg(foot: FootCutout, leg: Limb, leg_layer: Layer) -> Layer:
     """Return a layer that is drawn over `leg_layer`."""
     if foot.has_bare_ankle:
-        layer = _match_skin_colour(_fit_width(foot, leg, radius_scale=1), leg_layer)
+        layer = _shade_outline(_match_skin_colour(_fit_width(foot, leg, radius_scale=1), leg_layer))
         return layer.apply_mask(_draw_ankle_fade(leg, layer.box))
-    layer = _fit_width(replace(foot, layer=_restore_height(foot.layer)), leg, COLLAR_RADIUS)
+    layer = _shade_outline(_fit_width(replace(foot, layer=_restore_height(foot.layer)), leg, COLLAR_RADIUS))
     collar = _draw_collar(foot, leg, layer.box)
     roll = 1 - blur_image(np.pad(collar, ((1, 0), (0, 0))), COLLAR_ROLL_SIGMA_PIXELS)[1:]
     colour = layer.colour * (1 - COLLAR_ROLL_DARKENING * roll[..., None])
@@ -70,8 +80,10 @@ def _fit_width(foot: FootCutout, leg: Limb, radius_scale: float) -> Layer:
     points = box.create_grid()
     columns, depths = points[..., 0], points[..., 1] - box.top - JOIN_DEPTH_PIXELS
     shares = np.clip(1 - depths / (DEFORMED_SHARE * box.shape[0]), 0, 1) ** 2
-    edges = foot.measure_edges(JOIN_DEPTH_PIXELS)
     leg_edges = centre_x + radius_scale * radius * np.array([-1, 1])
+    # A tongue is narrower than the leg, so a shoe is not widened if it covers the leg further down.
+    lower_depth = JOIN_DEPTH_PIXELS if foot.has_bare_ankle else TONGUE_DEPTH
+    edges = np.median([foot.measure_edges(JOIN_DEPTH_PIXELS), foot.measure_edges(lower_depth), leg_edges], axis=0)
     points[..., 0] += shares * np.interp(columns, leg_edges, edges - leg_edges)
     return Layer(sample_image(foot.layer.pixels, points - source_box.origin), box)
 
@@ -89,6 +101,19 @@ def _match_skin_colour(foot: Layer, leg: Layer) -> Layer:
     shares = is_skin * np.linspace(1, TOE_CORRECTION_SHARE, len(is_skin))[:, None]
     correction: FloatArray = np.clip(leg_colour - foot_colour, -MAX_COLOUR_CORRECTION, MAX_COLOUR_CORRECTION)
     return Layer.from_colour(convert_from_log(log_colours + shares[..., None] * correction), foot.alpha, foot.box)
+
+
+def _shade_outline(foot: Layer) -> Layer:
+    """Restore the dark rim and the line under the sole, which a cut-out loses and a white shoe needs."""
+    alpha = np.pad(foot.alpha, OUTLINE_MARGIN_PIXELS)
+    underside = 1 - blur_image(np.roll(alpha, -SOLE_LINE_PIXELS, axis=0), 1)
+    inside = (slice(OUTLINE_MARGIN_PIXELS, -OUTLINE_MARGIN_PIXELS),) * 2
+    shares = np.linspace(0, 1, foot.box.shape[0])[:, None]
+    darkening = (
+        RIM_DARKENING * smoothstep(*RIM_START_SHARES, shares) * (1 - blur_image(alpha, RIM_SIGMA_PIXELS)[inside])
+    )
+    darkening += SOLE_LINE_DARKENING * smoothstep(*SOLE_LINE_START_SHARES, shares) * underside[inside]
+    return Layer.from_colour(foot.colour * (1 - darkening[..., None]), foot.alpha, foot.box)
 
 
 def _draw_ankle_fade(leg: Limb, box: Box) -> Mask:
@@ -110,4 +135,5 @@ def _draw_collar(foot: FootCutout, leg: Limb, box: Box) -> Mask:
     else:
         drops = COLLAR_DROP * smoothstep(*TONGUE_EDGE_RANGE, np.abs(offsets - TONGUE_SHIFT * foot.turnout))
     drops += CORNER_DROP * smoothstep(*CORNER_RANGE, np.abs(offsets))
+    drops += HEEL_SLOPE * np.maximum(-np.sign(foot.turnout) * offsets - COLLAR_RADIUS, 0)
     return smooth_outline(rows > box.top + 1 + radius * drops)

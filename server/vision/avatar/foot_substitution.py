@@ -27,6 +27,7 @@ MAX_SKIN_LUMINANCE_DISTANCE = 0.6
 MIN_SANDAL_SKIN_SHARE = 0.3
 MIN_BAREFOOT_SKIN_SHARE = 0.85
 WHITE = np.array([0.9, 0.895, 0.885])
+TAN = np.array([0.55, 0.38, 0.25])
 # A paler shoe that is not dyed is a white trainer in shade.
 MAX_LEATHER_LUMINANCE = 0.36
 MIN_DYE_CHROMA = 0.3
@@ -80,7 +81,8 @@ def create_model_foot(subject: Subject, tone: SkinTone) -> FootCutout:
         return FootCutout(render_model_foot(kind, colour, scale), turnout=-1, has_bare_ankle=False)
     layer = render_model_foot(FootKind.BARE, convert_from_log(tone.log_colour - BARE_FOOT_SHADE), scale)
     if skin_share < MIN_BAREFOOT_SKIN_SHARE:
-        layer = add_sandal(layer, _estimate_shoe_colour(colours[~is_skin]))
+        colour = _estimate_shoe_colour(colours[~is_skin])
+        layer = add_sandal(layer, TAN if colour is WHITE else colour)
     return FootCutout(layer, turnout=-1, has_bare_ankle=True)
 
 

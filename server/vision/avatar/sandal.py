@@ -9,23 +9,24 @@ from vision.layer import Layer, composite_layers
 from vision.raster import blur_image, dilate_mask, fill_polygon, smoothstep
 
 SOLE_OUTLINE = np.array(
-    [(1.02, 0.5), (0.96, 0.8), (0.9, 0.98), (0.7, 1.03), (0.3, 1.0), (0.02, 0.92), (-0.03, 0.8), (0.3, 0.6)]
+    [(1.02, 0.5), (0.95, 0.75), (0.92, 0.93), (0.72, 1.03), (0.35, 1.0), (0.04, 0.92), (-0.04, 0.8), (0.3, 0.6)]
 )
 STRAP_LINE = np.array([(0.08, 0.72), (0.25, 0.62), (0.5, 0.6), (0.75, 0.65), (0.95, 0.76)])
 # In pixels.
 MARGIN = 8
-SOLE_THICKNESS = 3
-STRAP_HALF_WIDTH = 5.5
+SOLE_THICKNESS = 2
+SOLE_ROUNDING = 3.9
+STRAP_HALF_WIDTH = 4.5
 SHADOW_SIGMA = 1.5
 SHADOW_STRENGTH = 0.6
 SOLE_EDGE_GAIN = 0.55
-STRAP_SHEEN = 0.1
+STRAP_SHEEN = 0.05
 
 
 def add_sandal(foot: Layer, colour: FloatArray) -> Layer:
     size, box = np.array(foot.box.shape[::-1]), foot.box.expand(MARGIN)
     foot = foot.crop_to(box)
-    footbed = smooth_outline(fill_polygon(SOLE_OUTLINE * size + MARGIN, box.shape), 2)
+    footbed = smooth_outline(fill_polygon(SOLE_OUTLINE * size + MARGIN, box.shape), SOLE_ROUNDING)
     indices, distances = project_on_polyline(box.create_grid() - box.origin, STRAP_LINE * size + MARGIN)
     strap = smoothstep(1, -1, distances - STRAP_HALF_WIDTH) * smooth_outline(dilate_mask(foot.alpha, 1))
     # The strap arches over the foot, and is lit most at its top.

@@ -35,8 +35,9 @@ WRIST_SHEEN_FADE = (1.02, 0.9)
 TORSO_SHEEN_SHARE = 0.55
 # Each octave is a standard deviation and a blur sigma in pixels.
 Octaves = tuple[tuple[float, float], ...]
-GRAIN_OCTAVES = ((0.62, 0.55), (0.36, 1.3))  # relative to the measured grain
-BLOTCH_OCTAVES = ((0.006, 2.8), (0.008, 7.0))  # in log luminance
+# Relative to the measured grain.
+GRAIN_OCTAVES = ((0.62, 0.55), (0.45, 1.1))
+BLOTCH_OCTAVES = ((0.42, 2.2), (0.4, 6.0))
 FLUSH_OCTAVES = ((0.009, 9.0), (0.006, 2.0))
 UNEVENNESS_OCTAVES = ((0.007, 9.0),)  # in units of height
 
@@ -61,8 +62,8 @@ def light_skin(surface: SkinSurface, shading: FloatArray, tone: SkinTone, shape:
     relief = DIFFUSE_STRENGTH * (normals - tube_normals) @ light
     relief += OCCLUSION_STRENGTH * (height - blur_image(height, OCCLUSION_SIGMA * unit))
 
-    log_colour = tone.compute_log_colour(shading + relief, surface.facing)
-    log_colour += (tone.grain * grain + blotches - pigment)[..., None] * tone.shading_response
+    log_colour = tone.compute_log_colour(shading + relief / np.sqrt(tone.contrast), surface.facing)
+    log_colour += (tone.grain * (grain + blotches) - pigment)[..., None] * tone.shading_response
     log_colour += (flush + PIGMENT_FLUSH * pigment)[..., None] * FLUSH_RESPONSE
     colour = convert_from_log(log_colour)
     return convert_to_log(colour + _compute_sheen(surface, normals, light, grain)[..., None] * (1 - colour))

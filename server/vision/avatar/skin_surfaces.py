@@ -10,7 +10,7 @@ from vision.body.limb_model import Surface
 from vision.body.shape import OUTWARD_SIGNS, SIDES, BodyShape, Limb
 from vision.geometry import compute_normals, rotate_vectors
 from vision.layer import CANVAS, Box
-from vision.raster import fill_polygon, smoothstep
+from vision.raster import blur_image, fill_polygon, smoothstep
 
 # Positions along a limb at the top and bottom of its texture.
 LIMB_TEXTURE_RANGE = (-0.1, 1.15)
@@ -31,6 +31,8 @@ TORSO_TEXTURE_COLUMNS = (0.17, 0.42)
 # Angles in radians from straight up at which the torso's outline follows the deltoid.
 DELTOID_ANGLES = np.linspace(0.6, 2.2, 8)
 BOX_MARGIN_PIXELS = 12
+# Rounds the corners between the sampled radii of a limb.
+OUTLINE_SIGMA_PIXELS = 3.5
 
 
 @dataclass(frozen=True)
@@ -58,7 +60,7 @@ def build_limb_surface(surface: Surface, limb: Limb, side: int, torso_length: fl
     facing = np.clip(offsets / radii, -1, 1).astype(np.float32)
     start, end = LIMB_TEXTURE_RANGE
     texture_points = np.dstack([(facing * OUTWARD_SIGNS[side] + 1) / 2, (positions - start) / (end - start)])
-    alpha = smoothstep(-1, 1, radii - np.abs(offsets))
+    alpha = smoothstep(-1, 1, blur_image(radii - np.abs(offsets), OUTLINE_SIGMA_PIXELS))
     return SkinSurface(surface, box, alpha, texture_points.astype(np.float32), facing)
 
 

@@ -41,7 +41,10 @@ PALE_REDNESSES = (0.33, 0.25, 0.16)
 PALE_YELLOWNESS = 0.14
 # Relative to the measured saturation, so that the skin of a monochrome photo stays monochrome.
 MAX_SATURATION_GAIN = 0.2
-GRAIN_RANGE = (0.008, 0.035)
+# Log(red / blue), and the share of the excess over it that is removed.
+MAX_NATURAL_SATURATION = 0.8
+DESATURATION = 0.65
+GRAIN_RANGE = (0.01, 0.042)
 AVERAGE_GRAIN = 0.02
 GRAIN_SIGMA_PIXELS = 1.5
 MIN_GRAIN_SAMPLE_COUNT = 4000
@@ -99,7 +102,7 @@ def measure_skin_tone(
     red, green, blue = np.median(samples.log_colours - contrast * samples.shading[:, None] * response, axis=0)
     flush = np.clip(red - green - MAX_LIMB_REDNESS * (red - blue), 0, MAX_FLUSH) * (1 - samples.is_arm.mean())
     return SkinTone(
-        _correct_pallor(np.array([red - flush / 3, green + flush / 3, blue])),
+        _limit_saturation(_correct_pallor(np.array([red - flush / 3, green + flush / 3, blue]))),
         response,
         float(np.clip(side_light, -MAX_SIDE_LIGHT, MAX_SIDE_LIGHT)),
         contrast,
@@ -114,6 +117,13 @@ def _correct_pallor(log_colour: FloatArray) -> FloatArray:
     deficits = np.array([pale_redness - (red - green), 0, PALE_YELLOWNESS - (green - blue)])
     shift = np.clip(deficits * 2 / 3, 0, MAX_SATURATION_GAIN * max(red - blue, 0)) * (1, 0, -1)
     return log_colour + shift - shift @ LUMINANCE_WEIGHTS
+
+
+def _limit_saturation(log_colour: FloatArray) -> FloatArray:
+    """Make-up and warm light look natural on a face, but a whole limb of that colour looks painted."""
+    saturation = float(np.ptp(log_colour))
+    excess_share = max(saturation - MAX_NATURAL_SATURATION, 0) / max(saturation, MAX_NATURAL_SATURATION)
+    return log_colour - DESATURATION * excess_share * (log_colour - log_colour @ LUMINANCE_WEIGHTS)
 
 
 def _sample_face(person: Layer, face_skin: np.ndarray) -> _SkinPixels:

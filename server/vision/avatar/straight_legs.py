@@ -17,6 +17,7 @@ MIN_KNEE_GAP = 0.17
 MAX_ANKLE_HEIGHT_DIFFERENCE = 0.18
 MAX_KNEE_BEND_RADIANS = np.radians(28)
 MIN_KNEE_SHIFT_PIXELS = 2
+MAX_LEG_TILT_RADIANS = np.radians(18)
 # Distance of a straightened ankle from the body's midline, per that of the hip joint.
 ANKLE_SPREAD = 0.95
 # The share of the way from hip to ankle at which the knee is.
@@ -34,6 +35,7 @@ def is_standing(shape: BodyShape) -> bool:
         ANKLE_GAP_RANGE[0] < ankle_gap < ANKLE_GAP_RANGE[1]
         and knee_gap > MIN_KNEE_GAP
         and abs(ankle_step) < MAX_ANKLE_HEIGHT_DIFFERENCE
+        and all(abs(compute_angle(leg.joints[2] - leg.joints[0])) < MAX_LEG_TILT_RADIANS for leg in shape.legs)
         and max(bends) < MAX_KNEE_BEND_RADIANS
     )
 

@@ -5,9 +5,15 @@ import pytest
 
 from vision.avatar.skin_lighting import light_skin
 from vision.avatar.skin_surfaces import build_limb_surface
-from vision.avatar.skin_tone import AVERAGE_SHADING_RESPONSE, SkinTone, convert_from_log, convert_to_log
+from vision.avatar.skin_tone import (
+    AVERAGE_SHADING_RESPONSE,
+    SkinTone,
+    convert_from_log,
+    convert_to_log,
+    measure_skin_tone,
+)
 from vision.body.limb_model import Surface
-from vision.tests.sample_subjects import load_subject
+from vision.tests.sample_subjects import load_subject, paint_subject
 
 DARK = (0.28, 0.17, 0.13)
 PALE = (0.88, 0.72, 0.62)
@@ -48,3 +54,12 @@ def test_knee_of_a_heavy_body_has_less_relief():
     slim, heavy = (light_leg(PALE, (0.45, 0.55), arm_scale=scale)[0][:, 1].std() for scale in (0.7, 1.6))
 
     assert heavy < 0.9 * slim
+
+
+def test_tone_of_a_heavily_made_up_face_is_desaturated():
+    subject = load_subject("figure_1")
+    face = subject.figure.face
+
+    tone = measure_skin_tone(paint_subject(subject, face, (210, 120, 55)).person, face, [], [])
+
+    assert np.ptp(tone.log_colour) == pytest.approx(1.0, abs=0.03)  # 1.28 in the photo
