@@ -24,7 +24,8 @@ function FakeBarcodeScanner({ onScan }: BarcodeScannerProps) {
       <TextField
         label="Fake barcode"
         isLabelHidden
-        placeholder="Barcode, then Enter"
+        placeholder="Type a barcode"
+        containerStyle={styles.barcodeField}
         onSubmitEditing={({ nativeEvent }) => onScan(nativeEvent.text)}
       />
     </View>
@@ -43,6 +44,7 @@ export const fakeCameraService: CameraService = {
 };
 
 const styles = StyleSheet.create({
+  barcodeField: { alignSelf: 'stretch' },
   preview: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -61,6 +61,7 @@ test('garments', async ({ page }) => {
   await pressAndCapture(getButton(page, title).first(), 'wardrobe-garment');
   await scrollAndCapture(getButton(page, 'Add tag'), 'wardrobe-garment-details');
   await captureSheet(getButton(page, 'Add tag'), 'wardrobe-garment-tags');
+  await captureSheet(getButton(page, /^Season:/), 'wardrobe-garment-season');
   await pressAndCapture(getButton(page, /^Colour:/), 'wardrobe-garment-colour');
   await page.getByRole('radio', { name: 'Multicolour' }).click();
   await pressAndCapture(getButton(page, /^Category:/), 'wardrobe-garment-category');

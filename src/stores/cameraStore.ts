@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { getServices } from '@/services/registry';
 import type { LocalMedia } from '@/services/types';
 
-import { showToast } from './toastStore';
+import { hideToast, showToast } from './toastStore';
 
 export type CaptureOptions = { hint?: string; notice?: string };
 
@@ -14,6 +14,8 @@ export const useCameraStore = create<{ request: CaptureRequest | null }>(() => (
 /** Opens the camera, which offers the gallery when access is denied. Resolves to null on cancellation. */
 export function capturePhoto(options: CaptureOptions = {}) {
   finishCapture(null);
+  // A toast from the previous screen would cover the camera's notice.
+  hideToast();
   return new Promise<LocalMedia | null>((resolve) => useCameraStore.setState({ request: { ...options, resolve } }));
 }
 

@@ -1,7 +1,7 @@
 import { buildSelectionItem } from '@/testing/tryOnFixtures';
 
 import { endSession } from './authStore';
-import { replaceSelection, toggleItem, useTryOnStore } from './tryOnStore';
+import { replaceSelection, setSwappedItem, toggleItem, useTryOnStore } from './tryOnStore';
 
 const shirt = buildSelectionItem('shirt', 'top');
 const jumper = buildSelectionItem('jumper', 'top');
@@ -21,6 +21,15 @@ test.each([
   toggleItem(item);
 
   expect(listSelectedIds()).toEqual(expectedIds);
+});
+
+test('an item of a full selection can be swapped', () => {
+  replaceSelection([shirt, jeans, buildSelectionItem('coat', 'outerwear'), buildSelectionItem('boots', 'shoes')]);
+  setSwappedItem('shirt');
+
+  toggleItem(jumper);
+
+  expect(listSelectedIds()).toEqual(['jeans', 'coat', 'boots', 'jumper']);
 });
 
 test('a whole look loses its bag and its second top', () => {

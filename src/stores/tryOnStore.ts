@@ -16,6 +16,8 @@ type TryOnState = {
   /** The look that the selection came from, for as long as one of its items is selected. */
   lookId: string | null;
   lookItemIds: string[];
+  /** The item that the open picker is replacing. It stays selected until then, outside the item limit. */
+  swappedItemId: string | null;
 };
 
 export const useTryOnStore = create<TryOnState>(() => ({
@@ -24,6 +26,7 @@ export const useTryOnStore = create<TryOnState>(() => ({
   presets: { pose: 'standing', background: 'studio', lighting: 'soft' },
   lookId: null,
   lookItemIds: [],
+  swappedItemId: null,
 }));
 
 export function selectAvatar(avatarId: string) {
@@ -49,9 +52,14 @@ export function deselectItem(itemId: string) {
   setItems(useTryOnStore.getState().items.filter((item) => item.id !== itemId));
 }
 
+export function setSwappedItem(swappedItemId: string | null) {
+  useTryOnStore.setState({ swappedItemId });
+}
+
 /** Returns whether another item can be selected, and shows the limit message when none can. */
 export function checkItemLimit() {
-  const isBelowLimit = useTryOnStore.getState().items.length < MAX_TRY_ON_ITEM_COUNT;
+  const { items, swappedItemId } = useTryOnStore.getState();
+  const isBelowLimit = items.filter((item) => item.id !== swappedItemId).length < MAX_TRY_ON_ITEM_COUNT;
   if (!isBelowLimit) {
     showToast(`You can try on up to ${MAX_TRY_ON_ITEM_COUNT} garments at once. Remove one first.`, { kind: 'error' });
   }

@@ -14,6 +14,7 @@ import { hideToast } from '@/stores/toastStore';
 
 import { createFakeServices, fakeServices } from './fakeServices';
 import { fakeSocket } from './fakeSocket';
+import { setFontScale } from './fontScale';
 import { mockApi } from './network';
 
 setUpTests();
@@ -28,10 +29,11 @@ queryClient.setDefaultOptions({
   mutations: { ...mutations, gcTime: Infinity },
 });
 
-// Every test starts signed in and online, with empty caches.
+// Every test starts signed in and online, with empty caches and the default text size.
 beforeEach(async () => {
   Object.assign(fakeServices, createFakeServices());
   fakeSocket.connected = true;
+  setFontScale(1);
   mockApi.reset();
   queryClient.clear();
   onlineManager.setOnline(true);

@@ -1,10 +1,10 @@
-import { View } from 'react-native';
-
 import type { Outfit, Plan } from '@/api/generated/api.schemas';
-import { SectionHeader } from '@/components/common';
-import { OutfitStrip } from '@/components/outfits/OutfitStrip';
+import { Column, SectionHeader } from '@/components/common';
+import { AddOutfitButton } from '@/components/outfits/AddOutfitButton';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { formatLongDay, groupOutfitsByDate, includesDate, listDates, listOutfitDates } from '@/utils/wardrobe/calendar';
+
+import { DayOutfits } from './DayOutfits';
 
 type Props = { plan: Plan; outfits: Outfit[] };
 
@@ -13,26 +13,39 @@ export function PlanDays({ plan, outfits }: Props) {
   const navigation = useAppNavigation();
   const outfitsByDate = groupOutfitsByDate(outfits);
   const undatedOutfits = outfits.filter((outfit) => !listOutfitDates(outfit).some((date) => includesDate(plan, date)));
-  const addOutfit = (date?: string) => navigation.navigate('OutfitEditor', { date, planId: plan.id });
+  const openOutfit = (outfit: Outfit) => navigation.push('OutfitEditor', { outfitId: outfit.id });
+
+  function renderDay(date: string) {
+    const dayOutfits = outfitsByDate[date];
+    const addAction = {
+      accessibilityLabel: `Add outfit for ${formatLongDay(date)}`,
+      onPress: () => navigation.navigate('OutfitEditor', { date, planId: plan.id }),
+    };
+    return (
+      <Column key={date}>
+        <SectionHeader title={formatLongDay(date)} action={dayOutfits && { label: 'Add', ...addAction }} />
+        <Column gap="sm">
+          {dayOutfits ? (
+            <DayOutfits date={date} outfits={dayOutfits} onOpen={openOutfit} />
+          ) : (
+            <AddOutfitButton label="Add outfit" {...addAction} />
+          )}
+        </Column>
+      </Column>
+    );
+  }
+
   return (
-    <View>
-      {listDates(plan).map((date) => (
-        <View key={date}>
-          <SectionHeader title={formatLongDay(date)} />
-          <OutfitStrip
-            outfits={outfitsByDate[date] ?? []}
-            addLabel="Add outfit"
-            addAccessibilityLabel={`Add outfit for ${formatLongDay(date)}`}
-            onAdd={() => addOutfit(date)}
-          />
-        </View>
-      ))}
+    <Column gap="xs">
+      {listDates(plan).map(renderDay)}
       {undatedOutfits.length > 0 && (
-        <View>
+        <Column>
           <SectionHeader title="No day yet" />
-          <OutfitStrip outfits={undatedOutfits} addLabel="Add outfit" onAdd={() => addOutfit()} />
-        </View>
+          <Column gap="sm">
+            <DayOutfits outfits={undatedOutfits} onOpen={openOutfit} />
+          </Column>
+        </Column>
       )}
-    </View>
+    </Column>
   );
 }

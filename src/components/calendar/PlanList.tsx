@@ -37,6 +37,8 @@ export function PlanList({ outfits }: Props) {
               <SummaryCard
                 key={plan.id}
                 icon={PLAN_KIND_ICONS[plan.kind]}
+                // Matches the days of a plan in the month grid.
+                iconFill="accentSubtle"
                 title={plan.title}
                 description={`${formatDateRange(plan)} · ${plan.endDate < today ? 'Finished' : formatPlural(countOutfits(plan.id), 'outfit')}`}
                 onPress={() => navigation.navigate('PlanDetail', { planId: plan.id })}

@@ -1,14 +1,14 @@
 import { StyleSheet } from 'react-native';
 
 import { Card, IconCircle, type IconName, ListRow } from '@/components/common';
-import { spacing } from '@/styles/tokens';
+import { type ColorName, spacing } from '@/styles/tokens';
 
-type Props = { icon: IconName; title: string; description: string; onPress: () => void };
+type Props = { icon: IconName; iconFill?: ColorName; title: string; description: string; onPress: () => void };
 
-export function SummaryCard({ icon, ...rowProps }: Props) {
+export function SummaryCard({ icon, iconFill = 'background', ...rowProps }: Props) {
   return (
     <Card style={styles.card}>
-      <ListRow {...rowProps} leading={<IconCircle icon={icon} size={44} fill="background" />} hasDivider={false} />
+      <ListRow {...rowProps} leading={<IconCircle icon={icon} size={44} fill={iconFill} />} hasDivider={false} />
     </Card>
   );
 }

@@ -6,9 +6,9 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { type Tone, TONES } from './tones';
 
-type Props = { label: string; tone?: Tone; icon?: IconName; style?: StyleProp<ViewStyle> };
+type Props = { label: string; tone?: Tone; icon?: IconName; trailingIcon?: IconName; style?: StyleProp<ViewStyle> };
 
-export function Badge({ label, tone = 'neutral', icon, style }: Props) {
+export function Badge({ label, tone = 'neutral', icon, trailingIcon, style }: Props) {
   const { backgroundColor, color } = TONES[tone];
   return (
     <View style={[styles.badge, { backgroundColor }, style]}>
@@ -16,6 +16,7 @@ export function Badge({ label, tone = 'neutral', icon, style }: Props) {
       <Text variant="caption" weight="semibold" color={color} numberOfLines={1} style={styles.label}>
         {label}
       </Text>
+      {trailingIcon && <Icon name={trailingIcon} size={14} color={color} />}
     </View>
   );
 }

@@ -1,5 +1,6 @@
 import { ActivityIndicator, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { colors, opacities, radii, sizes, spacing } from '@/styles/tokens';
 
 import { Icon, type IconName } from './Icon';
@@ -40,6 +41,8 @@ export function Button({
 }: Props) {
   const { backgroundColor, color } = VARIANTS[variant];
   const isSmall = size === 'small';
+  // A large label needs the button's whole width.
+  const isIconHidden = useIsLargeText() || isLoading;
   return (
     <Touchable
       accessibilityLabel={accessibilityLabel}
@@ -50,7 +53,7 @@ export function Button({
       style={[styles.button, isSmall && styles.small, { backgroundColor }, disabled && styles.disabled, style]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[color]} />}
-      {icon && !isLoading && <Icon name={icon} size={isSmall ? 18 : 20} color={color} />}
+      {icon && !isIconHidden && <Icon name={icon} size={isSmall ? 18 : 20} color={color} />}
       <Text
         variant={isSmall ? 'secondary' : 'body'}
         weight={isSmall ? 'semibold' : 'bold'}

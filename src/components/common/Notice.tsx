@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, spacing } from '@/styles/tokens';
 
-import { Icon, type IconName } from './Icon';
+import { FirstLineIcon } from './FirstLineIcon';
+import type { IconName } from './Icon';
 import { Column } from './Stack';
 import { Text } from './Text';
 import { type Tone, TONES } from './tones';
@@ -16,7 +17,7 @@ export function Notice({ message, title, tone = 'accent', icon, children }: Prop
   const isError = tone === 'danger';
   return (
     <View role={isError ? 'alert' : undefined} aria-live="polite" style={[styles.notice, { backgroundColor }]}>
-      <Icon name={icon ?? (isError ? 'alert-circle-outline' : 'information-outline')} size={20} color={color} />
+      <FirstLineIcon name={icon ?? (isError ? 'alert-circle-outline' : 'information-outline')} color={color} />
       <Column flex={1} gap="xs">
         {!!title && (
           <Text variant="secondary" weight="bold" color={color}>

@@ -80,7 +80,7 @@ function Toggle({
         {icon && <Icon name={icon} size={isLabelHidden ? 20 : 16} color={color} />}
         {leading}
         {visibleText !== undefined && (
-          <Text variant="secondary" weight="medium" color={color} numberOfLines={1}>
+          <Text variant="secondary" weight="medium" color={color} align="center" style={styles.label}>
             {visibleText}
           </Text>
         )}
@@ -105,6 +105,7 @@ const styles = StyleSheet.create({
     minHeight: 36,
     backgroundColor: colors.surface,
   },
+  label: { flexShrink: 1 },
   pill: { paddingHorizontal: spacing.lg, borderRadius: radii.pill },
   selectedPill: { backgroundColor: colors.accent },
   chip: { paddingHorizontal: spacing.md, borderRadius: radii.chip },

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useIsTabScreen } from '@/hooks/common/useScreenInsets';
 import { sizes, spacing } from '@/styles/tokens';
 
@@ -31,6 +32,7 @@ export function BackButton({ variant, onPress }: BackButtonProps) {
 /** A large leading title on a tab; a back button and a centred title elsewhere. */
 export function ScreenHeader({ title, actions, onBack }: ScreenHeaderProps) {
   const isTabScreen = useIsTabScreen();
+  const titleLineCount = useIsLargeText() && !isTabScreen ? 2 : 1;
   return (
     <View style={[styles.header, isTabScreen && styles.tabHeader]}>
       {!isTabScreen && (
@@ -39,7 +41,13 @@ export function ScreenHeader({ title, actions, onBack }: ScreenHeaderProps) {
         </View>
       )}
       {!!title && (
-        <Text role="heading" variant={isTabScreen ? 'title' : 'heading'} numberOfLines={1} style={styles.title}>
+        <Text
+          role="heading"
+          variant={isTabScreen ? 'title' : 'heading'}
+          align={isTabScreen ? undefined : 'center'}
+          numberOfLines={titleLineCount}
+          style={styles.title}
+        >
           {title}
         </Text>
       )}

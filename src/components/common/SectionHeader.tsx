@@ -6,7 +6,7 @@ import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-type Props = { title: string; action?: { label: string; onPress: () => void } };
+type Props = { title: string; action?: { label: string; accessibilityLabel?: string; onPress: () => void } };
 
 export function SectionHeader({ title, action }: Props) {
   return (
@@ -15,7 +15,11 @@ export function SectionHeader({ title, action }: Props) {
         {title}
       </Text>
       {action && (
-        <Touchable accessibilityLabel={action.label} onPress={() => action.onPress()} style={styles.action}>
+        <Touchable
+          accessibilityLabel={action.accessibilityLabel ?? action.label}
+          onPress={() => action.onPress()}
+          style={styles.action}
+        >
           <Text variant="secondary" weight="semibold">
             {action.label}
           </Text>

@@ -4,6 +4,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 
 import { colors, radii, sizes, spacing } from '@/styles/tokens';
 
+import { FirstLineIcon } from './FirstLineIcon';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Stack';
 import { Text } from './Text';
@@ -42,7 +43,7 @@ export function TipsCard({ title, tips, isInitiallyExpanded = false }: Props) {
 export function TipRows({ tips }: { tips: Tips }) {
   return tips.map(({ icon, text }) => (
     <Row key={icon} gap="sm" align="flex-start">
-      <Icon name={icon} size={20} color="textSecondary" />
+      <FirstLineIcon name={icon} color="textSecondary" />
       <Text variant="secondary" color="textSecondary" style={styles.text}>
         {text}
       </Text>

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { type LayoutRectangle, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
@@ -8,6 +8,8 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TIMING = { duration: durationsMs.normal };
+/** The part of the previous tab that stays in view when the tabs scroll, in points. */
+const PREVIOUS_TAB_WIDTH = 96;
 
 type Props<Value extends string> = {
   options: readonly { value: Value; label: string }[];
@@ -18,9 +20,16 @@ type Props<Value extends string> = {
 /** Tabs that share the width, and scroll sideways when large text makes them wider than that. */
 export function UnderlineTabs<Value extends string>({ options, value, onChange }: Props<Value>) {
   const [tabLayouts, setTabLayouts] = useState<Partial<Record<Value, LayoutRectangle>>>({});
+  const scrollViewRef = useRef<ScrollView>(null);
   const selectedLayout = tabLayouts[value];
+
+  useEffect(() => {
+    if (selectedLayout) scrollViewRef.current?.scrollTo({ x: Math.max(0, selectedLayout.x - PREVIOUS_TAB_WIDTH) });
+  }, [selectedLayout]);
+
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       alwaysBounceHorizontal={false}
       showsHorizontalScrollIndicator={false}

@@ -31,11 +31,11 @@ export function OutfitCard({ outfit, caption, isSelected, ...touchableProps }: P
         <OutfitCollage outfit={outfit} />
         {isSelected && <SelectionOutline />}
       </View>
-      <Text variant="secondary" weight="semibold" numberOfLines={1}>
+      <Text variant="secondary" weight="semibold" numberOfLines={2}>
         {title}
       </Text>
       {!!caption && (
-        <Text variant="caption" color="textSecondary" numberOfLines={1}>
+        <Text variant="caption" color="textSecondary">
           {caption}
         </Text>
       )}

@@ -1,3 +1,6 @@
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useEffectEvent, useState } from 'react';
+
 import { Button, Icon, SelectSheet, ValueRow } from '@/components/common';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useSheet } from '@/hooks/common/useSheet';
@@ -21,9 +24,19 @@ export function OutfitPlanRow({ planId, onChange }: Props) {
     leading: <Icon name={PLAN_KIND_ICONS[plan.kind]} />,
   }));
 
+  // A plan that is created from here becomes the outfit's plan.
+  const [newPlanId, setNewPlanId] = useState<string>();
+  const createdPlanId = plans.find((plan) => plan.id === newPlanId)?.id;
+  const selectPlan = useEffectEvent(onChange);
+  useEffect(() => {
+    if (createdPlanId) selectPlan(createdPlanId);
+  }, [createdPlanId]);
+
   function createPlan() {
+    const id = randomUUID();
+    setNewPlanId(id);
     sheet.close();
-    navigation.push('PlanEditor');
+    navigation.push('PlanEditor', { newPlanId: id });
   }
 
   return (

@@ -10,13 +10,17 @@ import { toOptions } from '@/utils/labels';
 
 import { PRESET_KIND_LABELS, type PresetKind, PRESETS } from './presets';
 
+/** At the default text size. */
+const THUMBNAIL_HEIGHT = 84;
+
 export function PresetPicker() {
   const [kind, setKind] = useState<PresetKind>('pose');
   const selectedValue = useTryOnStore((state) => state.presets[kind]);
   const options = Object.entries(PRESETS[kind]);
+  const fontScale = useFontScale();
   const rowWidth = useWindowDimensions().width - 2 * spacing.page;
   // The options fill one row. With large text they grow with their labels, and the row scrolls.
-  const optionWidth = ((rowWidth + spacing.sm) / options.length - spacing.sm) * useFontScale();
+  const optionWidth = ((rowWidth + spacing.sm) / options.length - spacing.sm) * fontScale;
   return (
     <Column gap="md">
       <UnderlineTabs options={toOptions(PRESET_KIND_LABELS)} value={kind} onChange={setKind} />
@@ -35,7 +39,12 @@ export function PresetPicker() {
                 style={[styles.option, { width: optionWidth }]}
               >
                 <View>
-                  <Image source={thumbnail} accessibilityLabel="" contentPosition="top" style={styles.thumbnail} />
+                  <Image
+                    source={thumbnail}
+                    accessibilityLabel=""
+                    contentPosition="top"
+                    style={[styles.thumbnail, { height: THUMBNAIL_HEIGHT * fontScale }]}
+                  />
                   {isSelected && <SelectionOutline />}
                 </View>
                 <Text
@@ -57,5 +66,5 @@ export function PresetPicker() {
 
 const styles = StyleSheet.create({
   option: { gap: spacing.xs },
-  thumbnail: { height: 84, borderRadius: radii.card, backgroundColor: colors.surface },
+  thumbnail: { borderRadius: radii.card, backgroundColor: colors.surface },
 });

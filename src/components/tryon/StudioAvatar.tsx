@@ -46,7 +46,7 @@ export function StudioAvatar() {
     <>
       <Touchable accessibilityLabel={`Avatar: ${selectedAvatar.name}`} onPress={sheet.open}>
         <AvatarPhoto url={selectedAvatar.framedPhotoUrl}>
-          <Badge label={selectedAvatar.name} icon="chevron-down" tone="overlay" />
+          <Badge label={selectedAvatar.name} trailingIcon="chevron-down" tone="overlay" />
         </AvatarPhoto>
       </Touchable>
       <SelectSheet

@@ -3,8 +3,9 @@ import { StyleSheet } from 'react-native';
 import { Icon, OptionSheet, RemoteImage, Row, type SheetOption, Text, Touchable } from '@/components/common';
 import { CategoryIcon } from '@/components/wardrobe/CategoryIcon';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useSheet } from '@/hooks/common/useSheet';
-import { deselectItem, useTryOnStore } from '@/stores/tryOnStore';
+import { deselectItem, setSwappedItem, useTryOnStore } from '@/stores/tryOnStore';
 import { colors, radii, spacing } from '@/styles/tokens';
 import { findItemInSlot, TRY_ON_SLOTS, type TryOnSelectionItem, type TryOnSlot } from '@/utils/tryOnSlots';
 
@@ -22,13 +23,14 @@ export function StudioSlots() {
 
 function EmptySlot({ slot }: { slot: TryOnSlot }) {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   return (
     <Touchable
       accessibilityLabel={`Add ${SLOT_LABELS[slot].toLowerCase()}`}
       onPress={() => navigation.navigate('GarmentPicker', { category: slot })}
       style={[styles.slot, styles.empty]}
     >
-      <CategoryIcon category={slot} />
+      {!isLargeText && <CategoryIcon category={slot} />}
       <Row>
         <Icon name="plus" size={14} color="textSecondary" />
         <Text variant="caption" weight="medium" color="textSecondary" numberOfLines={1}>
@@ -44,7 +46,7 @@ function FilledSlot({ item }: { item: TryOnSelectionItem }) {
   const sheet = useSheet();
 
   function swapItem() {
-    deselectItem(item.id);
+    setSwappedItem(item.id);
     navigation.navigate('GarmentPicker', { category: item.category });
   }
 

@@ -1,14 +1,14 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
-import { Chip, FieldError, Row, SectionHeader, SelectSheet, ValueRow } from '@/components/common';
+import { FieldError, SelectSheet, ValueRow } from '@/components/common';
 import { useSheet } from '@/hooks/common/useSheet';
-import { spacing } from '@/styles/tokens';
-import { CATEGORY_LABELS, SEASON_LABELS, toOptions } from '@/utils/labels';
+import { CATEGORY_LABELS, toOptions } from '@/utils/labels';
 import type { GarmentFormErrors, GarmentFormValues } from '@/utils/wardrobe/garmentForm';
 
 import { CategoryIcon } from './CategoryIcon';
 import { ColourRow } from './ColourRow';
 import { InputRow } from './InputRow';
+import { SeasonRow } from './SeasonRow';
 import { TagField } from './TagField';
 
 const MAX_NAME_LENGTH = 120;
@@ -44,6 +44,7 @@ export function GarmentForm({ values, errors, onChange }: Props) {
       />
       <FieldError message={errors.category} />
       <ColourRow colour={values.colour} onChange={(colour) => onChange({ colour })} />
+      <SeasonRow season={values.season} onChange={(season) => onChange({ season })} />
       <InputRow
         label="Brand"
         placeholder="Add brand"
@@ -68,25 +69,7 @@ export function GarmentForm({ values, errors, onChange }: Props) {
         error={errors.priceText}
         onChangeText={(priceText) => onChange({ priceText })}
       />
-      <View style={styles.seasons}>
-        <SectionHeader title="Season" />
-        <Row wrap style={styles.chips}>
-          {toOptions(SEASON_LABELS).map(({ value, label }) => (
-            <Chip
-              key={value}
-              label={label}
-              isSelected={value === values.season}
-              onPress={() => onChange({ season: value === values.season ? null : value })}
-            />
-          ))}
-        </Row>
-      </View>
       <TagField tags={values.tags} onChange={(tags) => onChange({ tags })} />
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  seasons: { marginVertical: spacing.xs },
-  chips: { columnGap: spacing.sm },
-});

@@ -39,7 +39,7 @@ export function GarmentPreview({ imageUrl, fallbackUrl, isDetecting, onReplace }
           <BlurView intensity={30} tint="light" style={StyleSheet.absoluteFill} />
           <Row role="status" gap="sm" style={styles.caption}>
             <ActivityIndicator aria-hidden color={colors.text} />
-            <Text variant="secondary" weight="semibold" numberOfLines={1}>
+            <Text variant="secondary" weight="semibold" style={styles.captionText}>
               Removing the background
             </Text>
           </Row>
@@ -65,7 +65,13 @@ export function GarmentPreview({ imageUrl, fallbackUrl, isDetecting, onReplace }
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', padding: spacing.lg, borderRadius: radii.card, backgroundColor: colors.surface },
   image: { flex: 1 },
-  overlay: { alignItems: 'center', justifyContent: 'center' },
-  caption: { padding: spacing.md, borderRadius: radii.circle, backgroundColor: colors.surfaceTranslucent },
+  overlay: { alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
+  captionText: { flexShrink: 1 },
+  caption: {
+    maxWidth: '100%',
+    padding: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.surfaceTranslucent,
+  },
   retake: { position: 'absolute', right: 0, bottom: 0, padding: spacing.md },
 });

@@ -2,14 +2,19 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 
 import type { Category, Season } from '@/api/generated/api.schemas';
-import { Badge, GarmentTile, HorizontalScroll, ListRow } from '@/components/common';
+import { Badge, HorizontalScroll, ListRow } from '@/components/common';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
+import { useFontScale } from '@/hooks/common/useFontScale';
 import { useSeasonalProducts } from '@/hooks/wardrobe/useSeasonalProducts';
 import { colors, radii, spacing } from '@/styles/tokens';
-import { formatCount, formatShortMoney } from '@/utils/format';
+import { formatCount } from '@/utils/format';
 import { CATEGORY_PLURAL_LABELS } from '@/utils/labels';
 
 import { CategoryIcon } from './CategoryIcon';
+import { ProductTile } from './ProductTile';
+
+/** At the default text size. */
+const TILE_WIDTH = 120;
 
 type Props = { category: Category; season: Season; ownedCount: number };
 
@@ -17,11 +22,12 @@ type Props = { category: Category; season: Season; ownedCount: number };
 export function MissingCategory({ category, season, ownedCount }: Props) {
   const navigation = useAppNavigation();
   const { data: products = [] } = useSeasonalProducts(category, season);
+  const tileWidth = TILE_WIDTH * useFontScale();
   return (
     <View>
       <ListRow
         title={CATEGORY_PLURAL_LABELS[category]}
-        description={ownedCount > 0 ? `You have ${formatCount(ownedCount)}, none for ${season}` : 'You have none yet'}
+        description={ownedCount > 0 ? `You have ${formatCount(ownedCount)}, none for ${season}` : 'None yet'}
         accessibilityLabel={`Shop ${CATEGORY_PLURAL_LABELS[category].toLowerCase()}`}
         hasDivider={false}
         leading={
@@ -35,16 +41,13 @@ export function MissingCategory({ category, season, ownedCount }: Props) {
       {products.length > 0 && (
         <Animated.View entering={FadeIn}>
           <HorizontalScroll isInsidePageMargin>
-            {products.map(({ id, title, thumbnailUrl, priceMinor }) => (
-              <GarmentTile
-                key={id}
-                imageUrl={thumbnailUrl}
-                accessibilityLabel={`${title}, ${formatShortMoney(priceMinor)}`}
-                size={124}
-                onPress={() => navigation.navigate('Product', { productId: id })}
-              >
-                <Badge label={formatShortMoney(priceMinor)} tone="overlay" style={styles.price} />
-              </GarmentTile>
+            {products.map((product) => (
+              <ProductTile
+                key={product.id}
+                product={product}
+                width={tileWidth}
+                onPress={() => navigation.navigate('Product', { productId: product.id })}
+              />
             ))}
           </HorizontalScroll>
         </Animated.View>
@@ -61,5 +64,4 @@ const styles = StyleSheet.create({
     borderColor: colors.borderStrong,
     borderRadius: radii.card,
   },
-  price: { position: 'absolute', left: spacing.xs, bottom: spacing.xs },
 });

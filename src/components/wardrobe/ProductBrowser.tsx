@@ -1,13 +1,14 @@
 import { useState } from 'react';
 
 import type { Category, ProductSummary } from '@/api/generated/api.schemas';
-import { Column, GarmentTile, PaginatedList, SkeletonGrid, Text } from '@/components/common';
+import { PaginatedList, SkeletonGrid } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useProductSearch } from '@/hooks/wardrobe/useProductSearch';
-import { formatShortMoney } from '@/utils/format';
 import { EMPTY_FILTERS } from '@/utils/wardrobe/garments';
 
 import { GarmentFilterBar } from './GarmentFilterBar';
 import { NoMatchState } from './NoMatchState';
+import { ProductTile } from './ProductTile';
 
 type Props = {
   /** Products of other categories are left out. */
@@ -21,6 +22,7 @@ type Props = {
 export function ProductBrowser({ categories, initialCategory, selectedIds, onPress }: Props) {
   const [filters, setFilters] = useState({ ...EMPTY_FILTERS, category: initialCategory ?? null });
   const products = useProductSearch(filters.searchText, filters.category);
+  const columnCount = useIsLargeText() ? 2 : 3;
   return (
     <>
       <GarmentFilterBar
@@ -32,27 +34,16 @@ export function ProductBrowser({ categories, initialCategory, selectedIds, onPre
         key={filters.category}
         query={products}
         filterItem={(product) => categories.includes(product.category)}
-        numColumns={3}
+        numColumns={columnCount}
         keyExtractor={(product) => product.id}
         renderItem={(product) => (
-          <Column gap="xs">
-            <GarmentTile
-              imageUrl={product.thumbnailUrl}
-              accessibilityLabel={product.title}
-              isSelected={selectedIds.includes(product.id)}
-              onPress={() => onPress(product)}
-            />
-            <Column>
-              <Text aria-hidden variant="caption" color="textSecondary" numberOfLines={1}>
-                {product.title}
-              </Text>
-              <Text variant="caption" weight="semibold">
-                {formatShortMoney(product.priceMinor)}
-              </Text>
-            </Column>
-          </Column>
+          <ProductTile
+            product={product}
+            isSelected={selectedIds.includes(product.id)}
+            onPress={() => onPress(product)}
+          />
         )}
-        skeleton={<SkeletonGrid columnCount={3} hasCaption />}
+        skeleton={<SkeletonGrid columnCount={columnCount} rowCount={5} hasCaption />}
         empty={<NoMatchState onClear={() => setFilters(EMPTY_FILTERS)} />}
       />
     </>

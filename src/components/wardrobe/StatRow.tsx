@@ -1,20 +1,23 @@
 import { StyleSheet, View } from 'react-native';
 
-import { Row, Text } from '@/components/common';
+import { Text } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { colors, radii, spacing } from '@/styles/tokens';
 
 type Props = { stats: { label: string; value: string }[] };
 
+/** Figures side by side, or one to a line with large text. */
 export function StatRow({ stats }: Props) {
+  const isStacked = useIsLargeText();
   return (
-    <Row align="stretch" style={styles.card}>
+    <View style={[styles.card, !isStacked && styles.columns]}>
       {stats.map(({ label, value }, index) => (
         <View
           key={label}
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={[styles.stat, index > 0 && styles.divider]}
+          style={isStacked ? styles.line : [styles.column, index > 0 && styles.divider]}
         >
           <Text variant="subheading" weight="bold" align="center" numberOfLines={1} adjustsFontSizeToFit>
             {value}
@@ -24,12 +27,19 @@ export function StatRow({ stats }: Props) {
           </Text>
         </View>
       ))}
-    </Row>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.md, borderRadius: radii.card, backgroundColor: colors.surface },
-  stat: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
+  columns: { flexDirection: 'row' },
+  column: { flexGrow: 1, flexShrink: 1, justifyContent: 'center', paddingHorizontal: spacing.sm },
   divider: { borderLeftWidth: 1, borderLeftColor: colors.border },
+  line: {
+    flexDirection: 'row-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    paddingHorizontal: spacing.lg,
+  },
 });

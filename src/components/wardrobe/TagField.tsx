@@ -56,7 +56,7 @@ function NewTagForm({ currentTags, onAdd }: { currentTags: string[]; onAdd: (tag
         label="Tag"
         isLabelHidden
         icon="tag-outline"
-        placeholder="Work, vintage, needs repair"
+        placeholder="Work, vintage, gym"
         autoCapitalize="none"
         maxLength={MAX_TAG_LENGTH}
         returnKeyType="done"

@@ -57,8 +57,8 @@ function RankingRow({ garment, maxWearCount, onPress }: RowProps) {
     <Touchable accessibilityLabel={`${title}, ${wearText}`} onPress={onPress} style={styles.row}>
       <GarmentTile imageUrl={thumbnailUrl} accessibilityLabel="" size={68} />
       <Column flex={1} gap="xs">
-        <Row gap="sm">
-          <Text weight="semibold" numberOfLines={1} style={styles.title}>
+        <Row gap="sm" align="baseline">
+          <Text weight="semibold" numberOfLines={2} style={styles.title}>
             {title}
           </Text>
           <Text variant="secondary" weight="semibold" numberOfLines={1}>

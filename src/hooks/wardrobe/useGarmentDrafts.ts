@@ -6,13 +6,13 @@ import { isOfflineError, isTransientError } from '@/api/errors';
 import type { GarmentPhoto, ProductSummary } from '@/api/generated/api.schemas';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
-import { triggerHaptic } from '@/services/haptics';
 import type { LocalFile } from '@/services/types';
 import { showErrorToast, showToast } from '@/stores/toastStore';
 import type { WardrobeParamList } from '@/types/navigation/wardrobe';
 import { formatPlural } from '@/utils/format';
 import { removeById, updateById } from '@/utils/wardrobe/collections';
 import {
+  describeInvalidForm,
   type GarmentFormValues,
   mergeDetection,
   parseGarmentForm,
@@ -113,8 +113,9 @@ export function useGarmentDrafts(sources: DraftSource[]) {
   function saveDrafts() {
     const invalidDraft = drafts.find((draft) => !draft.canSave);
     setIsValidated(true);
-    if (invalidDraft) triggerHaptic('error');
-    else saving.mutate();
+    if (!invalidDraft) saving.mutate();
+    else if (invalidDraft.fields) showErrorToast(invalidDraft.uploadError);
+    else showToast(describeInvalidForm(invalidDraft.values), { kind: 'error' });
     return invalidDraft;
   }
 

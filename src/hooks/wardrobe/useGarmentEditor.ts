@@ -7,6 +7,7 @@ import type { LocalFile } from '@/services/types';
 import { showErrorToast, showToast } from '@/stores/toastStore';
 import { getChangedFields } from '@/utils/wardrobe/collections';
 import {
+  describeInvalidForm,
   type GarmentFormErrors,
   type GarmentFormValues,
   parseGarmentForm,
@@ -36,7 +37,8 @@ export function useGarmentEditor(garment: Garment) {
   async function saveEdits() {
     const { fields, errors } = parseGarmentForm(values);
     setErrors(errors);
-    if (!fields || !(await enqueueGarmentUpdate({ id, title, changes: getChangedFields(garment, fields) }))) return;
+    if (!fields) return showToast(describeInvalidForm(values), { kind: 'error' });
+    if (!(await enqueueGarmentUpdate({ id, title, changes: getChangedFields(garment, fields) }))) return;
     setEdits({});
     showToast('Changes saved');
   }

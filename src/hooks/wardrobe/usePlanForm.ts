@@ -15,9 +15,10 @@ import { enqueuePlanCreation, enqueuePlanUpdate } from './planMutations';
 
 const SET_OPTIONS = { shouldDirty: true, shouldValidate: true };
 
-export function usePlanForm(plan: Plan | undefined) {
+/** Saving opens a new plan, unless the calling screen has chosen its id, `newPlanId`. */
+export function usePlanForm(plan: Plan | undefined, newPlanId?: string) {
   const navigation = useAppNavigation();
-  const [id] = useState(() => plan?.id ?? randomUUID());
+  const [id] = useState(() => plan?.id ?? newPlanId ?? randomUUID());
   const { control, formState, setValue, handleSubmit } = useForm({
     resolver: zodResolver(planFormSchema),
     defaultValues: plan ?? {
@@ -44,7 +45,7 @@ export function usePlanForm(plan: Plan | undefined) {
       : await enqueuePlanCreation({ id, ...values });
     if (!isSaved) return;
     markSaved();
-    if (plan) navigation.goBack();
+    if (plan || newPlanId) navigation.goBack();
     else navigation.replace('PlanDetail', { planId: id });
   });
 

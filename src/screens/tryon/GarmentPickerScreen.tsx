@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { ProductSummary } from '@/api/generated/api.schemas';
 import { Column, Screen, UnderlineTabs } from '@/components/common';
@@ -6,7 +6,7 @@ import { PhotoSource } from '@/components/tryon/PhotoSource';
 import { SelectionBar } from '@/components/tryon/SelectionBar';
 import { GarmentSource, OutfitSource } from '@/components/tryon/WardrobeSources';
 import { ProductBrowser } from '@/components/wardrobe/ProductBrowser';
-import { toggleItem, useTryOnStore } from '@/stores/tryOnStore';
+import { setSwappedItem, toggleItem, useTryOnStore } from '@/stores/tryOnStore';
 import type { RootScreenProps } from '@/types/navigation';
 import { toOptions } from '@/utils/labels';
 import { toSelectionItem } from '@/utils/products';
@@ -25,6 +25,7 @@ export function GarmentPickerScreen({ navigation, route }: RootScreenProps<'Garm
   const [source, setSource] = useState<keyof typeof SOURCE_LABELS>('shop');
   const selectedIds = useTryOnStore((state) => state.items).map((item) => item.id);
   const closePicker = () => navigation.goBack();
+  useEffect(() => () => setSwappedItem(null), []);
   return (
     <Screen title="Choose garments" footer={<SelectionBar onDone={closePicker} />}>
       <Column hasPageMargin>

@@ -105,3 +105,12 @@ test('Generate is refused offline and is not sent on reconnection', async () => 
   expect(await screen.findByText("You're offline")).toBeOnTheScreen();
   expect(listRequestBodies('post', '/tryon')).toEqual([]);
 });
+
+test('Swap keeps the garment until another one is chosen', async () => {
+  renderScreen(StudioScreen);
+  await pressControl('shirt');
+
+  await pressControl('Swap');
+
+  expect(screen.getByRole('button', { name: 'shirt' })).toBeOnTheScreen();
+});

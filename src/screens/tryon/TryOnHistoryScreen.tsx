@@ -19,10 +19,10 @@ export function TryOnHistoryScreen() {
           <Column gap="sm">
             <ResultTile job={job} />
             <Column>
-              <Text variant="secondary" weight="semibold" numberOfLines={1}>
+              <Text variant="secondary" weight="semibold" numberOfLines={2}>
                 {listItemTitles(job)}
               </Text>
-              <Text variant="caption" color="textSecondary" numberOfLines={1}>
+              <Text variant="caption" color="textSecondary" numberOfLines={2}>
                 {formatDateTime(job.createdAt)} · {job.avatar.name}
               </Text>
             </Column>

@@ -4,19 +4,18 @@ import { StyleSheet } from 'react-native';
 import type { Outfit } from '@/api/generated/api.schemas';
 import {
   Button,
-  Chip,
   Column,
   IconButton,
   QueryView,
-  Row,
   Screen,
   ScrollContent,
   SectionHeader,
   Sheet,
+  Skeleton,
   SkeletonGrid,
-  Text,
 } from '@/components/common';
 import { DayOutfits } from '@/components/calendar/DayOutfits';
+import { MonthBar } from '@/components/calendar/MonthBar';
 import { MonthGrid } from '@/components/calendar/MonthGrid';
 import { PlanList } from '@/components/calendar/PlanList';
 import { SummaryCard } from '@/components/calendar/SummaryCard';
@@ -25,14 +24,7 @@ import { useOutfits, usePlans } from '@/hooks/wardrobe/queries';
 import { useToday } from '@/hooks/wardrobe/useToday';
 import { spacing } from '@/styles/tokens';
 import type { RootScreenProps } from '@/types/navigation';
-import {
-  formatLongDay,
-  formatMonth,
-  getMonth,
-  groupOutfitsByDate,
-  includesDate,
-  shiftMonth,
-} from '@/utils/wardrobe/calendar';
+import { formatLongDay, getMonth, groupOutfitsByDate, includesDate } from '@/utils/wardrobe/calendar';
 
 export function CalendarScreen({ navigation }: RootScreenProps<'Calendar'>) {
   const outfits = useOutfits();
@@ -69,29 +61,16 @@ export function CalendarScreen({ navigation }: RootScreenProps<'Calendar'>) {
         <IconButton icon="plus" accessibilityLabel="Add an outfit for today" onPress={() => createOutfit(today)} />
       }
     >
-      <Row style={styles.monthBar}>
-        <Text role="heading" aria-live="polite" variant="subheading" style={styles.month}>
-          {formatMonth(month)}
-        </Text>
-        {month !== getMonth(today) && <Chip label="This month" onPress={() => setMonth(getMonth(today))} />}
-        <IconButton
-          icon="chevron-left"
-          accessibilityLabel="Previous month"
-          onPress={() => setMonth(shiftMonth(month, -1))}
-        />
-        <IconButton
-          icon="chevron-right"
-          accessibilityLabel="Next month"
-          onPress={() => setMonth(shiftMonth(month, 1))}
-        />
-      </Row>
-      <QueryView query={outfits} skeleton={<SkeletonGrid columnCount={7} rowCount={5} aspectRatio={0.6} />}>
+      <QueryView query={outfits} skeleton={<CalendarSkeleton />}>
         {(allOutfits) => (
           <ScrollContent
             onRefresh={() => Promise.all([outfits.refetch(), plans.refetch()])}
             contentContainerStyle={styles.content}
           >
-            <MonthGrid month={month} outfitsByDate={outfitsByDate} plans={plans.data ?? []} onPressDay={openDay} />
+            <Column>
+              <MonthBar month={month} onChange={setMonth} />
+              <MonthGrid month={month} outfitsByDate={outfitsByDate} plans={plans.data ?? []} onPressDay={openDay} />
+            </Column>
             <Column>
               <SectionHeader title="Today" />
               <Column gap="sm">
@@ -119,8 +98,16 @@ export function CalendarScreen({ navigation }: RootScreenProps<'Calendar'>) {
   );
 }
 
+function CalendarSkeleton() {
+  return (
+    <>
+      <Skeleton width="35%" height={20} style={styles.monthSkeleton} />
+      <SkeletonGrid columnCount={7} rowCount={5} aspectRatio={0.6} />
+    </>
+  );
+}
+
 const styles = StyleSheet.create({
-  monthBar: { paddingLeft: spacing.page, paddingRight: spacing.xs },
-  month: { flex: 1 },
+  monthSkeleton: { marginLeft: spacing.page, marginTop: spacing.md, marginBottom: spacing.xl },
   content: { gap: spacing.sm },
 });

@@ -92,3 +92,26 @@ test('a garment that was deleted elsewhere says so', () => {
 
   expect(screen.getByText('This piece is no longer here')).toBeOnTheScreen();
 });
+
+test('Save names the invalid field, which may be out of view', async () => {
+  renderGarment();
+  await fillField('Price paid (€)', '12.345');
+
+  await pressControl('Save');
+
+  expect(screen.getByText('Check the price before you save.')).toBeOnTheScreen();
+});
+
+test.each([
+  ['Winter', 'radio', 'winter'],
+  ['Remove season', 'button', null],
+])('"%s" changes the season', async (name, role, expectedSeason) => {
+  mockApi.onPatch('/wardrobe/coat').reply(200, COAT);
+  renderGarment();
+  await pressControl('Season: All year');
+  await pressControl(name, role);
+
+  await pressControl('Save');
+
+  await waitFor(() => expect(listRequestBodies('patch', '/wardrobe/coat')).toEqual([{ season: expectedSeason }]));
+});

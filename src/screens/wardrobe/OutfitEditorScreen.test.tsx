@@ -144,3 +144,14 @@ test('leaving with unsaved changes asks first', async () => {
 
   expect(screen.getByText('Discard changes?')).toBeOnTheScreen();
 });
+
+test('a plan that is created from the editor becomes the plan of the outfit', async () => {
+  const { onNavigate } = renderEditor({ outfitId: OUTFIT.id });
+  await pressControl('Plan: None');
+  await pressControl('New plan');
+  const [, { newPlanId }] = onNavigate.mock.lastCall;
+
+  act(() => seedWardrobe({ garments: [SHIRT, JEANS], outfits: [OUTFIT], plans: [buildPlan({ id: newPlanId })] }));
+
+  expect(await screen.findByRole('button', { name: 'Plan: Berlin' })).toBeOnTheScreen();
+});

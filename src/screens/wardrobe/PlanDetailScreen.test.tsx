@@ -57,3 +57,14 @@ test('deleting the plan keeps its outfits', async () => {
 
   expect(outfitsQuery.getData().map((outfit) => outfit.planId)).toEqual([null, null, null]);
 });
+
+test('an outfit can be marked as worn from its day in the plan', async () => {
+  const outfit = buildOutfit([], { planId: 'plan-1', dates: ['2020-05-01'] });
+  seedWardrobe({ outfits: [outfit], plans: [buildPlan({ startDate: '2020-05-01', endDate: '2020-05-02' })] });
+  setOnline(false);
+  renderScreen(PlanDetailScreen, { params: { planId: 'plan-1' } });
+
+  await pressControl('Mark Gallery day as worn');
+
+  expect(outfitsQuery.getData()[0].wornDates).toEqual(['2020-05-01']);
+});

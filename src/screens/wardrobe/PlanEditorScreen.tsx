@@ -27,16 +27,17 @@ const TITLE_PLACEHOLDERS = { trip: 'Lisbon weekend', event: "Ana's wedding", wor
 
 export function PlanEditorScreen({ route }: RootScreenProps<'PlanEditor'>) {
   const plans = usePlans();
-  if (!route.params) return <PlanForm />;
+  const { planId, newPlanId } = route.params ?? {};
+  if (!planId) return <PlanForm newPlanId={newPlanId} />;
   return (
-    <RecordScreen query={plans} id={route.params.planId} noun="plan" skeleton={<SkeletonRows />}>
+    <RecordScreen query={plans} id={planId} noun="plan" skeleton={<SkeletonRows />}>
       {(plan) => <PlanForm plan={plan} />}
     </RecordScreen>
   );
 }
 
-function PlanForm({ plan }: { plan?: Plan }) {
-  const { control, values, formState, setKind, setStartDate, setEndDate, submitForm } = usePlanForm(plan);
+function PlanForm({ plan, newPlanId }: { plan?: Plan; newPlanId?: string }) {
+  const { control, values, formState, setKind, setStartDate, setEndDate, submitForm } = usePlanForm(plan, newPlanId);
   const startSheet = useSheet();
   const endSheet = useSheet();
   return (

@@ -1,5 +1,6 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+import { showToast } from '@/stores/toastStore';
 import { fakeServices, fillField, mockApi, pressControl, renderScreen, TEST_PHOTO } from '@/testing';
 
 import { ScanBarcodeScreen } from './ScanBarcodeScreen';
@@ -51,4 +52,13 @@ test('a denied camera offers the gallery', async () => {
   await pressControl('Choose from gallery');
 
   expect(onNavigate).toHaveBeenCalledWith('AddGarment', { file: TEST_PHOTO });
+});
+
+test("an earlier toast does not cover the camera's explanation", async () => {
+  showToast('Added 1 piece to your wardrobe');
+  renderScreen(ScanBarcodeScreen);
+
+  await scanUnknownBarcode();
+
+  expect(screen.queryByText('Added 1 piece to your wardrobe')).toBeNull();
 });

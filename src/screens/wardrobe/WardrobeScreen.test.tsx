@@ -8,6 +8,7 @@ import {
   pressControl,
   pressDialogButton,
   renderScreen,
+  setFontScale,
   setOnline,
   TEST_PHOTO,
 } from '@/testing';
@@ -89,6 +90,14 @@ test.each([
   await pressControl(order, 'radio');
 
   expect(listGarmentLabels()).toEqual(expected);
+});
+
+test('large text shortens the tab labels, so that they fit side by side', async () => {
+  setFontScale(1.6);
+
+  renderWardrobe();
+
+  expect(await screen.findByRole('tab', { name: 'Worn' })).toBeOnTheScreen();
 });
 
 test('a missing category opens its products for the season', async () => {

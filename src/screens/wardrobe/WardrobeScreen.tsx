@@ -11,26 +11,27 @@ import { MissingCategories } from '@/components/wardrobe/MissingCategories';
 import { SelectionHeader } from '@/components/wardrobe/SelectionHeader';
 import { WearRanking } from '@/components/wardrobe/WearRanking';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { confirmGarmentDeletion } from '@/hooks/wardrobe/deletions';
 import { useGarments } from '@/hooks/wardrobe/queries';
 import { type Selection, useSelection } from '@/hooks/wardrobe/useSelection';
 import { sizes } from '@/styles/tokens';
+import { toOptions } from '@/utils/labels';
 import { createGarmentItem, MAX_OUTFIT_PIECE_COUNT } from '@/utils/wardrobe/outfits';
 
 /** Window width per unit of text scale below which the header's links show only their icons. */
 const MIN_LABELLED_HEADER_WIDTH = 350;
 
-const TABS = [
-  { value: 'owned', label: 'Owned' },
-  { value: 'worn', label: 'Most/Least worn' },
-  { value: 'missing', label: 'Missing' },
-] as const;
+const TAB_LABELS = { owned: 'Owned', worn: 'Most/Least worn', missing: 'Missing' };
+/** These fit side by side with large text. */
+const SHORT_TAB_LABELS = { ...TAB_LABELS, worn: 'Worn' };
 
 export function WardrobeScreen() {
   const navigation = useAppNavigation();
   const query = useGarments();
   const selection = useSelection();
-  const [tab, setTab] = useState<(typeof TABS)[number]['value']>('owned');
+  const [tab, setTab] = useState<keyof typeof TAB_LABELS>('owned');
+  const tabLabels = useIsLargeText() ? SHORT_TAB_LABELS : TAB_LABELS;
   const openGarment = (garment: Garment) => navigation.navigate('GarmentDetail', { garmentId: garment.id });
 
   function changeTab(newTab: typeof tab) {
@@ -63,7 +64,7 @@ export function WardrobeScreen() {
         footer={selection.isActive && <SelectionActions garments={query.data ?? []} selection={selection} />}
       >
         <Column hasPageMargin>
-          <UnderlineTabs options={TABS} value={tab} onChange={changeTab} />
+          <UnderlineTabs options={toOptions(tabLabels)} value={tab} onChange={changeTab} />
         </Column>
         <QueryView query={query} skeleton={tab === 'owned' ? <GarmentBrowserSkeleton /> : <SkeletonRows />}>
           {renderTab}

@@ -11,5 +11,6 @@ export type WardrobeParamList = {
   OutfitEditor: { outfitId?: string; date?: string; planId?: string; name?: string; items?: OutfitItem[] } | undefined;
   Calendar: undefined;
   PlanDetail: { planId: string };
-  PlanEditor: { planId: string } | undefined;
+  /** `planId` edits a plan. `newPlanId` creates a plan with that id and returns to the calling screen. */
+  PlanEditor: { planId?: string; newPlanId?: string } | undefined;
 };

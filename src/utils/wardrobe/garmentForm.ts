@@ -64,3 +64,8 @@ export function parseGarmentForm({ priceText, category, ...values }: GarmentForm
   if (!category || errors.priceText) return { errors };
   return { fields: { ...values, name: values.name.trim(), brand: values.brand.trim(), category, priceMinor }, errors };
 }
+
+/** Names the field that prevents saving invalid `values`, whose own error may be scrolled out of view. */
+export function describeInvalidForm({ category }: GarmentFormValues) {
+  return category ? 'Check the price before you save.' : 'Choose a category before you save.';
+}
