@@ -16,6 +16,8 @@ MAX_HANGING_ANGLES = (0.55, 0.7)
 # A shorter bone points at the camera.
 MIN_HANGING_LENGTHS = (0.45, 0.4)
 MAX_HANGING_BEND = 0.6
+# From the side of the torso to the elbow's centre, in elbow radii.
+MIN_ELBOW_CLEARANCE = 0.5
 # Between the wrists that the pose model and the hand model report.
 MAX_WRIST_DISAGREEMENT = 0.08
 # From the wrist to the furthest fingertip. A fist or a gripping hand is shorter.
@@ -49,6 +51,14 @@ def is_arm_hanging(shape: BodyShape, side: int) -> bool:
         and np.ptp(angles) < MAX_HANGING_BEND
         and (np.linalg.norm(bones, axis=1) > MIN_HANGING_LENGTHS).all()
     )
+
+
+def is_elbow_behind_torso(shape: BodyShape, side: int) -> bool:
+    """Arms are drawn in front of the clothes, where such an arm would hide the waist."""
+    arm = shape.arms[side]
+    elbow_x, elbow_y = arm.compute_centres(0.5)
+    clearance = OUTWARD_SIGNS[side] * (elbow_x - shape.compute_edges(elbow_y)[side])
+    return bool(clearance < MIN_ELBOW_CLEARANCE * arm.compute_radii(0.5))
 
 
 def is_hand_intact(subject: Subject, side: int) -> bool:

@@ -6,7 +6,7 @@ from typing import TypeVar
 import cv2
 import numpy as np
 
-from vision.avatar.arm_checks import is_arm_intact
+from vision.avatar.arm_checks import is_arm_intact, is_elbow_behind_torso
 from vision.avatar.limb_fitting import ARM_TEMPLATE
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
@@ -36,6 +36,8 @@ def select_arm_source(subject: Subject, side: int) -> ArmSource:
     """Prefer the arm itself, then the mirror image of the other arm, then an arm of the limb model."""
     shape = subject.measurement.shape
     if is_arm_intact(subject, side):
+        if is_elbow_behind_torso(shape, side):
+            return ArmSource(_move_to_rest(subject, side, shape.arms[side], side), has_hand=True)
         return ArmSource(subject, has_hand=True)
     if is_arm_intact(subject, 1 - side):
         other = shape.arms[1 - side]

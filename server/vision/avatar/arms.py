@@ -7,8 +7,7 @@ import numpy as np
 from vision.arrays import FloatArray
 from vision.avatar.arm_checks import is_arm_hanging, is_arm_intact, is_hand_intact
 from vision.avatar.arm_substitution import ArmSource
-from vision.avatar.cloth_outline import select_rows
-from vision.avatar.clothes import ARM_SHADOW_REACH, OVERLAP
+from vision.avatar.cloth_outline import ARM_SHADOW_REACH, OVERLAP, select_rows
 from vision.avatar.extraction import extract_part
 from vision.avatar.hands import WRIST_FADE, attach_model_hand, attach_photographed_hand
 from vision.avatar.regions import Region

@@ -8,6 +8,10 @@ from vision.body.shape import OUTWARD_SIGNS, BodyShape
 from vision.layer import CANVAS_HEIGHT, CANVAS_WIDTH
 from vision.raster import dilate_mask, erode_mask, keep_seeded_components
 
+# Each layer continues this far under its neighbours, so that no seam opens between them.
+OVERLAP = 3.0
+# An arm's shadow on the clothes has to go when the arm moves.
+ARM_SHADOW_REACH = 8.0
 EASE_WINDOW = 21
 # An edge further inside the body than this is a hem or a parsing error, not the garment's side.
 MIN_EASE = -8.0
@@ -56,3 +60,9 @@ def estimate_ease(garment: np.ndarray, occluder: np.ndarray, shape: BodyShape) -
 def remove_slivers(mask: np.ndarray, body: np.ndarray) -> np.ndarray:
     """Keep the solid parts of `mask` that touch `body`."""
     return mask & dilate_mask(keep_seeded_components(erode_mask(mask, SLIVER_RADIUS), body), SLIVER_RADIUS + 2)
+
+
+def select_sleeve_seams(sleeves: tuple[np.ndarray, ...], cloth: np.ndarray) -> np.ndarray:
+    """Return the shadowed strip between `cloth` and a sleeve that touches it, and a little of the sleeve."""
+    reach = ARM_SHADOW_REACH / 2 + OVERLAP
+    return dilate_mask(cloth, reach) & dilate_mask(sleeves[0] | sleeves[1], reach)

@@ -30,9 +30,9 @@ MIN_NAPE_HEIGHT = 0.04
 NECK_CLEARANCE = 1.2
 MIN_LOCK_RADIUS_PIXELS = 5
 COLLAR_REACH_PIXELS = 10
+NECK_OUTLINE_REACH_PIXELS = 20
 MAX_HOLE_RADIUS_PIXELS = 6
 MIN_WRIST_VISIBILITY = 0.8
-SOLID_HAIR_ALPHA = 0.9
 
 
 @dataclass(frozen=True)
@@ -49,7 +49,7 @@ def build_head(subject: Subject) -> HeadLayers:
     matte = _cut_out_head(subject, head, hair, box)
     back_share = compute_back_share(subject, hair, matte.contrast, box)
     back_layers = [
-        continue_hair(subject, hair & (matte.layer.alpha > SOLID_HAIR_ALPHA), box),
+        continue_hair(subject, matte.layer.apply_mask(dilate_mask(hair, 2))),
         _extract_nape(subject, head, arms),
         matte.layer.apply_mask(back_share > 0),
     ]
@@ -74,10 +74,9 @@ def _extract_nape(subject: Subject, head: np.ndarray, arms: np.ndarray) -> Layer
     figure, label_map = subject.figure, subject.label_map
     nape = np.isin(label_map, (Region.SKIN, Region.HAIR)) & ~head & ~arms
     nape &= compute_shoulder_heights(subject, CANVAS) > MIN_NAPE_HEIGHT
-    # Where the neck meets the old collar, its outline has a corner.
-    nape &= ~dilate_mask(label_map == Region.UPPER, COLLAR_REACH_PIXELS) | erode_mask(
-        figure.silhouette, COLLAR_REACH_PIXELS
-    )
+    # Towards the old collar, the neck's outline is the torso layer's.
+    is_near_collar = dilate_mask(label_map == Region.UPPER, NECK_OUTLINE_REACH_PIXELS)
+    nape &= ~is_near_collar | erode_mask(figure.silhouette, COLLAR_REACH_PIXELS)
     nape &= figure.compute_distance_to(figure.face | (label_map == Region.HAIR)) < WISP_REACH
     nape = keep_seeded_components(nape, dilate_mask(head, 1))
     return extract_part(subject.person, nape | head & dilate_mask(nape, MIN_LOCK_RADIUS_PIXELS))

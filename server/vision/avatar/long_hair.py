@@ -3,12 +3,12 @@
 import numpy as np
 
 from vision.arrays import FloatArray, Mask
-from vision.avatar.extraction import extract_part
+from vision.avatar.matte import smooth_outline
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
 from vision.body.shape import OUTWARD_SIGNS
-from vision.layer import CANVAS, Box, Layer
-from vision.raster import blur_image, dilate_mask, erode_mask, open_mask, smoothstep
+from vision.layer import CANVAS, Box, Layer, composite_layers
+from vision.raster import blur_image, dilate_mask, erode_mask, open_mask, sample_image, smoothstep
 
 # Lengths are in torso lengths.
 BEARD_THICKNESS = 0.04
@@ -30,11 +30,13 @@ CONTACT_REACH = 4
 MIN_CONTACT_WIDTH = 8
 MIN_STRAND_RADIUS = 2
 STRAND_REACH = 14
+STRETCH_LENGTH = 70
 # The share of the hair's width, from the neck outwards, that has to end on the clothes.
 MIN_CONTACT_SHARE = 0.7
-# The outer edge of continued hair turns towards the neck, in columns per squared row.
-INWARD_CURVATURE = 0.004
-SHADOW_PERCENTILE = 70
+# Behind the neck, this share of that width is in shadow and has this percentile of the hair's colours.
+SHADOW_SHARE = 0.7
+SHADOW_PERCENTILE = 25
+SOLID_HAIR_ALPHA = 0.9
 
 
 def is_throat_covered(subject: Subject) -> bool:
@@ -79,36 +81,42 @@ def select_moved_strands(subject: Subject, front: Layer, torso: np.ndarray, box:
     return dilate_mask(locks, STRAND_REACH) & _select_clear_of_face(subject, box)
 
 
-def continue_hair(subject: Subject, hair: np.ndarray, box: Box) -> Layer:
+def continue_hair(subject: Subject, hair: Layer) -> Layer:
     """Continue `hair` where the old collar and shoulders hide it, so that slimmer clothes leave no gap under it."""
-    neck, heights = subject.measurement.neck, compute_shoulder_heights(subject, box)
+    box, neck = hair.box, subject.measurement.neck
+    heights = compute_shoulder_heights(subject, box)
     above_chest = heights > -CHEST_HAIR_DEPTH
-    sheets = open_mask(hair & _select_clear_of_face(subject, box), MIN_SHEET_RADIUS) & above_chest
+    is_clear = _select_clear_of_face(subject, box)
+    sheets = open_mask((hair.alpha > SOLID_HAIR_ALPHA) & is_clear, MIN_SHEET_RADIUS) & above_chest
     shoulders = np.isin(subject.label_map[box.get_slices(CANVAS)], (Region.UPPER, Region.SKIN)) & above_chest
     contacts = sheets & np.roll(shoulders, -CONTACT_REACH, axis=0) & (heights < MAX_COLLAR_HEIGHT)
-    source, hidden = np.zeros((2, *CANVAS.shape), bool)
+    layers = []
     for sign in OUTWARD_SIGNS:
         from_neck = sign * (np.arange(box.left, box.right) - neck.centre[0])
         rows, columns = np.nonzero(contacts & (from_neck > neck.radius))
         if len(np.unique(columns)) < MIN_CONTACT_WIDTH:
             continue
-        outermost = from_neck[columns].argmax()
-        reach = from_neck[columns[outermost]]
+        reach = from_neck[columns].max()
         if reach > MIN_CONTACT_SHARE * from_neck[sheets.any(axis=0)].max():
-            drops = np.maximum(np.arange(box.shape[0]) - rows[outermost], 0)[:, None]
-            is_inside = (from_neck > 0) & (from_neck < reach - INWARD_CURVATURE * drops**2)
-            hidden[box.get_slices(CANVAS)] |= shoulders & is_inside
-    if not hidden.any():
-        return Layer.create_empty()
-    # Hair behind the neck is in shadow, and the lighter pixels may be backdrop.
-    lightness = subject.figure.lab_image[box.get_slices(CANVAS)][..., 0]
-    source[box.get_slices(CANVAS)] = sheets & (
-        blur_image(lightness, 1) <= np.percentile(lightness[sheets], SHADOW_PERCENTILE) + 1
-    )
-    hidden = dilate_mask(hidden, CONTACT_REACH) & subject.figure.silhouette
-    layer = extract_part(subject.person, source, hidden)
-    near_hidden = dilate_mask(hidden[layer.box.get_slices(CANVAS)], CONTACT_REACH)
-    return layer.apply_mask(blur_image(near_hidden, 1))
+            hidden = dilate_mask(shoulders, CONTACT_REACH) & (from_neck > 0) & (from_neck < reach + CONTACT_REACH)
+            gap = heights[rows, columns].max() * subject.measurement.shape.torso_length + CONTACT_REACH
+            behind_neck = hidden & (from_neck < neck.radius + SHADOW_SHARE * (reach - neck.radius))
+            layers.append(_paint_shadowed_hair(hair, sheets, behind_neck))
+            strands = hair.apply_mask(blur_image(is_clear & ~dilate_mask(shoulders, 2), 1))
+            layers.append(_stretch_downwards(strands, rows.max(), max(gap, 0)).apply_mask(blur_image(hidden, 1)))
+    return composite_layers(layers)
+
+
+def _paint_shadowed_hair(hair: Layer, sheets: np.ndarray, extent: np.ndarray) -> Layer:
+    colour = np.percentile(hair.colour[sheets], SHADOW_PERCENTILE, axis=0)
+    return Layer.from_colour(colour, smooth_outline(extent), hair.box)
+
+
+def _stretch_downwards(layer: Layer, end_row: int, distance: float) -> Layer:
+    """Stretch the STRETCH_LENGTH rows above `end_row` of `layer.pixels`, which moves down by `distance`."""
+    points = layer.box.create_grid() - layer.box.origin
+    points[..., 1] -= np.interp(points[..., 1], (end_row - STRETCH_LENGTH, end_row), (0, distance))
+    return Layer(sample_image(layer.pixels, points), layer.box)
 
 
 def _select_clear_of_face(subject: Subject, box: Box) -> np.ndarray:

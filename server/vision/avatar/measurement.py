@@ -8,11 +8,13 @@ from scipy.ndimage import gaussian_filter1d
 from vision.arrays import FloatArray, Points
 from vision.avatar.feet import FootRegion, find_feet
 from vision.avatar.figure import Figure
+from vision.avatar.foreign_items import select_foreign_items
 from vision.avatar.landmarks import Joint
 from vision.avatar.leg_fitting import fit_legs
 from vision.avatar.limb_fitting import ARM_TEMPLATE, fit_limb
+from vision.avatar.neck import Neck, measure_neck
 from vision.avatar.ownership import SkinMasks, divide_skin
-from vision.avatar.shoulders import Neck, locate_shoulder_joint, measure_neck, trace_shoulder_lines
+from vision.avatar.shoulders import locate_shoulder_joint, trace_shoulder_lines
 from vision.avatar.sleeves import find_sleeve, measure_sleeve_ease
 from vision.avatar.torso_outline import WAIST_LEVEL, estimate_torso_edges
 from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, BodyShape, Limb
@@ -41,6 +43,7 @@ class Measurement:
     skin: SkinMasks
     sleeves: tuple[np.ndarray, ...]
     feet: tuple[FootRegion, ...]
+    foreign_items: np.ndarray  # coat tails, bags and ties on the lower garment
 
 
 def measure_body(figure: Figure, label_map: np.ndarray) -> Measurement:
@@ -54,7 +57,9 @@ def measure_body(figure: Figure, label_map: np.ndarray) -> Measurement:
     shoulder_lines = trace_shoulder_lines(label_map, neck, arms, torso_length)
     ease = min(measure_sleeve_ease(sleeve, arm) for sleeve, arm in zip(sleeves, arms, strict=True))
     girth = float(np.median([arm.radii / ARM_TEMPLATE.radii for arm in arms])) / _estimate_arm_scale(figure)
-    rows, edges = estimate_torso_edges(figure, label_map, np.any([*sleeves, *skin.arms], axis=0), ease, girth)
+    arm_mask = np.any([*sleeves, *skin.arms], axis=0)
+    foreign_items = select_foreign_items(figure, label_map, arm_mask, skin.legs[0] | skin.legs[1])
+    rows, edges = estimate_torso_edges(figure, label_map, arm_mask | foreign_items, ease, girth)
     hip_edges = interpolate_points(landmarks.get_centre(Joint.HIP)[1], rows, edges)
     legs = fit_legs(figure, skin.legs, feet, hip_edges, _estimate_arm_scale(figure))
     shape = BodyShape(
@@ -71,7 +76,7 @@ def measure_body(figure: Figure, label_map: np.ndarray) -> Measurement:
         legs=legs,
         feet=tuple(region.foot for region in feet),
     )
-    return Measurement(shape, neck, skin, sleeves, feet)
+    return Measurement(shape, neck, skin, sleeves, feet, foreign_items)
 
 
 def _estimate_arm_scale(figure: Figure) -> float:

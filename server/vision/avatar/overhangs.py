@@ -15,13 +15,16 @@ THIGH_SLOPE_RANGE = (-0.15, 0.15)
 # A lower step, measured from the crotch, may be the hem of a skirt or of shorts.
 MAX_STEP_DEPTH = 40
 OUTLINE_TOLERANCE = 3
+# In thigh radii, from the line of the thigh inwards.
+TAIL_WIDTH = 1.4
+TAIL_SHADOW_HEIGHT = 14
 
 
-def select_overhangs(cloth: np.ndarray, silhouette: np.ndarray, shape: BodyShape) -> np.ndarray:
-    """Return what lies above a step in the outline of `cloth` and outside the continued line of the thigh."""
+def select_overhangs(cloth: np.ndarray, silhouette: np.ndarray, shape: BodyShape) -> tuple[np.ndarray, np.ndarray]:
+    """Return what lies above a step in the outline of `cloth`: outside the line of the thigh, and on the thigh."""
     interior = erode_mask(silhouette, OUTLINE_TOLERANCE)
-    left, right = (_select_side_overhang(cloth, interior, shape, side) for side in SIDES)
-    return left | right
+    outside, inside = np.any([_select_side_overhang(cloth, interior, shape, side) for side in SIDES], axis=0)
+    return outside, inside
 
 
 def _select_side_overhang(cloth: np.ndarray, interior: np.ndarray, shape: BodyShape, side: int) -> np.ndarray:
@@ -36,5 +39,7 @@ def _select_side_overhang(cloth: np.ndarray, interior: np.ndarray, shape: BodySh
         slope = np.clip(np.polyfit(-thigh_rows, edges[thigh_rows], 1)[0], *THIGH_SLOPE_RANGE)
         limits = edges[step_y] + slope * (step_y - np.maximum(rows, hip_y))
         if (edges - limits)[step_y - STEP_HEIGHT] > MIN_STEP_WIDTH:
-            return (outward_columns > limits[:, None]) & (rows < step_y)[:, None]
-    return np.zeros_like(cloth)
+            offsets, depths = outward_columns - limits[:, None], (rows - step_y)[:, None]
+            is_on_thigh = (offsets > -TAIL_WIDTH * shape.legs[side].radii[0]) & (depths < TAIL_SHADOW_HEIGHT)
+            return np.array([(offsets > 0) & (depths < 0), is_on_thigh & (rows >= hip_y)[:, None]])
+    return np.zeros((2, *cloth.shape), bool)

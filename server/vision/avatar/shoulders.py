@@ -1,26 +1,24 @@
-"""Locates the bare neck and shoulders under collars, hoods and hair."""
-
-from dataclasses import dataclass
+"""Locates the bare shoulders under collars, hoods and hair."""
 
 import numpy as np
 
 from vision.arrays import Points
 from vision.avatar.landmarks import Joint, Landmarks
-from vision.avatar.profiles import find_central_runs
+from vision.avatar.neck import Neck
 from vision.avatar.regions import Region
 from vision.body.shape import OUTWARD_SIGNS, SIDES, Limb
 from vision.geometry import compute_angle, rotate_vectors
 from vision.raster import sample_image
 
-# In face widths.
-NECK_RADIUS_RANGE = (0.32, 0.54)
-AVERAGE_NECK_RADIUS = 0.385
 # Lengths are in torso lengths.
 CLOTH_THICKNESS = 0.016
 MAX_RAY_LENGTH = 0.3
 MAX_JOINT_SHIFT = 0.045
 NECK_BASE_FLARE = 0.018
 MAX_SHRUG = 0.045
+# A garment is photographed with level shoulders, and looks deformed on ones that differ by more than this.
+MAX_HEIGHT_DIFFERENCE = 0.05
+MAX_LEVELLING = 0.09
 # Angles of the upper arm from straight down, in radians, over which its shoulder rises.
 SHRUG_ANGLES = (0.4, 0.8)
 # The share of the shoulders' tilt that the base of the neck does not follow.
@@ -32,36 +30,9 @@ AVERAGE_SHOULDER_SLOPE = 0.36
 TIP_ANGLE = 0.45
 RAY_ANGLES = np.linspace(0.1, 1.4, 6)
 SHOULDER_LINE_POINT_COUNT = 9
-MIN_BARE_ROW_SHARE = 0.25
 # A ridge term, which keeps the shoulder's landmark where hair hides the outline.
 LANDMARK_WEIGHT = 0.2
 UPWARD = np.array([0.0, -1.0])
-
-
-@dataclass(frozen=True)
-class Neck:
-    centre: Points  # (2,), level with the chin
-    radius: float
-
-
-def measure_neck(label_map: np.ndarray, landmarks: Landmarks) -> Neck:
-    face_width = landmarks.face_width
-    guides = [
-        landmarks.face_outline.mean(axis=0),
-        landmarks.get_centre(Joint.EAR),
-        landmarks.get_centre(Joint.SHOULDER),
-    ]
-    centre = np.array([np.mean(guides, axis=0)[0], landmarks.chin[1]])
-    reach = round(face_width)
-    grid = centre + np.stack(np.meshgrid(np.arange(-reach, reach + 1), np.arange(-reach // 8, reach // 8)), axis=-1)
-    is_skin = sample_image(np.isin(label_map, (Region.SKIN, Region.FACE)).astype(np.float32), grid) > 0.5
-    edges = find_central_runs(is_skin, face_width / 4)
-    radii = np.diff(edges)[:, 0] / 2
-    is_plausible = (radii > NECK_RADIUS_RANGE[0] * face_width) & (radii < NECK_RADIUS_RANGE[1] * face_width)
-    if is_plausible.mean() < MIN_BARE_ROW_SHARE:
-        return Neck(centre, AVERAGE_NECK_RADIUS * face_width)
-    centre[0] += np.median(edges[is_plausible].mean(axis=1))
-    return Neck(centre, float(np.median(radii[is_plausible])))
 
 
 def locate_shoulder_joint(label_map: np.ndarray, landmarks: Landmarks, side: int, radius: float) -> Points:
@@ -75,16 +46,17 @@ def locate_shoulder_joint(label_map: np.ndarray, landmarks: Landmarks, side: int
     shift = np.linalg.solve(normal_matrix, directions[is_seen].T @ (distances[is_seen] - radius))
     outward_shift = np.clip(shift[0] * OUTWARD_SIGNS[side] / torso_length, -MAX_JOINT_SHIFT, MAX_JOINT_SHIFT / 4)
     downward_shift = np.clip(shift[1] / torso_length, -MAX_JOINT_SHIFT / 4, MAX_JOINT_SHIFT)
-    downward_shift += _measure_shrug(landmarks, side)
+    downward_shift += _measure_excess_height(landmarks, side)
     return landmark + np.array([outward_shift * OUTWARD_SIGNS[side], downward_shift]) * torso_length
 
 
-def _measure_shrug(landmarks: Landmarks, side: int) -> float:
-    """Return how far a raised elbow lifts this shoulder above the other one."""
+def _measure_excess_height(landmarks: Landmarks, side: int) -> float:
+    """Return how far a raised elbow or a strong tilt lifts this shoulder above the other one."""
     shoulders = landmarks.get_pair(Joint.SHOULDER)
     abduction = abs(compute_angle(landmarks.get_pair(Joint.ELBOW)[side] - shoulders[side]))
     lift = (shoulders[1 - side, 1] - shoulders[side, 1]) / landmarks.torso_length
-    return float(np.clip(lift, 0, np.interp(abduction, SHRUG_ANGLES, (0, MAX_SHRUG))))
+    shrug = np.clip(lift, 0, np.interp(abduction, SHRUG_ANGLES, (0, MAX_SHRUG)))
+    return float(np.clip(lift - MAX_HEIGHT_DIFFERENCE, shrug, MAX_LEVELLING))
 
 
 def trace_shoulder_lines(label_map: np.ndarray, neck: Neck, arms: tuple[Limb, ...], torso_length: float) -> Points:

@@ -5,7 +5,7 @@ from dataclasses import dataclass
 import numpy as np
 
 from vision.arrays import FloatArray, Mask, Points
-from vision.avatar.shoulders import Neck
+from vision.avatar.neck import Neck
 from vision.body.limb_model import Surface
 from vision.body.shape import OUTWARD_SIGNS, SIDES, BodyShape, Limb
 from vision.geometry import compute_normals, rotate_vectors

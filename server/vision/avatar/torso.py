@@ -6,7 +6,7 @@ import numpy as np
 
 from vision.arrays import FloatArray
 from vision.avatar.long_hair import select_moved_strands
-from vision.avatar.matte import smooth_outline
+from vision.avatar.neck_outline import trace_bare_torso
 from vision.avatar.regions import Region
 from vision.avatar.skin_surfaces import SkinSurface
 from vision.avatar.skin_synthesis import paint_skin
@@ -15,17 +15,12 @@ from vision.avatar.subject import Subject
 from vision.body.parts import SkinPart
 from vision.geometry import EPSILON
 from vision.layer import CANVAS, Layer
-from vision.raster import blur_image, compute_inner_distance, dilate_mask, erode_mask
+from vision.raster import blur_image, dilate_mask, erode_mask, keep_seeded_components
 
 # In pixels.
-REAL_OUTLINE_REACH = 5.0
-NECK_FILLET_RADIUS = 16.0
-OUTLINE_SIGMA = 3.9
 RIM_SIGMA = 5.0
 STRAP_SIGMA = 7.0
 HEAD_SHADOW_SIGMA = 7.0
-# How far the modelled outline may leave the photo's, per distance from the real skin.
-OUTLINE_SLOPE = 0.5
 # How much darker the outline is, in log luminance: the skin turns away from the camera there.
 RIM_DEPTH = 0.17
 HEAD_SHADOW_DEPTH = 0.4
@@ -33,7 +28,6 @@ HEAD_SHADOW_DEPTH = 0.4
 MAX_SKIN_DETAIL = 13.0
 # In texture coordinates: the distance from the middle, and v.
 SHOULDER_START = (0.2, 0.3)
-COLLAR_END = 0.42
 # Gaussians: distance from the middle, v, width and length in texture coordinates, and height in log luminance.
 CHEST_FEATURES = {
     "upper chest": (0.15, 0.66, 0.17, 0.13, 0.05),
@@ -45,23 +39,15 @@ CHEST_FEATURES = {
 
 
 def build_torso(subject: Subject, surface: SkinSurface, tone: SkinTone, head: Layer) -> SkinPart:
-    """The photo's outline replaces the modelled one wherever the neck is bare."""
     crop = surface.box.get_slices(CANVAS)
     skin, label_map = subject.measurement.skin.torso.copy(), subject.label_map[crop]
-    is_beside_neck = compute_inner_distance(label_map == Region.BACKGROUND) > OUTLINE_SLOPE * compute_inner_distance(
-        ~skin[crop]
-    )
-    real_extent = skin[crop] & dilate_mask(surface.alpha, REAL_OUTLINE_REACH)
-    real_extent &= ~dilate_mask(label_map == Region.UPPER, REAL_OUTLINE_REACH)
-    # The neck does not narrow again inside the old collar.
-    in_collar = (label_map == Region.UPPER) & (surface.texture_points[..., 1] < COLLAR_END)
-    extent = np.maximum(surface.alpha, real_extent | np.logical_or.accumulate(real_extent) & in_collar)
-    extent = np.maximum(extent, erode_mask(dilate_mask(extent, NECK_FILLET_RADIUS), NECK_FILLET_RADIUS) & in_collar)
-    alpha = smooth_outline(extent * ~is_beside_neck, OUTLINE_SIGMA)
+    alpha = trace_bare_torso(subject, surface, head)
     shading = compute_mean_shading(surface) + _shade_chest(surface) - 2 * RIM_DEPTH * (1 - blur_image(alpha, RIM_SIGMA))
     strands = select_moved_strands(subject, head, alpha, surface.box)
     casts_shadow = np.isin(label_map, (Region.FACE, Region.HAIR)) & (surface.texture_points[..., 1] < SHOULDER_START[1])
     shading -= HEAD_SHADOW_DEPTH * blur_image(casts_shadow & ~strands, HEAD_SHADOW_SIGMA)
+    # Skin colour that the throat does not lead to is a scarf, a collar or a print.
+    skin[crop] = keep_seeded_components(skin[crop], dilate_mask(casts_shadow, 2))
     skin[crop] &= ~_select_straps(subject.figure.lab_image[crop][..., 0], skin[crop], surface) & ~strands
     return paint_skin(subject, skin, replace(surface, alpha=alpha), shading, tone)
 

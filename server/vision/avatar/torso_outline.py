@@ -48,18 +48,19 @@ ROW_SIGMA_PIXELS = 6
 
 
 def estimate_torso_edges(
-    figure: Figure, label_map: np.ndarray, arm_mask: np.ndarray, ease: float, arm_girth: float
+    figure: Figure, label_map: np.ndarray, occluders: np.ndarray, ease: float, arm_girth: float
 ) -> tuple[np.ndarray, FloatArray]:
     """Return the torso's rows and their left and right x.
 
-    `ease` is how loosely the top fits, in pixels. `arm_girth` is 1 for arms of average thickness.
+    `occluders` marks arms, sleeves and coat tails. `ease` is how loosely the top fits, in pixels.
+    `arm_girth` is 1 for arms of average thickness.
     """
     landmarks, torso_length = figure.landmarks, figure.landmarks.torso_length
     rows = np.flatnonzero((figure.levels >= ARMPIT_LEVEL) & (figure.levels <= THIGH_LEVEL))
     levels = figure.levels[rows, 0]
     spine = np.array([landmarks.get_centre(joint) for joint in (Joint.SHOULDER, Joint.HIP, Joint.KNEE)])
     axis = gaussian_filter1d(np.interp(rows, spine[:, 1], spine[:, 0]), ROW_SIGMA_PIXELS, mode="nearest")
-    extents, is_seen = _measure_extents(label_map, arm_mask, np.column_stack([axis, rows]), torso_length)
+    extents, is_seen = _measure_extents(label_map, occluders, np.column_stack([axis, rows]), torso_length)
     shift, extents = _balance_extents(extents, is_seen, torso_length)
 
     half_span = max(compute_distance(*landmarks.get_pair(Joint.SHOULDER)), MIN_SHOULDER_SPAN * torso_length) / 2
@@ -72,7 +73,7 @@ def estimate_torso_edges(
         # A coat or a full skirt hides the hips, so the skeleton and the arms limit their width.
         hip_span = max(compute_distance(*landmarks.get_pair(Joint.HIP)), MIN_HIP_SPAN * torso_length)
         widest = hip_span / 2 * max(arm_girth, 1) ** 2 * np.interp(levels, PROFILE_LEVELS, MAX_SKIRTED_PROFILE)
-    is_under_top = ((label_map[rows] == Region.UPPER) & ~arm_mask[rows]).any(axis=1) | is_skirted
+    is_under_top = ((label_map[rows] == Region.UPPER) & ~occluders[rows]).any(axis=1) | is_skirted
     looseness = ease * gaussian_filter1d(is_under_top.astype(float), ROW_SIGMA_PIXELS)
     max_flare = np.interp(levels, FLARE_LEVELS, AVERAGE_FLARE if is_skirted else MAX_FLARE)
     sides = []
@@ -107,7 +108,7 @@ def _balance_extents(extents: FloatArray, is_seen: np.ndarray, torso_length: flo
 
 
 def _measure_extents(
-    label_map: np.ndarray, arm_mask: np.ndarray, axis_points: FloatArray, torso_length: float
+    label_map: np.ndarray, occluders: np.ndarray, axis_points: FloatArray, torso_length: float
 ) -> tuple[FloatArray, np.ndarray]:
     """Return how far the clothed torso extends to each side, and whether that edge is in view."""
     reach = round(SEARCH_RADIUS * torso_length)
@@ -116,7 +117,7 @@ def _measure_extents(
     is_person = sample_image(label_map, grid) != Region.BACKGROUND
     # The gap between the legs is bridged, so that the outer edges are measured.
     is_person |= np.abs(offsets) < np.linspace(0, MAX_THIGH_GAP * torso_length, len(grid))[:, None]
-    is_torso = is_person & (sample_image(arm_mask.astype(np.uint8), grid) == 0)
+    is_torso = is_person & (sample_image(occluders.astype(np.uint8), grid) == 0)
     outline = np.nan_to_num(find_central_runs(is_person, reach / 4))
     is_torso &= (offsets > outline[:, :1]) & (offsets < outline[:, 1:])
     is_torso = binary_opening(is_torso, np.ones((1, 7)))

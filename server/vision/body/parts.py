@@ -49,6 +49,7 @@ class OriginalClothes:
     neck: Layer
     upper: Layer
     upper_tail: Layer
+    overhangs: Layer  # the tails of a jacket or coat, which lie on `lower`
     lower: Layer
     legs: Layer  # the skin below `lower`
 

@@ -36,8 +36,11 @@ class HangingArm:
         sign, shoulder = OUTWARD_SIGNS[side], shape.arms[side].joints[0]
         lengths = _measure_bones(arm, shape.torso_length)
         angles = np.array([self.upper_arm_angle, self.forearm_angle, self.hand_angle])
-        # Wide hips push the whole arm outwards.
-        hip_reach = sign * (shape.compute_edges(shape.hip_centre[1])[side] - shoulder[0])
+        # A wide waist pushes the elbow outwards, and wide hips push the whole arm.
+        waist_reach, hip_reach = sign * (
+            shape.compute_edges([shoulder[1] + lengths[0], shape.hip_centre[1]])[:, side] - shoulder[0]
+        )
+        angles[0] = max(angles[0], (waist_reach + arm.compute_radii(0.5)) / lengths[0])
         overlap = hip_reach + HIP_CLEARANCE * shape.torso_length - lengths @ np.sin(angles[:2])
         return _build_arm(arm, shoulder, lengths, sign * (angles + max(overlap, 0) / lengths.sum()))
 

@@ -58,7 +58,7 @@ def _list_inner_clothes(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
         return [bottom, top]
     waist_y, torso_length = outfit.bottom.waist_y, body.shape.torso_length
     tucked_hem_y = waist_y + MAX_TUCKED_LENGTH * torso_length
-    if body.outfit.is_one_piece or body.outfit.upper_hem_y < tucked_hem_y:
+    if outfit.outer or body.outfit.is_one_piece or body.outfit.upper_hem_y < tucked_hem_y:
         tail = body.render_original_upper_tail()
         layer = keep_rows_above(composite_layers([top.layer, tail]), tucked_hem_y)
         layer = confine_to_width(layer, bottom.layer, waist_y + WAISTBAND_DEPTH_PIXELS, tucked_hem_y, TUCK_SLOPE)

@@ -5,7 +5,7 @@ import numpy as np
 from vision.body.posing import PosedBody
 from vision.garment.attributes import Neckline
 from vision.geometry import compute_normals
-from vision.layer import Box, Layer
+from vision.layer import Box, Layer, composite_layers
 from vision.raster import smoothstep
 from vision.render.clipping import confine_to_bodice, keep_rows_above, remove_inside_sleeve
 from vision.render.coverage import compute_chest_line_y
@@ -22,6 +22,8 @@ HOOD_OUTLINE_EXPONENT = 1.4
 HOOD_RIM_DARKENING = 0.2
 # Beyond this cuff position only the hand shows.
 MIN_LONG_CUFF_POSITION = 0.95
+# In torso lengths. A kept top that ends this near to the crotch is a coat or tunic, and ends inside new outerwear.
+LONG_TOP_MARGIN = 0.06
 
 
 def create_neck_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
@@ -35,8 +37,13 @@ def create_neck_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
 def create_top_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
     if outfit.top:
         return Piece(outfit.top.front, Material.TOP, TOP_SHADOW_STRENGTH)
+    layer = body.render_original_upper()
+    if outfit.outer and body.outfit.upper_hem_y > body.shape.crotch[1] - LONG_TOP_MARGIN * body.shape.torso_length:
+        layer = keep_rows_above(layer, max(outfit.outer.torso.side_end_y, body.shape.waist_y + 1))
+    elif not outfit.outer and not outfit.bottom:
+        layer = composite_layers([body.render_original_overhangs(), layer])
     shadow_strength = TOP_SHADOW_STRENGTH if outfit.bottom else 0
-    return Piece(body.render_original_upper(), Material.KEPT_FABRIC, shadow_strength, body.shape.waist_y)
+    return Piece(layer, Material.KEPT_FABRIC, shadow_strength, body.shape.waist_y)
 
 
 def create_hood_piece(outfit: FittedOutfit) -> Piece:
@@ -57,7 +64,7 @@ def create_hood_piece(outfit: FittedOutfit) -> Piece:
 def list_arm_pieces(body: PosedBody, outfit: FittedOutfit, side: int) -> list[Piece]:
     """Return the arm and the sleeves over it, each reduced to what shows beyond the next one's cuff."""
     bodices = [bodice for bodice in outfit.bodices if bodice.sleeves]
-    if not outfit.top and not bodices:
+    if not outfit.bodices:
         # The photo already shows the arm's shadow on the kept top.
         layer = body.render_kept_arm(side, outfit.replaces_lower)
         return [Piece(layer, Material.BODY, ARM_SHADOW_STRENGTH, body.shape.hip_centre[1])]

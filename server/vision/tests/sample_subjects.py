@@ -7,6 +7,8 @@ from dev.sample_files import load_sample_array
 from vision.avatar.colour_model import convert_to_lab
 from vision.avatar.framing import frame_person
 from vision.avatar.matte import cut_out_person
+from vision.avatar.measurement import measure_body
+from vision.avatar.regions import Region
 from vision.avatar.subject import describe_subject
 from vision.avatar.validation import find_subject
 
@@ -32,3 +34,11 @@ def paint_subject(subject, mask, colour):
 
 def get_pixel(image, point):
     return image[round(point[1]), round(point[0])]
+
+
+def relabel_subject(subject, label_map):
+    """Return `subject` measured again from `label_map`."""
+    figure = replace(subject.figure, silhouette=label_map != Region.BACKGROUND)
+    person = cut_out_person(subject.photo, figure.silhouette)
+    measurement = measure_body(figure, label_map)
+    return replace(subject, figure=figure, person=person, label_map=label_map, measurement=measurement)

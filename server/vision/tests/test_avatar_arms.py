@@ -106,3 +106,14 @@ def test_sunlit_arm_is_like_a_face_in_blue_shade(subject):
     distances = compute_skin_distance(painted.figure)
 
     assert get_pixel(distances, subject.measurement.shape.arms[0].compute_centres(0.7)) < 1.8
+
+
+def test_elbow_behind_the_waist_is_moved_beside_it(subject):
+    shape = subject.measurement.shape
+    left, row_edges = shape.arms[0], shape.row_edges.copy()
+    row_edges[:, 0] = np.minimum(row_edges[:, 0], left.joints[1, 0])
+    widened = replace(subject, measurement=replace(subject.measurement, shape=replace(shape, row_edges=row_edges)))
+
+    moved = select_arm_source(widened, 0).subject.measurement.shape.arms[0]
+
+    assert moved.joints[1, 0] < left.joints[1, 0] - 0.8 * left.compute_radii(0.5)

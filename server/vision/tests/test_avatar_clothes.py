@@ -8,13 +8,12 @@ from vision.avatar.bare_regions import is_chest_bare, is_pelvis_bare
 from vision.avatar.cloth_outline import select_body_width, select_rows
 from vision.avatar.drawing import draw_stroke
 from vision.avatar.landmarks import Joint
-from vision.avatar.measurement import measure_body
 from vision.avatar.regions import Region
 from vision.avatar.shoulders import locate_shoulder_joint
 from vision.avatar.torso_outline import estimate_torso_edges
 from vision.layer import CANVAS, composite_layers
 from vision.raster import dilate_mask
-from vision.tests.sample_subjects import get_pixel, load_subject, paint_subject
+from vision.tests.sample_subjects import get_pixel, load_subject, paint_subject, relabel_subject
 
 
 @pytest.fixture
@@ -69,10 +68,8 @@ def test_jacket_tail_is_cut_off_kept_trousers(subject):
     shape, label_map = subject.measurement.shape, subject.label_map.copy()
     edge_x, crotch_y = round(shape.compute_edges(shape.crotch[1])[1]), round(shape.crotch[1])
     label_map[round(shape.waist_y) : crotch_y, edge_x - 40 : edge_x + 16] = Region.LOWER
-    figure = replace(subject.figure, silhouette=label_map != Region.BACKGROUND)
-    jacketed = replace(subject, figure=figure, label_map=label_map, measurement=measure_body(figure, label_map))
 
-    kept_trousers = assemble_body(jacketed).clothes.lower.crop_to(CANVAS)
+    kept_trousers = assemble_body(relabel_subject(subject, label_map)).clothes.lower.crop_to(CANVAS)
 
     assert np.flatnonzero(kept_trousers.alpha[crotch_y - 25] > 0.5)[-1] == pytest.approx(edge_x, abs=6)
 

@@ -1,0 +1,106 @@
+"""Builds the photographed trousers or skirt, completed where something hides them. Distances are in pixels."""
+
+from dataclasses import dataclass
+
+import numpy as np
+
+from vision.arrays import FloatArray
+from vision.avatar.cloth_outline import (
+    EASE_WINDOW,
+    OVERLAP,
+    estimate_ease,
+    find_row_range,
+    remove_slivers,
+    select_body_width,
+    select_rows,
+    select_sleeve_seams,
+)
+from vision.avatar.extraction import extract_part
+from vision.avatar.overhangs import select_overhangs
+from vision.avatar.regions import Region
+from vision.avatar.subject import Subject
+from vision.body.shape import OUTWARD_SIGNS, BodyShape
+from vision.layer import CANVAS, CANVAS_HEIGHT, CANVAS_WIDTH, Layer
+from vision.raster import blur_image, compute_inner_distance, dilate_mask, keep_seeded_components, smoothstep
+
+# The shadow of a top that hangs over the waistband, which is about this far above the hip joints, goes with that top.
+HEM_SHADOW_REACH = 11.0
+WAISTBAND_HEIGHT = 25.0
+# Trousers and skirts do not narrow suddenly: what is wider than this above the thighs is a jacket or a bag.
+MAX_OVERHANG = 6.0
+MIN_COAT_HEIGHT = 100
+ROUNDNESS_SIGMA = 12.0
+EDGE_DARKENING = 0.28
+
+
+@dataclass(frozen=True)
+class KeptBottom:
+    cloth: Layer
+    legs: Layer
+    overhangs: Layer
+
+
+def build_kept_bottom(subject: Subject, lower: np.ndarray, behind_arms: np.ndarray) -> KeptBottom:
+    """`lower` marks the garment as it was parsed, and `behind_arms` the arms with their shadows."""
+    shape, label_map, silhouette = subject.measurement.shape, subject.label_map, subject.figure.silhouette
+    left_foot, right_foot = subject.measurement.feet
+    top = (label_map == Region.UPPER) & ~lower
+    items = subject.measurement.foreign_items
+    occluders = behind_arms | items
+    hems = (label_map == Region.SHOES) & ~left_foot.mask & ~right_foot.mask
+    cloth = remove_slivers((lower | hems) & ~occluders, select_body_width(shape))
+    top_y, hem_y = find_row_range(cloth, shape.crotch[1])
+    overhangs, under_tails = select_overhangs(cloth, silhouette, shape)
+    cloth &= ~overhangs
+    ease = estimate_ease(cloth, occluders, shape)
+    max_ease = _limit_overhang(ease, shape, hem_y)
+    cloth &= select_body_width(shape, max_ease)
+
+    ease = _fit_under_items(np.minimum(ease, max_ease), items, shape)
+    outline = select_body_width(shape, ease) | lower & ~items & select_sleeve_seams(subject.measurement.sleeves, cloth)
+    is_covered = (occluders | (label_map == Region.UPPER)) & outline
+    pelvis = _select_pelvis(shape, ease[min(top_y + EASE_WINDOW, hem_y)], top_y)
+    hidden_cloth = is_covered & select_rows(top_y, hem_y) | (pelvis | dilate_mask(cloth, 1)) & silhouette
+    hidden_cloth &= ~overhangs
+    legs = remove_slivers((label_map == Region.SKIN) & select_rows(shape.hip_centre[1]) & ~occluders, outline)
+    hidden_legs = is_covered & select_rows(hem_y) | dilate_mask(legs, OVERLAP) & silhouette
+    cloth &= ~dilate_mask(top & select_rows(shape.hip_centre[1] - WAISTBAND_HEIGHT), HEM_SHADOW_REACH)
+    cloth &= ~under_tails
+    tails = keep_seeded_components((items | overhangs | under_tails) & lower & ~behind_arms, dilate_mask(top, OVERLAP))
+    return KeptBottom(
+        cloth=_round_repainted_sides(extract_part(subject.person, cloth, hidden_cloth), cloth),
+        legs=extract_part(subject.person, legs, hidden_legs),
+        overhangs=extract_part(subject.person, tails, dilate_mask(tails, OVERLAP) & top),
+    )
+
+
+def _round_repainted_sides(layer: Layer, cloth: np.ndarray) -> Layer:
+    """Darken `layer` towards its outline wherever it continues the photographed `cloth`."""
+    repainted_share = smoothstep(0, ROUNDNESS_SIGMA, compute_inner_distance(~cloth[layer.box.get_slices(CANVAS)]))
+    gains = 1 - 2 * EDGE_DARKENING * repainted_share * (1 - blur_image(layer.alpha, ROUNDNESS_SIGMA))
+    return Layer.from_colour(layer.colour * gains[..., None], layer.alpha, layer.box)
+
+
+def _fit_under_items(ease: FloatArray, items: np.ndarray, shape: BodyShape) -> FloatArray:
+    """Where a coat hides a side of the garment, that side fits the hips and widens towards the coat's hem."""
+    rows = np.arange(CANVAS_HEIGHT)[:, None]
+    edge_columns = np.clip(shape.row_edges + ease * OUTWARD_SIGNS, 0, CANVAS_WIDTH - 1).astype(int)
+    is_hidden = items[rows, edge_columns]
+    hem_rows = np.maximum((rows * is_hidden).max(axis=0), shape.crotch[1] + 1)
+    is_under_coat = is_hidden.sum(axis=0) > MIN_COAT_HEIGHT
+    return np.where(is_under_coat, np.maximum(ease * smoothstep(shape.crotch[1], hem_rows, rows), 1), ease)
+
+
+def _select_pelvis(shape: BodyShape, top_ease: FloatArray, top_y: int) -> np.ndarray:
+    """Under the old top, the garment narrows from `top_ease` on row `top_y` to the waist."""
+    ease = top_ease * smoothstep(shape.waist_y - 1, max(top_y, shape.waist_y), np.arange(CANVAS_HEIGHT))[:, None]
+    return select_body_width(shape, ease - 1) & select_rows(shape.waist_y, shape.crotch[1])
+
+
+def _limit_overhang(ease: FloatArray, shape: BodyShape, hem_y: int) -> FloatArray:
+    """Return the most ease that each row may have: little more than any row between it and the knees."""
+    knee_y = min(leg.joints[1, 1] for leg in shape.legs)
+    last_row = int(np.clip(hem_y - EASE_WINDOW, shape.hip_centre[1], knee_y))
+    max_ease = np.full_like(ease, CANVAS_WIDTH)
+    max_ease[:last_row] = np.minimum.accumulate(ease[:last_row][::-1])[::-1] + MAX_OVERHANG
+    return max_ease

@@ -1,0 +1,105 @@
+from dataclasses import replace
+
+import numpy as np
+import pytest
+
+from vision.avatar.analysis import AvatarAnalysis
+from vision.avatar.assembly import assemble_body
+from vision.avatar.cloth_outline import select_body_width, select_rows
+from vision.avatar.regions import Region
+from vision.layer import CANVAS
+from vision.presets import RenderOptions
+from vision.raster import erode_mask
+from vision.render.pipeline import render_figure
+from vision.tests.sample_analyses import load_garment
+from vision.tests.sample_subjects import load_subject, paint_subject, relabel_subject
+
+NAVY = (40, 55, 100)
+RED = (210, 40, 30)
+
+
+@pytest.fixture
+def subject():
+    subject = load_subject("figure_2")
+    return paint_subject(subject, subject.label_map == Region.LOWER, NAVY)
+
+
+def select_right_thigh(subject, inset, outset, depth):
+    """Return a panel along the right side of the body, from the waist to `depth` pixels below the crotch."""
+    shape = subject.measurement.shape
+    offsets = np.arange(CANVAS.right) - shape.compute_edges(shape.crotch[1])[1]
+    is_free = np.isin(subject.label_map, (Region.LOWER, Region.BACKGROUND))
+    return (offsets > -inset) & (offsets < outset) & select_rows(shape.waist_y, shape.crotch[1] + depth) & is_free
+
+
+def add_to_trousers(subject, mask, colour):
+    label_map = np.where(mask, Region.LOWER, subject.label_map).astype(np.uint8)
+    return relabel_subject(paint_subject(subject, mask, colour), label_map)
+
+
+def render_outfit(subject, *garments):
+    avatar = AvatarAnalysis(subject.photo, subject.label_map, assemble_body(subject))
+    figure = render_figure(avatar, [load_garment(*garment) for garment in garments], RenderOptions())
+    return figure.layer.crop_to(CANVAS)
+
+
+def select_red_pixels(layer):
+    return layer.pixels[..., 0] - layer.pixels[..., 1] > 0.45
+
+
+def test_coat_tail_of_another_colour_is_removed_under_a_new_top(subject):
+    coated = add_to_trousers(subject, select_right_thigh(subject, 45, 25, 130), RED)
+
+    assert not select_red_pixels(render_outfit(coated, ("tshirt_white", "top"))).any()
+
+
+def test_coat_tail_stays_when_only_the_shoes_are_new(subject):
+    tail = select_right_thigh(subject, 45, 25, 130)
+
+    result = render_outfit(add_to_trousers(subject, tail, RED), ("trainers_white", "shoes"))
+
+    assert select_red_pixels(result)[erode_mask(tail, 12)].mean() > 0.9
+
+
+def test_coat_tail_does_not_widen_the_hips(subject):
+    shape = subject.measurement.shape
+
+    coated = add_to_trousers(subject, select_right_thigh(subject, 20, 40, 130), RED).measurement.shape
+
+    assert coated.compute_edges(shape.crotch[1])[1] <= shape.compute_edges(shape.crotch[1])[1] + 3
+
+
+def test_side_stripe_belongs_to_the_trousers(subject):
+    shape = subject.measurement.shape
+    lower = subject.label_map == Region.LOWER
+    stripe = lower & ~np.roll(lower, -10, axis=1) & (np.arange(CANVAS.right) > shape.legs[1].joints[2, 0])
+
+    assert not add_to_trousers(subject, stripe, RED).measurement.foreign_items[stripe].any()
+
+
+def test_yoke_of_another_colour_belongs_to_the_trousers(subject):
+    yoke = (subject.label_map == Region.LOWER) & select_rows(bottom=subject.measurement.shape.crotch[1] - 20)
+
+    assert not add_to_trousers(subject, yoke, RED).measurement.foreign_items[erode_mask(yoke, 6)].any()
+
+
+def test_edge_of_a_suit_jacket_is_removed_from_the_thigh(subject):
+    tail = select_right_thigh(subject, 45, 18, 0)
+    edge = select_right_thigh(subject, 45, 0, 4) & ~tail
+    suited = paint_subject(add_to_trousers(subject, tail, NAVY), edge, (0, 0, 0))
+
+    trousers = assemble_body(suited).clothes.lower.crop_to(CANVAS)
+
+    assert np.median(trousers.colour[edge][:, 2]) * 255 > 0.7 * NAVY[2]
+
+
+@pytest.mark.parametrize("bottoms", [[], [("jeans_black", "bottom")]], ids=["kept bottom", "new bottom"])
+def test_long_kept_top_ends_inside_a_new_jacket(subject, bottoms):
+    shape = subject.measurement.shape
+    tunic = select_body_width(shape, 3) & select_rows(shape.waist_y, shape.crotch[1] + 60)
+    label_map = np.where(tunic, Region.UPPER, subject.label_map).astype(np.uint8)
+    tunic_subject = replace(paint_subject(subject, tunic, RED), label_map=label_map)
+
+    result = render_outfit(tunic_subject, ("jacket_denim", "outerwear"), *bottoms)
+
+    assert not (select_red_pixels(result) & select_rows(shape.crotch[1])).any()

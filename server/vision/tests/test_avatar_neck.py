@@ -1,0 +1,48 @@
+from dataclasses import replace
+
+import numpy as np
+import pytest
+
+from vision.avatar.assembly import assemble_body
+from vision.avatar.cloth_outline import select_rows
+from vision.avatar.drawing import draw_stroke
+from vision.avatar.landmarks import Joint
+from vision.avatar.neck import measure_neck
+from vision.avatar.regions import Region
+from vision.avatar.shoulders import locate_shoulder_joint
+from vision.layer import CANVAS
+from vision.tests.sample_subjects import get_pixel, load_subject, paint_subject, relabel_subject
+
+
+@pytest.fixture
+def subject():
+    return load_subject("figure_2")
+
+
+def test_shadowed_side_of_the_neck_counts_towards_its_width(subject):
+    neck, label_map = subject.measurement.neck, subject.label_map.copy()
+    beside_jaw = select_rows(neck.centre[1] - 12) & (np.arange(CANVAS.right) > neck.centre[0] + neck.radius - 5)
+    label_map[beside_jaw & (label_map == Region.SKIN)] = Region.HAIR
+
+    assert measure_neck(label_map, subject.figure.landmarks).radius == pytest.approx(neck.radius, abs=1.2)
+
+
+def test_skin_colour_that_is_apart_from_the_throat_is_not_copied_to_the_chest(subject):
+    centre = subject.measurement.shape.sternal_notch + np.array([0, 55])
+    patch = draw_stroke(centre, 18, CANVAS.shape)
+    label_map = np.where(patch, Region.SKIN, subject.label_map).astype(np.uint8)
+
+    torso = assemble_body(relabel_subject(paint_subject(subject, patch, (60, 200, 60)), label_map)).torso
+
+    red, green, _ = get_pixel(torso.layer.crop_to(CANVAS).colour, centre)
+    assert red > green
+
+
+def test_strongly_tilted_shoulder_is_lowered(subject):
+    landmarks, backdrop = subject.figure.landmarks, np.full_like(subject.label_map, Region.HAIR)
+    points = landmarks.points.copy()
+    points[Joint.SHOULDER.value[1], 1] -= 30
+
+    joint = locate_shoulder_joint(backdrop, replace(landmarks, points=points), 1, 24)
+
+    assert landmarks.get_pair(Joint.SHOULDER)[0, 1] - joint[1] < 15
