@@ -1,167 +1,185 @@
-"""Builds a shoe's solid from a side or three-quarter view. Lengths are shares of the shoe's length."""
+"""Foreshortens a side or three-quarter view of a shoe, and puts a foot in it. Lengths are in shoe lengths.
 
-from dataclasses import dataclass
+A position is 0 at the back of the heel and 1 at the tip of the toe.
+"""
+
+from dataclasses import dataclass, replace
 
 import numpy as np
-from numpy.typing import ArrayLike
+from scipy import ndimage
 
-from vision.arrays import FloatArray, Points
+from vision.arrays import FloatArray, Mask
 from vision.garment.cutout import Cutout
 from vision.garment.lengths import evaluate_curve
-from vision.garment.outline import find_column_extents, smooth_sequence
+from vision.garment.outline import find_column_extents, find_row_extents, smooth_sequence
 from vision.garment.shoe_model import (
-    ARCH_ANGLES,
-    ARCH_OFFSETS,
-    ARCH_POSITIONS,
-    ARCH_RISES,
-    LOW_SHOE_HEIGHTS,
-    POINTED_HALF_WIDTHS,
-    ROUND_HALF_WIDTHS,
-    TOE_SHARES,
-    TONGUE_POSITION,
-    VAMP_SHARES,
-    Shaft,
+    COLLAR_RADIUS,
+    PIXELS_PER_LENGTH,
     Shoe,
+    assemble_shoe,
+    compute_coordinates,
+    create_frame,
 )
-from vision.garment.shoe_texture import OUTLINE_INSET_PIXELS, has_holes, unwrap_texture
-from vision.geometry import interpolate_points
-from vision.layer import Box, Layer
-from vision.raster import (
-    keep_largest_component,
-    sample_image,
+from vision.garment.shoe_network import ShoeStyle
+from vision.garment.shoe_photo import ShoePhoto
+from vision.garment.shoe_side_foot import (
+    SHANK_RANGE,
+    compute_positions,
+    draw_foot,
+    estimate_ankle_height,
+    find_hidden_collar,
 )
+from vision.geometry import EPSILON
+from vision.layer import Layer
+from vision.raster import sample_image, smoothstep
 
-# The slope of the ground line in the photo tells how far the toe is turned towards the camera.
-TURN_BY_SLOPE = {0.07: 0.0, 0.17: 1.0}
-# A turned shoe is foreshortened, so heights per length appear larger.
-HEIGHT_SHARE_BY_SLOPE = {0.07: 1.0, 0.2: 0.8, 0.6: 0.56}
-# In a turned shoe, the near base of an arch appears behind its crown, by this share of its half width.
-ARCH_SKEW_BY_SLOPE = {0.07: 0.0, 0.2: 0.5}
-# The columns of the photo that are used, as shares of its width.
-FIRST_COLUMN_SHARE = 0.02
-LAST_COLUMN_SHARE_BY_SLOPE = {0.07: 0.95, 0.17: 0.91}
-# The positions between which the sole rises from the ball of the foot to the heel.
-SHANK_RANGE = (0.16, 0.62)
-TOE_SPRING_LOSS = 0.75
-FAR_VAMP_SHARE = 0.2
-# Gives the crown of an arch more of the photo than a side view would, so that laces are not smeared.
-CROWN_SPREAD = 0.15
-PHOTO_RISES = ARCH_RISES + CROWN_SPREAD * (1 - np.abs(np.cos(ARCH_ANGLES)) - ARCH_RISES)
-MIN_RAISED_HEEL_HEIGHT = 0.07
-POINTEDNESS_BY_HEEL_HEIGHT = {0.08: 0.0, 0.32: 1.0}
-# Heights above the heel.
-ANKLE_HEIGHT = 0.36
-MAX_VAMP_HEIGHT = 0.43
-MIN_BOOT_HEIGHT = 0.47
-SHAFT_BASE_HEIGHT = 0.09
-MAX_OPEN_SHOE_HEIGHT = 0.72
-COLLAR_RANGE = (0.14, 0.34)
-IS_COUNTER = ARCH_POSITIONS < 0.14
-SHAFT_FRONT_POSITION = 0.54
-SHAFT_TEXTURE_BOX = Box(0, 0, 48, 96)
-# The top of a bare foot in front of the ankle.
-FOREFOOT_POSITIONS = (0.7, 0.9, 0.96)
-FOREFOOT_HEIGHTS = (0.21, 0.12, 0.0)
-# A shoe is open if it covers at most this share of the front of the ankle: positions, and depths below the ankle.
-MAX_OPEN_ANKLE_COVERAGE = 0.45
-ANKLE_FRONT_POSITIONS = np.linspace(0.28, 0.48, 8)
-ANKLE_FRONT_DEPTHS = np.linspace(0.08, 0.24, 8)[:, None]
+GROUND_SLOPES = np.linspace(-0.6, 1.2, 91)
+MIN_GROUND_SLOPE = -0.07
+# The ground line is the one that passes nearest to the sole at this position.
+SUPPORT_POSITION = 0.4
+# The slope of the ground line in the photo tells how far the shoe is already turned and foreshortened.
+WIDTH_BY_SLOPE = {0.2: 0.67, 0.7: 0.58}
+HEIGHT_SCALE_BY_SLOPE = {0.0: 0.96, 0.2: 0.88, 0.7: 0.56}
+# A pure side view shows too little of the top of the toe, and a view from high up too much.
+TOE_HEIGHT_RANGE = (0.18, 0.235)
+MAX_TOE_THICKENING = 1.35
+TOE_RANGE = (0.35, 0.85)
+# How much lower the ground line is at the toe than at the heel.
+TOE_DROP_BY_SLOPE = {0.0: 0.15, 0.2: 0.23, 0.7: 0.32}
+WIDTH_SHARE_BY_HEEL_HEIGHT = {0.08: 1.0, 0.35: 0.85}
+# Above the ground line.
+LOW_SHOE_HEIGHT_RANGE = (0.37, 0.47)
+MIN_BOOT_HEIGHT = 0.6
+MAX_HEIGHT = 2.2
+# The collar is measured in a band below its top, which is found at positions up to COLLAR_END.
+COLLAR_END = 0.3
+COLLAR_BAND = (0.04, 0.12)
+SHAFT_BAND = (0.12, 0.24)
+MAX_COLLAR_BACK_POSITION = 0.12
+MIN_SHAFT_WIDTH = 0.25
+MIN_COLLAR_WIDTH = 0.18
+SHAFT_SMOOTHING_ROW_COUNT = 12
+SHAFT_FITTING_RANGE = (-0.25, -0.05)  # heights above the ankle
+SHAFT_RADIUS_RANGE = (1.05 * COLLAR_RADIUS, 1.25 * COLLAR_RADIUS)
 
 
 @dataclass(frozen=True)
-class _SidePhoto:
-    """A shoe with a level sole and its toe on the right."""
+class _Ground:
+    """The line on which both the heel and the ball of the foot rest."""
 
-    cutout: Cutout
-    slope: float  # of the sole before it was levelled
-
-    @property
-    def pixels_per_height(self) -> float:
-        return self.cutout.bounds.shape[1] / evaluate_curve(HEIGHT_SHARE_BY_SLOPE, self.slope)
-
-    def locate_points(self, positions: ArrayLike, heights: ArrayLike) -> Points:
-        bounds = self.cutout.bounds
-        span = (FIRST_COLUMN_SHARE, evaluate_curve(LAST_COLUMN_SHARE_BY_SLOPE, self.slope))
-        columns = bounds.left + bounds.shape[1] * np.interp(np.asarray(positions), [0, 1], span)
-        rows = bounds.bottom - OUTLINE_INSET_PIXELS - self.pixels_per_height * np.asarray(heights)
-        return np.stack(np.broadcast_arrays(columns, rows), axis=-1)
-
-    def measure_heights(self, positions: FloatArray) -> FloatArray:
-        """Return the heights of the upper and the lower outline at `positions`, (2, ...)."""
-        extents = smooth_sequence(find_column_extents(self.cutout.mask), 1) + OUTLINE_INSET_PIXELS * np.array([1, -1])
-        columns, floor_rows = np.moveaxis(self.locate_points(positions, 0), -1, 0)
-        rows = np.moveaxis(interpolate_points(columns, np.arange(len(extents)), extents), -1, 0)
-        return (floor_rows - rows) / self.pixels_per_height
+    slope: float
+    rows: FloatArray  # per column of the cut-out
 
 
-def build_shoe_from_side(cutout: Cutout, slope: float) -> Shoe:
-    """Both sides of an arch show the same column of the photo. `slope` is that of the sole before it was levelled."""
-    photo = _SidePhoto(cutout, slope)
-    turn = evaluate_curve(TURN_BY_SLOPE, slope)
-    tops, soles = photo.measure_heights(ARCH_POSITIONS)
-    soles = _exclude_heel(soles)
-    heel_height = float(soles[0, 0])
-    collar_height = float(np.median(photo.measure_heights(np.linspace(*COLLAR_RANGE))[0]))
-    ankle_height = float(np.clip(tops[IS_COUNTER].max(), ANKLE_HEIGHT, MAX_OPEN_SHOE_HEIGHT))
-    ankle_front = photo.locate_points(ANKLE_FRONT_POSITIONS, ankle_height - ANKLE_FRONT_DEPTHS)
-    has_gaps = bool(sample_image(cutout.alpha, ankle_front).mean() <= MAX_OPEN_ANKLE_COVERAGE)
-    if has_gaps:
-        foot = np.interp(ARCH_POSITIONS, [TONGUE_POSITION, *FOREFOOT_POSITIONS], [ankle_height, *FOREFOOT_HEIGHTS])
-        tops = np.clip(tops, foot, ankle_height)
-    else:
-        tops = np.minimum(tops, heel_height + MAX_VAMP_HEIGHT)
+def build_shoe_from_side(photo: ShoePhoto) -> Shoe:
+    photo = _lower_raised_toe(photo)
+    ground = _fit_ground(photo.cutout)
+    heel_height = _measure_heel_height(photo.cutout, ground)
+    layer, opening = _foreshorten_photo(photo, ground, heel_height)
+    hidden = find_hidden_collar(layer, opening)
+    ankle_height = estimate_ankle_height(layer, heel_height, photo.style)
+    foot_mask = draw_foot(layer, hidden, ankle_height, photo.style)
+    if photo.style not in (ShoeStyle.CLOSED, ShoeStyle.BOOT):
+        hidden = np.maximum(hidden, opening * foot_mask)
+    layer = layer.apply_mask(1 - hidden)
+    if photo.style == ShoeStyle.BOOT:
+        layer = _fit_shaft(layer, ankle_height)
+    return assemble_shoe(layer, foot_mask, ankle_height)
 
-    # The top of the vamp in a photo is its far half, or the reflection of the backdrop.
-    far_shares = FAR_VAMP_SHARE * np.maximum(turn * VAMP_SHARES, TOE_SHARES)
-    positions = ARCH_POSITIONS - evaluate_curve(ARCH_SKEW_BY_SLOPE, slope) * ROUND_HALF_WIDTHS * np.abs(ARCH_OFFSETS)
-    bases = np.interp(positions[:, :1], ARCH_POSITIONS[:, 0], soles[:, 0])
-    source = photo.locate_points(positions, bases + PHOTO_RISES * (1 - far_shares) * (tops - bases))
-    texture, gloss = unwrap_texture(cutout, source, has_gaps)
-    is_open = has_holes(texture)
-    is_boot = not is_open and collar_height > heel_height + MIN_BOOT_HEIGHT
-    pointedness = evaluate_curve(POINTEDNESS_BY_HEEL_HEIGHT, heel_height)
-    return Shoe(
-        texture=texture,
-        heights=_compute_heights(tops, soles, turn),
-        half_widths=ROUND_HALF_WIDTHS + pointedness * (POINTED_HALF_WIDTHS - ROUND_HALF_WIDTHS),
-        gloss=gloss,
-        is_open=is_open,
-        shaft=_extract_shaft(photo, heel_height + SHAFT_BASE_HEIGHT, collar_height) if is_boot else None,
-        heel=_extract_heel(photo, heel_height) if heel_height > MIN_RAISED_HEEL_HEIGHT else None,
+
+def _fit_ground(cutout: Cutout) -> _Ground:
+    columns, bounds = np.arange(cutout.width), cutout.bounds
+    bottoms = np.where(cutout.mask.any(axis=0), find_column_extents(cutout.mask)[:, 1], -np.inf)
+    lines = GROUND_SLOPES[:, None] * columns
+    lines += (bottoms - lines).max(axis=1, keepdims=True)
+    best_index = np.argmin(lines[:, bounds.left + round(SUPPORT_POSITION * bounds.shape[1])])
+    return _Ground(float(GROUND_SLOPES[best_index]), lines[best_index])
+
+
+def _lower_raised_toe(photo: ShoePhoto) -> ShoePhoto:
+    """Level a shoe that floats with its toe up, as in many shop photos. A shear would distort it."""
+    slope = _fit_ground(photo.cutout).slope
+    if slope > MIN_GROUND_SLOPE:
+        return photo
+    channels = np.dstack([photo.cutout.colour, photo.cutout.alpha, photo.opening])
+    channels = ndimage.rotate(channels, np.degrees(np.arctan(slope)), order=1, mode="nearest")
+    return replace(photo, cutout=Cutout(channels[..., :3], channels[..., 3]), opening=channels[..., 4])
+
+
+def _measure_heel_height(cutout: Cutout, ground: _Ground) -> float:
+    """Return the height of the gap under the shank."""
+    positions = compute_positions(cutout.bounds, cutout.width)
+    gaps = ground.rows - find_column_extents(cutout.mask)[:, 1]
+    gap = gaps[(positions > SHANK_RANGE[0]) & (positions < SHANK_RANGE[1])].max()
+    return float(gap / cutout.bounds.shape[1] * evaluate_curve(HEIGHT_SCALE_BY_SLOPE, ground.slope))
+
+
+def _foreshorten_photo(photo: ShoePhoto, ground: _Ground, heel_height: float) -> tuple[Layer, Mask]:
+    """Return the shoe and its opening in the frame of the standard leg."""
+    cutout, bounds = photo.cutout, photo.cutout.bounds
+    width = evaluate_curve(WIDTH_BY_SLOPE, ground.slope) * evaluate_curve(WIDTH_SHARE_BY_HEEL_HEIGHT, heel_height)
+    positions = compute_positions(bounds, cutout.width)
+    column_offsets = _align_with_leg(photo, width)
+    height_scales = _estimate_height_scales(photo, ground, heel_height)
+    ground_heights = evaluate_curve(TOE_DROP_BY_SLOPE, ground.slope) * (1 - positions)
+    tops, bottoms = ground_heights + height_scales * (ground.rows - find_column_extents(cutout.mask).T)
+    floor_height = bottoms[bounds.left : bounds.right].min()
+
+    box = create_frame(float(np.clip(tops.max() - floor_height, 1, MAX_HEIGHT)) + 0.02)
+    offsets, heights = compute_coordinates(box)
+    columns, ground_rows, ground_heights, height_scales = (
+        np.interp(offsets, column_offsets, values)
+        for values in (np.arange(cutout.width), ground.rows, ground_heights - floor_height, height_scales)
     )
+    points = np.dstack(np.broadcast_arrays(columns, ground_rows - (heights - ground_heights) / height_scales))
+    layer = Layer.from_colour(sample_image(cutout.colour, points), sample_image(cutout.alpha, points), box)
+    return layer, sample_image(photo.opening, points)
 
 
-def _exclude_heel(soles: FloatArray) -> FloatArray:
-    """Return the underside without a raised heel: from the ball of the foot backwards, it never descends."""
-    start, end = np.searchsorted(ARCH_POSITIONS[:, 0], SHANK_RANGE)
-    shank = np.maximum.accumulate(soles[start:end][::-1])[::-1]
-    return np.vstack([np.pad(shank, ((start, 0), (0, 0)), mode="edge"), soles[end:]])
+def _estimate_height_scales(photo: ShoePhoto, ground: _Ground, heel_height: float) -> FloatArray:
+    """Return the height of one row of the photo, per column, which gives the shoe an adult's proportions."""
+    cutout = photo.cutout
+    scale = evaluate_curve(HEIGHT_SCALE_BY_SLOPE, ground.slope) / cutout.bounds.shape[1]
+    positions, row_counts = compute_positions(cutout.bounds, cutout.width), ground.rows - cutout.column_tops
+    row_count = row_counts[cutout.mask.any(axis=0)].max()
+    if photo.style == ShoeStyle.CLOSED:
+        scale = np.clip(scale * row_count, LOW_SHOE_HEIGHT_RANGE[0], LOW_SHOE_HEIGHT_RANGE[1] + heel_height) / row_count
+    elif photo.style == ShoeStyle.BOOT:
+        scale = max(scale, MIN_BOOT_HEIGHT / row_count)
+    toe_height = scale * np.interp(TOE_RANGE[1], positions, row_counts)
+    toe_factor = np.clip(toe_height, TOE_HEIGHT_RANGE[0], TOE_HEIGHT_RANGE[1] + heel_height / 2) / toe_height
+    return scale * (1 + (min(toe_factor, MAX_TOE_THICKENING) - 1) * smoothstep(*TOE_RANGE, positions))
 
 
-def _compute_heights(tops: FloatArray, soles: FloatArray, turn: float) -> FloatArray:
-    # The wearer's weight presses the toe down, and the toe of a turned shoe curves away from the camera, not up.
-    toe_drops = TOE_SPRING_LOSS * TOE_SHARES * soles
-    tops, soles = tops - toe_drops, (soles - toe_drops) * (1 - turn * TOE_SHARES)
-    tops += turn * TOE_SHARES * (LOW_SHOE_HEIGHTS - tops)
-    return soles + ARCH_RISES * (smooth_sequence(tops, 0.8) - soles)
+def _align_with_leg(photo: ShoePhoto, width: float) -> FloatArray:
+    """Return the offset from the leg's axis of each column of the photo, for a shoe that is `width` wide."""
+    cutout, bounds = photo.cutout, photo.cutout.bounds
+    length, positions = bounds.shape[1], compute_positions(bounds, cutout.width)
+    is_boot = photo.style == ShoeStyle.BOOT
+    top_row = np.quantile(cutout.column_tops[(positions > 0) & (positions < COLLAR_END)], 0.2)
+    first_row, last_row = (round(top_row + length * depth) for depth in (SHAFT_BAND if is_boot else COLLAR_BAND))
+    back, front = (np.median(cutout.row_extents[first_row : last_row + 1], axis=0) - bounds.left) / length
+    if not is_boot:
+        return width * (positions - min(back, MAX_COLLAR_BACK_POSITION)) - COLLAR_RADIUS
+    front = max(front, back + MIN_SHAFT_WIDTH)
+    radius = np.clip(width * (front - back) / 2, *SHAFT_RADIUS_RANGE)
+    # Only the shaft is fitted to the leg. Positions -1 and 2 continue the shoe's own scale on both sides of it.
+    offsets = [-radius - width * (back + 1), -radius, radius, radius + width * (2 - front)]
+    return smooth_sequence(np.interp(positions, [-1, back, front, 2], offsets), 0.04 * length)
 
 
-def _extract_shaft(photo: _SidePhoto, base_height: float, top_height: float) -> Shaft:
-    row_count, column_count = SHAFT_TEXTURE_BOX.shape
-    (front_x, top_y), (_, base_y) = photo.locate_points(SHAFT_FRONT_POSITION, [top_height, base_height])
-    rows = np.linspace(top_y + 4 * OUTLINE_INSET_PIXELS, base_y, row_count)
-    extents = photo.cutout.row_extents
-    backs, fronts = interpolate_points(rows, np.arange(len(extents)), extents).T
-    # Lower down, the outline leaves the shaft for the toe.
-    fronts = np.minimum(fronts, max(front_x, np.median(fronts[: row_count // 2])))
-    inset = 3 * OUTLINE_INSET_PIXELS
-    columns = smooth_sequence(np.linspace(backs + inset, fronts - inset, column_count, axis=1), 4)
-    colour = sample_image(photo.cutout.colour, np.dstack(np.broadcast_arrays(columns, rows[:, None])))
-    return Shaft(Layer.from_colour(colour, np.ones(columns.shape), SHAFT_TEXTURE_BOX), base_height, top_height)
-
-
-def _extract_heel(photo: _SidePhoto, heel_height: float) -> Layer:
-    front_x, top_y = photo.locate_points(TONGUE_POSITION, heel_height)
-    columns, rows = np.moveaxis(photo.cutout.box.create_grid(), -1, 0)
-    is_heel = photo.cutout.mask & (columns < front_x) & (rows > top_y + 2 * OUTLINE_INSET_PIXELS)
-    return photo.cutout.extract_layer(keep_largest_component(is_heel))
+def _fit_shaft(layer: Layer, ankle_height: float) -> Layer:
+    """Stretch each row of a boot's shaft, which may lean or narrow, so that it encloses the leg."""
+    offsets, heights = compute_coordinates(layer.box)
+    is_shoe = layer.alpha >= 0.5
+    extents = (layer.box.left + find_row_extents(is_shoe)) / PIXELS_PER_LENGTH
+    # The top rows hold only a tongue or a pull tab.
+    collar_row = int(np.argmax(is_shoe.sum(axis=1) > MIN_COLLAR_WIDTH * PIXELS_PER_LENGTH)) + SHAFT_SMOOTHING_ROW_COUNT
+    extents[:collar_row] = extents[min(collar_row, len(extents) - 1)]
+    backs, fronts = smooth_sequence(extents, SHAFT_SMOOTHING_ROW_COUNT).T[..., None]
+    shares = smoothstep(*SHAFT_FITTING_RANGE, heights - ankle_height)
+    new_backs = backs - shares * np.maximum(backs + COLLAR_RADIUS, 0)
+    new_fronts = fronts + shares * np.maximum(COLLAR_RADIUS - fronts, 0)
+    sources = backs + (offsets - new_backs) * (fronts - backs + EPSILON) / (new_fronts - new_backs + EPSILON)
+    points = PIXELS_PER_LENGTH * np.dstack(np.broadcast_arrays(sources, -heights)) - layer.box.origin
+    return Layer(sample_image(layer.pixels, points), layer.box)

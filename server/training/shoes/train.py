@@ -1,0 +1,70 @@
+"""Train the shoe network: python -m training.shoes.train --help"""
+
+import argparse
+from functools import partial
+from pathlib import Path
+
+import torch
+from torch import Tensor, nn
+from torch.nn import functional
+from torch.utils.data import DataLoader
+
+from training.loop import minimize_losses
+from training.onnx_export import export_module, save_half_precision
+from training.shoes.examples import FEATURE_NAMES, ShoeExamples
+from training.shoes.labels import load_labelled_shoes
+from training.shoes.network import ShoeNetwork
+from vision.garment.shoe_network import INPUT_SIZE
+
+BATCH_SIZE = 16
+LEARNING_RATE = 5e-3
+WEIGHT_DECAY = 0.05
+# Shoe mask, opening mask, direction, view and style.
+LOSS_WEIGHTS = torch.tensor([6, 4, 1, 0.3, 0.6])
+TRACE_IMAGES = torch.zeros(1, 4, INPUT_SIZE, INPUT_SIZE)
+
+
+def compute_losses(network: ShoeNetwork, batch: dict[str, Tensor]) -> Tensor:
+    feature_maps = [batch[name].contiguous(memory_format=torch.channels_last) for name in FEATURE_NAMES]
+    maps, view_logits, style_logits = network.trained_layers(feature_maps, batch["image"])
+    mask_errors = functional.binary_cross_entropy_with_logits(maps[:, :2], batch["masks"], reduction="none")
+    direction_errors = (maps[:, 2:] - batch["direction"][..., None, None]).abs().sum(dim=1, keepdim=True)
+    errors, weights = torch.cat([mask_errors, direction_errors], dim=1), batch["map_weights"]
+    map_losses = (errors * weights).sum(dim=(0, 2, 3)) / weights.sum(dim=(0, 2, 3))
+    view_loss = functional.cross_entropy(view_logits, batch["view"], ignore_index=-1, label_smoothing=0.05)
+    style_loss = functional.cross_entropy(style_logits, batch["style"], label_smoothing=0.05)
+    return LOSS_WEIGHTS * torch.hstack([map_losses, view_loss, style_loss])
+
+
+def save_network(network: nn.Module, path: Path) -> None:
+    save_half_precision(export_module(network, {"images": TRACE_IMAGES}, ["maps", "view_logits", "style_logits"]), path)
+
+
+def parse_arguments() -> argparse.Namespace:
+    parser = argparse.ArgumentParser(description="Write the ONNX file output_path.")
+    parser.add_argument("photo_directory", type=Path)
+    parser.add_argument("cutout_directory", type=Path, help="cache of the photos' cut-outs")
+    parser.add_argument("output_path", type=Path)
+    parser.add_argument("--steps", type=int, required=True)
+    parser.add_argument("--seed", type=int, default=0)
+    return parser.parse_args()
+
+
+def main() -> None:
+    arguments = parse_arguments()
+    torch.manual_seed(arguments.seed)
+    torch.set_flush_denormal(True)
+    arguments.cutout_directory.mkdir(parents=True, exist_ok=True)
+    shoes = load_labelled_shoes(arguments.photo_directory, arguments.cutout_directory)
+    network = ShoeNetwork().to(memory_format=torch.channels_last)
+    encoder = export_module(network.frozen_encoder, {"images": TRACE_IMAGES[:, :3]}, FEATURE_NAMES)
+    batches = DataLoader(ShoeExamples(shoes, encoder, arguments.seed), BATCH_SIZE)
+    batch_losses = (compute_losses(network, batch) for batch in batches)
+    optimizer = torch.optim.AdamW(network.trained_layers.parameters(), LEARNING_RATE, weight_decay=WEIGHT_DECAY)
+    minimize_losses(
+        network, optimizer, batch_losses, arguments.steps, partial(save_network, path=arguments.output_path)
+    )
+
+
+if __name__ == "__main__":
+    main()

@@ -1,0 +1,94 @@
+"""Draws the foot in a side view of a shoe that is on the standard leg. Lengths are in shoe lengths.
+
+A position is 0 at the back of the heel and 1 at the tip of the toe.
+"""
+
+import numpy as np
+
+from vision.arrays import FloatArray, Mask
+from vision.garment.outline import find_column_extents, smooth_sequence, trace_contour
+from vision.garment.shoe_model import (
+    ANKLE_HEIGHT,
+    ANKLE_RADIUS,
+    PIXELS_PER_LENGTH,
+    compute_coordinates,
+    smooth_outline,
+)
+from vision.garment.shoe_network import SANDAL_STYLES, ShoeStyle
+from vision.layer import Box, Layer
+from vision.raster import dilate_mask, erode_mask, fill_polygon, keep_seeded_components
+
+ANKLE_RISE_PER_HEEL_HEIGHT = 0.8
+ANKLE_DEPTH = 0.06  # below the top of a low shoe
+# The positions between which the sole rises from the ball of the foot to the heel.
+SHANK_RANGE = (0.1, 0.62)
+SOLE_THICKNESS = 0.045
+TOE_TIP_POSITION = 0.95
+TOE_THICKNESS = 0.075
+UPPER_THICKNESS = 0.02
+# The opening for the ankle is the one that reaches this near to the top of all openings.
+COLLAR_ROW_COUNT = 12
+# The instep enters the vamp within this distance of the opening's front, or a sandal between these positions.
+VAMP_REACH = 0.05
+SANDAL_VAMP_RANGE = (0.55, 0.8)
+INSTEP_SLOPE = 0.9
+MAX_INSTEP_SLOPE = 2.2
+INSTEP_EXPONENT = 0.7
+
+
+def compute_positions(bounds: Box, width: int) -> FloatArray:
+    return (np.arange(width) - bounds.left) / bounds.shape[1]
+
+
+def find_hidden_collar(layer: Layer, opening: Mask) -> Mask:
+    """Return the opening for the ankle and the far side of the collar above it, which the leg and the instep hide."""
+    offsets, _ = compute_coordinates(layer.box)
+    is_opening = opening > 0.5
+    is_at_ankle = is_opening & (np.abs(offsets) < ANKLE_RADIUS)
+    is_at_ankle[is_at_ankle.any(axis=1).argmax() + COLLAR_ROW_COUNT :] = False
+    hidden = np.maximum.accumulate(keep_seeded_components(is_opening, is_at_ankle)[::-1])[::-1]
+    return smooth_outline(dilate_mask(hidden, 1))
+
+
+def estimate_ankle_height(layer: Layer, heel_height: float, style: ShoeStyle) -> float:
+    """A wedge has no gap that gives its height, but the ankle is never below the back of a low shoe."""
+    ankle_height = ANKLE_HEIGHT + ANKLE_RISE_PER_HEEL_HEIGHT * heel_height
+    top_height = _measure_outline_heights(layer.alpha >= 0.5, layer.box)[0].max()
+    return ankle_height if style == ShoeStyle.BOOT else max(ankle_height, top_height - ANKLE_DEPTH)
+
+
+def _measure_outline_heights(mask: np.ndarray, box: Box) -> FloatArray:
+    """Return the heights of the upper and the lower outline in each column, (2, width)."""
+    return -(box.top + find_column_extents(mask).T) / PIXELS_PER_LENGTH
+
+
+def draw_foot(layer: Layer, hidden: Mask, ankle_height: float, style: ShoeStyle) -> Mask:
+    """Return the mask of a leg and a foot that rests on the sole and fills the shoe."""
+    offsets, heights = compute_coordinates(layer.box)
+    is_shoe = layer.alpha * (1 - hidden) >= 0.5
+    positions = compute_positions(Box.from_mask(is_shoe), len(offsets))
+    tops, undersides = _measure_outline_heights(is_shoe, layer.box)
+    # From the ball of the foot backwards, the sole never descends into a raised heel.
+    shank = np.maximum.accumulate(np.where(positions < SHANK_RANGE[1], undersides, 0)[::-1])[::-1]
+    soles = smooth_sequence(np.maximum(undersides, shank), 2) + SOLE_THICKNESS
+
+    tops -= UPPER_THICKNESS
+    if style in SANDAL_STYLES:
+        tops = np.maximum(tops, soles + TOE_THICKNESS)
+        is_vamp = (positions > SANDAL_VAMP_RANGE[0]) & (positions < SANDAL_VAMP_RANGE[1])
+    else:
+        is_vamp = np.abs(offsets - offsets[hidden[0] > 0.5].max(initial=ANKLE_RADIUS)) < VAMP_REACH
+    is_foot = (offsets < ANKLE_RADIUS) | erode_mask(fill_polygon(trace_contour(is_shoe), is_shoe.shape), 2)
+    if style != ShoeStyle.BOOT:
+        is_foot |= heights < _draw_instep(offsets, tops, is_vamp, ankle_height)
+    return smooth_outline(is_foot & (offsets > -ANKLE_RADIUS) & (heights > soles) & (positions < TOE_TIP_POSITION))
+
+
+def _draw_instep(offsets: FloatArray, tops: FloatArray, is_vamp: np.ndarray, ankle_height: float) -> FloatArray:
+    """Return the height per column of a curve from the ankle to the vamp, which then follows the shoe's `tops`."""
+    distances = np.maximum(offsets - ANKLE_RADIUS, 1 / PIXELS_PER_LENGTH)
+    scores = np.where(is_vamp & (offsets > ANKLE_RADIUS), tops + INSTEP_SLOPE * distances, -np.inf)
+    vamp_column = scores.argmax()
+    rise = np.clip(ankle_height - tops[vamp_column], 0, MAX_INSTEP_SLOPE * distances[vamp_column])
+    curve = tops[vamp_column] + rise * (1 - (distances / distances[vamp_column]) ** INSTEP_EXPONENT)
+    return np.where(offsets < offsets[vamp_column], curve, tops)

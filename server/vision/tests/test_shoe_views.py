@@ -1,0 +1,152 @@
+"""The steps that follow the shoe network, on drawn shoes whose view, style and opening are given."""
+
+import cv2
+import numpy as np
+import pytest
+
+from vision.garment.cutout import Cutout
+from vision.garment.shoe_model import ANKLE_HEIGHT, ANKLE_RADIUS, PIXELS_PER_LENGTH
+from vision.garment.shoe_network import ShoeStyle, ShoeView
+from vision.garment.shoe_opening import find_opening
+from vision.garment.shoe_photo import ShoePhoto
+from vision.garment.shoe_side_view import build_shoe_from_side
+from vision.garment.shoe_top_view import build_shoe_from_above
+from vision.geometry import rotate_vectors
+from vision.layer import Box
+from vision.raster import blur_image, fill_polygon
+
+SHAPE = (360, 360)
+BROWN = np.array([0.3, 0.15, 0.1], np.float32)
+TAN = np.array([0.85, 0.7, 0.5], np.float32)
+NO_OPENING = np.zeros(SHAPE, np.float32)
+LOW_SHOE = [(20, 330), (20, 220), (150, 210), (245, 262), (310, 280), (320, 330)]
+BOOT = [(20, 330), (30, 60), (150, 60), (165, 220), (245, 262), (310, 280), (320, 330)]
+COURT_SHOE = [(30, 330), (20, 140), (40, 140), (230, 270), (320, 310), (320, 330), (210, 330), (55, 225), (45, 330)]
+COURT_SHOE_OPENING = [(40, 135), (235, 265), (215, 285), (120, 225)]
+
+
+def draw_polygon(points):
+    return fill_polygon(np.array(points, float), SHAPE)
+
+
+def draw_ellipse(centre_row, half_width, half_length):
+    return cv2.ellipse(NO_OPENING.copy(), (180, centre_row), (half_width, half_length), 0, 0, 360, 1, cv2.FILLED)
+
+
+def create_cutout(alpha, opening):
+    return Cutout(BROWN + opening[..., None] * (TAN - BROWN), alpha)
+
+
+def build_from_side(outline, style, opening=NO_OPENING):
+    return build_shoe_from_side(ShoePhoto(create_cutout(draw_polygon(outline), opening), opening, ShoeView.SIDE, style))
+
+
+def build_from_above(style, opening, extra_alpha=NO_OPENING):
+    alpha = np.maximum(draw_ellipse(180, 60, 160), extra_alpha)
+    return build_shoe_from_above(ShoePhoto(create_cutout(alpha, opening), opening, ShoeView.TOP, style))
+
+
+def read_alpha(layer, offset, height):
+    column, row = round(offset * PIXELS_PER_LENGTH), round(-height * PIXELS_PER_LENGTH)
+    return layer.crop_to(Box(column, row, column + 1, row + 1)).alpha.item()
+
+
+def measure_skin_area(shoe, max_height):
+    """Return the number of pixels below `max_height` in which the foot shows."""
+    box = shoe.foot.box
+    is_visible = shoe.foot.alpha * (1 - shoe.layer.crop_to(box).alpha) > 0.5
+    return np.count_nonzero(is_visible[round(-max_height * PIXELS_PER_LENGTH) - box.top :])
+
+
+def measure_height(shoe):
+    return -shoe.layer.box.top / PIXELS_PER_LENGTH
+
+
+def test_collar_of_a_side_view_starts_behind_the_leg():
+    shoe = build_from_side(LOW_SHOE, ShoeStyle.CLOSED)
+
+    assert shoe.layer.box.left / PIXELS_PER_LENGTH == pytest.approx(-ANKLE_RADIUS, abs=0.03)
+
+
+def test_foot_does_not_show_through_a_closed_side_view():
+    assert measure_skin_area(build_from_side(LOW_SHOE, ShoeStyle.CLOSED), max_height=0.38) == 0
+
+
+def test_floating_shoe_is_levelled():
+    expected = build_from_side(LOW_SHOE, ShoeStyle.CLOSED).layer
+    tilted_outline = rotate_vectors(np.subtract(LOW_SHOE, (170, 270)), 0.35) + 180
+
+    actual = build_from_side(tilted_outline, ShoeStyle.CLOSED).layer
+
+    assert np.abs(actual.crop_to(expected.box).alpha - expected.alpha).mean() < 0.03
+
+
+def test_shaft_that_leans_forward_encloses_the_leg():
+    leaning_boot = [(20, 330), (90, 60), (200, 60), (165, 220), *BOOT[4:]]
+
+    layer = build_from_side(leaning_boot, ShoeStyle.BOOT).layer
+
+    assert min(read_alpha(layer, offset, 0.55) for offset in (-ANKLE_RADIUS, ANKLE_RADIUS)) > 0.9
+
+
+def test_boot_seen_from_the_side_keeps_its_shaft():
+    assert measure_height(build_from_side(BOOT, ShoeStyle.BOOT)) == pytest.approx(1, abs=0.1)
+
+
+def test_raised_heel_lifts_the_ankle():
+    assert build_from_side(COURT_SHOE, ShoeStyle.OPEN).ankle_height > ANKLE_HEIGHT + 0.2
+
+
+def test_instep_replaces_the_lining_of_a_court_shoe():
+    shoe = build_from_side(COURT_SHOE, ShoeStyle.OPEN, draw_polygon(COURT_SHOE_OPENING))
+
+    assert read_alpha(shoe.layer, 0.15, 0.42) == 0
+    assert read_alpha(shoe.foot, 0.15, 0.42) == pytest.approx(1)
+
+
+def test_foot_stays_above_the_arch_of_a_high_heel():
+    shoe = build_from_side(COURT_SHOE, ShoeStyle.OPEN, draw_polygon(COURT_SHOE_OPENING))
+
+    assert read_alpha(shoe.foot, 0, 0.2) == 0
+
+
+def test_instep_shows_in_an_open_shoe_seen_from_above():
+    shoe = build_from_above(ShoeStyle.OPEN, draw_ellipse(130, 45, 100))
+
+    assert measure_skin_area(shoe, max_height=0.38) > 1000
+
+
+def test_pale_toe_cap_of_a_closed_shoe_is_not_opened():
+    shoe = build_from_above(ShoeStyle.CLOSED, draw_ellipse(75, 35, 45) + draw_ellipse(290, 25, 25))
+
+    assert measure_skin_area(shoe, max_height=0.38) == 0
+
+
+def test_boot_seen_from_above_gets_a_shaft():
+    assert measure_height(build_from_above(ShoeStyle.BOOT, draw_ellipse(60, 30, 30))) > ANKLE_HEIGHT + 0.25
+
+
+@pytest.mark.parametrize("style", [ShoeStyle.SANDAL, ShoeStyle.FLIP_FLOP])
+def test_toes_show_in_a_sandal_seen_from_above(style):
+    footbed = draw_ellipse(180, 60, 160)
+    footbed[150:240] = 0
+
+    assert measure_skin_area(build_from_above(style, footbed), max_height=0.16) > 500
+
+
+def test_loose_strap_does_not_change_the_shoe():
+    opening = draw_ellipse(75, 35, 45)
+    expected = build_from_above(ShoeStyle.CLOSED, opening).layer
+
+    actual = build_from_above(ShoeStyle.CLOSED, opening, draw_polygon([(200, 200), (330, 190), (330, 215), (200, 225)]))
+
+    assert np.abs(actual.layer.crop_to(expected.box).alpha - expected.alpha).mean() < 0.02
+
+
+def test_opening_snaps_to_the_colour_of_the_lining():
+    expected = draw_ellipse(90, 40, 55)
+    coarse_mask = blur_image(draw_ellipse(96, 36, 55), 8).clip(0, 1)
+
+    actual = find_opening(create_cutout(draw_ellipse(180, 60, 160), expected), coarse_mask, ShoeStyle.CLOSED)
+
+    assert np.count_nonzero((actual > 0.5) != (expected > 0.5)) < 0.05 * expected.sum()
