@@ -9,9 +9,9 @@ from vision.avatar.foot_layers import JOIN_DEPTH_PIXELS, FootCutout
 from vision.avatar.matte import smooth_outline
 from vision.avatar.skin_tone import convert_from_log, convert_to_log
 from vision.body.shape import Limb
-from vision.layer import Box, Layer
+from vision.layer import Box, Layer, composite_layers
 from vision.raster import blur_image, sample_image, smoothstep
-from vision.warp.ankle import add_collar_shadow, measure_leg_on_rows
+from vision.warp.ankle import measure_leg_on_rows
 
 # A hem that rests on a low shoe hides its tongue and collar. What it leaves is stretched to this height.
 LOW_SHOE_HEIGHT_PIXELS = 68
@@ -34,13 +34,14 @@ TONGUE_SHIFT = 0.35
 TONGUE_EDGE_RANGE = (0.1, 1.1)
 COLLAR_DROP = 0.55
 BOOT_TOP_SAG = 0.2
-# Beside the leg the edge falls away further.
-CORNER_RANGE = (0.9, 1.5)
-CORNER_DROP = 0.4
-HEEL_SLOPE = 1.5
+# Beside the leg the edge falls away at these slopes.
+HEEL_SLOPE = 1.7
+TOE_SLOPE = 0.6
 # The top edge rolls away from the light.
 COLLAR_ROLL_SIGMA_PIXELS = 1.5
 COLLAR_ROLL_DARKENING = 0.22
+COLLAR_SHADOW_PIXELS = 3
+COLLAR_SHADOW_STRENGTH = 0.55
 RIM_SIGMA_PIXELS = 2.5
 RIM_DARKENING = 0.25
 SOLE_LINE_PIXELS = 2
@@ -60,7 +61,7 @@ def join_foot_to_leg(foot: FootCutout, leg: Limb, leg_layer: Layer) -> Layer:
     collar = _draw_collar(foot, leg, layer.box)
     roll = 1 - blur_image(np.pad(collar, ((1, 0), (0, 0))), COLLAR_ROLL_SIGMA_PIXELS)[1:]
     colour = layer.colour * (1 - COLLAR_ROLL_DARKENING * roll[..., None])
-    return add_collar_shadow(Layer.from_colour(colour, layer.alpha * collar, layer.box), leg)
+    return _add_collar_shadow(Layer.from_colour(colour, layer.alpha * collar, layer.box), leg)
 
 
 def _restore_height(shoe: Layer) -> Layer:
@@ -134,6 +135,17 @@ def _draw_collar(foot: FootCutout, leg: Limb, box: Box) -> Mask:
         drops = BOOT_TOP_SAG * np.maximum(1 - offsets**2, 0)
     else:
         drops = COLLAR_DROP * smoothstep(*TONGUE_EDGE_RANGE, np.abs(offsets - TONGUE_SHIFT * foot.turnout))
-    drops += CORNER_DROP * smoothstep(*CORNER_RANGE, np.abs(offsets))
-    drops += HEEL_SLOPE * np.maximum(-np.sign(foot.turnout) * offsets - COLLAR_RADIUS, 0)
+    slopes = np.interp(foot.turnout * np.sign(offsets), (0, 0.6), (HEEL_SLOPE, TOE_SLOPE))
+    drops += slopes * np.maximum(np.abs(offsets) - 1, 0)
     return smooth_outline(rows > box.top + 1 + radius * drops)
+
+
+def _add_collar_shadow(shoe: Layer, leg: Limb) -> Layer:
+    """Add the shadow that the top edge of `shoe` casts on the ankle, as translucent black."""
+    box = shoe.box.expand(2 * COLLAR_SHADOW_PIXELS)
+    alpha, (columns, rows) = shoe.crop_to(box).alpha, np.moveaxis(box.create_grid(), -1, 0)
+    centres, radii = measure_leg_on_rows(leg, rows[:, :1])
+    is_above_shoe = (np.maximum.accumulate(alpha) <= alpha) & (rows < shoe.box.top + TONGUE_DEPTH)
+    on_ankle = smoothstep(0, 2, radii - np.abs(columns - centres)) * is_above_shoe
+    opacity = COLLAR_SHADOW_STRENGTH * on_ankle * blur_image(alpha, COLLAR_SHADOW_PIXELS)
+    return composite_layers([Layer.from_colour(np.zeros(3), opacity, box), shoe])

@@ -2,16 +2,18 @@
 
 from dataclasses import dataclass, replace
 
+import cv2
 import numpy as np
 
 from vision.arrays import FloatArray
 from vision.avatar.extraction import extract_part
 from vision.avatar.matte import smooth_outline
+from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
 from vision.body.shape import OUTWARD_SIGNS, Limb
 from vision.garment.outline import find_row_extents
 from vision.layer import CANVAS, Box, Layer
-from vision.raster import dilate_mask, keep_seeded_components, open_mask
+from vision.raster import dilate_mask, fill_polygon, keep_seeded_components, open_mask
 from vision.warp.ankle import measure_leg_on_rows
 
 # Within this height above the lowest pixel, whatever is narrower than a toe is a shadow on the floor.
@@ -61,6 +63,8 @@ def cut_out_foot(subject: Subject, side: int) -> FootCutout | None:
     if region.opening is None:
         return None
     mask, top = _remove_floor_shadow(region.mask, torso_length), round(region.opening[0, 1])
+    if not region.has_bare_ankle:
+        mask |= _select_hidden_upper(mask, top) & (subject.label_map == Region.LOWER)
     # Fill the notches that the old hem leaves.
     mask[top - NOTCH_DEPTH_PIXELS : top + NOTCH_DEPTH_PIXELS] |= mask[top + NOTCH_DEPTH_PIXELS]
     layer = extract_part(subject.person, region.mask, dilate_mask(mask, 2))
@@ -68,6 +72,12 @@ def cut_out_foot(subject: Subject, side: int) -> FootCutout | None:
     alpha[:top] = 0
     layer = layer.apply_mask(alpha[layer.box.get_slices(CANVAS)]).trim_margins()
     return FootCutout(layer, region.measure_turnout(torso_length), region.has_bare_ankle)
+
+
+def _select_hidden_upper(mask: np.ndarray, top: int) -> np.ndarray:
+    """Return the convex hull of the shoe below row `top`, into which a slanted hem may have cut."""
+    points = np.argwhere(mask[top:])[:, ::-1] + (0, top)
+    return fill_polygon(cv2.convexHull(points.astype(np.float32))[:, 0].astype(float), mask.shape) > 0.5
 
 
 def _remove_floor_shadow(mask: np.ndarray, torso_length: float) -> np.ndarray:

@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 import numpy as np
+from scipy.ndimage import gaussian_filter1d
 
 from vision.arrays import FloatArray
 from vision.avatar.feet import FootRegion
@@ -10,7 +11,7 @@ from vision.avatar.figure import Figure
 from vision.avatar.landmarks import LEG_JOINTS
 from vision.avatar.limb_fitting import LimbTemplate, fit_limb
 from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, Limb
-from vision.raster import smoothstep
+from vision.raster import sample_image, smoothstep
 from vision.warp.ankle import measure_leg_on_rows
 
 # The outer curve of the calf lies higher than the inner one, and the inner ankle bone higher than the outer one.
@@ -33,18 +34,23 @@ LEG_TEMPLATE = LimbTemplate.from_knots(
 )
 # How far a knee may lie outside the line from hip to ankle. Beyond this range a leg looks knock-kneed or bowed.
 KNEE_OFFSET_RANGE = (-0.035, 0.005)
+GIRTH_BLEND_SAMPLES = 1.5
 COLLAR_THICKNESS = 0.014
 # Of the room that a shoe's opening has to spare, this share is in front of the leg.
 HEEL_BIAS = 0.9
-ANKLE_SCALE_RANGE = (0.84, 1.12)
+# Factors on the ankle. Skin shows its width, and the opening of a shoe only suggests it.
+BARE_SCALE_RANGE = (0.84, 1.2)
+SHOD_SCALE_RANGE = (0.93, 1.08)
 ANKLE_SCALE_POSITIONS = (0.65, 0.97)
 
 
 def fit_legs(
     figure: Figure, skin: tuple[np.ndarray, ...], feet: tuple[FootRegion, ...], hip_edges: FloatArray, arm_scale: float
 ) -> tuple[Limb, ...]:
-    legs = (_fit_leg(figure, skin[side], feet[side], hip_edges, arm_scale, side) for side in SIDES)
-    return tuple(_join_foot(leg, foot, figure.landmarks.torso_length) for leg, foot in zip(legs, feet, strict=True))
+    legs = [_fit_leg(figure, skin[side], feet[side], hip_edges, arm_scale, side) for side in SIDES]
+    mean_radii = (legs[0].radii + legs[1].radii) / 2
+    legs = [_share_girth(legs[side], skin[side], mean_radii) for side in SIDES]
+    return tuple(_join_foot(legs[side], feet[side], figure.landmarks.torso_length) for side in SIDES)
 
 
 def align_knee(leg: Limb, side: int, torso_length: float) -> Limb:
@@ -72,6 +78,13 @@ def _fit_leg(
     return leg if is_knee_bare else align_knee(leg, side, torso_length)
 
 
+def _share_girth(leg: Limb, skin: np.ndarray, mean_radii: FloatArray) -> Limb:
+    """Where clothes hide the leg, give it the mean girth of the pair, since neither measurement is exact."""
+    is_bare = sample_image(skin.view(np.uint8), leg.compute_centres(LIMB_POSITIONS)[None])[0]
+    shares = 1 - gaussian_filter1d(is_bare.astype(float), GIRTH_BLEND_SAMPLES, mode="nearest")
+    return replace(leg, radii=leg.radii + shares * (mean_radii - leg.radii))
+
+
 def _join_foot(leg: Limb, region: FootRegion, torso_length: float) -> Limb:
     """Move and scale the end of `leg` so that it fills the opening of an intact foot."""
     if region.opening is None:
@@ -80,7 +93,7 @@ def _join_foot(leg: Limb, region: FootRegion, torso_length: float) -> Limb:
     opening_x, opening_radius = region.opening[:, 0].mean(), np.ptp(region.opening[:, 0]) / 2
     if not region.has_bare_ankle:
         opening_radius -= COLLAR_THICKNESS * torso_length
-    scale = np.clip(opening_radius / radius, *ANKLE_SCALE_RANGE)
+    scale = np.clip(opening_radius / radius, *(BARE_SCALE_RANGE if region.has_bare_ankle else SHOD_SCALE_RANGE))
     if not region.has_bare_ankle:
         opening_x -= HEEL_BIAS * region.measure_turnout(torso_length) * np.maximum(opening_radius - scale * radius, 0)
     joints = leg.joints + np.outer([0, 0.5, 1], [opening_x - centre_x, 0])

@@ -35,8 +35,7 @@ def build_leg(subject: Subject, surface: SkinSurface, tone: SkinTone, side: int)
 def paint_leg(subject: Subject, skin: np.ndarray, surface: SkinSurface, tone: SkinTone) -> SkinPart:
     """`skin` marks the pixels of the photo that the leg keeps."""
     alpha = surface.alpha * (surface.positions > 0) * smoothstep(*LEG_END_FADE, surface.positions)
-    # The contrast is measured on the arms, which are rounder and nearer to the light.
-    shading = compute_mean_shading(surface) / np.sqrt(max(tone.contrast, 1)) - FLOOR_DARKENING * surface.positions
+    shading = compute_mean_shading(surface) - FLOOR_DARKENING * surface.positions
     return paint_skin(subject, skin, replace(surface, alpha=alpha), shading, tone)
 
 

@@ -62,7 +62,10 @@ def light_skin(surface: SkinSurface, shading: FloatArray, tone: SkinTone, shape:
     relief = DIFFUSE_STRENGTH * (normals - tube_normals) @ light
     relief += OCCLUSION_STRENGTH * (height - blur_image(height, OCCLUSION_SIGMA * unit))
 
-    log_colour = tone.compute_log_colour(shading + relief / np.sqrt(tone.contrast), surface.facing)
+    # The contrast is measured on the roundness of the arms, and would exaggerate any other form.
+    damping = 1 / np.sqrt(max(tone.contrast, 1))
+    shading = shading if surface.surface is Surface.ARM else damping * shading
+    log_colour = tone.compute_log_colour(shading + damping * relief, surface.facing)
     log_colour += (tone.grain * (grain + blotches) - pigment)[..., None] * tone.shading_response
     log_colour += (flush + PIGMENT_FLUSH * pigment)[..., None] * FLUSH_RESPONSE
     colour = convert_from_log(log_colour)

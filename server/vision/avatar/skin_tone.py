@@ -20,7 +20,7 @@ LUMINANCE_WEIGHTS = np.array([0.3, 0.59, 0.11], np.float32)
 AVERAGE_SHADING_RESPONSE = np.array([0.8, 1.06, 1.24], np.float32)
 # Change of each channel's logarithm per unit of flush.
 FLUSH_RESPONSE = np.array([0.6, -0.4, 0.1], np.float32)
-MAX_RESPONSE_DEVIATION = 0.25
+MAX_RESPONSE_DEVIATION = 0.16
 MAX_SIDE_LIGHT = 0.2
 MAX_CONTRAST = 2.0
 # Relative to the expected contrast. An arm in deep shade shows none, but a synthesised one then looks flat.
@@ -33,8 +33,8 @@ CONTRAST_PRIOR_WEIGHT = 40.0
 FACE_HIGHLIGHT = 0.1
 # Cheeks and knuckles are redder than the rest of the skin. On a limb, log(red / green) is rarely more
 # than this share of log(red / blue).
-MAX_LIMB_REDNESS = 0.6
-MAX_FLUSH = 0.07
+MAX_LIMB_REDNESS = 0.55
+MAX_FLUSH = 0.08
 # Log(red / green) of a pale limb at these log luminances, and its log(green / blue). Less looks grey.
 PALLOR_LUMINANCES = (-0.8, -0.5, -0.25)
 PALE_REDNESSES = (0.33, 0.25, 0.16)

@@ -8,18 +8,23 @@ from vision.avatar.analysis import analyze_avatar
 from vision.avatar.colour_model import convert_to_lab
 from vision.avatar.feet import find_feet
 from vision.avatar.figure import Figure
+from vision.avatar.foot_joining import join_foot_to_leg
+from vision.avatar.foot_layers import FootCutout, cut_out_foot
+from vision.avatar.foot_model import FootKind, render_model_foot
 from vision.avatar.landmarks import Joint, Landmarks
+from vision.avatar.leg_fitting import fit_legs
 from vision.avatar.legs import move_leg
 from vision.avatar.regions import Region
 from vision.avatar.straight_legs import is_standing, straighten_knees, straighten_legs
 from vision.body.posing import pose_body
 from vision.garment.cutout import compute_mean_colour
-from vision.layer import CANVAS, Box
+from vision.layer import CANVAS, Box, Layer
 from vision.presets import RenderOptions
-from vision.raster import fill_polygon
+from vision.raster import dilate_mask, fill_polygon
 from vision.render.figure import Material
 from vision.render.pipeline import render_figure
 from vision.tests.sample_analyses import load_avatar, load_garment
+from vision.tests.sample_subjects import load_subject
 
 OPTIONS = RenderOptions()
 DENIM = (40, 70, 140)
@@ -136,6 +141,45 @@ def test_bowed_knee_moves_to_the_line_from_hip_to_ankle():
     hip, knee, ankle = straighten_knees(replace(shape, legs=(bowed, shape.legs[1]))).legs[0].joints
 
     assert knee[0] == pytest.approx((hip[0] + ankle[0]) / 2, abs=3)
+
+
+def test_clothed_legs_get_the_same_girth():
+    subject = load_subject("figure_1")
+    shape, no_skin = subject.measurement.shape, np.zeros(CANVAS.shape, bool)
+    silhouette = subject.figure.silhouette.copy()
+    silhouette[:, : CANVAS.right // 2] = dilate_mask(silhouette, 8)[:, : CANVAS.right // 2]
+    feet = tuple(replace(region, opening=None) for region in subject.measurement.feet)
+    hip_edges = shape.compute_edges(shape.hip_centre[1])
+
+    left, right = fit_legs(replace(subject.figure, silhouette=silhouette), (no_skin, no_skin), feet, hip_edges, 260)
+
+    assert left.radii == pytest.approx(right.radii)
+
+
+def test_shoe_is_completed_where_a_hem_cuts_into_its_side():
+    subject = load_subject("figure_1")
+    region = replace(subject.measurement.feet[0], has_bare_ankle=False)
+    row = round(region.opening[0, 1]) + 30
+    column = np.flatnonzero(region.mask[row])[0]
+    hem = fill_polygon(np.array([(-5, -8), (12, -8), (12, 8), (-5, 8)]) + np.array([column, row]), CANVAS.shape) > 0.5
+    measurement = replace(subject.measurement, feet=(replace(region, mask=region.mask & ~hem),))
+
+    foot = cut_out_foot(
+        replace(subject, measurement=measurement, label_map=np.where(hem, Region.LOWER, subject.label_map)), 0
+    )
+
+    assert foot.layer.crop_to(CANVAS).alpha[row, column + 5] > 0.9
+
+
+def test_bare_foot_takes_the_colour_of_its_leg():
+    leg = load_subject("figure_1").measurement.shape.legs[0]
+    layer = render_model_foot(FootKind.BARE, np.array([0.6, 0.5, 0.5]), scale=1)
+    foot = FootCutout(layer, turnout=-1, has_bare_ankle=True).move_under_leg(leg, sole_y=970)
+    leg_layer = Layer.from_colour(np.array([0.7, 0.5, 0.4]), np.ones(CANVAS.shape), CANVAS)
+
+    red, _, blue = compute_mean_colour(join_foot_to_leg(foot, leg, leg_layer))
+
+    assert red / blue == pytest.approx(1.65, abs=0.15)
 
 
 def test_photographed_leg_follows_its_moved_knee():
