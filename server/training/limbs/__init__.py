@@ -1,1 +1,1 @@
-"""Trains vision/weights/limbs.npz, the shading of synthesised skin."""
+"""Trains vision/weights/limbs.npz, the shading of synthesised skin, and feet.npz, the mean feet."""

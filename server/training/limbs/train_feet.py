@@ -26,13 +26,14 @@ from vision.serialization import serialize_dataclass
 LABELS_PATH = Path(__file__).with_name("foot_labels.json")
 TEXTURE_BOX = Box(0, 0, 144, 160)
 # Lengths are in texels.
-FLOW_SIGMA = 4.0
+# The flow is smoothed more for bare feet, whose toes it confuses with each other.
+FLOW_SIGMAS = {FootKind.TRAINER: 4.0, FootKind.LEATHER: 4.0, FootKind.BARE: 20.0}
 DETAIL_SIGMA = 6.0
 OUTLINE_SIGMA = 2.0
 BACKDROP_BLEED = 2.5
 # Averaging weakens laces and seams, most of all on a white shoe; an unsharp mask restores them.
 SHARPENING_SIGMA = 4.0
-SHARPENINGS = {FootKind.TRAINER: 0.9, FootKind.LEATHER: 0.3, FootKind.BARE: 0.0}
+SHARPENINGS = {FootKind.TRAINER: 0.9, FootKind.LEATHER: 0.3, FootKind.BARE: 0.5}
 # The trainers stood on a white floor, which lit them from below, and the toes have dark knuckles.
 CONTRASTS = {FootKind.TRAINER: 1.9, FootKind.LEATHER: 1.0, FootKind.BARE: 0.8}
 # Ridge penalty on the highlight, which a pale material cannot be told from.
@@ -51,7 +52,9 @@ def average_feet(images: Sequence[FloatArray], outline: Points, kind: FootKind) 
     is_inside = erode_mask(mask, BACKDROP_BLEED)
     images = [fill_unknown(image, is_inside) for image in images]
     greys = [_normalize_contrast(image) for image in images]
-    mean = np.mean([align_image(*pair, greys[0], FLOW_SIGMA) for pair in zip(images, greys, strict=True)], axis=0)
+    mean = np.mean(
+        [align_image(*pair, greys[0], FLOW_SIGMAS[kind]) for pair in zip(images, greys, strict=True)], axis=0
+    )
     mean += SHARPENINGS[kind] * (mean - blur_image(mean, SHARPENING_SIGMA))
     colour = np.median(mean[is_inside], axis=0)
     mean = colour + CONTRASTS[kind] * (mean - colour)

@@ -53,8 +53,9 @@ class FootCutout:
 
 def build_photographed_foot(subject: Subject, side: int) -> Layer:
     """Return the foot as it shows below the photographed clothes."""
-    region = subject.measurement.feet[side]
-    return extract_part(subject.person, region.mask, dilate_mask(region.mask, 2) & subject.figure.silhouette)
+    region, torso_length = subject.measurement.feet[side], subject.measurement.shape.torso_length
+    mask = region.mask if region.opening is None else _remove_floor_shadow(region.mask, torso_length)
+    return extract_part(subject.person, mask, dilate_mask(mask, 2) & subject.figure.silhouette)
 
 
 def cut_out_foot(subject: Subject, side: int) -> FootCutout | None:

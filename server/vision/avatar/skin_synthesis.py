@@ -16,7 +16,7 @@ from vision.raster import blur_image, compute_inner_distance, erode_mask, fill_u
 
 # Lengths are in torso lengths.
 # Skin next to the old clothes lies in their shadow, so real skin fades in over half of its extent, within these limits.
-BLEND_WIDTH_RANGES = {Surface.TORSO: (0.03, 0.05), Surface.ARM: (0.05, 0.1), Surface.LEG: (0.06, 0.35)}
+BLEND_WIDTH_RANGES = {Surface.TORSO: (0.03, 0.05), Surface.ARM: (0.05, 0.1), Surface.LEG: (0.2, 0.35)}
 # Distance over which synthesised skin goes from the colour of adjacent real skin to the person's overall tone.
 TINT_REACHES = {Surface.TORSO: 0.12, Surface.ARM: 0.3, Surface.LEG: 0.45}
 TINT_SIGMA = 0.012

@@ -39,7 +39,7 @@ def list_legs_and_shoes(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
     sides = sorted(SIDES, key=lambda side: body.shape.feet[side].outline[:, 1].max())
     if not outfit.replaces_lower and not outfit.shoes:
         feet = [Piece(body.render_foot(side), Material.BODY) for side in sides]
-        return [*feet, Piece(body.render_original_legs(), Material.BARE_SKIN)]
+        return [Piece(body.render_original_legs(), Material.BARE_SKIN), *feet]
     cover = _get_leg_cover(body, outfit)
     return [piece for side in sides for piece in _list_leg_pieces(body, outfit, cover, side)]
 

@@ -216,6 +216,17 @@ def test_missing_shoe_is_replaced_by_the_other_one_mirrored():
     assert compute_mean_colour(left_foot) == pytest.approx(compute_mean_colour(avatar.body.feet[0]), abs=0.09)
 
 
+def test_kept_shoe_is_drawn_over_the_skin_of_the_kept_leg():
+    avatar = load_avatar("figure_1")
+    foot = avatar.body.feet[0]
+    legs = Layer.from_colour(np.array([0, 1, 0]), foot.alpha, foot.box)
+    body = replace(avatar.body, clothes=replace(avatar.body.clothes, legs=legs))
+
+    figure = render_figure(replace(avatar, body=body), [load_garment("tshirt_white", "top")], OPTIONS)
+
+    assert compute_mean_colour(figure.layer.crop_to(foot.box)) == pytest.approx(compute_mean_colour(foot), abs=0.1)
+
+
 def test_leg_is_darker_just_below_a_hem():
     avatar = load_avatar("figure_1")
 
