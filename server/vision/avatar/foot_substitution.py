@@ -5,9 +5,9 @@ from collections.abc import Sequence
 import numpy as np
 
 from vision.arrays import FloatArray
-from vision.avatar.feet import TOE_HEIGHT
 from vision.avatar.foot_layers import FootCutout
 from vision.avatar.foot_model import FootKind, render_model_foot
+from vision.avatar.regions import Region
 from vision.avatar.sandal import add_sandal
 from vision.avatar.skin_tone import SkinTone, convert_from_log, convert_to_log
 from vision.avatar.subject import Subject
@@ -20,6 +20,9 @@ MAX_MOVABLE_WIDTH = 0.36
 MIN_MOVABLE_HEIGHT_PIXELS = 50
 MAX_MOVABLE_TILT_RADIANS = np.radians(12)
 MAX_MOVABLE_SKIN_SHARE = 0.8
+TOE_HEIGHT = 0.13
+# Of both feet together. What is wider on the floor is a hem.
+MAX_TOES_WIDTH = 0.62
 # Differences in log colour from the skin tone, below which a pixel is skin: in chromaticity and in luminance.
 MAX_SKIN_CHROMA_DISTANCE = 0.3
 MAX_SKIN_LUMINANCE_DISTANCE = 0.6
@@ -66,14 +69,12 @@ def create_model_foot(subject: Subject, tone: SkinTone) -> FootCutout:
     """Return the foot model's kind and colour that are most like the toes in the photo."""
     shape, regions = subject.measurement.shape, subject.measurement.feet
     scale = float(np.interp(np.mean([leg.radii[-2] for leg in shape.legs]), ANKLE_RADII, MODEL_SCALES))
-    toes = regions[0].mask | regions[1].mask
-    toes[: round(Box.from_mask(toes).bottom - TOE_HEIGHT * shape.torso_length)] = False
-    colours = subject.photo[toes] / 255
+    colours = subject.photo[_select_toes(subject)] / 255
     differences = convert_to_log(colours) - tone.log_colour
     is_skin = np.ptp(differences, axis=1) < MAX_SKIN_CHROMA_DISTANCE
     is_skin &= np.abs(differences.mean(axis=1)) < MAX_SKIN_LUMINANCE_DISTANCE
     # Without a bare ankle, toes in the skin's colour are tan leather.
-    skin_share = is_skin.mean() if any(region.has_bare_ankle for region in regions) else 0
+    skin_share = is_skin.sum() / max(len(colours), 1) if any(region.has_bare_ankle for region in regions) else 0
 
     if skin_share < MIN_SANDAL_SKIN_SHARE:
         colour = _estimate_shoe_colour(colours)
@@ -84,6 +85,17 @@ def create_model_foot(subject: Subject, tone: SkinTone) -> FootCutout:
         colour = _estimate_shoe_colour(colours[~is_skin])
         layer = add_sandal(layer, TAN if colour is WHITE else colour)
     return FootCutout(layer, turnout=-1, has_bare_ankle=True)
+
+
+def _select_toes(subject: Subject) -> np.ndarray:
+    """Return the lowest pixels of the feet, even of those that a hem mostly hides."""
+    torso_length, silhouette = subject.measurement.shape.torso_length, subject.figure.silhouette
+    bottom = Box.from_mask(silhouette).bottom
+    top = round(bottom - TOE_HEIGHT * torso_length)
+    toes = np.isin(subject.label_map, (Region.SHOES, Region.SKIN))
+    toes[:top] = False
+    is_hem = np.median(silhouette[top:bottom].sum(axis=1)) > MAX_TOES_WIDTH * torso_length
+    return np.zeros_like(toes) if is_hem else toes
 
 
 def _estimate_shoe_colour(colours: FloatArray) -> FloatArray:

@@ -7,6 +7,7 @@ from training.limbs.train_feet import TEXTURE_BOX, average_feet
 from vision.avatar.foot_model import FootKind
 from vision.avatar.foot_substitution import create_model_foot
 from vision.avatar.skin_tone import AVERAGE_SHADING_RESPONSE, SkinTone, convert_to_log
+from vision.garment.cutout import compute_mean_colour
 from vision.tests.sample_subjects import load_subject, paint_subject
 
 SKIN = np.array([170, 120, 90])
@@ -31,6 +32,17 @@ def test_brown_shoe_keeps_its_colour():
     colours = list_model_foot_colours((102, 61, 36), (102, 61, 36))
 
     assert np.median(colours, axis=0) == pytest.approx((102, 61, 36), abs=14)
+
+
+def test_toe_under_a_wide_hem_gives_the_shoe_its_colour():
+    subject = load_subject("figure_1")
+    left, right = subject.measurement.feet
+    hidden = tuple(replace(foot, mask=np.zeros_like(foot.mask), has_bare_ankle=False) for foot in (left, right))
+    subject = paint_subject(subject, left.mask | right.mask, (20, 20, 20))
+
+    foot = create_model_foot(replace(subject, measurement=replace(subject.measurement, feet=hidden)), TONE)
+
+    assert compute_mean_colour(foot.layer).max() < 0.2
 
 
 def test_white_shoe_in_shade_becomes_a_white_trainer():
