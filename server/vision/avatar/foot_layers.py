@@ -41,14 +41,15 @@ class FootCutout:
             return self
         return replace(self, layer=Layer(self.layer.pixels[:, ::-1].copy(), self.layer.box), turnout=-self.turnout)
 
+    def translate(self, shift_x: int, shift_y: int) -> "FootCutout":
+        box = self.layer.box
+        box = Box(box.left + shift_x, box.top + shift_y, box.right + shift_x, box.bottom + shift_y)
+        return replace(self, layer=Layer(self.layer.pixels, box))
+
     def move_under_leg(self, leg: Limb, sole_y: float) -> "FootCutout":
-        height, width = self.layer.box.shape
-        top = round(sole_y) + 1 - height
-        shift = (
-            float(measure_leg_on_rows(leg, top + JOIN_DEPTH_PIXELS)[0]) - self.measure_edges(JOIN_DEPTH_PIXELS).mean()
-        )
-        left = self.layer.box.left + round(shift)
-        return replace(self, layer=Layer(self.layer.pixels, Box(left, top, left + width, top + height)))
+        shift_y = round(sole_y) + 1 - self.layer.box.bottom
+        leg_x, _ = measure_leg_on_rows(leg, self.layer.box.top + shift_y + JOIN_DEPTH_PIXELS)
+        return self.translate(round(float(leg_x) - self.measure_edges(JOIN_DEPTH_PIXELS).mean()), shift_y)
 
 
 def build_photographed_foot(subject: Subject, side: int) -> Layer:

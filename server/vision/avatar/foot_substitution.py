@@ -29,6 +29,8 @@ MAX_SKIN_LUMINANCE_DISTANCE = 0.6
 # Shares of skin in the toes.
 MIN_SANDAL_SKIN_SHARE = 0.3
 MIN_BAREFOOT_SKIN_SHARE = 0.85
+# A higher ankle stands in a heeled sandal of the skin's colour.
+MAX_BAREFOOT_ANKLE_HEIGHT = 0.34
 WHITE = np.array([0.9, 0.895, 0.885])
 TAN = np.array([0.55, 0.38, 0.25])
 # A paler shoe that is not dyed is a white trainer in shade.
@@ -81,7 +83,8 @@ def create_model_foot(subject: Subject, tone: SkinTone) -> FootCutout:
         kind = FootKind.TRAINER if colour is WHITE else FootKind.LEATHER
         return FootCutout(render_model_foot(kind, colour, scale), turnout=-1, has_bare_ankle=False)
     layer = render_model_foot(FootKind.BARE, convert_from_log(tone.log_colour - BARE_FOOT_SHADE), scale)
-    if skin_share < MIN_BAREFOOT_SKIN_SHARE:
+    ankle_height = min(region.foot.outline[:, 1].max() - region.ankle[1] for region in regions) / shape.torso_length
+    if skin_share < MIN_BAREFOOT_SKIN_SHARE or ankle_height > MAX_BAREFOOT_ANKLE_HEIGHT:
         colour = _estimate_shoe_colour(colours[~is_skin])
         layer = add_sandal(layer, TAN if colour is WHITE else colour)
     return FootCutout(layer, turnout=-1, has_bare_ankle=True)

@@ -1,6 +1,6 @@
 """Builds the legs and feet on which a person stands once the lower garment is replaced.
 
-Crossed, striding and hidden legs are redrawn straight, and a bowed leg is straightened at the knee. A foot that is not
+Crossed, striding and hidden legs are redrawn straight, and standing ones are only adjusted. A foot that is not
 intact gets a substitute.
 """
 
@@ -12,7 +12,7 @@ from vision.avatar.foot_substitution import create_model_foot, select_movable_fo
 from vision.avatar.legs import move_leg, paint_leg
 from vision.avatar.skin_surfaces import build_limb_surface
 from vision.avatar.skin_tone import SkinTone
-from vision.avatar.straight_legs import is_standing, straighten_knees, straighten_legs
+from vision.avatar.straight_legs import adjust_standing_legs, is_standing, straighten_legs
 from vision.avatar.subject import Subject
 from vision.body.limb_model import Surface
 from vision.body.parts import SkinPart, Stance
@@ -27,13 +27,15 @@ def build_stance(subject: Subject, tone: SkinTone, photographed_legs: tuple[Skin
     are_ankles_located = all(region.opening is not None or region.has_bare_ankle for region in regions)
 
     if are_ankles_located and is_standing(photographed):
-        shape = straighten_knees(photographed)
+        shape = adjust_standing_legs(photographed)
         moved_sides = () if shape is photographed else SIDES
         legs = tuple(
             move_leg(photographed_legs[side], photographed.legs[side], shape.legs[side]) for side in moved_sides
         )
         # A shoe from the model would not match the person's other one.
         feet = own_feet if all(own_feet) or movable_foot else [None, None]
+        shifts = (shape.feet[side].toe[0] - photographed.feet[side].toe[0] for side in SIDES)
+        feet = [foot and foot.translate(round(shift), 0) for foot, shift in zip(feet, shifts, strict=True)]
     else:
         shape, feet = straighten_legs(photographed), [None, None]
         legs = tuple(_synthesize_leg(subject, shape, tone, side) for side in SIDES)

@@ -7,7 +7,7 @@ import numpy as np
 from vision.arrays import FloatArray, Points
 from vision.avatar.feet import place_average_foot
 from vision.avatar.leg_fitting import LEG_TEMPLATE, align_knee
-from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, BodyShape, Limb
+from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, BodyShape, Foot, Limb
 from vision.geometry import compute_angle
 from vision.raster import smoothstep
 from vision.warp.ankle import measure_leg_on_rows
@@ -16,7 +16,8 @@ ANKLE_GAP_RANGE = (0.15, 1.0)
 MIN_KNEE_GAP = 0.17
 MAX_ANKLE_HEIGHT_DIFFERENCE = 0.18
 MAX_KNEE_BEND_RADIANS = np.radians(28)
-MIN_KNEE_SHIFT_PIXELS = 2
+MIN_PARTED_ANKLE_GAP = 0.28
+MIN_JOINT_SHIFT_PIXELS = 2
 MAX_LEG_TILT_RADIANS = np.radians(18)
 # Distance of a straightened ankle from the body's midline, per that of the hip joint.
 ANKLE_SPREAD = 0.95
@@ -53,13 +54,20 @@ def straighten_legs(shape: BodyShape) -> BodyShape:
     return replace(shape, legs=tuple(legs), feet=tuple(feet), row_edges=_follow_legs(shape, legs))
 
 
-def straighten_knees(shape: BodyShape) -> BodyShape:
-    """Return `shape` itself unless a knee is bent sideways. The feet stay where they are."""
-    legs = [align_knee(shape.legs[side], side, shape.torso_length) for side in SIDES]
-    shift = max(abs(legs[side].joints[1, 0] - shape.legs[side].joints[1, 0]) for side in SIDES)
-    if shift < MIN_KNEE_SHIFT_PIXELS:
+def adjust_standing_legs(shape: BodyShape) -> BodyShape:
+    """Straighten a bowed knee, and part ankles on which trouser legs would merge. Return `shape` if it has neither."""
+    ankle_gap = shape.legs[1].joints[2, 0] - shape.legs[0].joints[2, 0]
+    spread = max(round((MIN_PARTED_ANKLE_GAP * shape.torso_length - ankle_gap) / 2), 0)
+    legs, feet = [], []
+    for side, leg, foot in zip(SIDES, shape.legs, shape.feet, strict=True):
+        shift = np.array([OUTWARD_SIGNS[side] * spread, 0])
+        legs.append(
+            align_knee(replace(leg, joints=leg.joints + np.outer([0, 0.5, 1], shift)), side, shape.torso_length)
+        )
+        feet.append(Foot(foot.toe + shift, foot.outline + shift))
+    if max(np.abs(legs[side].joints - shape.legs[side].joints).max() for side in SIDES) < MIN_JOINT_SHIFT_PIXELS:
         return shape
-    return replace(shape, legs=tuple(legs), row_edges=_follow_legs(shape, legs))
+    return replace(shape, legs=tuple(legs), feet=tuple(feet), row_edges=_follow_legs(shape, legs))
 
 
 def _create_straight_leg(shape: BodyShape, ankle: Points, side: int) -> Limb:

@@ -14,10 +14,13 @@ SKIN = np.array([170, 120, 90])
 TONE = SkinTone(convert_to_log(SKIN / 255), AVERAGE_SHADING_RESPONSE, side_light=0, contrast=1, grain=0.02)
 
 
-def list_model_foot_colours(left_colour, right_colour, has_bare_ankle=False):
+def list_model_foot_colours(left_colour, right_colour, has_bare_ankle=False, ankle_y=915):
     """Return the opaque sRGB pixels of the model foot, for a photo whose feet have these colours."""
     subject = load_subject("figure_1")
-    feet = tuple(replace(region, has_bare_ankle=has_bare_ankle) for region in subject.measurement.feet)
+    feet = tuple(
+        replace(region, has_bare_ankle=has_bare_ankle, ankle=np.array([region.ankle[0], ankle_y]))
+        for region in subject.measurement.feet
+    )
     subject = replace(subject, measurement=replace(subject.measurement, feet=feet))
     subject = paint_subject(paint_subject(subject, feet[0].mask, left_colour), feet[1].mask, right_colour)
     layer = create_model_foot(subject, TONE).layer
@@ -53,6 +56,12 @@ def test_bare_foot_stays_bare():
     colours = list_model_foot_colours(SKIN, SKIN, has_bare_ankle=True)
 
     assert np.median(colours, axis=0) == pytest.approx(SKIN, abs=16)
+
+
+def test_skin_coloured_toes_below_a_high_ankle_get_a_sandal():
+    flat, heeled = (list_model_foot_colours(SKIN, SKIN, has_bare_ankle=True, ankle_y=row) for row in (915, 860))
+
+    assert len(heeled) > 1.1 * len(flat)
 
 
 def test_toes_that_are_partly_bare_get_a_sandal_in_the_other_colour():

@@ -15,7 +15,7 @@ from vision.avatar.landmarks import Joint, Landmarks
 from vision.avatar.leg_fitting import fit_legs
 from vision.avatar.legs import move_leg
 from vision.avatar.regions import Region
-from vision.avatar.straight_legs import is_standing, straighten_knees, straighten_legs
+from vision.avatar.straight_legs import adjust_standing_legs, is_standing, straighten_legs
 from vision.body.posing import pose_body
 from vision.garment.cutout import compute_mean_colour
 from vision.layer import CANVAS, Box, Layer
@@ -138,9 +138,18 @@ def test_bowed_knee_moves_to_the_line_from_hip_to_ankle():
     shape = load_avatar("figure_1").body.shape
     bowed = replace(shape.legs[0], joints=shape.legs[0].joints + np.outer([0, 1, 0], (-30, 0)))
 
-    hip, knee, ankle = straighten_knees(replace(shape, legs=(bowed, shape.legs[1]))).legs[0].joints
+    hip, knee, ankle = adjust_standing_legs(replace(shape, legs=(bowed, shape.legs[1]))).legs[0].joints
 
     assert knee[0] == pytest.approx((hip[0] + ankle[0]) / 2, abs=3)
+
+
+def test_ankles_that_touch_are_parted():
+    shape = load_avatar("figure_1").body.shape
+    ankle_gap = shape.legs[1].joints[2, 0] - shape.legs[0].joints[2, 0]
+
+    left, right = adjust_standing_legs(move_left_ankle(shape, (ankle_gap - 40, 0))).legs
+
+    assert (right.joints[2, 0] - left.joints[2, 0]) / shape.torso_length == pytest.approx(0.28, abs=0.01)
 
 
 def test_clothed_legs_get_the_same_girth():
