@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 
 import type { FeedPage } from '@/api/generated/api.schemas';
 
-import { chooseFiles, expect, getAccount, getButton, loadSampleImage, openApp, test } from './support';
+import { chooseFiles, expect, getAccount, getButton, loadSampleImage, openApp, SMALL_VIEWPORT, test } from './support';
 import { createSharedFolder } from './support/folders';
 import { JOB_TIMEOUT_MS } from './support/tryOn';
 
@@ -40,6 +40,18 @@ test('acceptance 1: a new account reaches a feed of its chosen styles', async ({
   const { results }: FeedPage = await (await feedResponse).json();
   await expect(getButton(page, /^Look by/).first()).toBeVisible();
   expect(CHOSEN_STYLES).toEqual(expect.arrayContaining(results.map((look) => look.style)));
+});
+
+test('saving an avatar without consent brings the checkbox into view on a small phone', async ({ page }) => {
+  await page.setViewportSize(SMALL_VIEWPORT);
+  await openApp(page, await getAccount());
+  await advanceToAvatarStep(page);
+  await getButton(page, 'Add a photo').click();
+  await chooseFiles(getButton(page, 'Choose from gallery'), await loadSampleImage('people/figure_1.svg'));
+
+  await getButton(page, 'Save avatar').click();
+
+  await expect(page.getByRole('checkbox', { name: /^I agree/ })).toBeInViewport({ ratio: 1 });
 });
 
 test('onboarding resumes at the same step after a restart', async ({ page }) => {

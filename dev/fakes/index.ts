@@ -1,5 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
 import { Asset } from 'expo-asset';
+import { captureRef } from 'react-native-view-shot';
 
 import { galleryService } from '@/services/device/gallery';
 import type { GalleryService, SecureStorageService, Services, SharingService } from '@/services/types';
@@ -31,6 +32,7 @@ const fakeSharingService: SharingService = {
     showToast(`Shared ${url}`, { kind: 'info' });
   },
   shareFile: async (uri) => saveAsDownload(uri),
+  shareView: async (viewRef) => saveAsDownload(await captureRef(viewRef, { result: 'data-uri' })),
   async copyText(text) {
     localStorage.setItem('fake:shared-text', text);
     await navigator.clipboard?.writeText(text).catch(() => undefined);

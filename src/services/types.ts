@@ -1,4 +1,5 @@
-import type { ComponentType, Ref } from 'react';
+import type { ComponentType, Ref, RefObject } from 'react';
+import type { View } from 'react-native';
 
 import type { PushService } from './pushTypes';
 
@@ -37,6 +38,8 @@ export type FileService = {
 export type SharingService = {
   shareLink: (url: string, message?: string) => Promise<void>;
   shareFile: (uri: string, mimeType: string) => Promise<void>;
+  /** Shares a picture of a mounted view. */
+  shareView: (viewRef: RefObject<View | null>) => Promise<void>;
   copyText: (text: string) => Promise<void>;
 };
 

@@ -50,6 +50,7 @@ export function createFakeServices() {
     sharing: {
       shareLink: jest.fn(async () => undefined),
       shareFile: jest.fn(async () => undefined),
+      shareView: jest.fn(async () => undefined),
       copyText: jest.fn(async () => undefined),
     },
     gallery: { pickPhotos: jest.fn(async () => [TEST_PHOTO]), pickVideo: jest.fn(async () => null) },

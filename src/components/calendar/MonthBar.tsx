@@ -15,7 +15,7 @@ export function MonthBar({ month, onChange }: Props) {
         {formatMonth(month)}
       </Text>
       {month !== currentMonth && (
-        <Chip label="Today" accessibilityLabel="This month" onPress={() => onChange(currentMonth)} />
+        <Chip label="Today" accessibilityLabel="Go to today" onPress={() => onChange(currentMonth)} />
       )}
       <IconButton
         icon="chevron-left"

@@ -1,6 +1,6 @@
 import { onlineManager } from '@tanstack/react-query';
 import { Image, type ImageProps } from 'expo-image';
-import { useEffect, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { useMediaSource } from '@/hooks/common/useMediaSource';
@@ -15,6 +15,8 @@ type Props = Omit<ImageProps, 'source' | 'style'> & {
   isPrivate?: boolean;
   /** Omits the placeholder fill, for cut-outs. */
   isTransparent?: boolean;
+  /** Shown while the image has failed to load. */
+  fallback?: ReactNode;
   aspectRatio?: number;
   radius?: number;
   style?: StyleProp<ViewStyle>;
@@ -25,6 +27,7 @@ export function RemoteImage({
   url,
   isPrivate,
   isTransparent,
+  fallback = <Icon name="image-off-outline" color="borderStrong" />,
   aspectRatio,
   radius,
   accessibilityLabel = '',
@@ -42,7 +45,7 @@ export function RemoteImage({
 
   return (
     <View style={[styles.frame, !isTransparent && styles.placeholder, { aspectRatio, borderRadius: radius }, style]}>
-      {hasFailed && <Icon name="image-off-outline" color="borderStrong" />}
+      {hasFailed && fallback}
       {source && (
         <Image
           key={retryCount}

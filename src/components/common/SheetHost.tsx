@@ -40,7 +40,12 @@ function PresentedSheet({ id, content, onClose, isClosing }: SheetPresentation) 
   }, [id, isClosing]);
 
   return (
-    <View aria-hidden={isClosing} style={[StyleSheet.absoluteFill, isClosing ? styles.closing : styles.open]}>
+    <View
+      collapsable={false}
+      accessibilityViewIsModal={!isClosing}
+      aria-hidden={isClosing}
+      style={[StyleSheet.absoluteFill, isClosing ? styles.closing : styles.open]}
+    >
       <BottomSheet
         ref={sheetRef}
         accessible={false}

@@ -9,17 +9,21 @@ const INITIAL_SIZE_RATIO = 0.42;
 
 type Props = { url: string | null | undefined; name: string; size?: number };
 
-/** A round profile picture, or the name's initial when there is none. */
+/** A round profile picture, or the name's initial when there is none or it fails to load. */
 export function UserAvatar({ url, name, size = 40 }: Props) {
   const dimensions = { width: size, height: size };
-  if (url) return <RemoteImage url={url} radius={radii.circle} style={dimensions} />;
   const [initial = ''] = name.trim();
-  return (
+  const initialCircle = (
     <View aria-hidden style={[styles.circle, dimensions]}>
       <Text weight="bold" allowFontScaling={false} style={{ fontSize: size * INITIAL_SIZE_RATIO, lineHeight: size }}>
         {initial.toUpperCase()}
       </Text>
     </View>
+  );
+  return url ? (
+    <RemoteImage url={url} fallback={initialCircle} radius={radii.circle} style={dimensions} />
+  ) : (
+    initialCircle
   );
 }
 

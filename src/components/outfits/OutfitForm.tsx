@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { View } from 'react-native';
-import { captureRef } from 'react-native-view-shot';
 
 import type { Outfit } from '@/api/generated/api.schemas';
 import { Button, FormScreen, IconButton, OptionSheet, Screen } from '@/components/common';
@@ -45,11 +44,7 @@ export function OutfitForm({ outfit, prefill, onChooseSaved }: Props) {
     optionSheet.open();
   }
 
-  function sharePicture() {
-    captureRef(canvasRef, { format: 'png' })
-      .then((uri) => getServices().sharing.shareFile(uri, 'image/png'))
-      .catch(showErrorToast);
-  }
+  const sharePicture = () => getServices().sharing.shareView(canvasRef).catch(showErrorToast);
 
   if (picker === 'pieces')
     return <PiecePicker initialItems={pieces} onConfirm={editor.selectItems} onClose={closePicker} />;

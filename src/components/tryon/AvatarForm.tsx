@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 
 import type { Avatar } from '@/api/generated/api.schemas';
 import { Button, Checkbox, FormScreen, FormTextField, Notice, PhotoSourceSheet, Pill, Text } from '@/components/common';
@@ -31,9 +32,15 @@ export function AvatarForm({ header, onCreated, secondaryAction }: Props) {
   const photoSheet = useSheet();
   useDiscardConfirmation(!!photo && !isSubmitted);
 
-  // A checkbox may be scrolled out of view, so its error is shown in the footer.
-  const { root, consentGiven, agreesToProcessing } = form.formState.errors;
-  const footerError = rejectionMessage ?? (root ?? consentGiven ?? agreesToProcessing)?.message;
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const { errors, submitCount } = form.formState;
+  const footerError = rejectionMessage ?? errors.root?.message;
+  const isConsentMissing = !!(errors.consentGiven ?? errors.agreesToProcessing);
+
+  // On a small screen the checkboxes are below the visible part of the form.
+  useEffect(() => {
+    if (isConsentMissing) scrollViewRef.current?.scrollToEnd();
+  }, [isConsentMissing, submitCount]);
 
   function setIsSelf(value: boolean) {
     form.setValue('isSelf', value);
@@ -46,7 +53,9 @@ export function AvatarForm({ header, onCreated, secondaryAction }: Props) {
       <Controller
         control={form.control}
         name={fieldName}
-        render={({ field }) => <Checkbox label={label} value={field.value} onChange={field.onChange} />}
+        render={({ field, fieldState }) => (
+          <Checkbox label={label} error={fieldState.error?.message} value={field.value} onChange={field.onChange} />
+        )}
       />
     );
   }
@@ -64,7 +73,7 @@ export function AvatarForm({ header, onCreated, secondaryAction }: Props) {
   );
 
   return (
-    <FormScreen title="New avatar" header={header} footer={footer}>
+    <FormScreen title="New avatar" header={header} footer={footer} scrollViewRef={scrollViewRef}>
       {photo ? (
         <>
           <AvatarPhotoPreview uri={photo.uri} processingCaption={processingCaption} onChange={photoSheet.open}>

@@ -3,7 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import { garmentsQuery, outfitsQuery } from '@/hooks/wardrobe/queries';
 import { useTryOnStore } from '@/stores/tryOnStore';
-import { buildPage, fillField, mockApi, pressControl, renderScreen, setOnline } from '@/testing';
+import { buildPage, fakeServices, fillField, mockApi, pressControl, renderScreen, setOnline } from '@/testing';
 import { buildGarment, buildOutfit, buildPlan, seedWardrobe } from '@/testing/wardrobe';
 
 import { OutfitEditorScreen } from './OutfitEditorScreen';
@@ -154,4 +154,14 @@ test('a plan that is created from the editor becomes the plan of the outfit', as
   act(() => seedWardrobe({ garments: [SHIRT, JEANS], outfits: [OUTFIT], plans: [buildPlan({ id: newPlanId })] }));
 
   expect(await screen.findByRole('button', { name: 'Plan: Berlin' })).toBeOnTheScreen();
+});
+
+test('a picture that cannot be shared is reported', async () => {
+  fakeServices.sharing.shareView.mockRejectedValue(new Error('capture failed'));
+  renderEditor({ outfitId: OUTFIT.id });
+  await pressControl('Outfit options');
+
+  await pressControl('Share');
+
+  expect(await screen.findByTestId('toast')).toHaveTextContent(/Something went wrong/);
 });

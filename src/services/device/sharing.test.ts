@@ -4,6 +4,7 @@ import { Platform, Share } from 'react-native';
 import { sharingService } from './sharing';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'file:///view.png' }));
 
 test('a shared link is in the field that the platform reads', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
@@ -22,4 +23,10 @@ test('a shared file has its MIME type', async () => {
   await sharingService.shareFile('file:///result.jpg', 'image/jpeg');
 
   expect(shareAsync).toHaveBeenCalledWith('file:///result.jpg', { mimeType: 'image/jpeg' });
+});
+
+test('a view is shared as a PNG file', async () => {
+  await sharingService.shareView({ current: null });
+
+  expect(shareAsync).toHaveBeenCalledWith('file:///view.png', { mimeType: 'image/png' });
 });

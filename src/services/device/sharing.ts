@@ -1,6 +1,7 @@
 import * as Clipboard from 'expo-clipboard';
 import * as Sharing from 'expo-sharing';
 import { Platform, Share } from 'react-native';
+import { captureRef } from 'react-native-view-shot';
 
 import type { SharingService } from '../types';
 
@@ -12,6 +13,10 @@ export const sharingService: SharingService = {
   },
 
   shareFile: (uri, mimeType) => Sharing.shareAsync(uri, { mimeType }),
+
+  async shareView(viewRef) {
+    await Sharing.shareAsync(await captureRef(viewRef, { format: 'png' }), { mimeType: 'image/png' });
+  },
 
   async copyText(text) {
     await Clipboard.setStringAsync(text);
