@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { useCameraStore } from '@/stores/cameraStore';
 
@@ -14,8 +15,11 @@ export function OverlayProvider({ children }: Props) {
   const isCameraOpen = useCameraStore((state) => state.request !== null);
   return (
     <>
-      {children}
-      <SheetHost />
+      {/* An open sheet hides its siblings from VoiceOver, and a toast must stay reachable. */}
+      <View collapsable={false} style={styles.screens}>
+        {children}
+        <SheetHost />
+      </View>
       <CameraHost />
       <DialogHost />
       {/* The camera is a native modal above this view, so it presents toasts itself. */}
@@ -23,3 +27,7 @@ export function OverlayProvider({ children }: Props) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  screens: { flex: 1 },
+});

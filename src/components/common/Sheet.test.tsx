@@ -27,6 +27,17 @@ test('a sheet closes when another screen opens above its own', async () => {
   expect(onClose).toHaveBeenCalled();
 });
 
+test('a sheet hides the screen beneath it from screen readers', () => {
+  renderScreen(
+    <>
+      <Text>Screen</Text>
+      <NavigatingSheet onClose={jest.fn()} />
+    </>,
+  );
+
+  expect(screen.queryByText('Screen')).toBeNull();
+});
+
 const useSheetState = create(() => ({ isOpen: true, label: 'First' }));
 
 function StoreDrivenSheet() {
