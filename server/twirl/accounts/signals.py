@@ -4,6 +4,8 @@ from django.dispatch import Signal
 follow_created = Signal()
 # Arguments: follow. Sent when the followee approves a request.
 follow_approved = Signal()
+# Arguments: user, previous_handle.
+handle_changed = Signal()
 # Arguments: user, previous_styles.
 styles_changed = Signal()
 # Arguments: user. Sent when a profile photo has been added or replaced.

@@ -5,14 +5,14 @@ from django.db import IntegrityError, transaction
 from rest_framework.exceptions import ValidationError
 
 from twirl.accounts.models import User
-from twirl.accounts.signals import profile_photo_changed, styles_changed
+from twirl.accounts.signals import handle_changed, profile_photo_changed, styles_changed
 from twirl.media.services import claim_upload
 
 
 @transaction.atomic
 def update_profile(*, user: User, changes: dict[str, Any]) -> User:
     user = User.objects.select_for_update(no_key=True).get(id=user.id)
-    previous_styles, previous_photo_id = user.styles, user.profile_photo_id
+    previous_handle, previous_styles, previous_photo_id = user.handle, user.styles, user.profile_photo_id
     for field_name, value in changes.items():
         if field_name == "avatar_media_id":
             _replace_profile_photo(user, value)
@@ -24,6 +24,8 @@ def update_profile(*, user: User, changes: dict[str, Any]) -> User:
         user.save()
     except IntegrityError as error:
         raise ValidationError({"handle": "That username is taken."}) from error
+    if user.handle != previous_handle:
+        handle_changed.send(User, user=user, previous_handle=previous_handle)
     if user.styles != previous_styles:
         styles_changed.send(User, user=user, previous_styles=previous_styles)
     if user.profile_photo_id not in {None, previous_photo_id}:

@@ -25,3 +25,13 @@ def test_approval_notifies_the_follower(api_client, user):
     api_client.put("/me/followers/noor")
 
     assert follower.notifications.get().payload["title"] == f"{user.handle} accepted your follow request"
+
+
+def test_notification_follows_its_actor_to_a_new_handle(api_client):
+    followee = UserFactory(handle="noor")
+    api_client.put("/users/noor/follow")
+
+    api_client.patch("/me", {"handle": "renamed"})
+
+    payload = followee.notifications.get().payload
+    assert (payload["title"], payload["link"]) == ("renamed started following you", "/users/renamed")
