@@ -125,6 +125,16 @@ def test_long_green_sleeves_cover_the_arms_that_a_t_shirt_left_bare():
     assert find_green_pixels(np.array([get_colour(result, point) for point in arm_points])).all()
 
 
+def test_long_green_sleeves_leave_nothing_of_a_t_shirt():
+    avatar = load_avatar("figure_1")
+
+    result = render_tryon(avatar, [load_garment("jumper_green", "top")], OPTIONS)
+
+    was_top = avatar.label_map == Region.UPPER
+    distances = np.linalg.norm(result[was_top] - np.median(avatar.framed_photo[was_top], axis=0), axis=1)
+    assert (distances < 20).mean() < 0.002
+
+
 def test_t_shirt_leaves_nothing_of_long_green_sleeves():
     avatar = create_avatar_wearing("jumper_green", "top")
 
