@@ -5,7 +5,7 @@ from dataclasses import replace
 import numpy as np
 
 from vision.arrays import FloatArray
-from vision.avatar.arm_checks import is_arm_hanging, is_arm_intact, is_hand_intact
+from vision.avatar.arm_checks import is_arm_hanging, is_arm_intact, is_elbow_behind_torso, is_hand_intact
 from vision.avatar.arm_substitution import ArmSource
 from vision.avatar.cloth_outline import ARM_SHADOW_REACH, OVERLAP, select_rows
 from vision.avatar.extraction import extract_part
@@ -72,7 +72,8 @@ def extract_photographed_arm(subject: Subject, side: int, parts: ArmParts, cloth
     arm |= bones & np.isin(subject.label_map, (Region.SKIN, Region.UPPER))
     shadow_on_top = dilate_mask(arm, ARM_SHADOW_REACH + OVERLAP) & (subject.label_map == Region.UPPER)
     shadow_on_top &= select_rows(bottom=shape.waist_y)
-    if is_arm_intact(subject, side):
+    is_behind_torso = is_elbow_behind_torso(shape, side)
+    if is_arm_intact(subject, side) and not is_behind_torso:
         return PhotographedArm(
             composite_layers([extract_part(subject.person, shadow_on_top), parts.original]), depends_on_lower=False
         )
@@ -80,9 +81,9 @@ def extract_photographed_arm(subject: Subject, side: int, parts: ArmParts, cloth
     hand = figure.select_stroke(figure.landmarks.get_hand_axis(side), HAND_RADIUS)
     is_cut_off = (subject.label_map[hand] == Region.LOWER).any() and not is_hand_intact(subject, side)
     # Straightening a bent sleeve does more harm than a cut-off hand.
-    has_straight_sleeve = is_arm_hanging(shape, side) or is_arm_intact(subject, 1 - side)
     return PhotographedArm(
-        blend_into_torso(layer, clothed_torso, shape.arms[side], side), bool(is_cut_off and has_straight_sleeve)
+        blend_into_torso(layer, clothed_torso, shape.arms[side], side),
+        bool((is_cut_off or is_behind_torso) and is_arm_hanging(shape, side)),
     )
 
 

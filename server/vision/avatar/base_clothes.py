@@ -40,7 +40,11 @@ def add_base_top(body: Body) -> Body:
         arms=arms,
         photographed_arms=tuple(PhotographedArm(arm.original, depends_on_lower=False) for arm in arms),
         clothes=replace(
-            body.clothes, neck=torso.apply_mask(dilate_mask(neck, 2)).trim_margins(), upper=top, upper_tail=top
+            body.clothes,
+            neck=torso.apply_mask(dilate_mask(neck, 2)).trim_margins(),
+            upper=top,
+            inner_top=top,
+            upper_tail=top,
         ),
     )
 

@@ -13,6 +13,7 @@ from vision.avatar.cloth_outline import (
     select_sleeve_seams,
 )
 from vision.avatar.extraction import extract_part
+from vision.avatar.inner_top import build_inner_top
 from vision.avatar.kept_bottom import build_kept_bottom
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
@@ -39,9 +40,11 @@ def build_original_clothes(subject: Subject, bare_torso: Layer) -> OriginalCloth
         dress = upper | lower
         upper, lower = dress & select_rows(bottom=shape.waist_y + 2 * OVERLAP), dress & select_rows(shape.waist_y)
     bottom = build_kept_bottom(subject, lower, behind_arms)
+    torso = bare_torso.crop_to(CANVAS).alpha > 0.5
     return OriginalClothes(
         neck=_build_neck(subject, bare_torso),
-        upper=_build_upper(subject, upper, behind_arms, bare_torso.crop_to(CANVAS).alpha > 0.5),
+        upper=_build_upper(subject, upper, behind_arms, torso),
+        inner_top=build_inner_top(subject, torso),
         upper_tail=tail,
         overhangs=bottom.overhangs,
         lower=bottom.cloth,
@@ -79,7 +82,8 @@ def _build_upper(subject: Subject, upper: np.ndarray, behind_arms: np.ndarray, t
     cloth = remove_slivers(upper & (~behind_arms | shoulders), torso)
     _, hem_y = find_row_range(cloth, shape.waist_y)
     outline = select_body_width(shape, estimate_ease(cloth & below_armpits, behind_arms, shape))
-    outline |= upper & select_sleeve_seams(sleeves, cloth)
+    in_arm_shadow = dilate_mask(cloth, ARM_SHADOW_REACH) & ~sleeves[0] & ~sleeves[1]
+    outline |= upper & (select_sleeve_seams(sleeves, cloth) | in_arm_shadow)
     flanks = dilate_mask(behind_arms, OVERLAP) & outline & select_rows(shape.armpits[0, 1], hem_y)
     lower = (subject.label_map == Region.LOWER) & ~upper & ~behind_arms
     flanks &= compute_inner_distance(~cloth) < compute_inner_distance(~lower)

@@ -1,26 +1,30 @@
 """Cuts one part out of the person, free of its neighbours' colours and completed where they hide it."""
 
-import cv2
+from itertools import product
+
 import numpy as np
-from scipy.ndimage import distance_transform_edt
 
 from vision.arrays import FloatArray, Mask
 from vision.avatar.matte import MIXED_EDGE_RANGE, smooth_outline
 from vision.geometry import EPSILON
 from vision.layer import CANVAS, Box, Layer
-from vision.raster import blur_image, compute_inner_distance, fill_unknown, sample_image, smoothstep
+from vision.raster import blur_image, compute_inner_distance, erode_mask, fill_unknown, smoothstep
 
 # In pixels.
 CROP_MARGIN = 12
 OUTLINE_SIGMA = 1.1
 COMPLETED_OUTLINE_SIGMA = 2.1
 DETAIL_SIGMA = 5.0
-MIRROR_SIGMA = 2.0
+SEAM_MARGIN = 3.0
 SHADOW_FADE = (4.0, 60.0)
 # Detail that is this many times stronger than the median is a button or a crease, and is weakened.
 MAX_WEAVE_RATIO = 4.0
-# Costs of a step along y and x. Pleats and seams run downwards, so detail is taken from above or below.
-MIRROR_SAMPLING = (0.3, 1.0)
+# An area with this share of that strength on average is a belt, a pocket or a logo, and is not copied.
+MAX_SOURCE_EXCESS = 0.7
+# In rows and columns, from a hidden pixel to the source of its detail.
+COPY_OFFSETS = np.array(list(product((20, -20, 45, -45, 90, -90, 160, -160, 0), (0, 25, -25, 55, -55))))
+# Pleats and seams run downwards, so a source above or below is preferred by this factor.
+VERTICAL_COPY_WEIGHT = 3
 
 
 def extract_part(person: Layer, mask: np.ndarray, hidden: np.ndarray | None = None) -> Layer:
@@ -39,7 +43,10 @@ def extract_part(person: Layer, mask: np.ndarray, hidden: np.ndarray | None = No
     if hidden is None:
         alpha = source.alpha * soften_boundary(mask[crop], is_person)
     else:
-        colour, alpha = _fill_hidden(colour, purity), smooth_outline(extent[crop], COMPLETED_OUTLINE_SIGMA)
+        colour, alpha = (
+            _fill_hidden(colour, purity, extent[crop]),
+            smooth_outline(extent[crop], COMPLETED_OUTLINE_SIGMA),
+        )
     return Layer.from_colour(np.clip(colour, 0, 1), alpha, box).trim_margins()
 
 
@@ -54,15 +61,30 @@ def soften_boundary(mask: np.ndarray, is_person: np.ndarray) -> Mask:
     return smooth_outline(is_nearer, OUTLINE_SIGMA)
 
 
-def _fill_hidden(colour: FloatArray, purity: Mask) -> FloatArray:
-    """Give smoothly filled pixels the weave, pleats or print that lie across the nearest boundary."""
+def _fill_hidden(colour: FloatArray, purity: Mask, extent: np.ndarray) -> FloatArray:
+    """Give the smoothly filled pixels of `extent` the weave, pleats or print of the known ones."""
     is_known = purity == purity.max()
-    nearest = distance_transform_edt(~is_known, MIRROR_SAMPLING, return_distances=False, return_indices=True)
-    mirrored = blur_image(np.dstack((2 * nearest - np.indices(purity.shape))[::-1]), MIRROR_SIGMA)
     detail = (colour - blur_image(colour, DETAIL_SIGMA)) * is_known[..., None]
     strength = np.abs(detail).max(axis=2, keepdims=True)
-    detail /= np.hypot(1, strength / (MAX_WEAVE_RATIO * np.median(strength[is_known]) + EPSILON))
+    excess = strength / (MAX_WEAVE_RATIO * np.median(strength[is_known]) + EPSILON)
+    detail /= np.hypot(1, excess)
+    is_plain = erode_mask(is_known, SEAM_MARGIN) & (blur_image(excess[..., 0], DETAIL_SIGMA) < MAX_SOURCE_EXCESS)
     # The boundary lies in the shadow of what hides the part, which must not spread.
     shadow_fade = smoothstep(*SHADOW_FADE, compute_inner_distance(~is_known))[..., None]
     colour = colour + shadow_fade * (np.median(colour[is_known], axis=0) - colour)
-    return colour + sample_image(detail, mirrored, cv2.BORDER_REFLECT) * (1 - purity[..., None])
+    return colour + _copy_detail(detail, is_plain, extent & ~is_known) * (1 - purity[..., None])
+
+
+def _copy_detail(detail: FloatArray, is_source: np.ndarray, is_missing: np.ndarray) -> FloatArray:
+    """Fill `is_missing` with a few large translated pieces of `detail`, which keeps the direction of a weave."""
+    targets = np.argwhere(is_missing)
+    sources = np.pad(is_source, np.abs(COPY_OFFSETS).max())
+    is_usable = sources[*np.moveaxis(targets + COPY_OFFSETS[:, None] + np.abs(COPY_OFFSETS).max(), -1, 0)]
+    weights = np.where(COPY_OFFSETS[:, 1] == 0, VERTICAL_COPY_WEIGHT, 1)
+    result = np.zeros_like(detail)
+    while is_usable.any():
+        index = np.argmax(weights * is_usable.sum(axis=1))
+        filled = targets[is_usable[index]]
+        result[*filled.T] = detail[*(filled + COPY_OFFSETS[index]).T]
+        targets, is_usable = targets[~is_usable[index]], is_usable[:, ~is_usable[index]]
+    return result

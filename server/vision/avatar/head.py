@@ -26,6 +26,7 @@ HAND_RADIUS = 0.2
 WISP_REACH = 0.09
 # Above the shoulder line. Lower skin is the shoulder itself, and would show above a new top.
 MIN_NAPE_HEIGHT = 0.04
+MIN_WISP_HEIGHT = 0.13
 # In neck radii. Further out, skin under the hair is a bare shoulder.
 NECK_CLEARANCE = 1.2
 MIN_LOCK_RADIUS_PIXELS = 5
@@ -72,8 +73,10 @@ def _cut_out_head(subject: Subject, head: np.ndarray, hair: np.ndarray, box: Box
 def _extract_nape(subject: Subject, head: np.ndarray, arms: np.ndarray) -> Layer:
     """Return what lies between the head and the neck and belongs to neither, overlapping both."""
     figure, label_map = subject.figure, subject.label_map
-    nape = np.isin(label_map, (Region.SKIN, Region.HAIR)) & ~head & ~arms
-    nape &= compute_shoulder_heights(subject, CANVAS) > MIN_NAPE_HEIGHT
+    nape = np.isin(label_map, (Region.SKIN, Region.HAIR)) & ~head & ~dilate_mask(arms, COLLAR_REACH_PIXELS)
+    neck = subject.measurement.neck
+    is_beside_neck = np.abs(np.arange(CANVAS.right) - neck.centre[0]) > NECK_CLEARANCE * neck.radius
+    nape &= compute_shoulder_heights(subject, CANVAS) > np.where(is_beside_neck, MIN_WISP_HEIGHT, MIN_NAPE_HEIGHT)
     # Towards the old collar, the neck's outline is the torso layer's.
     is_near_collar = dilate_mask(label_map == Region.UPPER, NECK_OUTLINE_REACH_PIXELS)
     nape &= ~is_near_collar | erode_mask(figure.silhouette, COLLAR_REACH_PIXELS)
@@ -101,9 +104,10 @@ def _select_head(subject: Subject, arms: np.ndarray) -> np.ndarray:
     head = keep_seeded_components(
         subject.figure.face | ((label_map == Region.HAIR) | above_jaw) & ~arms, subject.figure.face
     )
-    # A small dark spur that touches the top is the shadowed inside of its collar.
+    # A small dark spur that touches the top is the shadowed inside of its collar; one at a hand is a finger.
     collar = (label_map == Region.UPPER) & select_rows(bottom=measurement.shape.sternal_notch[1])
-    head &= open_mask(head, MIN_LOCK_RADIUS_PIXELS) | ~dilate_mask(collar, COLLAR_REACH_PIXELS)
+    head &= open_mask(head, MIN_LOCK_RADIUS_PIXELS) | ~dilate_mask(collar | arms, COLLAR_REACH_PIXELS)
+    head = keep_seeded_components(head, subject.figure.face)
     # Earrings and highlights inside the hair have other labels.
     outside = keep_seeded_components(~head, erode_mask(~head, MAX_HOLE_RADIUS_PIXELS))
     return subject.figure.silhouette & ~outside | subject.figure.face

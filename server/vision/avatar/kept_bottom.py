@@ -15,20 +15,22 @@ from vision.avatar.cloth_outline import (
     select_rows,
     select_sleeve_seams,
 )
+from vision.avatar.drawing import draw_convex_hull
 from vision.avatar.extraction import extract_part
+from vision.avatar.hand_shadows import select_hand_shadows
 from vision.avatar.overhangs import select_overhangs
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
-from vision.body.shape import OUTWARD_SIGNS, BodyShape
+from vision.body.shape import BodyShape
 from vision.layer import CANVAS, CANVAS_HEIGHT, CANVAS_WIDTH, Layer
-from vision.raster import blur_image, compute_inner_distance, dilate_mask, keep_seeded_components, smoothstep
+from vision.raster import blur_image, compute_inner_distance, dilate_mask, keep_seeded_components, open_mask, smoothstep
 
 # The shadow of a top that hangs over the waistband, which is about this far above the hip joints, goes with that top.
 HEM_SHADOW_REACH = 11.0
 WAISTBAND_HEIGHT = 25.0
 # Trousers and skirts do not narrow suddenly: what is wider than this above the thighs is a jacket or a bag.
 MAX_OVERHANG = 6.0
-MIN_COAT_HEIGHT = 100
+MIN_COAT_RADIUS = 14.0
 ROUNDNESS_SIGMA = 12.0
 EDGE_DARKENING = 0.28
 
@@ -48,7 +50,7 @@ def build_kept_bottom(subject: Subject, lower: np.ndarray, behind_arms: np.ndarr
     items = subject.measurement.foreign_items
     occluders = behind_arms | items
     hems = (label_map == Region.SHOES) & ~left_foot.mask & ~right_foot.mask
-    cloth = remove_slivers((lower | hems) & ~occluders, select_body_width(shape))
+    cloth = remove_slivers(keep_seeded_components(lower | hems, lower) & ~occluders, select_body_width(shape))
     top_y, hem_y = find_row_range(cloth, shape.crotch[1])
     overhangs, under_tails = select_overhangs(cloth, silhouette, shape)
     cloth &= ~overhangs
@@ -56,16 +58,19 @@ def build_kept_bottom(subject: Subject, lower: np.ndarray, behind_arms: np.ndarr
     max_ease = _limit_overhang(ease, shape, hem_y)
     cloth &= select_body_width(shape, max_ease)
 
-    ease = _fit_under_items(np.minimum(ease, max_ease), items, shape)
+    ease = np.minimum(ease, max_ease)
     outline = select_body_width(shape, ease) | lower & ~items & select_sleeve_seams(subject.measurement.sleeves, cloth)
-    is_covered = (occluders | (label_map == Region.UPPER)) & outline
     pelvis = _select_pelvis(shape, ease[min(top_y + EASE_WINDOW, hem_y)], top_y)
+    # Under a coat, the garment runs straight from the hips to where it comes into view.
+    coat_rows = dilate_mask(open_mask(items, MIN_COAT_RADIUS), MIN_COAT_RADIUS).any(axis=1, keepdims=True)
+    outline = np.where(coat_rows, draw_convex_hull(cloth & coat_rows | pelvis), outline)
+    is_covered = (occluders | (label_map == Region.UPPER)) & outline
     hidden_cloth = is_covered & select_rows(top_y, hem_y) | (pelvis | dilate_mask(cloth, 1)) & silhouette
     hidden_cloth &= ~overhangs
     legs = remove_slivers((label_map == Region.SKIN) & select_rows(shape.hip_centre[1]) & ~occluders, outline)
     hidden_legs = is_covered & select_rows(hem_y) | dilate_mask(legs, OVERLAP) & silhouette
     cloth &= ~dilate_mask(top & select_rows(shape.hip_centre[1] - WAISTBAND_HEIGHT), HEM_SHADOW_REACH)
-    cloth &= ~under_tails
+    cloth &= ~under_tails & ~select_hand_shadows(subject.figure, cloth, behind_arms)
     tails = keep_seeded_components((items | overhangs | under_tails) & lower & ~behind_arms, dilate_mask(top, OVERLAP))
     return KeptBottom(
         cloth=_round_repainted_sides(extract_part(subject.person, cloth, hidden_cloth), cloth),
@@ -79,16 +84,6 @@ def _round_repainted_sides(layer: Layer, cloth: np.ndarray) -> Layer:
     repainted_share = smoothstep(0, ROUNDNESS_SIGMA, compute_inner_distance(~cloth[layer.box.get_slices(CANVAS)]))
     gains = 1 - 2 * EDGE_DARKENING * repainted_share * (1 - blur_image(layer.alpha, ROUNDNESS_SIGMA))
     return Layer.from_colour(layer.colour * gains[..., None], layer.alpha, layer.box)
-
-
-def _fit_under_items(ease: FloatArray, items: np.ndarray, shape: BodyShape) -> FloatArray:
-    """Where a coat hides a side of the garment, that side fits the hips and widens towards the coat's hem."""
-    rows = np.arange(CANVAS_HEIGHT)[:, None]
-    edge_columns = np.clip(shape.row_edges + ease * OUTWARD_SIGNS, 0, CANVAS_WIDTH - 1).astype(int)
-    is_hidden = items[rows, edge_columns]
-    hem_rows = np.maximum((rows * is_hidden).max(axis=0), shape.crotch[1] + 1)
-    is_under_coat = is_hidden.sum(axis=0) > MIN_COAT_HEIGHT
-    return np.where(is_under_coat, np.maximum(ease * smoothstep(shape.crotch[1], hem_rows, rows), 1), ease)
 
 
 def _select_pelvis(shape: BodyShape, top_ease: FloatArray, top_y: int) -> np.ndarray:

@@ -20,6 +20,7 @@ from vision.raster import blur_image, dilate_mask, erode_mask, keep_seeded_compo
 # In pixels.
 RIM_SIGMA = 5.0
 STRAP_SIGMA = 7.0
+STRAND_REACH = 25.0
 HEAD_SHADOW_SIGMA = 7.0
 # How much darker the outline is, in log luminance: the skin turns away from the camera there.
 RIM_DEPTH = 0.17
@@ -28,6 +29,7 @@ HEAD_SHADOW_DEPTH = 0.4
 MAX_SKIN_DETAIL = 13.0
 # In texture coordinates: the distance from the middle, and v.
 SHOULDER_START = (0.2, 0.3)
+THROAT_END = 0.45
 # Gaussians: distance from the middle, v, width and length in texture coordinates, and height in log luminance.
 CHEST_FEATURES = {
     "upper chest": (0.15, 0.66, 0.17, 0.13, 0.05),
@@ -48,7 +50,7 @@ def build_torso(subject: Subject, surface: SkinSurface, tone: SkinTone, head: La
     shading -= HEAD_SHADOW_DEPTH * blur_image(casts_shadow & ~strands, HEAD_SHADOW_SIGMA)
     # Skin colour that the throat does not lead to is a scarf, a collar or a print.
     skin[crop] = keep_seeded_components(skin[crop], dilate_mask(casts_shadow, 2))
-    skin[crop] &= ~_select_straps(subject.figure.lab_image[crop][..., 0], skin[crop], surface) & ~strands
+    skin[crop] &= ~_select_marks(subject, skin[crop], surface) & ~strands
     return paint_skin(subject, skin, replace(surface, alpha=alpha), shading, tone)
 
 
@@ -64,9 +66,13 @@ def _shade_chest(surface: SkinSurface) -> FloatArray:
     )
 
 
-def _select_straps(lightness: FloatArray, skin: np.ndarray, surface: SkinSurface) -> np.ndarray:
-    """Return the thin straps, strands of hair and patches of sunlight that were parsed as skin of the shoulders."""
+def _select_marks(subject: Subject, skin: np.ndarray, surface: SkinSurface) -> np.ndarray:
+    """Return the straps, chains, strands of hair and patches of sunlight that were parsed as skin."""
+    crop = surface.box.get_slices(CANVAS)
+    lightness = subject.figure.lab_image[crop][..., 0]
     from_middle, rows = np.abs(surface.texture_points[..., 0] - 0.5), surface.texture_points[..., 1]
-    shoulders = erode_mask(skin, 2) & (from_middle > SHOULDER_START[0]) & (rows > SHOULDER_START[1])
+    long_hair = (subject.label_map[crop] == Region.HAIR) & (rows > SHOULDER_START[1])
+    is_exposed = (from_middle > SHOULDER_START[0]) | (rows > THROAT_END) | dilate_mask(long_hair, STRAND_REACH)
+    is_exposed &= erode_mask(skin, 2) & (rows > SHOULDER_START[1])
     local_mean = blur_image(lightness * skin, STRAP_SIGMA) / (blur_image(skin, STRAP_SIGMA) + EPSILON)
-    return dilate_mask(shoulders & (np.abs(lightness - local_mean) > MAX_SKIN_DETAIL), STRAP_SIGMA)
+    return dilate_mask(is_exposed & (np.abs(lightness - local_mean) > MAX_SKIN_DETAIL), STRAP_SIGMA)

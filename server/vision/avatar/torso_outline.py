@@ -15,6 +15,7 @@ from vision.raster import sample_image
 # Levels and lengths are in torso lengths.
 ARMPIT_LEVEL = 0.22
 WAIST_LEVEL = 0.64
+HIP_TOP_LEVEL = 0.85
 HIP_LEVEL = 1.02
 CROTCH_LEVEL = 1.23
 THIGH_LEVEL = 1.42
@@ -36,11 +37,14 @@ MAX_PROFILE = (1.02, 1.25, 1.45, 1.48)
 # As multiples of half the distance between the hip landmarks.
 MAX_SKIRTED_PROFILE = (1.75, 1.8, 2.05, 2.1)
 # How fast a body can widen downwards at each of FLARE_LEVELS; a skirt or coat flares faster.
-FLARE_LEVELS = (0.45, WAIST_LEVEL, 0.85, HIP_LEVEL, CROTCH_LEVEL)
+FLARE_LEVELS = (0.45, WAIST_LEVEL, HIP_TOP_LEVEL, HIP_LEVEL, CROTCH_LEVEL)
 MAX_FLARE = (0.2, 0.42, 0.35, 0.18, 0.08)
 AVERAGE_FLARE = (0.15, 0.32, 0.26, 0.08, 0.0)
 # How fast it can narrow; the tail of a jacket ends more abruptly.
 MAX_TAPER = (0.3, 0.3, 0.4, 0.25, 0.25)
+THIGH_TAPER = 0.06
+HEM_HEIGHT_PIXELS = 12
+MIN_HEM_STEP_PIXELS = 10
 HIDDEN_EDGE_WEIGHT = 0.02
 STIFFNESS = 3000.0
 FOLD_HEIGHT_PIXELS = 15
@@ -82,7 +86,7 @@ def estimate_torso_edges(
         # Loose clothes account for width above the average; fitted ones show the body as it is.
         bare = np.clip(bare - np.clip(bare - average, 0, looseness), narrowest, widest)
         bare = median_filter(bare, FOLD_HEIGHT_PIXELS, mode="nearest")
-        sides.append(_smooth_half_widths(_limit_taper(bare, levels), is_side_seen, max_flare))
+        sides.append(_smooth_half_widths(_limit_taper(bare, is_side_seen, levels), is_side_seen, max_flare))
     edges = (axis + shift)[:, None] + np.column_stack(sides) * OUTWARD_SIGNS
     return rows[levels <= CROTCH_LEVEL], edges[levels <= CROTCH_LEVEL]
 
@@ -125,8 +129,14 @@ def _measure_extents(
     return extents, np.abs(outline) - extents < 3
 
 
-def _limit_taper(half_widths: FloatArray, levels: FloatArray) -> FloatArray:
-    return _limit_growth(half_widths[::-1], np.interp(levels[::-1], FLARE_LEVELS, MAX_TAPER))[::-1]
+def _limit_taper(half_widths: FloatArray, is_seen: np.ndarray, levels: FloatArray) -> FloatArray:
+    """A step in the outline below the hips is the hem of a jacket, under which the line of the thigh continues."""
+    above, below = slice(-HEM_HEIGHT_PIXELS), slice(HEM_HEIGHT_PIXELS, None)
+    is_hem = (half_widths[above] - half_widths[below] > MIN_HEM_STEP_PIXELS) & is_seen[above] & is_seen[below]
+    hem_level = levels[below][is_hem & (levels[above] > HIP_LEVEL)].max(initial=0)
+    is_under_jacket = (levels > HIP_TOP_LEVEL) & (levels < hem_level)
+    max_taper = np.where(is_under_jacket, THIGH_TAPER, np.interp(levels, FLARE_LEVELS, MAX_TAPER))
+    return _limit_growth(half_widths[::-1], max_taper[::-1])[::-1]
 
 
 def _limit_growth(values: FloatArray, max_steps: FloatArray) -> FloatArray:

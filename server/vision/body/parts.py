@@ -33,7 +33,7 @@ class PhotographedArm:
     """Sleeve, skin and hand in the photo's pose."""
 
     layer: Layer
-    # The hand is cut off by the trousers or the skirt, as in a pocket, or is merged with them.
+    # The hanging arm or its hand is cut off by the trousers or the skirt, as in a pocket, or is merged with them.
     depends_on_lower: bool
 
 
@@ -48,6 +48,7 @@ class OriginalOutfit:
 class OriginalClothes:
     neck: Layer
     upper: Layer
+    inner_top: Layer  # the shirt under an open jacket; empty if `upper` is one garment
     upper_tail: Layer
     overhangs: Layer  # the tails of a jacket or coat, which lie on `lower`
     lower: Layer

@@ -73,6 +73,11 @@ class PosedBody:
         """The photographed top without its sleeves."""
         return self._apply_sway(self.body.clothes.upper)
 
+    def render_original_inner_top(self) -> Layer:
+        """The photographed top without its sleeves, and without the open jacket over it."""
+        clothes = self.body.clothes
+        return self._apply_sway(clothes.upper if clothes.inner_top.is_empty else clothes.inner_top)
+
     def render_original_upper_tail(self) -> Layer:
         """The photographed top from its waist to the hips, for a new bottom with a lower waistband."""
         return self._apply_sway(self.body.clothes.upper_tail)

@@ -3,7 +3,6 @@
 import math
 from dataclasses import replace
 
-import cv2
 import numpy as np
 
 from vision.arrays import Points
@@ -18,6 +17,8 @@ INSET_PIXELS = 1.5
 RELEASE_SLOPE = 0.35
 # Rows by which an inner collar may rise per column towards the neck.
 COLLAR_SLOPE = 5
+# Skin beside the collar that is higher than this many rows per column is the neck, not a shoulder.
+NECK_SLOPE = 1.3
 # The crease between arm and chest: its outward offset by height above the armpit, in torso lengths.
 ARMPIT_CREASE_HEIGHTS = (-0.03, 0, 0.06, 0.12, 0.18, 0.3)
 ARMPIT_CREASE_OFFSETS = (0.015, 0, -0.004, 0.002, 0.025, 0.12)
@@ -87,8 +88,20 @@ def confine_to_bodice(layer: Layer, bodice: WarpedBodice, collar_width: float = 
     ].min()
     # `layer` is a copy by now, and only its rows above the armpits change.
     rows = rows[rows <= limits.max() + 1]
-    layer.pixels[: len(rows)] *= cv2.merge([np.clip(rows[:, None] - limits, 0, 1).astype(np.float32)] * 4)
+    layer.pixels[: len(rows)] *= np.clip(rows[:, None] - limits, 0, 1).astype(np.float32)[..., None]
     return layer
+
+
+def confine_neck_to_bodice(neck: Layer, bodice: WarpedBodice) -> Layer:
+    """Like `confine_to_bodice`, but a neck that leans out over the collar stays whole."""
+    result = confine_to_bodice(neck, bodice)
+    (left_x, left_y), (right_x, right_y) = bodice.torso.neck_points
+    box = neck.box.intersect(replace(neck.box, bottom=round(max(left_y, right_y))))
+    rows, columns = np.ogrid[box.top : box.bottom, box.left : box.right]
+    depths = np.minimum(left_y - NECK_SLOPE * (left_x - columns), right_y - NECK_SLOPE * (columns - right_x)) - rows
+    crop = box.get_slices(neck.box)
+    result.pixels[crop] = np.maximum(result.pixels[crop], neck.pixels[crop] * np.clip(depths, 0, 1)[..., None])
+    return result
 
 
 def remove_inside_sleeve(layer: Layer, arm: Limb, cuff_position: float) -> Layer:

@@ -7,7 +7,7 @@ from vision.garment.attributes import Neckline
 from vision.geometry import compute_normals
 from vision.layer import Box, Layer, composite_layers
 from vision.raster import smoothstep
-from vision.render.clipping import confine_to_bodice, keep_rows_above, remove_inside_sleeve
+from vision.render.clipping import confine_neck_to_bodice, keep_rows_above, remove_inside_sleeve
 from vision.render.coverage import compute_chest_line_y
 from vision.render.figure import Material, Piece
 from vision.render.fitting import FittedOutfit
@@ -31,19 +31,24 @@ def create_neck_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
         layer, material = keep_rows_above(body.render_torso(), compute_chest_line_y(body.shape)), Material.BARE_SKIN
     else:
         layer, material = body.render_original_neck(), Material.BODY
-    return Piece(confine_to_bodice(layer, outfit.bodices[0]) if outfit.bodices else layer, material)
+    return Piece(confine_neck_to_bodice(layer, outfit.bodices[0]) if outfit.bodices else layer, material)
 
 
 def create_top_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
     if outfit.top:
         return Piece(outfit.top.front, Material.TOP, TOP_SHADOW_STRENGTH)
-    layer = body.render_original_upper()
-    if outfit.outer and body.outfit.upper_hem_y > body.shape.crotch[1] - LONG_TOP_MARGIN * body.shape.torso_length:
-        layer = keep_rows_above(layer, max(outfit.outer.torso.side_end_y, body.shape.waist_y + 1))
-    elif not outfit.outer and not outfit.bottom:
-        layer = composite_layers([body.render_original_overhangs(), layer])
     shadow_strength = TOP_SHADOW_STRENGTH if outfit.bottom else 0
-    return Piece(layer, Material.KEPT_FABRIC, shadow_strength, body.shape.waist_y)
+    return Piece(_render_kept_top(body, outfit), Material.KEPT_FABRIC, shadow_strength, body.shape.waist_y)
+
+
+def _render_kept_top(body: PosedBody, outfit: FittedOutfit) -> Layer:
+    shape = body.shape
+    if outfit.outer is None:
+        overhangs = [] if outfit.bottom else [body.render_original_overhangs()]
+        return composite_layers([*overhangs, body.render_original_upper()])
+    layer = body.render_original_upper() if outfit.is_sleeveless else body.render_original_inner_top()
+    is_long = body.outfit.upper_hem_y > shape.crotch[1] - LONG_TOP_MARGIN * shape.torso_length
+    return keep_rows_above(layer, max(outfit.outer.torso.side_end_y, shape.waist_y + 1)) if is_long else layer
 
 
 def create_hood_piece(outfit: FittedOutfit) -> Piece:

@@ -117,3 +117,12 @@ def test_elbow_behind_the_waist_is_moved_beside_it(subject):
     moved = select_arm_source(widened, 0).subject.measurement.shape.arms[0]
 
     assert moved.joints[1, 0] < left.joints[1, 0] - 0.8 * left.compute_radii(0.5)
+
+
+def test_bent_arm_keeps_its_photographed_pose_over_a_new_bottom(subject):
+    left_skin, right_skin = subject.measurement.skin.arms
+    above_hand = select_rows(bottom=subject.measurement.shape.arms[1].joints[2, 1])
+    label_map = np.where(right_skin & ~above_hand, Region.LOWER, subject.label_map)
+    on_hip = fold_right_arm(replace_arm_skin(replace(subject, label_map=label_map), left_skin, right_skin & above_hand))
+
+    assert not assemble_body(on_hip).photographed_arms[1].depends_on_lower

@@ -83,6 +83,20 @@ def test_kept_dress_has_no_gap_between_its_top_and_the_hips(subject):
     assert top.alpha[spine].min() > 0.99
 
 
+def test_shirt_is_continued_under_the_lapels_of_an_open_jacket(subject):
+    shape = subject.measurement.shape
+    jacket = (subject.label_map == Region.UPPER) & ~subject.figure.select_spine(0.08)
+    dressed = paint_subject(paint_subject(subject, subject.label_map == Region.UPPER, (240,) * 3), jacket, (20, 30, 90))
+
+    inner_top = assemble_body(dressed).clothes.inner_top.crop_to(CANVAS)
+
+    assert get_pixel(inner_top.pixels, shape.sternal_notch + np.array([35, 90])).min() > 0.85
+
+
+def test_t_shirt_has_no_inner_top(subject):
+    assert assemble_body(subject).clothes.inner_top.is_empty
+
+
 def test_long_coat_does_not_widen_the_hips(subject):
     shape, label_map = subject.measurement.shape, subject.label_map.copy()
     centre_x = round(shape.hip_centre[0])

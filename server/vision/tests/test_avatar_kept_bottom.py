@@ -6,10 +6,12 @@ import pytest
 from vision.avatar.analysis import AvatarAnalysis
 from vision.avatar.assembly import assemble_body
 from vision.avatar.cloth_outline import select_body_width, select_rows
+from vision.avatar.extraction import extract_part
 from vision.avatar.regions import Region
-from vision.layer import CANVAS
+from vision.avatar.torso_outline import estimate_torso_edges
+from vision.layer import CANVAS, Layer
 from vision.presets import RenderOptions
-from vision.raster import erode_mask
+from vision.raster import dilate_mask, erode_mask
 from vision.render.pipeline import render_figure
 from vision.tests.sample_analyses import load_garment
 from vision.tests.sample_subjects import load_subject, paint_subject, relabel_subject
@@ -103,3 +105,35 @@ def test_long_kept_top_ends_inside_a_new_jacket(subject, bottoms):
     result = render_outfit(tunic_subject, ("jacket_denim", "outerwear"), *bottoms)
 
     assert not (select_red_pixels(result) & select_rows(shape.crotch[1])).any()
+
+
+def test_pinstripes_continue_behind_a_hand():
+    stripes = np.broadcast_to(np.where(np.arange(CANVAS.right) % 6 < 3, 0.3, 0.6)[:, None], (*CANVAS.shape, 3))
+    person = Layer.from_colour(stripes, np.ones(CANVAS.shape), CANVAS)
+    garment, hand = np.zeros((2, *CANVAS.shape), bool)
+    garment[400:700, 300:450], hand[450:530, 340:400] = True, True
+
+    filled = extract_part(person, garment & ~hand, hand).crop_to(CANVAS)
+
+    assert np.corrcoef(filled.colour[hand, 0], stripes[hand, 0])[0, 1] > 0.9
+
+
+def test_hard_shadow_of_a_hand_is_removed(subject):
+    lower = subject.label_map == Region.LOWER
+    shadow = lower & dilate_mask(subject.measurement.skin.arms[1], 45)
+    painted = paint_subject(paint_subject(subject, lower, (200, 200, 200)), shadow, (70, 70, 70))
+
+    trousers = assemble_body(painted).clothes.lower.crop_to(CANVAS)
+
+    assert np.median(trousers.colour[shadow]) * 255 > 150
+
+
+def test_suit_jacket_does_not_widen_the_hips(subject):
+    shape = subject.measurement.shape
+    tails = select_body_width(shape, 14) & select_rows(shape.waist_y, shape.crotch[1])
+    label_map = np.where(tails, Region.LOWER, subject.label_map * (subject.label_map != Region.SKIN)).astype(np.uint8)
+    rows, edges = estimate_torso_edges(subject.figure, label_map, np.zeros_like(tails), ease=0, arm_girth=1)
+
+    hip_edges = edges[np.searchsorted(rows, shape.hip_centre[1])]
+
+    assert np.ptp(hip_edges) < np.ptp(shape.compute_edges(shape.hip_centre[1])) + 12

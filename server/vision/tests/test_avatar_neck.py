@@ -10,8 +10,11 @@ from vision.avatar.landmarks import Joint
 from vision.avatar.neck import measure_neck
 from vision.avatar.regions import Region
 from vision.avatar.shoulders import locate_shoulder_joint
-from vision.layer import CANVAS
+from vision.layer import CANVAS, Box, Layer
+from vision.render.clipping import confine_neck_to_bodice, confine_to_bodice
+from vision.tests.sample_analyses import load_garment
 from vision.tests.sample_subjects import get_pixel, load_subject, paint_subject, relabel_subject
+from vision.warp.bodice import warp_bodice
 
 
 @pytest.fixture
@@ -38,6 +41,21 @@ def test_skin_colour_that_is_apart_from_the_throat_is_not_copied_to_the_chest(su
     assert red > green
 
 
+def test_necklace_is_not_copied_to_the_chest(subject):
+    notch = subject.measurement.shape.sternal_notch
+    chest = draw_stroke(np.add([subject.measurement.shape.chin, notch], (0, 35)), 30, CANVAS.shape)
+    chest &= subject.label_map != Region.FACE
+    chain = draw_stroke(notch + np.array([(-10, 25), (10, 25)]), 1.5, CANVAS.shape)
+    skin_colour = np.median(subject.photo[subject.measurement.skin.torso], axis=0)
+    painted = paint_subject(paint_subject(subject, chest, skin_colour), chain, (255, 255, 255))
+
+    torso = assemble_body(
+        relabel_subject(painted, np.where(chest, Region.SKIN, subject.label_map).astype(np.uint8))
+    ).torso
+
+    assert torso.layer.crop_to(CANVAS).colour[chain].mean(axis=0) * 255 == pytest.approx(skin_colour, abs=30)
+
+
 def test_strongly_tilted_shoulder_is_lowered(subject):
     landmarks, backdrop = subject.figure.landmarks, np.full_like(subject.label_map, Region.HAIR)
     points = landmarks.points.copy()
@@ -46,3 +64,20 @@ def test_strongly_tilted_shoulder_is_lowered(subject):
     joint = locate_shoulder_joint(backdrop, replace(landmarks, points=points), 1, 24)
 
     assert landmarks.get_pair(Joint.SHOULDER)[0, 1] - joint[1] < 15
+
+
+def test_neck_that_leans_out_over_the_collar_is_not_cut(subject):
+    bodice = warp_bodice(load_garment("tshirt_white", "top").bodice, subject.measurement.shape, ease=0.01)
+    skin = Layer.from_colour(np.full(3, 0.7), np.ones(CANVAS.shape), CANVAS)
+
+    neck = confine_neck_to_bodice(skin, bodice)
+
+    assert get_pixel(neck.alpha, bodice.torso.neck_points[0] - np.array([8, 25])) == 1
+
+
+def test_layer_below_the_shoulder_line_is_confined_without_error(subject):
+    bodice = warp_bodice(load_garment("tshirt_white", "top").bodice, subject.measurement.shape, ease=0.01)
+    centre_x, shoulder_y = bodice.torso.shoulder_points.mean(axis=0).astype(int)
+    patch = Layer.from_colour(np.ones(3), np.ones((4, 4)), Box(centre_x, shoulder_y, centre_x + 4, shoulder_y + 4))
+
+    assert confine_to_bodice(patch, bodice).alpha.min() == 1
