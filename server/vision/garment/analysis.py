@@ -18,8 +18,9 @@ from vision.garment.cutout import (
 )
 from vision.garment.fabric import estimate_fold_amplitude
 from vision.garment.jumpsuit import split_jumpsuit
+from vision.garment.landmarks import count_quarter_turns
 from vision.garment.lengths import CUFF_POSITIONS, HEM_LEVELS, find_nearest_label
-from vision.garment.orientation import find_upright_rotation
+from vision.garment.orientation import find_upright_rotation, refine_rotation
 from vision.garment.parts import Bodice, Bottom
 from vision.garment.shoe_model import Shoe
 from vision.garment.shoes import analyze_shoes
@@ -68,7 +69,7 @@ def analyze_garment(
     if category == Category.SHOES:
         return GarmentAnalysis(category, GarmentAttributes(), shoe=analyze_shoes(layer))
     check_uncropped(cutout, category)
-    upright = _normalize_layer(layer)
+    upright = _normalize_layer(layer, category)
     if category == Category.BOTTOM:
         analysis = _analyze_lower_garment(upright, known_attributes)
     else:
@@ -76,9 +77,12 @@ def analyze_garment(
     return replace(analysis, fold_amplitude=estimate_fold_amplitude(upright, category))
 
 
-def _normalize_layer(layer: Layer) -> Cutout:
+def _normalize_layer(layer: Layer, category: Category) -> Cutout:
     layer = scale_layer(layer, NORMALIZED_SIZE)
-    degrees, symmetry = find_upright_rotation(layer.alpha)
+    if category == Category.BOTTOM:
+        degrees, symmetry = find_upright_rotation(layer.alpha)
+    else:
+        degrees, symmetry = refine_rotation(layer.alpha, 90 * count_quarter_turns(layer))
     check_symmetry(symmetry)
     return even_out_side_light(create_cutout(remove_hanger_hook(rotate_layer(layer, degrees))))
 

@@ -15,6 +15,9 @@ class Neckline(StrEnum):
     HOOD = auto()
 
 
+COLLARLESS_NECKLINES = (Neckline.CREW, Neckline.SCOOP, Neckline.V_NECK)
+
+
 class SleeveLength(StrEnum):
     SLEEVELESS = auto()
     SHORT = auto()

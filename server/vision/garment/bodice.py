@@ -6,59 +6,55 @@ import numpy as np
 from scipy.ndimage import binary_fill_holes
 
 from vision.arrays import Mask, Points
-from vision.detection.garment_types import GarmentType
-from vision.garment.armholes import estimate_armhole_rows, find_bare_armpits, has_bare_armholes
-from vision.garment.attributes import GarmentAttributes, Neckline, SleeveLength
+from vision.garment.armholes import snap_bare_armpits, trim_armholes
+from vision.garment.attributes import COLLARLESS_NECKLINES, GarmentAttributes, Neckline, SleeveLength
+from vision.garment.back_collar import extract_back_collar
 from vision.garment.cutout import Cutout
 from vision.garment.fastening import find_off_centre_zip, trace_front_edges
 from vision.garment.finishing import finish_neck_opening, smooth_armpits
-from vision.garment.hood import FOLDED_HALF_WIDTH, fold_hood
+from vision.garment.hood import fold_hood, place_hood_opening
+from vision.garment.landmarks import Landmarks, detect_landmarks
 from vision.garment.lengths import estimate_bodice_lengths
-from vision.garment.neck_types import COLLARLESS_NECKLINES, list_plausible_necklines
 from vision.garment.neckline import NeckOpening, find_neck_opening
 from vision.garment.outline import fill_above, fill_between
 from vision.garment.parts import Bodice
 from vision.garment.shoulders import Shoulders, find_sleeved_shoulders, find_sleeveless_shoulders
 from vision.garment.sleeves import CUT_THICKNESS_PIXELS, SEAM_OVERLAP_PIXELS, SleeveCut, cut_sleeves, extract_sleeves
+from vision.garment.specks import remove_outline_specks
 from vision.garment.straps import redraw_thin_straps
 from vision.garment.tags import remove_tags
 from vision.garment.trunk import Trunk, trace_trunk
-from vision.garment.underarm import SleeveEvidence
-from vision.garment.validation import check_chest_width
+from vision.garment.validation import check_chest_width, check_landmark_confidence
 from vision.labels import Category
 from vision.layer import Layer
 from vision.raster import blur_image, dilate_mask, erode_mask, keep_largest_component, smoothstep
 
-# Offsets from the neck's centre, in half chest widths, between which a collar ends.
-COLLAR_END_OFFSETS = (FOLDED_HALF_WIDTH, FOLDED_HALF_WIDTH + 0.15)
+# In half chest widths: a collar ends between these distances beyond its opening.
+COLLAR_END_OFFSETS = (0.16, 0.34)
+HOOD_END_OFFSETS = (0.32, 0.47)
 # In half chest widths. Whatever rises further above the shoulder lines of a collarless garment is a hanger.
 MAX_NECKBAND_RISE = 0.08
+MAX_COLLAR_LEAN = 0.08
 CUT_BLUR_PIXELS = 0.8
-# The opening of a turned collar is off the centre by this share of its zip's offset.
-COLLAR_TURN_SHARE = 0.6
-LONG_SLEEVED_TYPES = (
-    GarmentType.LONG_SLEEVE,
-    GarmentType.SHIRT,
-    GarmentType.HOODIE,
-    GarmentType.JACKET,
-    GarmentType.BLAZER,
-)
+# The back of a collar rises this far above its detected ends, in half chest widths.
+MAX_BACK_COLLAR_RISE = 0.07
 
 
 def analyze_bodice(cutout: Cutout, category: Category, overrides: GarmentAttributes) -> Bodice:
-    sleeve_cuts = _separate_sleeves(cutout, category, overrides.sleeve_length)
+    cutout, landmarks = _prepare_cutout(cutout, overrides)
+    sleeve_cuts = cut_sleeves(cutout, landmarks) if landmarks.has_sleeves else []
     if sleeve_cuts:
         seam_tops, armpits = np.stack([cut.edges[:, 0] for cut in sleeve_cuts], axis=1)
         check_chest_width(armpits)
-        shoulders = find_sleeved_shoulders(cutout, seam_tops, np.ptp(armpits[:, 0]) / 2)
+        shoulders = find_sleeved_shoulders(cutout, seam_tops, landmarks.neck[::2, 0].mean(), np.ptp(armpits[:, 0]) / 2)
     else:
-        cutout = redraw_thin_straps(cutout, _find_bare_armpits(cutout))
-        armpits = _find_bare_armpits(cutout)
+        armpits = snap_bare_armpits(cutout, landmarks)
+        check_chest_width(armpits)
+        cutout = trim_armholes(cutout, armpits)
         shoulders = find_sleeveless_shoulders(cutout, armpits)
 
     zip_ends = find_off_centre_zip(cutout, shoulders) if category == Category.OUTERWEAR else None
-    front_x = shoulders.centre_x if zip_ends is None else zip_ends[0, 0]
-    cutout, opening = _prepare_neck(cutout, shoulders, front_x, category, overrides.neckline)
+    cutout, opening = _prepare_neck(cutout, shoulders, landmarks, category)
     neck_points = _find_neck_points(cutout, opening, shoulders)
     body_region = _find_body_region(cutout, sleeve_cuts)
     trunk = trace_trunk(cutout, body_region, armpits)
@@ -66,22 +62,24 @@ def analyze_bodice(cutout: Cutout, category: Category, overrides: GarmentAttribu
     if sleeve_cuts:
         cutout = smooth_armpits(cutout, armpits)
         # A body fills out the sags of an empty garment.
-        alpha = np.maximum(alpha, fill_between(np.stack([neck_points, shoulders.points, armpits], axis=1), alpha.shape))
+        chest_edges = np.stack([neck_points, shoulders.points, armpits, trunk.side_edges[:, 0]], axis=1)
+        alpha = np.maximum(alpha, fill_between(chest_edges, alpha.shape))
     alpha *= 1 - _create_cut_mask(opening, neck_points, shoulders, alpha.shape)
 
     sleeves = extract_sleeves(cutout, sleeve_cuts)
     unit, hem_centre = shoulders.half_width, trunk.side_edges[:, -1].mean(axis=0)
     body_length = hem_centre[1] - neck_points[:, 1].mean()
-    shoulder_width = _measure_shoulder_width(cutout, opening, has_sleeves=bool(sleeves))
+    shoulder_width = _measure_shoulder_width(cutout, armpits) if sleeves else None
+    sleeve_lengths = np.max([cut.lengths for cut in sleeve_cuts if cut.is_tube], axis=0) if sleeves else None
     hem_level, cuff_position = estimate_bodice_lengths(
-        category, 2 * unit, shoulder_width, body_length, sleeves, overrides
+        category, 2 * unit, shoulder_width, body_length, sleeve_lengths, overrides
     )
     front_edges = None
     if category == Category.OUTERWEAR:
         front_edges = trace_front_edges(cutout, opening, zip_ends, hem_centre, hem_level, unit)
     return Bodice(
         front=Layer.from_colour(cutout.colour, alpha, cutout.box).trim_margins(),
-        back_collar=_extract_back_collar(cutout, opening, neck_points),
+        back_collar=extract_back_collar(cutout, opening, neck_points),
         neckline=opening.neckline,
         neck_points=neck_points,
         neckline_bottom=opening.bottom,
@@ -90,64 +88,56 @@ def analyze_bodice(cutout: Cutout, category: Category, overrides: GarmentAttribu
         front_edges=front_edges,
         hem_level=hem_level,
         hem_sag=trunk.hem_sag,
+        hem_tilt=trunk.hem_tilt,
         sleeves=sleeves,
         cuff_position=cuff_position,
     )
 
 
-def _separate_sleeves(cutout: Cutout, category: Category, override: SleeveLength | None) -> list[SleeveCut]:
-    """Return two sleeves or none."""
-    if override == SleeveLength.SLEEVELESS:
-        return []
-    armhole = estimate_armhole_rows(cutout)
-    if override == SleeveLength.LONG:
-        evidence = SleeveEvidence.CREASE
-    elif (
-        category == Category.DRESS
-        or has_bare_armholes(cutout, armhole)
-        or cutout.is_classified_as(GarmentType.SLEEVELESS_TOP)
-    ):
-        evidence = SleeveEvidence.NOTCH
-    elif category == Category.OUTERWEAR or cutout.is_classified_as(*LONG_SLEEVED_TYPES):
-        evidence = SleeveEvidence.CREASE
-    else:
-        evidence = SleeveEvidence.STEP
-    cuts = cut_sleeves(cutout, armhole, evidence)
-    if cuts or category != Category.TOP or not cutout.is_classified_as(GarmentType.T_SHIRT, GarmentType.POLO):
-        return cuts
-    cap_cuts = cut_sleeves(cutout, armhole, SleeveEvidence.SLIGHT_STEP)
-    return cap_cuts if any(cut.is_tube for cut in cap_cuts) else []
+def _prepare_cutout(cutout: Cutout, overrides: GarmentAttributes) -> tuple[Cutout, Landmarks]:
+    """Return the cut-out with clean straps and without a hanger, and its landmarks with `overrides` applied."""
+    landmarks = detect_landmarks(cutout)
+    check_landmark_confidence(landmarks.confidence)
+    check_chest_width(landmarks.armpits)
+    if overrides.neckline:
+        landmarks = replace(landmarks, neckline=overrides.neckline)
+    if overrides.sleeve_length:
+        landmarks = replace(landmarks, has_sleeves=overrides.sleeve_length != SleeveLength.SLEEVELESS)
+    if not landmarks.has_sleeves and landmarks.neckline in COLLARLESS_NECKLINES:
+        cutout, landmarks = _redraw_straps(cutout, landmarks)
+    return cutout if landmarks.neckline == Neckline.HOOD else _remove_hanger(cutout, landmarks), landmarks
 
 
-def _find_bare_armpits(cutout: Cutout) -> Points:
-    armpits = find_bare_armpits(cutout, estimate_armhole_rows(cutout))
-    check_chest_width(armpits)
-    return armpits
+def _remove_hanger(cutout: Cutout, landmarks: Landmarks) -> Cutout:
+    top_y = landmarks.neck[:, 1].min() - MAX_BACK_COLLAR_RISE * landmarks.half_width
+    return Cutout(cutout.colour, cutout.alpha * smoothstep(top_y - 2, top_y, np.arange(len(cutout.alpha)))[:, None])
+
+
+def _redraw_straps(cutout: Cutout, landmarks: Landmarks) -> tuple[Cutout, Landmarks]:
+    redrawn = redraw_thin_straps(cutout, snap_bare_armpits(cutout, landmarks))
+    if redrawn is cutout:
+        return cutout, landmarks
+    shift = (0, len(redrawn.alpha) - len(cutout.alpha))
+    neck = landmarks.neck + shift
+    neck[::2, 1] = redrawn.bounds.top
+    return redrawn, replace(landmarks, neck=neck, armpits=landmarks.armpits + shift)
 
 
 def _prepare_neck(
-    cutout: Cutout, shoulders: Shoulders, front_x: float, category: Category, override: Neckline | None
+    cutout: Cutout, shoulders: Shoulders, landmarks: Landmarks, category: Category
 ) -> tuple[Cutout, NeckOpening]:
-    """Return the cut-out as it is worn, with its hood down and without tags, and its neck opening round `front_x`."""
-    is_outerwear = category == Category.OUTERWEAR
-    necklines = [override] if override else list_plausible_necklines(cutout, shoulders, is_outerwear)
-    if necklines == [Neckline.HOOD]:
-        cutout = fold_hood(cutout, shoulders)
-    else:
-        front_x = shoulders.centre_x + COLLAR_TURN_SHARE * (front_x - shoulders.centre_x)
-    opening = find_neck_opening(
-        cutout, replace(shoulders, centre_x=front_x), necklines, may_have_lapels=is_outerwear, may_be_open=not override
-    )
-    cutout = remove_tags(cutout, opening, shoulders.half_width)
+    """Return the cut-out as it is worn, with its hood down and without tags, and its neck opening."""
+    neckline, neck = landmarks.neckline, landmarks.neck
+    if neckline == Neckline.HOOD:
+        cutout, neck = fold_hood(cutout, shoulders), place_hood_opening(neck, shoulders)
+    opening = find_neck_opening(cutout, shoulders, neckline, neck, may_have_lapels=category == Category.OUTERWEAR)
+    cutout = remove_outline_specks(remove_tags(cutout, opening, shoulders.half_width), opening)
     return finish_neck_opening(cutout, opening, shoulders.half_width), opening
 
 
-def _measure_shoulder_width(cutout: Cutout, opening: NeckOpening, has_sleeves: bool) -> float | None:
-    """Return the outline's largest width above the armpits, or None if the garment leaves the shoulders bare."""
-    armhole = estimate_armhole_rows(cutout)
-    if not has_sleeves and (not opening.shows_back or has_bare_armholes(cutout, armhole)):
-        return None
-    return float(np.ptp(cutout.row_extents[: armhole.armpit_y + 1], axis=1).max())
+def _measure_shoulder_width(cutout: Cutout, armpits: Points) -> float:
+    """Return the outline's largest width above the armpits."""
+    return float(np.ptp(cutout.row_extents[: int(armpits[:, 1].min()) + 1], axis=1).max())
 
 
 def _find_neck_points(cutout: Cutout, opening: NeckOpening, shoulders: Shoulders) -> Points:
@@ -157,17 +147,12 @@ def _find_neck_points(cutout: Cutout, opening: NeckOpening, shoulders: Shoulders
         left_x, right_x = columns.astype(int)
         peak_rows = [cutout.column_tops[: left_x + 1].min(), cutout.column_tops[right_x:].min()]
         rows = np.maximum(peak_rows, rows - MAX_NECKBAND_RISE * shoulders.half_width)
+    elif opening.neckline in (Neckline.COLLAR, Neckline.HIGH_NECK):
+        # A collar is equally tall on both sides, even if it leans in the photo.
+        heights = rows - opening.edge[[0, -1], 1]
+        max_shift = MAX_COLLAR_LEAN * shoulders.half_width
+        rows = rows - np.clip(heights - heights.mean(), -max_shift, max_shift)
     return np.column_stack([columns, rows])
-
-
-def _extract_back_collar(cutout: Cutout, opening: NeckOpening, neck_points: Points) -> Layer:
-    if not opening.shows_back:
-        return Layer.create_empty()
-    region = dilate_mask(fill_above(opening.edge, cutout.mask.shape), SEAM_OVERLAP_PIXELS)
-    if opening.neckline in COLLARLESS_NECKLINES:
-        # Only a hanger rises above the neck points.
-        region &= np.arange(len(region))[:, None] > np.interp(np.arange(cutout.width), *neck_points.T)
-    return cutout.extract_layer(region)
 
 
 def _find_body_region(cutout: Cutout, sleeve_cuts: list[SleeveCut]) -> np.ndarray:
@@ -195,7 +180,8 @@ def _create_cut_mask(opening: NeckOpening, neck_points: Points, shoulders: Shoul
     overhangs = np.maximum(np.maximum(line[0, 0] - columns, columns - line[-1, 0]), 0)
     top_rows = np.interp(columns, *line.T) + shoulders.slope * overhangs
     if opening.neckline not in COLLARLESS_NECKLINES:
-        offsets = np.abs(columns - shoulders.centre_x) / shoulders.half_width
-        top_rows -= shoulders.half_width * (1 - smoothstep(*COLLAR_END_OFFSETS, offsets)) ** 2 * (overhangs == 0)
+        offsets = np.maximum(neck_points[0, 0] - columns, columns - neck_points[1, 0]) / shoulders.half_width
+        end_offsets = HOOD_END_OFFSETS if opening.neckline == Neckline.HOOD else COLLAR_END_OFFSETS
+        top_rows -= shoulders.half_width * (1 - smoothstep(*end_offsets, offsets)) ** 2 * (overhangs == 0)
     opening_mask = blur_image(fill_above(opening.edge, shape), CUT_BLUR_PIXELS)
     return np.maximum(smoothstep(0.5, -1.5, rows - top_rows), opening_mask)

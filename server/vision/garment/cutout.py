@@ -6,7 +6,7 @@ from functools import cached_property
 import cv2
 import numpy as np
 
-from vision.arrays import FloatArray, Mask, RgbaImage
+from vision.arrays import FloatArray, Mask, Points, RgbaImage
 from vision.detection.classifier import classify_garment
 from vision.detection.garment_types import GarmentType
 from vision.garment.outline import find_column_extents, find_row_extents
@@ -82,6 +82,10 @@ class Cutout:
     def is_classified_as(self, *garment_types: GarmentType) -> bool:
         return self.compute_probability(*garment_types) > 0.5
 
+    def contains_point(self, point: Points) -> bool:
+        column, row = np.clip(point, 0, (self.width - 1, len(self.alpha) - 1)).astype(int)
+        return bool(self.mask[row, column])
+
     def flip_horizontally(self) -> "Cutout":
         return Cutout(self.colour[:, ::-1].copy(), self.alpha[:, ::-1].copy())
 
@@ -89,6 +93,9 @@ class Cutout:
         """Multiply the light on each pixel by `gains`. LUMINANCE_OFFSET makes that show on black fabric too."""
         colour = (self.colour + LUMINANCE_OFFSET) * gains[..., None].astype(np.float32) - LUMINANCE_OFFSET
         return Cutout(np.clip(colour, 0, 1), self.alpha)
+
+    def blend_colour(self, colour: FloatArray, weights: Mask) -> "Cutout":
+        return Cutout(np.clip(self.colour + weights[..., None] * (colour - self.colour), 0, 1), self.alpha)
 
     def extract_layer(self, region: np.ndarray) -> Layer:
         return Layer.from_colour(self.colour, self.alpha * region, self.box).trim_margins()

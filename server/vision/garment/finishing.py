@@ -12,7 +12,7 @@ from vision.raster import compute_signed_distance, smoothstep
 
 # Brightness by distance from the edge: the fabric turns away at the edge, and its fold catches the light.
 ROLLED_EDGE_GAINS = {0: 0.7, 0.012: 0.86, 0.03: 1.04, 0.06: 1}
-NECKBAND_SEAM_GAINS = {0.06: 1, 0.078: 0.88, 0.096: 1.02, 0.12: 1}
+NECKBAND_SEAM_GAINS = {0.06: 1, 0.078: 0.93, 0.096: 1.01, 0.12: 1}
 ARMPIT_RADIUS_PIXELS = 18
 # Largest excess of a colour channel over its median round the armpit, beyond that of a pattern.
 MAX_ARMPIT_CONTRAST = 0.08

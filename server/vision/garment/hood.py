@@ -5,6 +5,7 @@ Lengths are in half chest widths.
 
 import numpy as np
 
+from vision.arrays import Points
 from vision.garment.cutout import Cutout
 from vision.garment.outline import smooth_sequence
 from vision.garment.shoulders import Shoulders
@@ -12,6 +13,11 @@ from vision.raster import sample_image, smoothstep
 
 FOLDED_HALF_WIDTH = 0.72
 FOLDED_HEIGHT = 0.56
+OPENING_HALF_WIDTH = 0.4
+MAX_OPENING_OFFSET = 0.15
+# The opening of a closed hood sags when the hood lies flat, and rises again on a body.
+MAX_CLOSED_DEPTH = 0.26
+MIN_UNZIPPED_DEPTH = 0.7
 # Exponent of the superellipse that outlines the folded hood.
 OUTLINE_EXPONENT = 2.2
 OUTLINE_CLEARANCE_PIXELS = 4
@@ -44,3 +50,13 @@ def fold_hood(cutout: Cutout, shoulders: Shoulders) -> Cutout:
     is_above_shoulders = rows < np.maximum(shoulders.compute_rows(columns), base_rows.min())
     alpha = np.where(is_above_shoulders, dome, np.maximum(cutout.alpha, dome * (heights > -BLEND_HEIGHT)))
     return Cutout(colour, alpha).apply_gains(1 - RIM_DARKENING * weights * smoothstep(RIM_START, 1, radii))
+
+
+def place_hood_opening(neck: Points, shoulders: Shoulders) -> Points:
+    """Return the landmarks `neck` for the folded hood. Only the bottom of its opening is that of the photo."""
+    unit = shoulders.half_width
+    offset = np.clip((neck[1, 0] - shoulders.centre_x) / unit, -MAX_OPENING_OFFSET, MAX_OPENING_OFFSET)
+    columns = shoulders.centre_x + unit * np.array([-OPENING_HALF_WIDTH, offset, OPENING_HALF_WIDTH])
+    depth = (neck[1, 1] - shoulders.neck_y) / unit
+    bottom_y = shoulders.neck_y + unit * (depth if depth > MIN_UNZIPPED_DEPTH else min(depth, MAX_CLOSED_DEPTH))
+    return np.column_stack([columns, [neck[0, 1], bottom_y, neck[2, 1]]])

@@ -29,5 +29,6 @@ def split_jumpsuit(cutout: Cutout, bodice: Bodice, overrides: GarmentAttributes)
         front=front.apply_mask(smoothstep(OVERLAP_PIXELS, 0, depths)).trim_margins(),
         side_edges=np.stack([interpolate_points(upper_rows, rows, edge) for edge in bodice.side_edges]),
         hem_level=HEM_LEVELS[GarmentLength.CROP],
+        hem_tilt=0,
     )
     return upper, analyze_bottom(trousers, LegStyle.TROUSERS, overrides)

@@ -4,14 +4,13 @@ A level is a height on the body: 0 at the shoulders, 1 at the hips, 2 at the kne
 A cuff position is 0 at the shoulder, 0.5 at the elbow and 1 at the wrist.
 """
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
 from typing import TypeVar
 
 import numpy as np
 
+from vision.arrays import FloatArray
 from vision.garment.attributes import GarmentAttributes, GarmentLength, SleeveLength
-from vision.garment.outline import compute_arc_lengths
-from vision.garment.parts import Sleeve
 from vision.labels import Category
 
 Label = TypeVar("Label")
@@ -46,9 +45,10 @@ HEM_CURVES = {
 SKIRT_LEVEL_BY_HIP_WIDTHS = {0.8: 1.5, 1.35: 1.72, 1.6: 2.2, 2.0: 2.5, 2.65: 2.62, 2.95: 2.92}
 TROUSER_LEVEL_BY_HIP_WIDTHS = {0.45: 1.36, 0.65: 1.52, 0.9: 1.62, 1.1: 1.7, 1.35: 2.0, 1.55: 2.55, 1.7: 3.0}
 LEVEL_BY_LONG_SLEEVE_LENGTHS = {0.62: 0.66, 0.8: 0.94, 1.1: 1.12, 1.25: 1.3, 1.5: 1.8, 1.75: 2.15, 2.3: 2.9}
-CUFF_POSITION_BY_OUTER_EDGE = {0.12: 0.19, 0.28: 0.25, 0.72: 0.3, 0.92: 0.75, 1.05: 1.0}
+CUFF_POSITION_BY_OUTER_EDGE = {0.12: 0.16, 0.26: 0.2, 0.38: 0.26, 0.72: 0.3, 0.92: 0.75, 1.05: 1.0}
 CUFF_POSITION_BY_BODY_LENGTHS = {0.6: 0.3, 0.7: 0.72, 0.78: 1.0}
 MAX_TOP_CUFF_POSITION_BY_BODY_LENGTHS = {0.54: 0.32, 0.6: 0.72, 0.68: 1.0}
+MAX_TOP_CUFF_POSITION_BY_INNER_SHARE = {0.42: 0.32, 0.5: 1.0}
 CUFF_POSITION_BY_INNER_EDGE = {0.05: 0.25, 0.4: 0.31, 0.52: 0.72, 0.6: 1.0}
 
 
@@ -57,26 +57,32 @@ def estimate_bodice_lengths(
     chest_width: float,
     shoulder_width: float | None,
     body_length: float,
-    sleeves: Sequence[Sleeve],
+    sleeve_lengths: FloatArray | None,
     overrides: GarmentAttributes,
 ) -> tuple[float, float]:
-    """Return the hem level and the cuff position. `shoulder_width` includes the sleeves; None for bare shoulders."""
+    """Return the hem level and the cuff position.
+
+    `shoulder_width` includes the sleeves, and `sleeve_lengths` are of the outer and the inner edge.
+    """
     hem_level = evaluate_curve(HEM_CURVES[category], body_length / chest_width)
     cuff_position = CUFF_POSITIONS[SleeveLength.SLEEVELESS]
-    if sleeves:
-        outer_length = max(compute_arc_lengths(sleeve.outer_edge)[-1] for sleeve in sleeves)
-        inner_length = max(compute_arc_lengths(sleeve.inner_edge)[-1] for sleeve in sleeves)
+    if sleeve_lengths is not None:
+        outer_length, inner_length = sleeve_lengths
         estimate = _estimate_cuff_position(outer_length, inner_length, chest_width, body_length)
         if category == Category.TOP:
             # On a hanger the chest is narrow, which makes short sleeves seem long.
-            estimate = min(estimate, evaluate_curve(MAX_TOP_CUFF_POSITION_BY_BODY_LENGTHS, outer_length / body_length))
+            estimate = min(
+                estimate,
+                evaluate_curve(MAX_TOP_CUFF_POSITION_BY_BODY_LENGTHS, outer_length / body_length),
+                evaluate_curve(MAX_TOP_CUFF_POSITION_BY_INNER_SHARE, inner_length / outer_length),
+            )
         elif category == Category.OUTERWEAR and estimate > MAX_SHORT_CUFF_POSITION:
             estimate = CUFF_POSITIONS[SleeveLength.LONG]
         cuff_position = apply_override(CUFF_POSITIONS, estimate, overrides.sleeve_length)
         if cuff_position == CUFF_POSITIONS[SleeveLength.LONG]:
             # Long sleeves hide part of the chest, which makes the garment seem longer; they are the better ruler.
             hem_level = min(hem_level, evaluate_curve(LEVEL_BY_LONG_SLEEVE_LENGTHS, body_length / outer_length))
-    if category == Category.DRESS and shoulder_width:
+    if category == Category.DRESS and shoulder_width is not None:
         # Unlike the chest and the sleeves, this width does not depend on where the sleeves were cut.
         hem_level = max(hem_level, evaluate_curve(MIN_DRESS_LEVEL_BY_SHOULDER_WIDTHS, body_length / shoulder_width))
     hem_level = apply_override(HEM_LEVELS, hem_level, overrides.length)

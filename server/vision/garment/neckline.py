@@ -5,26 +5,14 @@ Lengths are in half chest widths.
 
 from collections.abc import Callable
 from dataclasses import dataclass
-from typing import NamedTuple
 
 import numpy as np
 
 from vision.arrays import FloatArray, Points
-from vision.detection.garment_types import GarmentType
 from vision.garment.attributes import Neckline
 from vision.garment.cutout import Cutout
 from vision.garment.lining import find_contrasting_pixels, measure_foreign_area
-from vision.garment.neck_curves import (
-    COLLAR_SEAM_RANGE,
-    CURVE_OFFSETS,
-    LAPEL_RANGE,
-    OPEN_COLLAR_RANGE,
-    SEARCH_RANGES,
-    SearchRange,
-    generate_curves,
-    skew_curve,
-)
-from vision.garment.neck_types import measure_outline_height
+from vision.garment.neck_curves import CURVE_OFFSETS, generate_curves
 from vision.garment.opening_edges import (
     compute_gradients,
     find_parallel_edge,
@@ -34,25 +22,26 @@ from vision.garment.opening_edges import (
 )
 from vision.garment.outline import smooth_sequence
 from vision.garment.shoulders import Shoulders
-from vision.raster import sample_image
+from vision.raster import open_mask, sample_image
 
 MIN_OUTLINE_DEPTH = 0.4
-MAX_OPEN_COLLAR_HEIGHT = 0.42
+# A bottom that is detected further than this below the outline has the back of the garment behind it.
+MAX_OUTLINE_DISTANCE = 0.16
 MIN_LAPEL_DEPTH = 1.1
-# Lapels with edges this strong win even over a stronger collar, which belongs to a shirt under them.
-CERTAIN_LAPEL_STRENGTH = 0.52
-BLAZER_LAPEL_BONUS = 0.3
-LAPEL_PROBE_OFFSETS = (0.04, 0.14)
-SKEW_COST = 0.3
+LINING_COST = 1.0
+# A zip is narrower.
+MIN_LINING_WIDTH = 0.06
+LINING_PROBE_OFFSET = 0.05
+LINING_PROBE_DEPTHS = (0.04, 0.08, 0.12)
 OUTLINE_SMOOTHING_PIXELS = 5
 MAX_OUTLINE_TRIM_PIXELS = 5
 # Edge strength lost by a curve that leaves a foreign patch of LABEL_AREA or more on the front.
 VISIBLE_LABEL_COST = 0.3
 LABEL_AREA = 0.012
-# A curve that is below the min_edge_strength of its range wins only if the neckline is overridden.
-WEAK_EDGE_COST = 10
 # An edge that is nearer to the outline than this belongs to the back of the neckband.
 MIN_NECKBAND_DEPTH = 0.14
+# So does one that is further above the detected bottom of the opening.
+MAX_NECKBAND_RISE = 0.07
 
 
 @dataclass(frozen=True)
@@ -71,18 +60,13 @@ class NeckOpening:
         return max(float(np.ptp(self.edge[:, 1])), 1)
 
 
-class Candidate(NamedTuple):
-    neckline: Neckline
-    curve: Points
-    score: float
-
-
 def find_neck_opening(
-    cutout: Cutout, shoulders: Shoulders, necklines: list[Neckline], may_have_lapels: bool, may_be_open: bool
+    cutout: Cutout, shoulders: Shoulders, neckline: Neckline, neck: Points, may_have_lapels: bool
 ) -> NeckOpening:
-    """Return the best-fitting opening among `necklines`. With `may_be_open`, a V can replace a high neck."""
+    """Return the opening that follows the strongest edge near `neck`, which is as in Landmarks."""
     column_tops, unit = cutout.column_tops, shoulders.half_width
-    if -measure_outline_height(cutout, shoulders, width_share=0.4) > MIN_OUTLINE_DEPTH:
+    outline_y = column_tops[int(neck[1, 0])]
+    if outline_y > max(shoulders.neck_y + MIN_OUTLINE_DEPTH * unit, neck[1, 1] - MAX_OUTLINE_DISTANCE * unit):
         return _trace_outline_opening(column_tops, shoulders)
 
     gradients = compute_gradients(cutout)
@@ -95,58 +79,36 @@ def find_neck_opening(
         label_rows = curves[:, np.abs(CURVE_OFFSETS) < 0.25, 1].mean(axis=1)
         return score_neck_curves(curves, gradients) - np.interp(label_rows, rows, label_costs)
 
-    def find_candidate(neckline: Neckline, search_range: SearchRange) -> Candidate:
-        curves, costs = generate_curves(search_range, shoulders, column_tops)
-        scores = score_candidates(curves) - costs
-        curve = curves[scores.argmax()]
-        is_weak = score_neck_curves(curve[None], gradients)[0] < search_range.min_edge_strength
-        return Candidate(neckline, curve, scores.max() - WEAK_EDGE_COST * is_weak)
-
-    candidates = [find_candidate(neckline, search) for neckline in necklines for search in SEARCH_RANGES[neckline]]
-    may_be_open &= measure_outline_height(cutout, shoulders, width_share=0.7) < MAX_OPEN_COLLAR_HEIGHT
-    if may_be_open and max(candidates, key=lambda candidate: candidate.score).neckline == Neckline.HIGH_NECK:
-        # The seam inside the back of an open collar resembles the rim of a standing one, so the edge below decides.
-        open_collar = find_candidate(Neckline.COLLAR, OPEN_COLLAR_RANGE)
-        if open_collar.score > find_candidate(Neckline.HIGH_NECK, COLLAR_SEAM_RANGE).score:
-            candidates = [open_collar]
-    if may_have_lapels and Neckline.HOOD not in necklines:
-        candidates.append(_fit_lapels(cutout, find_candidate(Neckline.COLLAR, LAPEL_RANGE), gradients, unit))
-    neckline, curve, _ = max(candidates, key=lambda candidate: candidate.score)
+    curves, costs = generate_curves(neckline, neck, shoulders, column_tops)
+    if may_have_lapels and neckline == Neckline.COLLAR:
+        costs += LINING_COST * _measure_lining_shares(cutout, curves, unit)
+    curve = curves[np.argmax(score_candidates(curves) - costs)]
     has_neckband = False
     if neckline in (Neckline.CREW, Neckline.SCOOP):
-        curve, has_neckband = _find_neckband(cutout, curve, unit, score_candidates)
+        min_y = max(outline_y + MIN_NECKBAND_DEPTH * unit, neck[1, 1] - MAX_NECKBAND_RISE * unit)
+        curve, has_neckband = _find_neckband(curve, min_y, unit, score_candidates)
     edge = snap_to_edges(curve, gradients, unit)
     if neckline == Neckline.V_NECK or np.ptp(edge[:, 1]) > MIN_LAPEL_DEPTH * unit:
         edge = sharpen_tip(edge, gradients)
     return NeckOpening(neckline, edge, has_neckband=has_neckband)
 
 
+def _measure_lining_shares(cutout: Cutout, curves: Points, unit: float) -> FloatArray:
+    """Return how much of a lining, or of a shirt under lapels, each curve leaves beside it and below its tip."""
+    is_foreign = open_mask(find_contrasting_pixels(cutout), MIN_LINING_WIDTH * unit / 2).astype(np.float32)
+    outward = np.outer(np.sign(CURVE_OFFSETS), (LINING_PROBE_OFFSET * unit, 0))
+    below_tips = curves[:, len(CURVE_OFFSETS) // 2, None] + np.outer(LINING_PROBE_DEPTHS, (0, unit))
+    return np.mean([sample_image(is_foreign, probes).mean(axis=1) for probes in (curves + outward, below_tips)], axis=0)
+
+
 def _find_neckband(
-    cutout: Cutout, curve: Points, unit: float, score_candidates: Callable[[Points], FloatArray]
+    curve: Points, min_y: float, unit: float, score_candidates: Callable[[Points], FloatArray]
 ) -> tuple[Points, bool]:
     """Return the inner edge of the neckband that `curve` borders on either side, and whether there is one."""
     inner_edge = find_parallel_edge(curve, unit, score_candidates)
-    if inner_edge is not None:
-        bottom_x, bottom_y = inner_edge[len(inner_edge) // 2]
-        if bottom_y - cutout.column_tops[int(bottom_x)] >= MIN_NECKBAND_DEPTH * unit:
-            return inner_edge, True
+    if inner_edge is not None and inner_edge[len(inner_edge) // 2, 1] >= min_y:
+        return inner_edge, True
     return curve, find_parallel_edge(curve, -unit, score_candidates) is not None
-
-
-def _fit_lapels(cutout: Cutout, candidate: Candidate, gradients: FloatArray, unit: float) -> Candidate:
-    """Move each side of the symmetric `candidate` to an edge that has the garment's own fabric outside it."""
-    curves = skew_curve(candidate.curve, cutout.column_tops, unit)
-    is_foreign = find_contrasting_pixels(cutout).astype(np.float32)
-    outward = np.outer(np.sign(CURVE_OFFSETS), (unit, 0))
-    foreign_shares = sum(
-        sample_image(is_foreign, curves + offset * outward).mean(axis=1) for offset in LAPEL_PROBE_OFFSETS
-    )
-    skews = np.linalg.norm(curves - candidate.curve, axis=2).mean(axis=1) / unit
-    strengths = score_neck_curves(curves, gradients)
-    index = np.argmax(strengths - foreign_shares - SKEW_COST * skews)
-    strength = strengths[index] + BLAZER_LAPEL_BONUS * cutout.compute_probability(GarmentType.BLAZER)
-    is_certain = strength >= CERTAIN_LAPEL_STRENGTH and np.ptp(curves[index, :, 1]) > MIN_LAPEL_DEPTH * unit
-    return Candidate(Neckline.COLLAR, curves[index], np.inf if is_certain else candidate.score)
 
 
 def _trace_outline_opening(column_tops: FloatArray, shoulders: Shoulders) -> NeckOpening:

@@ -15,7 +15,7 @@ UPSIDE_DOWN_GAP_SHARE = 0.12
 
 
 def find_upright_rotation(alpha: Mask) -> tuple[float, float]:
-    """Return the anticlockwise rotation in degrees, and the symmetry after it as intersection over union."""
+    """Return the anticlockwise rotation of a bottom in degrees, and its symmetry as intersection over union."""
     thumbnail = _create_centred_thumbnail(alpha)
     angles = np.concatenate([TILTS_DEGREES, TILTS_DEGREES + 90])
     tilt_costs = SYMMETRY_COST_PER_DEGREE * np.abs(TILTS_DEGREES)
@@ -26,6 +26,14 @@ def find_upright_rotation(alpha: Mask) -> tuple[float, float]:
     mask = _rotate_thumbnail(thumbnail, angle) > 0.5
     is_upside_down = _is_upside_down(mask, is_sideways=best_index >= len(TILTS_DEGREES))
     return angle + 180 * is_upside_down, float(symmetries[best_index])
+
+
+def refine_rotation(alpha: Mask, degrees: float) -> tuple[float, float]:
+    """Like `find_upright_rotation`, for a garment that a rotation by `degrees` makes roughly upright."""
+    thumbnail = _create_centred_thumbnail(alpha)
+    symmetries = np.array([_measure_symmetry(_rotate_thumbnail(thumbnail, degrees + tilt)) for tilt in TILTS_DEGREES])
+    best_index = np.argmax(symmetries - SYMMETRY_COST_PER_DEGREE * np.abs(TILTS_DEGREES))
+    return degrees + float(TILTS_DEGREES[best_index]), float(symmetries[best_index])
 
 
 def _create_centred_thumbnail(alpha: Mask) -> np.ndarray:
@@ -47,7 +55,7 @@ def _measure_symmetry(thumbnail: np.ndarray) -> float:
 
 
 def _is_upside_down(mask: np.ndarray, is_sideways: bool) -> bool:
-    """The gaps between legs and under sleeves open downwards, and short sleeves stand out in the upper half."""
+    """The gap between the legs opens downwards, and the hips are in the upper half."""
     gap_share = (_count_upward_gap_pixels(mask) - _count_upward_gap_pixels(mask[::-1])) / mask.sum()
     if not is_sideways or abs(gap_share) > UPSIDE_DOWN_GAP_SHARE / 4:
         return bool(gap_share > (0 if is_sideways else UPSIDE_DOWN_GAP_SHARE))

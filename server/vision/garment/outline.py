@@ -6,7 +6,7 @@ from numpy.typing import ArrayLike
 from scipy.ndimage import gaussian_filter1d
 
 from vision.arrays import FloatArray, Mask, Points
-from vision.geometry import EPSILON, interpolate_points
+from vision.geometry import EPSILON, interpolate_points, normalize_vectors
 from vision.raster import fill_polygon
 
 
@@ -33,6 +33,17 @@ def trace_contour(mask: np.ndarray) -> Points:
     """Return the largest outer contour, anticlockwise on the screen: from the top, down the left side."""
     contours, _ = cv2.findContours(mask.astype(np.uint8), cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_NONE)
     return max(contours, key=cv2.contourArea)[:, 0].astype(float)
+
+
+def find_nearest_index(points: Points, target: Points) -> int:
+    return int(np.linalg.norm(points - target, axis=1).argmin())
+
+
+def measure_turns(contour: Points, scale: int) -> FloatArray:
+    """Return how sharply `contour` turns within `scale` points: up to 1 at a tip, and down to -1 in a notch."""
+    backward, forward = (normalize_vectors(np.roll(contour, shift, axis=0) - contour) for shift in (scale, -scale))
+    signs = np.where(backward[:, 0] * forward[:, 1] > backward[:, 1] * forward[:, 0], 1, -1)
+    return signs * np.linalg.norm(backward + forward, axis=1) / 2
 
 
 def compute_arc_lengths(polyline: Points) -> FloatArray:
@@ -70,12 +81,6 @@ def fill_above(curve: Points, shape: tuple[int, ...]) -> Mask:
 def create_edges(columns: FloatArray, rows: FloatArray) -> Points:
     """Turn the left and right x, (n, 2), on each of `rows` into two polylines, (2, n, 2)."""
     return np.stack([np.column_stack([side_columns, rows]) for side_columns in columns.T])
-
-
-def measure_hull_depths(points: Points) -> FloatArray:
-    """Return each point's distance from the convex hull of `points`."""
-    hull = cv2.convexHull(points.astype(np.float32))
-    return np.array([cv2.pointPolygonTest(hull, point.tolist(), True) for point in points])
 
 
 def mirror_points(points: Points, width: int) -> Points:

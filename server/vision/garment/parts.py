@@ -33,6 +33,7 @@ class Bodice:
     front_edges: Points | None  # (2, n, 2), along which an outer layer opens
     hem_level: float
     hem_sag: float  # how far the middle of the hem is below its ends in the photo, per half width
+    hem_tilt: float  # how far the right end of the hem is below its middle in the photo, in pixels
     sleeves: tuple[Sleeve, ...]  # two, or none
     cuff_position: float  # along the arm: 0 at the shoulder, 1 at the wrist
 

@@ -1,12 +1,13 @@
 """Finds the shoulder lines, continued under any collar or hood."""
 
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 
 import numpy as np
 from numpy.typing import ArrayLike
 
 from vision.arrays import FloatArray, Points
 from vision.garment.cutout import Cutout
+from vision.garment.landmarks import Landmarks
 
 # Drop per unit of width, from the neck outwards.
 MIN_SHOULDER_SLOPE = 0.2
@@ -15,6 +16,9 @@ MAX_SHOULDER_SLOPE = 0.5
 MIN_SLEEVE_SLOPE = 0.8
 # In half chest widths.
 MAX_SEAM_INSET = 0.3
+# A seam leaves at least this much fabric to the top of the sleeve, and to the shoulder.
+MIN_SLEEVE_HEAD_WIDTH = 0.4
+MIN_SHOULDER_WIDTH = 0.3
 SLOPE_WINDOW = 0.06
 MAX_STRAP_INSET = 0.55
 STRAP_WIDTH = 0.14
@@ -24,8 +28,6 @@ MAX_COLLAR_RISE = 0.25
 MIN_STRAP_LENGTH = 0.3
 STRAPLESS_ARMHOLE_DEPTH = 0.95
 TYPICAL_NECK_HALF_WIDTH = 0.4
-MIN_COLLAR_AREA = 0.06
-MAX_NECK_OFFSET = 0.2
 
 
 @dataclass(frozen=True)
@@ -48,23 +50,25 @@ class Shoulders:
         return points[..., 1] - self.slope * np.abs(columns - points[..., 0])
 
 
-def find_left_seam_top(cutout: Cutout, armpit: Points) -> Points:
+def find_left_seam_top(cutout: Cutout, armpit: Points, landmarks: Landmarks) -> Points:
     """Return the outline above `armpit`, or further in if it is still sleeve there, as on a garment that hangs."""
-    unit = cutout.centre_x - armpit[0]
+    unit = landmarks.half_width
     window = max(int(SLOPE_WINDOW * unit), 1)
     columns = int(armpit[0]) + np.arange(max(int(MAX_SEAM_INSET * unit), 1))
     slopes = (cutout.column_tops[columns - window] - cutout.column_tops[columns]) / window
-    column = columns[np.argmax(slopes < MIN_SLEEVE_SLOPE)]
+    head_x = cutout.row_extents[: int(armpit[1]) + 1, 0].min() + MIN_SLEEVE_HEAD_WIDTH * unit
+    min_x = min(head_x, landmarks.neck[0, 0] - MIN_SHOULDER_WIDTH * unit, columns[-1])
+    column = max(columns[np.argmax(slopes < MIN_SLEEVE_SLOPE)], int(min_x))
     return np.array([column, cutout.column_tops[column]])
 
 
-def find_sleeved_shoulders(cutout: Cutout, seam_tops: Points, half_width: float) -> Shoulders:
+def find_sleeved_shoulders(cutout: Cutout, seam_tops: Points, centre_x: float, half_width: float) -> Shoulders:
     insets = np.arange(int(0.35 * np.ptp(seam_tops[:, 0])) + 1)
     tops = _sample_outline(cutout, seam_tops, insets)
     first_index = len(insets) // 4 + 1
     slopes = (tops[:, :1] - tops[:, first_index:]) / insets[first_index:]
     slope = np.clip(np.percentile(slopes, 40), MIN_SHOULDER_SLOPE, MAX_SHOULDER_SLOPE)
-    return _centre_on_collar(cutout, Shoulders(seam_tops, float(slope), seam_tops[:, 0].mean(), half_width))
+    return Shoulders(seam_tops, float(slope), centre_x, half_width)
 
 
 def find_sleeveless_shoulders(cutout: Cutout, armpits: Points) -> Shoulders:
@@ -87,14 +91,3 @@ def find_sleeveless_shoulders(cutout: Cutout, armpits: Points) -> Shoulders:
 def _sample_outline(cutout: Cutout, starts: Points, insets: np.ndarray) -> FloatArray:
     """Return the top of the outline, (2, n), from the column of each of `starts` inwards."""
     return cutout.column_tops[starts[:, :1].astype(int) + np.outer([1, -1], insets)]
-
-
-def _centre_on_collar(cutout: Cutout, shoulders: Shoulders) -> Shoulders:
-    """The neck of a garment that is slightly turned is not midway between its shoulders, but its collar shows it."""
-    unit = shoulders.half_width
-    columns = np.arange(*shoulders.points[:, 0].astype(int))
-    heights = np.clip(shoulders.compute_rows(columns) - cutout.column_tops[columns], 0, MAX_COLLAR_RISE * unit)
-    if heights.sum() < MIN_COLLAR_AREA * unit**2:
-        return shoulders
-    offset = (np.average(columns, weights=heights**2) - shoulders.centre_x) / unit
-    return replace(shoulders, centre_x=shoulders.centre_x + unit * np.clip(offset, -MAX_NECK_OFFSET, MAX_NECK_OFFSET))

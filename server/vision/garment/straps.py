@@ -11,7 +11,7 @@ from vision.garment.cutout import Cutout
 from vision.raster import smoothstep
 
 DRAWN_WIDTH = 0.07
-MIN_VISIBLE_LENGTH = 0.3
+MIN_VISIBLE_LENGTH = 0.17
 MAX_THIN_WIDTH = 0.15
 TYPICAL_LENGTH = 0.7
 # A strap's anchor is on the first row on which the fabric is this wide, beyond MIN_ANCHOR_OFFSET from the centre.

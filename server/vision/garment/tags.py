@@ -9,13 +9,11 @@ import numpy as np
 from vision.arrays import FloatArray, Points
 from vision.garment.attributes import Neckline
 from vision.garment.cutout import Cutout
-from vision.garment.lining import find_contrasting_pixels
+from vision.garment.lining import find_contrasting_pixels, is_patterned
 from vision.garment.neckline import MIN_LAPEL_DEPTH, NeckOpening
 from vision.garment.outline import fill_above
 from vision.raster import blur_image, compute_inner_distance, dilate_mask, fill_polygon, fill_unknown, open_mask
 
-# A garment with a larger foreign share is patterned.
-MAX_FOREIGN_SHARE = 0.12
 # Buttons, zips and cords are narrower.
 MIN_PATCH_WIDTH = 0.07
 MAX_LABEL_SIZE = 0.42
@@ -36,7 +34,7 @@ TEXTURE_BLUR_PIXELS = 5
 
 def remove_tags(cutout: Cutout, opening: NeckOpening, unit: float) -> Cutout:
     is_foreign = find_contrasting_pixels(cutout)
-    if is_foreign.sum() > MAX_FOREIGN_SHARE * cutout.mask.sum():
+    if is_patterned(cutout, is_foreign):
         return cutout
     contours, _ = cv2.findContours(is_foreign.astype(np.uint8), cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)
     solid = cv2.fillPoly(np.zeros(is_foreign.shape, np.uint8), contours, (1,))
@@ -55,8 +53,14 @@ def remove_tags(cutout: Cutout, opening: NeckOpening, unit: float) -> Cutout:
     return cutout
 
 
+def _has_lapels(opening: NeckOpening, unit: float) -> bool:
+    return opening.neckline == Neckline.COLLAR and opening.depth > MIN_LAPEL_DEPTH * unit
+
+
 def _is_label(outline: Points, opening: NeckOpening, unit: float) -> bool:
-    """A label is small, in the middle, and on the edge of the opening."""
+    """A label is small, in the middle, and on the edge of the opening. Below lapels, such a patch is a button."""
+    if _has_lapels(opening, unit):
+        return False
     (left, top), (right, bottom) = (bound(outline - opening.bottom, axis=0) / unit for bound in (np.min, np.max))
     is_small = max(right - left, bottom - top) < MAX_LABEL_SIZE
     max_depth = MAX_HOOD_LABEL_DEPTH if opening.neckline == Neckline.HOOD else MAX_LABEL_DEPTH
@@ -80,9 +84,10 @@ def _is_hang_tag(outline: Points, opening: NeckOpening, unit: float) -> bool:
 
 def _is_lining(front_depths: FloatArray, opening: NeckOpening, unit: float) -> bool:
     """A lining, or a shirt that is styled under a blazer, lies between the lapels."""
-    has_lapels = opening.neckline == Neckline.COLLAR and opening.depth > MIN_LAPEL_DEPTH * unit
     return bool(
-        has_lapels and (front_depths == 0).mean() > MIN_HIDDEN_LINING_SHARE and front_depths.max() < MAX_LINING_WIDTH
+        _has_lapels(opening, unit)
+        and (front_depths == 0).mean() > MIN_HIDDEN_LINING_SHARE
+        and front_depths.max() < MAX_LINING_WIDTH
     )
 
 
@@ -90,5 +95,4 @@ def _paint_fabric(cutout: Cutout, region: np.ndarray, is_fabric: np.ndarray) -> 
     """Fill `region` with the colour of the fabric around it and the texture of the fabric below it."""
     fabric = fill_unknown(cutout.colour, is_fabric & ~region)
     texture = np.roll(fabric - blur_image(fabric, TEXTURE_BLUR_PIXELS), -region.any(axis=1).sum(), axis=0)
-    weights = blur_image(region, 1)[..., None]
-    return Cutout(np.clip(cutout.colour + weights * (fabric + texture - cutout.colour), 0, 1), cutout.alpha)
+    return cutout.blend_colour(fabric + texture, blur_image(region, 1))

@@ -18,7 +18,11 @@ SIDE_EDGE_SMOOTHING_ROWS = 0.8
 # A gap in the hem reaches up by at most this many of the side edges' rows.
 HEM_ROW_COUNT = 5
 HEM_PERCENTILE = 70
-HEM_SMOOTHING_PIXELS = 3
+HEM_SMOOTHING_PIXELS = 6
+# Whatever hangs further than this below the hem's overall curve is a shadow, a foot or a fold of the back.
+MAX_HEM_BULGE_PIXELS = 2
+HEM_CURVE_DEGREE = 4
+HEM_FIT_PASSES = 5
 HEM_INSET_PIXELS = 1.5
 # Steepest narrowing per row that counts as the side of a garment; anything steeper is its hem.
 MAX_SIDE_SLOPE = 0.3
@@ -39,9 +43,16 @@ class Trunk:
     @property
     def hem_sag(self) -> float:
         """How far the middle of the hem is below its ends, per half width."""
-        left_x, right_x = self.side_edges[:, -1, 0]
-        rows = self.hem_rows[np.interp(SAG_OFFSETS, [-1, 1], [left_x, right_x]).astype(int)]
-        return float(-2 * np.polyfit(SAG_OFFSETS, rows, 2)[0] / max(right_x - left_x, 1))
+        return -2 * self._fit_parabola()[0] / max(float(np.ptp(self.side_edges[:, -1, 0])), 1)
+
+    @property
+    def hem_tilt(self) -> float:
+        """How far the right end of the hem is below its middle, in pixels."""
+        return self._fit_parabola()[1]
+
+    def _fit_parabola(self) -> list[float]:
+        rows = self.hem_rows[np.interp(SAG_OFFSETS, [-1, 1], self.side_edges[:, -1, 0]).astype(int)]
+        return np.polyfit(SAG_OFFSETS, rows, 2).tolist()
 
     def create_alpha(self, shape: tuple[int, ...]) -> Mask:
         rows, columns = np.ogrid[: shape[0], : shape[1]]
@@ -65,15 +76,18 @@ def _trace_side_edges(body_region: np.ndarray, armpits: Points) -> Points:
     reaches = find_row_extents(body_region)[rows.astype(int)] * OUTWARD_SIGNS
     reaches[0] = armpits[:, 0] * OUTWARD_SIGNS
     # The median removes belt ends and bows, and the running maximum removes the rounding of the hem.
-    reaches = median_filter(reaches, size=(3, 1), mode="nearest")
+    outline_reaches = median_filter(reaches, size=(3, 1), mode="nearest")
     ramp = MAX_SIDE_SLOPE * rows[:, None]
-    reaches = np.maximum.accumulate(reaches + ramp) - ramp
+    reaches = np.maximum.accumulate(outline_reaches + ramp) - ramp
     if rows[-1] - rows[0] < MIN_FLARED_LENGTH_PER_CHEST_WIDTH * (right_x - left_x):
         # The hem stands out below a cuff that lay on the body.
         reaches = np.minimum.accumulate(reaches - ramp) + ramp
-    elif (widest_row := reaches.sum(axis=1).argmax()) >= len(rows) - HEM_ROW_COUNT:
-        # Below its corners, the outline of a flared skirt is the hem.
-        reaches[widest_row:] = np.maximum.accumulate(reaches[widest_row:])
+    else:
+        # A waist narrows as steeply as a hem does.
+        reaches[: len(rows) // 2] = outline_reaches[: len(rows) // 2]
+        if (widest_row := reaches.sum(axis=1).argmax()) >= len(rows) - HEM_ROW_COUNT:
+            # Below its corners, the outline of a flared skirt is the hem.
+            reaches[widest_row:] = np.maximum.accumulate(reaches[widest_row:])
     return create_edges(smooth_sequence(reaches, SIDE_EDGE_SMOOTHING_ROWS) * OUTWARD_SIGNS, rows)
 
 
@@ -85,4 +99,17 @@ def _trace_hem(body_region: np.ndarray, left_x: float, right_x: float) -> FloatA
     corner_rows = np.minimum(hull_rows, np.median(rows[np.abs(offsets) < CORNER_OFFSETS[0]]))
     rows += smoothstep(*CORNER_OFFSETS, np.abs(offsets)) * np.maximum(corner_rows - rows, 0) - HEM_INSET_PIXELS
     window = int(HEM_MEDIAN_WINDOW * abs(right_x - left_x)) | 1
-    return smooth_sequence(median_filter(rows, window, mode="nearest"), HEM_SMOOTHING_PIXELS)
+    rows = median_filter(rows, window, mode="nearest")
+    return smooth_sequence(np.minimum(rows, _fit_hem_curve(offsets, rows) + MAX_HEM_BULGE_PIXELS), HEM_SMOOTHING_PIXELS)
+
+
+def _fit_hem_curve(offsets: FloatArray, rows: FloatArray) -> FloatArray:
+    """Return a polynomial that follows most of `rows`. `offsets` runs from -1 to 1 across the hem."""
+    is_hem = np.abs(offsets) < 1
+    if np.count_nonzero(is_hem) <= HEM_CURVE_DEGREE:
+        return rows
+    weights = np.ones(len(rows))
+    for _ in range(HEM_FIT_PASSES):
+        curve = np.polyval(np.polyfit(offsets, rows, HEM_CURVE_DEGREE, w=weights * is_hem), offsets)
+        weights = 1 / np.sqrt(np.maximum(np.abs(rows - curve), 1))
+    return curve

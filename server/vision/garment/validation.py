@@ -17,6 +17,7 @@ MIN_SYMMETRY = 0.7
 # A garment without sleeves that fills this share of its bounding box is folded, unless it is a tube top or dress.
 MIN_FOLDED_FILL_SHARE = 0.88
 MIN_CHEST_WIDTH_PIXELS = 80
+MIN_LANDMARK_CONFIDENCE = 0.62
 # An outline that only touches the frame covers much less of the border than of a line this far inside it, as a
 # share of the garment's size. One that the frame cuts covers at least MIN_CUT_SQUARENESS of that.
 CUT_PROBE_DEPTH = 0.02
@@ -25,6 +26,8 @@ MIN_CUT_SQUARENESS = 0.85
 MAX_TOP_CUT_SPAN = 0.4
 MAX_SIDE_CUT_SHARE = 0.27
 MAX_HEM_CUT_SHARE = 0.3
+# The ends of thin straps fill less of the span between them, and are redrawn anyway.
+MAX_STRAP_SHARE = 0.2
 # The hem of one trouser leg may lie along the border.
 MAX_LEG_CUT_SHARE = 0.45
 
@@ -49,7 +52,8 @@ def check_uncropped(image: RgbaImage, category: Category) -> None:
         cuts.append(("MAX_LEG_CUT_SHARE", bottom.mean(), MAX_LEG_CUT_SHARE))
     else:
         # A cut through both shoulders has the neck opening in its middle.
-        top_span = np.ptp(np.flatnonzero(top)) / len(top) if top.any() else 0
+        span_pixels = np.ptp(np.flatnonzero(top)) if top.any() else 0
+        top_span = span_pixels / len(top) if top.sum() > MAX_STRAP_SHARE * span_pixels else 0
         cuts += [
             ("MAX_TOP_CUT_SPAN", top_span, MAX_TOP_CUT_SPAN),
             ("MAX_HEM_CUT_SHARE", bottom.mean(), MAX_HEM_CUT_SHARE),
@@ -62,6 +66,12 @@ def check_uncropped(image: RgbaImage, category: Category) -> None:
 def check_chest_width(armpits: Points) -> None:
     if (width := armpits[1, 0] - armpits[0, 0]) < MIN_CHEST_WIDTH_PIXELS:
         detail = f"chest width {width:.0f} is below MIN_CHEST_WIDTH_PIXELS={MIN_CHEST_WIDTH_PIXELS}"
+        raise UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, detail)
+
+
+def check_landmark_confidence(confidence: float) -> None:
+    if confidence < MIN_LANDMARK_CONFIDENCE:
+        detail = f"landmark confidence {confidence:.2f} is below MIN_LANDMARK_CONFIDENCE={MIN_LANDMARK_CONFIDENCE}"
         raise UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, detail)
 
 

@@ -1,10 +1,11 @@
+import cv2
 import numpy as np
 import pytest
 
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment.analysis import analyze_garment
 from vision.layer import Box
-from vision.tests.garment_drawings import draw_jacket, draw_polygon
+from vision.tests.garment_drawings import GREY, SIZE, draw_jacket, draw_polygon, draw_slip_without_straps
 from vision.tests.sample_analyses import load_cutout, load_garment
 
 
@@ -46,3 +47,18 @@ def test_garment_that_touches_the_frame_on_every_side_is_accepted(name, category
     garment = analyze_garment(image[box.top : box.bottom, box.left : box.right], category)
 
     assert garment.attributes == load_garment(name, category).attributes
+
+
+def test_thin_straps_that_end_at_the_frame_are_accepted():
+    image = draw_slip_without_straps()
+    for column in (275, 425):
+        cv2.line(image, (column, 0), (column, 132), GREY, 6)
+
+    assert analyze_garment(image, "dress").attributes.sleeve_length == "sleeveless"
+
+
+def test_bundle_without_a_neck_or_armpits_is_refused():
+    image = cv2.circle(np.zeros((SIZE, SIZE, 4), np.uint8), (350, 350), 250, GREY, cv2.FILLED)
+
+    with pytest.raises(UnusablePhotoError, match="landmark confidence"):
+        analyze_garment(image, "top")

@@ -34,6 +34,9 @@ FULL_SLACK_POSITION = 0.6
 MAX_CUFF_POSITION = 0.995
 MARGIN_PIXELS = 12
 INNER_MARGIN_PIXELS = 6
+# The outer margin narrows to CUFF_MARGIN_SHARE over these shares of the mesh's rows.
+MARGIN_TAPER_RANGE = (0.7, 0.9)
+CUFF_MARGIN_SHARE = 0.25
 MIN_STRAIGHT_ELBOW_COSINE = 0.85
 CUFF_SAG = 0.28
 # A long sleeve keeps this share of its slack at the cuff, narrowing over these positions along the arm.
@@ -41,7 +44,7 @@ CUFF_SLACK_SHARE = 0.6
 CUFF_TAPER_POSITIONS = (0.8, 1.0)
 # A flared sleeve widens from this position, by this share of its flare in the photo.
 FLARE_START_POSITION = 0.5
-FLARE_SHARE = 0.45
+FLARE_SHARE = 0.38
 # The cap leaves the shoulder line with this much more drop per unit of length.
 CAP_DROP = 0.12
 CAP_HANDLE_SHARE = 0.34
@@ -62,6 +65,7 @@ def warp_sleeve(sleeve: Sleeve, cuff_position: float, arm: Limb, side: int, tors
     source = span_edges(np.stack([source_outer_edge, source_inner_edge]), COLUMN_OFFSETS)
     mesh = Mesh(source, span_edges(target_edges, COLUMN_OFFSETS) + sag, _compute_gains())
     mesh = extend_mesh(mesh, torso.horizontal_scale, axis=1, margins=(MARGIN_PIXELS, INNER_MARGIN_PIXELS))
+    _taper_outer_margin(mesh)
     mesh = extend_mesh(mesh, torso.horizontal_scale, axis=0, margins=(MARGIN_PIXELS, MARGIN_PIXELS))
     upper_bone, lower_bone = normalize_vectors(np.diff(arm.joints, axis=0))
     if upper_bone @ lower_bone > MIN_STRAIGHT_ELBOW_COSINE:
@@ -69,6 +73,13 @@ def warp_sleeve(sleeve: Sleeve, cuff_position: float, arm: Limb, side: int, tors
     # Drawn in one pass, the transparent margin of a raised forearm would erase the upper arm behind it.
     halves = (slice(MIDDLE_ROW + 2), slice(MIDDLE_ROW, None))
     return composite_layers(warp_layer(sleeve.layer, mesh.select_vertices(rows)) for rows in halves)
+
+
+def _taper_outer_margin(mesh: Mesh) -> None:
+    """Rows that cross a pointed cuff run along its outline, which a full margin would draw out into a spike."""
+    shares = np.interp(np.linspace(0, 1, len(mesh.source)), MARGIN_TAPER_RANGE, [1, CUFF_MARGIN_SHARE])[:, None]
+    for grid in (mesh.source, mesh.target):
+        grid[:, 0] = grid[:, 1] + shares * (grid[:, 0] - grid[:, 1])
 
 
 def _fit_edges(arm: Limb, side: int, positions: FloatArray, radii: FloatArray, torso: TorsoFit) -> Points:

@@ -103,8 +103,9 @@ def fit_torso(bodice: Bodice, shape: BodyShape, ease: float, max_neckline_y: flo
 
 
 def _span_trunk(bodice: Bodice, offsets: FloatArray) -> Points:
-    """Return the source grid below the armpits. Its middle follows the fastening of a garment that is turned."""
+    """Return the source grid below the armpits. It follows a tilted hem, and the fastening of a turned garment."""
     grid = span_edges(bodice.side_edges, offsets)
+    grid[..., 1] += bodice.hem_tilt * np.outer(np.linspace(0, 1, len(grid)), offsets)
     if bodice.front_edges is not None:
         centres, fastening = bodice.side_edges.mean(axis=0), bodice.front_edges.mean(axis=0)
         shifts = np.interp(centres[:, 1], fastening[:, 1], fastening[:, 0]) - centres[:, 0]

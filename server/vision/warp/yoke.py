@@ -6,7 +6,7 @@ import numpy as np
 
 from vision.arrays import FloatArray, Points
 from vision.body.shape import BodyShape
-from vision.garment.attributes import Neckline
+from vision.garment.attributes import COLLARLESS_NECKLINES, Neckline
 from vision.garment.parts import Bodice
 from vision.raster import smoothstep
 from vision.warp.fit import OUTWARD
@@ -24,6 +24,9 @@ SLEEVE_SEAM_POSITION = 0.75
 WIDE_OPENING_RANGE = (0.4, 0.55)
 # Straps that are further apart, per chest width, would slip off the shoulders.
 MAX_STRAP_DISTANCE = 0.72
+# Beside an opening this deep, per chest width, straps that lie closer in the photo are not a halter neck.
+MIN_VEST_OPENING_DEPTH = 0.25
+MIN_STRAP_DISTANCE = 0.52
 # The front of a neckline is at most this far above the sternal notch.
 MAX_NECKLINE_RISE = 0.015
 MAX_NECKLINE_PULL = 0.045
@@ -51,6 +54,9 @@ def fit_shoulder_row(bodice: Bodice, shape: BodyShape, source_offsets: FloatArra
     if not bodice.sleeves and opening_share > MAX_STRAP_DISTANCE:
         shoulder_columns -= (opening_share - MAX_STRAP_DISTANCE) * chest_width / 2 * OUTWARD
         opening_share = MAX_STRAP_DISTANCE
+    is_deep = bodice.neckline_bottom[1] - bodice.neck_y > MIN_VEST_OPENING_DEPTH * bodice.chest_width
+    if not bodice.sleeves and bodice.neckline in COLLARLESS_NECKLINES and is_deep:
+        opening_share = max(opening_share, MIN_STRAP_DISTANCE)
     gap = max(opening_share * chest_width - float(np.ptp(shape.neck_points[:, 0])), 0) / 2
     neck_columns = shape.neck_points[:, 0] + gap * smoothstep(*WIDE_OPENING_RANGE, opening_share) * OUTWARD
     neck_columns += NECK_EASE_SHARE * ease * OUTWARD

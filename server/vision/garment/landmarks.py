@@ -1,0 +1,118 @@
+"""Finds the neck, armpits and cuffs of a top, outer layer or dress with the landmark network."""
+
+from dataclasses import dataclass, replace
+from typing import NamedTuple
+
+import cv2
+import numpy as np
+from scipy.special import softmax
+
+from vision.arrays import FloatArray, Points
+from vision.garment.attributes import Neckline
+from vision.garment.cutout import Cutout
+from vision.garment.landmark_input import (
+    ARMPITS,
+    CUFFS,
+    MIRRORED_ORDER,
+    NECK,
+    compute_cell_centres,
+    create_source,
+    encode_view,
+    frame_close_up,
+    frame_overview,
+    render_view,
+    transform_points,
+)
+from vision.garment.outline import mirror_points
+from vision.inference import load_session
+from vision.layer import Box, Layer
+
+FILE_NAME = "landmarks.onnx"
+CELL_CENTRES = compute_cell_centres()
+GRID_SIZE = round(len(CELL_CENTRES) ** 0.5)
+# A landmark is the mean of its heat map within this many input pixels of the peak.
+PEAK_RADIUS_PIXELS = 9
+# Per chest width. A standing collar whose opening is deeper is undone.
+MAX_HIGH_NECK_DEPTH = 0.22
+# Most photos are upright, so a turn needs this much more evidence.
+UPRIGHT_PRIOR_LOGITS = np.array([0.5, 0, 0, 0])
+
+
+@dataclass(frozen=True)
+class Landmarks:
+    neck: Points  # (3, 2): the left end, the bottom and the right end of the opening's front edge
+    armpits: Points  # (2, 2)
+    cuffs: Points  # (2, 2, 2): the outer and the inner corner on each side; arbitrary without sleeves
+    confidence: float  # of the neck and the armpits, in 0..1
+    neckline: Neckline
+    has_sleeves: bool
+
+    @property
+    def half_width(self) -> float:
+        return float(self.armpits[1, 0] - self.armpits[0, 0]) / 2
+
+    def flip_horizontally(self, width: int) -> "Landmarks":
+        """Return the landmarks of the mirror image of a cut-out with `width` columns."""
+        neck, armpits, cuffs = (mirror_points(points[::-1], width) for points in (self.neck, self.armpits, self.cuffs))
+        return replace(self, neck=neck, armpits=armpits, cuffs=cuffs)
+
+
+class Prediction(NamedTuple):
+    points: Points  # in the order of LANDMARK_NAMES
+    confidences: FloatArray  # the probability within PEAK_RADIUS_PIXELS of each point
+    neckline_logits: FloatArray
+    sleeve_logits: FloatArray
+
+
+def count_quarter_turns(layer: Layer) -> int:
+    """Return how many anticlockwise quarter turns make the garment upright. Each of the four turns has a vote."""
+    source, _ = create_source(layer.colour, layer.alpha)
+    image = encode_view(render_view(source, _frame_garment(source)))
+    images = np.stack([np.rot90(image, turn_count, axes=(1, 2)) for turn_count in range(4)])
+    (turn_logits,) = load_session(FILE_NAME).run(["turn_logits"], {"images": images})
+    votes = [np.roll(logits, turn_count) for turn_count, logits in enumerate(turn_logits)]
+    return int(np.argmax(np.mean(votes, axis=0) + UPRIGHT_PRIOR_LOGITS))
+
+
+def detect_landmarks(cutout: Cutout) -> Landmarks:
+    """`cutout` is upright. A view of all of it locates the chest, and a close-up refines the points there."""
+    source, scale = create_source(cutout.colour, cutout.alpha)
+    overview = _predict_view(source, _frame_garment(source))
+    close_up = _predict_view(source, frame_close_up(overview.points))
+    chest_points, overview_points = ((view.points + 0.5) / scale - 0.5 for view in (close_up, overview))
+    corner_indices = CUFFS.start + np.array([[0, 1], [3, 2]])
+    return Landmarks(
+        neck=chest_points[NECK],
+        armpits=chest_points[ARMPITS],
+        cuffs=overview_points[corner_indices],
+        confidence=float(np.mean([view.confidences[: ARMPITS.stop] for view in (close_up, overview)])),
+        neckline=_select_neckline(overview.neckline_logits + close_up.neckline_logits, chest_points),
+        has_sleeves=bool(np.argmax(overview.sleeve_logits + close_up.sleeve_logits)),
+    )
+
+
+def _select_neckline(logits: FloatArray, points: Points) -> Neckline:
+    neckline, neck = list(Neckline)[np.argmax(logits)], points[NECK]
+    is_open = neck[1, 1] - neck[::2, 1].mean() > MAX_HIGH_NECK_DEPTH * np.ptp(points[ARMPITS, 0])
+    return Neckline.COLLAR if neckline == Neckline.HIGH_NECK and is_open else neckline
+
+
+def _frame_garment(source: FloatArray) -> FloatArray:
+    box = Box.from_mask(source[..., 3] > 0.5)
+    return frame_overview(np.array([[box.left, box.top], [box.right, box.bottom]]))
+
+
+def _predict_view(source: FloatArray, matrix: FloatArray) -> Prediction:
+    """Average the view and its mirror image. The points are in the coordinates of `source`."""
+    image = encode_view(render_view(source, matrix))
+    outputs = load_session(FILE_NAME).run(None, {"images": np.stack([image, image[..., ::-1]])})
+    heat_map_logits, neckline_logits, sleeve_logits, _ = outputs
+    plain, mirrored = heat_map_logits.reshape(2, -1, GRID_SIZE, GRID_SIZE)
+    heat_maps = softmax((plain + mirrored[MIRRORED_ORDER, :, ::-1]).reshape(len(plain), -1) / 2, axis=1)
+    peaks = CELL_CENTRES[heat_maps.argmax(axis=1)]
+    weights = heat_maps * (np.linalg.norm(CELL_CENTRES - peaks[:, None], axis=2) <= PEAK_RADIUS_PIXELS)
+    confidences = weights.sum(axis=1)
+    inverse = np.asarray(cv2.invertAffineTransform(matrix), float)
+    points = transform_points(weights @ CELL_CENTRES / confidences[:, None], inverse)
+    points = np.clip(points, 0, np.array(source.shape[1::-1]) - 1)
+    return Prediction(points, confidences, neckline_logits.mean(axis=0), sleeve_logits.mean(axis=0))
