@@ -8,6 +8,7 @@ from vision.arrays import FloatArray
 from vision.avatar.arm_checks import is_arm_hanging, is_arm_intact, is_elbow_behind_torso, is_hand_intact
 from vision.avatar.arm_substitution import ArmSource
 from vision.avatar.cloth_outline import ARM_SHADOW_REACH, OVERLAP, select_rows
+from vision.avatar.clothes import select_raised_shoulders
 from vision.avatar.extraction import extract_part
 from vision.avatar.hands import WRIST_FADE, attach_model_hand, attach_photographed_hand
 from vision.avatar.regions import Region
@@ -32,6 +33,8 @@ INNER_EDGE_FADE = (-1.0, 0.0)
 HAND_ROUNDNESS = 0.4
 TORSO_EDGE_FADE_PIXELS = 7.0
 SLEEVE_OVERLAP_PIXELS = 12.0
+CUFF_GAP_PIXELS = 8.0
+SKIN_FADE_PIXELS = (3.0, 14.0)
 RIM_SIGMA_PIXELS = 1.6
 # In log luminance.
 RIM_DEPTH = 0.2
@@ -77,12 +80,15 @@ def extract_photographed_arm(subject: Subject, side: int, parts: ArmParts, cloth
         return PhotographedArm(
             composite_layers([extract_part(subject.person, shadow_on_top), parts.original]), depends_on_lower=False
         )
+    is_on_side = OUTWARD_SIGNS[side] * (np.arange(CANVAS.right) - shape.chin[0]) > 0
+    shoulder = dilate_mask(select_raised_shoulders(subject), 2 * OVERLAP) & (subject.label_map == Region.UPPER)
     layer = extract_part(subject.person, arm | shadow_on_top)
+    shoulder_layer = extract_part(subject.person, shoulder & is_on_side)
     hand = figure.select_stroke(figure.landmarks.get_hand_axis(side), HAND_RADIUS)
     is_cut_off = (subject.label_map[hand] == Region.LOWER).any() and not is_hand_intact(subject, side)
     # Straightening a bent sleeve does more harm than a cut-off hand.
     return PhotographedArm(
-        blend_into_torso(layer, clothed_torso, shape.arms[side], side),
+        composite_layers([shoulder_layer, blend_into_torso(layer, clothed_torso, shape.arms[side], side)]),
         bool((is_cut_off or is_behind_torso) and is_arm_hanging(shape, side)),
     )
 
@@ -101,8 +107,12 @@ def _build_original_arm(
     crop = bare.box.get_slices(CANVAS)
     sleeve_end = np.percentile(np.append(positions[sleeve[crop] & (bare.alpha > 0.5)], SLEEVE_START), 98)
     is_bare = dilate_mask(skin[crop], 2) | (positions > sleeve_end + HEM_CLEARANCE)
-    below_sleeve = bare.apply_mask(is_bare | dilate_mask(is_bare, SLEEVE_OVERLAP_PIXELS) & (person.alpha[crop] > 0.99))
-    photographed_skin = extract_part(person, skin).crop_to(bare.box).apply_mask(erode_mask(bare.alpha, 1))
+    arm = erode_mask(dilate_mask(sleeve[crop] | is_bare & (bare.alpha > 0.5), CUFF_GAP_PIXELS), CUFF_GAP_PIXELS)
+    below_sleeve = bare.apply_mask(is_bare | dilate_mask(is_bare, SLEEVE_OVERLAP_PIXELS) & arm)
+    # The photographed skin fades out where the torso hid part of the arm.
+    is_synthesized = erode_mask(bare.alpha, 3) & is_bare & ~dilate_mask(skin[crop] | sleeve[crop], 3)
+    opacity = erode_mask(bare.alpha, 1) * smoothstep(*SKIN_FADE_PIXELS, compute_inner_distance(~is_synthesized))
+    photographed_skin = extract_part(person, skin).crop_to(bare.box).apply_mask(opacity)
     return composite_layers([below_sleeve, photographed_skin, extract_part(person, sleeve)])
 
 

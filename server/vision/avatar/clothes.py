@@ -2,6 +2,7 @@
 
 import numpy as np
 
+from vision.avatar.arm_checks import is_arm_hanging
 from vision.avatar.cloth_outline import (
     ARM_SHADOW_REACH,
     OVERLAP,
@@ -24,6 +25,8 @@ from vision.raster import compute_inner_distance, dilate_mask, erode_mask, smoot
 
 # The last rows of a top are its hem, or are gathered into the old waistband.
 HEM_BAND_HEIGHT = 16
+# Shares of the way from the neck to the tip of a hanging shoulder, and how far above it a top may lie there.
+SHOULDER_CLEARANCES = ((0.0, 0.3, 1.0, 1.3), (40, 14, 2, -12))
 
 
 def build_original_clothes(subject: Subject, bare_torso: Layer) -> OriginalClothes:
@@ -79,7 +82,7 @@ def _build_upper(subject: Subject, upper: np.ndarray, behind_arms: np.ndarray, t
     shoulders = torso & ~below_armpits | dilate_mask(torso, 2 * OVERLAP) & select_rows(
         bottom=shape.shoulder_centre[1] - 3 * OVERLAP
     )
-    cloth = remove_slivers(upper & (~behind_arms | shoulders), torso)
+    cloth = remove_slivers(upper & (~behind_arms | shoulders) & ~select_raised_shoulders(subject), torso)
     _, hem_y = find_row_range(cloth, shape.waist_y)
     outline = select_body_width(shape, estimate_ease(cloth & below_armpits, behind_arms, shape))
     in_arm_shadow = dilate_mask(cloth, ARM_SHADOW_REACH) & ~sleeves[0] & ~sleeves[1]
@@ -98,6 +101,19 @@ def _build_upper(subject: Subject, upper: np.ndarray, behind_arms: np.ndarray, t
             extract_part(subject.person, chest_hair, dilate_mask(chest_hair, 1) & subject.figure.silhouette),
         ]
     )
+
+
+def select_raised_shoulders(subject: Subject) -> np.ndarray:
+    """Return the top's pixels that a bent arm lifts, and that would stand above the sleeve which replaces it."""
+    shape, columns = subject.measurement.shape, np.arange(CANVAS.right)
+    heights = shape.compute_shoulder_rows(columns) - np.arange(CANVAS.bottom)[:, None]
+    is_raised = np.zeros(CANVAS.shape, bool)
+    for side in SIDES:
+        if not is_arm_hanging(shape, side):
+            neck_x, tip_x = shape.shoulder_lines[side, [0, -1], 0]
+            shares = (columns - neck_x) / (tip_x - neck_x)
+            is_raised |= (shares > 0) & (heights > np.interp(shares, *SHOULDER_CLEARANCES))
+    return is_raised & (subject.label_map == Region.UPPER)
 
 
 def _build_tail(subject: Subject, cloth: np.ndarray) -> Layer:

@@ -53,7 +53,7 @@ def measure_body(figure: Figure, label_map: np.ndarray) -> Measurement:
     skin = replace(skin, legs=tuple(feet[side].exclude_leather(skin.legs[side]) for side in SIDES))
     neck = measure_neck(label_map, landmarks)
     arms = tuple(_fit_arm(figure, label_map, skin.arms[side], side) for side in SIDES)
-    sleeves = tuple(find_sleeve(label_map, arms[side], skin.arms[side], torso_length) for side in SIDES)
+    sleeves = tuple(find_sleeve(label_map, arms[side], skin.arms[side], side, torso_length) for side in SIDES)
     shoulder_lines = trace_shoulder_lines(label_map, neck, arms, torso_length)
     ease = min(measure_sleeve_ease(sleeve, arm) for sleeve, arm in zip(sleeves, arms, strict=True))
     girth = float(np.median([arm.radii / ARM_TEMPLATE.radii for arm in arms])) / _estimate_arm_scale(figure)

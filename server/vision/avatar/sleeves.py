@@ -7,7 +7,7 @@ from vision.arrays import FloatArray
 from vision.avatar.cloth_outline import remove_slivers
 from vision.avatar.profiles import find_central_runs
 from vision.avatar.regions import Region
-from vision.body.shape import Limb
+from vision.body.shape import OUTWARD_SIGNS, Limb
 from vision.layer import CANVAS, Box
 from vision.raster import sample_image
 
@@ -16,6 +16,7 @@ SLEEVE_START = -0.06
 SLEEVE_POSITIONS = np.linspace(SLEEVE_START, 1.14, 61)
 CUFF_END = 1.04
 HEM_SLANT = 0.08
+INNER_HEM_SLANT = 0.015
 # Lengths are in torso lengths.
 MAX_SLEEVE_EASE = 0.19
 HIDDEN_EASE_RANGE = (0.008, 0.04)
@@ -23,7 +24,7 @@ OUTLINE_MARGIN = 0.015
 FITTED_EASE_PIXELS = 5.0
 
 
-def find_sleeve(label_map: np.ndarray, arm: Limb, skin: np.ndarray, torso_length: float) -> np.ndarray:
+def find_sleeve(label_map: np.ndarray, arm: Limb, skin: np.ndarray, side: int, torso_length: float) -> np.ndarray:
     """Return the pixels of the top that move with `arm`, whose bare pixels are `skin`."""
     box = Box.from_points(arm.joints, arm.radii.max() + MAX_SLEEVE_EASE * torso_length).intersect(CANVAS)
     crop = box.get_slices(CANVAS)
@@ -37,6 +38,8 @@ def find_sleeve(label_map: np.ndarray, arm: Limb, skin: np.ndarray, torso_length
             np.interp(positions, SLEEVE_POSITIONS, edge) for edge in _find_edges(label_map, arm, torso_length).T
         )
         is_above_hem = positions < np.percentile(positions[core], 99.5) + HEM_SLANT
+        # Beside the bare arm, cloth on the inner side is the body of the top.
+        is_above_hem &= (positions < bare_start + INNER_HEM_SLANT) | (OUTWARD_SIGNS[side] * offsets > 0)
         tube = cloth & (offsets > left) & (offsets < right) & is_above_hem
         sleeve[crop] = remove_slivers(tube, core)
     return sleeve

@@ -12,11 +12,12 @@ from vision.avatar.drawing import draw_stroke
 from vision.avatar.ownership import divide_skin
 from vision.avatar.regions import Region
 from vision.avatar.skin_samples import compute_skin_distance
+from vision.avatar.sleeves import find_sleeve
 from vision.body.posing import pose_body
 from vision.layer import CANVAS
 from vision.presets import Pose
 from vision.raster import dilate_mask
-from vision.tests.sample_subjects import get_pixel, load_subject, paint_subject
+from vision.tests.sample_subjects import get_pixel, load_subject, paint_subject, relabel_subject
 
 
 @pytest.fixture
@@ -126,3 +127,26 @@ def test_bent_arm_keeps_its_photographed_pose_over_a_new_bottom(subject):
     on_hip = fold_right_arm(replace_arm_skin(replace(subject, label_map=label_map), left_skin, right_skin & above_hand))
 
     assert not assemble_body(on_hip).photographed_arms[1].depends_on_lower
+
+
+def test_shoulder_that_a_bent_arm_lifts_stays_with_the_photographed_arm(subject):
+    tip = subject.measurement.shape.shoulder_tips[1] - np.array([0, 9])
+    label_map = np.where(draw_stroke(tip, 10, CANVAS.shape), Region.UPPER, subject.label_map).astype(np.uint8)
+    padded = replace(relabel_subject(subject, label_map), measurement=subject.measurement)
+
+    body = assemble_body(fold_right_arm(padded))
+
+    layers = (body.clothes.upper, body.photographed_arms[1].layer)
+    assert [round(get_pixel(layer.crop_to(CANVAS).alpha, tip)) for layer in layers] == [0, 1]
+
+
+def test_cloth_over_the_inside_of_the_bare_arm_is_not_sleeve(subject):
+    shape, skin = subject.measurement.shape, subject.measurement.skin.arms[0]
+    arm = shape.arms[0]
+    positions, offsets = arm.locate_points(CANVAS.create_grid())
+    flank = skin & (offsets > 3) & (positions < positions[skin].min() + 0.2)
+    label_map = np.where(flank, Region.UPPER, subject.label_map).astype(np.uint8)
+
+    sleeve = find_sleeve(label_map, arm, skin & ~flank, 0, shape.torso_length)
+
+    assert not sleeve[flank & (positions > positions[skin].min() + 0.14)].any()
