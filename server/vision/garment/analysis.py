@@ -20,7 +20,7 @@ from vision.garment.fabric import estimate_fold_amplitude
 from vision.garment.jumpsuit import split_jumpsuit
 from vision.garment.landmarks import count_quarter_turns
 from vision.garment.lengths import CUFF_POSITIONS, HEM_LEVELS, find_nearest_label
-from vision.garment.orientation import find_upright_rotation, refine_rotation
+from vision.garment.orientation import find_bottom_rotation, refine_rotation
 from vision.garment.parts import Bodice, Bottom
 from vision.garment.shoe_model import Shoe
 from vision.garment.shoes import analyze_shoes
@@ -80,7 +80,7 @@ def analyze_garment(
 def _normalize_layer(layer: Layer, category: Category) -> Cutout:
     layer = scale_layer(layer, NORMALIZED_SIZE)
     if category == Category.BOTTOM:
-        degrees, symmetry = find_upright_rotation(layer.alpha)
+        degrees, symmetry = find_bottom_rotation(layer.alpha)
     else:
         degrees, symmetry = refine_rotation(layer.alpha, 90 * count_quarter_turns(layer))
     check_symmetry(symmetry)

@@ -26,5 +26,7 @@ def extract_back_collar(cutout: Cutout, opening: NeckOpening, neck_points: Point
         # Only a hanger rises above the neck points.
         region &= np.arange(len(region))[:, None] > np.interp(np.arange(cutout.width), *neck_points.T)
     fabric_colour = np.median(sample_image(cutout.colour, opening.edge[None] + FABRIC_OFFSET)[0], axis=0)
-    is_foreign = np.abs(cutout.colour - fabric_colour).max(axis=2) > MAX_FABRIC_DIFFERENCE
-    return cutout.blend_colour(SHADOW_BRIGHTNESS * fabric_colour, blur_image(is_foreign, 1)).extract_layer(region)
+    layer = cutout.extract_layer(region)
+    weights = blur_image(np.abs(layer.colour - fabric_colour).max(axis=2) > MAX_FABRIC_DIFFERENCE, 1)[..., None]
+    colour = layer.colour + weights * (SHADOW_BRIGHTNESS * fabric_colour - layer.colour)
+    return Layer.from_colour(colour, layer.alpha, layer.box)

@@ -3,7 +3,7 @@
 import cv2
 import numpy as np
 
-from vision.arrays import Mask
+from vision.arrays import FloatArray, Mask
 
 THUMBNAIL_SIZE = 96
 TILTS_DEGREES = np.arange(-45, 46, 1.5)
@@ -14,26 +14,27 @@ QUARTER_TURN_SYMMETRY_COST = 0.14
 UPSIDE_DOWN_GAP_SHARE = 0.12
 
 
-def find_upright_rotation(alpha: Mask) -> tuple[float, float]:
-    """Return the anticlockwise rotation of a bottom in degrees, and its symmetry as intersection over union."""
-    thumbnail = _create_centred_thumbnail(alpha)
-    angles = np.concatenate([TILTS_DEGREES, TILTS_DEGREES + 90])
-    tilt_costs = SYMMETRY_COST_PER_DEGREE * np.abs(TILTS_DEGREES)
-    costs = np.concatenate([tilt_costs, tilt_costs + QUARTER_TURN_SYMMETRY_COST])
-    symmetries = np.array([_measure_symmetry(_rotate_thumbnail(thumbnail, angle)) for angle in angles])
-    best_index = int(np.argmax(symmetries - costs))
-    angle = float(angles[best_index])
-    mask = _rotate_thumbnail(thumbnail, angle) > 0.5
-    is_upside_down = _is_upside_down(mask, is_sideways=best_index >= len(TILTS_DEGREES))
-    return angle + 180 * is_upside_down, float(symmetries[best_index])
+def find_bottom_rotation(alpha: Mask) -> tuple[float, float]:
+    """Like `refine_rotation`, for trousers or a skirt that lie in any direction."""
+    upright, sideways = refine_rotation(alpha, 0), refine_rotation(alpha, 90)
+    is_sideways = _score_tilt(sideways[1], sideways[0] - 90) - QUARTER_TURN_SYMMETRY_COST > _score_tilt(
+        upright[1], upright[0]
+    )
+    degrees, symmetry = sideways if is_sideways else upright
+    mask = _rotate_thumbnail(_create_centred_thumbnail(alpha), degrees) > 0.5
+    return degrees + 180 * _is_upside_down(mask, bool(is_sideways)), symmetry
 
 
 def refine_rotation(alpha: Mask, degrees: float) -> tuple[float, float]:
-    """Like `find_upright_rotation`, for a garment that a rotation by `degrees` makes roughly upright."""
+    """Return the anticlockwise rotation near `degrees` that is most symmetric, and its intersection over union."""
     thumbnail = _create_centred_thumbnail(alpha)
     symmetries = np.array([_measure_symmetry(_rotate_thumbnail(thumbnail, degrees + tilt)) for tilt in TILTS_DEGREES])
-    best_index = np.argmax(symmetries - SYMMETRY_COST_PER_DEGREE * np.abs(TILTS_DEGREES))
+    best_index = np.argmax(_score_tilt(symmetries, TILTS_DEGREES))
     return degrees + float(TILTS_DEGREES[best_index]), float(symmetries[best_index])
+
+
+def _score_tilt(symmetry: FloatArray | float, degrees: FloatArray | float) -> FloatArray:
+    return symmetry - SYMMETRY_COST_PER_DEGREE * np.abs(degrees)
 
 
 def _create_centred_thumbnail(alpha: Mask) -> np.ndarray:
