@@ -11,7 +11,7 @@ from vision.garment.cutout import Cutout, create_cutout, rotate_layer, scale_lay
 from vision.garment.outline import measure_principal_axis
 from vision.garment.shoe_network import ShoePrediction, ShoeStyle, ShoeView, predict_shoe
 from vision.garment.shoe_opening import find_opening
-from vision.geometry import compute_angle, normalize_vectors
+from vision.geometry import EPSILON, compute_angle, normalize_vectors
 from vision.layer import Layer
 from vision.raster import (
     blur_image,
@@ -24,7 +24,7 @@ from vision.raster import (
 # Square root of the area in pixels.
 SHOE_SIZE = 170
 MIRROR = np.diag([-1.0, 1.0])
-# Components of the unit vector from heel to toe, below which a photo is mirrored, and a top view is rotated.
+# Components of the unit vector from heel to toe, below which a top view is mirrored, and is rotated.
 MIN_TOE_DIRECTION_X = -0.25
 MIN_TOE_DIRECTION_Y = 0.6
 # The share of the cut-out above which it holds one shoe only.
@@ -35,7 +35,9 @@ MIN_SHOE_PROBABILITY = 0.65
 OUTLINE_BLUR_PIXELS = 2.5
 SLIVER_RADIUS_PIXELS = 5
 MAX_TILT_DEGREES = 30
-MIN_SHOE_TYPE_PROBABILITY = 0.02
+MIN_SHOE_TYPE_PROBABILITY = 0.01
+# The expected number of misassigned pixels per pixel of the shoe.
+MAX_MASK_UNCERTAINTY = 0.14
 
 
 @dataclass(frozen=True)
@@ -50,8 +52,10 @@ class ShoePhoto:
 
 def extract_shoe_photo(layer: Layer) -> ShoePhoto:
     """Raises UnusablePhotoError unless `layer` shows a whole shoe, alone or in a pair."""
-    layer, prediction = _orient_toes(scale_layer(layer, SHOE_SIZE))
-    _check_shoe(layer, prediction)
+    layer = scale_layer(layer, SHOE_SIZE)
+    _check_garment_type(layer)
+    layer, prediction = _orient_toes(layer)
+    _check_prediction(layer, prediction)
     layer = scale_layer(_isolate_shoe(layer, prediction.shoe_mask), SHOE_SIZE)
     if prediction.view == ShoeView.TOP:
         layer = _align_long_axis(_point_toe_down(layer, prediction.direction))
@@ -63,26 +67,35 @@ def extract_shoe_photo(layer: Layer) -> ShoePhoto:
 
 def _orient_toes(layer: Layer) -> tuple[Layer, ShoePrediction]:
     """Turn the toes right or down, where the network is most accurate and selects the nearer shoe of a pair."""
-    prediction = predict_shoe(layer)
-    view_probabilities, direction = prediction.view_probabilities, prediction.direction
-    if prediction.view == ShoeView.TOP:
-        # Most toes point down in the training photos. That bias cancels between a photo and its half turn.
-        direction = direction - predict_shoe(rotate_layer(layer, 180)).direction
+    mirrored_layer = transform_layer(layer, MIRROR)
+    prediction, mirrored = predict_shoe(layer), predict_shoe(mirrored_layer)
+    # Most toes point right or down in the training photos. That bias cancels with a mirror image and a half turn.
+    direction = prediction.direction + MIRROR @ mirrored.direction
+    view_probabilities = (prediction.view_probabilities + mirrored.view_probabilities) / 2
+    is_top_view = replace(prediction, view_probabilities=view_probabilities).view == ShoeView.TOP
+    if is_top_view:
+        direction -= 2 * predict_shoe(rotate_layer(layer, 180)).direction
     rightward, downward = normalize_vectors(direction)
-    is_mirrored = rightward < MIN_TOE_DIRECTION_X
-    is_rotated = prediction.view == ShoeView.TOP and downward < MIN_TOE_DIRECTION_Y
-    if is_mirrored:
-        layer, direction = transform_layer(layer, MIRROR), MIRROR @ direction
-    if is_rotated:
+    if rightward < (MIN_TOE_DIRECTION_X if is_top_view else 0):
+        layer, prediction, direction = mirrored_layer, mirrored, MIRROR @ direction
+    if is_top_view and downward < MIN_TOE_DIRECTION_Y:
         layer = _point_toe_down(layer, direction)
-        return layer, replace(predict_shoe(layer), view_probabilities=view_probabilities)
-    return layer, predict_shoe(layer) if is_mirrored else prediction
+        prediction = predict_shoe(layer)
+    return layer, replace(prediction, view_probabilities=view_probabilities)
 
 
-def _check_shoe(layer: Layer, prediction: ShoePrediction) -> None:
+def _check_garment_type(layer: Layer) -> None:
     probability = Cutout(layer.colour, layer.alpha).compute_probability(GarmentType.SHOES)
-    if probability < MIN_SHOE_TYPE_PROBABILITY or prediction.style == ShoeStyle.UNUSABLE:
-        detail = f"the classifier's probability of shoes is {probability:.3f}, and the style is {prediction.style}"
+    if probability < MIN_SHOE_TYPE_PROBABILITY:
+        detail = f"probability={probability:.3f} is below MIN_SHOE_TYPE_PROBABILITY={MIN_SHOE_TYPE_PROBABILITY}"
+        raise UnusablePhotoError(RejectionReason.SHOE_NOT_CLEAR, detail)
+
+
+def _check_prediction(layer: Layer, prediction: ShoePrediction) -> None:
+    probabilities = prediction.shoe_mask[layer.alpha >= 0.5]
+    uncertainty = np.minimum(probabilities, 1 - probabilities).sum() / (probabilities.sum() + EPSILON)
+    if prediction.style == ShoeStyle.UNUSABLE or uncertainty > MAX_MASK_UNCERTAINTY:
+        detail = f"style={prediction.style}, uncertainty={uncertainty:.2f}, MAX_MASK_UNCERTAINTY={MAX_MASK_UNCERTAINTY}"
         raise UnusablePhotoError(RejectionReason.SHOE_NOT_CLEAR, detail)
 
 

@@ -40,14 +40,21 @@ def compute_positions(bounds: Box, width: int) -> FloatArray:
     return (np.arange(width) - bounds.left) / bounds.shape[1]
 
 
-def find_hidden_collar(layer: Layer, opening: Mask) -> Mask:
+def find_hidden_collar(layer: Layer, opening: Mask, style: ShoeStyle) -> Mask:
     """Return the opening for the ankle and the far side of the collar above it, which the leg and the instep hide."""
     offsets, _ = compute_coordinates(layer.box)
     is_opening = opening > 0.5
     is_at_ankle = is_opening & (np.abs(offsets) < ANKLE_RADIUS)
     is_at_ankle[is_at_ankle.any(axis=1).argmax() + COLLAR_ROW_COUNT :] = False
-    hidden = np.maximum.accumulate(keep_seeded_components(is_opening, is_at_ankle)[::-1])[::-1]
+    hidden = _extend_upwards(keep_seeded_components(is_opening, is_at_ankle))
+    if style == ShoeStyle.SANDAL:
+        # What lies beyond a gap is an ankle strap.
+        hidden &= ~_extend_upwards(hidden & ~dilate_mask(layer.alpha, 2))
     return smooth_outline(dilate_mask(hidden, 1))
+
+
+def _extend_upwards(mask: np.ndarray) -> np.ndarray:
+    return np.maximum.accumulate(mask[::-1])[::-1]
 
 
 def estimate_ankle_height(layer: Layer, heel_height: float, style: ShoeStyle) -> float:
@@ -73,6 +80,8 @@ def draw_foot(layer: Layer, hidden: Mask, ankle_height: float, style: ShoeStyle)
     soles = smooth_sequence(np.maximum(undersides, shank), 2) + SOLE_THICKNESS
 
     tops -= UPPER_THICKNESS
+    # The near side of a flat shoe can be thinner than its sole.
+    soles = np.minimum(soles, np.maximum(tops, undersides + UPPER_THICKNESS))
     if style in SANDAL_STYLES:
         tops = np.maximum(tops, soles + TOE_THICKNESS)
         is_vamp = (positions > SANDAL_VAMP_RANGE[0]) & (positions < SANDAL_VAMP_RANGE[1])

@@ -38,7 +38,7 @@ MIN_GROUND_SLOPE = -0.07
 # The ground line is the one that passes nearest to the sole at this position.
 SUPPORT_POSITION = 0.4
 # The slope of the ground line in the photo tells how far the shoe is already turned and foreshortened.
-WIDTH_BY_SLOPE = {0.2: 0.67, 0.7: 0.58}
+WIDTH_BY_SLOPE = {0.2: 0.64, 0.7: 0.57}
 HEIGHT_SCALE_BY_SLOPE = {0.0: 0.96, 0.2: 0.88, 0.7: 0.56}
 # A pure side view shows too little of the top of the toe, and a view from high up too much.
 TOE_HEIGHT_RANGE = (0.18, 0.235)
@@ -50,6 +50,7 @@ WIDTH_SHARE_BY_HEEL_HEIGHT = {0.08: 1.0, 0.35: 0.85}
 # Above the ground line.
 LOW_SHOE_HEIGHT_RANGE = (0.37, 0.47)
 MIN_BOOT_HEIGHT = 0.6
+MIN_OPEN_SHOE_HEIGHT_SCALE = 0.78
 MAX_HEIGHT = 2.2
 # The collar is measured in a band below its top, which is found at positions up to COLLAR_END.
 COLLAR_END = 0.3
@@ -57,6 +58,7 @@ COLLAR_BAND = (0.04, 0.12)
 SHAFT_BAND = (0.12, 0.24)
 MAX_COLLAR_BACK_POSITION = 0.12
 MIN_SHAFT_WIDTH = 0.25
+MIN_SHAFT_HEIGHT = 0.48
 MIN_COLLAR_WIDTH = 0.18
 SHAFT_SMOOTHING_ROW_COUNT = 12
 SHAFT_FITTING_RANGE = (-0.25, -0.05)  # heights above the ankle
@@ -74,9 +76,11 @@ class _Ground:
 def build_shoe_from_side(photo: ShoePhoto) -> Shoe:
     photo = _lower_raised_toe(photo)
     ground = _fit_ground(photo.cutout)
+    if photo.style == ShoeStyle.BOOT and not _has_shaft(photo.cutout, ground):
+        photo = replace(photo, style=ShoeStyle.CLOSED)
     heel_height = _measure_heel_height(photo.cutout, ground)
     layer, opening = _foreshorten_photo(photo, ground, heel_height)
-    hidden = find_hidden_collar(layer, opening)
+    hidden = find_hidden_collar(layer, opening, photo.style)
     ankle_height = estimate_ankle_height(layer, heel_height, photo.style)
     foot_mask = draw_foot(layer, hidden, ankle_height, photo.style)
     if photo.style not in (ShoeStyle.CLOSED, ShoeStyle.BOOT):
@@ -104,6 +108,11 @@ def _lower_raised_toe(photo: ShoePhoto) -> ShoePhoto:
     channels = np.dstack([photo.cutout.colour, photo.cutout.alpha, photo.opening])
     channels = ndimage.rotate(channels, np.degrees(np.arctan(slope)), order=1, mode="nearest")
     return replace(photo, cutout=Cutout(channels[..., :3], channels[..., 3]), opening=channels[..., 4])
+
+
+def _has_shaft(cutout: Cutout, ground: _Ground) -> bool:
+    is_rear = cutout.mask.any(axis=0) & (compute_positions(cutout.bounds, cutout.width) < COLLAR_END)
+    return bool((ground.rows - cutout.column_tops)[is_rear].max() > MIN_SHAFT_HEIGHT * cutout.bounds.shape[1])
 
 
 def _measure_heel_height(cutout: Cutout, ground: _Ground) -> float:
@@ -146,6 +155,8 @@ def _estimate_height_scales(photo: ShoePhoto, ground: _Ground, heel_height: floa
         scale = np.clip(scale * row_count, LOW_SHOE_HEIGHT_RANGE[0], LOW_SHOE_HEIGHT_RANGE[1] + heel_height) / row_count
     elif photo.style == ShoeStyle.BOOT:
         scale = max(scale, MIN_BOOT_HEIGHT / row_count)
+    else:
+        scale = max(scale, MIN_OPEN_SHOE_HEIGHT_SCALE / cutout.bounds.shape[1])
     toe_height = scale * np.interp(TOE_RANGE[1], positions, row_counts)
     toe_factor = np.clip(toe_height, TOE_HEIGHT_RANGE[0], TOE_HEIGHT_RANGE[1] + heel_height / 2) / toe_height
     return scale * (1 + (min(toe_factor, MAX_TOE_THICKENING) - 1) * smoothstep(*TOE_RANGE, positions))

@@ -12,7 +12,7 @@ from vision.garment.shoe_photo import ShoePhoto
 from vision.garment.shoe_side_view import build_shoe_from_side
 from vision.garment.shoe_top_view import build_shoe_from_above
 from vision.geometry import rotate_vectors
-from vision.layer import Box
+from vision.layer import Box, composite_layers
 from vision.raster import blur_image, fill_polygon
 
 SHAPE = (360, 360)
@@ -93,6 +93,19 @@ def test_boot_seen_from_the_side_keeps_its_shaft():
     assert measure_height(build_from_side(BOOT, ShoeStyle.BOOT)) == pytest.approx(1, abs=0.1)
 
 
+def test_low_shoe_that_is_taken_for_a_boot_gets_no_shaft():
+    assert measure_height(build_from_side(LOW_SHOE, ShoeStyle.BOOT)) < 0.6
+
+
+def test_foot_reaches_down_to_a_thin_sole():
+    shoe = build_from_side([(20, 330), (20, 250), (35, 322), (230, 322), (240, 280), (320, 330)], ShoeStyle.OPEN)
+
+    worn = composite_layers([shoe.foot, shoe.layer])
+
+    column = worn.alpha[:, -worn.box.left] > 0.5
+    assert column[column.argmax() : np.flatnonzero(column)[-1]].all()
+
+
 def test_raised_heel_lifts_the_ankle():
     assert build_from_side(COURT_SHOE, ShoeStyle.OPEN).ankle_height > ANKLE_HEIGHT + 0.2
 
@@ -102,6 +115,15 @@ def test_instep_replaces_the_lining_of_a_court_shoe():
 
     assert read_alpha(shoe.layer, 0.15, 0.42) == 0
     assert read_alpha(shoe.foot, 0.15, 0.42) == pytest.approx(1)
+
+
+def test_ankle_strap_above_a_footbed_is_kept():
+    footbed = draw_polygon([(40, 290), (200, 290), (200, 305), (40, 305)])
+    strapped_sandal = [(20, 330), (20, 180), (130, 180), (130, 205), (36, 205), (36, 290), (320, 290), (320, 330)]
+
+    layer = build_from_side(strapped_sandal, ShoeStyle.SANDAL, footbed).layer
+
+    assert max(read_alpha(layer, 0.03, height) for height in np.arange(0.4, 0.7, 0.02)) > 0.9
 
 
 def test_foot_stays_above_the_arch_of_a_high_heel():

@@ -10,10 +10,11 @@ from vision.body.posing import pose_body
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment.analysis import GarmentAnalysis, analyze_garment
 from vision.garment.cutout import compute_mean_colour, convert_to_layer, rotate_layer
-from vision.garment.shoe_network import ShoeStyle, ShoeView
+from vision.garment.shoe_network import ShoeStyle, ShoeView, predict_shoe
 from vision.garment.shoe_photo import extract_shoe_photo
 from vision.layer import CANVAS, Box, Layer, composite_layers
 from vision.presets import Pose
+from vision.raster import resize_image
 from vision.tests.sample_analyses import load_avatar, load_cutout, load_garment
 from vision.warp.ankle import measure_leg_on_rows
 from vision.warp.shoe import warp_shoes
@@ -38,9 +39,11 @@ def move_layer(layer, columns, rows):
     return Layer(layer.pixels, Box(box.left + columns, box.top + rows, box.right + columns, box.bottom + rows))
 
 
-def measure_aspect_ratio(photo):
-    height, width = photo.cutout.bounds.shape
-    return width / height
+def measure_outline_overlap(*photos):
+    """Return the intersection over union of two shoes, each stretched to a square."""
+    crops = (photo.cutout.alpha[photo.cutout.bounds.get_slices(photo.cutout.box)] for photo in photos)
+    first, second = (resize_image(crop, (100, 100)) > 0.5 for crop in crops)
+    return (first & second).sum() / (first | second).sum()
 
 
 @pytest.fixture(scope="module")
@@ -80,7 +83,7 @@ def test_one_shoe_is_taken_from_a_touching_pair_seen_from_above():
 
     photo = extract_shoe_photo(composite_layers([shoe, move_layer(shoe, 152, 10)]))
 
-    assert measure_aspect_ratio(photo) == pytest.approx(measure_aspect_ratio(extract_shoe_photo(shoe)), abs=0.04)
+    assert measure_outline_overlap(photo, extract_shoe_photo(shoe)) > 0.9
 
 
 @pytest.mark.parametrize("name", ["trainers_running", "boots_tan"])
@@ -90,7 +93,7 @@ def test_nearer_shoe_is_taken_from_an_overlapping_pair(name):
 
     photo = extract_shoe_photo(composite_layers([move_layer(shoe, length // 4, -length // 8), shoe]))
 
-    assert measure_aspect_ratio(photo) == pytest.approx(measure_aspect_ratio(extract_shoe_photo(shoe)), rel=0.08)
+    assert measure_outline_overlap(photo, extract_shoe_photo(shoe)) > 0.9
 
 
 @pytest.mark.parametrize("name", ["tshirt_white", "jeans_blue"])
@@ -99,6 +102,16 @@ def test_garment_that_is_no_shoe_is_refused(name):
         analyze_garment(load_cutout(name), "shoes")
 
     assert error.value.reason == RejectionReason.SHOE_NOT_CLEAR
+
+
+def test_shoe_whose_mask_is_uncertain_is_refused(monkeypatch):
+    def predict_uncertain_shoe(layer):
+        return replace(predict_shoe(layer), shoe_mask=np.full(layer.box.shape, 0.7))
+
+    monkeypatch.setattr("vision.garment.shoe_photo.predict_shoe", predict_uncertain_shoe)
+
+    with pytest.raises(UnusablePhotoError, match="MAX_MASK_UNCERTAINTY"):
+        extract_shoe_photo(convert_to_layer(load_cutout("boots_tan")))
 
 
 def test_shoe_survives_storage():

@@ -7,11 +7,6 @@ import numpy as np
 from vision.arrays import FloatArray
 from vision.body.shape import LIMB_POSITIONS, Limb
 from vision.geometry import compute_distance
-from vision.layer import Layer, composite_layers
-from vision.raster import blur_image, smoothstep
-
-COLLAR_SHADOW_STRENGTH = 0.6
-COLLAR_SHADOW_PIXELS = 3
 
 
 def measure_leg_on_rows(leg: Limb, rows: FloatArray | float) -> tuple[FloatArray, FloatArray]:
@@ -26,13 +21,3 @@ def extend_leg(leg: Limb, ankle_y: float) -> Limb:
     hip, knee, ankle = leg.joints
     stretch = max(ankle_y - ankle[1], 0) / compute_distance(knee, ankle)
     return replace(leg, joints=np.array([hip, knee, ankle + stretch * (ankle - knee)]))
-
-
-def add_collar_shadow(shoe: Layer, leg: Limb) -> Layer:
-    """Add the shadow that the upper half of `shoe` casts on the ankle, as translucent black."""
-    box = shoe.box.expand(2 * COLLAR_SHADOW_PIXELS)
-    rows = np.arange(box.top, box.bottom, dtype=float)[:, None]
-    centres, radii = measure_leg_on_rows(leg, rows)
-    on_ankle = smoothstep(0, 2, radii - np.abs(np.arange(box.left, box.right) - centres)) * (rows < rows.mean())
-    opacity = COLLAR_SHADOW_STRENGTH * on_ankle * blur_image(shoe.crop_to(box).alpha, COLLAR_SHADOW_PIXELS)
-    return composite_layers([Layer.from_colour(np.zeros(3), opacity, box), shoe])
