@@ -38,14 +38,14 @@ MIN_GROUND_SLOPE = -0.07
 # The ground line is the one that passes nearest to the sole at this position.
 SUPPORT_POSITION = 0.4
 # The slope of the ground line in the photo tells how far the shoe is already turned and foreshortened.
-WIDTH_BY_SLOPE = {0.2: 0.64, 0.7: 0.57}
+WIDTH_BY_SLOPE = {0.2: 0.6, 0.7: 0.54}
 HEIGHT_SCALE_BY_SLOPE = {0.0: 0.96, 0.2: 0.88, 0.7: 0.56}
 # A pure side view shows too little of the top of the toe, and a view from high up too much.
 TOE_HEIGHT_RANGE = (0.18, 0.235)
 MAX_TOE_THICKENING = 1.35
 TOE_RANGE = (0.35, 0.85)
 # How much lower the ground line is at the toe than at the heel.
-TOE_DROP_BY_SLOPE = {0.0: 0.15, 0.2: 0.23, 0.7: 0.32}
+TOE_DROP_BY_SLOPE = {0.0: 0.16, 0.2: 0.24, 0.7: 0.32}
 WIDTH_SHARE_BY_HEEL_HEIGHT = {0.08: 1.0, 0.35: 0.85}
 # Above the ground line.
 LOW_SHOE_HEIGHT_RANGE = (0.37, 0.47)

@@ -113,8 +113,8 @@ def test_raised_heel_lifts_the_ankle():
 def test_instep_replaces_the_lining_of_a_court_shoe():
     shoe = build_from_side(COURT_SHOE, ShoeStyle.OPEN, draw_polygon(COURT_SHOE_OPENING))
 
-    assert read_alpha(shoe.layer, 0.15, 0.42) == 0
-    assert read_alpha(shoe.foot, 0.15, 0.42) == pytest.approx(1)
+    assert read_alpha(shoe.layer, 0.11, 0.44) == 0
+    assert read_alpha(shoe.foot, 0.11, 0.44) == pytest.approx(1)
 
 
 def test_ankle_strap_above_a_footbed_is_kept():
