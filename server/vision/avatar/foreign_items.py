@@ -6,6 +6,7 @@ from scipy.ndimage import label
 
 from vision.arrays import Mask
 from vision.avatar.cloth_outline import ARM_SHADOW_REACH, select_rows
+from vision.avatar.colour_model import ColourIndex
 from vision.avatar.figure import Figure
 from vision.avatar.landmarks import LEG_JOINTS
 from vision.avatar.regions import Region
@@ -99,7 +100,11 @@ def _select_samples(figure: Figure, cloth: np.ndarray) -> np.ndarray:
 
 def _compute_likelihood(figure: Figure, samples: np.ndarray, rows: np.ndarray) -> Mask:
     bands = (samples & select_rows(band[0], band[-1] + 1) for band in np.array_split(rows, BAND_COUNT))
-    return np.sort([figure.colours.compute_likelihood(band, includes_shadows=True) for band in bands], axis=0)[1]
+    colours = ColourIndex(figure.colours.bins[figure.silhouette])
+    likelihoods = [colours.compute_likelihood(band[figure.silhouette], includes_shadows=True) for band in bands]
+    likelihood = np.ones(samples.shape, np.float32)
+    likelihood[figure.silhouette] = np.sort(likelihoods, axis=0)[1]
+    return likelihood
 
 
 def _select_shadows(figure: Figure, items: np.ndarray, samples: np.ndarray) -> np.ndarray:

@@ -16,7 +16,7 @@ from vision.avatar.skin_samples import compute_skin_distance
 from vision.avatar.subject import Subject
 from vision.body.shape import SIDES
 from vision.layer import CANVAS, Box, Layer, composite_layers
-from vision.raster import dilate_mask, erode_mask, keep_seeded_components, open_mask
+from vision.raster import blur_image, dilate_mask, erode_mask, keep_seeded_components, open_mask
 
 # Lengths are in torso lengths.
 JAW_HEIGHT = 0.11
@@ -26,7 +26,10 @@ HAND_RADIUS = 0.2
 WISP_REACH = 0.09
 # Above the shoulder line. Lower skin is the shoulder itself, and would show above a new top.
 MIN_NAPE_HEIGHT = 0.04
-MIN_WISP_HEIGHT = 0.13
+MAX_SHOULDER_HEIGHT = 0.13
+# Median detail in CIELAB lightness, above which skin colour is fair hair.
+MAX_SKIN_DETAIL = 3.0
+DETAIL_SIGMA_PIXELS = 2.0
 # In neck radii. Further out, skin under the hair is a bare shoulder.
 NECK_CLEARANCE = 1.2
 MIN_LOCK_RADIUS_PIXELS = 5
@@ -74,15 +77,23 @@ def _extract_nape(subject: Subject, head: np.ndarray, arms: np.ndarray) -> Layer
     """Return what lies between the head and the neck and belongs to neither, overlapping both."""
     figure, label_map = subject.figure, subject.label_map
     nape = np.isin(label_map, (Region.SKIN, Region.HAIR)) & ~head & ~dilate_mask(arms, COLLAR_REACH_PIXELS)
-    neck = subject.measurement.neck
-    is_beside_neck = np.abs(np.arange(CANVAS.right) - neck.centre[0]) > NECK_CLEARANCE * neck.radius
-    nape &= compute_shoulder_heights(subject, CANVAS) > np.where(is_beside_neck, MIN_WISP_HEIGHT, MIN_NAPE_HEIGHT)
+    nape &= compute_shoulder_heights(subject, CANVAS) > MIN_NAPE_HEIGHT
+    nape &= ~_select_bare_shoulders(subject, nape)
     # Towards the old collar, the neck's outline is the torso layer's.
     is_near_collar = dilate_mask(label_map == Region.UPPER, NECK_OUTLINE_REACH_PIXELS)
     nape &= ~is_near_collar | erode_mask(figure.silhouette, COLLAR_REACH_PIXELS)
     nape &= figure.compute_distance_to(figure.face | (label_map == Region.HAIR)) < WISP_REACH
     nape = keep_seeded_components(nape, dilate_mask(head, 1))
     return extract_part(subject.person, nape | head & dilate_mask(nape, MIN_LOCK_RADIUS_PIXELS))
+
+
+def _select_bare_shoulders(subject: Subject, nape: np.ndarray) -> np.ndarray:
+    """Return the smooth skin beside the neck, which stands above a shoulder that was levelled."""
+    neck, lightness = subject.measurement.neck, subject.figure.lab_image[..., 0]
+    is_beside_neck = np.abs(np.arange(CANVAS.right) - neck.centre[0]) > NECK_CLEARANCE * neck.radius
+    shoulders = nape & is_beside_neck & (compute_shoulder_heights(subject, CANVAS) < MAX_SHOULDER_HEIGHT)
+    detail = np.abs(lightness - blur_image(lightness, DETAIL_SIGMA_PIXELS))[shoulders]
+    return shoulders & (np.median(np.append(detail, 0)) < MAX_SKIN_DETAIL)
 
 
 def _select_arms(subject: Subject) -> np.ndarray:

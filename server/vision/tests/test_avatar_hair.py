@@ -4,13 +4,14 @@ import numpy as np
 import pytest
 
 from vision.avatar.cloth_outline import select_rows
+from vision.avatar.drawing import draw_stroke
 from vision.avatar.fair_hair import relabel_fair_hair
 from vision.avatar.hair_outline import round_hair_outline
 from vision.avatar.head import build_head
 from vision.avatar.regions import Region
 from vision.avatar.silhouette import find_silhouette
 from vision.layer import CANVAS, Box, Layer
-from vision.raster import erode_mask
+from vision.raster import dilate_mask, erode_mask
 from vision.tests.sample_subjects import load_framed_person, load_subject, paint_subject
 
 
@@ -95,3 +96,21 @@ def test_notch_in_the_outline_of_the_hair_is_closed(subject):
     rounded = round_hair_outline(hair, np.zeros((60, 60), bool), subject.figure.landmarks)
 
     assert rounded.alpha[30, 30] == 1
+
+
+@pytest.mark.parametrize(
+    ("strand_colour", "is_kept"), [((200, 160, 120), False), ((90, 60, 30), True)], ids=["bare shoulder", "fair hair"]
+)
+def test_skin_colour_above_the_shoulder_is_kept_only_if_it_has_strands(subject, strand_colour, is_kept):
+    shape, neck = subject.measurement.shape, subject.measurement.neck
+    patch_x = neck.centre[0] + 1.7 * neck.radius
+    centre = np.array([patch_x, shape.compute_shoulder_rows(patch_x) - 20])
+    patch = draw_stroke(centre, 9, CANVAS.shape)
+    painted = paint_subject(subject, dilate_mask(patch, 6), (200, 160, 120))
+    painted = paint_subject(painted, patch & (np.arange(CANVAS.right) % 4 < 2), strand_colour)
+    label_map = np.where(patch, Region.SKIN, subject.label_map).astype(np.uint8)
+
+    back_hair = build_head(replace(painted, label_map=label_map)).back_hair.crop_to(CANVAS)
+
+    difference = np.abs(255 * back_hair.pixels[..., :3] - painted.photo)[erode_mask(patch, 4)].mean()
+    assert (difference < 3) == is_kept

@@ -11,6 +11,7 @@ from vision.avatar.neck import measure_neck
 from vision.avatar.regions import Region
 from vision.avatar.shoulders import locate_shoulder_joint
 from vision.layer import CANVAS, Box, Layer
+from vision.raster import dilate_mask
 from vision.render.clipping import confine_neck_to_bodice, confine_to_bodice
 from vision.tests.sample_analyses import load_garment
 from vision.tests.sample_subjects import get_pixel, load_subject, paint_subject, relabel_subject
@@ -54,6 +55,18 @@ def test_necklace_is_not_copied_to_the_chest(subject):
     ).torso
 
     assert torso.layer.crop_to(CANVAS).colour[chain].mean(axis=0) * 255 == pytest.approx(skin_colour, abs=30)
+
+
+def test_corner_at_the_old_collar_is_smoothed_away(subject):
+    corner = subject.measurement.shape.neck_points[1] + np.array([1, -9])
+    skin = subject.measurement.skin
+    has_corner = draw_stroke(corner - np.array([3, 0]), 6, CANVAS.shape)
+    measurement = replace(subject.measurement, skin=replace(skin, torso=skin.torso | has_corner))
+    label_map = np.where(dilate_mask(has_corner, 8), Region.SKIN, subject.label_map).astype(np.uint8)
+
+    torso = assemble_body(replace(subject, label_map=label_map, measurement=measurement)).torso.layer
+
+    assert get_pixel(torso.crop_to(CANVAS).alpha, corner) < 0.3
 
 
 def test_strongly_tilted_shoulder_is_lowered(subject):
