@@ -104,6 +104,7 @@ test('orders in each status', async ({ page }) => {
     .first()
     .waitFor();
   await captureScreen(page, 'orders-list');
+  await scrollAndCapture(getButton(page, 'Request return').first(), 'orders-list-returnable');
   for (const { number, status } of await listOrders(account)) {
     await getButton(page, new RegExp(`^Order ${number}`)).click();
     await page.getByRole('list', { name: 'Tracking' }).waitFor();
@@ -127,6 +128,7 @@ test('earnings', async ({ page }) => {
   await openApp(page, await getAccount('ines@example.com'), '/earnings');
   await page.getByText('The buyer was refunded').waitFor();
   await captureScreen(page, 'orders-earnings');
+  await scrollAndCapture(page.getByText('The buyer was refunded'), 'orders-earnings-commissions');
   await page.getByRole('tab', { name: 'Withdrawals' }).click();
   await captureScreen(page, 'orders-earnings-withdrawals');
   await getButton(page, 'Request withdrawal').click();

@@ -4,6 +4,7 @@ import { DropReminderButton } from '@/components/alerts/AlertButtons';
 import { Badge, Button, Column, RemoteImage, Row, Skeleton, Text, Touchable } from '@/components/common';
 import { useRemainingSeconds } from '@/hooks/catalog/useDropClock';
 import { useDrops } from '@/hooks/catalog/useProducts';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { colors, radii, sizes, spacing } from '@/styles/tokens';
 import { type Drop, formatCountdown, getSalePhase } from '@/utils/drops';
@@ -21,6 +22,7 @@ export function DropBanner() {
 
 function FeaturedDrop({ drop }: { drop: Drop }) {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const remainingSeconds = useRemainingSeconds(drop);
   const isLive = remainingSeconds === 0;
   const openProduct = () => navigation.navigate('Product', { productId: drop.id });
@@ -32,15 +34,8 @@ function FeaturedDrop({ drop }: { drop: Drop }) {
           onPress={openProduct}
           style={styles.titles}
         >
-          <Text
-            variant="caption"
-            weight="bold"
-            color="accent"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={styles.countdown}
-          >
-            {isLive ? 'LIVE NOW' : `NEXT DROP · ${formatCountdown(remainingSeconds)}`}
+          <Text variant="caption" weight="bold" color="accent" style={styles.countdown}>
+            {isLive ? 'LIVE NOW' : `NEXT DROP${isLargeText ? '\n' : ' · '}${formatCountdown(remainingSeconds)}`}
           </Text>
           <Text variant="heading" color="textInverse" numberOfLines={2}>
             {drop.title}
@@ -55,9 +50,13 @@ function FeaturedDrop({ drop }: { drop: Drop }) {
           <DropReminderButton product={drop} size="small" />
         )}
       </Column>
-      <Touchable accessibilityLabel="All drops" onPress={() => navigation.navigate('Drops')} style={styles.imagePanel}>
+      <Touchable
+        accessibilityLabel="All drops"
+        onPress={() => navigation.navigate('Drops')}
+        style={[styles.imagePanel, isLargeText && styles.narrowPanel]}
+      >
         <RemoteImage url={drop.thumbnailUrl} isTransparent contentFit="contain" style={styles.image} />
-        <Badge tone="overlay" icon="arrow-right" label="All drops" />
+        <Badge tone="overlay" trailingIcon="arrow-right" label={isLargeText ? 'All' : 'All drops'} />
       </Touchable>
     </Row>
   );
@@ -75,5 +74,6 @@ const styles = StyleSheet.create({
   titles: { gap: spacing.xs, minHeight: sizes.touchTarget, maxWidth: '100%' },
   countdown: { fontVariant: ['tabular-nums'] },
   imagePanel: { width: '38%', alignItems: 'center', gap: spacing.xs, padding: spacing.sm },
+  narrowPanel: { width: '28%' },
   image: { flex: 1, alignSelf: 'stretch' },
 });

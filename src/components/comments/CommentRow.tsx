@@ -19,7 +19,7 @@ export function CommentRow({ comment: { author, body, isEdited, createdAt }, onO
         <UserAvatar url={author.avatarMediaUrl} name={author.handle} size={sizes.touchTarget} />
       </Touchable>
       <Column flex={1}>
-        <Row gap="sm" align="baseline">
+        <Row align="baseline" wrap style={styles.heading}>
           <Text variant="secondary" weight="semibold" numberOfLines={1} style={styles.handle}>
             {author.handle}
           </Text>
@@ -42,6 +42,7 @@ export function CommentRow({ comment: { author, body, isEdited, createdAt }, onO
 }
 
 const styles = StyleSheet.create({
+  heading: { columnGap: spacing.sm },
   handle: { flexShrink: 1 },
   optionsButton: { marginTop: -spacing.md, marginHorizontal: -spacing.sm },
 });

@@ -37,7 +37,8 @@ export function CommentThread({ source, reportType, canModerate, header }: Props
   const optionSheet = useSheet();
   const reportSheet = useSheet();
   const newCommentProps = useNewComment(addComment);
-  useDiscardConfirmation(newCommentProps.value.trim() !== '' || editedComment !== undefined);
+  const savedBody = query.data?.find(({ id }) => id === editedComment?.id)?.body;
+  useDiscardConfirmation(newCommentProps.value.trim() !== '' || editedComment?.body !== savedBody);
   const stopEditing = () => setEditedComment(undefined);
   const toReportTarget = ({ id, author }: Comment): ReportTarget => ({
     type: reportType,

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { Button, Column, GarmentTile, QueryView, Row, Skeleton, Text, Touchable } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import type { CursorQuery } from '@/hooks/common/useCursorQuery';
 import { spacing } from '@/styles/tokens';
 
@@ -16,12 +17,14 @@ type Props<Item> = {
   onSelect: (item: Item) => void;
 };
 
-/** Products or garments, three to a row. It is not a list of its own, because its sheet scrolls. */
+/** Tiles of products or garments. It is not a list of its own, because its sheet scrolls. */
 export function CandidateGrid<Item extends Candidate>({ query, empty, getCaption, onSelect }: Props<Item>) {
+  const isLargeText = useIsLargeText();
+  const cellStyle = [styles.cell, isLargeText && styles.wideCell];
   const skeleton = (
     <Row wrap style={styles.grid}>
       {Array.from({ length: SKELETON_TILE_COUNT }, (_, index) => (
-        <Column key={index} style={styles.cell}>
+        <Column key={index} style={cellStyle}>
           <Skeleton aspectRatio={1} />
         </Column>
       ))}
@@ -33,12 +36,7 @@ export function CandidateGrid<Item extends Candidate>({ query, empty, getCaption
         <Column gap="md">
           <Row wrap align="flex-start" style={styles.grid}>
             {items.map((item) => (
-              <Touchable
-                key={item.id}
-                accessibilityLabel={item.title}
-                onPress={() => onSelect(item)}
-                style={styles.cell}
-              >
+              <Touchable key={item.id} accessibilityLabel={item.title} onPress={() => onSelect(item)} style={cellStyle}>
                 <GarmentTile imageUrl={item.thumbnailUrl} accessibilityLabel="" style={styles.tile} />
                 <Text variant="caption" weight="semibold" numberOfLines={2}>
                   {item.title}
@@ -66,5 +64,6 @@ export function CandidateGrid<Item extends Candidate>({ query, empty, getCaption
 const styles = StyleSheet.create({
   grid: { marginHorizontal: -spacing.xs, rowGap: spacing.md },
   cell: { width: '33.3%', paddingHorizontal: spacing.xs },
+  wideCell: { width: '50%' },
   tile: { marginBottom: spacing.xs },
 });

@@ -25,6 +25,7 @@ export function ProductCandidates({ fixedCategory, onSelect }: Props) {
     <Column gap="sm">
       <SearchField
         label="Search by name or brand"
+        placeholder="Name or brand"
         value={searchText}
         onChangeText={setSearchText}
         maxLength={MAX_QUERY_LENGTH}

@@ -1,6 +1,7 @@
 import type { Commission } from '@/api/generated/api.schemas';
 import { ItemRow } from '@/components/cart/ItemRow';
 import { Text, Touchable } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { formatShortDate, parseDate } from '@/utils/dates';
 import { formatMoney, formatShortMoney } from '@/utils/format';
@@ -17,8 +18,10 @@ type Props = { commission: Commission };
 
 export function CommissionRow({ commission }: Props) {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const { product, lookId, amountMinor } = commission;
   const status = STATUSES[commission.status];
+  const amount = <StatusAmount amountMinor={amountMinor} {...status} />;
   return (
     <Touchable
       accessibilityLabel={`${product.title}, ${formatMoney(amountMinor)}, ${status.label}`}
@@ -30,13 +33,14 @@ export function CommissionRow({ commission }: Props) {
         imageUrl={product.thumbnailUrl}
         title={product.title}
         detail={`${formatShortDate(commission.createdAt)} · ${formatShortMoney(commission.saleMinor)} sale`}
-        trailing={<StatusAmount amountMinor={amountMinor} {...status} />}
+        trailing={!isLargeText && amount}
       >
         {commission.status !== 'available' && (
           <Text variant="caption" color="textMuted">
             {explainStatus(commission)}
           </Text>
         )}
+        {isLargeText && amount}
       </ItemRow>
     </Touchable>
   );

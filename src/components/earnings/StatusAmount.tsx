@@ -1,6 +1,8 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { Badge, Column, Text, type Tone } from '@/components/common';
+import { Badge, Text, type Tone } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
+import { spacing } from '@/styles/tokens';
 import { formatMoney } from '@/utils/format';
 
 type Props = {
@@ -12,16 +14,19 @@ type Props = {
 };
 
 export function StatusAmount({ amountMinor, label, tone, isVoid }: Props) {
+  const isLargeText = useIsLargeText();
   return (
-    <Column align="flex-end" gap="xs">
+    <View style={isLargeText ? styles.row : styles.column}>
       <Text weight="bold" color={isVoid ? 'textMuted' : 'text'} style={isVoid && styles.struck}>
         {formatMoney(amountMinor)}
       </Text>
       <Badge label={label} tone={tone} />
-    </Column>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  column: { alignItems: 'flex-end', gap: spacing.xs },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.sm },
   struck: { textDecorationLine: 'line-through' },
 });

@@ -1,5 +1,6 @@
 import type { Withdrawal } from '@/api/generated/api.schemas';
 import { Column, IconCircle, Row, Text } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { formatShortDate } from '@/utils/dates';
 
 import { StatusAmount } from './StatusAmount';
@@ -13,6 +14,8 @@ const STATUSES = {
 type Props = { withdrawal: Withdrawal };
 
 export function WithdrawalRow({ withdrawal: { ibanMasked, amountMinor, status, createdAt } }: Props) {
+  const isLargeText = useIsLargeText();
+  const amount = <StatusAmount amountMinor={amountMinor} {...STATUSES[status]} />;
   return (
     <Row accessible gap="md">
       <IconCircle icon="bank-outline" />
@@ -28,8 +31,9 @@ export function WithdrawalRow({ withdrawal: { ibanMasked, amountMinor, status, c
             Returned to your balance
           </Text>
         )}
+        {isLargeText && amount}
       </Column>
-      <StatusAmount amountMinor={amountMinor} {...STATUSES[status]} />
+      {!isLargeText && amount}
     </Row>
   );
 }

@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { FolderItem } from '@/api/generated/api.schemas';
 import { Badge, Icon, IconCircle, Row, Text, Touchable } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { confirmAndRemoveItem } from '@/hooks/folders/folderActions';
 import { PORTRAIT_ASPECT_RATIO, radii, sizes, spacing } from '@/styles/tokens';
@@ -14,6 +15,7 @@ type Props = { item: FolderItem; canRemove: boolean };
 
 export function FolderItemCard({ item, canRemove }: Props) {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const { id, folderId, refType, refId, title, product, commentCount } = item;
   const openComments = () => navigation.navigate('FolderComments', { folderId, itemId: id });
 
@@ -31,7 +33,7 @@ export function FolderItemCard({ item, canRemove }: Props) {
           {product && <Badge tone="overlay" label={formatShortMoney(product.priceMinor)} style={styles.badge} />}
           {refType === 'garment' && <Badge tone="overlay" icon="hanger" label="Owned" style={styles.badge} />}
         </View>
-        <Text variant="secondary" weight="semibold" numberOfLines={1}>
+        <Text variant="secondary" weight="semibold" numberOfLines={isLargeText ? 2 : 1}>
           {title}
         </Text>
       </Touchable>

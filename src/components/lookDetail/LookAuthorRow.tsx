@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Look } from '@/api/generated/api.schemas';
 import { Badge, Column, Row, Text, Touchable, UserAvatar } from '@/components/common';
 import { FollowButton } from '@/components/social/FollowButton';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useProfile } from '@/hooks/social/useProfile';
 import { useAuthStore } from '@/stores/authStore';
@@ -14,6 +15,7 @@ type Props = { look: Look };
 
 export function LookAuthorRow({ look: { author, createdAt, itemCount, status, visibility } }: Props) {
   const navigation = useAppNavigation();
+  const isLargeText = useIsLargeText();
   const isOwnLook = useAuthStore((state) => state.userId === author.id);
   const { data: profile } = useProfile(author.handle);
   return (
@@ -24,7 +26,7 @@ export function LookAuthorRow({ look: { author, createdAt, itemCount, status, vi
         onPress={() => navigation.push('UserProfile', { handle: author.handle })}
         style={styles.author}
       >
-        <UserAvatar url={author.avatarMediaUrl} name={author.handle} size={sizes.touchTarget} />
+        {!isLargeText && <UserAvatar url={author.avatarMediaUrl} name={author.handle} size={sizes.touchTarget} />}
         <Column flex={1}>
           <Text variant="subheading" numberOfLines={1}>
             {author.handle}

@@ -28,7 +28,7 @@ export function TagSheet({ lookId, tag, ...sheetProps }: Props) {
   return (
     <Sheet {...sheetProps} title={tag.isSimilar ? 'A similar piece' : 'Worn in this look'}>
       <TaggedItemSummary item={tag} size="large" />
-      <Row gap="md" align="stretch" style={styles.buttons}>
+      <Row gap="md" align="stretch" wrap style={styles.buttons}>
         <Button
           label="View product"
           variant={isWearable ? 'secondary' : 'primary'}
@@ -43,5 +43,5 @@ export function TagSheet({ lookId, tag, ...sheetProps }: Props) {
 
 const styles = StyleSheet.create({
   buttons: { marginTop: spacing.sm },
-  button: { flex: 1 },
+  button: { flexGrow: 1, minWidth: '45%' },
 });

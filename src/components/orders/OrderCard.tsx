@@ -46,7 +46,7 @@ export function OrderCard({ order }: Props) {
             />
           ))}
           <Column flex={1} style={styles.summary}>
-            <Text variant="secondary" numberOfLines={1}>
+            <Text variant="secondary" numberOfLines={isLargeText ? 2 : 1}>
               {unitCount === 1 ? order.lines[0]?.title : formatPlural(unitCount, 'item')}
             </Text>
             <Text weight="bold">{formatMoney(order.totalMinor)}</Text>
@@ -59,7 +59,7 @@ export function OrderCard({ order }: Props) {
         <Milestones order={order} />
       </Touchable>
       {order.canRequestReturn && (
-        <Row gap="md" style={styles.returnRow}>
+        <Row gap="sm" wrap style={styles.returnRow}>
           <Text variant="caption" color="textSecondary" style={styles.returnWindow}>
             {describeReturnWindow(order)}
           </Text>
@@ -107,5 +107,5 @@ const styles = StyleSheet.create({
     borderTopWidth: 1,
     borderTopColor: colors.border,
   },
-  returnWindow: { flex: 1 },
+  returnWindow: { flexGrow: 1, flexBasis: '40%' },
 });

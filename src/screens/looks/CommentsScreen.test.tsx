@@ -101,3 +101,13 @@ test('leaving a typed comment asks first', async () => {
 
   expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
 });
+
+test('leaving an unchanged edit does not ask', async () => {
+  renderComments([buildComment({ author: TEST_USER })]);
+  await pressControl("Options for ines's comment");
+  await pressControl('Edit comment');
+
+  await pressControl('Back');
+
+  expect(screen.queryByText('Discard changes?')).toBeNull();
+});

@@ -1,8 +1,8 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Look } from '@/api/generated/api.schemas';
 import { useTryOnStore } from '@/stores/tryOnStore';
-import { buildPage, mockApi, pressControl, pressDialogButton, renderScreen, TEST_USER } from '@/testing';
+import { buildPage, mockApi, pressControl, pressDialogButton, renderScreen, TEST_USER, setFontScale } from '@/testing';
 import { buildLook, buildLookMedia, buildTag, buildTaggedProduct, LOOK_AUTHOR } from '@/testing/lookFixtures';
 
 import { LookDetailScreen } from './LookDetailScreen';
@@ -33,7 +33,7 @@ test('a pin sends only its product to the try-on', async () => {
   renderLook({ tags: [buildTag(), BOOTS_TAG] });
 
   await pressControl('Tag: Boots, €189');
-  fireEvent.press(await screen.findByLabelText('Try on'));
+  await pressControl('Try on');
 
   expect(useTryOnStore.getState()).toMatchObject({ items: [{ id: 'boots' }], lookId: 'look-1' });
 });
@@ -113,4 +113,12 @@ test('a look that cannot be seen says that it is unavailable', async () => {
   renderScreen(LookDetailScreen, { params: { lookId: 'deleted' } });
 
   expect(await screen.findByText("This look isn't available")).toBeOnTheScreen();
+});
+
+test('a pin discloses a similar product in large text', async () => {
+  setFontScale(1.6);
+
+  renderLook({ tags: [buildTag({ isSimilar: true })] });
+
+  expect(await screen.findByText('Similar')).toBeOnTheScreen();
 });

@@ -36,7 +36,7 @@ export function OrderConfirmationScreen({ navigation, route }: RootScreenProps<'
           illustration={dropsIllustration}
           title="Checking your payment"
           message="There's no need to pay again. This page updates as soon as we know, and we'll email you if it went through."
-          secondaryAction={{ label: 'See your orders', onPress: () => navigation.navigate('Orders') }}
+          secondaryAction={{ label: 'Keep browsing', onPress: navigation.goBack }}
         />
       )}
     </Screen>

@@ -27,7 +27,6 @@ import { showToast } from '@/stores/toastStore';
 import { spacing } from '@/styles/tokens';
 import type { RootScreenProps } from '@/types/navigation';
 import { formatSizeAndQty } from '@/utils/cart';
-import { formatMoney } from '@/utils/format';
 import { toOptions } from '@/utils/labels';
 
 const REASON_LABELS: Record<ReturnReason, string> = {
@@ -138,7 +137,8 @@ function ReturnLine({ line, qty, onChange }: ReturnLineProps) {
         <ItemRow
           imageUrl={line.product.thumbnailUrl}
           title={line.title}
-          detail={`${sizeAndQty} · ${formatMoney(line.unitPriceMinor * keptQty)}`}
+          detail={sizeAndQty}
+          amountMinor={line.unitPriceMinor * keptQty}
           trailing={
             isChecked ? <Icon name="checkbox-marked" /> : <Icon name="checkbox-blank-outline" color="textMuted" />
           }
