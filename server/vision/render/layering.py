@@ -10,7 +10,13 @@ from vision.render.coverage import render_base_garment
 from vision.render.figure import SHADOW_FADE_LENGTH, Material, Piece
 from vision.render.fitting import FittedOutfit
 from vision.render.lower_body import create_bottom_piece, list_legs_and_shoes
-from vision.render.upper_body import create_hood_piece, create_neck_piece, create_top_piece, list_arm_pieces
+from vision.render.upper_body import (
+    STANDING_NECKLINES,
+    create_hood_piece,
+    create_neck_piece,
+    create_top_piece,
+    list_arm_pieces,
+)
 from vision.warp.bodice import WarpedBodice
 
 OUTER_SHADOW_STRENGTH = 0.6
@@ -80,7 +86,8 @@ def _list_arms(body: PosedBody, outfit: FittedOutfit) -> tuple[list[Piece], list
 
 
 def _confine_piece(piece: Piece, bodice: WarpedBodice) -> Piece:
-    return replace(piece, layer=confine_to_bodice(piece.layer, bodice, COLLAR_WIDTH_PIXELS))
+    collar_width = 0 if bodice.neckline in STANDING_NECKLINES else COLLAR_WIDTH_PIXELS
+    return replace(piece, layer=confine_to_bodice(piece.layer, bodice, collar_width))
 
 
 def _remove_shoulder(piece: Piece, shape: BodyShape, side: int) -> Piece:

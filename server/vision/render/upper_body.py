@@ -20,6 +20,8 @@ HOOD_RADII = np.array([0.98, 0.62])
 # Below 2, the sides of the hood meet in a point.
 HOOD_OUTLINE_EXPONENT = 1.4
 HOOD_RIM_DARKENING = 0.2
+# Outerwear with one of these hides the collar or hood under it.
+STANDING_NECKLINES = (Neckline.HOOD, Neckline.HIGH_NECK)
 # Beyond this cuff position only the hand shows.
 MIN_LONG_CUFF_POSITION = 0.95
 # In torso lengths. A kept top that ends this near to the crotch is a coat or tunic, and ends inside new outerwear.
@@ -54,7 +56,7 @@ def _render_kept_top(body: PosedBody, outfit: FittedOutfit) -> Layer:
 def create_hood_piece(outfit: FittedOutfit) -> Piece:
     """Return the part of a hooded top that lies on the collar of an outer layer; empty for any other outfit."""
     top, outer = outfit.top, outfit.outer
-    if not (top and outer and top.neckline == Neckline.HOOD and outer.neckline != Neckline.HOOD):
+    if not (top and outer and top.neckline == Neckline.HOOD and outer.neckline not in STANDING_NECKLINES):
         return Piece(Layer.create_empty(), Material.TOP)
     neck_points = top.torso.neck_points
     centre, across = neck_points.mean(axis=0), neck_points[1] - neck_points[0]
