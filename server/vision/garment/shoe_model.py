@@ -33,6 +33,8 @@ class Shoe:
     layer: Layer  # transparent where the leg or the foot shows
     foot: Layer  # grey shading that is tinted with the wearer's skin and drawn behind `layer`
     ankle_height: float
+    # Replaces `layer` for the foot that is drawn mirrored, if the shoe has lettering.
+    reversed_layer: Layer | None = None
 
 
 def create_frame(height: float) -> Box:

@@ -48,13 +48,14 @@ class ShoePhoto:
     opening: Mask  # the lining and the footbed
     view: ShoeView
     style: ShoeStyle
+    is_mirrored: bool = False
 
 
 def extract_shoe_photo(layer: Layer) -> ShoePhoto:
     """Raises UnusablePhotoError unless `layer` shows a whole shoe, alone or in a pair."""
     layer = scale_layer(layer, SHOE_SIZE)
     _check_garment_type(layer)
-    layer, prediction = _orient_toes(layer)
+    layer, prediction, is_mirrored = _orient_toes(layer)
     _check_prediction(layer, prediction)
     layer = scale_layer(_isolate_shoe(layer, prediction.shoe_mask), SHOE_SIZE)
     if prediction.view == ShoeView.TOP:
@@ -62,11 +63,14 @@ def extract_shoe_photo(layer: Layer) -> ShoePhoto:
     cutout = create_cutout(layer)
     close_up = predict_shoe(Layer.from_colour(cutout.colour, cutout.alpha, cutout.box))
     style = _select_style(prediction, close_up)
-    return ShoePhoto(cutout, find_opening(cutout, close_up.opening_mask, style), prediction.view, style)
+    return ShoePhoto(cutout, find_opening(cutout, close_up.opening_mask, style), prediction.view, style, is_mirrored)
 
 
-def _orient_toes(layer: Layer) -> tuple[Layer, ShoePrediction]:
-    """Turn the toes right or down, where the network is most accurate and selects the nearer shoe of a pair."""
+def _orient_toes(layer: Layer) -> tuple[Layer, ShoePrediction, bool]:
+    """Turn the toes right or down, where the network is most accurate and selects the nearer shoe of a pair.
+
+    Return the layer, its prediction and whether it was mirrored.
+    """
     mirrored_layer = transform_layer(layer, MIRROR)
     prediction, mirrored = predict_shoe(layer), predict_shoe(mirrored_layer)
     # Most toes point right or down in the training photos. That bias cancels with a mirror image and a half turn.
@@ -76,12 +80,13 @@ def _orient_toes(layer: Layer) -> tuple[Layer, ShoePrediction]:
     if is_top_view:
         direction -= 2 * predict_shoe(rotate_layer(layer, 180)).direction
     rightward, downward = normalize_vectors(direction)
-    if rightward < (MIN_TOE_DIRECTION_X if is_top_view else 0):
+    is_mirrored = bool(rightward < (MIN_TOE_DIRECTION_X if is_top_view else 0))
+    if is_mirrored:
         layer, prediction, direction = mirrored_layer, mirrored, MIRROR @ direction
     if is_top_view and downward < MIN_TOE_DIRECTION_Y:
         layer = _point_toe_down(layer, direction)
         prediction = predict_shoe(layer)
-    return layer, replace(prediction, view_probabilities=view_probabilities)
+    return layer, replace(prediction, view_probabilities=view_probabilities), is_mirrored
 
 
 def _check_garment_type(layer: Layer) -> None:

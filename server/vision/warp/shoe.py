@@ -38,10 +38,12 @@ def _measure_skin_colour(body: PosedBody, side: int) -> FloatArray:
 
 def _warp_shoe(shoe: Shoe, shape: BodyShape, side: int, skin_colour: FloatArray) -> Layer:
     tint = np.append(np.minimum(skin_colour / SHIN_SHADING, 1), 1).astype(np.float32)
-    texture = composite_layers([Layer(shoe.foot.pixels * tint, shoe.foot.box), shoe.layer])
-    box = texture.box.expand(4)
     floor_y = shape.feet[side].outline[:, 1].max()
     length = _estimate_shoe_length(shape, floor_y)
+    toe_sign = _find_toe_sign(shape, side, length)
+    layer = shoe.reversed_layer if shoe.reversed_layer and toe_sign < 0 else shoe.layer
+    texture = composite_layers([Layer(shoe.foot.pixels * tint, shoe.foot.box), layer])
+    box = texture.box.expand(4)
     leg = extend_leg(shape.legs[side], floor_y - length * shoe.ankle_height)
 
     offsets = np.array([box.left / PIXELS_PER_LENGTH, -ANKLE_RADIUS, ANKLE_RADIUS, box.right / PIXELS_PER_LENGTH])
@@ -50,7 +52,7 @@ def _warp_shoe(shoe: Shoe, shape: BodyShape, side: int, skin_colour: FloatArray)
     rows = floor_y - length * heights
     centres, radii = measure_leg_on_rows(leg, rows)
     widening = (radii - length * ANKLE_RADIUS) * smoothstep(*FITTING_RANGE, heights / shoe.ankle_height)
-    columns = centres + _find_toe_sign(shape, side, length) * (length * offsets + np.sign(offsets) * widening)
+    columns = centres + toe_sign * (length * offsets + np.sign(offsets) * widening)
     source = PIXELS_PER_LENGTH * np.dstack(np.broadcast_arrays(offsets, -heights))
     target = np.dstack(np.broadcast_arrays(columns, rows))
     return warp_layer(texture, Mesh(source, target, np.ones(columns.shape))).trim_margins()
