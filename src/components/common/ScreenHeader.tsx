@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     minHeight: sizes.header,
     paddingHorizontal: ICON_BUTTON_MARGIN,
+    paddingVertical: spacing.xs,
   },
   tabHeader: { paddingLeft: spacing.page },
   title: { flexShrink: 1 },

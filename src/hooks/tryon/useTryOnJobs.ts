@@ -31,7 +31,8 @@ export function isJobInProgress(job: TryOnJob | undefined) {
 /** A result joins the history and raises its look's try-on count; a failure refunds the quota. */
 function invalidateAffectedQueries({ status, lookId }: TryOnJob) {
   void queryClient.invalidateQueries({ queryKey: status === 'done' ? tryOnKeys.history : tryOnKeys.quota });
-  if (lookId) void queryClient.invalidateQueries({ queryKey: lookKeys.detail(lookId) });
+  // The look's screen has closed by now, and only its refetch updates the look's cards.
+  if (lookId) void queryClient.invalidateQueries({ queryKey: lookKeys.detail(lookId), refetchType: 'all' });
 }
 
 /** Caches `job` unless a newer version is cached, since events and responses overtake each other. Returns the newer. */

@@ -1,6 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import type { TryOnJob } from '@/api/generated/api.schemas';
+import { queryClient } from '@/api/queryClient';
+import { lookKeys } from '@/hooks/looks/lookCache';
 import { useTryOnSession } from '@/hooks/tryon/useTryOnSession';
 import {
   emitSocketEvent,
@@ -164,4 +166,15 @@ describe('result', () => {
 
     await waitFor(() => expect(screen.queryAllByText('Your try-on').length).toBe(0));
   });
+});
+
+test('a result refetches its source look although the look is no longer on screen', async () => {
+  const fetchLook = jest.fn(async () => null);
+  await queryClient.prefetchQuery({ queryKey: lookKeys.detail('look-1'), queryFn: fetchLook });
+  renderJob({ ...RUNNING_JOB, lookId: 'look-1' });
+  await screen.findByRole('progressbar', { name: 'Try-on progress' });
+
+  emitSocketEvent('tryon:update', { ...DONE_JOB, lookId: 'look-1' });
+
+  await waitFor(() => expect(fetchLook).toHaveBeenCalledTimes(2));
 });
