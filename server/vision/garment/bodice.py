@@ -9,9 +9,11 @@ from vision.arrays import Mask, Points
 from vision.garment.armholes import snap_bare_armpits, trim_armholes
 from vision.garment.attributes import COLLARLESS_NECKLINES, GarmentAttributes, Neckline, SleeveLength
 from vision.garment.back_collar import extract_back_collar
+from vision.garment.back_hem import find_back_hem
 from vision.garment.cutout import Cutout
 from vision.garment.fastening import find_off_centre_zip, trace_front_edges
 from vision.garment.finishing import finish_neck_opening, smooth_armpits
+from vision.garment.fringe import mirror_fabric_into_fringe
 from vision.garment.hood import fold_hood, place_hood_opening
 from vision.garment.landmarks import Landmarks, detect_landmarks
 from vision.garment.lengths import estimate_bodice_lengths
@@ -24,7 +26,7 @@ from vision.garment.specks import remove_outline_specks
 from vision.garment.straps import redraw_thin_straps
 from vision.garment.tags import remove_tags
 from vision.garment.trunk import Trunk, trace_trunk
-from vision.garment.validation import check_chest_width, check_landmark_confidence
+from vision.garment.validation import check_chest_width, check_cuffs_beside_body, check_landmark_confidence
 from vision.labels import Category
 from vision.layer import Layer
 from vision.raster import blur_image, dilate_mask, erode_mask, keep_largest_component, smoothstep
@@ -58,6 +60,8 @@ def analyze_bodice(cutout: Cutout, category: Category, overrides: GarmentAttribu
     neck_points = _find_neck_points(cutout, opening, shoulders)
     body_region = _find_body_region(cutout, sleeve_cuts)
     trunk = trace_trunk(cutout, body_region, armpits)
+    if category == Category.TOP and (back_hem := find_back_hem(cutout, trunk, shoulders.half_width)) is not None:
+        trunk = trace_trunk(cutout, body_region & ~back_hem, armpits)
     alpha = _create_body_alpha(cutout, body_region, trunk)
     if sleeve_cuts:
         cutout = smooth_armpits(cutout, armpits)
@@ -99,6 +103,7 @@ def _prepare_cutout(cutout: Cutout, overrides: GarmentAttributes) -> tuple[Cutou
     landmarks = detect_landmarks(cutout)
     check_landmark_confidence(landmarks.confidence)
     check_chest_width(landmarks.armpits)
+    check_cuffs_beside_body(landmarks)
     if overrides.neckline:
         landmarks = replace(landmarks, neckline=overrides.neckline)
     if overrides.sleeve_length:
@@ -132,7 +137,7 @@ def _prepare_neck(
         cutout, neck = fold_hood(cutout, shoulders), place_hood_opening(neck, shoulders)
     opening = find_neck_opening(cutout, shoulders, neckline, neck, may_have_lapels=category == Category.OUTERWEAR)
     cutout = remove_outline_specks(remove_tags(cutout, opening, shoulders.half_width), opening)
-    return finish_neck_opening(cutout, opening, shoulders.half_width), opening
+    return finish_neck_opening(mirror_fabric_into_fringe(cutout), opening, shoulders.half_width), opening
 
 
 def _measure_shoulder_width(cutout: Cutout, armpits: Points) -> float:

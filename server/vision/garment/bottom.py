@@ -4,12 +4,14 @@ import numpy as np
 from scipy.ndimage import median_filter
 
 from vision.arrays import Points
+from vision.body.shape import OUTWARD_SIGNS
 from vision.detection.garment_types import GarmentType
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment import lengths
 from vision.garment.attributes import GarmentAttributes, LegStyle
 from vision.garment.creases import compute_crease_strength, trace_crease
 from vision.garment.cutout import Cutout
+from vision.garment.fringe import mirror_fabric_into_fringe
 from vision.garment.outline import (
     compute_arc_lengths,
     fill_between,
@@ -19,6 +21,7 @@ from vision.garment.outline import (
     trace_contour,
 )
 from vision.garment.parts import Bottom, Tube
+from vision.garment.side_trim import trim_edge
 from vision.garment.waistband import WAIST_CORNER_DIRECTIONS
 from vision.geometry import compute_distance, compute_normals, normalize_vectors
 from vision.layer import Layer
@@ -39,6 +42,7 @@ INSEAM_TOLERANCES = np.array([0.01, 0.04, 0.04, 0.01])
 # Shares of the length between which a leg points towards its hem.
 LOWER_LEG_SHARES = (0.55, 0.8)
 SEAM_OVERLAP_PIXELS = 3
+CROTCH_RAMP_SHARE = 0.08
 # Whatever is narrower is a drawstring, a tag or a piece of the background.
 TAG_RADIUS_PIXELS = 12
 NICK_SAMPLE_COUNT = 7
@@ -83,7 +87,8 @@ def analyze_bottom(cutout: Cutout, leg_style: LegStyle, overrides: GarmentAttrib
         raise UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, detail)
     if leg_style == LegStyle.TROUSERS:
         return _analyze_trousers(cutout, overrides)
-    tube = _create_tube(cutout, cutout.mask)
+    region = _remove_tags(cutout.mask)
+    tube = _extract_tube(mirror_fabric_into_fringe(cutout), region, *_trace_sides(region))
     waist_width = compute_distance(*tube.side_edges[:, 0])
     depths = compute_arc_lengths(tube.side_edges.mean(axis=0))
     rise = min(SKIRT_HIP_DEPTH_PER_WAIST_WIDTH * waist_width, MAX_HIP_DEPTH_PER_LENGTH * depths[-1])
@@ -107,7 +112,9 @@ def _analyze_trousers(cutout: Cutout, overrides: GarmentAttributes) -> Bottom:
     rise = min(float(np.clip(visible_rise, MIN_RISE * hip_width, MAX_RISE * hip_width)), MAX_RISE_PER_LENGTH * height)
     divider = _trace_divider(cutout, gap, top + rise)
     is_left = np.arange(cutout.width) < np.interp(np.arange(len(extents)), divider[:, 1], divider[:, 0])[:, None]
-    tubes = tuple(_create_tube(cutout, cutout.mask & half) for half in (is_left, ~is_left))
+    cutout = mirror_fabric_into_fringe(cutout)
+    halves = enumerate((is_left, ~is_left))
+    tubes = tuple(_create_leg(cutout, cutout.mask & half, side, top + rise) for side, half in halves)
     length = max(compute_arc_lengths(tube.side_edges.mean(axis=0))[-1] for tube in tubes)
     hem_level = lengths.evaluate_curve(lengths.TROUSER_LEVEL_BY_HIP_WIDTHS, length / hip_width)
     return Bottom(tubes, hip_width, rise, lengths.apply_override(lengths.HEM_LEVELS, hem_level, overrides.length))
@@ -128,9 +135,23 @@ def _trace_divider(cutout: Cutout, gap: Points | None, crotch_y: float) -> Point
     return np.vstack([waist, crease[:-1], gap])
 
 
-def _create_tube(cutout: Cutout, region: np.ndarray) -> Tube:
-    """Find the four corners of `region` and trace the sides between them."""
-    region = region & dilate_mask(open_mask(region, TAG_RADIUS_PIXELS), TAG_RADIUS_PIXELS / 3)
+def _create_leg(cutout: Cutout, region: np.ndarray, side: int, crotch_y: float) -> Tube:
+    """The inseam is trimmed, because a cut-out often keeps the shadow between the legs."""
+    region = _remove_tags(region)
+    side_edges, axis = _trace_sides(region)
+    is_inseam = side_edges[1 - side, :, 1] > crotch_y
+    if np.count_nonzero(is_inseam) > 1:
+        inseam, outseam = side_edges[1 - side, is_inseam], side_edges[side, is_inseam]
+        side_edges[1 - side, is_inseam] = trim_edge(cutout, inseam, outseam, CROTCH_RAMP_SHARE)
+    return _extract_tube(cutout, region, side_edges, axis)
+
+
+def _remove_tags(region: np.ndarray) -> np.ndarray:
+    return region & dilate_mask(open_mask(region, TAG_RADIUS_PIXELS), TAG_RADIUS_PIXELS / 3)
+
+
+def _trace_sides(region: np.ndarray) -> tuple[Points, Points]:
+    """Return the two sides between the four corners of `region`, and the direction towards its hem."""
     contour = trace_contour(region)
     top, bottom = contour[:, 1].min(), contour[:, 1].max()
     centres = find_row_extents(region).mean(axis=1)
@@ -143,8 +164,7 @@ def _create_tube(cutout: Cutout, region: np.ndarray) -> Tube:
         for direction in (axis - rightward, axis + rightward, WAIST_CORNER_DIRECTIONS[1])
     )
     edges = (contour[: left_hem + 1], contour[right_hem : max(right_waist or len(contour), right_hem) + 1][::-1])
-    side_edges = np.stack([_smooth_edge(edge) for edge in edges])
-    return Tube(_extract_tube_layer(cutout, region, side_edges, axis), side_edges)
+    return np.stack([_smooth_edge(edge) for edge in edges]), axis
 
 
 def _smooth_edge(edge: Points) -> Points:
@@ -153,10 +173,11 @@ def _smooth_edge(edge: Points) -> Points:
     return smooth_sequence(sample_polyline(points, EDGE_FRACTIONS), EDGE_SMOOTHING_SAMPLES)
 
 
-def _extract_tube_layer(cutout: Cutout, region: np.ndarray, side_edges: Points, axis: Points) -> Layer:
+def _extract_tube(cutout: Cutout, region: np.ndarray, side_edges: Points, axis: Points) -> Tube:
     """`side_edges` form the sides, and the photo's outline the waist and the hem. `axis` points towards the hem."""
     shape = cutout.alpha.shape
     band = np.hstack([side_edges[:, :1] - (0, shape[0]), side_edges, side_edges[:, -1:] + shape[0] * axis])
-    extent = dilate_mask(region * fill_between(band, shape), SEAM_OVERLAP_PIXELS)
+    band[..., 0] += SEAM_OVERLAP_PIXELS * np.array(OUTWARD_SIGNS)[:, None]
+    extent = dilate_mask(region, SEAM_OVERLAP_PIXELS) * fill_between(band, shape)
     alpha = np.maximum(cutout.alpha * blur_image(extent, 1), fill_between(side_edges[:, 2:-2], shape))
-    return Layer.from_colour(cutout.colour, alpha, cutout.box).trim_margins()
+    return Tube(Layer.from_colour(cutout.colour, alpha, cutout.box).trim_margins(), side_edges)

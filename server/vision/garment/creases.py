@@ -16,16 +16,20 @@ DEVIATION_COST = 0.1
 PATH_SMOOTHING_ROWS = 4
 
 
-def compute_crease_strength(cutout: Cutout) -> FloatArray:
-    """Return how much each pixel looks like a near-vertical crease, in 0..1. A narrow gap has strength 1."""
-    luminance = cv2.GaussianBlur(cutout.log_luminance, (0, 0), sigmaX=1, sigmaY=3)
+def compute_line_strength(log_luminance: FloatArray) -> FloatArray:
+    """Return how much each pixel looks like a dark, near-vertical line, in 0..1."""
+    luminance = cv2.GaussianBlur(log_luminance, (0, 0), sigmaX=1, sigmaY=3)
     kernel = np.ones((1, CREASE_WIDTH_PIXELS), np.uint8)
     depth = cv2.morphologyEx(luminance, cv2.MORPH_BLACKHAT, kernel)
     # Stripes and ribs are dark lines too, so a crease has to stand out from its surroundings.
-    strength = depth / (depth + HALF_STRENGTH_DEPTH + blur_image(depth, CREASE_WIDTH_PIXELS))
+    return depth / (depth + HALF_STRENGTH_DEPTH + blur_image(depth, CREASE_WIDTH_PIXELS))
+
+
+def compute_crease_strength(cutout: Cutout) -> FloatArray:
+    """Like `compute_line_strength`, but a narrow gap in the cut-out has strength 1."""
     columns = np.arange(cutout.width)
     is_gap = (columns > cutout.row_extents[:, :1]) & (columns < cutout.row_extents[:, 1:])
-    return np.where(cutout.mask, strength, is_gap)
+    return np.where(cutout.mask, compute_line_strength(cutout.log_luminance), is_gap)
 
 
 def trace_crease(strength: FloatArray, start: Points, end: Points, tolerances: FloatArray) -> tuple[Points, float]:

@@ -142,14 +142,19 @@ def remove_hanger_hook(layer: Layer) -> Layer:
     return layer.apply_mask(np.arange(len(widths))[:, None] >= first_row).trim_margins()
 
 
+def find_pure_fabric(alpha: Mask) -> np.ndarray:
+    """Return the pixels inside the fringe, and the middle of parts that are too thin to have any."""
+    interior = erode_mask(alpha, FRINGE_PIXELS)
+    thin_parts = erode_mask(alpha, FRINGE_PIXELS / 3) & ~dilate_mask(interior, 2 * FRINGE_PIXELS)
+    return interior | thin_parts
+
+
 def create_cutout(layer: Layer) -> Cutout:
     """Add a margin, tighten the outline and replace the colour of its fringe, which is mixed with the background."""
     box = layer.box
     margin = MARGIN_PIXELS
     layer = layer.crop_to(Box(box.left - margin, box.top - margin, box.right + margin, box.bottom + margin))
-    interior = erode_mask(layer.alpha, FRINGE_PIXELS)
-    thin_parts = erode_mask(layer.alpha, FRINGE_PIXELS / 3) & ~dilate_mask(interior, 2 * FRINGE_PIXELS)
-    colour = fill_unknown(np.clip(layer.colour, 0, 1), interior | thin_parts)
+    colour = fill_unknown(np.clip(layer.colour, 0, 1), find_pure_fabric(layer.alpha))
     colour = np.clip(
         (1 + SHARPENING) * blur_image(colour, WEAVE_BLUR_PIXELS) - SHARPENING * blur_image(colour, DETAIL_BLUR_PIXELS),
         0,

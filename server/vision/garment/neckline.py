@@ -9,9 +9,10 @@ from dataclasses import dataclass
 import numpy as np
 
 from vision.arrays import FloatArray, Points
-from vision.garment.attributes import Neckline
+from vision.garment.attributes import COLLARLESS_NECKLINES, Neckline
 from vision.garment.cutout import Cutout
 from vision.garment.lining import find_contrasting_pixels, measure_foreign_area
+from vision.garment.lining_rim import remove_lining_rim
 from vision.garment.neck_curves import CURVE_OFFSETS, generate_curves
 from vision.garment.opening_edges import (
     compute_gradients,
@@ -88,6 +89,8 @@ def find_neck_opening(
         min_y = max(outline_y + MIN_NECKBAND_DEPTH * unit, neck[1, 1] - MAX_NECKBAND_RISE * unit)
         curve, has_neckband = _find_neckband(curve, min_y, unit, score_candidates)
     edge = snap_to_edges(curve, gradients, unit)
+    if neckline in COLLARLESS_NECKLINES:
+        edge = remove_lining_rim(cutout, edge, unit)
     if neckline == Neckline.V_NECK or np.ptp(edge[:, 1]) > MIN_LAPEL_DEPTH * unit:
         edge = sharpen_tip(edge, gradients)
     return NeckOpening(neckline, edge, has_neckband=has_neckband)

@@ -1,4 +1,4 @@
-"""Moves the edge of a part past what is not its fabric: the crease or the background between sleeve and body."""
+"""Moves the edge of a part past what is not its fabric: the crease or the background beside a sleeve or leg."""
 
 import numpy as np
 from scipy.spatial.distance import cdist
@@ -18,12 +18,11 @@ NEIGHBOUR_RANK = 14
 MIN_FOREIGN_DISTANCE = 0.17
 MAX_FOREIGN_SHARE = 0.06
 SHADOW_WEIGHT = 0.4
-# The armpit stays in place; the trim is complete at this share of the edge.
-FULL_TRIM_FRACTION = 0.25
+ARMPIT_RAMP_SHARE = 0.25
 
 
-def trim_edge(cutout: Cutout, edge: Points, opposite_edge: Points) -> Points:
-    """Return `edge`, which starts at the armpit, moved towards `opposite_edge`."""
+def trim_edge(cutout: Cutout, edge: Points, opposite_edge: Points, ramp_share: float = ARMPIT_RAMP_SHARE) -> Points:
+    """Return `edge` moved towards `opposite_edge`: not at its start, and fully from `ramp_share` of its length."""
     starts, ends = (sample_polyline(line, SAMPLE_FRACTIONS) for line in (edge, opposite_edge))
     depths = np.arange(MAX_TRIM_PIXELS + FABRIC_WIDTH_PIXELS)
     samples = sample_image(cutout.log_colour, starts + depths[:, None, None] * normalize_vectors(ends - starts))
@@ -33,6 +32,6 @@ def trim_edge(cutout: Cutout, edge: Points, opposite_edge: Points) -> Points:
     is_foreign = weights * np.partition(cdist(border, fabric), NEIGHBOUR_RANK)[:, NEIGHBOUR_RANK] > MIN_FOREIGN_DISTANCE
     foreign_depths = np.flatnonzero(is_foreign.reshape(MAX_TRIM_PIXELS, -1).mean(axis=1) > MAX_FOREIGN_SHARE)
     trim = foreign_depths.max(initial=0) + CLEARANCE_PIXELS
-    trims = trim * smoothstep(0, FULL_TRIM_FRACTION, np.linspace(0, 1, len(edge)))
+    trims = trim * smoothstep(0, ramp_share, np.linspace(0, 1, len(edge)))
     widths = np.linalg.norm(opposite_edge - edge, axis=1)
     return edge + np.minimum(trims, widths / 4)[:, None] * normalize_vectors(opposite_edge - edge)

@@ -3,9 +3,11 @@
 import numpy as np
 
 from vision.arrays import Points, RgbaImage
+from vision.body.shape import OUTWARD_SIGNS
 from vision.detection.garment_types import GarmentType
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment.cutout import Cutout
+from vision.garment.landmarks import Landmarks
 from vision.garment.parts import Bodice
 from vision.labels import Category
 from vision.layer import Box
@@ -18,6 +20,9 @@ MIN_SYMMETRY = 0.7
 MIN_FOLDED_FILL_SHARE = 0.88
 MIN_CHEST_WIDTH_PIXELS = 80
 MIN_LANDMARK_CONFIDENCE = 0.62
+# Offsets of a cuff from its armpit, in half chest widths.
+MAX_CUFF_INSET = 0.2
+MIN_LONG_CUFF_DEPTH = 0.6
 # An outline that only touches the frame covers much less of the border than of a line this far inside it, as a
 # share of the garment's size. One that the frame cuts covers at least MIN_CUT_SQUARENESS of that.
 CUT_PROBE_DEPTH = 0.02
@@ -72,6 +77,15 @@ def check_chest_width(armpits: Points) -> None:
 def check_landmark_confidence(confidence: float) -> None:
     if confidence < MIN_LANDMARK_CONFIDENCE:
         detail = f"landmark confidence {confidence:.2f} is below MIN_LANDMARK_CONFIDENCE={MIN_LANDMARK_CONFIDENCE}"
+        raise UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, detail)
+
+
+def check_cuffs_beside_body(landmarks: Landmarks) -> None:
+    """Refuse a long sleeve that is folded across the front, because it hides the fabric there."""
+    offsets = (landmarks.cuffs.mean(axis=1) - landmarks.armpits) / landmarks.half_width
+    insets = -offsets[:, 0] * OUTWARD_SIGNS
+    if landmarks.has_sleeves and (inset := insets[offsets[:, 1] > MIN_LONG_CUFF_DEPTH].max(initial=0)) > MAX_CUFF_INSET:
+        detail = f"cuff inset {inset:.2f} exceeds MAX_CUFF_INSET={MAX_CUFF_INSET}"
         raise UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, detail)
 
 

@@ -51,3 +51,9 @@ def test_hem_arches_over_the_instep():
 
     lengths = leg.crop_to(box).alpha.sum(axis=0)
     assert lengths[3] - lengths[31] == pytest.approx(8, abs=2)
+
+
+def test_shadow_along_an_inseam_is_trimmed():
+    image = cv2.line(draw_polygon(TROUSERS_OUTLINE), (335, 450), (304, 800), RED, 7)
+
+    assert count_red_pixels(image) == 0

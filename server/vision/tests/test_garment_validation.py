@@ -1,9 +1,14 @@
+from contextlib import nullcontext as does_not_raise
+
 import cv2
 import numpy as np
 import pytest
 
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment.analysis import analyze_garment
+from vision.garment.attributes import Neckline
+from vision.garment.landmarks import Landmarks
+from vision.garment.validation import check_cuffs_beside_body
 from vision.layer import Box
 from vision.tests.garment_drawings import GREY, SIZE, draw_jacket, draw_polygon, draw_slip_without_straps
 from vision.tests.sample_analyses import load_cutout, load_garment
@@ -62,3 +67,24 @@ def test_bundle_without_a_neck_or_armpits_is_refused():
 
     with pytest.raises(UnusablePhotoError, match="landmark confidence"):
         analyze_garment(image, "top")
+
+
+def create_landmarks(right_cuff_x):
+    return Landmarks(
+        neck=np.array([(290, 60), (350, 100), (410, 60)]),
+        armpits=np.array([(200, 250), (500, 250)]),
+        cuffs=np.array([[(120, 550), (180, 550)], [(right_cuff_x + 30, 550), (right_cuff_x - 30, 550)]]),
+        confidence=1,
+        neckline=Neckline.CREW,
+        has_sleeves=True,
+    )
+
+
+def test_sleeve_folded_across_the_front_is_refused():
+    with pytest.raises(UnusablePhotoError, match="MAX_CUFF_INSET"):
+        check_cuffs_beside_body(create_landmarks(right_cuff_x=400))
+
+
+def test_sleeve_that_hangs_over_the_side_seam_is_accepted():
+    with does_not_raise():
+        check_cuffs_beside_body(create_landmarks(right_cuff_x=490))

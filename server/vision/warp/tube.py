@@ -11,6 +11,8 @@ COLUMN_OFFSETS = np.sin(np.linspace(-np.pi / 2, np.pi / 2, 15))
 # Bounds of the ratio between a tube's horizontal and vertical scale that its centre compensates for.
 MIN_WRAP_RATIO = 0.6
 MAX_WRAP_RATIO = 1.22
+# On a tube that is wider than its photo, the columns beyond this offset share the stretch equally.
+UNSTRETCHED_OFFSET = 0.53
 # Horizontal scale at the sides of a tube, per scale at its centre.
 EDGE_FORESHORTENING = 0.4
 EDGE_DARKENING = 0.3
@@ -27,6 +29,10 @@ def compute_wrap_offsets(wrap_ratio: float) -> FloatArray:
     The centre keeps the vertical scale, so a round print stays round, and the sides take up the difference.
     """
     slope = np.clip(wrap_ratio, MIN_WRAP_RATIO, MAX_WRAP_RATIO)
+    if slope > 1:
+        # A curve would concentrate the stretch at the outline, and blur a pattern there.
+        knots = np.array([-1, -UNSTRETCHED_OFFSET, UNSTRETCHED_OFFSET, 1])
+        return np.interp(COLUMN_OFFSETS, knots, knots * [1, slope, slope, 1])
     return slope * COLUMN_OFFSETS + (1 - slope) * COLUMN_OFFSETS**3 * np.abs(COLUMN_OFFSETS)
 
 
