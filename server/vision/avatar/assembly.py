@@ -29,7 +29,8 @@ def assemble_body(subject: Subject) -> Body:
     torso = build_torso_surface(shape, measurement.neck)
     arms = [build_limb_surface(Surface.ARM, shape.arms[side], side, shape.torso_length) for side in SIDES]
     legs = [build_limb_surface(Surface.LEG, shape.legs[side], side, shape.torso_length) for side in SIDES]
-    tone = measure_skin_tone(person, select_face_skin(subject.figure), [torso, *arms], [skin.torso, *skin.arms])
+    skin_masks = [skin.torso, *skin.arms, *skin.legs]
+    tone = measure_skin_tone(person, select_face_skin(subject.figure), [torso, *arms, *legs], skin_masks)
     head = build_head(subject)
     bare_torso = build_torso(subject, torso, tone, head.front)
     clothes = build_original_clothes(subject, bare_torso.layer)

@@ -23,6 +23,11 @@ TINT_SIGMA = 0.012
 # Larger differences in log luminance and log chroma are a watch, a tattoo or a cast shadow, and are not continued.
 MAX_TINT_LUMINANCE = 0.3
 MAX_TINT_CHROMA = 0.1
+# An arm or a hand that is darker than the person's tone over this distance lies in shade.
+SHADE_SIGMA_PIXELS = 14
+# In log luminance: the shade that stays, and the most that is removed.
+NATURAL_SHADE = 0.15
+MAX_REMOVED_SHADE = 0.5
 # Real skin's colour is continued this far, to reach the modelled outline.
 REAL_MARGIN_PIXELS = 4
 TEXTURE_MAP_STEP_PIXELS = 3
@@ -39,6 +44,8 @@ def paint_skin(
 
     synthetic = light_skin(surface, shading, tone, subject.measurement.shape)
     tint_weights = real_share * purity * surface.alpha
+    if surface.surface is Surface.ARM and tint_weights.any():
+        real += _measure_shade(real - synthetic, tint_weights) * tone.shading_response
     synthetic += _compute_tint(real - synthetic, tint_weights, surface.surface, subject.measurement.shape.torso_length)
     colour = convert_from_log(synthetic + real_share[..., None] * (real - synthetic))
 
@@ -63,6 +70,12 @@ def _compute_real_share(subject: Subject, purity: Mask, surface: SkinSurface) ->
     blend_width = np.clip((cloth_distance * purity).max() / 2, *BLEND_WIDTH_RANGES[surface.surface])
     near_real_skin = smoothstep(3 * REAL_MARGIN_PIXELS, REAL_MARGIN_PIXELS, real_distance)
     return smoothstep(0, blend_width, cloth_distance) * near_real_skin
+
+
+def _measure_shade(residual: FloatArray, weights: Mask) -> FloatArray:
+    """Return the log luminance to add to real skin, (height, width, 1). `residual` is real minus modelled skin."""
+    luminance = fill_unknown((residual @ LUMINANCE_WEIGHTS)[..., None], weights)[..., 0]
+    return np.clip(-blur_image(luminance, SHADE_SIGMA_PIXELS) - NATURAL_SHADE, 0, MAX_REMOVED_SHADE)[..., None]
 
 
 def _compute_tint(residual: FloatArray, weights: Mask, surface: Surface, torso_length: float) -> FloatArray:

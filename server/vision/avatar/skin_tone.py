@@ -31,6 +31,12 @@ EXPECTED_CONTRASTS = (1.7, 1.3, 0.95)
 CONTRAST_PRIOR_WEIGHT = 40.0
 # The face catches more light than the limbs, in log luminance.
 FACE_HIGHLIGHT = 0.1
+# Each pair is a percentile of log luminance, and the most by which it exceeds a tone that was not measured in shade.
+# The face's percentile is low, because the highlights of dark skin must not lighten its tone.
+FACE_LIGHT_LIMIT = (15, 0.0)
+LEG_LIGHT_LIMIT = (80, 0.3)
+MIN_LEG_SAMPLE_COUNT = 1500
+MAX_SHADE_CORRECTION = 0.22
 # Cheeks and knuckles are redder than the rest of the skin. On a limb, log(red / green) is rarely more
 # than this share of log(red / blue).
 MAX_LIMB_REDNESS = 0.55
@@ -44,7 +50,8 @@ MAX_SATURATION_GAIN = 0.2
 # Log(red / blue), and the share of the excess over it that is removed.
 MAX_NATURAL_SATURATION = 0.8
 DESATURATION = 0.65
-GRAIN_RANGE = (0.01, 0.042)
+# Body hair and sharpening measure higher, but noise of that strength looks mottled.
+GRAIN_RANGE = (0.01, 0.026)
 AVERAGE_GRAIN = 0.02
 GRAIN_SIGMA_PIXELS = 1.5
 MIN_GRAIN_SAMPLE_COUNT = 4000
@@ -90,8 +97,11 @@ def compute_mean_shading(surface: SkinSurface) -> FloatArray:
 def measure_skin_tone(
     person: Layer, face_skin: np.ndarray, surfaces: Sequence[SkinSurface], skin_masks: Sequence[np.ndarray]
 ) -> SkinTone:
-    groups = [_sample_face(person, face_skin), *map(partial(_sample_surface, person), surfaces, skin_masks)]
-    samples = _SkinPixels(*map(np.concatenate, zip(*groups, strict=True)))
+    """Legs have the floor's colour cast, so a leg among `surfaces` only reveals that the other skin is in shade."""
+    face, groups = _sample_face(person, face_skin), list(map(partial(_sample_surface, person), surfaces, skin_masks))
+    legs = [group for group, each in zip(groups, surfaces, strict=True) if each.surface is Surface.LEG]
+    upper_body = [group for group, each in zip(groups, surfaces, strict=True) if each.surface is not Surface.LEG]
+    samples = _SkinPixels(*map(np.concatenate, zip(face, *upper_body, strict=True)))
     deviations = samples.log_colours - samples.log_colours.mean(axis=0)
     luminance = deviations @ LUMINANCE_WEIGHTS
     response = luminance @ deviations / (luminance @ luminance + 1e-6) - AVERAGE_SHADING_RESPONSE
@@ -99,7 +109,8 @@ def measure_skin_tone(
     side_light = (luminance - samples.shading) @ samples.facing / (samples.facing @ samples.facing + 1)
     contrast = _fit_contrast(samples)
 
-    red, green, blue = np.median(samples.log_colours - contrast * samples.shading[:, None] * response, axis=0)
+    median = np.median(samples.log_colours - contrast * samples.shading[:, None] * response, axis=0)
+    red, green, blue = median + _measure_shade(float(median @ LUMINANCE_WEIGHTS), face, legs) * response
     flush = np.clip(red - green - MAX_LIMB_REDNESS * (red - blue), 0, MAX_FLUSH) * (1 - samples.is_arm.mean())
     return SkinTone(
         _limit_saturation(_correct_pallor(np.array([red - flush / 3, green + flush / 3, blue]))),
@@ -108,6 +119,17 @@ def measure_skin_tone(
         contrast,
         _measure_grain(samples),
     )
+
+
+def _measure_shade(median_luminance: float, face: _SkinPixels, legs: Sequence[_SkinPixels]) -> float:
+    """Return the log luminance that `median_luminance` lacks beside a face or a leg that is in the light."""
+    limits = [(face, FACE_LIGHT_LIMIT)]
+    limits += [(leg, LEG_LIGHT_LIMIT) for leg in legs if len(leg.log_colours) >= MIN_LEG_SAMPLE_COUNT]
+    min_luminance = max(
+        np.percentile(pixels.log_colours @ LUMINANCE_WEIGHTS, percentile) - max_excess
+        for pixels, (percentile, max_excess) in limits
+    )
+    return float(np.clip(min_luminance - median_luminance, 0, MAX_SHADE_CORRECTION))
 
 
 def _correct_pallor(log_colour: FloatArray) -> FloatArray:

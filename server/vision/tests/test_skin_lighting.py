@@ -5,18 +5,23 @@ import pytest
 
 from vision.avatar.skin_lighting import light_skin
 from vision.avatar.skin_surfaces import build_limb_surface
+from vision.avatar.skin_synthesis import paint_skin
 from vision.avatar.skin_tone import (
     AVERAGE_SHADING_RESPONSE,
+    LUMINANCE_WEIGHTS,
     SkinTone,
     convert_from_log,
     convert_to_log,
     measure_skin_tone,
 )
 from vision.body.limb_model import Surface
-from vision.tests.sample_subjects import load_subject, paint_subject
+from vision.layer import CANVAS
+from vision.tests.sample_subjects import get_pixel, load_subject, paint_subject
 
 DARK = (0.28, 0.17, 0.13)
 PALE = (0.88, 0.72, 0.62)
+LIT = (200, 150, 120)
+SHADED = (130, 92, 70)
 
 
 def light_leg(colour, position_range, side_light=0.0, arm_scale=1.0):
@@ -30,6 +35,24 @@ def light_leg(colour, position_range, side_light=0.0, arm_scale=1.0):
         (surface.alpha > 0.9) & (surface.positions > position_range[0]) & (surface.positions < position_range[1])
     )
     return colours[is_selected], surface.facing[is_selected]
+
+
+def paint_limb(kind, face_colour, limb_colour):
+    """Return a subject whose left limb of `kind` is bare, the limb's surface and its mask."""
+    subject = load_subject("figure_1")
+    shape = subject.measurement.shape
+    surface = build_limb_surface(kind, (shape.arms if kind is Surface.ARM else shape.legs)[0], 0, shape.torso_length)
+    mask = np.zeros(CANVAS.shape, bool)
+    mask[surface.box.get_slices(CANVAS)] = surface.alpha > 0.1
+    mask &= subject.figure.silhouette & ~subject.figure.face
+    return paint_subject(paint_subject(subject, mask, limb_colour), subject.figure.face, face_colour), surface, mask
+
+
+def measure_tone_gain(subject, surface, mask):
+    """Return the change in the tone's log luminance when the limb is sampled as well as the face."""
+    face_tone = measure_skin_tone(subject.person, subject.figure.face, [], [])
+    tone = measure_skin_tone(subject.person, subject.figure.face, [surface], [mask])
+    return (tone.log_colour - face_tone.log_colour) @ LUMINANCE_WEIGHTS
 
 
 @pytest.mark.parametrize("colour", [DARK, PALE])
@@ -63,3 +86,35 @@ def test_tone_of_a_heavily_made_up_face_is_desaturated():
     tone = measure_skin_tone(paint_subject(subject, face, (210, 120, 55)).person, face, [], [])
 
     assert np.ptp(tone.log_colour) == pytest.approx(1.0, abs=0.03)  # 1.28 in the photo
+
+
+def test_sunlit_leg_lightens_the_tone_of_a_face_in_shade():
+    assert measure_tone_gain(*paint_limb(Surface.LEG, SHADED, (240, 185, 150))) > 0.08
+
+
+def test_leg_in_shade_does_not_darken_the_tone():
+    assert measure_tone_gain(*paint_limb(Surface.LEG, LIT, SHADED)) == 0
+
+
+def test_arm_in_shade_darkens_the_tone_by_less_than_its_shade():
+    assert measure_tone_gain(*paint_limb(Surface.ARM, LIT, SHADED)) > -0.3  # the arm is 0.45 darker
+
+
+def test_highlights_do_not_lighten_the_tone_of_dark_skin():
+    subject, surface, mask = paint_limb(Surface.ARM, SHADED, SHADED)
+    face = subject.figure.face
+    shiny = paint_subject(subject, face & (np.arange(CANVAS.right) % 20 < 10), LIT)
+
+    matte_tone, shiny_tone = (measure_skin_tone(each.person, face, [surface], [mask]) for each in (subject, shiny))
+
+    assert shiny_tone.log_colour == pytest.approx(matte_tone.log_colour, abs=0.05)
+
+
+def test_arm_in_shade_is_lightened_towards_the_tone():
+    subject, surface, mask = paint_limb(Surface.ARM, LIT, SHADED)
+    tone = SkinTone(convert_to_log(np.array(LIT) / 255), AVERAGE_SHADING_RESPONSE, 0, contrast=1, grain=0.01)
+
+    layer = paint_skin(subject, mask, surface, np.zeros_like(surface.alpha), tone).layer
+
+    forearm = subject.measurement.shape.arms[0].compute_centres(0.7)
+    assert 255 * get_pixel(layer.crop_to(CANVAS).pixels, forearm)[0] == pytest.approx(175, abs=12)
