@@ -12,7 +12,7 @@ from vision.avatar.landmarks import LEG_JOINTS
 from vision.avatar.limb_fitting import LimbTemplate, fit_limb
 from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, Limb
 from vision.raster import sample_image, smoothstep
-from vision.warp.ankle import measure_leg_on_rows
+from vision.warp.ankle import extend_leg, measure_leg_on_rows
 
 # The outer curve of the calf lies higher than the inner one, and the inner ankle bone higher than the outer one.
 LEG_TEMPLATE = LimbTemplate.from_knots(
@@ -42,6 +42,8 @@ HEEL_BIAS = 0.9
 BARE_SCALE_RANGE = (0.84, 1.2)
 SHOD_SCALE_RANGE = (0.93, 1.08)
 ANKLE_SCALE_POSITIONS = (0.65, 0.97)
+# If a shoe's opening is further below the ankle, the pose model misplaced the ankle under a wide hem.
+MAX_OPENING_DROP = 0.12
 
 
 def fit_legs(
@@ -89,6 +91,7 @@ def _join_foot(leg: Limb, region: FootRegion, torso_length: float) -> Limb:
     """Move and scale the end of `leg` so that it fills the opening of an intact foot."""
     if region.opening is None:
         return leg
+    leg = extend_leg(leg, region.opening[0, 1] - MAX_OPENING_DROP * torso_length)
     centre_x, radius = measure_leg_on_rows(leg, region.opening[0, 1])
     opening_x, opening_radius = region.opening[:, 0].mean(), np.ptp(region.opening[:, 0]) / 2
     if not region.has_bare_ankle:

@@ -165,6 +165,16 @@ def test_clothed_legs_get_the_same_girth():
     assert left.radii == pytest.approx(right.radii)
 
 
+def test_leg_reaches_a_shoe_far_below_the_ankle_landmark():
+    subject = load_subject("figure_1")
+    shape, no_skin = subject.measurement.shape, np.zeros(CANVAS.shape, bool)
+    feet = tuple(replace(region, ankle=region.ankle - (0, 80)) for region in subject.measurement.feet)
+
+    leg, _ = fit_legs(subject.figure, (no_skin, no_skin), feet, shape.compute_edges(shape.hip_centre[1]), 260)
+
+    assert feet[0].opening[0, 1] - leg.joints[2, 1] < 0.13 * shape.torso_length
+
+
 def test_shoe_is_completed_where_a_hem_cuts_into_its_side():
     subject = load_subject("figure_1")
     region = replace(subject.measurement.feet[0], has_bare_ankle=False)
