@@ -34,7 +34,10 @@ def remove_lining_rim(cutout: Cutout, edge: Points, unit: float) -> Points:
     widths = median_filter(RIM_OFFSETS[is_lining.argmin(axis=0)], MEDIAN_SAMPLE_COUNT, mode="nearest")
     if contrast < MIN_CHROMA_DISTANCE or np.mean(widths > 0) > MAX_RIM_SHARE:
         return edge
-    return edge + smooth_sequence(widths, SMOOTHING_SAMPLES)[:, None] * steps
+    widened = edge + smooth_sequence(widths, SMOOTHING_SAMPLES)[:, None] * steps
+    # An end that moved less than its neighbours would leave a hook of fabric.
+    widened[:, 0].sort()
+    return widened
 
 
 def _compute_chroma(log_colours: FloatArray) -> FloatArray:

@@ -19,6 +19,8 @@ MAX_NOTCH_INSET = 0.25
 NOTCH_SCALES_PIXELS = (10, 24)
 # A sharp notch wins over a straight outline that is this much nearer to the detected armpit.
 NOTCH_BONUS = 0.5
+# A notch between the corners of the cuff is a wave in a frill. Its cost is per distance from the inner corner.
+CUFF_NOTCH_COST = 0.5
 # A notch within this distance below the detected armpit is the armpit.
 MIN_CONTACT_LENGTH = 0.14
 # A cuff whose inner corner is further than this from the outline lies on the body.
@@ -52,6 +54,8 @@ def _find_notch(contour: Points, armpit: Points, cuff: Points, unit: float) -> P
     concavities = np.mean([np.maximum(-measure_turns(contour, scale), 0) for scale in NOTCH_SCALES_PIXELS], axis=0)
     costs = np.linalg.norm(contour - armpit, axis=1) / unit - NOTCH_BONUS * concavities
     indices = np.roll(np.arange(len(contour)), -find_nearest_index(contour, cuff[0]))
+    on_cuff = indices[: find_nearest_index(contour[indices], cuff[1])]
+    costs[on_cuff] += CUFF_NOTCH_COST * np.linalg.norm(contour[on_cuff] - cuff[1], axis=1) / unit
     max_x = max(armpit[0], cuff[1, 0]) + MAX_NOTCH_INSET * unit
     indices = indices[: max(int(np.argmax(contour[indices, 0] > max_x)), 1)]
     return contour[indices[costs[indices].argmin()]]
