@@ -9,6 +9,7 @@ from vision.avatar.subject import Subject
 from vision.body.shape import OUTWARD_SIGNS, BodyShape
 from vision.geometry import compute_angle, compute_distance, interpolate_points
 from vision.layer import CANVAS, Box
+from vision.raster import blur_image, erode_mask
 
 # Of the upper arm and the forearm. Angles are in radians from straight down, away from the body.
 MIN_HANGING_ANGLES = (-0.12, -0.4)
@@ -37,10 +38,21 @@ MIN_HAND_AREA = 0.025
 MAX_STRAY_AREA = 0.0004
 # Area per squared reach. A hand around a bag's handle is broader.
 MAX_HAND_FULLNESS = 0.52
+# Pixels that smoothing changes, per pixel of the hand's outline. A ragged outline includes bits of a print.
+MAX_RAGGEDNESS = 0.2
+OUTLINE_SIGMA_PIXELS = 1.5
+# Skin that exceeds the arm's median CIELAB lightness by this much is a patch of sunlight on a shaded arm.
+SUNLIGHT_STEP = 25.0
+MAX_SUNLIT_SHARE = 0.06
+RIM_WIDTH_PIXELS = 3
 
 
 def is_arm_intact(subject: Subject, side: int) -> bool:
-    return is_arm_hanging(subject.measurement.shape, side) and is_hand_intact(subject, side)
+    return (
+        is_arm_hanging(subject.measurement.shape, side)
+        and is_hand_intact(subject, side)
+        and not _has_sunlit_patches(subject, side)
+    )
 
 
 def is_arm_hanging(shape: BodyShape, side: int) -> bool:
@@ -73,6 +85,17 @@ def is_hand_intact(subject: Subject, side: int) -> bool:
     )
 
 
+def _has_sunlit_patches(subject: Subject, side: int) -> bool:
+    lightness = subject.figure.lab_image[erode_mask(subject.measurement.skin.arms[side], RIM_WIDTH_PIXELS), 0]
+    return bool((lightness > np.median(lightness) + SUNLIGHT_STEP).mean() > MAX_SUNLIT_SHARE)
+
+
+def _is_outline_ragged(skin: np.ndarray, zone: np.ndarray) -> bool:
+    changes = (blur_image(skin, OUTLINE_SIGMA_PIXELS) > 0.5) != skin
+    outline = skin & ~erode_mask(skin, 1)
+    return bool(changes[zone].sum() > MAX_RAGGEDNESS * outline[zone].sum())
+
+
 def _measure_reach(hand: Points) -> float:
     return max(compute_distance(hand[0], point) for point in hand)
 
@@ -95,4 +118,5 @@ def _does_skin_match_hand(skin: np.ndarray, hand: Points, torso_length: float) -
         < (skin & is_beyond_wrist).sum()
         < MAX_HAND_FULLNESS * _measure_reach(hand) ** 2
         and (skin & is_beyond_wrist & ~outline).sum() < MAX_STRAY_AREA * torso_length**2
+        and not _is_outline_ragged(skin, is_beyond_wrist)
     )

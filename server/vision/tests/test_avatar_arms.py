@@ -16,7 +16,7 @@ from vision.avatar.sleeves import find_sleeve
 from vision.body.posing import pose_body
 from vision.layer import CANVAS
 from vision.presets import Pose
-from vision.raster import dilate_mask
+from vision.raster import dilate_mask, erode_mask
 from vision.tests.sample_subjects import get_pixel, load_subject, paint_subject, relabel_subject
 
 
@@ -150,3 +150,20 @@ def test_cloth_over_the_inside_of_the_bare_arm_is_not_sleeve(subject):
     sleeve = find_sleeve(label_map, arm, skin & ~flank, 0, shape.torso_length)
 
     assert not sleeve[flank & (positions > positions[skin].min() + 0.14)].any()
+
+
+def test_hand_with_a_ragged_outline_is_not_intact(subject):
+    left_skin, right_skin = subject.measurement.skin.arms
+    fringe = dilate_mask(left_skin, 2) & (np.arange(CANVAS.bottom)[:, None] % 4 < 2)
+
+    assert not is_arm_intact(replace_arm_skin(subject, erode_mask(left_skin, 1) | fringe, right_skin), 0)
+
+
+@pytest.mark.parametrize(("has_patch", "expected"), [(True, False), (False, True)], ids=["sunlit patch", "even shade"])
+def test_shaded_arm_is_intact_only_without_a_patch_of_sunlight(subject, has_patch, expected):
+    skin = subject.measurement.skin.arms[0]
+    patch = skin & draw_stroke(subject.measurement.shape.arms[0].compute_centres([0.6, 0.75]), 15, CANVAS.shape)
+
+    painted = paint_subject(paint_subject(subject, skin, (90, 60, 45)), patch & has_patch, (210, 160, 125))
+
+    assert is_arm_intact(painted, 0) == expected
