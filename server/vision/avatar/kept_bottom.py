@@ -15,6 +15,7 @@ from vision.avatar.cloth_outline import (
     select_rows,
     select_sleeve_seams,
 )
+from vision.avatar.cloth_tears import close_tears
 from vision.avatar.drawing import draw_convex_hull
 from vision.avatar.extraction import extract_part
 from vision.avatar.hand_shadows import select_hand_shadows
@@ -66,8 +67,9 @@ def build_kept_bottom(subject: Subject, lower: np.ndarray, behind_arms: np.ndarr
     outline = np.where(coat_rows, draw_convex_hull(cloth & coat_rows | pelvis), outline)
     is_covered = (occluders | (label_map == Region.UPPER)) & outline
     hidden_cloth = is_covered & select_rows(top_y, hem_y) | (pelvis | dilate_mask(cloth, 1)) & silhouette
-    hidden_cloth &= ~overhangs
     legs = remove_slivers((label_map == Region.SKIN) & select_rows(shape.hip_centre[1]) & ~occluders, outline)
+    hidden_cloth = close_tears(cloth | hidden_cloth & ~overhangs, legs | left_foot.mask | right_foot.mask, shape)
+    cloth &= hidden_cloth
     hidden_legs = is_covered & select_rows(hem_y) | dilate_mask(legs, OVERLAP) & silhouette
     cloth &= ~dilate_mask(top & select_rows(shape.hip_centre[1] - WAISTBAND_HEIGHT), HEM_SHADOW_REACH)
     cloth &= ~under_tails & ~select_hand_shadows(subject.figure, cloth, behind_arms)

@@ -6,6 +6,8 @@ import pytest
 from vision.avatar.analysis import AvatarAnalysis
 from vision.avatar.assembly import assemble_body
 from vision.avatar.cloth_outline import select_body_width, select_rows
+from vision.avatar.cloth_tears import close_tears
+from vision.avatar.drawing import draw_stroke
 from vision.avatar.extraction import extract_part
 from vision.avatar.regions import Region
 from vision.avatar.torso_outline import estimate_torso_edges
@@ -137,3 +139,20 @@ def test_suit_jacket_does_not_widen_the_hips(subject):
     hip_edges = edges[np.searchsorted(rows, shape.hip_centre[1])]
 
     assert np.ptp(hip_edges) < np.ptp(shape.compute_edges(shape.hip_centre[1])) + 12
+
+
+def test_tear_in_the_side_of_a_skirt_is_closed(subject):
+    shape = subject.measurement.shape
+    knee = shape.legs[1].joints[1]
+    skirt = select_body_width(shape, 80) & select_rows(shape.waist_y, knee[1] + 100)
+    tear = draw_stroke(knee + np.array([(50, 0), (200, 0)]), 6, CANVAS.shape)
+
+    closed = close_tears(skirt & ~tear, np.zeros_like(skirt), shape)
+
+    assert closed[tear & erode_mask(skirt, 5)].all()
+
+
+def test_gap_between_trouser_legs_stays_open(subject):
+    trousers = subject.label_map == Region.LOWER
+
+    assert np.array_equal(close_tears(trousers, np.zeros_like(trousers), subject.measurement.shape), trousers)
