@@ -2,7 +2,7 @@
 
 import cv2
 import numpy as np
-from scipy.ndimage import label
+from scipy.ndimage import label, mean
 
 from vision.arrays import Mask
 from vision.avatar.cloth_outline import ARM_SHADOW_REACH, select_rows
@@ -33,6 +33,10 @@ MIN_EDGE_STRENGTH = 16.0
 MAX_SHADOW_LIGHTNESS = 0.3
 # A patch that covers this share of its rows is a belt or a block of colour.
 MAX_ROW_SHARE = 0.8
+# A patch is a motif if this share of it has colours that recur elsewhere on the garment.
+MIN_REPEATED_SHARE = 0.5
+# Of all motifs together, in squared torso lengths. They also have to cover half as much as the items.
+MIN_MOTIF_AREA = 0.01
 # In pixels.
 NOISE_SIGMA = 1.2
 MIN_ITEM_RADIUS = 1.0
@@ -54,11 +58,14 @@ def select_foreign_items(figure: Figure, label_map: np.ndarray, arms: np.ndarray
     if len(rows) < MIN_SAMPLED_HEIGHT * figure.landmarks.torso_length:
         return np.zeros_like(cloth)
     likelihood = _compute_likelihood(figure, samples, rows)
-    patches = open_mask(cloth & (blur_image(likelihood < UNUSUAL_LIKELIHOOD, NOISE_SIGMA) > 0.5), MIN_ITEM_RADIUS)
-    patches = keep_seeded_components(patches, dilate_mask(holders, CONTACT_REACH))
+    unusual = open_mask(cloth & (blur_image(likelihood < UNUSUAL_LIKELIHOOD, NOISE_SIGMA) > 0.5), MIN_ITEM_RADIUS)
+    patches = keep_seeded_components(unusual, dilate_mask(holders, CONTACT_REACH))
     patches = keep_seeded_components(patches, patches & (figure.levels > HIP_LEVEL))
     patches &= ~keep_seeded_components(patches, patches & select_rows(rows[-1] - HEM_HEIGHT))
     items = _keep_distinct_patches(figure, patches, cloth, likelihood)
+    motifs = unusual & erode_mask(label_map == Region.LOWER, CONTACT_REACH)
+    motifs &= figure.compute_distance_to(patches) > FRAGMENT_REACH
+    items = _drop_repeated_motifs(figure, items, motifs)
     large_items = open_mask(items, LARGE_ITEM_RADIUS)
     if large_items.any():
         items |= _select_shadows(figure, large_items, samples) & cloth
@@ -80,6 +87,16 @@ def _keep_distinct_patches(figure: Figure, patches: np.ndarray, cloth: np.ndarra
         if np.median(likelihood[patch]) < FOREIGN_LIKELIHOOD and not is_highlight and not goes_round_body:
             items |= patch
     return items
+
+
+def _drop_repeated_motifs(figure: Figure, items: np.ndarray, motifs: np.ndarray) -> np.ndarray:
+    """Drop the items that have the colours of `motifs` elsewhere on the garment: a print or a trim."""
+    if not items.any() or motifs.sum() < max(items.sum() / 2, MIN_MOTIF_AREA * figure.landmarks.torso_length**2):
+        return items
+    is_repeated = figure.colours.compute_likelihood(motifs) > UNUSUAL_LIKELIHOOD
+    components, component_count = label(items)
+    repeated_shares = mean(is_repeated, components, np.arange(component_count + 1))
+    return items & (repeated_shares[components] < MIN_REPEATED_SHARE)
 
 
 def _select_coat_fronts(figure: Figure, label_map: np.ndarray, items: np.ndarray, likelihood: Mask) -> np.ndarray:

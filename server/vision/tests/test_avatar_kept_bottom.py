@@ -141,6 +141,15 @@ def test_suit_jacket_does_not_widen_the_hips(subject):
     assert np.ptp(hip_edges) < np.ptp(shape.compute_edges(shape.hip_centre[1])) + 12
 
 
+def test_patch_whose_colour_recurs_in_a_print_belongs_to_the_trousers(subject):
+    shape = subject.measurement.shape
+    patch = select_right_thigh(subject, 25, 0, 10) & select_rows(shape.hip_centre[1] - 25)
+    motifs = np.any([draw_stroke(leg.joints[1], 22, CANVAS.shape) for leg in shape.legs], axis=0)
+
+    assert add_to_trousers(subject, patch, RED).measurement.foreign_items.any()
+    assert not add_to_trousers(subject, patch | motifs, RED).measurement.foreign_items.any()
+
+
 def test_tear_in_the_side_of_a_skirt_is_closed(subject):
     shape = subject.measurement.shape
     knee = shape.legs[1].joints[1]
