@@ -112,9 +112,11 @@ def _select_head(subject: Subject, arms: np.ndarray) -> np.ndarray:
     label_map, measurement = subject.label_map, subject.measurement
     jaw_y = measurement.shape.chin[1] - JAW_HEIGHT * measurement.shape.torso_length
     above_jaw = select_rows(bottom=jaw_y) & (label_map != Region.BACKGROUND)
-    head = keep_seeded_components(
-        subject.figure.face | ((label_map == Region.HAIR) | above_jaw) & ~arms, subject.figure.face
-    )
+    # Skin colour above the shoulders that leads to neither the face nor the body is a straw brim or sunlit hair.
+    skin = label_map == Region.SKIN
+    is_body = dilate_mask(subject.figure.face, 2) | arms | (compute_shoulder_heights(subject, CANVAS) < 0)
+    hair = (label_map == Region.HAIR) | skin & ~keep_seeded_components(skin, is_body)
+    head = keep_seeded_components(subject.figure.face | (hair | above_jaw) & ~arms, subject.figure.face)
     # A small dark spur that touches the top is the shadowed inside of its collar; one at a hand is a finger.
     collar = (label_map == Region.UPPER) & select_rows(bottom=measurement.shape.sternal_notch[1])
     head &= open_mask(head, MIN_LOCK_RADIUS_PIXELS) | ~dilate_mask(collar | arms, COLLAR_REACH_PIXELS)

@@ -3,6 +3,7 @@
 import numpy as np
 
 from vision.arrays import FloatArray, Mask
+from vision.avatar.drawing import draw_convex_hull
 from vision.avatar.matte import smooth_outline
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
@@ -33,8 +34,11 @@ STRAND_REACH = 14
 STRETCH_LENGTH = 70
 # The share of the hair's width, from the neck outwards, that has to end on the clothes.
 MIN_CONTACT_SHARE = 0.7
-# Behind the neck, this share of that width is in shadow and has this percentile of the hair's colours.
-SHADOW_SHARE = 0.7
+# From this height, in torso lengths, continued hair falls straight to the shoulder.
+STRAIGHT_FALL_HEIGHT = 0.3
+# In sRGB, from the median colour of the hair around the shoulders.
+MAX_LOCK_COLOUR_DISTANCE = 0.4
+# Continued hair is in shadow, and has this percentile of the hair's colours.
 SHADOW_PERCENTILE = 25
 SOLID_HAIR_ALPHA = 0.9
 
@@ -83,13 +87,16 @@ def select_moved_strands(subject: Subject, front: Layer, torso: np.ndarray, box:
 
 def continue_hair(subject: Subject, hair: Layer) -> Layer:
     """Continue `hair` where the old collar and shoulders hide it, so that slimmer clothes leave no gap under it."""
-    box, neck = hair.box, subject.measurement.neck
+    neck, torso_length = subject.measurement.neck, subject.measurement.shape.torso_length
+    box = hair.box.expand(round(MAX_COLLAR_HEIGHT * torso_length)).intersect(CANVAS)
+    hair = hair.crop_to(box)
     heights = compute_shoulder_heights(subject, box)
     above_chest = heights > -CHEST_HAIR_DEPTH
-    is_clear = _select_clear_of_face(subject, box)
-    sheets = open_mask((hair.alpha > SOLID_HAIR_ALPHA) & is_clear, MIN_SHEET_RADIUS) & above_chest
+    locks = _select_locks(subject, hair)
+    sheets = open_mask((hair.alpha > SOLID_HAIR_ALPHA) & locks, MIN_SHEET_RADIUS) & above_chest
     shoulders = np.isin(subject.label_map[box.get_slices(CANVAS)], (Region.UPPER, Region.SKIN)) & above_chest
     contacts = sheets & np.roll(shoulders, -CONTACT_REACH, axis=0) & (heights < MAX_COLLAR_HEIGHT)
+    low_sheets = sheets & (heights < MAX_COLLAR_HEIGHT)
     layers = []
     for sign in OUTWARD_SIGNS:
         from_neck = sign * (np.arange(box.left, box.right) - neck.centre[0])
@@ -97,14 +104,27 @@ def continue_hair(subject: Subject, hair: Layer) -> Layer:
         if len(np.unique(columns)) < MIN_CONTACT_WIDTH:
             continue
         reach = from_neck[columns].max()
-        if reach > MIN_CONTACT_SHARE * from_neck[sheets.any(axis=0)].max():
-            hidden = dilate_mask(shoulders, CONTACT_REACH) & (from_neck > 0) & (from_neck < reach + CONTACT_REACH)
-            gap = heights[rows, columns].max() * subject.measurement.shape.torso_length + CONTACT_REACH
-            behind_neck = hidden & (from_neck < neck.radius + SHADOW_SHARE * (reach - neck.radius))
-            layers.append(_paint_shadowed_hair(hair, sheets, behind_neck))
-            strands = hair.apply_mask(blur_image(is_clear & ~dilate_mask(shoulders, 2), 1))
-            layers.append(_stretch_downwards(strands, rows.max(), max(gap, 0)).apply_mask(blur_image(hidden, 1)))
+        if reach > MIN_CONTACT_SHARE * from_neck[low_sheets.any(axis=0)].max():
+            is_in_reach = (from_neck > 0) & (from_neck < reach + CONTACT_REACH)
+            shoulder_line = (heights < 0) & above_chest
+            beside_neck = sheets & (from_neck < (neck.radius + reach) / 2) & (heights < STRAIGHT_FALL_HEIGHT)
+            hidden = draw_convex_hull((beside_neck | contacts | shoulder_line) & is_in_reach)
+            gap = heights[rows, columns].max() * torso_length + CONTACT_REACH
+            layers.append(_paint_shadowed_hair(hair, sheets, hidden))
+            strands = hair.apply_mask(blur_image(locks & ~dilate_mask(shoulders, CONTACT_REACH), 1))
+            layers.append(_stretch_downwards(strands, rows.max(), max(gap, 0)).apply_mask(smooth_outline(hidden)))
     return composite_layers(layers)
+
+
+def _select_locks(subject: Subject, hair: Layer) -> np.ndarray:
+    """Return what has the colour of the hair around the shoulders, which excludes a hat's brim."""
+    is_clear = _select_clear_of_face(subject, hair.box)
+    samples = is_clear & (hair.alpha > SOLID_HAIR_ALPHA)
+    samples &= compute_shoulder_heights(subject, hair.box) < MAX_COLLAR_HEIGHT
+    if not samples.any():
+        return samples
+    differences = blur_image(hair.pixels[..., :3] - hair.alpha[..., None] * np.median(hair.colour[samples], axis=0), 2)
+    return is_clear & (np.linalg.norm(differences, axis=2) < MAX_LOCK_COLOUR_DISTANCE)
 
 
 def _paint_shadowed_hair(hair: Layer, sheets: np.ndarray, extent: np.ndarray) -> Layer:

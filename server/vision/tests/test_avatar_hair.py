@@ -12,7 +12,7 @@ from vision.avatar.regions import Region
 from vision.avatar.silhouette import find_silhouette
 from vision.layer import CANVAS, Box, Layer
 from vision.raster import dilate_mask, erode_mask
-from vision.tests.sample_subjects import load_framed_person, load_subject, paint_subject
+from vision.tests.sample_subjects import load_framed_person, load_subject, paint_subject, relabel_subject
 
 
 @pytest.fixture
@@ -114,3 +114,39 @@ def test_skin_colour_above_the_shoulder_is_kept_only_if_it_has_strands(subject, 
 
     difference = np.abs(255 * back_hair.pixels[..., :3] - painted.photo)[erode_mask(patch, 4)].mean()
     assert (difference < 3) == is_kept
+
+
+def test_hair_under_a_wide_brim_continues_where_a_high_collar_hid_it(subject):
+    chin_x, chin_y = subject.measurement.shape.chin
+    brim = draw_stroke(np.array([(chin_x - 130, chin_y - 80), (chin_x + 130, chin_y - 80)]), 10, CANVAS.shape)
+    brim &= ~subject.figure.silhouette
+    label_map = np.where(brim, Region.HAIR, subject.label_map).astype(np.uint8)
+    label_map[(label_map == Region.HAIR) & select_rows(chin_y)] = Region.UPPER
+    painted = paint_subject(subject, brim, np.median(subject.photo[select_hair(subject)], axis=0))
+
+    back_hair = build_head(relabel_subject(painted, label_map)).back_hair.crop_to(CANVAS)
+
+    assert back_hair.alpha[select_hair(subject, chin_y + 8, chin_y + 18)].mean() > 0.7
+
+
+def test_brim_that_rests_on_the_collar_is_not_stretched_like_hair(subject):
+    chin_x, chin_y = subject.measurement.shape.chin
+    hair = subject.label_map == Region.HAIR
+    brim = hair & (np.arange(CANVAS.right) > chin_x + 42) & select_rows(chin_y - 40, chin_y)
+    label_map = np.where(hair & select_rows(chin_y), Region.UPPER, subject.label_map).astype(np.uint8)
+
+    back_hair = build_head(replace(paint_subject(subject, brim, (60, 230, 60)), label_map=label_map)).back_hair
+
+    red, green = np.moveaxis(back_hair.crop_to(CANVAS).pixels[round(chin_y) + 4 :, :, :2], -1, 0)
+    assert (green - red).max() < 0.2
+
+
+def test_edge_of_a_brim_that_was_parsed_as_skin_stays_with_the_head(subject):
+    chin_x, chin_y = subject.measurement.shape.chin
+    edge = (subject.label_map == Region.HAIR) & (np.arange(CANVAS.right) > chin_x + 48)
+    edge &= select_rows(chin_y - 20, chin_y - 2)
+    label_map = np.where(edge, Region.SKIN, subject.label_map).astype(np.uint8)
+
+    front = build_head(replace(subject, label_map=label_map)).front.crop_to(CANVAS)
+
+    assert front.alpha[erode_mask(edge, 3)].mean() > 0.9
