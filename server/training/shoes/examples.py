@@ -8,20 +8,20 @@ import numpy as np
 from torch.utils.data import IterableDataset
 
 from training.shoes.labels import LabelledShoe
+from training.shoes.pairs import create_pair, warp_image
 from vision.arrays import FloatArray
 from vision.garment.shoe_network import INPUT_SIZE, ShoeStyle, ShoeView, encode_pixels
 from vision.geometry import normalize_vectors, rotate_vectors
 from vision.inference import create_session
-from vision.layer import Box, Layer, composite_layers
 
 FEATURE_NAMES = ("stride_4", "stride_8", "stride_16")
 MAP_SIZE = INPUT_SIZE // 2
 # Factors on the sampling probability, for the kinds of photo that the labels have few of.
-SIDE_VIEW_WEIGHT = 2.5
+SIDE_VIEW_WEIGHT = 3.5
 PRODUCT_WEIGHT = 2.0
 STYLE_WEIGHTS = {ShoeStyle.UNUSABLE: 0.5, ShoeStyle.FLIP_FLOP: 2.5, ShoeStyle.BOOT: 1.6}
-SINGLE_PROBABILITY = 0.28
-PASTED_PAIR_PROBABILITIES = {ShoeView.TOP: 0.15, ShoeView.SIDE: 0.42}
+SINGLE_PROBABILITY = 0.25
+PASTED_PAIR_PROBABILITIES = {ShoeView.TOP: 0.15, ShoeView.SIDE: 0.55}
 MIRROR_PROBABILITY = 0.3
 TALL_SHAFT_PROBABILITY = 0.45
 SHAFT_ROW_SHARE = 0.4
@@ -59,7 +59,7 @@ def create_example(shoe: LabelledShoe, generator: np.random.Generator) -> dict[s
     if is_usable and draw < SINGLE_PROBABILITY:
         shoe = replace(shoe, pixels=shoe.pixels * shoe.masks[..., :1])
     elif is_usable and draw < SINGLE_PROBABILITY + PASTED_PAIR_PROBABILITIES[shoe.view]:
-        shoe = _paste_second_shoe(shoe, generator)
+        shoe = create_pair(shoe, generator)
     is_mirrored = generator.random() < MIRROR_PROBABILITY
     shoe = _warp_shoe(shoe.flip_horizontally() if is_mirrored else shoe, generator)
 
@@ -85,35 +85,13 @@ def _stretch_shaft(shoe: LabelledShoe, factor: float) -> LabelledShoe:
     return replace(shoe, pixels=shoe.pixels[rows], masks=shoe.masks[rows])
 
 
-def _paste_second_shoe(shoe: LabelledShoe, generator: np.random.Generator) -> LabelledShoe:
-    """Replace the other shoe by a copy of the labelled one: behind it in a side view, and beside it in a top view."""
-    box = Box(0, 0, *shoe.pixels.shape[1::-1])
-    first = Layer(shoe.pixels, box).apply_mask(shoe.masks[..., 0])
-    points = np.argwhere(first.alpha > 0.5)[:, ::-1]
-    centre, leftward = points.mean(axis=0), shoe.direction[::-1] * (1, -1)
-    if shoe.view == ShoeView.SIDE:
-        matrix: FloatArray = generator.uniform(0.82, 1) * np.eye(2)
-        offset = np.ptp(points[:, 0]) * generator.uniform((-0.02, -0.26), (0.5, -0.03))
-    else:
-        matrix = rotate_vectors(np.eye(2) - 2 * np.outer(leftward, leftward), generator.normal(0, 0.12))
-        offset = np.ptp(points @ leftward) * (generator.uniform(0.8, 1.1) * leftward + generator.normal(0, 0.1, 2))
-    second_box = Box.from_points((points - centre) @ matrix.T + centre + offset)
-    affine = np.column_stack([matrix, centre + offset - matrix @ centre - second_box.origin])
-    second = Layer(_warp_image(first.pixels, affine, second_box.shape), second_box)
-    second.pixels[..., :3] *= generator.uniform(0.85, 1)
-    pair = composite_layers([second, first])
-    masks = np.zeros((*pair.box.shape, 2), np.float32)
-    masks[box.get_slices(pair.box)] = np.dstack([first.alpha, shoe.masks[..., 1]])
-    return replace(shoe, pixels=pair.pixels, masks=masks)
-
-
 def _warp_shoe(shoe: LabelledShoe, generator: np.random.Generator) -> LabelledShoe:
     """Apply a random affine map, and fit the result into the network's input."""
     matrix = np.diag([np.exp(generator.normal(0, 0.12)), 1])
     matrix[0, 1] = generator.normal(0, 0.06)
     if shoe.view == ShoeView.SIDE:
-        # A shear imitates a toe that is turned towards the camera.
-        matrix[1, 0] = np.sign(shoe.direction[0]) * generator.uniform(-0.15, 0.2)
+        # A shear imitates a toe that is turned towards or away from the camera.
+        matrix[1, 0] = np.sign(shoe.direction[0]) * generator.uniform(-0.2, 0.2)
         angle = generator.normal(0, 0.13)
     elif generator.random() < FREE_ROTATION_PROBABILITY:
         angle = generator.uniform(-np.pi, np.pi)
@@ -124,12 +102,8 @@ def _warp_shoe(shoe: LabelledShoe, generator: np.random.Generator) -> LabelledSh
     scale = INPUT_SIZE * generator.uniform(0.84, 1) / np.ptp(points, axis=0).max()
     offset = INPUT_SIZE / 2 - scale * (points.min(axis=0) + points.max(axis=0)) / 2 + generator.normal(0, 3, 2)
     affine = np.column_stack([scale * matrix, offset])
-    pixels, masks = (_warp_image(image, affine, (INPUT_SIZE, INPUT_SIZE)) for image in (shoe.pixels, shoe.masks))
+    pixels, masks = (warp_image(image, affine, (INPUT_SIZE, INPUT_SIZE)) for image in (shoe.pixels, shoe.masks))
     return replace(shoe, pixels=pixels, masks=masks, direction=normalize_vectors(matrix @ shoe.direction))
-
-
-def _warp_image(image: FloatArray, affine: FloatArray, shape: tuple[int, int]) -> FloatArray:
-    return np.asarray(cv2.warpAffine(image, affine, shape[::-1]), np.float32)
 
 
 def _recolour_pixels(pixels: FloatArray, generator: np.random.Generator) -> FloatArray:

@@ -11,13 +11,16 @@ from torch.utils.data import DataLoader
 
 from training.loop import minimize_losses
 from training.onnx_export import export_module, save_half_precision
+from training.shoes.checkpoint import restore_layers
 from training.shoes.examples import FEATURE_NAMES, ShoeExamples
 from training.shoes.labels import load_labelled_shoes
 from training.shoes.network import ShoeNetwork
 from vision.garment.shoe_network import INPUT_SIZE
 
 BATCH_SIZE = 16
+CALIBRATION_BATCH_SIZE = 96
 LEARNING_RATE = 5e-3
+FINE_TUNING_LEARNING_RATE = 2e-3
 WEIGHT_DECAY = 0.05
 # Shoe mask, opening mask, direction, view and style.
 LOSS_WEIGHTS = torch.tensor([6, 4, 1, 0.3, 0.6])
@@ -46,6 +49,7 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument("cutout_directory", type=Path, help="cache of the photos' cut-outs")
     parser.add_argument("output_path", type=Path)
     parser.add_argument("--steps", type=int, required=True)
+    parser.add_argument("--initial-weights", type=Path, help="an earlier output to fine-tune")
     parser.add_argument("--seed", type=int, default=0)
     return parser.parse_args()
 
@@ -58,9 +62,15 @@ def main() -> None:
     shoes = load_labelled_shoes(arguments.photo_directory, arguments.cutout_directory)
     network = ShoeNetwork().to(memory_format=torch.channels_last)
     encoder = export_module(network.frozen_encoder, {"images": TRACE_IMAGES[:, :3]}, FEATURE_NAMES)
-    batches = DataLoader(ShoeExamples(shoes, encoder, arguments.seed), BATCH_SIZE)
+    examples = ShoeExamples(shoes, encoder, arguments.seed)
+    learning_rate = FINE_TUNING_LEARNING_RATE if arguments.initial_weights else LEARNING_RATE
+    if arguments.initial_weights:
+        sample = next(iter(DataLoader(examples, CALIBRATION_BATCH_SIZE)))
+        feature_maps = [sample[name] for name in FEATURE_NAMES]
+        restore_layers(network.trained_layers, arguments.initial_weights, feature_maps, sample["image"])
+    batches = DataLoader(examples, BATCH_SIZE, num_workers=1)
     batch_losses = (compute_losses(network, batch) for batch in batches)
-    optimizer = torch.optim.AdamW(network.trained_layers.parameters(), LEARNING_RATE, weight_decay=WEIGHT_DECAY)
+    optimizer = torch.optim.AdamW(network.trained_layers.parameters(), learning_rate, weight_decay=WEIGHT_DECAY)
     minimize_losses(
         network, optimizer, batch_losses, arguments.steps, partial(save_network, path=arguments.output_path)
     )

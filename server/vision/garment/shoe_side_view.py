@@ -35,17 +35,22 @@ from vision.raster import sample_image, smoothstep
 
 GROUND_SLOPES = np.linspace(-0.6, 1.2, 91)
 MIN_GROUND_SLOPE = -0.07
+# The back of the heel is measured between these quantiles of the rows that reach positions below HEEL_END.
+HEEL_BACK_QUANTILES = (0.25, 0.75)
+HEEL_END = 0.2
+# The back of a level shoe leans this far towards the toe.
+UPRIGHT_HEEL_DEGREES = 6
 # The ground line is the one that passes nearest to the sole at this position.
 SUPPORT_POSITION = 0.4
 # The slope of the ground line in the photo tells how far the shoe is already turned and foreshortened.
 WIDTH_BY_SLOPE = {0.2: 0.6, 0.7: 0.54}
-HEIGHT_SCALE_BY_SLOPE = {0.0: 0.96, 0.2: 0.88, 0.7: 0.56}
+HEIGHT_SCALE_BY_SLOPE = {-0.4: 0.78, 0.0: 0.96, 0.2: 0.88, 0.7: 0.56}
 # A pure side view shows too little of the top of the toe, and a view from high up too much.
 TOE_HEIGHT_RANGE = (0.18, 0.235)
 MAX_TOE_THICKENING = 1.35
 TOE_RANGE = (0.35, 0.85)
 # How much lower the ground line is at the toe than at the heel.
-TOE_DROP_BY_SLOPE = {0.0: 0.16, 0.2: 0.24, 0.7: 0.32}
+TOE_DROP_BY_SLOPE = {-0.3: 0.2, 0.0: 0.16, 0.2: 0.24, 0.7: 0.32}
 WIDTH_SHARE_BY_HEEL_HEIGHT = {0.08: 1.0, 0.35: 0.85}
 # Above the ground line.
 LOW_SHOE_HEIGHT_RANGE = (0.37, 0.47)
@@ -101,13 +106,26 @@ def _fit_ground(cutout: Cutout) -> _Ground:
 
 
 def _lower_raised_toe(photo: ShoePhoto) -> ShoePhoto:
-    """Level a shoe that floats with its toe up, as in many shop photos. A shear would distort it."""
-    slope = _fit_ground(photo.cutout).slope
-    if slope > MIN_GROUND_SLOPE:
+    """Rotate a shoe that floats with its toe up, as in many shop photos, until it is level or its heel is upright.
+
+    A rear three-quarter view has a raised toe and an upright heel. The shear in _foreshorten_photo levels that.
+    """
+    ground = _fit_ground(photo.cutout)
+    if ground.slope > MIN_GROUND_SLOPE:
         return photo
+    degrees = np.clip(UPRIGHT_HEEL_DEGREES - _measure_heel_lean(photo.cutout), 0, -np.degrees(np.arctan(ground.slope)))
     channels = np.dstack([photo.cutout.colour, photo.cutout.alpha, photo.opening])
-    channels = ndimage.rotate(channels, np.degrees(np.arctan(slope)), order=1, mode="nearest")
+    channels = ndimage.rotate(channels, -degrees, order=1, mode="nearest")
     return replace(photo, cutout=Cutout(channels[..., :3], channels[..., 3]), opening=channels[..., 4])
+
+
+def _measure_heel_lean(cutout: Cutout) -> float:
+    """Return the angle in degrees by which the back of the heel leans towards the toe."""
+    bounds = cutout.bounds
+    heel_rows = np.flatnonzero(cutout.mask[:, : bounds.left + round(HEEL_END * bounds.shape[1]) + 1].any(axis=1))
+    upper_row, lower_row = np.quantile(heel_rows, HEEL_BACK_QUANTILES, method="nearest")
+    backs = cutout.row_extents[:, 0]
+    return float(np.degrees(np.arctan2(backs[upper_row] - backs[lower_row], lower_row - upper_row)))
 
 
 def _has_shaft(cutout: Cutout, ground: _Ground) -> bool:

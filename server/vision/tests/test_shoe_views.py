@@ -81,6 +81,15 @@ def test_floating_shoe_is_levelled():
     assert np.abs(actual.crop_to(expected.box).alpha - expected.alpha).mean() < 0.03
 
 
+def test_heel_of_a_rear_three_quarter_view_stays_upright():
+    expected = build_from_side(LOW_SHOE, ShoeStyle.CLOSED).layer
+    sheared_outline = [(column, row - 0.35 * column) for column, row in LOW_SHOE]
+
+    actual = build_from_side(sheared_outline, ShoeStyle.CLOSED).layer
+
+    assert actual.box.left / PIXELS_PER_LENGTH == pytest.approx(expected.box.left / PIXELS_PER_LENGTH, abs=0.025)
+
+
 def test_shaft_that_leans_forward_encloses_the_leg():
     leaning_boot = [(20, 330), (90, 60), (200, 60), (165, 220), *BOOT[4:]]
 

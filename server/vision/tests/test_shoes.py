@@ -96,6 +96,15 @@ def test_nearer_shoe_is_taken_from_an_overlapping_pair(name):
     assert measure_outline_overlap(photo, extract_shoe_photo(shoe)) > 0.9
 
 
+def test_heel_of_a_mostly_hidden_shoe_is_removed():
+    shoe = convert_to_layer(load_cutout("trainers_running"))
+    length = shoe.box.shape[1]
+
+    photo = extract_shoe_photo(composite_layers([move_layer(shoe, -length // 6, -length // 12), shoe]))
+
+    assert measure_outline_overlap(photo, extract_shoe_photo(shoe)) > 0.9
+
+
 @pytest.mark.parametrize("name", ["tshirt_white", "jeans_blue"])
 def test_garment_that_is_no_shoe_is_refused(name):
     with pytest.raises(UnusablePhotoError) as error:
