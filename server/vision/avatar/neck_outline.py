@@ -3,6 +3,7 @@
 import numpy as np
 
 from vision.arrays import Mask
+from vision.avatar.cloth_outline import select_rows
 from vision.avatar.drawing import draw_convex_hull, draw_stroke
 from vision.avatar.matte import smooth_outline
 from vision.avatar.regions import Region
@@ -13,6 +14,8 @@ from vision.layer import CANVAS, Box, Layer
 from vision.raster import compute_inner_distance, dilate_mask, erode_mask
 
 REAL_OUTLINE_REACH = 5.0
+# Skin further above the chin is the jaw's, which is wider than the neck.
+JAW_CLEARANCE = 6
 FILLET_RADIUS = 16.0
 OUTLINE_SIGMA = 3.9
 # How far the modelled outline may leave the photo's, per distance from the real skin.
@@ -32,7 +35,8 @@ def trace_bare_torso(subject: Subject, surface: SkinSurface, head: Layer) -> Mas
     real_extent = skin & dilate_mask(surface.alpha, REAL_OUTLINE_REACH) & ~dilate_mask(is_top, REAL_OUTLINE_REACH)
     # The neck does not narrow again inside the old collar.
     in_collar = is_top & (surface.texture_points[..., 1] < COLLAR_END)
-    extent = np.maximum(surface.alpha, real_extent | np.logical_or.accumulate(real_extent) & in_collar)
+    below_jaw = real_extent & select_rows(shape.chin[1] - JAW_CLEARANCE)[crop[0]]
+    extent = np.maximum(surface.alpha, real_extent | np.logical_or.accumulate(below_jaw) & in_collar)
     extent = np.maximum(extent, erode_mask(dilate_mask(extent, FILLET_RADIUS), FILLET_RADIUS) & in_collar)
     extent *= compute_inner_distance(is_backdrop) <= OUTLINE_SLOPE * compute_inner_distance(~skin)
     is_head = head.crop_to(surface.box).alpha > 0.5

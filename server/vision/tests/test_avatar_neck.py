@@ -94,3 +94,17 @@ def test_layer_below_the_shoulder_line_is_confined_without_error(subject):
     patch = Layer.from_colour(np.ones(3), np.ones((4, 4)), Box(centre_x, shoulder_y, centre_x + 4, shoulder_y + 4))
 
     assert confine_to_bodice(patch, bodice).alpha.min() == 1
+
+
+def test_skin_under_the_ear_does_not_widen_the_neck_inside_a_scarf(subject):
+    neck, skin = subject.measurement.neck, subject.measurement.skin
+    edge_x, chin_y = neck.centre[0] + neck.radius, neck.centre[1]
+    is_in_reach = np.abs(np.arange(CANVAS.right) - neck.centre[0]) < neck.radius + 12
+    scarf = is_in_reach & select_rows(chin_y - 8, chin_y + 40) & ~subject.figure.face
+    under_ears = is_in_reach & select_rows(chin_y - 30, chin_y - 8) & ~subject.figure.face
+    label_map = np.select([scarf, under_ears], [Region.UPPER, Region.SKIN], subject.label_map).astype(np.uint8)
+    measurement = replace(subject.measurement, skin=replace(skin, torso=skin.torso & ~scarf | under_ears))
+
+    torso = assemble_body(replace(subject, label_map=label_map, measurement=measurement)).torso.layer
+
+    assert get_pixel(torso.crop_to(CANVAS).alpha, (edge_x + 3, chin_y)) < 0.3
