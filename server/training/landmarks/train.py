@@ -11,12 +11,13 @@ from torch import Tensor, nn
 from torch.nn import functional
 from torch.utils.data import default_collate
 
+from training.garments.checkpoints import save_checkpoint
 from training.garments.train_segmenter import FEATURE_NAMES, Batch
 from training.landmarks.examples import sample_example
 from training.landmarks.labels import LabelledGarment, load_garments
 from training.landmarks.network import OUTPUT_NAMES, LandmarkNetwork
 from training.loop import minimize_losses
-from training.onnx_export import export_module, save_half_precision
+from training.onnx_export import export_module
 from vision.garment.landmark_input import INPUT_SIZE
 from vision.inference import create_session
 
@@ -52,12 +53,6 @@ def compute_losses(network: LandmarkNetwork, batch: Batch) -> Tensor:
     return torch.stack([heat_map_loss, *class_losses])
 
 
-def save_weights(network: nn.Module, output_path: Path) -> None:
-    """Write the ONNX file `output_path`, and the PyTorch state beside it with the suffix .pt."""
-    torch.save(network.state_dict(), output_path.with_suffix(".pt"))
-    save_half_precision(export_module(network, TRACE_INPUTS, OUTPUT_NAMES), output_path)
-
-
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(description="Write the ONNX file output_path, and a checkpoint beside it.")
     parser.add_argument("photo_directory", type=Path)
@@ -81,8 +76,10 @@ def main() -> None:
         network.trained_layers.parameters(), arguments.learning_rate, weight_decay=WEIGHT_DECAY, fused=True
     )
     batch_losses = (compute_losses(network, batch) for batch in batches)
-    save_checkpoint = partial(save_weights, output_path=arguments.output_path)
-    minimize_losses(network, optimizer, batch_losses, arguments.steps, save_checkpoint)
+    save_outputs = partial(
+        save_checkpoint, onnx_path=arguments.output_path, output_names=OUTPUT_NAMES, trace_inputs=TRACE_INPUTS
+    )
+    minimize_losses(network, optimizer, batch_losses, arguments.steps, save_outputs)
 
 
 if __name__ == "__main__":
