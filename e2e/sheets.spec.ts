@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { expect, getButton, openApp, openTab, test } from './support';
+import { expect, getButton, LARGE_VIEWPORT, openApp, openTab, resizeViewport, SMALL_VIEWPORT, test } from './support';
 
 const OPEN_BUTTON_LABEL = 'Add a photo';
 /** From before a sheet's first layout to the end of its 250 ms animation, at 60 frames a second. */
@@ -63,6 +63,14 @@ test('a sheet opens again after it was dragged closed', async ({ page }) => {
   await expect(getMountedSheets(page)).toHaveCount(0);
 
   await getButton(page, OPEN_BUTTON_LABEL).click();
+
+  await expect(getButton(page, 'Choose from gallery')).toBeInViewport({ ratio: 1 });
+});
+
+test('a sheet stays open when the window is resized', async ({ page }) => {
+  await getButton(page, OPEN_BUTTON_LABEL).click();
+
+  for (const viewport of [SMALL_VIEWPORT, LARGE_VIEWPORT]) await resizeViewport(page, viewport);
 
   await expect(getButton(page, 'Choose from gallery')).toBeInViewport({ ratio: 1 });
 });

@@ -1,13 +1,20 @@
 import path from 'node:path';
 
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type BrowserContext, type Locator, type Page, type Request } from '@playwright/test';
+import {
+  expect,
+  type BrowserContext,
+  type Locator,
+  type Page,
+  type Request,
+  type ViewportSize,
+} from '@playwright/test';
 
 import { REPOSITORY_DIRECTORY } from './environment';
 import { enlargeText } from './largeText';
 
 export const SMALL_VIEWPORT = { width: 360, height: 640 };
-const LARGE_VIEWPORT = { width: 430, height: 932 };
+export const LARGE_VIEWPORT = { width: 430, height: 932 };
 /** Longer than the debounce delay of the search fields. */
 const INPUT_IDLE_DURATION_MS = 350;
 const LAYOUT_IDLE_DURATION_MS = 80;
@@ -51,6 +58,19 @@ async function waitUntilSettled(page: Page, idleDurationMs = LAYOUT_IDLE_DURATIO
   }
 }
 
+/** An open sheet can take a second to follow the bottom edge, with no mutation in the meantime. */
+export async function resizeViewport(page: Page, viewport: ViewportSize) {
+  await page.setViewportSize(viewport);
+  await page.waitForFunction(
+    (height) =>
+      [...document.querySelectorAll('[data-testid="sheet"]')].every(
+        (sheet) => Math.abs(sheet.getBoundingClientRect().bottom - height) <= 1,
+      ),
+    viewport.height,
+  );
+  await waitUntilSettled(page);
+}
+
 async function saveScreenshot(page: Page, fileStem: string) {
   await page.screenshot({
     path: path.join(REPOSITORY_DIRECTORY, 'screenshots', `${fileStem}.png`),
@@ -86,13 +106,11 @@ export async function captureScreen(page: Page, name: string, { includesLargeTex
     await restoreText();
   }
 
-  await page.setViewportSize(LARGE_VIEWPORT);
-  await waitUntilSettled(page);
+  await resizeViewport(page, LARGE_VIEWPORT);
   await saveScreenshot(page, `${name}-${LARGE_VIEWPORT.width}`);
   expect.soft(await listSeriousViolations(page), `accessibility violations in ${name}`).toEqual([]);
 
-  await page.setViewportSize(SMALL_VIEWPORT);
-  await waitUntilSettled(page);
+  await resizeViewport(page, SMALL_VIEWPORT);
 }
 
 export async function pressAndCapture(control: Locator, name: string) {

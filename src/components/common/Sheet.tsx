@@ -66,7 +66,14 @@ function SheetContent({ title, onClose, footer, children }: OpenSheetProps) {
   // The sheet takes its height from the scrolling content, so that content reserves the footer's space.
   const paddingBottom = obscuredHeight + spacing.md + (footer ? footerHeight : 0);
   return (
-    <View role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={styles.dialog}>
+    <View
+      testID="sheet"
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={styles.dialog}
+    >
       <BottomSheetScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
         <View ref={contentRef} style={[styles.content, { paddingBottom }]}>
           <Row>

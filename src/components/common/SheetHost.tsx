@@ -4,7 +4,7 @@ import BottomSheet, {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { createContext, useEffect, useRef } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { removeSheet, type SheetPresentation, useSheetStore } from '@/stores/sheetStore';
@@ -30,16 +30,6 @@ export function SheetHost() {
 function PresentedSheet({ id, content, onClose, isClosing }: SheetPresentation) {
   const sheetRef = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
-  const { height: windowHeight } = useWindowDimensions();
-  const lastWindowHeightRef = useRef(windowHeight);
-
-  // The library can miss a change of the window's height, which leaves the sheet at its old position.
-  useEffect(() => {
-    if (isClosing || windowHeight === lastWindowHeightRef.current) return;
-    lastWindowHeightRef.current = windowHeight;
-    const timer = setTimeout(() => sheetRef.current?.snapToIndex(0), SHEET_SETTLE_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [isClosing, windowHeight]);
 
   useEffect(() => {
     if (!isClosing) return;
