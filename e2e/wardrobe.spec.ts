@@ -8,6 +8,7 @@ import {
   openCalendar,
   photographGarment,
   planOutfit,
+  saveNewOutfit,
   startAdding,
   waitForOutfit,
 } from './support/wardrobe';
@@ -92,6 +93,16 @@ test('an outfit created and renamed offline syncs after a restart', async ({ pag
   await secondDevice.clock.setSystemTime(NOW);
   await openCalendar(secondDevice);
   await expect(getButton(secondDevice, `${TOMORROW}, Beach`)).toBeVisible();
+});
+
+test('a day with one outfit takes a second one', async ({ page, account }) => {
+  await planOutfitOffline(page, account);
+  await getButton(page, `${TOMORROW}, Picnic`).click();
+
+  await getButton(page, 'Add another outfit').click();
+  await saveNewOutfit(page, { garmentName: 'Linen shirt', name: 'Dinner' });
+
+  await expect(getButton(page, `${TOMORROW}, Dinner, Picnic`)).toBeVisible();
 });
 
 test('a garment photographed offline is uploaded and detected after reconnecting', async ({ page, account }) => {

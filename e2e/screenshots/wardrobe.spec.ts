@@ -142,6 +142,12 @@ test('calendar and plans', async ({ page }) => {
   await pressAndCapture(getButton(page, 'Suggest an outfit'), 'wardrobe-outfit-suggestion');
 });
 
+test('a day with one outfit', async ({ page }) => {
+  await openWardrobe(page);
+  await getButton(page, 'Calendar').click();
+  await pressAndCapture(getButton(page, /, Gallery day/).first(), 'wardrobe-outfit-from-calendar');
+});
+
 test('a day with two outfits', async ({ page }) => {
   const account = await getAccount('ines@example.com');
   const outfits: Outfit[] = (await account.api.get('/outfits', { params: { limit: 2 } })).data.results;

@@ -29,17 +29,21 @@ export async function openCalendar(page: Page) {
   await getButton(page, 'Calendar').click();
 }
 
-/** Saves an outfit of one garment from the calendar. `day` is a cell's label, such as "Thursday 13 May". */
-export async function planOutfit(
-  page: Page,
-  { day, garmentName, name }: Record<'day' | 'garmentName' | 'name', string>,
-) {
-  await getButton(page, day).click();
+type OutfitFields = { garmentName: string; name: string };
+
+/** Fills the open Outfit Editor with one garment and saves. */
+export async function saveNewOutfit(page: Page, { garmentName, name }: OutfitFields) {
   await getButton(page, 'Add pieces').click();
   await page.getByRole('checkbox', { name: garmentName }).click();
   await getButton(page, 'Use 1 piece').click();
   await page.getByRole('textbox', { name: 'Name' }).fill(name);
   await getButton(page, 'Save outfit').click();
+}
+
+/** Saves an outfit of one garment from the calendar. `day` is a cell's label, such as "Thursday 13 May". */
+export async function planOutfit(page: Page, { day, ...fields }: OutfitFields & { day: string }) {
+  await getButton(page, day).click();
+  await saveNewOutfit(page, fields);
 }
 
 /** Waits until the account's only outfit on the server has the `expected` fields. */

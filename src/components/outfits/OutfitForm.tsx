@@ -25,9 +25,11 @@ type Props = {
   prefill: OutfitPrefill;
   /** Called when the user gives the prefilled date or plan to a saved outfit instead of a new one. */
   onChooseSaved?: (outfit: Outfit) => void;
+  /** Starts a second outfit for the same day. Its button replaces Save until the draft changes. */
+  onAddAnother?: () => void;
 };
 
-export function OutfitForm({ outfit, prefill, onChooseSaved }: Props) {
+export function OutfitForm({ outfit, prefill, onChooseSaved, onAddAnother }: Props) {
   const editor = useOutfitEditor(outfit, prefill);
   const { draft, pieces, editDraft } = editor;
   const savedOutfits = useOutfits().data ?? [];
@@ -56,7 +58,20 @@ export function OutfitForm({ outfit, prefill, onChooseSaved }: Props) {
     );
   }
 
-  const canChooseSaved = onChooseSaved && pieces.length === 0 && savedOutfits.length > 0;
+  function renderFooter() {
+    if (onChooseSaved && pieces.length === 0 && savedOutfits.length > 0) {
+      return (
+        <Button label="Use a saved outfit" icon="hanger" variant="secondary" onPress={() => setPicker('outfits')} />
+      );
+    }
+    if (onAddAnother && !editor.isDirty) {
+      return <Button label="Add another outfit" icon="plus" variant="secondary" onPress={onAddAnother} />;
+    }
+    return (
+      <Button label="Save outfit" disabled={!editor.canSave} isLoading={editor.isSaving} onPress={editor.saveDraft} />
+    );
+  }
+
   const newOutfitTitle = prefill.date ? formatDay(prefill.date) : 'New outfit';
   return (
     <FormScreen
@@ -64,18 +79,7 @@ export function OutfitForm({ outfit, prefill, onChooseSaved }: Props) {
       actions={
         outfit && <IconButton icon="dots-horizontal" accessibilityLabel="Outfit options" onPress={openOptions} />
       }
-      footer={
-        canChooseSaved ? (
-          <Button label="Use a saved outfit" icon="hanger" variant="secondary" onPress={() => setPicker('outfits')} />
-        ) : (
-          <Button
-            label="Save outfit"
-            disabled={!editor.canSave}
-            isLoading={editor.isSaving}
-            onPress={editor.saveDraft}
-          />
-        )
-      }
+      footer={renderFooter()}
     >
       <View>
         <CanvasWorkspace

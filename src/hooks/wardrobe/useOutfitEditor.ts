@@ -107,6 +107,7 @@ export function useOutfitEditor(outfit: Outfit | undefined, prefill: OutfitPrefi
   return {
     draft,
     pieces,
+    isDirty,
     canSave: isDirty && pieces.length > 0,
     isSaving: saving.isPending,
     editDraft,

@@ -23,7 +23,7 @@ function renderCalendar() {
 test.each([
   ['Thursday 14 October', { date: '2027-10-14' }],
   ['Saturday 30 October, Berlin', { date: '2027-10-30', planId: 'plan-1' }],
-  ['Wednesday 13 October, Gallery day', { outfitId: 'outfit-1' }],
+  ['Wednesday 13 October, Gallery day', { outfitId: 'outfit-1', calendarDay: { date: '2027-10-13' } }],
 ])('tapping "%s" opens the editor', async (label, expected) => {
   const { onNavigate } = renderCalendar();
 

@@ -41,15 +41,21 @@ export function CalendarScreen({ navigation }: RootScreenProps<'Calendar'>) {
     navigation.navigate('OutfitEditor', { outfitId: outfit.id });
   }
 
+  function getCalendarDay(date: string) {
+    return { date, planId: plans.data?.find((plan) => includesDate(plan, date))?.id };
+  }
+
   function createOutfit(date: string) {
     daySheet.close();
-    navigation.navigate('OutfitEditor', { date, planId: plans.data?.find((plan) => includesDate(plan, date))?.id });
+    navigation.navigate('OutfitEditor', getCalendarDay(date));
   }
 
   function openDay(date: string) {
     const [outfit, ...otherOutfits] = outfitsByDate[date] ?? [];
     if (!outfit) return createOutfit(date);
-    if (otherOutfits.length === 0) return openOutfit(outfit);
+    if (otherOutfits.length === 0) {
+      return navigation.navigate('OutfitEditor', { outfitId: outfit.id, calendarDay: getCalendarDay(date) });
+    }
     setSheetDate(date);
     daySheet.open();
   }

@@ -165,3 +165,23 @@ test('a picture that cannot be shared is reported', async () => {
 
   expect(await screen.findByTestId('toast')).toHaveTextContent(/Something went wrong/);
 });
+
+describe('an outfit that was opened from a calendar day', () => {
+  const calendarDay = { date: '2027-10-30', planId: 'plan-1' };
+
+  test('offers a new outfit for that day', async () => {
+    const { onNavigate } = renderEditor({ outfitId: OUTFIT.id, calendarDay });
+
+    await pressControl('Add another outfit');
+
+    expect(onNavigate).toHaveBeenCalledWith('OutfitEditor', calendarDay);
+  });
+
+  test('can be saved after a change', async () => {
+    renderEditor({ outfitId: OUTFIT.id, calendarDay });
+
+    await fillField('Name', 'Dinner');
+
+    expect(await saveOutfit()).toMatchObject({ id: OUTFIT.id, name: 'Dinner' });
+  });
+});

@@ -6,7 +6,7 @@ import { useGarments, useOutfits } from '@/hooks/wardrobe/queries';
 import type { RootScreenProps } from '@/types/navigation';
 
 export function OutfitEditorScreen({ route, navigation }: RootScreenProps<'OutfitEditor'>) {
-  const { outfitId, ...prefill } = route.params ?? {};
+  const { outfitId, calendarDay, ...prefill } = route.params ?? {};
   const garments = useGarments();
   const outfits = useOutfits();
 
@@ -31,7 +31,14 @@ export function OutfitEditorScreen({ route, navigation }: RootScreenProps<'Outfi
   }
   return (
     <RecordScreen query={outfits} id={outfitId} noun="outfit" skeleton={<DetailSkeleton />}>
-      {(outfit) => <OutfitForm key={outfit.id} outfit={outfit} prefill={prefill} />}
+      {(outfit) => (
+        <OutfitForm
+          key={outfit.id}
+          outfit={outfit}
+          prefill={prefill}
+          onAddAnother={calendarDay && (() => navigation.replace('OutfitEditor', calendarDay))}
+        />
+      )}
     </RecordScreen>
   );
 }
