@@ -26,7 +26,7 @@ test('shop', async ({ page, account }) => {
   await page.getByRole('checkbox', { name: 'Kids' }).click();
   await page.getByRole('checkbox', { name: 'Over €200' }).click();
   await captureScreen(page, 'catalog-filters');
-  await getButton(page, 'Show products').click();
+  await getButton(page, 'Show items').click();
   await captureScreen(page, 'catalog-shop-empty');
 });
 

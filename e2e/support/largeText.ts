@@ -19,7 +19,7 @@ function setFontScale(page: Page, fontScale: number) {
   }, fontScale);
 }
 
-/** Scales the text on the page, except for the tab bar and initials. Resolves to a handle of the animations. */
+/** Scales the text on the page, except for the tab bar, initials and badges. Resolves to a handle of the animations. */
 function scaleTextElements(page: Page) {
   return page.evaluateHandle(
     ({ families, scales }) =>

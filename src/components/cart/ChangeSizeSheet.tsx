@@ -10,7 +10,7 @@ type Props = { isOpen: boolean; onClose: () => void; line: CartLine };
 export function ChangeSizeSheet({ line, ...sheetProps }: Props) {
   const products = useProductsWithStock([line.product.id], { enabled: sheetProps.isOpen });
   return (
-    <Sheet {...sheetProps} title="Choose a size">
+    <Sheet {...sheetProps} title="Choose your size">
       <ProductSizes
         query={products}
         selectedVariantIds={[line.variantId]}

@@ -11,7 +11,7 @@ type Props = Pick<SheetProps, 'isOpen' | 'onClose'> & {
 
 export function ProductFilterSheet(props: Props) {
   return (
-    <FilterSheet {...props} title="Filter products" applyLabel="Show products">
+    <FilterSheet {...props} title="Filter products" applyLabel="Show items">
       {(draft, editDraft) => (
         <>
           <ChipGroup

@@ -47,7 +47,7 @@ export function IconButton({
     >
       <Icon name={icon} color={color} />
       {badgeCount > 0 && (
-        <Animated.View key={badgeCount} entering={ZoomIn.duration(durationsMs.normal)} style={styles.badge}>
+        <Animated.View key={badgeCount} aria-hidden entering={ZoomIn.duration(durationsMs.normal)} style={styles.badge}>
           <Text variant="caption" weight="bold" allowFontScaling={false}>
             {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
           </Text>

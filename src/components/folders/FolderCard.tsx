@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Folder } from '@/api/generated/api.schemas';
 import { Text, Touchable } from '@/components/common';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { radii, spacing } from '@/styles/tokens';
 import { formatFolderSummary } from '@/utils/folderLabels';
 
@@ -16,7 +17,7 @@ type Props = { folder: Folder };
 export function FolderCard({ folder }: Props) {
   const navigation = useAppNavigation();
   const { id, name, previews, members } = folder;
-  const summary = formatFolderSummary(folder);
+  const summary = formatFolderSummary(folder, useIsLargeText() ? '\n' : undefined);
   return (
     <Touchable
       accessibilityLabel={name}

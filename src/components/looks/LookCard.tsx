@@ -41,7 +41,12 @@ export const LookCard = memo(function LookCard({ look, onLongPress }: Props) {
           </Column>
           {(isVideo || look.mediaCount > 1) && (
             <View style={styles.mediaIcon}>
-              <IconCircle icon={isVideo ? 'play' : 'image-multiple'} size={28} fill="backdrop" color="textInverse" />
+              <IconCircle
+                icon={isVideo ? 'play' : 'image-multiple'}
+                size={28}
+                fill="surfaceInverse"
+                color="textInverse"
+              />
             </View>
           )}
           {itemCount > 0 && (

@@ -2,7 +2,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Order } from '@/api/generated/api.schemas';
 import { Column, Icon, Row, Text } from '@/components/common';
-import { colors, radii, spacing } from '@/styles/tokens';
+import { useFontScale } from '@/hooks/common/useFontScale';
+import { colors, radii, spacing, typography } from '@/styles/tokens';
 import { formatDateTime } from '@/utils/dates';
 import { listTimelineSteps, type TimelineStep, TRACKING_LABELS } from '@/utils/orderTimeline';
 
@@ -12,13 +13,15 @@ type Props = { order: Order };
 
 export function TrackingTimeline({ order }: Props) {
   const steps = listTimelineSteps(order);
+  // Keeps each icon centred on the first line of its title as that line grows.
+  const iconOffset = (typography.secondary.lineHeight * (useFontScale() - 1)) / 2;
   return (
     <View role="list" aria-label="Tracking">
       {steps.map((step, index) => {
         const nextStep = steps[index + 1];
         return (
           <Row key={index} accessible role="listitem" gap="md" align="stretch">
-            <Column align="center">
+            <Column align="center" style={{ top: iconOffset }}>
               <StepIcon step={step} />
               {nextStep && <View style={[styles.connector, !!nextStep.at && styles.reachedConnector]} />}
             </Column>

@@ -34,6 +34,10 @@ export function CanvasPiece({ piece, livePlacements, dragGesture, isSelected, on
   const placementStyle = useAnimatedStyle(() =>
     getPlacementStyle(livePlacements.get()[id] ?? { x, y, size, rotation }),
   );
+  // Cancels the piece's rotation, which would turn the remove icon into a plus sign.
+  const uprightStyle = useAnimatedStyle(() => ({
+    transform: [{ rotate: `${-(livePlacements.get()[id]?.rotation ?? rotation)}deg` }],
+  }));
   // Only the image's own rectangle within the square takes touches, so narrow trousers do not cover their neighbours.
   const imageBounds = {
     width: `${100 * Math.min(1, imageRatio)}%`,
@@ -67,7 +71,9 @@ export function CanvasPiece({ piece, livePlacements, dragGesture, isSelected, on
           </Touchable>
           {isSelected && (
             <Touchable accessibilityLabel={`Remove ${piece.title}`} onPress={onRemove} style={styles.remove}>
-              <IconCircle icon="close" size={26} fill="accent" />
+              <Animated.View style={uprightStyle}>
+                <IconCircle icon="close" size={26} fill="accent" />
+              </Animated.View>
             </Touchable>
           )}
         </Animated.View>

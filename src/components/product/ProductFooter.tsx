@@ -46,6 +46,6 @@ function PrimaryAction({ product, stockAlert, onAddToCart }: PrimaryActionProps)
 }
 
 const styles = StyleSheet.create({
-  secondaryAction: { flex: 2 },
-  primaryAction: { flex: 3 },
+  secondaryAction: { flex: 3 },
+  primaryAction: { flex: 5 },
 });

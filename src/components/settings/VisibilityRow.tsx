@@ -8,7 +8,7 @@ import { buildVisibilityOptions } from './visibilityOptions';
 
 const OPTIONS = buildVisibilityOptions({
   public: "Anyone you haven't blocked",
-  followers: 'Your followers. New ones need your approval.',
+  followers: 'Only followers you approve',
   private: 'Hidden from everyone else',
 });
 

@@ -13,7 +13,7 @@ const AVATAR_SIZE = 48;
 
 type Props = {
   user: UserSummary;
-  /** Controls at the trailing edge. */
+  /** Controls at the trailing edge, or below the name in large text. */
   children?: ReactNode;
 };
 
@@ -21,7 +21,7 @@ export function UserRow({ user: { handle, displayName, avatarMediaUrl }, childre
   const navigation = useAppNavigation();
   const isLargeText = useIsLargeText();
   return (
-    <Row gap="sm" justify="flex-end" wrap>
+    <Row gap="sm" wrap>
       <Touchable
         accessibilityLabel={handle}
         accessibilityHint={displayName}
@@ -38,7 +38,11 @@ export function UserRow({ user: { handle, displayName, avatarMediaUrl }, childre
           </Text>
         </Column>
       </Touchable>
-      {children}
+      {!!children && (
+        <Row gap="sm" style={isLargeText && styles.controlsBelowName}>
+          {children}
+        </Row>
+      )}
     </Row>
   );
 }
@@ -55,5 +59,6 @@ export function UserRowSkeleton() {
 const styles = StyleSheet.create({
   fullWidth: { flexBasis: '100%' },
   user: { flexGrow: 1, flexShrink: 1, flexBasis: 0, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  controlsBelowName: { marginLeft: AVATAR_SIZE + spacing.md, marginBottom: spacing.md },
   followButton: { minWidth: 104 },
 });

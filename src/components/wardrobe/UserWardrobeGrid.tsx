@@ -20,7 +20,7 @@ export function UserWardrobeGrid({ handle, header }: Props) {
         <EmptyState
           illustration={lockedIllustration}
           title="This wardrobe is private"
-          message={`@${handle} doesn't share their wardrobe with you.`}
+          message={`${handle} doesn't share their wardrobe with you.`}
         />
       </ScrollContent>
     );
@@ -37,7 +37,7 @@ export function UserWardrobeGrid({ handle, header }: Props) {
         <EmptyState
           illustration={wardrobeIllustration}
           title="Nothing here yet"
-          message={`@${handle} hasn't added any pieces.`}
+          message={`${handle} hasn't added any pieces.`}
         />
       }
     />

@@ -56,7 +56,7 @@ test('a category combines with the filters', async () => {
   await pressControl('Dresses', 'radio');
   await pressControl('Filters');
   for (const label of ['Women', 'Summer', '€50 to €100']) await pressControl(label, 'checkbox');
-  await pressControl('Show products');
+  await pressControl('Show items');
 
   expect(getLastListParams()).toMatchObject({
     category: 'dress',

@@ -16,6 +16,7 @@ import {
 import { BalanceCard } from '@/components/earnings/BalanceCard';
 import { CommissionRow } from '@/components/earnings/CommissionRow';
 import { WithdrawalRow } from '@/components/earnings/WithdrawalRow';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { refreshEarnings, useBalance, useCommissions, useWithdrawals } from '@/hooks/earnings/useEarnings';
 import { spacing } from '@/styles/tokens';
 import type { RootScreenProps } from '@/types/navigation';
@@ -27,6 +28,7 @@ const TABS = [
 
 export function EarningsScreen({ navigation, route }: RootScreenProps<'Earnings'>) {
   const tab = route.params?.tab ?? 'commissions';
+  const isLargeText = useIsLargeText();
   const balanceQuery = useBalance();
   const listQueries = { commissions: useCommissions(), withdrawals: useWithdrawals() };
   const emptyStates = {
@@ -50,6 +52,7 @@ export function EarningsScreen({ navigation, route }: RootScreenProps<'Earnings'
           <PaginatedList<Commission | Withdrawal>
             query={listQueries[tab]}
             onRefresh={refreshEarnings}
+            gap={isLargeText ? spacing.xl : spacing.md}
             header={
               <Column gap="md" hasPageMargin style={styles.header}>
                 <BalanceCard balance={balance} onWithdraw={() => navigation.navigate('Withdrawal')} />
