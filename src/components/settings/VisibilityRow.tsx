@@ -8,7 +8,7 @@ import { buildVisibilityOptions } from './visibilityOptions';
 
 const OPTIONS = buildVisibilityOptions({
   public: "Anyone you haven't blocked",
-  followers: 'Only followers you approve',
+  followers: 'New followers need your approval',
   private: 'Hidden from everyone else',
 });
 

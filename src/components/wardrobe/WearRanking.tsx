@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Garment } from '@/api/generated/api.schemas';
 import { Column, GarmentTile, List, Pill, Row, Text, Touchable } from '@/components/common';
+import { useIsLargeText } from '@/hooks/common/useIsLargeText';
 import { colors, radii, spacing } from '@/styles/tokens';
 import { formatShortDate } from '@/utils/dates';
 import { formatCount, formatMoney, formatPlural, formatShortMoney } from '@/utils/format';
@@ -52,6 +53,7 @@ type RowProps = { garment: Garment; maxWearCount: number; onPress: () => void };
 function RankingRow({ garment, maxWearCount, onPress }: RowProps) {
   const { title, thumbnailUrl, wearCount, lastWornAt } = garment;
   const costPerWear = getCostPerWear(garment);
+  const separator = useIsLargeText() ? '\n' : ' · ';
   const wearText = formatPlural(wearCount, 'wear');
   return (
     <Touchable accessibilityLabel={`${title}, ${wearText}`} onPress={onPress} style={styles.row}>
@@ -70,7 +72,7 @@ function RankingRow({ garment, maxWearCount, onPress }: RowProps) {
         </View>
         <Text variant="caption" color="textSecondary">
           {lastWornAt ? `Last worn ${formatShortDate(lastWornAt)}` : 'Not worn yet'}
-          {costPerWear !== null && ` · ${formatMoney(costPerWear)} a wear`}
+          {costPerWear !== null && `${separator}${formatMoney(costPerWear)} a wear`}
         </Text>
       </Column>
     </Touchable>
