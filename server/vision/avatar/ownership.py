@@ -9,7 +9,7 @@ from vision.avatar.figure import Figure
 from vision.avatar.landmarks import FINGER_CHAINS, FOOT_JOINTS, LEG_JOINTS, PALM_CHAIN, SHIN_JOINTS, Joint, Landmarks
 from vision.avatar.regions import Region
 from vision.body.shape import SIDES
-from vision.geometry import project_on_polyline
+from vision.geometry import EPSILON, project_on_polyline
 from vision.raster import dilate_mask, erode_mask, keep_seeded_components
 
 # Lengths and levels are in torso lengths.
@@ -26,6 +26,8 @@ CHEST_BOTTOM_LEVEL = 0.3
 THIGH_TOP_LEVEL = 1.1
 # In `Figure.relative_chroma`.
 MAX_CHROMA_DISTANCE = 0.24
+# A highlight keeps at least this share of the skin's chroma. A steel watch has less.
+MIN_HIGHLIGHT_CHROMA_SHARE = 0.3
 MIN_PATCH_RADIUS_PIXELS = 2.0
 
 
@@ -66,11 +68,16 @@ def _remove_foreign_colours(figure: Figure, skin: np.ndarray, side: int) -> np.n
     core = skin & figure.select_stroke(figure.landmarks.get_arm(side), FINGER_RADIUS) | skin & figure.select_hand(side)
     if not core.any():
         return skin
-    distances = np.linalg.norm(figure.relative_chroma[skin] - np.median(figure.relative_chroma[core], axis=0), axis=1)
+    chromas, skin_chroma = figure.relative_chroma[skin], np.median(figure.relative_chroma[core], axis=0)
+    distances = np.linalg.norm(chromas - skin_chroma, axis=1)
+    shares = chromas @ skin_chroma / (skin_chroma @ skin_chroma + EPSILON)
+    is_highlight = (shares > MIN_HIGHLIGHT_CHROMA_SHARE) & (shares < 1)
+    is_highlight &= np.linalg.norm(chromas - np.outer(shares, skin_chroma), axis=1) < MAX_CHROMA_DISTANCE / 2
+    is_highlight &= figure.lab_image[skin, 0] > np.median(figure.lab_image[core, 0])
     wrist, knuckles = figure.landmarks.get_hand_axis(side)
     is_above_hand = (np.argwhere(skin)[:, ::-1] - (3 * wrist + knuckles) / 4) @ (knuckles - wrist) < 0
     is_foreign = np.zeros_like(skin)
-    is_foreign[skin] = is_above_hand & (distances > MAX_CHROMA_DISTANCE)
+    is_foreign[skin] = is_above_hand & (distances > MAX_CHROMA_DISTANCE) & ~is_highlight
     return skin & ~dilate_mask(erode_mask(is_foreign, MIN_PATCH_RADIUS_PIXELS), 2 * MIN_PATCH_RADIUS_PIXELS)
 
 
