@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { create } from 'zustand';
 
+import { removeById, updateById } from '@/utils/collections';
+
 /** One opening of a sheet, until its closing animation ends. A reopened sheet has a new `id`. */
 export type SheetPresentation = { id: string; content: ReactNode; onClose: () => void; isClosing: boolean };
 
@@ -16,18 +18,16 @@ export function showSheet(options: Omit<SheetPresentation, 'isClosing'>) {
   const presentation = { ...options, isClosing: false };
   updatePresentations((presentations) =>
     presentations.some(({ id }) => id === options.id)
-      ? presentations.map((existing) => (existing.id === options.id ? presentation : existing))
+      ? updateById(presentations, options.id, () => presentation)
       : [...presentations, presentation],
   );
 }
 
 /** Starts the closing animation, which keeps showing the last content. */
 export function closeSheet(id: string) {
-  updatePresentations((presentations) =>
-    presentations.map((existing) => (existing.id === id ? { ...existing, isClosing: true } : existing)),
-  );
+  updatePresentations((presentations) => updateById(presentations, id, () => ({ isClosing: true })));
 }
 
 export function removeSheet(id: string) {
-  updatePresentations((presentations) => presentations.filter((existing) => existing.id !== id));
+  updatePresentations((presentations) => removeById(presentations, id));
 }

@@ -7,7 +7,7 @@ import outfitsIllustration from '@assets/illustrations/outfits.webp';
 import { Text, Touchable } from '@/components/common';
 import { useCanvasGestures } from '@/hooks/wardrobe/useCanvasGestures';
 import { colors, PORTRAIT_ASPECT_RATIO, radii, spacing } from '@/styles/tokens';
-import { removeById } from '@/utils/wardrobe/collections';
+import { removeById } from '@/utils/collections';
 import { placePiece } from '@/utils/wardrobe/outfitLayout';
 import type { OutfitPiece, Placement } from '@/utils/wardrobe/outfits';
 

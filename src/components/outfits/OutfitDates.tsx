@@ -16,7 +16,7 @@ import {
 import { useSheet } from '@/hooks/common/useSheet';
 import { useToday } from '@/hooks/wardrobe/useToday';
 import { formatDay, listOutfitDates, shiftDate } from '@/utils/wardrobe/calendar';
-import { setMembership } from '@/utils/wardrobe/collections';
+import { setMembership } from '@/utils/collections';
 
 const COLLAPSED_ROW_COUNT = 4;
 

@@ -9,7 +9,7 @@ import { useGarments } from '@/hooks/wardrobe/queries';
 import { triggerHaptic } from '@/services/haptics';
 import { showToast } from '@/stores/toastStore';
 import { formatPlural } from '@/utils/format';
-import { removeById } from '@/utils/wardrobe/collections';
+import { removeById } from '@/utils/collections';
 import { CATEGORIES } from '@/utils/wardrobe/garments';
 import { createGarmentItem, createProductItem, MAX_OUTFIT_PIECE_COUNT } from '@/utils/wardrobe/outfits';
 

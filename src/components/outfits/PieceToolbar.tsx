@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 
 import { IconButton, Row, Text } from '@/components/common';
 import { sizes } from '@/styles/tokens';
-import { removeById } from '@/utils/wardrobe/collections';
+import { removeById } from '@/utils/collections';
 import { placePiece } from '@/utils/wardrobe/outfitLayout';
 import type { OutfitPiece, Placement } from '@/utils/wardrobe/outfits';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';

@@ -5,7 +5,7 @@ import type { Category } from '@/api/generated/api.schemas';
 import { Button, Chip, HorizontalScroll, Pill, Row, SearchField } from '@/components/common';
 import { spacing } from '@/styles/tokens';
 import { CATEGORY_PLURAL_LABELS, SEASON_LABELS } from '@/utils/labels';
-import { setMembership } from '@/utils/wardrobe/collections';
+import { setMembership } from '@/utils/collections';
 import { CALENDAR_SEASONS, type GarmentFilters } from '@/utils/wardrobe/garments';
 
 const MAX_SEARCH_LENGTH = 100;

@@ -3,7 +3,7 @@ import searchIllustration from '@assets/illustrations/search.webp';
 
 import { EmptyState, QueryView, Screen } from '@/components/common';
 import { useAppNavigation } from '@/hooks/common/useAppNavigation';
-import type { Identified } from '@/utils/wardrobe/collections';
+import type { Identified } from '@/utils/collections';
 
 type Props<Item> = Pick<ComponentProps<typeof QueryView<Item[]>>, 'query' | 'skeleton'> & {
   id: string;

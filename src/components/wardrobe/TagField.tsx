@@ -5,7 +5,7 @@ import { Button, Chip, Row, SectionHeader, Sheet, TextField } from '@/components
 import { useSheet } from '@/hooks/common/useSheet';
 import { useGarments } from '@/hooks/wardrobe/queries';
 import { spacing } from '@/styles/tokens';
-import { setMembership } from '@/utils/wardrobe/collections';
+import { setMembership } from '@/utils/collections';
 import { listTags } from '@/utils/wardrobe/garments';
 
 const MAX_TAG_COUNT = 20;

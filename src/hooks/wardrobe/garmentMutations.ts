@@ -2,7 +2,7 @@ import { ignoreNotFound } from '@/api/errors';
 import type { Garment, ProductSummary } from '@/api/generated/api.schemas';
 import { createGarment, deleteGarment, updateGarment } from '@/api/generated/wardrobe';
 import { defineQueuedMutation } from '@/hooks/offline/mutationQueue';
-import { removeById, updateById, upsertById } from '@/utils/wardrobe/collections';
+import { removeById, updateById, upsertById } from '@/utils/collections';
 import type { GarmentFields } from '@/utils/wardrobe/garmentForm';
 import { buildGarmentTitle } from '@/utils/wardrobe/garments';
 import { containsItem } from '@/utils/wardrobe/outfits';

@@ -2,7 +2,7 @@ import { ignoreNotFound } from '@/api/errors';
 import type { Outfit, WearChange } from '@/api/generated/api.schemas';
 import { createOutfit, deleteOutfit, setOutfitWorn, updateOutfit } from '@/api/generated/outfits';
 import { defineQueuedMutation } from '@/hooks/offline/mutationQueue';
-import { getChangedFields, removeById, setMembership, updateById, upsertById } from '@/utils/wardrobe/collections';
+import { getChangedFields, removeById, setMembership, updateById, upsertById } from '@/utils/collections';
 import { getOutfitTitle } from '@/utils/wardrobe/outfits';
 import { predictWearTotals, type WearTotals } from '@/utils/wardrobe/wears';
 

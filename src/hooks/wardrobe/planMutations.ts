@@ -2,7 +2,7 @@ import { ignoreNotFound } from '@/api/errors';
 import type { PatchedPlanUpdateRequest, Plan, PlanCreateRequest } from '@/api/generated/api.schemas';
 import { createPlan, deletePlan, setItemPacked, updatePlan } from '@/api/generated/plans';
 import { defineQueuedMutation } from '@/hooks/offline/mutationQueue';
-import { removeById, setMembership, updateById, upsertById } from '@/utils/wardrobe/collections';
+import { removeById, setMembership, updateById, upsertById } from '@/utils/collections';
 
 import { outfitsQuery, plansQuery } from './queries';
 

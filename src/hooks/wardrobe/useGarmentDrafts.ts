@@ -10,7 +10,7 @@ import type { LocalFile } from '@/services/types';
 import { showErrorToast, showToast } from '@/stores/toastStore';
 import type { WardrobeParamList } from '@/types/navigation/wardrobe';
 import { formatPlural } from '@/utils/format';
-import { removeById, updateById } from '@/utils/wardrobe/collections';
+import { removeById, updateById } from '@/utils/collections';
 import {
   describeInvalidForm,
   type GarmentFormValues,

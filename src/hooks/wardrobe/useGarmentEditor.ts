@@ -5,7 +5,7 @@ import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import type { LocalFile } from '@/services/types';
 import { showErrorToast, showToast } from '@/stores/toastStore';
-import { getChangedFields } from '@/utils/wardrobe/collections';
+import { getChangedFields } from '@/utils/collections';
 import {
   describeInvalidForm,
   type GarmentFormErrors,

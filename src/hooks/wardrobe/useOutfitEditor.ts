@@ -10,7 +10,7 @@ import { confirmAction } from '@/stores/dialogStore';
 import { showToast } from '@/stores/toastStore';
 import type { WardrobeParamList } from '@/types/navigation/wardrobe';
 import { getToday } from '@/utils/dates';
-import { getChangedFields, setMembership } from '@/utils/wardrobe/collections';
+import { getChangedFields, setMembership } from '@/utils/collections';
 import { getSeason } from '@/utils/wardrobe/garments';
 import { arrangePieces, placeNewPieces } from '@/utils/wardrobe/outfitLayout';
 import {

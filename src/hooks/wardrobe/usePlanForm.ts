@@ -8,7 +8,7 @@ import { useAppNavigation } from '@/hooks/common/useAppNavigation';
 import { useDiscardConfirmation } from '@/hooks/common/useDiscardConfirmation';
 import { getToday } from '@/utils/dates';
 import { countDays, shiftDate } from '@/utils/wardrobe/calendar';
-import { getChangedFields } from '@/utils/wardrobe/collections';
+import { getChangedFields } from '@/utils/collections';
 import { planFormSchema } from '@/utils/wardrobe/plans';
 
 import { enqueuePlanCreation, enqueuePlanUpdate } from './planMutations';

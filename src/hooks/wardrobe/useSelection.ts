@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useAndroidBackButton } from '@/hooks/common/useAndroidBackButton';
 import { triggerHaptic } from '@/services/haptics';
-import { setMembership } from '@/utils/wardrobe/collections';
+import { setMembership } from '@/utils/collections';
 
 export type Selection = ReturnType<typeof useSelection>;
 

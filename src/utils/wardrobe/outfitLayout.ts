@@ -1,7 +1,7 @@
 import type { Category } from '@/api/generated/api.schemas';
 import { PORTRAIT_ASPECT_RATIO } from '@/styles/tokens';
 
-import { removeById } from './collections';
+import { removeById } from '@/utils/collections';
 import { type OutfitPiece, type Placement, toOutfitItem } from './outfits';
 
 const MIN_PIECE_SIZE = 0.18;
