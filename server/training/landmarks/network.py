@@ -3,34 +3,16 @@
 import torch
 from torch import Tensor, nn
 
-from training.garments.efficientnet import STAGE_CHANNELS, FrozenEncoder, load_imagenet_weights
+from training.context_layers import ENCODER_CHANNELS, build_context_blocks, build_short_encoder
 from training.garments.segmenter_network import DecoderStage, build_convolution
 from vision.garment.attributes import Neckline
 from vision.garment.landmark_input import INPUT_SIZE, LANDMARK_NAMES
 
-FROZEN_STAGE_COUNT = 3
-# The remaining blocks of the last stage would double the size of the weights.
-LAST_STAGE_BLOCK_COUNT = 5
 # At strides 4, 8 and 16.
 DECODER_CHANNELS = (24, 48, 80)
-CONTEXT_DILATIONS = (1, 2, 3, 1)
 CONTEXT_GRID_SIZE = INPUT_SIZE // 16
 FEATURE_DROPOUT = 0.1
 OUTPUT_NAMES = ("heat_map_logits", "neckline_logits", "sleeve_logits", "turn_logits")
-
-
-class ContextBlock(nn.Module):
-    """A residual convolution that also sees the mean of the whole feature map."""
-
-    def __init__(self, channels: int, dilation: int) -> None:
-        super().__init__()
-        self.convolution = nn.Conv2d(channels, channels, 3, padding=dilation, dilation=dilation, bias=False)
-        self.mean_projection = nn.Conv2d(channels, channels, 1)
-        self.norm = nn.BatchNorm2d(channels)
-
-    def forward(self, features: Tensor) -> Tensor:
-        context = self.mean_projection(features.mean(dim=(2, 3), keepdim=True))
-        return features + self.norm(self.convolution(features) + context).relu()
 
 
 class LandmarkLayers(nn.Module):
@@ -38,13 +20,13 @@ class LandmarkLayers(nn.Module):
         super().__init__()
         channels = DECODER_CHANNELS[-1]
         self.bottleneck = nn.Sequential(
-            nn.Dropout2d(FEATURE_DROPOUT), build_convolution(STAGE_CHANNELS[FROZEN_STAGE_COUNT - 1], channels, 1)
+            nn.Dropout2d(FEATURE_DROPOUT), build_convolution(ENCODER_CHANNELS[-1], channels, 1)
         )
         self.position_embedding = nn.Parameter(torch.zeros(1, channels, CONTEXT_GRID_SIZE, CONTEXT_GRID_SIZE))
-        self.context = nn.Sequential(*(ContextBlock(channels, dilation) for dilation in CONTEXT_DILATIONS))
+        self.context = nn.Sequential(*build_context_blocks(channels))
         self.decoder = nn.ModuleList(
-            DecoderStage(DECODER_CHANNELS[level + 1], STAGE_CHANNELS[level], DECODER_CHANNELS[level])
-            for level in reversed(range(FROZEN_STAGE_COUNT - 1))
+            DecoderStage(DECODER_CHANNELS[level + 1], ENCODER_CHANNELS[level], DECODER_CHANNELS[level])
+            for level in (1, 0)
         )
         self.heat_map_head = nn.Conv2d(DECODER_CHANNELS[0], len(LANDMARK_NAMES), 1)
         self.attention = nn.Conv2d(channels, 3, 1)
@@ -63,8 +45,7 @@ class LandmarkLayers(nn.Module):
 class LandmarkNetwork(nn.Module):
     def __init__(self) -> None:
         super().__init__()
-        self.frozen_encoder = FrozenEncoder(load_imagenet_weights(), FROZEN_STAGE_COUNT)
-        del self.frozen_encoder.stages[-1][LAST_STAGE_BLOCK_COUNT:]
+        self.frozen_encoder = build_short_encoder()
         self.trained_layers = LandmarkLayers()
 
     def forward(self, images: Tensor) -> tuple[Tensor, ...]:

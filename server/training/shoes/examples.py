@@ -7,6 +7,7 @@ import cv2
 import numpy as np
 from torch.utils.data import IterableDataset
 
+from training.garments.train_segmenter import FEATURE_NAMES
 from training.shoes.labels import LabelledShoe
 from training.shoes.pairs import create_pair, warp_image
 from vision.arrays import FloatArray
@@ -14,7 +15,6 @@ from vision.garment.shoe_network import INPUT_SIZE, ShoeStyle, ShoeView, encode_
 from vision.geometry import normalize_vectors, rotate_vectors
 from vision.inference import create_session
 
-FEATURE_NAMES = ("stride_4", "stride_8", "stride_16")
 MAP_SIZE = INPUT_SIZE // 2
 # Factors on the sampling probability, for the kinds of photo that the labels have few of.
 SIDE_VIEW_WEIGHT = 3.5

@@ -4,32 +4,14 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from training.garments.efficientnet import FrozenEncoder, load_imagenet_weights
+from training.context_layers import ENCODER_CHANNELS, build_context_blocks, build_short_encoder
 from training.garments.segmenter_network import DecoderStage, build_convolution
 from vision.garment.shoe_network import ShoeStyle, ShoeView
 
-# The later blocks of the stride-16 stage would double the size of the weights.
-LAST_STAGE_BLOCK_COUNT = 5
 # At strides 4, 8 and 16.
-ENCODER_CHANNELS = (24, 48, 120)
 DECODER_CHANNELS = (16, 40, 80)
-CONTEXT_DILATIONS = (1, 2, 3, 1)
 # The shoe's logit, the opening's logit, and the x and y of the direction.
 MAP_COUNT = 4
-
-
-class ContextBlock(nn.Module):
-    """A residual dilated convolution that also sees the mean of the whole feature map."""
-
-    def __init__(self, channels: int, dilation: int) -> None:
-        super().__init__()
-        self.convolution = nn.Conv2d(channels, channels, 3, padding=dilation, dilation=dilation, bias=False)
-        self.mean_projection = nn.Conv2d(channels, channels, 1, bias=False)
-        self.norm = nn.BatchNorm2d(channels)
-
-    def forward(self, features: Tensor) -> Tensor:
-        context = self.convolution(features) + self.mean_projection(features.mean(dim=(2, 3), keepdim=True))
-        return features + functional.relu(self.norm(context))
 
 
 class ShoeLayers(nn.Module):
@@ -39,7 +21,7 @@ class ShoeLayers(nn.Module):
         self.context = nn.Sequential(
             nn.Dropout2d(0.1),
             build_convolution(ENCODER_CHANNELS[-1] + 1, channels, 1),
-            *(ContextBlock(channels, dilation) for dilation in CONTEXT_DILATIONS),
+            *build_context_blocks(channels),
         )
         self.decoder = nn.ModuleList(
             DecoderStage(DECODER_CHANNELS[level + 1], ENCODER_CHANNELS[level] + 1, DECODER_CHANNELS[level])
@@ -66,8 +48,7 @@ class ShoeLayers(nn.Module):
 class ShoeNetwork(nn.Module):
     def __init__(self) -> None:
         super().__init__()
-        self.frozen_encoder = FrozenEncoder(load_imagenet_weights(), len(ENCODER_CHANNELS))
-        self.frozen_encoder.stages[-1] = self.frozen_encoder.stages[-1][:LAST_STAGE_BLOCK_COUNT]
+        self.frozen_encoder = build_short_encoder()
         self.trained_layers = ShoeLayers()
 
     def forward(self, images: Tensor) -> tuple[Tensor, Tensor, Tensor]:

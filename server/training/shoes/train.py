@@ -9,10 +9,11 @@ from torch import Tensor, nn
 from torch.nn import functional
 from torch.utils.data import DataLoader
 
+from training.garments.train_segmenter import FEATURE_NAMES
 from training.loop import minimize_losses
 from training.onnx_export import export_module, save_half_precision
 from training.shoes.checkpoint import restore_layers
-from training.shoes.examples import FEATURE_NAMES, ShoeExamples
+from training.shoes.examples import ShoeExamples
 from training.shoes.labels import load_labelled_shoes
 from training.shoes.network import ShoeNetwork
 from vision.garment.shoe_network import INPUT_SIZE
