@@ -67,6 +67,11 @@ def open_mask(mask: np.ndarray, radius: float) -> np.ndarray:
     return dilate_mask(erode_mask(mask, radius), radius)
 
 
+def close_mask(mask: np.ndarray, radius: float) -> np.ndarray:
+    """Fill the gaps in which a disc of `radius` does not fit; the result is boolean."""
+    return erode_mask(dilate_mask(mask, radius), radius)
+
+
 def fill_polygon(points: Points, shape: tuple[int, ...]) -> Mask:
     """Rasterise an antialiased polygon into a mask of `shape` (height, width)."""
     mask = np.zeros(shape[:2], np.uint8)

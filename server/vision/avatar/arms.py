@@ -21,7 +21,7 @@ from vision.body.limb_model import Surface
 from vision.body.parts import ArmParts, PhotographedArm
 from vision.body.shape import OUTWARD_SIGNS, Limb
 from vision.layer import CANVAS, Layer, composite_layers
-from vision.raster import blur_image, compute_inner_distance, dilate_mask, erode_mask, smoothstep
+from vision.raster import blur_image, close_mask, compute_inner_distance, dilate_mask, erode_mask, smoothstep
 
 # Positions along the arm.
 HAND_LAYER_FADE = (0.78, 0.84)
@@ -107,7 +107,7 @@ def _build_original_arm(
     crop = bare.box.get_slices(CANVAS)
     sleeve_end = np.percentile(np.append(positions[sleeve[crop] & (bare.alpha > 0.5)], SLEEVE_START), 98)
     is_bare = dilate_mask(skin[crop], 2) | (positions > sleeve_end + HEM_CLEARANCE)
-    arm = erode_mask(dilate_mask(sleeve[crop] | is_bare & (bare.alpha > 0.5), CUFF_GAP_PIXELS), CUFF_GAP_PIXELS)
+    arm = close_mask(sleeve[crop] | is_bare & (bare.alpha > 0.5), CUFF_GAP_PIXELS)
     below_sleeve = bare.apply_mask(is_bare | dilate_mask(is_bare, SLEEVE_OVERLAP_PIXELS) & arm)
     # The photographed skin fades out where the torso hid part of the arm.
     is_synthesized = erode_mask(bare.alpha, 3) & is_bare & ~dilate_mask(skin[crop] | sleeve[crop], 3)

@@ -6,7 +6,7 @@ from vision.avatar.cloth_outline import select_rows
 from vision.avatar.drawing import draw_convex_hull, draw_stroke
 from vision.body.shape import BodyShape
 from vision.layer import CANVAS
-from vision.raster import blur_image, dilate_mask, erode_mask, keep_seeded_components
+from vision.raster import blur_image, close_mask, dilate_mask, erode_mask, keep_seeded_components
 
 CLOSING_RADIUS = 36.0
 # A shallower notch is a fold.
@@ -20,7 +20,7 @@ def close_tears(garment: np.ndarray, limbs: np.ndarray, shape: BodyShape) -> np.
     """Return `garment` with a smooth outline around each hole or deep notch beside the legs. `limbs` stay in view."""
     leg_bones = np.any([draw_stroke(leg.joints, 1, CANVAS.shape) for leg in shape.legs], axis=0)
     is_between_legs = draw_convex_hull(leg_bones)
-    closed = erode_mask(dilate_mask(garment, CLOSING_RADIUS), CLOSING_RADIUS) & draw_convex_hull(garment)
+    closed = close_mask(garment, CLOSING_RADIUS) & draw_convex_hull(garment)
     gaps = closed & ~garment
     openings = keep_seeded_components(gaps, is_between_legs | limbs)
     is_editable = select_rows(shape.hip_centre[1]) & ~is_between_legs & ~limbs & ~openings

@@ -6,7 +6,7 @@ from vision.avatar.figure import Figure
 from vision.avatar.landmarks import Joint
 from vision.avatar.regions import Region
 from vision.avatar.skin_samples import select_face_skin
-from vision.raster import dilate_mask, erode_mask
+from vision.raster import close_mask, dilate_mask, erode_mask
 
 MAX_LOCK_RADIUS = 0.08
 HAND_CLEARANCE = 0.06
@@ -23,7 +23,7 @@ def relabel_fair_hair(figure: Figure, label_map: np.ndarray) -> np.ndarray:
     result = label_map.copy()
     result[_select_lit_shoulders(figure, label_map == Region.HAIR)] = Region.SKIN
     radius = MAX_LOCK_RADIUS * landmarks.torso_length
-    between_locks = erode_mask(dilate_mask(result == Region.HAIR, radius), radius)
+    between_locks = close_mask(result == Region.HAIR, radius)
     spine = np.array([landmarks.get_centre(joint) for joint in (Joint.EAR, Joint.SHOULDER, Joint.HIP)])
     neck = figure.select_stroke(spine, NECK_CLEARANCE * landmarks.face_width / landmarks.torso_length)
     hands = figure.compute_distance_to(figure.finger_bones) < HAND_CLEARANCE

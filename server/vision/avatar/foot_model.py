@@ -7,12 +7,12 @@ from functools import cache
 import numpy as np
 
 from vision.arrays import FloatArray
-from vision.body.limb_model import WEIGHTS_PATH as LIMB_WEIGHTS_PATH
+from vision.inference import WEIGHTS_DIRECTORY
 from vision.layer import Box, Layer
 from vision.raster import resize_image
 from vision.serialization import deserialize_dataclass
 
-WEIGHTS_PATH = LIMB_WEIGHTS_PATH.with_name("feet.npz")
+WEIGHTS_PATH = WEIGHTS_DIRECTORY / "feet.npz"
 TEXELS_PER_PIXEL = 2
 
 

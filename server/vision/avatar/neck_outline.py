@@ -11,7 +11,7 @@ from vision.avatar.skin_surfaces import SkinSurface
 from vision.avatar.subject import Subject
 from vision.body.shape import OUTWARD_SIGNS, BodyShape
 from vision.layer import CANVAS, Box, Layer
-from vision.raster import compute_inner_distance, dilate_mask, erode_mask
+from vision.raster import close_mask, compute_inner_distance, dilate_mask
 
 REAL_OUTLINE_REACH = 5.0
 # Skin further above the chin is the jaw's, which is wider than the neck.
@@ -37,7 +37,7 @@ def trace_bare_torso(subject: Subject, surface: SkinSurface, head: Layer) -> Mas
     in_collar = is_top & (surface.texture_points[..., 1] < COLLAR_END)
     below_jaw = real_extent & select_rows(shape.chin[1] - JAW_CLEARANCE)[crop[0]]
     extent = np.maximum(surface.alpha, real_extent | np.logical_or.accumulate(below_jaw) & in_collar)
-    extent = np.maximum(extent, erode_mask(dilate_mask(extent, FILLET_RADIUS), FILLET_RADIUS) & in_collar)
+    extent = np.maximum(extent, close_mask(extent, FILLET_RADIUS) & in_collar)
     extent *= compute_inner_distance(is_backdrop) <= OUTLINE_SLOPE * compute_inner_distance(~skin)
     is_head = head.crop_to(surface.box).alpha > 0.5
     extent *= ~_select_beside_head(shape, is_head, is_backdrop, surface.box)

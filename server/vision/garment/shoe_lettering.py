@@ -29,13 +29,14 @@ def find_lettering(photo: ShoePhoto) -> list[Points]:
 
 def reverse_lettering(photo: ShoePhoto, lines: list[Points]) -> ShoePhoto:
     """Mirror each of `lines` within its own corners."""
-    colour = photo.cutout.colour
+    cutout, shape = photo.cutout, photo.cutout.alpha.shape
     for corners in np.array(lines, np.float32):
         transform = cv2.getPerspectiveTransform(corners, corners[MIRRORED_CORNER_ORDER])
-        mirrored = cv2.warpPerspective(colour, transform, colour.shape[1::-1], borderMode=cv2.BORDER_REPLICATE)
-        weights = blur_image(fill_polygon(corners, colour.shape), BLEND_PIXELS)
-        colour = colour + weights[..., None] * (mirrored - colour)
-    return replace(photo, cutout=replace(photo.cutout, colour=colour))
+        mirrored = cv2.warpPerspective(cutout.colour, transform, shape[::-1], borderMode=cv2.BORDER_REPLICATE)
+        cutout = cutout.blend_colour(
+            np.asarray(mirrored, np.float32), blur_image(fill_polygon(corners, shape), BLEND_PIXELS)
+        )
+    return replace(photo, cutout=cutout)
 
 
 def _is_legible(bgr_line: np.ndarray) -> bool:

@@ -44,7 +44,6 @@ OUTER_INSET_PIXELS = np.interp(EDGE_FRACTIONS, [0, 0.1], [0, 2.5])
 # Shares of the garment's area.
 MIN_SLEEVE_AREA = 0.006
 MAX_SLEEVE_AREA = 0.33
-MIN_PAIR_AREA_RATIO = 0.4
 # Anything narrower is a strip of the body's side that came off with the sleeve.
 MIN_WIDTH_PIXELS = 12
 # Intersection over union between a sleeve and the tube that its edges span, from which it lies straight enough.
