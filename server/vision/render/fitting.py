@@ -8,15 +8,14 @@ from vision.garment.parts import Bodice
 from vision.layer import Layer
 from vision.render.coverage import compute_chest_line_y
 from vision.render.outfit import Outfit
+from vision.render.waistline import fit_waistband_y
 from vision.warp.bodice import WarpedBodice, warp_bodice
-from vision.warp.bottom import WarpedBottom, compute_waistband_y, warp_bottom
+from vision.warp.bottom import WarpedBottom, warp_bottom
 from vision.warp.fit import compute_level_y
 from vision.warp.shoe import warp_shoes
 
 TOP_EASE = 0.011
 OUTERWEAR_EASE = 0.022
-MIN_WAIST_OVERLAP = 0.05
-MAX_WAIST_RAISE = 0.08
 NECKLINE_CLEARANCE = 0.02
 # A garment is lengthened by at most MAX_HEM_DROP to end HEM_OVERLAP below the hem under it.
 MAX_HEM_DROP = 0.11
@@ -54,11 +53,7 @@ def fit_outfit(outfit: Outfit, body: PosedBody) -> FittedOutfit:
         bodice = _cover_hem(outfit.outer, shape, top.torso.hem_y if top else body.outfit.upper_hem_y)
         outer = warp_bodice(bodice, shape, OUTERWEAR_EASE, is_open=outfit.is_outer_open)
     if outfit.bottom:
-        waist_y = compute_waistband_y(outfit.bottom, shape)
-        if top:
-            # The waistband rises to meet a short top.
-            overlap_y = top.torso.hem_y - MIN_WAIST_OVERLAP * shape.torso_length
-            waist_y = max(min(waist_y, overlap_y), shape.waist_y - MAX_WAIST_RAISE * shape.torso_length)
+        waist_y = fit_waistband_y(outfit.bottom, body, top.torso.hem_y if top else None)
         bottom = warp_bottom(outfit.bottom, shape, waist_y)
     shoes = warp_shoes(outfit.shoe, body) if outfit.shoe else ()
     return FittedOutfit(top, bottom, outer, shoes, outfit.replaces_lower)

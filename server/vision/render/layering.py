@@ -4,8 +4,7 @@ from dataclasses import replace
 
 from vision.body.posing import PosedBody
 from vision.body.shape import SIDES, BodyShape
-from vision.layer import composite_layers
-from vision.render.clipping import confine_to_bodice, confine_to_width, cut_armholes, keep_rows_above, keep_rows_below
+from vision.render.clipping import confine_to_bodice, cut_armholes, keep_rows_below
 from vision.render.coverage import render_base_garment
 from vision.render.figure import SHADOW_FADE_LENGTH, Material, Piece
 from vision.render.fitting import FittedOutfit
@@ -17,17 +16,12 @@ from vision.render.upper_body import (
     create_top_piece,
     list_arm_pieces,
 )
+from vision.render.waistline import layer_kept_top
 from vision.warp.bodice import WarpedBodice
 
 OUTER_SHADOW_STRENGTH = 0.6
 HEAD_SHADOW_STRENGTH = 0.22
-# A kept top that reaches no further than this below a new waistband is tucked in.
-MAX_TUCKED_LENGTH = 0.14
-HEM_CURVE_DEPTH = 0.07
-WAISTBAND_DEPTH_PIXELS = 3
 COLLAR_WIDTH_PIXELS = 7
-# How quickly a tucked top narrows into the waistband, in columns per row.
-TUCK_SLOPE = 0.5
 
 
 def list_pieces(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
@@ -62,15 +56,7 @@ def _list_inner_clothes(body: PosedBody, outfit: FittedOutfit) -> list[Piece]:
         return [_confine_piece(bottom, outfit.top), top]
     if outfit.bottom is None:
         return [bottom, top]
-    waist_y, torso_length = outfit.bottom.waist_y, body.shape.torso_length
-    tucked_hem_y = waist_y + MAX_TUCKED_LENGTH * torso_length
-    if outfit.outer or body.outfit.is_one_piece or body.outfit.upper_hem_y < tucked_hem_y:
-        tail = body.render_original_upper_tail()
-        layer = keep_rows_above(composite_layers([top.layer, tail]), tucked_hem_y)
-        layer = confine_to_width(layer, bottom.layer, waist_y + WAISTBAND_DEPTH_PIXELS, tucked_hem_y, TUCK_SLOPE)
-        return [Piece(layer, top.material), bottom]
-    hem_y = body.outfit.upper_hem_y - HEM_CURVE_DEPTH * torso_length
-    return [replace(bottom, layer=confine_to_width(bottom.layer, top.layer, 0, hem_y)), top]
+    return layer_kept_top(body, top, bottom, outfit.bottom.waist_y, has_outer=outfit.outer is not None)
 
 
 def _list_arms(body: PosedBody, outfit: FittedOutfit) -> tuple[list[Piece], list[Piece]]:
