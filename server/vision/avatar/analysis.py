@@ -7,6 +7,7 @@ import numpy as np
 from vision.arrays import RgbImage
 from vision.avatar.assembly import assemble_body
 from vision.avatar.framing import frame_person
+from vision.avatar.posture import straighten_posture
 from vision.avatar.subject import describe_subject
 from vision.avatar.validation import find_subject, validate_size
 from vision.body.parts import Body
@@ -33,6 +34,6 @@ class AvatarAnalysis:
 def analyze_avatar(image: RgbImage) -> AvatarAnalysis:
     """Raises UnusablePhotoError unless `image` shows one person from head to feet, facing the camera."""
     validate_size(image)
-    framed = frame_person(image, find_subject(image))
+    framed = straighten_posture(frame_person(image, find_subject(image)))
     subject = describe_subject(framed)
     return AvatarAnalysis(framed.photo, subject.label_map, assemble_body(subject))
