@@ -136,12 +136,15 @@ def _describe_foot(
 def _has_bare_ankle(figure: Figure, mask: np.ndarray, skin: np.ndarray, ankle_y: float) -> bool:
     top, torso_length = Box.from_mask(mask).top, figure.landmarks.torso_length
     opening_end = top + round(OPENING_DEPTH * torso_length)
-    if skin[:opening_end].sum() <= MIN_SKIN_SHARE * mask[:opening_end].sum():
+    # The sides of a low-cut shoe may reach the hem beside a bare instep.
+    left, right = np.median(find_row_extents(mask)[top:opening_end], axis=0)
+    middle = (slice(opening_end), slice(round((3 * left + right) / 4), round((left + 3 * right) / 4) + 1))
+    if skin[middle].sum() <= MIN_SKIN_SHARE * mask[middle].sum():
         return False
     chroma, face_chroma = (np.median(figure.relative_chroma[each], axis=0) for each in (skin, figure.face))
     # In a dim or muted photo, parsing takes a grey boot or black tights for skin.
     is_grey = np.linalg.norm(chroma) + CHROMA_NOISE < MIN_ANKLE_CHROMA_SHARE * np.linalg.norm(face_chroma)
-    widths = mask[top : max(opening_end, round(ankle_y))].sum(axis=1)
+    widths = skin[top : max(opening_end, round(ankle_y))].sum(axis=1)
     max_width = np.interp(np.linalg.norm(chroma - face_chroma), FACE_CHROMA_DISTANCES, MAX_ANKLE_WIDTHS_PIXELS)
     is_long = top < ankle_y - MIN_BARE_SHIN_LENGTH * torso_length
     is_tapered = (widths < MAX_ANKLE_TAPER * np.maximum.accumulate(widths)).any()

@@ -37,9 +37,9 @@ class _FootMeasures:
 
 
 INTACT_RANGES = {
-    "height": (0.17, 1.0),
+    "height": (0.14, 1.0),
     "width": (0.14, 0.6),
-    "opening_width": (0.08, 0.26),
+    "opening_width": (0.07, 0.28),
     "toe_distance": (0.0, 0.09),
     "solidity": (0.7, 1.0),
     "free_share": (0.88, 1.0),

@@ -11,14 +11,16 @@ from vision.avatar.regions import Region
 from vision.avatar.sandal import add_sandal
 from vision.avatar.skin_tone import SkinTone, convert_from_log, convert_to_log
 from vision.avatar.subject import Subject
-from vision.body.shape import SIDES
+from vision.body.shape import SIDES, BodyShape
 from vision.geometry import compute_angle
 from vision.layer import CANVAS, Box
 from vision.raster import smoothstep
 
+MAX_PAIR_SOLE_STEP = 0.1
+MAX_PAIR_WIDTH = 0.44
 MAX_MOVABLE_WIDTH = 0.36
 MIN_MOVABLE_HEIGHT_PIXELS = 50
-MAX_MOVABLE_TILT_RADIANS = np.radians(12)
+MAX_MOVABLE_TILT_RADIANS = np.radians(15)
 MAX_MOVABLE_SKIN_SHARE = 0.8
 TOE_HEIGHT = 0.13
 # Of both feet together. What is wider on the floor is a hem.
@@ -44,6 +46,13 @@ BARE_FOOT_SHADE = 0.05
 # A thick ankle goes with a large foot: the model's scale, by the ankle's radius in pixels.
 ANKLE_RADII = (12, 20)
 MODEL_SCALES = (0.9, 1.14)
+
+
+def is_matching_pair(shape: BodyShape) -> bool:
+    """Return whether neither foot is seen from the side, or is smaller because it is further from the camera."""
+    sole_step = np.ptp([foot.outline[:, 1].max() for foot in shape.feet])
+    width = max(np.ptp(foot.outline[:, 0]) for foot in shape.feet)
+    return bool(sole_step < MAX_PAIR_SOLE_STEP * shape.torso_length and width < MAX_PAIR_WIDTH * shape.torso_length)
 
 
 def select_movable_foot(subject: Subject, own_feet: Sequence[FootCutout | None]) -> FootCutout | None:

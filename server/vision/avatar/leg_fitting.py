@@ -34,6 +34,9 @@ LEG_TEMPLATE = LimbTemplate.from_knots(
 )
 # How far a knee may lie outside the line from hip to ankle. Beyond this range a leg looks knock-kneed or bowed.
 KNEE_OFFSET_RANGE = (-0.035, 0.005)
+# Positions along the leg, and the most of the template's girth there. Wider trousers are loose.
+MAX_CLOTHED_GIRTHS = ((0.0, 0.3), (1.0, 0.94))
+CALF_POSITION = 0.72
 GIRTH_BLEND_SAMPLES = 1.5
 COLLAR_THICKNESS = 0.014
 # Of the room that a shoe's opening has to spare, this share is in front of the leg.
@@ -76,6 +79,8 @@ def _fit_leg(
     scales = np.interp(LIMB_POSITIONS, [0, 1], [thigh_scale, (thigh_scale + arm_scale) / 2])
     template = LEG_TEMPLATE.scale(scales, OUTWARD_SIGNS[side])
     leg = fit_limb(joints, template, skin, figure.silhouette, torso_length, is_end_fixed=not region.mask.any())
+    if not (skin & figure.select_stroke(leg.compute_centres(CALF_POSITION))).any():
+        leg = replace(leg, radii=np.minimum(leg.radii, template.radii * np.interp(LIMB_POSITIONS, *MAX_CLOTHED_GIRTHS)))
     is_knee_bare = (skin & figure.select_stroke(leg.joints[1])).any()
     return leg if is_knee_bare else align_knee(leg, side, torso_length)
 
@@ -97,6 +102,9 @@ def _join_foot(leg: Limb, region: FootRegion, torso_length: float) -> Limb:
     if not region.has_bare_ankle:
         opening_radius -= COLLAR_THICKNESS * torso_length
     scale = np.clip(opening_radius / radius, *(BARE_SCALE_RANGE if region.has_bare_ankle else SHOD_SCALE_RANGE))
+    if region.has_bare_ankle and region.opening[0, 1] > region.ankle[1]:
+        # An instep is wider than the ankle above it.
+        scale = min(scale, 1)
     if not region.has_bare_ankle:
         opening_x -= HEEL_BIAS * region.measure_turnout(torso_length) * np.maximum(opening_radius - scale * radius, 0)
     joints = leg.joints + np.outer([0, 0.5, 1], [opening_x - centre_x, 0])

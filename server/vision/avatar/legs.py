@@ -40,11 +40,12 @@ def paint_leg(subject: Subject, skin: np.ndarray, surface: SkinSurface, tone: Sk
 
 
 def move_leg(part: SkinPart, source: Limb, target: Limb) -> SkinPart:
-    """Shift each row of `part` from the centre line of `source` to that of `target`."""
+    """Move each row of `part` from the centre line of `source` to that of `target`."""
     box = part.layer.box.expand(int(np.abs(target.joints - source.joints).max()) + 1)
     points = box.create_grid()
-    rows = points[:, :1, 1]
-    points[..., 0] += measure_leg_on_rows(source, rows)[0] - measure_leg_on_rows(target, rows)[0]
+    rows = points[:, :1, 1].copy()
+    points[..., 1] += np.interp(rows, target.joints[:, 1], (source.joints - target.joints)[:, 1])
+    points[..., 0] += measure_leg_on_rows(source, points[:, :1, 1])[0] - measure_leg_on_rows(target, rows)[0]
     points -= part.layer.box.origin
     texture_map = resize_image(part.texture_map.astype(np.float32), part.layer.box.shape)
     texture_map = resize_image(sample_image(texture_map, points, cv2.BORDER_REPLICATE), part.texture_map.shape)

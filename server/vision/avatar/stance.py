@@ -8,7 +8,7 @@ import numpy as np
 
 from vision.avatar.foot_joining import join_foot_to_leg
 from vision.avatar.foot_layers import FootCutout, cut_out_foot
-from vision.avatar.foot_substitution import create_model_foot, select_movable_foot
+from vision.avatar.foot_substitution import create_model_foot, is_matching_pair, select_movable_foot
 from vision.avatar.legs import move_leg, paint_leg
 from vision.avatar.skin_surfaces import build_limb_surface
 from vision.avatar.skin_tone import SkinTone
@@ -18,24 +18,29 @@ from vision.body.limb_model import Surface
 from vision.body.parts import SkinPart, Stance
 from vision.body.shape import SIDES, BodyShape
 
+# Along the leg.
+SHIN_POSITION = 0.8
+
 
 def build_stance(subject: Subject, tone: SkinTone, photographed_legs: tuple[SkinPart, ...]) -> Stance:
-    photographed, regions = subject.measurement.shape, subject.measurement.feet
+    photographed = subject.measurement.shape
     own_feet = [cut_out_foot(subject, side) for side in SIDES]
     movable_foot = select_movable_foot(subject, own_feet)
     substitute = movable_foot or create_model_foot(subject, tone)
-    are_ankles_located = all(region.opening is not None or region.has_bare_ankle for region in regions)
 
-    if are_ankles_located and is_standing(photographed):
+    if _are_ankles_located(subject) and is_standing(photographed):
         shape = adjust_standing_legs(photographed)
         moved_sides = () if shape is photographed else SIDES
         legs = tuple(
             move_leg(photographed_legs[side], photographed.legs[side], shape.legs[side]) for side in moved_sides
         )
         # A shoe from the model would not match the person's other one.
-        feet = own_feet if all(own_feet) or movable_foot else [None, None]
-        shifts = (shape.feet[side].toe[0] - photographed.feet[side].toe[0] for side in SIDES)
-        feet = [foot and foot.translate(round(shift), 0) for foot, shift in zip(feet, shifts, strict=True)]
+        keeps_both = all(own_feet) and (movable_foot is None or is_matching_pair(photographed))
+        shifts = np.round([shape.feet[side].toe - photographed.feet[side].toe for side in SIDES]).astype(int).tolist()
+        feet = [
+            foot.translate(*shift) if foot and (keeps_both or foot is movable_foot) else None
+            for foot, shift in zip(own_feet, shifts, strict=True)
+        ]
     else:
         shape, feet = straighten_legs(photographed), [None, None]
         legs = tuple(_synthesize_leg(subject, shape, tone, side) for side in SIDES)
@@ -44,6 +49,15 @@ def build_stance(subject: Subject, tone: SkinTone, photographed_legs: tuple[Skin
         for side, part in enumerate(legs or photographed_legs)
     )
     return Stance(shape, legs, tuple(layers))
+
+
+def _are_ankles_located(subject: Subject) -> bool:
+    """An intact foot or a bare shin shows where a leg ends."""
+    measurement = subject.measurement
+    return all(
+        region.opening is not None or (skin & subject.figure.select_stroke(leg.compute_centres(SHIN_POSITION))).any()
+        for region, skin, leg in zip(measurement.feet, measurement.skin.legs, measurement.shape.legs, strict=True)
+    )
 
 
 def _place_foot(foot: FootCutout, shape: BodyShape, side: int) -> FootCutout:

@@ -17,6 +17,10 @@ MIN_KNEE_GAP = 0.17
 MAX_ANKLE_HEIGHT_DIFFERENCE = 0.18
 MAX_KNEE_BEND_RADIANS = np.radians(28)
 MIN_PARTED_ANKLE_GAP = 0.28
+ANKLE_GAP_PER_HIP_GAP = (0.8, 1.4)
+# Of the middle between the ankles from that between the hips, and of one sole above the other.
+MAX_STANCE_OFFSET = 0.035
+MAX_SOLE_STEP = 0.04
 MIN_JOINT_SHIFT_PIXELS = 2
 MAX_LEG_TILT_RADIANS = np.radians(18)
 # Distance of a straightened ankle from the body's midline, per that of the hip joint.
@@ -55,19 +59,27 @@ def straighten_legs(shape: BodyShape) -> BodyShape:
 
 
 def adjust_standing_legs(shape: BodyShape) -> BodyShape:
-    """Straighten a bowed knee, and part ankles on which trouser legs would merge. Return `shape` if it has neither."""
-    ankle_gap = shape.legs[1].joints[2, 0] - shape.legs[0].joints[2, 0]
-    spread = max(round((MIN_PARTED_ANKLE_GAP * shape.torso_length - ankle_gap) / 2), 0)
-    legs, feet = [], []
-    for side, leg, foot in zip(SIDES, shape.legs, shape.feet, strict=True):
-        shift = np.array([OUTWARD_SIGNS[side] * spread, 0])
-        legs.append(
-            align_knee(replace(leg, joints=leg.joints + np.outer([0, 0.5, 1], shift)), side, shape.torso_length)
-        )
-        feet.append(Foot(foot.toe + shift, foot.outline + shift))
+    """Bring the feet under the hips and onto one floor line, and straighten a bowed knee.
+
+    Return `shape` itself if no joint has to move.
+    """
+    ankle_columns = np.array([leg.joints[2, 0] for leg in shape.legs])
+    hip_gap = shape.legs[1].joints[0, 0] - shape.legs[0].joints[0, 0]
+    gap = np.clip(np.ptp(ankle_columns), *np.multiply(ANKLE_GAP_PER_HIP_GAP, hip_gap))
+    gap = max(gap, MIN_PARTED_ANKLE_GAP * shape.torso_length)
+    max_offset = MAX_STANCE_OFFSET * shape.torso_length
+    centre_x = shape.hip_centre[0] + np.clip(ankle_columns.mean() - shape.hip_centre[0], -max_offset, max_offset)
+    sole_rows = np.array([foot.outline[:, 1].max() for foot in shape.feet])
+    drops = np.maximum(sole_rows.max() - sole_rows - MAX_SOLE_STEP * shape.torso_length, 0)
+    shifts = np.round(np.column_stack([centre_x + gap / 2 * np.array(OUTWARD_SIGNS) - ankle_columns, drops]))
+    legs = [
+        align_knee(replace(leg, joints=leg.joints + np.outer([0, 0.5, 1], shifts[side])), side, shape.torso_length)
+        for side, leg in enumerate(shape.legs)
+    ]
     if max(np.abs(legs[side].joints - shape.legs[side].joints).max() for side in SIDES) < MIN_JOINT_SHIFT_PIXELS:
         return shape
-    return replace(shape, legs=tuple(legs), feet=tuple(feet), row_edges=_follow_legs(shape, legs))
+    feet = tuple(Foot(foot.toe + shift, foot.outline + shift) for foot, shift in zip(shape.feet, shifts, strict=True))
+    return replace(shape, legs=tuple(legs), feet=feet, row_edges=_follow_legs(shape, legs))
 
 
 def _create_straight_leg(shape: BodyShape, ankle: Points, side: int) -> Limb:

@@ -26,12 +26,12 @@ MAX_AXIS_SHIFT = 0.06
 MAX_THIGH_GAP = 0.24
 MIN_SHOULDER_SPAN = 0.58
 MIN_HIP_SPAN = 0.35
-# Shares of the way from the crotch to the knees, and the width there relative to that at the hips.
-SKIRT_WIDTH_POSITIONS = (0.7, 1.0)
+# Shares of the way from the crotch to the knees, and the width at the others relative to that at the first.
+SKIRT_WIDTH_POSITIONS = (0.2, 0.7, 1.0)
 MIN_SKIRT_WIDTH = 0.95
 # Half widths at these levels, as multiples of half the distance between the shoulder landmarks.
 PROFILE_LEVELS = (ARMPIT_LEVEL, WAIST_LEVEL, HIP_LEVEL, CROTCH_LEVEL)
-MIN_PROFILE = (0.72, 0.58, 0.74, 0.74)
+MIN_PROFILE = (0.72, 0.62, 0.88, 0.88)
 AVERAGE_PROFILE = (0.84, 0.78, 0.96, 0.98)
 MAX_PROFILE = (1.02, 1.25, 1.45, 1.48)
 # As multiples of half the distance between the hip landmarks.
@@ -92,12 +92,12 @@ def estimate_torso_edges(
 
 
 def _is_skirted(figure: Figure, label_map: np.ndarray) -> bool:
-    """Return whether the clothes close the gap between the knees and are as wide there as at the hips."""
+    """Return whether the clothes close the gap between the knees and are as wide there as below the hips."""
     knees = np.round(figure.landmarks.get_centre(Joint.KNEE))
     widths = ((label_map == Region.UPPER) | (label_map == Region.LOWER)).sum(axis=1)
-    levels = np.interp([0, *SKIRT_WIDTH_POSITIONS], [0, 1], [CROTCH_LEVEL, float(figure.convert_to_level(knees[1]))])
+    levels = np.interp(SKIRT_WIDTH_POSITIONS, [0, 1], [CROTCH_LEVEL, float(figure.convert_to_level(knees[1]))])
     hip_width, *thigh_widths = np.interp(levels, figure.levels[:, 0], widths)
-    is_gap_closed = sample_image(label_map, knees[None, None]).item() == Region.LOWER
+    is_gap_closed = sample_image(label_map, knees[None, None]).item() != Region.BACKGROUND
     return is_gap_closed and max(thigh_widths) > MIN_SKIRT_WIDTH * hip_width
 
 
