@@ -10,11 +10,11 @@ from vision.garment.lengths import evaluate_curve
 from vision.garment.outline import compute_arc_lengths, create_edges, sample_polyline, smooth_sequence
 from vision.garment.parts import Bottom, Tube
 from vision.geometry import interpolate_points
-from vision.layer import Layer, composite_layers
-from vision.raster import smoothstep
+from vision.layer import Box, Layer, composite_layers
+from vision.raster import blur_image, smoothstep
 from vision.warp.ankle import measure_leg_on_rows
 from vision.warp.fit import OUTWARD, compute_level_y, drape_edges, drape_profile
-from vision.warp.mesh import Mesh, warp_layer
+from vision.warp.mesh import Mesh, shade_pixels, warp_layer
 from vision.warp.trouser_hem import break_over_shoe
 from vision.warp.tube import (
     COLUMN_OFFSETS,
@@ -41,6 +41,14 @@ HANG_SMOOTHING_ROWS = 7
 WAIST_DROP_BY_RISE = {0.55: 0.16, 0.85: 0.04}
 SIDE_MARGINS_PIXELS = (8, 8)
 FLY_OVERLAP_PIXELS = 1
+FLY_REACH = 0.09
+MIN_OPAQUE_ALPHA = 0.98
+SEAM_GAIN = 0.5
+# The share of the overlap between two legs by which their outer edges yield.
+PRESSED_OUTWARD_SHARE = 0.4
+# Each leg shades the other from this distance, in pixels, and by this share where they touch.
+INSEAM_SHADOW_SIGMA_PIXELS = 4
+INSEAM_SHADOW_STRENGTH = 0.55
 # The hem of a slanted leg turns by this share of the slant.
 HEM_TILT_SHARE = 0.7
 # Rows are denser at the waist of a skirt, where its outline curves most.
@@ -78,8 +86,26 @@ def warp_bottom(bottom: Bottom, shape: BodyShape, waist_y: float) -> WarpedBotto
     hem_rows = tuple(max(_compute_trouser_hem_y(shape, side, bottom.hem_level), min_hem_y) for side in SIDES)
     # The foot that is lower in the photo is nearer to the camera.
     sides = sorted(SIDES, key=lambda side: hem_rows[side])
-    legs = (_warp_trouser_leg(bottom, shape, side, waist_y, hem_rows[side]) for side in sides)
-    return WarpedBottom(composite_layers(legs), waist_y)
+    far_leg, near_leg = (_warp_trouser_leg(bottom, shape, side, waist_y, hem_rows[side]) for side in sides)
+    legs = [_shade_inseam(far_leg, near_leg, shape), _shade_inseam(near_leg, far_leg, shape)]
+    return WarpedBottom(_close_fly(composite_layers(legs), shape), waist_y)
+
+
+def _close_fly(trousers: Layer, shape: BodyShape) -> Layer:
+    """Fill, in place, the slits that the uneven edges of the two halves leave above the crotch."""
+    box = Box.from_points(shape.crotch, FLY_REACH * shape.torso_length).intersect(trousers.box)
+    pixels = trousers.pixels[box.get_slices(trousers.box)]
+    is_open = np.minimum.accumulate((pixels[..., 3].min(axis=1) < MIN_OPAQUE_ALPHA)[::-1])[::-1]
+    seam = pixels[~is_open]
+    pixels[~is_open] += (1 - seam[..., 3:]) * np.append(SEAM_GAIN * pixels[..., :3].mean(axis=(0, 1)), 1)
+    return trousers
+
+
+def _shade_inseam(leg: Layer, other_leg: Layer, shape: BodyShape) -> Layer:
+    depths = (np.arange(leg.box.top, leg.box.bottom) - shape.crotch[1]) / shape.torso_length
+    strengths = INSEAM_SHADOW_STRENGTH * smoothstep(0, INSEAM_BLEND_LENGTH, depths)[:, None]
+    nearness = np.minimum(blur_image(other_leg.crop_to(leg.box).alpha, INSEAM_SHADOW_SIGMA_PIXELS), 0.5)
+    return Layer(shade_pixels(leg.pixels, 1 - strengths * nearness), leg.box)
 
 
 def _compute_trouser_hem_y(shape: BodyShape, side: int, hem_level: float) -> float:
@@ -171,6 +197,11 @@ def _fit_leg_columns(
     outer = drape_profile(body_reach, body_reach + slack, TROUSER_STIFFNESS)
 
     inner = -drape_profile(radii - centres, garment_radii - hanging_centres, TROUSER_STIFFNESS)
+    # Legs that are wider than the room between them press against each other instead of overlapping.
+    midline = sign * np.mean([measure_leg_on_rows(each, rows)[0] for each in shape.legs], axis=0)
+    overlaps = np.maximum(smooth_sequence(midline, HANG_SMOOTHING_ROWS) - FLY_OVERLAP_PIXELS - inner, 0)
+    overlaps = smooth_sequence(np.minimum(overlaps, centres - radii - inner), 1) * leg_share
+    inner, outer = inner + overlaps, outer + PRESSED_OUTWARD_SHARE * overlaps
     fly = sign * np.interp(rows, [rows[0], crotch_y], [hip_edges[0].mean(), shape.crotch[0]]) - FLY_OVERLAP_PIXELS
     inner = fly + np.clip((rows - crotch_y) / (INSEAM_BLEND_LENGTH * shape.torso_length), 0, 1) * (inner - fly)
     return np.sort(sign * np.column_stack([outer, inner]), axis=1)
