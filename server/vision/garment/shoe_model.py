@@ -17,21 +17,15 @@ ANKLE_RADIUS = 0.112
 ANKLE_HEIGHT = 0.5
 # The half width of a collar that closes round the ankle.
 COLLAR_RADIUS = 1.14 * ANKLE_RADIUS
-# The foot fades into the leg over these heights above the ankle.
-FOOT_FADE_HEIGHTS = (0.08, -0.06)
 OUTLINE_SMOOTHING_PIXELS = 3
-FOOT_EDGE_DARKENING = 0.6
-FOOT_EDGE_PIXELS = 10
-UPPER_SHADOW_STRENGTH = 0.75
-UPPER_SHADOW_PIXELS = 5
 # Shading is stored in 0..1. This value stands for the mean colour of the shin.
-SHIN_SHADING = 0.92
+SHIN_SHADING = 0.7
 
 
 @dataclass(frozen=True)
 class Shoe:
     layer: Layer  # transparent where the leg or the foot shows
-    foot: Layer  # grey shading that is tinted with the wearer's skin and drawn behind `layer`
+    foot: Layer  # shading that is tinted with the wearer's skin and drawn behind `layer`
     ankle_height: float
     # Replaces `layer` for the foot that is drawn mirrored, if the shoe has lettering.
     reversed_layer: Layer | None = None
@@ -51,13 +45,3 @@ def compute_coordinates(box: Box) -> tuple[FloatArray, FloatArray]:
 def smooth_outline(mask: np.ndarray) -> Mask:
     """Round the corners of `mask` and antialias its edge."""
     return smoothstep(0.38, 0.62, blur_image(mask, OUTLINE_SMOOTHING_PIXELS))
-
-
-def assemble_shoe(layer: Layer, foot_mask: Mask, ankle_height: float, creases: Mask | float = 0) -> Shoe:
-    """Shade the foot, whose mask covers `layer.box` and continues up the leg. `creases` darken it."""
-    _, heights = compute_coordinates(layer.box)
-    shading = 1 - FOOT_EDGE_DARKENING * (1 - blur_image(foot_mask, FOOT_EDGE_PIXELS))
-    shading *= (1 - UPPER_SHADOW_STRENGTH * blur_image(layer.alpha, UPPER_SHADOW_PIXELS)) * (1 - creases)
-    foot_alpha = foot_mask * smoothstep(*FOOT_FADE_HEIGHTS, heights - ankle_height)
-    foot = Layer.from_colour(np.dstack([shading] * 3), foot_alpha, layer.box)
-    return Shoe(layer.trim_margins(), foot.trim_margins(), ankle_height)

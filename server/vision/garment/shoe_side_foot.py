@@ -3,10 +3,14 @@
 A position is 0 at the back of the heel and 1 at the tip of the toe.
 """
 
+from dataclasses import replace
+
 import numpy as np
 
 from vision.arrays import FloatArray, Mask
+from vision.detection.colour_evidence import fill_convex_hull
 from vision.garment.outline import find_column_extents, smooth_sequence, trace_contour
+from vision.garment.shoe_foot import Foot, warp_bare_foot
 from vision.garment.shoe_model import (
     ANKLE_HEIGHT,
     ANKLE_RADIUS,
@@ -16,18 +20,38 @@ from vision.garment.shoe_model import (
 )
 from vision.garment.shoe_network import SANDAL_STYLES, ShoeStyle
 from vision.layer import Box, Layer
-from vision.raster import dilate_mask, erode_mask, fill_polygon, keep_seeded_components
+from vision.raster import (
+    blur_image,
+    dilate_mask,
+    erode_mask,
+    fill_polygon,
+    keep_seeded_components,
+    open_mask,
+    smoothstep,
+)
 
 ANKLE_RISE_PER_HEEL_HEIGHT = 0.8
 ANKLE_DEPTH = 0.06  # below the top of a low shoe
 # The positions between which the sole rises from the ball of the foot to the heel.
 SHANK_RANGE = (0.1, 0.62)
 SOLE_THICKNESS = 0.045
-TOE_TIP_POSITION = 0.95
+PLATFORM_RANGE = (0.92, 0.97)
+# A closed toe tapers to less than this share of its thickness within PLATFORM_RANGE.
+MIN_PLATFORM_EVENNESS = 0.85
+MAX_PLATFORM_THICKNESS = 0.16
+TOE_TIP_POSITION = 0.97
 TOE_THICKNESS = 0.075
+# The position and the height above the sole of the big toe's tip and of the little toe.
+TOE_LANDMARKS = ((0.8, 0.0), (0.98, 0.04))
+# In any other shoe they lie further down, so that the vamp hides the creases between the toes.
+COVERED_TOE_LANDMARKS = ((0.88, -0.16), (1.1, -0.1))
+# Over these positions, the outline goes from the shoe's to that of the model's toes.
+TOE_OUTLINE_RANGE = (0.6, 0.7)
+HEEL_DEPTH = 0.22  # below the ankle
 UPPER_THICKNESS = 0.02
 # The opening for the ankle is the one that reaches this near to the top of all openings.
 COLLAR_ROW_COUNT = 12
+COLLAR_ROUNDING_PIXELS = 4
 # The instep enters the vamp within this distance of the opening's front, or a sandal between these positions.
 VAMP_REACH = 0.05
 SANDAL_VAMP_RANGE = (0.55, 0.8)
@@ -46,11 +70,24 @@ def find_hidden_collar(layer: Layer, opening: Mask, style: ShoeStyle) -> Mask:
     is_opening = opening > 0.5
     is_at_ankle = is_opening & (np.abs(offsets) < ANKLE_RADIUS)
     is_at_ankle[is_at_ankle.any(axis=1).argmax() + COLLAR_ROW_COUNT :] = False
-    hidden = _extend_upwards(keep_seeded_components(is_opening, is_at_ankle))
+    is_collar = keep_seeded_components(is_opening, is_at_ankle)
+    if style not in SANDAL_STYLES:
+        # The near edge of an opening is one smooth curve.
+        is_collar = fill_convex_hull(is_collar)
+    hidden = _extend_upwards(is_collar)
     if style == ShoeStyle.SANDAL:
         # What lies beyond a gap is an ankle strap.
         hidden &= ~_extend_upwards(hidden & ~dilate_mask(layer.alpha, 2))
     return smooth_outline(dilate_mask(hidden, 1))
+
+
+def remove_hidden_parts(layer: Layer, hidden: Mask, style: ShoeStyle) -> Layer:
+    """Also round off the points in which the collar would end at the heel and at the tongue."""
+    layer = layer.apply_mask(1 - hidden)
+    if style in SANDAL_STYLES:
+        return layer
+    is_point = dilate_mask(hidden, 4 * COLLAR_ROUNDING_PIXELS) & ~open_mask(layer.alpha, COLLAR_ROUNDING_PIXELS)
+    return layer.apply_mask(1 - blur_image(is_point, 0.7))
 
 
 def _extend_upwards(mask: np.ndarray) -> np.ndarray:
@@ -69,20 +106,21 @@ def _measure_outline_heights(mask: np.ndarray, box: Box) -> FloatArray:
     return -(box.top + find_column_extents(mask).T) / PIXELS_PER_LENGTH
 
 
-def draw_foot(layer: Layer, hidden: Mask, ankle_height: float, style: ShoeStyle) -> Mask:
-    """Return the mask of a leg and a foot that rests on the sole and fills the shoe."""
+def fit_foot(layer: Layer, opening: Mask, hidden: Mask, ankle_height: float, style: ShoeStyle) -> Foot:
+    """Return a leg and a foot that rests on the sole and fills the shoe."""
     offsets, heights = compute_coordinates(layer.box)
-    is_shoe = layer.alpha * (1 - hidden) >= 0.5
+    is_shoe, is_sandal = layer.alpha * (1 - hidden) >= 0.5, style in SANDAL_STYLES
     positions = compute_positions(Box.from_mask(is_shoe), len(offsets))
     tops, undersides = _measure_outline_heights(is_shoe, layer.box)
     # From the ball of the foot backwards, the sole never descends into a raised heel.
     shank = np.maximum.accumulate(np.where(positions < SHANK_RANGE[1], undersides, 0)[::-1])[::-1]
-    soles = smooth_sequence(np.maximum(undersides, shank), 2) + SOLE_THICKNESS
+    thickness = _measure_platform(tops - undersides, opening, positions) if is_sandal else SOLE_THICKNESS
+    soles = smooth_sequence(np.maximum(undersides, shank), 2) + thickness
 
     tops -= UPPER_THICKNESS
     # The near side of a flat shoe can be thinner than its sole.
     soles = np.minimum(soles, np.maximum(tops, undersides + UPPER_THICKNESS))
-    if style in SANDAL_STYLES:
+    if is_sandal:
         tops = np.maximum(tops, soles + TOE_THICKNESS)
         is_vamp = (positions > SANDAL_VAMP_RANGE[0]) & (positions < SANDAL_VAMP_RANGE[1])
     else:
@@ -90,7 +128,25 @@ def draw_foot(layer: Layer, hidden: Mask, ankle_height: float, style: ShoeStyle)
     is_foot = (offsets < ANKLE_RADIUS) | erode_mask(fill_polygon(trace_contour(is_shoe), is_shoe.shape), 2)
     if style != ShoeStyle.BOOT:
         is_foot |= heights < _draw_instep(offsets, tops, is_vamp, ankle_height)
-    return smooth_outline(is_foot & (offsets > -ANKLE_RADIUS) & (heights > soles) & (positions < TOE_TIP_POSITION))
+    mask = smooth_outline(is_foot & (offsets > -ANKLE_RADIUS) & (heights > soles) & (positions < TOE_TIP_POSITION))
+
+    toe_positions, rises = np.transpose(TOE_LANDMARKS if is_sandal else COVERED_TOE_LANDMARKS)
+    toe_offsets, toe_soles = (np.interp(toe_positions, positions, values) for values in (offsets, soles))
+    landmarks = np.array(
+        [(-ANKLE_RADIUS, ankle_height - HEEL_DEPTH), *zip(toe_offsets, toe_soles + rises, strict=True)]
+    )
+    foot = warp_bare_foot(layer.box, ankle_height, PIXELS_PER_LENGTH * landmarks * (1, -1))
+    if is_sandal:
+        mask *= 1 - smoothstep(*TOE_OUTLINE_RANGE, positions) * (1 - foot.mask)
+    return replace(foot, mask=mask)
+
+
+def _measure_platform(thicknesses: FloatArray, opening: Mask, positions: FloatArray) -> float:
+    """Return the thickness of a sandal's sole. Seen in profile, it is the even slab in front of the straps."""
+    rear, front = np.interp(PLATFORM_RANGE, positions, thicknesses)
+    is_footbed_visible = opening[:, positions > PLATFORM_RANGE[0]].max() > 0.5
+    is_slab = not is_footbed_visible and front > MIN_PLATFORM_EVENNESS * rear
+    return float(np.clip(front, SOLE_THICKNESS, MAX_PLATFORM_THICKNESS)) if is_slab else SOLE_THICKNESS
 
 
 def _draw_instep(offsets: FloatArray, tops: FloatArray, is_vamp: np.ndarray, ankle_height: float) -> FloatArray:

@@ -12,22 +12,24 @@ from vision.arrays import FloatArray, Mask
 from vision.garment.cutout import Cutout
 from vision.garment.lengths import evaluate_curve
 from vision.garment.outline import find_column_extents, find_row_extents, smooth_sequence
+from vision.garment.shoe_foot import assemble_shoe
 from vision.garment.shoe_model import (
     COLLAR_RADIUS,
     PIXELS_PER_LENGTH,
     Shoe,
-    assemble_shoe,
     compute_coordinates,
     create_frame,
 )
 from vision.garment.shoe_network import ShoeStyle
 from vision.garment.shoe_photo import ShoePhoto
+from vision.garment.shoe_profile import turn_profile
 from vision.garment.shoe_side_foot import (
     SHANK_RANGE,
     compute_positions,
-    draw_foot,
     estimate_ankle_height,
     find_hidden_collar,
+    fit_foot,
+    remove_hidden_parts,
 )
 from vision.geometry import EPSILON
 from vision.layer import Layer
@@ -42,8 +44,12 @@ HEEL_END = 0.2
 UPRIGHT_HEEL_DEGREES = 6
 # The ground line is the one that passes nearest to the sole at this position.
 SUPPORT_POSITION = 0.4
+# The angle in radians by which a profile is turned.
+YAW_BY_SLOPE = {0.02: 0.8, 0.15: 0.55}
+# A camera that sees more of the opening is high enough to see the top of the shoe.
+MAX_PROFILE_OPENING_SHARE = 0.07
 # The slope of the ground line in the photo tells how far the shoe is already turned and foreshortened.
-WIDTH_BY_SLOPE = {0.2: 0.6, 0.7: 0.54}
+WIDTH_BY_SLOPE = {0.1: 0.58, 0.3: 0.55, 0.7: 0.51}
 HEIGHT_SCALE_BY_SLOPE = {-0.4: 0.78, 0.0: 0.96, 0.2: 0.88, 0.7: 0.56}
 # A pure side view shows too little of the top of the toe, and a view from high up too much.
 TOE_HEIGHT_RANGE = (0.18, 0.235)
@@ -84,16 +90,22 @@ def build_shoe_from_side(photo: ShoePhoto) -> Shoe:
     if photo.style == ShoeStyle.BOOT and not _has_shaft(photo.cutout, ground):
         photo = replace(photo, style=ShoeStyle.CLOSED)
     heel_height = _measure_heel_height(photo.cutout, ground)
-    layer, opening = _foreshorten_photo(photo, ground, heel_height)
+    if _is_profile(photo, ground):
+        height_scale = min(_estimate_height_scales(photo, ground, heel_height)[0], 1 / photo.cutout.bounds.shape[1])
+        photo = turn_profile(photo, evaluate_curve(YAW_BY_SLOPE, ground.slope))
+        ground, height_scales = _fit_ground(photo.cutout), np.full(photo.cutout.width, height_scale)
+    else:
+        height_scales = _estimate_height_scales(photo, ground, heel_height)
+    layer, opening = _foreshorten_photo(photo, ground, heel_height, height_scales)
     hidden = find_hidden_collar(layer, opening, photo.style)
     ankle_height = estimate_ankle_height(layer, heel_height, photo.style)
-    foot_mask = draw_foot(layer, hidden, ankle_height, photo.style)
+    foot = fit_foot(layer, opening, hidden, ankle_height, photo.style)
     if photo.style not in (ShoeStyle.CLOSED, ShoeStyle.BOOT):
-        hidden = np.maximum(hidden, opening * foot_mask)
-    layer = layer.apply_mask(1 - hidden)
+        hidden = np.maximum(hidden, opening * foot.mask)
+    layer = remove_hidden_parts(layer, hidden, photo.style)
     if photo.style == ShoeStyle.BOOT:
         layer = _fit_shaft(layer, ankle_height)
-    return assemble_shoe(layer, foot_mask, ankle_height)
+    return assemble_shoe(layer, foot)
 
 
 def _fit_ground(cutout: Cutout) -> _Ground:
@@ -103,6 +115,13 @@ def _fit_ground(cutout: Cutout) -> _Ground:
     lines += (bottoms - lines).max(axis=1, keepdims=True)
     best_index = np.argmin(lines[:, bounds.left + round(SUPPORT_POSITION * bounds.shape[1])])
     return _Ground(float(GROUND_SLOPES[best_index]), lines[best_index])
+
+
+def _is_profile(photo: ShoePhoto, ground: _Ground) -> bool:
+    """Return whether a closed shoe is photographed from its side and from about its own height."""
+    opening_share = photo.opening.sum() / photo.cutout.alpha.sum()
+    is_closed = photo.style in (ShoeStyle.CLOSED, ShoeStyle.BOOT)
+    return is_closed and ground.slope < max(YAW_BY_SLOPE) and opening_share < MAX_PROFILE_OPENING_SHARE
 
 
 def _lower_raised_toe(photo: ShoePhoto) -> ShoePhoto:
@@ -141,13 +160,14 @@ def _measure_heel_height(cutout: Cutout, ground: _Ground) -> float:
     return float(gap / cutout.bounds.shape[1] * evaluate_curve(HEIGHT_SCALE_BY_SLOPE, ground.slope))
 
 
-def _foreshorten_photo(photo: ShoePhoto, ground: _Ground, heel_height: float) -> tuple[Layer, Mask]:
+def _foreshorten_photo(
+    photo: ShoePhoto, ground: _Ground, heel_height: float, height_scales: FloatArray
+) -> tuple[Layer, Mask]:
     """Return the shoe and its opening in the frame of the standard leg."""
     cutout, bounds = photo.cutout, photo.cutout.bounds
     width = evaluate_curve(WIDTH_BY_SLOPE, ground.slope) * evaluate_curve(WIDTH_SHARE_BY_HEEL_HEIGHT, heel_height)
     positions = compute_positions(bounds, cutout.width)
     column_offsets = _align_with_leg(photo, width)
-    height_scales = _estimate_height_scales(photo, ground, heel_height)
     ground_heights = evaluate_curve(TOE_DROP_BY_SLOPE, ground.slope) * (1 - positions)
     tops, bottoms = ground_heights + height_scales * (ground.rows - find_column_extents(cutout.mask).T)
     floor_height = bottoms[bounds.left : bounds.right].min()

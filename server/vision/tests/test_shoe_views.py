@@ -9,6 +9,7 @@ from vision.garment.shoe_model import ANKLE_HEIGHT, ANKLE_RADIUS, PIXELS_PER_LEN
 from vision.garment.shoe_network import ShoeStyle, ShoeView
 from vision.garment.shoe_opening import find_opening
 from vision.garment.shoe_photo import ShoePhoto
+from vision.garment.shoe_profile import turn_profile
 from vision.garment.shoe_side_view import build_shoe_from_side
 from vision.garment.shoe_top_view import build_shoe_from_above
 from vision.geometry import rotate_vectors
@@ -46,9 +47,17 @@ def build_from_above(style, opening, extra_alpha=NO_OPENING):
     return build_shoe_from_above(ShoePhoto(create_cutout(alpha, opening), opening, ShoeView.TOP, style))
 
 
-def read_alpha(layer, offset, height):
+def crop_pixel(layer, offset, height):
     column, row = round(offset * PIXELS_PER_LENGTH), round(-height * PIXELS_PER_LENGTH)
-    return layer.crop_to(Box(column, row, column + 1, row + 1)).alpha.item()
+    return layer.crop_to(Box(column, row, column + 1, row + 1))
+
+
+def read_alpha(layer, offset, height):
+    return crop_pixel(layer, offset, height).alpha.item()
+
+
+def read_colour(layer, offset, height):
+    return crop_pixel(layer, offset, height).colour[0, 0]
 
 
 def measure_skin_area(shoe, max_height):
@@ -172,6 +181,75 @@ def test_loose_strap_does_not_change_the_shoe():
     actual = build_from_above(ShoeStyle.CLOSED, opening, draw_polygon([(200, 200), (330, 190), (330, 215), (200, 225)]))
 
     assert np.abs(actual.layer.crop_to(expected.box).alpha - expected.alpha).mean() < 0.02
+
+
+def test_sole_of_a_top_view_has_the_colour_of_the_rim():
+    alpha, opening = draw_ellipse(180, 60, 160), draw_ellipse(75, 35, 45)
+    colour = np.where(draw_ellipse(180, 48, 146)[..., None] > 0, BROWN, TAN)
+
+    layer = build_shoe_from_above(ShoePhoto(Cutout(colour, alpha), opening, ShoeView.TOP, ShoeStyle.CLOSED)).layer
+
+    assert read_colour(layer, 0.2, 0.025)[0] > 0.6
+    assert read_colour(layer, 0.2, 0.2)[0] < 0.4
+
+
+def test_heel_of_a_top_view_stands_behind_the_toe():
+    layer = build_from_above(ShoeStyle.CLOSED, draw_ellipse(75, 35, 45)).layer
+
+    assert read_alpha(layer, -0.11, 0.3) > 0.9
+    assert read_alpha(layer, -0.11, 0.1) == 0
+
+
+def test_lining_does_not_show_on_a_shoe_seen_from_above():
+    layer = build_from_above(ShoeStyle.OPEN, draw_ellipse(130, 52, 100)).layer
+
+    assert layer.colour[layer.alpha > 0.5, 0].max() < 0.5
+
+
+def test_leg_is_not_covered_above_the_shaft_of_a_top_view():
+    layer = build_from_above(ShoeStyle.BOOT, draw_ellipse(60, 30, 30)).layer
+
+    column = layer.alpha[:, -layer.box.left] > 0.5
+    assert column[column.argmax() : np.flatnonzero(column)[-1]].all()
+
+
+def test_toe_of_a_sandal_is_opened_if_part_of_its_footbed_is_found():
+    footbed = draw_ellipse(80, 45, 55) + draw_ellipse(315, 14, 10)
+
+    assert measure_skin_area(build_from_above(ShoeStyle.SANDAL, footbed), max_height=0.16) > 500
+
+
+def test_toes_lie_on_top_of_a_platform_seen_from_the_side():
+    platform = [(20, 330), (20, 250), (190, 295), (200, 255), (250, 265), (255, 297), (320, 297), (320, 330)]
+
+    assert measure_skin_area(build_from_side(platform, ShoeStyle.SANDAL), max_height=0.2) > 100
+
+
+def test_turned_profile_shows_the_opening_for_the_ankle():
+    photo = ShoePhoto(create_cutout(draw_polygon(LOW_SHOE), NO_OPENING), NO_OPENING, ShoeView.SIDE, ShoeStyle.CLOSED)
+
+    turned = turn_profile(photo, yaw=0.8)
+
+    assert 0.05 < turned.opening.sum() / turned.cutout.alpha.sum() < 0.2
+
+
+def test_turned_profile_shows_the_top_of_the_toe():
+    photo = ShoePhoto(create_cutout(draw_polygon(LOW_SHOE), NO_OPENING), NO_OPENING, ShoeView.SIDE, ShoeStyle.CLOSED)
+
+    cutout = turn_profile(photo, yaw=0.8).cutout
+
+    toe_column = cutout.bounds.right - cutout.bounds.shape[1] // 5
+    assert cutout.mask[:, toe_column].sum() > 1.1 * photo.cutout.mask[:, 260].sum()
+
+
+def test_notch_in_the_opening_does_not_show_in_the_topline():
+    opening = draw_polygon(COURT_SHOE_OPENING)
+    expected = build_from_side(COURT_SHOE, ShoeStyle.OPEN, opening).layer
+    notch = draw_polygon([(130, 215), (150, 228), (140, 250), (120, 237)])
+
+    actual = build_from_side(COURT_SHOE, ShoeStyle.OPEN, opening * (1 - notch)).layer
+
+    assert np.abs(actual.crop_to(expected.box).alpha - expected.alpha).max() < 0.5
 
 
 def test_opening_snaps_to_the_colour_of_the_lining():

@@ -37,12 +37,13 @@ def _measure_skin_colour(body: PosedBody, side: int) -> FloatArray:
 
 
 def _warp_shoe(shoe: Shoe, shape: BodyShape, side: int, skin_colour: FloatArray) -> Layer:
-    tint = np.append(np.minimum(skin_colour / SHIN_SHADING, 1), 1).astype(np.float32)
+    tint = np.append(skin_colour / SHIN_SHADING, 1).astype(np.float32)
     floor_y = shape.feet[side].outline[:, 1].max()
     length = _estimate_shoe_length(shape, floor_y)
     toe_sign = _find_toe_sign(shape, side, length)
     layer = shoe.reversed_layer if shoe.reversed_layer and toe_sign < 0 else shoe.layer
-    texture = composite_layers([Layer(shoe.foot.pixels * tint, shoe.foot.box), layer])
+    foot = Layer(np.minimum(shoe.foot.pixels * tint, shoe.foot.pixels[..., 3:]), shoe.foot.box)
+    texture = composite_layers([foot, layer])
     box = texture.box.expand(4)
     leg = extend_leg(shape.legs[side], floor_y - length * shoe.ankle_height)
 

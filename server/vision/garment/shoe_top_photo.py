@@ -1,0 +1,128 @@
+"""Reads a shoe that is photographed from above or from the front, with its toe down.
+
+A position is 0 at the back of the heel and 1 at the tip of the toe. A side is -1 at the edge of the big toe and 1 at
+the other edge. The throat is the front of the opening for the ankle.
+"""
+
+from dataclasses import dataclass
+from functools import cached_property
+
+import numpy as np
+
+from vision.arrays import FloatArray, Mask
+from vision.detection.colour_evidence import fill_convex_hull
+from vision.garment.cutout import Cutout
+from vision.garment.outline import find_row_extents, smooth_sequence, trace_contour
+from vision.garment.shoe_network import ShoeStyle
+from vision.garment.shoe_photo import ShoePhoto
+from vision.geometry import interpolate_points
+from vision.raster import (
+    blur_image,
+    dilate_mask,
+    fill_polygon,
+    fill_unknown,
+    keep_largest_component,
+    open_mask,
+    sample_image,
+    smoothstep,
+)
+
+# Loose straps and laces are narrower than twice this share of the shoe's width. A pointed toe is kept.
+STRAP_RADIUS_SHARE = 0.24
+TOE_RADIUS_SHARE = 0.08
+TOE_POSITION = 0.75
+OUTLINE_INSET_PIXELS = 2
+THROAT_RANGE = (0.12, 0.8)
+LINING_MARGIN_PIXELS = 3
+# Further out, the outline often includes the sole or a shadow.
+MAX_UPPER_SIDE = 0.9
+# The quarters are the sides of the upper beside the opening. They start between these sides, and this far in front of
+# the throat.
+QUARTER_SIDES = (0.45, 0.8)
+QUARTER_MARGIN = 0.06
+QUARTER_BLUR_PIXELS = 12
+QUARTER_BLUR_SHARE = 0.65
+# The rim of a sandal's sole lies beyond this side and this position. It is as open as the footbed beside it.
+MAX_FOOTBED_SIDE = 0.62
+MAX_FOOTBED_POSITION = 0.9
+# If this share of a sandal's toe is open, no strap lies beyond OPEN_TOE_POSITION.
+MIN_OPEN_TOE_SHARE = 0.08
+OPEN_TOE_POSITION = 0.86
+RIM_POSITIONS = np.linspace(0.88, 0.995, 30)[:, None]
+RIM_SIDES = np.array([-0.98, -0.92, 0.92, 0.98])
+
+
+@dataclass(frozen=True)
+class TopPhoto:
+    cutout: Cutout
+    opening: Mask
+    style: ShoeStyle
+    # The convex outline without loose straps: its first row, and the left and right column of each row, (n, 2).
+    first_row: int
+    extents: FloatArray
+
+    @property
+    def aspect_ratio(self) -> float:
+        return len(self.extents) / float(np.ptp(self.extents, axis=1).max())
+
+    @cached_property
+    def throat_position(self) -> float:
+        """The position at which the centre line first leaves the opening."""
+        positions = np.linspace(0, 1, len(self.extents))[:, None]
+        is_open = self._sample_image(self.opening, positions, np.zeros(1)) > 0.5
+        is_exit = np.maximum.accumulate(is_open) & ~is_open & (positions > THROAT_RANGE[0])
+        return float(np.clip(positions[is_exit.argmax(), 0], *THROAT_RANGE))
+
+    def measure_widths(self, positions: FloatArray) -> FloatArray:
+        """Return shares of the largest width."""
+        widths = np.ptp(self.extents, axis=1)
+        return np.interp(positions, np.linspace(0, 1, len(widths)), widths / widths.max())
+
+    def measure_rim_colour(self) -> FloatArray:
+        """Return the colour of the outline round the toe, where the sole shows if it does anywhere."""
+        return np.median(self.sample_colours(RIM_POSITIONS, RIM_SIDES), axis=(0, 1))
+
+    def sample_colours(self, positions: FloatArray, sides: FloatArray) -> FloatArray:
+        return self._sample_image(self.cutout.colour, positions, sides)
+
+    def sample_upper(self, positions: FloatArray, sides: FloatArray) -> FloatArray:
+        """Return colours without the lining. The photo hardly shows the quarters, so they repeat the vamp."""
+        colour = fill_unknown(self.cutout.colour, self.cutout.mask & ~dilate_mask(self.opening, LINING_MARGIN_PIXELS))
+        sides = MAX_UPPER_SIDE * np.clip(sides, -1, 1)
+        if self.style == ShoeStyle.SANDAL:
+            return self._sample_image(colour, positions, sides)
+        start = self.throat_position + QUARTER_MARGIN * smoothstep(*QUARTER_SIDES, np.abs(sides))
+        depths = np.maximum(start - positions, 0)
+        positions = np.maximum(positions, start) + (1 - start) * depths
+        sharp = self._sample_image(colour, positions, sides)
+        blurred = self._sample_image(blur_image(colour, QUARTER_BLUR_PIXELS), positions, sides)
+        return sharp + QUARTER_BLUR_SHARE * smoothstep(0, QUARTER_MARGIN, depths)[..., None] * (blurred - sharp)
+
+    def sample_straps(self, positions: FloatArray, sides: FloatArray) -> Mask:
+        """Return where a sandal covers the foot."""
+        footbed_sides = np.clip(sides, -MAX_FOOTBED_SIDE, MAX_FOOTBED_SIDE)
+        opening = self._sample_image(self.opening, np.minimum(positions, MAX_FOOTBED_POSITION), footbed_sides)
+        toe_positions, toe_sides = np.linspace(OPEN_TOE_POSITION, 1)[:, None], np.linspace(-1, 1)
+        has_open_toe = self._sample_image(self.opening, toe_positions, toe_sides).mean() > MIN_OPEN_TOE_SHARE
+        return (1 - opening) * ~(has_open_toe & (positions > OPEN_TOE_POSITION))
+
+    def _sample_image(self, image: FloatArray, positions: FloatArray, sides: FloatArray) -> FloatArray:
+        edges = interpolate_points(positions, np.linspace(0, 1, len(self.extents)), self.extents)
+        columns = edges[..., 0] + (edges[..., 1] - edges[..., 0]) * (np.clip(sides, -1, 1) + 1) / 2
+        rows = self.first_row + np.clip(positions, 0, 1) * (len(self.extents) - 1)
+        return sample_image(image, np.dstack(np.broadcast_arrays(columns, rows)))
+
+
+def trace_top_photo(photo: ShoePhoto) -> TopPhoto:
+    # The photo shows the wearer's right shoe, and the toe that turns to the image's right is the left shoe's.
+    cutout = photo.cutout.flip_horizontally()
+    mask, bounds = cutout.mask, cutout.bounds
+    width = np.median(mask.sum(axis=1)[bounds.top : bounds.bottom])
+    is_toe = np.arange(len(mask))[:, None] > bounds.top + TOE_POSITION * bounds.shape[0]
+    # Gaps between a sandal's straps would let the opening remove too much.
+    filled = fill_polygon(trace_contour(mask), mask.shape)
+    body = open_mask(filled, STRAP_RADIUS_SHARE * width) | open_mask(filled, TOE_RADIUS_SHARE * width) & is_toe
+    hull = fill_convex_hull(keep_largest_component(body))
+    rows = np.flatnonzero(hull.any(axis=1))[:-OUTLINE_INSET_PIXELS]
+    extents = smooth_sequence(find_row_extents(hull)[rows], 6) + OUTLINE_INSET_PIXELS * np.array([1, -1])
+    return TopPhoto(cutout, photo.opening[:, ::-1].copy(), photo.style, int(rows[0]), extents)
