@@ -4,33 +4,32 @@ import argparse
 from functools import partial
 from pathlib import Path
 
+import numpy as np
 import torch
-from torch import Tensor, nn
+from torch import Tensor
 from torch.nn import functional
 from torch.utils.data import DataLoader
 
-from training.garments.train_segmenter import FEATURE_NAMES
+from training.encoding import Batch, EncodedExamples, get_feature_maps
+from training.garments.checkpoints import save_checkpoint
 from training.loop import minimize_losses
-from training.onnx_export import export_module, save_half_precision
-from training.shoes.checkpoint import restore_layers
-from training.shoes.examples import ShoeExamples
+from training.shoes.examples import sample_example
 from training.shoes.labels import load_labelled_shoes
 from training.shoes.network import ShoeNetwork
 from vision.garment.shoe_network import INPUT_SIZE
 
 BATCH_SIZE = 16
-CALIBRATION_BATCH_SIZE = 96
 LEARNING_RATE = 5e-3
 FINE_TUNING_LEARNING_RATE = 2e-3
 WEIGHT_DECAY = 0.05
 # Shoe mask, opening mask, direction, view and style.
 LOSS_WEIGHTS = torch.tensor([6, 4, 1, 0.3, 0.6])
-TRACE_IMAGES = torch.zeros(1, 4, INPUT_SIZE, INPUT_SIZE)
+TRACE_INPUTS = {"images": torch.zeros(1, 4, INPUT_SIZE, INPUT_SIZE)}
+OUTPUT_NAMES = ("maps", "view_logits", "style_logits")
 
 
-def compute_losses(network: ShoeNetwork, batch: dict[str, Tensor]) -> Tensor:
-    feature_maps = [batch[name].contiguous(memory_format=torch.channels_last) for name in FEATURE_NAMES]
-    maps, view_logits, style_logits = network.trained_layers(feature_maps, batch["image"])
+def compute_losses(network: ShoeNetwork, batch: Batch) -> Tensor:
+    maps, view_logits, style_logits = network.trained_layers(get_feature_maps(batch), batch["images"])
     mask_errors = functional.binary_cross_entropy_with_logits(maps[:, :2], batch["masks"], reduction="none")
     direction_errors = (maps[:, 2:] - batch["direction"][..., None, None]).abs().sum(dim=1, keepdim=True)
     errors, weights = torch.cat([mask_errors, direction_errors], dim=1), batch["map_weights"]
@@ -40,17 +39,13 @@ def compute_losses(network: ShoeNetwork, batch: dict[str, Tensor]) -> Tensor:
     return LOSS_WEIGHTS * torch.hstack([map_losses, view_loss, style_loss])
 
 
-def save_network(network: nn.Module, path: Path) -> None:
-    save_half_precision(export_module(network, {"images": TRACE_IMAGES}, ["maps", "view_logits", "style_logits"]), path)
-
-
 def parse_arguments() -> argparse.Namespace:
     parser = argparse.ArgumentParser(description="Write the ONNX file output_path.")
     parser.add_argument("photo_directory", type=Path)
     parser.add_argument("cutout_directory", type=Path, help="cache of the photos' cut-outs")
     parser.add_argument("output_path", type=Path)
     parser.add_argument("--steps", type=int, required=True)
-    parser.add_argument("--initial-weights", type=Path, help="an earlier output to fine-tune")
+    parser.add_argument("--initial-weights", type=Path, help="the .pt file of an earlier run, to fine-tune")
     parser.add_argument("--seed", type=int, default=0)
     return parser.parse_args()
 
@@ -62,19 +57,17 @@ def main() -> None:
     arguments.cutout_directory.mkdir(parents=True, exist_ok=True)
     shoes = load_labelled_shoes(arguments.photo_directory, arguments.cutout_directory)
     network = ShoeNetwork().to(memory_format=torch.channels_last)
-    encoder = export_module(network.frozen_encoder, {"images": TRACE_IMAGES[:, :3]}, FEATURE_NAMES)
-    examples = ShoeExamples(shoes, encoder, arguments.seed)
-    learning_rate = FINE_TUNING_LEARNING_RATE if arguments.initial_weights else LEARNING_RATE
     if arguments.initial_weights:
-        sample = next(iter(DataLoader(examples, CALIBRATION_BATCH_SIZE)))
-        feature_maps = [sample[name] for name in FEATURE_NAMES]
-        restore_layers(network.trained_layers, arguments.initial_weights, feature_maps, sample["image"])
-    batches = DataLoader(examples, BATCH_SIZE, num_workers=1)
-    batch_losses = (compute_losses(network, batch) for batch in batches)
+        network.load_state_dict(torch.load(arguments.initial_weights))
+    generator = np.random.default_rng(arguments.seed)
+    examples = EncodedExamples(partial(sample_example, shoes, generator), network.frozen_encoder)
+    batch_losses = (compute_losses(network, batch) for batch in DataLoader(examples, BATCH_SIZE))
+    learning_rate = FINE_TUNING_LEARNING_RATE if arguments.initial_weights else LEARNING_RATE
     optimizer = torch.optim.AdamW(network.trained_layers.parameters(), learning_rate, weight_decay=WEIGHT_DECAY)
-    minimize_losses(
-        network, optimizer, batch_losses, arguments.steps, partial(save_network, path=arguments.output_path)
+    save = partial(
+        save_checkpoint, onnx_path=arguments.output_path, output_names=OUTPUT_NAMES, trace_inputs=TRACE_INPUTS
     )
+    minimize_losses(network, optimizer, batch_losses, arguments.steps, save)
 
 
 if __name__ == "__main__":
