@@ -54,7 +54,7 @@ def estimate_ease(garment: np.ndarray, occluder: np.ndarray, shape: BodyShape) -
         np.interp(rows, rows[is_side_seen], median_filter(side_ease[is_side_seen], EASE_WINDOW, mode="nearest"))
         for side_ease, is_side_seen in zip(measured.T, is_seen.T, strict=True)
     ]
-    return np.maximum(gaussian_filter1d(np.column_stack(sides), 3, axis=0), 1)
+    return np.asarray(gaussian_filter1d(np.column_stack(sides), 3, axis=0))
 
 
 def remove_slivers(mask: np.ndarray, body: np.ndarray) -> np.ndarray:

@@ -84,7 +84,7 @@ def _build_upper(subject: Subject, upper: np.ndarray, behind_arms: np.ndarray, t
     )
     cloth = remove_slivers(upper & (~behind_arms | shoulders) & ~select_raised_shoulders(subject), torso)
     _, hem_y = find_row_range(cloth, shape.waist_y)
-    outline = select_body_width(shape, estimate_ease(cloth & below_armpits, behind_arms, shape))
+    outline = select_body_width(shape, np.maximum(estimate_ease(cloth & below_armpits, behind_arms, shape), 1))
     in_arm_shadow = dilate_mask(cloth, ARM_SHADOW_REACH) & ~sleeves[0] & ~sleeves[1]
     outline |= upper & (select_sleeve_seams(sleeves, cloth) | in_arm_shadow)
     flanks = dilate_mask(behind_arms, OVERLAP) & outline & select_rows(shape.armpits[0, 1], hem_y)

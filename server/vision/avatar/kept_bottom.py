@@ -15,7 +15,7 @@ from vision.avatar.cloth_outline import (
     select_rows,
     select_sleeve_seams,
 )
-from vision.avatar.cloth_tears import close_tears
+from vision.avatar.cloth_tears import close_tears, select_side_notches
 from vision.avatar.drawing import draw_convex_hull
 from vision.avatar.extraction import extract_part
 from vision.avatar.hand_shadows import select_hand_shadows
@@ -57,7 +57,7 @@ def build_kept_bottom(subject: Subject, lower: np.ndarray, behind_arms: np.ndarr
     overhangs, under_tails = select_overhangs(cloth, silhouette, shape)
     cloth &= ~overhangs
     ease = estimate_ease(cloth, occluders, shape)
-    max_ease = _limit_overhang(ease, shape, hem_y)
+    max_ease = _limit_overhang(np.maximum(ease, 1), shape, hem_y)
     cloth &= select_body_width(shape, max_ease)
 
     ease = np.minimum(ease, max_ease)
@@ -70,6 +70,8 @@ def build_kept_bottom(subject: Subject, lower: np.ndarray, behind_arms: np.ndarr
     hidden_cloth = is_covered & select_rows(top_y, hem_y) | (pelvis | dilate_mask(cloth, 1)) & silhouette
     legs = remove_slivers((label_map == Region.SKIN) & select_rows(shape.hip_centre[1]) & ~occluders, outline)
     hidden_cloth = close_tears(cloth | hidden_cloth & ~overhangs, legs | left_foot.mask | right_foot.mask, shape)
+    notches = select_side_notches(hidden_cloth, shape) & ~legs
+    hidden_cloth |= notches
     cloth &= hidden_cloth
     for foot in (left_foot, right_foot):
         hidden_cloth |= select_hem_notches(subject.figure, cloth, foot.mask)
@@ -78,7 +80,7 @@ def build_kept_bottom(subject: Subject, lower: np.ndarray, behind_arms: np.ndarr
     cloth &= ~under_tails & ~select_hand_shadows(subject.figure, cloth, behind_arms)
     tails = keep_seeded_components((items | overhangs | under_tails) & lower & ~behind_arms, dilate_mask(top, OVERLAP))
     return KeptBottom(
-        cloth=_round_repainted_sides(extract_part(subject.person, cloth, hidden_cloth), cloth),
+        cloth=_round_repainted_sides(extract_part(subject.person, cloth, hidden_cloth), cloth | notches),
         legs=extract_part(subject.person, legs, hidden_legs),
         overhangs=extract_part(subject.person, tails, dilate_mask(tails, OVERLAP) & top),
     )

@@ -6,7 +6,7 @@ import pytest
 from vision.avatar.analysis import AvatarAnalysis
 from vision.avatar.assembly import assemble_body
 from vision.avatar.cloth_outline import select_body_width, select_rows
-from vision.avatar.cloth_tears import close_tears
+from vision.avatar.cloth_tears import close_tears, select_side_notches
 from vision.avatar.drawing import draw_stroke
 from vision.avatar.extraction import extract_part
 from vision.avatar.regions import Region
@@ -159,6 +159,18 @@ def test_tear_in_the_side_of_a_skirt_is_closed(subject):
     closed = close_tears(skirt & ~tear, np.zeros_like(skirt), shape)
 
     assert closed[tear & erode_mask(skirt, 5)].all()
+
+
+def test_notch_in_the_side_of_a_trouser_leg_is_filled(subject):
+    shape, trousers = subject.measurement.shape, subject.label_map == Region.LOWER
+    row = round(shape.crotch[1]) + 70
+    notch = trousers & draw_stroke(np.array([np.flatnonzero(trousers[row])[-1], row]), 20, CANVAS.shape)
+
+    assert select_side_notches(trousers & ~notch, shape)[notch].mean() > 0.75
+
+
+def test_whole_trousers_have_no_notch(subject):
+    assert not select_side_notches(subject.label_map == Region.LOWER, subject.measurement.shape).any()
 
 
 def test_gap_between_trouser_legs_stays_open(subject):
