@@ -3,19 +3,16 @@
 import argparse
 import csv
 from collections.abc import Iterable
-from dataclasses import dataclass
 from pathlib import Path
 
 import numpy as np
 from PIL import Image
 
 from training.limbs.decomposition import fit_surface_model, measure_error
-from training.limbs.hands import average_hands, collect_hands
 from training.limbs.priors import draw_prior
 from training.limbs.textures import TextureSample, collect_samples
-from vision.arrays import FloatArray
 from vision.avatar.framing import frame_person
-from vision.avatar.subject import describe_subject
+from vision.avatar.subject import Subject, describe_subject
 from vision.avatar.validation import find_subject
 from vision.body.limb_model import WEIGHTS_PATH, LimbModel, Surface
 from vision.serialization import serialize_dataclass
@@ -23,11 +20,7 @@ from vision.serialization import serialize_dataclass
 # Every fourth row of the manifest is kept for evaluation.
 HOLDOUT_PERIOD = 4
 
-
-@dataclass(frozen=True)
-class Examples:
-    samples: dict[Surface, list[TextureSample]]
-    hands: list[FloatArray]
+Examples = dict[Surface, list[TextureSample]]
 
 
 def split_photos(people_directory: Path) -> tuple[list[Path], list[Path]]:
@@ -38,14 +31,16 @@ def split_photos(people_directory: Path) -> tuple[list[Path], list[Path]]:
     return [path for path in paths if path not in held_out], held_out
 
 
+def load_subject(path: Path) -> Subject:
+    image = np.asarray(Image.open(path).convert("RGB"))
+    return describe_subject(frame_person(image, find_subject(image)))
+
+
 def load_examples(paths: Iterable[Path]) -> Examples:
-    examples = Examples({surface: [] for surface in Surface}, [])
+    examples: Examples = {surface: [] for surface in Surface}
     for path in paths:
-        image = np.asarray(Image.open(path).convert("RGB"))
-        subject = describe_subject(frame_person(image, find_subject(image)))
-        examples.hands.extend(collect_hands(subject))
-        for surface, samples in collect_samples(subject).items():
-            examples.samples[surface].extend(samples)
+        for surface, samples in collect_samples(load_subject(path)).items():
+            examples[surface].extend(samples)
     return examples
 
 
@@ -53,14 +48,13 @@ def train_limb_model(training: Examples, held_out: Examples) -> LimbModel:
     models = []
     for surface in Surface:
         prior = draw_prior(surface)
-        fit = fit_surface_model(training.samples[surface], prior)
+        fit = fit_surface_model(training[surface], prior)
         models.append(fit.model)
         print(f"{surface.name}: {fit.sample_count} samples, {fit.explained_variance:.0%} of the variance explained")
         for name, template in (("flat", np.zeros_like(prior)), ("prior", prior), ("trained", fit.model.mean)):
-            error = measure_error(held_out.samples[surface], template)
-            print(f"  {name}: error {error:.3f} on {len(held_out.samples[surface])} held-out samples")
-    print(f"HAND: {len(training.hands)} samples")
-    return LimbModel(tuple(models), average_hands(training.hands))
+            error = measure_error(held_out[surface], template)
+            print(f"  {name}: error {error:.3f} on {len(held_out[surface])} held-out samples")
+    return LimbModel(tuple(models))
 
 
 def main() -> None:

@@ -12,7 +12,7 @@ from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
 from vision.body.arm_motion import ArmMotion
 from vision.body.pose_presets import HangingArm, PosedArm
-from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, BodyShape, Limb
+from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, BodyShape, Limb
 from vision.layer import CANVAS, Layer
 from vision.raster import dilate_mask, sample_image
 
@@ -22,7 +22,10 @@ Item = TypeVar("Item")
 REST_POSE = HangingArm(0.16, 0.07, 0.07)
 # Of the upper arm and the forearm, in torso lengths.
 AVERAGE_BONE_LENGTHS = (0.56, 0.5)
-# In torso lengths. Skin this near to the hair has strands on it, which must not move to the other arm.
+# From the shoulders to the ankles. Long legs go with long arms, within these factors.
+AVERAGE_HEIGHT = 2.46
+STRETCH_RANGE = (0.97, 1.08)
+# In torso lengths. Skin this near to the hair has strands on it, which must not move with the arm.
 STRAY_HAIR_REACH = 0.1
 
 
@@ -34,12 +37,13 @@ class ArmSource:
 
 def select_arm_source(subject: Subject, side: int) -> ArmSource:
     """Prefer the arm itself, then the mirror image of the other arm, then an arm of the limb model."""
-    shape = subject.measurement.shape
-    if is_arm_intact(subject, side):
+    shape, is_intact = subject.measurement.shape, [is_arm_intact(subject, each) for each in SIDES]
+    subject = _remove_stray_hair(subject)
+    if is_intact[side]:
         if is_elbow_behind_torso(shape, side):
             return ArmSource(_move_to_rest(subject, side, shape.arms[side], side), has_hand=True)
         return ArmSource(subject, has_hand=True)
-    if is_arm_intact(subject, 1 - side):
+    if is_intact[1 - side]:
         other = shape.arms[1 - side]
         mirrored = replace(other, centre_offsets=-other.centre_offsets)
         return ArmSource(_move_to_rest(subject, 1 - side, mirrored, side), has_hand=True)
@@ -49,13 +53,22 @@ def select_arm_source(subject: Subject, side: int) -> ArmSource:
     return ArmSource(_move_to_rest(sleeve_only, side, _create_average_arm(shape, side), side), has_hand=False)
 
 
+def _remove_stray_hair(subject: Subject) -> Subject:
+    measurement = subject.measurement
+    is_clear = ~dilate_mask(subject.label_map == Region.HAIR, STRAY_HAIR_REACH * measurement.shape.torso_length)
+    skin = replace(measurement.skin, arms=tuple(arm & is_clear for arm in measurement.skin.arms))
+    return replace(subject, measurement=replace(measurement, skin=skin))
+
+
 def _create_average_arm(shape: BodyShape, side: int) -> Limb:
     """Return an arm of average proportions with the person's girth."""
     arm = shape.arms[side]
     girth = np.median([limb.radii / ARM_TEMPLATE.radii for limb in shape.arms])
     scales = np.interp(LIMB_POSITIONS, [0, 0.3], [arm.radii[0] / ARM_TEMPLATE.radii[0], girth])
     template = ARM_TEMPLATE.scale(scales, OUTWARD_SIGNS[side])
-    joints = arm.joints[0] + np.outer(np.cumsum([0, *AVERAGE_BONE_LENGTHS]), (0, shape.torso_length))
+    height = max(leg.joints[2, 1] for leg in shape.legs) - shape.shoulder_centre[1]
+    stretch = np.clip(height / shape.torso_length / AVERAGE_HEIGHT, *STRETCH_RANGE)
+    joints = arm.joints[0] + np.outer(np.cumsum([0, *AVERAGE_BONE_LENGTHS]), (0, stretch * shape.torso_length))
     return Limb(joints, template.radii, template.centre_offsets)
 
 
@@ -74,10 +87,7 @@ def _move_to_rest(subject: Subject, source_side: int, limb: Limb, side: int) -> 
 
     # Bilinear sampling would blur the fingers.
     pixels = np.clip(cv2.remap(subject.person.pixels, sources[..., 0], sources[..., 1], cv2.INTER_CUBIC), 0, 1)
-    skin = measurement.skin.arms[source_side] & ~dilate_mask(
-        subject.label_map == Region.HAIR, STRAY_HAIR_REACH * shape.torso_length
-    )
-    arm_skins = _replace_item(measurement.skin.arms, side, move_mask(skin))
+    arm_skins = _replace_item(measurement.skin.arms, side, move_mask(measurement.skin.arms[source_side]))
     measurement = replace(
         measurement,
         shape=replace(shape, arms=_replace_item(shape.arms, side, target.limb)),

@@ -26,10 +26,14 @@ from vision.raster import blur_image, close_mask, compute_inner_distance, dilate
 # Positions along the arm.
 HAND_LAYER_FADE = (0.78, 0.84)
 SHOULDER_FADE = (SLEEVE_START, 0.05)
+CAP_START = 0.07
+CAP_LENGTH = 0.13
 HEM_CLEARANCE = 0.025
 ARMPIT_FADE = (0.05, 0.13)
 # Offsets from the arm's centre, in radii, over which its inner edge fades in above the armpit.
 INNER_EDGE_FADE = (-1.0, 0.0)
+# Distances from the centre of the arm's rounded top, in its radii.
+CAP_FADE = (1.08, 1.0)
 HAND_ROUNDNESS = 0.4
 TORSO_EDGE_FADE_PIXELS = 7.0
 SLEEVE_OVERLAP_PIXELS = 12.0
@@ -51,8 +55,9 @@ def build_arm_parts(source: ArmSource, tone: SkinTone, side: int, bare_torso: La
         joined = attach_photographed_hand(subject, surface, side)
     else:
         joined = attach_model_hand(subject, surface, side, tone.contrast)
-    cap_distance = np.linalg.norm(surface.box.create_grid() - arm.compute_centres(0), axis=2) * (surface.positions < 0)
-    alpha = joined.alpha * smoothstep(arm.radii[0], arm.radii[0] - 2, cap_distance)
+    # The torso's outline rounds the shoulder, so the arm ends inside it.
+    cap_heights = np.minimum(surface.positions - CAP_START, 0) / CAP_LENGTH
+    alpha = joined.alpha * smoothstep(*CAP_FADE, np.hypot(cap_heights, surface.facing))
     # A hand is wider and flatter than the tube of the arm.
     facing = surface.facing * np.interp(surface.positions, WRIST_FADE, (1, HAND_ROUNDNESS))
     bare = paint_skin(subject, joined.skin, replace(surface, alpha=alpha, facing=facing), joined.shading, tone)

@@ -1,17 +1,18 @@
-"""Joins a hand to the bare forearm: the photographed one, or the limb model's."""
+"""Joins a hand to the bare forearm: the photographed one, or the hand model's."""
 
 from dataclasses import dataclass
 
 import numpy as np
 
 from vision.arrays import FloatArray, Mask, Points
-from vision.avatar.drawing import draw_stroke
+from vision.avatar.drawing import draw_convex_hull, draw_stroke
 from vision.avatar.extraction import soften_boundary
+from vision.avatar.hand_model import load_hand_model
 from vision.avatar.matte import smooth_outline
 from vision.avatar.skin_surfaces import SkinSurface, locate_hand_texture
 from vision.avatar.skin_tone import compute_mean_shading
 from vision.avatar.subject import Subject
-from vision.body.limb_model import load_limb_model, sample_texture
+from vision.body.limb_model import sample_texture
 from vision.geometry import normalize_vectors
 from vision.layer import CANVAS
 from vision.raster import dilate_mask, keep_largest_component, smoothstep
@@ -20,14 +21,13 @@ from vision.raster import dilate_mask, keep_largest_component, smoothstep
 WRIST_FADE = (0.95, 1.02)
 WRIST_SMOOTHING_START = (0.88, 0.94)
 WRIST_SMOOTHING_OVERRUN = (0.07, 0.03)
+WRIST_OVERRUN = 0.015
 # The forearm continues under this much of the hand, to fill behind a slanted cuff.
 HAND_OVERLAP_PERCENT = 12
 WRIST_SMOOTHING_PIXELS = 3.9
 # A hand is darker, in log luminance, and redder than the person's mean tone.
 HAND_SHADE = 0.04
 HAND_FLUSH = 0.025
-# The model is a mean of broad hands.
-MODEL_HAND_WIDTH = 0.92
 # In wrist radii.
 HEEL_LENGTH = 2.0
 HEEL_RADIUS = 0.9
@@ -63,9 +63,10 @@ def attach_photographed_hand(subject: Subject, surface: SkinSurface, side: int) 
 def attach_model_hand(subject: Subject, surface: SkinSurface, side: int, contrast: float) -> JoinedHand:
     """`contrast` is the skin tone's. It applies to the roundness of a limb, and would exaggerate the knuckles."""
     arm = subject.measurement.shape.arms[side]
-    origin, axes = locate_hand_texture(arm, side, MODEL_HAND_WIDTH)
+    origin, axes = locate_hand_texture(arm, side)
     points = (surface.box.create_grid() - origin) @ np.linalg.inv(axes)
-    hand_shading, hand_alpha, flush = np.moveaxis(sample_texture(load_limb_model().hand, points), -1, 0)
+    texture = load_hand_model().select_hand(subject.measurement.neck.radius)
+    hand_shading, hand_alpha, flush = np.moveaxis(sample_texture(texture, points), -1, 0)
     share = smoothstep(*WRIST_FADE, surface.positions)
     shading = (1 - share) * compute_mean_shading(surface) + share * (hand_shading - HAND_SHADE) / max(contrast, 1)
     skin = subject.measurement.skin.arms[side]
@@ -81,7 +82,9 @@ def _join_outlines(surface: SkinSurface, hand_alpha: Mask) -> Mask:
         float(np.percentile(np.append(positions[hand_alpha > 0.5], 1), HAND_OVERLAP_PERCENT)), WRIST_FADE[1]
     )
     joined = np.maximum(surface.alpha * (positions < forearm_end), hand_alpha * smoothstep(*WRIST_FADE, positions))
-    rounded = smooth_outline(joined, WRIST_SMOOTHING_PIXELS)
+    # The forearm widens gradually into a hand that comes out of a cuff.
+    is_wrist = (joined > 0.5) & (positions > WRIST_SMOOTHING_START[1]) & (positions < forearm_end + WRIST_OVERRUN)
+    rounded = smooth_outline(np.maximum(joined, draw_convex_hull(is_wrist)), WRIST_SMOOTHING_PIXELS)
     at_wrist = smoothstep(*WRIST_SMOOTHING_START, positions) * smoothstep(
         *WRIST_SMOOTHING_OVERRUN, positions - forearm_end
     )

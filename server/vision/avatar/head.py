@@ -11,7 +11,6 @@ from vision.avatar.hair_outline import round_hair_outline
 from vision.avatar.landmarks import Joint
 from vision.avatar.long_hair import compute_back_share, compute_shoulder_heights, continue_hair
 from vision.avatar.regions import Region
-from vision.avatar.seeds import EAR_WIDTH, POSSIBLE_SKIN_DISTANCE
 from vision.avatar.skin_samples import compute_skin_distance
 from vision.avatar.subject import Subject
 from vision.body.shape import SIDES
@@ -20,6 +19,7 @@ from vision.raster import blur_image, dilate_mask, erode_mask, keep_seeded_compo
 
 # Lengths are in torso lengths.
 JAW_HEIGHT = 0.11
+EAR_WIDTH = 0.04
 CROP_MARGIN = 0.15
 HAND_RADIUS = 0.2
 # Skin colour within this distance of the head is an ear, an earring, a nose in profile or a wisp of hair.
@@ -32,11 +32,14 @@ MAX_SKIN_DETAIL = 3.0
 DETAIL_SIGMA_PIXELS = 2.0
 # In neck radii. Further out, skin under the hair is a bare shoulder.
 NECK_CLEARANCE = 1.2
+NECK_OUTLINE_REACH = 1.35
 MIN_LOCK_RADIUS_PIXELS = 5
 COLLAR_REACH_PIXELS = 10
-NECK_OUTLINE_REACH_PIXELS = 20
+NECK_OUTLINE_WIDTH_PIXELS = 7
 MAX_HOLE_RADIUS_PIXELS = 6
 MIN_WRIST_VISIBILITY = 0.8
+# On the scale of `compute_skin_distance`.
+POSSIBLE_SKIN_DISTANCE = 2.8
 
 
 @dataclass(frozen=True)
@@ -79,9 +82,9 @@ def _extract_nape(subject: Subject, head: np.ndarray, arms: np.ndarray) -> Layer
     nape = np.isin(label_map, (Region.SKIN, Region.HAIR)) & ~head & ~dilate_mask(arms, COLLAR_REACH_PIXELS)
     nape &= compute_shoulder_heights(subject, CANVAS) > MIN_NAPE_HEIGHT
     nape &= ~_select_bare_shoulders(subject, nape)
-    # Towards the old collar, the neck's outline is the torso layer's.
-    is_near_collar = dilate_mask(label_map == Region.UPPER, NECK_OUTLINE_REACH_PIXELS)
-    nape &= ~is_near_collar | erode_mask(figure.silhouette, COLLAR_REACH_PIXELS)
+    # The neck's outline is the torso layer's, and skin at the old collar would stand out of it.
+    is_outline = ~erode_mask(figure.silhouette & (label_map != Region.UPPER), NECK_OUTLINE_WIDTH_PIXELS)
+    nape &= ~(is_outline & (np.abs(subject.measurement.neck.compute_offsets(CANVAS)) < NECK_OUTLINE_REACH))
     nape &= figure.compute_distance_to(figure.face | (label_map == Region.HAIR)) < WISP_REACH
     nape = keep_seeded_components(nape, dilate_mask(head, 1))
     return extract_part(subject.person, nape | head & dilate_mask(nape, MIN_LOCK_RADIUS_PIXELS))
@@ -112,6 +115,7 @@ def _select_head(subject: Subject, arms: np.ndarray) -> np.ndarray:
     label_map, measurement = subject.label_map, subject.measurement
     jaw_y = measurement.shape.chin[1] - JAW_HEIGHT * measurement.shape.torso_length
     above_jaw = select_rows(bottom=jaw_y) & (label_map != Region.BACKGROUND)
+    above_jaw &= ~_select_raised_collar(subject, above_jaw)
     # Skin colour above the shoulders that leads to neither the face nor the body is a straw brim or sunlit hair.
     skin = label_map == Region.SKIN
     is_body = dilate_mask(subject.figure.face, 2) | arms | (compute_shoulder_heights(subject, CANVAS) < 0)
@@ -124,3 +128,10 @@ def _select_head(subject: Subject, arms: np.ndarray) -> np.ndarray:
     # Earrings and highlights inside the hair have other labels.
     outside = keep_seeded_components(~head, erode_mask(~head, MAX_HOLE_RADIUS_PIXELS))
     return subject.figure.silhouette & ~outside | subject.figure.face
+
+
+def _select_raised_collar(subject: Subject, above_jaw: np.ndarray) -> np.ndarray:
+    """Return the collar or hood that rises beside the jaw, unless it goes on over the head as a scarf does."""
+    landmarks, top = subject.figure.landmarks, subject.label_map == Region.UPPER
+    raised = keep_seeded_components(top, ~above_jaw) & above_jaw
+    return raised & ~keep_seeded_components(raised, select_rows(bottom=landmarks.face_outline[:, 1].min()))

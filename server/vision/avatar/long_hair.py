@@ -6,6 +6,7 @@ from vision.arrays import FloatArray, Mask
 from vision.avatar.drawing import draw_convex_hull
 from vision.avatar.matte import smooth_outline
 from vision.avatar.regions import Region
+from vision.avatar.skin_samples import select_face_skin
 from vision.avatar.subject import Subject
 from vision.body.shape import OUTWARD_SIGNS
 from vision.layer import CANVAS, Box, Layer, composite_layers
@@ -18,10 +19,13 @@ CHEST_HAIR_DEPTH = 0.06
 # Heights above the shoulder line between which hair that falls behind it passes to the back layer.
 BACK_HAIR_FADE = (0.15, 0.12)
 THROAT_RADIUS = 0.04
+CHIN_RADIUS = 0.05
 MAX_COLLAR_HEIGHT = 0.18
 # In neck radii from the neck's centre. Hair nearer to it is a beard, which stays in front.
-BEARD_FADE = (0.6, 0.9)
+BEARD_FADE = (0.75, 1.0)
 MAX_BEARD_ROOT_OFFSET = 0.25
+# Factor on the chin's distance from the colour of skin, since skin shows through a short beard.
+BEARD_PREFERENCE = 1.5
 MIN_SCARF_SHARE = 0.8
 # Distance between the sRGB colours, in 0..1, of hair and what it lies on. Below it the hair's ends cannot be matted.
 MIN_CHEST_CONTRAST = 0.45
@@ -59,23 +63,32 @@ def compute_shoulder_heights(subject: Subject, box: Box) -> FloatArray:
 
 def compute_back_share(subject: Subject, hair: np.ndarray, contrast: Mask, box: Box) -> Mask:
     """Return 1 where `hair` goes behind the shoulders: it ends there, or its ends blend into the old clothes."""
-    neck, heights = subject.measurement.neck, compute_shoulder_heights(subject, box)
-    on_chest = hair & (heights < -CHEST_HAIR_DEPTH)
-    ends = on_chest & ~erode_mask(hair, 2)
-    has_scarf = is_throat_covered(subject)
-    is_clear = _select_clear_of_face(subject, box)
-    offsets = np.abs(np.arange(box.left, box.right) - neck.centre[0]) / neck.radius
+    heights, offsets = compute_shoulder_heights(subject, box), subject.measurement.neck.compute_offsets(box)
     below_chin = np.arange(box.top, box.bottom)[:, None] > subject.measurement.shape.chin[1]
-    has_beard = (hair & below_chin & (offsets < MAX_BEARD_ROOT_OFFSET)).any()
-    column_shares = np.zeros(box.shape[1], np.float32)
-    for sign in OUTWARD_SIGNS:
-        from_neck = sign * (np.arange(box.left, box.right) - neck.centre[0])
-        if not erode_mask(on_chest, 2)[:, from_neck > 0].any():
-            column_shares += smoothstep(*BEARD_FADE, from_neck / neck.radius) if has_beard else from_neck > 0
-        elif not has_scarf and np.median(contrast[ends & (from_neck > 0)]) < MIN_CHEST_CONTRAST:
-            column_shares[from_neck >= 0] = 1
+    has_scarf = is_throat_covered(subject)
+    has_beard = _is_beard(subject, hair & below_chin & (np.abs(offsets) < MAX_BEARD_ROOT_OFFSET), box)
+    loose_share = smoothstep(*BEARD_FADE, np.abs(offsets)) if has_beard else np.ones(box.shape, np.float32)
+    on_chest = hair & (heights < -CHEST_HAIR_DEPTH) & (loose_share > 0.5)
+    ends = on_chest & ~erode_mask(hair, 2)
+    is_moved = np.zeros(box.shape, bool)
+    for is_on_side in (offsets < 0, offsets >= 0):
+        is_long = (erode_mask(on_chest, 2) & is_on_side).any()
+        if not (is_long and (has_scarf or np.median(contrast[ends & is_on_side]) >= MIN_CHEST_CONTRAST)):
+            is_moved |= is_on_side
     height_shares = np.maximum(smoothstep(*BACK_HAIR_FADE, heights), blur_image(below_chin & ~has_beard, 1.5))
-    return column_shares * blur_image(is_clear, 1.5) * height_shares
+    return is_moved * loose_share * blur_image(_select_clear_of_face(subject, box), 1.5) * height_shares
+
+
+def _is_beard(subject: Subject, under_chin: np.ndarray, box: Box) -> bool:
+    """A beard continues on the chin. The shadow of the jaw and a strand on the throat do not."""
+    figure, shape = subject.figure, subject.measurement.shape
+    chin = figure.face & figure.select_stroke(shape.chin, CHIN_RADIUS)
+    if not (under_chin.any() and chin.any()):
+        return False
+    colour = np.median(figure.lab_image[chin], axis=0)
+    references = (figure.lab_image[box.get_slices(CANVAS)][under_chin], figure.lab_image[select_face_skin(figure)])
+    to_hair, to_skin = (np.linalg.norm(colour - np.median(colours, axis=0)) for colours in references)
+    return bool(to_hair < BEARD_PREFERENCE * to_skin)
 
 
 def select_moved_strands(subject: Subject, front: Layer, torso: np.ndarray, box: Box) -> np.ndarray:

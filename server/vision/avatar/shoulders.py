@@ -26,6 +26,10 @@ NECK_LEVELLING = 0.6
 # Rise over run of the line from the shoulder tip to the neck.
 SHOULDER_SLOPE_RANGE = (0.28, 0.5)
 AVERAGE_SHOULDER_SLOPE = 0.36
+AVERAGE_SHOULDER_RISE = 0.07
+# The shoulder line curves up into a long neck: how far, by the depth of its straight end below the chin.
+NECK_LENGTHS = (0.03, 0.15)
+TRAPEZIUS_RISES = (0.0, 0.05)
 # Angles from straight up at the shoulder joint, in radians.
 TIP_ANGLE = 0.45
 RAY_ANGLES = np.linspace(0.1, 1.4, 6)
@@ -63,7 +67,10 @@ def trace_shoulder_lines(label_map: np.ndarray, neck: Neck, arms: tuple[Limb, ..
     """Return `BodyShape.shoulder_lines`. The base of the neck tilts less than the shoulders do."""
     lines = np.array([_trace_shoulder_line(label_map, neck, arms[side], side, torso_length) for side in SIDES])
     corrections = NECK_LEVELLING * (lines[:, 0, 1].mean() - lines[:, 0, 1])
-    lines[..., 1] += np.outer(corrections, np.linspace(1, 0, SHOULDER_LINE_POINT_COUNT))
+    shares = np.linspace(1, 0, SHOULDER_LINE_POINT_COUNT)
+    lines[..., 1] += np.outer(corrections, shares)
+    neck_length = (lines[:, 0, 1].mean() - neck.centre[1]) / torso_length
+    lines[..., 1] -= torso_length * np.interp(neck_length, NECK_LENGTHS, TRAPEZIUS_RISES) * shares**3
     return lines
 
 
@@ -71,7 +78,8 @@ def _trace_shoulder_line(label_map: np.ndarray, neck: Neck, arm: Limb, side: int
     """Return the top of the shoulder, from the base of the neck to the deltoid."""
     sign, joint, radius = OUTWARD_SIGNS[side], arm.joints[0], arm.radii[0]
     tip = joint + radius * rotate_vectors(UPWARD, -sign * TIP_ANGLE)
-    run = max(sign * (tip[0] - neck.centre[0]) - neck.radius - NECK_BASE_FLARE * torso_length, radius)
+    neck_x = neck.compute_axis(tip[1] - AVERAGE_SHOULDER_RISE * torso_length) + sign * neck.radius
+    run = max(sign * (tip[0] - neck_x) - NECK_BASE_FLARE * torso_length, radius)
     below_middle = np.array([tip[0] - sign * run / 2, joint[1]])
     rise = _measure_to_outline(label_map, below_middle, UPWARD, torso_length) - (joint[1] - tip[1])
     slope = AVERAGE_SHOULDER_SLOPE if np.isnan(rise) else np.clip(2 * rise / run, *SHOULDER_SLOPE_RANGE)

@@ -24,8 +24,8 @@ DEFINITIONS = (1.0, 0.6)
 # Flush per unit of pigment.
 PIGMENT_FLUSH = 0.3
 # The share of white that a highlight adds, which shows most on dark skin. The median tone already includes some.
-SHEEN_STRENGTH = 0.1
-SHEEN_EXPONENT = 18
+SHEEN_STRENGTH = 0.075
+SHEEN_EXPONENT = 14
 MEAN_SHEEN_SHARE = 0.25
 SHEEN_ELEVATION = -0.2
 SHEEN_ROUGHNESS = 0.22

@@ -8,7 +8,7 @@ from vision.arrays import FloatArray, Mask, Points
 from vision.avatar.neck import Neck
 from vision.body.limb_model import Surface
 from vision.body.shape import OUTWARD_SIGNS, SIDES, BodyShape, Limb
-from vision.geometry import compute_normals, rotate_vectors
+from vision.geometry import compute_angle, compute_normals, rotate_vectors
 from vision.layer import CANVAS, Box
 from vision.raster import blur_image, fill_polygon, smoothstep
 
@@ -28,8 +28,12 @@ WRIST_POSITION = 0.93
 TORSO_TEXTURE_ROWS = (0.0, 0.17, 0.42, 0.8, 1.0)
 # Distance in texture u from the middle to the side of the neck and to the shoulder joint.
 TORSO_TEXTURE_COLUMNS = (0.17, 0.42)
-# Angles in radians from straight up at which the torso's outline follows the deltoid.
-DELTOID_ANGLES = np.linspace(0.6, 2.2, 8)
+# The deltoid is one curve from this point of the shoulder line. Its other control points are in arm radii from the
+# shoulder joint, outwards and along the arm, and turn with the arm within these angles in radians.
+DELTOID_START_INDEX = -3
+DELTOID_POINTS = np.array([(0.92, -0.78), (1.1, 0.0), (1.06, 1.7)])
+DELTOID_ANGLE_RANGE = (-0.12, 0.14)
+BEZIER_POINT_COUNT = 12
 BOX_MARGIN_PIXELS = 12
 # Rounds the corners between the sampled radii of a limb.
 OUTLINE_SIGMA_PIXELS = 3.5
@@ -64,10 +68,10 @@ def build_limb_surface(surface: Surface, limb: Limb, side: int, torso_length: fl
     return SkinSurface(surface, box, alpha, texture_points.astype(np.float32), facing)
 
 
-def locate_hand_texture(arm: Limb, side: int, width_scale: float = 1) -> tuple[Points, Points]:
+def locate_hand_texture(arm: Limb, side: int) -> tuple[Points, Points]:
     """Return the canvas point of the hand texture's origin, and the vectors that its u and v span, (2, 2)."""
     axes = arm.length * np.array([OUTWARD_SIGNS[side] * compute_normals(arm.end_direction), arm.end_direction])
-    axes[0] *= width_scale * np.sqrt(arm.compute_radii(WRIST_POSITION) / (AVERAGE_WRIST_RADIUS * arm.length))
+    axes[0] *= np.sqrt(arm.compute_radii(WRIST_POSITION) / (AVERAGE_WRIST_RADIUS * arm.length))
     return arm.compute_centres(1) + HAND_TEXTURE_ORIGIN @ axes, HAND_TEXTURE_SIZE[:, None] * axes
 
 
@@ -84,7 +88,7 @@ def _map_torso_texture(shape: BodyShape, neck: Neck, neck_top: float, box: Box) 
     columns, rows = np.moveaxis(box.create_grid(), -1, 0)
     chest = (shape.shoulder_centre[0], shape.armpits[0, 1])
     waist = (shape.compute_edges(shape.waist_y).mean(), shape.waist_y)
-    midline = np.array([(neck.centre[0], neck_top), neck.centre, shape.sternal_notch, chest, waist])
+    midline = np.array([(neck.compute_axis(neck_top), neck_top), neck.centre, shape.sternal_notch, chest, waist])
     knot_rows = np.maximum.accumulate(midline[:, 1])
     offsets = columns - np.interp(rows, knot_rows, midline[:, 0])
     half_span, shoulder_drop = shape.arms[1].joints[0] - shape.shoulder_centre
@@ -97,13 +101,25 @@ def _map_torso_texture(shape: BodyShape, neck: Neck, neck_top: float, box: Box) 
 
 def _trace_torso_side(shape: BodyShape, neck: Neck, neck_top: float, side: int) -> Points:
     sign, arm, shoulder_line = OUTWARD_SIGNS[side], shape.arms[side], shape.shoulder_lines[side]
-    neck_x = neck.centre[0] + sign * neck.radius
-    # A quadratic Bezier curve from the side of the neck into the shoulder line.
-    start = np.array([neck_x, max(shoulder_line[0, 1] - NECK_FILLET * shape.torso_length, neck_top)])
-    corner = np.array([neck_x, shoulder_line[0, 1] - 2])
-    shares = np.linspace(0, 1, 6)[:, None]
-    fillet = (1 - shares) ** 2 * start + 2 * shares * (1 - shares) * corner + shares**2 * shoulder_line[1]
-    deltoid = [arm.joints[0] + rotate_vectors(np.array([0, -arm.radii[0]]), -sign * angle) for angle in DELTOID_ANGLES]
+    neck_rows = np.array([neck_top, max(shoulder_line[0, 1] - NECK_FILLET * shape.torso_length, neck_top)])
+    neck_rows = np.append(neck_rows, shoulder_line[0, 1] - 2)
+    neck_side = np.column_stack([neck.compute_axis(neck_rows) + sign * neck.radius, neck_rows])
+    fillet = _trace_bezier(np.array([*neck_side[1:], shoulder_line[1]]))
+    deltoid = _trace_bezier(np.array([shoulder_line[DELTOID_START_INDEX], *_place_deltoid(arm, sign)]))
     rows = np.linspace(shape.armpits[side, 1], shape.waist_y + TORSO_BELOW_WAIST * shape.torso_length, 16)
     flank = np.column_stack([shape.compute_edges(rows)[:, side], rows])
-    return np.vstack([[neck_x, neck_top], fillet, shoulder_line[2:], *deltoid, flank])
+    return np.vstack([neck_side[0], fillet, shoulder_line[2:DELTOID_START_INDEX], deltoid, flank])
+
+
+def _place_deltoid(arm: Limb, sign: int) -> Points:
+    """Return the control points around the shoulder joint. They end inside the arm in every pose."""
+    angle = np.clip(sign * compute_angle(arm.joints[1] - arm.joints[0]), *DELTOID_ANGLE_RANGE)
+    return arm.joints[0] + rotate_vectors(arm.radii[0] * DELTOID_POINTS * (sign, 1), sign * angle)
+
+
+def _trace_bezier(control_points: Points) -> Points:
+    shares = np.linspace(0, 1, BEZIER_POINT_COUNT)[:, None]
+    points = control_points[:, None]
+    while len(points) > 1:
+        points = (1 - shares) * points[:-1] + shares * points[1:]
+    return points[0]

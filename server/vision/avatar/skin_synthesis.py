@@ -11,6 +11,7 @@ from vision.avatar.skin_tone import LUMINANCE_WEIGHTS, SkinTone, convert_from_lo
 from vision.avatar.subject import Subject
 from vision.body.limb_model import Surface
 from vision.body.parts import SkinPart
+from vision.geometry import EPSILON
 from vision.layer import CANVAS, Layer
 from vision.raster import blur_image, compute_inner_distance, erode_mask, fill_unknown, resize_image, smoothstep
 
@@ -22,12 +23,15 @@ TINT_REACHES = {Surface.TORSO: 0.12, Surface.ARM: 0.3, Surface.LEG: 0.45}
 TINT_SIGMA = 0.012
 # Larger differences in log luminance and log chroma are a watch, a tattoo or a cast shadow, and are not continued.
 MAX_TINT_LUMINANCE = 0.3
-MAX_TINT_CHROMA = 0.1
+MAX_TINT_CHROMA = 0.07
 # An arm or a hand that is darker than the person's tone over this distance lies in shade.
 SHADE_SIGMA_PIXELS = 14
 # In log luminance: the shade that stays, and the most that is removed.
 NATURAL_SHADE = 0.15
 MAX_REMOVED_SHADE = 0.5
+# The difference in log colour, at equal luminance, that stays: hands are redder than arms.
+NATURAL_CAST = 0.08
+CAST_SIGMA_PIXELS = 4
 # Real skin's colour is continued this far, to reach the modelled outline.
 REAL_MARGIN_PIXELS = 4
 TEXTURE_MAP_STEP_PIXELS = 3
@@ -45,8 +49,9 @@ def paint_skin(
     synthetic = light_skin(surface, shading, tone, subject.measurement.shape)
     tint_weights = real_share * purity * surface.alpha
     if surface.surface is Surface.ARM and tint_weights.any():
-        real += _measure_shade(real - synthetic, tint_weights) * tone.shading_response
+        real += _compute_relighting(real - synthetic, tint_weights, tone)
     synthetic += _compute_tint(real - synthetic, tint_weights, surface.surface, subject.measurement.shape.torso_length)
+    synthetic = tone.compress_highlights(synthetic)
     colour = convert_from_log(synthetic + real_share[..., None] * (real - synthetic))
 
     layer = Layer.from_colour(colour, surface.alpha, surface.box).trim_margins()
@@ -72,10 +77,13 @@ def _compute_real_share(subject: Subject, purity: Mask, surface: SkinSurface) ->
     return smoothstep(0, blend_width, cloth_distance) * near_real_skin
 
 
-def _measure_shade(residual: FloatArray, weights: Mask) -> FloatArray:
-    """Return the log luminance to add to real skin, (height, width, 1). `residual` is real minus modelled skin."""
-    luminance = fill_unknown((residual @ LUMINANCE_WEIGHTS)[..., None], weights)[..., 0]
-    return np.clip(-blur_image(luminance, SHADE_SIGMA_PIXELS) - NATURAL_SHADE, 0, MAX_REMOVED_SHADE)[..., None]
+def _compute_relighting(residual: FloatArray, weights: Mask, tone: SkinTone) -> FloatArray:
+    """Return the log colour that takes an arm out of shade and coloured light. `residual` is real minus modelled."""
+    residual = fill_unknown(residual, weights)
+    cast = tone.measure_cast(blur_image(residual, CAST_SIGMA_PIXELS))
+    cast *= np.maximum(1 - NATURAL_CAST / (np.linalg.norm(cast, axis=2, keepdims=True) + EPSILON), 0)
+    shade = np.clip(-blur_image(residual @ LUMINANCE_WEIGHTS, SHADE_SIGMA_PIXELS) - NATURAL_SHADE, 0, MAX_REMOVED_SHADE)
+    return shade[..., None] * tone.shading_response - cast
 
 
 def _compute_tint(residual: FloatArray, weights: Mask, surface: Surface, torso_length: float) -> FloatArray:

@@ -20,7 +20,13 @@ LUMINANCE_WEIGHTS = np.array([0.3, 0.59, 0.11], np.float32)
 AVERAGE_SHADING_RESPONSE = np.array([0.8, 1.06, 1.24], np.float32)
 # Change of each channel's logarithm per unit of flush.
 FLUSH_RESPONSE = np.array([0.6, -0.4, 0.1], np.float32)
-MAX_RESPONSE_DEVIATION = 0.16
+# Change of each channel's logarithm per unit of red that is taken from a highlight.
+HIGHLIGHT_RESPONSE = np.array([1.0, 1.1, 1.15], np.float32)
+HIGHLIGHT_PERCENTILE = 97
+MIN_HEADROOM = 0.08
+# Finer detail, such as pores and collarbones, keeps its contrast in a highlight.
+HIGHLIGHT_SIGMA_PIXELS = 3.0
+MAX_RESPONSE_DEVIATION = 0.09
 MAX_SIDE_LIGHT = 0.2
 MAX_CONTRAST = 2.0
 # Relative to the expected contrast. An arm in deep shade shows none, but a synthesised one then looks flat.
@@ -37,10 +43,11 @@ FACE_LIGHT_LIMIT = (15, 0.0)
 LEG_LIGHT_LIMIT = (80, 0.3)
 MIN_LEG_SAMPLE_COUNT = 1500
 MAX_SHADE_CORRECTION = 0.22
-# Cheeks and knuckles are redder than the rest of the skin. On a limb, log(red / green) is rarely more
-# than this share of log(red / blue).
-MAX_LIMB_REDNESS = 0.55
-MAX_FLUSH = 0.08
+# Log(red / green) of a limb in white light, per log(red / blue), and the share of any excess that is removed.
+LIMB_REDNESS_RANGE = (0.45, 0.55)
+HUE_CORRECTION = 0.65
+# Pale skin is pink by this much more.
+REDNESS_TOLERANCE = 0.025
 # Log(red / green) of a pale limb at these log luminances, and its log(green / blue). Less looks grey.
 PALLOR_LUMINANCES = (-0.8, -0.5, -0.25)
 PALE_REDNESSES = (0.33, 0.25, 0.16)
@@ -68,10 +75,22 @@ class SkinTone:
     contrast: float
     # Standard deviation of pores, hair and sensor noise, in log luminance.
     grain: float
+    # The logarithm of the red channel in the face's highlights, which synthesised skin does not exceed.
+    max_log_red: float = 0
 
     def compute_log_colour(self, shading: FloatArray, facing: FloatArray) -> FloatArray:
         lit = (self.contrast * shading + self.side_light * facing)[..., None]
         return (self.log_colour + lit * self.shading_response).astype(np.float32)
+
+    def compress_highlights(self, log_colour: FloatArray) -> FloatArray:
+        """Skin whose red channel clips turns yellow, and a highlight that is brighter than the face looks oily."""
+        headroom = max(self.max_log_red - self.log_colour[0], MIN_HEADROOM)
+        excess = np.maximum(blur_image(log_colour[..., 0], HIGHLIGHT_SIGMA_PIXELS) - self.log_colour[0], 0)[..., None]
+        return log_colour - (excess - headroom * np.tanh(excess / headroom)) * HIGHLIGHT_RESPONSE
+
+    def measure_cast(self, residual: FloatArray) -> FloatArray:
+        """Return the part of a difference in log colour that light and shade do not explain."""
+        return residual - (residual @ LUMINANCE_WEIGHTS)[..., None] * self.shading_response
 
 
 class _SkinPixels(NamedTuple):
@@ -110,14 +129,14 @@ def measure_skin_tone(
     contrast = _fit_contrast(samples)
 
     median = np.median(samples.log_colours - contrast * samples.shading[:, None] * response, axis=0)
-    red, green, blue = median + _measure_shade(float(median @ LUMINANCE_WEIGHTS), face, legs) * response
-    flush = np.clip(red - green - MAX_LIMB_REDNESS * (red - blue), 0, MAX_FLUSH) * (1 - samples.is_arm.mean())
+    median += _measure_shade(float(median @ LUMINANCE_WEIGHTS), face, legs) * response
     return SkinTone(
-        _limit_saturation(_correct_pallor(np.array([red - flush / 3, green + flush / 3, blue]))),
+        _limit_saturation(_correct_pallor(_correct_hue(median))),
         response,
         float(np.clip(side_light, -MAX_SIDE_LIGHT, MAX_SIDE_LIGHT)),
         contrast,
         _measure_grain(samples),
+        float(np.percentile(face.log_colours[:, 0], HIGHLIGHT_PERCENTILE)),
     )
 
 
@@ -130,6 +149,15 @@ def _measure_shade(median_luminance: float, face: _SkinPixels, legs: Sequence[_S
         for pixels, (percentile, max_excess) in limits
     )
     return float(np.clip(min_luminance - median_luminance, 0, MAX_SHADE_CORRECTION))
+
+
+def _correct_hue(log_colour: FloatArray) -> FloatArray:
+    """Cheeks and knuckles are redder than a limb, and clothes, walls and leaves colour the light."""
+    red, green, blue = log_colour
+    min_redness, max_redness = np.multiply(LIMB_REDNESS_RANGE, max(red - blue, 0))
+    natural = np.clip(red - green, min_redness, max_redness + REDNESS_TOLERANCE)
+    shift = HUE_CORRECTION * (natural - (red - green)) * np.array([0.5, -0.5, 0])
+    return log_colour + shift - shift @ LUMINANCE_WEIGHTS
 
 
 def _correct_pallor(log_colour: FloatArray) -> FloatArray:

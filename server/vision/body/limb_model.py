@@ -35,8 +35,6 @@ class SurfaceModel:
 @dataclass(frozen=True)
 class LimbModel:
     surfaces: tuple[SurfaceModel, ...]  # indexed by Surface
-    # (height, width, 3): log luminance, opacity and flush of the mean hanging hand.
-    hand: FloatArray
 
 
 @cache

@@ -38,7 +38,7 @@ def fold_right_arm(subject):
 
 
 def test_hanging_arm_with_an_open_hand_is_kept(subject):
-    assert select_arm_source(subject, 0).subject is subject
+    assert select_arm_source(subject, 0).subject.person is subject.person
 
 
 def test_hand_in_a_pocket_is_not_intact(subject):

@@ -108,7 +108,8 @@ def test_skin_colour_above_the_shoulder_is_kept_only_if_it_has_strands(subject, 
     patch = draw_stroke(centre, 9, CANVAS.shape)
     painted = paint_subject(subject, dilate_mask(patch, 6), (200, 160, 120))
     painted = paint_subject(painted, patch & (np.arange(CANVAS.right) % 4 < 2), strand_colour)
-    label_map = np.where(patch, Region.SKIN, subject.label_map).astype(np.uint8)
+    to_neck = draw_stroke(np.array([centre, (neck.centre[0], centre[1])]), 1, CANVAS.shape)
+    label_map = np.where(patch | to_neck, Region.SKIN, subject.label_map).astype(np.uint8)
 
     back_hair = build_head(replace(painted, label_map=label_map)).back_hair.crop_to(CANVAS)
 

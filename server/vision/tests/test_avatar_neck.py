@@ -9,7 +9,7 @@ from vision.avatar.drawing import draw_stroke
 from vision.avatar.landmarks import Joint
 from vision.avatar.neck import measure_neck
 from vision.avatar.regions import Region
-from vision.avatar.shoulders import locate_shoulder_joint
+from vision.avatar.shoulders import locate_shoulder_joint, trace_shoulder_lines
 from vision.layer import CANVAS, Box, Layer
 from vision.raster import dilate_mask
 from vision.render.clipping import confine_neck_to_bodice, confine_to_bodice
@@ -108,3 +108,33 @@ def test_skin_under_the_ear_does_not_widen_the_neck_inside_a_scarf(subject):
     torso = assemble_body(replace(subject, label_map=label_map, measurement=measurement)).torso.layer
 
     assert get_pixel(torso.crop_to(CANVAS).alpha, (edge_x + 3, chin_y)) < 0.3
+
+
+def test_neck_leans_from_the_head_towards_the_shoulders(subject):
+    landmarks, hidden = subject.figure.landmarks, np.full_like(subject.label_map, Region.UPPER)
+    points = landmarks.points.copy()
+    points[list(Joint.SHOULDER.value), 0] += 20
+    shoulder_x, shoulder_y = points[list(Joint.SHOULDER.value)].mean(axis=0)
+
+    neck = measure_neck(hidden, replace(landmarks, points=points))
+
+    assert neck.compute_axis(shoulder_y) == pytest.approx(shoulder_x, abs=1)
+
+
+def test_shoulder_line_curves_up_into_a_long_neck(subject):
+    shape, neck = subject.measurement.shape, subject.measurement.neck
+    long_neck = replace(neck, centre=neck.centre - (0, 30))
+
+    lines = trace_shoulder_lines(subject.label_map, long_neck, shape.arms, shape.torso_length)
+
+    assert (shape.neck_points - lines[:, 0])[:, 1].min() > 4
+
+
+def test_coloured_collar_that_was_parsed_as_skin_is_not_copied_to_the_neck(subject):
+    centre = subject.measurement.shape.chin + np.array([0, 22])
+    collar = draw_stroke(centre + np.array([(-30, 0), (30, 0)]), 9, CANVAS.shape) & subject.measurement.skin.torso
+
+    torso = assemble_body(paint_subject(subject, collar, (200, 30, 40))).torso
+
+    red, green, _ = get_pixel(torso.layer.crop_to(CANVAS).colour, centre)
+    assert green > 0.5 * red

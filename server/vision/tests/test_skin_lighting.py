@@ -118,3 +118,29 @@ def test_arm_in_shade_is_lightened_towards_the_tone():
 
     forearm = subject.measurement.shape.arms[0].compute_centres(0.7)
     assert 255 * get_pixel(layer.crop_to(CANVAS).pixels, forearm)[0] == pytest.approx(175, abs=12)
+
+
+def test_highlight_on_pale_skin_does_not_clip_its_red_channel():
+    tone = SkinTone(convert_to_log(np.array(PALE)), AVERAGE_SHADING_RESPONSE, 0, contrast=1, grain=0.01)
+    highlight = tone.compute_log_colour(np.full((8, 8), 0.3), np.zeros((8, 8)))
+
+    assert convert_from_log(tone.compress_highlights(highlight))[..., 0].max() < 0.99
+
+
+def test_tone_of_a_face_in_red_light_is_less_red():
+    subject = load_subject("figure_1")
+    face = subject.figure.face
+
+    red, green, _ = measure_skin_tone(paint_subject(subject, face, (150, 90, 85)).person, face, [], []).log_colour
+
+    assert red - green == pytest.approx(0.38, abs=0.02)  # 0.49 in the photo
+
+
+def test_green_light_on_an_arm_is_removed():
+    subject, surface, mask = paint_limb(Surface.ARM, LIT, (170, 165, 110))
+    tone = SkinTone(convert_to_log(np.array(LIT) / 255), AVERAGE_SHADING_RESPONSE, 0, contrast=1, grain=0.01)
+
+    layer = paint_skin(subject, mask, surface, np.zeros_like(surface.alpha), tone).layer
+
+    red, green, _, _ = get_pixel(layer.crop_to(CANVAS).pixels, subject.measurement.shape.arms[0].compute_centres(0.7))
+    assert red > 1.15 * green
