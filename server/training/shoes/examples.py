@@ -9,7 +9,6 @@ import numpy as np
 from training.encoding import Arrays
 from training.shoes.labels import LabelledShoe
 from training.shoes.pairs import create_pair, warp_image
-from training.shoes.remnants import draw_remnant
 from training.shoes.sandals import draw_sandal
 from vision.arrays import FloatArray
 from vision.garment.shoe_network import INPUT_SIZE, ShoeStyle, ShoeView, encode_pixels
@@ -24,9 +23,7 @@ STYLE_WEIGHTS = {ShoeStyle.UNUSABLE: 0.5, ShoeStyle.FLIP_FLOP: 2.5, ShoeStyle.BO
 DRAWN_SANDAL_PROBABILITY = 0.1
 LOW_CAMERA_PROBABILITY = 0.2
 MIN_FRONT_VIEW_DIRECTION_Y = 0.9
-REMNANT_PROBABILITY = 0.4
-MIN_ALPHA = 0.01
-SINGLE_PROBABILITY = 0.3
+SINGLE_PROBABILITY = 0.25
 PASTED_PAIR_PROBABILITIES = {ShoeView.TOP: 0.15, ShoeView.SIDE: 0.55}
 MIRROR_PROBABILITY = 0.3
 TALL_SHAFT_PROBABILITY = 0.45
@@ -61,24 +58,16 @@ def _create_example(shoe: LabelledShoe, generator: np.random.Generator) -> Array
     is_mirrored = generator.random() < MIRROR_PROBABILITY
     shoe = _warp_shoe(shoe.flip_horizontally() if is_mirrored else shoe, generator)
 
+    alpha = resize_image(shoe.pixels[..., 3], (MAP_SIZE, MAP_SIZE)) * is_usable
+    outline, opening = cv2.split(resize_image(shoe.masks, (MAP_SIZE, MAP_SIZE)))
     is_left_hand = is_mirrored and shoe.is_pair
-    outline, opening = cv2.split(shoe.masks)
-    selected = 1 - outline if is_left_hand else outline
-    pixels, shoe_alpha = shoe.pixels, shoe.pixels[..., 3]
-    if is_usable and generator.random() < REMNANT_PROBABILITY:
-        pixels = pixels + (1 - shoe_alpha[..., None]) * draw_remnant(shoe_alpha, shoe.view == ShoeView.SIDE, generator)
-        selected = selected * np.clip((shoe_alpha + MIN_ALPHA) / (pixels[..., 3] + MIN_ALPHA), 0, 1)
-    maps = np.dstack([pixels[..., 3] * is_usable, outline * shoe_alpha * is_usable, selected, opening]).astype(
-        np.float32
-    )
-    alpha, labelled_alpha, selected, opening = cv2.split(resize_image(maps, (MAP_SIZE, MAP_SIZE)))
     shoe_weights = alpha * (UNLABELLED_SHOE_WEIGHT if is_left_hand else 1)
     # The straps of a flip-flop are not labelled.
-    opening_weights = labelled_alpha * (shoe.style != ShoeStyle.FLIP_FLOP)
+    opening_weights = alpha * outline * (shoe.style != ShoeStyle.FLIP_FLOP)
     return {
-        "images": encode_pixels(_recolour_pixels(pixels.astype(np.float32), generator)),
-        "masks": np.stack([selected, opening]),
-        "map_weights": np.stack([shoe_weights, opening_weights, labelled_alpha]),
+        "images": encode_pixels(_recolour_pixels(shoe.pixels.astype(np.float32), generator)),
+        "masks": np.stack([1 - outline if is_left_hand else outline, opening]),
+        "map_weights": np.stack([shoe_weights, opening_weights, alpha * outline]),
         "direction": shoe.direction.astype(np.float32),
         "view": np.array(list(ShoeView).index(shoe.view) if is_usable else -1),
         "style": np.array(list(ShoeStyle).index(shoe.style)),

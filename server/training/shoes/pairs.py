@@ -16,7 +16,7 @@ from vision.raster import blur_image, erode_mask, smoothstep
 DARK_UPPER_PROBABILITY = 0.4
 LIGHT_SOLE_PROBABILITY = 0.6
 REAR_VIEW_PROBABILITY = 0.35
-OPPOSED_PROBABILITY = 0.15
+OPPOSED_PROBABILITY = 0.1
 SEAMLESS_PROBABILITY = 0.5
 SEAM_PIXELS = 1.5
 # The lower and upper bounds of the far shoe's (x, y) offset in a side view, in shoe lengths.

@@ -23,12 +23,12 @@ TURNOUT = 0.3
 CAMERA_ELEVATION = 0.33
 ANKLE_Y = 0.21
 SOLE_THICKNESS = 0.045
-HALF_WIDTH = 0.175
+HALF_WIDTH = 0.17
 # The standard sole's width by y, as a share of its largest.
 WIDTH_BY_Y = {0: 0, 0.02: 0.38, 0.07: 0.62, 0.16: 0.75, 0.4: 0.8, 0.62: 1, 0.72: 1, 0.85: 0.84, 0.96: 0.48, 1: 0}
 # Over this range of y, the photographed outline gains its share in the sole's.
 TOE_RANGE = (0.55, 0.8)
-PHOTOGRAPHED_TOE_SHARE = 0.7
+PHOTOGRAPHED_TOE_SHARE = 0.85
 # The y of the front of the last, by z: the toe box, the instep and the shin.
 FRONT_BY_HEIGHT = {0.05: 1.0, 0.085: 0.975, 0.115: 0.91, 0.135: 0.8, 0.165: 0.66, 0.235: 0.51, 0.31: 0.4, 0.4: 0.34}
 # A horizontal section goes from the sole's width to the leg's, by z.

@@ -3,10 +3,9 @@
 A position is 0 at the back of the heel and 1 at the tip of the toe.
 """
 
-from dataclasses import dataclass, replace
+from dataclasses import replace
 
 import numpy as np
-from scipy import ndimage
 
 from vision.arrays import FloatArray, Mask
 from vision.garment.cutout import Cutout
@@ -24,33 +23,31 @@ from vision.garment.shoe_network import ShoeStyle
 from vision.garment.shoe_photo import ShoePhoto
 from vision.garment.shoe_profile import turn_profile
 from vision.garment.shoe_side_foot import (
-    SHANK_RANGE,
     compute_positions,
     estimate_ankle_height,
     find_hidden_collar,
     fit_foot,
     remove_hidden_parts,
 )
+from vision.garment.shoe_sole import (
+    HEIGHT_SCALE_BY_SLOPE,
+    Ground,
+    compute_toe_dips,
+    fit_ground,
+    hide_floor,
+    level_shoe,
+    measure_heel_height,
+)
 from vision.geometry import EPSILON
 from vision.layer import Layer
 from vision.raster import sample_image, smoothstep
 
-GROUND_SLOPES = np.linspace(-0.6, 1.2, 91)
-MIN_GROUND_SLOPE = -0.07
-# The back of the heel is measured between these quantiles of the rows that reach positions below HEEL_END.
-HEEL_BACK_QUANTILES = (0.25, 0.75)
-HEEL_END = 0.2
-# The back of a level shoe leans this far towards the toe.
-UPRIGHT_HEEL_DEGREES = 6
-# The ground line is the one that passes nearest to the sole at this position.
-SUPPORT_POSITION = 0.4
 # The angle in radians by which a profile is turned.
 YAW_BY_SLOPE = {0.02: 0.8, 0.15: 0.55}
 # A camera that sees more of the opening is high enough to see the top of the shoe.
 MAX_PROFILE_OPENING_SHARE = 0.07
 # The slope of the ground line in the photo tells how far the shoe is already turned and foreshortened.
 WIDTH_BY_SLOPE = {0.1: 0.58, 0.3: 0.55, 0.7: 0.51}
-HEIGHT_SCALE_BY_SLOPE = {-0.4: 0.78, 0.0: 0.96, 0.2: 0.88, 0.7: 0.56}
 # A pure side view shows too little of the top of the toe, and a view from high up too much.
 TOE_HEIGHT_RANGE = (0.18, 0.235)
 MAX_TOE_THICKENING = 1.35
@@ -76,24 +73,17 @@ SHAFT_FITTING_RANGE = (-0.25, -0.05)  # heights above the ankle
 SHAFT_RADIUS_RANGE = (1.05 * COLLAR_RADIUS, 1.25 * COLLAR_RADIUS)
 
 
-@dataclass(frozen=True)
-class _Ground:
-    """The line on which both the heel and the ball of the foot rest."""
-
-    slope: float
-    rows: FloatArray  # per column of the cut-out
-
-
 def build_shoe_from_side(photo: ShoePhoto) -> Shoe:
-    photo = _lower_raised_toe(photo)
-    ground = _fit_ground(photo.cutout)
+    photo = level_shoe(photo)
+    photo = replace(photo, cutout=hide_floor(photo.cutout))
+    ground = fit_ground(photo.cutout)
     if photo.style == ShoeStyle.BOOT and not _has_shaft(photo.cutout, ground):
         photo = replace(photo, style=ShoeStyle.CLOSED)
-    heel_height = _measure_heel_height(photo.cutout, ground)
+    heel_height = measure_heel_height(photo.cutout, ground)
     if _is_profile(photo, ground):
         height_scale = min(_estimate_height_scales(photo, ground, heel_height)[0], 1 / photo.cutout.bounds.shape[1])
         photo = turn_profile(photo, evaluate_curve(YAW_BY_SLOPE, ground.slope))
-        ground, height_scales = _fit_ground(photo.cutout), np.full(photo.cutout.width, height_scale)
+        ground, height_scales = fit_ground(photo.cutout), np.full(photo.cutout.width, height_scale)
     else:
         height_scales = _estimate_height_scales(photo, ground, heel_height)
     layer, opening = _foreshorten_photo(photo, ground, heel_height, height_scales)
@@ -108,60 +98,20 @@ def build_shoe_from_side(photo: ShoePhoto) -> Shoe:
     return assemble_shoe(layer, foot)
 
 
-def _fit_ground(cutout: Cutout) -> _Ground:
-    columns, bounds = np.arange(cutout.width), cutout.bounds
-    bottoms = np.where(cutout.mask.any(axis=0), find_column_extents(cutout.mask)[:, 1], -np.inf)
-    lines = GROUND_SLOPES[:, None] * columns
-    lines += (bottoms - lines).max(axis=1, keepdims=True)
-    best_index = np.argmin(lines[:, bounds.left + round(SUPPORT_POSITION * bounds.shape[1])])
-    return _Ground(float(GROUND_SLOPES[best_index]), lines[best_index])
-
-
-def _is_profile(photo: ShoePhoto, ground: _Ground) -> bool:
+def _is_profile(photo: ShoePhoto, ground: Ground) -> bool:
     """Return whether a closed shoe is photographed from its side and from about its own height."""
     opening_share = photo.opening.sum() / photo.cutout.alpha.sum()
     is_closed = photo.style in (ShoeStyle.CLOSED, ShoeStyle.BOOT)
     return is_closed and ground.slope < max(YAW_BY_SLOPE) and opening_share < MAX_PROFILE_OPENING_SHARE
 
 
-def _lower_raised_toe(photo: ShoePhoto) -> ShoePhoto:
-    """Rotate a shoe that floats with its toe up, as in many shop photos, until it is level or its heel is upright.
-
-    A rear three-quarter view has a raised toe and an upright heel. The shear in _foreshorten_photo levels that.
-    """
-    ground = _fit_ground(photo.cutout)
-    if ground.slope > MIN_GROUND_SLOPE:
-        return photo
-    degrees = np.clip(UPRIGHT_HEEL_DEGREES - _measure_heel_lean(photo.cutout), 0, -np.degrees(np.arctan(ground.slope)))
-    channels = np.dstack([photo.cutout.colour, photo.cutout.alpha, photo.opening])
-    channels = ndimage.rotate(channels, -degrees, order=1, mode="nearest")
-    return replace(photo, cutout=Cutout(channels[..., :3], channels[..., 3]), opening=channels[..., 4])
-
-
-def _measure_heel_lean(cutout: Cutout) -> float:
-    """Return the angle in degrees by which the back of the heel leans towards the toe."""
-    bounds = cutout.bounds
-    heel_rows = np.flatnonzero(cutout.mask[:, : bounds.left + round(HEEL_END * bounds.shape[1]) + 1].any(axis=1))
-    upper_row, lower_row = np.quantile(heel_rows, HEEL_BACK_QUANTILES, method="nearest")
-    backs = cutout.row_extents[:, 0]
-    return float(np.degrees(np.arctan2(backs[upper_row] - backs[lower_row], lower_row - upper_row)))
-
-
-def _has_shaft(cutout: Cutout, ground: _Ground) -> bool:
+def _has_shaft(cutout: Cutout, ground: Ground) -> bool:
     is_rear = cutout.mask.any(axis=0) & (compute_positions(cutout.bounds, cutout.width) < COLLAR_END)
     return bool((ground.rows - cutout.column_tops)[is_rear].max() > MIN_SHAFT_HEIGHT * cutout.bounds.shape[1])
 
 
-def _measure_heel_height(cutout: Cutout, ground: _Ground) -> float:
-    """Return the height of the gap under the shank."""
-    positions = compute_positions(cutout.bounds, cutout.width)
-    gaps = ground.rows - find_column_extents(cutout.mask)[:, 1]
-    gap = gaps[(positions > SHANK_RANGE[0]) & (positions < SHANK_RANGE[1])].max()
-    return float(gap / cutout.bounds.shape[1] * evaluate_curve(HEIGHT_SCALE_BY_SLOPE, ground.slope))
-
-
 def _foreshorten_photo(
-    photo: ShoePhoto, ground: _Ground, heel_height: float, height_scales: FloatArray
+    photo: ShoePhoto, ground: Ground, heel_height: float, height_scales: FloatArray
 ) -> tuple[Layer, Mask]:
     """Return the shoe and its opening in the frame of the standard leg."""
     cutout, bounds = photo.cutout, photo.cutout.bounds
@@ -170,6 +120,8 @@ def _foreshorten_photo(
     column_offsets = _align_with_leg(photo, width)
     ground_heights = evaluate_curve(TOE_DROP_BY_SLOPE, ground.slope) * (1 - positions)
     tops, bottoms = ground_heights + height_scales * (ground.rows - find_column_extents(cutout.mask).T)
+    dips = compute_toe_dips(positions, bottoms)
+    ground_heights, tops, bottoms = ground_heights - dips, tops - dips, bottoms - dips
     floor_height = bottoms[bounds.left : bounds.right].min()
 
     box = create_frame(float(np.clip(tops.max() - floor_height, 1, MAX_HEIGHT)) + 0.02)
@@ -183,7 +135,7 @@ def _foreshorten_photo(
     return layer, sample_image(photo.opening, points)
 
 
-def _estimate_height_scales(photo: ShoePhoto, ground: _Ground, heel_height: float) -> FloatArray:
+def _estimate_height_scales(photo: ShoePhoto, ground: Ground, heel_height: float) -> FloatArray:
     """Return the height of one row of the photo, per column, which gives the shoe an adult's proportions."""
     cutout = photo.cutout
     scale = evaluate_curve(HEIGHT_SCALE_BY_SLOPE, ground.slope) / cutout.bounds.shape[1]

@@ -48,6 +48,7 @@ MAX_FOOTBED_POSITION = 0.9
 # If this share of a sandal's toe is open, no strap lies beyond OPEN_TOE_POSITION.
 MIN_OPEN_TOE_SHARE = 0.08
 OPEN_TOE_POSITION = 0.86
+MIN_STRAP_WIDTH = 0.05
 RIM_POSITIONS = np.linspace(0.88, 0.995, 30)[:, None]
 RIM_SIDES = np.array([-0.98, -0.92, 0.92, 0.98])
 
@@ -98,8 +99,16 @@ class TopPhoto:
         blurred = self._sample_image(blur_image(colour, QUARTER_BLUR_PIXELS), positions, sides)
         return sharp + QUARTER_BLUR_SHARE * smoothstep(0, QUARTER_MARGIN, depths)[..., None] * (blurred - sharp)
 
-    def sample_straps(self, positions: FloatArray, sides: FloatArray) -> Mask:
-        """Return where a sandal covers the foot."""
+    def sample_coverage(self, positions: FloatArray, sides: FloatArray) -> Mask:
+        """Return where the upper covers the foot, apart from the opening of a shoe that has a collar."""
+        if self.style == ShoeStyle.SANDAL:
+            return self._sample_straps(positions, sides)
+        # Such as the gap in front of a Mary Jane's strap. In a closed shoe, it would be a pale toe cap or the tongue.
+        has_gaps = self.style == ShoeStyle.OPEN
+        is_in_front = positions > self.throat_position + MIN_STRAP_WIDTH
+        return 1 - self._sample_image(self.opening, positions, sides) * (has_gaps & is_in_front)
+
+    def _sample_straps(self, positions: FloatArray, sides: FloatArray) -> Mask:
         footbed_sides = np.clip(sides, -MAX_FOOTBED_SIDE, MAX_FOOTBED_SIDE)
         opening = self._sample_image(self.opening, np.minimum(positions, MAX_FOOTBED_POSITION), footbed_sides)
         toe_positions, toe_sides = np.linspace(OPEN_TOE_POSITION, 1)[:, None], np.linspace(-1, 1)

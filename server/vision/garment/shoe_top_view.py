@@ -43,6 +43,8 @@ SHAFT_RADIUS = 1.12 * COLLAR_RADIUS
 # How far towards the heel the photo shows a point, per unit of its height.
 PARALLAX = 0.5
 BOOT_PARALLAX = 1.0
+# Beyond this position, the photo shows the sole or its shadow.
+UPPER_END_POSITION = 0.975
 # The height of the collar beside the ankle, by the height of the throat.
 COLLAR_BY_THROAT_HEIGHT = {0.135: 0.14, 0.34: 0.22, 0.48: 0.43, 1.0: 0.96}
 HEEL_RISE = 0.05  # above the collar beside the ankle
@@ -52,6 +54,7 @@ FOOT_WIDTH_SHARE = 0.9
 FOOT_LANDMARKS = np.array(
     [(-0.115, 0.2, 0.08), (-0.06, 0.94, 0.045), (0.15, 0.82, 0.06), (-0.15, 0.7, 0.06), (0.11, 0.5, 0.16)]
 )
+THIN_SOLE_THICKNESS = 0.02  # of a ballet flat or a court shoe
 LINING_GAIN = 0.6
 # The sole's edge is dark at the floor, and has a groove under the upper.
 SOLE_GAIN_BY_HEIGHT = {0.0: 0.6, 0.012: 1.0, 0.034: 1.12, SOLE_THICKNESS: 0.7}
@@ -72,7 +75,7 @@ class _Throat:
     def compute_positions(self, y: FloatArray, z: FloatArray) -> FloatArray:
         """Return the positions at which the photo shows points of the last."""
         knots = np.array([0, self.y, 1]) - self.parallax * np.array([self.z, self.z, SOLE_THICKNESS])
-        return np.interp(y - self.parallax * z, knots, [0, self.position, 1])
+        return np.interp(y - self.parallax * z, knots, [0, self.position, UPPER_END_POSITION])
 
 
 def build_shoe_from_above(shoe_photo: ShoePhoto) -> Shoe:
@@ -115,17 +118,17 @@ def _fit_foot(last: Last, box: Box, style: ShoeStyle) -> Foot:
 
 def _draw_upper(photo: TopPhoto, last: Last, throat: _Throat, box: Box) -> Layer:
     """Return the part of the upper that is in front of the foot."""
-    surface = last.render_surface(box, SOLE_THICKNESS, throat.z + 2 * HEEL_RISE)
+    bottom = THIN_SOLE_THICKNESS if photo.style == ShoeStyle.OPEN else SOLE_THICKNESS
+    surface = last.render_surface(box, bottom, throat.z + 2 * HEEL_RISE)
     x, y, z = np.moveaxis(surface.points, -1, 0)
     positions, sides = throat.compute_positions(y, z), last.compute_sides(x, np.maximum(y, ANKLE_Y))
     topline = np.interp(y, [0, ANKLE_Y, throat.y], [throat.collar_height + HEEL_RISE, throat.collar_height, throat.z])
     mask = surface.mask * (z < topline)
     if photo.style == ShoeStyle.FLIP_FLOP:
-        colour, straps = draw_thong(photo.sample_colours(positions, sides), y, sides)
+        colour, coverage = draw_thong(photo.sample_colours(positions, sides), y, sides)
     else:
-        colour = photo.sample_upper(positions, sides)
-        straps = photo.sample_straps(positions, sides) if photo.style == ShoeStyle.SANDAL else np.ones_like(mask)
-    return surface.shade_layer(Layer.from_colour(colour, smooth_outline(mask * straps), box))
+        colour, coverage = photo.sample_upper(positions, sides), photo.sample_coverage(positions, sides)
+    return surface.shade_layer(Layer.from_colour(colour, smooth_outline(mask * coverage), box))
 
 
 def _draw_sole(photo: TopPhoto, last: Last, box: Box) -> Layer:

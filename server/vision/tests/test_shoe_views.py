@@ -11,6 +11,7 @@ from vision.garment.shoe_opening import find_opening
 from vision.garment.shoe_photo import ShoePhoto
 from vision.garment.shoe_profile import turn_profile
 from vision.garment.shoe_side_view import build_shoe_from_side
+from vision.garment.shoe_sole import compute_toe_dips, hide_floor
 from vision.garment.shoe_top_view import build_shoe_from_above
 from vision.geometry import rotate_vectors
 from vision.layer import Box, composite_layers
@@ -250,6 +251,40 @@ def test_notch_in_the_opening_does_not_show_in_the_topline():
     actual = build_from_side(COURT_SHOE, ShoeStyle.OPEN, opening * (1 - notch)).layer
 
     assert np.abs(actual.crop_to(expected.box).alpha - expected.alpha).max() < 0.5
+
+
+def test_instep_shows_in_front_of_the_strap_of_an_open_shoe():
+    opening = draw_ellipse(130, 45, 100)
+    opening[110:140] = 0
+
+    assert measure_skin_area(build_from_above(ShoeStyle.OPEN, opening), max_height=0.38) > 500
+
+
+@pytest.mark.parametrize(("first_row", "expected"), [(325, BROWN), (305, TAN)])
+def test_only_a_thin_pale_strip_under_the_sole_is_darkened(first_row, expected):
+    strip = NO_OPENING.copy()
+    strip[first_row:] = 1
+
+    cutout = hide_floor(create_cutout(draw_polygon(LOW_SHOE), strip))
+
+    np.testing.assert_allclose(cutout.colour[328, 100], expected, atol=0.03)
+
+
+def test_lump_of_shadow_under_the_forefoot_is_trimmed():
+    lump = draw_polygon([(225, 325), (240, 325), (240, 345), (225, 345)])
+
+    cutout = hide_floor(create_cutout(np.maximum(draw_polygon(LOW_SHOE), lump), NO_OPENING))
+
+    assert cutout.bounds.bottom < 340
+
+
+def test_raised_toe_is_lowered_below_the_ball_of_the_foot():
+    positions = np.linspace(0, 1, 101)
+    bottoms = np.interp(positions, [0, 0.66, 1], [0.2, 0, 0.04])
+
+    lowered = bottoms - compute_toe_dips(positions, bottoms)
+
+    assert lowered[90] < lowered[66]
 
 
 def test_opening_snaps_to_the_colour_of_the_lining():

@@ -1,0 +1,111 @@
+"""The sole of a shoe that is seen from the side, and the floor under it. Lengths are in shoe lengths.
+
+A position is 0 at the back of the heel and 1 at the tip of the toe.
+"""
+
+from dataclasses import dataclass, replace
+
+import numpy as np
+from scipy import ndimage
+
+from vision.arrays import FloatArray
+from vision.garment.cutout import Cutout
+from vision.garment.lengths import evaluate_curve
+from vision.garment.outline import find_column_extents, smooth_sequence
+from vision.garment.shoe_photo import ShoePhoto
+from vision.garment.shoe_side_foot import SHANK_RANGE, compute_positions
+from vision.raster import blur_image, sample_image, smoothstep
+
+GROUND_SLOPES = np.linspace(-0.6, 1.2, 91)
+MIN_GROUND_SLOPE = -0.07
+# The back of the heel is measured between these quantiles of the rows that reach positions below HEEL_END.
+HEEL_BACK_QUANTILES = (0.25, 0.75)
+HEEL_END = 0.2
+# The back of a level shoe leans this far towards the toe.
+UPRIGHT_HEEL_DEGREES = 6
+# The ground line is the one that passes nearest to the sole at this position.
+SUPPORT_POSITION = 0.4
+# The ball and the toe.
+TOE_DIP_POSITIONS = (0.66, 0.9)
+MIN_TOE_DROP = 0.005
+MAX_TOE_DIP = 0.05
+# A camera that looks down on the shoe, which steepens the ground line, shortens its heights.
+HEIGHT_SCALE_BY_SLOPE = {-0.4: 0.78, 0.0: 0.96, 0.2: 0.88, 0.7: 0.56}
+# Between these positions, the sole is one smooth curve.
+FOREFOOT_RANGE = (0.5, 0.93)
+FOREFOOT_RAMP = 0.05
+FOREFOOT_SMOOTHING = 0.06
+TRIM_EDGE_PIXELS = (2.5, 0.5)
+# A pale sole is thicker than this.
+MAX_FLOOR_THICKNESS = 0.03
+
+
+@dataclass(frozen=True)
+class Ground:
+    """The line on which both the heel and the ball of the foot rest."""
+
+    slope: float
+    rows: FloatArray  # per column of the cut-out
+
+
+def hide_floor(cutout: Cutout) -> Cutout:
+    """Trim lumps of shadow from the forefoot, and darken a thin strip that is paler than the sole above it."""
+    length, rows = cutout.bounds.shape[1], np.arange(len(cutout.alpha))[:, None]
+    bottoms = find_column_extents(cutout.mask)[:, 1]
+    positions = compute_positions(cutout.bounds, cutout.width)
+    on_forefoot = smoothstep(0, FOREFOOT_RAMP, np.minimum(positions - FOREFOOT_RANGE[0], FOREFOOT_RANGE[1] - positions))
+    lumps = np.maximum(bottoms - smooth_sequence(bottoms, FOREFOOT_SMOOTHING * length), 0)
+    alpha = cutout.alpha * smoothstep(*TRIM_EDGE_PIXELS, rows - bottoms + on_forefoot * lumps)
+
+    sole_rows = bottoms - MAX_FLOOR_THICKNESS * length
+    sole_colours = sample_image(blur_image(cutout.colour, 2), np.dstack([np.arange(cutout.width), sole_rows]))
+    darkened = cutout.blend_colour(np.minimum(cutout.colour, sole_colours), smoothstep(0, 2, rows - sole_rows))
+    return Cutout(darkened.colour, alpha)
+
+
+def fit_ground(cutout: Cutout) -> Ground:
+    columns, bounds = np.arange(cutout.width), cutout.bounds
+    bottoms = np.where(cutout.mask.any(axis=0), find_column_extents(cutout.mask)[:, 1], -np.inf)
+    lines = GROUND_SLOPES[:, None] * columns
+    lines += (bottoms - lines).max(axis=1, keepdims=True)
+    best_index = np.argmin(lines[:, bounds.left + round(SUPPORT_POSITION * bounds.shape[1])])
+    return Ground(float(GROUND_SLOPES[best_index]), lines[best_index])
+
+
+def level_shoe(photo: ShoePhoto) -> ShoePhoto:
+    """Rotate a shoe that floats with its toe up, as in many shop photos, until it is level or its heel is upright.
+
+    A rear three-quarter view has a raised toe and an upright heel. The shear in shoe_side_view levels that.
+    """
+    ground = fit_ground(photo.cutout)
+    if ground.slope > MIN_GROUND_SLOPE:
+        return photo
+    degrees = np.clip(UPRIGHT_HEEL_DEGREES - _measure_heel_lean(photo.cutout), 0, -np.degrees(np.arctan(ground.slope)))
+    channels = np.dstack([photo.cutout.colour, photo.cutout.alpha, photo.opening])
+    channels = ndimage.rotate(channels, -degrees, order=1, mode="nearest")
+    return replace(photo, cutout=Cutout(channels[..., :3], channels[..., 3]), opening=channels[..., 4])
+
+
+def _measure_heel_lean(cutout: Cutout) -> float:
+    """Return the angle in degrees by which the back of the heel leans towards the toe."""
+    bounds = cutout.bounds
+    heel_rows = np.flatnonzero(cutout.mask[:, : bounds.left + round(HEEL_END * bounds.shape[1]) + 1].any(axis=1))
+    upper_row, lower_row = np.quantile(heel_rows, HEEL_BACK_QUANTILES, method="nearest")
+    backs = cutout.row_extents[:, 0]
+    return float(np.degrees(np.arctan2(backs[upper_row] - backs[lower_row], lower_row - upper_row)))
+
+
+def measure_heel_height(cutout: Cutout, ground: Ground) -> float:
+    """Return the height of the gap under the shank."""
+    positions = compute_positions(cutout.bounds, cutout.width)
+    gaps = ground.rows - find_column_extents(cutout.mask)[:, 1]
+    gap = gaps[(positions > SHANK_RANGE[0]) & (positions < SHANK_RANGE[1])].max()
+    return float(gap / cutout.bounds.shape[1] * evaluate_curve(HEIGHT_SCALE_BY_SLOPE, ground.slope))
+
+
+def compute_toe_dips(positions: FloatArray, bottoms: FloatArray) -> FloatArray:
+    """Return how far to lower each column, so that the toe, which is nearest to the camera, is not above the ball."""
+    ball_height, toe_height = np.interp(TOE_DIP_POSITIONS, positions, smooth_sequence(bottoms, 4))
+    dip = np.clip(toe_height - ball_height + MIN_TOE_DROP, 0, MAX_TOE_DIP)
+    shares = np.maximum(positions - SUPPORT_POSITION, 0) ** 2
+    return dip * shares / np.ptp(np.interp(TOE_DIP_POSITIONS, positions, shares))
