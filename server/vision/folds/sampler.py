@@ -1,52 +1,48 @@
 """Sampling of fold shading from a rectified-flow model."""
 
-import cv2
-import numpy as np
+from itertools import pairwise
 
-from vision.arrays import FloatArray, Mask
+import numpy as np
+from numpy.random import Generator
+
+from vision.arrays import FloatArray
+from vision.folds.panels import NO_STYLE, PANEL_ROW_COUNT, STYLE_STRIDE, Panel
 from vision.inference import load_session
-from vision.raster import resize_image
 
 WEIGHTS_FILE_NAME = "folds.onnx"
-# Pixels per torso length on the model's grid.
-FOLD_TORSO_LENGTH = 80
-NETWORK_STRIDE = 8
-STEP_COUNT = 3
-# Below 1, samples have fewer small creases between the main folds.
-NOISE_TEMPERATURE = 0.92
-# How strictly the folds follow the direction field, in 0..1.
-DIRECTION_COHERENCE = 0.95
-# Standard deviation of the log luminance at amplitude 1.
-FOLD_STRENGTH = 0.1
+# From noise to shading. The steps are short while the flow decides where the folds lie.
+FLOW_TIMES = (0, 0.2, 0.5, 1)
+STYLE_ROW_COUNT = PANEL_ROW_COUNT // STYLE_STRIDE
+# Ranges of the embedding rows at which the style changes: away from the elbow and the knee.
+STYLE_CHANGES = {
+    Panel.SLEEVE: ((8, 10), (15, 18)),
+    Panel.LEG: ((6, 9), (16, 19)),
+    Panel.TORSO: (),
+    Panel.SKIRT: (),
+}
+TRANSITION_ROW_COUNT = 2
 
 
-def encode_orientation(direction: FloatArray) -> FloatArray:
-    """Return the cosine and sine of twice the angle, (height, width, 2), which are equal for opposite vectors."""
-    x, y = direction[..., 0], direction[..., 1]
-    return np.dstack([x * x - y * y, 2 * x * y]) / np.maximum(x * x + y * y, 1e-12)[..., None]
+def sample_styles(panel: Panel, rng: Generator) -> FloatArray:
+    """Return the style of each row of the embedding: a random one per section, and NO_STYLE between sections."""
+    styles = np.full(STYLE_ROW_COUNT, rng.uniform(0, 0.999), np.float32)
+    for row_range in STYLE_CHANGES[panel]:
+        row = rng.integers(*row_range)
+        styles[row:] = rng.uniform(0, 0.999)
+        styles[row : row + TRANSITION_ROW_COUNT] = NO_STYLE
+    return styles
 
 
-def integrate_flow(orientation: FloatArray, seed: int) -> FloatArray:
-    """Carry seeded noise to a fold pattern of unit deviation, in Euler steps."""
+def sample_folds(panel: Panel, rng: Generator) -> FloatArray:
+    """Return a log luminance with the shape of `panel`, and a deviation of about 1."""
     session = load_session(WEIGHTS_FILE_NAME)
-    condition = np.ascontiguousarray(orientation.transpose(2, 0, 1)[None], np.float32)
-    state = NOISE_TEMPERATURE * np.random.default_rng(seed).standard_normal((1, 1, *orientation.shape[:2]), np.float32)
-    for step in range(STEP_COUNT):
-        time = np.array([step / STEP_COUNT], np.float32)
-        (velocity,) = session.run(None, {"state": state, "orientation": condition, "time": time})
-        state += velocity / STEP_COUNT
-    return (state[0, 0] - state.mean()) / state.std()
-
-
-def sample_folds(direction: FloatArray, amplitude: Mask, torso_length: float, seed: int) -> FloatArray:
-    """Return a log-luminance offset with the shape of `amplitude`.
-
-    `direction`, (height, width, 2), runs along the folds; its sign and length are ignored. `amplitude` is 0 for
-    smooth fabric and 1 for strongly creased fabric. `torso_length` is in pixels of the same grid.
-    """
-    height, width = amplitude.shape
-    cell_counts = np.array([height, width]) * FOLD_TORSO_LENGTH / torso_length / NETWORK_STRIDE
-    grid_shape = tuple(NETWORK_STRIDE * max(round(count), 1) for count in cell_counts)
-    orientation = DIRECTION_COHERENCE * resize_image(encode_orientation(direction), grid_shape)
-    pattern = cv2.resize(integrate_flow(orientation, seed), (width, height), interpolation=cv2.INTER_CUBIC)
-    return FOLD_STRENGTH * amplitude * pattern
+    conditions = {
+        "panels": np.full((1, STYLE_ROW_COUNT), panel, np.int64),
+        "rows": np.arange(STYLE_ROW_COUNT, dtype=np.int64)[None],
+        "styles": sample_styles(panel, rng)[None],
+    }
+    state = rng.standard_normal((1, 1, *panel.shape), np.float32)
+    for time, next_time in pairwise(FLOW_TIMES):
+        (shading,) = session.run(None, {"state": state, "time": np.array([time], np.float32), **conditions})
+        state += (shading - state) * (next_time - time) / (1 - time)
+    return state[0, 0]

@@ -1,62 +1,81 @@
-"""Turns a generated fold pattern into a relief, which is lit from above and bends the outline."""
+"""Draws generated folds on the canvas, and bends the fabric and its outline with them."""
+
+from collections.abc import Mapping, Sequence
 
 import cv2
 import numpy as np
 
 from vision.arrays import FloatArray
-from vision.geometry import EPSILON
+from vision.folds.panels import Panel
+from vision.folds.sampler import sample_folds
+from vision.layer import Box
 from vision.raster import blur_image, compute_inner_distance, resize_image, smoothstep
 from vision.render.figure import NEW_FABRICS, Material
+from vision.render.fold_layout import GRID_STEP, Placement
 
-# Blurs, in cells, that bound the band of the pattern that holds creases. Wider shading would look like stains.
-CREASE_BAND_CELLS = (0.5, 2.8)
-DRAPE_BLUR_CELLS = (1.6, 11)
-DRAPE_GAIN = 2.7
-# The light travels along this direction.
-LIGHT_DIRECTION = (0.55, 0.83)
-# Log gain per unit of the relief's height, of its slope per cell, and of a valley's depth.
-OCCLUSION_GAIN = 0.62
-SLOPE_GAIN = 1.4
-VALLEY_WALL_GAIN = 1.15
-# A shallower valley has no sharp bottom, or it would look like a scratch.
-MIN_VALLEY_DEPTH = 0.018
-# Slope, per unit of depth, below which the bottom of a valley is rounded.
-VALLEY_ROUNDING = 0.18
-RIPPLE_PIXELS_PER_UNIT = 36
-MAX_RIPPLE_PIXELS = 2
+# Deviation of the log luminance on a mid-grey fabric that is smooth in its photo.
+FOLD_STRENGTHS = {Panel.SLEEVE: 0.07, Panel.LEG: 0.065, Panel.TORSO: 0.06, Panel.SKIRT: 0.05}
+# The drape in a garment's photo has no elbow or knee creases, so it replaces less of a limb's folds.
+LIMB_AMPLITUDE_EXPONENT = 0.6
+# Lifts the edges of creases above the broad shadows, which alone would look like stains.
+SHARPENING = 0.7
+SHARPENING_BLUR_CELLS = 2
+# Log gain of the light from above and from the left, at equally spaced points of each panel.
+FORM_LIGHTS = {
+    Panel.SLEEVE: (
+        (0.05, 0.05, 0.05, 0.05),
+        (0.03, 0.02, -0.02, -0.12),
+        (0.02, 0.02, -0.01, -0.1),
+        (0, 0.02, 0, -0.03),
+    ),
+    Panel.LEG: ((0.0, 0.05, 0.04, -0.02), (0, 0.03, 0.02, -0.04), (-0.02, 0, 0, -0.03), (-0.04, -0.03, -0.03, -0.05)),
+    Panel.TORSO: ((0.06, 0.06, 0.05, 0.04), (0.04, 0.05, 0.02, -0.07), (0, 0.02, -0.02, -0.12), (0, 0, -0.04, -0.1)),
+    Panel.SKIRT: ((0.02, 0.04, 0.01, -0.06), (0.02, 0.03, 0, -0.05), (0.01, 0.01, -0.02, -0.05), (0, 0, -0.03, -0.06)),
+}
+# Per unit of log luminance: how far the outline moves out, and how far a print moves up and sideways.
+RIPPLE_PIXELS_PER_UNIT = 30
+PRINT_SHIFT_PIXELS_PER_UNIT = (9, 11)
+MAX_SHIFT_PIXELS = 2
 RIPPLE_DEPTH_CELLS = 2
 
 
-def compute_relief(folds: FloatArray, hanging_shares: FloatArray | float) -> FloatArray:
-    """Return the height of the fabric: what is darker than its surroundings in `folds` is a valley.
+def draw_folds(
+    placements: Sequence[Placement], amplitudes: Mapping[Material, float], material_map: np.ndarray, seed: int
+) -> tuple[FloatArray, FloatArray]:
+    """Return the log gains of the folds and of the light on each part. The placements' grid covers `material_map`."""
+    keys = {(placement.panel, placement.sample_index) for placement in placements}
+    samples = {key: _sharpen_folds(sample_folds(key[0], np.random.default_rng([seed, *key]))) for key in keys}
+    map_box = Box(0, 0, *material_map.shape[::-1])
+    gains = np.zeros((*map_box.shape, 2), np.float32)
+    for placement in placements:
+        panel, cells = placement.panel, placement.box
+        box = Box(*(GRID_STEP * edge for edge in (cells.left, cells.top, cells.right, cells.bottom)))
+        amplitude = amplitudes[placement.material] ** (LIMB_AMPLITUDE_EXPONENT if panel.is_limb else 1)
+        folds = FOLD_STRENGTHS[panel] * amplitude * samples[panel, placement.sample_index]
+        light = cv2.resize(np.array(FORM_LIGHTS[panel], np.float32), panel.shape[::-1], interpolation=cv2.INTER_CUBIC)
+        points = resize_image(placement.coordinates * np.array(panel.shape[::-1], np.float32) - 0.5, box.shape)
+        values = cv2.remap(np.dstack([folds, light]), *cv2.split(points), cv2.INTER_CUBIC, None, cv2.BORDER_REPLICATE)
+        window = box.get_slices(map_box)
+        weights = resize_image(placement.weights, box.shape) * (material_map[window] == placement.material)
+        gains[window] += weights[..., None] * values
+    return gains[..., 0], gains[..., 1]
 
-    Where `hanging_shares` is 1, the weight of the fabric draws its creases out into long, soft folds.
-    """
-    fine, coarse = (blur_image(folds, sigma) for sigma in CREASE_BAND_CELLS)
-    creases = fine - coarse
-    drape = DRAPE_GAIN * cv2.GaussianBlur(creases, (0, 0), sigmaX=DRAPE_BLUR_CELLS[0], sigmaY=DRAPE_BLUR_CELLS[1])
-    return creases + hanging_shares * (drape - creases)
+
+def _sharpen_folds(folds: FloatArray) -> FloatArray:
+    return folds + SHARPENING * (folds - blur_image(folds, SHARPENING_BLUR_CELLS))
 
 
-def light_relief(relief: FloatArray, shape: tuple[int, int]) -> FloatArray:
-    """Return a log gain of `shape`. The shadowed and the lit wall of a valley meet in a line that stays sharp."""
-    light_x, light_y = LIGHT_DIRECTION
-    coarse_slopes = cv2.Sobel(relief, -1, 1, 0, scale=light_x / 8) + cv2.Sobel(relief, -1, 0, 1, scale=light_y / 8)
-    heights, slopes = (cv2.resize(grid, shape[::-1], interpolation=cv2.INTER_CUBIC) for grid in (relief, coarse_slopes))
-    depths = np.maximum(-heights - MIN_VALLEY_DEPTH, 0)
-    walls = depths * slopes / (np.abs(slopes) + VALLEY_ROUNDING * depths + EPSILON)
-    return OCCLUSION_GAIN * heights + SLOPE_GAIN * slopes + VALLEY_WALL_GAIN * walls
-
-
-def ripple_outline(pixels: FloatArray, relief: FloatArray, materials: np.ndarray) -> FloatArray:
-    """Move the outline of new fabric in and out with `relief`, which is on the coarse grid of `materials`."""
+def bend_fabric(pixels: FloatArray, folds: FloatArray, materials: np.ndarray) -> FloatArray:
+    """Move the print and the outline of new fabric with `folds`. `materials` is the grid over the same area."""
+    relief = blur_image(resize_image(folds, materials.shape), 0.8)[..., None]
     silhouette = blur_image(materials != Material.BACKGROUND, RIPPLE_DEPTH_CELLS)
-    inward = (
-        np.dstack([np.gradient(silhouette, axis=axis) for axis in (1, 0)]) * RIPPLE_DEPTH_CELLS * np.sqrt(2 * np.pi)
-    )
+    # Of unit length on the outline.
+    inward = np.dstack(np.gradient(silhouette)[::-1]) * RIPPLE_DEPTH_CELLS * np.sqrt(2 * np.pi)
+    interior_shares = smoothstep(0.7, 1, silhouette)[..., None]
+    shifts = relief * (RIPPLE_PIXELS_PER_UNIT * inward + interior_shares * PRINT_SHIFT_PIXELS_PER_UNIT)
+    # Skin and kept clothes stay where they are.
     clearance = compute_inner_distance(np.isin(materials, (Material.BACKGROUND, *NEW_FABRICS)))
-    shifts = MAX_RIPPLE_PIXELS * np.tanh(RIPPLE_PIXELS_PER_UNIT * blur_image(relief, 0.9) / MAX_RIPPLE_PIXELS)
-    shifts *= smoothstep(1, RIPPLE_DEPTH_CELLS + 1, clearance)
-    offsets = resize_image((inward * shifts[..., None]).astype(np.float32), pixels.shape)
+    limits = MAX_SHIFT_PIXELS * smoothstep(1, RIPPLE_DEPTH_CELLS + 1, clearance)[..., None]
+    offsets = resize_image((limits * np.tanh(shifts / MAX_SHIFT_PIXELS)).astype(np.float32), pixels.shape)
     flags = cv2.INTER_LINEAR | cv2.WARP_RELATIVE_MAP
     return np.asarray(cv2.remap(pixels, offsets[..., 0], offsets[..., 1], flags, borderMode=cv2.BORDER_REPLICATE))

@@ -1,21 +1,19 @@
 """Shades the new fabric of a figure with generated folds, the body's form and the exposure of the person's photo."""
 
+import cv2
 import numpy as np
 
-from vision.arrays import RgbImage
+from vision.arrays import FloatArray, RgbImage
 from vision.body.posing import PosedBody
-from vision.folds.sampler import sample_folds
 from vision.layer import Box
 from vision.raster import blur_image, resize_image, smoothstep
 from vision.render.body_shading import extract_body_shading
 from vision.render.figure import Figure, Material
-from vision.render.fold_field import create_fold_field
-from vision.render.fold_relief import compute_relief, light_relief, ripple_outline
+from vision.render.fold_layout import GRID_STEP, FabricGrid, list_placements
+from vision.render.fold_relief import bend_fabric, draw_folds
 from vision.render.outfit import Outfit
 from vision.warp.mesh import shade_pixels
 
-# Canvas pixels per cell of the grid on which shading is computed.
-GRID_STEP = 3
 MARGIN_PIXELS = 8
 # A photo whose highlights are below this is dim, and dims the garments down to MIN_EXPOSURE_GAIN.
 REFERENCE_WHITE = 0.85
@@ -23,9 +21,9 @@ MIN_EXPOSURE_GAIN = 0.97
 # Fabric in this range of brightness is dimmed, so that its highlights show.
 WHITE_RANGE = (0.88, 1.0)
 WHITE_GAIN = 0.972
-# Pale fabric reflects light into its own creases, which weakens them.
-BLACK_FOLD_CONTRAST = 1.9
-WHITE_FOLD_CONTRAST = 0.65
+# Factors for folds on black and on white fabric. Black shows them by their highlights, and white by their shadows.
+SHADOW_CONTRASTS = (1.5, 0.5)
+HIGHLIGHT_CONTRASTS = (1.9, 0.15)
 HIGHLIGHT_HEADROOM_SHARE = 0.5
 INTERREFLECTION = 0.7
 # An outer layer hides this much of the body's form.
@@ -42,26 +40,41 @@ def shade_fabric(figure: Figure, body: PosedBody, exposure_gain: float, outfit: 
     is_new_fabric = figure.material_map > Material.KEPT_FABRIC
     if not is_new_fabric.any():
         return
-    bounds = Box.from_mask(is_new_fabric)
-    corners = figure.layer.box.origin + np.array([[bounds.left, bounds.top], [bounds.right, bounds.bottom]])
-    box = Box.from_points(corners, MARGIN_PIXELS).intersect(figure.layer.box)
+    box = _find_grid_box(is_new_fabric, figure.layer.box)
     window = box.get_slices(figure.layer.box)
-    materials = figure.material_map[window][::GRID_STEP, ::GRID_STEP]
-    grid_torso_length = body.shape.torso_length / GRID_STEP
-    points = GRID_STEP * Box(0, 0, *materials.shape[::-1]).create_grid() + box.origin
-    field = create_fold_field(body.shape, outfit, materials, points)
-    folds = sample_folds(field.directions, field.amplitudes, grid_torso_length, body.seed)
-    relief = compute_relief(folds, field.hanging_shares)
-    form = extract_body_shading(body.render_original_upper(), box, materials.shape, grid_torso_length)
-    form_shares = (materials == Material.TOP) + OUTER_FORM_SHARE * (materials == Material.OUTER)
-    form_shares *= smoothstep(body.shape.hip_centre[1], body.shape.waist_y, points[..., 1])
-    pixels = figure.layer.pixels[window]
-    brightness = pixels[..., 1].copy()
-    fold_contrast = BLACK_FOLD_CONTRAST + (WHITE_FOLD_CONTRAST - BLACK_FOLD_CONTRAST) * brightness
-    log_gain = fold_contrast * light_relief(relief, box.shape)
-    log_gain += resize_image(form * blur_image(form_shares, 1), box.shape)
+    materials = figure.material_map[window][GRID_STEP // 2 :: GRID_STEP, GRID_STEP // 2 :: GRID_STEP]
+    points = GRID_STEP * Box(0, 0, *materials.shape[::-1]).create_grid() + GRID_STEP // 2 + box.origin
+    grid = FabricGrid(points, materials)
+    placements = list_placements(body.shape, outfit, grid)
+    folds, light = draw_folds(placements, outfit.fold_amplitudes, figure.material_map[window], body.seed)
+    pixels = bend_fabric(figure.layer.pixels[window], folds, materials)
+    brightness = np.asarray(cv2.cvtColor(pixels, cv2.COLOR_RGBA2GRAY), np.float32)
+    log_gain = _adapt_contrast(folds + light, brightness) + _compute_body_form(body, grid, box)
     dimming = np.minimum(exposure_gain, 1 - (1 - WHITE_GAIN) * smoothstep(*WHITE_RANGE, brightness))
     gains = np.minimum(dimming * np.exp(log_gain, dtype=np.float32), 1 + HIGHLIGHT_HEADROOM_SHARE * (1 - brightness))
-
     gains = 1 + (gains - 1) * blur_image(is_new_fabric[window], 0.7)
-    pixels[:] = ripple_outline(shade_pixels(pixels, gains, INTERREFLECTION), relief, materials)
+    figure.layer.pixels[window] = shade_pixels(pixels, gains, INTERREFLECTION)
+
+
+def _find_grid_box(is_new_fabric: np.ndarray, figure_box: Box) -> Box:
+    """Return a box of whole cells round the new fabric."""
+    bounds = Box.from_mask(is_new_fabric)
+    corners = figure_box.origin + np.array([[bounds.left, bounds.top], [bounds.right, bounds.bottom]])
+    box = Box.from_points(corners, MARGIN_PIXELS).intersect(figure_box)
+    height, width = box.shape
+    return Box(box.left, box.top, box.right - width % GRID_STEP, box.bottom - height % GRID_STEP)
+
+
+def _adapt_contrast(log_gain: FloatArray, brightness: FloatArray) -> FloatArray:
+    shadows, highlights = (
+        black + (white - black) * brightness for black, white in (SHADOW_CONTRASTS, HIGHLIGHT_CONTRASTS)
+    )
+    return log_gain * np.where(log_gain < 0, shadows, highlights)
+
+
+def _compute_body_form(body: PosedBody, grid: FabricGrid, box: Box) -> FloatArray:
+    shape, materials = body.shape, grid.materials
+    form = extract_body_shading(body.render_original_upper(), box, materials.shape, shape.torso_length / GRID_STEP)
+    shares = (materials == Material.TOP) + OUTER_FORM_SHARE * (materials == Material.OUTER)
+    shares *= smoothstep(shape.hip_centre[1], shape.waist_y, grid.points[..., 1])
+    return resize_image(form * blur_image(shares, 1), box.shape)
