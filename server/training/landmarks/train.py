@@ -1,25 +1,22 @@
 """Train the landmark model: python -m training.landmarks.train --help"""
 
 import argparse
-from collections.abc import Iterator
 from functools import partial
 from pathlib import Path
 
 import numpy as np
 import torch
-from torch import Tensor, nn
+from torch import Tensor
 from torch.nn import functional
-from torch.utils.data import default_collate
+from torch.utils.data import DataLoader
 
+from training.encoding import Batch, EncodedExamples, get_feature_maps
 from training.garments.checkpoints import save_checkpoint
-from training.garments.train_segmenter import FEATURE_NAMES, Batch
 from training.landmarks.examples import sample_example
-from training.landmarks.labels import LabelledGarment, load_garments
+from training.landmarks.labels import load_garments
 from training.landmarks.network import OUTPUT_NAMES, LandmarkNetwork
 from training.loop import minimize_losses
-from training.onnx_export import export_module
 from vision.garment.landmark_input import INPUT_SIZE
-from vision.inference import create_session
 
 BATCH_SIZE = 12
 LEARNING_RATE = 5e-3
@@ -29,22 +26,9 @@ LABEL_SMOOTHING = 0.05
 TRACE_INPUTS = {"images": torch.zeros(1, 3, INPUT_SIZE, INPUT_SIZE)}
 
 
-def generate_batches(garments: list[LabelledGarment], encoder: nn.Module, seed: int) -> Iterator[Batch]:
-    """Runs the frozen `encoder` with ONNX Runtime, which is faster than PyTorch on a CPU."""
-    session = create_session(export_module(encoder, TRACE_INPUTS, FEATURE_NAMES))
-    generator = np.random.default_rng(seed)
-    while True:
-        examples = [sample_example(garments[index], generator) for index in generator.choice(len(garments), BATCH_SIZE)]
-        for example in examples:
-            outputs = session.run(FEATURE_NAMES, {"images": example.pop("images")[None]})
-            example.update({name: output[0] for name, output in zip(FEATURE_NAMES, outputs, strict=True)})
-        yield default_collate(examples)
-
-
 def compute_losses(network: LandmarkNetwork, batch: Batch) -> Tensor:
     """Return a loss for each of OUTPUT_NAMES."""
-    feature_maps = [batch[name].contiguous(memory_format=torch.channels_last) for name in FEATURE_NAMES]
-    heat_map_logits, *class_logits = network.trained_layers(feature_maps)
+    heat_map_logits, *class_logits = network.trained_layers(get_feature_maps(batch))
     heat_map_loss = -(batch["heat_maps"] * heat_map_logits.log_softmax(dim=2)).sum() / batch["heat_maps"].sum()
     class_losses = [
         CLASS_LOSS_WEIGHT * functional.cross_entropy(logits, batch[name], label_smoothing=LABEL_SMOOTHING)
@@ -71,7 +55,11 @@ def main() -> None:
     network = LandmarkNetwork().to(memory_format=torch.channels_last)
     if arguments.checkpoint:
         network.load_state_dict(torch.load(arguments.checkpoint))
-    batches = generate_batches(load_garments(arguments.photo_directory), network.frozen_encoder, arguments.seed)
+    garments, generator = load_garments(arguments.photo_directory), np.random.default_rng(arguments.seed)
+    examples = EncodedExamples(
+        lambda: sample_example(garments[generator.integers(len(garments))], generator), network.frozen_encoder
+    )
+    batches = DataLoader(examples, BATCH_SIZE)
     optimizer = torch.optim.AdamW(
         network.trained_layers.parameters(), arguments.learning_rate, weight_decay=WEIGHT_DECAY, fused=True
     )
