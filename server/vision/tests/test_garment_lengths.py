@@ -1,0 +1,32 @@
+import numpy as np
+import pytest
+
+from vision.garment.attributes import GarmentAttributes
+from vision.garment.lengths import CUFF_POSITIONS, estimate_bodice_lengths, find_nearest_label
+from vision.labels import Category
+
+
+def estimate_cuff_position(category, body_length, outer_length, inner_length):
+    """Lengths are in chest widths."""
+    sleeve_lengths = np.array([outer_length, inner_length])
+    return estimate_bodice_lengths(category, 1, None, body_length, sleeve_lengths, GarmentAttributes())[1]
+
+
+@pytest.mark.parametrize(
+    ("category", "lengths", "expected"),
+    [
+        pytest.param(Category.TOP, (1.6, 1.1, 0.65), "three_quarter", id="blouse"),
+        pytest.param(Category.TOP, (1.15, 1.15, 0.75), "long", id="boxy jumper"),
+        pytest.param(Category.TOP, (1.0, 0.6, 0.15), "short", id="cropped T-shirt"),
+        pytest.param(Category.TOP, (2.9, 1.9, 1.2), "long", id="tunic"),
+        pytest.param(Category.DRESS, (4.5, 1.6, 0.95), "three_quarter", id="maxi dress on a mannequin"),
+        pytest.param(Category.DRESS, (3.6, 2.2, 1.4), "long", id="wrap dress on a mannequin"),
+        pytest.param(Category.OUTERWEAR, (3.2, 1.4, 0.9), "long", id="coat"),
+    ],
+)
+def test_sleeve_length_follows_the_proportions(category, lengths, expected):
+    assert find_nearest_label(CUFF_POSITIONS, estimate_cuff_position(category, *lengths)) == expected
+
+
+def test_cap_sleeve_ends_on_the_shoulder():
+    assert estimate_cuff_position(Category.DRESS, 2.4, 0.25, 0.06) < 0.15
