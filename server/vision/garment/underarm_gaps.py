@@ -1,33 +1,60 @@
-"""Paints fabric over the white backdrop that a cut-out keeps between a sleeve and the body."""
+"""Paints fabric over the background that a cut-out keeps between a sleeve and the body."""
 
 import cv2
 import numpy as np
+from scipy.spatial.distance import cdist
 
+from vision.arrays import FloatArray
 from vision.garment.cutout import Cutout
 from vision.garment.landmarks import Landmarks
-from vision.garment.lining import find_contrasting_pixels, is_patterned
-from vision.raster import blur_image, dilate_mask, erode_mask, fill_unknown, keep_seeded_components
+from vision.raster import blur_image, dilate_mask, erode_mask, fill_unknown, keep_seeded_components, resize_image
 
-MIN_BACKDROP_BRIGHTNESS = 0.6
-MAX_BACKDROP_CHROMA = 0.12
-# Unlike the teeth of a zip, a gap has a solid, nearly white core.
-MIN_CORE_BRIGHTNESS = 0.82
-MIN_CORE_RADIUS_PIXELS = 1.5
 # From the line between an armpit and its cuff, in half chest widths. Whatever reaches further is part of the garment.
-MAX_GAP_DISTANCE = 0.26
-MARGIN_PIXELS = 5
+MAX_GAP_DISTANCE = 0.3
+# The line ends above the cuff, which can have a colour of its own.
+LINE_SHARE = 0.85
+STRIDE = 3
+FABRIC_SAMPLE_COUNT = 400
+# Fabric in a crease changes its hue by up to this much per loss of log brightness.
+SHADOW_TOLERANCE = 0.08
+# A colour is foreign at this distance in log colour from the fabric's NEIGHBOUR_RANK-th nearest.
+NEIGHBOUR_RANK = 2
+MIN_FOREIGN_DISTANCE = 0.12
+# A gap has a solid core that is further from the fabric's colours, and is not grey like the teeth of a zip.
+MIN_CORE_DISTANCE = 0.18
+MIN_CORE_RADIUS_PIXELS = 1.5
+MAX_METAL_BRIGHTNESS = 0.82
+MAX_METAL_CHROMA = 0.06
+# Width and height. The tips of a gap are too thin to be found, so the margin is larger there.
+MARGIN_KERNEL = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (11, 37))
 
 
 def fill_underarm_gaps(cutout: Cutout, landmarks: Landmarks) -> Cutout:
-    darkest, brightest = cutout.colour.min(axis=2), cutout.colour.max(axis=2)
-    is_pale = (darkest > MIN_BACKDROP_BRIGHTNESS) & (brightest - darkest < MAX_BACKDROP_CHROMA)
-    is_backdrop = is_pale & find_contrasting_pixels(cutout)
-    lines = np.stack([landmarks.armpits, landmarks.cuffs[:, 1]], axis=1).astype(np.int32)
-    line_mask = cv2.polylines(np.zeros(is_pale.shape, np.uint8), list(lines), False, (1,))
-    is_far = ~dilate_mask(line_mask, MAX_GAP_DISTANCE * landmarks.half_width)
-    is_gap = is_backdrop & ~keep_seeded_components(is_backdrop, is_far)
-    is_gap = keep_seeded_components(is_gap, erode_mask(darkest > MIN_CORE_BRIGHTNESS, MIN_CORE_RADIUS_PIXELS))
-    if not is_gap.any() or is_patterned(cutout, is_backdrop):
+    ends = landmarks.armpits + LINE_SHARE * (landmarks.cuffs[:, 1] - landmarks.armpits)
+    lines = np.stack([landmarks.armpits, ends], axis=1).astype(np.int32)
+    line_mask = cv2.polylines(np.zeros(cutout.mask.shape, np.uint8), list(lines), False, (1,))
+    is_near = dilate_mask(line_mask, MAX_GAP_DISTANCE * landmarks.half_width)
+    distances = _measure_colour_distances(cutout, is_near)
+    is_foreign = distances > MIN_FOREIGN_DISTANCE
+    is_gap = is_foreign & ~keep_seeded_components(is_foreign, ~erode_mask(is_near, STRIDE))
+    is_core = distances > MIN_CORE_DISTANCE
+    colours = cutout.colour[is_core]
+    is_core[is_core] = (colours.min(axis=1) > MAX_METAL_BRIGHTNESS) | (np.ptp(colours, axis=1) > MAX_METAL_CHROMA)
+    is_gap = keep_seeded_components(is_gap, erode_mask(is_core, MIN_CORE_RADIUS_PIXELS))
+    if not is_gap.any():
         return cutout
-    region = dilate_mask(is_gap, MARGIN_PIXELS)
+    region = cv2.dilate(is_gap.astype(np.uint8), MARGIN_KERNEL) > 0
     return cutout.blend_colour(fill_unknown(cutout.colour, cutout.mask & ~region), blur_image(region, 1))
+
+
+def _measure_colour_distances(cutout: Cutout, region: np.ndarray) -> FloatArray:
+    """Return how far each pixel of `region` is from the other pixels' colours, in hue or by being brighter."""
+    log_colour, mask, is_inside = (image[::STRIDE, ::STRIDE] for image in (cutout.log_colour, cutout.mask, region))
+    colours, fabric = log_colour[mask & is_inside], log_colour[mask & ~is_inside]
+    samples = fabric[np.linspace(0, len(fabric) - 1, FABRIC_SAMPLE_COUNT).astype(int)]
+    brightness, sample_brightness = colours.mean(axis=1, keepdims=True), samples.mean(axis=1, keepdims=True)
+    gains = brightness - sample_brightness.T
+    pairs = cdist(colours - brightness, samples - sample_brightness) + np.maximum(gains, SHADOW_TOLERANCE * gains)
+    distances = np.zeros(mask.shape, np.float32)
+    distances[mask & is_inside] = np.partition(pairs, NEIGHBOUR_RANK)[:, NEIGHBOUR_RANK]
+    return resize_image(distances, region.shape)

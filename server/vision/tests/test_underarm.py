@@ -6,7 +6,7 @@ from vision.garment.cutout import Cutout, convert_to_layer
 from vision.garment.landmarks import Landmarks
 from vision.garment.underarm import find_underarm_line
 from vision.garment.underarm_gaps import fill_underarm_gaps
-from vision.tests.garment_drawings import draw_symmetric_polygon
+from vision.tests.garment_drawings import RED, draw_symmetric_polygon
 
 # The frill of each cuff has a wave at (110, 500), and the sleeve meets the body at (200, 545).
 FRILLED_OUTLINE = [(290, 60), (170, 110), (130, 420), (60, 500), (90, 520), (110, 500), (130, 535), (200, 545)]
@@ -42,6 +42,12 @@ def test_wave_in_a_frill_does_not_end_the_underarm_line():
 
 def test_backdrop_between_sleeve_and_body_is_painted_over():
     image = cv2.line(draw_dark_blouse(), (205, 400), (205, 450), WHITE, 8)
+
+    assert fill_underarm_gaps(convert_to_cutout(image), LANDMARKS).colour.max() < 0.3
+
+
+def test_coloured_bedding_between_sleeve_and_body_is_painted_over():
+    image = cv2.line(draw_dark_blouse(), (205, 400), (205, 450), RED, 8)
 
     assert fill_underarm_gaps(convert_to_cutout(image), LANDMARKS).colour.max() < 0.3
 
