@@ -61,6 +61,8 @@ CORNER_SCALE_PIXELS = 10
 CORNER_BONUS_PIXELS = 30
 # Per chest width. A narrower cuff only seems flared, because the body hides part of the elbow.
 MIN_FLARED_CUFF_WIDTH = 0.3
+# A sleeve that stays wider than this down to its cuff hangs like a flared one.
+MAX_FITTED_WIDTH = 0.28
 MIN_FLARE = 0.25
 MAX_FLARE = 0.7
 
@@ -127,7 +129,7 @@ def _measure_flare(cuts: list[SleeveCut]) -> float:
     """Return the flare, as in Sleeve, that both sleeves reach."""
     chest_width = np.ptp([cut.edges[1, 0, 0] for cut in cuts])
     widths = np.array([project_on_polyline(cut.edges[0, EDGE_FRACTIONS > 0.5], cut.edges[1])[1] for cut in cuts])
-    flare = float(np.min(widths[:, -1] / np.maximum(widths.min(axis=1), 1))) - 1
+    flare = float(np.min(widths[:, -1] / np.clip(widths.min(axis=1), 1, MAX_FITTED_WIDTH * chest_width))) - 1
     is_flared = flare >= MIN_FLARE and widths[:, -1].min() >= MIN_FLARED_CUFF_WIDTH * chest_width
     return min(flare, MAX_FLARE) if is_flared else 0.0
 

@@ -69,3 +69,9 @@ def test_flared_cuff_stays_wider_than_the_elbow():
 
 def test_straight_sleeve_narrows_to_the_wrist():
     assert measure_worn_cuff_per_elbow_width(drawings.draw_jacket()) < 0.95
+
+
+def test_wide_straight_sleeve_does_not_narrow_to_the_wrist():
+    outline = [(292, 70), (195, 102), (140, 170), (15, 480), (140, 530), (200, 280), (200, 560)]
+
+    assert measure_worn_cuff_per_elbow_width(drawings.draw_symmetric_polygon(outline)) > 1

@@ -26,10 +26,10 @@ MIDDLE_ROW = CAP_ROW_COUNT + ARM_ROW_COUNT // 2 - 1
 # Position along the arm at which the curve over the shoulder joins the side of the arm.
 CAP_END_POSITION = 0.1
 SLEEVE_EASE_SHARE = 0.7
-SLEEVE_STIFFNESS = 0.42
+SLEEVE_STIFFNESS = 0.65
 # Largest distance between arm and sleeve, per radius of the arm.
 MAX_SLACK = 0.7
-FULL_SLACK_POSITION = 0.6
+FULL_SLACK_POSITION = 0.45
 # A long sleeve ends at the wrist joint.
 MAX_CUFF_POSITION = 0.995
 MARGIN_PIXELS = 12
@@ -44,7 +44,7 @@ CUFF_SLACK_SHARE = 0.6
 CUFF_TAPER_POSITIONS = (0.8, 1.0)
 # A flared sleeve widens from this position, by this share of its flare in the photo.
 FLARE_START_POSITION = 0.5
-FLARE_SHARE = 0.38
+FLARE_SHARE = 0.5
 # The cap leaves the shoulder line with this much more drop per unit of length.
 CAP_DROP = 0.12
 CAP_HANDLE_SHARE = 0.34
