@@ -4,7 +4,8 @@ from collections.abc import Mapping
 from dataclasses import dataclass, replace
 
 from vision.arrays import RgbaImage
-from vision.garment.attributes import Closure, GarmentAttributes, LegStyle, parse_overrides
+from vision.garment.attributes import Closure, GarmentAttributes, LegStyle, SleeveLength, parse_overrides
+from vision.garment.bare_shoulders import analyze_bare_bodice, has_bare_shoulder
 from vision.garment.bodice import analyze_bodice
 from vision.garment.bottom import analyze_bottom, detect_leg_style
 from vision.garment.cutout import (
@@ -18,7 +19,7 @@ from vision.garment.cutout import (
 )
 from vision.garment.fabric import estimate_fold_amplitude
 from vision.garment.jumpsuit import split_jumpsuit
-from vision.garment.landmarks import count_quarter_turns
+from vision.garment.landmarks import count_quarter_turns, detect_landmarks
 from vision.garment.lengths import CUFF_POSITIONS, HEM_LEVELS, find_nearest_label
 from vision.garment.orientation import find_bottom_rotation, refine_rotation
 from vision.garment.parts import Bodice, Bottom
@@ -34,6 +35,8 @@ from vision.serialization import deserialize_dataclass, serialize_dataclass
 ANALYSIS_VERSION = 9
 # A coat whose waist is this much narrower than its chest and its hem is belted.
 MAX_BELTED_WAIST_SHARE = 0.9
+# The classifier can take a dress for neither a skirt nor trousers, and few dresses are jumpsuits.
+MIN_JUMPSUIT_PROBABILITY = 0.3
 
 
 @dataclass(frozen=True)
@@ -95,10 +98,16 @@ def _analyze_lower_garment(cutout: Cutout, overrides: GarmentAttributes) -> Garm
 
 
 def _analyze_upper_garment(cutout: Cutout, category: Category, overrides: GarmentAttributes) -> GarmentAnalysis:
-    bodice = analyze_bodice(cutout, category, overrides)
+    landmarks = detect_landmarks(cutout)
+    is_style_known = overrides.neckline or overrides.sleeve_length not in (None, SleeveLength.SLEEVELESS)
+    if category != Category.OUTERWEAR and not is_style_known and has_bare_shoulder(cutout, landmarks):
+        bodice = analyze_bare_bodice(cutout, landmarks, category, overrides)
+    else:
+        bodice = analyze_bodice(cutout, landmarks, category, overrides)
     check_unfolded(cutout, bodice)
-    leg_style = (overrides.leg_style or detect_leg_style(cutout)) if category == Category.DRESS else None
-    bottom = None
+    leg_style, bottom = None, None
+    if category == Category.DRESS:
+        leg_style = overrides.leg_style or detect_leg_style(cutout, MIN_JUMPSUIT_PROBABILITY)
     if leg_style == LegStyle.TROUSERS:
         bodice, bottom = split_jumpsuit(cutout, bodice, overrides)
     attributes = GarmentAttributes(

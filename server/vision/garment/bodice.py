@@ -15,7 +15,7 @@ from vision.garment.fastening import find_off_centre_zip, trace_front_edges
 from vision.garment.finishing import finish_neck_opening, smooth_armpits
 from vision.garment.fringe import mirror_fabric_into_fringe
 from vision.garment.hood import fold_hood, place_hood_opening
-from vision.garment.landmarks import Landmarks, detect_landmarks
+from vision.garment.landmarks import Landmarks
 from vision.garment.lengths import estimate_bodice_lengths
 from vision.garment.neckline import NeckOpening, find_neck_opening
 from vision.garment.outline import fill_above, fill_between
@@ -43,8 +43,8 @@ CUT_BLUR_PIXELS = 0.8
 MAX_BACK_COLLAR_RISE = 0.07
 
 
-def analyze_bodice(cutout: Cutout, category: Category, overrides: GarmentAttributes) -> Bodice:
-    cutout, landmarks = _prepare_cutout(cutout, overrides)
+def analyze_bodice(cutout: Cutout, landmarks: Landmarks, category: Category, overrides: GarmentAttributes) -> Bodice:
+    cutout, landmarks = _prepare_cutout(cutout, landmarks, overrides)
     sleeve_cuts = cut_sleeves(cutout, landmarks) if landmarks.has_sleeves else []
     if sleeve_cuts:
         seam_tops, armpits = np.stack([cut.edges[:, 0] for cut in sleeve_cuts], axis=1)
@@ -99,9 +99,8 @@ def analyze_bodice(cutout: Cutout, category: Category, overrides: GarmentAttribu
     )
 
 
-def _prepare_cutout(cutout: Cutout, overrides: GarmentAttributes) -> tuple[Cutout, Landmarks]:
+def _prepare_cutout(cutout: Cutout, landmarks: Landmarks, overrides: GarmentAttributes) -> tuple[Cutout, Landmarks]:
     """Return the cut-out with clean straps and without a hanger, and its landmarks with `overrides` applied."""
-    landmarks = detect_landmarks(cutout)
     check_landmark_confidence(landmarks.confidence)
     check_chest_width(landmarks.armpits)
     check_cuffs_beside_body(landmarks)

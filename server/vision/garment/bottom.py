@@ -51,13 +51,14 @@ EDGE_SMOOTHING_SAMPLES = 1.2
 MAX_LENGTH_PER_WIDTH = 3.7
 
 
-def detect_leg_style(cutout: Cutout) -> LegStyle:
+def detect_leg_style(cutout: Cutout, min_probability: float = 0) -> LegStyle:
+    """Without a clear gap, the classifier must give trousers `min_probability`."""
     gap = _find_leg_gap(cutout)
     if gap is not None and len(gap) > MIN_CERTAIN_LEG_GAP_HEIGHT * np.median(np.ptp(cutout.row_extents, axis=1)):
         # The gap may still be a slit.
         has_legs = not cutout.is_classified_as(GarmentType.SKIRT)
     else:
-        skirt_probability = cutout.compute_probability(GarmentType.SKIRT, GarmentType.DRESS)
+        skirt_probability = max(cutout.compute_probability(GarmentType.SKIRT, GarmentType.DRESS), min_probability)
         has_legs = cutout.compute_probability(GarmentType.TROUSERS, GarmentType.SHORTS) > skirt_probability
     return LegStyle.TROUSERS if has_legs else LegStyle.SKIRT
 

@@ -8,6 +8,7 @@ import numpy as np
 from scipy.special import softmax
 
 from vision.arrays import FloatArray, Points
+from vision.body.shape import OUTWARD_SIGNS
 from vision.garment.attributes import Neckline
 from vision.garment.cutout import Cutout
 from vision.garment.landmark_input import (
@@ -34,8 +35,11 @@ GRID_SIZE = round(len(CELL_CENTRES) ** 0.5)
 PEAK_RADIUS_PIXELS = 9
 # Per chest width. A standing collar whose opening is deeper is undone.
 MAX_HIGH_NECK_DEPTH = 0.22
-# Most photos are upright, so a turn needs this much more evidence.
-UPRIGHT_PRIOR_LOGITS = np.array([0.5, 0, 0, 0])
+# From the middle of the neck, per width of its opening. A notch that is nearer is a keyhole, not an armpit.
+MIN_ARMPIT_OFFSET = 0.35
+WRONG_SIDE_LOGIT = 10
+# By quarter turns. Most photos are upright, and very few are upside down.
+UPRIGHT_PRIOR_LOGITS = np.array([0, -0.5, -3, -0.5])
 
 
 @dataclass(frozen=True)
@@ -108,7 +112,11 @@ def _predict_view(source: FloatArray, matrix: FloatArray) -> Prediction:
     outputs = load_session(FILE_NAME).run(None, {"images": np.stack([image, image[..., ::-1]])})
     heat_map_logits, neckline_logits, sleeve_logits, _ = outputs
     plain, mirrored = heat_map_logits.reshape(2, -1, GRID_SIZE, GRID_SIZE)
-    heat_maps = softmax((plain + mirrored[MIRRORED_ORDER, :, ::-1]).reshape(len(plain), -1) / 2, axis=1)
+    logits = (plain + mirrored[MIRRORED_ORDER, :, ::-1]).reshape(len(plain), -1) / 2
+    neck_columns = CELL_CENTRES[logits[NECK].argmax(axis=1), 0][::2]
+    offsets = np.outer(OUTWARD_SIGNS, CELL_CENTRES[:, 0] - neck_columns.mean())
+    logits[ARMPITS] -= WRONG_SIDE_LOGIT * (offsets < MIN_ARMPIT_OFFSET * np.ptp(neck_columns))
+    heat_maps = softmax(logits, axis=1)
     peaks = CELL_CENTRES[heat_maps.argmax(axis=1)]
     weights = heat_maps * (np.linalg.norm(CELL_CENTRES - peaks[:, None], axis=2) <= PEAK_RADIUS_PIXELS)
     confidences = weights.sum(axis=1)

@@ -29,6 +29,8 @@ MAX_SIDE_SLOPE = 0.3
 MIN_FLARED_LENGTH_PER_CHEST_WIDTH = 1.3
 # Shares of the hem's width. Nicks and threads are narrower than half of the median's window.
 HEM_MEDIAN_WINDOW = 0.12
+# A taller gap is a slit, or lies between two legs, and the hem's curve passes under it.
+MIN_SLIT_HEIGHT = 0.25
 # Offsets from the middle of the hem, per half width, at which a cuff may have covered it.
 CORNER_OFFSETS = (0.6, 0.75)
 SAG_OFFSETS = np.linspace(-0.85, 0.85, 18)
@@ -86,8 +88,10 @@ def _trace_side_edges(body_region: np.ndarray, armpits: Points) -> Points:
         # A waist narrows as steeply as a hem does.
         reaches[: len(rows) // 2] = outline_reaches[: len(rows) // 2]
         if (widest_row := reaches.sum(axis=1).argmax()) >= len(rows) - HEM_ROW_COUNT:
-            # Below its corners, the outline of a flared skirt is the hem.
-            reaches[widest_row:] = np.maximum.accumulate(reaches[widest_row:])
+            # Below its corners, the outline of a flared skirt is the hem, so its sides continue straight.
+            corner_row = widest_row - 1
+            slopes = np.maximum(reaches[corner_row] - reaches[corner_row - HEM_ROW_COUNT], 0) / HEM_ROW_COUNT
+            reaches[corner_row:] = reaches[corner_row] + np.outer(range(len(rows) - corner_row), slopes)
     return create_edges(smooth_sequence(reaches, SIDE_EDGE_SMOOTHING_ROWS) * OUTWARD_SIGNS, rows)
 
 
@@ -100,7 +104,9 @@ def _trace_hem(body_region: np.ndarray, left_x: float, right_x: float) -> FloatA
     rows += smoothstep(*CORNER_OFFSETS, np.abs(offsets)) * np.maximum(corner_rows - rows, 0) - HEM_INSET_PIXELS
     window = int(HEM_MEDIAN_WINDOW * abs(right_x - left_x)) | 1
     rows = median_filter(rows, window, mode="nearest")
-    return smooth_sequence(np.minimum(rows, _fit_hem_curve(offsets, rows) + MAX_HEM_BULGE_PIXELS), HEM_SMOOTHING_PIXELS)
+    is_slit = hull_rows - rows > MIN_SLIT_HEIGHT * abs(right_x - left_x)
+    curve = _fit_hem_curve(offsets, np.where(is_slit, hull_rows, rows))
+    return smooth_sequence(np.minimum(rows, curve + MAX_HEM_BULGE_PIXELS), HEM_SMOOTHING_PIXELS)
 
 
 def _fit_hem_curve(offsets: FloatArray, rows: FloatArray) -> FloatArray:

@@ -41,7 +41,7 @@ MIN_CHEST_SCALE = 0.84
 MAX_CHEST_SCALE = 1.25
 HEM_CORRECTION_EXPONENT = 2.5
 TOP_STIFFNESS = 0.6
-SKIRT_STIFFNESS = 0.8
+SKIRT_STIFFNESS = 0.9
 MIN_SKIRT_LEVEL = 1.4
 MIN_SKIRT_SCALE_PER_CHEST_SCALE = 0.85
 # A waist is shaped below this share of the chest width; it moves by at most this share of its depth.

@@ -18,15 +18,16 @@ MAX_COLLAR_HEIGHT = 0.105
 NECK_EASE_SHARE = 0.2
 SLEEVED_LIFTS = (1.7, 0.9)
 STRAP_LIFTS = (0.6, 0.2)
-# Position of a sleeve's seam between the armpit, 0, and the tip of the shoulder, 1.
+# Position of a sleeve's seam, or of a bare armhole, between the armpit, 0, and the tip of the shoulder, 1.
 SLEEVE_SEAM_POSITION = 0.75
+ARMHOLE_POSITION = 0.5
 # Range of an opening's width, per chest width, over which it goes from lying against the neck to standing off.
 WIDE_OPENING_RANGE = (0.4, 0.55)
 # Straps that are further apart, per chest width, would slip off the shoulders.
 MAX_STRAP_DISTANCE = 0.72
 # Beside an opening this deep, per chest width, straps that lie closer in the photo are not a halter neck.
 MIN_VEST_OPENING_DEPTH = 0.25
-MIN_STRAP_DISTANCE = 0.52
+MIN_STRAP_DISTANCE = 0.6
 # The front of a neckline is at most this far above the sternal notch.
 MAX_NECKLINE_RISE = 0.015
 MAX_NECKLINE_PULL = 0.045
@@ -47,7 +48,7 @@ def fit_shoulder_row(bodice: Bodice, shape: BodyShape, source_offsets: FloatArra
     source_knots = np.array([bodice.shoulder_points[0], *bodice.neck_points, bodice.shoulder_points[1]])
     source_columns = np.interp(source_offsets, [-1, 1], bodice.shoulder_points[:, 0])
 
-    seam_position = SLEEVE_SEAM_POSITION if bodice.sleeves else 0
+    seam_position = SLEEVE_SEAM_POSITION if bodice.sleeves else ARMHOLE_POSITION
     shoulder_columns = shape.armpits[:, 0] + seam_position * (shape.shoulder_tips[:, 0] - shape.armpits[:, 0])
     chest_width = float(np.ptp(shape.armpits[:, 0]))
     opening_share = float(np.ptp(bodice.neck_points[:, 0])) / bodice.chest_width
@@ -66,11 +67,10 @@ def fit_shoulder_row(bodice: Bodice, shape: BodyShape, source_offsets: FloatArra
     lifts = np.linspace(*(SLEEVED_LIFTS if bodice.sleeves else STRAP_LIFTS), shape.shoulder_lines.shape[1])
     left_line, right_line = shape.shoulder_lines + ease * lifts[:, None] * UPWARD
     outline = np.vstack([left_line[::-1], right_line])
-    return ShoulderRow(
-        source=_place_on_line(source_columns, source_knots),
-        target=_place_on_line(target_columns, outline),
-        neck_points=_place_on_line(neck_columns, outline),
-    )
+    neck_points = _place_on_line(neck_columns, outline)
+    # The row crosses the opening in a straight line, as it does in the photo, so a wide neckline keeps its shape.
+    line = np.vstack([outline[outline[:, 0] < neck_columns[0]], neck_points, outline[outline[:, 0] > neck_columns[1]]])
+    return ShoulderRow(_place_on_line(source_columns, source_knots), _place_on_line(target_columns, line), neck_points)
 
 
 def fit_collar_rows(bodice: Bodice, shape: BodyShape, shoulders: ShoulderRow, scale: float) -> tuple[Points, Points]:

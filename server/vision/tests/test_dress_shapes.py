@@ -1,0 +1,61 @@
+import cv2
+import numpy as np
+import pytest
+
+from vision.garment.analysis import analyze_garment
+from vision.tests import garment_drawings as drawings
+from vision.tests.sample_analyses import load_avatar
+from vision.warp.bodice import warp_bodice
+
+STRAPLESS_OUTLINE = [(272, 60), (270, 100), (282, 170), (210, 660)]
+ONE_SHOULDER_OUTLINE = [(405, 30), (275, 105), (285, 190), (220, 670), (480, 670), (415, 190), (425, 115), (425, 36)]
+JUMPSUIT_OUTLINE = [(320, 20), (290, 26), (284, 100), (294, 170), (272, 260), (268, 680), (336, 680), (350, 300)]
+
+
+@pytest.fixture(scope="module")
+def shape():
+    return load_avatar("figure_2").body.shape
+
+
+def warp_dress(image, shape):
+    return warp_bodice(analyze_garment(image, "dress").bodice, shape, ease=0.01)
+
+
+def measure_top_depths(front, shape, offsets):
+    """Return how far the fabric starts below the neck, in torso lengths, at `offsets` chest widths from the centre."""
+    columns = shape.armpits[:, 0].mean() + np.array(offsets) * np.ptp(shape.armpits[:, 0])
+    tops = front.box.top + (front.alpha[:, columns.astype(int) - front.box.left] > 0.5).argmax(axis=0)
+    return (tops - shape.neck_points[:, 1].mean()) / shape.torso_length
+
+
+def test_strapless_dress_leaves_both_shoulders_bare(shape):
+    front = warp_dress(drawings.draw_symmetric_polygon(STRAPLESS_OUTLINE), shape).front
+
+    assert measure_top_depths(front, shape, [-0.35, 0, 0.35]).min() > 0.15
+
+
+def test_one_shoulder_dress_covers_one_shoulder(shape):
+    front = warp_dress(drawings.draw_polygon(ONE_SHOULDER_OUTLINE), shape).front
+
+    bare_depth, covered_depth = measure_top_depths(front, shape, [-0.35, 0.35])
+    assert bare_depth > 0.15
+    assert covered_depth < 0.08
+
+
+def test_flared_skirt_with_a_curved_hem_widens_down_to_its_corners():
+    outline = [(320, 20), (290, 26), (280, 110), (292, 180), (150, 600), (240, 650), (350, 665)]
+
+    left_edge, right_edge = analyze_garment(drawings.draw_symmetric_polygon(outline), "dress").bodice.side_edges
+
+    gains = np.diff(right_edge[:, 0] - left_edge[:, 0])
+    assert gains[-1] > 0.8 * gains[len(gains) // 2]
+
+
+def test_straight_legs_of_a_jumpsuit_keep_their_width_at_the_hem():
+    image = drawings.draw_symmetric_polygon(JUMPSUIT_OUTLINE)
+    cv2.ellipse(image, (350, 20), (28, 24), 0, 0, 180, drawings.SHADED_GREY, cv2.FILLED)
+
+    leg = analyze_garment(image, "dress", {"leg_style": "trousers"}).bottom.tubes[0]
+
+    widths = np.linalg.norm(leg.side_edges[1] - leg.side_edges[0], axis=1)
+    assert widths[-3] > 0.85 * widths[-12]
