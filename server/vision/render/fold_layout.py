@@ -64,12 +64,24 @@ class FabricGrid:
         return box, box.get_slices(self.box)
 
 
+def round_to_cells(box: Box) -> Box:
+    """Shrink `box` to a whole number of cells."""
+    height, width = box.shape
+    return Box(box.left, box.top, box.right - width % GRID_STEP, box.bottom - height % GRID_STEP)
+
+
+def create_fabric_grid(material_map: np.ndarray, box: Box) -> FabricGrid:
+    """`material_map` covers `box`, which has a whole number of cells."""
+    centres = np.s_[GRID_STEP // 2 :: GRID_STEP, GRID_STEP // 2 :: GRID_STEP]
+    return FabricGrid(box.create_grid()[centres], material_map[centres])
+
+
 def list_placements(shape: BodyShape, outfit: Outfit, grid: FabricGrid) -> list[Placement]:
     placements = list(_place_on_limbs(Panel.SLEEVE, Material.SLEEVE, shape.arms, grid))
     for material in (Material.TOP, Material.OUTER):
-        placements.extend(_place_on_trunk(material, shape, grid))
+        placements.extend(place_on_trunk(material, shape, grid))
     if outfit.bottom is None or len(outfit.bottom.tubes) == 1:
-        return [*placements, *_place_on_trunk(Material.BOTTOM, shape, grid)]
+        return [*placements, *place_on_trunk(Material.BOTTOM, shape, grid)]
     for leg in _place_on_limbs(Panel.LEG, Material.BOTTOM, shape.legs, grid):
         placements.extend([leg] if outfit.has_narrow_trousers else _loosen_leg(leg))
     return placements
@@ -103,7 +115,7 @@ def _loosen_leg(leg: Placement) -> list[Placement]:
     return [replace(leg, weights=leg.weights * (1 - skirt_shares)), skirt]
 
 
-def _place_on_trunk(material: Material, shape: BodyShape, grid: FabricGrid) -> Iterator[Placement]:
+def place_on_trunk(material: Material, shape: BodyShape, grid: FabricGrid) -> Iterator[Placement]:
     is_fabric = grid.materials == material
     if np.count_nonzero(is_fabric) < MIN_CELL_COUNT:
         return

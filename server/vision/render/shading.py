@@ -9,7 +9,7 @@ from vision.layer import Box
 from vision.raster import blur_image, resize_image, smoothstep
 from vision.render.body_shading import extract_body_shading
 from vision.render.figure import Figure, Material
-from vision.render.fold_layout import GRID_STEP, FabricGrid, list_placements
+from vision.render.fold_layout import GRID_STEP, FabricGrid, create_fabric_grid, list_placements, round_to_cells
 from vision.render.fold_relief import bend_fabric, draw_folds
 from vision.render.outfit import Outfit
 from vision.warp.mesh import shade_pixels
@@ -42,12 +42,10 @@ def shade_fabric(figure: Figure, body: PosedBody, exposure_gain: float, outfit: 
         return
     box = _find_grid_box(is_new_fabric, figure.layer.box)
     window = box.get_slices(figure.layer.box)
-    materials = figure.material_map[window][GRID_STEP // 2 :: GRID_STEP, GRID_STEP // 2 :: GRID_STEP]
-    points = GRID_STEP * Box(0, 0, *materials.shape[::-1]).create_grid() + GRID_STEP // 2 + box.origin
-    grid = FabricGrid(points, materials)
+    grid = create_fabric_grid(figure.material_map[window], box)
     placements = list_placements(body.shape, outfit, grid)
     folds, light = draw_folds(placements, outfit.fold_amplitudes, figure.material_map[window], body.seed)
-    pixels = bend_fabric(figure.layer.pixels[window], folds, materials)
+    pixels = bend_fabric(figure.layer.pixels[window], folds, grid.materials)
     brightness = np.asarray(cv2.cvtColor(pixels, cv2.COLOR_RGBA2GRAY), np.float32)
     log_gain = _adapt_contrast(folds + light, brightness) + _compute_body_form(body, grid, box)
     dimming = np.minimum(exposure_gain, 1 - (1 - WHITE_GAIN) * smoothstep(*WHITE_RANGE, brightness))
@@ -60,9 +58,7 @@ def _find_grid_box(is_new_fabric: np.ndarray, figure_box: Box) -> Box:
     """Return a box of whole cells round the new fabric."""
     bounds = Box.from_mask(is_new_fabric)
     corners = figure_box.origin + np.array([[bounds.left, bounds.top], [bounds.right, bounds.bottom]])
-    box = Box.from_points(corners, MARGIN_PIXELS).intersect(figure_box)
-    height, width = box.shape
-    return Box(box.left, box.top, box.right - width % GRID_STEP, box.bottom - height % GRID_STEP)
+    return round_to_cells(Box.from_points(corners, MARGIN_PIXELS).intersect(figure_box))
 
 
 def _adapt_contrast(log_gain: FloatArray, brightness: FloatArray) -> FloatArray:

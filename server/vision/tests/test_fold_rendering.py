@@ -4,7 +4,8 @@ import numpy as np
 import pytest
 
 from vision.folds.panels import Panel
-from vision.layer import CANVAS, Box
+from vision.layer import CANVAS, Box, Layer
+from vision.render.base_folds import add_torso_folds
 from vision.render.figure import Material
 from vision.render.fold_layout import GRID_STEP, FabricGrid, Placement, list_placements
 from vision.render.fold_relief import bend_fabric, draw_folds
@@ -99,6 +100,16 @@ def test_folds_stay_on_their_material():
 
     assert folds[:40].any()
     assert not folds[40:].any()
+
+
+def test_plain_top_gets_folds(shape):
+    box = Box.from_points(np.vstack([shape.shoulder_tips, shape.hip_centre]))
+    top = Layer.from_colour(np.full(3, 0.3), np.ones(box.shape), box)
+
+    folded = add_torso_folds(top, shape).crop_to(box)
+
+    assert folded.colour.std() > 0.02
+    assert folded.alpha.min() == 1
 
 
 def test_zero_amplitude_gives_no_folds():
