@@ -3,6 +3,7 @@
 import numpy as np
 
 from vision.avatar.arm_checks import is_arm_hanging
+from vision.avatar.bottom_substitution import select_substitute_colour
 from vision.avatar.cloth_outline import (
     ARM_SHADOW_REACH,
     OVERLAP,
@@ -18,6 +19,7 @@ from vision.avatar.inner_top import build_inner_top
 from vision.avatar.kept_bottom import build_kept_bottom
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
+from vision.avatar.unmoved_clothes import build_unmoved_clothes
 from vision.body.parts import OriginalClothes
 from vision.body.shape import SIDES
 from vision.layer import CANVAS, Layer, composite_layers
@@ -52,6 +54,8 @@ def build_original_clothes(subject: Subject, bare_torso: Layer) -> OriginalCloth
         overhangs=bottom.overhangs,
         lower=bottom.cloth,
         legs=bottom.legs,
+        substitute_colour=select_substitute_colour(subject),
+        unmoved=build_unmoved_clothes(subject),
     )
 
 

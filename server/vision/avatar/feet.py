@@ -5,12 +5,13 @@ from dataclasses import dataclass
 import cv2
 import numpy as np
 
-from vision.arrays import Points
+from vision.arrays import FloatArray, Points
 from vision.avatar.figure import Figure
 from vision.avatar.foot_confidence import is_foot_hidden, is_foot_intact
 from vision.avatar.foot_separation import are_feet_abutting, split_abutting_feet
 from vision.avatar.framing import SOLE_Y
 from vision.avatar.landmarks import SHIN_JOINTS, Joint
+from vision.avatar.profiles import find_central_runs
 from vision.avatar.regions import Region
 from vision.body.shape import OUTWARD_SIGNS, SIDES, Foot
 from vision.garment.outline import find_row_extents
@@ -46,6 +47,9 @@ JOIN_LENGTH = 0.05
 # A row with less than this width in the shoe's own colours is a scrap of a hem or a sock.
 MIN_COLLAR_WIDTH = 0.075
 MIN_SHOE_LIKELIHOOD = 6e-4
+# A trouser leg is measured this far above the shoe.
+CUFF_HEIGHT = 0.05
+CUFF_WIDTH_RANGE = (0.1, 0.4)
 # The outline of a foot seen from the front, from the ankle: away from the body's centre, and down.
 AVERAGE_FOOT_OUTLINE = np.array(
     [(-0.06, 0), (-0.07, 0.12), (-0.02, 0.24), (0.07, 0.28), (0.17, 0.28), (0.2, 0.23), (0.12, 0.1), (0.06, 0)]
@@ -61,6 +65,7 @@ class FootRegion:
     opening: Points | None = None
     # If false, any skin colour in `mask` is leather.
     has_bare_ankle: bool = False
+    cuff: FloatArray | None = None  # (2,): left and right x of the trouser leg that ends on the foot
 
     def exclude_leather(self, skin: np.ndarray) -> np.ndarray:
         return skin if self.has_bare_ankle else skin & ~dilate_mask(self.mask, SLIVER_RADIUS_PIXELS)
@@ -128,9 +133,17 @@ def _describe_foot(
     skin = mask & (label_map == Region.SKIN)
     has_bare_ankle = _has_bare_ankle(figure, mask, skin, ankle[1])
     opening = _find_bare_opening(mask, skin, ankle[1], torso_length) if has_bare_ankle else _find_collar(figure, mask)
-    return FootRegion(
-        mask, ankle, foot, opening if is_foot_intact(figure, mask, occluders, opening, toe) else None, has_bare_ankle
-    )
+    cuff = None if has_bare_ankle else _find_cuff(label_map, opening.mean(axis=0), torso_length)
+    is_intact = is_foot_intact(figure, mask, occluders, opening, toe)
+    return FootRegion(mask, ankle, foot, opening if is_intact else None, has_bare_ankle, cuff)
+
+
+def _find_cuff(label_map: np.ndarray, opening_centre: Points, torso_length: float) -> FloatArray | None:
+    column, row = np.round(opening_centre - (0, CUFF_HEIGHT * torso_length)).astype(int)
+    offsets = np.arange(-round(CUFF_WIDTH_RANGE[1] * torso_length), round(CUFF_WIDTH_RANGE[1] * torso_length) + 1)
+    is_cloth = label_map[row].take(column + offsets, mode="clip") == Region.LOWER
+    (edges,) = find_central_runs(is_cloth[None], BONE_RADIUS * torso_length)
+    return column + edges if CUFF_WIDTH_RANGE[0] < np.ptp(edges) / torso_length < CUFF_WIDTH_RANGE[1] else None
 
 
 def _has_bare_ankle(figure: Figure, mask: np.ndarray, skin: np.ndarray, ankle_y: float) -> bool:

@@ -55,7 +55,8 @@ def fit_legs(
     legs = [_fit_leg(figure, skin[side], feet[side], hip_edges, arm_scale, side) for side in SIDES]
     mean_radii = (legs[0].radii + legs[1].radii) / 2
     legs = [_share_girth(legs[side], skin[side], mean_radii) for side in SIDES]
-    return tuple(_join_foot(legs[side], feet[side], figure.landmarks.torso_length) for side in SIDES)
+    legs = [_join_foot(legs[side], feet[side], figure.landmarks.torso_length) for side in SIDES]
+    return tuple(_fit_into_cuff(legs[side], feet[side].cuff) for side in SIDES)
 
 
 def align_knee(leg: Limb, side: int, torso_length: float) -> Limb:
@@ -110,3 +111,11 @@ def _join_foot(leg: Limb, region: FootRegion, torso_length: float) -> Limb:
     joints = leg.joints + np.outer([0, 0.5, 1], [opening_x - centre_x, 0])
     radii = leg.radii * (1 + (scale - 1) * smoothstep(*ANKLE_SCALE_POSITIONS, LIMB_POSITIONS))
     return replace(leg, joints=joints, radii=radii)
+
+
+def _fit_into_cuff(leg: Limb, cuff: FloatArray | None) -> Limb:
+    """Move the ankle between the edges of the trouser leg, so that it lines up with it above a new shoe."""
+    if cuff is None:
+        return leg
+    offset, slack = cuff.mean() - leg.compute_centres(1)[0], max(np.ptp(cuff) / 2 - leg.radii[-1], 0)
+    return replace(leg, joints=leg.joints + np.outer([0, 0.5, 1], [offset - np.clip(offset, -slack, slack), 0]))

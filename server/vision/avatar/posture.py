@@ -15,8 +15,8 @@ from vision.layer import CANVAS
 from vision.raster import sample_image, smoothstep
 
 # How much stays, and the most that is removed: of the hips' offset from the shoulders, and of the shoulders' slope.
-LEAN_LIMITS = (0.025, 0.18)
-TILT_LIMITS = (0.04, 0.16)
+LEAN_LIMITS = (0.025, 0.32)
+TILT_LIMITS = (0.04, 0.22)
 # The warp reaches its full strength this far from the circle that encloses the face.
 FACE_CLEARANCE = 0.14
 

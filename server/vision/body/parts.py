@@ -45,6 +45,17 @@ class OriginalOutfit:
 
 
 @dataclass(frozen=True)
+class UnmovedClothes:
+    """The photo's own pixels, with nothing repainted behind the arms."""
+
+    whole: Layer  # without the bare legs and the feet
+    legs: Layer
+    top: Layer  # with the skin that it leaves bare, and without the arms
+    tail: Layer  # continues `top` where the old bottom was
+    arms: Layer
+
+
+@dataclass(frozen=True)
 class OriginalClothes:
     neck: Layer
     upper: Layer
@@ -53,6 +64,9 @@ class OriginalClothes:
     overhangs: Layer  # the tails of a jacket or coat, which lie on `lower`
     lower: Layer
     legs: Layer  # the skin below `lower`
+    # (3,) sRGB of the plain trousers that stand in for `lower` under a new top; None if `lower` is usable.
+    substitute_colour: FloatArray | None
+    unmoved: UnmovedClothes | None  # None if the photo needs a base garment
 
 
 @dataclass(frozen=True)

@@ -18,6 +18,9 @@ HEM_OCCLUSION_REACH = 0.055
 # How far a leg continues under a hem. Kept trousers are not fitted round it, so it could show beside them.
 HEM_OVERLAP = 0.16
 KEPT_HEM_OVERLAP = 0.035
+# Above a new shoe, this much of a photographed shin is modelled, so that it meets the shoe's opening.
+MODELLED_SHIN_LENGTH = 0.2
+SHIN_FADE_LENGTH = 0.1
 MAX_SLIVER_PIXELS = 2.5
 LEG_FADE_PIXELS = 8
 # The width of a trouser leg is measured this far above its hem.
@@ -48,13 +51,30 @@ def _list_leg_pieces(body: PosedBody, outfit: FittedOutfit, cover: Layer, side: 
     torso_length = body.shape.torso_length
     foot = outfit.shoes[side] if outfit.shoes else body.render_foot(side)
     bare_y, hem_y = _find_hem_rows(cover, body.shape, side)
-    overlap = HEM_OVERLAP if outfit.replaces_lower else KEPT_HEM_OVERLAP
-    leg = _end_leg_in_foot(keep_rows_below(body.render_leg(side), bare_y - overlap * torso_length), foot)
+    if outfit.replaces_lower:
+        leg, skin = keep_rows_below(body.render_leg(side), bare_y - HEM_OVERLAP * torso_length), Layer.create_empty()
+    else:
+        leg, skin = _continue_photographed_leg(body, hem_y, side)
+    leg = _end_leg_in_foot(leg, foot)
     foot = _tuck_under_hem(foot, cover, round(hem_y - CUFF_HEIGHT * torso_length))
     return [
         Piece(_shade_below_hem(leg, hem_y, torso_length), Material.BARE_SKIN),
+        Piece(skin, Material.BARE_SKIN),
         Piece(_shade_below_hem(foot, hem_y, torso_length), Material.SHOE if outfit.shoes else Material.BODY),
     ]
+
+
+def _continue_photographed_leg(body: PosedBody, hem_y: float, side: int) -> tuple[Layer, Layer]:
+    """Return the modelled leg that enters a new shoe, and the photographed skin that fades into it from above."""
+    shape, skin = body.shape, body.render_original_legs()
+    _, skin_end_y = _find_hem_rows(skin, shape, side)
+    join_y = max(min(skin_end_y, shape.legs[side].joints[2, 1] - MODELLED_SHIN_LENGTH * shape.torso_length), hem_y)
+    fade = SHIN_FADE_LENGTH * shape.torso_length
+    leg = keep_rows_below(body.render_leg(side), max(hem_y - KEPT_HEM_OVERLAP * shape.torso_length, join_y - 2 * fade))
+    leg = leg.apply_mask(smoothstep(join_y - 2 * fade, join_y - fade, np.arange(leg.box.top, leg.box.bottom)[:, None]))
+    rows, columns = np.ogrid[skin.box.top : skin.box.bottom, skin.box.left : skin.box.right]
+    is_own = np.argmin([np.abs(columns - measure_leg_on_rows(each, rows)[0]) for each in shape.legs], axis=0) == side
+    return leg, skin.apply_mask(is_own * smoothstep(join_y, join_y - fade, rows))
 
 
 def _get_leg_cover(body: PosedBody, outfit: FittedOutfit) -> Layer:

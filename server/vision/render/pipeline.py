@@ -11,6 +11,8 @@ from vision.body.posing import pose_body
 from vision.garment.analysis import GarmentAnalysis
 from vision.layer import CANVAS, Layer
 from vision.presets import RenderOptions, RenderStage
+from vision.render.base_trousers import add_base_trousers
+from vision.render.body_selection import select_body
 from vision.render.checks import check_figure
 from vision.render.figure import Figure, composite_pieces
 from vision.render.fitting import fit_outfit
@@ -42,9 +44,9 @@ def render_figure(
     report_stage: Callable[[RenderStage], None] = lambda stage: None,
 ) -> Figure:
     """Return the dressed and checked person, without background or scene light."""
-    outfit = create_outfit(garments)
+    outfit = create_outfit(add_base_trousers(garments, avatar.body.clothes))
     report_stage(RenderStage.POSING)
-    body = pose_body(avatar.body.apply_stance() if outfit.replaces_lower else avatar.body, options.pose, options.seed)
+    body = pose_body(select_body(avatar.body, outfit, options.pose), options.pose, options.seed)
 
     report_stage(RenderStage.WARPING)
     pieces = list_pieces(body, fit_outfit(outfit, body))

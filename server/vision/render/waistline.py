@@ -17,7 +17,7 @@ MIN_WAIST_OVERLAP = 0.05
 MAX_WAIST_RAISE = 0.08
 # The last rows of a kept top lie in the shadow of the old waistband.
 KEPT_TOP_OVERLAP = 0.025
-MAX_KEPT_TOP_RAISE = 0.02
+MAX_KEPT_TOP_RAISE = 0.04
 # A kept top that reaches no further than this below a new waistband is tucked in.
 MAX_TUCKED_LENGTH = 0.14
 # The front of a top is within FRONT_RADIUS of the middle. It is open if it ends this far above the sides.

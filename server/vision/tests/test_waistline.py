@@ -30,7 +30,8 @@ def cut_top(avatar, removed):
     body = avatar.body
     top = body.clothes.upper.crop_to(CANVAS).apply_mask(~removed).trim_margins()
     outfit = replace(body.outfit, upper_hem_y=min(body.outfit.upper_hem_y, top.box.bottom))
-    return replace(avatar, body=replace(body, outfit=outfit, clothes=replace(body.clothes, upper=top)))
+    clothes = replace(body.clothes, upper=top, unmoved=replace(body.clothes.unmoved, top=top))
+    return replace(avatar, body=replace(body, outfit=outfit, clothes=clothes))
 
 
 def test_waistband_rises_to_meet_a_short_kept_top(avatar, jeans):

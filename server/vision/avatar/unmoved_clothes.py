@@ -1,0 +1,82 @@
+"""Cuts the person out unretouched, for outfits that neither move nor cover the arms. Lengths are in torso lengths."""
+
+import numpy as np
+
+from vision.avatar.bare_regions import is_chest_bare, is_pelvis_bare
+from vision.avatar.cloth_outline import OVERLAP, select_body_width, select_rows
+from vision.avatar.extraction import extract_part
+from vision.avatar.regions import Region
+from vision.avatar.subject import Subject
+from vision.avatar.trouser_hems import select_hem_notches
+from vision.body.parts import UnmovedClothes
+from vision.body.shape import SIDES
+from vision.layer import CANVAS, Layer
+from vision.raster import dilate_mask, erode_mask, keep_seeded_components
+from vision.render.coverage import create_coverage_zone
+
+# From the waist: the rows in which the photo's own bare midriff may stay.
+MIDRIFF_RANGE = (-0.2, 0.22)
+MAX_BARE_SHARE = 0.03
+SLEEVE_REACH = 0.2
+HAND_REACH = 0.06
+# The head's layers have the better outline, so hair is left to them this far from the backdrop.
+HAIR_INSET_PIXELS = 6
+
+
+def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
+    """Return None if the photo shows skin that a base garment has to cover."""
+    if is_chest_bare(subject) or is_pelvis_bare(subject) or _has_bare_trunk(subject):
+        return None
+    shape, label_map, figure = subject.measurement.shape, subject.label_map, subject.figure
+    arms = _select_arms(subject)
+    below_waist = select_rows(shape.waist_y)
+    legs = (label_map == Region.SKIN) & select_rows(shape.hip_centre[1]) & ~arms
+    legs = keep_seeded_components(legs, subject.measurement.skin.legs[0] | subject.measurement.skin.legs[1])
+    is_head = np.isin(label_map, (Region.FACE, Region.HAIR))
+    inner_head = is_head & (
+        erode_mask(figure.silhouette, HAIR_INSET_PIXELS) | dilate_mask(~is_head & figure.silhouette, 2)
+    )
+    whole = np.isin(label_map, (Region.SKIN, Region.UPPER, Region.LOWER)) & ~legs | inner_head
+    for foot in subject.measurement.feet:
+        whole = whole & ~foot.mask | select_hem_notches(figure, label_map == Region.LOWER, foot.mask)
+
+    trunk = select_body_width(shape) & select_rows(shape.armpits[0, 1], shape.hip_centre[1])
+    is_top = (label_map == Region.UPPER) | (label_map != Region.LOWER) & (trunk | ~below_waist)
+    if subject.is_one_piece:
+        is_top |= select_rows(bottom=shape.hip_centre[1])
+    top = whole & is_top & ~arms
+    layer = extract_part(subject.person, top | arms)
+    tail = extract_part(
+        subject.person, top & trunk & select_rows(shape.waist_y + MIDRIFF_RANGE[0] * shape.torso_length), trunk
+    )
+    return UnmovedClothes(
+        whole=extract_part(subject.person, whole),
+        legs=extract_part(subject.person, legs, dilate_mask(legs, OVERLAP) & whole),
+        top=_crop_to_mask(layer, dilate_mask(top, OVERLAP)),
+        tail=_crop_to_mask(tail, ~erode_mask(top, OVERLAP) & dilate_mask(label_map == Region.LOWER, OVERLAP)),
+        arms=_crop_to_mask(layer, dilate_mask(arms, OVERLAP) & ~erode_mask(top, 1)),
+    )
+
+
+def _has_bare_trunk(subject: Subject) -> bool:
+    shape = subject.measurement.shape
+    zone, box = create_coverage_zone(shape)
+    is_midriff = select_rows(*(shape.waist_y + np.multiply(MIDRIFF_RANGE, shape.torso_length)))
+    skin = (subject.label_map == Region.SKIN) & ~_select_arms(subject) & ~is_midriff
+    return bool(skin[box.get_slices(CANVAS)][zone].mean() > MAX_BARE_SHARE)
+
+
+def _select_arms(subject: Subject) -> np.ndarray:
+    figure, measurement, label_map = subject.figure, subject.measurement, subject.label_map
+    is_beside_torso = ~select_body_width(measurement.shape, OVERLAP) & select_rows(bottom=measurement.shape.waist_y)
+    arms = np.any([*measurement.skin.arms, *measurement.sleeves], axis=0)
+    for side in SIDES:
+        bones = figure.landmarks.get_arm(side)
+        arms |= figure.select_stroke(bones, SLEEVE_REACH) & is_beside_torso & (label_map == Region.UPPER)
+        arms |= figure.select_stroke(bones, HAND_REACH) & np.isin(label_map, (Region.UPPER, Region.SKIN))
+        arms |= figure.select_hand(side, HAND_REACH / 2) & (label_map == Region.SKIN)
+    return arms
+
+
+def _crop_to_mask(layer: Layer, mask: np.ndarray) -> Layer:
+    return layer.apply_mask(mask[layer.box.get_slices(CANVAS)]).trim_margins()

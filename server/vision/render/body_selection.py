@@ -1,0 +1,23 @@
+"""Chooses which of an avatar's stored layers an outfit is rendered on."""
+
+from dataclasses import replace
+
+from vision.body.parts import Body, PhotographedArm
+from vision.layer import Layer
+from vision.presets import Pose
+from vision.render.outfit import Outfit
+
+
+def select_body(body: Body, outfit: Outfit, pose: Pose) -> Body:
+    """A new bottom gets the adjusted stance, and an upper body that nothing changes stays as it was photographed."""
+    body = body.apply_stance() if outfit.replaces_lower else body
+    unmoved, empty = body.clothes.unmoved, Layer.create_empty()
+    if unmoved is None or outfit.top or outfit.outer or pose != Pose.STANDING:
+        return body
+    clothes = replace(body.clothes, neck=empty, overhangs=empty)
+    if outfit.replaces_lower:
+        clothes, arms = replace(clothes, upper=unmoved.top, upper_tail=unmoved.tail), (unmoved.arms, empty)
+    else:
+        clothes, arms = replace(clothes, upper=empty, lower=unmoved.whole, legs=unmoved.legs), (empty, empty)
+    photographed_arms = tuple(PhotographedArm(layer, depends_on_lower=False) for layer in arms)
+    return replace(body, clothes=clothes, photographed_arms=photographed_arms)

@@ -1,0 +1,88 @@
+from dataclasses import replace
+
+import numpy as np
+import pytest
+
+from benchmarks.tryon_quality.metrics import expand_material_map
+from vision.avatar.analysis import AvatarAnalysis
+from vision.avatar.assembly import assemble_body
+from vision.avatar.cloth_outline import select_body_width, select_rows
+from vision.avatar.feet import FootRegion
+from vision.avatar.leg_fitting import fit_legs
+from vision.avatar.regions import Region
+from vision.avatar.unmoved_clothes import build_unmoved_clothes
+from vision.layer import CANVAS
+from vision.presets import RenderOptions
+from vision.raster import erode_mask
+from vision.render.figure import Material
+from vision.render.pipeline import render_figure
+from vision.tests.sample_analyses import load_avatar, load_garment
+from vision.tests.sample_subjects import load_subject, relabel_subject
+
+SHOES = ("trainers_white", "shoes")
+JEANS = ("jeans_black", "bottom")
+
+
+def measure_difference(avatar, garment, mask):
+    figure = render_figure(avatar, [load_garment(*garment)], RenderOptions())
+    return np.abs(255 * figure.layer.crop_to(CANVAS).pixels[..., :3] - avatar.framed_photo)[mask].max()
+
+
+def bare_trunk(top_y, bottom_y):
+    subject = load_subject("figure_1")
+    skin = select_body_width(subject.measurement.shape) & select_rows(top_y, bottom_y)
+    return relabel_subject(subject, np.where(skin, Region.SKIN, subject.label_map).astype(np.uint8))
+
+
+def test_new_shoes_leave_the_photo_unchanged_above_the_knees():
+    avatar = load_avatar("figure_1")
+    shape = avatar.body.shape
+    body = erode_mask(avatar.label_map, 4) & select_rows(shape.armpits[0, 1], shape.legs[0].joints[1, 1])
+
+    assert measure_difference(avatar, SHOES, body) < 2
+
+
+def test_new_bottom_leaves_the_photo_unchanged_above_the_waist():
+    avatar = load_avatar("figure_1")
+    shape = avatar.body.shape
+    chest = erode_mask(avatar.label_map, 4) & select_rows(shape.armpits[0, 1], shape.waist_y - 30)
+
+    assert measure_difference(avatar, JEANS, chest) < 2
+
+
+def test_photographed_midriff_gets_no_base_garment_with_new_shoes():
+    waist_y = load_subject("figure_1").measurement.shape.waist_y
+    subject = bare_trunk(waist_y - 25, waist_y + 10)
+    avatar = AvatarAnalysis(subject.photo, subject.label_map, assemble_body(subject))
+
+    assert Material.BASE_GARMENT not in render_figure(avatar, [load_garment(*SHOES)], RenderOptions()).material_map
+
+
+def test_photo_with_skin_at_the_bust_is_not_kept_unretouched():
+    armpit_y = load_subject("figure_1").measurement.shape.armpits[0, 1]
+
+    assert build_unmoved_clothes(bare_trunk(armpit_y + 25, armpit_y + 50)) is None
+
+
+def test_bare_leg_does_not_show_beside_kept_trousers():
+    avatar = load_avatar("figure_1")
+    left, right = avatar.body.shape.legs
+    shape = replace(avatar.body.shape, legs=(replace(left, joints=left.joints + np.outer([0, 1, 0], (-60, 0))), right))
+    body = replace(avatar.body, shape=shape)
+
+    figure = render_figure(replace(avatar, body=body), [load_garment(*SHOES)], RenderOptions())
+
+    assert Material.BARE_SKIN not in expand_material_map(figure)[: round(left.joints[2, 1]) - 60]
+
+
+def test_ankle_lies_inside_the_cuff_of_the_trousers():
+    subject = load_subject("figure_1")
+    shape, no_skin = subject.measurement.shape, np.zeros(CANVAS.shape, bool)
+    feet = tuple(
+        FootRegion(each.mask, each.ankle, each.foot, cuff=each.ankle[0] + np.array([10, 34]))
+        for each in subject.measurement.feet
+    )
+
+    leg, _ = fit_legs(subject.figure, (no_skin, no_skin), feet, shape.compute_edges(shape.hip_centre[1]), 260)
+
+    assert leg.compute_centres(1)[0] - feet[0].ankle[0] == pytest.approx(22, abs=1)
