@@ -11,6 +11,7 @@ from vision.garment.parts import Bodice
 from vision.raster import smoothstep
 from vision.warp.fit import OUTWARD, compute_level_y, drape_edges
 from vision.warp.mesh import Mesh
+from vision.warp.print_area import straighten_print_area
 from vision.warp.tube import (
     COLUMN_OFFSETS,
     EDGE_FORESHORTENING,
@@ -89,6 +90,8 @@ def fit_torso(bodice: Bodice, shape: BodyShape, ease: float, max_neckline_y: flo
     source = _stack_rows(collar_source, shoulders.source, _span_trunk(bodice, source_offsets))
     target = _stack_rows(collar_target, shoulders.target, trunk_target)
     target[..., 1] += compute_neckline_pull(bodice, shape, source, target, max_neckline_y)
+    if bodice.hem_level < MIN_SKIRT_LEVEL and bodice.front_edges is None:
+        source = straighten_print_area(bodice, source, target)
 
     roundness = smoothstep(SHOULDER_ROW + 1, ARMPIT_ROW, np.arange(len(source)))
     mesh = Mesh(source, target, compute_cylinder_gains(roundness[:, None] * COLUMN_OFFSETS))
