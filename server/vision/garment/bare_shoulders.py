@@ -37,10 +37,10 @@ ARMPIT_DEPTH = 0.66
 MAX_ARMHOLE_WIDENING = 0.015
 # Its neckline is shallow, and little of its back shows above that.
 MAX_NECKLINE_DEPTH = 0.32
-MAX_BACK_HEIGHT = 0.15
+MAX_BACK_HEIGHT = 0.22
 # It has no room for shoulders: its armpits or its waist are near the top.
 MAX_ARMPIT_DEPTH = 0.3
-MAX_WAIST_DEPTH = 0.84
+MAX_WAIST_DEPTH = 0.78
 MAX_WAIST_WIDTH = 0.95
 # The side of a bare shoulder ends this far above the armpit.
 CORNER_HEIGHT = 0.1

@@ -15,6 +15,7 @@ from vision.raster import fill_unknown, smoothstep
 
 WAIST_DEPTH_PER_CHEST_WIDTH = 1.2
 OVERLAP_PIXELS = 14
+FADE_PIXELS = 6
 
 
 def split_jumpsuit(cutout: Cutout, bodice: Bodice, overrides: GarmentAttributes) -> tuple[Bodice, Bottom]:
@@ -32,7 +33,7 @@ def split_jumpsuit(cutout: Cutout, bodice: Bodice, overrides: GarmentAttributes)
     upper_rows = np.linspace(rows[0], waist_y, len(rows))
     upper = replace(
         bodice,
-        front=front.apply_mask(smoothstep(OVERLAP_PIXELS, 0, depths)).trim_margins(),
+        front=front.apply_mask(smoothstep(0, -FADE_PIXELS, depths)).trim_margins(),
         side_edges=np.stack([interpolate_points(upper_rows, rows, edge) for edge in bodice.side_edges]),
         hem_level=HEM_LEVELS[GarmentLength.CROP],
         hem_sag=0,

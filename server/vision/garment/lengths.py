@@ -31,10 +31,12 @@ CUFF_POSITIONS = {
     SleeveLength.LONG: 1.0,
 }
 MAX_SHORT_CUFF_POSITION = 0.32
+# A wide garment with long sleeves is cropped only if it is also short beside them.
+BOXY_HEM_LEVEL = 0.93
 
 # Each curve maps a proportion of the photo to a length on the body. A garment that lies flat is about a third
 # wider than the same garment on a mannequin, so the curves are nearly level across the most common length.
-TOP_LEVEL_BY_CHEST_WIDTHS = {0.8: 0.68, 1.05: 0.92, 1.3: 0.98, 1.7: 1.0, 2.1: 1.05, 2.7: 1.5}
+TOP_LEVEL_BY_CHEST_WIDTHS = {0.95: 0.68, 1.08: 0.76, 1.18: 0.94, 1.3: 0.98, 1.7: 1.0, 2.1: 1.05, 2.7: 1.5}
 OUTERWEAR_LEVEL_BY_CHEST_WIDTHS = {0.8: 0.76, 1.15: 0.98, 1.45: 1.07, 1.8: 1.18, 2.2: 1.75, 3.0: 2.1, 3.8: 2.5}
 DRESS_LEVEL_BY_CHEST_WIDTHS = {1.4: 1.55, 2.0: 1.78, 2.6: 1.88, 3.2: 2.05, 3.9: 2.5, 4.8: 2.9, 5.2: 3.0}
 MIN_DRESS_LEVEL_BY_SHOULDER_WIDTHS = {1.9: 1.55, 2.3: 1.95, 2.6: 2.35, 3.0: 2.6, 3.4: 2.85}
@@ -44,7 +46,7 @@ HEM_CURVES = {
     Category.DRESS: DRESS_LEVEL_BY_CHEST_WIDTHS,
 }
 SKIRT_LEVEL_BY_HIP_WIDTHS = {0.8: 1.5, 1.35: 1.72, 1.6: 2.2, 2.0: 2.5, 2.65: 2.62, 2.95: 2.92}
-TROUSER_LEVEL_BY_HIP_WIDTHS = {0.45: 1.36, 0.65: 1.52, 0.9: 1.62, 1.1: 1.7, 1.35: 2.0, 1.55: 2.55, 1.7: 3.0}
+TROUSER_LEVEL_BY_HIP_WIDTHS = {0.45: 1.36, 0.65: 1.52, 0.9: 1.7, 1.1: 1.8, 1.35: 2.0, 1.55: 2.55, 1.7: 3.0}
 LEVEL_BY_LONG_SLEEVE_LENGTHS = {0.62: 0.66, 0.8: 0.94, 1.1: 1.12, 1.25: 1.3, 1.5: 1.8, 1.75: 2.15, 2.3: 2.9}
 # An inner edge this short, per chest width, belongs to a short sleeve even on a cropped top.
 MAX_CUFF_POSITION_BY_INNER_EDGE = {0.28: 0.3, 0.42: 1.0}
@@ -87,7 +89,8 @@ def estimate_bodice_lengths(
         cuff_position = apply_override(CUFF_POSITIONS, estimate, overrides.sleeve_length)
         if cuff_position == CUFF_POSITIONS[SleeveLength.LONG]:
             # Long sleeves hide part of the chest, which makes the garment seem longer; they are the better ruler.
-            hem_level = min(hem_level, evaluate_curve(LEVEL_BY_LONG_SLEEVE_LENGTHS, body_length / sleeve_lengths[0]))
+            sleeve_level = evaluate_curve(LEVEL_BY_LONG_SLEEVE_LENGTHS, body_length / sleeve_lengths[0])
+            hem_level = min(max(hem_level, BOXY_HEM_LEVEL), sleeve_level)
     if category == Category.DRESS and shoulder_width is not None:
         # Unlike the chest and the sleeves, this width does not depend on where the sleeves were cut.
         hem_level = max(hem_level, evaluate_curve(MIN_DRESS_LEVEL_BY_SHOULDER_WIDTHS, body_length / shoulder_width))

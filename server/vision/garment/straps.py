@@ -67,6 +67,9 @@ def _draw_straps(cutout: Cutout, anchors: Points, unit: float) -> Cutout:
     colour = np.pad(cutout.colour, ((added_row_count, 0), (0, 0), (0, 0)), mode="edge")
     alpha = np.pad(cutout.alpha, ((added_row_count, 0), (0, 0)))
     rows, columns = np.ogrid[-added_row_count : len(cutout.alpha), : cutout.width]
+    cup_rows = slice(int(anchors[:, 1].min()), int(anchors[:, 1].max() + CUP_DEPTH * unit))
+    # Both straps have one colour, even where they start on different parts of a print.
+    strap_colour = np.median(cutout.colour[cup_rows][cutout.mask[cup_rows]], axis=0)
     for side, (anchor_x, anchor_y) in enumerate(anchors):
         sign, depths = OUTWARD_SIGNS[side], (rows - anchor_y) / unit
         reaches = sign * (columns - anchor_x)
@@ -79,7 +82,6 @@ def _draw_straps(cutout: Cutout, anchors: Points, unit: float) -> Cutout:
 
         strap = smoothstep(1, -1, np.abs(reaches) - DRAWN_WIDTH * unit / 2) * (depths < CUP_DEPTH)
         strap[: cutout.bounds.top] = 0
-        fabric_colour = np.median(colour[(strap > 0) & (depths > 0)], axis=0)
-        colour += (smoothstep(0, -TAPER_LENGTH, depths) * ~is_other_half)[..., None] * (fabric_colour - colour)
+        colour += (smoothstep(0, -TAPER_LENGTH, depths) * ~is_other_half)[..., None] * (strap_colour - colour)
         alpha = np.maximum(alpha, strap)
     return Cutout(colour, alpha)

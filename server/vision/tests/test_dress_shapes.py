@@ -59,3 +59,13 @@ def test_straight_legs_of_a_jumpsuit_keep_their_width_at_the_hem():
 
     widths = np.linalg.norm(leg.side_edges[1] - leg.side_edges[0], axis=1)
     assert widths[-3] > 0.85 * widths[-12]
+
+
+def test_straps_that_start_on_different_colours_match():
+    image = drawings.draw_slip_without_straps()
+    image[:200, :300, :3] = (200, 0, 0)
+
+    front = analyze_garment(image, "dress").bodice.front
+
+    strap_colours = front.colour[10][front.alpha[10] > 0.9]
+    np.testing.assert_allclose(strap_colours[0], strap_colours[-1], atol=0.1)

@@ -28,5 +28,17 @@ def test_sleeve_length_follows_the_proportions(category, lengths, expected):
     assert find_nearest_label(CUFF_POSITIONS, estimate_cuff_position(category, *lengths)) == expected
 
 
+def test_wide_t_shirt_is_cropped():
+    hem_level, _ = estimate_bodice_lengths(Category.TOP, 1, None, 1.05, np.array([0.5, 0.15]), GarmentAttributes())
+
+    assert hem_level < 0.8
+
+
+def test_wide_jumper_that_is_as_long_as_its_sleeves_reaches_the_hips():
+    hem_level, _ = estimate_bodice_lengths(Category.TOP, 1, None, 1.05, np.array([1.05, 0.7]), GarmentAttributes())
+
+    assert hem_level > 0.9
+
+
 def test_cap_sleeve_ends_on_the_shoulder():
     assert estimate_cuff_position(Category.DRESS, 2.4, 0.25, 0.06) < 0.15
