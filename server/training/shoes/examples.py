@@ -18,7 +18,7 @@ from vision.raster import resize_image
 MAP_SIZE = INPUT_SIZE // 2
 # Factors on the sampling probability, for the kinds of photo that the labels have few of.
 SIDE_VIEW_WEIGHT = 3.5
-PRODUCT_WEIGHT = 2.0
+PRODUCT_WEIGHT = 3.0
 STYLE_WEIGHTS = {ShoeStyle.UNUSABLE: 0.5, ShoeStyle.FLIP_FLOP: 2.5, ShoeStyle.BOOT: 1.6}
 DRAWN_SANDAL_PROBABILITY = 0.1
 LOW_CAMERA_PROBABILITY = 0.2

@@ -20,7 +20,7 @@ TEXTURE_LANDMARKS = np.array(
 # The model adds white, but a shoe stores factors on the skin's colour. These are per unit of white.
 HIGHLIGHT_GAINS = np.array([1.9, 2.1, 2.25], np.float32)
 # The foot fades into the leg over these heights above the ankle.
-FADE_HEIGHTS = (0.08, -0.06)
+FADE_HEIGHTS = (0.15, 0.0)
 EDGE_DARKENING = 0.35
 EDGE_PIXELS = 8
 UPPER_SHADOW_STRENGTH = 0.6

@@ -1,7 +1,7 @@
 """A shoe last: the solid over which an upper is stretched, as the camera sees it. Lengths are in shoe lengths.
 
 A point of the last is (x, y, z): towards the little toe from the middle of the sole, towards the toe from the back of
-the heel, and up from the floor.
+the heel, and up from the underside of a standard sole.
 """
 
 from dataclasses import dataclass
@@ -23,7 +23,7 @@ TURNOUT = 0.3
 CAMERA_ELEVATION = 0.33
 ANKLE_Y = 0.21
 SOLE_THICKNESS = 0.045
-HALF_WIDTH = 0.17
+HALF_WIDTH = 0.165
 # The standard sole's width by y, as a share of its largest.
 WIDTH_BY_Y = {0: 0, 0.02: 0.38, 0.07: 0.62, 0.16: 0.75, 0.4: 0.8, 0.62: 1, 0.72: 1, 0.85: 0.84, 0.96: 0.48, 1: 0}
 # Over this range of y, the photographed outline gains its share in the sole's.
@@ -32,7 +32,7 @@ PHOTOGRAPHED_TOE_SHARE = 0.85
 # The y of the front of the last, by z: the toe box, the instep and the shin.
 FRONT_BY_HEIGHT = {0.05: 1.0, 0.085: 0.975, 0.115: 0.91, 0.135: 0.8, 0.165: 0.66, 0.235: 0.51, 0.31: 0.4, 0.4: 0.34}
 # A horizontal section goes from the sole's width to the leg's, by z.
-NARROWING_BY_HEIGHT = {0.06: 0.0, 0.13: 0.3, 0.2: 0.85, 0.27: 1.0}
+NARROWING_BY_HEIGHT = {0.06: 0.0, 0.12: 0.3, 0.17: 0.8, 0.22: 1.0}
 SECTION_SPACING = 0.5 / PIXELS_PER_LENGTH
 SECTION_SMOOTHING_COUNT = 5
 # Shares of a section's length, closer together at the heel and the toe.
@@ -65,6 +65,7 @@ class Surface:
 class Last:
     half_widths: FloatArray  # of the sole, at SECTION_POSITIONS
     leg_radius: float
+    floor_z: float  # above 0 for a sole that is thinner than SOLE_THICKNESS
 
     def compute_sides(self, x: FloatArray, y: FloatArray) -> FloatArray:
         """Return `x` as a share of the sole's half width at `y`."""
@@ -73,7 +74,8 @@ class Last:
     def project_points(self, points: FloatArray) -> Points:
         """Return the pixels of `points`, (..., 3), in the frame of the standard leg."""
         offsets, depths = np.moveaxis(rotate_vectors(points[..., :2] - (0, ANKLE_Y), TURNOUT), -1, 0)
-        heights = points[..., 2] * np.cos(CAMERA_ELEVATION) + (self._toe_depth - depths) * np.sin(CAMERA_ELEVATION)
+        heights = (points[..., 2] - self.floor_z) * np.cos(CAMERA_ELEVATION)
+        heights += (self._toe_depth - depths) * np.sin(CAMERA_ELEVATION)
         return PIXELS_PER_LENGTH * np.stack([offsets, -heights], axis=-1)
 
     def render_surface(self, box: Box, bottom: float, top: float) -> Surface:
@@ -95,7 +97,7 @@ class Last:
     def _unproject_pixels(self, box: Box, z: FloatArray) -> FloatArray:
         """Return the point at height `z` that each pixel of `box` shows."""
         offsets, heights = compute_coordinates(box)
-        depths = self._toe_depth - (heights - z * np.cos(CAMERA_ELEVATION)) / np.sin(CAMERA_ELEVATION)
+        depths = self._toe_depth - (heights - (z - self.floor_z) * np.cos(CAMERA_ELEVATION)) / np.sin(CAMERA_ELEVATION)
         plan = rotate_vectors(np.dstack(np.broadcast_arrays(offsets, depths)), -TURNOUT) + np.array([0, ANKLE_Y])
         return np.dstack([plan, z]).astype(np.float32)
 
@@ -110,14 +112,14 @@ class Last:
         return np.concatenate([outer_edges, outer_edges[:, ::-1] * (-1, 1, 1)], axis=1)
 
 
-def create_last(widths: FloatArray, leg_radius: float) -> Last:
+def create_last(widths: FloatArray, leg_radius: float, sole_thickness: float) -> Last:
     """Shape the toe by a photo's relative `widths` at SECTION_POSITIONS.
 
     The last is symmetric, because a shadow or an oblique camera skews the photographed outline.
     """
     standard = np.array([evaluate_curve(WIDTH_BY_Y, y) for y in SECTION_POSITIONS])
     shares = PHOTOGRAPHED_TOE_SHARE * smoothstep(*TOE_RANGE, SECTION_POSITIONS)
-    return Last(HALF_WIDTH * (standard + shares * (widths - standard)), leg_radius)
+    return Last(HALF_WIDTH * (standard + shares * (widths - standard)), leg_radius, SOLE_THICKNESS - sole_thickness)
 
 
 def compute_instep_height(y: float) -> float:

@@ -8,6 +8,7 @@ from dataclasses import replace
 import numpy as np
 
 from vision.arrays import FloatArray, Mask
+from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment.cutout import Cutout
 from vision.garment.lengths import evaluate_curve
 from vision.garment.outline import find_column_extents, find_row_extents, smooth_sequence
@@ -40,7 +41,8 @@ from vision.garment.shoe_sole import (
 )
 from vision.geometry import EPSILON
 from vision.layer import Layer
-from vision.raster import sample_image, smoothstep
+from vision.raster import blur_image, sample_image, smoothstep
+from vision.warp.mesh import shade_pixels
 
 # The angle in radians by which a profile is turned.
 YAW_BY_SLOPE = {0.02: 0.8, 0.15: 0.55}
@@ -56,10 +58,11 @@ TOE_RANGE = (0.35, 0.85)
 TOE_DROP_BY_SLOPE = {-0.3: 0.2, 0.0: 0.16, 0.2: 0.24, 0.7: 0.32}
 WIDTH_SHARE_BY_HEEL_HEIGHT = {0.08: 1.0, 0.35: 0.85}
 # Above the ground line.
-LOW_SHOE_HEIGHT_RANGE = (0.37, 0.47)
+LOW_SHOE_HEIGHT_RANGE = (0.37, 0.45)
 MIN_BOOT_HEIGHT = 0.6
 MIN_OPEN_SHOE_HEIGHT_SCALE = 0.78
-MAX_HEIGHT = 2.2
+FRAME_HEIGHT_RANGE = (1.15, 2.2)
+MIN_VISIBLE_SHARE = 0.15
 # The collar is measured in a band below its top, which is found at positions up to COLLAR_END.
 COLLAR_END = 0.3
 COLLAR_BAND = (0.04, 0.12)
@@ -70,6 +73,10 @@ MIN_SHAFT_HEIGHT = 0.48
 MIN_COLLAR_WIDTH = 0.18
 SHAFT_SMOOTHING_ROW_COUNT = 12
 SHAFT_FITTING_RANGE = (-0.25, -0.05)  # heights above the ankle
+EDGE_DARKENING = 0.25
+EDGE_PIXELS = 7
+HEEL_DARKENING = 0.13
+HEEL_SHADE_OFFSETS = (0.2, -0.15)
 SHAFT_RADIUS_RANGE = (1.05 * COLLAR_RADIUS, 1.25 * COLLAR_RADIUS)
 
 
@@ -88,6 +95,9 @@ def build_shoe_from_side(photo: ShoePhoto) -> Shoe:
         height_scales = _estimate_height_scales(photo, ground, heel_height)
     layer, opening = _foreshorten_photo(photo, ground, heel_height, height_scales)
     hidden = find_hidden_collar(layer, opening, photo.style)
+    if (layer.alpha * (1 - hidden)).sum() < MIN_VISIBLE_SHARE * layer.alpha.sum():
+        detail = f"the part outside the opening is below MIN_VISIBLE_SHARE={MIN_VISIBLE_SHARE} of the shoe"
+        raise UnusablePhotoError(RejectionReason.SHOE_NOT_CLEAR, detail)
     ankle_height = estimate_ankle_height(layer, heel_height, photo.style)
     foot = fit_foot(layer, opening, hidden, ankle_height, photo.style)
     if photo.style not in (ShoeStyle.CLOSED, ShoeStyle.BOOT):
@@ -95,7 +105,15 @@ def build_shoe_from_side(photo: ShoePhoto) -> Shoe:
     layer = remove_hidden_parts(layer, hidden, photo.style)
     if photo.style == ShoeStyle.BOOT:
         layer = _fit_shaft(layer, ankle_height)
-    return assemble_shoe(layer, foot)
+    return assemble_shoe(_shade_shoe(layer), foot)
+
+
+def _shade_shoe(layer: Layer) -> Layer:
+    """A shop lights a shoe evenly. A worn one is darker at its outline and towards the heel, under the body."""
+    offsets, _ = compute_coordinates(layer.box)
+    gains = 1 - EDGE_DARKENING * (1 - blur_image(layer.alpha, EDGE_PIXELS))
+    gains *= 1 - HEEL_DARKENING * smoothstep(*HEEL_SHADE_OFFSETS, offsets)
+    return Layer(shade_pixels(layer.pixels, gains), layer.box)
 
 
 def _is_profile(photo: ShoePhoto, ground: Ground) -> bool:
@@ -124,7 +142,7 @@ def _foreshorten_photo(
     ground_heights, tops, bottoms = ground_heights - dips, tops - dips, bottoms - dips
     floor_height = bottoms[bounds.left : bounds.right].min()
 
-    box = create_frame(float(np.clip(tops.max() - floor_height, 1, MAX_HEIGHT)) + 0.02)
+    box = create_frame(float(np.clip(tops.max() - floor_height, *FRAME_HEIGHT_RANGE)) + 0.02)
     offsets, heights = compute_coordinates(box)
     columns, ground_rows, ground_heights, height_scales = (
         np.interp(offsets, column_offsets, values)

@@ -14,7 +14,7 @@ from vision.garment.lengths import evaluate_curve
 from vision.garment.outline import find_column_extents, smooth_sequence
 from vision.garment.shoe_photo import ShoePhoto
 from vision.garment.shoe_side_foot import SHANK_RANGE, compute_positions
-from vision.raster import blur_image, sample_image, smoothstep
+from vision.raster import blur_image, open_mask, sample_image, smoothstep
 
 GROUND_SLOPES = np.linspace(-0.6, 1.2, 91)
 MIN_GROUND_SLOPE = -0.07
@@ -35,6 +35,8 @@ HEIGHT_SCALE_BY_SLOPE = {-0.4: 0.78, 0.0: 0.96, 0.2: 0.88, 0.7: 0.56}
 FOREFOOT_RANGE = (0.5, 0.93)
 FOREFOOT_RAMP = 0.05
 FOREFOOT_SMOOTHING = 0.06
+MAX_SPUR_LENGTH = 0.08
+SPUR_RADIUS_PIXELS = 7
 TRIM_EDGE_PIXELS = (2.5, 0.5)
 # A pale sole is thicker than this.
 MAX_FLOOR_THICKNESS = 0.03
@@ -49,13 +51,16 @@ class Ground:
 
 
 def hide_floor(cutout: Cutout) -> Cutout:
-    """Trim lumps of shadow from the forefoot, and darken a thin strip that is paler than the sole above it."""
+    """Trim lumps and spurs from the forefoot, and darken a thin strip that is paler than the sole above it."""
     length, rows = cutout.bounds.shape[1], np.arange(len(cutout.alpha))[:, None]
     bottoms = find_column_extents(cutout.mask)[:, 1]
     positions = compute_positions(cutout.bounds, cutout.width)
     on_forefoot = smoothstep(0, FOREFOOT_RAMP, np.minimum(positions - FOREFOOT_RANGE[0], FOREFOOT_RANGE[1] - positions))
     lumps = np.maximum(bottoms - smooth_sequence(bottoms, FOREFOOT_SMOOTHING * length), 0)
     alpha = cutout.alpha * smoothstep(*TRIM_EDGE_PIXELS, rows - bottoms + on_forefoot * lumps)
+    is_spur = (positions > FOREFOOT_RANGE[0]) & (rows > bottoms - MAX_SPUR_LENGTH * length)
+    is_spur &= ~open_mask(np.maximum.accumulate(alpha[::-1])[::-1], SPUR_RADIUS_PIXELS)
+    alpha *= 1 - blur_image(is_spur, 0.7)
 
     sole_rows = bottoms - MAX_FLOOR_THICKNESS * length
     sole_colours = sample_image(blur_image(cutout.colour, 2), np.dstack([np.arange(cutout.width), sole_rows]))

@@ -17,7 +17,6 @@ from vision.garment.shoe_network import ShoeStyle
 from vision.garment.shoe_photo import ShoePhoto
 from vision.geometry import interpolate_points
 from vision.raster import (
-    blur_image,
     dilate_mask,
     fill_polygon,
     fill_unknown,
@@ -40,8 +39,8 @@ MAX_UPPER_SIDE = 0.9
 # the throat.
 QUARTER_SIDES = (0.45, 0.8)
 QUARTER_MARGIN = 0.06
-QUARTER_BLUR_PIXELS = 12
-QUARTER_BLUR_SHARE = 0.65
+QUARTER_COLOUR_SIDES = np.array([-0.75, -0.6, -0.45, 0.45, 0.6, 0.75])
+QUARTER_PLAIN_SHARE = 0.75
 # The rim of a sandal's sole lies beyond this side and this position. It is as open as the footbed beside it.
 MAX_FOOTBED_SIDE = 0.62
 MAX_FOOTBED_POSITION = 0.9
@@ -87,7 +86,7 @@ class TopPhoto:
         return self._sample_image(self.cutout.colour, positions, sides)
 
     def sample_upper(self, positions: FloatArray, sides: FloatArray) -> FloatArray:
-        """Return colours without the lining. The photo hardly shows the quarters, so they repeat the vamp."""
+        """Return colours without the lining. The photo hardly shows the quarters, so they fade to the vamp's colour."""
         colour = fill_unknown(self.cutout.colour, self.cutout.mask & ~dilate_mask(self.opening, LINING_MARGIN_PIXELS))
         sides = MAX_UPPER_SIDE * np.clip(sides, -1, 1)
         if self.style == ShoeStyle.SANDAL:
@@ -96,8 +95,10 @@ class TopPhoto:
         depths = np.maximum(start - positions, 0)
         positions = np.maximum(positions, start) + (1 - start) * depths
         sharp = self._sample_image(colour, positions, sides)
-        blurred = self._sample_image(blur_image(colour, QUARTER_BLUR_PIXELS), positions, sides)
-        return sharp + QUARTER_BLUR_SHARE * smoothstep(0, QUARTER_MARGIN, depths)[..., None] * (blurred - sharp)
+        plain = np.median(
+            self._sample_image(colour, np.linspace(self.throat_position, 1)[:, None], QUARTER_COLOUR_SIDES), (0, 1)
+        )
+        return sharp + QUARTER_PLAIN_SHARE * smoothstep(0, QUARTER_MARGIN, depths)[..., None] * (plain - sharp)
 
     def sample_coverage(self, positions: FloatArray, sides: FloatArray) -> Mask:
         """Return where the upper covers the foot, apart from the opening of a shoe that has a collar."""

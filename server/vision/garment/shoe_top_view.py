@@ -35,7 +35,7 @@ from vision.layer import Box, Layer, composite_layers
 from vision.raster import dilate_mask, fill_unknown, smoothstep
 
 # A camera in front of the shoe sees its throat nearer to the heel than it is.
-THROAT_Y_BY_POSITION = {0.15: 0.38, 0.35: 0.43, 0.5: 0.55, 0.8: 0.8}
+THROAT_Y_BY_POSITION = {0.15: 0.39, 0.35: 0.43, 0.5: 0.55, 0.8: 0.8}
 MAX_CLOSED_THROAT_Y = 0.47
 # The height of a boot by its length in front of the throat, in widths.
 BOOT_HEIGHT_BY_ASPECT = {1.4: 0.48, 2.2: 0.57, 2.8: 0.68, 3.4: 1.0}
@@ -46,18 +46,21 @@ BOOT_PARALLAX = 1.0
 # Beyond this position, the photo shows the sole or its shadow.
 UPPER_END_POSITION = 0.975
 # The height of the collar beside the ankle, by the height of the throat.
-COLLAR_BY_THROAT_HEIGHT = {0.135: 0.14, 0.34: 0.22, 0.48: 0.43, 1.0: 0.96}
-HEEL_RISE = 0.05  # above the collar beside the ankle
+COLLAR_BY_THROAT_HEIGHT = {0.135: 0.14, 0.34: 0.21, 0.48: 0.43, 1.0: 0.96}
+HEEL_RISE = 0.03  # above the collar beside the ankle
+TONGUE_SAG = 0.6  # at its edges, as a share of its height above the collar
 STRAP_THICKNESS_PIXELS = 5
+FRAME_MARGIN = 0.6  # above the throat, for the ankle
 FOOT_WIDTH_SHARE = 0.9
 # The points of shoe_foot.TEXTURE_LANDMARKS that follow the ankle.
 FOOT_LANDMARKS = np.array(
-    [(-0.115, 0.2, 0.08), (-0.06, 0.94, 0.045), (0.15, 0.82, 0.06), (-0.15, 0.7, 0.06), (0.11, 0.5, 0.16)]
+    [(-0.115, 0.2, 0.08), (-0.06, 0.94, 0.045), (0.145, 0.82, 0.06), (-0.145, 0.7, 0.06), (0.11, 0.5, 0.16)]
 )
-THIN_SOLE_THICKNESS = 0.02  # of a ballet flat or a court shoe
+SOLE_THICKNESS_BY_STYLE = {ShoeStyle.OPEN: 0.018, ShoeStyle.FLIP_FLOP: 0.035, ShoeStyle.BOOT: 0.06}
 LINING_GAIN = 0.6
 # The sole's edge is dark at the floor, and has a groove under the upper.
-SOLE_GAIN_BY_HEIGHT = {0.0: 0.6, 0.012: 1.0, 0.034: 1.12, SOLE_THICKNESS: 0.7}
+SOLE_GAIN_SHARES = (0.0, 0.27, 0.75, 1.0)  # of its thickness
+SOLE_GAINS = (0.6, 1.0, 1.12, 0.7)
 FOOTBED_HEIGHTS = (SOLE_THICKNESS - 0.008, SOLE_THICKNESS - 0.003)
 
 
@@ -72,6 +75,12 @@ class _Throat:
     def collar_height(self) -> float:
         return evaluate_curve(COLLAR_BY_THROAT_HEIGHT, self.z)
 
+    def compute_topline(self, x: FloatArray, y: FloatArray) -> FloatArray:
+        """Return the height of the upper's edge: lowest beside the ankle, and highest in the tongue's middle."""
+        sag = TONGUE_SAG * np.minimum(np.abs(x) / COLLAR_RADIUS, 1) ** 2
+        tongue = (self.z - self.collar_height) * (np.interp(y, [ANKLE_Y, self.y], [0, 1]) * (1 - sag))
+        return self.collar_height + np.interp(y, [0, ANKLE_Y], [HEEL_RISE, 0]) + tongue
+
     def compute_positions(self, y: FloatArray, z: FloatArray) -> FloatArray:
         """Return the positions at which the photo shows points of the last."""
         knots = np.array([0, self.y, 1]) - self.parallax * np.array([self.z, self.z, SOLE_THICKNESS])
@@ -82,8 +91,9 @@ def build_shoe_from_above(shoe_photo: ShoePhoto) -> Shoe:
     photo = trace_top_photo(shoe_photo)
     throat = _locate_throat(photo)
     leg_radius = SHAFT_RADIUS if photo.style == ShoeStyle.BOOT else COLLAR_RADIUS
-    last = create_last(photo.measure_widths(SECTION_POSITIONS), leg_radius)
-    box = create_frame(throat.z + ANKLE_HEIGHT)
+    sole_thickness = SOLE_THICKNESS_BY_STYLE.get(photo.style, SOLE_THICKNESS)
+    last = create_last(photo.measure_widths(SECTION_POSITIONS), leg_radius, sole_thickness)
+    box = create_frame(throat.z + FRAME_MARGIN)
     foot = _fit_foot(last, box, photo.style)
     upper, behind_foot = _draw_upper(photo, last, throat, box), _draw_sole(photo, last, box)
     if photo.style in SANDAL_STYLES:
@@ -112,18 +122,16 @@ def _fit_foot(last: Last, box: Box, style: ShoeStyle) -> Foot:
     foot = warp_bare_foot(box, ANKLE_HEIGHT, last.project_points(FOOT_LANDMARKS))
     if style in SANDAL_STYLES:
         return foot
-    inside = Last(FOOT_WIDTH_SHARE * last.half_widths, ANKLE_RADIUS)
+    inside = replace(last, half_widths=FOOT_WIDTH_SHARE * last.half_widths, leg_radius=ANKLE_RADIUS)
     return replace(foot, mask=inside.render_surface(box, 2 * SOLE_THICKNESS, -box.top / PIXELS_PER_LENGTH).mask)
 
 
 def _draw_upper(photo: TopPhoto, last: Last, throat: _Throat, box: Box) -> Layer:
     """Return the part of the upper that is in front of the foot."""
-    bottom = THIN_SOLE_THICKNESS if photo.style == ShoeStyle.OPEN else SOLE_THICKNESS
-    surface = last.render_surface(box, bottom, throat.z + 2 * HEEL_RISE)
+    surface = last.render_surface(box, SOLE_THICKNESS, throat.z + 2 * HEEL_RISE)
     x, y, z = np.moveaxis(surface.points, -1, 0)
     positions, sides = throat.compute_positions(y, z), last.compute_sides(x, np.maximum(y, ANKLE_Y))
-    topline = np.interp(y, [0, ANKLE_Y, throat.y], [throat.collar_height + HEEL_RISE, throat.collar_height, throat.z])
-    mask = surface.mask * (z < topline)
+    mask = surface.mask * (z < throat.compute_topline(x, y))
     if photo.style == ShoeStyle.FLIP_FLOP:
         colour, coverage = draw_thong(photo.sample_colours(positions, sides), y, sides)
     else:
@@ -132,11 +140,13 @@ def _draw_upper(photo: TopPhoto, last: Last, throat: _Throat, box: Box) -> Layer
 
 
 def _draw_sole(photo: TopPhoto, last: Last, box: Box) -> Layer:
-    """Return the sole's edge, and its top, which shows in a sandal."""
-    surface = last.render_surface(box, 0, SOLE_THICKNESS)
+    """Return the sole's edge, and a sandal's footbed."""
+    surface = last.render_surface(box, last.floor_z, SOLE_THICKNESS)
     x, y, z = np.moveaxis(surface.points, -1, 0)
-    gains = np.interp(z, list(SOLE_GAIN_BY_HEIGHT), list(SOLE_GAIN_BY_HEIGHT.values()))
+    gains = np.interp(z, np.interp(SOLE_GAIN_SHARES, [0, 1], [last.floor_z, SOLE_THICKNESS]), SOLE_GAINS)
     edge = surface.shade_layer(Layer.from_colour(photo.measure_rim_colour(), surface.mask, box), gains)
+    if photo.style not in SANDAL_STYLES:
+        return edge
     footbed_mask = surface.mask * smoothstep(*FOOTBED_HEIGHTS, z)
     footbed = Layer.from_colour(photo.sample_colours(y, last.compute_sides(x, y)), footbed_mask, box)
     return composite_layers([edge, footbed], box)

@@ -4,6 +4,7 @@ import cv2
 import numpy as np
 import pytest
 
+from vision.errors import UnusablePhotoError
 from vision.garment.cutout import Cutout
 from vision.garment.shoe_model import ANKLE_HEIGHT, ANKLE_RADIUS, PIXELS_PER_LENGTH
 from vision.garment.shoe_network import ShoeStyle, ShoeView
@@ -280,11 +281,22 @@ def test_lump_of_shadow_under_the_forefoot_is_trimmed():
 
 def test_raised_toe_is_lowered_below_the_ball_of_the_foot():
     positions = np.linspace(0, 1, 101)
-    bottoms = np.interp(positions, [0, 0.66, 1], [0.2, 0, 0.04])
+    bottoms = 0.5 * (positions - 0.66) ** 2
 
     lowered = bottoms - compute_toe_dips(positions, bottoms)
 
     assert lowered[90] < lowered[66]
+
+
+def test_side_view_that_is_all_opening_is_refused():
+    with pytest.raises(UnusablePhotoError, match="MIN_VISIBLE_SHARE"):
+        build_from_side(LOW_SHOE, ShoeStyle.OPEN, draw_polygon(LOW_SHOE))
+
+
+def test_heel_of_a_side_view_is_darker_than_its_toe():
+    layer = build_from_side(LOW_SHOE, ShoeStyle.CLOSED).layer
+
+    assert read_colour(layer, -0.03, 0.32)[0] < 0.93 * read_colour(layer, 0.25, 0.15)[0]
 
 
 def test_opening_snaps_to_the_colour_of_the_lining():

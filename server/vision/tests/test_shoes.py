@@ -17,7 +17,7 @@ from vision.presets import Pose
 from vision.raster import resize_image
 from vision.tests.sample_analyses import load_avatar, load_cutout, load_garment
 from vision.warp.ankle import measure_leg_on_rows
-from vision.warp.shoe import warp_shoes
+from vision.warp.shoe import stand_in_shoes, warp_shoes
 
 BROWN = (90, 50, 30, 255)
 TAN = (215, 175, 135, 255)
@@ -138,6 +138,23 @@ def test_shoe_stands_where_the_photographed_sole_does(name, body):
 
     sole_y = np.flatnonzero((layer.crop_to(CANVAS).alpha > 0.5).any(axis=1))[-1]
     assert sole_y == pytest.approx(body.shape.feet[0].outline[:, 1].max(), abs=2)
+
+
+def test_shoe_reaches_an_ankle_that_is_high_above_the_floor(body):
+    shoe = load_garment("trainers_white", "shoes").shoe
+    lowered_feet = tuple(replace(foot, outline=foot.outline + np.array([0, 60])) for foot in body.shape.feet)
+    raised_body = replace(body, shape=replace(body.shape, feet=lowered_feet))
+
+    layer, _ = warp_shoes(shoe, stand_in_shoes(raised_body, shoe))
+
+    column, row = body.shape.legs[0].joints[2].round().astype(int)
+    assert layer.crop_to(CANVAS).alpha[row + 8, column] > 0.95
+
+
+def test_soles_stay_on_the_floor_in_high_heels(body):
+    actual = stand_in_shoes(body, load_garment("heels_red", "shoes").shoe)
+
+    np.testing.assert_array_equal(actual.shape.feet[0].outline, body.shape.feet[0].outline)
 
 
 def test_toes_point_away_from_each_other(body):

@@ -1,5 +1,7 @@
 """Fits a shoe from the standard leg onto a person's legs. Lengths are in shoe lengths."""
 
+from dataclasses import replace
+
 import numpy as np
 
 from vision.arrays import FloatArray
@@ -13,9 +15,13 @@ from vision.raster import smoothstep
 from vision.warp.ankle import extend_leg, measure_leg_on_rows
 from vision.warp.mesh import Mesh, warp_layer
 
-SHOE_LENGTH_PER_BODY_HEIGHT = 0.19  # from the shoulders to the soles
+SHOE_LENGTH_PER_BODY_HEIGHT = 0.2  # from the shoulders to the soles
 # A thick ankle goes with a large foot: factor on the length, by ankle radius per body height.
-SIZE_BY_ANKLE_RADIUS = {0.016: 0.88, 0.024: 1.06}
+SIZE_BY_ANKLE_RADIUS = {0.016: 0.91, 0.024: 1.05}
+# An ankle is further above the toe than the shoe's own under a high camera, or in heels or thick soles. The shoe is
+# made taller by up to this factor, the shin longer by up to this length, and the floor rises by the rest.
+MAX_HEIGHT_STRETCH = 1.06
+MAX_SHIN_EXTENSION = 0.04
 # A shoe points at the other foot only if the photographed toe is this far from its ankle on that side.
 MIN_INWARD_TOE_OFFSET = 0.3
 # The shoe goes from its own width to the leg's over these shares of the ankle's height.
@@ -23,6 +29,17 @@ FITTING_RANGE = (0.3, 0.9)
 MESH_ROW_COUNT = 14
 # The part of the leg whose colour the foot takes.
 SHIN_POSITIONS = (0.9, 0.97)
+
+
+def stand_in_shoes(body: PosedBody, shoe: Shoe) -> PosedBody:
+    """Raise each sole as far as `shoe` needs to reach the ankle. The floor's shadows follow the soles."""
+    shape = body.shape
+    max_drop = _estimate_shoe_length(shape) * (MAX_HEIGHT_STRETCH * shoe.ankle_height + MAX_SHIN_EXTENSION)
+    feet = []
+    for side, foot in enumerate(shape.feet):
+        shift = np.array([0, min(max_drop - _measure_ankle_height(shape, side), 0)])
+        feet.append(replace(foot, toe=foot.toe + shift, outline=foot.outline + shift))
+    return replace(body, shape=replace(shape, feet=tuple(feet)))
 
 
 def warp_shoes(shoe: Shoe, body: PosedBody) -> tuple[Layer, ...]:
@@ -39,18 +56,20 @@ def _measure_skin_colour(body: PosedBody, side: int) -> FloatArray:
 def _warp_shoe(shoe: Shoe, shape: BodyShape, side: int, skin_colour: FloatArray) -> Layer:
     tint = np.append(skin_colour / SHIN_SHADING, 1).astype(np.float32)
     floor_y = shape.feet[side].outline[:, 1].max()
-    length = _estimate_shoe_length(shape, floor_y)
+    length = _estimate_shoe_length(shape)
+    ankle_height = np.mean([_measure_ankle_height(shape, each) for each in SIDES])
+    row_scale = length * np.clip(ankle_height / (length * shoe.ankle_height), 1, MAX_HEIGHT_STRETCH)
     toe_sign = _find_toe_sign(shape, side, length)
     layer = shoe.reversed_layer if shoe.reversed_layer and toe_sign < 0 else shoe.layer
     foot = Layer(np.minimum(shoe.foot.pixels * tint, shoe.foot.pixels[..., 3:]), shoe.foot.box)
     texture = composite_layers([foot, layer])
     box = texture.box.expand(4)
-    leg = extend_leg(shape.legs[side], floor_y - length * shoe.ankle_height)
+    leg = extend_leg(shape.legs[side], floor_y - row_scale * shoe.ankle_height)
 
     offsets = np.array([box.left / PIXELS_PER_LENGTH, -ANKLE_RADIUS, ANKLE_RADIUS, box.right / PIXELS_PER_LENGTH])
     offsets[0], offsets[-1] = min(offsets[0], -2 * ANKLE_RADIUS), max(offsets[-1], 2 * ANKLE_RADIUS)
     heights = -np.linspace(box.top, box.bottom, MESH_ROW_COUNT)[:, None] / PIXELS_PER_LENGTH
-    rows = floor_y - length * heights
+    rows = floor_y - row_scale * heights
     centres, radii = measure_leg_on_rows(leg, rows)
     widening = (radii - length * ANKLE_RADIUS) * smoothstep(*FITTING_RANGE, heights / shoe.ankle_height)
     columns = centres + toe_sign * (length * offsets + np.sign(offsets) * widening)
@@ -59,9 +78,13 @@ def _warp_shoe(shoe: Shoe, shape: BodyShape, side: int, skin_colour: FloatArray)
     return warp_layer(texture, Mesh(source, target, np.ones(columns.shape))).trim_margins()
 
 
-def _estimate_shoe_length(shape: BodyShape, floor_y: float) -> float:
-    """Return the length in pixels."""
-    body_height = floor_y - shape.shoulder_centre[1]
+def _measure_ankle_height(shape: BodyShape, side: int) -> float:
+    return float(shape.feet[side].outline[:, 1].max() - shape.legs[side].joints[2, 1])
+
+
+def _estimate_shoe_length(shape: BodyShape) -> float:
+    """Return the length in pixels. It is the same for both feet, even if one is raised."""
+    body_height = max(foot.outline[:, 1].max() for foot in shape.feet) - shape.shoulder_centre[1]
     ankle_radius = np.mean([leg.radii[-2] for leg in shape.legs])
     return SHOE_LENGTH_PER_BODY_HEIGHT * body_height * evaluate_curve(SIZE_BY_ANKLE_RADIUS, ankle_radius / body_height)
 
