@@ -40,7 +40,7 @@ MAX_NECKLINE_DEPTH = 0.32
 MAX_BACK_HEIGHT = 0.22
 # It has no room for shoulders: its armpits or its waist are near the top.
 MAX_ARMPIT_DEPTH = 0.3
-MAX_WAIST_DEPTH = 0.78
+MAX_WAIST_DEPTH = 0.84
 MAX_WAIST_WIDTH = 0.95
 # The side of a bare shoulder ends this far above the armpit.
 CORNER_HEIGHT = 0.1

@@ -69,3 +69,13 @@ def test_straps_that_start_on_different_colours_match():
 
     strap_colours = front.colour[10][front.alpha[10] > 0.9]
     np.testing.assert_allclose(strap_colours[0], strap_colours[-1], atol=0.1)
+
+
+def test_jumpsuit_is_joined_at_its_waist_seam():
+    image = drawings.draw_symmetric_polygon(JUMPSUIT_OUTLINE)
+    cv2.ellipse(image, (350, 20), (28, 24), 0, 0, 180, drawings.SHADED_GREY, cv2.FILLED)
+    image[156:, :, :3] = (200, 0, 0)
+
+    analysis = analyze_garment(image, "dress", {"leg_style": "trousers"})
+
+    assert drawings.count_red_pixels(analysis.bodice.front) == 0

@@ -28,7 +28,8 @@ SHOULDER_ROW = len(COLLAR_ROW_HEIGHTS)
 ARMPIT_ROW = SHOULDER_ROW + len(CHEST_ROW_SHARES)
 # Fabric rests on the shoulders, so it keeps only this share of its ease there.
 SHOULDER_EASE_SHARE = 0.5
-# The garment's armpit is within this distance of the body's; moving it affects the side seam this far down.
+# The garment's armpit is within this distance of the body's; moving it affects the side seam
+# this far down, but never the hem.
 MAX_ARMPIT_OFFSET = 0.05
 ARMPIT_SHIFT_LENGTH = 0.6
 # The chest continues this far behind the arm, over this length.
@@ -158,7 +159,7 @@ def _fit_trunk_rows(bodice: Bodice, shape: BodyShape, rows: FloatArray, ease: fl
     armpit_rows = shape.armpits[:, 1]
     lowest_rows = armpit_rows + MAX_ARMPIT_OFFSET * shape.torso_length
     armpit_shifts = np.clip(rows[0], armpit_rows if bodice.sleeves else 0, lowest_rows) - rows[0]
-    side_shifts = armpit_shifts * smoothstep(ARMPIT_SHIFT_LENGTH, 0, depths)[:, None]
+    side_shifts = armpit_shifts * smoothstep(min(ARMPIT_SHIFT_LENGTH, depths[-1]), 0, depths)[:, None]
     side_rows = np.maximum(rows[:, None] + side_shifts, armpit_rows)
 
     armhole_ease = ARMHOLE_EASE * shape.torso_length if bodice.sleeves else -ease

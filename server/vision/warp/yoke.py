@@ -47,6 +47,9 @@ def fit_shoulder_row(bodice: Bodice, shape: BodyShape, source_offsets: FloatArra
     """Lay the garment's shoulder lines about `ease` pixels above the body's."""
     source_knots = np.array([bodice.shoulder_points[0], *bodice.neck_points, bodice.shoulder_points[1]])
     source_columns = np.interp(source_offsets, [-1, 1], bodice.shoulder_points[:, 0])
+    # The line has a corner at each end of the opening, which the row would cut without a vertex there.
+    corner_indices = 1 + np.abs(source_columns[1:-1, None] - bodice.neck_points[:, 0]).argmin(axis=0)
+    source_columns[corner_indices] = np.clip(bodice.neck_points[:, 0], source_columns[0] + 1, source_columns[-1] - 1)
 
     seam_position = SLEEVE_SEAM_POSITION if bodice.sleeves else ARMHOLE_POSITION
     shoulder_columns = shape.armpits[:, 0] + seam_position * (shape.shoulder_tips[:, 0] - shape.armpits[:, 0])
