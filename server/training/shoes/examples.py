@@ -86,7 +86,7 @@ def _lower_camera(shoe: LabelledShoe, generator: np.random.Generator) -> Labelle
     if shoe.view == ShoeView.TOP:
         if shoe.direction[1] < MIN_FRONT_VIEW_DIRECTION_Y:
             return shoe
-        is_hidden = is_hidden.any(axis=1, keepdims=True)
+        is_hidden[is_hidden.any(axis=1)] = True
     pixels, masks = shoe.pixels * ~is_hidden[..., None], shoe.masks * np.array([1, 0], np.float32)
     shape = (round(len(pixels) * generator.uniform(0.7, 1)), pixels.shape[1])
     return replace(shoe, pixels=resize_image(pixels, shape), masks=resize_image(masks, shape))

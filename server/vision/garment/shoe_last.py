@@ -10,9 +10,10 @@ import cv2
 import numpy as np
 
 from vision.arrays import FloatArray, Mask, Points
+from vision.avatar.matte import smooth_outline
 from vision.garment.lengths import evaluate_curve
 from vision.garment.outline import smooth_sequence
-from vision.garment.shoe_model import PIXELS_PER_LENGTH, compute_coordinates, smooth_outline
+from vision.garment.shoe_model import OUTLINE_SIGMA_PIXELS, PIXELS_PER_LENGTH, compute_coordinates
 from vision.geometry import normalize_vectors, rotate_vectors
 from vision.layer import Box, Layer
 from vision.raster import SUBPIXEL_BITS, blur_image, fill_unknown, smoothstep
@@ -86,7 +87,10 @@ class Last:
         for height, outline in zip(heights, np.round(outlines * 2**SUBPIXEL_BITS).astype(np.int32), strict=True):
             cv2.fillPoly(z, [outline], (height,), cv2.LINE_8, SUBPIXEL_BITS)
         is_solid = z >= 0
-        return Surface(blur_image(fill_unknown(self._unproject_pixels(box, z), is_solid), 1), smooth_outline(is_solid))
+        return Surface(
+            blur_image(fill_unknown(self._unproject_pixels(box, z), is_solid), 1),
+            smooth_outline(is_solid, OUTLINE_SIGMA_PIXELS),
+        )
 
     @property
     def _toe_depth(self) -> float:

@@ -7,9 +7,8 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from vision.arrays import FloatArray, Mask
+from vision.arrays import FloatArray
 from vision.layer import Box, Layer
-from vision.raster import blur_image, smoothstep
 
 PIXELS_PER_LENGTH = 240
 ANKLE_RADIUS = 0.112
@@ -17,7 +16,7 @@ ANKLE_RADIUS = 0.112
 ANKLE_HEIGHT = 0.5
 # The half width of a collar that closes round the ankle.
 COLLAR_RADIUS = 1.14 * ANKLE_RADIUS
-OUTLINE_SMOOTHING_PIXELS = 3
+OUTLINE_SIGMA_PIXELS = 3
 # Shading is stored in 0..1. This value stands for the mean colour of the shin.
 SHIN_SHADING = 0.7
 
@@ -40,8 +39,3 @@ def compute_coordinates(box: Box) -> tuple[FloatArray, FloatArray]:
     """Return each column's offset from the leg's axis, (width,), and each row's height, (height, 1)."""
     columns, rows = np.arange(box.left, box.right), np.arange(box.top, box.bottom)[:, None]
     return columns / PIXELS_PER_LENGTH, -rows / PIXELS_PER_LENGTH
-
-
-def smooth_outline(mask: np.ndarray) -> Mask:
-    """Round the corners of `mask` and antialias its edge."""
-    return smoothstep(0.38, 0.62, blur_image(mask, OUTLINE_SMOOTHING_PIXELS))

@@ -10,8 +10,9 @@ import cv2
 import numpy as np
 
 from vision.arrays import FloatArray, Points
+from vision.avatar.matte import smooth_outline
 from vision.garment.cutout import Cutout
-from vision.garment.shoe_model import smooth_outline
+from vision.garment.shoe_model import OUTLINE_SIGMA_PIXELS
 from vision.garment.shoe_photo import ShoePhoto
 from vision.garment.shoe_side_foot import compute_positions
 from vision.layer import Box
@@ -38,7 +39,7 @@ def turn_profile(photo: ShoePhoto, yaw: float) -> ShoePhoto:
     is_rim = is_collar & (np.arange(len(cutout.alpha))[:, None] < cutout.column_tops + RIM_PIXELS)
     opening = blur_image(sample_image(np.maximum(is_rim, photo.opening), points) * is_solid, EDGE_BLUR_PIXELS)
     colour = fill_unknown(sample_image(cutout.colour, points), is_solid)
-    return replace(photo, cutout=Cutout(colour, smooth_outline(is_solid)), opening=opening)
+    return replace(photo, cutout=Cutout(colour, smooth_outline(is_solid, OUTLINE_SIGMA_PIXELS)), opening=opening)
 
 
 def _find_collar_columns(cutout: Cutout) -> np.ndarray:

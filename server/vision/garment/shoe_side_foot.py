@@ -8,15 +8,16 @@ from dataclasses import replace
 import numpy as np
 
 from vision.arrays import FloatArray, Mask
+from vision.avatar.matte import smooth_outline
 from vision.detection.colour_evidence import fill_convex_hull
 from vision.garment.outline import find_column_extents, smooth_sequence, trace_contour
 from vision.garment.shoe_foot import Foot, warp_bare_foot
 from vision.garment.shoe_model import (
     ANKLE_HEIGHT,
     ANKLE_RADIUS,
+    OUTLINE_SIGMA_PIXELS,
     PIXELS_PER_LENGTH,
     compute_coordinates,
-    smooth_outline,
 )
 from vision.garment.shoe_network import SANDAL_STYLES, ShoeStyle
 from vision.layer import Box, Layer
@@ -78,7 +79,7 @@ def find_hidden_collar(layer: Layer, opening: Mask, style: ShoeStyle) -> Mask:
     if style == ShoeStyle.SANDAL:
         # What lies beyond a gap is an ankle strap.
         hidden &= ~_extend_upwards(hidden & ~dilate_mask(layer.alpha, 2))
-    return smooth_outline(dilate_mask(hidden, 1))
+    return smooth_outline(dilate_mask(hidden, 1), OUTLINE_SIGMA_PIXELS)
 
 
 def remove_hidden_parts(layer: Layer, hidden: Mask, style: ShoeStyle) -> Layer:
@@ -128,7 +129,9 @@ def fit_foot(layer: Layer, opening: Mask, hidden: Mask, ankle_height: float, sty
     is_foot = (offsets < ANKLE_RADIUS) | erode_mask(fill_polygon(trace_contour(is_shoe), is_shoe.shape), 2)
     if style != ShoeStyle.BOOT:
         is_foot |= heights < _draw_instep(offsets, tops, is_vamp, ankle_height)
-    mask = smooth_outline(is_foot & (offsets > -ANKLE_RADIUS) & (heights > soles) & (positions < TOE_TIP_POSITION))
+    mask = smooth_outline(
+        is_foot & (offsets > -ANKLE_RADIUS) & (heights > soles) & (positions < TOE_TIP_POSITION), OUTLINE_SIGMA_PIXELS
+    )
 
     toe_positions, rises = np.transpose(TOE_LANDMARKS if is_sandal else COVERED_TOE_LANDMARKS)
     toe_offsets, toe_soles = (np.interp(toe_positions, positions, values) for values in (offsets, soles))

@@ -48,6 +48,8 @@ from vision.warp.mesh import shade_pixels
 YAW_BY_SLOPE = {0.02: 0.8, 0.15: 0.55}
 # A camera that sees more of the opening is high enough to see the top of the shoe.
 MAX_PROFILE_OPENING_SHARE = 0.07
+# The turned solid would hide most of a higher heel.
+MAX_TURNED_HEEL_HEIGHT = 0.2
 # The slope of the ground line in the photo tells how far the shoe is already turned and foreshortened.
 WIDTH_BY_SLOPE = {0.1: 0.58, 0.3: 0.55, 0.7: 0.51}
 # A pure side view shows too little of the top of the toe, and a view from high up too much.
@@ -87,7 +89,7 @@ def build_shoe_from_side(photo: ShoePhoto) -> Shoe:
     if photo.style == ShoeStyle.BOOT and not _has_shaft(photo.cutout, ground):
         photo = replace(photo, style=ShoeStyle.CLOSED)
     heel_height = measure_heel_height(photo.cutout, ground)
-    if _is_profile(photo, ground):
+    if _is_profile(photo, ground) and heel_height < MAX_TURNED_HEEL_HEIGHT:
         height_scale = min(_estimate_height_scales(photo, ground, heel_height)[0], 1 / photo.cutout.bounds.shape[1])
         photo = turn_profile(photo, evaluate_curve(YAW_BY_SLOPE, ground.slope))
         ground, height_scales = fit_ground(photo.cutout), np.full(photo.cutout.width, height_scale)

@@ -8,6 +8,7 @@ from dataclasses import dataclass, replace
 import numpy as np
 
 from vision.arrays import FloatArray
+from vision.avatar.matte import smooth_outline
 from vision.garment.lengths import evaluate_curve
 from vision.garment.shoe_foot import Foot, assemble_shoe, warp_bare_foot
 from vision.garment.shoe_last import (
@@ -22,10 +23,10 @@ from vision.garment.shoe_model import (
     ANKLE_HEIGHT,
     ANKLE_RADIUS,
     COLLAR_RADIUS,
+    OUTLINE_SIGMA_PIXELS,
     PIXELS_PER_LENGTH,
     Shoe,
     create_frame,
-    smooth_outline,
 )
 from vision.garment.shoe_network import SANDAL_STYLES, ShoeStyle
 from vision.garment.shoe_photo import ShoePhoto
@@ -99,7 +100,7 @@ def build_shoe_from_above(shoe_photo: ShoePhoto) -> Shoe:
     if photo.style in SANDAL_STYLES:
         # Straps lie on the foot, which is thinner than the last.
         reach = dilate_mask(np.maximum(foot.mask, behind_foot.alpha), STRAP_THICKNESS_PIXELS)
-        upper = upper.apply_mask(smooth_outline(reach))
+        upper = upper.apply_mask(smooth_outline(reach, OUTLINE_SIGMA_PIXELS))
     else:
         lining_mask = last.render_surface(box, SOLE_THICKNESS, throat.collar_height).mask
         lining = Layer.from_colour(LINING_GAIN * fill_unknown(upper.colour, upper.alpha), lining_mask, box)
@@ -136,7 +137,7 @@ def _draw_upper(photo: TopPhoto, last: Last, throat: _Throat, box: Box) -> Layer
         colour, coverage = draw_thong(photo.sample_colours(positions, sides), y, sides)
     else:
         colour, coverage = photo.sample_upper(positions, sides), photo.sample_coverage(positions, sides)
-    return surface.shade_layer(Layer.from_colour(colour, smooth_outline(mask * coverage), box))
+    return surface.shade_layer(Layer.from_colour(colour, smooth_outline(mask * coverage, OUTLINE_SIGMA_PIXELS), box))
 
 
 def _draw_sole(photo: TopPhoto, last: Last, box: Box) -> Layer:
