@@ -79,3 +79,13 @@ def test_jumpsuit_is_joined_at_its_waist_seam():
     analysis = analyze_garment(image, "dress", {"leg_style": "trousers"})
 
     assert drawings.count_red_pixels(analysis.bodice.front) == 0
+
+
+def test_arc_of_a_spread_skirt_is_nearly_level_when_worn(shape):
+    outline = [(320, 60), (280, 68), (265, 170), (275, 240), (90, 540), (170, 595), (260, 622), (350, 630)]
+
+    front = warp_dress(drawings.draw_symmetric_polygon(outline), shape).front
+
+    widths = (front.alpha > 0.5).sum(axis=1)
+    hem_depth = np.flatnonzero(widths)[-1] - widths.argmax()
+    assert hem_depth < 0.15 * widths.max()

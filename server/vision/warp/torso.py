@@ -8,6 +8,7 @@ from vision.arrays import FloatArray, Points
 from vision.body.shape import BodyShape
 from vision.garment.outline import create_edges
 from vision.garment.parts import Bodice
+from vision.geometry import interpolate_points
 from vision.raster import smoothstep
 from vision.warp.fit import OUTWARD, compute_level_y, drape_edges
 from vision.warp.mesh import Mesh
@@ -56,6 +57,8 @@ HEM_SAG = 0.16
 # The ellipse opens between these body levels, as the hem drops below the camera.
 HEM_SAG_LEVELS = (0.55, 0.95)
 HEM_CURVE_DEPTH_PER_CHEST_WIDTH = 0.12
+# The hem of a spread skirt is an arc round the point where its sides would meet.
+FLARE_SAG_PER_SLOPE = 0.7
 MAX_PLACKET_OFFSET_PER_CHEST_WIDTH = 0.035
 
 
@@ -107,8 +110,11 @@ def fit_torso(bodice: Bodice, shape: BodyShape, ease: float, max_neckline_y: flo
 
 
 def _span_trunk(bodice: Bodice, offsets: FloatArray) -> Points:
-    """Return the source grid below the armpits. It follows a tilted hem, and the fastening of a turned garment."""
-    grid = span_edges(bodice.side_edges, offsets)
+    """Return the source grid below the armpits. It follows the hem, and the fastening of a turned garment."""
+    rows, hem_half_width = bodice.side_edges[0, :, 1], np.ptp(bodice.side_edges[:, -1, 0]) / 2
+    rises = _measure_flare_sag(bodice) * hem_half_width * np.outer(np.linspace(0, 1, len(rows)) ** 2, offsets**2)
+    left, right = (interpolate_points(rows[:, None] - rises, rows, edge) for edge in bodice.side_edges)
+    grid = left + (offsets[:, None] + 1) / 2 * (right - left)
     grid[..., 1] += bodice.hem_tilt * np.outer(np.linspace(0, 1, len(grid)), offsets)
     if bodice.front_edges is not None:
         centres, fastening = bodice.side_edges.mean(axis=0), bodice.front_edges.mean(axis=0)
@@ -116,6 +122,15 @@ def _span_trunk(bodice: Bodice, offsets: FloatArray) -> Points:
         tolerance = MAX_PLACKET_OFFSET_PER_CHEST_WIDTH * bodice.chest_width
         grid[..., 0] += np.outer(shifts - np.clip(shifts, -tolerance, tolerance), 1 - offsets**2)
     return grid
+
+
+def _measure_flare_sag(bodice: Bodice) -> float:
+    """Return the part of `hem_sag` that is due to a flared skirt being spread out. Such a hem is level when worn."""
+    if bodice.hem_level < MIN_SKIRT_LEVEL:
+        return 0
+    left_edge, right_edge = bodice.side_edges[:, bodice.side_edges.shape[1] // 3 :]
+    slope = np.polyfit(left_edge[:, 1], (right_edge[:, 0] - left_edge[:, 0]) / 2, 1)[0]
+    return max(min(bodice.hem_sag, FLARE_SAG_PER_SLOPE * float(slope)), 0)
 
 
 def _stack_rows(collar_rows: Points, shoulder_row: Points, trunk_rows: Points) -> Points:
@@ -166,7 +181,8 @@ def _fit_trunk_rows(bodice: Bodice, shape: BodyShape, rows: FloatArray, ease: fl
     eases = ease + armhole_ease * smoothstep(ARMHOLE_EASE_LENGTH, 0, depths)
     body_edges = np.diagonal(shape.compute_edges(side_rows), axis1=1, axis2=2) + eases[:, None] * OUTWARD
     edges = create_edges(_drape_trunk(bodice, shape, rows, body_edges), rows)
-    missing_sag = np.clip(HEM_SAG - bodice.hem_sag, 0, 2 * HEM_SAG) * smoothstep(*HEM_SAG_LEVELS, bodice.hem_level)
+    kept_sag = bodice.hem_sag - _measure_flare_sag(bodice)
+    missing_sag = np.clip(HEM_SAG - kept_sag, 0, 2 * HEM_SAG) * smoothstep(*HEM_SAG_LEVELS, bodice.hem_level)
     target = span_edges(edges, COLUMN_OFFSETS) + compute_sag(edges, missing_sag * np.linspace(0, 1, len(rows)) ** 2)
     target[..., 1] += side_shifts[:, (COLUMN_OFFSETS > 0).astype(int)] * COLUMN_OFFSETS**4
     return target
