@@ -11,14 +11,16 @@ from vision.garment.attributes import COLLARLESS_NECKLINES, GarmentAttributes, N
 from vision.garment.back_collar import extract_back_collar
 from vision.garment.back_hem import find_back_hem
 from vision.garment.cutout import Cutout
-from vision.garment.fastening import find_off_centre_zip, trace_front_edges
+from vision.garment.fastening import find_off_centre_zip, trace_fastening, trace_front_edges
 from vision.garment.finishing import finish_neck_opening, smooth_armpits
 from vision.garment.fringe import mirror_fabric_into_fringe
 from vision.garment.hood import fold_hood, place_hood_opening
+from vision.garment.interior import Interior, detect_interior
 from vision.garment.landmarks import Landmarks
 from vision.garment.lengths import estimate_bodice_lengths
 from vision.garment.neckline import NeckOpening, find_neck_opening
 from vision.garment.outline import fill_above, fill_between
+from vision.garment.parted_fronts import close_fronts, find_front_gap
 from vision.garment.parts import Bodice
 from vision.garment.shoulders import Shoulders, find_sleeved_shoulders, find_sleeveless_shoulders
 from vision.garment.sleeves import CUT_THICKNESS_PIXELS, SEAM_OVERLAP_PIXELS, SleeveCut, cut_sleeves, extract_sleeves
@@ -45,6 +47,10 @@ MAX_BACK_COLLAR_RISE = 0.07
 
 def analyze_bodice(cutout: Cutout, landmarks: Landmarks, category: Category, overrides: GarmentAttributes) -> Bodice:
     cutout, landmarks = _prepare_cutout(cutout, landmarks, overrides)
+    interior, seam = detect_interior(cutout, landmarks), None
+    is_outerwear = category == Category.OUTERWEAR
+    if category != Category.DRESS and (gap := find_front_gap(cutout, interior.lining, landmarks, is_outerwear)):
+        cutout, interior, seam = close_fronts(cutout, interior, gap, landmarks)
     sleeve_cuts = cut_sleeves(cutout, landmarks) if landmarks.has_sleeves else []
     if sleeve_cuts:
         seam_tops, armpits = np.stack([cut.edges[:, 0] for cut in sleeve_cuts], axis=1)
@@ -56,8 +62,8 @@ def analyze_bodice(cutout: Cutout, landmarks: Landmarks, category: Category, ove
         cutout = trim_armholes(cutout, armpits)
         shoulders = find_sleeveless_shoulders(cutout, armpits)
 
-    zip_ends = find_off_centre_zip(cutout, shoulders) if category == Category.OUTERWEAR else None
-    cutout, opening = _prepare_neck(cutout, shoulders, landmarks, category)
+    zip_ends = find_off_centre_zip(cutout, shoulders) if is_outerwear and seam is None else None
+    cutout, opening = _prepare_neck(cutout, interior, shoulders, landmarks)
     neck_points = _find_neck_points(cutout, opening, shoulders)
     body_region = _find_body_region(cutout, sleeve_cuts)
     trunk = trace_trunk(cutout, body_region, armpits)
@@ -80,8 +86,9 @@ def analyze_bodice(cutout: Cutout, landmarks: Landmarks, category: Category, ove
         category, 2 * unit, shoulder_width, body_length, sleeve_lengths, overrides
     )
     front_edges = None
-    if category == Category.OUTERWEAR:
-        front_edges = trace_front_edges(cutout, opening, zip_ends, hem_centre, hem_level, unit)
+    if is_outerwear:
+        fastening = trace_fastening(cutout, opening, zip_ends, hem_centre, unit) if seam is None else seam
+        front_edges = trace_front_edges(cutout, opening, fastening, hem_centre, hem_level, unit)
     return Bodice(
         front=Layer.from_colour(cutout.colour, alpha, cutout.box).trim_margins(),
         back_collar=extract_back_collar(cutout, opening, neck_points),
@@ -131,14 +138,14 @@ def _redraw_straps(cutout: Cutout, landmarks: Landmarks) -> tuple[Cutout, Landma
 
 
 def _prepare_neck(
-    cutout: Cutout, shoulders: Shoulders, landmarks: Landmarks, category: Category
+    cutout: Cutout, interior: Interior, shoulders: Shoulders, landmarks: Landmarks
 ) -> tuple[Cutout, NeckOpening]:
     """Return the cut-out as it is worn, with its hood down and without tags, and its neck opening."""
     neckline, neck = landmarks.neckline, landmarks.neck
     if neckline == Neckline.HOOD:
         cutout, neck = fold_hood(cutout, shoulders), place_hood_opening(neck, shoulders)
-    opening = find_neck_opening(cutout, shoulders, neckline, neck, may_have_lapels=category == Category.OUTERWEAR)
-    cutout = remove_outline_specks(remove_tags(cutout, opening, shoulders.half_width), opening)
+    opening = find_neck_opening(cutout, interior.lining, shoulders, neckline, neck)
+    cutout = remove_outline_specks(remove_tags(cutout, interior, opening, shoulders.half_width), opening)
     return finish_neck_opening(mirror_fabric_into_fringe(cutout), opening, shoulders.half_width), opening
 
 

@@ -6,6 +6,7 @@ import numpy as np
 
 from vision.arrays import FloatArray, Points
 from vision.body.shape import OUTWARD_SIGNS
+from vision.detection.garment_types import GarmentType
 from vision.garment.creases import compute_crease_strength
 from vision.garment.cutout import Cutout
 from vision.garment.lengths import evaluate_curve
@@ -35,6 +36,8 @@ MAX_CORNER_SLOPE = 0.3
 # The fronts of a blazer curve apart above the hem. A biker jacket has lapels too, but ends above this body level.
 MIN_BLAZER_HEM_LEVEL = 1.03
 MAX_BLAZER_LENGTH = 3.9
+# A half-unzipped jacket has a blazer's deep opening.
+MIN_BLAZER_PROBABILITY = 0.3
 CUTAWAY_HEIGHT = 0.85
 CUTAWAY_WIDTH = 0.3
 # The zip of a turned jacket, as offsets from the neck's centre. A lapel or a biker jacket's zip tilts further.
@@ -68,7 +71,7 @@ def find_off_centre_zip(cutout: Cutout, shoulders: Shoulders) -> Points | None:
 
 
 def trace_front_edges(
-    cutout: Cutout, opening: NeckOpening, zip_ends: Points | None, hem_centre: Points, hem_level: float, unit: float
+    cutout: Cutout, opening: NeckOpening, fastening: Points, hem_centre: Points, hem_level: float, unit: float
 ) -> Points:
     """Return the edge of the left and of the right front, (2, n, 2), from the neck to the hem."""
     top_y = opening.edge[:, 1].min()
@@ -77,12 +80,10 @@ def trace_front_edges(
     depths = (rows - opening.bottom[1]) / unit
     slope = min(0.4 * np.ptp(opening.edge[:, 0]) / opening.depth, MAX_CORNER_SLOPE)
     insets = slope * (np.hypot(depths, CORNER_RADIUS) - depths) / 2 - SHARED_WIDTH
-    ends = np.array([opening.bottom, hem_centre])
-    if zip_ends is not None:
-        ends[:, 0] = np.interp(ends[:, 1], zip_ends[:, 1], zip_ends[:, 0])
-    columns = _trace_fastening(cutout, ends[0], ends[1], rows, unit)
+    columns = np.interp(rows, fastening[:, 1], fastening[:, 0])
     has_blazer_length = hem_level >= MIN_BLAZER_HEM_LEVEL and rows[-1] - top_y < MAX_BLAZER_LENGTH * unit
-    if opening.depth > MIN_LAPEL_DEPTH * unit and has_blazer_length:
+    has_blazer_shape = has_blazer_length and opening.depth > MIN_LAPEL_DEPTH * unit
+    if has_blazer_shape and cutout.compute_probability(GarmentType.BLAZER) > MIN_BLAZER_PROBABILITY:
         shares = np.maximum(1 - (rows[-1] - rows) / (CUTAWAY_HEIGHT * unit), 0)
         insets += CUTAWAY_WIDTH * (0.7 * shares**1.3 + 0.3 * shares**12)
         columns += shares * np.clip(hem_centre[0] - columns, -BUTTON_CLEARANCE * unit, BUTTON_CLEARANCE * unit)
@@ -99,13 +100,18 @@ def _create_lines(start: Points, end: Points, parameters: FloatArray, unit: floa
     return start + np.outer(fractions, end - start) + offsets[..., None] * (unit, 0)
 
 
-def _trace_fastening(cutout: Cutout, start: Points, end: Points, rows: FloatArray, unit: float) -> FloatArray:
+def trace_fastening(
+    cutout: Cutout, opening: NeckOpening, zip_ends: Points | None, hem_centre: Points, unit: float
+) -> Points:
+    """Return the zip, or the edge of the placket, of a closed outer layer, (n, 2)."""
+    ends = np.array([opening.bottom, hem_centre])
+    if zip_ends is not None:
+        ends[:, 0] = np.interp(ends[:, 1], zip_ends[:, 1], zip_ends[:, 0])
     parameters = np.array(list(product(FASTENING_SHIFTS, FASTENING_TILTS, FASTENING_BULGES)))
-    lines = _create_lines(start, end, parameters, unit)
+    lines = _create_lines(ends[0], ends[1], parameters, unit)
     strengths = sample_image(compute_crease_strength(cutout), lines)
     changes = np.abs(np.gradient(sample_image(cutout.log_colour[..., 1], lines), axis=1))
     scores = (strengths - BUTTON_COST * changes).mean(axis=1) - DEVIATION_COST * np.abs(parameters).sum(axis=1)
     if scores.max() < MIN_FASTENING_SCORE:
-        return np.interp(rows, [start[1], end[1]], [start[0], end[0]]) + BUTTON_CLEARANCE * unit
-    line = lines[scores.argmax()]
-    return np.interp(rows, line[:, 1], line[:, 0])
+        return ends + np.array([BUTTON_CLEARANCE * unit, 0])
+    return lines[scores.argmax()]

@@ -8,12 +8,11 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from vision.arrays import FloatArray, Points
+from vision.arrays import FloatArray, Mask, Points
 from vision.garment.attributes import COLLARLESS_NECKLINES, Neckline
 from vision.garment.cutout import Cutout
-from vision.garment.lining import find_contrasting_pixels, measure_foreign_area
-from vision.garment.lining_rim import remove_lining_rim
-from vision.garment.neck_curves import CURVE_OFFSETS, generate_curves
+from vision.garment.neck_curves import generate_curves
+from vision.garment.neck_lining import create_lining_scorer, exclude_neckband, locate_lining_bottom
 from vision.garment.opening_edges import (
     compute_gradients,
     find_parallel_edge,
@@ -23,26 +22,26 @@ from vision.garment.opening_edges import (
 )
 from vision.garment.outline import smooth_sequence
 from vision.garment.shoulders import Shoulders
-from vision.raster import open_mask, sample_image
+from vision.geometry import compute_distance
 
+NECKBAND_HEIGHTS = {Neckline.CREW: 0.1, Neckline.SCOOP: 0.1, Neckline.HIGH_NECK: 0.25}
 MIN_OUTLINE_DEPTH = 0.4
 # A bottom that is detected further than this below the outline has the back of the garment behind it.
 MAX_OUTLINE_DISTANCE = 0.16
+# The network may take this much of a front with no back behind it for lining.
+MAX_BINDING_WIDTH = 0.2
 MIN_LAPEL_DEPTH = 1.1
-LINING_COST = 1.0
-# A zip is narrower.
-MIN_LINING_WIDTH = 0.06
-LINING_PROBE_OFFSET = 0.05
-LINING_PROBE_DEPTHS = (0.04, 0.08, 0.12)
+# Edge strength that a curve loses per unit of mean distance from the outline of the lining.
+LINING_COST = 6.0
+# A lining that ends further than this from the bottom landmark has its own candidate curves, at this cost.
+MAX_BOTTOM_DISAGREEMENT = 0.12
+LINING_BOTTOM_COST = 0.12
 OUTLINE_SMOOTHING_PIXELS = 5
 MAX_OUTLINE_TRIM_PIXELS = 5
-# Edge strength lost by a curve that leaves a foreign patch of LABEL_AREA or more on the front.
-VISIBLE_LABEL_COST = 0.3
-LABEL_AREA = 0.012
 # An edge that is nearer to the outline than this belongs to the back of the neckband.
 MIN_NECKBAND_DEPTH = 0.14
 # So does one that is further above the detected bottom of the opening.
-MAX_NECKBAND_RISE = 0.07
+MAX_NECKBAND_RISE = 0.14
 
 
 @dataclass(frozen=True)
@@ -62,46 +61,52 @@ class NeckOpening:
 
 
 def find_neck_opening(
-    cutout: Cutout, shoulders: Shoulders, neckline: Neckline, neck: Points, may_have_lapels: bool
+    cutout: Cutout, lining: Mask, shoulders: Shoulders, neckline: Neckline, neck: Points
 ) -> NeckOpening:
-    """Return the opening that follows the strongest edge near `neck`, which is as in Landmarks."""
+    """Return the opening near `neck`, as in Landmarks, that follows the strongest edge and encloses `lining`."""
     column_tops, unit = cutout.column_tops, shoulders.half_width
+    lining = exclude_neckband(lining, NECKBAND_HEIGHTS.get(neckline, 0) * unit)
+    necks = _list_necks(cutout, lining, neck, neckline, unit)
     outline_y = column_tops[int(neck[1, 0])]
-    if outline_y > max(shoulders.neck_y + MIN_OUTLINE_DEPTH * unit, neck[1, 1] - MAX_OUTLINE_DISTANCE * unit):
+    bottom_y = max(neck[1, 1], necks[-1, 1, 1] - MAX_BINDING_WIDTH * unit)
+    if outline_y > max(shoulders.neck_y + MIN_OUTLINE_DEPTH * unit, bottom_y - MAX_OUTLINE_DISTANCE * unit):
         return _trace_outline_opening(column_tops, shoulders)
 
     gradients = compute_gradients(cutout)
-    rows = np.arange(len(gradients), dtype=float)
-    foreign_areas = measure_foreign_area(cutout, np.array([shoulders.centre_x, shoulders.neck_y]), unit, rows)
-    label_costs = VISIBLE_LABEL_COST * np.minimum(foreign_areas / LABEL_AREA, 1)
+    measure_lining_errors = create_lining_scorer(cutout, lining, necks[-1], unit)
 
     def score_candidates(curves: Points) -> FloatArray:
-        # A label is as wide as the middle quarter of the curve.
-        label_rows = curves[:, np.abs(CURVE_OFFSETS) < 0.25, 1].mean(axis=1)
-        return score_neck_curves(curves, gradients) - np.interp(label_rows, rows, label_costs)
+        return score_neck_curves(curves, gradients) - LINING_COST * measure_lining_errors(curves)
 
-    curves, costs = generate_curves(neckline, neck, shoulders, column_tops)
-    if may_have_lapels and neckline == Neckline.COLLAR:
-        costs += LINING_COST * _measure_lining_shares(cutout, curves, unit)
+    curve_sets, cost_sets = zip(
+        *(generate_curves(neckline, points, shoulders, column_tops) for points in necks), strict=True
+    )
+    curves, costs = np.concatenate(curve_sets), np.concatenate(cost_sets)
+    costs[len(cost_sets[0]) :] += LINING_BOTTOM_COST
     curve = curves[np.argmax(score_candidates(curves) - costs)]
     has_neckband = False
     if neckline in (Neckline.CREW, Neckline.SCOOP):
-        min_y = max(outline_y + MIN_NECKBAND_DEPTH * unit, neck[1, 1] - MAX_NECKBAND_RISE * unit)
+        min_y = max(outline_y + MIN_NECKBAND_DEPTH * unit, necks[:, 1, 1].min() - MAX_NECKBAND_RISE * unit)
         curve, has_neckband = _find_neckband(curve, min_y, unit, score_candidates)
     edge = snap_to_edges(curve, gradients, unit)
-    if neckline in COLLARLESS_NECKLINES:
-        edge = remove_lining_rim(cutout, edge, unit)
-    if neckline == Neckline.V_NECK or np.ptp(edge[:, 1]) > MIN_LAPEL_DEPTH * unit:
+    if neckline in (Neckline.V_NECK, Neckline.COLLAR) or np.ptp(edge[:, 1]) > MIN_LAPEL_DEPTH * unit:
         edge = sharpen_tip(edge, gradients)
     return NeckOpening(neckline, edge, has_neckband=has_neckband)
 
 
-def _measure_lining_shares(cutout: Cutout, curves: Points, unit: float) -> FloatArray:
-    """Return how much of a lining, or of a shirt under lapels, each curve leaves beside it and below its tip."""
-    is_foreign = open_mask(find_contrasting_pixels(cutout), MIN_LINING_WIDTH * unit / 2).astype(np.float32)
-    outward = np.outer(np.sign(CURVE_OFFSETS), (LINING_PROBE_OFFSET * unit, 0))
-    below_tips = curves[:, len(CURVE_OFFSETS) // 2, None] + np.outer(LINING_PROBE_DEPTHS, (0, unit))
-    return np.mean([sample_image(is_foreign, probes).mean(axis=1) for probes in (curves + outward, below_tips)], axis=0)
+def _list_necks(cutout: Cutout, lining: Mask, neck: Points, neckline: Neckline, unit: float) -> Points:
+    """Return the landmarks `neck`, and a copy that ends where the lining does if that is elsewhere: (count, 3, 2)."""
+    bottom = (
+        locate_lining_bottom(cutout, lining, neck, unit)
+        if neckline not in (Neckline.HOOD, Neckline.HIGH_NECK)
+        else None
+    )
+    if bottom is None or compute_distance(bottom, neck[1]) < MAX_BOTTOM_DISAGREEMENT * unit:
+        return neck[None]
+    if neckline in COLLARLESS_NECKLINES:
+        # Such a neckline is symmetric.
+        bottom[0] = neck[::2, 0].mean()
+    return np.array([neck, [neck[0], bottom, neck[2]]])
 
 
 def _find_neckband(

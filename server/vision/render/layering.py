@@ -2,9 +2,12 @@
 
 from dataclasses import replace
 
+import numpy as np
+
 from vision.body.posing import PosedBody
 from vision.body.shape import SIDES, BodyShape
-from vision.render.clipping import confine_to_bodice, cut_armholes, keep_rows_below
+from vision.raster import smoothstep
+from vision.render.clipping import confine_to_bodice, cut_armholes
 from vision.render.coverage import render_base_garment
 from vision.render.figure import SHADOW_FADE_LENGTH, Material, Piece
 from vision.render.fitting import FittedOutfit
@@ -20,6 +23,8 @@ from vision.render.waistline import layer_kept_top
 from vision.warp.bodice import WarpedBodice
 
 OUTER_SHADOW_STRENGTH = 0.6
+# Rows below the armpit between which an arm comes in front of a sleeveless garment.
+ARM_FADE_OFFSETS_PIXELS = np.array([-16, 4])
 HEAD_SHADOW_STRENGTH = 0.22
 COLLAR_WIDTH_PIXELS = 7
 
@@ -77,5 +82,8 @@ def _confine_piece(piece: Piece, bodice: WarpedBodice) -> Piece:
 
 
 def _remove_shoulder(piece: Piece, shape: BodyShape, side: int) -> Piece:
-    shadow_start_y = shape.armpits[side, 1] + SHADOW_FADE_LENGTH * shape.torso_length
-    return replace(piece, layer=keep_rows_below(piece.layer, shape.armpits[side, 1]), shadow_start_y=shadow_start_y)
+    """Fade the arm in. It lacks the garment's shadow, so a hard edge would show as a seam."""
+    armpit_y, box = shape.armpits[side, 1], piece.layer.box
+    weights = smoothstep(*(armpit_y + ARM_FADE_OFFSETS_PIXELS), np.arange(box.top, box.bottom)[:, None])
+    shadow_start_y = armpit_y + SHADOW_FADE_LENGTH * shape.torso_length
+    return replace(piece, layer=piece.layer.apply_mask(weights).trim_margins(), shadow_start_y=shadow_start_y)
