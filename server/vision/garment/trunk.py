@@ -17,9 +17,6 @@ SIDE_EDGE_ROW_COUNT = 24
 SIDE_EDGE_SMOOTHING_ROWS = 0.8
 # A gap in the hem reaches up by at most this many of the side edges' rows.
 HEM_ROW_COUNT = 5
-# The corners of a skirt that is wider than MIN_FULL_SKIRT_WIDTH chest widths are at most this many rows up.
-FULL_HEM_ROW_COUNT = 10
-MIN_FULL_SKIRT_WIDTH = 1.6
 HEM_PERCENTILE = 70
 HEM_SMOOTHING_PIXELS = 6
 # Whatever hangs further than this below the hem's overall curve is a shadow, a foot or a fold of the back.
@@ -56,7 +53,9 @@ class Trunk:
         return self._fit_parabola()[1]
 
     def _fit_parabola(self) -> list[float]:
-        rows = self.hem_rows[np.interp(SAG_OFFSETS, [-1, 1], self.side_edges[:, -1, 0]).astype(int)]
+        # The sides of a flared skirt can end beyond the cut-out.
+        columns = np.interp(SAG_OFFSETS, [-1, 1], self.side_edges[:, -1, 0]).astype(int)
+        rows = self.hem_rows.take(columns, mode="clip")
         return np.polyfit(SAG_OFFSETS, rows, 2).tolist()
 
     def create_alpha(self, shape: tuple[int, ...]) -> Mask:
@@ -90,9 +89,7 @@ def _trace_side_edges(body_region: np.ndarray, armpits: Points) -> Points:
     else:
         # A waist narrows as steeply as a hem does.
         reaches[: len(rows) // 2] = outline_reaches[: len(rows) // 2]
-        widest_row = reaches.sum(axis=1).argmax()
-        is_full = reaches[widest_row].sum() > MIN_FULL_SKIRT_WIDTH * (right_x - left_x)
-        if widest_row >= len(rows) - (FULL_HEM_ROW_COUNT if is_full else HEM_ROW_COUNT):
+        if (widest_row := reaches.sum(axis=1).argmax()) >= len(rows) - HEM_ROW_COUNT:
             # Below its corners, the outline of a flared skirt is the hem, so its sides continue straight.
             corner_row = widest_row - 1
             slopes = np.maximum(reaches[corner_row] - reaches[corner_row - HEM_ROW_COUNT], 0) / HEM_ROW_COUNT
