@@ -26,6 +26,8 @@ MAX_HOOK_WIDTH_SHARE = 0.17
 # Between spread sleeves, that share would include a collar.
 MAX_HOOK_WIDTH_PIXELS = 70
 MIN_HOOK_HEIGHT_PIXELS = 30
+# What rises further from the centre line is the strap of a one-shoulder garment.
+MAX_HOOK_OFFSET_PIXELS = 35
 # Added to the luminance before its logarithm, so that noise in black fabric does not count as contrast.
 LUMINANCE_OFFSET = 0.08
 
@@ -135,9 +137,10 @@ def scale_layer(layer: Layer, size: float) -> Layer:
 
 def remove_hanger_hook(layer: Layer) -> Layer:
     """Remove the narrow rows at the top of an upright garment of NORMALIZED_SIZE."""
-    widths = np.ptp(find_row_extents(layer.alpha >= 0.5), axis=1)
+    extents = find_row_extents(layer.alpha >= 0.5)
+    widths, centres = np.ptp(extents, axis=1), extents.mean(axis=1)
     first_row = np.argmax(widths > min(MAX_HOOK_WIDTH_SHARE * widths.max(), MAX_HOOK_WIDTH_PIXELS))
-    if first_row < MIN_HOOK_HEIGHT_PIXELS:
+    if first_row < MIN_HOOK_HEIGHT_PIXELS or abs(centres[first_row - 1] - np.median(centres)) > MAX_HOOK_OFFSET_PIXELS:
         return layer
     return layer.apply_mask(np.arange(len(widths))[:, None] >= first_row).trim_margins()
 

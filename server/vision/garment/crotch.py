@@ -1,0 +1,28 @@
+"""Paints over the background that a cut-out keeps at the top of the gap between two legs, where it is narrowest."""
+
+import numpy as np
+
+from vision.arrays import Points
+from vision.garment.cutout import Cutout
+from vision.raster import blur_image, sample_image, smoothstep
+
+# Distances from the line between the legs at which the paint is opaque, and at which it ends.
+PAINT_RAMP_PIXELS = (9, 13)
+# The paint fades in and out at these depths below the crotch, in hip widths.
+UPPER_RAMP = (-0.2, -0.12)
+LOWER_RAMP = (0.6, 0.5)
+SHADE_SIGMA_PIXELS = 1.5
+
+
+def paint_crotch(cutout: Cutout, divider: Points, crotch_y: float, hip_width: float) -> Cutout:
+    """Copy the fabric on either side of `divider` over it. Creases stay dark, but nothing stays paler than fabric."""
+    grid = cutout.box.create_grid()
+    rows = grid[:, :1, 1]
+    offsets = grid[..., 0] - np.interp(rows, divider[:, 1], divider[:, 0])
+    depths = (rows - crotch_y) / hip_width
+    weights = smoothstep(*PAINT_RAMP_PIXELS[::-1], np.abs(offsets))
+    weights *= smoothstep(*UPPER_RAMP, depths) * smoothstep(*LOWER_RAMP, depths)
+    grid[..., 0] += np.copysign(PAINT_RAMP_PIXELS[1], offsets)
+    fabric = Cutout(sample_image(cutout.colour, grid), cutout.alpha)
+    shade = np.minimum(blur_image(cutout.log_luminance - fabric.log_luminance, SHADE_SIGMA_PIXELS), 0)
+    return cutout.blend_colour(fabric.apply_gains(np.exp(shade)).colour, weights)
