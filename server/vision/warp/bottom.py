@@ -3,15 +3,17 @@
 from dataclasses import dataclass
 
 import numpy as np
+from scipy.ndimage import binary_fill_holes
 
 from vision.arrays import FloatArray, Points
 from vision.body.shape import OUTWARD_SIGNS, SIDES, BodyShape
+from vision.garment.cutout import compute_mean_colour
 from vision.garment.lengths import evaluate_curve
 from vision.garment.outline import compute_arc_lengths, create_edges, sample_polyline, smooth_sequence
 from vision.garment.parts import Bottom, Tube
 from vision.geometry import interpolate_points
-from vision.layer import Box, Layer, composite_layers
-from vision.raster import blur_image, smoothstep
+from vision.layer import Layer, composite_layers
+from vision.raster import blur_image, erode_mask, keep_seeded_components, smoothstep
 from vision.warp.ankle import measure_leg_on_rows
 from vision.warp.fit import OUTWARD, compute_level_y, drape_edges, drape_profile
 from vision.warp.mesh import Mesh, shade_pixels, warp_layer
@@ -41,8 +43,8 @@ HANG_SMOOTHING_ROWS = 7
 WAIST_DROP_BY_RISE = {0.55: 0.16, 0.85: 0.04}
 SIDE_MARGINS_PIXELS = (8, 8)
 FLY_OVERLAP_PIXELS = 1
-FLY_REACH = 0.09
-MIN_OPAQUE_ALPHA = 0.98
+MAX_SLIT_WIDTH_PIXELS = 6
+MIN_OPAQUE_ALPHA = 0.995
 SEAM_GAIN = 0.5
 # The share of the overlap between two legs by which their outer edges yield.
 PRESSED_OUTWARD_SHARE = 0.4
@@ -88,16 +90,16 @@ def warp_bottom(bottom: Bottom, shape: BodyShape, waist_y: float) -> WarpedBotto
     sides = sorted(SIDES, key=lambda side: hem_rows[side])
     far_leg, near_leg = (_warp_trouser_leg(bottom, shape, side, waist_y, hem_rows[side]) for side in sides)
     legs = [_shade_inseam(far_leg, near_leg, shape), _shade_inseam(near_leg, far_leg, shape)]
-    return WarpedBottom(_close_fly(composite_layers(legs), shape), waist_y)
+    return WarpedBottom(_close_slits(composite_layers(legs)), waist_y)
 
 
-def _close_fly(trousers: Layer, shape: BodyShape) -> Layer:
-    """Fill, in place, the slits that the uneven edges of the two halves leave above the crotch."""
-    box = Box.from_points(shape.crotch, FLY_REACH * shape.torso_length).intersect(trousers.box)
-    pixels = trousers.pixels[box.get_slices(trousers.box)]
-    is_open = np.minimum.accumulate((pixels[..., 3].min(axis=1) < MIN_OPAQUE_ALPHA)[::-1])[::-1]
-    seam = pixels[~is_open]
-    pixels[~is_open] += (1 - seam[..., 3:]) * np.append(SEAM_GAIN * pixels[..., :3].mean(axis=(0, 1)), 1)
+def _close_slits(trousers: Layer) -> Layer:
+    """Fill, in place, the narrow holes that the uneven edges of the two halves leave where they touch."""
+    is_opaque = trousers.alpha >= MIN_OPAQUE_ALPHA
+    is_hole = binary_fill_holes(is_opaque) & ~is_opaque
+    is_slit = is_hole & ~keep_seeded_components(is_hole, seeds=erode_mask(is_hole, MAX_SLIT_WIDTH_PIXELS / 2))
+    seam = np.append(SEAM_GAIN * compute_mean_colour(trousers), 1)
+    trousers.pixels[is_slit] += (1 - trousers.pixels[is_slit, 3:]) * seam
     return trousers
 
 
