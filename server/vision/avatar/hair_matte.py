@@ -35,6 +35,8 @@ class HairMatte:
     layer: Layer
     # Distance between the colours of the hair and of the backdrop near each pixel.
     contrast: Mask
+    # 1 where the opacity comes from colour, and 0 where it is the outline of the label map.
+    confidence: Mask
 
 
 def refine_hair_edge(cutout: Layer, photo: FloatArray, hair: np.ndarray, backdrop: np.ndarray) -> HairMatte:
@@ -58,9 +60,9 @@ def refine_hair_edge(cutout: Layer, photo: FloatArray, hair: np.ndarray, backdro
     confidence *= smoothstep(*SKIN_CLEARANCE, compute_inner_distance(hair | backdrop))
     confidence *= smoothstep(*BACKDROP_BRIGHTNESS_RANGE, backdrop_colour.max(axis=2))
     gap_depth = np.interp(-difference.mean(axis=2), GAP_CONTRASTS, GAP_DEPTHS)
-    confidence *= smoothstep(gap_depth, gap_depth / 2, depth)
-    pixels = cutout.pixels + confidence[..., None] * (matted.pixels - cutout.pixels)
-    return HairMatte(Layer(pixels, cutout.box), contrast)
+    share = confidence * smoothstep(gap_depth, gap_depth / 2, depth)
+    pixels = cutout.pixels + share[..., None] * (matted.pixels - cutout.pixels)
+    return HairMatte(Layer(pixels, cutout.box), contrast, confidence)
 
 
 def _estimate_hair_colour(photo: FloatArray, hair: np.ndarray, backdrop_colour: FloatArray) -> FloatArray:

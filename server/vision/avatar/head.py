@@ -1,6 +1,6 @@
 """Builds the head, which is drawn over the clothes, and the hair that hangs behind them."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import numpy as np
 
@@ -8,8 +8,9 @@ from vision.avatar.cloth_outline import select_rows
 from vision.avatar.extraction import extract_part
 from vision.avatar.hair_matte import HairMatte, refine_hair_edge
 from vision.avatar.hair_outline import round_hair_outline
+from vision.avatar.hair_repair import fray_long_hair, paint_hidden_hair, select_cloth_in_hair
 from vision.avatar.landmarks import Joint
-from vision.avatar.long_hair import compute_back_share, compute_shoulder_heights, continue_hair
+from vision.avatar.long_hair import compute_back_share, compute_shoulder_heights, is_throat_covered
 from vision.avatar.regions import Region
 from vision.avatar.skin_samples import compute_skin_distance
 from vision.avatar.subject import Subject
@@ -49,26 +50,30 @@ class HeadLayers:
 
 
 def build_head(subject: Subject) -> HeadLayers:
+    has_scarf = is_throat_covered(subject)
+    if not has_scarf:
+        subject = replace(subject, label_map=np.where(select_cloth_in_hair(subject), Region.UPPER, subject.label_map))
     arms = _select_arms(subject)
     head = _select_head(subject, arms)
     box = Box.from_mask(head).expand(round(CROP_MARGIN * subject.measurement.shape.torso_length)).intersect(CANVAS)
     hair = (head & (subject.label_map == Region.HAIR))[box.get_slices(CANVAS)]
-    matte = _cut_out_head(subject, head, hair, box)
+    matte = _cut_out_head(subject, head, hair, box, has_scarf)
     back_share = compute_back_share(subject, hair, matte.contrast, box)
+    layer = matte.layer if has_scarf else fray_long_hair(subject, matte, hair)
     back_layers = [
-        continue_hair(subject, matte.layer.apply_mask(dilate_mask(hair, 2))),
+        paint_hidden_hair(subject, matte.layer, hair),
         _extract_nape(subject, head, arms),
-        matte.layer.apply_mask(back_share > 0),
+        layer.apply_mask(back_share > 0),
     ]
-    return HeadLayers(
-        matte.layer.apply_mask(1 - back_share).trim_margins(), composite_layers(back_layers).trim_margins()
-    )
+    return HeadLayers(layer.apply_mask(1 - back_share).trim_margins(), composite_layers(back_layers).trim_margins())
 
 
-def _cut_out_head(subject: Subject, head: np.ndarray, hair: np.ndarray, box: Box) -> HairMatte:
+def _cut_out_head(subject: Subject, head: np.ndarray, hair: np.ndarray, box: Box, has_scarf: bool) -> HairMatte:
     crop, neck = box.get_slices(CANVAS), subject.measurement.neck
     cutout = extract_part(subject.person, head).crop_to(box)
-    cutout = round_hair_outline(cutout, subject.figure.silhouette[crop] & ~hair, subject.figure.landmarks)
+    # A scarf has a smooth edge on the chest too.
+    body = subject.figure.face[crop] if has_scarf else subject.figure.silhouette[crop] & ~hair
+    cutout = round_hair_outline(cutout, body, subject.figure.landmarks)
     columns, rows = np.moveaxis(box.create_grid() - neck.centre, -1, 0)
     is_shoulder = (rows > 0) & (np.abs(columns) > NECK_CLEARANCE * neck.radius)
     is_chest = rows > subject.measurement.shape.sternal_notch[1] - neck.centre[1]

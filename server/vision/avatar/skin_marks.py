@@ -20,7 +20,9 @@ MIN_PATCH_RADIUS = 4.0
 MAX_SKIN_DETAIL = 13.0
 MAX_SKIN_TEXTURE = 4.5
 # Difference from the tone at equal luminance, in sRGB values of 0..1.
-MAX_SKIN_CAST = 0.12
+MAX_SKIN_CAST = 0.1
+# With more than this share of marks, all the skin below the jaw is a high collar.
+MAX_MARKED_SHARE = 0.45
 # In texture coordinates: the distance from the middle, and v.
 SHOULDER_START = (0.2, 0.3)
 THROAT_END = 0.45
@@ -36,6 +38,8 @@ def select_skin_marks(subject: Subject, skin: np.ndarray, surface: SkinSurface, 
     # The jaw has stubble and an edge of its own.
     is_jaw = dilate_mask(subject.figure.face[crop], JAW_WIDTH)
     marks |= dilate_mask(inner_skin & ~is_jaw & _select_detail(subject, skin, surface), STRAP_SIGMA) & ~is_jaw
+    if marks[skin].sum() > MAX_MARKED_SHARE * skin.sum():
+        return marks | ~is_jaw
     # What is left between several marks is rarely skin.
     return marks | dilate_mask(marks, STRAP_SIGMA) & ~open_mask(skin & ~marks, MIN_PATCH_RADIUS) & ~is_jaw
 

@@ -7,6 +7,8 @@ from vision.avatar.cloth_outline import select_rows
 from vision.avatar.drawing import draw_stroke
 from vision.avatar.fair_hair import relabel_fair_hair
 from vision.avatar.hair_outline import round_hair_outline
+from vision.avatar.hair_repair import select_cloth_in_hair
+from vision.avatar.hair_strands import fray_hair
 from vision.avatar.head import build_head
 from vision.avatar.regions import Region
 from vision.avatar.silhouette import find_silhouette
@@ -151,3 +153,43 @@ def test_edge_of_a_brim_that_was_parsed_as_skin_stays_with_the_head(subject):
     front = build_head(replace(subject, label_map=label_map)).front.crop_to(CANVAS)
 
     assert front.alpha[erode_mask(edge, 3)].mean() > 0.9
+
+
+def test_blunt_end_of_hair_gets_strands_of_different_lengths():
+    alpha = np.zeros((120, 80), np.float32)
+    alpha[10:70, 15:65] = 1
+    hair = Layer.from_colour(np.full(3, 0.2), alpha, Box(0, 0, 80, 120))
+
+    frayed = fray_hair(hair, np.ones_like(alpha))
+
+    assert np.ptp((frayed.alpha[:, 20:60] > 0.4).sum(axis=0)) > 5
+
+
+def test_beard_gets_no_loose_strands():
+    subject = load_subject("figure_2")
+    chin = subject.measurement.shape.chin
+    beard = draw_stroke(chin, 16, CANVAS.shape)
+    label_map = np.where(beard & ~subject.figure.face, Region.HAIR, subject.label_map).astype(np.uint8)
+
+    front = build_head(replace(paint_subject(subject, beard, (30, 25, 20)), label_map=label_map)).front
+
+    assert front.box.bottom == pytest.approx(chin[1] + 17, abs=3)
+
+
+def test_top_that_shows_between_locks_is_not_kept_as_hair(subject):
+    notch_y = subject.measurement.shape.sternal_notch[1]
+    patch = select_hair(subject, notch_y + 20, notch_y + 26)
+    painted = paint_subject(subject, patch | (subject.label_map == Region.UPPER), (240, 90, 30))
+
+    assert select_cloth_in_hair(painted)[patch].mean() > 0.9
+
+
+def test_gap_between_hair_and_neck_is_filled_with_hair(subject):
+    neck = subject.measurement.neck
+    offsets = neck.compute_offsets(CANVAS)
+    gap = (offsets > 1) & (offsets < 1.4) & select_rows(neck.centre[1] - 5, neck.centre[1] + 15)
+    label_map = np.where(gap, Region.UPPER, subject.label_map).astype(np.uint8)
+
+    back_hair = build_head(replace(subject, label_map=label_map)).back_hair.crop_to(CANVAS)
+
+    assert back_hair.alpha[gap].mean() > 0.9
