@@ -12,6 +12,7 @@ from vision.body.parts import Body, OriginalOutfit, PhotographedArm
 from vision.body.shape import SIDES
 from vision.layer import CANVAS, Layer, composite_layers
 from vision.raster import blur_image, dilate_mask
+from vision.render.base_folds import add_torso_folds
 from vision.render.coverage import BASE_GARMENT_COLOUR
 
 NECKLINE_DEPTH = 0.11
@@ -32,7 +33,7 @@ def add_base_top(body: Body) -> Body:
     offsets = (CANVAS.create_grid() - shape.neck_points.mean(axis=0)) / neckline_radii
     neck = (np.linalg.norm(offsets, axis=2) < 1) | (offsets[..., 1] < 0)
     trunk = (torso.alpha > 0.5) | select_body_width(shape, 1) & select_rows(shape.armpits[0, 1], hem_y)
-    top = _paint_fabric(smooth_outline(trunk & ~neck))
+    top = add_torso_folds(_paint_fabric(smooth_outline(trunk & ~neck)), shape)
     arms = tuple(replace(body.arms[side], original=_add_sleeve(body, top, side)) for side in SIDES)
     return replace(
         body,

@@ -38,6 +38,18 @@ def test_chest_in_the_same_shade_as_the_arms_is_bare(subject):
     assert is_chest_bare(in_shade)
 
 
+def test_chest_that_was_parsed_as_skin_is_bare(subject):
+    label_map = np.where(subject.label_map == Region.UPPER, Region.SKIN, subject.label_map).astype(np.uint8)
+
+    assert is_chest_bare(relabel_subject(subject, label_map))
+
+
+def test_beige_top_with_a_visible_edge_is_not_a_bare_chest(subject):
+    tanned = paint_subject(subject, np.isin(subject.label_map, (Region.FACE, Region.SKIN)), (205, 155, 125))
+
+    assert not is_chest_bare(paint_subject(tanned, subject.label_map == Region.UPPER, (215, 185, 160)))
+
+
 def test_bare_pelvis_gets_dark_shorts(subject):
     left, right = (draw_stroke(leg.joints, 15, CANVAS.shape) for leg in subject.measurement.shape.legs)
 
