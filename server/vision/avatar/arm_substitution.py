@@ -27,6 +27,8 @@ AVERAGE_HEIGHT = 2.46
 STRETCH_RANGE = (0.97, 1.08)
 # In torso lengths. Skin this near to the hair has strands on it, which must not move with the arm.
 STRAY_HAIR_REACH = 0.1
+# A sleeve with less than this share of the other one's area is replaced by it.
+MIN_SLEEVE_SHARE = 0.55
 
 
 @dataclass(frozen=True)
@@ -47,10 +49,12 @@ def select_arm_source(subject: Subject, side: int) -> ArmSource:
         other = shape.arms[1 - side]
         mirrored = replace(other, centre_offsets=-other.centre_offsets)
         return ArmSource(_move_to_rest(subject, 1 - side, mirrored, side), has_hand=True)
-    skin = subject.measurement.skin
-    skin = replace(skin, arms=_replace_item(skin.arms, side, np.zeros(CANVAS.shape, bool)))
-    sleeve_only = replace(subject, measurement=replace(subject.measurement, skin=skin))
-    return ArmSource(_move_to_rest(sleeve_only, side, _create_average_arm(shape, side), side), has_hand=False)
+    # Hair, a bag or the body may hide one sleeve.
+    areas = [sleeve.sum() for sleeve in subject.measurement.sleeves]
+    sleeve_side = side if areas[side] >= MIN_SLEEVE_SHARE * areas[1 - side] else 1 - side
+    skin = replace(subject.measurement.skin, arms=tuple(np.zeros(CANVAS.shape, bool) for _ in SIDES))
+    sleeves_only = replace(subject, measurement=replace(subject.measurement, skin=skin))
+    return ArmSource(_move_to_rest(sleeves_only, sleeve_side, _create_average_arm(shape, side), side), has_hand=False)
 
 
 def _remove_stray_hair(subject: Subject) -> Subject:

@@ -15,7 +15,7 @@ from vision.avatar.regions import Region
 from vision.avatar.skin_surfaces import build_limb_surface
 from vision.avatar.skin_synthesis import paint_skin
 from vision.avatar.skin_tone import FLUSH_RESPONSE, SkinTone
-from vision.avatar.sleeves import SLEEVE_START
+from vision.avatar.sleeves import SLEEVE_START, trace_straightened_sleeve
 from vision.avatar.subject import Subject
 from vision.body.limb_model import Surface
 from vision.body.parts import ArmParts, PhotographedArm
@@ -38,6 +38,8 @@ HAND_ROUNDNESS = 0.4
 TORSO_EDGE_FADE_PIXELS = 7.0
 SLEEVE_OVERLAP_PIXELS = 12.0
 CUFF_GAP_PIXELS = 8.0
+CUFF_SHADOW_PIXELS = 10.0
+CUFF_SHADOW_DEPTH = 0.35
 SKIN_FADE_PIXELS = (3.0, 14.0)
 RIM_SIGMA_PIXELS = 1.6
 # In log luminance.
@@ -63,7 +65,14 @@ def build_arm_parts(source: ArmSource, tone: SkinTone, side: int, bare_torso: La
     bare = paint_skin(subject, joined.skin, replace(surface, alpha=alpha, facing=facing), joined.shading, tone)
     bare = replace(bare, layer=_finish_skin(bare.layer, joined.flush[bare.layer.box.get_slices(surface.box)], tone))
     positions = surface.positions[bare.layer.box.get_slices(surface.box)]
-    original = _build_original_arm(subject.person, sleeve, joined.skin, bare.layer, positions)
+    if source.has_hand:
+        cloth = extract_part(subject.person, sleeve)
+    else:
+        tube = trace_straightened_sleeve(sleeve, arm, side)
+        cloth, sleeve = extract_part(subject.person, sleeve & tube, tube), tube
+    original = composite_layers(
+        [_build_original_skin(subject.person, sleeve, joined.skin, bare.layer, positions), cloth]
+    )
     return ArmParts(
         bare=replace(bare, layer=blend_into_torso(bare.layer, bare_torso, arm, side)),
         hand=bare.layer.apply_mask(smoothstep(*HAND_LAYER_FADE, positions)).trim_margins(),
@@ -105,7 +114,7 @@ def _finish_skin(layer: Layer, flush: FloatArray, tone: SkinTone) -> Layer:
     return Layer.from_colour(np.minimum(layer.colour * gain, 1), layer.alpha, layer.box)
 
 
-def _build_original_arm(
+def _build_original_skin(
     person: Layer, sleeve: np.ndarray, skin: np.ndarray, bare: Layer, positions: FloatArray
 ) -> Layer:
     """The photographed skin keeps the sleeve's shadow; the bare arm under it gives the outline and fills any gaps."""
@@ -114,11 +123,13 @@ def _build_original_arm(
     is_bare = dilate_mask(skin[crop], 2) | (positions > sleeve_end + HEM_CLEARANCE)
     arm = close_mask(sleeve[crop] | is_bare & (bare.alpha > 0.5), CUFF_GAP_PIXELS)
     below_sleeve = bare.apply_mask(is_bare | dilate_mask(is_bare, SLEEVE_OVERLAP_PIXELS) & arm)
+    shadow = CUFF_SHADOW_DEPTH * smoothstep(CUFF_SHADOW_PIXELS, 0, compute_inner_distance(~sleeve[crop]))
+    below_sleeve = Layer.from_colour(below_sleeve.colour * (1 - shadow[..., None]), below_sleeve.alpha, bare.box)
     # The photographed skin fades out where the torso hid part of the arm.
     is_synthesized = erode_mask(bare.alpha, 3) & is_bare & ~dilate_mask(skin[crop] | sleeve[crop], 3)
     opacity = erode_mask(bare.alpha, 1) * smoothstep(*SKIN_FADE_PIXELS, compute_inner_distance(~is_synthesized))
     photographed_skin = extract_part(person, skin).crop_to(bare.box).apply_mask(opacity)
-    return composite_layers([below_sleeve, photographed_skin, extract_part(person, sleeve)])
+    return composite_layers([below_sleeve, photographed_skin])
 
 
 def blend_into_torso(layer: Layer, torso: Layer, arm: Limb, side: int) -> Layer:

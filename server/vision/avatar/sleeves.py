@@ -17,11 +17,18 @@ SLEEVE_POSITIONS = np.linspace(SLEEVE_START, 1.14, 61)
 CUFF_END = 1.04
 HEM_SLANT = 0.08
 INNER_HEM_SLANT = 0.015
+SHOULDER_END = 0.04
+MIN_LONG_SLEEVE_END = 0.82
+WRIST_POSITION = 1.015
+# A straightened sleeve widens from the shoulder, and narrows to the cuff.
+TUBE_POSITIONS = (0.05, 0.45, 0.8, 1.0)
 # Lengths are in torso lengths.
 MAX_SLEEVE_EASE = 0.19
 HIDDEN_EASE_RANGE = (0.008, 0.04)
 OUTLINE_MARGIN = 0.015
 FITTED_EASE_PIXELS = 5.0
+SHOULDER_EASE_PIXELS = 1.0
+TUBE_EASE_RANGE_PIXELS = (4.5, 9.0)
 
 
 def find_sleeve(label_map: np.ndarray, arm: Limb, skin: np.ndarray, side: int, torso_length: float) -> np.ndarray:
@@ -43,6 +50,26 @@ def find_sleeve(label_map: np.ndarray, arm: Limb, skin: np.ndarray, side: int, t
         tube = cloth & (offsets > left) & (offsets < right) & is_above_hem
         sleeve[crop] = remove_slivers(tube, core)
     return sleeve
+
+
+def trace_straightened_sleeve(sleeve: np.ndarray, arm: Limb, side: int) -> np.ndarray:
+    """Return an even tube with a level cuff for `sleeve`, whose own outline is torn where it lay against the body."""
+    box = Box.from_mask(sleeve).union(Box.from_points(arm.joints, 2 * arm.radii.max())).intersect(CANVAS)
+    crop = box.get_slices(CANVAS)
+    positions, offsets = arm.locate_points(box.create_grid())
+    eases = np.hypot(offsets, np.minimum(positions, 0) * arm.length) - arm.compute_radii(positions)
+    is_loose = sleeve[crop] & (eases > 0) & (OUTWARD_SIGNS[side] * offsets > 0)
+    if not (is_loose.any() and (sleeve[crop] & (eases < 0)).any()):
+        return sleeve
+    end = np.percentile(positions[sleeve[crop] & (eases < 0)], 98)
+    end = WRIST_POSITION if end > MIN_LONG_SLEEVE_END else end
+    loose_ease = np.clip(np.percentile(eases[is_loose], 70), *TUBE_EASE_RANGE_PIXELS)
+    ease = np.interp(
+        positions, TUBE_POSITIONS, (SHOULDER_EASE_PIXELS, loose_ease, loose_ease, TUBE_EASE_RANGE_PIXELS[0])
+    )
+    result = np.zeros_like(sleeve)
+    result[crop] = (eases < ease) & (positions < end) & (sleeve[crop] | (positions > SHOULDER_END))
+    return result
 
 
 def measure_sleeve_ease(sleeve: np.ndarray, arm: Limb) -> float:

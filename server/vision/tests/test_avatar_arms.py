@@ -12,7 +12,7 @@ from vision.avatar.drawing import draw_stroke
 from vision.avatar.ownership import divide_skin
 from vision.avatar.regions import Region
 from vision.avatar.skin_samples import compute_skin_distance
-from vision.avatar.sleeves import find_sleeve
+from vision.avatar.sleeves import find_sleeve, trace_straightened_sleeve
 from vision.body.posing import pose_body
 from vision.layer import CANVAS
 from vision.presets import Pose
@@ -167,3 +167,18 @@ def test_shaded_arm_is_intact_only_without_a_patch_of_sunlight(subject, has_patc
     painted = paint_subject(paint_subject(subject, skin, (90, 60, 45)), patch & has_patch, (210, 160, 125))
 
     assert is_arm_intact(painted, 0) == expected
+
+
+def test_straightened_sleeve_has_no_holes(subject):
+    arm = subject.measurement.shape.arms[0]
+    sleeve = draw_stroke(arm.compute_centres([0, 0.5, 0.9]), arm.radii.max() + 4, CANVAS.shape)
+    sleeve &= ~draw_stroke(arm.compute_centres(0.6), 12, CANVAS.shape)
+
+    assert get_pixel(trace_straightened_sleeve(sleeve, arm, 0), arm.compute_centres(0.6))
+
+
+def test_straightened_long_sleeve_reaches_the_hand(subject):
+    arm = subject.measurement.shape.arms[0]
+    sleeve = draw_stroke(arm.compute_centres([0, 0.5, 0.8]), arm.radii.max() + 4, CANVAS.shape)
+
+    assert get_pixel(trace_straightened_sleeve(sleeve, arm, 0), arm.compute_centres(1))
