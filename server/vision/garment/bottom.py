@@ -10,6 +10,7 @@ from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment import lengths
 from vision.garment.attributes import GarmentAttributes, LegStyle
 from vision.garment.creases import compute_crease_strength, trace_crease
+from vision.garment.crotch import paint_crotch
 from vision.garment.cutout import Cutout
 from vision.garment.fringe import mirror_fabric_into_fringe
 from vision.garment.outline import (
@@ -113,7 +114,7 @@ def _analyze_trousers(cutout: Cutout, overrides: GarmentAttributes) -> Bottom:
     rise = min(float(np.clip(visible_rise, MIN_RISE * hip_width, MAX_RISE * hip_width)), MAX_RISE_PER_LENGTH * height)
     divider = _trace_divider(cutout, gap, top + rise)
     is_left = np.arange(cutout.width) < np.interp(np.arange(len(extents)), divider[:, 1], divider[:, 0])[:, None]
-    cutout = mirror_fabric_into_fringe(cutout)
+    cutout = paint_crotch(mirror_fabric_into_fringe(cutout), divider, top + rise, hip_width)
     halves = enumerate((is_left, ~is_left))
     tubes = tuple(_create_leg(cutout, cutout.mask & half, side, top + rise) for side, half in halves)
     length = max(compute_arc_lengths(tube.side_edges.mean(axis=0))[-1] for tube in tubes)
