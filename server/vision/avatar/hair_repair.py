@@ -17,6 +17,8 @@ MAX_COLLAR_HEIGHT = 0.2
 HIDDEN_HAIR_END = -0.04
 # In neck radii from its axis. Nearer hair is a beard, or short hair on the nape.
 MIN_LOCK_OFFSET = 1.25
+# What is this wide above the forehead is a brim or an afro, from which no strands hang.
+MIN_BRIM_OFFSET = 2.6
 # Only a solid sheet of hair can end in a visible cut; loose curls end naturally.
 MIN_SHEET_RADIUS = 4
 CONTACT_REACH = 4
@@ -49,9 +51,13 @@ def fray_long_hair(subject: Subject, matte: HairMatte, hair: np.ndarray) -> Laye
     box, landmarks = matte.layer.box, subject.figure.landmarks
     rows = np.arange(box.top, box.bottom)[:, None]
     locks = _select_locks(subject, matte.layer, hair)
-    is_beside_neck = np.abs(subject.measurement.neck.compute_offsets(box)) > MIN_LOCK_OFFSET
-    locks = keep_seeded_components(locks, erode_mask(locks, 2) & is_beside_neck & (rows > landmarks.chin[1]))
+    offsets = np.abs(subject.measurement.neck.compute_offsets(box))
+    locks = keep_seeded_components(
+        locks, erode_mask(locks, 2) & (offsets > MIN_LOCK_OFFSET) & (rows > landmarks.chin[1])
+    )
     is_loose = dilate_mask(locks, CONTACT_REACH) & select_clear_of_face(subject, box)
+    if (hair & (offsets > MIN_BRIM_OFFSET) & (rows < landmarks.face_outline[0, 1])).any():
+        is_loose &= compute_shoulder_heights(subject, box) < 0
     below_brow = smoothstep(landmarks.face_outline[0, 1], landmarks.nose[1], rows)
     return fray_hair(matte.layer, blur_image(is_loose, 2) * below_brow * (1 - blur_image(matte.confidence, 2)))
 

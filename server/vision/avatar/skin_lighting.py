@@ -32,7 +32,7 @@ SHEEN_ROUGHNESS = 0.22
 # Positions along an arm, beyond which the hand has its own highlights.
 WRIST_SHEEN_FADE = (1.02, 0.9)
 # The chest is flat, so that a highlight on it would be one broad patch.
-TORSO_SHEEN_SHARE = 0.55
+TORSO_SHEEN_SHARE = 0.85
 # Each octave is a standard deviation and a blur sigma in pixels.
 Octaves = tuple[tuple[float, float], ...]
 # Relative to the measured grain.

@@ -42,7 +42,10 @@ FACE_HIGHLIGHT = 0.1
 FACE_LIGHT_LIMIT = (15, 0.0)
 LEG_LIGHT_LIMIT = (80, 0.3)
 MIN_LEG_SAMPLE_COUNT = 1500
-MAX_SHADE_CORRECTION = 0.22
+MAX_SHADE_CORRECTION = 0.25
+# Limbs that are lighter than this percentile of the face look like another person's, and lose this share of the excess.
+FACE_TONE_PERCENTILE = 25
+EXCESS_LIGHT_CORRECTION = 0.65
 # Log(red / green) of a limb in white light, per log(red / blue), and the share of any excess that is removed.
 LIMB_REDNESS_RANGE = (0.45, 0.55)
 HUE_CORRECTION = 0.65
@@ -129,6 +132,8 @@ def measure_skin_tone(
     contrast = _fit_contrast(samples)
 
     median = np.median(samples.log_colours - contrast * samples.shading[:, None] * response, axis=0)
+    excess = median @ LUMINANCE_WEIGHTS - np.percentile(face.log_colours @ LUMINANCE_WEIGHTS, FACE_TONE_PERCENTILE)
+    median -= EXCESS_LIGHT_CORRECTION * max(excess, 0) * response
     median += _measure_shade(float(median @ LUMINANCE_WEIGHTS), face, legs) * response
     return SkinTone(
         _limit_saturation(_correct_pallor(_correct_hue(median))),

@@ -144,3 +144,7 @@ def test_green_light_on_an_arm_is_removed():
 
     red, green, _, _ = get_pixel(layer.crop_to(CANVAS).pixels, subject.measurement.shape.arms[0].compute_centres(0.7))
     assert red > 1.15 * green
+
+
+def test_sunlit_arm_lightens_the_tone_by_less_than_its_light():
+    assert measure_tone_gain(*paint_limb(Surface.ARM, SHADED, LIT)) < 0.3  # the arm is 0.55 above the face's tone
