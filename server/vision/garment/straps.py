@@ -17,6 +17,8 @@ TYPICAL_LENGTH = 0.7
 # A strap's anchor is on the first row on which the fabric is this wide, beyond MIN_ANCHOR_OFFSET from the centre.
 ANCHOR_WIDTH = 0.26
 MIN_ANCHOR_OFFSET = 0.25
+# Wide fabric that rises further above the armpits reaches the shoulders, and a line above it is a hanger.
+MAX_ANCHOR_HEIGHT = 0.8
 # The fabric narrows to the strap between these distances below and above the anchor.
 ARMHOLE_DEPTH = 0.42
 TAPER_LENGTH = 0.08
@@ -35,6 +37,8 @@ def redraw_thin_straps(cutout: Cutout, armpits: Points) -> Cutout:
     if widths.max(axis=1).min() <= ANCHOR_WIDTH:
         return cutout
     anchor_rows = np.argmax(widths > ANCHOR_WIDTH, axis=1)
+    if armpits[:, 1].mean() - anchor_rows.max() > MAX_ANCHOR_HEIGHT * unit:
+        return cutout
     is_above_anchor = (widths > 0) & (np.arange(widths.shape[1]) < anchor_rows[:, None])
     has_visible_strap = (is_above_anchor & (widths < MAX_THIN_WIDTH)).sum(axis=1).max() > MIN_VISIBLE_LENGTH * unit
 

@@ -92,7 +92,8 @@ def _trace_side_edges(body_region: np.ndarray, armpits: Points) -> Points:
         if (widest_row := reaches.sum(axis=1).argmax()) >= len(rows) - HEM_ROW_COUNT:
             # Below its corners, the outline of a flared skirt is the hem, so its sides continue straight.
             corner_row = widest_row - 1
-            slopes = np.maximum(reaches[corner_row] - reaches[corner_row - HEM_ROW_COUNT], 0) / HEM_ROW_COUNT
+            gains = (reaches[corner_row] - reaches[corner_row - HEM_ROW_COUNT]) / HEM_ROW_COUNT
+            slopes = np.clip(gains, 0, MAX_SIDE_SLOPE * (rows[1] - rows[0]))
             reaches[corner_row:] = reaches[corner_row] + np.outer(range(len(rows) - corner_row), slopes)
     return create_edges(smooth_sequence(reaches, SIDE_EDGE_SMOOTHING_ROWS) * OUTWARD_SIGNS, rows)
 

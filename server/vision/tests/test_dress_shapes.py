@@ -89,3 +89,14 @@ def test_arc_of_a_spread_skirt_is_nearly_level_when_worn(shape):
     widths = (front.alpha > 0.5).sum(axis=1)
     hem_depth = np.flatnonzero(widths)[-1] - widths.argmax()
     assert hem_depth < 0.15 * widths.max()
+
+
+def test_wires_of_a_hanger_above_wide_shoulders_are_not_straps():
+    image = drawings.draw_symmetric_polygon([(300, 120), (255, 128), (250, 220), (228, 255), (220, 680)])
+    cv2.ellipse(image, (350, 120), (48, 40), 0, 0, 180, drawings.SHADED_GREY, cv2.FILLED)
+    drawings.draw_symmetric_crease(image, [(275, 125), (285, 85)])
+
+    bodice = analyze_garment(image, "dress").bodice
+
+    shoulder_row = int(bodice.neck_y + 0.15 * bodice.chest_width) - bodice.front.box.top
+    assert bodice.front.alpha[shoulder_row].sum() > 0.25 * bodice.chest_width
