@@ -9,6 +9,8 @@ from vision.arrays import FloatArray, Mask, Points
 MAX_DIRECT_BLUR_SIGMA = 4.0
 MIN_FILL_WEIGHT = 1e-4
 SUBPIXEL_BITS = 4
+OUTLINE_SIGMA = 1.4
+OUTLINE_INSET = 0.25
 
 # The operations are short, and between them OpenCV's idle threads spin on the cores that other work needs.
 cv2.setNumThreads(1)
@@ -70,6 +72,13 @@ def open_mask(mask: np.ndarray, radius: float) -> np.ndarray:
 def close_mask(mask: np.ndarray, radius: float) -> np.ndarray:
     """Fill the gaps in which a disc of `radius` does not fit; the result is boolean."""
     return erode_mask(dilate_mask(mask, radius), radius)
+
+
+def smooth_outline(mask: np.ndarray, sigma: float = OUTLINE_SIGMA) -> Mask:
+    """Return `mask` as an opacity with its corners rounded by `sigma` and an edge two pixels wide."""
+    edge_slope = float(1 / (sigma * np.sqrt(2 * np.pi)))
+    depth = (blur_image(mask, sigma) - 0.5) / edge_slope
+    return smoothstep(OUTLINE_INSET - 1, OUTLINE_INSET + 1, depth)
 
 
 def fill_polygon(points: Points, shape: tuple[int, ...]) -> Mask:

@@ -4,18 +4,18 @@ from dataclasses import dataclass
 
 import numpy as np
 
-from vision.arrays import RgbImage
+from vision.arrays import FloatArray, RgbImage
 from vision.avatar.arm_shadows import relabel_arm_shadows
 from vision.avatar.colour_model import convert_to_lab
-from vision.avatar.fair_hair import relabel_fair_hair
 from vision.avatar.figure import Figure
 from vision.avatar.finger_gaps import open_finger_gaps
 from vision.avatar.framing import FramedPerson
 from vision.avatar.matte import cut_out_person
 from vision.avatar.measurement import Measurement, measure_body
+from vision.avatar.parser_network import ParserClass, predict_classes
 from vision.avatar.parsing import parse_figure
+from vision.avatar.region_priors import compute_priors, is_one_piece, select_dress_skirt
 from vision.avatar.regions import Region
-from vision.avatar.seeds import find_seeds
 from vision.avatar.silhouette import find_silhouette
 from vision.layer import CANVAS, Box, Layer
 
@@ -32,24 +32,33 @@ class Subject:
     person: Layer
     label_map: np.ndarray
     is_one_piece: bool
+    dress_skirt: np.ndarray  # the pixels of Region.LOWER that belong to a dress, a tunic or a closed coat
     measurement: Measurement
 
 
 def describe_subject(framed: FramedPerson) -> Subject:
-    label_map, is_one_piece = _label_pixels(framed)
+    classes = predict_classes(framed)
+    label_map = _label_pixels(framed, classes)
     figure = Figure(convert_to_lab(framed.photo), label_map != Region.BACKGROUND, framed.landmarks)
-    label_map = relabel_arm_shadows(figure, relabel_fair_hair(figure, label_map))
-    person = cut_out_person(framed.photo, figure.silhouette)
-    return Subject(framed.photo, figure, person, label_map, is_one_piece, measure_body(figure, label_map))
+    label_map = relabel_arm_shadows(figure, label_map)
+    return Subject(
+        photo=framed.photo,
+        figure=figure,
+        person=cut_out_person(framed.photo, figure.silhouette),
+        label_map=label_map,
+        is_one_piece=is_one_piece(figure, classes),
+        dress_skirt=select_dress_skirt(figure, classes, label_map),
+        measurement=measure_body(figure, label_map),
+    )
 
 
-def _label_pixels(framed: FramedPerson) -> tuple[np.ndarray, bool]:
-    """Return the label map and whether the clothes are one piece. The work is cropped to the person."""
-    box = Box.from_mask(framed.coarse_mask > 0.5).expand(BACKDROP_MARGIN_PIXELS).intersect(CANVAS)
+def _label_pixels(framed: FramedPerson, classes: FloatArray) -> np.ndarray:
+    """The work is cropped to the person."""
+    person_probability = 1 - classes[..., ParserClass.BACKGROUND]
+    box = Box.from_mask(person_probability > 0.5).expand(BACKDROP_MARGIN_PIXELS).intersect(CANVAS)
     crop = box.get_slices(CANVAS)
     lab_image, landmarks = convert_to_lab(framed.photo[crop]), framed.landmarks.transform(1, -box.origin)
-    figure = Figure(lab_image, find_silhouette(lab_image, framed.coarse_mask[crop], landmarks), landmarks)
-    seeds = find_seeds(figure)
+    figure = Figure(lab_image, find_silhouette(lab_image, person_probability[crop], landmarks), landmarks)
     label_map = np.zeros(CANVAS.shape, np.uint8)
-    label_map[crop] = open_finger_gaps(figure, parse_figure(figure, seeds))
-    return label_map, seeds.is_one_piece
+    label_map[crop] = open_finger_gaps(figure, parse_figure(figure, compute_priors(figure, classes[crop])))
+    return label_map

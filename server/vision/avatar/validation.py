@@ -20,6 +20,7 @@ MAX_TORSO_TILT_RADIANS = 0.5
 MIN_SHOULDER_WIDTH = 0.36
 MIN_LEG_HEIGHT = 0.95
 MAX_CROPPED_TOE = 0.04
+MAX_SHOULDER_ERROR = 0.1
 
 
 def validate_size(image: RgbImage) -> None:
@@ -54,7 +55,17 @@ def _find_candidates(image: RgbImage) -> list[PersonEstimate]:
         face = fill_polygon(candidate.landmarks.face_outline, image.shape)
         head = dilate_mask(face, candidate.landmarks.face_width / 2)
         remaining[head] = cv2.mean(image, (candidate.mask < 0.5).astype(np.uint8))[:3]
-    return candidates
+    # The model can find the same body again, without its face and with worse landmarks.
+    return [
+        candidate
+        for index, candidate in enumerate(candidates)
+        if not any(_has_same_shoulders(candidate.landmarks, earlier.landmarks) for earlier in candidates[:index])
+    ]
+
+
+def _has_same_shoulders(landmarks: Landmarks, reference: Landmarks) -> bool:
+    distances = np.linalg.norm(landmarks.get_pair(Joint.SHOULDER) - reference.get_pair(Joint.SHOULDER), axis=1)
+    return bool(distances.max() < MAX_SHOULDER_ERROR * reference.torso_length)
 
 
 def _is_printed_on(candidate: PersonEstimate, wearer: PersonEstimate) -> bool:

@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import numpy as np
 import pytest
 
@@ -64,3 +66,13 @@ def test_person_seen_from_behind_is_not_facing_the_camera(photo, monkeypatch):
     monkeypatch.setattr("vision.avatar.validation.estimate_person", lambda image: next(estimates))
 
     assert get_rejection_reason(photo) == RejectionReason.NOT_FACING_CAMERA
+
+
+def test_same_body_found_again_without_its_face_is_not_a_second_person(photo, monkeypatch):
+    estimate = estimate_person(photo)
+    repeat = replace(estimate, landmarks=replace(estimate.landmarks, points=estimate.landmarks.points.copy()))
+    repeat.landmarks.points[0] += (0, estimate.landmarks.face_width * 0.6)
+    estimates = iter([estimate, repeat, None])
+    monkeypatch.setattr("vision.avatar.validation.estimate_person", lambda image: next(estimates))
+
+    assert find_subject(photo) is estimate

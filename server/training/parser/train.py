@@ -1,0 +1,66 @@
+"""Train the person parser: python -m training.parser.train --help"""
+
+import argparse
+from functools import partial
+from pathlib import Path
+
+import torch
+from torch import Tensor
+from torch.utils.data import DataLoader
+
+from training.encoding import Batch, EncodedExamples, get_feature_maps
+from training.garments.checkpoints import save_checkpoint
+from training.loop import minimize_losses
+from training.parser.dataset import load_examples
+from training.parser.examples import ParserExamples
+from training.parser.network import ParserNetwork
+from vision.avatar.parser_network import GUIDE_COUNT, ParserClass
+
+BATCH_SIZE = 6
+LEARNING_RATE = 6e-3
+FINE_TUNING_LEARNING_RATE = 3e-3
+WEIGHT_DECAY = 0.05
+# In the order of ParserClass. Hair, skin and shoes are small, and their errors are the most visible.
+CLASS_WEIGHTS = torch.tensor([1, 2.5, 1.5, 1.2, 1, 1, 1.5])
+TRACE_INPUTS = {"images": torch.zeros(1, 3, 64, 64), "guides": torch.zeros(1, GUIDE_COUNT, 16, 16)}
+# For each label, whether it allows each class.
+ALLOWED_CLASSES = (torch.arange(2 ** len(ParserClass))[:, None] >> torch.arange(len(ParserClass)) & 1).float()
+LABEL_WEIGHTS = ALLOWED_CLASSES @ CLASS_WEIGHTS / ALLOWED_CLASSES.sum(dim=1).clamp(min=1)
+
+
+def compute_losses(network: ParserNetwork, batch: Batch) -> Tensor:
+    """Return the negative log probability of the classes that each pixel's label allows."""
+    images, guides = (batch[name].contiguous(memory_format=torch.channels_last) for name in ("images", "guides"))
+    probabilities = network.trained_layers(get_feature_maps(batch), images, guides).contiguous().softmax(dim=1)
+    labels = batch["labels"].long()
+    allowed_probabilities = (probabilities * ALLOWED_CLASSES[labels].permute(0, 3, 1, 2)).sum(dim=1)
+    return -(LABEL_WEIGHTS[labels] * (allowed_probabilities + 1e-6).log()).mean()[None]
+
+
+def train_network(examples: ParserExamples, output_path: Path, step_count: int, initial_state: Path | None) -> None:
+    torch.manual_seed(0)
+    torch.set_flush_denormal(True)
+    network = ParserNetwork().to(memory_format=torch.channels_last)
+    if initial_state:
+        network.load_state_dict(torch.load(initial_state))
+    batches = DataLoader(EncodedExamples(examples.sample_example, network.frozen_encoder), BATCH_SIZE, num_workers=1)
+    learning_rate = FINE_TUNING_LEARNING_RATE if initial_state else LEARNING_RATE
+    optimizer = torch.optim.AdamW(network.trained_layers.parameters(), learning_rate, weight_decay=WEIGHT_DECAY)
+    save_network = partial(save_checkpoint, onnx_path=output_path, output_names=["logits"], trace_inputs=TRACE_INPUTS)
+    minimize_losses(network, optimizer, (compute_losses(network, batch) for batch in batches), step_count, save_network)
+
+
+def main() -> None:
+    parser = argparse.ArgumentParser(description="Write the ONNX file output_path, and a .pt file beside it.")
+    parser.add_argument("photo_directory", type=Path)
+    parser.add_argument("output_path", type=Path)
+    parser.add_argument("--steps", type=int, required=True)
+    parser.add_argument("--initial-state", type=Path, help="the .pt file of an earlier run, to continue from")
+    parser.add_argument("--seed", type=int, default=0)
+    arguments = parser.parse_args()
+    examples = load_examples(arguments.photo_directory, arguments.seed)
+    train_network(examples, arguments.output_path, arguments.steps, arguments.initial_state)
+
+
+if __name__ == "__main__":
+    main()

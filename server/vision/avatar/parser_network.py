@@ -1,0 +1,106 @@
+"""Inference with the person parser, which docs/models/parser.md describes. Lengths are in torso lengths."""
+
+from enum import IntEnum
+
+import cv2
+import numpy as np
+from scipy.special import softmax
+
+from vision.arrays import FloatArray
+from vision.avatar.drawing import draw_fingers, draw_stroke
+from vision.avatar.framing import FramedPerson
+from vision.avatar.landmarks import FOOT_JOINTS, Joint, Landmarks
+from vision.body.shape import SIDES
+from vision.geometry import interpolate_points
+from vision.inference import load_session
+from vision.layer import CANVAS
+from vision.raster import dilate_mask, fill_polygon, resize_image
+
+WEIGHTS_FILE_NAME = "person_parser.onnx"
+# The whole canvas, (height, width).
+INPUT_SHAPE = (384, 288)
+# Input pixels per pixel of the guides, along each axis.
+GUIDE_STRIDE = 4
+# The first guides mark zones, with whose mean features the network compares every pixel.
+ZONE_COUNT = 8
+GUIDE_COUNT = 14
+BACKDROP_GUIDE_INDEX = 0
+FACE_GUIDE_INDEX = 1
+CROWN_THICKNESS = 0.1
+CHEST_RADIUS = 0.12
+LIMB_RADIUS = 0.05
+FINGER_RADIUS = 0.02
+
+
+class ParserClass(IntEnum):
+    BACKGROUND = 0
+    HAIR = 1
+    SKIN = 2
+    UPPER = 3
+    LOWER = 4
+    # The part of a dress or tunic below the waist.
+    DRESS_SKIRT = 5
+    SHOES = 6
+
+
+def predict_classes(framed: FramedPerson) -> FloatArray:
+    """Return the probability of each ParserClass on the canvas, (height, width, class count)."""
+    guide_shape = tuple(size // GUIDE_STRIDE for size in INPUT_SHAPE)
+    inputs = {"images": resize_image(framed.photo, INPUT_SHAPE), "guides": draw_guides(framed, guide_shape)}
+    # The second image of the batch is mirrored.
+    batch = {name: np.stack([each, each[:, ::-1]]).transpose(0, 3, 1, 2) for name, each in inputs.items()}
+    (logits,) = load_session(WEIGHTS_FILE_NAME).run(None, {name: np.float32(each) for name, each in batch.items()})
+    direct, mirrored = softmax(logits, axis=1).transpose(0, 2, 3, 1)
+    return resize_image((direct + mirrored[:, ::-1]) / 2, CANVAS.shape)
+
+
+def draw_guides(framed: FramedPerson, shape: tuple[int, ...]) -> FloatArray:
+    """Return MediaPipe's estimates as maps of the canvas, (*shape, GUIDE_COUNT). None distinguishes left from right."""
+    drawing_shape = (2 * shape[0], 2 * shape[1])
+    scale = drawing_shape[0] / CANVAS.bottom
+    landmarks = framed.landmarks.transform(scale, np.full(2, (scale - 1) / 2))
+    coarse_mask = resize_image(framed.coarse_mask, drawing_shape)
+    rows, columns = np.indices(drawing_shape)
+    shoulders = landmarks.get_centre(Joint.SHOULDER)
+    maps = [
+        1 - coarse_mask,
+        *(zone * coarse_mask for zone in _draw_head_and_chest(landmarks, drawing_shape)),
+        *_draw_limbs(landmarks, drawing_shape),
+        (rows - shoulders[1]) / landmarks.torso_length - 1,
+        np.abs(columns - landmarks.torso_corners[:, 0].mean()) / landmarks.torso_length,
+        fill_polygon(landmarks.torso_corners, drawing_shape),
+    ]
+    return cv2.merge([resize_image(each.astype(np.float32), shape) for each in maps])
+
+
+def _draw_head_and_chest(landmarks: Landmarks, shape: tuple[int, int]) -> list[np.ndarray]:
+    face = fill_polygon(landmarks.face_outline, shape) > 0.5
+    above_eyes = np.arange(shape[0])[:, None] < landmarks.get_centre(Joint.EYE)[1]
+    crown = dilate_mask(face, CROWN_THICKNESS * landmarks.torso_length) & ~face & above_eyes
+    spine = np.array([landmarks.get_centre(Joint.SHOULDER), landmarks.get_centre(Joint.HIP)])
+    chest = draw_stroke(interpolate_points([0.35, 0.5], [0, 1], spine), CHEST_RADIUS * landmarks.torso_length, shape)
+    return [face, crown, chest]
+
+
+def _draw_limbs(landmarks: Landmarks, shape: tuple[int, int]) -> list[np.ndarray]:
+    """Return thighs, shins, feet, hands, forearms, upper arms and the neck."""
+
+    def draw_chains(*chains: FloatArray) -> np.ndarray:
+        return np.any([draw_stroke(chain, LIMB_RADIUS * landmarks.torso_length, shape) for chain in chains], axis=0)
+
+    hips, knees, ankles = (landmarks.get_pair(joint) for joint in (Joint.HIP, Joint.KNEE, Joint.ANKLE))
+    hands = [
+        draw_chains(landmarks.get_hand_axis(side))
+        if hand is None
+        else draw_fingers(hand, FINGER_RADIUS * landmarks.torso_length, shape)
+        for side, hand in enumerate(landmarks.hands)
+    ]
+    return [
+        draw_chains(*np.stack([(3 * hips + knees) / 4, (hips + 2 * knees) / 3], axis=1)),
+        draw_chains(*np.stack([knees, (knees + 3 * ankles) / 4], axis=1)),
+        draw_chains(*(landmarks.get_chain(FOOT_JOINTS, side)[1:] for side in SIDES)),
+        hands[0] | hands[1],
+        draw_chains(*(landmarks.get_arm(side)[1:] for side in SIDES)),
+        draw_chains(*(landmarks.get_arm(side)[:2] for side in SIDES)),
+        draw_chains(np.array([landmarks.chin, landmarks.get_centre(Joint.SHOULDER)])),
+    ]

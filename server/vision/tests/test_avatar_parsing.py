@@ -1,0 +1,103 @@
+from dataclasses import replace
+
+import numpy as np
+import pytest
+
+from vision.avatar.landmarks import Joint
+from vision.avatar.parser_network import ParserClass, predict_classes
+from vision.avatar.parsing import parse_figure
+from vision.avatar.region_priors import compute_priors, is_one_piece, select_dress_skirt
+from vision.avatar.regions import Region
+from vision.avatar.subject import describe_subject
+from vision.raster import blur_image, erode_mask
+from vision.tests.sample_subjects import get_pixel, load_framed_person, load_subject
+
+# Indexed by Region.
+CLASS_BY_REGION = np.array(
+    [ParserClass[name] for name in ("BACKGROUND", "SKIN", "HAIR", "SKIN", "UPPER", "LOWER", "SHOES")]
+)
+
+
+@pytest.fixture(scope="module")
+def subject():
+    return load_subject("figure_2")
+
+
+def create_classes(subject, mask=False, parser_class=ParserClass.BACKGROUND):
+    """Return the output of a parser that agrees with `subject`, except that `mask` is `parser_class`."""
+    class_map = np.where(mask, parser_class, CLASS_BY_REGION[subject.label_map])
+    return 0.001 + blur_image(np.eye(len(ParserClass))[class_map], 1.5)
+
+
+def parse_classes(subject, classes):
+    return parse_figure(subject.figure, compute_priors(subject.figure, classes))
+
+
+def select_tunic(subject):
+    return subject.figure.select_levels(0.64, 1.8) & np.isin(subject.label_map, (Region.UPPER, Region.LOWER))
+
+
+def test_parser_finds_the_regions_of_a_sample_figure(subject):
+    class_map = predict_classes(load_framed_person("figure_2")).argmax(axis=2)
+
+    is_correct = class_map == CLASS_BY_REGION[subject.label_map]
+    assert is_correct[subject.figure.silhouette].mean() > 0.93
+
+
+def test_shoes_in_the_colour_of_the_skin_are_shoes(subject):
+    shoes = subject.label_map == Region.SHOES
+    photo = subject.photo.copy()
+    shading = photo[shoes].mean(axis=1, keepdims=True) / photo[shoes].mean()
+    photo[shoes] = np.clip(0.8 * shading**0.5 * np.median(photo[subject.label_map == Region.SKIN], axis=0), 0, 255)
+
+    painted = describe_subject(replace(load_framed_person("figure_2"), photo=photo))
+
+    assert (painted.label_map[erode_mask(shoes, 2)] == Region.SHOES).mean() > 0.9
+
+
+def test_colours_move_a_misplaced_hem_back_to_the_edge_of_the_top(subject):
+    lower = subject.label_map == Region.LOWER
+    strip = lower & np.roll(subject.label_map == Region.UPPER, 5, axis=0)
+
+    label_map = parse_classes(subject, create_classes(subject, strip, ParserClass.UPPER))
+
+    assert (label_map[strip] == Region.LOWER).mean() > 0.8
+
+
+def test_patch_of_hair_that_is_apart_from_the_head_joins_the_top(subject):
+    patch = subject.figure.select_spine(0.05) & subject.figure.select_levels(0.5, 0.6)
+
+    label_map = parse_classes(subject, create_classes(subject, patch, ParserClass.HAIR))
+
+    assert (label_map[patch] == Region.UPPER).all()
+
+
+def test_bare_chest_is_labelled_as_a_top(subject):
+    classes = create_classes(subject, subject.label_map == Region.UPPER, ParserClass.SKIN)
+
+    priors = compute_priors(subject.figure, classes)
+
+    assert get_pixel(priors[Region.UPPER], subject.figure.landmarks.torso_corners.mean(axis=0)) > 0.95
+
+
+def test_bare_pelvis_is_labelled_as_a_bottom(subject):
+    classes = create_classes(subject, subject.label_map == Region.LOWER, ParserClass.SKIN)
+    hip = subject.figure.landmarks.get_pair(Joint.HIP)[0]
+
+    priors = compute_priors(subject.figure, classes)
+
+    assert get_pixel(priors[Region.LOWER], hip + np.array([0, 30])) > 0.95
+
+
+@pytest.mark.parametrize("parser_class", [ParserClass.DRESS_SKIRT, ParserClass.UPPER])
+def test_tunic_or_closed_coat_over_the_thighs_is_one_piece(subject, parser_class):
+    assert is_one_piece(subject.figure, create_classes(subject, select_tunic(subject), parser_class))
+
+
+def test_dress_skirt_excludes_the_trousers_under_a_tunic(subject):
+    classes = create_classes(subject, select_tunic(subject), ParserClass.DRESS_SKIRT)
+    hip, knee, ankle = subject.figure.landmarks.get_chain((Joint.HIP, Joint.KNEE, Joint.ANKLE), 0)
+
+    skirt = select_dress_skirt(subject.figure, classes, parse_classes(subject, classes))
+
+    assert [get_pixel(skirt, (hip + knee) / 2), get_pixel(skirt, (knee + ankle) / 2)] == [True, False]
