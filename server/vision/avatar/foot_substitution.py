@@ -17,8 +17,9 @@ from vision.layer import CANVAS, Box
 from vision.raster import smoothstep
 
 MAX_PAIR_SOLE_STEP = 0.1
-MAX_PAIR_WIDTH = 0.44
-MAX_MOVABLE_WIDTH = 0.36
+# A wider foot is turned out, and is seen from the side.
+MAX_FRONTAL_WIDTH = 0.36
+MAX_TURNED_WIDTH = 0.44
 MIN_MOVABLE_HEIGHT_PIXELS = 50
 MAX_MOVABLE_TILT_RADIANS = np.radians(15)
 MAX_MOVABLE_SKIN_SHARE = 0.8
@@ -52,24 +53,26 @@ def is_matching_pair(shape: BodyShape) -> bool:
     """Return whether neither foot is seen from the side, or is smaller because it is further from the camera."""
     sole_step = np.ptp([foot.outline[:, 1].max() for foot in shape.feet])
     width = max(np.ptp(foot.outline[:, 0]) for foot in shape.feet)
-    return bool(sole_step < MAX_PAIR_SOLE_STEP * shape.torso_length and width < MAX_PAIR_WIDTH * shape.torso_length)
+    return bool(sole_step < MAX_PAIR_SOLE_STEP * shape.torso_length and width < MAX_TURNED_WIDTH * shape.torso_length)
 
 
 def select_movable_foot(subject: Subject, own_feet: Sequence[FootCutout | None]) -> FootCutout | None:
     """Return the one of `own_feet` that best suits another leg."""
     movable_feet = [foot for side in SIDES if (foot := own_feet[side]) and _is_movable(subject, foot, side)]
+    max_width = MAX_FRONTAL_WIDTH * subject.measurement.shape.torso_length
+    frontal_feet = [foot for foot in movable_feet if foot.layer.box.shape[1] < max_width]
     # In a stride, the nearer foot is flat on the floor.
-    return max(movable_feet, key=lambda foot: foot.layer.box.bottom, default=None)
+    return max(frontal_feet or movable_feet, key=lambda foot: foot.layer.box.bottom, default=None)
 
 
 def _is_movable(subject: Subject, foot: FootCutout, side: int) -> bool:
-    """Return whether `foot` is a whole shoe, upright and seen from the front."""
+    """Return whether `foot` is a whole shoe, upright and not seen from the side."""
     shape, alpha = subject.measurement.shape, foot.layer.alpha
     skin = subject.measurement.skin.legs[side][foot.layer.box.get_slices(CANVAS)]
     _, knee, ankle = shape.legs[side].joints
     height, width = foot.layer.box.shape
     return bool(
-        width < MAX_MOVABLE_WIDTH * shape.torso_length
+        width < MAX_TURNED_WIDTH * shape.torso_length
         and height > MIN_MOVABLE_HEIGHT_PIXELS
         and abs(compute_angle(ankle - knee)) < MAX_MOVABLE_TILT_RADIANS
         and (skin * alpha).sum() < MAX_MOVABLE_SKIN_SHARE * alpha.sum()
@@ -84,8 +87,9 @@ def create_model_foot(subject: Subject, tone: SkinTone) -> FootCutout:
     differences = convert_to_log(colours) - tone.log_colour
     is_skin = np.ptp(differences, axis=1) < MAX_SKIN_CHROMA_DISTANCE
     is_skin &= np.abs(differences.mean(axis=1)) < MAX_SKIN_LUMINANCE_DISTANCE
+    nearer_foot = max(regions, key=lambda region: (region.mask.any(), region.foot.outline[:, 1].max()))
     # Without a bare ankle, toes in the skin's colour are tan leather.
-    skin_share = is_skin.sum() / max(len(colours), 1) if any(region.has_bare_ankle for region in regions) else 0
+    skin_share = is_skin.sum() / max(len(colours), 1) if nearer_foot.has_bare_ankle else 0
 
     if skin_share < MIN_SANDAL_SKIN_SHARE:
         colour = _estimate_shoe_colour(colours)

@@ -8,7 +8,7 @@ from vision.arrays import Mask
 from vision.avatar.cloth_outline import ARM_SHADOW_REACH, select_rows
 from vision.avatar.colour_model import ColourIndex
 from vision.avatar.figure import Figure
-from vision.avatar.landmarks import LEG_JOINTS
+from vision.avatar.landmarks import LEG_JOINTS, Joint
 from vision.avatar.regions import Region
 from vision.avatar.torso_outline import HIP_LEVEL, WAIST_LEVEL
 from vision.body.shape import SIDES
@@ -19,6 +19,7 @@ BAND_COUNT = 6
 # In torso lengths.
 CENTRE_RADIUS = 0.1
 LEG_CORE_RADIUS = 0.04
+MIN_OPENING_WIDTH = 0.1
 MIN_SAMPLED_HEIGHT = 0.3
 SHADOW_REACH = 0.2
 FRAGMENT_REACH = 0.12
@@ -37,6 +38,8 @@ MAX_ROW_SHARE = 0.8
 MIN_REPEATED_SHARE = 0.5
 # Of all motifs together, in squared torso lengths. They also have to cover half as much as the items.
 MIN_MOTIF_AREA = 0.01
+# Of the area on one leg, per that on the other.
+MIN_PAIRED_SHARE = 0.3
 # In pixels.
 NOISE_SIGMA = 1.2
 MIN_ITEM_RADIUS = 1.0
@@ -45,6 +48,14 @@ CONTACT_REACH = 10.0
 EDGE_MARGIN = 4.0
 # A patch that reaches the hem is a side stripe or a panel.
 HEM_HEIGHT = 15
+
+
+def select_coat_tails(figure: Figure, label_map: np.ndarray, arms: np.ndarray) -> np.ndarray:
+    """Return the parts of the top that hang beside the lower garment and reach below the hips."""
+    lower_widths = (label_map == Region.LOWER).sum(axis=1, keepdims=True)
+    is_beside_lower = lower_widths > MIN_OPENING_WIDTH * figure.landmarks.torso_length
+    tails = (label_map == Region.UPPER) & is_beside_lower & ~dilate_mask(arms, ARM_SHADOW_REACH)
+    return keep_seeded_components(tails, erode_mask(tails, LARGE_ITEM_RADIUS) & (figure.levels > HIP_LEVEL))
 
 
 def select_foreign_items(figure: Figure, label_map: np.ndarray, arms: np.ndarray, legs: np.ndarray) -> np.ndarray:
@@ -66,6 +77,7 @@ def select_foreign_items(figure: Figure, label_map: np.ndarray, arms: np.ndarray
     motifs = unusual & erode_mask(label_map == Region.LOWER, CONTACT_REACH)
     motifs &= figure.compute_distance_to(patches) > FRAGMENT_REACH
     items = _drop_repeated_motifs(figure, items, motifs)
+    items &= ~_select_paired_trim(figure, items)
     large_items = open_mask(items, LARGE_ITEM_RADIUS)
     if large_items.any():
         items |= _select_shadows(figure, large_items, samples) & cloth
@@ -97,6 +109,15 @@ def _drop_repeated_motifs(figure: Figure, items: np.ndarray, motifs: np.ndarray)
     components, component_count = label(items)
     repeated_shares = mean(is_repeated, components, np.arange(component_count + 1))
     return items & (repeated_shares[components] < MIN_REPEATED_SHARE)
+
+
+def _select_paired_trim(figure: Figure, items: np.ndarray) -> np.ndarray:
+    """Return the items inside the outline if both legs have about as many: stripes or pockets."""
+    inner = items & ~keep_seeded_components(items, ~erode_mask(figure.silhouette, EDGE_MARGIN))
+    inner &= ~keep_seeded_components(inner, figure.select_spine())
+    is_left = np.arange(inner.shape[1]) < figure.landmarks.get_centre(Joint.HIP)[0]
+    areas = (inner & is_left).sum(), (inner & ~is_left).sum()
+    return inner & (min(areas) > MIN_PAIRED_SHARE * max(areas))
 
 
 def _select_coat_fronts(figure: Figure, label_map: np.ndarray, items: np.ndarray, likelihood: Mask) -> np.ndarray:

@@ -75,7 +75,7 @@ def build_kept_bottom(subject: Subject, lower: np.ndarray, behind_arms: np.ndarr
     cloth &= hidden_cloth
     for foot in (left_foot, right_foot):
         hidden_cloth |= select_hem_notches(subject.figure, cloth, foot.mask)
-    hidden_legs = is_covered & select_rows(hem_y) | dilate_mask(legs, OVERLAP) & silhouette
+    hidden_legs = is_covered & select_rows(hem_y - EASE_WINDOW) | dilate_mask(legs, OVERLAP) & silhouette
     cloth &= ~dilate_mask(top & select_rows(shape.hip_centre[1] - WAISTBAND_HEIGHT), HEM_SHADOW_REACH)
     cloth &= ~under_tails & ~select_hand_shadows(subject.figure, cloth, behind_arms)
     tails = keep_seeded_components((items | overhangs | under_tails) & lower & ~behind_arms, dilate_mask(top, OVERLAP))

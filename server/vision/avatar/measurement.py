@@ -8,7 +8,7 @@ from scipy.ndimage import gaussian_filter1d
 from vision.arrays import FloatArray, Points
 from vision.avatar.feet import FootRegion, find_feet
 from vision.avatar.figure import Figure
-from vision.avatar.foreign_items import select_foreign_items
+from vision.avatar.foreign_items import select_coat_tails, select_foreign_items
 from vision.avatar.landmarks import Joint
 from vision.avatar.leg_fitting import fit_legs
 from vision.avatar.limb_fitting import ARM_TEMPLATE, fit_limb
@@ -59,6 +59,7 @@ def measure_body(figure: Figure, label_map: np.ndarray) -> Measurement:
     girth = float(np.median([arm.radii / ARM_TEMPLATE.radii for arm in arms])) / _estimate_arm_scale(figure)
     arm_mask = np.any([*sleeves, *skin.arms], axis=0)
     foreign_items = select_foreign_items(figure, label_map, arm_mask, skin.legs[0] | skin.legs[1])
+    foreign_items |= select_coat_tails(figure, label_map, arm_mask)
     rows, edges = estimate_torso_edges(figure, label_map, arm_mask | foreign_items, ease, girth)
     hip_edges = interpolate_points(landmarks.get_centre(Joint.HIP)[1], rows, edges)
     legs = fit_legs(figure, skin.legs, feet, hip_edges, _estimate_arm_scale(figure))

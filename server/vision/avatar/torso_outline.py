@@ -26,14 +26,16 @@ MAX_AXIS_SHIFT = 0.06
 MAX_THIGH_GAP = 0.24
 MIN_SHOULDER_SPAN = 0.58
 MIN_HIP_SPAN = 0.35
-# Shares of the way from the crotch to the knees, and the width at the others relative to that at the first.
-SKIRT_WIDTH_POSITIONS = (0.2, 0.7, 1.0)
+# Shares of the way from the crotch to the knees, and the width at the second relative to that at the first.
+SKIRT_WIDTH_POSITIONS = (0.2, 0.7)
 MIN_SKIRT_WIDTH = 0.95
 # Half widths at these levels, as multiples of half the distance between the shoulder landmarks.
 PROFILE_LEVELS = (ARMPIT_LEVEL, WAIST_LEVEL, HIP_LEVEL, CROTCH_LEVEL)
 MIN_PROFILE = (0.72, 0.62, 0.88, 0.88)
 AVERAGE_PROFILE = (0.84, 0.78, 0.96, 0.98)
 MAX_PROFILE = (1.02, 1.25, 1.45, 1.48)
+# Where a sleeve merges with the side of the top, the top's extent is trusted only up to this.
+MAX_SLEEVED_PROFILE = (0.9, 0.92, 1.15, 1.17)
 # As multiples of half the distance between the hip landmarks.
 MAX_SKIRTED_PROFILE = (1.75, 1.8, 2.05, 2.1)
 # How fast a body can widen downwards at each of FLARE_LEVELS; a skirt or coat flares faster.
@@ -65,18 +67,22 @@ def estimate_torso_edges(
     spine = np.array([landmarks.get_centre(joint) for joint in (Joint.SHOULDER, Joint.HIP, Joint.KNEE)])
     axis = gaussian_filter1d(np.interp(rows, spine[:, 1], spine[:, 0]), ROW_SIGMA_PIXELS, mode="nearest")
     extents, is_seen = _measure_extents(label_map, occluders, np.column_stack([axis, rows]), torso_length)
+    outside_points = np.dstack([axis[:, None] + (extents + 3) * OUTWARD_SIGNS, np.column_stack([rows, rows])])
+    is_behind_sleeve = ~is_seen & (sample_image(label_map, np.round(outside_points)) == Region.UPPER)
     shift, extents = _balance_extents(extents, is_seen, torso_length)
 
     half_span = max(compute_distance(*landmarks.get_pair(Joint.SHOULDER)), MIN_SHOULDER_SPAN * torso_length) / 2
-    narrowest, average, widest = (
+    narrowest, average, widest, widest_sleeved = (
         half_span * np.interp(levels, PROFILE_LEVELS, profile)
-        for profile in (MIN_PROFILE, AVERAGE_PROFILE, MAX_PROFILE)
+        for profile in (MIN_PROFILE, AVERAGE_PROFILE, MAX_PROFILE, MAX_SLEEVED_PROFILE)
     )
+    girth_factor = max(arm_girth, 1) ** 2
+    extents = np.where(is_behind_sleeve, np.minimum(extents, girth_factor * widest_sleeved[:, None]), extents)
     is_skirted = _is_skirted(figure, label_map)
     if is_skirted:
         # A coat or a full skirt hides the hips, so the skeleton and the arms limit their width.
         hip_span = max(compute_distance(*landmarks.get_pair(Joint.HIP)), MIN_HIP_SPAN * torso_length)
-        widest = hip_span / 2 * max(arm_girth, 1) ** 2 * np.interp(levels, PROFILE_LEVELS, MAX_SKIRTED_PROFILE)
+        widest = hip_span / 2 * girth_factor * np.interp(levels, PROFILE_LEVELS, MAX_SKIRTED_PROFILE)
     is_under_top = ((label_map[rows] == Region.UPPER) & ~occluders[rows]).any(axis=1) | is_skirted
     looseness = ease * gaussian_filter1d(is_under_top.astype(float), ROW_SIGMA_PIXELS)
     max_flare = np.interp(levels, FLARE_LEVELS, AVERAGE_FLARE if is_skirted else MAX_FLARE)
@@ -92,13 +98,13 @@ def estimate_torso_edges(
 
 
 def _is_skirted(figure: Figure, label_map: np.ndarray) -> bool:
-    """Return whether the clothes close the gap between the knees and are as wide there as below the hips."""
+    """Return whether the clothes close the gap between the knees and hang free of the thighs."""
     knees = np.round(figure.landmarks.get_centre(Joint.KNEE))
     widths = ((label_map == Region.UPPER) | (label_map == Region.LOWER)).sum(axis=1)
     levels = np.interp(SKIRT_WIDTH_POSITIONS, [0, 1], [CROTCH_LEVEL, float(figure.convert_to_level(knees[1]))])
-    hip_width, *thigh_widths = np.interp(levels, figure.levels[:, 0], widths)
+    upper_width, lower_width = np.interp(levels, figure.levels[:, 0], widths)
     is_gap_closed = sample_image(label_map, knees[None, None]).item() != Region.BACKGROUND
-    return is_gap_closed and max(thigh_widths) > MIN_SKIRT_WIDTH * hip_width
+    return is_gap_closed and lower_width > MIN_SKIRT_WIDTH * upper_width
 
 
 def _balance_extents(extents: FloatArray, is_seen: np.ndarray, torso_length: float) -> tuple[float, FloatArray]:

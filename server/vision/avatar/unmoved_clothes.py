@@ -15,7 +15,7 @@ from vision.raster import dilate_mask, erode_mask, keep_seeded_components
 from vision.render.coverage import create_coverage_zone
 
 # From the waist: the rows in which the photo's own bare midriff may stay.
-MIDRIFF_RANGE = (-0.2, 0.22)
+MIDRIFF_RANGE = (-0.24, 0.22)
 MAX_BARE_SHARE = 0.03
 SLEEVE_REACH = 0.2
 HAND_REACH = 0.06
@@ -52,7 +52,7 @@ def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
     return UnmovedClothes(
         whole=extract_part(subject.person, whole),
         legs=extract_part(subject.person, legs, dilate_mask(legs, OVERLAP) & whole),
-        top=_crop_to_mask(layer, dilate_mask(top, OVERLAP)),
+        top=_crop_to_mask(layer, dilate_mask(top, OVERLAP) | trunk & ~below_waist),
         tail=_crop_to_mask(tail, ~erode_mask(top, OVERLAP) & dilate_mask(label_map == Region.LOWER, OVERLAP)),
         arms=_crop_to_mask(layer, dilate_mask(arms, OVERLAP) & ~erode_mask(top, 1)),
     )

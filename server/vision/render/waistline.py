@@ -3,9 +3,11 @@
 from dataclasses import replace
 
 import numpy as np
+from scipy.ndimage import minimum_filter1d
 
 from vision.avatar.cloth_outline import select_body_width
 from vision.body.posing import PosedBody
+from vision.body.shape import BodyShape
 from vision.garment.outline import find_column_extents
 from vision.garment.parts import Bottom
 from vision.layer import CANVAS, Layer, composite_layers
@@ -23,9 +25,11 @@ MAX_TUCKED_LENGTH = 0.14
 # The front of a top is within FRONT_RADIUS of the middle. It is open if it ends this far above the sides.
 MIN_OPEN_FRONT_HEIGHT = 0.07
 FRONT_RADIUS = 0.2
-FRONT_HEM_PERCENTILE = 15
+HEM_PERCENTILES = (15, 88)
 HEM_CURVE_DEPTH = 0.07
 WAISTBAND_DEPTH_PIXELS = 3
+TRUNK_INSET_PIXELS = 6
+HEM_WINDOW_PIXELS = 9
 # How quickly a tucked top narrows into the waistband, in columns per row.
 TUCK_SLOPE = 0.5
 
@@ -36,7 +40,7 @@ def fit_waistband_y(bottom: Bottom, body: PosedBody, new_hem_y: float | None) ->
     if new_hem_y is None and body.outfit.is_one_piece:
         return compute_waistband_y(bottom, shape)
     if new_hem_y is None:
-        hem_y, overlap, max_raise = _find_front_hem_y(body), KEPT_TOP_OVERLAP, MAX_KEPT_TOP_RAISE
+        hem_y, overlap, max_raise = _measure_kept_hem(body)[0], KEPT_TOP_OVERLAP, MAX_KEPT_TOP_RAISE
     else:
         hem_y, overlap, max_raise = new_hem_y, MIN_WAIST_OVERLAP, MAX_WAIST_RAISE
     waist_y = min(compute_waistband_y(bottom, shape), hem_y - overlap * shape.torso_length)
@@ -47,25 +51,35 @@ def layer_kept_top(body: PosedBody, top: Piece, bottom: Piece, waist_y: float, h
     """Return the kept `top` and the new `bottom`, back to front."""
     shape, tail = body.shape, body.render_original_upper_tail()
     tucked_hem_y = waist_y + MAX_TUCKED_LENGTH * shape.torso_length
-    is_open = body.outfit.upper_hem_y > _find_front_hem_y(body) + MIN_OPEN_FRONT_HEIGHT * shape.torso_length
+    front_hem_y, side_hem_y = _measure_kept_hem(body)
+    is_open = side_hem_y > front_hem_y + MIN_OPEN_FRONT_HEIGHT * shape.torso_length
     if has_outer or body.outfit.is_one_piece or (body.outfit.upper_hem_y < tucked_hem_y and not is_open):
         layer = keep_rows_above(composite_layers([top.layer, tail]), tucked_hem_y)
         layer = confine_to_width(layer, bottom.layer, waist_y + WAISTBAND_DEPTH_PIXELS, tucked_hem_y, TUCK_SLOPE)
         return [Piece(layer, top.material), bottom]
-    if is_open:
-        backing = keep_rows_above(tail, waist_y + KEPT_TOP_OVERLAP * shape.torso_length)
-        return [Piece(backing, top.material), bottom, top]
-    hem_y = body.outfit.upper_hem_y - HEM_CURVE_DEPTH * shape.torso_length
-    # A hand on the hip or a slanted hem makes the top narrower than the body.
-    box = top.layer.box.intersect(CANVAS)
-    trunk = Layer.from_colour(np.zeros(3), select_body_width(shape)[box.get_slices(CANVAS)], box)
-    return [replace(bottom, layer=confine_to_width(bottom.layer, composite_layers([trunk, top.layer]), 0, hem_y)), top]
+    backing = keep_rows_above(tail, waist_y + KEPT_TOP_OVERLAP * shape.torso_length if is_open else 0)
+    return [Piece(backing, top.material), replace(bottom, layer=_hide_under_top(bottom.layer, top.layer, shape)), top]
 
 
-def _find_front_hem_y(body: PosedBody) -> float:
-    """Return where the middle of the kept top ends: for an open jacket, the hem of the shirt under it."""
-    shape, top = body.shape, body.render_original_upper()
-    columns = np.arange(top.box.left, top.box.right)
-    is_front = np.abs(columns - shape.hip_centre[0]) < FRONT_RADIUS * shape.torso_length
-    hem_rows = top.box.top + find_column_extents(top.alpha > 0.5)[is_front, 1]
-    return float(np.percentile(np.append(hem_rows, body.outfit.upper_hem_y), FRONT_HEM_PERCENTILE))
+def _hide_under_top(bottom: Layer, top: Layer, shape: BodyShape) -> Layer:
+    """Remove the parts of `bottom` that would show beside `top`, above its hem."""
+    trunk = select_body_width(shape, -TRUNK_INSET_PIXELS)
+    (columns,) = np.nonzero(trunk[round(shape.waist_y)])
+    # A column without fabric is in the opening of a jacket, or under a hand.
+    hem_rows = (np.arange(CANVAS.bottom)[:, None] * (top.crop_to(CANVAS).alpha[:, columns] > 0.5)).max(axis=0)
+    start_rows = minimum_filter1d(hem_rows, HEM_WINDOW_PIXELS) - HEM_CURVE_DEPTH * shape.torso_length
+    rows, bottom_columns = np.ogrid[bottom.box.top : bottom.box.bottom, bottom.box.left : bottom.box.right]
+    bottom = bottom.apply_mask(rows > np.interp(bottom_columns, columns, start_rows))
+    cover = composite_layers([Layer.from_colour(np.zeros(3), trunk, CANVAS), top], top.box)
+    return confine_to_width(bottom, cover, 0, start_rows[[0, -1]].max() + HEM_WINDOW_PIXELS)
+
+
+def _measure_kept_hem(body: PosedBody) -> tuple[float, float]:
+    """Return where the kept top ends in the middle and at its lowest. The two differ for an open jacket."""
+    shape, top = body.shape, body.render_original_upper().crop_to(CANVAS).alpha > 0.5
+    if not top.any():
+        return shape.waist_y, shape.waist_y
+    hem_rows = find_column_extents(top)[:, 1]
+    is_front = np.abs(np.arange(CANVAS.right) - shape.hip_centre[0]) < FRONT_RADIUS * shape.torso_length
+    front_y, side_y = map(np.percentile, (hem_rows[is_front], hem_rows[top.any(axis=0)]), HEM_PERCENTILES)
+    return float(front_y), float(side_y)

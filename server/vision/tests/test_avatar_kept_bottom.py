@@ -81,6 +81,26 @@ def test_side_stripe_belongs_to_the_trousers(subject):
     assert not add_to_trousers(subject, stripe, RED).measurement.foreign_items[stripe].any()
 
 
+def test_panels_on_both_thighs_belong_to_the_trousers(subject):
+    shape = subject.measurement.shape
+    left, right = (draw_stroke(leg.compute_centres([-0.2, 0.3]), 10, CANVAS.shape) for leg in shape.legs)
+    trousers = subject.label_map == Region.LOWER
+
+    assert add_to_trousers(subject, left & trousers, RED).measurement.foreign_items.any()
+    assert not add_to_trousers(subject, (left | right) & trousers, RED).measurement.foreign_items.any()
+
+
+def test_tails_of_an_open_coat_that_are_parsed_as_the_top_do_not_widen_the_hips(subject):
+    shape = subject.measurement.shape
+    tails = select_body_width(shape, 40) & ~select_body_width(shape, -10) & (subject.label_map != Region.SKIN)
+    tails &= select_rows(shape.waist_y, shape.crotch[1] + 90)
+
+    coated = relabel_subject(subject, np.where(tails, Region.UPPER, subject.label_map).astype(np.uint8))
+
+    widths = [np.ptp(each.compute_edges(shape.crotch[1])) for each in (shape, coated.measurement.shape)]
+    assert widths[1] < 1.03 * widths[0]
+
+
 def test_yoke_of_another_colour_belongs_to_the_trousers(subject):
     yoke = (subject.label_map == Region.LOWER) & select_rows(bottom=subject.measurement.shape.crotch[1] - 20)
 
@@ -139,6 +159,18 @@ def test_suit_jacket_does_not_widen_the_hips(subject):
     hip_edges = edges[np.searchsorted(rows, shape.hip_centre[1])]
 
     assert np.ptp(hip_edges) < np.ptp(shape.compute_edges(shape.hip_centre[1])) + 12
+
+
+def test_wide_sleeves_that_merge_with_the_top_do_not_widen_the_waist(subject):
+    shape = subject.measurement.shape
+    rows = select_rows(shape.armpits[0, 1], shape.waist_y + 20)
+    label_map = np.where(select_body_width(shape, 90) & rows, Region.UPPER, subject.label_map).astype(np.uint8)
+    arms = (label_map != Region.BACKGROUND) & ~select_body_width(shape, 30)
+
+    torso_rows, edges = estimate_torso_edges(subject.figure, label_map, arms, ease=0, arm_girth=1)
+
+    row = round(shape.waist_y) - 30
+    assert np.ptp(edges[np.searchsorted(torso_rows, row)]) < np.ptp(shape.compute_edges(row)) + 25
 
 
 def test_patch_whose_colour_recurs_in_a_print_belongs_to_the_trousers(subject):

@@ -53,6 +53,17 @@ def test_fronts_of_a_short_open_jacket_hang_over_a_new_bottom(avatar, jeans):
     assert materials[waist_y + 20, [centre_x, centre_x + 45]].tolist() == [Material.BOTTOM, Material.KEPT_FABRIC]
 
 
+def test_new_bottom_does_not_show_beside_a_narrow_kept_top(avatar, jeans):
+    shape = avatar.body.shape
+    row = round(avatar.body.outfit.upper_hem_y) - 30
+    left_x = round(shape.compute_edges(row)[0])
+    narrow = cut_top(avatar, (left_x + 9 > COLUMNS) & (np.abs(ROWS - row) < 6))
+
+    materials = expand_material_map(render_figure(narrow, [jeans], RenderOptions()))
+
+    assert Material.BOTTOM not in materials[row]
+
+
 def test_slanted_hem_of_a_kept_top_does_not_cut_into_a_new_bottom(avatar, jeans):
     shape = avatar.body.shape
     hem_y = round(avatar.body.outfit.upper_hem_y)
