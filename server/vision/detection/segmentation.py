@@ -6,6 +6,8 @@ import cv2
 import numpy as np
 
 from vision.arrays import FloatArray, RgbaImage, RgbImage
+from vision.detection.backdrop import add_backdrop_evidence
+from vision.detection.garment_types import GarmentType
 from vision.detection.matting import (
     OUTLINE_SIDE_PIXELS,
     REGION_SIDE_PIXELS,
@@ -102,6 +104,9 @@ def segment_photo(image: RgbImage) -> Segmentation:
         mirrored=np.fliplr(mirrored.mask_logits),
         overview=crop_image(resize_image(overview.mask_logits, image.shape), bounds, CROP_MARGIN_RATIO),
     )
+    # A pale sole looks like a shadow, and a white trim like the backdrop.
+    if list(GarmentType)[mirrored.type_logits.argmax()] != GarmentType.SHOES:
+        mask_logits = add_backdrop_evidence(shrink_image(enhanced, REGION_SIDE_PIXELS), mask_logits)
     alpha = estimate_alpha(enhanced, mask_logits)
     cutout = np.dstack([remove_fringe(crop, alpha), (255 * alpha).round().astype(np.uint8)])
     return Segmentation(crop_to_alpha(cutout), (overview, mirrored))
