@@ -8,6 +8,7 @@ from vision.detection.garment_types import GarmentType
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment.cutout import Cutout
 from vision.garment.landmarks import Landmarks
+from vision.garment.orientation import measure_symmetry
 from vision.garment.parts import Bodice
 from vision.labels import Category
 from vision.layer import Box
@@ -27,6 +28,8 @@ MIN_LONG_CUFF_DEPTH = 0.6
 # share of the garment's size. One that the frame cuts covers at least MIN_CUT_SQUARENESS of that.
 CUT_PROBE_DEPTH = 0.02
 MIN_CUT_SQUARENESS = 0.85
+# A whole hem is nearly straight too.
+MIN_HEM_CUT_SQUARENESS = 0.93
 # Longest cuts that lose only the top of a collar, the tip of a sleeve or a corner of the hem, per side of its bounds.
 MAX_TOP_CUT_SPAN = 0.4
 MAX_SIDE_CUT_SHARE = 0.27
@@ -35,6 +38,8 @@ MAX_HEM_CUT_SHARE = 0.3
 MAX_STRAP_SHARE = 0.2
 # The hem of one trouser leg may lie along the border.
 MAX_LEG_CUT_SHARE = 0.45
+MIN_FULL_LENGTH_PER_HIP_WIDTH = 2.2
+MIN_UNCUT_SYMMETRY = 0.87
 
 
 def check_size(image: RgbaImage) -> None:
@@ -51,7 +56,10 @@ def check_size(image: RgbaImage) -> None:
 def check_uncropped(image: RgbaImage, category: Category) -> None:
     """Refuse a garment that runs out of the photo, which leaves a straight cut along the cut-out's border."""
     mask = image[..., 3] > 127
-    top, bottom, left, right = (_find_cut(view) for view in (mask, mask[::-1], mask.T, mask.T[::-1]))
+    if category == Category.BOTTOM and _is_full_length_and_symmetric(mask):
+        return
+    top, left, right = (_find_cut(view, MIN_CUT_SQUARENESS) for view in (mask, mask.T, mask.T[::-1]))
+    bottom = _find_cut(mask[::-1], MIN_HEM_CUT_SQUARENESS)
     cuts = [("MAX_SIDE_CUT_SHARE", max(left.mean(), right.mean()), MAX_SIDE_CUT_SHARE)]
     if category == Category.BOTTOM:
         cuts.append(("MAX_LEG_CUT_SHARE", bottom.mean(), MAX_LEG_CUT_SHARE))
@@ -104,9 +112,17 @@ def check_unfolded(cutout: Cutout, bodice: Bodice) -> None:
         raise UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, detail)
 
 
-def _find_cut(mask: np.ndarray) -> np.ndarray:
+def _is_full_length_and_symmetric(mask: np.ndarray) -> bool:
+    """The sides and hems of trousers are straight, so in a tight crop they lie along the frame with nothing missing."""
+    bounds = Box.from_mask(mask)
+    mask = mask[bounds.top : bounds.bottom, bounds.left : bounds.right]
+    hip_width = mask[: len(mask) // 3].sum(axis=1).max()
+    return len(mask) >= MIN_FULL_LENGTH_PER_HIP_WIDTH * hip_width and measure_symmetry(mask) >= MIN_UNCUT_SYMMETRY
+
+
+def _find_cut(mask: np.ndarray, min_squareness: float) -> np.ndarray:
     """Return the first row of `mask` if the frame cuts the garment there, and an empty row otherwise."""
     bounds = Box.from_mask(mask)
     mask = mask[: bounds.bottom, bounds.left : bounds.right]
     inner_row = mask[int(CUT_PROBE_DEPTH * len(mask)) + 1]
-    return mask[0] & (mask[0].sum() >= MIN_CUT_SQUARENESS * inner_row.sum())
+    return mask[0] & (mask[0].sum() >= min_squareness * inner_row.sum())

@@ -57,3 +57,20 @@ def test_shadow_along_an_inseam_is_trimmed():
     image = cv2.line(draw_polygon(TROUSERS_OUTLINE), (335, 450), (304, 800), RED, 7)
 
     assert count_red_pixels(image) == 0
+
+
+STRAIGHT_TROUSERS_OUTLINE = [(200, 50), (500, 50), (500, 850), (370, 850), (350, 280), (330, 850), (200, 850)]
+
+
+def test_tightly_cropped_straight_trousers_are_accepted():
+    image = draw_polygon(STRAIGHT_TROUSERS_OUTLINE)[50:851, 200:501]
+
+    assert analyze_garment(image, "bottom").attributes.length == "ankle"
+
+
+@pytest.mark.parametrize("frame", [np.s_[:560], np.s_[:, 270:]], ids=["knees", "side"])
+def test_trousers_that_the_frame_cuts_are_refused(frame):
+    with pytest.raises(UnusablePhotoError) as error:
+        analyze_garment(draw_polygon(STRAIGHT_TROUSERS_OUTLINE)[frame], "bottom")
+
+    assert error.value.reason == RejectionReason.GARMENT_CROPPED
