@@ -20,6 +20,7 @@ from vision.render.layering import list_pieces
 from vision.render.outfit import create_outfit
 from vision.render.shading import estimate_exposure_gain, shade_fabric
 from vision.scene.compose import compose_scene
+from vision.warp.shoe import stand_in_shoes
 
 
 def render_tryon(
@@ -47,6 +48,8 @@ def render_figure(
     outfit = create_outfit(add_base_trousers(garments, avatar.body.clothes))
     report_stage(RenderStage.POSING)
     body = pose_body(select_body(avatar.body, outfit, options.pose), options.pose, options.seed)
+    if outfit.shoe:
+        body = stand_in_shoes(body, outfit.shoe)
 
     report_stage(RenderStage.WARPING)
     pieces = list_pieces(body, fit_outfit(outfit, body))
