@@ -28,7 +28,7 @@ def find_bottom_rotation(alpha: Mask) -> tuple[float, float]:
 def refine_rotation(alpha: Mask, degrees: float) -> tuple[float, float]:
     """Return the anticlockwise rotation near `degrees` that is most symmetric, and its intersection over union."""
     thumbnail = _create_centred_thumbnail(alpha)
-    symmetries = np.array([measure_symmetry(_rotate_thumbnail(thumbnail, degrees + tilt)) for tilt in TILTS_DEGREES])
+    symmetries = np.array([_measure_symmetry(_rotate_thumbnail(thumbnail, degrees + tilt)) for tilt in TILTS_DEGREES])
     best_index = np.argmax(_score_tilt(symmetries, TILTS_DEGREES))
     return degrees + float(TILTS_DEGREES[best_index]), float(symmetries[best_index])
 
@@ -50,10 +50,9 @@ def _rotate_thumbnail(thumbnail: np.ndarray, degrees: float) -> np.ndarray:
     return cv2.warpAffine(thumbnail, cv2.getRotationMatrix2D((centre, centre), degrees, 1), thumbnail.shape)
 
 
-def measure_symmetry(mask: np.ndarray) -> float:
-    """Return the intersection over union of `mask` and its mirror image."""
-    mirrored = mask[:, ::-1]
-    return float(np.minimum(mask, mirrored).sum() / np.maximum(mask, mirrored).sum())
+def _measure_symmetry(thumbnail: np.ndarray) -> float:
+    mirrored = thumbnail[:, ::-1]
+    return float(np.minimum(thumbnail, mirrored).sum() / np.maximum(thumbnail, mirrored).sum())
 
 
 def _is_upside_down(mask: np.ndarray, is_sideways: bool) -> bool:
