@@ -20,6 +20,7 @@ from vision.labels import Category
 from vision.layer import Layer
 
 EDGE_OFFSETS = np.linspace(-0.38, 0.38, 21)
+MIDDLE_INDEX = len(EDGE_OFFSETS) // 2
 # Across EDGE_OFFSETS from the centre, the top edge of a one-shoulder garment rises without a dip.
 MIN_DIAGONAL_RISE = 0.2
 MAX_DIAGONAL_DIP = 0.04
@@ -27,7 +28,6 @@ MAX_DIAGONAL_DIP = 0.04
 MIN_STRAP_OFFSET = 0.2
 # An outline that is wider than this, per distance between the armpits, includes sleeves.
 MAX_BUST_WIDTH = 1.35
-MIDDLE_INDEX = len(EDGE_OFFSETS) // 2
 PROFILE_DEPTHS = np.linspace(0.14, 1.2, 54)
 # At the first of PROFILE_DEPTHS a strapless garment has its full width, where any other has armholes or cap sleeves.
 TOP_WIDTH_RANGE = (0.88, 1.08)
@@ -112,7 +112,7 @@ def _is_strapless(cutout: Cutout, bust: Points, landmarks: Landmarks) -> bool:
     is_bust = PROFILE_DEPTHS < BUST_DEPTH
     waist_index = np.where(is_bust, np.inf, widths).argmin()
     has_full_top = TOP_WIDTH_RANGE[0] < widths[0] < TOP_WIDTH_RANGE[1]
-    has_armholes = widths[(PROFILE_DEPTHS < ARMPIT_DEPTH)].max() > widths[is_bust].max() + MAX_ARMHOLE_WIDENING
+    has_armholes = widths[PROFILE_DEPTHS < ARMPIT_DEPTH].max() > widths[is_bust].max() + MAX_ARMHOLE_WIDENING
     has_high_waist = widths[waist_index] < MAX_WAIST_WIDTH and PROFILE_DEPTHS[waist_index] < MAX_WAIST_DEPTH
     has_high_armpits = landmarks.armpits[:, 1].mean() < top + MAX_ARMPIT_DEPTH * unit
     outline_y = _sample_top_edge(cutout, bust)[MIDDLE_INDEX, 1]

@@ -49,7 +49,8 @@ def fill_underarm_gaps(cutout: Cutout, landmarks: Landmarks) -> Cutout:
 
 def _measure_colour_distances(cutout: Cutout, region: np.ndarray) -> FloatArray:
     """Return how far each pixel of `region` is from the other pixels' colours, in hue or by being brighter."""
-    log_colour, mask, is_inside = (image[::STRIDE, ::STRIDE] for image in (cutout.log_colour, cutout.mask, region))
+    cells = np.s_[::STRIDE, ::STRIDE]
+    log_colour, mask, is_inside = cutout.log_colour[cells], cutout.mask[cells], region[cells]
     colours, fabric = log_colour[mask & is_inside], log_colour[mask & ~is_inside]
     samples = fabric[np.linspace(0, len(fabric) - 1, FABRIC_SAMPLE_COUNT).astype(int)]
     brightness, sample_brightness = colours.mean(axis=1, keepdims=True), samples.mean(axis=1, keepdims=True)
