@@ -1,28 +1,25 @@
 """Augments labelled shoes: alone, in their photographed pair or in a pasted one, turned and recoloured."""
 
-from collections.abc import Sequence
+from collections.abc import Iterator, Sequence
 from dataclasses import replace
 
 import cv2
 import numpy as np
+from torch.utils.data import IterableDataset
 
-from training.encoding import Arrays
+from training.garments.train_segmenter import FEATURE_NAMES
 from training.shoes.labels import LabelledShoe
 from training.shoes.pairs import create_pair, warp_image
-from training.shoes.sandals import draw_sandal
 from vision.arrays import FloatArray
 from vision.garment.shoe_network import INPUT_SIZE, ShoeStyle, ShoeView, encode_pixels
 from vision.geometry import normalize_vectors, rotate_vectors
-from vision.raster import resize_image
+from vision.inference import create_session
 
 MAP_SIZE = INPUT_SIZE // 2
 # Factors on the sampling probability, for the kinds of photo that the labels have few of.
 SIDE_VIEW_WEIGHT = 3.5
-PRODUCT_WEIGHT = 3.0
+PRODUCT_WEIGHT = 2.0
 STYLE_WEIGHTS = {ShoeStyle.UNUSABLE: 0.5, ShoeStyle.FLIP_FLOP: 2.5, ShoeStyle.BOOT: 1.6}
-DRAWN_SANDAL_PROBABILITY = 0.1
-LOW_CAMERA_PROBABILITY = 0.2
-MIN_FRONT_VIEW_DIRECTION_Y = 0.9
 SINGLE_PROBABILITY = 0.25
 PASTED_PAIR_PROBABILITIES = {ShoeView.TOP: 0.15, ShoeView.SIDE: 0.55}
 MIRROR_PROBABILITY = 0.3
@@ -33,11 +30,21 @@ FREE_ROTATION_PROBABILITY = 0.33
 UNLABELLED_SHOE_WEIGHT = 0.3
 
 
-def sample_example(shoes: Sequence[LabelledShoe], generator: np.random.Generator) -> Arrays:
-    weights = np.array([_compute_sampling_weight(shoe) for shoe in shoes])
-    shoe, other = (shoes[index] for index in generator.choice(len(shoes), 2, p=weights / weights.sum()))
-    is_drawn = generator.random() < DRAWN_SANDAL_PROBABILITY
-    return _create_example(draw_sandal(shoe, other, generator) if is_drawn else shoe, generator)
+class ShoeExamples(IterableDataset):
+    """Runs the frozen encoder with ONNX Runtime, which is faster than PyTorch on a CPU."""
+
+    def __init__(self, shoes: Sequence[LabelledShoe], serialized_encoder: bytes, seed: int) -> None:
+        self.shoes = shoes
+        self.encoder = create_session(serialized_encoder)
+        self.generator = np.random.default_rng(seed)
+
+    def __iter__(self) -> Iterator[dict[str, np.ndarray]]:
+        weights = np.array([_compute_sampling_weight(shoe) for shoe in self.shoes])
+        while True:
+            shoe = self.shoes[self.generator.choice(len(weights), p=weights / weights.sum())]
+            example = create_example(shoe, self.generator)
+            outputs = self.encoder.run(FEATURE_NAMES, {"images": example["image"][None, :3]})
+            yield example | {name: output[0] for name, output in zip(FEATURE_NAMES, outputs, strict=True)}
 
 
 def _compute_sampling_weight(shoe: LabelledShoe) -> float:
@@ -45,12 +52,10 @@ def _compute_sampling_weight(shoe: LabelledShoe) -> float:
     return view_weight * STYLE_WEIGHTS.get(shoe.style, 1) * (PRODUCT_WEIGHT if shoe.is_product else 1)
 
 
-def _create_example(shoe: LabelledShoe, generator: np.random.Generator) -> Arrays:
+def create_example(shoe: LabelledShoe, generator: np.random.Generator) -> dict[str, np.ndarray]:
     if shoe.style == ShoeStyle.BOOT and shoe.view == ShoeView.SIDE and generator.random() < TALL_SHAFT_PROBABILITY:
         shoe = _stretch_shaft(shoe, generator.uniform(1.2, 3.5))
     is_usable, draw = shoe.style != ShoeStyle.UNUSABLE, generator.random()
-    if shoe.style in (ShoeStyle.CLOSED, ShoeStyle.BOOT) and generator.random() < LOW_CAMERA_PROBABILITY:
-        shoe = _lower_camera(shoe, generator)
     if is_usable and draw < SINGLE_PROBABILITY:
         shoe = replace(shoe, pixels=shoe.pixels * shoe.masks[..., :1])
     elif is_usable and draw < SINGLE_PROBABILITY + PASTED_PAIR_PROBABILITIES[shoe.view]:
@@ -58,14 +63,14 @@ def _create_example(shoe: LabelledShoe, generator: np.random.Generator) -> Array
     is_mirrored = generator.random() < MIRROR_PROBABILITY
     shoe = _warp_shoe(shoe.flip_horizontally() if is_mirrored else shoe, generator)
 
-    alpha = resize_image(shoe.pixels[..., 3], (MAP_SIZE, MAP_SIZE)) * is_usable
-    outline, opening = cv2.split(resize_image(shoe.masks, (MAP_SIZE, MAP_SIZE)))
+    alpha = cv2.resize(shoe.pixels[..., 3], (MAP_SIZE, MAP_SIZE), interpolation=cv2.INTER_AREA) * is_usable
+    outline, opening = cv2.split(cv2.resize(shoe.masks, (MAP_SIZE, MAP_SIZE), interpolation=cv2.INTER_AREA))
     is_left_hand = is_mirrored and shoe.is_pair
     shoe_weights = alpha * (UNLABELLED_SHOE_WEIGHT if is_left_hand else 1)
     # The straps of a flip-flop are not labelled.
     opening_weights = alpha * outline * (shoe.style != ShoeStyle.FLIP_FLOP)
     return {
-        "images": encode_pixels(_recolour_pixels(shoe.pixels.astype(np.float32), generator)),
+        "image": encode_pixels(_recolour_pixels(shoe.pixels, generator)),
         "masks": np.stack([1 - outline if is_left_hand else outline, opening]),
         "map_weights": np.stack([shoe_weights, opening_weights, alpha * outline]),
         "direction": shoe.direction.astype(np.float32),
@@ -78,18 +83,6 @@ def _stretch_shaft(shoe: LabelledShoe, factor: float) -> LabelledShoe:
     shaft_rows = np.arange(0, int(SHAFT_ROW_SHARE * len(shoe.pixels)), 1 / factor).astype(int)
     rows = np.concatenate([shaft_rows, np.arange(shaft_rows[-1] + 1, len(shoe.pixels))])
     return replace(shoe, pixels=shoe.pixels[rows], masks=shoe.masks[rows])
-
-
-def _lower_camera(shoe: LabelledShoe, generator: np.random.Generator) -> LabelledShoe:
-    """Imitate a camera at the shoe's own height, which sees no opening and, from the front, a shorter shoe."""
-    is_hidden = np.maximum.accumulate(shoe.masks[::-1, :, 1] > 0.5)[::-1]
-    if shoe.view == ShoeView.TOP:
-        if shoe.direction[1] < MIN_FRONT_VIEW_DIRECTION_Y:
-            return shoe
-        is_hidden[is_hidden.any(axis=1)] = True
-    pixels, masks = shoe.pixels * ~is_hidden[..., None], shoe.masks * np.array([1, 0], np.float32)
-    shape = (round(len(pixels) * generator.uniform(0.7, 1)), pixels.shape[1])
-    return replace(shoe, pixels=resize_image(pixels, shape), masks=resize_image(masks, shape))
 
 
 def _warp_shoe(shoe: LabelledShoe, generator: np.random.Generator) -> LabelledShoe:

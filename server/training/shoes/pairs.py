@@ -15,15 +15,12 @@ from vision.raster import blur_image, erode_mask, smoothstep
 
 DARK_UPPER_PROBABILITY = 0.4
 LIGHT_SOLE_PROBABILITY = 0.6
-REAR_VIEW_PROBABILITY = 0.2
-OPPOSED_PROBABILITY = 0.1
+REAR_VIEW_PROBABILITY = 0.35
 SEAMLESS_PROBABILITY = 0.5
 SEAM_PIXELS = 1.5
 # The lower and upper bounds of the far shoe's (x, y) offset in a side view, in shoe lengths.
 REAR_OFFSET_BOUNDS = ((-0.3, -0.2), (-0.08, -0.03))
 FRONT_OFFSET_BOUNDS = ((0.08, -0.2), (0.3, -0.03))
-TIGHT_OFFSET_BOUNDS = ((0.05, -0.08), (0.14, -0.02))
-OPPOSED_OFFSET_BOUNDS = ((0.3, -0.25), (0.85, -0.03))
 WIDE_OFFSET_BOUNDS = ((-0.02, -0.26), (0.5, -0.03))
 
 
@@ -37,16 +34,10 @@ def create_pair(shoe: LabelledShoe, generator: np.random.Generator) -> LabelledS
         return _paste_copy(shoe, matrix, np.ptp(_find_points(shoe) @ leftward) * offset, generator)
     if generator.random() < DARK_UPPER_PROBABILITY:
         shoe = _darken_upper(shoe, generator)
-    if generator.random() < OPPOSED_PROBABILITY:
-        matrix = rotate_vectors(np.diag([-generator.uniform(0.6, 1), 1]), generator.normal(0, 0.3))
-        offset = generator.uniform(*OPPOSED_OFFSET_BOUNDS) * (generator.choice([-1, 1]), 1)
-        return _paste_copy(shoe, matrix, np.ptp(_find_points(shoe)[:, 0]) * offset, generator)
     if generator.random() < REAR_VIEW_PROBABILITY:
         shoe, bounds = _project_from_rear(shoe, generator), REAR_OFFSET_BOUNDS
     else:
-        bounds = (REAR_OFFSET_BOUNDS, FRONT_OFFSET_BOUNDS, TIGHT_OFFSET_BOUNDS, WIDE_OFFSET_BOUNDS)[
-            generator.integers(4)
-        ]
+        bounds = (REAR_OFFSET_BOUNDS, FRONT_OFFSET_BOUNDS, WIDE_OFFSET_BOUNDS)[generator.integers(3)]
     matrix = rotate_vectors(
         np.diag(generator.uniform(0.85, 1) + generator.normal(0, 0.02, 2)), generator.normal(0, 0.04)
     )

@@ -21,7 +21,7 @@ TEXTURE_LANDMARKS = np.array(
 HIGHLIGHT_GAINS = np.array([1.9, 2.1, 2.25], np.float32)
 # The foot fades into the leg over these heights above the ankle.
 FADE_HEIGHTS = (0.15, 0.0)
-EDGE_DARKENING = 0.35
+EDGE_DARKENING = 0.25
 EDGE_PIXELS = 8
 UPPER_SHADOW_STRENGTH = 0.6
 UPPER_SHADOW_PIXELS = 4

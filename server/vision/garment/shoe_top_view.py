@@ -24,8 +24,8 @@ from vision.garment.shoe_model import (
     ANKLE_RADIUS,
     COLLAR_RADIUS,
     OUTLINE_SIGMA_PIXELS,
-    PIXELS_PER_LENGTH,
     Shoe,
+    compute_coordinates,
     create_frame,
 )
 from vision.garment.shoe_network import SANDAL_STYLES, ShoeStyle
@@ -52,6 +52,7 @@ HEEL_RISE = 0.03  # above the collar beside the ankle
 TONGUE_SAG = 0.6  # at its edges, as a share of its height above the collar
 STRAP_THICKNESS_PIXELS = 5
 FRAME_MARGIN = 0.6  # above the throat, for the ankle
+LEG_END_HEIGHT = 0.34  # in the frame, behind the upper
 FOOT_WIDTH_SHARE = 0.9
 # The points of shoe_foot.TEXTURE_LANDMARKS that follow the ankle.
 FOOT_LANDMARKS = np.array(
@@ -124,7 +125,10 @@ def _fit_foot(last: Last, box: Box, style: ShoeStyle) -> Foot:
     if style in SANDAL_STYLES:
         return foot
     inside = replace(last, half_widths=FOOT_WIDTH_SHARE * last.half_widths, leg_radius=ANKLE_RADIUS)
-    return replace(foot, mask=inside.render_surface(box, 2 * SOLE_THICKNESS, -box.top / PIXELS_PER_LENGTH).mask)
+    instep = inside.render_surface(box, 2 * SOLE_THICKNESS, ANKLE_HEIGHT).mask
+    offsets, heights = compute_coordinates(box)
+    leg = (np.abs(offsets) <= ANKLE_RADIUS) & (heights > LEG_END_HEIGHT)
+    return replace(foot, mask=np.maximum(instep, leg))
 
 
 def _draw_upper(photo: TopPhoto, last: Last, throat: _Throat, box: Box) -> Layer:

@@ -299,6 +299,12 @@ def test_heel_of_a_side_view_is_darker_than_its_toe():
     assert read_colour(layer, -0.03, 0.32)[0] < 0.93 * read_colour(layer, 0.25, 0.15)[0]
 
 
+def test_ankle_above_a_top_view_is_as_wide_as_the_leg():
+    foot = build_from_above(ShoeStyle.CLOSED, draw_ellipse(75, 35, 45)).foot
+
+    assert read_alpha(foot, 0.005 - ANKLE_RADIUS, 0.45) == 1
+
+
 def test_opening_snaps_to_the_colour_of_the_lining():
     expected = draw_ellipse(90, 40, 55)
     coarse_mask = blur_image(draw_ellipse(96, 36, 55), 8).clip(0, 1)
