@@ -1,19 +1,17 @@
 """Augments labelled shoes: alone, in their photographed pair or in a pasted one, turned and recoloured."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from dataclasses import replace
 
 import cv2
 import numpy as np
-from torch.utils.data import IterableDataset
 
-from training.garments.train_segmenter import FEATURE_NAMES
+from training.encoding import Arrays
 from training.shoes.labels import LabelledShoe
 from training.shoes.pairs import create_pair, warp_image
 from vision.arrays import FloatArray
 from vision.garment.shoe_network import INPUT_SIZE, ShoeStyle, ShoeView, encode_pixels
 from vision.geometry import normalize_vectors, rotate_vectors
-from vision.inference import create_session
 
 MAP_SIZE = INPUT_SIZE // 2
 # Factors on the sampling probability, for the kinds of photo that the labels have few of.
@@ -30,21 +28,9 @@ FREE_ROTATION_PROBABILITY = 0.33
 UNLABELLED_SHOE_WEIGHT = 0.3
 
 
-class ShoeExamples(IterableDataset):
-    """Runs the frozen encoder with ONNX Runtime, which is faster than PyTorch on a CPU."""
-
-    def __init__(self, shoes: Sequence[LabelledShoe], serialized_encoder: bytes, seed: int) -> None:
-        self.shoes = shoes
-        self.encoder = create_session(serialized_encoder)
-        self.generator = np.random.default_rng(seed)
-
-    def __iter__(self) -> Iterator[dict[str, np.ndarray]]:
-        weights = np.array([_compute_sampling_weight(shoe) for shoe in self.shoes])
-        while True:
-            shoe = self.shoes[self.generator.choice(len(weights), p=weights / weights.sum())]
-            example = create_example(shoe, self.generator)
-            outputs = self.encoder.run(FEATURE_NAMES, {"images": example["image"][None, :3]})
-            yield example | {name: output[0] for name, output in zip(FEATURE_NAMES, outputs, strict=True)}
+def sample_example(shoes: Sequence[LabelledShoe], generator: np.random.Generator) -> Arrays:
+    weights = np.array([_compute_sampling_weight(shoe) for shoe in shoes])
+    return _create_example(shoes[generator.choice(len(shoes), p=weights / weights.sum())], generator)
 
 
 def _compute_sampling_weight(shoe: LabelledShoe) -> float:
@@ -52,7 +38,7 @@ def _compute_sampling_weight(shoe: LabelledShoe) -> float:
     return view_weight * STYLE_WEIGHTS.get(shoe.style, 1) * (PRODUCT_WEIGHT if shoe.is_product else 1)
 
 
-def create_example(shoe: LabelledShoe, generator: np.random.Generator) -> dict[str, np.ndarray]:
+def _create_example(shoe: LabelledShoe, generator: np.random.Generator) -> Arrays:
     if shoe.style == ShoeStyle.BOOT and shoe.view == ShoeView.SIDE and generator.random() < TALL_SHAFT_PROBABILITY:
         shoe = _stretch_shaft(shoe, generator.uniform(1.2, 3.5))
     is_usable, draw = shoe.style != ShoeStyle.UNUSABLE, generator.random()
@@ -70,7 +56,7 @@ def create_example(shoe: LabelledShoe, generator: np.random.Generator) -> dict[s
     # The straps of a flip-flop are not labelled.
     opening_weights = alpha * outline * (shoe.style != ShoeStyle.FLIP_FLOP)
     return {
-        "image": encode_pixels(_recolour_pixels(shoe.pixels, generator)),
+        "images": encode_pixels(_recolour_pixels(shoe.pixels, generator)),
         "masks": np.stack([1 - outline if is_left_hand else outline, opening]),
         "map_weights": np.stack([shoe_weights, opening_weights, alpha * outline]),
         "direction": shoe.direction.astype(np.float32),

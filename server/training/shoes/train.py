@@ -20,7 +20,7 @@ from vision.garment.shoe_network import INPUT_SIZE
 
 BATCH_SIZE = 16
 LEARNING_RATE = 5e-3
-FINE_TUNING_LEARNING_RATE = 8e-4
+FINE_TUNING_LEARNING_RATE = 2e-3
 WEIGHT_DECAY = 0.05
 # Shoe mask, opening mask, direction, view and style.
 LOSS_WEIGHTS = torch.tensor([6, 4, 1, 0.3, 0.6])
