@@ -1,7 +1,6 @@
 """Train the segmenter: python -m training.garments.train_segmenter --help"""
 
 import argparse
-from collections.abc import Iterator
 from functools import partial
 from pathlib import Path
 
@@ -9,48 +8,29 @@ import numpy as np
 import torch
 from torch import Tensor
 from torch.nn import functional
-from torch.utils.data import DataLoader, IterableDataset
+from torch.utils.data import DataLoader
 
-from training.garments.checkpoints import TRACE_INPUTS, save_checkpoint
+from training.encoding import Arrays, Batch, EncodedExamples, get_feature_maps
+from training.garments.checkpoints import save_checkpoint
 from training.garments.examples import Example, ExampleSampler
 from training.garments.label_losses import compute_label_losses, encode_labels
 from training.garments.photos import list_training_photos
 from training.garments.segmenter_network import MASK_STRIDE, SegmenterNetwork
 from training.loop import minimize_losses
-from training.onnx_export import export_module
-from vision.inference import create_session
 
 BATCH_SIZE = 16
 PRETRAINED_LEARNING_RATE = 4e-4
 HEAD_LEARNING_RATE = 3e-3
 MASK_LOSS_WEIGHT = 3.0
 OUTLINE_WEIGHT = 4.0
-FEATURE_NAMES = ("stride_4", "stride_8", "stride_16")
-
-Batch = dict[str, Tensor]
 
 
-def encode_targets(example: Example) -> dict[str, np.ndarray]:
+def convert_example(example: Example) -> Arrays:
     return encode_labels(example.photo) | {
+        "images": 255 * example.image.transpose(2, 0, 1),
         "mask": np.zeros(example.image.shape[:2], np.float32) if example.mask is None else example.mask,
         "has_mask": np.array(example.mask is not None),
     }
-
-
-class EncodedExamples(IterableDataset):
-    """Runs the frozen encoder in the loader's process, with ONNX Runtime, which is faster than PyTorch on a CPU."""
-
-    def __init__(self, sampler: ExampleSampler, serialized_encoder: bytes) -> None:
-        self.sampler = sampler
-        self.serialized_encoder = serialized_encoder
-
-    def __iter__(self) -> Iterator[dict[str, np.ndarray]]:
-        encoder = create_session(self.serialized_encoder)
-        while True:
-            example = self.sampler.sample_example()
-            outputs = encoder.run(FEATURE_NAMES, {"images": 255 * example.image.transpose(2, 0, 1)[None]})
-            features = {name: output[0] for name, output in zip(FEATURE_NAMES, outputs, strict=True)}
-            yield features | encode_targets(example)
 
 
 def compute_mask_loss(mask_logits: Tensor, batch: Batch) -> Tensor:
@@ -62,8 +42,7 @@ def compute_mask_loss(mask_logits: Tensor, batch: Batch) -> Tensor:
 
 def compute_losses(network: SegmenterNetwork, batch: Batch) -> Tensor:
     """Return the type, category and mask losses."""
-    feature_maps = [batch[name].contiguous(memory_format=torch.channels_last) for name in FEATURE_NAMES]
-    type_logits, mask_logits = network.trained_layers(feature_maps)
+    type_logits, mask_logits = network.trained_layers(get_feature_maps(batch))
     mask_loss = MASK_LOSS_WEIGHT * compute_mask_loss(mask_logits, batch)
     return torch.hstack([compute_label_losses(type_logits, batch), mask_loss])
 
@@ -99,7 +78,7 @@ def main() -> None:
         network.load_state_dict(torch.load(arguments.checkpoint))
     photos = list_training_photos(arguments.photo_directory)
     sampler = ExampleSampler(photos, arguments.mask_directory, tuple(arguments.shape), arguments.seed)
-    examples = EncodedExamples(sampler, export_module(network.frozen_encoder, TRACE_INPUTS, FEATURE_NAMES))
+    examples = EncodedExamples(lambda: convert_example(sampler.sample_example()), network.frozen_encoder)
     batches = DataLoader(examples, BATCH_SIZE, num_workers=int(arguments.loader_process))
     batch_losses = (compute_losses(network, batch) for batch in batches)
     save_outputs = partial(
