@@ -8,6 +8,7 @@ import numpy as np
 from vision.arrays import FloatArray, RgbaImage, RgbImage
 from vision.detection.backdrop import add_backdrop_evidence
 from vision.detection.garment_types import GarmentType
+from vision.detection.margins import is_tight_shop_photo, run_segmenter_with_margin
 from vision.detection.matting import (
     OUTLINE_SIDE_PIXELS,
     REGION_SIDE_PIXELS,
@@ -95,12 +96,18 @@ def segment_photo(image: RgbImage) -> Segmentation:
     """Locate the garment in the whole photo, then segment a crop of it, plain and mirrored."""
     reduced = shrink_image(image, REGION_SIDE_PIXELS)
     overview = run_segmenter(reduced)
-    bounds = find_garment_bounds(resize_image(estimate_mask(reduced, overview.mask_logits), image.shape) > 0.5)
+    mask = estimate_mask(reduced, overview.mask_logits)
+    is_tight = is_tight_shop_photo(reduced, resize_image(mask, reduced.shape) > 0.5)
+    run_pass = run_segmenter_with_margin if is_tight else run_segmenter
+    if is_tight:
+        overview = run_pass(reduced)
+        mask = estimate_mask(reduced, overview.mask_logits)
+    bounds = find_garment_bounds(resize_image(mask, image.shape) > 0.5)
     crop = shrink_image(crop_image(image, bounds, CROP_MARGIN_RATIO), OUTLINE_SIDE_PIXELS)
     enhanced = stretch_contrast(crop)
-    mirrored = run_segmenter(np.fliplr(enhanced))
+    mirrored = run_pass(np.fliplr(enhanced))
     mask_logits = combine_mask_logits(
-        detail=run_segmenter(enhanced, DETAIL_PIXEL_COUNT).mask_logits,
+        detail=run_pass(enhanced, DETAIL_PIXEL_COUNT).mask_logits,
         mirrored=np.fliplr(mirrored.mask_logits),
         overview=crop_image(resize_image(overview.mask_logits, image.shape), bounds, CROP_MARGIN_RATIO),
     )

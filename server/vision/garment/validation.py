@@ -11,6 +11,7 @@ from vision.garment.landmarks import Landmarks
 from vision.garment.parts import Bodice
 from vision.labels import Category
 from vision.layer import Box
+from vision.raster import keep_largest_component
 
 MIN_AREA_PIXELS = 64**2
 MAX_ASPECT_RATIO = 6
@@ -37,9 +38,9 @@ MAX_HEM_CUT_SHARE = 0.3
 MAX_STRAP_SHARE = 0.2
 # The hem of one trouser leg may lie along the border.
 MAX_LEG_CUT_SHARE = 0.45
-MIN_FULL_LENGTH_PER_HIP_WIDTH = 2.2
-# A cut through one side moves the gap between the legs off the centre, by more than this share of the width.
-MAX_UNCUT_GAP_OFFSET = 0.08
+MIN_FULL_LENGTH_PER_HIP_WIDTH = 2.35
+# The narrower leg's area per the wider one's.
+MIN_UNCUT_LEG_RATIO = 0.8
 
 
 def check_size(image: RgbaImage) -> None:
@@ -56,7 +57,7 @@ def check_size(image: RgbaImage) -> None:
 def check_uncropped(image: RgbaImage, category: Category) -> None:
     """Refuse a garment that runs out of the photo, which leaves a straight cut along the cut-out's border."""
     mask = image[..., 3] > 127
-    if category == Category.BOTTOM and _is_full_length_and_centred(mask):
+    if category == Category.BOTTOM and _has_two_whole_legs(mask):
         return
     top, left, right = (_find_cut(view, MIN_CUT_SQUARENESS) for view in (mask, mask.T, mask.T[::-1]))
     bottom = _find_cut(mask[::-1], MIN_HEM_CUT_SQUARENESS)
@@ -112,14 +113,15 @@ def check_unfolded(cutout: Cutout, bodice: Bodice) -> None:
         raise UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, detail)
 
 
-def _is_full_length_and_centred(mask: np.ndarray) -> bool:
+def _has_two_whole_legs(mask: np.ndarray) -> bool:
     """The sides and hems of trousers are straight, so in a tight crop they lie along the frame with nothing missing."""
     bounds = Box.from_mask(mask)
     mask = mask[bounds.top : bounds.bottom, bounds.left : bounds.right]
     hip_width = mask[: len(mask) // 3].sum(axis=1).max()
-    _, gap_columns = np.nonzero(~mask)
-    is_centred = len(gap_columns) > 0 and abs(gap_columns.mean() / mask.shape[1] - 0.5) <= MAX_UNCUT_GAP_OFFSET
-    return is_centred and len(mask) >= MIN_FULL_LENGTH_PER_HIP_WIDTH * hip_width
+    lower_legs = mask[-len(mask) // 4 :]
+    is_wider_leg = keep_largest_component(lower_legs)
+    has_equal_legs = (lower_legs & ~is_wider_leg).sum() >= MIN_UNCUT_LEG_RATIO * is_wider_leg.sum()
+    return bool(has_equal_legs and len(mask) >= MIN_FULL_LENGTH_PER_HIP_WIDTH * hip_width)
 
 
 def _find_cut(mask: np.ndarray, min_squareness: float) -> np.ndarray:

@@ -1,6 +1,12 @@
 import numpy as np
+import pytest
 
 from vision.detection.backdrop import add_backdrop_evidence
+from vision.detection.margins import is_tight_shop_photo, run_segmenter_with_margin
+from vision.detection.segmentation import crop_image
+from vision.layer import Box
+from vision.raster import resize_image
+from vision.tests.garment_photos import PHOTO_SHAPE, create_plain_background, photograph_garment
 
 BACKDROP = (240, 240, 240)
 NAVY = (20, 35, 70)
@@ -54,3 +60,20 @@ def test_patterned_background_gives_no_evidence():
     image[:, np.arange(300) % 20 < 8] = GREY
 
     assert np.array_equal(add_backdrop_evidence(image, logits), logits)
+
+
+@pytest.mark.parametrize(("margin", "expected"), [(2, True), (40, False)])
+def test_shop_photo_is_tight_if_the_garment_reaches_the_frame(margin, expected):
+    photo, mask = photograph_garment("jeans_blue.svg", create_plain_background(BACKDROP))
+    frame = Box.from_mask(mask).expand(margin).get_slices(Box(0, 0, *PHOTO_SHAPE[::-1]))
+
+    assert is_tight_shop_photo(photo[frame], mask[frame]) == expected
+
+
+def test_logits_of_a_pass_with_a_margin_cover_the_photo_alone():
+    photo, mask = photograph_garment("jeans_blue.svg", create_plain_background(BACKDROP))
+    photo, mask = (crop_image(image, Box.from_mask(mask)) for image in (photo, mask))
+
+    logits = resize_image(run_segmenter_with_margin(photo).mask_logits, mask.shape)
+
+    assert np.mean((logits > 0) == mask) > 0.95
