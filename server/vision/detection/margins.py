@@ -14,18 +14,22 @@ MAX_TOUCHING_RATIO = 0.02
 MIN_TOUCHED_SIDE_COUNT = 2
 # In 8-bit levels.
 BACKDROP_TOLERANCE = 8
+MIN_BACKDROP_BRIGHTNESS = 190
 # Of the background that the network found, which includes the fabric that it dropped.
 MIN_BACKDROP_SHARE = 0.15
 MARGIN_RATIO = 0.08
 
 
 def is_tight_shop_photo(image: RgbImage, mask: np.ndarray) -> bool:
-    """Return whether the garment's boolean `mask` fills the frame, in front of a plain backdrop."""
+    """Return whether the garment's boolean `mask` fills the frame, in front of a plain, pale backdrop."""
     bounds, (height, width) = Box.from_mask(mask), mask.shape
     margins = np.array([bounds.left, bounds.top, width - bounds.right, height - bounds.bottom])
     if np.count_nonzero(margins <= MAX_TOUCHING_RATIO * max(height, width)) < MIN_TOUCHED_SIDE_COUNT:
         return False
-    is_backdrop = np.abs(image - _get_backdrop_colour(image)).max(axis=2) <= BACKDROP_TOLERANCE
+    colour = _get_backdrop_colour(image)
+    if colour.mean() < MIN_BACKDROP_BRIGHTNESS:
+        return False
+    is_backdrop = np.abs(image - colour).max(axis=2) <= BACKDROP_TOLERANCE
     return bool(is_backdrop[0, 0] and (is_backdrop & ~mask).sum() > MIN_BACKDROP_SHARE * (~mask).sum())
 
 

@@ -4,6 +4,7 @@ import cv2
 import numpy as np
 
 from vision.arrays import Points
+from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment.cutout import Cutout
 from vision.garment.outline import smooth_sequence, trace_contour
 from vision.garment.waist_opening import trace_front_edge
@@ -46,7 +47,11 @@ def _lift_front(cutout: Cutout, corners: Points) -> Cutout:
 
 
 def _find_waist_corners(mask: np.ndarray) -> Points:
-    contour = trace_contour(mask & dilate_mask(open_mask(mask, CLIP_RADIUS_PIXELS), CLIP_RADIUS_PIXELS / 3))
+    fabric = open_mask(mask, CLIP_RADIUS_PIXELS)
+    if not fabric.any():
+        detail = f"no part of the cut-out is wider than twice CLIP_RADIUS_PIXELS={CLIP_RADIUS_PIXELS}"
+        raise UnusablePhotoError(RejectionReason.NO_GARMENT, detail)
+    contour = trace_contour(mask & dilate_mask(fabric, CLIP_RADIUS_PIXELS / 3))
     return contour[np.argmax(contour @ WAIST_CORNER_DIRECTIONS.T, axis=0)]
 
 

@@ -2,6 +2,7 @@ import cv2
 import numpy as np
 import pytest
 
+from vision.errors import UnusablePhotoError
 from vision.garment.crotch import paint_crotch
 from vision.garment.cutout import Cutout, convert_to_layer, create_cutout, remove_hanger_hook
 from vision.garment.waistband import remove_back_waistband
@@ -50,6 +51,14 @@ def test_contrasting_waistband_is_kept():
     cutout = convert_to_cutout(image)
 
     assert count_pixels(remove_back_waistband(cutout), RED) > 0.85 * count_pixels(cutout, RED)
+
+
+def test_cutout_of_thin_lines_is_refused():
+    image = draw_skirt()
+    image[:, np.arange(500) % 40 >= 10] = 0
+
+    with pytest.raises(UnusablePhotoError, match="CLIP_RADIUS_PIXELS"):
+        remove_back_waistband(convert_to_cutout(image))
 
 
 def test_background_at_the_top_of_the_leg_gap_is_painted_over():
