@@ -26,8 +26,9 @@ MAX_HOOK_WIDTH_SHARE = 0.17
 # Between spread sleeves, that share would include a collar.
 MAX_HOOK_WIDTH_PIXELS = 70
 MIN_HOOK_HEIGHT_PIXELS = 30
-# What rises further from the centre line is the strap of a one-shoulder garment.
+# What rises further from the centre line, and is wider than a wire, is the strap of a one-shoulder garment.
 MAX_HOOK_OFFSET_PIXELS = 35
+MAX_WIRE_WIDTH_PIXELS = 20
 # Added to the luminance before its logarithm, so that noise in black fabric does not count as contrast.
 LUMINANCE_OFFSET = 0.08
 
@@ -140,7 +141,10 @@ def remove_hanger_hook(layer: Layer) -> Layer:
     extents = find_row_extents(layer.alpha >= 0.5)
     widths, centres = np.ptp(extents, axis=1), extents.mean(axis=1)
     first_row = np.argmax(widths > min(MAX_HOOK_WIDTH_SHARE * widths.max(), MAX_HOOK_WIDTH_PIXELS))
-    if first_row < MIN_HOOK_HEIGHT_PIXELS or abs(centres[first_row - 1] - np.median(centres)) > MAX_HOOK_OFFSET_PIXELS:
+    if first_row < MIN_HOOK_HEIGHT_PIXELS:
+        return layer
+    is_off_centre = abs(centres[first_row - 1] - np.median(centres)) > MAX_HOOK_OFFSET_PIXELS
+    if is_off_centre and np.median(layer.alpha[:first_row].sum(axis=1)) > MAX_WIRE_WIDTH_PIXELS:
         return layer
     return layer.apply_mask(np.arange(len(widths))[:, None] >= first_row).trim_margins()
 

@@ -69,8 +69,12 @@ def test_background_at_the_top_of_the_leg_gap_is_painted_over():
     assert painted.colour[..., 0].max() < 0.25
 
 
-@pytest.mark.parametrize(("column", "expected_height"), [(250, 531), (130, 581)], ids=["hook", "single strap"])
-def test_narrow_part_at_the_top_is_removed_only_in_the_middle(column, expected_height):
-    layer = convert_to_layer(cv2.line(draw_skirt(), (column, 0), (column, 50), BLUE, 12)).trim_margins()
+@pytest.mark.parametrize(
+    ("column", "width", "expected_height"),
+    [(250, 30, 531), (130, 8, 531), (130, 30, 581)],
+    ids=["central hook", "off-centre wire", "single strap"],
+)
+def test_hook_is_removed_but_a_single_strap_is_not(column, width, expected_height):
+    layer = convert_to_layer(cv2.line(draw_skirt(), (column, 0), (column, 50), BLUE, width)).trim_margins()
 
     assert remove_hanger_hook(layer).box.shape[0] == expected_height
