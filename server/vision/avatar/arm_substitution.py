@@ -13,6 +13,7 @@ from vision.avatar.subject import Subject
 from vision.body.arm_motion import ArmMotion
 from vision.body.pose_presets import HangingArm, PosedArm
 from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, BodyShape, Limb
+from vision.geometry import compute_angle
 from vision.layer import CANVAS, Layer
 from vision.raster import dilate_mask, sample_image
 
@@ -20,6 +21,8 @@ Item = TypeVar("Item")
 
 # The mean angles of people who stand as the photo guide asks.
 REST_POSE = HangingArm(0.16, 0.07, 0.07)
+# In radians from straight down. An arm that is held further out looks odd beside one at rest.
+MAX_UNPAIRED_ANGLE = 0.3
 # Of the upper arm and the forearm, in torso lengths.
 AVERAGE_BONE_LENGTHS = (0.56, 0.5)
 # From the shoulders to the ankles. Long legs go with long arms, within these factors.
@@ -42,7 +45,7 @@ def select_arm_source(subject: Subject, side: int) -> ArmSource:
     shape, is_intact = subject.measurement.shape, [is_arm_intact(subject, each) for each in SIDES]
     subject = _remove_stray_hair(subject)
     if is_intact[side]:
-        if is_elbow_behind_torso(shape, side):
+        if is_elbow_behind_torso(shape, side) or (_is_held_out(shape, side) and not is_intact[1 - side]):
             return ArmSource(_move_to_rest(subject, side, shape.arms[side], side), has_hand=True)
         return ArmSource(subject, has_hand=True)
     if is_intact[1 - side]:
@@ -55,6 +58,11 @@ def select_arm_source(subject: Subject, side: int) -> ArmSource:
     skin = replace(subject.measurement.skin, arms=tuple(np.zeros(CANVAS.shape, bool) for _ in SIDES))
     sleeves_only = replace(subject, measurement=replace(subject.measurement, skin=skin))
     return ArmSource(_move_to_rest(sleeves_only, sleeve_side, _create_average_arm(shape, side), side), has_hand=False)
+
+
+def _is_held_out(shape: BodyShape, side: int) -> bool:
+    shoulder, _, wrist = shape.arms[side].joints
+    return OUTWARD_SIGNS[side] * compute_angle(wrist - shoulder) > MAX_UNPAIRED_ANGLE
 
 
 def _remove_stray_hair(subject: Subject) -> Subject:

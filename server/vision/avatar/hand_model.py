@@ -11,7 +11,7 @@ from vision.serialization import deserialize_dataclass
 
 WEIGHTS_PATH = WEIGHTS_DIRECTORY / "hands.npz"
 # A person with a thicker neck gets the broad hand. The canvas scales every person to the same height.
-MAX_SLENDER_NECK_RADIUS_PIXELS = 29.8
+MAX_SLENDER_NECK_RADIUS_PIXELS = 32.0
 
 
 @dataclass(frozen=True)

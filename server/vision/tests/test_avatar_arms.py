@@ -182,3 +182,15 @@ def test_straightened_long_sleeve_reaches_the_hand(subject):
     sleeve = draw_stroke(arm.compute_centres([0, 0.5, 0.8]), arm.radii.max() + 4, CANVAS.shape)
 
     assert get_pixel(trace_straightened_sleeve(sleeve, arm, 0), arm.compute_centres(1))
+
+
+def test_arm_that_is_held_out_comes_to_rest_beside_a_substitute_arm(subject, monkeypatch):
+    monkeypatch.setattr("vision.avatar.arm_substitution.is_arm_intact", lambda _, side: side == 0)
+    shape = subject.measurement.shape
+    left = shape.arms[0]
+    held_out = replace(left, joints=left.joints[0] + np.array([(0, 0), (-60, 125), (-120, 240)]))
+    measurement = replace(subject.measurement, shape=replace(shape, arms=(held_out, shape.arms[1])))
+
+    source = select_arm_source(replace(subject, measurement=measurement), 0)
+
+    assert source.subject.measurement.shape.arms[0].end_direction[1] > 0.98
