@@ -21,7 +21,8 @@ Item = TypeVar("Item")
 
 # The mean angles of people who stand as the photo guide asks.
 REST_POSE = HangingArm(0.16, 0.07, 0.07)
-# In radians from straight down. An arm that is held further out looks odd beside one at rest.
+# In radians from straight down. An arm that is held further out looks odd beside one at rest,
+# and its hand is seen edge-on.
 MAX_UNPAIRED_ANGLE = 0.3
 # Of the upper arm and the forearm, in torso lengths.
 AVERAGE_BONE_LENGTHS = (0.56, 0.5)
@@ -43,9 +44,11 @@ class ArmSource:
 def select_arm_source(subject: Subject, side: int) -> ArmSource:
     """Prefer the arm itself, then the mirror image of the other arm, then an arm of the limb model."""
     shape, is_intact = subject.measurement.shape, [is_arm_intact(subject, each) for each in SIDES]
+    if not all(is_intact):
+        is_intact = [is_intact[each] and not _is_held_out(shape, each) for each in SIDES]
     subject = _remove_stray_hair(subject)
     if is_intact[side]:
-        if is_elbow_behind_torso(shape, side) or (_is_held_out(shape, side) and not is_intact[1 - side]):
+        if is_elbow_behind_torso(shape, side):
             return ArmSource(_move_to_rest(subject, side, shape.arms[side], side), has_hand=True)
         return ArmSource(subject, has_hand=True)
     if is_intact[1 - side]:

@@ -3,6 +3,7 @@
 import numpy as np
 
 from vision.avatar.figure import Figure
+from vision.avatar.landmarks import THUMB_JOINT_INDEX
 from vision.avatar.regions import Region
 from vision.body.shape import SIDES
 from vision.layer import Box
@@ -11,6 +12,7 @@ from vision.raster import blur_image, dilate_mask, erode_mask, fill_unknown
 # Lengths are in torso lengths.
 HAND_REACH = 0.3
 FINGER_REACH = 0.2
+THUMB_RADIUS = 0.017
 ARM_EDGE_PIXELS = 5
 # Shading changes lightness far more than hue, so lightness counts less in colour distances.
 LAB_WEIGHTS = np.array([0.35, 1, 1], np.float32)
@@ -31,8 +33,17 @@ def open_finger_gaps(figure: Figure, label_map: np.ndarray) -> np.ndarray:
         box = Box.from_points(points, HAND_REACH * figure.landmarks.torso_length)
         crop = box.intersect(image_box).get_slices(image_box)
         hand = figure.select_stroke(hand_axis[1:], FINGER_REACH)
-        result[crop] = _relabel_skin(figure.lab_image[crop], result[crop], hand[crop])
+        relabelled = _relabel_skin(figure.lab_image[crop], result[crop], hand[crop])
+        result[crop] = np.where(_select_thumbnail(figure, side)[crop], result[crop], relabelled)
     return result
+
+
+def _select_thumbnail(figure: Figure, side: int) -> np.ndarray:
+    """A nail is as pale as a studio backdrop."""
+    hand = figure.landmarks.hands[side]
+    if hand is None:
+        return np.zeros_like(figure.silhouette)
+    return figure.select_stroke(hand[THUMB_JOINT_INDEX : THUMB_JOINT_INDEX + 2], THUMB_RADIUS)
 
 
 def _relabel_skin(lab_image: np.ndarray, label_map: np.ndarray, hand: np.ndarray) -> np.ndarray:

@@ -7,7 +7,14 @@ import numpy as np
 from vision.arrays import FloatArray, Mask
 from vision.geometry import EPSILON
 from vision.layer import Layer
-from vision.raster import blur_image, compute_inner_distance, erode_mask, fill_unknown, smoothstep
+from vision.raster import (
+    blur_image,
+    compute_inner_distance,
+    erode_mask,
+    fill_unknown,
+    keep_seeded_components,
+    smoothstep,
+)
 
 LOCAL_SIGMA = 5.0
 SAMPLE_MARGIN = 3.0
@@ -28,6 +35,10 @@ BACKDROP_BRIGHTNESS_RANGE = (0.2, 0.5)
 # Only a backdrop much lighter than the hair can be recognised in gaps deep inside it.
 GAP_CONTRASTS = (0.45, 0.7)
 GAP_DEPTHS = (3.0, 24.0)
+# A rim of backdrop inside the head's outline. It shows only if the backdrop is lighter than the new one.
+RIM_WIDTH = 8.0
+MAX_RIM_MIXTURE = 0.2
+MIN_RIM_BRIGHTNESS = 0.85
 
 
 @dataclass(frozen=True)
@@ -63,6 +74,17 @@ def refine_hair_edge(cutout: Layer, photo: FloatArray, hair: np.ndarray, backdro
     share = confidence * smoothstep(gap_depth, gap_depth / 2, depth)
     pixels = cutout.pixels + share[..., None] * (matted.pixels - cutout.pixels)
     return HairMatte(Layer(pixels, cutout.box), contrast, confidence)
+
+
+def remove_backdrop_rim(head: Layer, photo: FloatArray, backdrop: np.ndarray) -> Layer:
+    """Remove the backdrop that the face's outline takes in beside a narrow jaw. All arguments cover `head.box`."""
+    depth = compute_inner_distance(~backdrop)
+    backdrop_colour = fill_unknown(photo, erode_mask(backdrop, SAMPLE_MARGIN))
+    contrast = np.linalg.norm(fill_unknown(photo, erode_mask(head.alpha, RIM_WIDTH)) - backdrop_colour, axis=2)
+    is_like_backdrop = np.linalg.norm(photo - backdrop_colour, axis=2) < MAX_RIM_MIXTURE * contrast
+    is_like_backdrop &= (depth < RIM_WIDTH) & (backdrop_colour.min(axis=2) > MIN_RIM_BRIGHTNESS)
+    rim = keep_seeded_components(is_like_backdrop, backdrop) & ~backdrop
+    return head.apply_mask(smoothstep(0.6, 0.1, blur_image(rim, 1)))
 
 
 def _estimate_hair_colour(photo: FloatArray, hair: np.ndarray, backdrop_colour: FloatArray) -> FloatArray:

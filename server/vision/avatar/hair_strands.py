@@ -19,6 +19,8 @@ from vision.raster import (
 # Strands start between these depths inside the outline, at this number per pixel.
 ROOT_DEPTHS = (1.5, 9.0)
 STRAND_DENSITY = 0.28
+# Nearer to the outline, the hair's colour is mixed with that of the old top.
+PURE_DEPTH = 6.0
 STEP_LENGTH = 0.5
 STEP_COUNT = 56
 MIN_LENGTH_SHARE = 0.3
@@ -51,7 +53,7 @@ def fray_hair(hair: Layer, share: Mask) -> Layer:
     if not is_root.any():
         return hair
     is_inner = depths > SIDE_FADE
-    colour = fill_unknown(hair.colour, is_inner)
+    colour = fill_unknown(hair.colour, depths > min(PURE_DEPTH, depths.max() / 2))
     locks = blur_image(generator.standard_normal(depths.shape), LOCK_SIGMA)
     lengths = smoothstep(-2, 2, locks[is_root] / locks.std()) * generator.uniform(MIN_LENGTH_SHARE, 1, is_root.sum())
     paths = _trace_strands(np.argwhere(is_root)[:, ::-1], _estimate_flow(colour, is_inner), generator)

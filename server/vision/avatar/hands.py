@@ -71,7 +71,11 @@ def attach_model_hand(subject: Subject, surface: SkinSurface, side: int, contras
     shading = (1 - share) * compute_mean_shading(surface) + share * (hand_shading - HAND_SHADE) / max(contrast, 1)
     skin = subject.measurement.skin.arms[side]
     return JoinedHand(
-        _join_outlines(surface, hand_alpha), shading, share * (flush + HAND_FLUSH), skin, arm.end_direction
+        _join_outlines(surface, hand_alpha),
+        shading,
+        share * (np.maximum(flush, 0) + HAND_FLUSH),
+        skin,
+        arm.end_direction,
     )
 
 

@@ -6,7 +6,7 @@ import numpy as np
 
 from vision.avatar.cloth_outline import select_rows
 from vision.avatar.extraction import extract_part
-from vision.avatar.hair_matte import HairMatte, refine_hair_edge
+from vision.avatar.hair_matte import HairMatte, refine_hair_edge, remove_backdrop_rim
 from vision.avatar.hair_outline import round_hair_outline
 from vision.avatar.hair_repair import fray_long_hair, paint_hidden_hair, select_cloth_in_hair
 from vision.avatar.landmarks import Joint
@@ -36,6 +36,7 @@ NECK_CLEARANCE = 1.2
 NECK_OUTLINE_REACH = 1.35
 MIN_LOCK_RADIUS_PIXELS = 5
 COLLAR_REACH_PIXELS = 10
+HAIR_CLEARANCE_PIXELS = 8
 NECK_OUTLINE_WIDTH_PIXELS = 7
 MAX_HOLE_RADIUS_PIXELS = 6
 MIN_WRIST_VISIBILITY = 0.8
@@ -78,7 +79,9 @@ def _cut_out_head(subject: Subject, head: np.ndarray, hair: np.ndarray, box: Box
     is_shoulder = (rows > 0) & (np.abs(columns) > NECK_CLEARANCE * neck.radius)
     is_chest = rows > subject.measurement.shape.sternal_notch[1] - neck.centre[1]
     backdrop = ~head[crop] & ((subject.label_map[crop] != Region.SKIN) | is_shoulder | is_chest)
-    return refine_hair_edge(cutout, subject.photo[crop].astype(np.float32) / 255, hair, backdrop)
+    photo = subject.photo[crop].astype(np.float32) / 255
+    is_face_backdrop = (subject.label_map[crop] == Region.BACKGROUND) & ~dilate_mask(hair, HAIR_CLEARANCE_PIXELS)
+    return refine_hair_edge(remove_backdrop_rim(cutout, photo, is_face_backdrop), photo, hair, backdrop)
 
 
 def _extract_nape(subject: Subject, head: np.ndarray, arms: np.ndarray) -> Layer:

@@ -2,6 +2,7 @@
 
 import numpy as np
 
+from vision.arrays import RgbImage
 from vision.avatar.regions import Region
 from vision.avatar.skin_surfaces import SkinSurface
 from vision.avatar.skin_tone import SkinTone, convert_to_log
@@ -10,6 +11,10 @@ from vision.geometry import EPSILON
 from vision.layer import CANVAS
 from vision.raster import blur_image, dilate_mask, erode_mask, open_mask
 
+# In torso lengths.
+CHIN_RADIUS = 0.03
+# A highlight keeps this share of the tone's log(red / green). A white or cream collar has less.
+MIN_HIGHLIGHT_REDNESS = 0.35
 # In pixels.
 STRAP_SIGMA = 7.0
 STRAND_REACH = 25.0
@@ -20,9 +25,9 @@ MIN_PATCH_RADIUS = 4.0
 MAX_SKIN_DETAIL = 13.0
 MAX_SKIN_TEXTURE = 4.5
 # Difference from the tone at equal luminance, in sRGB values of 0..1.
-MAX_SKIN_CAST = 0.1
+MAX_SKIN_CAST = 0.11
 # With more than this share of marks, all the skin below the jaw is a high collar.
-MAX_MARKED_SHARE = 0.45
+MAX_MARKED_SHARE = 0.6
 # In texture coordinates: the distance from the middle, and v.
 SHOULDER_START = (0.2, 0.3)
 THROAT_END = 0.45
@@ -31,17 +36,26 @@ THROAT_END = 0.45
 def select_skin_marks(subject: Subject, skin: np.ndarray, surface: SkinSurface, tone: SkinTone) -> np.ndarray:
     """`skin` and the result cover `surface.box`."""
     crop = surface.box.get_slices(CANVAS)
-    colours = blur_image(subject.photo[crop] / np.float32(255), 1)
-    casts = np.linalg.norm(tone.measure_cast(convert_to_log(colours) - tone.log_colour), axis=2)
     inner_skin = erode_mask(skin, 2)
-    marks = dilate_mask(inner_skin & (casts * colours.max(axis=2) > MAX_SKIN_CAST), STRAP_SIGMA)
-    # The jaw has stubble and an edge of its own.
-    is_jaw = dilate_mask(subject.figure.face[crop], JAW_WIDTH)
+    marks = dilate_mask(inner_skin & _select_foreign_colours(subject.photo[crop], tone), STRAP_SIGMA)
+    # The jaw has an edge of its own, and a short beard may be parsed as skin.
+    chin = subject.figure.select_stroke(subject.measurement.shape.chin, CHIN_RADIUS)
+    is_jaw = dilate_mask((subject.figure.face | chin)[crop], JAW_WIDTH)
     marks |= dilate_mask(inner_skin & ~is_jaw & _select_detail(subject, skin, surface), STRAP_SIGMA) & ~is_jaw
     if marks[skin].sum() > MAX_MARKED_SHARE * skin.sum():
         return marks | ~is_jaw
     # What is left between several marks is rarely skin.
     return marks | dilate_mask(marks, STRAP_SIGMA) & ~open_mask(skin & ~marks, MIN_PATCH_RADIUS) & ~is_jaw
+
+
+def _select_foreign_colours(photo: RgbImage, tone: SkinTone) -> np.ndarray:
+    colours = blur_image(photo / np.float32(255), 1)
+    log_colours = convert_to_log(colours)
+    casts = np.linalg.norm(tone.measure_cast(log_colours - tone.log_colour), axis=2)
+    redness, tone_redness = log_colours[..., 0] - log_colours[..., 1], tone.log_colour[0] - tone.log_colour[1]
+    is_highlight = (redness > MIN_HIGHLIGHT_REDNESS * tone_redness) & (redness < tone_redness)
+    is_highlight &= (log_colours > tone.log_colour).all(axis=2)
+    return (casts * colours.max(axis=2) > MAX_SKIN_CAST) & ~is_highlight
 
 
 def _select_detail(subject: Subject, skin: np.ndarray, surface: SkinSurface) -> np.ndarray:

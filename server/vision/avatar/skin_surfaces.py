@@ -33,6 +33,7 @@ TORSO_TEXTURE_COLUMNS = (0.17, 0.42)
 DELTOID_START_INDEX = -3
 DELTOID_POINTS = np.array([(0.92, -0.78), (1.1, 0.0), (1.06, 1.7)])
 DELTOID_ANGLE_RANGE = (-0.12, 0.14)
+UNDERARM_DEPTH = 1.6
 BEZIER_POINT_COUNT = 12
 BOX_MARGIN_PIXELS = 12
 # Rounds the corners between the sampled radii of a limb.
@@ -106,9 +107,11 @@ def _trace_torso_side(shape: BodyShape, neck: Neck, neck_top: float, side: int) 
     neck_side = np.column_stack([neck.compute_axis(neck_rows) + sign * neck.radius, neck_rows])
     fillet = _trace_bezier(np.array([*neck_side[1:], shoulder_line[1]]))
     deltoid = _trace_bezier(np.array([shoulder_line[DELTOID_START_INDEX], *_place_deltoid(arm, sign)]))
+    # The outline returns inside the arm, so that no skin stands below an arm that a pose lifts.
+    underarm = arm.joints[0] + np.array([0, UNDERARM_DEPTH * arm.radii[0]])
     rows = np.linspace(shape.armpits[side, 1], shape.waist_y + TORSO_BELOW_WAIST * shape.torso_length, 16)
     flank = np.column_stack([shape.compute_edges(rows)[:, side], rows])
-    return np.vstack([neck_side[0], fillet, shoulder_line[2:DELTOID_START_INDEX], deltoid, flank])
+    return np.vstack([neck_side[0], fillet, shoulder_line[2:DELTOID_START_INDEX], deltoid, underarm, flank])
 
 
 def _place_deltoid(arm: Limb, sign: int) -> Points:

@@ -27,6 +27,8 @@ MIN_HEADROOM = 0.08
 # Finer detail, such as pores and collarbones, keeps its contrast in a highlight.
 HIGHLIGHT_SIGMA_PIXELS = 3.0
 MAX_RESPONSE_DEVIATION = 0.09
+# A sample's difference from the face in log colour, at equal luminance.
+MAX_SAMPLE_CAST = 0.2
 MAX_SIDE_LIGHT = 0.2
 MAX_CONTRAST = 2.0
 # Relative to the expected contrast. An arm in deep shade shows none, but a synthesised one then looks flat.
@@ -123,6 +125,7 @@ def measure_skin_tone(
     face, groups = _sample_face(person, face_skin), list(map(partial(_sample_surface, person), surfaces, skin_masks))
     legs = [group for group, each in zip(groups, surfaces, strict=True) if each.surface is Surface.LEG]
     upper_body = [group for group, each in zip(groups, surfaces, strict=True) if each.surface is not Surface.LEG]
+    upper_body = [_remove_cloth(group, face) for group in upper_body]
     samples = _SkinPixels(*map(np.concatenate, zip(face, *upper_body, strict=True)))
     deviations = samples.log_colours - samples.log_colours.mean(axis=0)
     luminance = deviations @ LUMINANCE_WEIGHTS
@@ -143,6 +146,14 @@ def measure_skin_tone(
         _measure_grain(samples),
         float(np.percentile(face.log_colours[:, 0], HIGHLIGHT_PERCENTILE)),
     )
+
+
+def _remove_cloth(pixels: _SkinPixels, face: _SkinPixels) -> _SkinPixels:
+    """Drop the samples whose colour is too far from the face's: a collar or a cuff that was parsed as skin."""
+    differences = pixels.log_colours - np.median(face.log_colours, axis=0)
+    casts = differences - np.outer(differences @ LUMINANCE_WEIGHTS, AVERAGE_SHADING_RESPONSE)
+    is_skin = np.linalg.norm(casts, axis=1) < MAX_SAMPLE_CAST
+    return _SkinPixels(*(values[is_skin] for values in pixels))
 
 
 def _measure_shade(median_luminance: float, face: _SkinPixels, legs: Sequence[_SkinPixels]) -> float:

@@ -22,7 +22,9 @@ RIM_SIGMA = 5.0
 HEAD_SHADOW_SIGMA = 7.0
 # How much darker the outline is, in log luminance: the skin turns away from the camera there.
 RIM_DEPTH = 0.17
-HEAD_SHADOW_DEPTH = 0.4
+HEAD_SHADOW_DEPTH = 0.35
+# The shadows of the jaw, the hair and the outline add up to at most this.
+MAX_SHADOW_DEPTH = 0.36
 # In texture v.
 HEAD_SHADOW_END = 0.3
 # Gaussians: distance from the middle, v, width and length in texture coordinates, and height in log luminance.
@@ -44,6 +46,7 @@ def build_torso(subject: Subject, surface: SkinSurface, tone: SkinTone, head: La
     strands = select_moved_strands(subject, head, alpha, surface.box)
     casts_shadow = np.isin(label_map, (Region.FACE, Region.HAIR)) & (surface.texture_points[..., 1] < HEAD_SHADOW_END)
     shading -= HEAD_SHADOW_DEPTH * blur_image(casts_shadow & ~strands, HEAD_SHADOW_SIGMA)
+    shading = np.where(shading < 0, MAX_SHADOW_DEPTH * np.tanh(shading / MAX_SHADOW_DEPTH), shading)
     skin[crop] &= ~select_skin_marks(subject, skin[crop], surface, tone) & ~strands
     # Skin colour that the throat does not lead to is a scarf, a collar or a print.
     skin[crop] = keep_seeded_components(skin[crop], dilate_mask(casts_shadow, 2))

@@ -9,6 +9,7 @@ from vision.avatar.arm_substitution import select_arm_source
 from vision.avatar.assembly import assemble_body
 from vision.avatar.cloth_outline import select_rows
 from vision.avatar.drawing import draw_stroke
+from vision.avatar.finger_gaps import open_finger_gaps
 from vision.avatar.ownership import divide_skin
 from vision.avatar.regions import Region
 from vision.avatar.skin_samples import compute_skin_distance
@@ -194,3 +195,10 @@ def test_arm_that_is_held_out_comes_to_rest_beside_a_substitute_arm(subject, mon
     source = select_arm_source(replace(subject, measurement=measurement), 0)
 
     assert source.subject.measurement.shape.arms[0].end_direction[1] > 0.98
+
+
+def test_thumbnail_in_the_colour_of_the_backdrop_is_not_a_gap(subject):
+    nail = draw_stroke(subject.figure.landmarks.hands[0][3:5], 2, CANVAS.shape) & (subject.label_map == Region.SKIN)
+    painted = paint_subject(subject, nail, subject.photo[0, 0])
+
+    assert (open_finger_gaps(painted.figure, subject.label_map)[nail] == Region.SKIN).all()

@@ -148,3 +148,7 @@ def test_green_light_on_an_arm_is_removed():
 
 def test_sunlit_arm_lightens_the_tone_by_less_than_its_light():
     assert measure_tone_gain(*paint_limb(Surface.ARM, SHADED, LIT)) < 0.3  # the arm is 0.55 above the face's tone
+
+
+def test_white_sleeve_that_was_parsed_as_skin_does_not_change_the_tone():
+    assert measure_tone_gain(*paint_limb(Surface.ARM, LIT, (225, 230, 240))) == 0
