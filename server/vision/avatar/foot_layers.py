@@ -55,7 +55,13 @@ class FootCutout:
 def build_photographed_foot(subject: Subject, side: int) -> Layer:
     """Return the foot as it shows below the photographed clothes."""
     region, torso_length = subject.measurement.feet[side], subject.measurement.shape.torso_length
-    mask = region.mask if region.opening is None else _remove_floor_shadow(region.mask, torso_length)
+    if region.opening is None:
+        # A hem may leave too little of a shoe for a foot region, or cut a piece off it.
+        left, right = subject.measurement.feet
+        is_own_side = (np.arange(CANVAS.right) > (left.ankle[0] + right.ankle[0]) / 2) == side
+        mask = region.mask | (subject.label_map == Region.SHOES) & ~left.mask & ~right.mask & is_own_side
+    else:
+        mask = _remove_floor_shadow(region.mask, torso_length)
     return extract_part(subject.person, mask, dilate_mask(mask, 2) & subject.figure.silhouette)
 
 

@@ -1,6 +1,7 @@
 """Chooses the foot that stands in for one that is hidden, overlapped or in mid-stride. Lengths are in torso lengths."""
 
 from collections.abc import Sequence
+from dataclasses import replace
 
 import numpy as np
 
@@ -11,18 +12,18 @@ from vision.avatar.regions import Region
 from vision.avatar.sandal import add_sandal
 from vision.avatar.skin_tone import SkinTone, convert_from_log, convert_to_log
 from vision.avatar.subject import Subject
-from vision.body.shape import SIDES, BodyShape
-from vision.geometry import compute_angle
-from vision.layer import CANVAS, Box
+from vision.body.shape import OUTWARD_SIGNS, SIDES, BodyShape
+from vision.geometry import EPSILON, compute_angle
+from vision.layer import Box
 from vision.raster import smoothstep
 
 MAX_PAIR_SOLE_STEP = 0.1
 # A wider foot is turned out, and is seen from the side.
 MAX_FRONTAL_WIDTH = 0.36
 MAX_TURNED_WIDTH = 0.44
+MAX_STRAIGHT_TURNOUT = 0.5
 MIN_MOVABLE_HEIGHT_PIXELS = 50
 MAX_MOVABLE_TILT_RADIANS = np.radians(15)
-MAX_MOVABLE_SKIN_SHARE = 0.8
 TOE_HEIGHT = 0.13
 # Of both feet together. What is wider on the floor is a hem.
 MAX_TOES_WIDTH = 0.62
@@ -58,24 +59,31 @@ def is_matching_pair(shape: BodyShape) -> bool:
 
 def select_movable_foot(subject: Subject, own_feet: Sequence[FootCutout | None]) -> FootCutout | None:
     """Return the one of `own_feet` that best suits another leg."""
-    movable_feet = [foot for side in SIDES if (foot := own_feet[side]) and _is_movable(subject, foot, side)]
+    movable_feet = [
+        _assign_side(foot, side) for side in SIDES if (foot := own_feet[side]) and _is_movable(subject, foot, side)
+    ]
     max_width = MAX_FRONTAL_WIDTH * subject.measurement.shape.torso_length
     frontal_feet = [foot for foot in movable_feet if foot.layer.box.shape[1] < max_width]
     # In a stride, the nearer foot is flat on the floor.
     return max(frontal_feet or movable_feet, key=lambda foot: foot.layer.box.bottom, default=None)
 
 
+def _assign_side(foot: FootCutout, side: int) -> FootCutout:
+    """Count a foot that points ahead as turned outwards, so that only its copy for the other leg is mirrored."""
+    if abs(foot.turnout) > MAX_STRAIGHT_TURNOUT:
+        return foot
+    return replace(foot, turnout=OUTWARD_SIGNS[side] * max(abs(foot.turnout), EPSILON))
+
+
 def _is_movable(subject: Subject, foot: FootCutout, side: int) -> bool:
-    """Return whether `foot` is a whole shoe, upright and not seen from the side."""
-    shape, alpha = subject.measurement.shape, foot.layer.alpha
-    skin = subject.measurement.skin.legs[side][foot.layer.box.get_slices(CANVAS)]
+    """Return whether `foot` is whole, upright and not seen from the side."""
+    shape = subject.measurement.shape
     _, knee, ankle = shape.legs[side].joints
     height, width = foot.layer.box.shape
     return bool(
         width < MAX_TURNED_WIDTH * shape.torso_length
         and height > MIN_MOVABLE_HEIGHT_PIXELS
         and abs(compute_angle(ankle - knee)) < MAX_MOVABLE_TILT_RADIANS
-        and (skin * alpha).sum() < MAX_MOVABLE_SKIN_SHARE * alpha.sum()
     )
 
 

@@ -51,8 +51,7 @@ def build_kept_bottom(subject: Subject, lower: np.ndarray, behind_arms: np.ndarr
     top = (label_map == Region.UPPER) & ~lower
     items = subject.measurement.foreign_items
     occluders = behind_arms | items
-    hems = (label_map == Region.SHOES) & ~left_foot.mask & ~right_foot.mask
-    cloth = remove_slivers(keep_seeded_components(lower | hems, lower) & ~occluders, select_body_width(shape))
+    cloth = remove_slivers(lower & ~occluders, select_body_width(shape))
     top_y, hem_y = find_row_range(cloth, shape.crotch[1])
     overhangs, under_tails = select_overhangs(cloth, silhouette, shape)
     cloth &= ~overhangs

@@ -5,6 +5,7 @@ from dataclasses import replace
 import cv2
 import numpy as np
 
+from vision.arrays import FloatArray
 from vision.avatar.regions import Region
 from vision.avatar.skin_surfaces import SkinSurface
 from vision.avatar.skin_synthesis import paint_skin
@@ -14,7 +15,6 @@ from vision.body.parts import SkinPart
 from vision.body.shape import Limb
 from vision.layer import Layer
 from vision.raster import resize_image, sample_image, smoothstep
-from vision.warp.ankle import measure_leg_on_rows
 
 # Positions along the leg.
 LEG_END_FADE = (1.14, 1.11)
@@ -45,8 +45,14 @@ def move_leg(part: SkinPart, source: Limb, target: Limb) -> SkinPart:
     points = box.create_grid()
     rows = points[:, :1, 1].copy()
     points[..., 1] += np.interp(rows, target.joints[:, 1], (source.joints - target.joints)[:, 1])
-    points[..., 0] += measure_leg_on_rows(source, points[:, :1, 1])[0] - measure_leg_on_rows(target, rows)[0]
+    points[..., 0] += _find_centres(source, points[:, :1, 1]) - _find_centres(target, rows)
     points -= part.layer.box.origin
     texture_map = resize_image(part.texture_map.astype(np.float32), part.layer.box.shape)
     texture_map = resize_image(sample_image(texture_map, points, cv2.BORDER_REPLICATE), part.texture_map.shape)
     return SkinPart(part.surface, Layer(sample_image(part.layer.pixels, points), box), texture_map.astype(np.float16))
+
+
+def _find_centres(leg: Limb, rows: FloatArray) -> FloatArray:
+    """Return the x of the centre line on `rows`. It keeps its slant below the ankle, as the painted leg does."""
+    columns, leg_rows = leg.compute_centres(np.linspace(0, LEG_END_FADE[0], 40)).T
+    return np.asarray(np.interp(rows, np.maximum.accumulate(leg_rows), columns))

@@ -34,11 +34,11 @@ def build_stance(subject: Subject, tone: SkinTone, photographed_legs: tuple[Skin
         legs = tuple(
             move_leg(photographed_legs[side], photographed.legs[side], shape.legs[side]) for side in moved_sides
         )
-        # A shoe from the model would not match the person's other one.
+        # Unless both feet are usable, one substitute stands on both legs.
         keeps_both = all(own_feet) and (movable_foot is None or is_matching_pair(photographed))
         shifts = np.round([shape.feet[side].toe - photographed.feet[side].toe for side in SIDES]).astype(int).tolist()
         feet = [
-            foot.translate(*shift) if foot and (keeps_both or foot is movable_foot) else None
+            foot.translate(*shift) if foot and keeps_both else None
             for foot, shift in zip(own_feet, shifts, strict=True)
         ]
     else:

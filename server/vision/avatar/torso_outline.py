@@ -26,6 +26,8 @@ MAX_AXIS_SHIFT = 0.06
 MAX_THIGH_GAP = 0.24
 MIN_SHOULDER_SPAN = 0.58
 MIN_HIP_SPAN = 0.35
+# Per width of the clothes at the hips.
+MAX_FITTED_WAIST = 0.82
 # Shares of the way from the crotch to the knees, and the width at the second relative to that at the first.
 SKIRT_WIDTH_POSITIONS = (0.2, 0.7)
 MIN_SKIRT_WIDTH = 0.95
@@ -84,6 +86,10 @@ def estimate_torso_edges(
         hip_span = max(compute_distance(*landmarks.get_pair(Joint.HIP)), MIN_HIP_SPAN * torso_length)
         widest = hip_span / 2 * girth_factor * np.interp(levels, PROFILE_LEVELS, MAX_SKIRTED_PROFILE)
     is_under_top = ((label_map[rows] == Region.UPPER) & ~occluders[rows]).any(axis=1) | is_skirted
+    waist_width, hip_width = np.interp([WAIST_LEVEL, HIP_LEVEL], levels, extents.sum(axis=1))
+    # A skirt that is drawn in at the waist shows the body there, however wide the sleeves are.
+    if is_skirted and waist_width < MAX_FITTED_WAIST * hip_width:
+        ease = 0
     looseness = ease * gaussian_filter1d(is_under_top.astype(float), ROW_SIGMA_PIXELS)
     max_flare = np.interp(levels, FLARE_LEVELS, AVERAGE_FLARE if is_skirted else MAX_FLARE)
     sides = []

@@ -10,7 +10,7 @@ from vision.avatar.subject import Subject
 from vision.avatar.trouser_hems import select_hem_notches
 from vision.body.parts import UnmovedClothes
 from vision.body.shape import SIDES
-from vision.layer import CANVAS, Layer
+from vision.layer import CANVAS, Layer, composite_layers
 from vision.raster import dilate_mask, erode_mask, keep_seeded_components
 from vision.render.coverage import create_coverage_zone
 
@@ -21,6 +21,7 @@ SLEEVE_REACH = 0.2
 HAND_REACH = 0.06
 # The head's layers have the better outline, so hair is left to them this far from the backdrop.
 HAIR_INSET_PIXELS = 6
+HEM_SAMPLE_REACH_PIXELS = 40
 
 
 def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
@@ -37,8 +38,7 @@ def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
         erode_mask(figure.silhouette, HAIR_INSET_PIXELS) | dilate_mask(~is_head & figure.silhouette, 2)
     )
     whole = np.isin(label_map, (Region.SKIN, Region.UPPER, Region.LOWER)) & ~legs | inner_head
-    for foot in subject.measurement.feet:
-        whole = whole & ~foot.mask | select_hem_notches(figure, label_map == Region.LOWER, foot.mask)
+    whole &= ~subject.measurement.feet[0].mask & ~subject.measurement.feet[1].mask
 
     trunk = select_body_width(shape) & select_rows(shape.armpits[0, 1], shape.hip_centre[1])
     is_top = (label_map == Region.UPPER) | (label_map != Region.LOWER) & (trunk | ~below_waist)
@@ -50,12 +50,20 @@ def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
         subject.person, top & trunk & select_rows(shape.waist_y + MIDRIFF_RANGE[0] * shape.torso_length), trunk
     )
     return UnmovedClothes(
-        whole=extract_part(subject.person, whole),
+        whole=composite_layers([extract_part(subject.person, whole), _build_level_hems(subject)]),
         legs=extract_part(subject.person, legs, dilate_mask(legs, OVERLAP) & whole),
         top=_crop_to_mask(layer, dilate_mask(top, OVERLAP) | trunk & ~below_waist),
         tail=_crop_to_mask(tail, ~erode_mask(top, OVERLAP) & dilate_mask(label_map == Region.LOWER, OVERLAP)),
         arms=_crop_to_mask(layer, dilate_mask(arms, OVERLAP) & ~erode_mask(top, 1)),
     )
+
+
+def _build_level_hems(subject: Subject) -> Layer:
+    """Paint the notches that the old shoes leave in the trouser hems."""
+    cloth = subject.label_map == Region.LOWER
+    left, right = (select_hem_notches(subject.figure, cloth, foot.mask) for foot in subject.measurement.feet)
+    hems = extract_part(subject.person, cloth & dilate_mask(left | right, HEM_SAMPLE_REACH_PIXELS), left | right)
+    return _crop_to_mask(hems, dilate_mask(left | right, OVERLAP))
 
 
 def _has_bare_trunk(subject: Subject) -> bool:

@@ -42,9 +42,28 @@ def test_trousers_in_full_view_need_no_substitute(subject):
 
 
 def test_trousers_under_a_tunic_get_a_substitute_in_their_colour(subject):
-    tunic_subject, _ = cover_thighs(subject, Region.LOWER)
+    tunic_subject, tunic = cover_thighs(subject, Region.LOWER)
 
-    assert select_substitute_colour(replace(tunic_subject, is_one_piece=True)) * 255 == pytest.approx(NAVY)
+    colour = select_substitute_colour(replace(tunic_subject, is_one_piece=True, dress_skirt=tunic))
+
+    assert colour * 255 == pytest.approx(NAVY)
+
+
+def test_skirt_of_a_dress_needs_no_substitute(subject):
+    dress = replace(subject, is_one_piece=True, dress_skirt=subject.label_map == Region.LOWER)
+
+    assert select_substitute_colour(dress) is None
+
+
+def test_lowest_tier_of_a_long_dress_is_not_taken_for_trousers(subject):
+    shape = subject.measurement.shape
+    dress = select_body_width(shape, 30)[round(shape.crotch[1])] & select_rows(
+        shape.waist_y, shape.legs[0].joints[2, 1]
+    )
+    label_map = np.where(dress, Region.LOWER, subject.label_map).astype(np.uint8)
+    upper_tiers = dress & select_rows(bottom=shape.legs[0].joints[1, 1])
+
+    assert select_substitute_colour(replace(subject, label_map=label_map, dress_skirt=upper_tiers)) is None
 
 
 def test_trousers_under_a_long_coat_get_a_substitute_in_their_colour(subject):

@@ -4,8 +4,9 @@ import numpy as np
 import pytest
 
 from training.limbs.train_feet import TEXTURE_BOX, average_feet
+from vision.avatar.foot_layers import cut_out_foot
 from vision.avatar.foot_model import FootKind
-from vision.avatar.foot_substitution import create_model_foot
+from vision.avatar.foot_substitution import create_model_foot, select_movable_foot
 from vision.avatar.skin_tone import AVERAGE_SHADING_RESPONSE, SkinTone, convert_to_log
 from vision.garment.cutout import compute_mean_colour
 from vision.tests.sample_subjects import load_subject, paint_subject
@@ -25,6 +26,15 @@ def list_model_foot_colours(left_colour, right_colour, has_bare_ankle=False, ank
     subject = paint_subject(paint_subject(subject, feet[0].mask, left_colour), feet[1].mask, right_colour)
     layer = create_model_foot(subject, TONE).layer
     return 255 * layer.colour[layer.alpha > 0.9]
+
+
+def test_copy_of_a_foot_that_points_ahead_is_mirrored_for_the_other_leg():
+    subject = load_subject("figure_1")
+    left_foot = replace(cut_out_foot(subject, 0), turnout=0.2)
+
+    substitute = select_movable_foot(subject, [left_foot, None])
+
+    assert np.array_equal(substitute.turn_outwards(1).layer.pixels, left_foot.layer.pixels[:, ::-1])
 
 
 def test_black_shoe_loses_its_colour_cast():
