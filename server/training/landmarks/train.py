@@ -2,7 +2,6 @@
 
 import argparse
 from functools import partial
-from pathlib import Path
 
 import numpy as np
 import torch
@@ -16,6 +15,7 @@ from training.landmarks.examples import sample_example
 from training.landmarks.labels import load_garments
 from training.landmarks.network import OUTPUT_NAMES, LandmarkNetwork
 from training.loop import minimize_losses
+from training.runs import create_argument_parser, initialize_network
 from vision.garment.landmark_input import INPUT_SIZE
 
 BATCH_SIZE = 12
@@ -38,23 +38,14 @@ def compute_losses(network: LandmarkNetwork, batch: Batch) -> Tensor:
 
 
 def parse_arguments() -> argparse.Namespace:
-    parser = argparse.ArgumentParser(description="Write the ONNX file output_path, and a checkpoint beside it.")
-    parser.add_argument("photo_directory", type=Path)
-    parser.add_argument("output_path", type=Path)
-    parser.add_argument("--steps", type=int, required=True)
-    parser.add_argument("--checkpoint", type=Path, help="initial weights; the default is an untrained decoder")
+    parser = create_argument_parser()
     parser.add_argument("--learning-rate", type=float, default=LEARNING_RATE)
-    parser.add_argument("--seed", type=int, default=0)
     return parser.parse_args()
 
 
 def main() -> None:
     arguments = parse_arguments()
-    torch.manual_seed(arguments.seed)
-    torch.set_flush_denormal(True)
-    network = LandmarkNetwork().to(memory_format=torch.channels_last)
-    if arguments.checkpoint:
-        network.load_state_dict(torch.load(arguments.checkpoint))
+    network = initialize_network(LandmarkNetwork, arguments)
     garments, generator = load_garments(arguments.photo_directory), np.random.default_rng(arguments.seed)
     examples = EncodedExamples(
         lambda: sample_example(garments[generator.integers(len(garments))], generator), network.frozen_encoder

@@ -1,8 +1,6 @@
 """Train the shoe network: python -m training.shoes.train --help"""
 
-import argparse
 from functools import partial
-from pathlib import Path
 
 import numpy as np
 import torch
@@ -13,6 +11,7 @@ from torch.utils.data import DataLoader
 from training.encoding import Batch, EncodedExamples, get_feature_maps
 from training.garments.checkpoints import save_checkpoint
 from training.loop import minimize_losses
+from training.runs import create_argument_parser, initialize_network
 from training.shoes.examples import sample_example
 from training.shoes.labels import load_labelled_shoes
 from training.shoes.network import ShoeNetwork
@@ -39,30 +38,15 @@ def compute_losses(network: ShoeNetwork, batch: Batch) -> Tensor:
     return LOSS_WEIGHTS * torch.hstack([map_losses, view_loss, style_loss])
 
 
-def parse_arguments() -> argparse.Namespace:
-    parser = argparse.ArgumentParser(description="Write the ONNX file output_path.")
-    parser.add_argument("photo_directory", type=Path)
-    parser.add_argument("cutout_directory", type=Path, help="cache of the photos' cut-outs")
-    parser.add_argument("output_path", type=Path)
-    parser.add_argument("--steps", type=int, required=True)
-    parser.add_argument("--initial-weights", type=Path, help="the .pt file of an earlier run, to fine-tune")
-    parser.add_argument("--seed", type=int, default=0)
-    return parser.parse_args()
-
-
 def main() -> None:
-    arguments = parse_arguments()
-    torch.manual_seed(arguments.seed)
-    torch.set_flush_denormal(True)
+    arguments = create_argument_parser({"cutout_directory": "cache of the photos' cut-outs"}).parse_args()
     arguments.cutout_directory.mkdir(parents=True, exist_ok=True)
     shoes = load_labelled_shoes(arguments.photo_directory, arguments.cutout_directory)
-    network = ShoeNetwork().to(memory_format=torch.channels_last)
-    if arguments.initial_weights:
-        network.load_state_dict(torch.load(arguments.initial_weights))
+    network = initialize_network(ShoeNetwork, arguments)
     generator = np.random.default_rng(arguments.seed)
     examples = EncodedExamples(partial(sample_example, shoes, generator), network.frozen_encoder)
     batch_losses = (compute_losses(network, batch) for batch in DataLoader(examples, BATCH_SIZE))
-    learning_rate = FINE_TUNING_LEARNING_RATE if arguments.initial_weights else LEARNING_RATE
+    learning_rate = FINE_TUNING_LEARNING_RATE if arguments.checkpoint else LEARNING_RATE
     optimizer = torch.optim.AdamW(network.trained_layers.parameters(), learning_rate, weight_decay=WEIGHT_DECAY)
     save = partial(
         save_checkpoint, onnx_path=arguments.output_path, output_names=OUTPUT_NAMES, trace_inputs=TRACE_INPUTS
