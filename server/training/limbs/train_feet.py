@@ -18,9 +18,8 @@ from scipy.interpolate import RBFInterpolator
 from training.limbs.alignment import align_image
 from vision.arrays import FloatArray, Points
 from vision.avatar.foot_model import TEXELS_PER_PIXEL, WEIGHTS_PATH, FootKind, FootModel
-from vision.avatar.matte import smooth_outline
 from vision.layer import Box
-from vision.raster import blur_image, erode_mask, fill_polygon, fill_unknown, resize_image, sample_image
+from vision.raster import blur_image, erode_mask, fill_polygon, fill_unknown, resize_image, sample_image, smooth_outline
 from vision.serialization import serialize_dataclass
 
 LABELS_PATH = Path(__file__).with_name("foot_labels.json")

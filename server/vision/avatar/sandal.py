@@ -3,10 +3,9 @@
 import numpy as np
 
 from vision.arrays import FloatArray
-from vision.avatar.matte import smooth_outline
 from vision.geometry import project_on_polyline
 from vision.layer import Layer, composite_layers
-from vision.raster import blur_image, dilate_mask, fill_polygon, smoothstep
+from vision.raster import blur_image, dilate_mask, fill_polygon, smooth_outline, smoothstep
 
 SOLE_OUTLINE = np.array(
     [(1.02, 0.5), (0.95, 0.75), (0.92, 0.93), (0.72, 1.03), (0.35, 1.0), (0.04, 0.92), (-0.04, 0.8), (0.3, 0.6)]

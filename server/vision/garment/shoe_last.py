@@ -10,13 +10,12 @@ import cv2
 import numpy as np
 
 from vision.arrays import FloatArray, Mask, Points
-from vision.avatar.matte import smooth_outline
 from vision.garment.lengths import evaluate_curve
 from vision.garment.outline import smooth_sequence
 from vision.garment.shoe_model import OUTLINE_SIGMA_PIXELS, PIXELS_PER_LENGTH, compute_coordinates
 from vision.geometry import normalize_vectors, rotate_vectors
 from vision.layer import Box, Layer
-from vision.raster import SUBPIXEL_BITS, blur_image, fill_unknown, smoothstep
+from vision.raster import SUBPIXEL_BITS, blur_image, fill_unknown, smooth_outline, smoothstep
 from vision.warp.mesh import shade_pixels
 
 # In radians: how far a standing person's toe turns outwards, and how steeply the camera looks down on it.

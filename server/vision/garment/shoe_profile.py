@@ -10,13 +10,12 @@ import cv2
 import numpy as np
 
 from vision.arrays import FloatArray, Points
-from vision.avatar.matte import smooth_outline
 from vision.garment.cutout import Cutout
 from vision.garment.shoe_model import OUTLINE_SIGMA_PIXELS
 from vision.garment.shoe_photo import ShoePhoto
 from vision.garment.shoe_side_foot import compute_positions
 from vision.layer import Box
-from vision.raster import blur_image, compute_inner_distance, fill_unknown, sample_image
+from vision.raster import blur_image, compute_inner_distance, fill_unknown, sample_image, smooth_outline
 
 HALF_WIDTH_BY_POSITION = {0.2: 0.12, 0.45: 0.13, 0.68: 0.165, 0.85: 0.145, 1.0: 0.1}
 ROUNDING_RADIUS = 0.13

@@ -8,7 +8,6 @@ from dataclasses import replace
 import numpy as np
 
 from vision.arrays import FloatArray, Mask
-from vision.avatar.matte import smooth_outline
 from vision.detection.colour_evidence import fill_convex_hull
 from vision.garment.outline import find_column_extents, smooth_sequence, trace_contour
 from vision.garment.shoe_foot import Foot, warp_bare_foot
@@ -28,6 +27,7 @@ from vision.raster import (
     fill_polygon,
     keep_seeded_components,
     open_mask,
+    smooth_outline,
     smoothstep,
 )
 

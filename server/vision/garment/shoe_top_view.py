@@ -8,7 +8,6 @@ from dataclasses import dataclass, replace
 import numpy as np
 
 from vision.arrays import FloatArray
-from vision.avatar.matte import smooth_outline
 from vision.garment.lengths import evaluate_curve
 from vision.garment.shoe_foot import Foot, assemble_shoe, warp_bare_foot
 from vision.garment.shoe_last import (
@@ -33,7 +32,7 @@ from vision.garment.shoe_photo import ShoePhoto
 from vision.garment.shoe_thong import THONG_THROAT_POSITION, draw_thong
 from vision.garment.shoe_top_photo import TopPhoto, trace_top_photo
 from vision.layer import Box, Layer, composite_layers
-from vision.raster import dilate_mask, fill_unknown, smoothstep
+from vision.raster import dilate_mask, fill_unknown, smooth_outline, smoothstep
 
 # A camera in front of the shoe sees its throat nearer to the heel than it is.
 THROAT_Y_BY_POSITION = {0.15: 0.39, 0.35: 0.43, 0.5: 0.55, 0.8: 0.8}
