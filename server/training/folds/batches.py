@@ -17,12 +17,12 @@ from vision.raster import sample_image
 
 # In rows of the style embedding.
 CROP_ROW_COUNT = 8
-UNSTYLED_ROW_COUNT_RANGE = (2, 6)
+UNSTYLED_ROW_COUNT_RANGE = (2, 4)
 # The share of crops in which a band of rows has no style, which teaches the model to join two styles.
-UNSTYLED_BAND_SHARE = 0.5
+UNSTYLED_BAND_SHARE = 0.3
 # Deviation of a smooth random displacement along x and y, in cells. It leaves the folds' exact course to the noise.
-JITTER_CELLS = (0.9, 1.5)
-JITTER_GRID_SHAPE = (3, 3)
+JITTER_CELLS = (0.6, 1.0)
+JITTER_GRID_SHAPE = (2, 2)
 
 
 class Batch(NamedTuple):

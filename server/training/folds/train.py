@@ -21,7 +21,7 @@ LEARNING_RATE = 2.5e-3
 # A row of the embedding is in few of the batches.
 EMBEDDING_LEARNING_RATE = 3e-2
 # Times are logit-normal and mostly early, when the flow decides where the folds lie.
-TIME_LOGIT_MEAN = -0.8
+TIME_LOGIT_MEAN = -1.0
 TIME_LOGIT_DEVIATION = 1.2
 # Weight of the error in the slopes, which keeps the edges of folds sharp.
 SLOPE_WEIGHT = 1.5

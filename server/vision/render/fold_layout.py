@@ -29,9 +29,13 @@ TORSO_TOP_HEIGHT = 0.05
 MIN_TORSO_PANEL_LENGTH = 0.8
 # Fabric that ends further below the hips hangs like a skirt, from this far below the waist.
 MIN_SKIRT_LENGTH = 0.3
-SKIRT_FADE_LENGTH = 0.5
+SKIRT_FADE_LENGTH = 0.4
+# The weight of a skirt pulls the torso above it smooth.
+SKIRTED_TORSO_WEIGHT = 0.65
 # Positions along a wide trouser leg over which its creases give way to hanging folds.
 WIDE_LEG_FADE_RANGE = (-0.1, 0.35)
+# The outermost columns of a panel can show what lay beside the garment in a training photo.
+BORDER_SHARE = 0.05
 # The share of a panel's height over which its folds fade in.
 TOP_FADE_SHARE = 0.06
 
@@ -133,7 +137,7 @@ def place_on_trunk(material: Material, shape: BodyShape, grid: FabricGrid) -> It
         top_y = shape.shoulder_centre[1] - TORSO_TOP_HEIGHT * torso_length
         end_y = shape.crotch[1] if has_skirt else max(hem_y, top_y + MIN_TORSO_PANEL_LENGTH * torso_length)
         rows = (y - top_y) / (end_y - top_y)
-        weights = (1 - skirt_shares) * smoothstep(0, TOP_FADE_SHARE, rows)
+        weights = (SKIRTED_TORSO_WEIGHT if has_skirt else 1) * (1 - skirt_shares) * smoothstep(0, TOP_FADE_SHARE, rows)
         yield Placement(Panel.TORSO, 0, material, box, _compute_coordinates(rows, x, is_part), weights)
 
 
@@ -149,4 +153,4 @@ def _compute_coordinates(rows: FloatArray, offsets: FloatArray, is_part: np.ndar
         extents = grey_closing(np.interp(band_rows, band_rows[is_measured], extents[is_measured]), NOTCH_BAND_COUNT)
         edges.append(sign * np.interp(rows, band_rows, gaussian_filter1d(extents, 1, mode="nearest")))
     columns = (offsets - edges[0]) / np.maximum(edges[1] - edges[0], 1)
-    return np.stack([columns, rows], axis=-1, dtype=np.float32)
+    return np.stack([np.clip(columns, BORDER_SHARE, 1 - BORDER_SHARE), rows], axis=-1, dtype=np.float32)

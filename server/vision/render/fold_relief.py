@@ -14,26 +14,21 @@ from vision.render.figure import NEW_FABRICS, Material
 from vision.render.fold_layout import GRID_STEP, Placement
 
 # Deviation of the log luminance on a mid-grey fabric that is smooth in its photo.
-FOLD_STRENGTHS = {Panel.SLEEVE: 0.07, Panel.LEG: 0.065, Panel.TORSO: 0.06, Panel.SKIRT: 0.05}
-# The drape in a garment's photo has no elbow or knee creases, so it replaces less of a limb's folds.
-LIMB_AMPLITUDE_EXPONENT = 0.6
+FOLD_STRENGTHS = {Panel.SLEEVE: 0.065, Panel.LEG: 0.056, Panel.TORSO: 0.06, Panel.SKIRT: 0.05}
+# The drape in a garment's photo replaces most of a skirt's folds, but has no elbow or knee creases.
+AMPLITUDE_EXPONENTS = {Panel.SLEEVE: 0.6, Panel.LEG: 0.6, Panel.TORSO: 1.0, Panel.SKIRT: 1.5}
 # Lifts the edges of creases above the broad shadows, which alone would look like stains.
 SHARPENING = 0.7
 SHARPENING_BLUR_CELLS = 2
-# Log gain of the light from above and from the left, at equally spaced points of each panel.
+# Gain in percent of the light from above and from the left, at equally spaced points of each panel.
 FORM_LIGHTS = {
-    Panel.SLEEVE: (
-        (0.05, 0.05, 0.05, 0.05),
-        (0.03, 0.02, -0.02, -0.12),
-        (0.02, 0.02, -0.01, -0.1),
-        (0, 0.02, 0, -0.03),
-    ),
-    Panel.LEG: ((0.0, 0.05, 0.04, -0.02), (0, 0.03, 0.02, -0.04), (-0.02, 0, 0, -0.03), (-0.04, -0.03, -0.03, -0.05)),
-    Panel.TORSO: ((0.06, 0.06, 0.05, 0.04), (0.04, 0.05, 0.02, -0.07), (0, 0.02, -0.02, -0.12), (0, 0, -0.04, -0.1)),
-    Panel.SKIRT: ((0.02, 0.04, 0.01, -0.06), (0.02, 0.03, 0, -0.05), (0.01, 0.01, -0.02, -0.05), (0, 0, -0.03, -0.06)),
+    Panel.SLEEVE: ((5, 5, 5, 5), (3, 2, -2, -12), (2, 2, -1, -10), (0, 2, 0, -3)),
+    Panel.LEG: ((0, 5, 4, -2), (0, 3, 2, -4), (-2, 1, 1, -3), (-4, -2, -2, -5)),
+    Panel.TORSO: ((6, 6, 5, 4), (4, 5, 3, -6), (1, 3, 0, -10), (0, 1, -2, -8)),
+    Panel.SKIRT: ((4, 5, 3, -3), (4, 5, 3, -2), (4, 4, 2, -2), (3, 3, 1, -2)),
 }
 # Per unit of log luminance: how far the outline moves out, and how far a print moves up and sideways.
-RIPPLE_PIXELS_PER_UNIT = 30
+RIPPLE_PIXELS_PER_UNIT = 22
 PRINT_SHIFT_PIXELS_PER_UNIT = (9, 11)
 MAX_SHIFT_PIXELS = 2
 RIPPLE_DEPTH_CELLS = 2
@@ -50,11 +45,13 @@ def draw_folds(
     for placement in placements:
         panel, cells = placement.panel, placement.box
         box = Box(*(GRID_STEP * edge for edge in (cells.left, cells.top, cells.right, cells.bottom)))
-        amplitude = amplitudes[placement.material] ** (LIMB_AMPLITUDE_EXPONENT if panel.is_limb else 1)
+        amplitude = amplitudes[placement.material] ** AMPLITUDE_EXPONENTS[panel]
         folds = FOLD_STRENGTHS[panel] * amplitude * samples[panel, placement.sample_index]
         light = cv2.resize(np.array(FORM_LIGHTS[panel], np.float32), panel.shape[::-1], interpolation=cv2.INTER_CUBIC)
         points = resize_image(placement.coordinates * np.array(panel.shape[::-1], np.float32) - 0.5, box.shape)
-        values = cv2.remap(np.dstack([folds, light]), *cv2.split(points), cv2.INTER_CUBIC, None, cv2.BORDER_REPLICATE)
+        values = cv2.remap(
+            np.dstack([folds, light / 100]), *cv2.split(points), cv2.INTER_CUBIC, None, cv2.BORDER_REPLICATE
+        )
         window = box.get_slices(map_box)
         weights = resize_image(placement.weights, box.shape) * (material_map[window] == placement.material)
         gains[window] += weights[..., None] * values

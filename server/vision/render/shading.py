@@ -23,7 +23,7 @@ WHITE_RANGE = (0.88, 1.0)
 WHITE_GAIN = 0.972
 # Factors for folds on black and on white fabric. Black shows them by their highlights, and white by their shadows.
 SHADOW_CONTRASTS = (1.5, 0.5)
-HIGHLIGHT_CONTRASTS = (1.9, 0.15)
+HIGHLIGHT_CONTRASTS = (1.6, 0.15)
 HIGHLIGHT_HEADROOM_SHARE = 0.5
 INTERREFLECTION = 0.7
 # An outer layer hides this much of the body's form.
