@@ -10,7 +10,7 @@ from vision.render.fold_relief import draw_folds
 from vision.warp.mesh import shade_pixels
 
 # The top is stored with the avatar, so its folds are the same in every render.
-SEED = 4
+SEED = 7
 # The fabric is dark, and has no texture or seams of its own.
 CONTRAST = 1.8
 

@@ -49,9 +49,8 @@ def draw_folds(
         folds = FOLD_STRENGTHS[panel] * amplitude * samples[panel, placement.sample_index]
         light = cv2.resize(np.array(FORM_LIGHTS[panel], np.float32), panel.shape[::-1], interpolation=cv2.INTER_CUBIC)
         points = resize_image(placement.coordinates * np.array(panel.shape[::-1], np.float32) - 0.5, box.shape)
-        values = cv2.remap(
-            np.dstack([folds, light / 100]), *cv2.split(points), cv2.INTER_CUBIC, None, cv2.BORDER_REPLICATE
-        )
+        texture = np.dstack([folds, light / 100])
+        values = cv2.remap(texture, points[..., 0], points[..., 1], cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE)
         window = box.get_slices(map_box)
         weights = resize_image(placement.weights, box.shape) * (material_map[window] == placement.material)
         gains[window] += weights[..., None] * values
@@ -66,8 +65,9 @@ def bend_fabric(pixels: FloatArray, folds: FloatArray, materials: np.ndarray) ->
     """Move the print and the outline of new fabric with `folds`. `materials` is the grid over the same area."""
     relief = blur_image(resize_image(folds, materials.shape), 0.8)[..., None]
     silhouette = blur_image(materials != Material.BACKGROUND, RIPPLE_DEPTH_CELLS)
+    slopes_y, slopes_x = np.gradient(silhouette)
     # Of unit length on the outline.
-    inward = np.dstack(np.gradient(silhouette)[::-1]) * RIPPLE_DEPTH_CELLS * np.sqrt(2 * np.pi)
+    inward = np.dstack([slopes_x, slopes_y]) * RIPPLE_DEPTH_CELLS * np.sqrt(2 * np.pi)
     interior_shares = smoothstep(0.7, 1, silhouette)[..., None]
     shifts = relief * (RIPPLE_PIXELS_PER_UNIT * inward + interior_shares * PRINT_SHIFT_PIXELS_PER_UNIT)
     # Skin and kept clothes stay where they are.
