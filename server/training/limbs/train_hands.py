@@ -9,12 +9,11 @@ import numpy as np
 from training.limbs.train import load_subject
 from vision.arrays import FloatArray
 from vision.avatar.hand_model import WEIGHTS_PATH, HandModel
-from vision.avatar.matte import smooth_outline
 from vision.avatar.skin_surfaces import locate_hand_texture
 from vision.avatar.skin_tone import AVERAGE_SHADING_RESPONSE, FLUSH_RESPONSE, convert_to_log
 from vision.avatar.subject import Subject
 from vision.layer import Box
-from vision.raster import blur_image, erode_mask, fill_unknown, sample_image
+from vision.raster import blur_image, erode_mask, fill_unknown, sample_image, smooth_outline
 from vision.serialization import serialize_dataclass
 
 # The file and the side of each hand. Both are AI-generated, hang in soft light and show several fingers.

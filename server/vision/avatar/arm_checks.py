@@ -4,6 +4,7 @@ import numpy as np
 
 from vision.arrays import Points
 from vision.avatar.drawing import draw_fingers, draw_stroke
+from vision.avatar.figure import LIGHTNESS_OFFSET
 from vision.avatar.landmarks import KNUCKLE_INDICES, PALM_CHAIN, THUMB_JOINT_INDEX, Joint
 from vision.avatar.subject import Subject
 from vision.body.shape import OUTWARD_SIGNS, BodyShape
@@ -45,6 +46,9 @@ OUTLINE_SIGMA_PIXELS = 1.5
 SUNLIGHT_STEP = 25.0
 MAX_SUNLIT_SHARE = 0.06
 RIM_WIDTH_PIXELS = 3
+# RMS of the log lightness between these two blurs. Most hands measure 0.02 to 0.05.
+MAX_HAND_DETAIL = 0.058
+DETAIL_SIGMAS_PIXELS = (0.7, 1.6)
 
 
 def is_arm_intact(subject: Subject, side: int) -> bool:
@@ -52,6 +56,7 @@ def is_arm_intact(subject: Subject, side: int) -> bool:
         is_arm_hanging(subject.measurement.shape, side)
         and is_hand_intact(subject, side)
         and not _has_sunlit_patches(subject, side)
+        and not _is_hand_blotchy(subject, side)
     )
 
 
@@ -88,6 +93,22 @@ def is_hand_intact(subject: Subject, side: int) -> bool:
 def _has_sunlit_patches(subject: Subject, side: int) -> bool:
     lightness = subject.figure.lab_image[erode_mask(subject.measurement.skin.arms[side], RIM_WIDTH_PIXELS), 0]
     return bool((lightness > np.median(lightness) + SUNLIGHT_STEP).mean() > MAX_SUNLIT_SHARE)
+
+
+def _is_hand_blotchy(subject: Subject, side: int) -> bool:
+    """Hard shadows, or a print between the fingers, look ragged on another background."""
+    hand = subject.figure.landmarks.hands[side]
+    if hand is None:
+        return False
+    crop = (
+        Box.from_points(hand, HAND_MARGIN * subject.figure.landmarks.torso_length / 2)
+        .intersect(CANVAS)
+        .get_slices(CANVAS)
+    )
+    log_lightness = np.log(subject.figure.lab_image[crop][..., 0] + LIGHTNESS_OFFSET)
+    fine, coarse = (blur_image(log_lightness, sigma) for sigma in DETAIL_SIGMAS_PIXELS)
+    detail = (fine - coarse)[erode_mask(subject.measurement.skin.arms[side][crop], RIM_WIDTH_PIXELS)]
+    return bool(np.square(detail).sum() > len(detail) * MAX_HAND_DETAIL**2)
 
 
 def _is_outline_ragged(skin: np.ndarray, zone: np.ndarray) -> bool:

@@ -11,7 +11,7 @@ from vision.avatar.clothes import build_original_clothes
 from vision.avatar.foot_layers import build_photographed_foot
 from vision.avatar.head import build_head
 from vision.avatar.legs import build_leg
-from vision.avatar.skin_samples import select_face_skin
+from vision.avatar.skin_samples import select_cheeks
 from vision.avatar.skin_surfaces import build_limb_surface, build_torso_surface
 from vision.avatar.skin_tone import measure_skin_tone
 from vision.avatar.stance import build_stance
@@ -30,7 +30,7 @@ def assemble_body(subject: Subject) -> Body:
     arms = [build_limb_surface(Surface.ARM, shape.arms[side], side, shape.torso_length) for side in SIDES]
     legs = [build_limb_surface(Surface.LEG, shape.legs[side], side, shape.torso_length) for side in SIDES]
     skin_masks = [skin.torso, *skin.arms, *skin.legs]
-    tone = measure_skin_tone(person, select_face_skin(subject.figure), [torso, *arms, *legs], skin_masks)
+    tone = measure_skin_tone(person, select_cheeks(subject.figure), [torso, *arms, *legs], skin_masks)
     head = build_head(subject)
     bare_torso = build_torso(subject, torso, tone, head.front)
     clothes = build_original_clothes(subject, bare_torso.layer)

@@ -7,11 +7,10 @@ import numpy as np
 from vision.arrays import Mask
 from vision.avatar.arms import blend_into_torso
 from vision.avatar.cloth_outline import select_body_width, select_rows
-from vision.avatar.matte import smooth_outline
 from vision.body.parts import Body, OriginalOutfit, PhotographedArm
 from vision.body.shape import SIDES
 from vision.layer import CANVAS, Layer, composite_layers
-from vision.raster import blur_image, dilate_mask
+from vision.raster import blur_image, dilate_mask, smooth_outline
 from vision.render.base_folds import add_torso_folds
 from vision.render.coverage import BASE_GARMENT_COLOUR
 

@@ -10,6 +10,7 @@ from vision.layer import Layer
 from vision.raster import (
     blur_image,
     compute_inner_distance,
+    dilate_mask,
     erode_mask,
     fill_unknown,
     keep_seeded_components,
@@ -35,6 +36,11 @@ BACKDROP_BRIGHTNESS_RANGE = (0.2, 0.5)
 # Only a backdrop much lighter than the hair can be recognised in gaps deep inside it.
 GAP_CONTRASTS = (0.45, 0.7)
 GAP_DEPTHS = (3.0, 24.0)
+# Coolness is the excess of green or blue over red. Natural hair has next to none.
+MAX_HAIR_COOLNESS = 0.03
+BACKDROP_COOLNESS_RANGE = (0.08, 0.16)
+# A larger share of cool pixels is dyed hair or a hat.
+MAX_SPILL_SHARE = 0.3
 # A rim of backdrop inside the head's outline. It shows only if the backdrop is lighter than the new one.
 RIM_WIDTH = 8.0
 MAX_RIM_MIXTURE = 0.2
@@ -73,7 +79,19 @@ def refine_hair_edge(cutout: Layer, photo: FloatArray, hair: np.ndarray, backdro
     gap_depth = np.interp(-difference.mean(axis=2), GAP_CONTRASTS, GAP_DEPTHS)
     share = confidence * smoothstep(gap_depth, gap_depth / 2, depth)
     pixels = cutout.pixels + share[..., None] * (matted.pixels - cutout.pixels)
-    return HairMatte(Layer(pixels, cutout.box), contrast, confidence)
+    layer = remove_spill(Layer(pixels, cutout.box), backdrop_colour, dilate_mask(hair, 2) & (depth < GAP_DEPTHS[1]))
+    return HairMatte(layer, contrast, confidence)
+
+
+def remove_spill(head: Layer, backdrop_colour: FloatArray, hair: np.ndarray) -> Layer:
+    """Remove the blue of the sky and the green of leaves from `hair`, unless that is its own colour."""
+    red, green, blue = np.moveaxis(head.colour, -1, 0)
+    if not hair.any() or (np.maximum(green, blue) > red + MAX_HAIR_COOLNESS)[hair].mean() > MAX_SPILL_SHARE:
+        return head
+    coolness = backdrop_colour[..., 1:].max(axis=2) - backdrop_colour[..., 0]
+    share = (blur_image(hair, 1) * smoothstep(*BACKDROP_COOLNESS_RANGE, coolness))[..., None]
+    warmed = np.minimum(head.colour, red[..., None] + MAX_HAIR_COOLNESS)
+    return Layer.from_colour(head.colour + share * (warmed - head.colour), head.alpha, head.box)
 
 
 def remove_backdrop_rim(head: Layer, photo: FloatArray, backdrop: np.ndarray) -> Layer:

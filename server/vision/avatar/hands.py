@@ -8,14 +8,13 @@ from vision.arrays import FloatArray, Mask, Points
 from vision.avatar.drawing import draw_convex_hull, draw_stroke
 from vision.avatar.extraction import soften_boundary
 from vision.avatar.hand_model import load_hand_model
-from vision.avatar.matte import smooth_outline
 from vision.avatar.skin_surfaces import SkinSurface, locate_hand_texture
 from vision.avatar.skin_tone import compute_mean_shading
 from vision.avatar.subject import Subject
 from vision.body.limb_model import sample_texture
 from vision.geometry import normalize_vectors
 from vision.layer import CANVAS
-from vision.raster import dilate_mask, keep_largest_component, smoothstep
+from vision.raster import dilate_mask, keep_largest_component, smooth_outline, smoothstep
 
 # Positions along the arm.
 WRIST_FADE = (0.95, 1.02)
@@ -25,8 +24,7 @@ WRIST_OVERRUN = 0.015
 # The forearm continues under this much of the hand, to fill behind a slanted cuff.
 HAND_OVERLAP_PERCENT = 12
 WRIST_SMOOTHING_PIXELS = 3.9
-# A hand is darker, in log luminance, and redder than the person's mean tone.
-HAND_SHADE = 0.04
+# A hand is redder than the person's mean tone.
 HAND_FLUSH = 0.025
 # In wrist radii.
 HEEL_LENGTH = 2.0
@@ -68,7 +66,7 @@ def attach_model_hand(subject: Subject, surface: SkinSurface, side: int, contras
     texture = load_hand_model().select_hand(subject.measurement.neck.radius)
     hand_shading, hand_alpha, flush = np.moveaxis(sample_texture(texture, points), -1, 0)
     share = smoothstep(*WRIST_FADE, surface.positions)
-    shading = (1 - share) * compute_mean_shading(surface) + share * (hand_shading - HAND_SHADE) / max(contrast, 1)
+    shading = (1 - share) * compute_mean_shading(surface) + share * hand_shading / max(contrast, 1)
     skin = subject.measurement.skin.arms[side]
     return JoinedHand(
         _join_outlines(surface, hand_alpha),

@@ -4,12 +4,12 @@ import numpy as np
 
 from vision.arrays import Mask
 from vision.avatar.drawing import draw_convex_hull, draw_stroke
-from vision.avatar.matte import smooth_outline
 from vision.avatar.regions import Region
 from vision.avatar.skin_surfaces import SkinSurface
 from vision.avatar.subject import Subject
 from vision.body.shape import OUTWARD_SIGNS
 from vision.layer import CANVAS, Box, Layer
+from vision.raster import smooth_outline
 
 OUTLINE_SIGMA = 2.5
 # The jaw narrows into the neck by at most this many columns per row, and ends this far below the chin.

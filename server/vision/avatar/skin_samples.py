@@ -9,6 +9,7 @@ from vision.raster import erode_mask
 
 # Lengths are in torso lengths.
 FACE_MARGIN = 0.025
+MIN_CHEEK_SHARE = 0.2
 # How far body skin strays from the face: in CIELAB lightness, in relative chroma, and across the hue.
 SKIN_SIGMAS = (22.0, 0.1, 0.05)
 # CIELAB hue of skin in white light, in radians.
@@ -24,6 +25,13 @@ def select_face_skin(figure: Figure) -> np.ndarray:
         return figure.face
     lightness = figure.lab_image[..., 0]
     return upper_face & (lightness >= np.percentile(lightness[upper_face], 25))
+
+
+def select_cheeks(figure: Figure) -> np.ndarray:
+    """Return the nose and cheeks, which a fringe or a hat does not cover."""
+    face = select_face_skin(figure)
+    cheeks = face & (figure.levels > figure.convert_to_level(figure.landmarks.get_centre(Joint.EYE)[1]) + FACE_MARGIN)
+    return cheeks if cheeks.sum() > MIN_CHEEK_SHARE * face.sum() else face
 
 
 def compute_skin_distance(figure: Figure) -> Mask:

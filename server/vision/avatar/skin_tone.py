@@ -40,8 +40,9 @@ CONTRAST_PRIOR_WEIGHT = 40.0
 # The face catches more light than the limbs, in log luminance.
 FACE_HIGHLIGHT = 0.1
 # Each pair is a percentile of log luminance, and the most by which it exceeds a tone that was not measured in shade.
-# The face's percentile is low, because the highlights of dark skin must not lighten its tone.
-FACE_LIGHT_LIMIT = (15, 0.0)
+# The face's first percentile is low, because the highlights of dark skin must not lighten its tone.
+FACE_LIGHT_LIMIT = (10, 0.03)
+FACE_SUNLIGHT_LIMIT = (85, 0.45)
 LEG_LIGHT_LIMIT = (80, 0.3)
 MIN_LEG_SAMPLE_COUNT = 1500
 MAX_SHADE_CORRECTION = 0.25
@@ -64,7 +65,7 @@ MAX_NATURAL_SATURATION = 0.8
 DESATURATION = 0.65
 # Body hair and sharpening measure higher, but noise of that strength looks mottled.
 GRAIN_RANGE = (0.01, 0.026)
-AVERAGE_GRAIN = 0.02
+AVERAGE_GRAIN = 0.015
 GRAIN_SIGMA_PIXELS = 1.5
 MIN_GRAIN_SAMPLE_COUNT = 4000
 SAMPLE_MARGIN_PIXELS = 2.5
@@ -158,7 +159,7 @@ def _remove_cloth(pixels: _SkinPixels, face: _SkinPixels) -> _SkinPixels:
 
 def _measure_shade(median_luminance: float, face: _SkinPixels, legs: Sequence[_SkinPixels]) -> float:
     """Return the log luminance that `median_luminance` lacks beside a face or a leg that is in the light."""
-    limits = [(face, FACE_LIGHT_LIMIT)]
+    limits = [(face, FACE_LIGHT_LIMIT), (face, FACE_SUNLIGHT_LIMIT)]
     limits += [(leg, LEG_LIGHT_LIMIT) for leg in legs if len(leg.log_colours) >= MIN_LEG_SAMPLE_COUNT]
     min_luminance = max(
         np.percentile(pixels.log_colours @ LUMINANCE_WEIGHTS, percentile) - max_excess

@@ -202,3 +202,9 @@ def test_thumbnail_in_the_colour_of_the_backdrop_is_not_a_gap(subject):
     painted = paint_subject(subject, nail, subject.photo[0, 0])
 
     assert (open_finger_gaps(painted.figure, subject.label_map)[nail] == Region.SKIN).all()
+
+
+def test_hand_with_a_print_between_its_fingers_is_not_intact(subject):
+    hand = subject.measurement.skin.arms[0] & select_rows(subject.measurement.shape.arms[0].joints[2, 1])
+
+    assert not is_arm_intact(paint_subject(subject, hand & (np.arange(CANVAS.right) % 7 < 2), (60, 30, 40)), 0)

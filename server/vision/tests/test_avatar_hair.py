@@ -5,7 +5,7 @@ import pytest
 
 from vision.avatar.cloth_outline import select_rows
 from vision.avatar.drawing import draw_stroke
-from vision.avatar.hair_matte import remove_backdrop_rim
+from vision.avatar.hair_matte import remove_backdrop_rim, remove_spill
 from vision.avatar.hair_outline import round_hair_outline
 from vision.avatar.hair_repair import select_cloth_in_hair
 from vision.avatar.hair_strands import fray_hair
@@ -193,3 +193,11 @@ def test_white_backdrop_inside_the_outline_of_the_face_is_removed():
     head = Layer.from_colour(photo, (~backdrop).astype(np.float32), Box(0, 0, 60, 60))
 
     assert remove_backdrop_rim(head, photo, backdrop).alpha[30, [32, 38]].tolist() == [1, 0]
+
+
+def test_sky_between_brown_locks_loses_its_blue():
+    sky, colours = np.full((40, 40, 3), (0.2, 0.45, 0.6)), np.full((40, 40, 3), (0.25, 0.17, 0.12))
+    colours[:, 20] = sky[:, 20]
+    head = Layer.from_colour(colours, np.ones((40, 40)), Box(0, 0, 40, 40))
+
+    assert remove_spill(head, sky, np.ones((40, 40), bool)).colour[20, 20] == pytest.approx((0.2, 0.23, 0.23), abs=0.01)

@@ -3,7 +3,9 @@ from dataclasses import replace
 import numpy as np
 import pytest
 
+from vision.avatar.landmarks import Joint
 from vision.avatar.skin_lighting import light_skin
+from vision.avatar.skin_samples import select_cheeks
 from vision.avatar.skin_surfaces import build_limb_surface
 from vision.avatar.skin_synthesis import paint_skin
 from vision.avatar.skin_tone import (
@@ -152,3 +154,11 @@ def test_sunlit_arm_lightens_the_tone_by_less_than_its_light():
 
 def test_white_sleeve_that_was_parsed_as_skin_does_not_change_the_tone():
     assert measure_tone_gain(*paint_limb(Surface.ARM, LIT, (225, 230, 240))) == 0
+
+
+def test_fringe_over_the_forehead_is_not_sampled_as_cheeks():
+    subject = load_subject("figure_1")
+    eye_y = subject.figure.landmarks.get_centre(Joint.EYE)[1]
+    fringe = subject.figure.face & (np.arange(CANVAS.bottom)[:, None] < eye_y)
+
+    assert not (select_cheeks(paint_subject(subject, fringe, (70, 40, 30)).figure) & fringe).any()
