@@ -20,7 +20,7 @@ from vision.render.layering import list_pieces
 from vision.render.outfit import create_outfit
 from vision.render.shading import estimate_exposure_gain, shade_fabric
 from vision.scene.compose import compose_scene
-from vision.warp.shoe import stand_in_shoes
+from vision.warp.shoe import raise_soles_to_shoe
 
 
 def render_tryon(
@@ -49,7 +49,7 @@ def render_figure(
     report_stage(RenderStage.POSING)
     body = pose_body(select_body(avatar.body, outfit, options.pose), options.pose, options.seed)
     if outfit.shoe:
-        body = stand_in_shoes(body, outfit.shoe)
+        body = raise_soles_to_shoe(body, outfit.shoe)
 
     report_stage(RenderStage.WARPING)
     pieces = list_pieces(body, fit_outfit(outfit, body))

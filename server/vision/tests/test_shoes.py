@@ -17,7 +17,7 @@ from vision.presets import Pose
 from vision.raster import resize_image
 from vision.tests.sample_analyses import load_avatar, load_cutout, load_garment
 from vision.warp.ankle import measure_leg_on_rows
-from vision.warp.shoe import stand_in_shoes, warp_shoes
+from vision.warp.shoe import raise_soles_to_shoe, warp_shoes
 
 BROWN = (90, 50, 30, 255)
 TAN = (215, 175, 135, 255)
@@ -145,14 +145,14 @@ def test_shoe_reaches_an_ankle_that_is_high_above_the_floor(body):
     lowered_feet = tuple(replace(foot, outline=foot.outline + np.array([0, 60])) for foot in body.shape.feet)
     raised_body = replace(body, shape=replace(body.shape, feet=lowered_feet))
 
-    layer, _ = warp_shoes(shoe, stand_in_shoes(raised_body, shoe))
+    layer, _ = warp_shoes(shoe, raise_soles_to_shoe(raised_body, shoe))
 
     column, row = body.shape.legs[0].joints[2].round().astype(int)
     assert layer.crop_to(CANVAS).alpha[row + 8, column] > 0.95
 
 
 def test_soles_stay_on_the_floor_in_high_heels(body):
-    actual = stand_in_shoes(body, load_garment("heels_red", "shoes").shoe)
+    actual = raise_soles_to_shoe(body, load_garment("heels_red", "shoes").shoe)
 
     np.testing.assert_array_equal(actual.shape.feet[0].outline, body.shape.feet[0].outline)
 

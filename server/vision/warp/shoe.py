@@ -31,7 +31,7 @@ MESH_ROW_COUNT = 14
 SHIN_POSITIONS = (0.9, 0.97)
 
 
-def stand_in_shoes(body: PosedBody, shoe: Shoe) -> PosedBody:
+def raise_soles_to_shoe(body: PosedBody, shoe: Shoe) -> PosedBody:
     """Raise each sole as far as `shoe` needs to reach the ankle. The floor's shadows follow the soles."""
     shape = body.shape
     max_drop = _estimate_shoe_length(shape) * (MAX_HEIGHT_STRETCH * shoe.ankle_height + MAX_SHIN_EXTENSION)
