@@ -5,10 +5,10 @@ from itertools import product
 import numpy as np
 
 from vision.arrays import FloatArray, Mask
-from vision.avatar.matte import MIXED_EDGE_RANGE, smooth_outline
+from vision.avatar.matte import MIXED_EDGE_RANGE
 from vision.geometry import EPSILON
 from vision.layer import CANVAS, Box, Layer
-from vision.raster import blur_image, compute_inner_distance, erode_mask, fill_unknown, smoothstep
+from vision.raster import blur_image, compute_inner_distance, erode_mask, fill_unknown, smooth_outline, smoothstep
 
 # In pixels.
 CROP_MARGIN = 12

@@ -6,11 +6,10 @@ import numpy as np
 
 from vision.arrays import FloatArray, Mask
 from vision.avatar.foot_layers import JOIN_DEPTH_PIXELS, FootCutout
-from vision.avatar.matte import smooth_outline
 from vision.avatar.skin_tone import convert_from_log, convert_to_log
 from vision.body.shape import Limb
 from vision.layer import Box, Layer, composite_layers
-from vision.raster import blur_image, sample_image, smoothstep
+from vision.raster import blur_image, sample_image, smooth_outline, smoothstep
 from vision.warp.ankle import measure_leg_on_rows
 
 # A hem that rests on a low shoe hides its tongue and collar. What it leaves is stretched to this height.

@@ -7,13 +7,12 @@ import numpy as np
 
 from vision.arrays import FloatArray
 from vision.avatar.extraction import extract_part
-from vision.avatar.matte import smooth_outline
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
 from vision.body.shape import OUTWARD_SIGNS, Limb
 from vision.garment.outline import find_row_extents
 from vision.layer import CANVAS, Box, Layer
-from vision.raster import dilate_mask, fill_polygon, keep_seeded_components, open_mask
+from vision.raster import dilate_mask, fill_polygon, keep_seeded_components, open_mask, smooth_outline
 from vision.warp.ankle import measure_leg_on_rows
 
 # Within this height above the lowest pixel, whatever is narrower than a toe is a shadow on the floor.

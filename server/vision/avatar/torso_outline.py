@@ -31,6 +31,8 @@ MAX_FITTED_WAIST = 0.82
 # Shares of the way from the crotch to the knees, and the width at the second relative to that at the first.
 SKIRT_WIDTH_POSITIONS = (0.2, 0.7)
 MIN_SKIRT_WIDTH = 0.95
+# Relative to the width at the first position.
+MIN_FITTED_HIP_WIDTH = 1.1
 # Half widths at these levels, as multiples of half the distance between the shoulder landmarks.
 PROFILE_LEVELS = (ARMPIT_LEVEL, WAIST_LEVEL, HIP_LEVEL, CROTCH_LEVEL)
 MIN_PROFILE = (0.72, 0.62, 0.88, 0.88)
@@ -110,7 +112,11 @@ def _is_skirted(figure: Figure, label_map: np.ndarray) -> bool:
     levels = np.interp(SKIRT_WIDTH_POSITIONS, [0, 1], [CROTCH_LEVEL, float(figure.convert_to_level(knees[1]))])
     upper_width, lower_width = np.interp(levels, figure.levels[:, 0], widths)
     is_gap_closed = sample_image(label_map, knees[None, None]).item() != Region.BACKGROUND
-    return is_gap_closed and lower_width > MIN_SKIRT_WIDTH * upper_width
+    lower_widths = (label_map == Region.LOWER).sum(axis=1)
+    hip_width = np.interp(np.linspace(HIP_TOP_LEVEL, HIP_LEVEL, 5), figure.levels[:, 0], lower_widths).max()
+    # A fitted skirt narrows below the hips, even if it flares further down.
+    is_fitted = hip_width > MIN_FITTED_HIP_WIDTH * upper_width
+    return is_gap_closed and not is_fitted and lower_width > MIN_SKIRT_WIDTH * upper_width
 
 
 def _balance_extents(extents: FloatArray, is_seen: np.ndarray, torso_length: float) -> tuple[float, FloatArray]:

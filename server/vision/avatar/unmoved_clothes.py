@@ -19,6 +19,11 @@ MIDRIFF_RANGE = (-0.24, 0.22)
 MAX_BARE_SHARE = 0.03
 SLEEVE_REACH = 0.2
 HAND_REACH = 0.06
+# In squared torso lengths. A hand in a pocket shows less skin.
+MIN_HAND_AREA = 0.013
+FOREARM_REACH = 0.1
+# Below the waist, to which the sleeve of a bent arm hangs.
+CUFF_DEPTH = 0.15
 # The head's layers have the better outline, so hair is left to them this far from the backdrop.
 HAIR_INSET_PIXELS = 6
 HEM_SAMPLE_REACH_PIXELS = 40
@@ -55,6 +60,7 @@ def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
         top=_crop_to_mask(layer, dilate_mask(top, OVERLAP) | trunk & ~below_waist),
         tail=_crop_to_mask(tail, ~erode_mask(top, OVERLAP) & dilate_mask(label_map == Region.LOWER, OVERLAP)),
         arms=_crop_to_mask(layer, dilate_mask(arms, OVERLAP) & ~erode_mask(top, 1)),
+        shows_hands=all(_is_hand_in_view(subject, side) for side in SIDES),
     )
 
 
@@ -77,13 +83,27 @@ def _has_bare_trunk(subject: Subject) -> bool:
 def _select_arms(subject: Subject) -> np.ndarray:
     figure, measurement, label_map = subject.figure, subject.measurement, subject.label_map
     is_beside_torso = ~select_body_width(measurement.shape, OVERLAP) & select_rows(bottom=measurement.shape.waist_y)
+    above_hips = select_rows(bottom=measurement.shape.hip_centre[1])
+    cuff_y = measurement.shape.waist_y + CUFF_DEPTH * measurement.shape.torso_length
+    is_beside_waist = ~select_body_width(measurement.shape, OVERLAP) & select_rows(bottom=cuff_y)
     arms = np.any([*measurement.skin.arms, *measurement.sleeves], axis=0)
     for side in SIDES:
         bones = figure.landmarks.get_arm(side)
         arms |= figure.select_stroke(bones, SLEEVE_REACH) & is_beside_torso & (label_map == Region.UPPER)
-        arms |= figure.select_stroke(bones, HAND_REACH) & np.isin(label_map, (Region.UPPER, Region.SKIN))
+        arms |= figure.select_stroke(bones, HAND_REACH) & (label_map == Region.UPPER)
+        # A cuff can be parsed as skin, and the sleeve of a dress as its skirt.
+        arms |= figure.select_stroke(bones, FOREARM_REACH) & ((label_map == Region.SKIN) & above_hips)
+        arms |= figure.select_stroke(bones, SLEEVE_REACH) & subject.dress_skirt & is_beside_waist
         arms |= figure.select_hand(side, HAND_REACH / 2) & (label_map == Region.SKIN)
-    return arms
+    left, right = (figure.select_stroke(figure.landmarks.get_arm(side)) for side in SIDES)
+    return keep_seeded_components(arms, left | right | figure.finger_bones)
+
+
+def _is_hand_in_view(subject: Subject, side: int) -> bool:
+    figure = subject.figure
+    wrist, knuckles = figure.landmarks.get_hand_axis(side)
+    hand = figure.select_stroke(np.array([wrist, 2 * knuckles - wrist]), HAND_REACH)
+    return bool((subject.label_map[hand] == Region.SKIN).sum() > MIN_HAND_AREA * figure.landmarks.torso_length**2)
 
 
 def _crop_to_mask(layer: Layer, mask: np.ndarray) -> Layer:

@@ -53,6 +53,7 @@ class UnmovedClothes:
     top: Layer  # with the skin that it leaves bare, and without the arms
     tail: Layer  # continues `top` where the old bottom was
     arms: Layer
+    shows_hands: bool
 
 
 @dataclass(frozen=True)

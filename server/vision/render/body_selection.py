@@ -14,6 +14,10 @@ def select_body(body: Body, outfit: Outfit, pose: Pose) -> Body:
     unmoved, empty = body.clothes.unmoved, Layer.create_empty()
     if unmoved is None or outfit.top or outfit.outer or pose != Pose.STANDING:
         return body
+    # A hand in a pocket of the old bottom would end in a stump.
+    has_pocketed_hand = not unmoved.shows_hands and any(arm.depends_on_lower for arm in body.photographed_arms)
+    if outfit.replaces_lower and has_pocketed_hand:
+        return body
     clothes = replace(body.clothes, neck=empty, overhangs=empty)
     if outfit.replaces_lower:
         clothes, arms = replace(clothes, upper=unmoved.top, upper_tail=unmoved.tail), (unmoved.arms, empty)

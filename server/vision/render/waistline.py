@@ -21,14 +21,14 @@ MAX_WAIST_RAISE = 0.08
 KEPT_TOP_OVERLAP = 0.025
 MAX_KEPT_TOP_RAISE = 0.04
 # A kept top that reaches no further than this below a new waistband is tucked in.
-MAX_TUCKED_LENGTH = 0.14
+MAX_TUCKED_LENGTH = 0.09
 # The front of a top is within FRONT_RADIUS of the middle. It is open if it ends this far above the sides.
 MIN_OPEN_FRONT_HEIGHT = 0.07
 FRONT_RADIUS = 0.2
 HEM_PERCENTILES = (15, 88)
 HEM_CURVE_DEPTH = 0.07
 WAISTBAND_DEPTH_PIXELS = 3
-TRUNK_INSET_PIXELS = 6
+TRUNK_INSET_PIXELS = 2
 HEM_WINDOW_PIXELS = 9
 # How quickly a tucked top narrows into the waistband, in columns per row.
 TUCK_SLOPE = 0.5

@@ -12,9 +12,11 @@ from vision.avatar.leg_fitting import fit_legs
 from vision.avatar.regions import Region
 from vision.avatar.unmoved_clothes import build_unmoved_clothes
 from vision.layer import CANVAS
-from vision.presets import RenderOptions
+from vision.presets import Pose, RenderOptions
 from vision.raster import erode_mask
+from vision.render.body_selection import select_body
 from vision.render.figure import Material
+from vision.render.outfit import create_outfit
 from vision.render.pipeline import render_figure
 from vision.tests.sample_analyses import load_avatar, load_garment
 from vision.tests.sample_subjects import load_subject, relabel_subject
@@ -56,6 +58,17 @@ def test_photographed_midriff_gets_no_base_garment_with_new_shoes():
     avatar = AvatarAnalysis(subject.photo, subject.label_map, assemble_body(subject))
 
     assert Material.BASE_GARMENT not in render_figure(avatar, [load_garment(*SHOES)], RenderOptions()).material_map
+
+
+def test_hands_in_pockets_are_drawn_hanging_over_a_new_bottom():
+    body = load_avatar("figure_1").body
+    arms = tuple(replace(arm, depends_on_lower=True) for arm in body.photographed_arms)
+    clothes = replace(body.clothes, unmoved=replace(body.clothes.unmoved, shows_hands=False))
+    outfit = create_outfit([load_garment(*JEANS)])
+
+    selected = select_body(replace(body, photographed_arms=arms, clothes=clothes), outfit, Pose.STANDING)
+
+    assert selected.photographed_arms is arms
 
 
 def test_photo_with_skin_at_the_bust_is_not_kept_unretouched():
