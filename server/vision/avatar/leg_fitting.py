@@ -105,7 +105,7 @@ def _join_foot(leg: Limb, region: FootRegion, torso_length: float) -> Limb:
     scale = np.clip(opening_radius / radius, *(BARE_SCALE_RANGE if region.has_bare_ankle else SHOD_SCALE_RANGE))
     if region.has_bare_ankle and region.opening[0, 1] > region.ankle[1]:
         # An instep is wider than the ankle above it.
-        scale = min(scale, 1)
+        scale = np.minimum(scale, 1)
     if not region.has_bare_ankle:
         opening_x -= HEEL_BIAS * region.measure_turnout(torso_length) * np.maximum(opening_radius - scale * radius, 0)
     joints = leg.joints + np.outer([0, 0.5, 1], [opening_x - centre_x, 0])

@@ -19,6 +19,7 @@ MIDRIFF_RANGE = (-0.24, 0.22)
 MAX_BARE_SHARE = 0.03
 SLEEVE_REACH = 0.2
 HAND_REACH = 0.06
+WRIST_RADIUS = 0.05
 # In squared torso lengths. A hand in a pocket shows less skin.
 MIN_HAND_AREA = 0.013
 FOREARM_REACH = 0.1
@@ -95,7 +96,12 @@ def _select_arms(subject: Subject) -> np.ndarray:
         arms |= figure.select_stroke(bones, FOREARM_REACH) & ((label_map == Region.SKIN) & above_hips)
         arms |= figure.select_stroke(bones, SLEEVE_REACH) & subject.dress_skirt & is_beside_waist
         arms |= figure.select_hand(side, HAND_REACH / 2) & (label_map == Region.SKIN)
-    left, right = (figure.select_stroke(figure.landmarks.get_arm(side)) for side in SIDES)
+    # A bare thigh that a hand touches may have been given to the arm.
+    is_near_legs = figure.compute_distance_to(measurement.skin.legs[0] | measurement.skin.legs[1]) < FOREARM_REACH
+    is_on_thigh = is_near_legs & select_body_width(measurement.shape)
+    hands = figure.select_hand(0, HAND_REACH / 2) | figure.select_hand(1, HAND_REACH / 2)
+    left, right = (figure.select_stroke(figure.landmarks.get_arm(side), WRIST_RADIUS) for side in SIDES)
+    arms &= ~is_on_thigh | hands | left | right
     return keep_seeded_components(arms, left | right | figure.finger_bones)
 
 
