@@ -8,6 +8,7 @@ from training.interior.synthesis import (
     COLUMNS,
     INTERIOR,
     ROWS,
+    add_hem_band,
     add_neckband,
     add_placket,
     hang_tag,
@@ -22,8 +23,8 @@ from vision.garment.outline import fill_above
 from vision.geometry import compute_angle, rotate_vectors
 from vision.raster import blur_image, fill_polygon, resize_image, sample_image
 
-# Repeats of a garment per epoch.
-OUTERWEAR_WEIGHT = 1.5
+# Factors on how often a garment is sampled.
+OPENING_TYPE_WEIGHT = 1.5
 PRODUCT_WEIGHT = 2.0
 GAP_WEIGHT = 1.8
 # By whether the garment may show its interior below the neck.
@@ -32,6 +33,7 @@ PARTED_SHARES = {True: 0.22, False: 0.04}
 PLACKET_SHARE = 0.12
 LINING_SHARE = 0.1
 NECKBAND_SHARE = 0.2
+HEM_BAND_SHARE = 0.18
 LONGER_BACK_SHARE = 0.2
 TAG_SHARE = 0.08
 TILT_RADIANS = 0.07
@@ -50,7 +52,7 @@ TARGET_SHAPE = (VIEW_SIZE // 2, VIEW_SIZE // 2)
 
 def compute_sampling_shares(garments: list[LabelledGarment]) -> FloatArray:
     traits = np.array([(garment.opens, garment.is_product, bool(garment.gaps)) for garment in garments])
-    weights = np.where(traits, (OUTERWEAR_WEIGHT, PRODUCT_WEIGHT, GAP_WEIGHT), 1).prod(axis=1)
+    weights = np.where(traits, (OPENING_TYPE_WEIGHT, PRODUCT_WEIGHT, GAP_WEIGHT), 1).prod(axis=1)
     return weights / weights.sum()
 
 
@@ -70,6 +72,8 @@ def sample_example(
         view = replace_lining(view, _crop_fabric(other), random)
     if not (is_front_view or garment.opens) and random.random() < NECKBAND_SHARE:
         view = add_neckband(view, random)
+    if is_front_view and not garment.gaps and random.random() < HEM_BAND_SHARE:
+        view = add_hem_band(view, random)
     if is_front_view and not garment.gaps and random.random() < LONGER_BACK_SHARE:
         view = lengthen_back(view, _crop_fabric(other), random)
     if random.random() < TAG_SHARE:

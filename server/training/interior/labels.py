@@ -24,16 +24,16 @@ class LabelledGarment:
     edge: Points  # of the front, from the left end of the neck opening to the right; it reaches the hem if open
     gaps: list[Points]  # polygons of the interior that shows apart from the neck opening
     tags: list[Points]  # polygons of the hang tags
-    opens: bool  # whether it is an outer layer
+    opens: bool  # whether it is of a type that may lie open, such as a jacket, shirt or hoodie
     is_product: bool
 
 
-def load_garments(photo_directory: Path, mask_directory: Path, is_held_out: bool = False) -> list[LabelledGarment]:
+def load_garments(photo_directory: Path, mask_directory: Path) -> list[LabelledGarment]:
     rows = [json.loads(line) for line in LABELS_PATH.read_text(encoding="utf-8").splitlines()]
     return [
         _create_garment(_load_photo(photo_directory, mask_directory, row["file"]), row)
         for row in rows
-        if row["held_out"] == is_held_out
+        if not row["held_out"]
     ]
 
 

@@ -38,7 +38,8 @@ def part_fronts(view: FloatArray, neck_bottom: Points, fabric: FloatArray, rando
     def interpolate_knots(values: FloatArray) -> FloatArray:
         return smooth_sequence(np.interp(ROWS[:, 0], knot_rows, values), 3)[:, None]
 
-    trend = np.linspace(*random.uniform(-0.3, 1, 2), GAP_KNOT_COUNT) + random.normal(0, 0.2, GAP_KNOT_COUNT)
+    top_share, hem_share = random.uniform(-0.3, 1, 2)
+    trend = np.linspace(top_share, hem_share, GAP_KNOT_COUNT) + random.normal(0, 0.2, GAP_KNOT_COUNT)
     half_gaps = interpolate_knots(np.maximum(trend, 0) * random.uniform(0.2, 1) * MAX_HALF_GAP)
     offsets = COLUMNS - neck_bottom[0] - interpolate_knots(random.normal(0, GAP_WOBBLE, GAP_KNOT_COUNT))
     shifts = np.sign(offsets) * half_gaps * smoothstep(0.45 * VIEW_SIZE, 0, np.abs(offsets) - half_gaps)
@@ -67,14 +68,14 @@ def add_neckband(view: FloatArray, random: np.random.Generator) -> FloatArray:
     """Recolour a band round the neck opening. Its front half belongs to the front, however dark it is."""
     width, is_interior = random.uniform(*NECKBAND_WIDTHS), view[..., INTERIOR] > 0.5
     distances = np.where(is_interior, compute_inner_distance(view[..., ALPHA]), compute_inner_distance(~is_interior))
-    band = blur_image(distances < width, 0.6)
-    shading = view[..., :3].mean(axis=2, keepdims=True) - view[..., :3].mean()
-    colour = random.choice([0.1, 0.3, 0.85]) + random.normal(0, 0.1, 3) + random.uniform(0.1, 0.6) * shading
-    banded = view.copy()
-    banded[..., :3] += band[..., None] * (
-        colour * (1 - random.uniform(0, 0.3) * view[..., INTERIOR, None]) - view[..., :3]
-    )
-    return banded
+    return _recolour_trim(view, blur_image(distances < width, 0.6), random)
+
+
+def add_hem_band(view: FloatArray, random: np.random.Generator) -> FloatArray:
+    """Recolour a band along the hem. Unlike a longer back, it has an even height and lies in no shadow."""
+    hem_rows = smooth_sequence(find_column_extents(view[..., ALPHA] > 0.5)[:, 1], 6)
+    band = smoothstep(-0.7, 0.7, ROWS - hem_rows + random.uniform(*BACK_HEM_HEIGHTS))
+    return _recolour_trim(view, band, random)
 
 
 def replace_lining(view: FloatArray, fabric: FloatArray, random: np.random.Generator) -> FloatArray:
@@ -117,6 +118,15 @@ def hang_tag(view: FloatArray, neck_bottom: Points, chest_size: Points, random: 
     tagged[..., :3] += tag[..., None] * (colour - tagged[..., :3])
     tagged[..., TAG] = np.maximum(view[..., TAG], tag)
     return tagged
+
+
+def _recolour_trim(view: FloatArray, band: Mask, random: np.random.Generator) -> FloatArray:
+    shading = view[..., :3].mean(axis=2, keepdims=True) - view[..., :3].mean()
+    colour = random.choice([0.1, 0.3, 0.85]) + random.normal(0, 0.1, 3) + random.uniform(0.1, 0.6) * shading
+    colour *= 1 - random.uniform(0, 0.3) * view[..., INTERIOR, None]
+    banded = view.copy()
+    banded[..., :3] += band[..., None] * (colour - view[..., :3])
+    return banded
 
 
 def _reveal_lining(view: FloatArray, region: Mask, fabric: FloatArray, random: np.random.Generator) -> FloatArray:

@@ -4,7 +4,6 @@ import argparse
 from collections import deque
 from collections.abc import Iterable, Iterator
 from functools import partial
-from pathlib import Path
 
 import numpy as np
 import torch
@@ -18,6 +17,7 @@ from training.interior.examples import compute_sampling_shares, sample_example
 from training.interior.labels import load_garments
 from training.interior.network import InteriorNetwork
 from training.loop import minimize_losses
+from training.runs import create_argument_parser, initialize_network
 from vision.garment.interior_views import VIEW_SIZE
 
 BATCH_SIZE = 12
@@ -54,24 +54,14 @@ def replay_batches(batches: Iterable[Batch]) -> Iterator[Batch]:
 
 
 def parse_arguments() -> argparse.Namespace:
-    parser = argparse.ArgumentParser(description="Write the ONNX file output_path, and a checkpoint beside it.")
-    parser.add_argument("photo_directory", type=Path)
-    parser.add_argument("mask_directory", type=Path, help="the output of training.garments.masks")
-    parser.add_argument("output_path", type=Path)
-    parser.add_argument("--steps", type=int, required=True)
-    parser.add_argument("--checkpoint", type=Path, help="initial weights; the default is an untrained decoder")
+    parser = create_argument_parser({"mask_directory": "the output of training.garments.masks"})
     parser.add_argument("--learning-rate", type=float, default=LEARNING_RATE)
-    parser.add_argument("--seed", type=int, default=0)
     return parser.parse_args()
 
 
 def main() -> None:
     arguments = parse_arguments()
-    torch.manual_seed(arguments.seed)
-    torch.set_flush_denormal(True)
-    network = InteriorNetwork().to(memory_format=torch.channels_last)
-    if arguments.checkpoint:
-        network.load_state_dict(torch.load(arguments.checkpoint))
+    network = initialize_network(InteriorNetwork, arguments)
     garments = load_garments(arguments.photo_directory, arguments.mask_directory)
     shares, random = compute_sampling_shares(garments), np.random.default_rng(arguments.seed)
 

@@ -1,12 +1,11 @@
 """Removes the inside of a back that hangs lower than the front. Lengths are in half chest widths.
 
-The front's hem casts a thin shadow on the back. Unlike the seam of a hem band, that line nears the outline at both
-ends, and unlike a stripe, it has no equal above it.
+Either the interior network marks the back, or the front's hem casts a clear, thin shadow on it.
 """
 
 import numpy as np
 
-from vision.arrays import FloatArray
+from vision.arrays import FloatArray, Mask
 from vision.garment.creases import compute_line_strength, find_cheapest_path
 from vision.garment.cutout import Cutout
 from vision.garment.trunk import Trunk
@@ -19,30 +18,54 @@ FADE_SHARE = 0.125
 # A line's strength is this percentile along it.
 STRENGTH_PERCENTILE = 20
 MIN_STRENGTH = 0.48
+# Unlike a stripe, the shadow has no equal above it.
 MAX_SECOND_LINE_STRENGTH_SHARE = 0.75
-MAX_END_HEIGHT_SHARE = 0.6
 LINE_WIDTH_PIXELS = 6
+# The network tends to mark only a part of the back, so a low probability counts as evidence.
+MIN_PROBABILITY = 0.15
+MIN_MEAN_PROBABILITY = 0.3
+# Line strength that one unit of height of certain lining is worth.
+LINING_WEIGHT = 10.0
+SECTION_COUNT = 7
+# Per greatest height. A hem band is as tall at its ends, and the notch between rounded fronts is tall only there.
+MAX_END_HEIGHT_SHARE = 0.5
+MIN_MEDIAN_HEIGHT_SHARE = 0.3
+CLEARED_PERCENT = 85
 CLEARANCE_PIXELS = 2
 
 
-def find_back_hem(cutout: Cutout, trunk: Trunk, unit: float) -> np.ndarray | None:
+def find_back_hem(cutout: Cutout, lining: Mask, trunk: Trunk, unit: float) -> np.ndarray | None:
     """Return the region below the front's hem, or None if the photo shows no back there."""
     left_x, right_x = np.interp([CORNER_SHARE, 1 - CORNER_SHARE], [0, 1], trunk.side_edges[:, -1, 0])
     columns = np.arange(int(left_x), int(right_x) + 1)
     hem_rows = trunk.hem_rows[columns]
     rows = np.arange(int(hem_rows.max() - SEARCH_HEIGHT * unit), int(hem_rows.max()))
-    heights = (hem_rows[:, None] - rows) / unit
-    strengths = compute_line_strength(cutout.log_luminance.T)[np.ix_(columns, rows)] * (heights > MIN_HEIGHT)
+    window, heights = np.ix_(columns, rows), (hem_rows[:, None] - rows) / unit
+    strengths = compute_line_strength(cutout.log_luminance.T)[window] * (heights > MIN_HEIGHT)
+    is_garment = cutout.mask.T[window] & (heights > 0)
+    for path in (_trace_lining(strengths, lining.T[window], is_garment, unit), _trace_shadow(strengths)):
+        if path is not None and _is_crescent((hem_rows - rows[path]) / unit):
+            # A hem hangs in a plain curve, which has to stay above the back.
+            curve = np.polyval(np.polyfit(columns, rows[path], 2), columns)
+            curve -= np.percentile(curve - rows[path], CLEARED_PERCENT) + CLEARANCE_PIXELS
+            return np.arange(len(cutout.alpha))[:, None] > np.interp(np.arange(cutout.width), columns, curve)
+    return None
+
+
+def _trace_lining(strengths: FloatArray, lining: Mask, is_garment: np.ndarray, unit: float) -> np.ndarray | None:
+    """Return the upper edge of the lining, if there is any. The arrays have one row per column of the hem."""
+    evidence_below = np.cumsum(((lining - MIN_PROBABILITY) * is_garment)[:, ::-1], axis=1)[:, ::-1] / unit
+    path = find_cheapest_path(-strengths - LINING_WEIGHT * evidence_below)
+    is_back = is_garment & (np.arange(lining.shape[1]) > path[:, None])
+    return path if lining[is_back].sum() > MIN_MEAN_PROBABILITY * is_back.sum() else None
+
+
+def _trace_shadow(strengths: FloatArray) -> np.ndarray | None:
     path, strength = _trace_line(strengths)
-    end_heights = heights[[0, -1], path[[0, -1]]]
-    middle_height = np.median(np.array_split(hem_rows - rows[path], 3)[1]) / unit
-    if strength < MIN_STRENGTH or end_heights.max() > MAX_END_HEIGHT_SHARE * middle_height:
+    if strength < MIN_STRENGTH:
         return None
-    _, second_strength = _trace_line(strengths * (rows < rows[path, None] - LINE_WIDTH_PIXELS))
-    if second_strength > MAX_SECOND_LINE_STRENGTH_SHARE * strength:
-        return None
-    front_hem_rows = np.interp(np.arange(cutout.width), columns, rows[path]) - CLEARANCE_PIXELS
-    return np.arange(len(cutout.alpha))[:, None] > front_hem_rows
+    _, second_strength = _trace_line(strengths * (np.arange(strengths.shape[1]) < path[:, None] - LINE_WIDTH_PIXELS))
+    return path if second_strength <= MAX_SECOND_LINE_STRENGTH_SHARE * strength else None
 
 
 def _trace_line(strengths: FloatArray) -> tuple[np.ndarray, float]:
@@ -51,3 +74,9 @@ def _trace_line(strengths: FloatArray) -> tuple[np.ndarray, float]:
     margin = int(FADE_SHARE * len(path))
     samples = strengths[np.arange(len(path)), path][margin : len(path) - margin]
     return path, float(np.percentile(samples, STRENGTH_PERCENTILE))
+
+
+def _is_crescent(heights: FloatArray) -> bool:
+    sections = np.array([section.mean() for section in np.array_split(heights, SECTION_COUNT)])
+    is_tapered = sections[[0, -1]].min() < MAX_END_HEIGHT_SHARE * sections[1:-1].max()
+    return bool(is_tapered and np.median(sections) > max(MIN_MEDIAN_HEIGHT_SHARE * sections.max(), MIN_HEIGHT))

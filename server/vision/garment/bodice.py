@@ -51,6 +51,7 @@ def analyze_bodice(cutout: Cutout, landmarks: Landmarks, category: Category, ove
     is_outerwear = category == Category.OUTERWEAR
     if category != Category.DRESS and (gap := find_front_gap(cutout, interior.lining, landmarks, is_outerwear)):
         cutout, interior, seam = close_fronts(cutout, interior, gap, landmarks)
+        landmarks = replace(landmarks, neck=np.array([landmarks.neck[0], seam[0], landmarks.neck[2]]))
     sleeve_cuts = cut_sleeves(cutout, landmarks) if landmarks.has_sleeves else []
     if sleeve_cuts:
         seam_tops, armpits = np.stack([cut.edges[:, 0] for cut in sleeve_cuts], axis=1)
@@ -67,7 +68,10 @@ def analyze_bodice(cutout: Cutout, landmarks: Landmarks, category: Category, ove
     neck_points = _find_neck_points(cutout, opening, shoulders)
     body_region = _find_body_region(cutout, sleeve_cuts)
     trunk = trace_trunk(cutout, body_region, armpits)
-    if category == Category.TOP and (back_hem := find_back_hem(cutout, trunk, shoulders.half_width)) is not None:
+    back_hem = None
+    if category == Category.TOP:
+        back_hem = find_back_hem(cutout, interior.lining, trunk, shoulders.half_width)
+    if back_hem is not None:
         trunk = trace_trunk(cutout, body_region & ~back_hem, armpits)
     alpha = _create_body_alpha(cutout, body_region, trunk)
     if sleeve_cuts:

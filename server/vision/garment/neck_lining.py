@@ -3,25 +3,44 @@
 from collections.abc import Callable
 
 import numpy as np
+from scipy.ndimage import median_filter
 
 from vision.arrays import FloatArray, Mask, Points
+from vision.garment.attributes import Neckline
 from vision.garment.cutout import Cutout
-from vision.garment.outline import compute_arc_lengths
-from vision.raster import keep_largest_component, open_mask, sample_image, smoothstep
+from vision.garment.outline import compute_arc_lengths, smooth_sequence
+from vision.geometry import compute_normals
+from vision.raster import fill_polygon, keep_largest_component, open_mask, sample_image, smoothstep
 
 # Anything narrower is a slit or the shadow of a placket.
 MIN_WIDTH = 0.08
 # In squared half chest widths.
 MIN_AREA = 0.03
+# The odds of lining at which a pixel is as likely to be the front.
+NECKBAND_ODDS = {Neckline.SCOOP: 3, Neckline.CREW: 6, Neckline.HIGH_NECK: 20}
 # Between these ranges the photo's edges decide.
 FRONT_PROBABILITIES = (0.6, 0.1)
 LINING_PROBABILITIES = (0.65, 1.0)
+MIN_DEEP_OPENING_DEPTH = 0.7
+DEEP_OPENING_PROBABILITY = 0.68
+RIM_OFFSETS = np.linspace(0, 0.14, 15)
+MIN_RIM_PROBABILITY = 0.7
+RIM_MEDIAN_SAMPLE_COUNT = 11
+RIM_SMOOTHING_SAMPLES = 4
 
 
-def exclude_neckband(lining: Mask, band_pixels: float) -> Mask:
-    """The network can take the front of a neckband for lining, so the lining's lower rim becomes undecided."""
-    below = np.roll(lining, -int(band_pixels), axis=0)
-    return np.minimum(lining, np.maximum(below, FRONT_PROBABILITIES[0]))
+def discount_neckband(lining: Mask, neckline: Neckline, neck: Points) -> Mask:
+    """The network counts the middle of a neckband as lining too, but with less certainty than what lies behind it."""
+    offsets = np.interp(np.arange(lining.shape[1]), neck[::2, 0], [-1, 1])
+    odds = NECKBAND_ODDS.get(neckline, 1) ** (1 - offsets**2)
+    return (lining / (lining + odds * (1 - lining))).astype(np.float32)
+
+
+def extend_deep_opening(lining: Mask, neck: Points, unit: float) -> Mask:
+    """The network can miss a back in the front's own fabric, so a deep V between the landmarks is at least likely."""
+    if neck[1, 1] - neck[::2, 1].mean() < MIN_DEEP_OPENING_DEPTH * unit:
+        return lining
+    return np.maximum(lining, DEEP_OPENING_PROBABILITY * fill_polygon(neck, lining.shape))
 
 
 def locate_lining_bottom(cutout: Cutout, lining: Mask, neck: Points, unit: float) -> Points | None:
@@ -52,3 +71,14 @@ def create_lining_scorer(cutout: Cutout, lining: Mask, neck: Points, unit: float
         return best_total - (sample_image(column_sums, curves) * np.gradient(curves[..., 0], axis=1)).sum(axis=1)
 
     return measure_errors
+
+
+def enclose_lining_rim(edge: Points, lining: Mask, unit: float) -> Points:
+    """Move each point of `edge` outwards past the lining that a candidate curve left beside it."""
+    steps = -unit * compute_normals(np.gradient(smooth_sequence(edge, RIM_SMOOTHING_SAMPLES), axis=0))
+    is_lining = sample_image(lining, edge + RIM_OFFSETS[:, None, None] * steps) > MIN_RIM_PROBABILITY
+    widths = median_filter(RIM_OFFSETS[is_lining.argmin(axis=0)], RIM_MEDIAN_SAMPLE_COUNT, mode="nearest")
+    widened = edge + smooth_sequence(widths, RIM_SMOOTHING_SAMPLES)[:, None] * steps
+    # An end that moved less than its neighbours would leave a hook of fabric.
+    widened[:, 0].sort()
+    return widened

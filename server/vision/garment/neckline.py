@@ -12,7 +12,13 @@ from vision.arrays import FloatArray, Mask, Points
 from vision.garment.attributes import COLLARLESS_NECKLINES, Neckline
 from vision.garment.cutout import Cutout
 from vision.garment.neck_curves import generate_curves
-from vision.garment.neck_lining import create_lining_scorer, exclude_neckband, locate_lining_bottom
+from vision.garment.neck_lining import (
+    create_lining_scorer,
+    discount_neckband,
+    enclose_lining_rim,
+    extend_deep_opening,
+    locate_lining_bottom,
+)
 from vision.garment.opening_edges import (
     compute_gradients,
     find_parallel_edge,
@@ -24,7 +30,6 @@ from vision.garment.outline import smooth_sequence
 from vision.garment.shoulders import Shoulders
 from vision.geometry import compute_distance
 
-NECKBAND_HEIGHTS = {Neckline.CREW: 0.1, Neckline.SCOOP: 0.1, Neckline.HIGH_NECK: 0.25}
 MIN_OUTLINE_DEPTH = 0.4
 # A bottom that is detected further than this below the outline has the back of the garment behind it.
 MAX_OUTLINE_DISTANCE = 0.16
@@ -65,7 +70,7 @@ def find_neck_opening(
 ) -> NeckOpening:
     """Return the opening near `neck`, as in Landmarks, that follows the strongest edge and encloses `lining`."""
     column_tops, unit = cutout.column_tops, shoulders.half_width
-    lining = exclude_neckband(lining, NECKBAND_HEIGHTS.get(neckline, 0) * unit)
+    lining = extend_deep_opening(discount_neckband(lining, neckline, neck), neck, unit)
     necks = _list_necks(cutout, lining, neck, neckline, unit)
     outline_y = column_tops[int(neck[1, 0])]
     bottom_y = max(neck[1, 1], necks[-1, 1, 1] - MAX_BINDING_WIDTH * unit)
@@ -78,17 +83,17 @@ def find_neck_opening(
     def score_candidates(curves: Points) -> FloatArray:
         return score_neck_curves(curves, gradients) - LINING_COST * measure_lining_errors(curves)
 
-    curve_sets, cost_sets = zip(
-        *(generate_curves(neckline, points, shoulders, column_tops) for points in necks), strict=True
-    )
-    curves, costs = np.concatenate(curve_sets), np.concatenate(cost_sets)
-    costs[len(cost_sets[0]) :] += LINING_BOTTOM_COST
+    candidates = [generate_curves(neckline, points, shoulders, column_tops) for points in necks]
+    curves = np.concatenate([curves for curves, _ in candidates])
+    costs = np.concatenate([costs + index * LINING_BOTTOM_COST for index, (_, costs) in enumerate(candidates)])
     curve = curves[np.argmax(score_candidates(curves) - costs)]
     has_neckband = False
     if neckline in (Neckline.CREW, Neckline.SCOOP):
         min_y = max(outline_y + MIN_NECKBAND_DEPTH * unit, necks[:, 1, 1].min() - MAX_NECKBAND_RISE * unit)
         curve, has_neckband = _find_neckband(curve, min_y, unit, score_candidates)
     edge = snap_to_edges(curve, gradients, unit)
+    if neckline in COLLARLESS_NECKLINES:
+        edge = enclose_lining_rim(edge, lining * cutout.alpha, unit)
     if neckline in (Neckline.V_NECK, Neckline.COLLAR) or np.ptp(edge[:, 1]) > MIN_LAPEL_DEPTH * unit:
         edge = sharpen_tip(edge, gradients)
     return NeckOpening(neckline, edge, has_neckband=has_neckband)
@@ -96,11 +101,9 @@ def find_neck_opening(
 
 def _list_necks(cutout: Cutout, lining: Mask, neck: Points, neckline: Neckline, unit: float) -> Points:
     """Return the landmarks `neck`, and a copy that ends where the lining does if that is elsewhere: (count, 3, 2)."""
-    bottom = (
-        locate_lining_bottom(cutout, lining, neck, unit)
-        if neckline not in (Neckline.HOOD, Neckline.HIGH_NECK)
-        else None
-    )
+    if neckline in (Neckline.HOOD, Neckline.HIGH_NECK):
+        return neck[None]
+    bottom = locate_lining_bottom(cutout, lining, neck, unit)
     if bottom is None or compute_distance(bottom, neck[1]) < MAX_BOTTOM_DISAGREEMENT * unit:
         return neck[None]
     if neckline in COLLARLESS_NECKLINES:

@@ -4,7 +4,7 @@ from dataclasses import dataclass
 
 import cv2
 import numpy as np
-from scipy.ndimage import median_filter
+from scipy.ndimage import grey_closing, median_filter
 
 from vision.arrays import FloatArray, Mask, Points
 from vision.body.shape import OUTWARD_SIGNS
@@ -31,11 +31,19 @@ MIN_OUTERWEAR_TAPER = 0.14
 MIN_TOP_TAPER = 0.3
 # In squared half chest widths. The tip of a V and the shadow of a placket are smaller.
 MIN_GAP_AREA = 0.07
-MEDIAN_LENGTH = 0.1
-EDGE_SMOOTHING = 0.03
-SEAM_SMOOTHING = 0.45
+# The inside of a longer back reaches this far up from the hem, and is no gap.
+MAX_BACK_HEM_HEIGHT = 0.35
+MIN_GAP_PROBABILITY = 0.55
+# The network can lose a gap over this length.
+MAX_BREAK_LENGTH = 0.4
+MEDIAN_LENGTH = 0.2
+EDGE_SMOOTHING = 0.05
+SEAM_SMOOTHING = 0.8
+# Only the fabric this near to an edge follows its wobbles.
+EDGE_ZONE_WIDTH = 0.2
+SHIFT_SMOOTHING = 0.25
 # Each front loses this much, so that no lining remains on its edge.
-EDGE_CLEARANCE = 0.012
+EDGE_CLEARANCE = 0.008
 # The side seams stay in place.
 SIDE_OFFSET = 0.95
 SEAM_GAINS = {0: 0.62, 0.012: 0.88, 0.03: 1.02, 0.06: 1}
@@ -55,9 +63,10 @@ def find_front_gap(cutout: Cutout, lining: Mask, landmarks: Landmarks, is_outerw
     widths = np.ptp(edges, axis=1) / unit
     depths = (np.arange(len(edges)) - top_y) / unit
     costs = np.maximum(widths, SLIT_WIDTH) + depths * (MIN_OUTERWEAR_TAPER if is_outerwear else MIN_TOP_TAPER)
-    is_candidate = (depths > np.clip(widths / MAX_TURN, *OPENING_DEPTHS) - 0.01) & (depths < OPENING_DEPTHS[1])
+    is_candidate = (depths > np.maximum(widths / MAX_TURN, OPENING_DEPTHS[0])) & (depths < OPENING_DEPTHS[1])
     closing_y = int(np.where(is_candidate, costs, np.inf).argmin())
-    return FrontGap(edges, top_y, closing_y) if widths[closing_y:end_y].sum() / unit > MIN_GAP_AREA else None
+    area = widths[closing_y : max(end_y - int(MAX_BACK_HEM_HEIGHT * unit), 0)].sum() / unit
+    return FrontGap(edges, top_y, closing_y) if is_candidate.any() and area > MIN_GAP_AREA else None
 
 
 def _trace_edges(cutout: Cutout, lining: Mask, landmarks: Landmarks, top_y: int) -> tuple[FloatArray, int]:
@@ -69,7 +78,7 @@ def _trace_edges(cutout: Cutout, lining: Mask, landmarks: Landmarks, top_y: int)
     gap = np.maximum(lining, 1 - cutout.alpha)[top_y : max(end_y, top_y + 2), columns]
     path = find_cheapest_path(CENTRE_COST * np.abs(columns - centre_x) / unit - blur_image(gap, 0.04 * unit))
     # Each edge is where the evidence for a gap, summed outwards from the path, peaks.
-    sums, offsets = np.cumsum(gap - 0.5, axis=1), np.arange(len(columns)) - path[:, None]
+    sums, offsets = np.cumsum(gap - MIN_GAP_PROBABILITY, axis=1), np.arange(len(columns)) - path[:, None]
     ends = np.column_stack(
         [np.where(offsets <= 0, sums, np.inf).argmin(axis=1), np.where(offsets >= 0, sums, -np.inf).argmax(axis=1)]
     )
@@ -78,6 +87,7 @@ def _trace_edges(cutout: Cutout, lining: Mask, landmarks: Landmarks, top_y: int)
     rows = top_y + np.flatnonzero(is_bounded)
     edges = np.column_stack([np.interp(np.arange(len(lining)), rows, side) for side in columns[ends[is_bounded]].T])
     edges = median_filter(edges, (int(MEDIAN_LENGTH * unit) | 1, 1), mode="nearest")
+    edges = OUTWARD_SIGNS * grey_closing(edges * OUTWARD_SIGNS, (int(MAX_BREAK_LENGTH * unit), 1), mode="nearest")
     return smooth_sequence(edges, EDGE_SMOOTHING * unit), int(rows[-1])
 
 
@@ -85,7 +95,7 @@ def close_fronts(
     cutout: Cutout, interior: Interior, gap: FrontGap, landmarks: Landmarks
 ) -> tuple[Cutout, Interior, Points]:
     """Stretch both fronts to a common seam, turning them about the neck. Also return the seam, (n, 2)."""
-    unit, rows, columns = landmarks.half_width, np.arange(len(gap.edges)), np.arange(cutout.width)
+    unit, rows = landmarks.half_width, np.arange(len(gap.edges))
     shares = np.interp(rows, [gap.top_y, gap.closing_y], [0, 1])
     seam_columns = smooth_sequence(gap.edges[gap.closing_y :].mean(axis=1), SEAM_SMOOTHING * unit)
     clearances = EDGE_CLEARANCE * unit * smoothstep(0, 3, np.ptp(gap.edges, axis=1))[:, None] * OUTWARD_SIGNS
@@ -94,18 +104,30 @@ def close_fronts(
     targets[gap.closing_y :] = seam_columns[:, None]
     is_crossed = targets[:, 0] > targets[:, 1]
     targets[is_crossed] = targets[is_crossed].mean(axis=1, keepdims=True)
-    left_x, right_x = landmarks.armpits[:, 0].mean() + SIDE_OFFSET * unit * np.array(OUTWARD_SIGNS)
-    shifts = [
-        np.interp(columns, np.maximum.accumulate([left_x, *target, right_x]), [0, *(source - target), 0])
-        for source, target in zip(sources, targets, strict=True)
-    ]
-    points = np.dstack([columns + np.array(shifts), np.broadcast_to(rows[:, None], cutout.alpha.shape)])
+    points = _map_fronts(sources, targets, landmarks, cutout.width)
     colour, alpha, lining, tags = (
         sample_image(image, points, cv2.BORDER_REPLICATE)
         for image in (cutout.colour, cutout.alpha, interior.lining, interior.tags)
     )
     seam = np.column_stack([seam_columns, rows[gap.closing_y :]])
     is_seam = np.zeros(alpha.shape, bool)
-    is_seam[rows[gap.closing_y :], np.round(seam_columns).astype(int)] = True
+    is_seam[rows[gap.closing_y :], np.round(seam_columns).astype(int)] = clearances[gap.closing_y :, 1] > 0.5
     gains = compute_edge_gains(compute_inner_distance(~is_seam) / unit, SEAM_GAINS)
     return Cutout(colour, alpha).apply_gains(blur_image(gains, 0.7)), Interior(lining, tags), seam
+
+
+def _map_fronts(sources: FloatArray, targets: FloatArray, landmarks: Landmarks, width: int) -> Points:
+    """Return where each pixel comes from when the edges `sources`, as in FrontGap, move to `targets`."""
+    unit, signs, columns = landmarks.half_width, np.array(OUTWARD_SIGNS), np.arange(width)
+    sides = np.broadcast_to(landmarks.armpits[:, 0].mean() + SIDE_OFFSET * unit * signs, targets.shape)
+    edge_shifts = sources - targets
+    # The fabric beside an edge must not be taken from the gap.
+    zone_shifts = signs * np.maximum(
+        signs * smooth_sequence(edge_shifts, SHIFT_SMOOTHING * unit), signs * edge_shifts - EDGE_ZONE_WIDTH * unit / 2
+    )
+    # Each array of knots runs from the left side seam to the right one.
+    order = [0, 2, 4, 5, 3, 1]
+    knots = np.maximum.accumulate(np.hstack([sides, targets + EDGE_ZONE_WIDTH * unit * signs, targets])[:, order], 1)
+    knot_shifts = np.hstack([np.zeros_like(sides), zone_shifts, edge_shifts])[:, order]
+    shifts = np.array([np.interp(columns, *row) for row in zip(knots, knot_shifts, strict=True)])
+    return np.dstack([columns + shifts, np.broadcast_to(np.arange(len(shifts))[:, None], shifts.shape)])

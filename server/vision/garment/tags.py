@@ -19,7 +19,7 @@ MIN_TAG_ASPECT_RATIO = 1.2
 TAG_TILTS_DEGREES = (2, 45)
 MIN_CARD_BRIGHTNESS = 0.55
 TAG_MARGIN = 0.035
-MIN_LINING_PROBABILITY = 0.85
+MIN_LINING_PROBABILITY = 0.96
 LINING_MARGIN = 0.015
 # From the neck opening. Whatever the network marks further down is too uncertain to paint over.
 MAX_LINING_DISTANCE = 0.3
@@ -36,12 +36,11 @@ def remove_tags(cutout: Cutout, interior: Interior, opening: NeckOpening, unit: 
 
 
 def _select_lining(cutout: Cutout, interior: Interior, is_opening: np.ndarray, unit: float) -> np.ndarray:
-    """A remnant beside the opening shows only if it contrasts with a plain fabric."""
-    is_contrasting = find_contrasting_pixels(cutout) & ~is_opening
-    if is_patterned(cutout, is_contrasting):
+    """Paint would show more than a remnant does on a patterned fabric."""
+    if is_patterned(cutout, find_contrasting_pixels(cutout) & ~is_opening):
         return np.zeros_like(is_opening)
     lining = keep_seeded_components(interior.lining > MIN_LINING_PROBABILITY, is_opening)
-    return lining & is_contrasting & dilate_mask(is_opening, MAX_LINING_DISTANCE * unit)
+    return lining & cutout.mask & ~is_opening & dilate_mask(is_opening, MAX_LINING_DISTANCE * unit)
 
 
 def _select_tags(

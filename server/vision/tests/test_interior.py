@@ -6,7 +6,13 @@ from vision.garment.attributes import Neckline
 from vision.garment.cutout import Cutout
 from vision.garment.interior import Interior
 from vision.garment.landmarks import Landmarks
-from vision.garment.neck_lining import create_lining_scorer, locate_lining_bottom
+from vision.garment.neck_lining import (
+    create_lining_scorer,
+    discount_neckband,
+    enclose_lining_rim,
+    extend_deep_opening,
+    locate_lining_bottom,
+)
 from vision.garment.neckline import NeckOpening
 from vision.garment.parted_fronts import close_fronts, find_front_gap
 from vision.garment.tags import remove_tags
@@ -78,6 +84,22 @@ def test_closing_keeps_a_button_on_the_edge_of_a_front():
     assert count_red_pixels_below(closed, 100) >= 100
 
 
+def test_break_in_the_detected_gap_is_bridged():
+    lining = draw_mask(OPEN_FRONT)
+    broken = lining.copy()
+    broken[240:270] = 0
+
+    closed, _, _ = close_open_front(draw_cutout(lining), broken)
+
+    assert count_red_pixels_below(closed, 100) == 0
+
+
+def test_inside_of_a_longer_back_is_not_a_gap():
+    lining = draw_mask(NECK) + draw_mask([(90, 380), (110, 350), (190, 350), (210, 380)])
+
+    assert find_front_gap(draw_cutout(lining), lining, LANDMARKS, is_outerwear=False) is None
+
+
 def test_deep_v_of_a_buttoned_blazer_is_not_a_gap():
     lining = draw_mask(DEEP_V)
 
@@ -102,6 +124,28 @@ def test_curve_along_the_lining_has_the_least_error():
     errors = create_lining_scorer(draw_cutout(lining), lining, NECK, UNIT)(curves)
 
     assert errors.argmin() == 1
+
+
+def test_likely_lining_in_the_middle_of_a_crew_neck_counts_as_its_neckband():
+    lining = discount_neckband(np.full(SHAPE, 0.8, np.float32), Neckline.CREW, NECK)
+
+    assert lining[50, [110, 150]] == pytest.approx((0.8, 0.4))
+
+
+def test_deep_v_between_the_landmarks_is_lining_even_if_undetected():
+    lining = extend_deep_opening(EMPTY_MASK, np.array(DEEP_V, float), UNIT)
+
+    assert lining[100, 150] > 0.5
+
+
+def test_opening_is_widened_past_a_rim_of_lining():
+    angles = np.linspace(np.pi, 0, 81)
+    semicircle = np.column_stack([np.cos(angles), np.sin(angles)])
+    edge, lining = NECK[::2].mean(axis=0) + 40 * semicircle, draw_mask(NECK[::2].mean(axis=0) + 50 * semicircle)
+
+    widened = enclose_lining_rim(edge, lining, UNIT)
+
+    assert widened[40] == pytest.approx((150, 70), abs=2)
 
 
 @pytest.mark.parametrize(("left_x", "is_removed"), [(140, True), (200, False)])
