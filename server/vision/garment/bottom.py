@@ -35,6 +35,8 @@ MIN_CERTAIN_LEG_GAP_HEIGHT = 0.22
 MAX_LEG_GAP_OFFSET = 0.15
 MIN_RISE = 0.5
 MAX_RISE = 0.85
+# The classifier gives a jumpsuit, or trousers on a hanger, up to about 0.55 as a dress.
+MIN_CERTAIN_DRESS_PROBABILITY = 0.8
 SKIRT_HIP_DEPTH_PER_WAIST_WIDTH = 0.6
 MAX_HIP_DEPTH_PER_LENGTH = 0.7
 MAX_RISE_PER_LENGTH = 0.88
@@ -54,14 +56,23 @@ MAX_LENGTH_PER_WIDTH = 3.7
 
 def detect_leg_style(cutout: Cutout, min_probability: float = 0) -> LegStyle:
     """Without a clear gap, the classifier must give trousers `min_probability`."""
-    gap = _find_leg_gap(cutout)
-    if gap is not None and len(gap) > MIN_CERTAIN_LEG_GAP_HEIGHT * np.median(np.ptp(cutout.row_extents, axis=1)):
+    if _measure_gap_height(cutout) > MIN_CERTAIN_LEG_GAP_HEIGHT:
         # The gap may still be a slit.
-        has_legs = not cutout.is_classified_as(GarmentType.SKIRT)
+        is_dress = cutout.compute_probability(GarmentType.DRESS) > MIN_CERTAIN_DRESS_PROBABILITY
+        has_legs = not (is_dress or cutout.is_classified_as(GarmentType.SKIRT))
     else:
         skirt_probability = max(cutout.compute_probability(GarmentType.SKIRT, GarmentType.DRESS), min_probability)
         has_legs = cutout.compute_probability(GarmentType.TROUSERS, GarmentType.SHORTS) > skirt_probability
     return LegStyle.TROUSERS if has_legs else LegStyle.SKIRT
+
+
+def _measure_gap_height(cutout: Cutout) -> float:
+    """Return the total height, per width, of the background in the middle. Legs that touch break it into pieces."""
+    rows = np.s_[cutout.bounds.top + cutout.bounds.shape[0] // 3 : cutout.bounds.bottom]
+    extents, mask = cutout.row_extents[rows], cutout.mask[rows]
+    widths = np.ptp(extents, axis=1, keepdims=True)
+    is_middle = np.abs(np.arange(cutout.width) - extents.mean(axis=1, keepdims=True)) < MAX_LEG_GAP_OFFSET * widths
+    return float(np.count_nonzero((is_middle & ~mask).any(axis=1)) / max(np.median(widths), 1))
 
 
 def _find_leg_gap(cutout: Cutout) -> Points | None:

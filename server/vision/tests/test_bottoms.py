@@ -2,9 +2,14 @@ import cv2
 import numpy as np
 import pytest
 
+from vision.detection.garment_types import GarmentType
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment.analysis import analyze_garment
+from vision.garment.bottom import detect_leg_style
+from vision.garment.cutout import Cutout, convert_to_layer, create_cutout
 from vision.layer import Box, Layer
+from vision.tests.sample_analyses import load_avatar
+from vision.warp.bottom import warp_bottom
 from vision.warp.trouser_hem import break_over_shoe
 
 BLUE = (40, 70, 140, 255)
@@ -74,3 +79,25 @@ def test_trousers_that_the_frame_cuts_are_refused(frame):
         analyze_garment(draw_polygon(STRAIGHT_TROUSERS_OUTLINE)[frame], "bottom")
 
     assert error.value.reason == RejectionReason.GARMENT_CROPPED
+
+
+@pytest.mark.parametrize(("dress_probability", "expected"), [(0.55, "trousers"), (0.95, "skirt")])
+def test_broken_gap_means_legs_unless_the_garment_is_certainly_a_dress(monkeypatch, dress_probability, expected):
+    probabilities = dict.fromkeys(GarmentType, 0) | {GarmentType.DRESS: dress_probability}
+    monkeypatch.setattr(Cutout, "type_probabilities", probabilities)
+    image = draw_polygon([(200, 50), (500, 50), (500, 850), (200, 850)])
+    for top in (350, 480, 610):
+        image[top : top + 50, 345:355] = 0
+
+    assert detect_leg_style(create_cutout(convert_to_layer(image))) == expected
+
+
+def test_wide_legs_leave_a_gap_above_the_hem():
+    image = draw_polygon([(220, 100), (480, 100), (640, 850), (360, 850), (350, 300), (340, 850), (60, 850)])
+    bottom = analyze_garment(image, "bottom", {"leg_style": "trousers"}).bottom
+    shape = load_avatar("figure_1").body.shape
+
+    trousers = warp_bottom(bottom, shape, shape.waist_y).layer
+
+    columns = np.flatnonzero(trousers.alpha[-80] > 0.5)
+    assert np.diff(columns).max() > 8

@@ -48,6 +48,8 @@ MIN_OPAQUE_ALPHA = 0.995
 SEAM_GAIN = 0.5
 # The share of the overlap between two legs by which their outer edges yield.
 PRESSED_OUTWARD_SHARE = 0.4
+# Depths below the crotch, and half of the gap that wide legs leave there so as not to look like a skirt.
+HALF_GAP_BY_DEPTH = ((0.15, 1.5), (0, 0.04))
 # Each leg shades the other from this distance, in pixels, and by this share where they touch.
 INSEAM_SHADOW_SIGMA_PIXELS = 4
 INSEAM_SHADOW_STRENGTH = 0.55
@@ -201,6 +203,7 @@ def _fit_leg_columns(
     inner = -drape_profile(radii - centres, garment_radii - hanging_centres, TROUSER_STIFFNESS)
     # Legs that are wider than the room between them press against each other instead of overlapping.
     midline = sign * np.mean([measure_leg_on_rows(each, rows)[0] for each in shape.legs], axis=0)
+    midline += shape.torso_length * np.interp((rows - crotch_y) / shape.torso_length, *HALF_GAP_BY_DEPTH)
     overlaps = np.maximum(smooth_sequence(midline, HANG_SMOOTHING_ROWS) - FLY_OVERLAP_PIXELS - inner, 0)
     overlaps = smooth_sequence(np.minimum(overlaps, centres - radii - inner), 1) * leg_share
     inner, outer = inner + overlaps, outer + PRESSED_OUTWARD_SHARE * overlaps
