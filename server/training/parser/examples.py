@@ -1,7 +1,5 @@
 """Samples augmented examples of labelled people. Images are float32 sRGB in 0..1."""
 
-from collections.abc import Sequence
-
 import cv2
 import numpy as np
 from numpy.random import Generator
@@ -24,7 +22,7 @@ PERSON_MARGIN_PIXELS = 5
 
 class ParserExamples:
     def __init__(
-        self, photos: Sequence[LabelledPerson], renders: Sequence[LabelledPerson], fabrics: list[RgbImage], seed: int
+        self, photos: list[LabelledPerson], renders: list[LabelledPerson], fabrics: list[RgbImage], seed: int
     ) -> None:
         """`fabrics` are phone photos of garments, which give prints and domestic backdrops."""
         self.photos, self.renders, self.fabrics = photos, renders, fabrics

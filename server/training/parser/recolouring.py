@@ -1,7 +1,5 @@
 """Gives each region of a labelled person new colours. Images are float32 sRGB in 0..1."""
 
-from collections.abc import Sequence
-
 import cv2
 import numpy as np
 from numpy.random import Generator
@@ -31,7 +29,7 @@ MIN_REGION_PIXEL_COUNT = 12
 MIN_TUNIC_HEM_SHARE = 0.65
 
 
-def recolour_person(rng: Generator, image: FloatArray, labels: np.ndarray, fabrics: Sequence[RgbImage]) -> FloatArray:
+def recolour_person(rng: Generator, image: FloatArray, labels: np.ndarray, fabrics: list[RgbImage]) -> FloatArray:
     """Clothes often get the colour of the skin, the hair or each other, so that colour alone does not solve it."""
     skin, hair, shoes = (labels == label for label in (SKIN_LABEL, HAIR_LABEL, SHOE_LABEL))
     upper = (labels | UPPER_LABEL | SKIRT_LABEL) == UPPER_LABEL | SKIRT_LABEL
@@ -83,7 +81,7 @@ def _dye(rng: Generator, image: FloatArray, mask: np.ndarray, colour: FloatArray
     return blend_images(image, cv2.merge([shading * float(channel) for channel in colour]), mask)
 
 
-def _print_pattern(rng: Generator, image: FloatArray, mask: np.ndarray, fabrics: Sequence[RgbImage]) -> FloatArray:
+def _print_pattern(rng: Generator, image: FloatArray, mask: np.ndarray, fabrics: list[RgbImage]) -> FloatArray:
     if rng.random() < 0.25:
         pattern = create_patterned_background(rng, mask.shape)
     else:

@@ -1,6 +1,6 @@
 """The engine's own results as training examples, labelled by the material of each pixel."""
 
-from collections.abc import Mapping, Sequence
+from collections.abc import Mapping
 
 import numpy as np
 from numpy.random import Generator
@@ -29,7 +29,7 @@ FACE_MARGIN_PIXELS = 2
 
 
 def render_person(
-    rng: Generator, avatar: AvatarAnalysis, wardrobe: Mapping[Category, Sequence[GarmentAnalysis]]
+    rng: Generator, avatar: AvatarAnalysis, wardrobe: Mapping[Category, list[GarmentAnalysis]]
 ) -> LabelledPerson | None:
     """Return `avatar` in a random outfit, pose and scene, or None if the render or the pose detector fails."""
     has_dress = rng.random() < DRESS_PROBABILITY

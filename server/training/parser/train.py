@@ -14,18 +14,16 @@ from training.loop import minimize_losses
 from training.parser.dataset import load_examples
 from training.parser.examples import ParserExamples
 from training.parser.network import ParserNetwork
-from vision.avatar.parser_network import GUIDE_COUNT, ParserClass
+from vision.avatar.parser_network import CLASS_WEIGHTS, GUIDE_COUNT, ParserClass
 
 BATCH_SIZE = 6
 LEARNING_RATE = 6e-3
 FINE_TUNING_LEARNING_RATE = 3e-3
 WEIGHT_DECAY = 0.05
-# In the order of ParserClass. Hair, skin and shoes are small, and their errors are the most visible.
-CLASS_WEIGHTS = torch.tensor([1, 2.5, 1.5, 1.2, 1, 1, 1.5])
 TRACE_INPUTS = {"images": torch.zeros(1, 3, 64, 64), "guides": torch.zeros(1, GUIDE_COUNT, 16, 16)}
 # For each label, whether it allows each class.
 ALLOWED_CLASSES = (torch.arange(2 ** len(ParserClass))[:, None] >> torch.arange(len(ParserClass)) & 1).float()
-LABEL_WEIGHTS = ALLOWED_CLASSES @ CLASS_WEIGHTS / ALLOWED_CLASSES.sum(dim=1).clamp(min=1)
+LABEL_WEIGHTS = ALLOWED_CLASSES @ torch.from_numpy(CLASS_WEIGHTS) / ALLOWED_CLASSES.sum(dim=1).clamp(min=1)
 
 
 def compute_losses(network: ParserNetwork, batch: Batch) -> Tensor:

@@ -4,9 +4,9 @@ from enum import IntEnum
 
 import cv2
 import numpy as np
-from scipy.special import softmax
+from scipy.special import expit, logit, softmax
 
-from vision.arrays import FloatArray
+from vision.arrays import FloatArray, Mask
 from vision.avatar.drawing import draw_fingers, draw_stroke
 from vision.avatar.framing import FramedPerson
 from vision.avatar.landmarks import FOOT_JOINTS, Joint, Landmarks
@@ -30,6 +30,11 @@ CROWN_THICKNESS = 0.1
 CHEST_RADIUS = 0.12
 LIMB_RADIUS = 0.05
 FINGER_RADIUS = 0.02
+# Of the training loss, in the order of ParserClass. Hair, skin and shoes are small, and their errors are visible.
+CLASS_WEIGHTS = np.array([1, 2.5, 1.5, 1.2, 1, 1, 1.5], np.float32)
+# MediaPipe's share in the log odds for the person. It knows the shape of a head better than the parser does.
+COARSE_MASK_SHARE = 0.25
+MAX_PROBABILITY = 0.998
 
 
 class ParserClass(IntEnum):
@@ -50,8 +55,19 @@ def predict_classes(framed: FramedPerson) -> FloatArray:
     # The second image of the batch is mirrored.
     batch = {name: np.stack([each, each[:, ::-1]]).transpose(0, 3, 1, 2) for name, each in inputs.items()}
     (logits,) = load_session(WEIGHTS_FILE_NAME).run(None, {name: np.float32(each) for name, each in batch.items()})
-    direct, mirrored = softmax(logits, axis=1).transpose(0, 2, 3, 1)
+    # A class with a higher weight would otherwise spread into its neighbours.
+    direct, mirrored = softmax(logits.transpose(0, 2, 3, 1) - np.log(CLASS_WEIGHTS), axis=3)
     return resize_image((direct + mirrored[:, ::-1]) / 2, CANVAS.shape)
+
+
+def compute_person_probability(classes: FloatArray, coarse_mask: Mask) -> Mask:
+    """Rows in which `coarse_mask` is 0 are excluded, because they may be the padding above or below the photo."""
+    parser_odds, coarse_odds = (
+        logit(np.clip(probability, 1 - MAX_PROBABILITY, MAX_PROBABILITY))
+        for probability in (1 - classes[..., ParserClass.BACKGROUND], coarse_mask)
+    )
+    log_odds = parser_odds + COARSE_MASK_SHARE * (coarse_odds - parser_odds)
+    return expit(log_odds) * coarse_mask.any(axis=1, keepdims=True)
 
 
 def draw_guides(framed: FramedPerson, shape: tuple[int, ...]) -> FloatArray:

@@ -12,7 +12,7 @@ from vision.avatar.finger_gaps import open_finger_gaps
 from vision.avatar.framing import FramedPerson
 from vision.avatar.matte import cut_out_person
 from vision.avatar.measurement import Measurement, measure_body
-from vision.avatar.parser_network import ParserClass, predict_classes
+from vision.avatar.parser_network import compute_person_probability, predict_classes
 from vision.avatar.parsing import parse_figure
 from vision.avatar.region_priors import compute_priors, is_one_piece, select_dress_skirt
 from vision.avatar.regions import Region
@@ -54,7 +54,7 @@ def describe_subject(framed: FramedPerson) -> Subject:
 
 def _label_pixels(framed: FramedPerson, classes: FloatArray) -> np.ndarray:
     """The work is cropped to the person."""
-    person_probability = 1 - classes[..., ParserClass.BACKGROUND]
+    person_probability = compute_person_probability(classes, framed.coarse_mask)
     box = Box.from_mask(person_probability > 0.5).expand(BACKDROP_MARGIN_PIXELS).intersect(CANVAS)
     crop = box.get_slices(CANVAS)
     lab_image, landmarks = convert_to_lab(framed.photo[crop]), framed.landmarks.transform(1, -box.origin)

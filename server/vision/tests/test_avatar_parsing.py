@@ -4,7 +4,7 @@ import numpy as np
 import pytest
 
 from vision.avatar.landmarks import Joint
-from vision.avatar.parser_network import ParserClass, predict_classes
+from vision.avatar.parser_network import ParserClass, compute_person_probability, predict_classes
 from vision.avatar.parsing import parse_figure
 from vision.avatar.region_priors import compute_priors, is_one_piece, select_dress_skirt
 from vision.avatar.regions import Region
@@ -42,6 +42,15 @@ def test_parser_finds_the_regions_of_a_sample_figure(subject):
 
     is_correct = class_map == CLASS_BY_REGION[subject.label_map]
     assert is_correct[subject.figure.silhouette].mean() > 0.93
+
+
+def test_padding_below_the_photo_is_not_part_of_the_person(subject):
+    coarse_mask = load_framed_person("figure_2").coarse_mask.copy()
+    coarse_mask[950:] = 0
+
+    probability = compute_person_probability(create_classes(subject), coarse_mask)
+
+    assert probability[950:].max() == 0
 
 
 def test_shoes_in_the_colour_of_the_skin_are_shoes(subject):
