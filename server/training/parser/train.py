@@ -35,14 +35,14 @@ def compute_losses(network: ParserNetwork, batch: Batch) -> Tensor:
     return -(LABEL_WEIGHTS[labels] * (allowed_probabilities + 1e-6).log()).mean()[None]
 
 
-def train_network(examples: ParserExamples, output_path: Path, step_count: int, initial_state: Path | None) -> None:
+def train_network(examples: ParserExamples, output_path: Path, step_count: int, checkpoint: Path | None) -> None:
     torch.manual_seed(0)
     torch.set_flush_denormal(True)
     network = ParserNetwork().to(memory_format=torch.channels_last)
-    if initial_state:
-        network.load_state_dict(torch.load(initial_state))
+    if checkpoint:
+        network.load_state_dict(torch.load(checkpoint))
     batches = DataLoader(EncodedExamples(examples.sample_example, network.frozen_encoder), BATCH_SIZE, num_workers=1)
-    learning_rate = FINE_TUNING_LEARNING_RATE if initial_state else LEARNING_RATE
+    learning_rate = FINE_TUNING_LEARNING_RATE if checkpoint else LEARNING_RATE
     optimizer = torch.optim.AdamW(network.trained_layers.parameters(), learning_rate, weight_decay=WEIGHT_DECAY)
     save_network = partial(save_checkpoint, onnx_path=output_path, output_names=["logits"], trace_inputs=TRACE_INPUTS)
     minimize_losses(network, optimizer, (compute_losses(network, batch) for batch in batches), step_count, save_network)
@@ -53,11 +53,11 @@ def main() -> None:
     parser.add_argument("photo_directory", type=Path)
     parser.add_argument("output_path", type=Path)
     parser.add_argument("--steps", type=int, required=True)
-    parser.add_argument("--initial-state", type=Path, help="the .pt file of an earlier run, to continue from")
+    parser.add_argument("--checkpoint", type=Path, help="the .pt file of an earlier run, to continue from")
     parser.add_argument("--seed", type=int, default=0)
     arguments = parser.parse_args()
     examples = load_examples(arguments.photo_directory, arguments.seed)
-    train_network(examples, arguments.output_path, arguments.steps, arguments.initial_state)
+    train_network(examples, arguments.output_path, arguments.steps, arguments.checkpoint)
 
 
 if __name__ == "__main__":

@@ -22,8 +22,6 @@ WIDE_KERNEL_WEIGHT = 0.15
 SHADOW_GAINS = (0.8, 0.62, 0.45)
 SHADOW_WEIGHT = 0.06
 MIN_LIKELIHOOD = 2e-7
-# A colour with a higher likelihood is one of the samples' main colours.
-COMMON_COLOUR_LIKELIHOOD = 1e-3
 
 
 def convert_to_lab(image: RgbImage) -> FloatArray:

@@ -21,6 +21,8 @@ THIGH_LEVELS = (1.15, 1.55)
 BARE_TOP_LEVELS = (0.05, 0.85)
 BARE_BOTTOM_LEVELS = (0.85, 1.6)
 MIN_BARE_SHARE = 0.4
+# The parser often takes part of a dress for a skirt, and rarely the reverse.
+MIN_ONE_PIECE_SHARE = 0.2
 # The parser has seen few beards, so colour decides between hair and skin this far below the jaw.
 BEARD_LENGTH = 0.1
 BEARD_SHARE = 0.15
@@ -31,7 +33,8 @@ def is_one_piece(figure: Figure, classes: FloatArray) -> bool:
     """Return whether the thighs are under a dress, a tunic or a closed coat. `classes` is the parser's output."""
     left, right = (figure.select_stroke(figure.landmarks.get_chain(LEG_JOINTS, side), LEG_RADIUS) for side in SIDES)
     totals = classes[(left | right | figure.select_spine(LEG_RADIUS)) & figure.select_levels(*THIGH_LEVELS)].sum(axis=0)
-    return bool(totals[ParserClass.UPPER] + totals[ParserClass.DRESS_SKIRT] > totals[ParserClass.LOWER])
+    one_piece = totals[ParserClass.UPPER] + totals[ParserClass.DRESS_SKIRT]
+    return bool(one_piece > MIN_ONE_PIECE_SHARE * (one_piece + totals[ParserClass.LOWER]))
 
 
 def compute_priors(figure: Figure, classes: FloatArray) -> dict[Region, Mask]:
