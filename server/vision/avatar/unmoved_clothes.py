@@ -20,6 +20,8 @@ MAX_BARE_SHARE = 0.03
 SLEEVE_REACH = 0.2
 HAND_REACH = 0.06
 WRIST_RADIUS = 0.05
+FOREARM_CORE_RADIUS = 0.04
+MAX_HIDDEN_FOREARM_SHARE = 0.18
 # In squared torso lengths. A hand in a pocket shows less skin.
 MIN_HAND_AREA = 0.013
 FOREARM_REACH = 0.1
@@ -62,6 +64,7 @@ def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
         tail=_crop_to_mask(tail, ~erode_mask(top, OVERLAP) & dilate_mask(label_map == Region.LOWER, OVERLAP)),
         arms=_crop_to_mask(layer, dilate_mask(arms, OVERLAP) & ~erode_mask(top, 1)),
         shows_hands=all(_is_hand_in_view(subject, side) for side in SIDES),
+        hides_forearm=any(_is_forearm_behind_bottom(subject, side) for side in SIDES),
     )
 
 
@@ -110,6 +113,12 @@ def _is_hand_in_view(subject: Subject, side: int) -> bool:
     wrist, knuckles = figure.landmarks.get_hand_axis(side)
     hand = figure.select_stroke(np.array([wrist, 2 * knuckles - wrist]), HAND_REACH)
     return bool((subject.label_map[hand] == Region.SKIN).sum() > MIN_HAND_AREA * figure.landmarks.torso_length**2)
+
+
+def _is_forearm_behind_bottom(subject: Subject, side: int) -> bool:
+    _, elbow, wrist = subject.figure.landmarks.get_arm(side)
+    forearm = subject.figure.select_stroke(np.array([(elbow + wrist) / 2, wrist]), FOREARM_CORE_RADIUS)
+    return bool((subject.label_map[forearm] == Region.LOWER).sum() > MAX_HIDDEN_FOREARM_SHARE * forearm.sum())
 
 
 def _crop_to_mask(layer: Layer, mask: np.ndarray) -> Layer:

@@ -54,6 +54,7 @@ class UnmovedClothes:
     tail: Layer  # continues `top` where the old bottom was
     arms: Layer
     shows_hands: bool
+    hides_forearm: bool  # behind the old bottom
 
 
 @dataclass(frozen=True)

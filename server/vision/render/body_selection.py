@@ -16,7 +16,7 @@ def select_body(body: Body, outfit: Outfit, pose: Pose) -> Body:
         return body
     # A hand in a pocket of the old bottom would end in a stump.
     has_pocketed_hand = not unmoved.shows_hands and any(arm.depends_on_lower for arm in body.photographed_arms)
-    if outfit.replaces_lower and has_pocketed_hand:
+    if outfit.replaces_lower and (has_pocketed_hand or unmoved.hides_forearm):
         return body
     clothes = replace(body.clothes, neck=empty, overhangs=empty)
     if outfit.replaces_lower:

@@ -71,6 +71,16 @@ def test_hands_in_pockets_are_drawn_hanging_over_a_new_bottom():
     assert selected.photographed_arms is arms
 
 
+def test_forearm_behind_a_wide_skirt_is_hidden():
+    subject = load_subject("figure_1")
+    skirt = subject.figure.select_stroke(subject.figure.landmarks.get_arm(0)[2], 0.15)
+
+    skirted = replace(subject, label_map=np.where(skirt, Region.LOWER, subject.label_map).astype(np.uint8))
+
+    assert build_unmoved_clothes(skirted).hides_forearm
+    assert not build_unmoved_clothes(subject).hides_forearm
+
+
 def test_photo_with_skin_at_the_bust_is_not_kept_unretouched():
     armpit_y = load_subject("figure_1").measurement.shape.armpits[0, 1]
 
