@@ -45,7 +45,7 @@ def unwrap_hand(subject: Subject, side: int) -> FloatArray:
     alpha = smooth_outline(sample_image(subject.measurement.skin.arms[side].astype(np.float32), points), OUTLINE_SIGMA)
     colour = cv2.remap(subject.photo / np.float32(255), points[..., 0], points[..., 1], cv2.INTER_LANCZOS4)
     is_pure = erode_mask(alpha, MIXED_EDGE_WIDTH) & (texels[..., 1] > Box.from_mask(alpha).top + CUFF_SHADOW_LENGTH)
-    log_colour = fill_unknown(convert_to_log(colour), is_pure)
+    log_colour = fill_unknown(convert_to_log(np.asarray(colour, np.float32)), is_pure)
     log_colour -= np.median(log_colour[is_pure], axis=0)
     responses = np.array([AVERAGE_SHADING_RESPONSE, FLUSH_RESPONSE])
     shading, flush = np.moveaxis(log_colour @ np.linalg.pinv(responses), -1, 0)

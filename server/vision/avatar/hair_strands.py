@@ -56,7 +56,7 @@ def fray_hair(hair: Layer, share: Mask) -> Layer:
     colour = fill_unknown(hair.colour, depths > min(PURE_DEPTH, depths.max() / 2))
     locks = blur_image(generator.standard_normal(depths.shape), LOCK_SIGMA)
     lengths = smoothstep(-2, 2, locks[is_root] / locks.std()) * generator.uniform(MIN_LENGTH_SHARE, 1, is_root.sum())
-    paths = _trace_strands(np.argwhere(is_root)[:, ::-1], _estimate_flow(colour, is_inner), generator)
+    paths = _trace_strands(np.argwhere(is_root)[:, ::-1].astype(float), _estimate_flow(colour, is_inner), generator)
     colours = colour[is_root] * np.exp(generator.normal(0, BRIGHTNESS_SPREAD, (len(paths), 1)))
     strands = _draw_strands(paths, np.maximum(lengths, MIN_LENGTH_SHARE), np.minimum(colours, 1), depths.shape)
 

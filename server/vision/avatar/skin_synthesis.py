@@ -26,10 +26,9 @@ MAX_TINT_LUMINANCE = 0.3
 MAX_TINT_CHROMA = 0.07
 # An arm or a hand that is darker than the person's tone over this distance lies in shade.
 SHADE_SIGMA_PIXELS = 14
-# In log luminance: the shade or light that stays, and the most that is removed.
+# In log luminance: the shade that stays, and the most that is removed.
 NATURAL_SHADE = 0.15
 MAX_REMOVED_SHADE = 0.5
-MAX_REMOVED_LIGHT = 0.2
 # The difference in log colour, at equal luminance, that stays: hands are redder than arms.
 NATURAL_CAST = 0.08
 CAST_SIGMA_PIXELS = 4
@@ -84,7 +83,7 @@ def _compute_relighting(residual: FloatArray, weights: Mask, tone: SkinTone) -> 
     cast = tone.measure_cast(blur_image(residual, CAST_SIGMA_PIXELS))
     cast *= np.maximum(1 - NATURAL_CAST / (np.linalg.norm(cast, axis=2, keepdims=True) + EPSILON), 0)
     shade = -blur_image(residual @ LUMINANCE_WEIGHTS, SHADE_SIGMA_PIXELS)
-    shade = np.clip(shade - np.clip(shade, -NATURAL_SHADE, NATURAL_SHADE), -MAX_REMOVED_LIGHT, MAX_REMOVED_SHADE)
+    shade = np.clip(shade - NATURAL_SHADE, 0, MAX_REMOVED_SHADE)
     return shade[..., None] * tone.shading_response - cast
 
 

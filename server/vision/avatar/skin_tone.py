@@ -48,7 +48,7 @@ MIN_LEG_SAMPLE_COUNT = 1500
 MAX_SHADE_CORRECTION = 0.25
 # Limbs that are lighter than this percentile of the face look like another person's, and lose this share of the excess.
 FACE_TONE_PERCENTILE = 25
-EXCESS_LIGHT_CORRECTION = 0.65
+EXCESS_LIGHT_CORRECTION = 0.5
 # Log(red / green) of a limb in white light, per log(red / blue), and the share of any excess that is removed.
 LIMB_REDNESS_RANGE = (0.45, 0.55)
 HUE_CORRECTION = 0.65
