@@ -28,7 +28,7 @@ MIN_MEAN_PROBABILITY = 0.3
 LINING_WEIGHT = 10.0
 SECTION_COUNT = 7
 # Per greatest height. A hem band is as tall at its ends, and the notch between rounded fronts is tall only there.
-MAX_END_HEIGHT_SHARE = 0.5
+MAX_END_HEIGHT_SHARE = 0.6
 MIN_MEDIAN_HEIGHT_SHARE = 0.3
 CLEARED_PERCENT = 85
 CLEARANCE_PIXELS = 2
@@ -78,5 +78,5 @@ def _trace_line(strengths: FloatArray) -> tuple[np.ndarray, float]:
 
 def _is_crescent(heights: FloatArray) -> bool:
     sections = np.array([section.mean() for section in np.array_split(heights, SECTION_COUNT)])
-    is_tapered = sections[[0, -1]].min() < MAX_END_HEIGHT_SHARE * sections[1:-1].max()
+    is_tapered = heights[[0, -1]].mean() < MAX_END_HEIGHT_SHARE * sections[1:-1].max()
     return bool(is_tapered and np.median(sections) > max(MIN_MEDIAN_HEIGHT_SHARE * sections.max(), MIN_HEIGHT))
