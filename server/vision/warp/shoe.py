@@ -22,6 +22,8 @@ SIZE_BY_ANKLE_RADIUS = {0.016: 0.91, 0.024: 1.05}
 # made taller by up to this factor, the shin longer by up to this length, and the floor rises by the rest.
 MAX_HEIGHT_STRETCH = 1.06
 MAX_SHIN_EXTENSION = 0.04
+# A high heel lifts the shoe's ankle up the shin. Beyond this length, the shoe is made lower by up to the same factor.
+MAX_SHIN_SHORTENING = 0.12
 # A shoe points at the other foot only if the photographed toe is this far from its ankle on that side.
 MIN_INWARD_TOE_OFFSET = 0.3
 # The shoe goes from its own width to the leg's over these shares of the ankle's height.
@@ -57,8 +59,7 @@ def _warp_shoe(shoe: Shoe, shape: BodyShape, side: int, skin_colour: FloatArray)
     tint = np.append(skin_colour / SHIN_SHADING, 1).astype(np.float32)
     floor_y = shape.feet[side].outline[:, 1].max()
     length = _estimate_shoe_length(shape)
-    ankle_height = np.mean([_measure_ankle_height(shape, each) for each in SIDES])
-    row_scale = length * np.clip(ankle_height / (length * shoe.ankle_height), 1, MAX_HEIGHT_STRETCH)
+    row_scale = length * _fit_height_stretch(shoe, shape, length)
     toe_sign = _find_toe_sign(shape, side, length)
     layer = shoe.reversed_layer if shoe.reversed_layer and toe_sign < 0 else shoe.layer
     foot = Layer(np.minimum(shoe.foot.pixels * tint, shoe.foot.pixels[..., 3:]), shoe.foot.box)
@@ -76,6 +77,13 @@ def _warp_shoe(shoe: Shoe, shape: BodyShape, side: int, skin_colour: FloatArray)
     source = PIXELS_PER_LENGTH * np.dstack(np.broadcast_arrays(offsets, -heights))
     target = np.dstack(np.broadcast_arrays(columns, rows))
     return warp_layer(texture, Mesh(source, target, np.ones(columns.shape))).trim_margins()
+
+
+def _fit_height_stretch(shoe: Shoe, shape: BodyShape, length: float) -> float:
+    """Return the factor on the shoe's heights that brings its ankle towards the person's."""
+    ankle_height = np.mean([_measure_ankle_height(shape, side) for side in SIDES]) / length
+    target_height = np.clip(shoe.ankle_height, ankle_height, ankle_height + MAX_SHIN_SHORTENING)
+    return float(np.clip(target_height / shoe.ankle_height, 1 / MAX_HEIGHT_STRETCH, MAX_HEIGHT_STRETCH))
 
 
 def _measure_ankle_height(shape: BodyShape, side: int) -> float:
