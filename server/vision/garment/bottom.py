@@ -160,7 +160,11 @@ def _create_leg(cutout: Cutout, region: np.ndarray, side: int, crotch_y: float) 
 
 
 def _remove_tags(region: np.ndarray) -> np.ndarray:
-    return region & dilate_mask(open_mask(region, TAG_RADIUS_PIXELS), TAG_RADIUS_PIXELS / 3)
+    fabric = open_mask(region, TAG_RADIUS_PIXELS)
+    if not fabric.any():
+        detail = f"no part of the leg or skirt is wider than twice TAG_RADIUS_PIXELS={TAG_RADIUS_PIXELS}"
+        raise UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, detail)
+    return region & dilate_mask(fabric, TAG_RADIUS_PIXELS / 3)
 
 
 def _trace_sides(region: np.ndarray) -> tuple[Points, Points]:

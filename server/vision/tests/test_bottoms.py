@@ -5,7 +5,8 @@ import pytest
 from vision.detection.garment_types import GarmentType
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment.analysis import analyze_garment
-from vision.garment.bottom import detect_leg_style
+from vision.garment.attributes import GarmentAttributes, LegStyle
+from vision.garment.bottom import analyze_bottom, detect_leg_style
 from vision.garment.cutout import Cutout, convert_to_layer, create_cutout
 from vision.layer import Box, Layer
 from vision.tests.sample_analyses import load_avatar
@@ -101,3 +102,14 @@ def test_wide_legs_leave_a_gap_above_the_hem():
 
     columns = np.flatnonzero(trousers.alpha[-80] > 0.5)
     assert np.diff(columns).max() > 8
+
+
+def test_legs_that_are_only_thin_strips_are_rejected():
+    alpha = np.zeros((300, 300), np.float32)
+    alpha[20:280, 20:36] = alpha[20:280, 264:280] = 1
+    cutout = Cutout(np.full((300, 300, 3), 0.5, np.float32), alpha)
+
+    with pytest.raises(UnusablePhotoError) as error:
+        analyze_bottom(cutout, LegStyle.TROUSERS, GarmentAttributes())
+
+    assert error.value.reason == RejectionReason.GARMENT_NOT_FLAT
