@@ -1,8 +1,6 @@
 """Train the person parser: python -m training.parser.train --help"""
 
-import argparse
 from functools import partial
-from pathlib import Path
 
 import torch
 from torch import Tensor
@@ -12,8 +10,8 @@ from training.encoding import Batch, EncodedExamples, get_feature_maps
 from training.garments.checkpoints import save_checkpoint
 from training.loop import minimize_losses
 from training.parser.dataset import load_examples
-from training.parser.examples import ParserExamples
 from training.parser.network import ParserNetwork
+from training.runs import create_argument_parser, initialize_network
 from vision.avatar.parser_network import CLASS_WEIGHTS, GUIDE_COUNT, ParserClass
 
 BATCH_SIZE = 6
@@ -35,29 +33,18 @@ def compute_losses(network: ParserNetwork, batch: Batch) -> Tensor:
     return -(LABEL_WEIGHTS[labels] * (allowed_probabilities + 1e-6).log()).mean()[None]
 
 
-def train_network(examples: ParserExamples, output_path: Path, step_count: int, checkpoint: Path | None) -> None:
-    torch.manual_seed(0)
-    torch.set_flush_denormal(True)
-    network = ParserNetwork().to(memory_format=torch.channels_last)
-    if checkpoint:
-        network.load_state_dict(torch.load(checkpoint))
-    batches = DataLoader(EncodedExamples(examples.sample_example, network.frozen_encoder), BATCH_SIZE, num_workers=1)
-    learning_rate = FINE_TUNING_LEARNING_RATE if checkpoint else LEARNING_RATE
-    optimizer = torch.optim.AdamW(network.trained_layers.parameters(), learning_rate, weight_decay=WEIGHT_DECAY)
-    save_network = partial(save_checkpoint, onnx_path=output_path, output_names=["logits"], trace_inputs=TRACE_INPUTS)
-    minimize_losses(network, optimizer, (compute_losses(network, batch) for batch in batches), step_count, save_network)
-
-
 def main() -> None:
-    parser = argparse.ArgumentParser(description="Write the ONNX file output_path, and a .pt file beside it.")
-    parser.add_argument("photo_directory", type=Path)
-    parser.add_argument("output_path", type=Path)
-    parser.add_argument("--steps", type=int, required=True)
-    parser.add_argument("--checkpoint", type=Path, help="the .pt file of an earlier run, to continue from")
-    parser.add_argument("--seed", type=int, default=0)
-    arguments = parser.parse_args()
+    arguments = create_argument_parser().parse_args()
     examples = load_examples(arguments.photo_directory, arguments.seed)
-    train_network(examples, arguments.output_path, arguments.steps, arguments.checkpoint)
+    network = initialize_network(ParserNetwork, arguments)
+    batches = DataLoader(EncodedExamples(examples.sample_example, network.frozen_encoder), BATCH_SIZE, num_workers=1)
+    learning_rate = FINE_TUNING_LEARNING_RATE if arguments.checkpoint else LEARNING_RATE
+    optimizer = torch.optim.AdamW(network.trained_layers.parameters(), learning_rate, weight_decay=WEIGHT_DECAY)
+    save_network = partial(
+        save_checkpoint, onnx_path=arguments.output_path, output_names=["logits"], trace_inputs=TRACE_INPUTS
+    )
+    batch_losses = (compute_losses(network, batch) for batch in batches)
+    minimize_losses(network, optimizer, batch_losses, arguments.steps, save_network)
 
 
 if __name__ == "__main__":
