@@ -3,6 +3,8 @@
 from enum import IntEnum
 
 PANEL_ROW_COUNT = 208
+LIMB_COLUMN_COUNT = 40
+TRUNK_COLUMN_COUNT = 72
 # Panel cells per cell of the network's style embedding.
 STYLE_STRIDE = 8
 # The style of rows that the model fills from their neighbours alone.
@@ -15,7 +17,7 @@ class Panel(IntEnum):
     SLEEVE = 0  # shoulder to wrist, with the elbow in the middle
     LEG = 1  # hip joint to ankle, with the knee in the middle
     TORSO = 2  # shoulders to hem
-    SKIRT = 3  # hips to hem
+    SKIRT = 3  # waist to hem
 
     @property
     def is_limb(self) -> bool:
@@ -23,4 +25,4 @@ class Panel(IntEnum):
 
     @property
     def shape(self) -> tuple[int, int]:
-        return PANEL_ROW_COUNT, 40 if self.is_limb else 72
+        return PANEL_ROW_COUNT, LIMB_COLUMN_COUNT if self.is_limb else TRUNK_COLUMN_COUNT

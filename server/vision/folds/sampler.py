@@ -21,14 +21,16 @@ STYLE_CHANGES = {
     Panel.SKIRT: (),
 }
 TRANSITION_ROW_COUNT = 2
+# A style is a share of the panel's training examples, which has to stay below 1 in float32.
+MAX_STYLE = 0.999
 
 
 def sample_styles(panel: Panel, rng: Generator) -> FloatArray:
     """Return the style of each row of the embedding: a random one per section, and NO_STYLE between sections."""
-    styles = np.full(STYLE_ROW_COUNT, rng.uniform(0, 0.999), np.float32)
+    styles = np.full(STYLE_ROW_COUNT, rng.uniform(0, MAX_STYLE), np.float32)
     for row_range in STYLE_CHANGES[panel]:
         row = rng.integers(*row_range)
-        styles[row:] = rng.uniform(0, 0.999)
+        styles[row:] = rng.uniform(0, MAX_STYLE)
         styles[row : row + TRANSITION_ROW_COUNT] = NO_STYLE
     return styles
 
