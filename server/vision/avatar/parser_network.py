@@ -2,7 +2,6 @@
 
 from enum import IntEnum
 
-import cv2
 import numpy as np
 from scipy.special import expit, logit, softmax
 
@@ -86,7 +85,7 @@ def draw_guides(framed: FramedPerson, shape: tuple[int, ...]) -> FloatArray:
         np.abs(columns - landmarks.torso_corners[:, 0].mean()) / landmarks.torso_length,
         fill_polygon(landmarks.torso_corners, drawing_shape),
     ]
-    return cv2.merge([resize_image(each.astype(np.float32), shape) for each in maps])
+    return np.dstack([resize_image(each.astype(np.float32), shape) for each in maps])
 
 
 def _draw_head_and_chest(landmarks: Landmarks, shape: tuple[int, int]) -> list[np.ndarray]:

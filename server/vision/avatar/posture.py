@@ -57,10 +57,11 @@ def straighten_posture(framed: FramedPerson) -> FramedPerson:
         return framed
     sources = posture.find_sources(CANVAS.create_grid()).astype(np.float32)
     source_x, source_y = cv2.split(sources)
+    photo = cv2.remap(framed.photo, source_x, source_y, cv2.INTER_LANCZOS4, borderMode=cv2.BORDER_REPLICATE)
     hands = tuple(None if hand is None else posture.move_points(hand) for hand in landmarks.hands)
     return replace(
         framed,
-        photo=cv2.remap(framed.photo, source_x, source_y, cv2.INTER_LANCZOS4, borderMode=cv2.BORDER_REPLICATE),
+        photo=np.asarray(photo, np.uint8),
         landmarks=replace(landmarks, points=posture.move_points(landmarks.points), hands=hands),
         coarse_mask=sample_image(framed.coarse_mask, sources),
     )

@@ -59,7 +59,7 @@ def _inflate_outline(cutout: Cutout, is_collar: np.ndarray) -> FloatArray:
     body = cv2.morphologyEx(padded, cv2.MORPH_OPEN, column.T)
     below = cv2.dilate(body, column, anchor=(0, radius - 1))
     above = cv2.dilate(padded, column, anchor=(0, 0)) * np.pad(is_collar, radius)
-    distances = blur_image(compute_inner_distance(padded | below | above), EDGE_BLUR_PIXELS)
+    distances = blur_image(compute_inner_distance(np.any([padded, below, above], axis=0)), EDGE_BLUR_PIXELS)
     depths = np.minimum(distances[radius:-radius, radius:-radius] / radius, 1)
     thicknesses = blur_image(cv2.dilate(depths, np.ones((radius, radius))), radius / 4)
     positions = compute_positions(cutout.bounds, cutout.width)

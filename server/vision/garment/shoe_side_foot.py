@@ -19,6 +19,7 @@ from vision.garment.shoe_model import (
     compute_coordinates,
 )
 from vision.garment.shoe_network import SANDAL_STYLES, ShoeStyle
+from vision.geometry import interpolate_points
 from vision.layer import Box, Layer
 from vision.raster import (
     blur_image,
@@ -134,10 +135,9 @@ def fit_foot(layer: Layer, opening: Mask, hidden: Mask, ankle_height: float, sty
     )
 
     toe_positions, rises = np.transpose(TOE_LANDMARKS if is_sandal else COVERED_TOE_LANDMARKS)
-    toe_offsets, toe_soles = (np.interp(toe_positions, positions, values) for values in (offsets, soles))
-    landmarks = np.array(
-        [(-ANKLE_RADIUS, ankle_height - HEEL_DEPTH), *zip(toe_offsets, toe_soles + rises, strict=True)]
-    )
+    toes = interpolate_points(toe_positions, positions, np.column_stack([offsets, soles]))
+    toes[:, 1] += rises
+    landmarks = np.vstack([(-ANKLE_RADIUS, ankle_height - HEEL_DEPTH), toes])
     foot = warp_bare_foot(layer.box, ankle_height, PIXELS_PER_LENGTH * landmarks * (1, -1))
     if is_sandal:
         mask *= 1 - smoothstep(*TOE_OUTLINE_RANGE, positions) * (1 - foot.mask)
