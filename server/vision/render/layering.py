@@ -24,7 +24,7 @@ from vision.warp.bodice import WarpedBodice
 
 OUTER_SHADOW_STRENGTH = 0.6
 # Rows below the armpit between which an arm comes in front of a sleeveless garment.
-ARM_FADE_OFFSETS_PIXELS = np.array([-16, 4])
+ARM_FADE_OFFSETS_PIXELS = (-16, 4)
 HEAD_SHADOW_STRENGTH = 0.22
 COLLAR_WIDTH_PIXELS = 7
 
@@ -84,6 +84,6 @@ def _confine_piece(piece: Piece, bodice: WarpedBodice) -> Piece:
 def _remove_shoulder(piece: Piece, shape: BodyShape, side: int) -> Piece:
     """Fade the arm in. It lacks the garment's shadow, so a hard edge would show as a seam."""
     armpit_y, box = shape.armpits[side, 1], piece.layer.box
-    weights = smoothstep(*(armpit_y + ARM_FADE_OFFSETS_PIXELS), np.arange(box.top, box.bottom)[:, None])
+    weights = smoothstep(*ARM_FADE_OFFSETS_PIXELS, np.arange(box.top, box.bottom)[:, None] - armpit_y)
     shadow_start_y = armpit_y + SHADOW_FADE_LENGTH * shape.torso_length
     return replace(piece, layer=piece.layer.apply_mask(weights).trim_margins(), shadow_start_y=shadow_start_y)
