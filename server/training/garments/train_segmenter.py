@@ -2,7 +2,6 @@
 
 import argparse
 from functools import partial
-from pathlib import Path
 
 import numpy as np
 import torch
@@ -17,6 +16,7 @@ from training.garments.label_losses import compute_label_losses, encode_labels
 from training.garments.photos import list_training_photos
 from training.garments.segmenter_network import MASK_STRIDE, SegmenterNetwork
 from training.loop import minimize_losses
+from training.runs import create_argument_parser, initialize_network
 
 BATCH_SIZE = 16
 PRETRAINED_LEARNING_RATE = 4e-4
@@ -56,26 +56,16 @@ def create_optimizer(network: SegmenterNetwork, learning_rate_scale: float) -> t
 
 
 def parse_arguments() -> argparse.Namespace:
-    parser = argparse.ArgumentParser(description="Write the ONNX file output_path, and a checkpoint beside it.")
-    parser.add_argument("photo_directory", type=Path)
-    parser.add_argument("mask_directory", type=Path)
-    parser.add_argument("output_path", type=Path)
-    parser.add_argument("--steps", type=int, required=True)
+    parser = create_argument_parser({"mask_directory": "the output of training.garments.masks"})
     parser.add_argument("--shape", type=int, nargs=2, required=True, metavar=("HEIGHT", "WIDTH"))
-    parser.add_argument("--checkpoint", type=Path, help="initial weights; the default is ImageNet's")
     parser.add_argument("--learning-rate-scale", type=float, default=1)
-    parser.add_argument("--seed", type=int, default=0)
     parser.add_argument("--loader-process", action="store_true", help="prepare examples on a second core")
     return parser.parse_args()
 
 
 def main() -> None:
     arguments = parse_arguments()
-    torch.manual_seed(arguments.seed)
-    torch.set_flush_denormal(True)
-    network = SegmenterNetwork().to(memory_format=torch.channels_last)
-    if arguments.checkpoint:
-        network.load_state_dict(torch.load(arguments.checkpoint))
+    network = initialize_network(SegmenterNetwork, arguments)
     photos = list_training_photos(arguments.photo_directory)
     sampler = ExampleSampler(photos, arguments.mask_directory, tuple(arguments.shape), arguments.seed)
     examples = EncodedExamples(lambda: convert_example(sampler.sample_example()), network.frozen_encoder)
