@@ -8,7 +8,8 @@ from vision.body.shape import OUTWARD_SIGNS
 from vision.detection.garment_types import GarmentType
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment import lengths
-from vision.garment.attributes import GarmentAttributes, LegStyle
+from vision.garment.attributes import GarmentAttributes, GarmentLength, LegStyle
+from vision.garment.bent_legs import has_bent_legs
 from vision.garment.creases import compute_crease_strength, trace_crease
 from vision.garment.crotch import paint_crotch
 from vision.garment.cutout import Cutout
@@ -44,6 +45,7 @@ MAX_RISE_PER_LENGTH = 0.88
 INSEAM_TOLERANCES = np.array([0.01, 0.04, 0.04, 0.01])
 # Shares of the length between which a leg points towards its hem.
 LOWER_LEG_SHARES = (0.55, 0.8)
+BENT_LOWER_LEG_SHARES = (0.75, 0.9)
 SEAM_OVERLAP_PIXELS = 3
 CROTCH_RAMP_SHARE = 0.08
 # Whatever is narrower is a drawstring, a tag or a piece of the background.
@@ -126,11 +128,15 @@ def _analyze_trousers(cutout: Cutout, overrides: GarmentAttributes) -> Bottom:
     divider = _trace_divider(cutout, gap, top + rise)
     is_left = np.arange(cutout.width) < np.interp(np.arange(len(extents)), divider[:, 1], divider[:, 0])[:, None]
     cutout = paint_crotch(mirror_fabric_into_fringe(cutout), divider, top + rise, hip_width)
+    is_bent = has_bent_legs(cutout, is_left, top + rise, hip_width)
     halves = enumerate((is_left, ~is_left))
-    tubes = tuple(_create_leg(cutout, cutout.mask & half, side, top + rise) for side, half in halves)
+    tubes = tuple(_create_leg(cutout, cutout.mask & half, side, top + rise, is_bent) for side, half in halves)
     length = max(compute_arc_lengths(tube.side_edges.mean(axis=0))[-1] for tube in tubes)
     hem_level = lengths.evaluate_curve(lengths.TROUSER_LEVEL_BY_HIP_WIDTHS, length / hip_width)
-    return Bottom(tubes, hip_width, rise, lengths.apply_override(lengths.HEM_LEVELS, hem_level, overrides.length))
+    if is_bent:
+        hem_level = lengths.HEM_LEVELS[GarmentLength.ANKLE]
+    hem_level = lengths.apply_override(lengths.HEM_LEVELS, hem_level, overrides.length)
+    return Bottom(tubes, hip_width, rise, hem_level, has_bent_legs=is_bent)
 
 
 def _trace_divider(cutout: Cutout, gap: Points | None, crotch_y: float) -> Points:
@@ -148,10 +154,10 @@ def _trace_divider(cutout: Cutout, gap: Points | None, crotch_y: float) -> Point
     return np.vstack([waist, crease[:-1], gap])
 
 
-def _create_leg(cutout: Cutout, region: np.ndarray, side: int, crotch_y: float) -> Tube:
+def _create_leg(cutout: Cutout, region: np.ndarray, side: int, crotch_y: float, is_bent: bool) -> Tube:
     """The inseam is trimmed, because a cut-out often keeps the shadow between the legs."""
     region = _remove_tags(region)
-    side_edges, axis = _trace_sides(region)
+    side_edges, axis = _trace_sides(region, BENT_LOWER_LEG_SHARES if is_bent else LOWER_LEG_SHARES)
     is_inseam = side_edges[1 - side, :, 1] > crotch_y
     if np.count_nonzero(is_inseam) > 1:
         inseam, outseam = side_edges[1 - side, is_inseam], side_edges[side, is_inseam]
@@ -167,12 +173,12 @@ def _remove_tags(region: np.ndarray) -> np.ndarray:
     return region & dilate_mask(fabric, TAG_RADIUS_PIXELS / 3)
 
 
-def _trace_sides(region: np.ndarray) -> tuple[Points, Points]:
+def _trace_sides(region: np.ndarray, axis_shares: tuple[float, float] = LOWER_LEG_SHARES) -> tuple[Points, Points]:
     """Return the two sides between the four corners of `region`, and the direction towards its hem."""
     contour = trace_contour(region)
     top, bottom = contour[:, 1].min(), contour[:, 1].max()
     centres = find_row_extents(region).mean(axis=1)
-    upper_row, lower_row = (int(top + share * (bottom - top)) for share in LOWER_LEG_SHARES)
+    upper_row, lower_row = (int(top + share * (bottom - top)) for share in axis_shares)
     axis = normalize_vectors(np.array([centres[lower_row] - centres[upper_row], lower_row - upper_row]))
     rightward = compute_normals(axis)
     contour = np.roll(contour, -np.argmax(contour @ WAIST_CORNER_DIRECTIONS[0]), axis=0)

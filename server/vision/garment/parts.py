@@ -70,6 +70,7 @@ class Bottom:
     hip_width: float
     rise: float  # from the waist to the crotch, or to a skirt's hip line
     hem_level: float
+    has_bent_legs: bool = False  # in the photo, where they are shorter than on a body
 
     @property
     def has_narrow_legs(self) -> bool:

@@ -113,3 +113,16 @@ def test_legs_that_are_only_thin_strips_are_rejected():
         analyze_bottom(cutout, LegStyle.TROUSERS, GarmentAttributes())
 
     assert error.value.reason == RejectionReason.GARMENT_NOT_FLAT
+
+
+def test_trousers_with_bent_knees_are_full_length():
+    left_side = [(240, 100), (205, 320), (140, 440), (260, 590), (320, 550), (255, 440), (350, 330)]
+    image = draw_polygon(left_side + [(700 - x, y) for x, y in reversed(left_side)])
+
+    assert analyze_garment(image, "bottom", {"leg_style": "trousers"}).attributes.length == "ankle"
+
+
+def test_long_shorts_with_straight_legs_are_not_bent():
+    image = draw_polygon([(220, 100), (480, 100), (530, 480), (390, 490), (350, 320), (310, 490), (170, 480)])
+
+    assert not analyze_garment(image, "bottom", {"leg_style": "trousers"}).bottom.has_bent_legs

@@ -58,6 +58,8 @@ HEM_TILT_SHARE = 0.7
 # Rows are denser at the waist of a skirt, where its outline curves most.
 SKIRT_ROW_FRACTIONS = np.linspace(0, 1, HIP_ROW_COUNT + LEG_ROW_COUNT) ** 1.4
 MAX_LEG_STRETCH = 1.15
+# Legs that are bent in the photo unfold, so that the hips keep their proportions.
+MAX_BENT_LEG_STRETCH = 1.6
 SKIRT_STIFFNESS = 0.85
 TROUSER_STIFFNESS = 0.9
 SKIRT_HEM_SAG = 0.07
@@ -141,7 +143,8 @@ def _warp_trouser_leg(bottom: Bottom, shape: BodyShape, side: int, waist_y: floa
     crotch_y = shape.crotch[1] + CROTCH_DROP * shape.torso_length
     rows = _space_rows(waist_y, crotch_y, hem_y)
     leg_share = (hem_y - crotch_y) / (hem_y - waist_y)
-    source_edges = np.stack([_sample_leg_edges(tube, bottom.rise, leg_share) for tube in bottom.tubes])
+    min_leg_share = leg_share / (MAX_BENT_LEG_STRETCH if bottom.has_bent_legs else MAX_LEG_STRETCH)
+    source_edges = np.stack([_sample_leg_edges(tube, bottom.rise, min_leg_share) for tube in bottom.tubes])
     ease = BOTTOM_EASE * shape.torso_length
     scale = float(np.ptp(shape.compute_edges(shape.hip_centre[1])) + 2 * ease) / bottom.hip_width
     # One leg often lies flatter than the other in the photo, so both get their mean width.
@@ -172,12 +175,12 @@ def _space_rows(waist: float, crotch: float, hem: float) -> FloatArray:
     return np.concatenate([hip_rows, np.linspace(crotch, hem, LEG_ROW_COUNT)])
 
 
-def _sample_leg_edges(tube: Tube, rise: float, leg_share: float) -> Points:
-    """`leg_share` is the share of the length that is below the crotch on the body."""
+def _sample_leg_edges(tube: Tube, rise: float, min_leg_share: float) -> Points:
+    """At least `min_leg_share` of each edge goes below the crotch."""
     edges = []
     for edge in tube.side_edges:
         distances = compute_arc_lengths(edge)
-        crotch_distance = min(rise, (1 - leg_share / MAX_LEG_STRETCH) * distances[-1])
+        crotch_distance = min(rise, (1 - min_leg_share) * distances[-1])
         edges.append(interpolate_points(_space_rows(0, crotch_distance, distances[-1]), distances, edge))
     return np.stack(edges)
 
