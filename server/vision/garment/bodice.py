@@ -63,7 +63,7 @@ def analyze_bodice(cutout: Cutout, landmarks: Landmarks, category: Category, ove
         cutout = trim_armholes(cutout, armpits)
         shoulders = find_sleeveless_shoulders(cutout, armpits)
 
-    zip_ends = find_off_centre_zip(cutout, shoulders) if is_outerwear and seam is None else None
+    zip_ends = find_off_centre_zip(cutout, shoulders, landmarks.neck[1, 0]) if is_outerwear and seam is None else None
     cutout, opening = _prepare_neck(cutout, interior, shoulders, landmarks)
     neck_points = _find_neck_points(cutout, opening, shoulders)
     body_region = _find_body_region(cutout, sleeve_cuts)

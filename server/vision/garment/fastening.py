@@ -45,6 +45,8 @@ ZIP_SHIFTS = np.linspace(-0.5, 0.5, 51)
 ZIP_TILTS = np.linspace(-0.16, 0.16, 17)
 # The search for the neck opening reaches a zip that is nearer to the centre.
 MIN_ZIP_SHIFT = 0.07
+# A line that starts further from the bottom of the neck opening is a cable, a pleat or a seam.
+MAX_ZIP_DISTANCE = 0.42
 # A line's strength is that of its weakest section.
 ZIP_SECTION_COUNT = 4
 # Panel seams, stripes and open fronts come in pairs, so a zip has to exceed the strongest separate line.
@@ -52,7 +54,7 @@ MIN_SECOND_LINE_DISTANCE = 0.14
 MIN_ZIP_STRENGTH_BY_SECOND_STRENGTH = {0: 0.3, 0.3: 0.45, 0.55: 0.63, 1: 1.08}
 
 
-def find_off_centre_zip(cutout: Cutout, shoulders: Shoulders) -> Points | None:
+def find_off_centre_zip(cutout: Cutout, shoulders: Shoulders, neckline_bottom_x: float) -> Points | None:
     """Return the ends, (2, 2), of the one dark or bright line from the neck to the hem, if it is off the centre."""
     unit = shoulders.half_width
     ends = np.array([[shoulders.centre_x, shoulders.neck_y], [shoulders.centre_x, cutout.bounds.bottom]])
@@ -65,7 +67,8 @@ def find_off_centre_zip(cutout: Cutout, shoulders: Shoulders) -> Points | None:
     is_separate = np.abs(lines[..., 0] - lines[index, :, 0]).min(axis=1) > MIN_SECOND_LINE_DISTANCE * unit
     min_strength = evaluate_curve(MIN_ZIP_STRENGTH_BY_SECOND_STRENGTH, strengths[is_separate].max())
     shift, tilt, _ = parameters[index]
-    if strengths[index] < min_strength or abs(shift) < MIN_ZIP_SHIFT:
+    is_beside_neck = abs(lines[index, 0, 0] - neckline_bottom_x) > MAX_ZIP_DISTANCE * unit
+    if strengths[index] < min_strength or abs(shift) < MIN_ZIP_SHIFT or is_beside_neck:
         return None
     return ends + np.outer([shift, shift + tilt], (unit, 0))
 

@@ -1,8 +1,11 @@
+from dataclasses import replace
+
 import cv2
 import numpy as np
 import pytest
 
 from vision.garment.analysis import analyze_garment
+from vision.layer import composite_layers
 from vision.tests import garment_drawings as drawings
 from vision.tests.sample_analyses import load_avatar, load_garment
 from vision.warp.bodice import warp_bodice
@@ -75,3 +78,25 @@ def test_wide_straight_sleeve_does_not_narrow_to_the_wrist():
     outline = [(292, 70), (195, 102), (140, 170), (15, 480), (140, 530), (200, 280), (200, 560)]
 
     assert measure_worn_cuff_per_elbow_width(drawings.draw_symmetric_polygon(outline)) > 1
+
+
+def test_line_that_starts_beside_the_neck_is_not_a_zip():
+    image = cv2.line(drawings.draw_jacket(), (422, 80), (422, 558), drawings.CREASE_GREY, 3)
+
+    bodice = analyze_garment(image, "outerwear").bodice
+
+    assert abs(bodice.front_edges[:, -1, 0].mean() - bodice.armpits[:, 0].mean()) < 0.1 * bodice.chest_width
+
+
+def test_opening_a_jacket_leaves_no_gap_in_its_collar():
+    bodice = analyze_garment(drawings.draw_jacket(), "outerwear").bodice
+    bodice = replace(bodice, front_edges=bodice.front_edges + np.array([[[-15, 0]], [[15, 0]]]))
+    shape = load_avatar("figure_2").body.shape
+
+    closed, opened = (warp_bodice(bodice, shape, ease=0.01, is_open=is_open) for is_open in (False, True))
+
+    collar_box = replace(closed.front.box, bottom=int(closed.torso.neck_points[:, 1].min()))
+    closed_alpha, open_alpha = (
+        composite_layers([warped.back, warped.front]).crop_to(collar_box).alpha for warped in (closed, opened)
+    )
+    assert (closed_alpha - open_alpha).max() < 0.1

@@ -16,13 +16,15 @@ from vision.layer import Box, Layer, composite_layers
 from vision.raster import smoothstep
 from vision.warp.mesh import shade_pixels, warp_layer
 from vision.warp.sleeve import warp_sleeve
-from vision.warp.torso import ARMPIT_ROW, TorsoFit, fit_torso
+from vision.warp.torso import ARMPIT_ROW, SHOULDER_ROW, TorsoFit, fit_torso
 from vision.warp.tube import span_edges
 
 # Half of the gap between the fronts of an open jacket.
 OPENING_AT_NECK = 0.055
 OPENING_AT_HIPS = 0.12
 COLLAR_OPENING_LENGTH = 0.13
+# The mesh's margin, its collar and shoulder rows, and the first rows of the chest.
+COLLAR_ROW_COUNT = SHOULDER_ROW + 4
 EDGE_MARGIN_PIXELS = 12
 LINING_OFFSETS = np.array([-0.7, 0.7])
 LINING_BRIGHTNESS = 0.45
@@ -54,7 +56,9 @@ def warp_bodice(
         front = composite_layers(
             _warp_open_half(bodice, bodice.front_edges[side], shape, torso, side) for side in SIDES
         )
-        back = composite_layers([_render_lining(bodice, torso), back])
+        # The cut can take a part of the collar that joins it to the back collar.
+        collar = warp_layer(bodice.front, torso.mesh.select_vertices(slice(COLLAR_ROW_COUNT)))
+        back = composite_layers([_render_lining(bodice, torso), back, collar])
     else:
         front = warp_layer(bodice.front, torso.mesh)
     sleeves = tuple(
