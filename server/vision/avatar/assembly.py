@@ -10,6 +10,7 @@ from vision.avatar.cloth_outline import find_row_range
 from vision.avatar.clothes import build_original_clothes
 from vision.avatar.foot_layers import build_photographed_foot
 from vision.avatar.head import build_head
+from vision.avatar.leg_tone import compute_leg_tone
 from vision.avatar.legs import build_leg
 from vision.avatar.skin_samples import select_cheeks
 from vision.avatar.skin_surfaces import build_limb_surface, build_torso_surface
@@ -41,7 +42,8 @@ def assemble_body(subject: Subject) -> Body:
         is_one_piece=subject.is_one_piece,
         upper_hem_y=find_row_range(clothes.upper.crop_to(CANVAS).alpha > 0.5, shape.waist_y)[1],
     )
-    bare_legs = tuple(build_leg(subject, legs[side], tone, side) for side in SIDES)
+    leg_tone = compute_leg_tone(subject, tone)
+    bare_legs = tuple(build_leg(subject, legs[side], leg_tone, side) for side in SIDES)
     body = Body(
         shape=standing,
         outfit=outfit,
@@ -55,7 +57,7 @@ def assemble_body(subject: Subject) -> Body:
         legs=bare_legs,
         feet=tuple(build_photographed_foot(subject, side) for side in SIDES),
         clothes=clothes,
-        stance=build_stance(subject, tone, bare_legs),
+        stance=build_stance(subject, leg_tone, bare_legs),
     )
     if is_chest_bare(subject):
         body = add_base_top(body)
