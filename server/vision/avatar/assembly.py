@@ -10,7 +10,6 @@ from vision.avatar.cloth_outline import find_row_range
 from vision.avatar.clothes import build_original_clothes
 from vision.avatar.foot_layers import build_photographed_foot
 from vision.avatar.head import build_head
-from vision.avatar.jaw_cloth import remove_jaw_cloth
 from vision.avatar.leg_tone import compute_leg_tone
 from vision.avatar.legs import build_leg
 from vision.avatar.skin_samples import select_cheeks
@@ -33,9 +32,8 @@ def assemble_body(subject: Subject) -> Body:
     legs = [build_limb_surface(Surface.LEG, shape.legs[side], side, shape.torso_length) for side in SIDES]
     skin_masks = [skin.torso, *skin.arms, *skin.legs]
     tone = measure_skin_tone(person, select_cheeks(subject.figure), [torso, *arms, *legs], skin_masks)
-    uncovered_subject = remove_jaw_cloth(subject)
-    head = build_head(uncovered_subject)
-    bare_torso = build_torso(uncovered_subject, torso, tone, head.front)
+    head = build_head(subject)
+    bare_torso = build_torso(subject, torso, tone, head.front)
     clothes = build_original_clothes(subject, bare_torso.layer)
     arm_sources = [select_arm_source(subject, side) for side in SIDES]
     arm_parts = tuple(build_arm_parts(arm_sources[side], tone, side, bare_torso.layer, clothes.upper) for side in SIDES)
