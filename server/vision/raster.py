@@ -116,3 +116,10 @@ def fill_unknown(values: FloatArray, weights: np.ndarray) -> FloatArray:
     coarse = coarse / np.maximum(coarse_weights, MIN_FILL_WEIGHT)[..., None]
     coarse = fill_unknown(coarse, np.minimum(4 * coarse_weights, 1) * (coarse_weights > MIN_FILL_WEIGHT))
     return weighted + cv2.pyrUp(coarse, dstsize=(width, height)).reshape(values.shape) * (1 - weights[..., None])
+
+
+def fill_convex_hull(mask: np.ndarray) -> np.ndarray:
+    hull = np.zeros(mask.shape, np.uint8)
+    if mask.any():
+        cv2.fillConvexPoly(hull, cv2.convexHull(cv2.findNonZero(mask.astype(np.uint8))), (1,))
+    return hull.view(bool)

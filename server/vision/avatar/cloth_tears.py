@@ -4,11 +4,11 @@ import numpy as np
 from scipy.ndimage import gaussian_filter1d, grey_closing
 
 from vision.avatar.cloth_outline import find_row_range, select_rows
-from vision.avatar.drawing import draw_convex_hull, draw_stroke
+from vision.avatar.drawing import draw_stroke
 from vision.body.shape import OUTWARD_SIGNS, BodyShape
 from vision.garment.outline import find_row_extents
 from vision.layer import CANVAS
-from vision.raster import blur_image, close_mask, dilate_mask, erode_mask, keep_seeded_components
+from vision.raster import blur_image, close_mask, dilate_mask, erode_mask, fill_convex_hull, keep_seeded_components
 
 CLOSING_RADIUS = 36.0
 # A shallower notch is a fold.
@@ -25,8 +25,8 @@ NOTCH_EDGE_SIGMA = 4.0
 def close_tears(garment: np.ndarray, limbs: np.ndarray, shape: BodyShape) -> np.ndarray:
     """Return `garment` with a smooth outline around each hole or deep notch beside the legs. `limbs` stay in view."""
     leg_bones = np.any([draw_stroke(leg.joints, 1, CANVAS.shape) for leg in shape.legs], axis=0)
-    is_between_legs = draw_convex_hull(leg_bones)
-    closed = close_mask(garment, CLOSING_RADIUS) & draw_convex_hull(garment)
+    is_between_legs = fill_convex_hull(leg_bones)
+    closed = close_mask(garment, CLOSING_RADIUS) & fill_convex_hull(garment)
     gaps = closed & ~garment
     openings = keep_seeded_components(gaps, is_between_legs | limbs)
     is_editable = select_rows(shape.hip_centre[1]) & ~is_between_legs & ~limbs & ~openings

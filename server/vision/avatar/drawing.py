@@ -18,10 +18,3 @@ def draw_stroke(points: Points, radius: float, shape: tuple[int, ...]) -> np.nda
 def draw_fingers(hand: Points, radius: float, shape: tuple[int, ...]) -> np.ndarray:
     """Return the pixels within `radius` of the bones from the wrist to each fingertip."""
     return np.any([draw_stroke(hand[chain], radius, shape) for chain in FINGER_CHAINS], axis=0)
-
-
-def draw_convex_hull(mask: np.ndarray) -> np.ndarray:
-    hull = np.zeros(mask.shape, np.uint8)
-    if mask.any():
-        cv2.fillConvexPoly(hull, cv2.convexHull(cv2.findNonZero(mask.astype(np.uint8))), (1,))
-    return hull.view(bool)

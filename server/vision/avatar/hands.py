@@ -5,7 +5,7 @@ from dataclasses import dataclass
 import numpy as np
 
 from vision.arrays import FloatArray, Mask, Points
-from vision.avatar.drawing import draw_convex_hull, draw_stroke
+from vision.avatar.drawing import draw_stroke
 from vision.avatar.extraction import soften_boundary
 from vision.avatar.hand_model import load_hand_model
 from vision.avatar.skin_surfaces import SkinSurface, locate_hand_texture
@@ -14,7 +14,7 @@ from vision.avatar.subject import Subject
 from vision.body.limb_model import sample_texture
 from vision.geometry import normalize_vectors
 from vision.layer import CANVAS
-from vision.raster import dilate_mask, keep_largest_component, smooth_outline, smoothstep
+from vision.raster import dilate_mask, fill_convex_hull, keep_largest_component, smooth_outline, smoothstep
 
 # Positions along the arm.
 WRIST_FADE = (0.95, 1.02)
@@ -86,7 +86,7 @@ def _join_outlines(surface: SkinSurface, hand_alpha: Mask) -> Mask:
     joined = np.maximum(surface.alpha * (positions < forearm_end), hand_alpha * smoothstep(*WRIST_FADE, positions))
     # The forearm widens gradually into a hand that comes out of a cuff.
     is_wrist = (joined > 0.5) & (positions > WRIST_SMOOTHING_START[1]) & (positions < forearm_end + WRIST_OVERRUN)
-    rounded = smooth_outline(np.maximum(joined, draw_convex_hull(is_wrist)), WRIST_SMOOTHING_PIXELS)
+    rounded = smooth_outline(np.maximum(joined, fill_convex_hull(is_wrist)), WRIST_SMOOTHING_PIXELS)
     at_wrist = smoothstep(*WRIST_SMOOTHING_START, positions) * smoothstep(
         *WRIST_SMOOTHING_OVERRUN, positions - forearm_end
     )

@@ -16,7 +16,6 @@ from vision.avatar.cloth_outline import (
     select_sleeve_seams,
 )
 from vision.avatar.cloth_tears import close_tears, select_side_notches
-from vision.avatar.drawing import draw_convex_hull
 from vision.avatar.extraction import extract_part
 from vision.avatar.hand_shadows import select_hand_shadows
 from vision.avatar.overhangs import select_overhangs
@@ -25,7 +24,15 @@ from vision.avatar.subject import Subject
 from vision.avatar.trouser_hems import select_hem_notches
 from vision.body.shape import BodyShape
 from vision.layer import CANVAS, CANVAS_HEIGHT, CANVAS_WIDTH, Layer
-from vision.raster import blur_image, compute_inner_distance, dilate_mask, keep_seeded_components, open_mask, smoothstep
+from vision.raster import (
+    blur_image,
+    compute_inner_distance,
+    dilate_mask,
+    fill_convex_hull,
+    keep_seeded_components,
+    open_mask,
+    smoothstep,
+)
 
 # The shadow of a top that hangs over the waistband, which is about this far above the hip joints, goes with that top.
 HEM_SHADOW_REACH = 11.0
@@ -64,7 +71,7 @@ def build_kept_bottom(subject: Subject, lower: np.ndarray, behind_arms: np.ndarr
     pelvis = _select_pelvis(shape, ease[min(top_y + EASE_WINDOW, hem_y)], top_y)
     # Under a coat, the garment runs straight from the hips to where it comes into view.
     coat_rows = dilate_mask(open_mask(items, MIN_COAT_RADIUS), MIN_COAT_RADIUS).any(axis=1, keepdims=True)
-    outline = np.where(coat_rows, draw_convex_hull(cloth & coat_rows | pelvis), outline)
+    outline = np.where(coat_rows, fill_convex_hull(cloth & coat_rows | pelvis), outline)
     is_covered = (occluders | (label_map == Region.UPPER)) & outline
     hidden_cloth = is_covered & select_rows(top_y, hem_y) | (pelvis | dilate_mask(cloth, 1)) & silhouette
     legs = remove_slivers((label_map == Region.SKIN) & select_rows(shape.hip_centre[1]) & ~occluders, outline)

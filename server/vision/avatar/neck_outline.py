@@ -3,13 +3,13 @@
 import numpy as np
 
 from vision.arrays import Mask
-from vision.avatar.drawing import draw_convex_hull, draw_stroke
+from vision.avatar.drawing import draw_stroke
 from vision.avatar.regions import Region
 from vision.avatar.skin_surfaces import SkinSurface
 from vision.avatar.subject import Subject
 from vision.body.shape import OUTWARD_SIGNS
 from vision.layer import CANVAS, Box, Layer
-from vision.raster import smooth_outline
+from vision.raster import fill_convex_hull, smooth_outline
 
 OUTLINE_SIGMA = 2.5
 # The jaw narrows into the neck by at most this many columns per row, and ends this far below the chin.
@@ -30,11 +30,11 @@ def trace_bare_torso(subject: Subject, surface: SkinSurface, head: Layer) -> Mas
     overhangs = (np.abs(neck.compute_offsets(surface.box)) - 1) * neck.radius
     is_jaw = (heights > 0) & (overhangs < JAW_SLOPE * heights)
     is_jaw &= (subject.measurement.skin.torso[crop] & ~is_head) | (overhangs < 0)
-    jaw = draw_convex_hull(is_jaw) & np.isin(label_map, (Region.SKIN, Region.UPPER))
+    jaw = fill_convex_hull(is_jaw) & np.isin(label_map, (Region.SKIN, Region.UPPER))
 
     # The top of the modelled neck would show beside a tilted head or a narrow jaw.
     neck_base = draw_stroke(shape.neck_points - surface.box.origin, 1, surface.box.shape)
-    is_beside_head = ~draw_convex_hull(is_head | neck_base) & (heights > JAW_END_DEPTH)
+    is_beside_head = ~fill_convex_hull(is_head | neck_base) & (heights > JAW_END_DEPTH)
     is_beside_head |= (label_map == Region.BACKGROUND) & (heights > BACKDROP_HEIGHT)
     is_beside_head &= rows < shape.compute_shoulder_rows(columns) - JAW_END_DEPTH
     extent = np.maximum(surface.alpha, jaw) * ~is_beside_head
@@ -49,5 +49,5 @@ def _select_bumps(subject: Subject, extent: np.ndarray, box: Box) -> np.ndarray:
     bumps = np.zeros_like(extent)
     for base, sign in zip(shape.neck_points, OUTWARD_SIGNS, strict=True):
         zone = (sign * offsets > 0) & (rows > shape.chin[1] - CONCAVE_HEIGHT) & (rows < base[1])
-        bumps |= draw_convex_hull(zone & ~extent)
+        bumps |= fill_convex_hull(zone & ~extent)
     return bumps

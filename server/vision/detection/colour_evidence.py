@@ -4,7 +4,7 @@ import cv2
 import numpy as np
 
 from vision.arrays import FloatArray, RgbImage
-from vision.raster import blur_image, erode_mask, fill_unknown, resize_image, smoothstep
+from vision.raster import blur_image, erode_mask, fill_convex_hull, fill_unknown, resize_image, smoothstep
 
 # Pixels beyond this logit, on either side of 0, are the colour samples of the garment and of the background.
 SAMPLE_LOGIT = 1.5
@@ -47,14 +47,6 @@ def estimate_colour_frequencies(colour_bins: np.ndarray) -> FloatArray:
         planes[1:] += weighted_planes[:-1]
         planes[:-1] += weighted_planes[1:]
     return frequencies.clip(*COLOUR_FREQUENCY_RANGE).ravel()
-
-
-def fill_convex_hull(mask: np.ndarray) -> np.ndarray:
-    hull = mask.astype(np.uint8)
-    contours, _ = cv2.findContours(hull, cv2.RETR_EXTERNAL, cv2.CHAIN_APPROX_SIMPLE)
-    if contours:
-        cv2.fillConvexPoly(hull, cv2.convexHull(np.concatenate(contours)), (1,))
-    return hull > 0
 
 
 def select_background_samples(image: RgbImage, mask_logits: FloatArray) -> np.ndarray:

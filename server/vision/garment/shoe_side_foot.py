@@ -8,7 +8,6 @@ from dataclasses import replace
 import numpy as np
 
 from vision.arrays import FloatArray, Mask
-from vision.detection.colour_evidence import fill_convex_hull
 from vision.garment.outline import find_column_extents, smooth_sequence, trace_contour
 from vision.garment.shoe_foot import Foot, warp_bare_foot
 from vision.garment.shoe_model import (
@@ -25,6 +24,7 @@ from vision.raster import (
     blur_image,
     dilate_mask,
     erode_mask,
+    fill_convex_hull,
     fill_polygon,
     keep_seeded_components,
     open_mask,

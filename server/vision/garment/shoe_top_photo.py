@@ -10,7 +10,6 @@ from functools import cached_property
 import numpy as np
 
 from vision.arrays import FloatArray, Mask
-from vision.detection.colour_evidence import fill_convex_hull
 from vision.garment.cutout import Cutout
 from vision.garment.outline import find_row_extents, smooth_sequence, trace_contour
 from vision.garment.shoe_network import ShoeStyle
@@ -18,6 +17,7 @@ from vision.garment.shoe_photo import ShoePhoto
 from vision.geometry import interpolate_points
 from vision.raster import (
     dilate_mask,
+    fill_convex_hull,
     fill_polygon,
     fill_unknown,
     keep_largest_component,
