@@ -70,7 +70,8 @@ def _hide_under_top(bottom: Layer, top: Layer, shape: BodyShape) -> Layer:
     start_rows = minimum_filter1d(hem_rows, HEM_WINDOW_PIXELS) - HEM_CURVE_DEPTH * shape.torso_length
     rows, bottom_columns = np.ogrid[bottom.box.top : bottom.box.bottom, bottom.box.left : bottom.box.right]
     bottom = bottom.apply_mask(rows > np.interp(bottom_columns, columns, start_rows))
-    cover = composite_layers([Layer.from_colour(np.zeros(3), trunk, CANVAS), top], top.box)
+    box = top.box.intersect(CANVAS)
+    cover = composite_layers([Layer.from_colour(np.zeros(3), trunk[box.get_slices(CANVAS)], box), top], top.box)
     return confine_to_width(bottom, cover, 0, start_rows[[0, -1]].max() + HEM_WINDOW_PIXELS)
 
 
