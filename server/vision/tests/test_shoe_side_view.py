@@ -1,6 +1,5 @@
-"""The steps that follow the shoe network, on drawn shoes whose view, style and opening are given."""
+"""The steps that follow the shoe network, on shoes drawn from the side whose style and opening are given."""
 
-import cv2
 import numpy as np
 import pytest
 
@@ -8,69 +7,34 @@ from vision.errors import UnusablePhotoError
 from vision.garment.cutout import Cutout
 from vision.garment.shoe_model import ANKLE_HEIGHT, ANKLE_RADIUS, PIXELS_PER_LENGTH
 from vision.garment.shoe_network import ShoeStyle, ShoeView
-from vision.garment.shoe_opening import find_opening
 from vision.garment.shoe_photo import ShoePhoto
 from vision.garment.shoe_profile import turn_profile
 from vision.garment.shoe_side_view import build_shoe_from_side
 from vision.garment.shoe_sole import compute_toe_dips, hide_floor
 from vision.garment.shoe_top_view import build_shoe_from_above
 from vision.geometry import rotate_vectors
-from vision.layer import Box, composite_layers
-from vision.raster import blur_image, fill_polygon
+from vision.layer import composite_layers
+from vision.tests.shoe_drawings import (
+    BROWN,
+    NO_OPENING,
+    TAN,
+    create_cutout,
+    draw_ellipse,
+    draw_polygon,
+    measure_height,
+    measure_skin_area,
+    read_alpha,
+    read_colour,
+)
 
-SHAPE = (360, 360)
-BROWN = np.array([0.3, 0.15, 0.1], np.float32)
-TAN = np.array([0.85, 0.7, 0.5], np.float32)
-NO_OPENING = np.zeros(SHAPE, np.float32)
 LOW_SHOE = [(20, 330), (20, 220), (150, 210), (245, 262), (310, 280), (320, 330)]
 BOOT = [(20, 330), (30, 60), (150, 60), (165, 220), (245, 262), (310, 280), (320, 330)]
 COURT_SHOE = [(30, 330), (20, 140), (40, 140), (230, 270), (320, 310), (320, 330), (210, 330), (55, 225), (45, 330)]
 COURT_SHOE_OPENING = [(40, 135), (235, 265), (215, 285), (120, 225)]
 
 
-def draw_polygon(points):
-    return fill_polygon(np.array(points, float), SHAPE)
-
-
-def draw_ellipse(centre_row, half_width, half_length):
-    return cv2.ellipse(NO_OPENING.copy(), (180, centre_row), (half_width, half_length), 0, 0, 360, 1, cv2.FILLED)
-
-
-def create_cutout(alpha, opening):
-    return Cutout(BROWN + opening[..., None] * (TAN - BROWN), alpha)
-
-
 def build_from_side(outline, style, opening=NO_OPENING):
     return build_shoe_from_side(ShoePhoto(create_cutout(draw_polygon(outline), opening), opening, ShoeView.SIDE, style))
-
-
-def build_from_above(style, opening, extra_alpha=NO_OPENING):
-    alpha = np.maximum(draw_ellipse(180, 60, 160), extra_alpha)
-    return build_shoe_from_above(ShoePhoto(create_cutout(alpha, opening), opening, ShoeView.TOP, style))
-
-
-def crop_pixel(layer, offset, height):
-    column, row = round(offset * PIXELS_PER_LENGTH), round(-height * PIXELS_PER_LENGTH)
-    return layer.crop_to(Box(column, row, column + 1, row + 1))
-
-
-def read_alpha(layer, offset, height):
-    return crop_pixel(layer, offset, height).alpha.item()
-
-
-def read_colour(layer, offset, height):
-    return crop_pixel(layer, offset, height).colour[0, 0]
-
-
-def measure_skin_area(shoe, max_height):
-    """Return the number of pixels below `max_height` in which the foot shows."""
-    box = shoe.foot.box
-    is_visible = shoe.foot.alpha * (1 - shoe.layer.crop_to(box).alpha) > 0.5
-    return np.count_nonzero(is_visible[round(-max_height * PIXELS_PER_LENGTH) - box.top :])
-
-
-def measure_height(shoe):
-    return -shoe.layer.box.top / PIXELS_PER_LENGTH
 
 
 def test_collar_of_a_side_view_starts_behind_the_leg():
@@ -152,39 +116,6 @@ def test_foot_stays_above_the_arch_of_a_high_heel():
     assert read_alpha(shoe.foot, 0, 0.2) == 0
 
 
-def test_instep_shows_in_an_open_shoe_seen_from_above():
-    shoe = build_from_above(ShoeStyle.OPEN, draw_ellipse(130, 45, 100))
-
-    assert measure_skin_area(shoe, max_height=0.38) > 1000
-
-
-def test_pale_toe_cap_of_a_closed_shoe_is_not_opened():
-    shoe = build_from_above(ShoeStyle.CLOSED, draw_ellipse(75, 35, 45) + draw_ellipse(290, 25, 25))
-
-    assert measure_skin_area(shoe, max_height=0.38) == 0
-
-
-def test_boot_seen_from_above_gets_a_shaft():
-    assert measure_height(build_from_above(ShoeStyle.BOOT, draw_ellipse(60, 30, 30))) > ANKLE_HEIGHT + 0.25
-
-
-@pytest.mark.parametrize("style", [ShoeStyle.SANDAL, ShoeStyle.FLIP_FLOP])
-def test_toes_show_in_a_sandal_seen_from_above(style):
-    footbed = draw_ellipse(180, 60, 160)
-    footbed[150:240] = 0
-
-    assert measure_skin_area(build_from_above(style, footbed), max_height=0.16) > 500
-
-
-def test_loose_strap_does_not_change_the_shoe():
-    opening = draw_ellipse(75, 35, 45)
-    expected = build_from_above(ShoeStyle.CLOSED, opening).layer
-
-    actual = build_from_above(ShoeStyle.CLOSED, opening, draw_polygon([(200, 200), (330, 190), (330, 215), (200, 225)]))
-
-    assert np.abs(actual.layer.crop_to(expected.box).alpha - expected.alpha).mean() < 0.02
-
-
 def test_sole_of_a_top_view_has_the_colour_of_the_rim():
     alpha, opening = draw_ellipse(180, 60, 160), draw_ellipse(75, 35, 45)
     colour = np.where(draw_ellipse(180, 48, 146)[..., None] > 0, BROWN, TAN)
@@ -193,32 +124,6 @@ def test_sole_of_a_top_view_has_the_colour_of_the_rim():
 
     assert read_colour(layer, 0.2, 0.025)[0] > 0.6
     assert read_colour(layer, 0.2, 0.2)[0] < 0.4
-
-
-def test_heel_of_a_top_view_stands_behind_the_toe():
-    layer = build_from_above(ShoeStyle.CLOSED, draw_ellipse(75, 35, 45)).layer
-
-    assert read_alpha(layer, -0.11, 0.3) > 0.9
-    assert read_alpha(layer, -0.11, 0.1) == 0
-
-
-def test_lining_does_not_show_on_a_shoe_seen_from_above():
-    layer = build_from_above(ShoeStyle.OPEN, draw_ellipse(130, 52, 100)).layer
-
-    assert layer.colour[layer.alpha > 0.5, 0].max() < 0.5
-
-
-def test_leg_is_not_covered_above_the_shaft_of_a_top_view():
-    layer = build_from_above(ShoeStyle.BOOT, draw_ellipse(60, 30, 30)).layer
-
-    column = layer.alpha[:, -layer.box.left] > 0.5
-    assert column[column.argmax() : np.flatnonzero(column)[-1]].all()
-
-
-def test_toe_of_a_sandal_is_opened_if_part_of_its_footbed_is_found():
-    footbed = draw_ellipse(80, 45, 55) + draw_ellipse(315, 14, 10)
-
-    assert measure_skin_area(build_from_above(ShoeStyle.SANDAL, footbed), max_height=0.16) > 500
 
 
 def test_toes_lie_on_top_of_a_platform_seen_from_the_side():
@@ -252,13 +157,6 @@ def test_notch_in_the_opening_does_not_show_in_the_topline():
     actual = build_from_side(COURT_SHOE, ShoeStyle.OPEN, opening * (1 - notch)).layer
 
     assert np.abs(actual.crop_to(expected.box).alpha - expected.alpha).max() < 0.5
-
-
-def test_instep_shows_in_front_of_the_strap_of_an_open_shoe():
-    opening = draw_ellipse(130, 45, 100)
-    opening[110:140] = 0
-
-    assert measure_skin_area(build_from_above(ShoeStyle.OPEN, opening), max_height=0.38) > 500
 
 
 @pytest.mark.parametrize(("first_row", "expected"), [(325, BROWN), (305, TAN)])
@@ -297,18 +195,3 @@ def test_heel_of_a_side_view_is_darker_than_its_toe():
     layer = build_from_side(LOW_SHOE, ShoeStyle.CLOSED).layer
 
     assert read_colour(layer, -0.03, 0.32)[0] < 0.93 * read_colour(layer, 0.25, 0.15)[0]
-
-
-def test_ankle_above_a_top_view_is_as_wide_as_the_leg():
-    foot = build_from_above(ShoeStyle.CLOSED, draw_ellipse(75, 35, 45)).foot
-
-    assert read_alpha(foot, 0.005 - ANKLE_RADIUS, 0.45) == 1
-
-
-def test_opening_snaps_to_the_colour_of_the_lining():
-    expected = draw_ellipse(90, 40, 55)
-    coarse_mask = blur_image(draw_ellipse(96, 36, 55), 8).clip(0, 1)
-
-    actual = find_opening(create_cutout(draw_ellipse(180, 60, 160), expected), coarse_mask, ShoeStyle.CLOSED)
-
-    assert np.count_nonzero((actual > 0.5) != (expected > 0.5)) < 0.05 * expected.sum()
