@@ -57,10 +57,10 @@ class ProfileSerializer(UserListItemSerializer):
         ]
 
     def get_follower_count(self, user: User) -> int:
-        return user.incoming_follows.filter(is_approved=True).count()
+        return user.incoming_follows.filter(is_approved=True, follower__is_active=True).count()
 
     def get_following_count(self, user: User) -> int:
-        return user.outgoing_follows.filter(is_approved=True).count()
+        return user.outgoing_follows.filter(is_approved=True, followee__is_active=True).count()
 
 
 class HandleField(serializers.CharField):

@@ -31,6 +31,18 @@ def test_repeated_follow_counts_once(api_client):
     assert api_client.put("/users/noor/follow").json()["followerCount"] == 1
 
 
+def test_follower_count_omits_suspended_user(api_client):
+    FollowFactory(followee__handle="noor", follower__is_active=False)
+
+    assert api_client.get("/users/noor").json()["followerCount"] == 0
+
+
+def test_following_count_omits_suspended_user(api_client):
+    FollowFactory(follower__handle="noor", followee__is_active=False)
+
+    assert api_client.get("/users/noor").json()["followingCount"] == 0
+
+
 def test_user_cannot_follow_themselves(api_client, user):
     assert api_client.put(f"/users/{user.handle}/follow").json()["code"] == "own_account"
 
