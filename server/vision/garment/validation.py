@@ -22,7 +22,7 @@ MIN_FOLDED_FILL_SHARE = 0.88
 MIN_CHEST_WIDTH_PIXELS = 80
 MIN_LANDMARK_CONFIDENCE = 0.62
 # Offsets of a cuff from its armpit, in half chest widths.
-MAX_CUFF_INSET = 0.2
+MAX_CUFF_INSET = 0.4
 MIN_LONG_CUFF_DEPTH = 0.6
 # An outline that only touches the frame covers much less of the border than of a line this far inside it, as a
 # share of the garment's size. One that the frame cuts covers at least MIN_CUT_SQUARENESS of that.
@@ -34,8 +34,13 @@ MIN_HEM_CUT_SQUARENESS = 0.93
 MAX_TOP_CUT_SPAN = 0.4
 MAX_SIDE_CUT_SHARE = 0.27
 MAX_HEM_CUT_SHARE = 0.3
-# The ends of thin straps fill less of the span between them, and are redrawn anyway.
-MAX_STRAP_SHARE = 0.2
+# A longer cut along a side loses little if that side keeps this share of the other's width, from the neck or waist.
+MIN_CUT_SIDE_WIDTH_SHARE = 0.8
+NECK_HEIGHT_SHARE = 0.12
+# A garment that is this tall above a cut through its hem shows most of its length.
+MIN_CUT_HEIGHT_PER_WIDTH = 1.0
+# The ends of straps fill less of the span between them than shoulders do.
+MAX_STRAP_SHARE = 0.45
 # The hem of one trouser leg may lie along the border.
 MAX_LEG_CUT_SHARE = 0.45
 MIN_FULL_LENGTH_PER_HIP_WIDTH = 2.35
@@ -59,19 +64,18 @@ def check_uncropped(image: RgbaImage, category: Category) -> None:
     mask = image[..., 3] > 127
     if category == Category.BOTTOM and _has_two_whole_legs(mask):
         return
-    top, left, right = (_find_cut(view, MIN_CUT_SQUARENESS) for view in (mask, mask.T, mask.T[::-1]))
-    bottom = _find_cut(mask[::-1], MIN_HEM_CUT_SQUARENESS)
-    cuts = [("MAX_SIDE_CUT_SHARE", max(left.mean(), right.mean()), MAX_SIDE_CUT_SHARE)]
+    top, bottom = _find_cut(mask, MIN_CUT_SQUARENESS), _find_cut(mask[::-1], MIN_HEM_CUT_SQUARENESS)
+    cuts = [("MAX_SIDE_CUT_SHARE", _measure_left_cut(view), MAX_SIDE_CUT_SHARE) for view in (mask, mask[:, ::-1])]
     if category == Category.BOTTOM:
         cuts.append(("MAX_LEG_CUT_SHARE", bottom.mean(), MAX_LEG_CUT_SHARE))
     else:
         # A cut through both shoulders has the neck opening in its middle.
         span_pixels = np.ptp(np.flatnonzero(top)) if top.any() else 0
         top_span = span_pixels / len(top) if top.sum() > MAX_STRAP_SHARE * span_pixels else 0
-        cuts += [
-            ("MAX_TOP_CUT_SPAN", top_span, MAX_TOP_CUT_SPAN),
-            ("MAX_HEM_CUT_SHARE", bottom.mean(), MAX_HEM_CUT_SHARE),
-        ]
+        cuts.append(("MAX_TOP_CUT_SPAN", top_span, MAX_TOP_CUT_SPAN))
+        height, width = Box.from_mask(mask).shape
+        if height < MIN_CUT_HEIGHT_PER_WIDTH * width:
+            cuts.append(("MAX_HEM_CUT_SHARE", bottom.mean(), MAX_HEM_CUT_SHARE))
     for name, share, limit in cuts:
         if share > limit:
             raise UnusablePhotoError(RejectionReason.GARMENT_CROPPED, f"cut share {share:.2f} exceeds {name}={limit}")
@@ -122,6 +126,16 @@ def _has_two_whole_legs(mask: np.ndarray) -> bool:
     is_wider_leg = keep_largest_component(lower_legs)
     has_equal_legs = (lower_legs & ~is_wider_leg).sum() >= MIN_UNCUT_LEG_RATIO * is_wider_leg.sum()
     return bool(has_equal_legs and len(mask) >= MIN_FULL_LENGTH_PER_HIP_WIDTH * hip_width)
+
+
+def _measure_left_cut(mask: np.ndarray) -> float:
+    """Return the share of the garment's height that the frame cuts on the left, or 0 if that side loses little."""
+    bounds, cut = Box.from_mask(mask), _find_cut(mask.T, MIN_CUT_SQUARENESS)
+    neck_height = int(NECK_HEIGHT_SHARE * bounds.shape[0]) + 1
+    centre_x = np.nonzero(mask[: bounds.top + neck_height])[1].mean()
+    is_centre_known = cut[:neck_height].mean() < 0.5
+    is_wide = centre_x - bounds.left >= MIN_CUT_SIDE_WIDTH_SHARE * (bounds.right - centre_x)
+    return 0 if is_centre_known and is_wide else float(cut.mean())
 
 
 def _find_cut(mask: np.ndarray, min_squareness: float) -> np.ndarray:

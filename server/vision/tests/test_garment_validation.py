@@ -10,7 +10,14 @@ from vision.garment.attributes import Neckline
 from vision.garment.landmarks import Landmarks
 from vision.garment.validation import check_cuffs_beside_body
 from vision.layer import Box
-from vision.tests.garment_drawings import GREY, SIZE, draw_jacket, draw_polygon, draw_slip_without_straps
+from vision.tests.garment_drawings import (
+    GREY,
+    SIZE,
+    draw_jacket,
+    draw_jumper_with_sleeves_against_the_body,
+    draw_polygon,
+    draw_slip_without_straps,
+)
 from vision.tests.sample_analyses import load_cutout, load_garment
 
 
@@ -52,6 +59,18 @@ def test_garment_that_touches_the_frame_on_every_side_is_accepted(name, category
     garment = analyze_garment(image[box.top : box.bottom, box.left : box.right], category)
 
     assert garment.attributes == load_garment(name, category).attributes
+
+
+def test_sleeve_whose_edge_lies_along_the_frame_is_accepted():
+    image = draw_jumper_with_sleeves_against_the_body()[:, 115:]
+
+    assert analyze_garment(image, "top").attributes.sleeve_length == "long"
+
+
+def test_dress_whose_hem_lies_along_the_frame_is_accepted():
+    image = draw_slip_without_straps()[:660]
+
+    assert analyze_garment(image, "dress").attributes.leg_style == "skirt"
 
 
 def test_thin_straps_that_end_at_the_frame_are_accepted():
