@@ -86,8 +86,9 @@ def analyze_bodice(cutout: Cutout, landmarks: Landmarks, category: Category, ove
     body_length = hem_centre[1] - neck_points[:, 1].mean()
     shoulder_width = _measure_shoulder_width(cutout, armpits) if sleeves else None
     sleeve_lengths = np.max([cut.lengths for cut in sleeve_cuts if cut.is_tube], axis=0) if sleeves else None
+    edges_from_neck = trunk.side_edges - (0, neck_points[:, 1].mean())
     hem_level, cuff_position = estimate_bodice_lengths(
-        category, 2 * unit, shoulder_width, body_length, sleeve_lengths, overrides
+        category, 2 * unit, shoulder_width, body_length, sleeve_lengths, overrides, edges_from_neck
     )
     front_edges = None
     if is_outerwear:

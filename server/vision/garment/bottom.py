@@ -1,10 +1,8 @@
 """Splits trousers into two legs, and measures trousers and skirts."""
 
 import numpy as np
-from scipy.ndimage import median_filter
 
 from vision.arrays import Points
-from vision.body.shape import OUTWARD_SIGNS
 from vision.detection.garment_types import GarmentType
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment import lengths
@@ -16,20 +14,13 @@ from vision.garment.cutout import Cutout
 from vision.garment.fringe import mirror_fabric_into_fringe
 from vision.garment.outline import (
     compute_arc_lengths,
-    fill_between,
     find_row_extents,
-    sample_polyline,
-    smooth_sequence,
-    trace_contour,
 )
-from vision.garment.parts import Bottom, Tube
-from vision.garment.side_trim import trim_edge
-from vision.garment.waistband import WAIST_CORNER_DIRECTIONS
-from vision.geometry import compute_distance, compute_normals, normalize_vectors
-from vision.layer import Layer
-from vision.raster import blur_image, dilate_mask, keep_largest_component, open_mask
+from vision.garment.parts import Bottom
+from vision.garment.tubes import create_leg_tube, create_skirt_tube
+from vision.geometry import compute_distance
+from vision.raster import keep_largest_component
 
-EDGE_FRACTIONS = np.linspace(0, 1, 48)
 # Shares of the hip width.
 MIN_LEG_GAP_HEIGHT = 0.045
 MIN_CERTAIN_LEG_GAP_HEIGHT = 0.22
@@ -43,17 +34,10 @@ MAX_HIP_DEPTH_PER_LENGTH = 0.7
 MAX_RISE_PER_LENGTH = 0.88
 # How far the crease between touching legs may stray from straight, per width, from the crotch down.
 INSEAM_TOLERANCES = np.array([0.01, 0.04, 0.04, 0.01])
-# Shares of the length between which a leg points towards its hem.
-LOWER_LEG_SHARES = (0.55, 0.8)
-BENT_LOWER_LEG_SHARES = (0.75, 0.9)
-SEAM_OVERLAP_PIXELS = 3
-CROTCH_RAMP_SHARE = 0.08
-# Whatever is narrower is a drawstring, a tag or a piece of the background.
-TAG_RADIUS_PIXELS = 12
-NICK_SAMPLE_COUNT = 7
-EDGE_SMOOTHING_SAMPLES = 1.2
 # A narrower outline is a garment that is folded lengthwise.
 MAX_LENGTH_PER_WIDTH = 3.7
+MAX_CERTAIN_SHORTS_LEVEL = 1.8
+ANKLE_LEVEL = lengths.HEM_LEVELS[GarmentLength.ANKLE]
 
 
 def detect_leg_style(cutout: Cutout, min_probability: float = 0) -> LegStyle:
@@ -102,13 +86,13 @@ def analyze_bottom(cutout: Cutout, leg_style: LegStyle, overrides: GarmentAttrib
         raise UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, detail)
     if leg_style == LegStyle.TROUSERS:
         return _analyze_trousers(cutout, overrides)
-    region = _remove_tags(cutout.mask)
-    tube = _extract_tube(mirror_fabric_into_fringe(cutout), region, *_trace_sides(region))
+    tube = create_skirt_tube(mirror_fabric_into_fringe(cutout))
     waist_width = compute_distance(*tube.side_edges[:, 0])
     depths = compute_arc_lengths(tube.side_edges.mean(axis=0))
     rise = min(SKIRT_HIP_DEPTH_PER_WAIST_WIDTH * waist_width, MAX_HIP_DEPTH_PER_LENGTH * depths[-1])
     hip_width = np.interp(rise, depths, np.linalg.norm(tube.side_edges[1] - tube.side_edges[0], axis=1))
     hem_level = lengths.evaluate_curve(lengths.SKIRT_LEVEL_BY_HIP_WIDTHS, cutout.bounds.shape[0] / hip_width)
+    hem_level = lengths.lengthen_full_skirt(hem_level, compute_distance(*tube.side_edges[:, -1]) / waist_width)
     return Bottom(
         (tube,), float(hip_width), rise, lengths.apply_override(lengths.HEM_LEVELS, hem_level, overrides.length)
     )
@@ -130,13 +114,19 @@ def _analyze_trousers(cutout: Cutout, overrides: GarmentAttributes) -> Bottom:
     cutout = paint_crotch(mirror_fabric_into_fringe(cutout), divider, top + rise, hip_width)
     is_bent = has_bent_legs(cutout, is_left, top + rise, hip_width)
     halves = enumerate((is_left, ~is_left))
-    tubes = tuple(_create_leg(cutout, cutout.mask & half, side, top + rise, is_bent) for side, half in halves)
+    tubes = tuple(create_leg_tube(cutout, cutout.mask & half, side, top + rise, is_bent) for side, half in halves)
     length = max(compute_arc_lengths(tube.side_edges.mean(axis=0))[-1] for tube in tubes)
-    hem_level = lengths.evaluate_curve(lengths.TROUSER_LEVEL_BY_HIP_WIDTHS, length / hip_width)
-    if is_bent:
-        hem_level = lengths.HEM_LEVELS[GarmentLength.ANKLE]
+    hem_level = ANKLE_LEVEL if is_bent else _estimate_trouser_level(cutout, length / hip_width)
     hem_level = lengths.apply_override(lengths.HEM_LEVELS, hem_level, overrides.length)
     return Bottom(tubes, hip_width, rise, hem_level, has_bent_legs=is_bent)
+
+
+def _estimate_trouser_level(cutout: Cutout, length_per_hip_width: float) -> float:
+    level = lengths.evaluate_curve(lengths.TROUSER_LEVEL_BY_HIP_WIDTHS, length_per_hip_width)
+    if not MAX_CERTAIN_SHORTS_LEVEL < level < ANKLE_LEVEL:
+        return level
+    probability = cutout.compute_probability(GarmentType.TROUSERS)
+    return max(level, lengths.evaluate_curve(lengths.MIN_LEVEL_BY_TROUSERS_PROBABILITY, probability))
 
 
 def _trace_divider(cutout: Cutout, gap: Points | None, crotch_y: float) -> Points:
@@ -152,55 +142,3 @@ def _trace_divider(cutout: Cutout, gap: Points | None, crotch_y: float) -> Point
     tolerances = cutout.width * INSEAM_TOLERANCES
     crease, _ = trace_crease(compute_crease_strength(cutout), crotch, gap[0], tolerances)
     return np.vstack([waist, crease[:-1], gap])
-
-
-def _create_leg(cutout: Cutout, region: np.ndarray, side: int, crotch_y: float, is_bent: bool) -> Tube:
-    """The inseam is trimmed, because a cut-out often keeps the shadow between the legs."""
-    region = _remove_tags(region)
-    side_edges, axis = _trace_sides(region, BENT_LOWER_LEG_SHARES if is_bent else LOWER_LEG_SHARES)
-    is_inseam = side_edges[1 - side, :, 1] > crotch_y
-    if np.count_nonzero(is_inseam) > 1:
-        inseam, outseam = side_edges[1 - side, is_inseam], side_edges[side, is_inseam]
-        side_edges[1 - side, is_inseam] = trim_edge(cutout, inseam, outseam, CROTCH_RAMP_SHARE)
-    return _extract_tube(cutout, region, side_edges, axis)
-
-
-def _remove_tags(region: np.ndarray) -> np.ndarray:
-    fabric = open_mask(region, TAG_RADIUS_PIXELS)
-    if not fabric.any():
-        detail = f"no part of the leg or skirt is wider than twice TAG_RADIUS_PIXELS={TAG_RADIUS_PIXELS}"
-        raise UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, detail)
-    return region & dilate_mask(fabric, TAG_RADIUS_PIXELS / 3)
-
-
-def _trace_sides(region: np.ndarray, axis_shares: tuple[float, float] = LOWER_LEG_SHARES) -> tuple[Points, Points]:
-    """Return the two sides between the four corners of `region`, and the direction towards its hem."""
-    contour = trace_contour(region)
-    top, bottom = contour[:, 1].min(), contour[:, 1].max()
-    centres = find_row_extents(region).mean(axis=1)
-    upper_row, lower_row = (int(top + share * (bottom - top)) for share in axis_shares)
-    axis = normalize_vectors(np.array([centres[lower_row] - centres[upper_row], lower_row - upper_row]))
-    rightward = compute_normals(axis)
-    contour = np.roll(contour, -np.argmax(contour @ WAIST_CORNER_DIRECTIONS[0]), axis=0)
-    left_hem, right_hem, right_waist = (
-        int(np.argmax(contour @ direction))
-        for direction in (axis - rightward, axis + rightward, WAIST_CORNER_DIRECTIONS[1])
-    )
-    edges = (contour[: left_hem + 1], contour[right_hem : max(right_waist or len(contour), right_hem) + 1][::-1])
-    return np.stack([_smooth_edge(edge) for edge in edges]), axis
-
-
-def _smooth_edge(edge: Points) -> Points:
-    """Resample `edge` without its nicks and bumps."""
-    points = median_filter(sample_polyline(edge, EDGE_FRACTIONS), (NICK_SAMPLE_COUNT, 1), mode="nearest")
-    return smooth_sequence(sample_polyline(points, EDGE_FRACTIONS), EDGE_SMOOTHING_SAMPLES)
-
-
-def _extract_tube(cutout: Cutout, region: np.ndarray, side_edges: Points, axis: Points) -> Tube:
-    """`side_edges` form the sides, and the photo's outline the waist and the hem. `axis` points towards the hem."""
-    shape = cutout.alpha.shape
-    band = np.hstack([side_edges[:, :1] - (0, shape[0]), side_edges, side_edges[:, -1:] + shape[0] * axis])
-    band[..., 0] += SEAM_OVERLAP_PIXELS * np.array(OUTWARD_SIGNS)[:, None]
-    extent = dilate_mask(region, SEAM_OVERLAP_PIXELS) * fill_between(band, shape)
-    alpha = np.maximum(cutout.alpha * blur_image(extent, 1), fill_between(side_edges[:, 2:-2], shape))
-    return Tube(Layer.from_colour(cutout.colour, alpha, cutout.box).trim_margins(), side_edges)

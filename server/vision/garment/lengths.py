@@ -1,6 +1,7 @@
 """Garment and sleeve lengths, estimated from proportions.
 
-A level is a height on the body: 0 at the shoulders, 1 at the hips, 2 at the knees and 3 at the ankles.
+A level is a height on the body: 0 at the shoulders, 1 at the hips, 2 at the knees, 3 at the ankles and
+FLOOR_LEVEL at the toes.
 A cuff position is 0 at the shoulder, 0.5 at the elbow and 1 at the wrist.
 """
 
@@ -10,12 +11,13 @@ from typing import TypeVar
 
 import numpy as np
 
-from vision.arrays import FloatArray
+from vision.arrays import FloatArray, Points
 from vision.garment.attributes import GarmentAttributes, GarmentLength, SleeveLength
 from vision.labels import Category
 
 Label = TypeVar("Label")
 
+FLOOR_LEVEL = 3.4
 HEM_LEVELS = {
     GarmentLength.CROP: 0.68,
     GarmentLength.HIP: 1.0,
@@ -38,16 +40,26 @@ BOXY_HEM_LEVEL = 0.93
 # wider than the same garment on a mannequin, so the curves are nearly level across the most common length.
 TOP_LEVEL_BY_CHEST_WIDTHS = {0.95: 0.68, 1.08: 0.76, 1.18: 0.94, 1.3: 0.98, 1.7: 1.0, 2.1: 1.05, 2.7: 1.5}
 OUTERWEAR_LEVEL_BY_CHEST_WIDTHS = {0.8: 0.76, 1.15: 0.98, 1.45: 1.07, 1.8: 1.18, 2.2: 1.75, 3.0: 2.1, 3.8: 2.5}
-DRESS_LEVEL_BY_CHEST_WIDTHS = {1.4: 1.55, 2.0: 1.78, 2.6: 1.88, 3.2: 2.05, 3.9: 2.5, 4.8: 2.9, 5.2: 3.0}
-MIN_DRESS_LEVEL_BY_SHOULDER_WIDTHS = {1.9: 1.55, 2.3: 1.95, 2.6: 2.35, 3.0: 2.6, 3.4: 2.85}
+DRESS_LEVEL_BY_CHEST_WIDTHS = {1.4: 1.55, 2.2: 1.76, 3.0: 1.93, 3.35: 2.05, 3.6: 2.3, 3.85: 2.5, 4.3: 2.8, 4.7: 3.2}
+MIN_DRESS_LEVEL_BY_SHOULDER_WIDTHS = {1.9: 1.55, 2.3: 1.95, 2.6: 2.35, 3.0: 2.6, 3.4: 2.85, 3.8: 3.2}
 HEM_CURVES = {
     Category.TOP: TOP_LEVEL_BY_CHEST_WIDTHS,
     Category.OUTERWEAR: OUTERWEAR_LEVEL_BY_CHEST_WIDTHS,
     Category.DRESS: DRESS_LEVEL_BY_CHEST_WIDTHS,
 }
-SKIRT_LEVEL_BY_HIP_WIDTHS = {0.8: 1.5, 1.35: 1.72, 1.6: 2.2, 2.0: 2.5, 2.65: 2.62, 2.95: 2.92}
+SKIRT_LEVEL_BY_HIP_WIDTHS = {0.8: 1.5, 1.35: 1.73, 1.6: 2.2, 2.0: 2.5, 2.35: 2.58, 2.8: 2.8, 3.2: 3.1}
 TROUSER_LEVEL_BY_HIP_WIDTHS = {0.45: 1.36, 0.65: 1.52, 0.9: 1.7, 1.1: 1.8, 1.35: 2.0, 1.55: 2.55, 1.7: 3.0}
-LEVEL_BY_LONG_SLEEVE_LENGTHS = {0.62: 0.66, 0.8: 0.94, 1.1: 1.12, 1.25: 1.3, 1.5: 1.8, 1.75: 2.15, 2.3: 2.9}
+LEVEL_BY_LONG_SLEEVE_LENGTHS = {0.62: 0.66, 0.8: 0.94, 1.1: 1.12, 1.25: 1.3, 1.5: 1.8, 1.75: 2.15, 2.3: 3.2}
+# Legs that are spread out, or foreshortened in the photo, measure too short. The classifier is not misled by that.
+MIN_LEVEL_BY_TROUSERS_PROBABILITY = {0.55: 1.0, 0.7: 2.3, 0.8: 2.5, 0.87: 3.0}
+# Per chest width. The chest is narrower on a mannequin than on a table, but the armpits are equally deep.
+TYPICAL_ARMPIT_DEPTH = 0.65
+ARMPIT_DEPTH_RANGE = (0.42, 0.8)
+ARMPIT_DEPTH_WEIGHT = 0.4
+# A skirt that is both long and very full is nearly always a gown's, and ends on the shoes.
+LEVEL_GAIN_BY_FLARE = {2.4: 0.0, 3.0: 0.55}
+GAIN_SHARE_BY_LEVEL = {2.35: 0.0, 2.55: 1.0}
+MAX_HEM_LEVEL = 3.2
 # An inner edge this short, per chest width, belongs to a short sleeve even on a cropped top.
 MAX_CUFF_POSITION_BY_INNER_EDGE = {0.28: 0.3, 0.42: 1.0}
 # The cut between sleeve and body can misplace the start of the inner edge, so the outer edge counts more.
@@ -77,12 +89,17 @@ def estimate_bodice_lengths(
     body_length: float,
     sleeve_lengths: FloatArray | None,
     overrides: GarmentAttributes,
+    side_edges: Points | None = None,
 ) -> tuple[float, float]:
     """Return the hem level and the cuff position.
 
     `shoulder_width` includes the sleeves, and `sleeve_lengths` are of the outer and the inner edge.
+    `side_edges` run from the armpits to the hem, with y = 0 at the neck.
     """
-    hem_level = evaluate_curve(HEM_CURVES[category], body_length / chest_width)
+    if category == Category.DRESS and side_edges is not None:
+        hem_level = _estimate_dress_level(chest_width, side_edges)
+    else:
+        hem_level = evaluate_curve(HEM_CURVES[category], body_length / chest_width)
     cuff_position = CUFF_POSITIONS[SleeveLength.SLEEVELESS]
     if sleeve_lengths is not None:
         estimate = _estimate_cuff_position(category, sleeve_lengths, chest_width, body_length)
@@ -90,12 +107,28 @@ def estimate_bodice_lengths(
         if cuff_position == CUFF_POSITIONS[SleeveLength.LONG]:
             # Long sleeves hide part of the chest, which makes the garment seem longer; they are the better ruler.
             sleeve_level = evaluate_curve(LEVEL_BY_LONG_SLEEVE_LENGTHS, body_length / sleeve_lengths[0])
-            hem_level = min(max(hem_level, BOXY_HEM_LEVEL), sleeve_level)
+            if category == Category.DRESS:
+                hem_level = (hem_level + sleeve_level) / 2
+            else:
+                hem_level = min(max(hem_level, BOXY_HEM_LEVEL), sleeve_level)
     if category == Category.DRESS and shoulder_width is not None:
         # Unlike the chest and the sleeves, this width does not depend on where the sleeves were cut.
         hem_level = max(hem_level, evaluate_curve(MIN_DRESS_LEVEL_BY_SHOULDER_WIDTHS, body_length / shoulder_width))
     hem_level = apply_override(HEM_LEVELS, hem_level, overrides.length)
     return max(hem_level, min(HEM_CURVES[category].values())), cuff_position
+
+
+def _estimate_dress_level(chest_width: float, side_edges: Points) -> float:
+    armpit_depth, length = side_edges[0, [0, -1], 1] / chest_width
+    unit = (np.clip(armpit_depth, *ARMPIT_DEPTH_RANGE) / TYPICAL_ARMPIT_DEPTH) ** ARMPIT_DEPTH_WEIGHT
+    level = evaluate_curve(DRESS_LEVEL_BY_CHEST_WIDTHS, length / unit)
+    return lengthen_full_skirt(level, float(np.ptp(side_edges[:, -1, 0])) / chest_width)
+
+
+def lengthen_full_skirt(level: float, flare: float) -> float:
+    """`flare` is the hem's width per width of the chest or the waistband."""
+    gain = evaluate_curve(LEVEL_GAIN_BY_FLARE, flare) * evaluate_curve(GAIN_SHARE_BY_LEVEL, level)
+    return min(level + gain, MAX_HEM_LEVEL)
 
 
 def _estimate_cuff_position(

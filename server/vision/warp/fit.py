@@ -6,6 +6,7 @@ import numpy as np
 
 from vision.arrays import FloatArray
 from vision.body.shape import OUTWARD_SIGNS, BodyShape
+from vision.garment.lengths import FLOOR_LEVEL
 from vision.garment.outline import smooth_sequence
 
 OUTWARD = np.array(OUTWARD_SIGNS)
@@ -16,9 +17,10 @@ SMOOTHING_PASSES = 3
 
 
 def compute_level_y(shape: BodyShape, level: float) -> float:
-    """Return the row of a body level: 0 at the shoulders, 1 at the hips, 2 at the knees, 3 at the ankles."""
+    """Return the row of a body level, as `vision.garment.lengths` defines it."""
     leg_rows = np.mean([leg.joints[:, 1] for leg in shape.legs], axis=0)
-    return float(np.interp(level, range(4), [shape.shoulder_centre[1], *leg_rows]))
+    toe_y = max(np.mean([foot.outline[:, 1].max() for foot in shape.feet]), leg_rows[-1])
+    return float(np.interp(level, [*range(4), FLOOR_LEVEL], [shape.shoulder_centre[1], *leg_rows, toe_y]))
 
 
 def drape_profile(body_profile: FloatArray, garment_profile: FloatArray, stiffness: float) -> FloatArray:

@@ -1,6 +1,6 @@
 """Builds the mesh that takes a bodice's front from its photo to the body. Lengths are in torso lengths."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import numpy as np
 
@@ -46,6 +46,7 @@ HEM_CORRECTION_EXPONENT = 2.5
 TOP_STIFFNESS = 0.6
 SKIRT_STIFFNESS = 0.9
 MIN_SKIRT_LEVEL = 1.4
+SKIRT_ROWS_PER_LEVEL = 18
 MIN_SKIRT_SCALE_PER_CHEST_SCALE = 0.85
 # A waist is shaped below this share of the chest width; it moves by at most this share of its depth.
 MAX_SHAPED_WAIST_SHARE = 0.96
@@ -83,6 +84,7 @@ class TorsoFit:
 
 def fit_torso(bodice: Bodice, shape: BodyShape, ease: float, max_neckline_y: float) -> TorsoFit:
     """`ease` is the distance between body and fabric in pixels."""
+    bodice = _subdivide_trunk(bodice)
     chest_edges = shape.compute_edges(shape.armpits[:, 1].mean() + MAX_ARMPIT_OFFSET * shape.torso_length)
     horizontal_scale = float(np.ptp(chest_edges) + 2 * (ease + ARMHOLE_EASE * shape.torso_length)) / bodice.chest_width
     rows, vertical_scale = _place_trunk_rows(bodice, shape, horizontal_scale, ease)
@@ -107,6 +109,16 @@ def fit_torso(bodice: Bodice, shape: BodyShape, ease: float, max_neckline_y: flo
         hem_y=float(rows[-1]),
         horizontal_scale=horizontal_scale,
     )
+
+
+def _subdivide_trunk(bodice: Bodice) -> Bodice:
+    """Give a long garment as many rows per length as a top has, or the drape would smooth its waist away."""
+    if bodice.hem_level < MIN_SKIRT_LEVEL:
+        return bodice
+    rows = bodice.side_edges[0, :, 1]
+    new_rows = np.linspace(rows[0], rows[-1], round(SKIRT_ROWS_PER_LEVEL * bodice.hem_level))
+    side_edges = np.stack([interpolate_points(new_rows, rows, edge) for edge in bodice.side_edges])
+    return replace(bodice, side_edges=side_edges)
 
 
 def _span_trunk(bodice: Bodice, offsets: FloatArray) -> Points:

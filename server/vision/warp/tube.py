@@ -4,7 +4,8 @@ import numpy as np
 
 from vision.arrays import FloatArray, Points
 from vision.geometry import normalize_vectors
-from vision.warp.mesh import Mesh
+from vision.layer import Layer
+from vision.warp.mesh import Mesh, warp_layer
 
 # Position of each mesh column across the tube, from -1 to 1. Columns are denser where the surface turns away.
 COLUMN_OFFSETS = np.sin(np.linspace(-np.pi / 2, np.pi / 2, 15))
@@ -21,6 +22,10 @@ SAG_CENTRE = 0.6
 CENTRE_GAIN = 1.045
 # How far a mesh continues past the traced edges, so that the photo's own outline ends the fabric.
 SOURCE_MARGIN_PIXELS = 30
+SIDE_MARGINS_PIXELS = (8, 8)
+# For skirts and trousers: the distance from the body in torso lengths, and the waistband's sag per radius.
+BOTTOM_EASE = 0.008
+WAIST_SAG = 0.07
 
 
 def compute_wrap_offsets(wrap_ratio: float) -> FloatArray:
@@ -67,3 +72,8 @@ def extend_mesh(mesh: Mesh, scale: float, axis: int, margins: tuple[float, float
 
     padding = [(1, 1) if index == axis else (0, 0) for index in range(2)]
     return Mesh(extend_grid(mesh.source, 1), extend_grid(mesh.target, scale), np.pad(mesh.gains, padding, "edge"))
+
+
+def warp_tube(texture: Layer, mesh: Mesh, scale: float) -> Layer:
+    mesh = extend_mesh(extend_mesh(mesh, scale, axis=0), scale, axis=1, margins=SIDE_MARGINS_PIXELS)
+    return warp_layer(texture, mesh)

@@ -1,0 +1,90 @@
+"""Traces the sides of a skirt or a trouser leg, and cuts it out between them."""
+
+import numpy as np
+from scipy.ndimage import median_filter
+
+from vision.arrays import Points
+from vision.body.shape import OUTWARD_SIGNS
+from vision.errors import RejectionReason, UnusablePhotoError
+from vision.garment.cutout import Cutout
+from vision.garment.outline import (
+    fill_between,
+    find_row_extents,
+    sample_polyline,
+    smooth_sequence,
+    trace_contour,
+)
+from vision.garment.parts import Tube
+from vision.garment.side_trim import trim_edge
+from vision.garment.waistband import WAIST_CORNER_DIRECTIONS
+from vision.geometry import compute_normals, normalize_vectors
+from vision.layer import Layer
+from vision.raster import blur_image, dilate_mask, open_mask
+
+EDGE_FRACTIONS = np.linspace(0, 1, 48)
+# Shares of the length between which a leg points towards its hem.
+LOWER_LEG_SHARES = (0.55, 0.8)
+BENT_LOWER_LEG_SHARES = (0.75, 0.9)
+SEAM_OVERLAP_PIXELS = 3
+CROTCH_RAMP_SHARE = 0.08
+# Whatever is narrower is a drawstring, a tag or a piece of the background.
+TAG_RADIUS_PIXELS = 12
+NICK_SAMPLE_COUNT = 7
+EDGE_SMOOTHING_SAMPLES = 1.2
+
+
+def create_skirt_tube(cutout: Cutout) -> Tube:
+    region = _remove_tags(cutout.mask)
+    return _extract_tube(cutout, region, *_trace_sides(region))
+
+
+def create_leg_tube(cutout: Cutout, region: np.ndarray, side: int, crotch_y: float, is_bent: bool) -> Tube:
+    """The inseam is trimmed, because a cut-out often keeps the shadow between the legs."""
+    region = _remove_tags(region)
+    side_edges, axis = _trace_sides(region, BENT_LOWER_LEG_SHARES if is_bent else LOWER_LEG_SHARES)
+    is_inseam = side_edges[1 - side, :, 1] > crotch_y
+    if np.count_nonzero(is_inseam) > 1:
+        inseam, outseam = side_edges[1 - side, is_inseam], side_edges[side, is_inseam]
+        side_edges[1 - side, is_inseam] = trim_edge(cutout, inseam, outseam, CROTCH_RAMP_SHARE)
+    return _extract_tube(cutout, region, side_edges, axis)
+
+
+def _remove_tags(region: np.ndarray) -> np.ndarray:
+    fabric = open_mask(region, TAG_RADIUS_PIXELS)
+    if not fabric.any():
+        detail = f"no part of the leg or skirt is wider than twice TAG_RADIUS_PIXELS={TAG_RADIUS_PIXELS}"
+        raise UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, detail)
+    return region & dilate_mask(fabric, TAG_RADIUS_PIXELS / 3)
+
+
+def _trace_sides(region: np.ndarray, axis_shares: tuple[float, float] = LOWER_LEG_SHARES) -> tuple[Points, Points]:
+    """Return the two sides between the four corners of `region`, and the direction towards its hem."""
+    contour = trace_contour(region)
+    top, bottom = contour[:, 1].min(), contour[:, 1].max()
+    centres = find_row_extents(region).mean(axis=1)
+    upper_row, lower_row = (int(top + share * (bottom - top)) for share in axis_shares)
+    axis = normalize_vectors(np.array([centres[lower_row] - centres[upper_row], lower_row - upper_row]))
+    rightward = compute_normals(axis)
+    contour = np.roll(contour, -np.argmax(contour @ WAIST_CORNER_DIRECTIONS[0]), axis=0)
+    left_hem, right_hem, right_waist = (
+        int(np.argmax(contour @ direction))
+        for direction in (axis - rightward, axis + rightward, WAIST_CORNER_DIRECTIONS[1])
+    )
+    edges = (contour[: left_hem + 1], contour[right_hem : max(right_waist or len(contour), right_hem) + 1][::-1])
+    return np.stack([_smooth_edge(edge) for edge in edges]), axis
+
+
+def _smooth_edge(edge: Points) -> Points:
+    """Resample `edge` without its nicks and bumps."""
+    points = median_filter(sample_polyline(edge, EDGE_FRACTIONS), (NICK_SAMPLE_COUNT, 1), mode="nearest")
+    return smooth_sequence(sample_polyline(points, EDGE_FRACTIONS), EDGE_SMOOTHING_SAMPLES)
+
+
+def _extract_tube(cutout: Cutout, region: np.ndarray, side_edges: Points, axis: Points) -> Tube:
+    """`side_edges` form the sides, and the photo's outline the waist and the hem. `axis` points towards the hem."""
+    shape = cutout.alpha.shape
+    band = np.hstack([side_edges[:, :1] - (0, shape[0]), side_edges, side_edges[:, -1:] + shape[0] * axis])
+    band[..., 0] += SEAM_OVERLAP_PIXELS * np.array(OUTWARD_SIGNS)[:, None]
+    extent = dilate_mask(region, SEAM_OVERLAP_PIXELS) * fill_between(band, shape)
+    alpha = np.maximum(cutout.alpha * blur_image(extent, 1), fill_between(side_edges[:, 2:-2], shape))
+    return Tube(Layer.from_colour(cutout.colour, alpha, cutout.box).trim_margins(), side_edges)

@@ -1,0 +1,92 @@
+"""Hem levels of dresses, skirts and trousers, and their outline when worn."""
+
+from dataclasses import replace
+
+import cv2
+import numpy as np
+import pytest
+
+from vision.detection.garment_types import GarmentType
+from vision.garment.analysis import analyze_garment
+from vision.garment.attributes import GarmentAttributes, LegStyle
+from vision.garment.bottom import analyze_bottom
+from vision.garment.cutout import Cutout, convert_to_layer, create_cutout
+from vision.garment.lengths import estimate_bodice_lengths
+from vision.labels import Category
+from vision.layer import CANVAS
+from vision.tests import garment_drawings as drawings
+from vision.tests.sample_analyses import load_avatar
+from vision.warp.bodice import warp_bodice
+from vision.warp.bottom import warp_bottom
+
+RED = (220, 20, 20, 255)
+GOWN_OUTLINE = [(325, 20), (300, 24), (290, 100), (308, 165), (280, 250), (250, 680)]
+CROPPED_LEGS_OUTLINE = [(250, 100), (225, 250), (200, 470), (305, 475), (350, 280)]
+
+
+@pytest.fixture(scope="module")
+def shape():
+    return load_avatar("figure_2").body.shape
+
+
+def estimate_dress_level(length, armpit_depth, hem_width):
+    """Lengths are in chest widths."""
+    side_edges = np.array([[(sign / 2, armpit_depth), (sign * hem_width / 2, length)] for sign in (-1, 1)])
+    return estimate_bodice_lengths(Category.DRESS, 1, None, length, None, GarmentAttributes(), side_edges)[0]
+
+
+@pytest.mark.parametrize(
+    ("proportions", "expected"),
+    [
+        pytest.param((3.6, 0.8, 1.0), 2.0, id="knee length on a mannequin"),
+        pytest.param((3.6, 0.44, 1.9), 2.8, id="maxi on a table"),
+        pytest.param((3.9, 0.65, 1.9), 2.5, id="flared midi"),
+        pytest.param((3.9, 0.65, 3.0), 3.1, id="ball gown"),
+        pytest.param((2.1, 0.5, 3.0), 1.8, id="full mini"),
+    ],
+)
+def test_dress_length_follows_the_proportions(proportions, expected):
+    assert estimate_dress_level(*proportions) == pytest.approx(expected, abs=0.1)
+
+
+def test_gown_ends_between_the_ankles_and_the_toes(shape):
+    bodice = analyze_garment(drawings.draw_symmetric_polygon(GOWN_OUTLINE), "dress").bodice
+
+    hem_y = warp_bodice(bodice, shape, ease=0.01).torso.hem_y
+
+    assert shape.legs[0].joints[2, 1] + 10 < hem_y < shape.feet[0].outline[:, 1].max() - 10
+
+
+def test_long_fitted_dress_is_as_narrow_at_the_waist_as_a_short_one(shape):
+    bodice = analyze_garment(drawings.draw_symmetric_polygon(GOWN_OUTLINE), "dress").bodice
+
+    short, long = (warp_bodice(replace(bodice, hem_level=level), shape, ease=0.01).front for level in (2, 3.2))
+
+    widths = [front.crop_to(CANVAS).alpha[round(shape.waist_y)].sum() for front in (short, long)]
+    assert widths[1] == pytest.approx(widths[0], abs=3)
+
+
+def test_border_along_the_arc_of_a_spread_skirt_is_kept(shape):
+    image = np.zeros((700, 700, 4), np.uint8)
+    for radius, colour in ((520, RED), (490, drawings.GREY)):
+        cv2.ellipse(image, (350, 40), (radius, radius), 0, 55, 125, colour, cv2.FILLED)
+    image[:220] = 0
+    bottom = analyze_garment(image, "bottom", {"leg_style": "skirt"}).bottom
+
+    skirt = warp_bottom(bottom, shape, shape.waist_y).layer
+
+    middle = skirt.pixels[:, skirt.box.shape[1] // 2]
+    assert np.count_nonzero(middle[:, 0] - middle[:, 1] > 0.4) >= 10
+
+
+@pytest.mark.parametrize(("trousers_probability", "is_full_length"), [(0.95, True), (0.3, False)])
+def test_legs_that_measure_short_are_full_length_only_on_certain_trousers(
+    monkeypatch, trousers_probability, is_full_length
+):
+    probabilities = dict.fromkeys(GarmentType, 0) | {GarmentType.TROUSERS: trousers_probability}
+    monkeypatch.setattr(Cutout, "type_probabilities", probabilities)
+    image = drawings.draw_polygon(CROPPED_LEGS_OUTLINE + [(700 - x, y) for x, y in reversed(CROPPED_LEGS_OUTLINE)])
+
+    bottom = analyze_bottom(create_cutout(convert_to_layer(image)), LegStyle.TROUSERS, GarmentAttributes())
+
+    assert (bottom.hem_level == 3) == is_full_length
