@@ -9,7 +9,9 @@ from vision.garment.bare_shoulders import analyze_bare_bodice, has_bare_shoulder
 from vision.garment.bodice import analyze_bodice
 from vision.garment.bottom import analyze_bottom, detect_leg_style
 from vision.garment.cutout import (
+    DRESS_WEAVE_BLUR_PIXELS,
     NORMALIZED_SIZE,
+    WEAVE_BLUR_PIXELS,
     Cutout,
     convert_to_layer,
     create_cutout,
@@ -87,7 +89,8 @@ def _normalize_layer(layer: Layer, category: Category) -> Cutout:
     else:
         degrees, symmetry = refine_rotation(layer.alpha, 90 * count_quarter_turns(layer))
     check_symmetry(symmetry)
-    return even_out_side_light(create_cutout(remove_hanger_hook(rotate_layer(layer, degrees))))
+    weave_blur_pixels = DRESS_WEAVE_BLUR_PIXELS if category == Category.DRESS else WEAVE_BLUR_PIXELS
+    return even_out_side_light(create_cutout(remove_hanger_hook(rotate_layer(layer, degrees)), weave_blur_pixels))
 
 
 def _analyze_lower_garment(cutout: Cutout, overrides: GarmentAttributes) -> GarmentAnalysis:

@@ -20,6 +20,8 @@ FRINGE_PIXELS = 4
 # Lifts the detail that resampling softens. Finer detail is removed, or a weave would turn into moiré.
 SHARPENING = 0.55
 WEAVE_BLUR_PIXELS = 0.65
+# A dress is as large on the canvas as at NORMALIZED_SIZE, so its weave needs less.
+DRESS_WEAVE_BLUR_PIXELS = 0.3
 DETAIL_BLUR_PIXELS = 1.9
 OUTLINE_ALPHA_RANGE = (0.42, 0.66)
 MAX_HOOK_WIDTH_SHARE = 0.17
@@ -156,14 +158,14 @@ def find_pure_fabric(alpha: Mask) -> np.ndarray:
     return interior | thin_parts
 
 
-def create_cutout(layer: Layer) -> Cutout:
+def create_cutout(layer: Layer, weave_blur_pixels: float = WEAVE_BLUR_PIXELS) -> Cutout:
     """Add a margin, tighten the outline and replace the colour of its fringe, which is mixed with the background."""
     box = layer.box
     margin = MARGIN_PIXELS
     layer = layer.crop_to(Box(box.left - margin, box.top - margin, box.right + margin, box.bottom + margin))
     colour = fill_unknown(np.clip(layer.colour, 0, 1), find_pure_fabric(layer.alpha))
     colour = np.clip(
-        (1 + SHARPENING) * blur_image(colour, WEAVE_BLUR_PIXELS) - SHARPENING * blur_image(colour, DETAIL_BLUR_PIXELS),
+        (1 + SHARPENING) * blur_image(colour, weave_blur_pixels) - SHARPENING * blur_image(colour, DETAIL_BLUR_PIXELS),
         0,
         1,
     )
