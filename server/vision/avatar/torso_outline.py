@@ -44,7 +44,7 @@ MAX_SLEEVED_PROFILE = (0.9, 0.92, 1.15, 1.17)
 MAX_SKIRTED_PROFILE = (1.75, 1.8, 2.05, 2.1)
 # How fast a body can widen downwards at each of FLARE_LEVELS; a skirt or coat flares faster.
 FLARE_LEVELS = (0.45, WAIST_LEVEL, HIP_TOP_LEVEL, HIP_LEVEL, CROTCH_LEVEL)
-MAX_FLARE = (0.2, 0.42, 0.35, 0.18, 0.08)
+MAX_FLARE = (0.2, 0.5, 0.42, 0.2, 0.08)
 AVERAGE_FLARE = (0.15, 0.32, 0.26, 0.08, 0.0)
 # How fast it can narrow; the tail of a jacket ends more abruptly.
 MAX_TAPER = (0.3, 0.3, 0.4, 0.25, 0.25)
