@@ -38,6 +38,8 @@ WIDE_LEG_FADE_RANGE = (-0.1, 0.35)
 BORDER_SHARE = 0.05
 # The share of a panel's height over which its folds fade in.
 TOP_FADE_SHARE = 0.06
+# The top of a leg's panel has the shadow of whichever hem hung over it in a training photo.
+LEG_TOP_FADE_SHARE = 0.25
 
 
 @dataclass(frozen=True)
@@ -106,7 +108,8 @@ def _place_on_limbs(panel: Panel, material: Material, limbs: tuple[Limb, ...], g
         end_position = positions[is_part].max()
         rows = np.interp(positions, (0, 0.5, end_position if end_position > MIN_CUFF_POSITION else 1), (0, 0.5, 1))
         coordinates = _compute_coordinates(rows, -OUTWARD_SIGNS[side] * offsets, is_part)
-        weights = blur_image(~is_other_part, 1) * smoothstep(0, TOP_FADE_SHARE, rows)
+        fade_share = LEG_TOP_FADE_SHARE if panel == Panel.LEG else TOP_FADE_SHARE
+        weights = blur_image(~is_other_part, 1) * smoothstep(0, fade_share, rows)
         yield Placement(panel, side, material, box, coordinates, weights)
 
 

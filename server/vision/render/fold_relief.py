@@ -74,5 +74,7 @@ def bend_fabric(pixels: FloatArray, folds: FloatArray, materials: np.ndarray) ->
     clearance = compute_inner_distance(np.isin(materials, (Material.BACKGROUND, *NEW_FABRICS)))
     limits = MAX_SHIFT_PIXELS * smoothstep(1, RIPPLE_DEPTH_CELLS + 1, clearance)[..., None]
     offsets = resize_image((limits * np.tanh(shifts / MAX_SHIFT_PIXELS)).astype(np.float32), pixels.shape)
-    flags = cv2.INTER_LINEAR | cv2.WARP_RELATIVE_MAP
-    return np.asarray(cv2.remap(pixels, offsets[..., 0], offsets[..., 1], flags, borderMode=cv2.BORDER_REPLICATE))
+    # A linear filter would blur a print wherever it moves by a fraction of a pixel.
+    flags = cv2.INTER_CUBIC | cv2.WARP_RELATIVE_MAP
+    bent = cv2.remap(pixels, offsets[..., 0], offsets[..., 1], flags, borderMode=cv2.BORDER_REPLICATE)
+    return np.clip(bent, 0, 1)

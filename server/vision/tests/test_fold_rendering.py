@@ -92,6 +92,12 @@ def test_wide_trousers_have_no_knee_creases(shape, outfit):
     assert not leg.weights[leg.coordinates[..., 1] > 0.4].any()
 
 
+def test_leg_folds_are_faint_across_the_fly(shape, outfit):
+    leg = list_placements(shape, outfit, create_grid(Material.BOTTOM, draw_tubes(shape.legs, 1)))[0]
+
+    assert leg.weights[leg.coordinates[..., 1] < 0.08].max() < 0.3
+
+
 def test_folds_stay_on_their_material():
     material_map = np.full((90, 30), Material.BOTTOM, np.uint8)
     material_map[40:] = Material.OUTER
@@ -124,3 +130,12 @@ def test_deep_fold_shifts_a_stripe_on_fabric_only(material, expected_shift):
     bent = bend_fabric(pixels, np.full((60, 60), -0.5, np.float32), np.full((20, 20), material, np.uint8))
 
     assert bent[:, 30, 0].argmax() == 30 + expected_shift
+
+
+def test_fine_print_keeps_its_contrast_when_a_fold_moves_it_by_half_a_pixel():
+    pixels = np.ones((60, 60, 4), np.float32)
+    pixels[..., :3] = 0.5 + 0.3 * np.sin(np.arange(60) * np.pi / 2)[:, None, None]
+
+    bent = bend_fabric(pixels, np.full((60, 60), -0.046, np.float32), np.full((20, 20), Material.TOP, np.uint8))
+
+    assert bent[20:40, 30, 0].std() > 0.9 * pixels[20:40, 30, 0].std()
