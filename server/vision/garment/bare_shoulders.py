@@ -12,6 +12,7 @@ from vision.garment.cutout import Cutout
 from vision.garment.fringe import mirror_fabric_into_fringe
 from vision.garment.landmarks import Landmarks
 from vision.garment.lengths import estimate_bodice_lengths
+from vision.garment.off_shoulder import analyze_off_shoulder_bodice, is_off_shoulder
 from vision.garment.parts import Bodice
 from vision.garment.shoulders import TYPICAL_SHOULDER_SLOPE
 from vision.garment.trunk import trace_trunk
@@ -42,6 +43,9 @@ MAX_BACK_HEIGHT = 0.22
 MAX_ARMPIT_DEPTH = 0.3
 MAX_WAIST_DEPTH = 0.84
 MAX_WAIST_WIDTH = 0.95
+# The landmark model puts the ends of its neck opening further apart than this, or is less sure of them.
+MIN_STRAPLESS_NECK_WIDTH = 0.6
+MIN_SHOULDER_CONFIDENCE = 0.85
 # The side of a bare shoulder ends this far above the armpit.
 CORNER_HEIGHT = 0.1
 # The ends of the neck opening, on shoulders that the photo does not show: above the armpits, and from the centre.
@@ -50,16 +54,30 @@ NECK_OFFSET = 0.36
 
 
 def has_bare_shoulder(cutout: Cutout, landmarks: Landmarks) -> bool:
+    return _has_sleeveless_bare_shoulder(cutout, landmarks) or is_off_shoulder(cutout, landmarks)
+
+
+def _has_sleeveless_bare_shoulder(cutout: Cutout, landmarks: Landmarks) -> bool:
     bust = _find_bust(cutout, landmarks)
     if not MIN_CHEST_WIDTH_PIXELS < np.ptp(bust[:, 0]) < MAX_BUST_WIDTH * 2 * landmarks.half_width:
         return False
-    return _has_diagonal_edge(cutout, bust) or (not landmarks.has_sleeves and _is_strapless(cutout, bust, landmarks))
+    return _has_diagonal_edge(cutout, bust) or (
+        not _has_shoulders(landmarks) and _is_strapless(cutout, bust, landmarks)
+    )
+
+
+def _has_shoulders(landmarks: Landmarks) -> bool:
+    """Return whether the landmark model is sure of sleeves, or of a neck opening with shoulders beside it."""
+    has_narrow_neck = np.ptp(landmarks.neck[:, 0]) < MIN_STRAPLESS_NECK_WIDTH * 2 * landmarks.half_width
+    return bool(landmarks.confidence > MIN_SHOULDER_CONFIDENCE and (landmarks.has_sleeves or has_narrow_neck))
 
 
 def analyze_bare_bodice(
     cutout: Cutout, landmarks: Landmarks, category: Category, overrides: GarmentAttributes
 ) -> Bodice:
     """Hang a garment for which `has_bare_shoulder` holds from where its wearer's shoulders would be."""
+    if not _has_sleeveless_bare_shoulder(cutout, landmarks):
+        return analyze_off_shoulder_bodice(cutout, landmarks, category, overrides)
     bust = _find_bust(cutout, landmarks)
     unit, centre_x = float(np.ptp(bust[:, 0])), bust[:, 0].mean()
     top_edge = _sample_top_edge(cutout, bust)

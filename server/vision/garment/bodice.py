@@ -10,6 +10,7 @@ from vision.garment.armholes import snap_bare_armpits, trim_armholes
 from vision.garment.attributes import COLLARLESS_NECKLINES, GarmentAttributes, Neckline, SleeveLength
 from vision.garment.back_collar import extract_back_collar
 from vision.garment.back_hem import find_back_hem
+from vision.garment.crew_neck import round_crew_neck
 from vision.garment.cutout import Cutout
 from vision.garment.fastening import find_off_centre_zip, trace_fastening, trace_front_edges
 from vision.garment.finishing import finish_neck_opening, smooth_armpits
@@ -19,9 +20,10 @@ from vision.garment.interior import Interior, detect_interior
 from vision.garment.landmarks import Landmarks
 from vision.garment.lengths import estimate_bodice_lengths
 from vision.garment.neckline import NeckOpening, find_neck_opening
-from vision.garment.outline import fill_above, fill_between
+from vision.garment.outline import fill_between
 from vision.garment.parted_fronts import close_fronts, find_front_gap
 from vision.garment.parts import Bodice
+from vision.garment.shoulder_seams import create_cut_mask, find_neck_points
 from vision.garment.shoulders import Shoulders, find_sleeved_shoulders, find_sleeveless_shoulders
 from vision.garment.sleeves import CUT_THICKNESS_PIXELS, SEAM_OVERLAP_PIXELS, SleeveCut, cut_sleeves, extract_sleeves
 from vision.garment.specks import remove_outline_specks
@@ -32,15 +34,8 @@ from vision.garment.underarm_gaps import fill_underarm_gaps
 from vision.garment.validation import check_chest_width, check_cuffs_beside_body, check_landmark_confidence
 from vision.labels import Category
 from vision.layer import Layer
-from vision.raster import blur_image, dilate_mask, erode_mask, keep_largest_component, smoothstep
+from vision.raster import dilate_mask, erode_mask, keep_largest_component, smoothstep
 
-# In half chest widths: a collar ends between these distances beyond its opening.
-COLLAR_END_OFFSETS = (0.16, 0.34)
-HOOD_END_OFFSETS = (0.32, 0.47)
-# In half chest widths. Whatever rises further above the shoulder lines of a collarless garment is a hanger.
-MAX_NECKBAND_RISE = 0.08
-MAX_COLLAR_LEAN = 0.08
-CUT_BLUR_PIXELS = 0.8
 # The back of a collar rises this far above its detected ends, in half chest widths.
 MAX_BACK_COLLAR_RISE = 0.07
 
@@ -65,7 +60,7 @@ def analyze_bodice(cutout: Cutout, landmarks: Landmarks, category: Category, ove
 
     zip_ends = find_off_centre_zip(cutout, shoulders, landmarks.neck[1, 0]) if is_outerwear and seam is None else None
     cutout, opening = _prepare_neck(cutout, interior, shoulders, landmarks)
-    neck_points = _find_neck_points(cutout, opening, shoulders)
+    neck_points = find_neck_points(cutout, opening, shoulders)
     body_region = _find_body_region(cutout, sleeve_cuts)
     trunk = trace_trunk(cutout, body_region, armpits)
     back_hem = None
@@ -79,7 +74,7 @@ def analyze_bodice(cutout: Cutout, landmarks: Landmarks, category: Category, ove
         # A body fills out the sags of an empty garment.
         chest_edges = np.stack([neck_points, shoulders.points, armpits, trunk.side_edges[:, 0]], axis=1)
         alpha = np.maximum(alpha, fill_between(chest_edges, alpha.shape))
-    alpha *= 1 - _create_cut_mask(opening, neck_points, shoulders, alpha.shape)
+    alpha *= 1 - create_cut_mask(opening, neck_points, shoulders, alpha.shape)
 
     sleeves = extract_sleeves(cutout, sleeve_cuts)
     unit, hem_centre = shoulders.half_width, trunk.side_edges[:, -1].mean(axis=0)
@@ -136,10 +131,9 @@ def _redraw_straps(cutout: Cutout, landmarks: Landmarks) -> tuple[Cutout, Landma
     redrawn = redraw_thin_straps(cutout, snap_bare_armpits(cutout, landmarks))
     if redrawn is cutout:
         return cutout, landmarks
-    shift = (0, len(redrawn.alpha) - len(cutout.alpha))
-    neck = landmarks.neck + shift
-    neck[::2, 1] = redrawn.bounds.top
-    return redrawn, replace(landmarks, neck=neck, armpits=landmarks.armpits + shift)
+    landmarks = landmarks.shift_down(len(redrawn.alpha) - len(cutout.alpha))
+    landmarks.neck[::2, 1] = redrawn.bounds.top
+    return redrawn, landmarks
 
 
 def _prepare_neck(
@@ -151,27 +145,14 @@ def _prepare_neck(
         cutout, neck = fold_hood(cutout, shoulders), place_hood_opening(neck, shoulders)
     opening = find_neck_opening(cutout, interior.lining, shoulders, neckline, neck)
     cutout = remove_outline_specks(remove_tags(cutout, interior, opening, shoulders.half_width), opening)
+    if opening.neckline == Neckline.CREW:
+        cutout, opening = round_crew_neck(cutout, opening, shoulders.half_width)
     return finish_neck_opening(mirror_fabric_into_fringe(cutout), opening, shoulders.half_width), opening
 
 
 def _measure_shoulder_width(cutout: Cutout, armpits: Points) -> float:
     """Return the outline's largest width above the armpits."""
     return float(np.ptp(cutout.row_extents[: int(armpits[:, 1].min()) + 1], axis=1).max())
-
-
-def _find_neck_points(cutout: Cutout, opening: NeckOpening, shoulders: Shoulders) -> Points:
-    columns = opening.edge[[0, -1], 0]
-    rows = shoulders.compute_rows(columns)
-    if opening.neckline in COLLARLESS_NECKLINES and opening.shows_back:
-        left_x, right_x = columns.astype(int)
-        peak_rows = [cutout.column_tops[: left_x + 1].min(), cutout.column_tops[right_x:].min()]
-        rows = np.maximum(peak_rows, rows - MAX_NECKBAND_RISE * shoulders.half_width)
-    elif opening.neckline in (Neckline.COLLAR, Neckline.HIGH_NECK):
-        # A collar is equally tall on both sides, even if it leans in the photo.
-        heights = rows - opening.edge[[0, -1], 1]
-        max_shift = MAX_COLLAR_LEAN * shoulders.half_width
-        rows = rows - np.clip(heights - heights.mean(), -max_shift, max_shift)
-    return np.column_stack([columns, rows])
 
 
 def _find_body_region(cutout: Cutout, sleeve_cuts: list[SleeveCut]) -> np.ndarray:
@@ -190,17 +171,3 @@ def _create_body_alpha(cutout: Cutout, body_region: np.ndarray, trunk: Trunk) ->
     trunk_rows = slice(int(trunk.side_edges[0, 0, 1]), None)
     alpha[trunk_rows] = (trunk.create_alpha(alpha.shape) * is_below_outline)[trunk_rows]
     return alpha
-
-
-def _create_cut_mask(opening: NeckOpening, neck_points: Points, shoulders: Shoulders, shape: tuple[int, ...]) -> Mask:
-    """Return what the front loses: the neck opening, and the bumps of an empty garment above its shoulder lines."""
-    rows, columns = np.ogrid[: shape[0], : shape[1]]
-    line = np.array([shoulders.points[0], *neck_points, shoulders.points[1]])
-    overhangs = np.maximum(np.maximum(line[0, 0] - columns, columns - line[-1, 0]), 0)
-    top_rows = np.interp(columns, *line.T) + shoulders.slope * overhangs
-    if opening.neckline not in COLLARLESS_NECKLINES:
-        offsets = np.maximum(neck_points[0, 0] - columns, columns - neck_points[1, 0]) / shoulders.half_width
-        end_offsets = HOOD_END_OFFSETS if opening.neckline == Neckline.HOOD else COLLAR_END_OFFSETS
-        top_rows -= shoulders.half_width * (1 - smoothstep(*end_offsets, offsets)) ** 2 * (overhangs == 0)
-    opening_mask = blur_image(fill_above(opening.edge, shape), CUT_BLUR_PIXELS)
-    return np.maximum(smoothstep(0.5, -1.5, rows - top_rows), opening_mask)

@@ -35,9 +35,14 @@ GRID_SIZE = round(len(CELL_CENTRES) ** 0.5)
 PEAK_RADIUS_PIXELS = 9
 # Per chest width. A standing collar whose opening is deeper is undone.
 MAX_HIGH_NECK_DEPTH = 0.22
+MAX_CREW_DEPTH = 0.32
+# Per width of the opening.
+MIN_V_NECK_DEPTH = 0.32
 # From the middle of the neck, per width of its opening. A notch that is nearer is a keyhole, not an armpit.
 MIN_ARMPIT_OFFSET = 0.35
 WRONG_SIDE_LOGIT = 10
+# The network is sure of a real hood. A hanger or a crumpled neckband gets a lower probability.
+MIN_HOOD_PROBABILITY = 0.65
 # By quarter turns. Most photos are upright, and very few are upside down.
 UPRIGHT_PRIOR_LOGITS = np.array([0, -0.5, -3, -0.5])
 
@@ -59,6 +64,10 @@ class Landmarks:
         """Return the landmarks of the mirror image of a cut-out with `width` columns."""
         neck, armpits, cuffs = (mirror_points(points[::-1], width) for points in (self.neck, self.armpits, self.cuffs))
         return replace(self, neck=neck, armpits=armpits, cuffs=cuffs)
+
+    def shift_down(self, row_count: int) -> "Landmarks":
+        shift = (0, row_count)
+        return replace(self, neck=self.neck + shift, armpits=self.armpits + shift, cuffs=self.cuffs + shift)
 
 
 class Prediction(NamedTuple):
@@ -90,15 +99,22 @@ def detect_landmarks(cutout: Cutout) -> Landmarks:
         armpits=chest_points[ARMPITS],
         cuffs=overview_points[corner_indices],
         confidence=float(np.mean([view.confidences[: ARMPITS.stop] for view in (close_up, overview)])),
-        neckline=_select_neckline(overview.neckline_logits + close_up.neckline_logits, chest_points),
+        neckline=_select_neckline((overview.neckline_logits + close_up.neckline_logits) / 2, chest_points),
         has_sleeves=bool(np.argmax(overview.sleeve_logits + close_up.sleeve_logits)),
     )
 
 
 def _select_neckline(logits: FloatArray, points: Points) -> Neckline:
-    neckline, neck = list(Neckline)[np.argmax(logits)], points[NECK]
-    is_open = neck[1, 1] - neck[::2, 1].mean() > MAX_HIGH_NECK_DEPTH * np.ptp(points[ARMPITS, 0])
-    return Neckline.COLLAR if neckline == Neckline.HIGH_NECK and is_open else neckline
+    probabilities = dict(zip(Neckline, softmax(logits), strict=True))
+    neck, chest_width = points[NECK], np.ptp(points[ARMPITS, 0])
+    depth = neck[1, 1] - neck[::2, 1].mean()
+    is_implausible = {
+        Neckline.HOOD: probabilities[Neckline.HOOD] < MIN_HOOD_PROBABILITY,
+        Neckline.V_NECK: depth < MIN_V_NECK_DEPTH * np.ptp(neck[:, 0]),
+        Neckline.CREW: depth > MAX_CREW_DEPTH * chest_width,
+    }
+    neckline = max((name for name in Neckline if not is_implausible.get(name)), key=probabilities.__getitem__)
+    return Neckline.COLLAR if neckline == Neckline.HIGH_NECK and depth > MAX_HIGH_NECK_DEPTH * chest_width else neckline
 
 
 def _frame_garment(source: FloatArray) -> FloatArray:

@@ -34,17 +34,20 @@ EXPONENTS = {
     Neckline.HIGH_NECK: (1.5, 2.0, 2.8),
     Neckline.HOOD: (1.2, 1.5, 1.8),
 }
+# The landmark model takes some small V-necks for crew necks.
+CREW_V_EXPONENT = 1.15
+CREW_V_COST = 0.08
 # A scoop may also be square: its bottom has one of these widths, per width at the top, between these points.
 SQUARE_BOTTOM_WIDTHS = (0.84, 0.94)
 SQUARE_CORNER_INDICES = (9, 31)
 # A stripe or a line of text resembles a square neckline.
 SQUARE_COST = 0.2
 DEPTH_RANGES = {
-    Neckline.CREW: (0.13, 0.55),
+    Neckline.CREW: (0.13, 0.7),
     Neckline.SCOOP: (0.2, 1.3),
     Neckline.V_NECK: (0.35, 1.8),
     Neckline.COLLAR: (0.1, 2.2),
-    Neckline.HIGH_NECK: (-0.4, 0.3),
+    Neckline.HIGH_NECK: (-1.2, 0.3),
     Neckline.HOOD: (0.08, 1.5),
 }
 
@@ -71,6 +74,8 @@ def generate_curves(
 def _list_profiles(neckline: Neckline) -> list[tuple[Points, float]]:
     """Return each shape of `neckline` and its cost. A shape is (0, 0) at its bottom and (1, 1) at both ends."""
     profiles = [(np.abs(CURVE_OFFSETS)[:, None] ** (1, exponent), 0.0) for exponent in EXPONENTS[neckline]]
+    if neckline == Neckline.CREW:
+        profiles.append((np.abs(CURVE_OFFSETS)[:, None] ** (1, CREW_V_EXPONENT), CREW_V_COST))
     if neckline == Neckline.SCOOP:
         indices = np.arange(len(CURVE_OFFSETS))
         knots = np.array([0, *SQUARE_CORNER_INDICES, indices[-1]])

@@ -36,6 +36,9 @@ MAX_OUTLINE_DISTANCE = 0.16
 # The network may take this much of a front with no back behind it for lining.
 MAX_BINDING_WIDTH = 0.2
 MIN_LAPEL_DEPTH = 1.1
+MAX_V_FILL_SHARE = 0.6
+# Per width of the opening.
+MIN_V_DEPTH = 0.4
 # Edge strength that a curve loses per unit of mean distance from the outline of the lining.
 LINING_COST = 6.0
 # A lining that ends further than this from the bottom landmark has its own candidate curves, at this cost.
@@ -88,6 +91,8 @@ def find_neck_opening(
     costs = np.concatenate([costs + index * LINING_BOTTOM_COST for index, (_, costs) in enumerate(candidates)])
     curve = curves[np.argmax(score_candidates(curves) - costs)]
     has_neckband = False
+    if neckline == Neckline.CREW and _is_pointed(curve) and np.ptp(curve[:, 1]) > MIN_V_DEPTH * np.ptp(curve[:, 0]):
+        neckline = Neckline.V_NECK
     if neckline in (Neckline.CREW, Neckline.SCOOP):
         min_y = max(outline_y + MIN_NECKBAND_DEPTH * unit, necks[:, 1, 1].min() - MAX_NECKBAND_RISE * unit)
         curve, has_neckband = _find_neckband(curve, min_y, unit, score_candidates)
@@ -132,7 +137,11 @@ def _trace_outline_opening(column_tops: FloatArray, shoulders: Shoulders) -> Nec
     columns = np.arange(left, right + 1)
     rows = column_tops[columns]
     rows += np.clip(smooth_sequence(rows, OUTLINE_SMOOTHING_PIXELS) - rows + 2, 0, MAX_OUTLINE_TRIM_PIXELS)
-    # A V fills half of its bounding box, and a U two thirds or more.
-    is_pointed = (rows - rows.min()).mean() < 0.6 * np.ptp(rows)
-    neckline = Neckline.V_NECK if is_pointed else Neckline.SCOOP
-    return NeckOpening(neckline, np.column_stack([columns, rows]), shows_back=False)
+    edge = np.column_stack([columns, rows])
+    return NeckOpening(Neckline.V_NECK if _is_pointed(edge) else Neckline.SCOOP, edge, shows_back=False)
+
+
+def _is_pointed(edge: Points) -> bool:
+    """A V fills half of its bounding box, and a U two thirds or more."""
+    columns, rows = edge.T
+    return bool((rows - rows.min()) @ np.gradient(columns) < MAX_V_FILL_SHARE * np.ptp(rows) * np.ptp(columns))

@@ -3,6 +3,7 @@
 import numpy as np
 
 from vision.body.posing import PosedBody
+from vision.body.shape import SIDES
 from vision.garment.attributes import Neckline
 from vision.geometry import compute_normals
 from vision.layer import Box, Layer, composite_layers
@@ -33,7 +34,11 @@ def create_neck_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
         layer, material = keep_rows_above(body.render_torso(), compute_chest_line_y(body.shape)), Material.BARE_SKIN
     else:
         layer, material = body.render_original_neck(), Material.BODY
-    return Piece(confine_neck_to_bodice(layer, outfit.bodices[0]) if outfit.bodices else layer, material)
+    covers = [bodice for bodice in outfit.bodices if not bodice.is_off_shoulder]
+    if outfit.bodices and not covers:
+        upper_arms = [keep_rows_above(body.render_arm(side), body.shape.armpits[side, 1]) for side in SIDES]
+        layer = composite_layers([layer, *upper_arms])
+    return Piece(confine_neck_to_bodice(layer, covers[0]) if covers else layer, material)
 
 
 def create_top_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:

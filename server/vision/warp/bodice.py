@@ -38,6 +38,7 @@ class WarpedBodice:
     cuff_position: float
     torso: TorsoFit
     neckline: Neckline
+    is_off_shoulder: bool = False
 
 
 def warp_bodice(
@@ -65,7 +66,7 @@ def warp_bodice(
         warp_sleeve(sleeve, bodice.cuff_position, shape.arms[side], side, torso, ease_pixels)
         for side, sleeve in enumerate(() if has_hidden_sleeves else bodice.sleeves)
     )
-    return WarpedBodice(back, front, sleeves, bodice.cuff_position, torso, bodice.neckline)
+    return WarpedBodice(back, front, sleeves, bodice.cuff_position, torso, bodice.neckline, bodice.is_off_shoulder)
 
 
 def _warp_open_half(bodice: Bodice, edge: Points, shape: BodyShape, torso: TorsoFit, side: int) -> Layer:

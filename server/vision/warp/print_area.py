@@ -6,8 +6,9 @@ from vision.arrays import FloatArray, Points
 from vision.garment.parts import Bodice
 from vision.raster import smoothstep
 from vision.warp.tube import COLUMN_OFFSETS
+from vision.warp.yoke import COLLAR_ROW_HEIGHTS
 
-# The area fades out between these of COLUMN_OFFSETS, and over these lengths below the neckline and above the hem.
+# The area fades out between these of COLUMN_OFFSETS, and over these lengths from the neckline or shoulders and the hem.
 SIDE_FADE_OFFSETS = (0.62, 1.0)
 NECKLINE_FADE_LENGTH = 0.2
 HEM_FADE_LENGTH = 0.25
@@ -22,9 +23,10 @@ MIN_TOTAL_WEIGHT = 20
 def straighten_print_area(bodice: Bodice, source: Points, target: Points) -> Points:
     """Return `source`, (rows, columns, 2), with its middle moved towards one undistorted image of `target`."""
     unit, rows = bodice.chest_width, source[..., 1]
+    top_rows = np.maximum(bodice.neckline_bottom[1], rows[len(COLLAR_ROW_HEIGHTS)])
     weights = (
         smoothstep(*SIDE_FADE_OFFSETS[::-1], np.abs(COLUMN_OFFSETS))
-        * smoothstep(0, NECKLINE_FADE_LENGTH * unit, rows - bodice.neckline_bottom[1])
+        * smoothstep(0, NECKLINE_FADE_LENGTH * unit, rows - top_rows)
         * smoothstep(0, HEM_FADE_LENGTH * unit, bodice.hem_y - rows)
     )
     if weights.sum() < MIN_TOTAL_WEIGHT:

@@ -32,7 +32,9 @@ MIN_STRAP_DISTANCE = 0.6
 MAX_NECKLINE_RISE = 0.015
 MAX_NECKLINE_PULL = 0.045
 MAX_HIGH_NECK_RISE = 0.09
-NECKLINE_PULL_REACH_PER_OPENING_WIDTH = 0.7
+NECKLINE_SAG_EXPONENT = 2.5
+# Per width of the opening: how far to each side the fabric rises with a neckline that is too deep.
+NECKLINE_LIFT_REACH = 0.7
 UPWARD = np.array([0, -1])
 
 
@@ -95,12 +97,16 @@ def compute_neckline_pull(
     highest_y = shape.sternal_notch[1] - max_rise * shape.torso_length
     pull = min(np.clip(highest_y - neckline_y, 0, MAX_NECKLINE_PULL * shape.torso_length), max_neckline_y - neckline_y)
     offsets = source - bodice.neckline_bottom
-    reach = NECKLINE_PULL_REACH_PER_OPENING_WIDTH * np.ptp(bodice.neck_points[:, 0]) + np.maximum(offsets[..., 1], 1)
-    weights = smoothstep(reach, 0, np.abs(offsets[..., 0])) * smoothstep(bodice.chest_width, 0, offsets[..., 1])
+    depths, opening_width = np.maximum(offsets[..., 1], 0), np.ptp(bodice.neck_points[:, 0])
     if pull < 0:
-        # The shoulders stay in place.
-        weights = weights * np.interp(source[..., 1], [bodice.neck_y, bodice.neckline_bottom[1]], [0, 1])
-    return pull * weights
+        weights = smoothstep(NECKLINE_LIFT_REACH * opening_width + depths, 0, np.abs(offsets[..., 0]))
+        weights *= np.interp(source[..., 1], [bodice.neck_y, bodice.neckline_bottom[1]], [0, 1])
+    else:
+        # The edge sags in a round arc between the ends of the opening, so the shoulders stay covered.
+        shoulder_depths = np.maximum(source[..., 1] - source[len(COLLAR_ROW_HEIGHTS), :, 1], 0)
+        shares = np.abs(source[..., 0] - bodice.neck_points[:, 0].mean()) / (opening_width / 2 + shoulder_depths / 2)
+        weights = np.maximum(1 - shares**NECKLINE_SAG_EXPONENT, 0)
+    return pull * weights * smoothstep(bodice.chest_width, 0, depths)
 
 
 def _place_on_line(columns: FloatArray, line: Points) -> Points:

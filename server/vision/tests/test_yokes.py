@@ -1,0 +1,134 @@
+"""Crew necks, high necks and bare shoulders, from their analysis to the body."""
+
+from dataclasses import replace
+
+import cv2
+import numpy as np
+import pytest
+
+from vision.garment.analysis import analyze_garment
+from vision.garment.attributes import Neckline
+from vision.garment.bare_shoulders import has_bare_shoulder
+from vision.garment.crew_neck import round_crew_neck
+from vision.garment.cutout import Cutout, convert_to_layer
+from vision.garment.landmarks import Landmarks, _select_neckline
+from vision.garment.neckline import NeckOpening
+from vision.garment.shoulder_seams import find_neck_points
+from vision.garment.shoulders import Shoulders
+from vision.presets import RenderOptions
+from vision.render.pipeline import render_tryon
+from vision.tests import garment_drawings as drawings
+from vision.tests.sample_analyses import load_avatar
+from vision.warp.bodice import warp_bodice
+
+OFF_SHOULDER_OUTLINE = [(350, 135), (180, 122), (110, 235), (185, 275), (215, 235), (230, 400), (205, 600)]
+ROLL_NECK_OUTLINE = [(312, 40), (306, 130), (230, 150), (15, 330), (45, 365), (235, 270), (235, 520)]
+
+
+@pytest.fixture(scope="module")
+def avatar():
+    return load_avatar("figure_2")
+
+
+def create_cutout(image):
+    layer = convert_to_layer(image)
+    return Cutout(layer.colour, layer.alpha)
+
+
+def create_logits(**probabilities):
+    return np.log([probabilities.get(name, 0.01) for name in Neckline])
+
+
+def create_chest_points(neck_depth):
+    return np.array([(70, 0), (100, neck_depth), (130, 0), (40, 80), (160, 80)], float)
+
+
+def measure_top_depths(front, shape, columns):
+    """Return how far the fabric starts below the body's shoulder lines, in torso lengths."""
+    tops = front.box.top + (front.alpha[:, columns.astype(int) - front.box.left] > 0.5).argmax(axis=0)
+    outline = np.vstack([shape.shoulder_lines[0, ::-1], shape.shoulder_lines[1]])
+    return (tops - np.interp(columns, *outline.T)) / shape.torso_length
+
+
+def list_mid_shoulder_columns(shape):
+    return (shape.neck_points[:, 0] + shape.shoulder_tips[:, 0]) / 2
+
+
+def test_off_shoulder_top_starts_below_the_shoulders(avatar):
+    shape = avatar.body.shape
+    bodice = analyze_garment(drawings.draw_symmetric_polygon(OFF_SHOULDER_OUTLINE), "top").bodice
+
+    front = warp_bodice(bodice, shape, ease=0.01).front
+
+    assert measure_top_depths(front, shape, list_mid_shoulder_columns(shape)).min() > 0.06
+
+
+def test_off_shoulder_top_shows_the_skin_of_both_shoulders(avatar):
+    garment = analyze_garment(drawings.draw_symmetric_polygon(OFF_SHOULDER_OUTLINE), "top")
+    columns, rows = (avatar.body.shape.shoulder_tips + np.array([0, 6])).astype(int).T
+
+    pixels = render_tryon(avatar, [garment], RenderOptions())[rows, columns].astype(int)
+
+    assert (pixels[:, 0] - pixels[:, 2]).min() > 25
+
+
+def test_t_shirt_is_not_off_shoulder():
+    assert not analyze_garment(drawings.draw_t_shirt(), "top").bodice.is_off_shoulder
+
+
+@pytest.mark.parametrize(("neck_half_width", "expected"), [(35, False), (60, True)])
+def test_boxy_top_is_strapless_only_without_a_narrow_neck(neck_half_width, expected):
+    cutout = create_cutout(drawings.draw_symmetric_polygon([(272, 60), (270, 100), (282, 170), (210, 660)]))
+    neck = np.array([(350 - neck_half_width, 60), (350, 75), (350 + neck_half_width, 60)], float)
+    armpits = np.array([(270, 100), (430, 100)], float)
+
+    actual = has_bare_shoulder(cutout, Landmarks(neck, armpits, np.zeros((2, 2, 2)), 0.95, Neckline.SCOOP, False))
+
+    assert actual is expected
+
+
+def test_roll_neck_covers_both_shoulders(avatar):
+    shape = avatar.body.shape
+    bodice = analyze_garment(drawings.draw_symmetric_polygon(ROLL_NECK_OUTLINE), "top").bodice
+
+    front = warp_bodice(replace(bodice, hem_level=1.3), shape, ease=0.01).front
+
+    assert measure_top_depths(front, shape, list_mid_shoulder_columns(shape)).max() < 0.005
+
+
+def test_flat_crew_neck_is_opened_to_an_arc():
+    columns = np.linspace(290, 410, 81)
+    opening = NeckOpening(Neckline.CREW, np.column_stack([columns, 90 - np.abs(columns - 350) / 2]))
+
+    _, rounded = round_crew_neck(create_cutout(drawings.draw_t_shirt()), opening, unit=155)
+
+    assert np.interp(320, *rounded.edge.T) - 60 > 0.75 * rounded.depth
+
+
+def test_neckband_moves_with_the_edge_of_a_crew_neck():
+    columns = np.linspace(290, 410, 81)
+    edge = np.column_stack([columns, 90 - np.abs(columns - 350) / 2])
+    image = cv2.polylines(drawings.draw_t_shirt(), [edge.astype(np.int32)], False, drawings.RED, 6)
+
+    cutout, rounded = round_crew_neck(create_cutout(image), NeckOpening(Neckline.CREW, edge), unit=155)
+
+    column, row = rounded.edge[27].astype(int)
+    assert cutout.colour[row, column, 1] < 0.2
+
+
+def test_steep_shoulder_meets_the_neck_at_the_outline():
+    cutout = create_cutout(drawings.draw_polygon([(200, 190), (300, 60), (400, 60), (500, 95), (500, 500), (200, 500)]))
+    shoulders = Shoulders(np.array([(200, 190), (500, 95)], float), slope=0.35, centre_x=350, half_width=150)
+    opening = NeckOpening(Neckline.CREW, np.array([(300, 60), (350, 90), (400, 60)], float))
+
+    left_point, _ = find_neck_points(cutout, opening, shoulders)
+
+    assert left_point[1] < 100
+
+
+def test_doubtful_hood_gives_way_to_the_next_neckline():
+    assert _select_neckline(create_logits(hood=0.5, crew=0.3), create_chest_points(neck_depth=15)) == "crew"
+
+
+def test_shallow_opening_is_not_a_v_neck():
+    assert _select_neckline(create_logits(v_neck=0.6, scoop=0.3), create_chest_points(neck_depth=10)) == "scoop"
