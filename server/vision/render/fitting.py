@@ -51,7 +51,7 @@ def fit_outfit(outfit: Outfit, body: PosedBody) -> FittedOutfit:
         top = warp_bodice(bodice, shape, TOP_EASE, has_hidden_sleeves=has_hidden_sleeves, max_neckline_y=max_neckline_y)
     if outfit.outer:
         bodice = _cover_hem(outfit.outer, shape, top.torso.hem_y if top else body.outfit.upper_hem_y)
-        outer = warp_bodice(bodice, shape, OUTERWEAR_EASE, is_open=outfit.is_outer_open)
+        outer = warp_bodice(bodice, shape, OUTERWEAR_EASE, closure=outfit.outer_closure)
     if outfit.bottom:
         waist_y = fit_waistband_y(outfit.bottom, body, top.torso.hem_y if top else None)
         bottom = warp_bottom(outfit.bottom, shape, waist_y)

@@ -22,7 +22,7 @@ class Outfit:
     outer: Bodice | None
     shoe: Shoe | None
     is_top_one_piece: bool
-    is_outer_open: bool
+    outer_closure: Closure | None  # None without a selected top or dress to show
     fold_amplitudes: Mapping[Material, float]
 
     @property
@@ -53,6 +53,6 @@ def create_outfit(garments: Sequence[GarmentAnalysis]) -> Outfit:
         outer=outer.bodice if outer else None,
         shoe=shoes.shoe if shoes else None,
         is_top_one_piece=dress is not None,
-        is_outer_open=bool(top and outer and outer.attributes.closure == Closure.OPEN),
+        outer_closure=outer.attributes.closure if top and outer else None,
         fold_amplitudes={material: garment.fold_amplitude for material, garment in fabrics.items() if garment},
     )

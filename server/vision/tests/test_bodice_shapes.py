@@ -5,6 +5,7 @@ import numpy as np
 import pytest
 
 from vision.garment.analysis import analyze_garment
+from vision.garment.attributes import Closure
 from vision.layer import composite_layers
 from vision.tests import garment_drawings as drawings
 from vision.tests.sample_analyses import load_avatar, load_garment
@@ -93,7 +94,7 @@ def test_opening_a_jacket_leaves_no_gap_in_its_collar():
     bodice = replace(bodice, front_edges=bodice.front_edges + np.array([[[-15, 0]], [[15, 0]]]))
     shape = load_avatar("figure_2").body.shape
 
-    closed, opened = (warp_bodice(bodice, shape, ease=0.01, is_open=is_open) for is_open in (False, True))
+    closed, opened = (warp_bodice(bodice, shape, ease=0.01, closure=closure) for closure in (None, Closure.OPEN))
 
     collar_box = replace(closed.front.box, bottom=int(closed.torso.neck_points[:, 1].min()))
     closed_alpha, open_alpha = (

@@ -5,23 +5,22 @@ from dataclasses import dataclass, replace
 import cv2
 import numpy as np
 
-from vision.arrays import Points
+from vision.arrays import FloatArray, Points
 from vision.body.shape import OUTWARD_SIGNS, SIDES, BodyShape
-from vision.garment.attributes import Neckline
+from vision.garment.attributes import Closure, Neckline
 from vision.garment.cutout import compute_mean_colour
 from vision.garment.finishing import compute_edge_gains
 from vision.garment.outline import fill_between
 from vision.garment.parts import Bodice
 from vision.layer import Box, Layer, composite_layers
 from vision.raster import smoothstep
-from vision.warp.mesh import shade_pixels, warp_layer
+from vision.warp.mesh import Mesh, shade_pixels, warp_layer
 from vision.warp.sleeve import warp_sleeve
 from vision.warp.torso import ARMPIT_ROW, SHOULDER_ROW, TorsoFit, fit_torso
 from vision.warp.tube import span_edges
 
-# Half of the gap between the fronts of an open jacket.
-OPENING_AT_NECK = 0.055
-OPENING_AT_HIPS = 0.12
+# Half of the gap between the fronts of an outer layer, by depth below the neck.
+OPENING_BY_DEPTH = {Closure.OPEN: {0: 0.055, 1.1: 0.12}, Closure.CLOSED: {0.2: 0.085, 0.4: 0.055, 0.62: 0}}
 COLLAR_OPENING_LENGTH = 0.13
 # The mesh's margin, its collar and shoulder rows, and the first rows of the chest.
 COLLAR_ROW_COUNT = SHOULDER_ROW + 4
@@ -46,17 +45,16 @@ def warp_bodice(
     shape: BodyShape,
     ease: float,
     *,
-    is_open: bool = False,
+    closure: Closure | None = None,
     has_hidden_sleeves: bool = False,
     max_neckline_y: float = np.inf,
 ) -> WarpedBodice:
+    """With a `closure`, the fronts of an outer layer part to show the top under it."""
     ease_pixels = ease * shape.torso_length
     torso = fit_torso(bodice, shape, ease_pixels, max_neckline_y)
     back = warp_layer(bodice.back_collar, torso.mesh.select_vertices(slice(ARMPIT_ROW)))
-    if is_open and bodice.front_edges is not None:
-        front = composite_layers(
-            _warp_open_half(bodice, bodice.front_edges[side], shape, torso, side) for side in SIDES
-        )
+    if closure and bodice.front_edges is not None:
+        front = _warp_parted_fronts(bodice, bodice.front_edges, shape, torso, closure)
         # The cut can take a part of the collar that joins it to the back collar.
         collar = warp_layer(bodice.front, torso.mesh.select_vertices(slice(COLLAR_ROW_COUNT)))
         back = composite_layers([_render_lining(bodice, torso), back, collar])
@@ -69,16 +67,30 @@ def warp_bodice(
     return WarpedBodice(back, front, sleeves, bodice.cuff_position, torso, bodice.neckline, bodice.is_off_shoulder)
 
 
-def _warp_open_half(bodice: Bodice, edge: Points, shape: BodyShape, torso: TorsoFit, side: int) -> Layer:
-    """Cut the front along `edge`, and push one half towards its side seam."""
-    sign, mesh = OUTWARD_SIGNS[side], torso.mesh
-    neck_y, rows = torso.neck_points[:, 1].mean(), mesh.target[..., 1]
-    collar_shares = np.tanh(np.maximum(rows - neck_y, 0) / (COLLAR_OPENING_LENGTH * shape.torso_length))
-    gaps = collar_shares * np.interp(rows, [neck_y, shape.hip_centre[1]], [OPENING_AT_NECK, OPENING_AT_HIPS])
+def _warp_parted_fronts(bodice: Bodice, edges: Points, shape: BodyShape, torso: TorsoFit, closure: Closure) -> Layer:
+    """Part the fronts down to the hem, or only above the waist of a closed coat."""
+    mesh = torso.mesh
+    depths = (mesh.target[..., 1] - torso.neck_points[:, 1].mean()) / shape.torso_length
+    gaps = shape.torso_length * np.tanh(np.maximum(depths, 0) / COLLAR_OPENING_LENGTH)
+    gaps *= np.interp(depths, list(OPENING_BY_DEPTH[closure]), list(OPENING_BY_DEPTH[closure].values()))
+    if closure == Closure.OPEN:
+        return composite_layers(_warp_half(bodice, edges[side], mesh, gaps, side) for side in SIDES)
+    joining_row = int(np.flatnonzero(gaps.any(axis=1))[-1]) + 1
+    # The halves continue under the closed part for one row, so that no hairline shows between them.
+    upper_rows = slice(joining_row + 2)
+    halves = [
+        _warp_half(bodice, edges[side], mesh.select_vertices(upper_rows), gaps[upper_rows], side) for side in SIDES
+    ]
+    return composite_layers([*halves, warp_layer(bodice.front, mesh.select_vertices(slice(joining_row, None)))])
+
+
+def _warp_half(bodice: Bodice, edge: Points, mesh: Mesh, gaps: FloatArray, side: int) -> Layer:
+    """Cut the front along `edge`, and push that edge towards the side seam by `gaps`, in pixels per vertex."""
+    sign = OUTWARD_SIGNS[side]
     offsets = sign * (mesh.source[..., 0] - np.interp(mesh.source[..., :1, 1], edge[:, 1], edge[:, 0]))
     seam_offsets = np.maximum(offsets[:, [1, -2][side], None], 1)
     target = mesh.target.copy()
-    target[..., 0] += sign * shape.torso_length * gaps * np.clip(1 - offsets / seam_offsets, 0, 1)
+    target[..., 0] += sign * gaps * np.clip(1 - offsets / seam_offsets, 0, 1)
     visible_columns = np.flatnonzero((offsets > -EDGE_MARGIN_PIXELS).any(axis=0))
     columns = slice(max(visible_columns[0] - 1, 0), visible_columns[-1] + 2)
     texture = _cut_front(bodice, edge, side)

@@ -1,0 +1,28 @@
+import numpy as np
+
+from vision.garment.analysis import analyze_garment
+from vision.garment.attributes import Closure
+from vision.tests import garment_drawings as drawings
+from vision.tests.sample_analyses import load_avatar
+from vision.warp.bodice import warp_bodice
+
+
+def measure_closed_jacket_gaps():
+    """Return the width of the gap between the fronts, per chest width, from the chest to just above the hem."""
+    bodice = analyze_garment(drawings.draw_jacket(), "outerwear").bodice
+    warped = warp_bodice(bodice, load_avatar("figure_2").body.shape, ease=0.02, closure=Closure.CLOSED)
+    left_x, right_x = warped.torso.armpits[:, 0].astype(int) - warped.front.box.left
+    top_y = int(np.mean([warped.torso.armpits, warped.torso.shoulder_points], axis=(0, 1))[1]) - warped.front.box.top
+    margin = (right_x - left_x) // 4
+    alpha = warped.front.alpha[top_y : int(warped.torso.side_end_y) - warped.front.box.top]
+    return (1 - alpha[:, left_x + margin : right_x - margin]).sum(axis=1) / (right_x - left_x)
+
+
+def test_closed_coat_shows_the_top_on_the_chest():
+    assert measure_closed_jacket_gaps()[0] > 0.1
+
+
+def test_closed_coat_has_no_gap_from_the_waist_down():
+    gaps = measure_closed_jacket_gaps()
+
+    assert np.max(gaps[len(gaps) // 2 :]) < 0.005
