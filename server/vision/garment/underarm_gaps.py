@@ -2,16 +2,25 @@
 
 import cv2
 import numpy as np
+from scipy.ndimage import distance_transform_edt
 from scipy.spatial.distance import cdist
 
 from vision.arrays import FloatArray
 from vision.garment.cutout import Cutout
 from vision.garment.landmarks import Landmarks
-from vision.raster import blur_image, dilate_mask, erode_mask, fill_unknown, keep_seeded_components, resize_image
+from vision.raster import (
+    blur_image,
+    dilate_mask,
+    erode_mask,
+    fill_unknown,
+    keep_seeded_components,
+    resize_image,
+    sample_image,
+)
 
-# From the line between an armpit and its cuff, in half chest widths. Whatever reaches further is part of the garment.
+# From the wedge between a sleeve and the body, in half chest widths. Whatever reaches further is part of the garment.
 MAX_GAP_DISTANCE = 0.3
-# The line ends above the cuff, which can have a colour of its own.
+# The wedge ends above the cuff, which can have a colour of its own.
 LINE_SHARE = 0.85
 STRIDE = 3
 FABRIC_SAMPLE_COUNT = 400
@@ -31,9 +40,10 @@ MARGIN_KERNEL = cv2.getStructuringElement(cv2.MORPH_ELLIPSE, (11, 37))
 
 def fill_underarm_gaps(cutout: Cutout, landmarks: Landmarks) -> Cutout:
     ends = landmarks.armpits + LINE_SHARE * (landmarks.cuffs[:, 1] - landmarks.armpits)
-    lines = np.stack([landmarks.armpits, ends], axis=1).astype(np.int32)
-    line_mask = cv2.polylines(np.zeros(cutout.mask.shape, np.uint8), list(lines), False, (1,))
-    is_near = dilate_mask(line_mask, MAX_GAP_DISTANCE * landmarks.half_width)
+    side_points = np.column_stack([landmarks.armpits[:, 0], ends[:, 1]])
+    wedges = np.stack([landmarks.armpits, ends, side_points], axis=1).astype(np.int32)
+    wedge_mask = cv2.fillPoly(np.zeros(cutout.mask.shape, np.uint8), list(wedges), (1,))
+    is_near = dilate_mask(wedge_mask, MAX_GAP_DISTANCE * landmarks.half_width)
     distances = _measure_colour_distances(cutout, is_near)
     is_foreign = distances > MIN_FOREIGN_DISTANCE
     is_gap = is_foreign & ~keep_seeded_components(is_foreign, ~erode_mask(is_near, STRIDE))
@@ -44,7 +54,15 @@ def fill_underarm_gaps(cutout: Cutout, landmarks: Landmarks) -> Cutout:
     if not is_gap.any():
         return cutout
     region = cv2.dilate(is_gap.astype(np.uint8), MARGIN_KERNEL) > 0
-    return cutout.blend_colour(fill_unknown(cutout.colour, cutout.mask & ~region), blur_image(region, 1))
+    return cutout.blend_colour(_mirror_fabric(cutout, cutout.mask & ~region), blur_image(region, 1))
+
+
+def _mirror_fabric(cutout: Cutout, is_fabric: np.ndarray) -> FloatArray:
+    """Return the colour with `is_fabric` reflected across its edge. A smooth fill would show as a blot in a pattern."""
+    nearest = np.dstack(distance_transform_edt(~is_fabric, return_distances=False, return_indices=True)[::-1])
+    return sample_image(
+        fill_unknown(cutout.colour, is_fabric), 2 * nearest - cutout.box.create_grid(), cv2.BORDER_REPLICATE
+    )
 
 
 def _measure_colour_distances(cutout: Cutout, region: np.ndarray) -> FloatArray:

@@ -1,3 +1,5 @@
+from dataclasses import replace
+
 import cv2
 import numpy as np
 
@@ -62,3 +64,23 @@ def test_metal_zip_beside_the_underarm_line_is_kept():
     cutout = convert_to_cutout(cv2.line(draw_dark_blouse(), (215, 400), (225, 450), SILVER, 8))
 
     np.testing.assert_array_equal(fill_underarm_gaps(cutout, LANDMARKS).colour, cutout.colour)
+
+
+def test_wide_wedge_of_backdrop_under_a_spread_sleeve_is_painted_over():
+    image = draw_symmetric_polygon([(290, 60), (170, 110), (10, 440), (50, 480), (200, 480), HEM_CORNER])
+    cv2.fillPoly(image, [np.array([(195, 300), (100, 450), (195, 450)])], RED)
+    cuffs = np.array([[(10, 440), (50, 480)], [(690, 440), (650, 480)]])
+
+    cutout = fill_underarm_gaps(convert_to_cutout(image), replace(LANDMARKS, cuffs=cuffs))
+
+    assert cutout.colour[..., 0].max() < 0.7
+
+
+def test_pattern_continues_across_a_painted_gap():
+    image = draw_dark_blouse()
+    image[np.arange(len(image)) % 16 < 8, :, :3] = 0
+    cv2.line(image, (205, 380), (205, 450), WHITE, 12)
+
+    colour = fill_underarm_gaps(convert_to_cutout(image), LANDMARKS).colour
+
+    assert np.ptp(colour[400:432, 205]) > 0.15
