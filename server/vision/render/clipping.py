@@ -27,6 +27,8 @@ BARE_ARMHOLE_ROW_COUNT = 2
 UPPER_ARM_POSITIONS = np.linspace(0, 0.5, 12)
 # How far the arm continues inside a sleeve, as a position along the arm.
 CUFF_OVERLAP = 0.06
+# Per cuff position. Near the shoulder the arm is wider than its sleeve, and would show through at the armpit.
+MAX_CUFF_OVERLAP_SHARE = 0.15
 
 
 def keep_rows_below(layer: Layer, start_y: float) -> Layer:
@@ -107,7 +109,8 @@ def confine_neck_to_bodice(neck: Layer, bodice: WarpedBodice) -> Layer:
 def remove_inside_sleeve(layer: Layer, arm: Limb, cuff_position: float) -> Layer:
     positions = np.linspace(0, 1.25, 6)
     indices, _ = project_on_polyline(layer.box.create_grid(), arm.compute_centres(positions))
-    return layer.apply_mask(indices * positions[1] > cuff_position - CUFF_OVERLAP).trim_margins()
+    overlap = min(CUFF_OVERLAP, MAX_CUFF_OVERLAP_SHARE * cuff_position)
+    return layer.apply_mask(indices * positions[1] > cuff_position - overlap).trim_margins()
 
 
 def _crop_layer(layer: Layer, box: Box) -> Layer:

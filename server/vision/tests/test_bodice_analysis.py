@@ -125,9 +125,10 @@ def test_waves_in_the_hem_of_a_dress_are_not_cuffs():
 def test_cuff_of_a_very_short_sleeve_is_not_part_of_its_outer_edge():
     image = drawings.draw_symmetric_polygon([(285, 60), (195, 92), (135, 105), (150, 235), (195, 225), (195, 560)])
 
-    sleeve = analyze_garment(image, "top").bodice.sleeves[0]
+    bodice = analyze_garment(image, "top").bodice
 
-    armhole_length, cuff_length = np.linalg.norm(sleeve.outer_edge - sleeve.inner_edge, axis=1)[[0, -1]]
+    armhole_length = np.linalg.norm(bodice.shoulder_points[0] - bodice.armpits[0])
+    cuff_length = np.linalg.norm(bodice.sleeves[0].outer_edge[-1] - bodice.sleeves[0].inner_edge[-1])
     assert cuff_length > 0.8 * armhole_length
 
 

@@ -51,17 +51,19 @@ CAP_HANDLE_SHARE = 0.34
 EDGE_SMOOTHING_ROWS = 0.8
 # The armpit is at most this share of the way down a sleeve.
 MAX_ARMPIT_SHARE = 0.85
+# The sleeve's head is drawn from at least this share of the photo's armhole.
+MIN_ARMHOLE_SHARE = 0.6
 
 
 def warp_sleeve(sleeve: Sleeve, cuff_position: float, arm: Limb, side: int, torso: TorsoFit, ease: float) -> Layer:
     positions = np.linspace(CAP_END_POSITION, min(cuff_position, MAX_CUFF_POSITION), ARM_ROW_COUNT)
     arm_radii = arm.compute_radii(positions) + SLEEVE_EASE_SHARE * ease
     radii = _fit_radii(sleeve, arm_radii, positions, torso.horizontal_scale)
-    outer_edge, inner_edge = target_edges = _fit_edges(arm, side, positions, radii, torso)
-    source_outer_edge = sample_polyline(sleeve.outer_edge, compute_arc_fractions(outer_edge))
-    source_inner_edge = sample_polyline(sleeve.inner_edge, compute_arc_fractions(inner_edge))
+    target_edges = _fit_edges(arm, side, positions, radii, torso)
+    source_outer_edge = sample_polyline(sleeve.outer_edge, compute_arc_fractions(target_edges[0]))
+    source_inner_edge = _sample_inner_edge(sleeve, target_edges)
 
-    sag = compute_sag(target_edges, -OUTWARD_SIGNS[side] * np.linspace(0, CUFF_SAG, len(outer_edge)))
+    sag = compute_sag(target_edges, -OUTWARD_SIGNS[side] * np.linspace(0, CUFF_SAG, len(source_outer_edge)))
     source = span_edges(np.stack([source_outer_edge, source_inner_edge]), COLUMN_OFFSETS)
     mesh = Mesh(source, span_edges(target_edges, COLUMN_OFFSETS) + sag, _compute_gains())
     mesh = extend_mesh(mesh, torso.horizontal_scale, axis=1, margins=(MARGIN_PIXELS, INNER_MARGIN_PIXELS))
@@ -73,6 +75,21 @@ def warp_sleeve(sleeve: Sleeve, cuff_position: float, arm: Limb, side: int, tors
     # Drawn in one pass, the transparent margin of a raised forearm would erase the upper arm behind it.
     halves = (slice(MIDDLE_ROW + 2), slice(MIDDLE_ROW, None))
     return composite_layers(warp_layer(sleeve.layer, mesh.select_vertices(rows)) for rows in halves)
+
+
+def _sample_inner_edge(sleeve: Sleeve, target_edges: Points) -> Points:
+    """Return the source of each row's inner end.
+
+    The armpit of a garment that hangs or is cut loosely is lower than the body's. The rows then start further up
+    its armhole, because lifting the inner edge alone would shear the pattern.
+    """
+    outer_length, inner_length = (compute_arc_lengths(edge)[-1] for edge in target_edges)
+    boundary = np.vstack([sleeve.outer_edge[0], sleeve.inner_edge])
+    distances = compute_arc_lengths(boundary)
+    unsheared_length = inner_length / outer_length * compute_arc_lengths(sleeve.outer_edge)[-1]
+    start = np.clip(distances[-1] - unsheared_length, MIN_ARMHOLE_SHARE * distances[1], distances[1])
+    fractions = compute_arc_fractions(target_edges[1])
+    return interpolate_points(start + fractions * (distances[-1] - start), distances, boundary)
 
 
 def _taper_outer_margin(mesh: Mesh) -> None:
