@@ -4,7 +4,7 @@ import numpy as np
 
 from vision.arrays import Mask
 from vision.avatar.hair_matte import HairMatte
-from vision.avatar.hair_strands import fray_hair, paint_hair
+from vision.avatar.hair_strands import STRAND_REACH, fray_hair, paint_hair
 from vision.avatar.landmarks import Joint
 from vision.avatar.long_hair import compute_shoulder_heights, select_clear_of_face
 from vision.avatar.regions import Region
@@ -31,6 +31,8 @@ MAX_LOCK_COLOUR_DISTANCE = 0.4
 # Cloth is this many times likelier under the colours of the top than under those of the hair.
 MIN_CLOTH_ODDS = 3.0
 UNKNOWN_COLOUR_LIKELIHOOD = 3e-5
+# Cloth has none of the colours of this share of the hair. A plain black top is otherwise likelier than black hair.
+COMMON_HAIR_SHARE = 0.95
 
 
 def select_cloth_in_hair(subject: Subject) -> np.ndarray:
@@ -43,6 +45,7 @@ def select_cloth_in_hair(subject: Subject) -> np.ndarray:
     colours = subject.figure.colours
     hair_likelihood = colours.compute_likelihood(hair_samples) + UNKNOWN_COLOUR_LIKELIHOOD
     is_cloth = colours.compute_likelihood(top_samples, includes_shadows=True) > MIN_CLOTH_ODDS * hair_likelihood
+    is_cloth &= hair_likelihood < np.quantile(hair_likelihood[hair_samples], 1 - COMMON_HAIR_SHARE)
     return hair & is_low & dilate_mask(blur_image(is_cloth & hair, 1) > 0.5, 1)
 
 
@@ -55,7 +58,8 @@ def fray_long_hair(subject: Subject, matte: HairMatte, hair: np.ndarray) -> Laye
     locks = keep_seeded_components(
         locks, erode_mask(locks, 2) & (offsets > MIN_LOCK_OFFSET) & (rows > landmarks.chin[1])
     )
-    is_loose = dilate_mask(locks, CONTACT_REACH) & select_clear_of_face(subject, box)
+    is_loose = dilate_mask(locks, CONTACT_REACH) | dilate_mask(locks, STRAND_REACH) & ~hair
+    is_loose &= select_clear_of_face(subject, box)
     if (hair & (offsets > MIN_BRIM_OFFSET) & (rows < landmarks.face_outline[0, 1])).any():
         is_loose &= compute_shoulder_heights(subject, box) < 0
     below_brow = smoothstep(landmarks.face_outline[0, 1], landmarks.nose[1], rows)
@@ -84,7 +88,7 @@ def paint_hidden_hair(subject: Subject, head: Layer, hair: np.ndarray) -> Layer:
         hidden |= is_inside & is_covered
     if not hidden.any():
         return Layer.create_empty()
-    return fray_hair(paint_hair(head, sheets, _round_extent(hidden, sheets)), blur_image(~sheets, 2))
+    return paint_hair(head, sheets, _round_extent(hidden, sheets))
 
 
 def _round_extent(hidden: np.ndarray, sheets: np.ndarray) -> Mask:

@@ -4,11 +4,18 @@ from dataclasses import dataclass, replace
 
 import numpy as np
 
-from vision.avatar.cloth_outline import select_rows
 from vision.avatar.extraction import extract_part
+from vision.avatar.hair_edge import solve_hair_edge
 from vision.avatar.hair_matte import HairMatte, refine_hair_edge, remove_backdrop_rim
 from vision.avatar.hair_outline import round_hair_outline
 from vision.avatar.hair_repair import fray_long_hair, paint_hidden_hair, select_cloth_in_hair
+from vision.avatar.head_mask import (
+    COLLAR_REACH_PIXELS,
+    MIN_LOCK_RADIUS_PIXELS,
+    WISP_REACH,
+    select_backdrop_patches,
+    select_head,
+)
 from vision.avatar.landmarks import Joint
 from vision.avatar.long_hair import compute_back_share, compute_shoulder_heights, is_throat_covered
 from vision.avatar.regions import Region
@@ -16,15 +23,18 @@ from vision.avatar.skin_samples import compute_skin_distance
 from vision.avatar.subject import Subject
 from vision.body.shape import SIDES
 from vision.layer import CANVAS, Box, Layer, composite_layers
-from vision.raster import blur_image, dilate_mask, erode_mask, keep_seeded_components, open_mask
+from vision.raster import (
+    blur_image,
+    dilate_mask,
+    erode_mask,
+    keep_largest_component,
+    keep_seeded_components,
+)
 
 # Lengths are in torso lengths.
-JAW_HEIGHT = 0.11
 EAR_WIDTH = 0.04
 CROP_MARGIN = 0.15
 HAND_RADIUS = 0.2
-# Skin colour within this distance of the head is an ear, an earring, a nose in profile or a wisp of hair.
-WISP_REACH = 0.09
 # Above the shoulder line. Lower skin is the shoulder itself, and would show above a new top.
 MIN_NAPE_HEIGHT = 0.04
 MAX_SHOULDER_HEIGHT = 0.13
@@ -34,11 +44,9 @@ DETAIL_SIGMA_PIXELS = 2.0
 # In neck radii. Further out, skin under the hair is a bare shoulder.
 NECK_CLEARANCE = 1.2
 NECK_OUTLINE_REACH = 1.35
-MIN_LOCK_RADIUS_PIXELS = 5
-COLLAR_REACH_PIXELS = 10
 HAIR_CLEARANCE_PIXELS = 8
 NECK_OUTLINE_WIDTH_PIXELS = 7
-MAX_HOLE_RADIUS_PIXELS = 6
+MIN_ISLAND_ALPHA = 0.15
 MIN_WRIST_VISIBILITY = 0.8
 # On the scale of `compute_skin_distance`.
 POSSIBLE_SKIN_DISTANCE = 2.8
@@ -54,13 +62,15 @@ def build_head(subject: Subject) -> HeadLayers:
     has_scarf = is_throat_covered(subject)
     if not has_scarf:
         subject = replace(subject, label_map=np.where(select_cloth_in_hair(subject), Region.UPPER, subject.label_map))
+    subject = replace(subject, label_map=subject.label_map * ~select_backdrop_patches(subject))
     arms = _select_arms(subject)
-    head = _select_head(subject, arms)
+    head = select_head(subject, arms)
     box = Box.from_mask(head).expand(round(CROP_MARGIN * subject.measurement.shape.torso_length)).intersect(CANVAS)
     hair = (head & (subject.label_map == Region.HAIR))[box.get_slices(CANVAS)]
     matte = _cut_out_head(subject, head, hair, box, has_scarf)
     back_share = compute_back_share(subject, hair, matte.contrast, box)
     layer = matte.layer if has_scarf else fray_long_hair(subject, matte, hair)
+    layer = _remove_islands(layer)
     back_layers = [
         paint_hidden_hair(subject, matte.layer, hair),
         _extract_nape(subject, head, arms),
@@ -80,8 +90,17 @@ def _cut_out_head(subject: Subject, head: np.ndarray, hair: np.ndarray, box: Box
     is_chest = rows > subject.measurement.shape.sternal_notch[1] - neck.centre[1]
     backdrop = ~head[crop] & ((subject.label_map[crop] != Region.SKIN) | is_shoulder | is_chest)
     photo = subject.photo[crop].astype(np.float32) / 255
-    is_face_backdrop = (subject.label_map[crop] == Region.BACKGROUND) & ~dilate_mask(hair, HAIR_CLEARANCE_PIXELS)
+    is_background = subject.label_map[crop] == Region.BACKGROUND
+    cutout = solve_hair_edge(cutout, photo, hair, is_background)
+    is_face_backdrop = is_background & ~dilate_mask(hair, HAIR_CLEARANCE_PIXELS)
     return refine_hair_edge(remove_backdrop_rim(cutout, photo, is_face_backdrop), photo, hair, backdrop)
+
+
+def _remove_islands(head: Layer) -> Layer:
+    """Remove the pieces of print or backdrop that the matte has separated from the hair."""
+    is_visible = head.alpha > MIN_ISLAND_ALPHA
+    islands = is_visible & ~keep_largest_component(is_visible)
+    return head.apply_mask(~dilate_mask(islands, 2) | is_visible & ~islands)
 
 
 def _extract_nape(subject: Subject, head: np.ndarray, arms: np.ndarray) -> Layer:
@@ -116,30 +135,3 @@ def _select_arms(subject: Subject) -> np.ndarray:
     hands &= figure.compute_distance_to(figure.face) > EAR_WIDTH
     hands &= dilate_mask(compute_skin_distance(figure) < POSSIBLE_SKIN_DISTANCE, 2)
     return np.any([*measurement.skin.arms, *measurement.sleeves, hands], axis=0)
-
-
-def _select_head(subject: Subject, arms: np.ndarray) -> np.ndarray:
-    """Return face and hair, and whatever else adjoins them above the jaw: ears, glasses, a hat's band."""
-    label_map, measurement = subject.label_map, subject.measurement
-    jaw_y = measurement.shape.chin[1] - JAW_HEIGHT * measurement.shape.torso_length
-    above_jaw = select_rows(bottom=jaw_y) & (label_map != Region.BACKGROUND)
-    above_jaw &= ~_select_raised_collar(subject, above_jaw)
-    # Skin colour above the shoulders that leads to neither the face nor the body is a straw brim or sunlit hair.
-    skin = label_map == Region.SKIN
-    is_body = dilate_mask(subject.figure.face, 2) | arms | (compute_shoulder_heights(subject, CANVAS) < 0)
-    hair = (label_map == Region.HAIR) | skin & ~keep_seeded_components(skin, is_body)
-    head = keep_seeded_components(subject.figure.face | (hair | above_jaw) & ~arms, subject.figure.face)
-    # A small dark spur that touches the top is the shadowed inside of its collar; one at a hand is a finger.
-    collar = (label_map == Region.UPPER) & select_rows(bottom=measurement.shape.sternal_notch[1])
-    head &= open_mask(head, MIN_LOCK_RADIUS_PIXELS) | ~dilate_mask(collar | arms, COLLAR_REACH_PIXELS)
-    head = keep_seeded_components(head, subject.figure.face)
-    # Earrings and highlights inside the hair have other labels.
-    outside = keep_seeded_components(~head, erode_mask(~head, MAX_HOLE_RADIUS_PIXELS))
-    return subject.figure.silhouette & ~outside | subject.figure.face
-
-
-def _select_raised_collar(subject: Subject, above_jaw: np.ndarray) -> np.ndarray:
-    """Return the collar or hood that rises beside the jaw, unless it goes on over the head as a scarf does."""
-    landmarks, top = subject.figure.landmarks, subject.label_map == Region.UPPER
-    raised = keep_seeded_components(top, ~above_jaw) & above_jaw
-    return raised & ~keep_seeded_components(raised, select_rows(bottom=landmarks.face_outline[:, 1].min()))

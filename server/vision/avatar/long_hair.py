@@ -71,7 +71,10 @@ def compute_back_share(subject: Subject, hair: np.ndarray, contrast: Mask, box: 
         above_chest = np.arange(box.top, box.bottom)[:, None] < subject.measurement.shape.sternal_notch[1]
         is_moved |= dilate_mask(on_throat & above_chest, subject.measurement.neck.radius) & (np.abs(offsets) < 1)
     height_shares = np.maximum(smoothstep(*BACK_HAIR_FADE, heights), blur_image(below_chin & ~has_beard, 1.5))
-    return blur_image(is_moved, 1) * loose_share * blur_image(select_clear_of_face(subject, box), 1.5) * height_shares
+    is_clear = select_clear_of_face(subject, box)
+    if not (has_scarf or has_beard):
+        is_clear |= below_chin
+    return blur_image(is_moved, 1) * loose_share * blur_image(is_clear, 1.5) * height_shares
 
 
 def _is_beard(subject: Subject, under_chin: np.ndarray, box: Box) -> bool:

@@ -22,6 +22,7 @@ from vision.raster import (
 INNER_BAND_WIDTH = 0.09
 OUTER_BAND_WIDTH = 0.07
 SAMPLE_MARGIN = 0.022
+HEAD_MARGIN = 0.012
 BONE_RADIUS = 0.012
 ANKLE_RADIUS = 0.04
 CLUTTER_SIGMA = 0.05
@@ -31,6 +32,8 @@ DENOISING_SIGMA_PIXELS = 0.8
 FINGER_CONFIDENCE = 0.7
 CORE_CONFIDENCE = 0.6
 SAMPLE_CONFIDENCE = 0.85
+CROWN_CONFIDENCE = 0.75
+COLLAR_CONFIDENCE = 0.95
 MAX_CONFIDENCE = 0.993
 # Log odds for the person.
 MAX_HISTOGRAM_LOG_ODDS = 5.0
@@ -65,7 +68,7 @@ def find_silhouette(lab_image: FloatArray, coarse_mask: Mask, landmarks: Landmar
 
     core = face_and_chest | _draw_leg_bones(landmarks, depth.shape, BONE_RADIUS) & (coarse_mask > CORE_CONFIDENCE)
     core |= _draw_leg_bones(landmarks, depth.shape, ANKLE_RADIUS) & (coarse_mask > SAMPLE_CONFIDENCE)
-    core |= _select_dark_crown(lab_image, coarse_mask, landmarks)
+    core |= _select_head_core(lab_image, coarse_mask, depth, landmarks)
     is_person = core | (depth > INNER_BAND_WIDTH) & (log_odds > INNER_SETTLED_LOG_ODDS)
     is_in_reach = depth > -OUTER_BAND_WIDTH
     is_free = is_in_reach & ~is_person & (np.abs(log_odds) < SETTLED_LOG_ODDS)
@@ -80,10 +83,15 @@ def _draw_face_and_chest(landmarks: Landmarks, shape: tuple[int, ...]) -> np.nda
     return fill_polygon(chest, shape) + fill_polygon(landmarks.face_outline, shape) > 0.5
 
 
-def _select_dark_crown(lab_image: FloatArray, coarse_mask: Mask, landmarks: Landmarks) -> np.ndarray:
-    """Colour cannot separate dark hair or a dark hat from a dark backdrop, but the networks know a head's shape."""
-    above_eyes = np.arange(len(coarse_mask))[:, None] < landmarks.get_pair(Joint.EYE)[:, 1].min()
-    return above_eyes & (coarse_mask > CORE_CONFIDENCE) & (lab_image[..., 0] < MAX_DARK_LIGHTNESS)
+def _select_head_core(lab_image: FloatArray, coarse_mask: Mask, depth: Mask, landmarks: Landmarks) -> np.ndarray:
+    """Colour cannot separate hair, a hat or a collar from a backdrop like it, but the networks know their shape."""
+    rows = np.arange(len(coarse_mask))[:, None]
+    above_eyes, above_shoulders = (
+        rows < landmarks.get_pair(joint)[:, 1].min() for joint in (Joint.EYE, Joint.SHOULDER)
+    )
+    dark_crown = above_eyes & (coarse_mask > CORE_CONFIDENCE) & (lab_image[..., 0] < MAX_DARK_LIGHTNESS)
+    is_certain = coarse_mask > np.where(above_eyes, CROWN_CONFIDENCE, COLLAR_CONFIDENCE)
+    return dark_crown | above_shoulders & is_certain & (depth > HEAD_MARGIN)
 
 
 def _draw_leg_bones(landmarks: Landmarks, shape: tuple[int, ...], radius: float) -> np.ndarray:
