@@ -14,9 +14,9 @@ from vision.avatar.leg_tone import compute_leg_tone
 from vision.avatar.legs import build_leg
 from vision.avatar.skin_samples import select_cheeks
 from vision.avatar.skin_surfaces import build_limb_surface, build_torso_surface
-from vision.avatar.skin_tone import measure_skin_tone
 from vision.avatar.stance import build_stance
 from vision.avatar.subject import Subject
+from vision.avatar.tone_estimation import measure_skin_tone
 from vision.avatar.torso import build_torso
 from vision.body.limb_model import Surface
 from vision.body.parts import Body, OriginalOutfit

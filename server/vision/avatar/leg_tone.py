@@ -4,14 +4,9 @@ from dataclasses import replace
 
 import numpy as np
 
-from vision.avatar.skin_tone import (
-    LUMINANCE_WEIGHTS,
-    MIN_LEG_SAMPLE_COUNT,
-    SAMPLE_MARGIN_PIXELS,
-    SkinTone,
-    convert_to_log,
-)
+from vision.avatar.skin_tone import LUMINANCE_WEIGHTS, SkinTone, convert_to_log
 from vision.avatar.subject import Subject
+from vision.avatar.tone_estimation import MIN_LEG_SAMPLE_COUNT, SAMPLE_MARGIN_PIXELS
 from vision.raster import erode_mask
 
 # Shading makes a synthesised shin darker than its tone, by this much more than a real shin is darker than an arm.

@@ -14,8 +14,8 @@ from vision.avatar.skin_tone import (
     SkinTone,
     convert_from_log,
     convert_to_log,
-    measure_skin_tone,
 )
+from vision.avatar.tone_estimation import measure_skin_tone
 from vision.body.limb_model import Surface
 from vision.layer import CANVAS
 from vision.tests.sample_subjects import get_pixel, load_subject, paint_subject
