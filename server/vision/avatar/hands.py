@@ -18,14 +18,16 @@ from vision.raster import dilate_mask, fill_convex_hull, keep_largest_component,
 
 # Positions along the arm.
 WRIST_FADE = (0.95, 1.02)
+MODEL_SHADING_FADE = (0.94, 1.1)
 WRIST_SMOOTHING_START = (0.88, 0.94)
 WRIST_SMOOTHING_OVERRUN = (0.07, 0.03)
 WRIST_OVERRUN = 0.015
 # The forearm continues under this much of the hand, to fill behind a slanted cuff.
 HAND_OVERLAP_PERCENT = 12
 WRIST_SMOOTHING_PIXELS = 3.9
-# A hand is redder than the person's mean tone.
+# A hand is redder than the person's mean tone, and darker by HAND_SHADE in log luminance.
 HAND_FLUSH = 0.025
+HAND_SHADE = 0.05
 # In wrist radii.
 HEEL_LENGTH = 2.0
 HEEL_RADIUS = 0.9
@@ -65,8 +67,8 @@ def attach_model_hand(subject: Subject, surface: SkinSurface, side: int, contras
     points = (surface.box.create_grid() - origin) @ np.linalg.inv(axes)
     texture = load_hand_model().select_hand(subject.measurement.neck.radius)
     hand_shading, hand_alpha, flush = np.moveaxis(sample_texture(texture, points), -1, 0)
-    share = smoothstep(*WRIST_FADE, surface.positions)
-    shading = (1 - share) * compute_mean_shading(surface) + share * hand_shading / max(contrast, 1)
+    share = smoothstep(*MODEL_SHADING_FADE, surface.positions)
+    shading = (1 - share) * compute_mean_shading(surface) + share * (hand_shading - HAND_SHADE) / max(contrast, 1)
     skin = subject.measurement.skin.arms[side]
     return JoinedHand(
         _join_outlines(surface, hand_alpha),
