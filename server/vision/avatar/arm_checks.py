@@ -3,6 +3,7 @@
 import numpy as np
 
 from vision.arrays import Points
+from vision.avatar.arm_proportions import is_forearm_plausible
 from vision.avatar.drawing import draw_fingers, draw_stroke
 from vision.avatar.figure import LIGHTNESS_OFFSET
 from vision.avatar.landmarks import KNUCKLE_INDICES, PALM_CHAIN, THUMB_JOINT_INDEX, Joint
@@ -42,9 +43,9 @@ MAX_HAND_FULLNESS = 0.52
 # Pixels that smoothing changes, per pixel of the hand's outline. A ragged outline includes bits of a print.
 MAX_RAGGEDNESS = 0.2
 OUTLINE_SIGMA_PIXELS = 1.5
-# Skin that exceeds the arm's median CIELAB lightness by this much is a patch of sunlight on a shaded arm.
-SUNLIGHT_STEP = 25.0
-MAX_SUNLIT_SHARE = 0.06
+# Skin that exceeds the arm's median CIELAB lightness by a step, on more than its share, is a patch of sunlight.
+SUNLIGHT_STEPS = np.array([25.0, 45.0])
+MAX_SUNLIT_SHARES = (0.06, 0.015)
 RIM_WIDTH_PIXELS = 3
 # RMS of the log lightness between these two blurs. Most hands measure 0.02 to 0.05.
 MAX_HAND_DETAIL = 0.058
@@ -54,6 +55,7 @@ DETAIL_SIGMAS_PIXELS = (0.7, 1.6)
 def is_arm_intact(subject: Subject, side: int) -> bool:
     return (
         is_arm_hanging(subject.measurement.shape, side)
+        and is_forearm_plausible(subject.measurement.shape, side)
         and is_hand_intact(subject, side)
         and not _has_sunlit_patches(subject, side)
         and not _is_hand_blotchy(subject, side)
@@ -92,7 +94,7 @@ def is_hand_intact(subject: Subject, side: int) -> bool:
 
 def _has_sunlit_patches(subject: Subject, side: int) -> bool:
     lightness = subject.figure.lab_image[erode_mask(subject.measurement.skin.arms[side], RIM_WIDTH_PIXELS), 0]
-    return bool((lightness > np.median(lightness) + SUNLIGHT_STEP).mean() > MAX_SUNLIT_SHARE)
+    return bool(((lightness[:, None] > np.median(lightness) + SUNLIGHT_STEPS).mean(axis=0) > MAX_SUNLIT_SHARES).any())
 
 
 def _is_hand_blotchy(subject: Subject, side: int) -> bool:

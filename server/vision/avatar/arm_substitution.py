@@ -7,12 +7,12 @@ import cv2
 import numpy as np
 
 from vision.avatar.arm_checks import is_arm_intact, is_elbow_behind_torso
-from vision.avatar.limb_fitting import ARM_TEMPLATE
+from vision.avatar.arm_proportions import correct_covered_arms, create_average_arm
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
 from vision.body.arm_motion import ArmMotion
 from vision.body.pose_presets import HangingArm, PosedArm
-from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, BodyShape, Limb
+from vision.body.shape import OUTWARD_SIGNS, SIDES, BodyShape, Limb
 from vision.geometry import compute_angle
 from vision.layer import CANVAS, Layer
 from vision.raster import dilate_mask, sample_image
@@ -24,11 +24,8 @@ REST_POSE = HangingArm(0.16, 0.07, 0.07)
 # In radians from straight down. An arm that is held further out looks odd beside one at rest,
 # and its hand is seen edge-on.
 MAX_UNPAIRED_ANGLE = 0.3
-# Of the upper arm and the forearm, in torso lengths.
-AVERAGE_BONE_LENGTHS = (0.56, 0.5)
-# From the shoulders to the ankles. Long legs go with long arms, within these factors.
-AVERAGE_HEIGHT = 2.46
-STRETCH_RANGE = (0.97, 1.08)
+# A forearm that turns inwards by more lies in front of the thigh, where its hand is enlarged.
+MIN_UNPAIRED_FOREARM_ANGLE = -0.25
 # In torso lengths. Skin this near to the hair has strands on it, which must not move with the arm.
 STRAY_HAIR_REACH = 0.1
 # A sleeve with less than this share of the other one's area is replaced by it.
@@ -43,10 +40,12 @@ class ArmSource:
 
 def select_arm_source(subject: Subject, side: int) -> ArmSource:
     """Prefer the arm itself, then the mirror image of the other arm, then an arm of the limb model."""
-    shape, is_intact = subject.measurement.shape, [is_arm_intact(subject, each) for each in SIDES]
+    is_intact = [is_arm_intact(subject, each) for each in SIDES]
+    average_arm = create_average_arm(subject.measurement, side)
+    subject = _remove_stray_hair(replace(subject, measurement=correct_covered_arms(subject.measurement)))
+    shape = subject.measurement.shape
     if not all(is_intact):
-        is_intact = [is_intact[each] and not _is_held_out(shape, each) for each in SIDES]
-    subject = _remove_stray_hair(subject)
+        is_intact = [is_intact[each] and _is_near_rest(shape, each) for each in SIDES]
     if is_intact[side]:
         if is_elbow_behind_torso(shape, side):
             return ArmSource(_move_to_rest(subject, side, shape.arms[side], side), has_hand=True)
@@ -60,12 +59,13 @@ def select_arm_source(subject: Subject, side: int) -> ArmSource:
     sleeve_side = side if areas[side] >= MIN_SLEEVE_SHARE * areas[1 - side] else 1 - side
     skin = replace(subject.measurement.skin, arms=tuple(np.zeros(CANVAS.shape, bool) for _ in SIDES))
     sleeves_only = replace(subject, measurement=replace(subject.measurement, skin=skin))
-    return ArmSource(_move_to_rest(sleeves_only, sleeve_side, _create_average_arm(shape, side), side), has_hand=False)
+    return ArmSource(_move_to_rest(sleeves_only, sleeve_side, average_arm, side), has_hand=False)
 
 
-def _is_held_out(shape: BodyShape, side: int) -> bool:
-    shoulder, _, wrist = shape.arms[side].joints
-    return OUTWARD_SIGNS[side] * compute_angle(wrist - shoulder) > MAX_UNPAIRED_ANGLE
+def _is_near_rest(shape: BodyShape, side: int) -> bool:
+    shoulder, elbow, wrist = shape.arms[side].joints
+    arm_angle, forearm_angle = (OUTWARD_SIGNS[side] * compute_angle(wrist - joint) for joint in (shoulder, elbow))
+    return arm_angle <= MAX_UNPAIRED_ANGLE and forearm_angle >= MIN_UNPAIRED_FOREARM_ANGLE
 
 
 def _remove_stray_hair(subject: Subject) -> Subject:
@@ -73,18 +73,6 @@ def _remove_stray_hair(subject: Subject) -> Subject:
     is_clear = ~dilate_mask(subject.label_map == Region.HAIR, STRAY_HAIR_REACH * measurement.shape.torso_length)
     skin = replace(measurement.skin, arms=tuple(arm & is_clear for arm in measurement.skin.arms))
     return replace(subject, measurement=replace(measurement, skin=skin))
-
-
-def _create_average_arm(shape: BodyShape, side: int) -> Limb:
-    """Return an arm of average proportions with the person's girth."""
-    arm = shape.arms[side]
-    girth = np.median([limb.radii / ARM_TEMPLATE.radii for limb in shape.arms])
-    scales = np.interp(LIMB_POSITIONS, [0, 0.3], [arm.radii[0] / ARM_TEMPLATE.radii[0], girth])
-    template = ARM_TEMPLATE.scale(scales, OUTWARD_SIGNS[side])
-    height = max(leg.joints[2, 1] for leg in shape.legs) - shape.shoulder_centre[1]
-    stretch = np.clip(height / shape.torso_length / AVERAGE_HEIGHT, *STRETCH_RANGE)
-    joints = arm.joints[0] + np.outer(np.cumsum([0, *AVERAGE_BONE_LENGTHS]), (0, stretch * shape.torso_length))
-    return Limb(joints, template.radii, template.centre_offsets)
 
 
 def _move_to_rest(subject: Subject, source_side: int, limb: Limb, side: int) -> Subject:

@@ -208,3 +208,10 @@ def test_hand_with_a_print_between_its_fingers_is_not_intact(subject):
     hand = subject.measurement.skin.arms[0] & select_rows(subject.measurement.shape.arms[0].joints[2, 1])
 
     assert not is_arm_intact(paint_subject(subject, hand & (np.arange(CANVAS.right) % 7 < 2), (60, 30, 40)), 0)
+
+
+def test_shaded_arm_with_a_small_spot_of_hard_sunlight_is_not_intact(subject):
+    skin = subject.measurement.skin.arms[0]
+    patch = skin & draw_stroke(subject.measurement.shape.arms[0].compute_centres([0.7]), 8, CANVAS.shape)
+
+    assert not is_arm_intact(paint_subject(paint_subject(subject, skin, (70, 45, 35)), patch, (250, 215, 180)), 0)
