@@ -31,11 +31,12 @@ def assemble_body(subject: Subject) -> Body:
     arms = [build_limb_surface(Surface.ARM, shape.arms[side], side, shape.torso_length) for side in SIDES]
     legs = [build_limb_surface(Surface.LEG, shape.legs[side], side, shape.torso_length) for side in SIDES]
     skin_masks = [skin.torso, *skin.arms, *skin.legs]
-    tone = measure_skin_tone(person, select_cheeks(subject.figure), [torso, *arms, *legs], skin_masks)
+    arm_sources = [select_arm_source(subject, side) for side in SIDES]
+    keeps_arms = any(source.has_hand for source in arm_sources)
+    tone = measure_skin_tone(person, select_cheeks(subject.figure), [torso, *arms, *legs], skin_masks, keeps_arms)
     head = build_head(subject)
     bare_torso = build_torso(subject, torso, tone, head.front)
     clothes = build_original_clothes(subject, bare_torso.layer)
-    arm_sources = [select_arm_source(subject, side) for side in SIDES]
     arm_parts = tuple(build_arm_parts(arm_sources[side], tone, side, bare_torso.layer, clothes.upper) for side in SIDES)
     standing = replace(shape, arms=tuple(arm_sources[side].subject.measurement.shape.arms[side] for side in SIDES))
     outfit = OriginalOutfit(

@@ -34,3 +34,10 @@ def test_arms_in_shade_do_not_darken_the_legs():
 
 def test_photographed_legs_keep_the_tone():
     assert compute_leg_tone(create_subject(LIT, has_bare_legs=True), TONE) is TONE
+
+
+def test_covered_legs_are_lightened_beside_covered_arms():
+    subject = create_subject(LIT, has_bare_legs=False)
+    skin = replace(subject.measurement.skin, arms=subject.measurement.skin.legs)
+    covered = replace(subject, measurement=replace(subject.measurement, skin=skin))
+    assert (compute_leg_tone(covered, TONE).log_colour > TONE.log_colour + 0.05).all()
