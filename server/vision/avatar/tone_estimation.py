@@ -90,7 +90,7 @@ def measure_skin_tone(
 
     median = np.median(samples.log_colours - contrast * samples.shading[:, None] * response, axis=0)
     excess = median @ LUMINANCE_WEIGHTS - face.compute_luminance(FACE_TONE_PERCENTILE)
-    median -= EXCESS_LIGHT_CORRECTION * max(excess, 0) * response
+    median -= EXCESS_LIGHT_CORRECTION * max(float(excess), 0) * response
     median += np.clip(min_luminance - median @ LUMINANCE_WEIGHTS, 0, MAX_SHADE_CORRECTION) * response
     return SkinTone(
         correct_chroma(median),
