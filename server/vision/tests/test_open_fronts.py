@@ -1,4 +1,7 @@
+from dataclasses import replace
+
 import numpy as np
+from scipy.ndimage import binary_fill_holes
 
 from vision.garment.analysis import analyze_garment
 from vision.garment.attributes import Closure
@@ -26,3 +29,15 @@ def test_closed_coat_has_no_gap_from_the_waist_down():
     gaps = measure_closed_jacket_gaps()
 
     assert np.max(gaps[len(gaps) // 2 :]) < 0.005
+
+
+def test_wavy_fastening_hangs_straight():
+    bodice = analyze_garment(drawings.draw_jacket(), "outerwear").bodice
+    waves = 8 * np.sin(bodice.front_edges[..., 1:] / 20) * (1, 0)
+    bodice = replace(bodice, front_edges=bodice.front_edges + waves)
+
+    warped = warp_bodice(bodice, load_avatar("figure_2").body.shape, ease=0.02, closure=Closure.OPEN)
+
+    rows = np.arange(int(warped.torso.armpits[:, 1].max()) + 10, int(warped.torso.side_end_y)) - warped.front.box.top
+    centres = [np.flatnonzero(binary_fill_holes(row) & ~row).mean() for row in warped.front.alpha[rows] > 0.5]
+    assert np.std(centres - np.polyval(np.polyfit(rows, centres, 2), rows)) < 1

@@ -17,7 +17,7 @@ from vision.raster import smoothstep
 from vision.warp.mesh import Mesh, shade_pixels, warp_layer
 from vision.warp.sleeve import warp_sleeve
 from vision.warp.torso import ARMPIT_ROW, SHOULDER_ROW, TorsoFit, fit_torso
-from vision.warp.tube import span_edges
+from vision.warp.tube import COLUMN_OFFSETS, span_edges
 
 # Half of the gap between the fronts of an outer layer, by depth below the neck.
 OPENING_BY_DEPTH = {Closure.OPEN: {0: 0.055, 1.1: 0.12}, Closure.CLOSED: {0.2: 0.085, 0.4: 0.055, 0.62: 0}}
@@ -52,6 +52,8 @@ def warp_bodice(
     """With a `closure`, the fronts of an outer layer part to show the top under it."""
     ease_pixels = ease * shape.torso_length
     torso = fit_torso(bodice, shape, ease_pixels, max_neckline_y)
+    if bodice.front_edges is not None:
+        torso = replace(torso, mesh=_straighten_fastening(torso.mesh, bodice.front_edges.mean(axis=0)))
     back = warp_layer(bodice.back_collar, torso.mesh.select_vertices(slice(ARMPIT_ROW)))
     if closure and bodice.front_edges is not None:
         front = _warp_parted_fronts(bodice, bodice.front_edges, shape, torso, closure)
@@ -65,6 +67,20 @@ def warp_bodice(
         for side, sleeve in enumerate(() if has_hidden_sleeves else bodice.sleeves)
     )
     return WarpedBodice(back, front, sleeves, bodice.cuff_position, torso, bodice.neckline, bodice.is_off_shoulder)
+
+
+def _straighten_fastening(mesh: Mesh, fastening: Points) -> Mesh:
+    """Shift the middle of each row so that `fastening` hangs in a plain curve, however the photo or the body waves."""
+    source, target = mesh.source[ARMPIT_ROW:], mesh.target.copy()
+    trunk = target[ARMPIT_ROW:]
+    offsets = source[..., 0] - np.interp(source[..., :1, 1], fastening[:, 1], fastening[:, 0])
+    columns = np.array([np.interp(0, *row) for row in zip(offsets, trunk[..., 0], strict=True)])
+    depths = trunk[:, trunk.shape[1] // 2, 1] - trunk[0, trunk.shape[1] // 2, 1]
+    # The curve has no constant term, so that it joins the chest.
+    basis = np.column_stack([depths, depths**2])
+    shifts = columns[0] + basis @ np.linalg.lstsq(basis, columns - columns[0], rcond=None)[0] - columns
+    trunk[:, 1:-1, 0] += np.outer(shifts, 1 - COLUMN_OFFSETS**2)
+    return replace(mesh, target=target)
 
 
 def _warp_parted_fronts(bodice: Bodice, edges: Points, shape: BodyShape, torso: TorsoFit, closure: Closure) -> Layer:

@@ -33,7 +33,7 @@ FULL_SLACK_POSITION = 0.45
 # A long sleeve ends at the wrist joint.
 MAX_CUFF_POSITION = 0.995
 MARGIN_PIXELS = 12
-INNER_MARGIN_PIXELS = 6
+INNER_MARGIN_PIXELS = 3
 # The outer margin narrows to CUFF_MARGIN_SHARE over these shares of the mesh's rows.
 MARGIN_TAPER_RANGE = (0.7, 0.9)
 CUFF_MARGIN_SHARE = 0.25
