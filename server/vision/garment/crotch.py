@@ -9,13 +9,15 @@ from vision.raster import blur_image, sample_image, smoothstep
 # Distances from the line between the legs at which the paint is opaque, and at which it ends.
 PAINT_RAMP_PIXELS = (9, 13)
 # The paint fades in and out at these depths below the crotch, in hip widths.
-UPPER_RAMP = (-0.2, -0.12)
+UPPER_RAMP = (-0.3, -0.2)
 LOWER_RAMP = (0.6, 0.5)
 SHADE_SIGMA_PIXELS = 1.5
+# In log luminance. A darker line is the shadow in the gap, and would look like a slit when worn.
+MAX_CREASE_DEPTH = 0.2
 
 
 def paint_crotch(cutout: Cutout, divider: Points, crotch_y: float, hip_width: float) -> Cutout:
-    """Copy the fabric on either side of `divider` over it. Creases stay dark, but nothing stays paler than fabric."""
+    """Copy the fabric on either side of `divider` over it. A crease stays visible, but nothing paler does."""
     grid = cutout.box.create_grid()
     rows = grid[:, :1, 1]
     offsets = grid[..., 0] - np.interp(rows, divider[:, 1], divider[:, 0])
@@ -24,5 +26,5 @@ def paint_crotch(cutout: Cutout, divider: Points, crotch_y: float, hip_width: fl
     weights *= smoothstep(*UPPER_RAMP, depths) * smoothstep(*LOWER_RAMP, depths)
     grid[..., 0] += np.copysign(PAINT_RAMP_PIXELS[1], offsets)
     fabric = Cutout(sample_image(cutout.colour, grid), cutout.alpha)
-    shade = np.minimum(blur_image(cutout.log_luminance - fabric.log_luminance, SHADE_SIGMA_PIXELS), 0)
+    shade = blur_image(cutout.log_luminance - fabric.log_luminance, SHADE_SIGMA_PIXELS).clip(-MAX_CREASE_DEPTH, 0)
     return cutout.blend_colour(fabric.apply_gains(np.exp(shade)).colour, weights)

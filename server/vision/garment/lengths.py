@@ -38,8 +38,10 @@ BOXY_HEM_LEVEL = 0.93
 
 # Each curve maps a proportion of the photo to a length on the body. A garment that lies flat is about a third
 # wider than the same garment on a mannequin, so the curves are nearly level across the most common length.
-TOP_LEVEL_BY_CHEST_WIDTHS = {0.95: 0.68, 1.08: 0.76, 1.18: 0.94, 1.3: 0.98, 1.7: 1.0, 2.1: 1.05, 2.7: 1.5}
+TOP_LEVEL_BY_CHEST_WIDTHS = {0.95: 0.68, 1.08: 0.76, 1.18: 0.94, 1.3: 0.98, 1.7: 1.0, 2.1: 1.05, 2.7: 1.5, 3.8: 2.0}
 OUTERWEAR_LEVEL_BY_CHEST_WIDTHS = {0.8: 0.76, 1.15: 0.98, 1.45: 1.07, 1.8: 1.18, 2.2: 1.75, 3.0: 2.1, 3.8: 2.5}
+# A flat coat and a jacket on a mannequin have the same proportions, so beside long sleeves the chest is only a limit.
+MAX_OUTERWEAR_LEVEL_BY_CHEST_WIDTHS = {0.8: 0.93, 1.15: 0.98, 1.45: 1.12, 1.55: 1.55, 2.0: 1.9, 3.8: 2.9}
 DRESS_LEVEL_BY_CHEST_WIDTHS = {1.4: 1.55, 2.2: 1.76, 3.0: 1.93, 3.35: 2.05, 3.6: 2.3, 3.85: 2.5, 4.3: 2.8, 4.7: 3.2}
 MIN_DRESS_LEVEL_BY_SHOULDER_WIDTHS = {1.9: 1.55, 2.3: 1.95, 2.6: 2.35, 3.0: 2.6, 3.4: 2.85, 3.8: 3.2}
 HEM_CURVES = {
@@ -49,7 +51,7 @@ HEM_CURVES = {
 }
 SKIRT_LEVEL_BY_HIP_WIDTHS = {0.8: 1.5, 1.35: 1.73, 1.6: 2.2, 2.0: 2.5, 2.35: 2.58, 2.8: 2.8, 3.2: 3.1}
 TROUSER_LEVEL_BY_HIP_WIDTHS = {0.45: 1.36, 0.65: 1.52, 0.9: 1.7, 1.1: 1.8, 1.35: 2.0, 1.55: 2.55, 1.7: 3.0}
-LEVEL_BY_LONG_SLEEVE_LENGTHS = {0.62: 0.66, 0.8: 0.94, 1.1: 1.12, 1.25: 1.3, 1.5: 1.8, 1.75: 2.15, 2.3: 3.2}
+LEVEL_BY_LONG_SLEEVE_LENGTHS = {0.62: 0.66, 0.8: 0.94, 1.1: 1.14, 1.22: 1.25, 1.33: 1.6, 1.5: 1.8, 1.75: 2.15, 2.3: 3.2}
 # Legs that are spread out, or foreshortened in the photo, measure too short. The classifier is not misled by that.
 MIN_LEVEL_BY_TROUSERS_PROBABILITY = {0.55: 1.0, 0.7: 2.3, 0.8: 2.5, 0.87: 3.0}
 # Per chest width. The chest is narrower on a mannequin than on a table, but the armpits are equally deep.
@@ -109,6 +111,9 @@ def estimate_bodice_lengths(
             sleeve_level = evaluate_curve(LEVEL_BY_LONG_SLEEVE_LENGTHS, body_length / sleeve_lengths[0])
             if category == Category.DRESS:
                 hem_level = (hem_level + sleeve_level) / 2
+            elif category == Category.OUTERWEAR:
+                max_level = evaluate_curve(MAX_OUTERWEAR_LEVEL_BY_CHEST_WIDTHS, body_length / chest_width)
+                hem_level = min(max_level, sleeve_level)
             else:
                 hem_level = min(max(hem_level, BOXY_HEM_LEVEL), sleeve_level)
     if category == Category.DRESS and shoulder_width is not None:

@@ -56,7 +56,8 @@ def _list_leg_pieces(body: PosedBody, outfit: FittedOutfit, cover: Layer, side: 
     else:
         leg, skin = _continue_photographed_leg(body, hem_y, side)
     leg = _end_leg_in_foot(leg, foot)
-    foot = _tuck_under_hem(foot, cover, round(hem_y - CUFF_HEIGHT * torso_length))
+    if not outfit.replaces_lower or (outfit.bottom and outfit.bottom.has_legs):
+        foot = _tuck_under_hem(foot, cover, round(hem_y - CUFF_HEIGHT * torso_length))
     return [
         Piece(_shade_below_hem(leg, hem_y, torso_length), Material.BARE_SKIN),
         Piece(skin, Material.BARE_SKIN),

@@ -30,6 +30,9 @@ HEM_CURVE_DEPTH = 0.07
 WAISTBAND_DEPTH_PIXELS = 3
 TRUNK_INSET_PIXELS = 2
 HEM_WINDOW_PIXELS = 9
+# From the side of the body: inwards, to where a bottom may be hidden, and outwards, to where a kept top is an arm.
+MAX_HIDDEN_WIDTH = 0.05
+MAX_TOP_EASE = 0.03
 # How quickly a tucked top narrows into the waistband, in columns per row.
 TUCK_SLOPE = 0.5
 
@@ -69,9 +72,15 @@ def _hide_under_top(bottom: Layer, top: Layer, shape: BodyShape) -> Layer:
     hem_rows = (np.arange(CANVAS.bottom)[:, None] * (top.crop_to(CANVAS).alpha[:, columns] > 0.5)).max(axis=0)
     start_rows = minimum_filter1d(hem_rows, HEM_WINDOW_PIXELS) - HEM_CURVE_DEPTH * shape.torso_length
     rows, bottom_columns = np.ogrid[bottom.box.top : bottom.box.bottom, bottom.box.left : bottom.box.right]
-    bottom = bottom.apply_mask(rows > np.interp(bottom_columns, columns, start_rows))
+    hidden_width = MAX_HIDDEN_WIDTH * shape.torso_length
+    # Inside the coverage zone, a gap in the top would otherwise show the base garment.
+    edges = shape.compute_edges(rows)
+    is_inside = np.abs(bottom_columns - edges.mean(axis=2)) < np.ptp(edges, axis=2) / 2 - hidden_width
+    bottom = bottom.apply_mask((rows > np.interp(bottom_columns, columns, start_rows)) | is_inside)
     box = top.box.intersect(CANVAS)
-    cover = composite_layers([Layer.from_colour(np.zeros(3), trunk[box.get_slices(CANVAS)], box), top], top.box)
+    window = box.get_slices(CANVAS)
+    body_alpha = top.crop_to(box).alpha * select_body_width(shape, MAX_TOP_EASE * shape.torso_length)[window]
+    cover = Layer.from_colour(np.zeros(3), np.maximum(trunk[window], body_alpha), box)
     return confine_to_width(bottom, cover, 0, start_rows[[0, -1]].max() + HEM_WINDOW_PIXELS)
 
 

@@ -126,3 +126,11 @@ def test_long_shorts_with_straight_legs_are_not_bent():
     image = draw_polygon([(220, 100), (480, 100), (530, 480), (390, 490), (350, 320), (310, 490), (170, 480)])
 
     assert not analyze_garment(image, "bottom", {"leg_style": "trousers"}).bottom.has_bent_legs
+
+
+def test_black_shadow_at_the_crotch_becomes_a_crease():
+    image = cv2.line(draw_polygon(TROUSERS_OUTLINE), (350, 270), (350, 300), (0, 0, 0, 255), 5)
+
+    tubes = analyze_garment(image, "bottom", {"leg_style": "trousers"}).bottom.tubes
+
+    assert min(tube.layer.colour[tube.layer.alpha > 0.9, 2].min() for tube in tubes) > 0.3

@@ -90,3 +90,23 @@ def test_legs_that_measure_short_are_full_length_only_on_certain_trousers(
     bottom = analyze_bottom(create_cutout(convert_to_layer(image)), LegStyle.TROUSERS, GarmentAttributes())
 
     assert (bottom.hem_level == 3) == is_full_length
+
+
+@pytest.mark.parametrize(("sleeve_length", "expected"), [(1.25, 1.8), (1.75, 1.1)], ids=["flat coat", "blazer"])
+def test_long_sleeves_tell_a_coat_from_a_jacket_of_the_same_shape(sleeve_length, expected):
+    sleeve_lengths = sleeve_length * np.array([1, 0.7])
+
+    level, _ = estimate_bodice_lengths(Category.OUTERWEAR, 1, None, 1.9, sleeve_lengths, GarmentAttributes())
+
+    assert level == pytest.approx(expected, abs=0.1)
+
+
+def test_lowest_tier_keeps_its_share_of_a_dress_on_a_broad_body(shape):
+    image = drawings.draw_symmetric_polygon(GOWN_OUTLINE)
+    image[580:, :, :3] = RED[:3]
+    bodice = replace(analyze_garment(image, "dress").bodice, hem_level=2.2)
+
+    front = warp_bodice(bodice, shape, ease=0.01).front
+
+    middle = front.pixels[:, front.box.shape[1] // 2]
+    assert np.count_nonzero(middle[:, 0] - middle[:, 1] > 0.4) > 0.12 * np.count_nonzero(middle[:, 3] > 0.5)

@@ -84,3 +84,12 @@ def test_slit_above_the_crotch_of_new_trousers_is_closed(avatar, jeans):
     trousers = warp_bottom(replace(jeans.bottom, tubes=(torn, right)), shape, shape.waist_y).layer.crop_to(CANVAS)
 
     assert trousers.alpha[row - 20 : row - 2, column - 15 : column + 15].min() > 0.99
+
+
+def test_gap_above_the_hem_of_a_kept_top_shows_the_new_bottom(avatar, jeans):
+    row, column = round(avatar.body.outfit.upper_hem_y) - 30, round(avatar.body.shape.hip_centre[0]) + 40
+    parted = cut_top(avatar, (np.abs(COLUMNS - column) < 8) & (np.abs(ROWS - row) < 6))
+
+    materials = expand_material_map(render_figure(parted, [jeans], RenderOptions()))
+
+    assert materials[row, column] == Material.BOTTOM

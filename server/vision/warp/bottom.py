@@ -24,8 +24,9 @@ MIN_OPAQUE_ALPHA = 0.995
 SEAM_GAIN = 0.7
 # The near leg shades the far one from this distance, in pixels, and by half of this share where they touch.
 INSEAM_SHADOW_SIGMA_PIXELS = 3
-INSEAM_SHADOW_STRENGTH = 0.55
-INSEAM_SHADOW_FADE_LENGTH = 0.25
+INSEAM_SHADOW_STRENGTH = 0.65
+# Depths below the crotch between which that shadow fades in.
+INSEAM_SHADOW_RAMP = (-0.08, 0.1)
 INSEAM_INTERREFLECTION = 0.6
 # Full-length trousers end on the shoe: this far above its toe, and within this range below the ankle.
 HEM_CLEARANCE = 0.18
@@ -36,6 +37,7 @@ HEM_DROP_RANGE = (0.04, 0.11)
 class WarpedBottom:
     layer: Layer
     waist_y: float
+    has_legs: bool
 
 
 def compute_waistband_y(bottom: Bottom, shape: BodyShape) -> float:
@@ -48,13 +50,13 @@ def warp_bottom(bottom: Bottom, shape: BodyShape, waist_y: float) -> WarpedBotto
     min_hem_y = shape.crotch[1] + MIN_INSEAM * shape.torso_length
     if len(bottom.tubes) == 1:
         hem_y = max(compute_level_y(shape, bottom.hem_level), min_hem_y)
-        return WarpedBottom(warp_skirt(bottom, shape, waist_y, hem_y), waist_y)
+        return WarpedBottom(warp_skirt(bottom, shape, waist_y, hem_y), waist_y, has_legs=False)
     hem_rows = tuple(max(_compute_trouser_hem_y(shape, side, bottom.hem_level), min_hem_y) for side in SIDES)
     # The foot that is lower in the photo is nearer to the camera.
     sides = sorted(SIDES, key=lambda side: hem_rows[side])
     far_leg, near_leg = (warp_trouser_leg(bottom, shape, side, waist_y, hem_rows[side]) for side in sides)
     legs = [_shade_inseam(far_leg, near_leg, shape), near_leg]
-    return WarpedBottom(_close_slits(composite_layers(legs)), waist_y)
+    return WarpedBottom(_close_slits(composite_layers(legs)), waist_y, has_legs=True)
 
 
 def _close_slits(trousers: Layer) -> Layer:
@@ -69,7 +71,7 @@ def _close_slits(trousers: Layer) -> Layer:
 
 def _shade_inseam(leg: Layer, other_leg: Layer, shape: BodyShape) -> Layer:
     depths = (np.arange(leg.box.top, leg.box.bottom) - shape.crotch[1]) / shape.torso_length
-    strengths = INSEAM_SHADOW_STRENGTH * smoothstep(0, INSEAM_SHADOW_FADE_LENGTH, depths)[:, None]
+    strengths = INSEAM_SHADOW_STRENGTH * smoothstep(*INSEAM_SHADOW_RAMP, depths)[:, None]
     nearness = np.minimum(blur_image(other_leg.crop_to(leg.box).alpha, INSEAM_SHADOW_SIGMA_PIXELS), 0.5)
     return Layer(shade_pixels(leg.pixels, 1 - strengths * nearness, INSEAM_INTERREFLECTION), leg.box)
 

@@ -1,6 +1,6 @@
 """Builds the mesh that takes a bodice's front from its photo to the body. Lengths are in torso lengths."""
 
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 
 import numpy as np
 
@@ -10,9 +10,16 @@ from vision.garment.outline import create_edges
 from vision.garment.parts import Bodice
 from vision.geometry import interpolate_points
 from vision.raster import smoothstep
-from vision.warp.fit import OUTWARD, compute_level_y, drape_edges
+from vision.warp.fit import OUTWARD, drape_edges
 from vision.warp.mesh import Mesh
 from vision.warp.print_area import straighten_print_area
+from vision.warp.trunk_rows import (
+    MAX_ARMPIT_OFFSET,
+    MIN_SKIRT_LEVEL,
+    SHOULDER_EASE_SHARE,
+    place_trunk_rows,
+    subdivide_trunk,
+)
 from vision.warp.tube import (
     COLUMN_OFFSETS,
     EDGE_FORESHORTENING,
@@ -27,30 +34,14 @@ from vision.warp.yoke import COLLAR_ROW_HEIGHTS, compute_neckline_pull, fit_coll
 CHEST_ROW_SHARES = np.linspace(0, 1, 8, endpoint=False)[:, None, None]
 SHOULDER_ROW = len(COLLAR_ROW_HEIGHTS)
 ARMPIT_ROW = SHOULDER_ROW + len(CHEST_ROW_SHARES)
-# Fabric rests on the shoulders, so it keeps only this share of its ease there.
-SHOULDER_EASE_SHARE = 0.5
-# The garment's armpit is within this distance of the body's; moving it affects the side seam
-# this far down, but never the hem.
-MAX_ARMPIT_OFFSET = 0.05
+# Moving the armpit affects the side seam this far down, but never the hem.
 ARMPIT_SHIFT_LENGTH = 0.6
 # The chest continues this far behind the arm, over this length.
 ARMHOLE_EASE = 0.012
 ARMHOLE_EASE_LENGTH = 0.2
-# Range of the ratio of horizontal to vertical scale that is left to the wrap round the body.
-MIN_PREFERRED_WRAP = 0.85
-MAX_PREFERRED_WRAP = 1.1
-# Range of the chest's vertical scale, per mean vertical scale. The rows near the hem make up the difference.
-MIN_CHEST_SCALE = 0.84
-MAX_CHEST_SCALE = 1.25
-HEM_CORRECTION_EXPONENT = 2.5
 TOP_STIFFNESS = 0.6
 SKIRT_STIFFNESS = 0.9
-MIN_SKIRT_LEVEL = 1.4
-SKIRT_ROWS_PER_LEVEL = 18
 MIN_SKIRT_SCALE_PER_CHEST_SCALE = 0.85
-# A waist is shaped below this share of the chest width; it moves by at most this share of its depth.
-MAX_SHAPED_WAIST_SHARE = 0.96
-MAX_WAIST_SHIFT_SHARE = 0.35
 # A top hangs straight from the chest, however its hem spreads on a bed or in perspective.
 MAX_TOP_FLARE = 1.1
 # Seen from above, a hem is the front of an ellipse with this depth per radius.
@@ -60,6 +51,8 @@ HEM_SAG_LEVELS = (0.55, 0.95)
 HEM_CURVE_DEPTH_PER_CHEST_WIDTH = 0.12
 # The hem of a spread skirt is an arc round the point where its sides would meet.
 FLARE_SAG_PER_SLOPE = 0.7
+MAX_CORNER_SAG_RATIO = 1.3
+WIDTH_SAMPLE_STEP = 4
 MAX_PLACKET_OFFSET_PER_CHEST_WIDTH = 0.035
 
 
@@ -84,10 +77,10 @@ class TorsoFit:
 
 def fit_torso(bodice: Bodice, shape: BodyShape, ease: float, max_neckline_y: float) -> TorsoFit:
     """`ease` is the distance between body and fabric in pixels."""
-    bodice = _subdivide_trunk(bodice)
+    bodice = subdivide_trunk(bodice)
     chest_edges = shape.compute_edges(shape.armpits[:, 1].mean() + MAX_ARMPIT_OFFSET * shape.torso_length)
     horizontal_scale = float(np.ptp(chest_edges) + 2 * (ease + ARMHOLE_EASE * shape.torso_length)) / bodice.chest_width
-    rows, vertical_scale = _place_trunk_rows(bodice, shape, horizontal_scale, ease)
+    rows, vertical_scale = place_trunk_rows(bodice, shape, horizontal_scale, ease)
     source_offsets = compute_wrap_offsets(horizontal_scale / vertical_scale)
 
     shoulders = fit_shoulder_row(bodice, shape, source_offsets, SHOULDER_EASE_SHARE * ease)
@@ -111,16 +104,6 @@ def fit_torso(bodice: Bodice, shape: BodyShape, ease: float, max_neckline_y: flo
     )
 
 
-def _subdivide_trunk(bodice: Bodice) -> Bodice:
-    """Give a long garment as many rows per length as a top has, or the drape would smooth its waist away."""
-    if bodice.hem_level < MIN_SKIRT_LEVEL:
-        return bodice
-    rows = bodice.side_edges[0, :, 1]
-    new_rows = np.linspace(rows[0], rows[-1], round(SKIRT_ROWS_PER_LEVEL * bodice.hem_level))
-    side_edges = np.stack([interpolate_points(new_rows, rows, edge) for edge in bodice.side_edges])
-    return replace(bodice, side_edges=side_edges)
-
-
 def _span_trunk(bodice: Bodice, offsets: FloatArray) -> Points:
     """Return the source grid below the armpits. It follows the hem, and the fastening of a turned garment."""
     rows, hem_half_width = bodice.side_edges[0, :, 1], np.ptp(bodice.side_edges[:, -1, 0]) / 2
@@ -142,42 +125,15 @@ def _measure_flare_sag(bodice: Bodice) -> float:
         return 0
     left_edge, right_edge = bodice.side_edges[:, bodice.side_edges.shape[1] // 3 :]
     slope = np.polyfit(left_edge[:, 1], (right_edge[:, 0] - left_edge[:, 0]) / 2, 1)[0]
-    return max(min(bodice.hem_sag, FLARE_SAG_PER_SLOPE * float(slope)), 0)
+    # An arc is steepest at its ends, which `hem_sag` leaves out.
+    widths = bodice.front.alpha[:, ::WIDTH_SAMPLE_STEP].sum(axis=1) * WIDTH_SAMPLE_STEP
+    corner_sag = (bodice.hem_y - bodice.front.box.top - widths.argmax()) / (widths.max() / 2)
+    sag = np.clip(corner_sag, bodice.hem_sag, MAX_CORNER_SAG_RATIO * bodice.hem_sag)
+    return float(max(min(sag, FLARE_SAG_PER_SLOPE * slope), 0))
 
 
 def _stack_rows(collar_rows: Points, shoulder_row: Points, trunk_rows: Points) -> Points:
     return np.vstack([collar_rows, shoulder_row + CHEST_ROW_SHARES * (trunk_rows[0] - shoulder_row), trunk_rows])
-
-
-def _place_trunk_rows(
-    bodice: Bodice, shape: BodyShape, horizontal_scale: float, ease: float
-) -> tuple[FloatArray, float]:
-    """Return the y of each row from the armpits to the hem, and the vertical scale of the chest.
-
-    The chest takes more or less than its share of the length, so that a print there keeps its proportions.
-    """
-    neck_y = shape.neck_points[:, 1].mean() - SHOULDER_EASE_SHARE * ease
-    depths = bodice.side_edges[0, :, 1] - bodice.neck_y
-    mean_scale = (compute_level_y(shape, bodice.hem_level) - neck_y) / depths[-1]
-    scale = np.clip(mean_scale, horizontal_scale / MAX_PREFERRED_WRAP, horizontal_scale / MIN_PREFERRED_WRAP)
-    scale = np.clip(scale, MIN_CHEST_SCALE * mean_scale, MAX_CHEST_SCALE * mean_scale)
-    rows = neck_y + depths * (scale + (mean_scale - scale) * np.abs(depths / depths[-1]) ** HEM_CORRECTION_EXPONENT)
-    armpit_y, max_offset = shape.armpits[:, 1].min(), MAX_ARMPIT_OFFSET * shape.torso_length
-    # Straps can be shortened, so without sleeves the armpits are not far below the body's either.
-    first_row = np.clip(rows[0], armpit_y - max_offset, np.inf if bodice.sleeves else armpit_y + max_offset)
-    rows += (first_row - rows[0]) * np.linspace(1, 0, len(rows)) ** 2
-    return _align_waist(bodice, shape, rows), float(scale)
-
-
-def _align_waist(bodice: Bodice, shape: BodyShape, rows: FloatArray) -> FloatArray:
-    """Move the narrowest row of a shaped dress or coat towards the body's waist."""
-    widths = bodice.side_edges[1, :, 0] - bodice.side_edges[0, :, 0]
-    waist_row = 1 + int(widths[1 : len(rows) // 2].argmin())
-    if bodice.hem_level < MIN_SKIRT_LEVEL or widths[waist_row] > MAX_SHAPED_WAIST_SHARE * widths[0]:
-        return rows
-    max_shift = MAX_WAIST_SHIFT_SHARE * (rows[waist_row] - rows[0])
-    shift = np.clip(shape.waist_y - rows[waist_row], -max_shift, max_shift)
-    return rows + np.interp(np.arange(len(rows)), [0, waist_row, len(rows) - 1], [0, shift, 0])
 
 
 def _fit_trunk_rows(bodice: Bodice, shape: BodyShape, rows: FloatArray, ease: float) -> Points:
@@ -193,7 +149,7 @@ def _fit_trunk_rows(bodice: Bodice, shape: BodyShape, rows: FloatArray, ease: fl
     eases = ease + armhole_ease * smoothstep(ARMHOLE_EASE_LENGTH, 0, depths)
     body_edges = np.diagonal(shape.compute_edges(side_rows), axis1=1, axis2=2) + eases[:, None] * OUTWARD
     edges = create_edges(_drape_trunk(bodice, shape, rows, body_edges), rows)
-    kept_sag = bodice.hem_sag - _measure_flare_sag(bodice)
+    kept_sag = bodice.hem_sag - min(_measure_flare_sag(bodice), max(bodice.hem_sag, 0))
     missing_sag = np.clip(HEM_SAG - kept_sag, 0, 2 * HEM_SAG) * smoothstep(*HEM_SAG_LEVELS, bodice.hem_level)
     target = span_edges(edges, COLUMN_OFFSETS) + compute_sag(edges, missing_sag * np.linspace(0, 1, len(rows)) ** 2)
     target[..., 1] += side_shifts[:, (COLUMN_OFFSETS > 0).astype(int)] * COLUMN_OFFSETS**4

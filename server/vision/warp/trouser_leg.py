@@ -31,7 +31,7 @@ CROTCH_DROP = 0.02
 # Distances below the crotch over which the outer edge, the inner edge and the shading pass from hips to leg.
 THIGH_BLEND_LENGTH = 0.3
 INSEAM_BLEND_LENGTH = 0.15
-LEG_SEPARATION_RANGE = (-0.08, 0.25)
+LEG_SEPARATION_RANGE = (-0.1, 0.18)
 # Loose fabric hangs straighter than the leg inside it.
 HANG_SMOOTHING_ROWS = 7
 FLY_OVERLAP_PIXELS = 1
