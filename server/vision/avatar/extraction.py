@@ -5,10 +5,10 @@ from itertools import product
 import numpy as np
 
 from vision.arrays import FloatArray, Mask
-from vision.avatar.matte import MIXED_EDGE_RANGE
+from vision.avatar.matte import MIXED_EDGE_RANGE, draw_smooth_contours
 from vision.geometry import EPSILON
 from vision.layer import CANVAS, Box, Layer
-from vision.raster import blur_image, compute_inner_distance, erode_mask, fill_unknown, smooth_outline, smoothstep
+from vision.raster import blur_image, compute_inner_distance, erode_mask, fill_unknown, smoothstep
 
 # In pixels.
 CROP_MARGIN = 12
@@ -45,7 +45,7 @@ def extract_part(person: Layer, mask: np.ndarray, hidden: np.ndarray | None = No
     else:
         colour, alpha = (
             _fill_hidden(colour, purity, extent[crop]),
-            smooth_outline(extent[crop], COMPLETED_OUTLINE_SIGMA),
+            draw_smooth_contours(extent[crop], COMPLETED_OUTLINE_SIGMA),
         )
     return Layer.from_colour(np.clip(colour, 0, 1), alpha, box).trim_margins()
 
@@ -58,7 +58,7 @@ def compute_purity(mask: np.ndarray, is_person: np.ndarray) -> Mask:
 def soften_boundary(mask: np.ndarray, is_person: np.ndarray) -> Mask:
     """Antialias the boundary between `mask` and the rest of the person; the outline is left to the matte."""
     is_nearer = compute_inner_distance(~(mask & is_person)) < compute_inner_distance(mask | ~is_person)
-    return smooth_outline(is_nearer, OUTLINE_SIGMA)
+    return draw_smooth_contours(is_nearer, OUTLINE_SIGMA)
 
 
 def _fill_hidden(colour: FloatArray, purity: Mask, extent: np.ndarray) -> FloatArray:
