@@ -12,6 +12,8 @@ from vision.render.fitting import FittedOutfit
 from vision.warp.ankle import measure_leg_on_rows
 
 HEM_SHADOW_STRENGTH = 0.6
+# Photographed skin already has the shadow of a kept hem.
+KEPT_HEM_SHADOW_STRENGTH = 0.3
 # Beyond its contact shadow, a hem keeps this share of the ambient light from what is just below it.
 HEM_OCCLUSION = 0.2
 HEM_OCCLUSION_REACH = 0.055
@@ -21,6 +23,8 @@ KEPT_HEM_OVERLAP = 0.035
 # Above a new shoe, this much of a photographed shin is modelled, so that it meets the shoe's opening.
 MODELLED_SHIN_LENGTH = 0.2
 SHIN_FADE_LENGTH = 0.1
+# Above the fade, the shin may leave the model's outline along a parabola, by this many columns per squared row.
+SHIN_RELEASE_RATE = 0.006
 MAX_SLIVER_PIXELS = 2.5
 LEG_FADE_PIXELS = 8
 # The width of a trouser leg is measured this far above its hem.
@@ -33,7 +37,7 @@ def create_bottom_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
     if outfit.replaces_lower:
         layer = outfit.bottom.layer if outfit.bottom else Layer.create_empty()
         return Piece(layer, Material.BOTTOM, HEM_SHADOW_STRENGTH)
-    shadow_strength = HEM_SHADOW_STRENGTH if outfit.shoes else 0
+    shadow_strength = KEPT_HEM_SHADOW_STRENGTH if outfit.shoes else 0
     return Piece(body.render_original_lower(), Material.KEPT_FABRIC, shadow_strength)
 
 
@@ -74,8 +78,12 @@ def _continue_photographed_leg(body: PosedBody, hem_y: float, side: int) -> tupl
     leg = keep_rows_below(body.render_leg(side), max(hem_y - KEPT_HEM_OVERLAP * shape.torso_length, join_y - 2 * fade))
     leg = leg.apply_mask(smoothstep(join_y - 2 * fade, join_y - fade, np.arange(leg.box.top, leg.box.bottom)[:, None]))
     rows, columns = np.ogrid[skin.box.top : skin.box.bottom, skin.box.left : skin.box.right]
-    is_own = np.argmin([np.abs(columns - measure_leg_on_rows(each, rows)[0]) for each in shape.legs], axis=0) == side
-    return leg, skin.apply_mask(is_own * smoothstep(join_y, join_y - fade, rows))
+    sections = [measure_leg_on_rows(each, rows) for each in shape.legs]
+    distances = np.abs([columns - centres for centres, _ in sections])
+    # Skin that faded out beside the modelled leg would be a translucent fringe.
+    radii = sections[side][1] + SHIN_RELEASE_RATE * np.maximum(join_y - fade - rows, 0) ** 2
+    opacity = smoothstep(0.5, -1, distances[side] - radii) * smoothstep(join_y, join_y - fade, rows)
+    return leg, skin.apply_mask((distances.argmin(axis=0) == side) * opacity)
 
 
 def _get_leg_cover(body: PosedBody, outfit: FittedOutfit) -> Layer:
