@@ -28,6 +28,7 @@ TOE_HEIGHT = 0.15
 HEM_REACH = 0.15
 MIN_HEM_ODDS = 6
 MIN_HEM_CONTRAST = 12  # in CIELAB
+MAX_HEM_COLOURED_SHARE = 0.2  # of the toe
 HEM_SMOOTHING_PIXELS = 2
 FULL_TURNOUT_OFFSET = 0.09
 OPENING_DEPTH = 0.06
@@ -111,8 +112,8 @@ def _remove_hem(figure: Figure, label_map: np.ndarray, mask: np.ndarray) -> np.n
     toe = mask & (figure.levels > figure.convert_to_level(np.array(Box.from_mask(mask).bottom)) - TOE_HEIGHT)
     if not hem.any():
         return mask
-    hem_colour, toe_colour = (np.median(figure.lab_image[samples], axis=0) for samples in (hem, toe))
-    if np.linalg.norm(hem_colour - toe_colour) < MIN_HEM_CONTRAST:
+    contrasts = np.linalg.norm(figure.lab_image[toe] - np.median(figure.lab_image[hem], axis=0), axis=1)
+    if (contrasts < MIN_HEM_CONTRAST).sum() > MAX_HEM_COLOURED_SHARE * len(contrasts):
         return mask
     odds = figure.colours.compute_likelihood(hem) / figure.colours.compute_likelihood(toe)
     is_hem = (blur_image(odds > MIN_HEM_ODDS, HEM_SMOOTHING_PIXELS) > 0.5) & (label_map == Region.SHOES) & ~toe

@@ -6,6 +6,7 @@ import cv2
 import numpy as np
 
 from vision.arrays import FloatArray
+from vision.avatar.cloth_outline import select_rows
 from vision.avatar.extraction import extract_part
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
@@ -54,13 +55,15 @@ class FootCutout:
 def build_photographed_foot(subject: Subject, side: int) -> Layer:
     """Return the foot as it shows below the photographed clothes."""
     region, torso_length = subject.measurement.feet[side], subject.measurement.shape.torso_length
+    # A hem may leave too little of a shoe for a foot region, or cut a piece off it.
+    left, right = subject.measurement.feet
+    is_own_side = (np.arange(CANVAS.right) > (left.ankle[0] + right.ankle[0]) / 2) == side
+    pieces = (subject.label_map == Region.SHOES) & ~left.mask & ~right.mask & is_own_side
     if region.opening is None:
-        # A hem may leave too little of a shoe for a foot region, or cut a piece off it.
-        left, right = subject.measurement.feet
-        is_own_side = (np.arange(CANVAS.right) > (left.ankle[0] + right.ankle[0]) / 2) == side
-        mask = region.mask | (subject.label_map == Region.SHOES) & ~left.mask & ~right.mask & is_own_side
+        mask = region.mask | pieces
     else:
-        mask = _remove_floor_shadow(region.mask, torso_length)
+        pieces = keep_seeded_components(pieces, dilate_mask(region.mask, 1) & select_rows(bottom=region.ankle[1]))
+        mask = _remove_floor_shadow(region.mask, torso_length) | pieces
     return extract_part(subject.person, mask, dilate_mask(mask, 2) & subject.figure.silhouette)
 
 

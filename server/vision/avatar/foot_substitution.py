@@ -62,10 +62,8 @@ def select_movable_foot(subject: Subject, own_feet: Sequence[FootCutout | None])
     movable_feet = [
         _assign_side(foot, side) for side in SIDES if (foot := own_feet[side]) and _is_movable(subject, foot, side)
     ]
-    max_width = MAX_FRONTAL_WIDTH * subject.measurement.shape.torso_length
-    frontal_feet = [foot for foot in movable_feet if foot.layer.box.shape[1] < max_width]
     # In a stride, the nearer foot is flat on the floor.
-    return max(frontal_feet or movable_feet, key=lambda foot: foot.layer.box.bottom, default=None)
+    return max(movable_feet, key=lambda foot: foot.layer.box.bottom, default=None)
 
 
 def _assign_side(foot: FootCutout, side: int) -> FootCutout:
@@ -81,7 +79,7 @@ def _is_movable(subject: Subject, foot: FootCutout, side: int) -> bool:
     _, knee, ankle = shape.legs[side].joints
     height, width = foot.layer.box.shape
     return bool(
-        width < MAX_TURNED_WIDTH * shape.torso_length
+        width < MAX_FRONTAL_WIDTH * shape.torso_length
         and height > MIN_MOVABLE_HEIGHT_PIXELS
         and abs(compute_angle(ankle - knee)) < MAX_MOVABLE_TILT_RADIANS
     )

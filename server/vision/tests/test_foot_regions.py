@@ -92,3 +92,9 @@ def test_grey_boot_that_is_labelled_as_skin_is_not_a_bare_ankle():
     shaft = ([(315, 800), (345, 800), (345, 900), (315, 900)], Region.SKIN, (140, 138, 136))
 
     assert not find_left_foot(shaft, SHOE).has_bare_ankle
+
+
+def test_shoe_with_panels_in_the_colour_of_the_trousers_stays_whole():
+    panel = ([(335, 900), (350, 900), (352, 945), (330, 970), (315, 970)], Region.SHOES, DENIM)
+
+    assert find_left_foot(TROUSER_LEG, SHOE, panel).mask[915, 343]

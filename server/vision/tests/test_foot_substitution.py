@@ -88,3 +88,11 @@ def test_averaging_keeps_a_seam_that_lies_on_different_rows():
     texture = average_feet(images, np.array([(10, 10), (130, 10), (130, 150), (10, 150)]), FootKind.LEATHER)
 
     assert texture[80, 70, 0] < 0.65
+
+
+def test_foot_that_is_seen_from_the_side_does_not_stand_in_for_the_other():
+    subject = load_subject("figure_1")
+    foot = cut_out_foot(subject, 0)
+    box = replace(foot.layer.box, left=foot.layer.box.right - round(0.4 * subject.measurement.shape.torso_length))
+
+    assert select_movable_foot(subject, [replace(foot, layer=foot.layer.crop_to(box)), None]) is None
