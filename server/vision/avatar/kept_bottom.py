@@ -21,7 +21,6 @@ from vision.avatar.hand_shadows import select_hand_shadows
 from vision.avatar.overhangs import select_overhangs
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
-from vision.avatar.trouser_hems import select_hem_notches
 from vision.body.shape import BodyShape
 from vision.layer import CANVAS, CANVAS_HEIGHT, CANVAS_WIDTH, Layer
 from vision.raster import (
@@ -79,8 +78,6 @@ def build_kept_bottom(subject: Subject, lower: np.ndarray, behind_arms: np.ndarr
     notches = select_side_notches(hidden_cloth, shape) & ~legs
     hidden_cloth |= notches
     cloth &= hidden_cloth
-    for foot in (left_foot, right_foot):
-        hidden_cloth |= select_hem_notches(subject.figure, cloth, foot.mask)
     hidden_legs = is_covered & select_rows(hem_y - EASE_WINDOW) | dilate_mask(legs, OVERLAP) & silhouette
     cloth &= ~dilate_mask(top & select_rows(shape.hip_centre[1] - WAISTBAND_HEIGHT), HEM_SHADOW_REACH)
     cloth &= ~under_tails & ~select_hand_shadows(subject.figure, cloth, behind_arms)

@@ -6,6 +6,7 @@ import numpy as np
 
 from vision.arrays import FloatArray, RgbImage
 from vision.avatar.arm_shadows import relabel_arm_shadows
+from vision.avatar.clothing_labels import repair_clothing_labels
 from vision.avatar.colour_model import convert_to_lab
 from vision.avatar.figure import Figure
 from vision.avatar.finger_gaps import open_finger_gaps
@@ -41,6 +42,7 @@ def describe_subject(framed: FramedPerson) -> Subject:
     label_map = _label_pixels(framed, classes)
     figure = Figure(convert_to_lab(framed.photo), label_map != Region.BACKGROUND, framed.landmarks)
     label_map = relabel_arm_shadows(figure, label_map)
+    figure, label_map = repair_clothing_labels(figure, label_map, is_one_piece(figure, classes))
     return Subject(
         photo=framed.photo,
         figure=figure,

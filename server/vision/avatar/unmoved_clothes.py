@@ -7,11 +7,10 @@ from vision.avatar.cloth_outline import OVERLAP, select_body_width, select_rows
 from vision.avatar.extraction import extract_part
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
-from vision.avatar.trouser_hems import select_hem_notches
 from vision.body.parts import UnmovedClothes
 from vision.body.shape import SIDES
-from vision.layer import CANVAS, Layer, composite_layers
-from vision.raster import dilate_mask, erode_mask, keep_seeded_components
+from vision.layer import CANVAS, Layer
+from vision.raster import dilate_mask, erode_mask, keep_seeded_components, smooth_outline
 from vision.render.coverage import create_coverage_zone
 
 # From the waist: the rows in which the photo's own bare midriff may stay.
@@ -25,11 +24,11 @@ MAX_HIDDEN_FOREARM_SHARE = 0.18
 # In squared torso lengths. A hand in a pocket shows less skin.
 MIN_HAND_AREA = 0.013
 FOREARM_REACH = 0.1
-# Below the waist, to which the sleeve of a bent arm hangs.
-CUFF_DEPTH = 0.15
+# Depths below the waist, and how far the sleeve of a dress reaches from the bones of the arm at each.
+DRESS_SLEEVE_REACHES = ((-0.05, 0.15, 0.4), (0.2, 0.09, 0.0))
 # The head's layers have the better outline, so hair is left to them this far from the backdrop.
 HAIR_INSET_PIXELS = 6
-HEM_SAMPLE_REACH_PIXELS = 40
+MIN_BOTTOM_RADIUS_PIXELS = 4
 
 
 def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
@@ -52,13 +51,13 @@ def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
     is_top = (label_map == Region.UPPER) | (label_map != Region.LOWER) & (trunk | ~below_waist)
     if subject.is_one_piece:
         is_top |= select_rows(bottom=shape.hip_centre[1])
-    top = whole & is_top & ~arms
+    top = keep_seeded_components(whole & is_top | arms, trunk | is_head) & ~arms
     layer = extract_part(subject.person, top | arms)
     tail = extract_part(
         subject.person, top & trunk & select_rows(shape.waist_y + MIDRIFF_RANGE[0] * shape.torso_length), trunk
     )
     return UnmovedClothes(
-        whole=composite_layers([extract_part(subject.person, whole), _build_level_hems(subject)]),
+        whole=extract_part(subject.person, whole),
         legs=extract_part(subject.person, legs, dilate_mask(legs, OVERLAP) & whole),
         top=_crop_to_mask(layer, dilate_mask(top, OVERLAP) | trunk & ~below_waist),
         tail=_crop_to_mask(tail, ~erode_mask(top, OVERLAP) & dilate_mask(label_map == Region.LOWER, OVERLAP)),
@@ -66,14 +65,6 @@ def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
         shows_hands=all(_is_hand_in_view(subject, side) for side in SIDES),
         hides_forearm=any(_is_forearm_behind_bottom(subject, side) for side in SIDES),
     )
-
-
-def _build_level_hems(subject: Subject) -> Layer:
-    """Paint the notches that the old shoes leave in the trouser hems."""
-    cloth = subject.label_map == Region.LOWER
-    left, right = (select_hem_notches(subject.figure, cloth, foot.mask) for foot in subject.measurement.feet)
-    hems = extract_part(subject.person, cloth & dilate_mask(left | right, HEM_SAMPLE_REACH_PIXELS), left | right)
-    return _crop_to_mask(hems, dilate_mask(left | right, OVERLAP))
 
 
 def _has_bare_trunk(subject: Subject) -> bool:
@@ -88,8 +79,12 @@ def _select_arms(subject: Subject) -> np.ndarray:
     figure, measurement, label_map = subject.figure, subject.measurement, subject.label_map
     is_beside_torso = ~select_body_width(measurement.shape, OVERLAP) & select_rows(bottom=measurement.shape.waist_y)
     above_hips = select_rows(bottom=measurement.shape.hip_centre[1])
-    cuff_y = measurement.shape.waist_y + CUFF_DEPTH * measurement.shape.torso_length
-    is_beside_waist = ~select_body_width(measurement.shape, OVERLAP) & select_rows(bottom=cuff_y)
+    dress_beside_body = subject.dress_skirt & ~select_body_width(measurement.shape, OVERLAP)
+    depths = figure.levels - figure.convert_to_level(np.array(measurement.shape.waist_y))
+    dress_sleeve_reach = np.interp(depths, *DRESS_SLEEVE_REACHES)
+    lower = label_map == Region.LOWER
+    bottom = keep_seeded_components(erode_mask(lower, MIN_BOTTOM_RADIUS_PIXELS), figure.select_spine(SLEEVE_REACH))
+    off_bottom = lower & ~dilate_mask(bottom, 2 * MIN_BOTTOM_RADIUS_PIXELS)
     arms = np.any([*measurement.skin.arms, *measurement.sleeves], axis=0)
     for side in SIDES:
         bones = figure.landmarks.get_arm(side)
@@ -97,7 +92,9 @@ def _select_arms(subject: Subject) -> np.ndarray:
         arms |= figure.select_stroke(bones, HAND_REACH) & (label_map == Region.UPPER)
         # A cuff can be parsed as skin, and the sleeve of a dress as its skirt.
         arms |= figure.select_stroke(bones, FOREARM_REACH) & ((label_map == Region.SKIN) & above_hips)
-        arms |= figure.select_stroke(bones, SLEEVE_REACH) & subject.dress_skirt & is_beside_waist
+        arms |= dress_beside_body & (figure.compute_distance_to(figure.select_stroke(bones)) < dress_sleeve_reach)
+        # A watch can be parsed as the bottom.
+        arms |= figure.select_stroke(bones, FOREARM_REACH) & off_bottom
         arms |= figure.select_hand(side, HAND_REACH / 2) & (label_map == Region.SKIN)
     # A bare thigh that a hand touches may have been given to the arm.
     is_near_legs = figure.compute_distance_to(measurement.skin.legs[0] | measurement.skin.legs[1]) < FOREARM_REACH
@@ -122,4 +119,4 @@ def _is_forearm_behind_bottom(subject: Subject, side: int) -> bool:
 
 
 def _crop_to_mask(layer: Layer, mask: np.ndarray) -> Layer:
-    return layer.apply_mask(mask[layer.box.get_slices(CANVAS)]).trim_margins()
+    return layer.apply_mask(smooth_outline(mask[layer.box.get_slices(CANVAS)])).trim_margins()

@@ -5,17 +5,12 @@ from dataclasses import replace
 from vision.body.parts import Body, PhotographedArm
 from vision.layer import Layer
 from vision.presets import Pose
-from vision.render.kept_hems import trim_shoe_remnants
 from vision.render.outfit import Outfit
 
 
 def select_body(body: Body, outfit: Outfit, pose: Pose) -> Body:
-    """A new bottom gets the adjusted stance, and a kept one gets clean hems above new shoes."""
-    body = _select_unmoved_layers(body.apply_stance() if outfit.replaces_lower else body, outfit, pose)
-    if outfit.replaces_lower or not outfit.shoe:
-        return body
-    lower = trim_shoe_remnants(body.clothes.lower, body.feet, body.shape)
-    return replace(body, clothes=replace(body.clothes, lower=lower))
+    """A new bottom gets the adjusted stance."""
+    return _select_unmoved_layers(body.apply_stance() if outfit.replaces_lower else body, outfit, pose)
 
 
 def _select_unmoved_layers(body: Body, outfit: Outfit, pose: Pose) -> Body:

@@ -11,10 +11,11 @@ from vision.avatar.feet import FootRegion
 from vision.avatar.leg_fitting import fit_legs
 from vision.avatar.regions import Region
 from vision.avatar.unmoved_clothes import build_unmoved_clothes
-from vision.layer import CANVAS
+from vision.layer import CANVAS, Box, Layer
 from vision.presets import Pose, RenderOptions
 from vision.raster import erode_mask
 from vision.render.body_selection import select_body
+from vision.render.clipping import keep_rows_above
 from vision.render.figure import Material
 from vision.render.outfit import create_outfit
 from vision.render.pipeline import render_figure
@@ -109,3 +110,37 @@ def test_ankle_lies_inside_the_cuff_of_the_trousers():
     leg, _ = fit_legs(subject.figure, (no_skin, no_skin), feet, shape.compute_edges(shape.hip_centre[1]), 260)
 
     assert leg.compute_centres(1)[0] - feet[0].ankle[0] == pytest.approx(22, abs=1)
+
+
+def test_watch_that_is_parsed_as_the_bottom_stays_on_the_arm():
+    subject = load_subject("figure_1")
+    column, row = np.round(subject.figure.landmarks.get_arm(0)[2]).astype(int)
+    label_map = subject.label_map.copy()
+    label_map[row - 10 : row, column - 10 : column + 10] = Region.LOWER
+
+    unmoved = build_unmoved_clothes(relabel_subject(subject, label_map))
+
+    assert unmoved.arms.crop_to(CANVAS).alpha[row - 5, column] > 0.99
+
+
+def test_bag_that_is_parsed_as_the_top_does_not_float_beside_a_new_bottom():
+    subject = load_subject("figure_1")
+    label_map = subject.label_map.copy()
+    label_map[680:720, 200:240] = Region.UPPER
+
+    assert build_unmoved_clothes(relabel_subject(subject, label_map)).top.box.bottom < 680
+
+
+def test_shin_that_is_wider_than_the_modelled_leg_has_no_translucent_fringe():
+    avatar = load_avatar("figure_1")
+    column, row = np.round(avatar.body.shape.legs[0].joints[2]).astype(int)
+    box = Box(column - 40, row - 200, column + 40, row)
+    unmoved = avatar.body.clothes.unmoved
+    shin = Layer.from_colour(np.array([0.8, 0.6, 0.5]), np.ones(box.shape), box)
+    unmoved = replace(unmoved, whole=keep_rows_above(unmoved.whole, box.top), legs=shin)
+    body = replace(avatar.body, clothes=replace(avatar.body.clothes, unmoved=unmoved))
+
+    figure = render_figure(replace(avatar, body=body), [load_garment(*SHOES)], RenderOptions())
+
+    alpha = figure.layer.crop_to(replace(box, bottom=row - 40)).alpha
+    assert ((alpha > 0.1) & (alpha < 0.9)).sum(axis=1).max() <= 6
