@@ -79,7 +79,7 @@ def add_backdrop_evidence(image: RgbImage, mask_logits: FloatArray) -> FloatArra
     if not background.any() or not garment.any():
         return logits
     colours = blur_image(image, NOISE_SIGMA_PIXELS)
-    backdrop = _estimate_backdrop(colours, background)
+    backdrop = estimate_backdrop(colours, background)
     if np.median(sum_squares(colours - backdrop)[background]) > MAX_PLAIN_RESIDUAL**2:
         return logits
 
@@ -94,7 +94,7 @@ def add_backdrop_evidence(image: RgbImage, mask_logits: FloatArray) -> FloatArra
     return logits + evidence
 
 
-def _estimate_backdrop(colours: FloatArray, background: np.ndarray) -> FloatArray:
+def estimate_backdrop(colours: FloatArray, background: np.ndarray) -> FloatArray:
     """Return the smoothed colours of `background`, continued behind the garment."""
     shape = tuple(max(size // MODEL_STRIDE, 1) for size in background.shape)
     is_known = resize_image(background.astype(np.float32), shape) > 0.99

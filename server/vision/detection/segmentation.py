@@ -1,12 +1,13 @@
 """Background removal."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import cv2
 import numpy as np
 
 from vision.arrays import FloatArray, RgbaImage, RgbImage
 from vision.detection.backdrop import add_backdrop_evidence
+from vision.detection.gaps import clear_gaps
 from vision.detection.garment_types import GarmentType
 from vision.detection.margins import is_tight_shop_photo, run_segmenter_with_margin
 from vision.detection.matting import (
@@ -18,6 +19,7 @@ from vision.detection.matting import (
     scale_shape,
 )
 from vision.detection.network import Prediction, run_segmenter
+from vision.detection.soles import add_pale_soles
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.layer import Box
 from vision.raster import blur_image, dilate_mask, resize_image
@@ -28,6 +30,8 @@ MIN_TRANSPARENT_RATIO = 0.03
 HALF_OPAQUE_ALPHA = 128
 ANTIALIASING_WIDTH_PIXELS = 2
 CROP_MARGIN_RATIO = 0.08
+# The crop of a shoe extends further down, to include a pale sole that the first pass missed.
+SOLE_HEIGHT_RATIO = 0.05
 CONTRAST_PERCENTILES = (0.5, 99.5)
 # In 8-bit levels.
 MIN_TONAL_RANGE = 150
@@ -92,6 +96,10 @@ def combine_mask_logits(detail: FloatArray, mirrored: FloatArray, overview: Floa
     return logits + blur_image(overview_votes - votes, VOTE_SIGMA_CELLS)
 
 
+def _is_shoe(prediction: Prediction) -> bool:
+    return list(GarmentType)[prediction.type_logits.argmax()] == GarmentType.SHOES
+
+
 def segment_photo(image: RgbImage) -> Segmentation:
     """Locate the garment in the whole photo, then segment a crop of it, plain and mirrored."""
     reduced = shrink_image(image, REGION_SIDE_PIXELS)
@@ -103,6 +111,8 @@ def segment_photo(image: RgbImage) -> Segmentation:
         overview = run_pass(reduced)
         mask = estimate_mask(reduced, overview.mask_logits)
     bounds = find_garment_bounds(resize_image(mask, image.shape) > 0.5)
+    if _is_shoe(overview):
+        bounds = replace(bounds, bottom=bounds.bottom + round(SOLE_HEIGHT_RATIO * max(bounds.shape)))
     crop = shrink_image(crop_image(image, bounds, CROP_MARGIN_RATIO), OUTLINE_SIDE_PIXELS)
     enhanced = stretch_contrast(crop)
     mirrored = run_pass(np.fliplr(enhanced))
@@ -111,10 +121,13 @@ def segment_photo(image: RgbImage) -> Segmentation:
         mirrored=np.fliplr(mirrored.mask_logits),
         overview=crop_image(resize_image(overview.mask_logits, image.shape), bounds, CROP_MARGIN_RATIO),
     )
-    # A pale sole looks like a shadow, and a white trim like the backdrop.
-    if list(GarmentType)[mirrored.type_logits.argmax()] != GarmentType.SHOES:
-        mask_logits = add_backdrop_evidence(shrink_image(enhanced, REGION_SIDE_PIXELS), mask_logits)
-    alpha = estimate_alpha(enhanced, mask_logits)
+    regions = shrink_image(enhanced, REGION_SIDE_PIXELS)
+    # Backdrop evidence would take a pale sole for a shadow, and a white trim for the backdrop.
+    if _is_shoe(mirrored):
+        mask_logits = add_pale_soles(regions, mask_logits, lambda view: run_pass(stretch_contrast(view)).mask_logits)
+        alpha = estimate_alpha(enhanced, mask_logits)
+    else:
+        alpha = clear_gaps(enhanced, estimate_alpha(enhanced, add_backdrop_evidence(regions, mask_logits)))
     cutout = np.dstack([remove_fringe(crop, alpha), (255 * alpha).round().astype(np.uint8)])
     return Segmentation(crop_to_alpha(cutout), (overview, mirrored))
 
