@@ -10,11 +10,14 @@ from onnx import helper, numpy_helper
 MAX_LEVEL = 127
 
 
-def quantize_weights(graph: onnx.GraphProto) -> None:
-    """Store each float16 weight as int8 with a scale per output channel. ONNX Runtime restores float32 on loading."""
+def quantize_weights(graph: onnx.GraphProto, min_size: int = 0) -> None:
+    """Store each float16 weight as int8 with a scale per output channel. ONNX Runtime restores float32 on loading.
+
+    A weight with fewer than `min_size` values stays float16.
+    """
     weights = {weight.name: weight for weight in graph.initializer if weight.data_type == onnx.TensorProto.FLOAT16}
     for index, cast in reversed(list(enumerate(graph.node))):
-        if cast.op_type != "Cast" or cast.input[0] not in weights:
+        if cast.op_type != "Cast" or cast.input[0] not in weights or np.prod(weights[cast.input[0]].dims) < min_size:
             continue
         name, weight = cast.output[0], weights[cast.input[0]]
         values = numpy_helper.to_array(weight).astype(np.float32)
@@ -30,10 +33,11 @@ def main() -> None:
     parser = argparse.ArgumentParser(description="Write the network of input_path with 8-bit weights to output_path.")
     parser.add_argument("input_path", type=Path)
     parser.add_argument("output_path", type=Path)
+    parser.add_argument("--min-size", type=int, default=0, help="the fewest values of a weight that is converted")
     arguments = parser.parse_args()
 
     model = onnx.load(arguments.input_path)
-    quantize_weights(model.graph)
+    quantize_weights(model.graph, arguments.min_size)
     onnx.save(model, arguments.output_path)
 
 
