@@ -15,7 +15,7 @@ PALLOR_LUMINANCES = (-0.8, -0.5, -0.25)
 PALE_REDNESSES = (0.34, 0.28, 0.16)
 PALE_YELLOWNESSES = (0.2, 0.19, 0.13)
 # Relative to the measured saturation, so that the skin of a monochrome photo stays monochrome.
-MAX_SATURATION_GAIN = 0.2
+MAX_SATURATION_GAIN = 0.4
 # The highest log(red / blue) of a limb at these log luminances, and the share of the excess that is removed.
 # Pigment darkens skin as it saturates it, so skin that is both light and saturated looks orange.
 SATURATION_LUMINANCES = (-0.7, -0.3)

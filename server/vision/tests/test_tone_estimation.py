@@ -1,11 +1,12 @@
 import numpy as np
 import pytest
 
+from vision.avatar.skin_relief import draw_relief
 from vision.avatar.skin_surfaces import build_limb_surface, build_torso_surface
 from vision.avatar.skin_tone import LUMINANCE_WEIGHTS, convert_to_log
 from vision.avatar.tone_correction import correct_chroma
 from vision.avatar.tone_estimation import measure_skin_tone
-from vision.body.limb_model import Surface
+from vision.body.limb_model import Surface, sample_texture
 from vision.layer import CANVAS
 from vision.tests.sample_subjects import load_subject, paint_subject
 
@@ -81,3 +82,17 @@ def test_saturation_is_limited_by_the_lightness_of_the_skin(luminance, expected)
     actual = correct_chroma(chroma - chroma @ LUMINANCE_WEIGHTS + luminance)
 
     assert np.ptp(actual) == pytest.approx(expected, abs=0.01)
+
+
+def test_tone_of_a_face_in_blue_shade_gains_saturation():
+    actual = correct_chroma(convert_to_log(np.array([140, 120, 118]) / 255))
+
+    assert np.ptp(actual) > 0.27  # 0.16 in the photo
+
+
+def test_chest_is_paler_than_the_shoulders():
+    pigment = draw_relief(Surface.TORSO)[..., 1]
+
+    assert (
+        sample_texture(pigment, np.array([[(0.65, 0.64)]])) < sample_texture(pigment, np.array([[(0.85, 0.35)]])) - 0.05
+    )
