@@ -25,6 +25,8 @@ CONTACT_REACH = 4
 MIN_CONTACT_WIDTH = 10
 # The share of the hair's width that has to end on the clothes. A brim or a bob touches them only near the neck.
 MIN_CONTACT_SHARE = 0.8
+# Columns per row by which painted hair narrows towards the neck. A vertical edge looks like a block.
+HIDDEN_HAIR_TAPER = 0.35
 SOLID_HAIR_ALPHA = 0.9
 # In sRGB, from the median colour of the hair around the shoulders.
 MAX_LOCK_COLOUR_DISTANCE = 0.4
@@ -62,8 +64,8 @@ def fray_long_hair(subject: Subject, matte: HairMatte, hair: np.ndarray) -> Laye
     is_loose &= select_clear_of_face(subject, box)
     if (hair & (offsets > MIN_BRIM_OFFSET) & (rows < landmarks.face_outline[0, 1])).any():
         is_loose &= compute_shoulder_heights(subject, box) < 0
-    below_brow = smoothstep(landmarks.face_outline[0, 1], landmarks.nose[1], rows)
-    return fray_hair(matte.layer, blur_image(is_loose, 2) * below_brow * (1 - blur_image(matte.confidence, 2)))
+    below_nose = smoothstep(landmarks.nose[1], landmarks.chin[1], rows)
+    return fray_hair(matte.layer, blur_image(is_loose, 2) * below_nose * (1 - blur_image(matte.confidence, 2)))
 
 
 def paint_hidden_hair(subject: Subject, head: Layer, hair: np.ndarray) -> Layer:
@@ -82,8 +84,10 @@ def paint_hidden_hair(subject: Subject, head: Layer, hair: np.ndarray) -> Layer:
         contacts = outer_sheets & np.roll(is_covered, -CONTACT_REACH, axis=0)
         is_hanging = distances[contacts].max(initial=0) > MIN_CONTACT_SHARE * distances[low_sheets].max(initial=0)
         if is_hanging and contacts.any(axis=0).sum() >= MIN_CONTACT_WIDTH:
-            is_inside |= np.logical_or.accumulate(is_inside & dilate_mask(contacts, CONTACT_REACH) | contacts)
-            is_inside |= (distances > 0) & (distances < np.where(is_inside, distances, 0).max(axis=1, keepdims=True))
+            tapered = distances + HIDDEN_HAIR_TAPER * rows / subject.measurement.neck.radius
+            is_root = is_inside & dilate_mask(contacts, CONTACT_REACH) | contacts
+            limits = np.maximum.accumulate(np.where(is_root, tapered, -np.inf).max(axis=1, keepdims=True))
+            is_inside |= (distances > 0) & (tapered <= limits)
             hidden |= is_inside & (heights > HIDDEN_HAIR_END) & (is_covered | (heights < MAX_COLLAR_HEIGHT / 3))
         hidden |= is_inside & is_covered
     if not hidden.any():

@@ -9,6 +9,7 @@ from vision.avatar.subject import Subject
 from vision.layer import CANVAS, Box, Layer
 from vision.raster import (
     blur_image,
+    compute_inner_distance,
     dilate_mask,
     erode_mask,
     open_mask,
@@ -26,6 +27,8 @@ CHIN_RADIUS = 0.05
 # In neck radii from the neck's centre. Hair nearer to it is a beard, which stays in front.
 BEARD_FADE = (0.75, 1.0)
 MAX_BEARD_ROOT_OFFSET = 0.25
+THROAT_HALF_WIDTH = 0.6
+MIN_SPAN_SHARE = 0.7
 # Factor on the chin's distance from the colour of skin, since skin shows through a short beard.
 BEARD_PREFERENCE = 1.5
 MIN_SCARF_SHARE = 0.8
@@ -35,6 +38,8 @@ MIN_CHEST_CONTRAST = 0.12
 CONTACT_REACH = 4
 MIN_STRAND_RADIUS = 2
 STRAND_REACH = 14
+# The neck is narrow, and the full reach from both sides would leave none of its skin.
+NECK_STRAND_REACH = 4
 
 
 def is_throat_covered(subject: Subject) -> bool:
@@ -68,13 +73,21 @@ def compute_back_share(subject: Subject, hair: np.ndarray, contrast: Mask, box: 
             is_moved |= is_on_side
     if not (has_scarf or has_beard):
         # What crosses the throat is a choker, a collar or the shadow of the jaw.
-        above_chest = np.arange(box.top, box.bottom)[:, None] < subject.measurement.shape.sternal_notch[1]
-        is_moved |= dilate_mask(on_throat & above_chest, subject.measurement.neck.radius) & (np.abs(offsets) < 1)
+        band = on_throat & _select_crossing_rows(subject, hair, offsets, box)
+        is_moved |= dilate_mask(band, subject.measurement.neck.radius) & (np.abs(offsets) < 1)
     height_shares = np.maximum(smoothstep(*BACK_HAIR_FADE, heights), blur_image(below_chin & ~has_beard, 1.5))
     is_clear = select_clear_of_face(subject, box)
     if not (has_scarf or has_beard):
         is_clear |= below_chin
     return blur_image(is_moved, 1) * loose_share * blur_image(is_clear, 1.5) * height_shares
+
+
+def _select_crossing_rows(subject: Subject, hair: np.ndarray, offsets: FloatArray, box: Box) -> np.ndarray:
+    """Return the rows under the jaw, and those in which `hair` spans the throat. A ponytail covers only one side."""
+    shape, rows = subject.measurement.shape, np.arange(box.top, box.bottom)[:, None]
+    is_middle = np.abs(offsets) < THROAT_HALF_WIDTH
+    is_spanned = (hair & is_middle).sum(axis=1, keepdims=True) > MIN_SPAN_SHARE * is_middle.sum(axis=1, keepdims=True)
+    return (rows < shape.chin[1] + BEARD_THICKNESS * shape.torso_length) | is_spanned & (rows < shape.sternal_notch[1])
 
 
 def _is_beard(subject: Subject, under_chin: np.ndarray, box: Box) -> bool:
@@ -93,7 +106,8 @@ def select_moved_strands(subject: Subject, front: Layer, torso: np.ndarray, box:
     """Return the hair that lay on `torso` and is not in `front`, with the strands and shadows on the skin beside it."""
     is_moved = (subject.label_map[box.get_slices(CANVAS)] == Region.HAIR) & (front.crop_to(box).alpha < 0.5)
     locks = open_mask(is_moved & erode_mask(torso, CONTACT_REACH), MIN_STRAND_RADIUS)
-    return dilate_mask(locks, STRAND_REACH) & select_clear_of_face(subject, box)
+    reach = np.where(compute_shoulder_heights(subject, box) > 0, NECK_STRAND_REACH, STRAND_REACH)
+    return (compute_inner_distance(~locks) <= reach) & select_clear_of_face(subject, box)
 
 
 def select_clear_of_face(subject: Subject, box: Box) -> np.ndarray:

@@ -12,6 +12,7 @@ from vision.avatar.hair_strands import fray_hair
 from vision.avatar.head import build_head
 from vision.avatar.head_mask import select_backdrop_patches, select_head
 from vision.avatar.landmarks import Joint
+from vision.avatar.long_hair import select_moved_strands
 from vision.avatar.parser_network import ParserClass
 from vision.avatar.region_priors import compute_priors
 from vision.avatar.regions import Region
@@ -119,3 +120,35 @@ def test_lock_beside_the_neck_that_the_parser_takes_for_skin_may_be_hair(long_ha
     classes[..., ParserClass.HAIR], classes[..., ParserClass.SKIN] = is_hair, ~is_hair
 
     assert get_pixel(compute_priors(long_haired.figure, classes)[Region.HAIR], centre) > 0.4
+
+
+def test_ponytail_beside_the_throat_stays_in_front_of_new_clothes(long_haired):
+    neck, notch = long_haired.measurement.neck, long_haired.measurement.shape.sternal_notch
+    offsets = neck.compute_offsets(CANVAS)
+    ponytail = (offsets > 0.1) & (offsets < 1.5) & select_rows(neck.centre[1] + 18, notch[1] + 50)
+    label_map = np.where(ponytail, Region.HAIR, long_haired.label_map).astype(np.uint8)
+
+    front = build_head(replace(paint_subject(long_haired, ponytail, (90, 50, 30)), label_map=label_map)).front
+
+    assert get_pixel(front.crop_to(CANVAS).alpha, notch + np.array([0.6 * neck.radius, 0])) > 0.9
+
+
+def test_hair_behind_a_high_collar_narrows_towards_the_neck(long_haired):
+    chin_y = round(long_haired.measurement.shape.chin[1])
+    is_hidden = (long_haired.label_map == Region.HAIR) & select_rows(chin_y)
+    label_map = np.where(is_hidden, Region.UPPER, long_haired.label_map).astype(np.uint8)
+
+    alpha = build_head(replace(long_haired, label_map=label_map)).back_hair.crop_to(CANVAS).alpha
+
+    upper_width, lower_width = (np.ptp(np.flatnonzero(alpha[chin_y + depth] > 0.5)) for depth in (6, 22))
+    assert upper_width - lower_width > 6
+
+
+def test_skin_of_the_neck_is_kept_beside_hair_that_moves_behind_it(long_haired):
+    neck = long_haired.measurement.neck
+    lock = draw_stroke(neck.centre + np.array([(neck.radius, 15), (neck.radius, 25)]), 5, CANVAS.shape)
+    subject = replace(long_haired, label_map=np.where(lock, Region.HAIR, Region.SKIN))
+
+    strands = select_moved_strands(subject, Layer.create_empty(), np.ones(CANVAS.shape), CANVAS)
+
+    assert not get_pixel(strands, neck.centre + np.array([neck.radius - 15, 18]))
