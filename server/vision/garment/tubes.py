@@ -25,6 +25,8 @@ EDGE_FRACTIONS = np.linspace(0, 1, 48)
 # Shares of the length between which a leg points towards its hem.
 LOWER_LEG_SHARES = (0.55, 0.8)
 BENT_LOWER_LEG_SHARES = (0.75, 0.9)
+# A centre line that leans further inwards follows the slanted hem of very short shorts.
+MAX_INWARD_SINE = 0.2
 SEAM_OVERLAP_PIXELS = 3
 CROTCH_RAMP_SHARE = 0.08
 # Whatever is narrower is a drawstring, a tag or a piece of the background.
@@ -35,13 +37,17 @@ EDGE_SMOOTHING_SAMPLES = 1.2
 
 def create_skirt_tube(cutout: Cutout) -> Tube:
     region = _remove_tags(cutout.mask)
-    return _extract_tube(cutout, region, *_trace_sides(region))
+    axis = _measure_axis(region, LOWER_LEG_SHARES)
+    return _extract_tube(cutout, region, _trace_sides(region, axis), axis)
 
 
 def create_leg_tube(cutout: Cutout, region: np.ndarray, side: int, crotch_y: float, is_bent: bool) -> Tube:
     """The inseam is trimmed, because a cut-out often keeps the shadow between the legs."""
     region = _remove_tags(region)
-    side_edges, axis = _trace_sides(region, BENT_LOWER_LEG_SHARES if is_bent else LOWER_LEG_SHARES)
+    axis = _measure_axis(region, BENT_LOWER_LEG_SHARES if is_bent else LOWER_LEG_SHARES)
+    if not is_bent and -OUTWARD_SIGNS[side] * axis[0] > MAX_INWARD_SINE:
+        axis = np.array([0.0, 1.0])
+    side_edges = _trace_sides(region, axis)
     is_inseam = side_edges[1 - side, :, 1] > crotch_y
     if np.count_nonzero(is_inseam) > 1:
         inseam, outseam = side_edges[1 - side, is_inseam], side_edges[side, is_inseam]
@@ -57,13 +63,16 @@ def _remove_tags(region: np.ndarray) -> np.ndarray:
     return region & dilate_mask(fabric, TAG_RADIUS_PIXELS / 3)
 
 
-def _trace_sides(region: np.ndarray, axis_shares: tuple[float, float] = LOWER_LEG_SHARES) -> tuple[Points, Points]:
-    """Return the two sides between the four corners of `region`, and the direction towards its hem."""
+def _measure_axis(region: np.ndarray, shares: tuple[float, float]) -> Points:
+    """Return the direction of the centre line of `region` between two `shares` of its height."""
+    rows, centres = np.flatnonzero(region.any(axis=1)), find_row_extents(region).mean(axis=1)
+    upper_row, lower_row = (int(rows[0] + share * (rows[-1] - rows[0])) for share in shares)
+    return normalize_vectors(np.array([centres[lower_row] - centres[upper_row], lower_row - upper_row]))
+
+
+def _trace_sides(region: np.ndarray, axis: Points) -> Points:
+    """Return the two sides between the four corners of `region`. `axis` points towards its hem."""
     contour = trace_contour(region)
-    top, bottom = contour[:, 1].min(), contour[:, 1].max()
-    centres = find_row_extents(region).mean(axis=1)
-    upper_row, lower_row = (int(top + share * (bottom - top)) for share in axis_shares)
-    axis = normalize_vectors(np.array([centres[lower_row] - centres[upper_row], lower_row - upper_row]))
     rightward = compute_normals(axis)
     contour = np.roll(contour, -np.argmax(contour @ WAIST_CORNER_DIRECTIONS[0]), axis=0)
     left_hem, right_hem, right_waist = (
@@ -71,7 +80,7 @@ def _trace_sides(region: np.ndarray, axis_shares: tuple[float, float] = LOWER_LE
         for direction in (axis - rightward, axis + rightward, WAIST_CORNER_DIRECTIONS[1])
     )
     edges = (contour[: left_hem + 1], contour[right_hem : max(right_waist or len(contour), right_hem) + 1][::-1])
-    return np.stack([_smooth_edge(edge) for edge in edges]), axis
+    return np.stack([_smooth_edge(edge) for edge in edges])
 
 
 def _smooth_edge(edge: Points) -> Points:

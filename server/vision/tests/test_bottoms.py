@@ -134,3 +134,34 @@ def test_black_shadow_at_the_crotch_becomes_a_crease():
     tubes = analyze_garment(image, "bottom", {"leg_style": "trousers"}).bottom.tubes
 
     assert min(tube.layer.colour[tube.layer.alpha > 0.9, 2].min() for tube in tubes) > 0.3
+
+
+def test_slanted_hem_of_very_short_shorts_is_not_taken_for_a_side():
+    image = draw_polygon([(180, 100), (520, 100), (570, 270), (365, 370), (350, 350), (335, 370), (130, 270)])
+
+    leg = analyze_garment(image, "bottom", {"leg_style": "trousers"}).bottom.tubes[0]
+
+    waist_width, hem_width = np.linalg.norm(leg.side_edges[1] - leg.side_edges[0], axis=1)[[0, -1]]
+    assert hem_width > waist_width
+
+
+def test_wide_shorts_part_at_the_hem():
+    image = draw_polygon([(220, 100), (480, 100), (600, 400), (370, 440), (350, 330), (330, 440), (100, 400)])
+    bottom = analyze_garment(image, "bottom", {"leg_style": "trousers"}).bottom
+    shape = load_avatar("figure_1").body.shape
+
+    shorts = warp_bottom(bottom, shape, shape.waist_y).layer.trim_margins()
+
+    columns = np.flatnonzero(shorts.alpha[-20] > 0.5)
+    assert np.diff(columns).max() > 6
+
+
+def test_trousers_that_flare_from_the_waist_keep_their_wide_legs():
+    left_side = [(300, 60), (215, 230), (190, 850), (340, 850), (350, 300)]
+    image = draw_polygon(left_side + [(700 - x, y) for x, y in reversed(left_side)])
+    bottom = analyze_garment(image, "bottom", {"leg_style": "trousers"}).bottom
+    shape = load_avatar("figure_1").body.shape
+
+    trousers = warp_bottom(bottom, shape, shape.waist_y).layer.trim_margins()
+
+    assert trousers.alpha[-60].sum() > 1.3 * np.ptp(shape.compute_edges(shape.hip_centre[1]))

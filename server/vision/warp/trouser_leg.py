@@ -7,7 +7,7 @@ from vision.body.shape import OUTWARD_SIGNS, BodyShape
 from vision.garment.lengths import evaluate_curve
 from vision.garment.outline import compute_arc_lengths, create_edges, smooth_sequence
 from vision.garment.parts import Bottom, Tube
-from vision.geometry import interpolate_points
+from vision.geometry import compute_distance, interpolate_points
 from vision.layer import Layer
 from vision.raster import smoothstep
 from vision.warp.ankle import measure_leg_on_rows
@@ -37,8 +37,8 @@ HANG_SMOOTHING_ROWS = 7
 FLY_OVERLAP_PIXELS = 1
 # The share of the overlap between two legs by which their outer edges yield.
 PRESSED_OUTWARD_SHARE = 0.4
-# Depths below the crotch, and half of the gap that wide legs leave there so as not to look like a skirt.
-HALF_GAP_BY_DEPTH = ((0.15, 1.5), (0, 0.04))
+# Shares of the way from the crotch to the hem, and half of the gap that wide legs leave there, unlike a skirt.
+HALF_GAP_BY_SHARE = ((0.1, 1), (0, 0.04))
 # The hem of a slanted leg turns by this share of the slant.
 HEM_TILT_SHARE = 0.7
 MAX_LEG_STRETCH = 1.15
@@ -48,6 +48,8 @@ TROUSER_STIFFNESS = 0.9
 # A hem curves down at the front, unless the shoe holds it up.
 TROUSER_SAG_BY_HEM_LEVEL = {2.85: 0.14, 3: 0.03}
 MIN_FULL_LENGTH_LEVEL = 2.95
+MIN_FLARED_LEVEL = 2.2
+MAX_FITTED_HIPS_PER_WAIST = 1.4
 
 
 def warp_trouser_leg(bottom: Bottom, shape: BodyShape, side: int, waist_y: float, hem_y: float) -> Layer:
@@ -58,7 +60,7 @@ def warp_trouser_leg(bottom: Bottom, shape: BodyShape, side: int, waist_y: float
     min_leg_share = leg_share / (MAX_BENT_LEG_STRETCH if bottom.has_bent_legs else MAX_LEG_STRETCH)
     source_edges = np.stack([_sample_leg_edges(tube, bottom.rise, min_leg_share) for tube in bottom.tubes])
     ease = BOTTOM_EASE * shape.torso_length
-    scale = float(np.ptp(shape.compute_edges(shape.hip_centre[1])) + 2 * ease) / bottom.hip_width
+    scale = float(np.ptp(shape.compute_edges(shape.hip_centre[1])) + 2 * ease) / _estimate_fitted_width(bottom)
     # One leg often lies flatter than the other in the photo, so both get their mean width.
     garment_radii = scale * np.linalg.norm(source_edges[:, 1] - source_edges[:, 0], axis=2).mean(axis=0) / 2
     columns = _fit_leg_columns(shape, side, rows, garment_radii, ease)
@@ -81,6 +83,14 @@ def warp_trouser_leg(bottom: Bottom, shape: BodyShape, side: int, waist_y: float
     if bottom.hem_level > MIN_FULL_LENGTH_LEVEL:
         break_over_shoe(layer, target_edges[:, -1], side, shape.torso_length)
     return layer
+
+
+def _estimate_fitted_width(bottom: Bottom) -> float:
+    """Return the width in the photo that matches the wearer's hips. Trousers that flare from the waist are wider."""
+    if bottom.hem_level < MIN_FLARED_LEVEL:
+        return bottom.hip_width
+    waist_width = compute_distance(bottom.tubes[0].side_edges[0, 0], bottom.tubes[1].side_edges[1, 0])
+    return min(bottom.hip_width, (bottom.hip_width * MAX_FITTED_HIPS_PER_WAIST * waist_width) ** 0.5)
 
 
 def _space_rows(waist: float, crotch: float, hem: float) -> FloatArray:
@@ -119,10 +129,12 @@ def _fit_leg_columns(
     inner = -drape_profile(radii - centres, garment_radii - hanging_centres, TROUSER_STIFFNESS)
     # Legs that are wider than the room between them press against each other instead of overlapping.
     midline = sign * np.mean([measure_leg_on_rows(each, rows)[0] for each in shape.legs], axis=0)
-    midline += shape.torso_length * np.interp((rows - crotch_y) / shape.torso_length, *HALF_GAP_BY_DEPTH)
+    midline += shape.torso_length * np.interp((rows - crotch_y) / (rows[-1] - crotch_y), *HALF_GAP_BY_SHARE)
     overlaps = np.maximum(smooth_sequence(midline, HANG_SMOOTHING_ROWS) - FLY_OVERLAP_PIXELS - inner, 0)
-    overlaps = smooth_sequence(np.minimum(overlaps, centres - radii - inner), 1) * leg_share
+    overlaps = smooth_sequence(np.minimum(overlaps, centres - radii - inner), 1)
+    overlaps *= smoothstep(crotch_y, min(thigh_y, rows[-1]), rows)
     inner, outer = inner + overlaps, outer + PRESSED_OUTWARD_SHARE * overlaps
     fly = sign * np.interp(rows, [rows[0], crotch_y], [hip_edges[0].mean(), shape.crotch[0]]) - FLY_OVERLAP_PIXELS
-    inner = fly + np.clip((rows - crotch_y) / (INSEAM_BLEND_LENGTH * shape.torso_length), 0, 1) * (inner - fly)
+    inseam_y = min(crotch_y + INSEAM_BLEND_LENGTH * shape.torso_length, rows[-1])
+    inner = fly + np.interp(rows, [crotch_y, inseam_y], [0, 1]) * (inner - fly)
     return np.sort(sign * np.column_stack([outer, inner]), axis=1)
