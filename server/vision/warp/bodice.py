@@ -20,7 +20,7 @@ from vision.warp.torso import ARMPIT_ROW, SHOULDER_ROW, TorsoFit, fit_torso
 from vision.warp.tube import COLUMN_OFFSETS, span_edges
 
 # Half of the gap between the fronts of an outer layer, by depth below the neck.
-OPENING_BY_DEPTH = {Closure.OPEN: {0: 0.055, 1.1: 0.12}, Closure.CLOSED: {0.2: 0.085, 0.4: 0.055, 0.62: 0}}
+OPENING_BY_DEPTH = {Closure.OPEN: {0: 0.055, 1.1: 0.12}, Closure.CLOSED: {0.15: 0.06, 0.35: 0.065, 0.62: 0}}
 COLLAR_OPENING_LENGTH = 0.13
 # The mesh's margin, its collar and shoulder rows, and the first rows of the chest.
 COLLAR_ROW_COUNT = SHOULDER_ROW + 4
