@@ -3,6 +3,7 @@
 import numpy as np
 
 from vision.arrays import FloatArray, Points
+from vision.body.shape import OUTWARD_SIGNS
 from vision.garment.creases import find_cheapest_path
 from vision.garment.cutout import Cutout
 from vision.garment.outline import compute_arc_lengths, fill_between, mirror_points, sample_polyline
@@ -15,7 +16,7 @@ UPPER_ARM_FRACTIONS = np.linspace(0.18, 0.5, 8)
 WORN_WIDTH = 0.15
 MIN_WIDTH = 0.11
 # Plain fabric hides the stretch, whereas a copy would double its logo or its creases.
-MIN_PATTERN_CONTRAST = 0.07
+MIN_PATTERN_CONTRAST = 0.08
 PATTERN_STEP_PIXELS = 4
 # Per width of the sleeve. The rest is the overlap in which the copy joins the original.
 MAX_SHIFT = 0.65
@@ -27,6 +28,7 @@ MAX_TILT = 0.6
 MISMATCH_COST = 2
 OUTSIDE_COST = 10
 BLEND_PIXELS = 3
+SAMPLE_STRIDE = 5
 
 
 def measure_upper_width(edges: Points) -> float:
@@ -45,41 +47,40 @@ def widen_sleeve(cutout: Cutout, edges: Points, side: int) -> tuple[Cutout, Poin
     if _measure_pattern_contrast(cutout, edges) < MIN_PATTERN_CONTRAST:
         return cutout, edges
     max_shift = int(np.ceil(min(WORN_WIDTH * length - width, MAX_SHIFT * width)))
-    if side == 0:
-        return _repeat_left_sleeve(cutout, edges, max_shift)
-    cutout, edges = _repeat_left_sleeve(cutout.flip_horizontally(), mirror_points(edges, cutout.width), max_shift)
-    return cutout.flip_horizontally(), mirror_points(edges, cutout.width)
+    box = Box.from_points(edges, margin=2 * max_shift).intersect(cutout.box)
+    crop = box.get_slices(cutout.box)
+    part = Cutout(cutout.colour[crop], cutout.alpha[crop])
+    part_edges: Points = edges - box.origin
+    if side:
+        part, part_edges = part.flip_horizontally(), mirror_points(part_edges, part.width)
+    part_colour, shift = _repeat_left_sleeve(part, part_edges, max_shift)
+    colour = cutout.colour.copy()
+    colour[crop] = part_colour[:, ::-1] if side else part_colour
+    return Cutout(colour, cutout.alpha), edges - OUTWARD_SIGNS[side] * np.array([[(0, 0)], [(shift, 0)]])
 
 
 def _measure_pattern_contrast(cutout: Cutout, edges: Points) -> float:
     """Return the sleeve's median change in log colour over PATTERN_STEP_PIXELS, along the axis where it is larger."""
-    rows, columns = np.nonzero(fill_between(edges, cutout.alpha.shape) > 0.5)
+    rows, columns = (axis[::SAMPLE_STRIDE] for axis in np.nonzero(fill_between(edges, cutout.alpha.shape) > 0.5))
     neighbours = cutout.log_colour[[rows - PATTERN_STEP_PIXELS, rows], [columns, columns - PATTERN_STEP_PIXELS]]
     return float(np.median(np.abs(neighbours - cutout.log_colour[rows, columns]).mean(axis=2), axis=1).max())
 
 
-def _repeat_left_sleeve(cutout: Cutout, edges: Points, max_shift: int) -> tuple[Cutout, Points]:
-    """Lay a copy of the sleeve over its inner part, further in, and join the two where they differ least."""
-    box = Box.from_points(edges, margin=2 * max_shift).intersect(cutout.box)
-    crop = box.get_slices(cutout.box)
-    log_colour, is_sleeve = cutout.log_colour[crop], fill_between(edges - box.origin, box.shape) > 0.5
-
-    def compute_costs(shift: int) -> FloatArray:
-        return MISMATCH_COST * np.abs(log_colour - np.roll(log_colour, shift, axis=1)).mean(axis=2)
-
-    def find_overlap(shift: int) -> np.ndarray:
-        return is_sleeve & np.roll(is_sleeve, shift, axis=1)
-
-    shifts = range(int(MIN_SHIFT_SHARE * max_shift), max_shift + 1)
-    shift = min(shifts, key=lambda shift: compute_costs(shift)[find_overlap(max_shift)].mean())
+def _repeat_left_sleeve(cutout: Cutout, edges: Points, max_shift: int) -> tuple[FloatArray, int]:
+    """Return the colour with a copy of the sleeve further in, joined where the two differ least, and its shift."""
+    log_colour, is_sleeve = cutout.log_colour, fill_between(edges, cutout.alpha.shape) > 0.5
+    rows, columns = (axis[::SAMPLE_STRIDE] for axis in np.nonzero(is_sleeve & np.roll(is_sleeve, max_shift, axis=1)))
+    shifts = np.arange(int(MIN_SHIFT_SHARE * max_shift), max_shift + 1)
+    mismatches = np.abs(log_colour[rows, columns - shifts[:, None]] - log_colour[rows, columns]).sum(axis=(1, 2))
+    shift = int(shifts[mismatches.argmin()])
     # Where the sleeve is too narrow for an overlap, the blur leads the join to the middle of both.
-    outside_costs = OUTSIDE_COST * (1 - blur_image(find_overlap(shift), BLEND_PIXELS))
+    costs = OUTSIDE_COST * (1 - blur_image(is_sleeve & np.roll(is_sleeve, shift, axis=1), BLEND_PIXELS))
     # Above the armpit the fabric continues into the chest, so the join may leave the sleeve there.
-    armpit_x, armpit_y = (edges[1, 0] - box.origin).astype(int)
-    outside_costs[:armpit_y, armpit_x:] = 0
-    path = find_cheapest_path(compute_costs(shift) + outside_costs)
-    weights = smoothstep(-BLEND_PIXELS, BLEND_PIXELS, np.arange(box.shape[1]) - path[:, None])
-    weights *= np.roll(cutout.alpha[crop], shift, axis=1)
-    colour = cutout.colour.copy()
-    colour[crop] += weights[..., None] * (np.roll(colour[crop], shift, axis=1) - colour[crop])
-    return Cutout(colour, cutout.alpha), edges + np.array([[(0, 0)], [(shift, 0)]])
+    armpit_x, armpit_y = edges[1, 0].astype(int)
+    costs[:armpit_y, armpit_x:] = 0
+    path = find_cheapest_path(
+        costs + MISMATCH_COST * np.abs(log_colour - np.roll(log_colour, shift, axis=1)).mean(axis=2)
+    )
+    weights = smoothstep(-BLEND_PIXELS, BLEND_PIXELS, np.arange(cutout.width) - path[:, None])
+    weights *= np.roll(cutout.alpha, shift, axis=1)
+    return cutout.blend_colour(np.roll(cutout.colour, shift, axis=1), weights).colour, shift
