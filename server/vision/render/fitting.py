@@ -29,6 +29,7 @@ class FittedOutfit:
     outer: WarpedBodice | None
     shoes: tuple[Layer, ...]
     replaces_lower: bool
+    is_jumpsuit: bool
 
     @property
     def bodices(self) -> list[WarpedBodice]:
@@ -56,7 +57,8 @@ def fit_outfit(outfit: Outfit, body: PosedBody) -> FittedOutfit:
         waist_y = fit_waistband_y(outfit.bottom, body, top.torso.hem_y if top else None)
         bottom = warp_bottom(outfit.bottom, shape, waist_y)
     shoes = warp_shoes(outfit.shoe, body) if outfit.shoe else ()
-    return FittedOutfit(top, bottom, outer, shoes, outfit.replaces_lower)
+    is_jumpsuit = outfit.is_top_one_piece and bottom is not None
+    return FittedOutfit(top, bottom, outer, shoes, outfit.replaces_lower, is_jumpsuit)
 
 
 def _cover_hem(bodice: Bodice, shape: BodyShape, inner_hem_y: float) -> Bodice:

@@ -15,6 +15,8 @@ from vision.render.fitting import FittedOutfit
 from vision.warp.mesh import shade_pixels
 
 TOP_SHADOW_STRENGTH = 0.5
+# The bodice of a jumpsuit is sewn to its trousers, and does not hang over them.
+WAIST_SEAM_SHADOW_STRENGTH = 0.15
 ARM_SHADOW_STRENGTH = 0.48
 # Half width and depth of a hood, per width of the neck opening.
 HOOD_RADII = np.array([0.98, 0.62])
@@ -43,7 +45,8 @@ def create_neck_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
 
 def create_top_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
     if outfit.top:
-        return Piece(outfit.top.front, Material.TOP, TOP_SHADOW_STRENGTH)
+        shadow_strength = WAIST_SEAM_SHADOW_STRENGTH if outfit.is_jumpsuit else TOP_SHADOW_STRENGTH
+        return Piece(outfit.top.front, Material.TOP, shadow_strength)
     shadow_strength = TOP_SHADOW_STRENGTH if outfit.bottom else 0
     return Piece(_render_kept_top(body, outfit), Material.KEPT_FABRIC, shadow_strength, body.shape.waist_y)
 

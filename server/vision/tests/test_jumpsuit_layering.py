@@ -1,0 +1,18 @@
+from dataclasses import replace
+
+from vision.body.posing import pose_body
+from vision.presets import Pose
+from vision.render.fitting import fit_outfit
+from vision.render.outfit import create_outfit
+from vision.render.upper_body import create_top_piece
+from vision.tests.sample_analyses import load_avatar, load_garment
+
+
+def test_jumpsuit_casts_less_shadow_on_its_trousers_than_a_separate_top():
+    body = pose_body(load_avatar("figure_2").body, Pose.STANDING, seed=0)
+    separates = create_outfit([load_garment("hoodie_grey", "top"), load_garment("jeans_black", "bottom")])
+    jumpsuit = replace(separates, is_top_one_piece=True)
+
+    top_piece, jumpsuit_piece = (create_top_piece(body, fit_outfit(outfit, body)) for outfit in (separates, jumpsuit))
+
+    assert jumpsuit_piece.shadow_strength < top_piece.shadow_strength / 2
