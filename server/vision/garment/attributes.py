@@ -15,7 +15,8 @@ class Neckline(StrEnum):
     HOOD = auto()
 
 
-COLLARLESS_NECKLINES = (Neckline.CREW, Neckline.SCOOP, Neckline.V_NECK)
+ROUND_NECKLINES = (Neckline.CREW, Neckline.SCOOP)
+COLLARLESS_NECKLINES = (*ROUND_NECKLINES, Neckline.V_NECK)
 
 
 class SleeveLength(StrEnum):

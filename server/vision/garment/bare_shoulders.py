@@ -10,7 +10,7 @@ from vision.body.shape import OUTWARD_SIGNS
 from vision.garment.attributes import GarmentAttributes, Neckline
 from vision.garment.cutout import Cutout
 from vision.garment.fringe import mirror_fabric_into_fringe
-from vision.garment.landmarks import Landmarks
+from vision.garment.landmarks import MIN_CERTAIN_CONFIDENCE, Landmarks
 from vision.garment.lengths import estimate_bodice_lengths
 from vision.garment.off_shoulder import analyze_off_shoulder_bodice, is_off_shoulder
 from vision.garment.parts import Bodice
@@ -29,23 +29,17 @@ MAX_DIAGONAL_DIP = 0.04
 MIN_STRAP_OFFSET = 0.2
 # An outline that is wider than this, per distance between the armpits, includes sleeves.
 MAX_BUST_WIDTH = 1.35
-PROFILE_DEPTHS = np.linspace(0.14, 1.2, 54)
+PROFILE_DEPTHS = np.linspace(0.14, 0.64, 26)
 # At the first of PROFILE_DEPTHS a strapless garment has its full width, where any other has armholes or cap sleeves.
 TOP_WIDTH_RANGE = (0.88, 1.08)
-# It is widest above BUST_DEPTH, whereas an armhole ends in a corner above ARMPIT_DEPTH.
+# It is widest above BUST_DEPTH, whereas an armhole ends in a corner above the last of PROFILE_DEPTHS.
 BUST_DEPTH = 0.36
-ARMPIT_DEPTH = 0.66
 MAX_ARMHOLE_WIDENING = 0.015
 # Its neckline is shallow, and little of its back shows above that.
 MAX_NECKLINE_DEPTH = 0.32
 MAX_BACK_HEIGHT = 0.22
-# It has no room for shoulders: its armpits or its waist are near the top.
+# It has no room for shoulders: its armpits are near the top, unless it has no armholes at all.
 MAX_ARMPIT_DEPTH = 0.3
-MAX_WAIST_DEPTH = 0.84
-MAX_WAIST_WIDTH = 0.95
-# The landmark model puts the ends of its neck opening further apart than this, or is less sure of them.
-MIN_STRAPLESS_NECK_WIDTH = 0.6
-MIN_SHOULDER_CONFIDENCE = 0.85
 # The side of a bare shoulder ends this far above the armpit.
 CORNER_HEIGHT = 0.1
 # The ends of the neck opening, on shoulders that the photo does not show: above the armpits, and from the centre.
@@ -67,9 +61,7 @@ def _has_sleeveless_bare_shoulder(cutout: Cutout, landmarks: Landmarks) -> bool:
 
 
 def _has_shoulders(landmarks: Landmarks) -> bool:
-    """Return whether the landmark model is sure of sleeves, or of a neck opening with shoulders beside it."""
-    has_narrow_neck = np.ptp(landmarks.neck[:, 0]) < MIN_STRAPLESS_NECK_WIDTH * 2 * landmarks.half_width
-    return bool(landmarks.confidence > MIN_SHOULDER_CONFIDENCE and (landmarks.has_sleeves or has_narrow_neck))
+    return landmarks.has_certain_shoulders or (landmarks.has_sleeves and landmarks.confidence > MIN_CERTAIN_CONFIDENCE)
 
 
 def analyze_bare_bodice(
@@ -128,14 +120,12 @@ def _is_strapless(cutout: Cutout, bust: Points, landmarks: Landmarks) -> bool:
     unit, top = np.ptp(bust[:, 0]), cutout.bounds.top
     widths = np.array([np.ptp(_get_row_ends(cutout, top + depth * unit)[:, 0]) / unit for depth in PROFILE_DEPTHS])
     is_bust = PROFILE_DEPTHS < BUST_DEPTH
-    waist_index = np.where(is_bust, np.inf, widths).argmin()
     has_full_top = TOP_WIDTH_RANGE[0] < widths[0] < TOP_WIDTH_RANGE[1]
-    has_armholes = widths[PROFILE_DEPTHS < ARMPIT_DEPTH].max() > widths[is_bust].max() + MAX_ARMHOLE_WIDENING
-    has_high_waist = widths[waist_index] < MAX_WAIST_WIDTH and PROFILE_DEPTHS[waist_index] < MAX_WAIST_DEPTH
+    has_armholes = widths.max() > widths[is_bust].max() + MAX_ARMHOLE_WIDENING
     has_high_armpits = landmarks.armpits[:, 1].mean() < top + MAX_ARMPIT_DEPTH * unit
     outline_y = _sample_top_edge(cutout, bust)[MIDDLE_INDEX, 1]
     has_neck_opening = landmarks.neck[1, 1] > min(top + MAX_NECKLINE_DEPTH * unit, outline_y + MAX_BACK_HEIGHT * unit)
-    return bool(has_full_top and not has_neck_opening and (has_high_armpits or (has_high_waist and not has_armholes)))
+    return bool(has_full_top and not has_neck_opening and (has_high_armpits or not has_armholes))
 
 
 def _get_row_ends(cutout: Cutout, y: float) -> Points:

@@ -7,7 +7,7 @@ from scipy.ndimage import binary_fill_holes
 
 from vision.arrays import Mask, Points
 from vision.garment.armholes import snap_bare_armpits, trim_armholes
-from vision.garment.attributes import COLLARLESS_NECKLINES, GarmentAttributes, Neckline, SleeveLength
+from vision.garment.attributes import COLLARLESS_NECKLINES, ROUND_NECKLINES, GarmentAttributes, Neckline, SleeveLength
 from vision.garment.back_collar import extract_back_collar
 from vision.garment.back_hem import find_back_hem
 from vision.garment.crew_neck import round_crew_neck
@@ -19,6 +19,7 @@ from vision.garment.hood import fold_hood, place_hood_opening
 from vision.garment.interior import Interior, detect_interior
 from vision.garment.landmarks import Landmarks
 from vision.garment.lengths import estimate_bodice_lengths
+from vision.garment.neck_slit import find_keyhole, find_slit, raise_neck_above
 from vision.garment.neckline import NeckOpening, find_neck_opening
 from vision.garment.outline import fill_between
 from vision.garment.parted_fronts import close_fronts, find_front_gap
@@ -27,7 +28,7 @@ from vision.garment.shoulder_seams import create_cut_mask, find_neck_points
 from vision.garment.shoulders import Shoulders, find_sleeved_shoulders, find_sleeveless_shoulders
 from vision.garment.sleeves import CUT_THICKNESS_PIXELS, SEAM_OVERLAP_PIXELS, SleeveCut, cut_sleeves, extract_sleeves
 from vision.garment.specks import remove_outline_specks
-from vision.garment.straps import redraw_thin_straps
+from vision.garment.straps import find_strap_tops, redraw_thin_straps
 from vision.garment.tags import remove_tags
 from vision.garment.trunk import Trunk, trace_trunk
 from vision.garment.underarm_gaps import fill_underarm_gaps
@@ -59,7 +60,7 @@ def analyze_bodice(cutout: Cutout, landmarks: Landmarks, category: Category, ove
         shoulders = find_sleeveless_shoulders(cutout, armpits)
 
     zip_ends = find_off_centre_zip(cutout, shoulders, landmarks.neck[1, 0]) if is_outerwear and seam is None else None
-    cutout, opening = _prepare_neck(cutout, interior, shoulders, landmarks)
+    cutout, opening = _prepare_neck(cutout, interior, shoulders, landmarks, is_outerwear)
     neck_points = find_neck_points(cutout, opening, shoulders)
     body_region = _find_body_region(cutout, sleeve_cuts)
     trunk = trace_trunk(cutout, body_region, armpits)
@@ -132,22 +133,30 @@ def _redraw_straps(cutout: Cutout, landmarks: Landmarks) -> tuple[Cutout, Landma
     if redrawn is cutout:
         return cutout, landmarks
     landmarks = landmarks.shift_down(len(redrawn.alpha) - len(cutout.alpha))
-    landmarks.neck[::2, 1] = redrawn.bounds.top
-    return redrawn, landmarks
+    left_end, right_end = find_strap_tops(redrawn)
+    return redrawn, replace(landmarks, neck=np.array([left_end, landmarks.neck[1], right_end]), has_drawn_straps=True)
 
 
 def _prepare_neck(
-    cutout: Cutout, interior: Interior, shoulders: Shoulders, landmarks: Landmarks
+    cutout: Cutout, interior: Interior, shoulders: Shoulders, landmarks: Landmarks, is_outerwear: bool
 ) -> tuple[Cutout, NeckOpening]:
     """Return the cut-out as it is worn, with its hood down and without tags, and its neck opening."""
-    neckline, neck = landmarks.neckline, landmarks.neck
+    slit = None if is_outerwear else find_keyhole(cutout, interior.lining, landmarks)
+    if slit is not None:
+        landmarks = raise_neck_above(slit, landmarks)
+    neckline, neck, unit = landmarks.neckline, landmarks.neck, shoulders.half_width
     if neckline == Neckline.HOOD:
         cutout, neck = fold_hood(cutout, shoulders), place_hood_opening(neck, shoulders)
     opening = find_neck_opening(cutout, interior.lining, shoulders, neckline, neck)
-    cutout = remove_outline_specks(remove_tags(cutout, interior, opening, shoulders.half_width), opening)
+    if landmarks.has_drawn_straps:
+        opening = replace(opening, edge=np.clip(opening.edge, (neck[0, 0], 0), (neck[2, 0], np.inf)))
+    if slit is None and not is_outerwear and landmarks.has_sleeves and opening.neckline in ROUND_NECKLINES:
+        slit = find_slit(interior.lining, opening.bottom, unit)
+    opening = replace(opening, slit=slit)
+    cutout = remove_outline_specks(remove_tags(cutout, interior, opening, unit), opening)
     if opening.neckline == Neckline.CREW:
-        cutout, opening = round_crew_neck(cutout, opening, shoulders.half_width)
-    return finish_neck_opening(mirror_fabric_into_fringe(cutout), opening, shoulders.half_width), opening
+        cutout, opening = round_crew_neck(cutout, opening, unit)
+    return finish_neck_opening(mirror_fabric_into_fringe(cutout), opening, unit), opening
 
 
 def _measure_shoulder_width(cutout: Cutout, armpits: Points) -> float:

@@ -6,7 +6,6 @@ from vision.arrays import FloatArray, Points
 from vision.garment.attributes import Neckline
 from vision.garment.cutout import Cutout
 from vision.garment.neckline import NeckOpening
-from vision.garment.outline import fill_above
 from vision.layer import Box
 from vision.raster import compute_signed_distance, smoothstep
 
@@ -24,7 +23,7 @@ def compute_edge_gains(distances: FloatArray, profile: dict[float, float] = ROLL
 
 def finish_neck_opening(cutout: Cutout, opening: NeckOpening, unit: float) -> Cutout:
     """Roll the edge, darken the back collar, and give a crew neck the seam of a neckband if the photo shows none."""
-    distances = -compute_signed_distance(fill_above(opening.edge, cutout.alpha.shape)) / unit
+    distances = -compute_signed_distance(opening.create_mask(cutout.alpha.shape)) / unit
     gains = compute_edge_gains(distances)
     if opening.neckline == Neckline.CREW and not opening.has_neckband:
         gains *= compute_edge_gains(distances, NECKBAND_SEAM_GAINS)

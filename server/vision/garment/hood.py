@@ -16,7 +16,7 @@ FOLDED_HEIGHT = 0.56
 OPENING_HALF_WIDTH = 0.4
 MAX_OPENING_OFFSET = 0.15
 # The opening of a closed hood sags when the hood lies flat, and rises again on a body.
-MAX_CLOSED_DEPTH = 0.26
+MAX_CLOSED_DEPTH = 0.45
 MIN_UNZIPPED_DEPTH = 0.7
 # Exponent of the superellipse that outlines the folded hood.
 OUTLINE_EXPONENT = 2.2

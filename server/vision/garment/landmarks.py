@@ -40,8 +40,12 @@ MAX_CREW_DEPTH = 0.32
 MIN_V_NECK_DEPTH = 0.32
 # From the middle of the neck, per width of its opening. A notch that is nearer is a keyhole, not an armpit.
 MIN_ARMPIT_OFFSET = 0.35
+# Per chest width. Without shoulders, the network puts the neck's ends further apart, or is less sure of them.
+MIN_BARE_NECK_WIDTH = 0.6
+MIN_CERTAIN_CONFIDENCE = 0.85
 WRONG_SIDE_LOGIT = 10
-# The network is sure of a real hood. A hanger or a crumpled neckband gets a lower probability.
+# Below this height above the neck, per chest width, a hood must be this probable, or it is a hanger or a neckband.
+MIN_RAISED_HOOD_HEIGHT = 0.27
 MIN_HOOD_PROBABILITY = 0.65
 # By quarter turns. Most photos are upright, and very few are upside down.
 UPRIGHT_PRIOR_LOGITS = np.array([0, -0.5, -3, -0.5])
@@ -55,10 +59,17 @@ class Landmarks:
     confidence: float  # of the neck and the armpits, in 0..1
     neckline: Neckline
     has_sleeves: bool
+    has_drawn_straps: bool = False  # then the ends of the neck are exact: the inner edges of the straps
 
     @property
     def half_width(self) -> float:
         return float(self.armpits[1, 0] - self.armpits[0, 0]) / 2
+
+    @property
+    def has_certain_shoulders(self) -> bool:
+        """Whether the network is sure of a neck opening that leaves room for shoulders beside it."""
+        is_narrow = np.ptp(self.neck[:, 0]) < MIN_BARE_NECK_WIDTH * 2 * self.half_width
+        return bool(is_narrow and self.confidence > MIN_CERTAIN_CONFIDENCE)
 
     def flip_horizontally(self, width: int) -> "Landmarks":
         """Return the landmarks of the mirror image of a cut-out with `width` columns."""
@@ -93,23 +104,25 @@ def detect_landmarks(cutout: Cutout) -> Landmarks:
     overview = _predict_view(source, _frame_garment(source))
     close_up = _predict_view(source, frame_close_up(overview.points))
     chest_points, overview_points = ((view.points + 0.5) / scale - 0.5 for view in (close_up, overview))
+    neckline_logits = (overview.neckline_logits + close_up.neckline_logits) / 2
     corner_indices = CUFFS.start + np.array([[0, 1], [3, 2]])
     return Landmarks(
         neck=chest_points[NECK],
         armpits=chest_points[ARMPITS],
         cuffs=overview_points[corner_indices],
         confidence=float(np.mean([view.confidences[: ARMPITS.stop] for view in (close_up, overview)])),
-        neckline=_select_neckline((overview.neckline_logits + close_up.neckline_logits) / 2, chest_points),
+        neckline=_select_neckline(neckline_logits, chest_points, cutout.bounds.top),
         has_sleeves=bool(np.argmax(overview.sleeve_logits + close_up.sleeve_logits)),
     )
 
 
-def _select_neckline(logits: FloatArray, points: Points) -> Neckline:
+def _select_neckline(logits: FloatArray, points: Points, top_y: float) -> Neckline:
     probabilities = dict(zip(Neckline, softmax(logits), strict=True))
     neck, chest_width = points[NECK], np.ptp(points[ARMPITS, 0])
     depth = neck[1, 1] - neck[::2, 1].mean()
+    is_flat = neck[::2, 1].mean() - top_y < MIN_RAISED_HOOD_HEIGHT * chest_width
     is_implausible = {
-        Neckline.HOOD: probabilities[Neckline.HOOD] < MIN_HOOD_PROBABILITY,
+        Neckline.HOOD: is_flat and probabilities[Neckline.HOOD] < MIN_HOOD_PROBABILITY,
         Neckline.V_NECK: depth < MIN_V_NECK_DEPTH * np.ptp(neck[:, 0]),
         Neckline.CREW: depth > MAX_CREW_DEPTH * chest_width,
     }

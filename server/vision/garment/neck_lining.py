@@ -25,6 +25,9 @@ MIN_DEEP_OPENING_DEPTH = 0.7
 DEEP_OPENING_PROBABILITY = 0.68
 RIM_OFFSETS = np.linspace(0, 0.14, 15)
 MIN_RIM_PROBABILITY = 0.7
+TIP_OFFSETS = np.linspace(0, 0.3, 31)
+MIN_TIP_PROBABILITY = 0.25
+TIP_HALF_WIDTH = 0.25
 RIM_MEDIAN_SAMPLE_COUNT = 11
 RIM_SMOOTHING_SAMPLES = 4
 
@@ -71,6 +74,14 @@ def create_lining_scorer(cutout: Cutout, lining: Mask, neck: Points, unit: float
         return best_total - (sample_image(column_sums, curves) * np.gradient(curves[..., 0], axis=1)).sum(axis=1)
 
     return measure_errors
+
+
+def enclose_lining_tip(edge: Points, lining: Mask, unit: float) -> Points:
+    """Lower the bottom of `edge` past the lining that continues below it, where a label would show."""
+    bottom = edge[edge[:, 1].argmax()]
+    is_lining = sample_image(lining, bottom + unit * TIP_OFFSETS[None, :, None] * (0, 1))[0] > MIN_TIP_PROBABILITY
+    weights = np.maximum(1 - np.abs(edge[:, 0] - bottom[0]) / (TIP_HALF_WIDTH * unit), 0)
+    return edge + np.outer(weights, (0, unit * TIP_OFFSETS[is_lining.argmin()]))
 
 
 def enclose_lining_rim(edge: Points, lining: Mask, unit: float) -> Points:

@@ -9,13 +9,14 @@ from dataclasses import dataclass
 import numpy as np
 
 from vision.arrays import FloatArray, Mask, Points
-from vision.garment.attributes import COLLARLESS_NECKLINES, Neckline
+from vision.garment.attributes import COLLARLESS_NECKLINES, ROUND_NECKLINES, Neckline
 from vision.garment.cutout import Cutout
 from vision.garment.neck_curves import generate_curves
 from vision.garment.neck_lining import (
     create_lining_scorer,
     discount_neckband,
     enclose_lining_rim,
+    enclose_lining_tip,
     extend_deep_opening,
     locate_lining_bottom,
 )
@@ -26,9 +27,10 @@ from vision.garment.opening_edges import (
     sharpen_tip,
     snap_to_edges,
 )
-from vision.garment.outline import smooth_sequence
+from vision.garment.outline import fill_above, smooth_sequence
 from vision.garment.shoulders import Shoulders
 from vision.geometry import compute_distance
+from vision.raster import fill_polygon
 
 MIN_OUTLINE_DEPTH = 0.4
 # A bottom that is detected further than this below the outline has the back of the garment behind it.
@@ -58,6 +60,7 @@ class NeckOpening:
     edge: Points  # (n, 2), the front edge from left to right
     shows_back: bool = True  # otherwise the edge is the outline of the cut-out
     has_neckband: bool = False
+    slit: Points | None = None  # (n, 2), the outline of a slit or a keyhole below the edge
 
     @property
     def bottom(self) -> Points:
@@ -66,6 +69,10 @@ class NeckOpening:
     @property
     def depth(self) -> float:
         return max(float(np.ptp(self.edge[:, 1])), 1)
+
+    def create_mask(self, shape: tuple[int, ...]) -> Mask:
+        mask = fill_above(self.edge, shape)
+        return mask if self.slit is None else np.maximum(mask, fill_polygon(self.slit, shape))
 
 
 def find_neck_opening(
@@ -93,12 +100,14 @@ def find_neck_opening(
     has_neckband = False
     if neckline == Neckline.CREW and _is_pointed(curve) and np.ptp(curve[:, 1]) > MIN_V_DEPTH * np.ptp(curve[:, 0]):
         neckline = Neckline.V_NECK
-    if neckline in (Neckline.CREW, Neckline.SCOOP):
+    if neckline in ROUND_NECKLINES:
         min_y = max(outline_y + MIN_NECKBAND_DEPTH * unit, necks[:, 1, 1].min() - MAX_NECKBAND_RISE * unit)
         curve, has_neckband = _find_neckband(curve, min_y, unit, score_candidates)
     edge = snap_to_edges(curve, gradients, unit)
     if neckline in COLLARLESS_NECKLINES:
         edge = enclose_lining_rim(edge, lining * cutout.alpha, unit)
+    elif neckline == Neckline.HOOD:
+        edge = enclose_lining_tip(edge, lining, unit)
     if neckline in (Neckline.V_NECK, Neckline.COLLAR) or np.ptp(edge[:, 1]) > MIN_LAPEL_DEPTH * unit:
         edge = sharpen_tip(edge, gradients)
     return NeckOpening(neckline, edge, has_neckband=has_neckband)

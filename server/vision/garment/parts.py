@@ -36,7 +36,7 @@ class Bodice:
     hem_tilt: float  # how far the right end of the hem is below its middle in the photo, in pixels
     sleeves: tuple[Sleeve, ...]  # two, or none
     cuff_position: float  # along the arm: 0 at the shoulder, 1 at the wrist
-    is_off_shoulder: bool = False  # the front and the sleeves start below the shoulder lines
+    is_off_shoulder: bool = False  # the front starts below the shoulder lines, and the warp cuts the sleeves to it
 
     @property
     def armpits(self) -> Points:

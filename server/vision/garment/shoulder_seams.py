@@ -7,7 +7,6 @@ from vision.body.shape import OUTWARD_SIGNS
 from vision.garment.attributes import COLLARLESS_NECKLINES, Neckline
 from vision.garment.cutout import Cutout
 from vision.garment.neckline import NeckOpening
-from vision.garment.outline import fill_above
 from vision.garment.shoulders import Shoulders
 from vision.raster import blur_image, smoothstep
 
@@ -51,5 +50,5 @@ def create_cut_mask(opening: NeckOpening, neck_points: Points, shoulders: Should
         offsets = np.maximum(neck_points[0, 0] - columns, columns - neck_points[1, 0]) / shoulders.half_width
         end_offsets = HOOD_END_OFFSETS if opening.neckline == Neckline.HOOD else COLLAR_END_OFFSETS
         top_rows -= shoulders.half_width * (1 - smoothstep(*end_offsets, offsets)) ** 2 * (overhangs == 0)
-    opening_mask = blur_image(fill_above(opening.edge, shape), CUT_BLUR_PIXELS)
+    opening_mask = blur_image(opening.create_mask(shape), CUT_BLUR_PIXELS)
     return np.maximum(smoothstep(0.5, -1.5, rows - top_rows), opening_mask)

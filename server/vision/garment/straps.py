@@ -19,6 +19,7 @@ ANCHOR_WIDTH = 0.26
 MIN_ANCHOR_OFFSET = 0.25
 # Wide fabric that rises further above the armpits reaches the shoulders, and a line above it is a hanger.
 MAX_ANCHOR_HEIGHT = 0.8
+MIN_SHOULDER_HEIGHT = 0.6
 # The fabric narrows to the strap between these distances below and above the anchor.
 ARMHOLE_DEPTH = 0.42
 TAPER_LENGTH = 0.08
@@ -29,7 +30,7 @@ MIN_CUP_WIDTH = 0.48
 
 
 def redraw_thin_straps(cutout: Cutout, armpits: Points) -> Cutout:
-    """Return a sleeveless garment with clean straps. One with wide straps or none is unchanged."""
+    """Return a sleeveless garment with clean straps. One with wide straps is unchanged."""
     unit, centre_x = float(np.ptp(armpits[:, 0])) / 2, armpits[:, 0].mean()
     offsets = (np.arange(cutout.width) - centre_x) / unit
     halves = [cutout.mask & (sign * offsets > MIN_ANCHOR_OFFSET) for sign in OUTWARD_SIGNS]
@@ -49,13 +50,27 @@ def redraw_thin_straps(cutout: Cutout, armpits: Points) -> Cutout:
         and widths[[0, 1], cup_rows].min() > MIN_CUP_WIDTH
         and CUP_TIP_HEIGHTS[0] < tip_heights.min() <= tip_heights.max() < CUP_TIP_HEIGHTS[1]
     )
-    if not has_visible_strap and not has_cups:
+    if has_visible_strap or has_cups:
+        inner_offsets = [
+            _measure_inner_offset(half, row, offsets, unit) for half, row in zip(halves, anchor_rows, strict=True)
+        ]
+    elif armpits[:, 1].mean() - (anchor_rows - unit * tip_heights).max() < MIN_SHOULDER_HEIGHT * unit:
+        # The fabric ends below the shoulders, so the cut-out has lost the straps at its top corners.
+        inner_offsets = [
+            np.abs(offsets[half[row]]).max() - 2 * DRAWN_WIDTH for half, row in zip(halves, anchor_rows, strict=True)
+        ]
+    else:
         return cutout
-    inner_offsets = [
-        _measure_inner_offset(half, row, offsets, unit) for half, row in zip(halves, anchor_rows, strict=True)
-    ]
     anchor_columns = centre_x + unit * (np.array(inner_offsets) + DRAWN_WIDTH / 2) * OUTWARD_SIGNS
     return _draw_straps(cutout, np.column_stack([anchor_columns, anchor_rows]), unit)
+
+
+def find_strap_tops(cutout: Cutout) -> Points:
+    """Return the top of each strap's inner edge, on a garment whose straps are redrawn."""
+    top = cutout.bounds.top
+    columns = np.flatnonzero(cutout.mask[top])
+    gap_index = np.diff(columns).argmax()
+    return np.column_stack([columns[gap_index : gap_index + 2], [top, top]]).astype(float)
 
 
 def _measure_inner_offset(half: np.ndarray, anchor_y: int, offsets: FloatArray, unit: float) -> float:

@@ -15,6 +15,7 @@ from vision.garment.landmarks import Landmarks, _select_neckline
 from vision.garment.neckline import NeckOpening
 from vision.garment.shoulder_seams import find_neck_points
 from vision.garment.shoulders import Shoulders
+from vision.garment.straps import find_strap_tops, redraw_thin_straps
 from vision.presets import RenderOptions
 from vision.render.pipeline import render_tryon
 from vision.tests import garment_drawings as drawings
@@ -72,8 +73,11 @@ def test_off_shoulder_top_shows_the_skin_of_both_shoulders(avatar):
     assert (pixels[:, 0] - pixels[:, 2]).min() > 25
 
 
-def test_t_shirt_is_not_off_shoulder():
-    assert not analyze_garment(drawings.draw_t_shirt(), "top").bodice.is_off_shoulder
+def test_t_shirt_with_level_shoulders_is_not_off_shoulder():
+    cutout = create_cutout(drawings.draw_symmetric_polygon([(60, 100), (60, 220), (200, 230), (200, 560)]))
+    neck, armpits = np.array([(290, 100), (350, 135), (410, 100)], float), np.array([(200, 230), (500, 230)], float)
+
+    assert not has_bare_shoulder(cutout, Landmarks(neck, armpits, np.zeros((2, 2, 2)), 0.95, Neckline.CREW, True))
 
 
 @pytest.mark.parametrize(("neck_half_width", "expected"), [(35, False), (60, True)])
@@ -116,6 +120,33 @@ def test_neckband_moves_with_the_edge_of_a_crew_neck():
     assert cutout.colour[row, column, 1] < 0.2
 
 
+def test_wide_crew_neck_lies_nearer_to_the_neck_than_a_scoop(avatar):
+    bodice = analyze_garment(drawings.draw_t_shirt(), "top").bodice
+    neck_points = bodice.neck_points + np.outer([-1, 1], [0.12 * bodice.chest_width, 0])
+
+    crew, scoop = (
+        warp_bodice(replace(bodice, neck_points=neck_points, neckline=neckline), avatar.body.shape, ease=0.01).torso
+        for neckline in (Neckline.CREW, Neckline.SCOOP)
+    )
+
+    assert np.ptp(crew.neck_points[:, 0]) < 0.85 * np.ptp(scoop.neck_points[:, 0])
+
+
+def test_straight_tube_dress_is_strapless():
+    cutout = create_cutout(drawings.draw_symmetric_polygon([(270, 60), (270, 200), (230, 660)]))
+    neck, armpits = np.array([(295, 60), (350, 75), (405, 60)], float), np.array([(270, 130), (430, 130)], float)
+
+    assert has_bare_shoulder(cutout, Landmarks(neck, armpits, np.zeros((2, 2, 2)), 0.8, Neckline.SCOOP, False))
+
+
+def test_camisole_that_lost_its_straps_gets_two():
+    cutout = create_cutout(drawings.draw_symmetric_polygon([(270, 200), (230, 255), (220, 600)]))
+
+    redrawn = redraw_thin_straps(cutout, armpits=np.array([(230, 255), (470, 255)]))
+
+    np.testing.assert_allclose(find_strap_tops(redrawn)[:, 0], [285, 415], atol=8)
+
+
 def test_steep_shoulder_meets_the_neck_at_the_outline():
     cutout = create_cutout(drawings.draw_polygon([(200, 190), (300, 60), (400, 60), (500, 95), (500, 500), (200, 500)]))
     shoulders = Shoulders(np.array([(200, 190), (500, 95)], float), slope=0.35, centre_x=350, half_width=150)
@@ -126,9 +157,21 @@ def test_steep_shoulder_meets_the_neck_at_the_outline():
     assert left_point[1] < 100
 
 
-def test_doubtful_hood_gives_way_to_the_next_neckline():
-    assert _select_neckline(create_logits(hood=0.5, crew=0.3), create_chest_points(neck_depth=15)) == "crew"
+@pytest.mark.parametrize(("top_y", "expected"), [(-10, "crew"), (-60, "hood")])
+def test_doubtful_hood_has_to_rise_above_the_neck(top_y, expected):
+    assert _select_neckline(create_logits(hood=0.5, crew=0.3), create_chest_points(neck_depth=15), top_y) == expected
 
 
 def test_shallow_opening_is_not_a_v_neck():
-    assert _select_neckline(create_logits(v_neck=0.6, scoop=0.3), create_chest_points(neck_depth=10)) == "scoop"
+    assert _select_neckline(create_logits(v_neck=0.6, scoop=0.3), create_chest_points(neck_depth=10), 0) == "scoop"
+
+
+def test_off_shoulder_sleeves_start_level_with_the_front(avatar):
+    bodice = analyze_garment(drawings.draw_symmetric_polygon(OFF_SHOULDER_OUTLINE), "top").bodice
+
+    warped = warp_bodice(bodice, avatar.body.shape, ease=0.01)
+
+    front_y, *sleeve_rows = (
+        layer.box.top + (layer.alpha > 0.5).any(axis=1).argmax() for layer in (warped.front, *warped.sleeves)
+    )
+    np.testing.assert_allclose(sleeve_rows, front_y, atol=5)

@@ -15,6 +15,7 @@ from vision.garment.parts import Bodice
 from vision.layer import Box, Layer, composite_layers
 from vision.raster import smoothstep
 from vision.warp.mesh import Mesh, shade_pixels, warp_layer
+from vision.warp.off_shoulder import cut_sleeve_head
 from vision.warp.sleeve import warp_sleeve
 from vision.warp.torso import ARMPIT_ROW, SHOULDER_ROW, TorsoFit, fit_torso
 from vision.warp.tube import COLUMN_OFFSETS, span_edges
@@ -66,6 +67,9 @@ def warp_bodice(
         warp_sleeve(sleeve, bodice.cuff_position, shape.arms[side], side, torso, ease_pixels)
         for side, sleeve in enumerate(() if has_hidden_sleeves else bodice.sleeves)
     )
+    if bodice.is_off_shoulder:
+        points = torso.shoulder_points
+        sleeves = tuple(cut_sleeve_head(layer, front, points[side]) for side, layer in enumerate(sleeves))
     return WarpedBodice(back, front, sleeves, bodice.cuff_position, torso, bodice.neckline, bodice.is_off_shoulder)
 
 

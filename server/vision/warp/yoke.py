@@ -23,6 +23,8 @@ SLEEVE_SEAM_POSITION = 0.75
 ARMHOLE_POSITION = 0.5
 # Range of an opening's width, per chest width, over which it goes from lying against the neck to standing off.
 WIDE_OPENING_RANGE = (0.4, 0.55)
+# A crew neck only seems wider than this, where the chest hangs in folds or the sleeves hide its sides.
+MAX_CREW_OPENING = 0.47
 # Straps that are further apart, per chest width, would slip off the shoulders.
 MAX_STRAP_DISTANCE = 0.72
 # Beside an opening this deep, per chest width, straps that lie closer in the photo are not a halter neck.
@@ -60,6 +62,8 @@ def fit_shoulder_row(bodice: Bodice, shape: BodyShape, source_offsets: FloatArra
     if not bodice.sleeves and opening_share > MAX_STRAP_DISTANCE:
         shoulder_columns -= (opening_share - MAX_STRAP_DISTANCE) * chest_width / 2 * OUTWARD
         opening_share = MAX_STRAP_DISTANCE
+    if bodice.neckline == Neckline.CREW:
+        opening_share = min(opening_share, MAX_CREW_OPENING)
     is_deep = bodice.neckline_bottom[1] - bodice.neck_y > MIN_VEST_OPENING_DEPTH * bodice.chest_width
     if not bodice.sleeves and bodice.neckline in COLLARLESS_NECKLINES and is_deep:
         opening_share = max(opening_share, MIN_STRAP_DISTANCE)
