@@ -9,7 +9,7 @@ from vision.avatar.foot_layers import JOIN_DEPTH_PIXELS, FootCutout
 from vision.avatar.skin_tone import convert_from_log, convert_to_log
 from vision.body.shape import Limb
 from vision.layer import Box, Layer, composite_layers
-from vision.raster import blur_image, sample_image, smooth_outline, smoothstep
+from vision.raster import blur_image, fill_convex_hull, fill_unknown, sample_image, smooth_outline, smoothstep
 from vision.warp.ankle import measure_leg_on_rows
 
 # A hem that rests on a low shoe hides its tongue and collar. What it leaves is stretched to this height.
@@ -56,7 +56,8 @@ def join_foot_to_leg(foot: FootCutout, leg: Limb, leg_layer: Layer) -> Layer:
     if foot.has_bare_ankle:
         layer = _shade_outline(_match_skin_colour(_fit_width(foot, leg, radius_scale=1), leg_layer))
         return layer.apply_mask(_draw_ankle_fade(leg, layer.box))
-    layer = _shade_outline(_fit_width(replace(foot, layer=_restore_height(foot.layer)), leg, COLLAR_RADIUS))
+    layer = _fit_width(replace(foot, layer=_restore_height(foot.layer)), leg, COLLAR_RADIUS)
+    layer = _shade_outline(_fill_sides(layer) if foot.layer.box.shape[0] < LOW_SHOE_HEIGHT_PIXELS else layer)
     collar = _draw_collar(foot, leg, layer.box)
     roll = 1 - blur_image(np.pad(collar, ((1, 0), (0, 0))), COLLAR_ROLL_SIGMA_PIXELS)[1:]
     colour = layer.colour * (1 - COLLAR_ROLL_DARKENING * roll[..., None])
@@ -69,6 +70,14 @@ def _restore_height(shoe: Layer) -> Layer:
     shares = np.maximum(1 - (points[..., 1] - box.top) / (DEFORMED_SHARE * box.shape[0]), 0)
     points[..., 1] += shares**2 * (shoe.box.top - box.top)
     return Layer(sample_image(shoe.pixels, points - shoe.box.origin), box)
+
+
+def _fill_sides(shoe: Layer) -> Layer:
+    """Make the upper part of `shoe` convex. Stretching deepens its waist, and narrowing splays its heel."""
+    is_solid = shoe.alpha > 0.9
+    is_upper = np.arange(len(is_solid))[:, None] < DEFORMED_SHARE * len(is_solid)
+    alpha = np.maximum(shoe.alpha, smooth_outline(fill_convex_hull(is_solid & is_upper)))
+    return Layer.from_colour(fill_unknown(shoe.colour, is_solid), alpha, shoe.box)
 
 
 def _fit_width(foot: FootCutout, leg: Limb, radius_scale: float) -> Layer:
