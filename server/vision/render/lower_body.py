@@ -55,13 +55,15 @@ def _list_leg_pieces(body: PosedBody, outfit: FittedOutfit, cover: Layer, side: 
     torso_length = body.shape.torso_length
     foot = outfit.shoes[side] if outfit.shoes else body.render_foot(side)
     bare_y, hem_y = _find_hem_rows(cover, body.shape, side)
+    cuff_y = round(hem_y - CUFF_HEIGHT * torso_length)
     if outfit.replaces_lower:
         leg, skin = keep_rows_below(body.render_leg(side), bare_y - HEM_OVERLAP * torso_length), Layer.create_empty()
     else:
         leg, skin = _continue_photographed_leg(body, hem_y, side)
+        leg = _tuck_under_hem(leg, cover, cuff_y)
     leg = _end_leg_in_foot(leg, foot)
     if not outfit.replaces_lower or (outfit.bottom and outfit.bottom.has_legs):
-        foot = _tuck_under_hem(foot, cover, round(hem_y - CUFF_HEIGHT * torso_length))
+        foot = _tuck_under_hem(foot, cover, cuff_y)
     return [
         Piece(_shade_below_hem(leg, hem_y, torso_length), Material.BARE_SKIN),
         Piece(skin, Material.BARE_SKIN),
@@ -108,15 +110,15 @@ def _end_leg_in_foot(leg: Layer, foot: Layer) -> Layer:
     return leg.apply_mask(smoothstep(LEG_FADE_PIXELS, 0, np.arange(len(visible_widths))[:, None] - end_row))
 
 
-def _tuck_under_hem(foot: Layer, cover: Layer, cuff_y: int) -> Layer:
-    """Remove the parts of a shoe's collar or shaft that would show beside the trouser leg over it."""
-    box = foot.box
+def _tuck_under_hem(layer: Layer, cover: Layer, cuff_y: int) -> Layer:
+    """Remove the parts of a shoe or an ankle that would show beside the trouser leg over it."""
+    box = layer.box
     if cuff_y < box.top:
-        return foot
+        return layer
     columns, depths = np.arange(box.left, box.right), np.arange(box.top, box.bottom)[:, None] - cuff_y
     cuff_columns = columns[cover.crop_to(Box(box.left, cuff_y, box.right, cuff_y + 1)).alpha[0] > 0.5]
     overhangs = np.abs(columns[:, None] - cuff_columns).min(axis=1, initial=len(columns))
-    return foot.apply_mask(smoothstep(1, 0, overhangs - SHOE_RELEASE_RATE * depths * np.abs(depths)))
+    return layer.apply_mask(smoothstep(1, 0, overhangs - SHOE_RELEASE_RATE * depths * np.abs(depths)))
 
 
 def _shade_below_hem(layer: Layer, hem_y: float, torso_length: float) -> Layer:

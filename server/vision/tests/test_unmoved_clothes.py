@@ -11,7 +11,7 @@ from vision.avatar.feet import FootRegion
 from vision.avatar.leg_fitting import fit_legs
 from vision.avatar.regions import Region
 from vision.avatar.unmoved_clothes import build_unmoved_clothes
-from vision.layer import CANVAS, Box, Layer
+from vision.layer import CANVAS, Box, Layer, composite_layers
 from vision.presets import Pose, RenderOptions
 from vision.raster import erode_mask
 from vision.render.body_selection import select_body
@@ -144,3 +144,18 @@ def test_shin_that_is_wider_than_the_modelled_leg_has_no_translucent_fringe():
 
     alpha = figure.layer.crop_to(replace(box, bottom=row - 40)).alpha
     assert ((alpha > 0.1) & (alpha < 0.9)).sum(axis=1).max() <= 6
+
+
+def test_ankle_does_not_show_beside_a_narrow_kept_hem():
+    avatar = load_avatar("figure_1")
+    column, row = np.round(avatar.body.shape.legs[0].joints[2]).astype(int)
+    box = Box(column - 8, row - 100, column + 8, row - 30)
+    unmoved = avatar.body.clothes.unmoved
+    cuff = Layer.from_colour(np.zeros(3), np.ones(box.shape), box)
+    whole = composite_layers([keep_rows_above(unmoved.whole, box.top), cuff])
+    unmoved = replace(unmoved, whole=whole, legs=Layer.create_empty())
+    body = replace(avatar.body, clothes=replace(avatar.body.clothes, unmoved=unmoved))
+
+    figure = render_figure(replace(avatar, body=body), [load_garment(*SHOES)], RenderOptions())
+
+    assert Material.BARE_SKIN not in expand_material_map(figure)[box.top : box.bottom - 6, column - 30 : column + 30]
