@@ -103,3 +103,15 @@ def test_white_sole_above_a_contact_shadow_is_part_of_the_shoe():
 
 def test_plain_floor_under_a_shoe_is_not_a_sole():
     assert repair_labels((SHOE, BLACK, Region.SHOES))[954, 327] == Region.BACKGROUND
+
+
+def test_white_collar_that_was_taken_for_the_backdrop_is_part_of_the_top():
+    label_map = repair_labels((TOP, BLACK, Region.UPPER), (np.s_[250:270, 360:375], FLOOR, Region.BACKGROUND))
+
+    assert label_map[260, 367] == Region.UPPER
+
+
+def test_gap_between_an_arm_and_the_waist_stays_open():
+    label_map = repair_labels((TOP, BLACK, Region.UPPER), (np.s_[360:420, 305:315], FLOOR, Region.BACKGROUND))
+
+    assert label_map[390, 310] == Region.BACKGROUND
