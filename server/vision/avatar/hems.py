@@ -10,6 +10,7 @@ from vision.avatar.figure import Figure
 from vision.avatar.landmarks import Joint
 from vision.avatar.regions import Region
 from vision.body.shape import SIDES
+from vision.geometry import compute_angle
 from vision.layer import CANVAS, Box
 from vision.raster import blur_image, dilate_mask, fill_unknown
 
@@ -17,6 +18,8 @@ from vision.raster import blur_image, dilate_mask, fill_unknown
 TOP_HEM_LEVELS = (0.5, 1.5)
 ARM_RADIUS = 0.1
 FOOT_RADIUS = 0.3
+# The hem of a raised leg does not run across the columns.
+MAX_SHIN_TILT_RADIANS = np.radians(38)
 # In pixels.
 SEARCH_REACH = 24
 MIXED_COLOUR_REACH = 4
@@ -57,9 +60,11 @@ def relabel_top_hem(figure: Figure, label_map: np.ndarray) -> np.ndarray:
 
 
 def relabel_trouser_hems(figure: Figure, label_map: np.ndarray) -> np.ndarray:
-    ankles = figure.landmarks.get_pair(Joint.ANKLE)
+    knees, ankles = figure.landmarks.get_pair(Joint.KNEE), figure.landmarks.get_pair(Joint.ANKLE)
     nearest_sides = np.abs(np.arange(CANVAS.right) - ankles[:, :1]).argmin(axis=0)
     for side in SIDES:
+        if abs(compute_angle(ankles[side] - knees[side])) > MAX_SHIN_TILT_RADIANS:
+            continue
         foot = figure.select_stroke(figure.landmarks.get_chain((Joint.ANKLE, Joint.TOE), side), FOOT_RADIUS)
         zone = foot & (nearest_sides == side)
         label_map = _relabel_hem(figure, label_map, zone, TROUSER_HEM)

@@ -1,9 +1,12 @@
+from copy import deepcopy
+
 import numpy as np
 import pytest
 
 from vision.avatar.clothing_labels import repair_clothing_labels
 from vision.avatar.colour_model import convert_to_lab
 from vision.avatar.figure import Figure
+from vision.avatar.landmarks import Joint
 from vision.avatar.regions import Region
 from vision.layer import CANVAS
 from vision.tests.sample_subjects import load_framed_person
@@ -20,12 +23,14 @@ TROUSER_LEG = np.s_[760:890, 305:350]
 SHOE = np.s_[890:950, 300:355]
 
 
-def repair_labels(*parts, is_one_piece=False):
+def repair_labels(*parts, is_one_piece=False, knee_offset=(0, 0)):
     """Each part is an index, a colour and a Region, drawn over those before it."""
     photo, label_map = np.full((*CANVAS.shape, 3), FLOOR, np.uint8), np.zeros(CANVAS.shape, np.uint8)
     for index, colour, region in parts:
         photo[index], label_map[index] = colour, region
-    figure = Figure(convert_to_lab(photo), label_map > 0, load_framed_person("figure_1").landmarks)
+    landmarks = deepcopy(load_framed_person("figure_1").landmarks)
+    landmarks.points[list(Joint.KNEE.value)] += knee_offset
+    figure = Figure(convert_to_lab(photo), label_map > 0, landmarks)
     return repair_clothing_labels(figure, label_map, is_one_piece)[1]
 
 
@@ -49,6 +54,19 @@ def test_tongue_on_a_black_hem_is_removed_only_above_a_black_shoe(shoe_colour, e
     )
 
     assert label_map[900, 327] == expected
+
+
+def test_hem_of_a_raised_leg_keeps_its_labels():
+    tongue = np.s_[890:908, 320:335]
+
+    label_map = repair_labels(
+        (TROUSER_LEG, BLACK, Region.LOWER),
+        (SHOE, BLACK, Region.SHOES),
+        (tongue, BLACK, Region.LOWER),
+        knee_offset=(-150, 150),
+    )
+
+    assert label_map[900, 327] == Region.LOWER
 
 
 @pytest.mark.parametrize(("is_one_piece", "expected"), [(False, Region.UPPER), (True, Region.LOWER)])
