@@ -6467,6 +6467,7 @@ components:
       - multiple_people
       - not_full_body
       - not_facing_camera
+      - face_covered
       - no_garment
       - garment_not_flat
       - garment_cropped

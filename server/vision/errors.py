@@ -9,6 +9,7 @@ class RejectionReason(StrEnum):
     MULTIPLE_PEOPLE = auto()
     NOT_FULL_BODY = auto()
     NOT_FACING_CAMERA = auto()
+    FACE_COVERED = auto()
     NO_GARMENT = auto()
     GARMENT_NOT_FLAT = auto()
     GARMENT_CROPPED = auto()

@@ -6,6 +6,7 @@ import numpy as np
 from vision.arrays import RgbImage
 from vision.avatar.landmarks import LEG_JOINTS, Joint, Landmarks
 from vision.avatar.networks import PersonEstimate, estimate_person
+from vision.body.shape import SIDES
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.geometry import compute_angle, compute_distance
 from vision.raster import dilate_mask, fill_polygon, sample_image
@@ -21,6 +22,8 @@ MIN_SHOULDER_WIDTH = 0.36
 MIN_LEG_HEIGHT = 0.95
 MAX_CROPPED_TOE = 0.04
 MAX_SHOULDER_ERROR = 0.1
+# A phone reaches this far from the knuckles that hold it.
+PHONE_REACH = 0.45
 
 
 def validate_size(image: RgbImage) -> None:
@@ -43,6 +46,7 @@ def find_subject(image: RgbImage) -> PersonEstimate:
     if not full_bodies:
         raise UnusablePhotoError(RejectionReason.NOT_FULL_BODY, "no upright person has head and feet in the image")
     _validate_orientation(subject.landmarks)
+    _validate_face(subject.landmarks)
     return subject
 
 
@@ -106,3 +110,11 @@ def _validate_orientation(landmarks: Landmarks) -> None:
     if shoulder_width < MIN_SHOULDER_WIDTH:
         detail = f"shoulder width {shoulder_width:.2f} is below MIN_SHOULDER_WIDTH={MIN_SHOULDER_WIDTH}"
         raise UnusablePhotoError(RejectionReason.NOT_FACING_CAMERA, detail)
+
+
+def _validate_face(landmarks: Landmarks) -> None:
+    """The face mesh also misses small and veiled faces, so only a raised hand makes that a covered face."""
+    distance = min(compute_distance(landmarks.get_hand_axis(side)[1], landmarks.nose) for side in SIDES)
+    if landmarks.face_mesh_outline is None and distance < PHONE_REACH * landmarks.torso_length:
+        detail = f"the face mesh found no face, and a hand is within PHONE_REACH={PHONE_REACH} of the nose"
+        raise UnusablePhotoError(RejectionReason.FACE_COVERED, detail)

@@ -68,6 +68,36 @@ def test_person_seen_from_behind_is_not_facing_the_camera(photo, monkeypatch):
     assert get_rejection_reason(photo) == RejectionReason.NOT_FACING_CAMERA
 
 
+def stub_pose(monkeypatch, photo, *, has_face_mesh, is_hand_raised):
+    estimate = estimate_person(photo)
+    landmarks = replace(estimate.landmarks, hands=(None, None))
+    if is_hand_raised:
+        landmarks.points[[Joint.LITTLE_KNUCKLE.value[0], Joint.INDEX_KNUCKLE.value[0]]] = landmarks.chin
+    if not has_face_mesh:
+        landmarks = replace(landmarks, face_mesh_outline=None)
+    estimates = iter([replace(estimate, landmarks=landmarks), None])
+    monkeypatch.setattr("vision.avatar.validation.estimate_person", lambda image: next(estimates))
+    return landmarks
+
+
+def test_face_behind_a_raised_hand_is_covered(photo, monkeypatch):
+    stub_pose(monkeypatch, photo, has_face_mesh=False, is_hand_raised=True)
+
+    assert get_rejection_reason(photo) == RejectionReason.FACE_COVERED
+
+
+def test_visible_face_beside_a_raised_hand_is_accepted(photo, monkeypatch):
+    expected = stub_pose(monkeypatch, photo, has_face_mesh=True, is_hand_raised=True)
+
+    assert find_subject(photo).landmarks is expected
+
+
+def test_face_without_a_mesh_is_accepted_when_both_hands_hang(photo, monkeypatch):
+    expected = stub_pose(monkeypatch, photo, has_face_mesh=False, is_hand_raised=False)
+
+    assert find_subject(photo).landmarks is expected
+
+
 def test_same_body_found_again_without_its_face_is_not_a_second_person(photo, monkeypatch):
     estimate = estimate_person(photo)
     repeat = replace(estimate, landmarks=replace(estimate.landmarks, points=estimate.landmarks.points.copy()))
