@@ -1,5 +1,6 @@
 """Augments labelled shoes: alone, in their photographed pair or in a pasted one, turned and recoloured."""
 
+from collections import deque
 from collections.abc import Sequence
 from dataclasses import replace
 
@@ -9,6 +10,7 @@ import numpy as np
 from training.encoding import Arrays
 from training.shoes.labels import LabelledShoe
 from training.shoes.pairs import create_pair, warp_image
+from training.shoes.scenes import render_scene
 from vision.arrays import FloatArray
 from vision.garment.shoe_network import INPUT_SIZE, ShoeStyle, ShoeView, encode_pixels
 from vision.geometry import normalize_vectors, rotate_vectors
@@ -17,20 +19,32 @@ MAP_SIZE = INPUT_SIZE // 2
 # Factors on the sampling probability, for the kinds of photo that the labels have few of.
 SIDE_VIEW_WEIGHT = 3.5
 PRODUCT_WEIGHT = 2.0
-STYLE_WEIGHTS = {ShoeStyle.UNUSABLE: 0.5, ShoeStyle.FLIP_FLOP: 2.5, ShoeStyle.BOOT: 1.6}
-SINGLE_PROBABILITY = 0.25
-PASTED_PAIR_PROBABILITIES = {ShoeView.TOP: 0.15, ShoeView.SIDE: 0.55}
-MIRROR_PROBABILITY = 0.3
+STYLE_WEIGHTS = {ShoeStyle.UNUSABLE: 0.5, ShoeStyle.FLIP_FLOP: 1.5, ShoeStyle.BOOT: 1.6}
+SINGLE_PROBABILITY = 0.35
+PASTED_PAIR_PROBABILITIES = {ShoeView.TOP: 0.15, ShoeView.SIDE: 0.35}
+MIRROR_PROBABILITY = 0.2
 TALL_SHAFT_PROBABILITY = 0.45
 SHAFT_ROW_SHARE = 0.4
 FREE_ROTATION_PROBABILITY = 0.33
 # The other shoe of a photographed pair has no outline, so loose straps and shadows count as part of it.
 UNLABELLED_SHOE_WEIGHT = 0.3
+SCENE_PROBABILITY = 0.5
+# Rendering takes longer than a training step, so the recent scenes are reused.
+NEW_SCENE_PROBABILITY = 0.2
+RECENT_SCENE_COUNT = 400
 
 
-def sample_example(shoes: Sequence[LabelledShoe], generator: np.random.Generator) -> Arrays:
+def sample_example(
+    shoes: Sequence[LabelledShoe], scenes: deque[LabelledShoe], generator: np.random.Generator
+) -> Arrays:
+    """Augment one of the photographed `shoes` or of the rendered `scenes`, to which this adds new ones."""
+    if generator.random() < SCENE_PROBABILITY:
+        if len(scenes) < RECENT_SCENE_COUNT or generator.random() < NEW_SCENE_PROBABILITY:
+            scenes.append(render_scene(generator))
+        return _create_example(scenes[generator.integers(len(scenes))], generator)
     weights = np.array([_compute_sampling_weight(shoe) for shoe in shoes])
-    return _create_example(shoes[generator.choice(len(shoes), p=weights / weights.sum())], generator)
+    shoe = shoes[generator.choice(len(shoes), p=weights / weights.sum())]
+    return _create_example(_rearrange_shoe(shoe, generator), generator)
 
 
 def _compute_sampling_weight(shoe: LabelledShoe) -> float:
@@ -38,7 +52,7 @@ def _compute_sampling_weight(shoe: LabelledShoe) -> float:
     return view_weight * STYLE_WEIGHTS.get(shoe.style, 1) * (PRODUCT_WEIGHT if shoe.is_product else 1)
 
 
-def _create_example(shoe: LabelledShoe, generator: np.random.Generator) -> Arrays:
+def _rearrange_shoe(shoe: LabelledShoe, generator: np.random.Generator) -> LabelledShoe:
     if shoe.style == ShoeStyle.BOOT and shoe.view == ShoeView.SIDE and generator.random() < TALL_SHAFT_PROBABILITY:
         shoe = _stretch_shaft(shoe, generator.uniform(1.2, 3.5))
     is_usable, draw = shoe.style != ShoeStyle.UNUSABLE, generator.random()
@@ -46,7 +60,11 @@ def _create_example(shoe: LabelledShoe, generator: np.random.Generator) -> Array
         shoe = replace(shoe, pixels=shoe.pixels * shoe.masks[..., :1])
     elif is_usable and draw < SINGLE_PROBABILITY + PASTED_PAIR_PROBABILITIES[shoe.view]:
         shoe = create_pair(shoe, generator)
-    is_mirrored = generator.random() < MIRROR_PROBABILITY
+    return shoe
+
+
+def _create_example(shoe: LabelledShoe, generator: np.random.Generator) -> Arrays:
+    is_usable, is_mirrored = shoe.style != ShoeStyle.UNUSABLE, generator.random() < MIRROR_PROBABILITY
     shoe = _warp_shoe(shoe.flip_horizontally() if is_mirrored else shoe, generator)
 
     alpha = cv2.resize(shoe.pixels[..., 3], (MAP_SIZE, MAP_SIZE), interpolation=cv2.INTER_AREA) * is_usable

@@ -1,5 +1,6 @@
 """Train the shoe network: python -m training.shoes.train --help"""
 
+from collections import deque
 from functools import partial
 
 import numpy as np
@@ -12,7 +13,7 @@ from training.encoding import Batch, EncodedExamples, get_feature_maps
 from training.garments.checkpoints import save_checkpoint
 from training.loop import minimize_losses
 from training.runs import create_argument_parser, initialize_network
-from training.shoes.examples import sample_example
+from training.shoes.examples import RECENT_SCENE_COUNT, sample_example
 from training.shoes.labels import load_labelled_shoes
 from training.shoes.network import ShoeNetwork
 from vision.garment.shoe_network import INPUT_SIZE
@@ -44,7 +45,8 @@ def main() -> None:
     shoes = load_labelled_shoes(arguments.photo_directory, arguments.cutout_directory)
     network = initialize_network(ShoeNetwork, arguments)
     generator = np.random.default_rng(arguments.seed)
-    examples = EncodedExamples(partial(sample_example, shoes, generator), network.frozen_encoder)
+    sample = partial(sample_example, shoes, deque(maxlen=RECENT_SCENE_COUNT), generator)
+    examples = EncodedExamples(sample, network.frozen_encoder)
     batch_losses = (compute_losses(network, batch) for batch in DataLoader(examples, BATCH_SIZE))
     learning_rate = FINE_TUNING_LEARNING_RATE if arguments.checkpoint else LEARNING_RATE
     optimizer = torch.optim.AdamW(network.trained_layers.parameters(), learning_rate, weight_decay=WEIGHT_DECAY)

@@ -1,4 +1,4 @@
-"""Takes one shoe from a cut-out, turns it to its view's standard direction and finds its opening."""
+"""Turns the selected shoe to its view's standard direction, and finds its style and its opening."""
 
 from dataclasses import dataclass, replace
 
@@ -11,33 +11,24 @@ from vision.garment.cutout import Cutout, create_cutout, rotate_layer, scale_lay
 from vision.garment.outline import measure_principal_axis
 from vision.garment.shoe_network import ShoePrediction, ShoeStyle, ShoeView, predict_shoe
 from vision.garment.shoe_opening import find_opening
-from vision.geometry import EPSILON, compute_angle, normalize_vectors
+from vision.garment.shoe_selection import MIRROR, point_toe_down, select_shoe
 from vision.layer import Layer
-from vision.raster import (
-    blur_image,
-    compute_inner_distance,
-    dilate_mask,
-    keep_largest_component,
-    open_mask,
-)
+from vision.raster import compute_inner_distance, fill_convex_hull, open_mask
 
 # Square root of the area in pixels.
 SHOE_SIZE = 170
-MIRROR = np.diag([-1.0, 1.0])
-# Components of the unit vector from heel to toe, below which a top view is mirrored, and is rotated.
-MIN_TOE_DIRECTION_X = -0.25
-MIN_TOE_DIRECTION_Y = 0.6
-# The share of the cut-out above which it holds one shoe only.
-MIN_SINGLE_SHOE_SHARE = 0.9
-MIN_SHOE_SHARE = 0.25
-# Above 0.5, because a sliver of the other shoe shows more than a missing one.
-MIN_SHOE_PROBABILITY = 0.65
-OUTLINE_BLUR_PIXELS = 2.5
-SLIVER_RADIUS_PIXELS = 5
 MAX_TILT_DEGREES = 30
 MIN_SHOE_TYPE_PROBABILITY = 0.01
-# The expected number of misassigned pixels per pixel of the shoe.
-MAX_MASK_UNCERTAINTY = 0.14
+# A flip-flop is drawn without the photo's upper, so it needs strong evidence: also this share of footbed.
+MIN_FLIP_FLOP_PROBABILITY = 0.6
+MIN_FLIP_FLOP_OPENING_SHARE = 0.25
+# A shaft hides most of the footbed.
+MAX_BOOT_OPENING_SHARE = 0.2
+# A high camera sees an opening of this share of the shoe's width. An open shoe looks better in its own outline.
+MIN_HIGH_OPENING_WIDTHS = {ShoeStyle.CLOSED: 0.44, ShoeStyle.BOOT: 0.45, ShoeStyle.SANDAL: 0.3, ShoeStyle.FLIP_FLOP: 0}
+# A shoe without a raised heel or a tall shaft has this length per width, and fills this share of its convex hull.
+MIN_FLAT_ELONGATION = 2.0
+MIN_FLAT_SOLIDITY = 0.9
 
 
 @dataclass(frozen=True)
@@ -50,43 +41,47 @@ class ShoePhoto:
     style: ShoeStyle
     is_mirrored: bool = False
 
+    def flip_horizontally(self) -> "ShoePhoto":
+        cutout, opening = self.cutout.flip_horizontally(), self.opening[:, ::-1].copy()
+        return replace(self, cutout=cutout, opening=opening, is_mirrored=not self.is_mirrored)
+
 
 def extract_shoe_photo(layer: Layer) -> ShoePhoto:
     """Raises UnusablePhotoError unless `layer` shows a whole shoe, alone or in a pair."""
     layer = scale_layer(layer, SHOE_SIZE)
     _check_garment_type(layer)
-    layer, prediction, is_mirrored = _orient_toes(layer)
-    _check_prediction(layer, prediction)
-    layer = scale_layer(_isolate_shoe(layer, prediction.shoe_mask), SHOE_SIZE)
-    if prediction.view == ShoeView.TOP:
-        layer = _align_long_axis(_point_toe_down(layer, prediction.direction))
+    selection = select_shoe(layer)
+    layer, prediction, is_mirrored = (
+        scale_layer(selection.layer, SHOE_SIZE),
+        selection.prediction,
+        selection.is_mirrored,
+    )
+    if prediction.view == ShoeView.SIDE:
+        # The selected shoe of a splayed pair can point away from the pair's direction.
+        is_reversed = bool(prediction.direction[0] < 0)
+        upright = transform_layer(layer, MIRROR) if is_reversed else layer
+        photo = _create_photo(upright, prediction, ShoeView.SIDE, is_mirrored != is_reversed)
+        if not is_flat_and_seen_from_high(photo):
+            return photo
+    layer = _align_long_axis(point_toe_down(layer, prediction.direction))
+    return _create_photo(layer, prediction, ShoeView.TOP, is_mirrored)
+
+
+def _create_photo(layer: Layer, prediction: ShoePrediction, view: ShoeView, is_mirrored: bool) -> ShoePhoto:
     cutout = create_cutout(layer)
     close_up = predict_shoe(Layer.from_colour(cutout.colour, cutout.alpha, cutout.box))
-    style = _select_style(prediction, close_up)
-    return ShoePhoto(cutout, find_opening(cutout, close_up.opening_mask, style), prediction.view, style, is_mirrored)
+    probabilities = (prediction.style_probabilities + close_up.style_probabilities) / 2
+    style = select_style(probabilities, float(np.average(close_up.opening_mask, weights=cutout.alpha)))
+    return ShoePhoto(cutout, find_opening(cutout, close_up.opening_mask, style), view, style, is_mirrored)
 
 
-def _orient_toes(layer: Layer) -> tuple[Layer, ShoePrediction, bool]:
-    """Turn the toes right or down, where the network is most accurate and selects the nearer shoe of a pair.
-
-    Return the layer, its prediction and whether it was mirrored.
-    """
-    mirrored_layer = transform_layer(layer, MIRROR)
-    prediction, mirrored = predict_shoe(layer), predict_shoe(mirrored_layer)
-    # Most toes point right or down in the training photos. That bias cancels with a mirror image and a half turn.
-    direction = prediction.direction + MIRROR @ mirrored.direction
-    view_probabilities = (prediction.view_probabilities + mirrored.view_probabilities) / 2
-    is_top_view = replace(prediction, view_probabilities=view_probabilities).view == ShoeView.TOP
-    if is_top_view:
-        direction -= 2 * predict_shoe(rotate_layer(layer, 180)).direction
-    rightward, downward = normalize_vectors(direction)
-    is_mirrored = bool(rightward < (MIN_TOE_DIRECTION_X if is_top_view else 0))
-    if is_mirrored:
-        layer, prediction, direction = mirrored_layer, mirrored, MIRROR @ direction
-    if is_top_view and downward < MIN_TOE_DIRECTION_Y:
-        layer = _point_toe_down(layer, direction)
-        prediction = predict_shoe(layer)
-    return layer, replace(prediction, view_probabilities=view_probabilities), is_mirrored
+def is_flat_and_seen_from_high(photo: ShoePhoto) -> bool:
+    """Return whether a side view shows so much of the shoe's top that it is better projected on the last."""
+    mask = photo.cutout.mask
+    opening_width = compute_inner_distance(photo.opening).max() / compute_inner_distance(mask).max()
+    is_elongated = measure_principal_axis(mask)[1] > MIN_FLAT_ELONGATION
+    is_convex = mask.sum() > MIN_FLAT_SOLIDITY * fill_convex_hull(mask).sum()
+    return bool(opening_width > MIN_HIGH_OPENING_WIDTHS.get(photo.style, np.inf) and is_elongated and is_convex)
 
 
 def _check_garment_type(layer: Layer) -> None:
@@ -96,35 +91,6 @@ def _check_garment_type(layer: Layer) -> None:
         raise UnusablePhotoError(RejectionReason.SHOE_NOT_CLEAR, detail)
 
 
-def _check_prediction(layer: Layer, prediction: ShoePrediction) -> None:
-    probabilities = prediction.shoe_mask[layer.alpha >= 0.5]
-    uncertainty = np.minimum(probabilities, 1 - probabilities).sum() / (probabilities.sum() + EPSILON)
-    if prediction.style == ShoeStyle.UNUSABLE or uncertainty > MAX_MASK_UNCERTAINTY:
-        detail = f"style={prediction.style}, uncertainty={uncertainty:.2f}, MAX_MASK_UNCERTAINTY={MAX_MASK_UNCERTAINTY}"
-        raise UnusablePhotoError(RejectionReason.SHOE_NOT_CLEAR, detail)
-
-
-def _isolate_shoe(layer: Layer, shoe_mask: Mask) -> Layer:
-    is_visible = layer.alpha >= 0.5
-    probabilities = blur_image(shoe_mask * is_visible, OUTLINE_BLUR_PIXELS)
-    probabilities /= np.maximum(blur_image(is_visible, OUTLINE_BLUR_PIXELS), 0.01)
-    is_shoe = is_visible & (probabilities > MIN_SHOE_PROBABILITY)
-    share = keep_largest_component(is_shoe).sum() / is_visible.sum()
-    if share < MIN_SHOE_SHARE:
-        detail = f"one shoe covers {share:.2f} of the cut-out, below MIN_SHOE_SHARE={MIN_SHOE_SHARE}"
-        raise UnusablePhotoError(RejectionReason.SHOE_NOT_CLEAR, detail)
-    if share > MIN_SINGLE_SHOE_SHARE:
-        return layer.apply_mask(dilate_mask(keep_largest_component(is_visible), 2))
-    # Thin parts, such as a stiletto, are kept unless they touch the other shoe.
-    is_near_other = dilate_mask(is_visible & ~is_shoe, 3 * SLIVER_RADIUS_PIXELS)
-    is_shoe = keep_largest_component(is_shoe & (~is_near_other | open_mask(is_shoe, SLIVER_RADIUS_PIXELS)))
-    return layer.apply_mask(dilate_mask(is_shoe, 2) & (is_shoe | ~is_visible))
-
-
-def _point_toe_down(layer: Layer, direction: FloatArray) -> Layer:
-    return rotate_layer(layer, -np.degrees(compute_angle(direction)))
-
-
 def _align_long_axis(layer: Layer) -> Layer:
     """Correct the network's direction by the outline, without its loose straps."""
     mask = np.pad(layer.alpha, 1)
@@ -132,9 +98,12 @@ def _align_long_axis(layer: Layer) -> Layer:
     return rotate_layer(layer, -float(np.clip(tilt_degrees, -MAX_TILT_DEGREES, MAX_TILT_DEGREES)))
 
 
-def _select_style(*predictions: ShoePrediction) -> ShoeStyle:
-    probabilities = dict(
-        zip(ShoeStyle, np.sum([each.style_probabilities for each in predictions], axis=0), strict=True)
-    )
+def select_style(style_probabilities: FloatArray, opening_share: float) -> ShoeStyle:
+    """`style_probabilities` is in the order of ShoeStyle, and `opening_share` is a share of the shoe's area."""
+    probabilities = dict(zip(ShoeStyle, style_probabilities, strict=True))
     del probabilities[ShoeStyle.UNUSABLE]
+    if probabilities[ShoeStyle.FLIP_FLOP] < MIN_FLIP_FLOP_PROBABILITY or opening_share < MIN_FLIP_FLOP_OPENING_SHARE:
+        del probabilities[ShoeStyle.FLIP_FLOP]
+    if opening_share > MAX_BOOT_OPENING_SHARE:
+        del probabilities[ShoeStyle.BOOT]
     return max(probabilities, key=probabilities.__getitem__)

@@ -53,7 +53,8 @@ HEEL_DEPTH = 0.22  # below the ankle
 UPPER_THICKNESS = 0.02
 # The opening for the ankle is the one that reaches this near to the top of all openings.
 COLLAR_ROW_COUNT = 12
-COLLAR_ROUNDING_PIXELS = 4
+COLLAR_ROUNDING_PIXELS = {ShoeStyle.OPEN: 4, ShoeStyle.CLOSED: 7, ShoeStyle.BOOT: 8}
+MIN_STRAP_RADIUS_PIXELS = 1.5
 # The instep enters the vamp within this distance of the opening's front, or a sandal between these positions.
 VAMP_REACH = 0.05
 SANDAL_VAMP_RANGE = (0.55, 0.8)
@@ -87,8 +88,9 @@ def remove_hidden_parts(layer: Layer, hidden: Mask, style: ShoeStyle) -> Layer:
     """Also round off the points in which the collar would end at the heel and at the tongue."""
     layer = layer.apply_mask(1 - hidden)
     if style in SANDAL_STYLES:
-        return layer
-    is_point = dilate_mask(hidden, 4 * COLLAR_ROUNDING_PIXELS) & ~open_mask(layer.alpha, COLLAR_ROUNDING_PIXELS)
+        return layer.apply_mask(dilate_mask(open_mask(layer.alpha, MIN_STRAP_RADIUS_PIXELS), 2))
+    radius = COLLAR_ROUNDING_PIXELS[style]
+    is_point = dilate_mask(hidden, 4 * radius) & ~open_mask(layer.alpha, radius)
     return layer.apply_mask(1 - blur_image(is_point, 0.7))
 
 

@@ -20,7 +20,7 @@ from vision.garment.shoe_model import (
     compute_coordinates,
     create_frame,
 )
-from vision.garment.shoe_network import ShoeStyle
+from vision.garment.shoe_network import SANDAL_STYLES, ShoeStyle
 from vision.garment.shoe_photo import ShoePhoto
 from vision.garment.shoe_profile import turn_profile
 from vision.garment.shoe_side_foot import (
@@ -38,6 +38,7 @@ from vision.garment.shoe_sole import (
     hide_floor,
     level_shoe,
     measure_heel_height,
+    repair_outline,
 )
 from vision.geometry import EPSILON
 from vision.layer import Layer
@@ -45,9 +46,11 @@ from vision.raster import blur_image, sample_image, smoothstep
 from vision.warp.mesh import shade_pixels
 
 # The angle in radians by which a profile is turned.
-YAW_BY_SLOPE = {0.02: 0.8, 0.15: 0.55}
+YAW_BY_SLOPE = {0.02: 0.65, 0.15: 0.5}
 # A camera that sees more of the opening is high enough to see the top of the shoe.
-MAX_PROFILE_OPENING_SHARE = 0.07
+MAX_PROFILE_OPENING_SHARE_BY_SLOPE = {0.04: 0.11, 0.1: 0.07}
+# Below the upper outline of a closed shoe.
+MAX_OPENING_DEPTH_BY_SLOPE = {0.04: 0.075, 0.2: 0.18, 0.6: 0.35}
 # The turned solid would hide most of a higher heel.
 MAX_TURNED_HEEL_HEIGHT = 0.2
 # The slope of the ground line in the photo tells how far the shoe is already turned and foreshortened.
@@ -60,7 +63,7 @@ TOE_RANGE = (0.35, 0.85)
 TOE_DROP_BY_SLOPE = {-0.3: 0.2, 0.0: 0.16, 0.2: 0.24, 0.7: 0.32}
 WIDTH_SHARE_BY_HEEL_HEIGHT = {0.08: 1.0, 0.35: 0.85}
 # Above the ground line.
-LOW_SHOE_HEIGHT_RANGE = (0.37, 0.45)
+LOW_SHOE_HEIGHT_RANGE = (0.4, 0.45)
 MIN_BOOT_HEIGHT = 0.6
 MIN_OPEN_SHOE_HEIGHT_SCALE = 0.78
 FRAME_HEIGHT_RANGE = (1.15, 2.2)
@@ -85,10 +88,14 @@ SHAFT_RADIUS_RANGE = (1.05 * COLLAR_RADIUS, 1.25 * COLLAR_RADIUS)
 def build_shoe_from_side(photo: ShoePhoto) -> Shoe:
     photo = level_shoe(photo)
     photo = replace(photo, cutout=hide_floor(photo.cutout))
+    if photo.style not in SANDAL_STYLES:
+        photo = replace(photo, cutout=repair_outline(photo.cutout))
     ground = fit_ground(photo.cutout)
     if photo.style == ShoeStyle.BOOT and not _has_shaft(photo.cutout, ground):
         photo = replace(photo, style=ShoeStyle.CLOSED)
     heel_height = measure_heel_height(photo.cutout, ground)
+    if photo.style in (ShoeStyle.CLOSED, ShoeStyle.BOOT):
+        photo = _limit_opening(photo, ground)
     if _is_profile(photo, ground) and heel_height < MAX_TURNED_HEEL_HEIGHT:
         height_scale = min(_estimate_height_scales(photo, ground, heel_height)[0], 1 / photo.cutout.bounds.shape[1])
         photo = turn_profile(photo, evaluate_curve(YAW_BY_SLOPE, ground.slope))
@@ -118,11 +125,19 @@ def _shade_shoe(layer: Layer) -> Layer:
     return Layer(shade_pixels(layer.pixels, gains), layer.box)
 
 
+def _limit_opening(photo: ShoePhoto, ground: Ground) -> ShoePhoto:
+    """A highlight or a panel on the quarter can look like lining, but a low camera sees little of the opening."""
+    cutout, max_depth = photo.cutout, evaluate_curve(MAX_OPENING_DEPTH_BY_SLOPE, abs(ground.slope))
+    depths = (np.arange(len(cutout.alpha))[:, None] - cutout.column_tops) / cutout.bounds.shape[1]
+    return replace(photo, opening=photo.opening * (depths < max_depth))
+
+
 def _is_profile(photo: ShoePhoto, ground: Ground) -> bool:
     """Return whether a closed shoe is photographed from its side and from about its own height."""
     opening_share = photo.opening.sum() / photo.cutout.alpha.sum()
     is_closed = photo.style in (ShoeStyle.CLOSED, ShoeStyle.BOOT)
-    return is_closed and ground.slope < max(YAW_BY_SLOPE) and opening_share < MAX_PROFILE_OPENING_SHARE
+    max_opening_share = evaluate_curve(MAX_PROFILE_OPENING_SHARE_BY_SLOPE, abs(ground.slope))
+    return is_closed and ground.slope < max(YAW_BY_SLOPE) and opening_share < max_opening_share
 
 
 def _has_shaft(cutout: Cutout, ground: Ground) -> bool:

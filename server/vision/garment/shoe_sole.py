@@ -11,10 +11,21 @@ from scipy import ndimage
 from vision.arrays import FloatArray
 from vision.garment.cutout import Cutout
 from vision.garment.lengths import evaluate_curve
-from vision.garment.outline import find_column_extents, smooth_sequence
+from vision.garment.outline import find_column_extents, smooth_sequence, trace_contour
 from vision.garment.shoe_photo import ShoePhoto
 from vision.garment.shoe_side_foot import SHANK_RANGE, compute_positions
-from vision.raster import blur_image, open_mask, sample_image, smoothstep
+from vision.raster import (
+    blur_image,
+    close_mask,
+    dilate_mask,
+    fill_polygon,
+    keep_largest_component,
+    keep_seeded_components,
+    open_mask,
+    sample_image,
+    smooth_outline,
+    smoothstep,
+)
 
 GROUND_SLOPES = np.linspace(-0.6, 1.2, 91)
 MIN_GROUND_SLOPE = -0.07
@@ -37,6 +48,9 @@ FOREFOOT_RAMP = 0.05
 FOREFOOT_SMOOTHING = 0.06
 MAX_SPUR_LENGTH = 0.08
 SPUR_RADIUS_PIXELS = 7
+NOTCH_RADIUS_PIXELS = 6
+BODY_SMOOTHING_PIXELS = 5
+MIN_STILETTO_HEIGHT = 0.045
 TRIM_EDGE_PIXELS = (2.5, 0.5)
 # A pale sole is thicker than this.
 MAX_FLOOR_THICKNESS = 0.03
@@ -66,6 +80,17 @@ def hide_floor(cutout: Cutout) -> Cutout:
     sole_colours = sample_image(blur_image(cutout.colour, 2), np.dstack([np.arange(cutout.width), sole_rows]))
     darkened = cutout.blend_colour(np.minimum(cutout.colour, sole_colours), smoothstep(0, 2, rows - sole_rows))
     return Cutout(darkened.colour, alpha)
+
+
+def repair_outline(cutout: Cutout) -> Cutout:
+    """Fill the holes and notches of a shoe that has no straps, and remove its laces, tags and other spurs."""
+    positions, length = compute_positions(cutout.bounds, cutout.width), cutout.bounds.shape[1]
+    filled = fill_polygon(trace_contour(close_mask(cutout.mask, NOTCH_RADIUS_PIXELS)), cutout.mask.shape)
+    body = smooth_outline(keep_largest_component(open_mask(filled, SPUR_RADIUS_PIXELS)), BODY_SMOOTHING_PIXELS)
+    depths = np.arange(len(body))[:, None] - find_column_extents(body >= 0.5)[:, 1]
+    is_under_heel = cutout.mask & (positions < SHANK_RANGE[1]) & (depths > -SPUR_RADIUS_PIXELS)
+    is_stiletto = keep_seeded_components(is_under_heel, depths > MIN_STILETTO_HEIGHT * length)
+    return Cutout(cutout.colour, np.maximum(body, cutout.alpha * dilate_mask(is_stiletto, 1)))
 
 
 def fit_ground(cutout: Cutout) -> Ground:

@@ -14,7 +14,7 @@ from vision.garment.cutout import Cutout
 from vision.garment.outline import find_row_extents, smooth_sequence, trace_contour
 from vision.garment.shoe_network import ShoeStyle
 from vision.garment.shoe_photo import ShoePhoto
-from vision.geometry import interpolate_points
+from vision.geometry import EPSILON, interpolate_points
 from vision.raster import (
     dilate_mask,
     fill_convex_hull,
@@ -48,6 +48,13 @@ MAX_FOOTBED_POSITION = 0.9
 MIN_OPEN_TOE_SHARE = 0.08
 OPEN_TOE_POSITION = 0.86
 MIN_STRAP_WIDTH = 0.05
+# A camera beside the shoe sees the opening on the far side, and the near quarter and the sole's edge below it.
+OBLIQUE_LEAN_RANGE = (0.15, 0.35)
+MAX_LEAN = 0.6
+LEAN_GAIN = 1.5
+NEAR_SOLE_WIDTH = 0.18
+NEAR_RIM_POSITIONS = np.linspace(0.3, 0.9, 30)[:, None]
+NEAR_RIM_SIDES = np.array([-0.95, -0.9, -0.85])
 RIM_POSITIONS = np.linspace(0.88, 0.995, 30)[:, None]
 RIM_SIDES = np.array([-0.98, -0.92, 0.92, 0.98])
 
@@ -66,10 +73,27 @@ class TopPhoto:
         return len(self.extents) / float(np.ptp(self.extents, axis=1).max())
 
     @cached_property
+    def lean(self) -> float:
+        """The side on which the photo shows the middle of the collar."""
+        positions, sides = np.linspace(*THROAT_RANGE)[:, None], np.linspace(-1, 1)
+        weights = self._sample_image(self.opening, positions, sides).sum(axis=0) + EPSILON
+        return float(np.clip(LEAN_GAIN * np.average(sides, weights=weights), -MAX_LEAN, MAX_LEAN))
+
+    @property
+    def obliqueness(self) -> float:
+        """1 if the photo shows the quarter on the side of the big toe, and 0 if it does not."""
+        return float(smoothstep(*OBLIQUE_LEAN_RANGE, self.lean))
+
+    def shift_sides(self, sides: FloatArray, heights: FloatArray) -> FloatArray:
+        """Return the sides on which the photo shows points at `heights`, which are shares of the throat's."""
+        shifts = self.lean * heights * (1 - np.clip(sides, 0, 1)) + NEAR_SOLE_WIDTH * np.clip(-sides, 0, 1)
+        return np.maximum(sides, -1) + self.obliqueness * shifts
+
+    @cached_property
     def throat_position(self) -> float:
         """The position at which the centre line first leaves the opening."""
         positions = np.linspace(0, 1, len(self.extents))[:, None]
-        is_open = self._sample_image(self.opening, positions, np.zeros(1)) > 0.5
+        is_open = self._sample_image(self.opening, positions, np.full(1, self.obliqueness * self.lean)) > 0.5
         is_exit = np.maximum.accumulate(is_open) & ~is_open & (positions > THROAT_RANGE[0])
         return float(np.clip(positions[is_exit.argmax(), 0], *THROAT_RANGE))
 
@@ -79,7 +103,9 @@ class TopPhoto:
         return np.interp(positions, np.linspace(0, 1, len(widths)), widths / widths.max())
 
     def measure_rim_colour(self) -> FloatArray:
-        """Return the colour of the outline round the toe, where the sole shows if it does anywhere."""
+        """Return the colour of the outline where the sole shows best: on the near side, or round the toe."""
+        if self.obliqueness > 0.5:
+            return np.median(self.sample_colours(NEAR_RIM_POSITIONS, NEAR_RIM_SIDES), axis=(0, 1))
         return np.median(self.sample_colours(RIM_POSITIONS, RIM_SIDES), axis=(0, 1))
 
     def sample_colours(self, positions: FloatArray, sides: FloatArray) -> FloatArray:
@@ -92,8 +118,8 @@ class TopPhoto:
         if self.style == ShoeStyle.SANDAL:
             return self._sample_image(colour, positions, sides)
         start = self.throat_position + QUARTER_MARGIN * smoothstep(*QUARTER_SIDES, np.abs(sides))
-        depths = np.maximum(start - positions, 0)
-        positions = np.maximum(positions, start) + (1 - start) * depths
+        depths = np.maximum(start - positions, 0) * (1 - self.obliqueness)
+        positions = positions + (2 - start) * depths
         sharp = self._sample_image(colour, positions, sides)
         plain = np.median(
             self._sample_image(colour, np.linspace(self.throat_position, 1)[:, None], QUARTER_COLOUR_SIDES), (0, 1)
@@ -125,7 +151,8 @@ class TopPhoto:
 
 def trace_top_photo(photo: ShoePhoto) -> TopPhoto:
     # The photo shows the wearer's right shoe, and the toe that turns to the image's right is the left shoe's.
-    cutout = photo.cutout.flip_horizontally()
+    photo = photo.flip_horizontally()
+    cutout = photo.cutout
     mask, bounds = cutout.mask, cutout.bounds
     width = np.median(mask.sum(axis=1)[bounds.top : bounds.bottom])
     is_toe = np.arange(len(mask))[:, None] > bounds.top + TOE_POSITION * bounds.shape[0]
@@ -135,4 +162,4 @@ def trace_top_photo(photo: ShoePhoto) -> TopPhoto:
     hull = fill_convex_hull(keep_largest_component(body))
     rows = np.flatnonzero(hull.any(axis=1))[:-OUTLINE_INSET_PIXELS]
     extents = smooth_sequence(find_row_extents(hull)[rows], 6) + OUTLINE_INSET_PIXELS * np.array([1, -1])
-    return TopPhoto(cutout, photo.opening[:, ::-1].copy(), photo.style, int(rows[0]), extents)
+    return TopPhoto(cutout, photo.opening, photo.style, int(rows[0]), extents)

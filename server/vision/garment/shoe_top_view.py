@@ -35,7 +35,7 @@ from vision.layer import Box, Layer, composite_layers
 from vision.raster import dilate_mask, fill_unknown, smooth_outline, smoothstep
 
 # A camera in front of the shoe sees its throat nearer to the heel than it is.
-THROAT_Y_BY_POSITION = {0.15: 0.39, 0.35: 0.43, 0.5: 0.55, 0.8: 0.8}
+THROAT_Y_BY_POSITION = {0.2: 0.36, 0.35: 0.4, 0.5: 0.55, 0.8: 0.8}
 MAX_CLOSED_THROAT_Y = 0.47
 # The height of a boot by its length in front of the throat, in widths.
 BOOT_HEIGHT_BY_ASPECT = {1.4: 0.48, 2.2: 0.57, 2.8: 0.68, 3.4: 1.0}
@@ -43,12 +43,17 @@ SHAFT_RADIUS = 1.12 * COLLAR_RADIUS
 # How far towards the heel the photo shows a point, per unit of its height.
 PARALLAX = 0.5
 BOOT_PARALLAX = 1.0
+# The lean of a photo is that of its throat, or of this height if the throat is lower.
+MIN_LEANING_HEIGHT = 0.28
 # Beyond this position, the photo shows the sole or its shadow.
 UPPER_END_POSITION = 0.975
 # The height of the collar beside the ankle, by the height of the throat.
-COLLAR_BY_THROAT_HEIGHT = {0.135: 0.14, 0.34: 0.21, 0.48: 0.43, 1.0: 0.96}
+COLLAR_BY_THROAT_HEIGHT = {0.135: 0.14, 0.37: 0.24, 0.48: 0.43, 1.0: 0.96}
 HEEL_RISE = 0.03  # above the collar beside the ankle
-TONGUE_SAG = 0.6  # at its edges, as a share of its height above the collar
+TONGUE_SAG = 0.95  # at its edges, as a share of its height above the collar
+# A collar has a rolled edge, and a seam below it.
+COLLAR_DEPTHS = (0.0, 0.014, 0.034, 0.05)
+COLLAR_GAINS = (0.9, 1.15, 0.8, 1.0)
 STRAP_THICKNESS_PIXELS = 5
 FRAME_MARGIN = 0.6  # above the throat, for the ankle
 LEG_END_HEIGHT = 0.34  # in the frame, behind the upper
@@ -57,7 +62,12 @@ FOOT_WIDTH_SHARE = 0.9
 FOOT_LANDMARKS = np.array(
     [(-0.115, 0.2, 0.08), (-0.06, 0.94, 0.045), (0.145, 0.82, 0.06), (-0.145, 0.7, 0.06), (0.11, 0.5, 0.16)]
 )
-SOLE_THICKNESS_BY_STYLE = {ShoeStyle.OPEN: 0.018, ShoeStyle.FLIP_FLOP: 0.035, ShoeStyle.BOOT: 0.06}
+SOLE_THICKNESS_BY_STYLE = {
+    ShoeStyle.CLOSED: 0.06,
+    ShoeStyle.OPEN: 0.018,
+    ShoeStyle.FLIP_FLOP: 0.035,
+    ShoeStyle.BOOT: 0.07,
+}
 LINING_GAIN = 0.6
 # The sole's edge is dark at the floor, and has a groove under the upper.
 SOLE_GAIN_SHARES = (0.0, 0.27, 0.75, 1.0)  # of its thickness
@@ -135,12 +145,16 @@ def _draw_upper(photo: TopPhoto, last: Last, throat: _Throat, box: Box) -> Layer
     surface = last.render_surface(box, SOLE_THICKNESS, throat.z + 2 * HEEL_RISE)
     x, y, z = np.moveaxis(surface.points, -1, 0)
     positions, sides = throat.compute_positions(y, z), last.compute_sides(x, np.maximum(y, ANKLE_Y))
-    mask = surface.mask * (z < throat.compute_topline(x, y))
+    sides = photo.shift_sides(sides, z / max(throat.z, MIN_LEANING_HEIGHT))
+    depths = throat.compute_topline(x, y) - z
+    mask = surface.mask * (depths > 0)
     if photo.style == ShoeStyle.FLIP_FLOP:
         colour, coverage = draw_thong(photo.sample_colours(positions, sides), y, sides)
     else:
         colour, coverage = photo.sample_upper(positions, sides), photo.sample_coverage(positions, sides)
-    return surface.shade_layer(Layer.from_colour(colour, smooth_outline(mask * coverage, OUTLINE_SIGMA_PIXELS), box))
+    layer = Layer.from_colour(colour, smooth_outline(mask * coverage, OUTLINE_SIGMA_PIXELS), box)
+    has_collar = photo.style in (ShoeStyle.CLOSED, ShoeStyle.BOOT)
+    return surface.shade_layer(layer, np.interp(depths, COLLAR_DEPTHS, COLLAR_GAINS) if has_collar else 1)
 
 
 def _draw_sole(photo: TopPhoto, last: Last, box: Box) -> Layer:

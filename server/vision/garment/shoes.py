@@ -7,6 +7,7 @@ from vision.garment.shoe_model import Shoe
 from vision.garment.shoe_network import ShoeView
 from vision.garment.shoe_photo import ShoePhoto, extract_shoe_photo
 from vision.garment.shoe_side_view import build_shoe_from_side
+from vision.garment.shoe_top_photo import OBLIQUE_LEAN_RANGE, trace_top_photo
 from vision.garment.shoe_top_view import build_shoe_from_above
 from vision.layer import Layer
 
@@ -14,6 +15,9 @@ from vision.layer import Layer
 def analyze_shoes(layer: Layer) -> Shoe:
     """Raises UnusablePhotoError unless `layer` shows a whole shoe, alone or in a pair."""
     photo = extract_shoe_photo(layer)
+    if photo.view == ShoeView.TOP and trace_top_photo(photo).lean < -OBLIQUE_LEAN_RANGE[0]:
+        # The quarter that the photo shows becomes the one that the result shows.
+        photo = photo.flip_horizontally()
     lines = find_lettering(photo)
     if not lines:
         return _build_shoe(photo)

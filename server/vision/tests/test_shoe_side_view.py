@@ -10,7 +10,7 @@ from vision.garment.shoe_network import ShoeStyle, ShoeView
 from vision.garment.shoe_photo import ShoePhoto
 from vision.garment.shoe_profile import turn_profile
 from vision.garment.shoe_side_view import build_shoe_from_side
-from vision.garment.shoe_sole import compute_toe_dips, hide_floor
+from vision.garment.shoe_sole import compute_toe_dips, hide_floor, repair_outline
 from vision.garment.shoe_top_view import build_shoe_from_above
 from vision.geometry import rotate_vectors
 from vision.layer import composite_layers
@@ -195,3 +195,30 @@ def test_heel_of_a_side_view_is_darker_than_its_toe():
     layer = build_from_side(LOW_SHOE, ShoeStyle.CLOSED).layer
 
     assert read_colour(layer, -0.03, 0.32)[0] < 0.93 * read_colour(layer, 0.25, 0.15)[0]
+
+
+def test_loose_lace_is_removed_from_the_outline():
+    lace = draw_polygon([(200, 245), (206, 245), (236, 170), (230, 170)])
+
+    cutout = repair_outline(create_cutout(np.maximum(draw_polygon(LOW_SHOE), lace), NO_OPENING))
+
+    assert cutout.alpha[190, 225] == 0
+
+
+def test_hole_in_a_sole_is_filled():
+    hole = draw_polygon([(80, 305), (220, 305), (220, 320), (80, 320)])
+
+    assert repair_outline(create_cutout(draw_polygon(LOW_SHOE) * (1 - hole), NO_OPENING)).alpha[312, 150] == 1
+
+
+def test_stiletto_is_no_spur():
+    stiletto = draw_polygon([(30, 200), (38, 200), (38, 330), (30, 330)])
+    upper = draw_polygon([(25, 215), (20, 140), (230, 270), (320, 310), (320, 330), (210, 330)])
+
+    assert repair_outline(create_cutout(np.maximum(upper, stiletto), NO_OPENING)).alpha[320, 34] == 1
+
+
+def test_highlight_on_the_quarter_of_a_profile_is_not_opened():
+    false_opening = draw_polygon([(40, 220), (130, 212), (130, 300), (40, 300)])
+
+    assert measure_skin_area(build_from_side(LOW_SHOE, ShoeStyle.CLOSED, false_opening), max_height=0.33) == 0

@@ -3,6 +3,7 @@
 import numpy as np
 import pytest
 
+from vision.garment.cutout import Cutout
 from vision.garment.shoe_model import ANKLE_HEIGHT, ANKLE_RADIUS
 from vision.garment.shoe_network import ShoeStyle, ShoeView
 from vision.garment.shoe_opening import find_opening
@@ -10,13 +11,16 @@ from vision.garment.shoe_photo import ShoePhoto
 from vision.garment.shoe_top_view import build_shoe_from_above
 from vision.raster import blur_image
 from vision.tests.shoe_drawings import (
+    BROWN,
     NO_OPENING,
+    TAN,
     create_cutout,
     draw_ellipse,
     draw_polygon,
     measure_height,
     measure_skin_area,
     read_alpha,
+    read_colour,
 )
 
 
@@ -104,3 +108,21 @@ def test_opening_snaps_to_the_colour_of_the_lining():
     actual = find_opening(create_cutout(draw_ellipse(180, 60, 160), expected), coarse_mask, ShoeStyle.CLOSED)
 
     assert np.count_nonzero((actual > 0.5) != (expected > 0.5)) < 0.05 * expected.sum()
+
+
+def test_sole_of_an_oblique_view_has_the_colour_of_its_near_edge():
+    alpha, opening = draw_ellipse(180, 60, 160), np.roll(draw_ellipse(90, 25, 45), -20, axis=1)
+    near_edge = alpha * (1 - np.roll(alpha, -14, axis=1))
+    near_edge[300:] = 0
+    cutout = Cutout(BROWN + near_edge[..., None] * (TAN - BROWN), alpha)
+
+    layer = build_shoe_from_above(ShoePhoto(cutout, opening, ShoeView.TOP, ShoeStyle.CLOSED)).layer
+
+    assert read_colour(layer, 0.2, 0.03)[0] > 0.6
+
+
+def test_tongue_rises_above_the_collar():
+    layer = build_from_above(ShoeStyle.CLOSED, draw_ellipse(65, 35, 35)).layer
+
+    assert read_alpha(layer, 0.04, 0.5) > 0.9
+    assert read_alpha(layer, -0.07, 0.5) == 0

@@ -117,7 +117,7 @@ def test_shoe_whose_mask_is_uncertain_is_refused(monkeypatch):
     def predict_uncertain_shoe(layer):
         return replace(predict_shoe(layer), shoe_mask=np.full(layer.box.shape, 0.7))
 
-    monkeypatch.setattr("vision.garment.shoe_photo.predict_shoe", predict_uncertain_shoe)
+    monkeypatch.setattr("vision.garment.shoe_selection.predict_shoe", predict_uncertain_shoe)
 
     with pytest.raises(UnusablePhotoError, match="MAX_MASK_UNCERTAINTY"):
         extract_shoe_photo(convert_to_layer(load_cutout("boots_tan")))
