@@ -7,7 +7,7 @@ from functools import partial
 
 import numpy as np
 import torch
-from torch import Tensor
+from torch import Tensor, nn
 from torch.nn import functional
 from torch.utils.data import DataLoader
 
@@ -32,15 +32,15 @@ DICE_SMOOTHING = 20
 TRACE_INPUTS = {"images": torch.zeros(1, 3, VIEW_SIZE, VIEW_SIZE)}
 
 
-def compute_losses(network: InteriorNetwork, batch: Batch) -> Tensor:
+def compute_losses(layers: nn.Module, batch: Batch, dice_weights: Tensor) -> Tensor:
     """Return the cross-entropy and the Dice loss of each mask."""
-    logits, masks, weights = network.trained_layers(get_feature_maps(batch)), batch["masks"], batch["weights"]
+    logits, masks, weights = layers(get_feature_maps(batch)), batch["masks"], batch["weights"]
     errors = functional.binary_cross_entropy_with_logits(logits, masks, weights, reduction="none")
     cross_entropies = errors.sum(dim=(0, 2, 3)) / weights.sum()
     probabilities = logits.sigmoid()
     differences = (weights * (probabilities - masks) ** 2).sum(dim=(0, 2, 3))
     areas = (weights * (probabilities**2 + masks**2)).sum(dim=(0, 2, 3))
-    return torch.cat([CROSS_ENTROPY_WEIGHT * cross_entropies, DICE_WEIGHTS * differences / (areas + DICE_SMOOTHING)])
+    return torch.cat([CROSS_ENTROPY_WEIGHT * cross_entropies, dice_weights * differences / (areas + DICE_SMOOTHING)])
 
 
 def replay_batches(batches: Iterable[Batch]) -> Iterator[Batch]:
@@ -76,7 +76,7 @@ def main() -> None:
     save_outputs = partial(
         save_checkpoint, onnx_path=arguments.output_path, output_names=["mask_logits"], trace_inputs=TRACE_INPUTS
     )
-    batch_losses = (compute_losses(network, batch) for batch in replay_batches(batches))
+    batch_losses = (compute_losses(network.trained_layers, batch, DICE_WEIGHTS) for batch in replay_batches(batches))
     minimize_losses(network, optimizer, batch_losses, arguments.steps, save_outputs)
 
 

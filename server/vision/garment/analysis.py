@@ -23,6 +23,7 @@ from vision.garment.fabric import estimate_fold_amplitude
 from vision.garment.jumpsuit import split_jumpsuit
 from vision.garment.landmarks import count_quarter_turns, detect_landmarks
 from vision.garment.lengths import CUFF_POSITIONS, HEM_LEVELS, find_nearest_label
+from vision.garment.mannequin import remove_mannequin
 from vision.garment.orientation import find_bottom_rotation, refine_rotation
 from vision.garment.parts import Bodice, Bottom
 from vision.garment.shoe_model import Shoe
@@ -70,11 +71,11 @@ def analyze_garment(
     category = Category(category)
     known_attributes = parse_overrides(overrides or {})
     check_size(cutout)
-    layer = convert_to_layer(cutout)
     if category == Category.SHOES:
-        return GarmentAnalysis(category, GarmentAttributes(), shoe=analyze_shoes(layer))
+        return GarmentAnalysis(category, GarmentAttributes(), shoe=analyze_shoes(convert_to_layer(cutout)))
+    cutout = remove_mannequin(cutout)
     check_uncropped(cutout, category)
-    upright = _normalize_layer(layer, category)
+    upright = _normalize_layer(convert_to_layer(cutout), category)
     if category == Category.BOTTOM:
         analysis = _analyze_lower_garment(upright, known_attributes)
     else:

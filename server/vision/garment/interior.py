@@ -48,7 +48,7 @@ def detect_interior(cutout: Cutout, landmarks: Landmarks) -> Interior:
     totals = np.sum([_predict_view(source, matrix, row_weights) for matrix, row_weights in views], axis=0)
     logits = (totals[..., :2] + OUTSIDE_WEIGHT * OUTSIDE_LOGIT) / (totals[..., 2:] + OUTSIDE_WEIGHT)
     lining, tags = (
-        expit(resize_image(_snap_to_colours(mask, source), cutout.alpha.shape)) for mask in cv2.split(logits)
+        expit(resize_image(snap_to_colours(mask, source), cutout.alpha.shape)) for mask in cv2.split(logits)
     )
     return Interior(lining, tags)
 
@@ -64,7 +64,7 @@ def _predict_view(source: FloatArray, matrix: FloatArray, row_weights: FloatArra
     return np.asarray(cv2.warpAffine(np.dstack([weights * logits, weights]), matrix, source.shape[1::-1], flags=flags))
 
 
-def _snap_to_colours(logits: FloatArray, source: FloatArray) -> FloatArray:
+def snap_to_colours(logits: FloatArray, source: FloatArray) -> FloatArray:
     """Add the evidence of each pixel's colour: whether it is nearer to the mask's or to its surroundings'."""
     colour, probabilities = source[..., :3], expit(logits)
     distances, variances = [], []
