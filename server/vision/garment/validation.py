@@ -34,7 +34,7 @@ MIN_HEM_CUT_SQUARENESS = 0.93
 MAX_TOP_CUT_SPAN = 0.4
 MAX_SIDE_CUT_SHARE = 0.27
 MAX_HEM_CUT_SHARE = 0.3
-# A longer cut along a side loses little if that side keeps this share of the other's width, from the neck or waist.
+# A longer cut along a side loses little if that side keeps this share of the other's width, from the neck.
 MIN_CUT_SIDE_WIDTH_SHARE = 0.8
 NECK_HEIGHT_SHARE = 0.12
 # A garment that is this tall above a cut through its hem shows most of its length.
@@ -65,7 +65,8 @@ def check_uncropped(image: RgbaImage, category: Category) -> None:
     if category == Category.BOTTOM and _has_two_whole_legs(mask):
         return
     top, bottom = _find_cut(mask, MIN_CUT_SQUARENESS), _find_cut(mask[::-1], MIN_HEM_CUT_SQUARENESS)
-    cuts = [("MAX_SIDE_CUT_SHARE", _measure_left_cut(view), MAX_SIDE_CUT_SHARE) for view in (mask, mask[:, ::-1])]
+    side_share = max(_measure_left_cut(view, category) for view in (mask, mask[:, ::-1]))
+    cuts = [("MAX_SIDE_CUT_SHARE", side_share, MAX_SIDE_CUT_SHARE)]
     if category == Category.BOTTOM:
         cuts.append(("MAX_LEG_CUT_SHARE", bottom.mean(), MAX_LEG_CUT_SHARE))
     else:
@@ -128,14 +129,13 @@ def _has_two_whole_legs(mask: np.ndarray) -> bool:
     return bool(has_equal_legs and len(mask) >= MIN_FULL_LENGTH_PER_HIP_WIDTH * hip_width)
 
 
-def _measure_left_cut(mask: np.ndarray) -> float:
+def _measure_left_cut(mask: np.ndarray, category: Category) -> float:
     """Return the share of the garment's height that the frame cuts on the left, or 0 if that side loses little."""
-    bounds, cut = Box.from_mask(mask), _find_cut(mask.T, MIN_CUT_SQUARENESS)
-    neck_height = int(NECK_HEIGHT_SHARE * bounds.shape[0]) + 1
-    centre_x = np.nonzero(mask[: bounds.top + neck_height])[1].mean()
-    is_centre_known = cut[:neck_height].mean() < 0.5
-    is_wide = centre_x - bounds.left >= MIN_CUT_SIDE_WIDTH_SHARE * (bounds.right - centre_x)
-    return 0 if is_centre_known and is_wide else float(cut.mean())
+    bounds = Box.from_mask(mask)
+    centre_x = np.nonzero(mask[: bounds.top + int(NECK_HEIGHT_SHARE * bounds.shape[0]) + 1])[1].mean()
+    if category != Category.BOTTOM and centre_x - bounds.left >= MIN_CUT_SIDE_WIDTH_SHARE * (bounds.right - centre_x):
+        return 0
+    return float(_find_cut(mask.T, MIN_CUT_SQUARENESS).mean())
 
 
 def _find_cut(mask: np.ndarray, min_squareness: float) -> np.ndarray:
