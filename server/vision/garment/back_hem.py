@@ -1,6 +1,6 @@
 """Removes the inside of a back that hangs lower than the front. Lengths are in half chest widths.
 
-Either the interior network marks the back, or the front's hem casts a clear, thin shadow on it.
+The interior network marks the back, the front's hem casts a clear, thin shadow on it, or all of it lies in shade.
 """
 
 import numpy as np
@@ -9,6 +9,7 @@ from vision.arrays import FloatArray, Mask
 from vision.garment.creases import compute_line_strength, find_cheapest_path
 from vision.garment.cutout import Cutout
 from vision.garment.trunk import Trunk
+from vision.raster import blur_image
 
 SEARCH_HEIGHT = 0.7
 MIN_HEIGHT = 0.03
@@ -26,6 +27,11 @@ MIN_PROBABILITY = 0.15
 MIN_MEAN_PROBABILITY = 0.3
 # Line strength that one unit of height of certain lining is worth.
 LINING_WEIGHT = 10.0
+# Brightness is compared this far above and below a row. A drop of HALF_STRENGTH_STEP in its log has strength 0.5.
+STEP_RADIUS_PIXELS = 3
+HALF_STRENGTH_STEP = 0.12
+# A darker panel has such a step too, but no evidence of lining.
+MIN_SHADED_MEAN_PROBABILITY = 0.08
 SECTION_COUNT = 7
 # Per greatest height. A hem band is as tall at its ends, and the notch between rounded fronts is tall only there.
 MAX_END_HEIGHT_SHARE = 0.6
@@ -43,8 +49,18 @@ def find_back_hem(cutout: Cutout, lining: Mask, trunk: Trunk, unit: float) -> np
     window, heights = np.ix_(columns, rows), (hem_rows[:, None] - rows) / unit
     strengths = compute_line_strength(cutout.log_luminance.T)[window] * (heights > MIN_HEIGHT)
     is_garment = cutout.mask.T[window] & (heights > 0)
-    for path in (_trace_lining(strengths, lining.T[window], is_garment, unit), _trace_shadow(strengths)):
-        if path is not None and _is_crescent((hem_rows - rows[path]) / unit):
+    steps = _compute_step_strength(cutout).T[window] * (heights > MIN_HEIGHT)
+    lining = lining.T[window]
+    candidates = (
+        (_trace_lining(strengths, lining, is_garment, unit), MIN_MEAN_PROBABILITY),
+        (_trace_shadow(strengths), 0),
+        (_trace_shadow(steps), MIN_SHADED_MEAN_PROBABILITY),
+    )
+    for path, min_probability in candidates:
+        if path is None or not _is_crescent((hem_rows - rows[path]) / unit):
+            continue
+        is_back = is_garment & (np.arange(len(rows)) > path[:, None])
+        if lining[is_back].sum() > min_probability * is_back.sum():
             # A hem hangs in a plain curve, which has to stay above the back.
             curve = np.polyval(np.polyfit(columns, rows[path], 2), columns)
             curve -= np.percentile(curve - rows[path], CLEARED_PERCENT) + CLEARANCE_PIXELS
@@ -52,12 +68,18 @@ def find_back_hem(cutout: Cutout, lining: Mask, trunk: Trunk, unit: float) -> np
     return None
 
 
-def _trace_lining(strengths: FloatArray, lining: Mask, is_garment: np.ndarray, unit: float) -> np.ndarray | None:
-    """Return the upper edge of the lining, if there is any. The arrays have one row per column of the hem."""
+def _compute_step_strength(cutout: Cutout) -> FloatArray:
+    """Return how much darker the fabric is below each pixel than above it, in 0..1."""
+    luminance = blur_image(cutout.log_luminance, STEP_RADIUS_PIXELS / 2)
+    above, below = (np.roll(luminance, shift, axis=0) for shift in (STEP_RADIUS_PIXELS, -STEP_RADIUS_PIXELS))
+    steps = np.maximum(above - below, 0)
+    return steps / (steps + HALF_STRENGTH_STEP)
+
+
+def _trace_lining(strengths: FloatArray, lining: Mask, is_garment: np.ndarray, unit: float) -> np.ndarray:
+    """Return the most likely upper edge of the lining. The arrays have one row per column of the hem."""
     evidence_below = np.cumsum(((lining - MIN_PROBABILITY) * is_garment)[:, ::-1], axis=1)[:, ::-1] / unit
-    path = find_cheapest_path(-strengths - LINING_WEIGHT * evidence_below)
-    is_back = is_garment & (np.arange(lining.shape[1]) > path[:, None])
-    return path if lining[is_back].sum() > MIN_MEAN_PROBABILITY * is_back.sum() else None
+    return find_cheapest_path(-strengths - LINING_WEIGHT * evidence_below)
 
 
 def _trace_shadow(strengths: FloatArray) -> np.ndarray | None:

@@ -1,8 +1,12 @@
 import cv2
+import numpy as np
 import pytest
 
 from vision.garment.analysis import analyze_garment
-from vision.tests.garment_drawings import CREASE_GREY, GREY, count_red_pixels, draw_t_shirt
+from vision.garment.back_hem import find_back_hem
+from vision.garment.cutout import Cutout
+from vision.garment.trunk import trace_trunk
+from vision.tests.garment_drawings import CREASE_GREY, GREY, SHADED_GREY, count_red_pixels, draw_t_shirt
 
 PINK = (210, 120, 120, 255)
 
@@ -17,6 +21,13 @@ def draw_t_shirt_with_tail(tail_colour, line_rows):
 def measure_length(image):
     bodice = analyze_garment(image, "top").bodice
     return (bodice.hem_y - bodice.neck_y) / bodice.chest_width
+
+
+def find_darker_tail(lining_probability):
+    pixels = draw_t_shirt_with_tail(SHADED_GREY, []).astype(np.float32) / 255
+    cutout = Cutout(np.where(pixels[..., 3:] > 0, pixels[..., :3], pixels[580, 350, :3]), pixels[..., 3])
+    trunk = trace_trunk(cutout, cutout.mask, np.array([(195.0, 280), (505, 280)]))
+    return find_back_hem(cutout, np.full_like(cutout.alpha, lining_probability), trunk, unit=155)
 
 
 def test_inside_of_a_longer_back_is_removed():
@@ -35,3 +46,13 @@ def test_hem_band_below_a_seam_is_kept():
     banded = cv2.line(draw_t_shirt(), (198, 520), (502, 520), CREASE_GREY, 3)
 
     assert measure_length(banded) == pytest.approx(measure_length(draw_t_shirt()), abs=0.03)
+
+
+def test_shaded_back_with_faint_evidence_of_lining_is_removed():
+    back_hem = find_darker_tail(lining_probability=0.12)
+
+    assert back_hem[[545, 565], 350].tolist() == [False, True]
+
+
+def test_darker_panel_without_evidence_of_lining_is_kept():
+    assert find_darker_tail(lining_probability=0.01) is None
