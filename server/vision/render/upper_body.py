@@ -8,15 +8,16 @@ from vision.garment.attributes import Neckline
 from vision.geometry import compute_normals
 from vision.layer import Box, Layer, composite_layers
 from vision.raster import smoothstep
-from vision.render.clipping import confine_neck_to_bodice, keep_rows_above, remove_inside_sleeve
+from vision.render.clipping import confine_neck_to_bodice, confine_to_width, keep_rows_above, remove_inside_sleeve
 from vision.render.coverage import compute_chest_line_y
 from vision.render.figure import Material, Piece
 from vision.render.fitting import FittedOutfit
 from vision.warp.mesh import shade_pixels
 
 TOP_SHADOW_STRENGTH = 0.5
-# The bodice of a jumpsuit is sewn to its trousers, and does not hang over them.
-WAIST_SEAM_SHADOW_STRENGTH = 0.15
+# The bodice of a jumpsuit narrows into its trousers by this many columns per row.
+WAIST_SEAM_SLOPE = 0.15
+WAIST_SEAM_DEPTH_PIXELS = 6
 ARM_SHADOW_STRENGTH = 0.48
 # Half width and depth of a hood, per width of the neck opening.
 HOOD_RADII = np.array([0.98, 0.62])
@@ -44,9 +45,13 @@ def create_neck_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
 
 
 def create_top_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
+    if outfit.top and outfit.bottom and outfit.is_jumpsuit:
+        # A bodice that is sewn to its trousers neither overhangs nor shades them.
+        start_y, end_y = outfit.bottom.waist_y + WAIST_SEAM_DEPTH_PIXELS, outfit.top.front.box.bottom
+        layer = confine_to_width(outfit.top.front, outfit.bottom.layer, start_y, end_y, WAIST_SEAM_SLOPE)
+        return Piece(layer, Material.TOP)
     if outfit.top:
-        shadow_strength = WAIST_SEAM_SHADOW_STRENGTH if outfit.is_jumpsuit else TOP_SHADOW_STRENGTH
-        return Piece(outfit.top.front, Material.TOP, shadow_strength)
+        return Piece(outfit.top.front, Material.TOP, TOP_SHADOW_STRENGTH)
     shadow_strength = TOP_SHADOW_STRENGTH if outfit.bottom else 0
     return Piece(_render_kept_top(body, outfit), Material.KEPT_FABRIC, shadow_strength, body.shape.waist_y)
 
