@@ -12,15 +12,19 @@ from vision.avatar.regions import Region
 from vision.avatar.sandal import add_sandal
 from vision.avatar.skin_tone import SkinTone, convert_from_log, convert_to_log
 from vision.avatar.subject import Subject
-from vision.body.shape import OUTWARD_SIGNS, SIDES, BodyShape
+from vision.body.shape import OUTWARD_SIGNS, SIDES, BodyShape, Foot
 from vision.geometry import EPSILON, compute_angle
 from vision.layer import Box
 from vision.raster import smoothstep
 
 MAX_PAIR_SOLE_STEP = 0.1
+MIN_BOOT_HEIGHT = 0.48
 # A wider foot is turned out, and is seen from the side.
 MAX_FRONTAL_WIDTH = 0.36
 MAX_TURNED_WIDTH = 0.44
+# The rear of a turned foot is this far to the side of its lowest point.
+REAR_DISTANCE = MAX_FRONTAL_WIDTH / 2
+MAX_HEEL_LIFT = 0.15
 MAX_STRAIGHT_TURNOUT = 0.5
 MIN_MOVABLE_HEIGHT_PIXELS = 50
 MAX_MOVABLE_TILT_RADIANS = np.radians(15)
@@ -30,16 +34,20 @@ MAX_TOES_WIDTH = 0.62
 # Differences in log colour from the skin tone, below which a pixel is skin: in chromaticity and in luminance.
 MAX_SKIN_CHROMA_DISTANCE = 0.3
 MAX_SKIN_LUMINANCE_DISTANCE = 0.6
+# Red minus green in sRGB, and green minus blue per that difference.
+PALE_SKIN_REDNESS_RANGE = (0.08, 0.26)
+MAX_PALE_SKIN_YELLOWNESS = 0.6
 # Shares of skin in the toes.
 MIN_SANDAL_SKIN_SHARE = 0.3
-MIN_BAREFOOT_SKIN_SHARE = 0.85
+MIN_PALE_SKIN_SHARE = 0.45
+MIN_BAREFOOT_SKIN_SHARE = 0.78
 # A higher ankle stands in a heeled sandal of the skin's colour.
 MAX_BAREFOOT_ANKLE_HEIGHT = 0.34
 WHITE = np.array([0.9, 0.895, 0.885])
 TAN = np.array([0.55, 0.38, 0.25])
 # A paler shoe that is not dyed is a white trainer in shade.
 MAX_LEATHER_LUMINANCE = 0.36
-MIN_DYE_CHROMA = 0.3
+MIN_DYE_CHROMA = 0.2
 MIN_SHOE_LUMINANCE = 0.08
 # Differences between sRGB channels, from a colour cast on a neutral shoe to a dye.
 CHROMA_RANGE = (0.09, 0.15)
@@ -54,7 +62,24 @@ def is_matching_pair(shape: BodyShape) -> bool:
     """Return whether neither foot is seen from the side, or is smaller because it is further from the camera."""
     sole_step = np.ptp([foot.outline[:, 1].max() for foot in shape.feet])
     width = max(np.ptp(foot.outline[:, 0]) for foot in shape.feet)
+    if any(_lacks_heel(foot, shape.torso_length) for foot in shape.feet):
+        return False
     return bool(sole_step < MAX_PAIR_SOLE_STEP * shape.torso_length and width < MAX_TURNED_WIDTH * shape.torso_length)
+
+
+def _lacks_heel(foot: Foot, torso_length: float) -> bool:
+    """Return whether a turned foot stands on its toe alone, as when its heel was lost to the backdrop."""
+    columns, rows = foot.outline.T
+    is_rear = np.abs(columns - columns[rows.argmax()]) > REAR_DISTANCE * torso_length
+    is_turned = np.ptp(columns) > MAX_FRONTAL_WIDTH * torso_length
+    return bool(is_turned and rows.max() - rows[is_rear].max() > MAX_HEEL_LIFT * torso_length)
+
+
+def measure_boot_height(subject: Subject) -> float | None:
+    """Return the height in pixels of the photographed boots; None for lower shoes."""
+    shoes, measurement = subject.label_map == Region.SHOES, subject.measurement
+    height = np.mean([(shoes & region.mask).any(axis=1).sum() for region in measurement.feet])
+    return float(height) if height > MIN_BOOT_HEIGHT * measurement.shape.torso_length else None
 
 
 def select_movable_foot(subject: Subject, own_feet: Sequence[FootCutout | None]) -> FootCutout | None:
@@ -89,15 +114,19 @@ def create_model_foot(subject: Subject, tone: SkinTone) -> FootCutout:
     """Return the foot model's kind and colour that are most like the toes in the photo."""
     shape, regions = subject.measurement.shape, subject.measurement.feet
     scale = float(np.interp(np.mean([leg.radii[-2] for leg in shape.legs]), ANKLE_RADII, MODEL_SCALES))
-    colours = subject.photo[_select_toes(subject)] / 255
+    toes = _select_toes(subject)
+    colours = subject.photo[toes] / 255
     differences = convert_to_log(colours) - tone.log_colour
     is_skin = np.ptp(differences, axis=1) < MAX_SKIN_CHROMA_DISTANCE
     is_skin &= np.abs(differences.mean(axis=1)) < MAX_SKIN_LUMINANCE_DISTANCE
     nearer_foot = max(regions, key=lambda region: (region.mask.any(), region.foot.outline[:, 1].max()))
-    # Without a bare ankle, toes in the skin's colour are tan leather.
-    skin_share = is_skin.sum() / max(len(colours), 1) if nearer_foot.has_bare_ankle else 0
+    # Without a bare ankle, toes in the skin's colour are tan leather, unless most of them are pale.
+    is_pale = _is_pale_skin(colours)
+    is_skin = is_skin & nearer_foot.has_bare_ankle | is_pale & (is_pale.sum() > MIN_PALE_SKIN_SHARE * len(colours))
+    is_open = is_skin | (subject.label_map[toes] == Region.SKIN) & nearer_foot.has_bare_ankle
+    skin_share, open_share = (each.sum() / max(len(colours), 1) for each in (is_skin, is_open))
 
-    if skin_share < MIN_SANDAL_SKIN_SHARE:
+    if open_share < MIN_SANDAL_SKIN_SHARE:
         colour = _estimate_shoe_colour(colours)
         kind = FootKind.TRAINER if colour is WHITE else FootKind.LEATHER
         return FootCutout(render_model_foot(kind, colour, scale), turnout=-1, has_bare_ankle=False)
@@ -107,6 +136,14 @@ def create_model_foot(subject: Subject, tone: SkinTone) -> FootCutout:
         colour = _estimate_shoe_colour(colours[~is_skin])
         layer = add_sandal(layer, TAN if colour is WHITE else colour)
     return FootCutout(layer, turnout=-1, has_bare_ankle=True)
+
+
+def _is_pale_skin(colours: FloatArray) -> np.ndarray:
+    """Pale toes are pinker than the face, and than beige or tan leather. `colours` is (n, 3)."""
+    redness, yellowness = -np.diff(colours, axis=1).T
+    is_pink = (redness > PALE_SKIN_REDNESS_RANGE[0]) & (redness < PALE_SKIN_REDNESS_RANGE[1])
+    is_pink &= (yellowness > 0) & (yellowness < MAX_PALE_SKIN_YELLOWNESS * redness)
+    return np.asarray(is_pink & (colours.mean(axis=1) > MAX_LEATHER_LUMINANCE))
 
 
 def _select_toes(subject: Subject) -> np.ndarray:

@@ -6,9 +6,15 @@ intact gets a substitute.
 
 import numpy as np
 
+from vision.avatar.boot_shaft import add_boot_shaft
 from vision.avatar.foot_joining import join_foot_to_leg
 from vision.avatar.foot_layers import FootCutout, cut_out_foot
-from vision.avatar.foot_substitution import create_model_foot, is_matching_pair, select_movable_foot
+from vision.avatar.foot_substitution import (
+    create_model_foot,
+    is_matching_pair,
+    measure_boot_height,
+    select_movable_foot,
+)
 from vision.avatar.legs import move_leg, paint_leg
 from vision.avatar.skin_surfaces import build_limb_surface
 from vision.avatar.skin_tone import SkinTone
@@ -44,10 +50,12 @@ def build_stance(subject: Subject, tone: SkinTone, photographed_legs: tuple[Skin
     else:
         shape, feet = straighten_legs(photographed), [None, None]
         legs = tuple(_synthesize_leg(subject, shape, tone, side) for side in SIDES)
-    layers = (
+    layers = [
         join_foot_to_leg(feet[side] or _place_foot(substitute, shape, side), shape.legs[side], part.layer)
         for side, part in enumerate(legs or photographed_legs)
-    )
+    ]
+    if not (movable_foot or any(feet) or substitute.has_bare_ankle) and (height := measure_boot_height(subject)):
+        layers = [add_boot_shaft(layers[side], shape.legs[side], height) for side in SIDES]
     return Stance(shape, legs, tuple(layers))
 
 

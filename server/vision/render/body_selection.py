@@ -5,12 +5,14 @@ from dataclasses import replace
 from vision.body.parts import Body, PhotographedArm
 from vision.layer import Layer
 from vision.presets import Pose
+from vision.render.kept_hems import fit_kept_hems
 from vision.render.outfit import Outfit
 
 
 def select_body(body: Body, outfit: Outfit, pose: Pose) -> Body:
-    """A new bottom gets the adjusted stance."""
-    return _select_unmoved_layers(body.apply_stance() if outfit.replaces_lower else body, outfit, pose)
+    """A new bottom gets the adjusted stance, and a kept one is fitted to new shoes."""
+    body = _select_unmoved_layers(body.apply_stance() if outfit.replaces_lower else body, outfit, pose)
+    return fit_kept_hems(body) if outfit.shoe and not outfit.replaces_lower else body
 
 
 def _select_unmoved_layers(body: Body, outfit: Outfit, pose: Pose) -> Body:

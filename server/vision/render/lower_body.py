@@ -79,6 +79,8 @@ def _continue_photographed_leg(body: PosedBody, hem_y: float, side: int) -> tupl
     fade = SHIN_FADE_LENGTH * shape.torso_length
     leg = keep_rows_below(body.render_leg(side), max(hem_y - KEPT_HEM_OVERLAP * shape.torso_length, join_y - 2 * fade))
     leg = leg.apply_mask(smoothstep(join_y - 2 * fade, join_y - fade, np.arange(leg.box.top, leg.box.bottom)[:, None]))
+    if join_y <= hem_y:
+        return leg, Layer.create_empty()
     rows, columns = np.ogrid[skin.box.top : skin.box.bottom, skin.box.left : skin.box.right]
     sections = [measure_leg_on_rows(each, rows) for each in shape.legs]
     distances = np.abs([columns - centres for centres, _ in sections])
@@ -118,7 +120,9 @@ def _tuck_under_hem(layer: Layer, cover: Layer, cuff_y: int) -> Layer:
     columns, depths = np.arange(box.left, box.right), np.arange(box.top, box.bottom)[:, None] - cuff_y
     cuff_columns = columns[cover.crop_to(Box(box.left, cuff_y, box.right, cuff_y + 1)).alpha[0] > 0.5]
     overhangs = np.abs(columns[:, None] - cuff_columns).min(axis=1, initial=len(columns))
-    return layer.apply_mask(smoothstep(1, 0, overhangs - SHOE_RELEASE_RATE * depths * np.abs(depths)))
+    excess = overhangs - SHOE_RELEASE_RATE * depths * np.abs(depths)
+    # The ramp widens where the parabola is flat, which antialiases it.
+    return layer.apply_mask(smoothstep(1, 0, excess / np.maximum(1, 3 * SHOE_RELEASE_RATE * depths)))
 
 
 def _shade_below_hem(layer: Layer, hem_y: float, torso_length: float) -> Layer:

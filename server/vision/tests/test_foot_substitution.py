@@ -4,11 +4,14 @@ import numpy as np
 import pytest
 
 from training.limbs.train_feet import TEXTURE_BOX, average_feet
+from vision.avatar.boot_shaft import add_boot_shaft
 from vision.avatar.foot_layers import cut_out_foot
 from vision.avatar.foot_model import FootKind
-from vision.avatar.foot_substitution import create_model_foot, select_movable_foot
+from vision.avatar.foot_substitution import create_model_foot, is_matching_pair, select_movable_foot
 from vision.avatar.skin_tone import AVERAGE_SHADING_RESPONSE, SkinTone, convert_to_log
+from vision.body.shape import Foot
 from vision.garment.cutout import compute_mean_colour
+from vision.layer import CANVAS, Box, Layer
 from vision.tests.sample_subjects import load_subject, paint_subject
 
 SKIN = np.array([170, 120, 90])
@@ -96,3 +99,27 @@ def test_foot_that_is_seen_from_the_side_does_not_stand_in_for_the_other():
     box = replace(foot.layer.box, left=foot.layer.box.right - round(0.4 * subject.measurement.shape.torso_length))
 
     assert select_movable_foot(subject, [replace(foot, layer=foot.layer.crop_to(box)), None]) is None
+
+
+def test_pink_toes_below_a_hem_stay_bare():
+    colours = list_model_foot_colours((212, 171, 158), (212, 171, 158))
+
+    assert np.median(colours, axis=0) == pytest.approx(SKIN, abs=16)
+
+
+@pytest.mark.parametrize(("heel_y", "expected"), [(955, True), (915, False)])
+def test_turned_foot_is_kept_only_if_its_heel_is_near_the_floor(heel_y, expected):
+    shape = load_subject("figure_1").measurement.shape
+    foot = Foot(np.array([80, 970]), np.array([(0, 900), (30, 900), (95, 970), (0, heel_y)]))
+
+    assert is_matching_pair(replace(shape, feet=(foot, foot))) == expected
+
+
+def test_boot_shaft_covers_the_shin_in_the_colour_of_the_shoe():
+    leg = load_subject("figure_1").measurement.shape.legs[0]
+    column, row = np.round(leg.joints[2]).astype(int)
+    shoe = Layer.from_colour(np.array([0.4, 0.2, 0.1]), np.ones((70, 50)), Box(column - 25, row, column + 25, row + 70))
+
+    boot = add_boot_shaft(shoe, leg, height=140)
+
+    assert boot.crop_to(CANVAS).pixels[row - 50, column + 6] == pytest.approx((0.4, 0.2, 0.1, 1), abs=0.08)
