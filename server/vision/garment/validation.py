@@ -37,7 +37,7 @@ MAX_HEM_CUT_SHARE = 0.3
 # A longer cut along a side loses little if that side keeps this share of the other's width, from the neck.
 MIN_CUT_SIDE_WIDTH_SHARE = 0.8
 NECK_HEIGHT_SHARE = 0.12
-# A garment that is this tall above a cut through its hem shows most of its length.
+# A top that is this tall above a cut through its hem shows most of its length. A dress or coat can be any length.
 MIN_CUT_HEIGHT_PER_WIDTH = 1.0
 # The ends of straps fill less of the span between them than shoulders do.
 MAX_STRAP_SHARE = 0.45
@@ -75,7 +75,7 @@ def check_uncropped(image: RgbaImage, category: Category) -> None:
         top_span = span_pixels / len(top) if top.sum() > MAX_STRAP_SHARE * span_pixels else 0
         cuts.append(("MAX_TOP_CUT_SPAN", top_span, MAX_TOP_CUT_SPAN))
         height, width = Box.from_mask(mask).shape
-        if height < MIN_CUT_HEIGHT_PER_WIDTH * width:
+        if category != Category.TOP or height < MIN_CUT_HEIGHT_PER_WIDTH * width:
             cuts.append(("MAX_HEM_CUT_SHARE", bottom.mean(), MAX_HEM_CUT_SHARE))
     for name, share, limit in cuts:
         if share > limit:

@@ -67,10 +67,17 @@ def test_sleeve_whose_edge_lies_along_the_frame_is_accepted():
     assert analyze_garment(image, "top").attributes.sleeve_length == "long"
 
 
-def test_dress_whose_hem_lies_along_the_frame_is_accepted():
+def test_tall_top_whose_hem_lies_along_the_frame_is_accepted():
     image = draw_slip_without_straps()[:660]
 
-    assert analyze_garment(image, "dress").attributes.leg_style == "skirt"
+    assert analyze_garment(image, "top").attributes.sleeve_length == "sleeveless"
+
+
+def test_dress_whose_hem_is_cut_by_the_frame_is_refused():
+    with pytest.raises(UnusablePhotoError) as error:
+        analyze_garment(draw_slip_without_straps()[:660], "dress")
+
+    assert error.value.reason == RejectionReason.GARMENT_CROPPED
 
 
 def test_thin_straps_that_end_at_the_frame_are_accepted():
