@@ -24,6 +24,7 @@ from vision.garment.jumpsuit import split_jumpsuit
 from vision.garment.landmarks import count_quarter_turns, detect_landmarks
 from vision.garment.lengths import CUFF_POSITIONS, HEM_LEVELS, find_nearest_label
 from vision.garment.mannequin import remove_mannequin
+from vision.garment.off_shoulder import analyze_off_shoulder_bodice, is_off_shoulder
 from vision.garment.orientation import find_bottom_rotation, refine_rotation
 from vision.garment.parts import Bodice, Bottom
 from vision.garment.shoe_model import Shoe
@@ -102,12 +103,7 @@ def _analyze_lower_garment(cutout: Cutout, overrides: GarmentAttributes) -> Garm
 
 
 def _analyze_upper_garment(cutout: Cutout, category: Category, overrides: GarmentAttributes) -> GarmentAnalysis:
-    landmarks = detect_landmarks(cutout)
-    is_style_known = overrides.neckline or overrides.sleeve_length not in (None, SleeveLength.SLEEVELESS)
-    if category != Category.OUTERWEAR and not is_style_known and has_bare_shoulder(cutout, landmarks):
-        bodice = analyze_bare_bodice(cutout, landmarks, category, overrides)
-    else:
-        bodice = analyze_bodice(cutout, landmarks, category, overrides)
+    bodice = _analyze_bodice_by_style(cutout, category, overrides)
     check_unfolded(cutout, bodice)
     leg_style, bottom = None, None
     if category == Category.DRESS:
@@ -122,6 +118,16 @@ def _analyze_upper_garment(cutout: Cutout, category: Category, overrides: Garmen
         closure=(overrides.closure or _detect_closure(bodice)) if category == Category.OUTERWEAR else None,
     )
     return GarmentAnalysis(category, attributes, bodice, bottom)
+
+
+def _analyze_bodice_by_style(cutout: Cutout, category: Category, overrides: GarmentAttributes) -> Bodice:
+    landmarks = detect_landmarks(cutout)
+    if category != Category.OUTERWEAR and not overrides.neckline:
+        if overrides.sleeve_length in (None, SleeveLength.SLEEVELESS) and has_bare_shoulder(cutout, landmarks):
+            return analyze_bare_bodice(cutout, landmarks, category, overrides)
+        if is_off_shoulder(cutout, landmarks):
+            return analyze_off_shoulder_bodice(cutout, landmarks, category, overrides)
+    return analyze_bodice(cutout, landmarks, category, overrides)
 
 
 def _detect_closure(bodice: Bodice) -> Closure:

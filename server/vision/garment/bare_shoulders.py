@@ -12,7 +12,6 @@ from vision.garment.cutout import Cutout
 from vision.garment.fringe import mirror_fabric_into_fringe
 from vision.garment.landmarks import MIN_CERTAIN_CONFIDENCE, Landmarks
 from vision.garment.lengths import estimate_bodice_lengths
-from vision.garment.off_shoulder import analyze_off_shoulder_bodice, is_off_shoulder
 from vision.garment.parts import Bodice
 from vision.garment.shoulders import TYPICAL_SHOULDER_SLOPE
 from vision.garment.trunk import trace_trunk
@@ -48,10 +47,6 @@ NECK_OFFSET = 0.36
 
 
 def has_bare_shoulder(cutout: Cutout, landmarks: Landmarks) -> bool:
-    return _has_sleeveless_bare_shoulder(cutout, landmarks) or is_off_shoulder(cutout, landmarks)
-
-
-def _has_sleeveless_bare_shoulder(cutout: Cutout, landmarks: Landmarks) -> bool:
     bust = _find_bust(cutout, landmarks)
     if not MIN_CHEST_WIDTH_PIXELS < np.ptp(bust[:, 0]) < MAX_BUST_WIDTH * 2 * landmarks.half_width:
         return False
@@ -68,8 +63,6 @@ def analyze_bare_bodice(
     cutout: Cutout, landmarks: Landmarks, category: Category, overrides: GarmentAttributes
 ) -> Bodice:
     """Hang a garment for which `has_bare_shoulder` holds from where its wearer's shoulders would be."""
-    if not _has_sleeveless_bare_shoulder(cutout, landmarks):
-        return analyze_off_shoulder_bodice(cutout, landmarks, category, overrides)
     bust = _find_bust(cutout, landmarks)
     unit, centre_x = float(np.ptp(bust[:, 0])), bust[:, 0].mean()
     top_edge = _sample_top_edge(cutout, bust)

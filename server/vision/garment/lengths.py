@@ -107,7 +107,7 @@ def estimate_bodice_lengths(
         estimate = _estimate_cuff_position(category, sleeve_lengths, chest_width, body_length)
         cuff_position = apply_override(CUFF_POSITIONS, estimate, overrides.sleeve_length)
         if cuff_position == CUFF_POSITIONS[SleeveLength.LONG]:
-            # Long sleeves hide part of the chest, which makes the garment seem longer; they are the better ruler.
+            # Long sleeves hide part of the chest, which makes the garment seem longer; they are the better reference.
             sleeve_level = evaluate_curve(LEVEL_BY_LONG_SLEEVE_LENGTHS, body_length / sleeve_lengths[0])
             if category == Category.DRESS:
                 hem_level = (hem_level + sleeve_level) / 2

@@ -31,17 +31,17 @@ KEYHOLE_POSITIONS = np.linspace(0, 1, 21)
 
 
 def find_slit(lining: Mask, bottom: Points, unit: float) -> Points | None:
-    """Return a triangle round the tongue of `lining` that hangs from the neckline's `bottom`, if there is one."""
+    """Return a triangle round the strip of `lining` that hangs from the neckline's `bottom`, if there is one."""
     left, top = max(int(bottom[0] - SEARCH_HALF_WIDTH * unit), 0), int(bottom[1])
     window = lining[top : top + int(SLIT_DEPTH_RANGE[1] * unit), left : int(bottom[0] + SEARCH_HALF_WIDTH * unit)]
-    tongue = keep_largest_component(window > MIN_SLIT_PROBABILITY)
-    widths, probe_row = tongue.sum(axis=1), int(PROBE_DEPTH * unit)
+    slit_mask = keep_largest_component(window > MIN_SLIT_PROBABILITY)
+    widths, probe_row = slit_mask.sum(axis=1), int(PROBE_DEPTH * unit)
     depth = np.count_nonzero(widths)
     if depth < SLIT_DEPTH_RANGE[0] * unit or not widths[0]:
         return None
     if widths[probe_row] > MAX_PROBE_WIDTH * unit or window[probe_row].max() < MIN_PROBE_PROBABILITY:
         return None
-    centre_x = left + np.nonzero(tongue[probe_row:])[1].mean()
+    centre_x = left + np.nonzero(slit_mask[probe_row:])[1].mean()
     if abs(centre_x - bottom[0]) > MAX_SLIT_OFFSET * unit:
         return None
     # The triangle starts above the neckline, which rises on both sides of it.

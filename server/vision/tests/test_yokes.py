@@ -13,6 +13,7 @@ from vision.garment.crew_neck import round_crew_neck
 from vision.garment.cutout import Cutout, convert_to_layer
 from vision.garment.landmarks import Landmarks, _select_neckline
 from vision.garment.neckline import NeckOpening
+from vision.garment.off_shoulder import is_off_shoulder
 from vision.garment.shoulder_seams import find_neck_points
 from vision.garment.shoulders import Shoulders
 from vision.garment.straps import find_strap_tops, redraw_thin_straps
@@ -73,11 +74,19 @@ def test_off_shoulder_top_shows_the_skin_of_both_shoulders(avatar):
     assert (pixels[:, 0] - pixels[:, 2]).min() > 25
 
 
+def test_top_stays_off_shoulder_when_a_store_sets_its_sleeve_length():
+    image = drawings.draw_symmetric_polygon(OFF_SHOULDER_OUTLINE)
+
+    assert analyze_garment(image, "top", {"sleeve_length": "short"}).bodice.is_off_shoulder
+
+
 def test_t_shirt_with_level_shoulders_is_not_off_shoulder():
     cutout = create_cutout(drawings.draw_symmetric_polygon([(60, 100), (60, 220), (200, 230), (200, 560)]))
     neck, armpits = np.array([(290, 100), (350, 135), (410, 100)], float), np.array([(200, 230), (500, 230)], float)
+    landmarks = Landmarks(neck, armpits, np.zeros((2, 2, 2)), 0.95, Neckline.CREW, True)
 
-    assert not has_bare_shoulder(cutout, Landmarks(neck, armpits, np.zeros((2, 2, 2)), 0.95, Neckline.CREW, True))
+    assert not is_off_shoulder(cutout, landmarks)
+    assert not has_bare_shoulder(cutout, landmarks)
 
 
 @pytest.mark.parametrize(("neck_half_width", "expected"), [(35, False), (60, True)])
