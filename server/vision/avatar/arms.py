@@ -10,6 +10,7 @@ from vision.avatar.arm_substitution import ArmSource
 from vision.avatar.cloth_outline import ARM_SHADOW_REACH, OVERLAP, select_rows
 from vision.avatar.clothes import select_raised_shoulders
 from vision.avatar.extraction import extract_part
+from vision.avatar.hand_visibility import is_forearm_hidden
 from vision.avatar.hands import WRIST_FADE, attach_model_hand, attach_photographed_hand
 from vision.avatar.regions import Region
 from vision.avatar.skin_surfaces import build_limb_surface
@@ -100,10 +101,12 @@ def extract_photographed_arm(subject: Subject, side: int, parts: ArmParts, cloth
     shoulder_layer = extract_part(subject.person, shoulder & is_on_side)
     hand = figure.select_stroke(figure.landmarks.get_hand_axis(side), HAND_RADIUS)
     is_cut_off = (subject.label_map[hand] == Region.LOWER).any() and not is_hand_intact(subject, side)
+    has_landmarks = figure.landmarks.hands[side] is not None
+    is_forearm_cut_off = is_forearm_hidden(subject, side, subject.label_map == Region.LOWER) and not has_landmarks
     # Straightening a bent sleeve does more harm than a cut-off hand.
     return PhotographedArm(
         composite_layers([shoulder_layer, blend_into_torso(layer, clothed_torso, shape.arms[side], side)]),
-        bool((is_cut_off or is_behind_torso) and is_arm_hanging(shape, side)),
+        is_forearm_cut_off or bool((is_cut_off or is_behind_torso) and is_arm_hanging(shape, side)),
     )
 
 

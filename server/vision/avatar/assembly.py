@@ -9,6 +9,7 @@ from vision.avatar.base_clothes import add_base_bottom, add_base_top
 from vision.avatar.cloth_outline import find_row_range
 from vision.avatar.clothes import build_original_clothes
 from vision.avatar.foot_layers import build_photographed_foot
+from vision.avatar.hand_repair import repair_hands
 from vision.avatar.head import build_head
 from vision.avatar.leg_tone import compute_leg_tone
 from vision.avatar.legs import build_leg
@@ -36,7 +37,7 @@ def assemble_body(subject: Subject) -> Body:
     tone = measure_skin_tone(person, select_cheeks(subject.figure), [torso, *arms, *legs], skin_masks, keeps_arms)
     head = build_head(subject)
     bare_torso = build_torso(subject, torso, tone, head.front)
-    clothes = build_original_clothes(subject, bare_torso.layer)
+    clothes = repair_hands(build_original_clothes(subject, bare_torso.layer), subject, tone)
     arm_parts = tuple(build_arm_parts(arm_sources[side], tone, side, bare_torso.layer, clothes.upper) for side in SIDES)
     standing = replace(shape, arms=tuple(arm_sources[side].subject.measurement.shape.arms[side] for side in SIDES))
     outfit = OriginalOutfit(

@@ -1,16 +1,18 @@
 """Cuts the person out unretouched, for outfits that neither move nor cover the arms. Lengths are in torso lengths."""
 
 import numpy as np
+from scipy.ndimage import label
 
 from vision.avatar.bare_regions import is_chest_bare, is_pelvis_bare
 from vision.avatar.cloth_outline import OVERLAP, select_body_width, select_rows
 from vision.avatar.extraction import extract_part
+from vision.avatar.hand_visibility import is_forearm_hidden, needs_model_hand
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
 from vision.body.parts import UnmovedClothes
 from vision.body.shape import SIDES
 from vision.layer import CANVAS, Layer
-from vision.raster import dilate_mask, erode_mask, keep_seeded_components, smooth_outline
+from vision.raster import close_mask, dilate_mask, erode_mask, keep_seeded_components, smooth_outline
 from vision.render.coverage import create_coverage_zone
 
 # From the waist: the rows in which the photo's own bare midriff may stay.
@@ -19,8 +21,6 @@ MAX_BARE_SHARE = 0.03
 SLEEVE_REACH = 0.2
 HAND_REACH = 0.06
 WRIST_RADIUS = 0.05
-FOREARM_CORE_RADIUS = 0.04
-MAX_HIDDEN_FOREARM_SHARE = 0.18
 # In squared torso lengths. A hand in a pocket shows less skin.
 MIN_HAND_AREA = 0.013
 FOREARM_REACH = 0.1
@@ -29,6 +29,8 @@ DRESS_SLEEVE_REACHES = ((-0.05, 0.15, 0.4), (0.2, 0.09, 0.0))
 # The head's layers have the better outline, so hair is left to them this far from the backdrop.
 HAIR_INSET_PIXELS = 6
 MIN_BOTTOM_RADIUS_PIXELS = 4
+SLEEVE_NOTCH_RADIUS_PIXELS = 40
+ROW_CONNECTIVITY = np.outer([0, 1, 0], [1, 1, 1])
 
 
 def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
@@ -56,14 +58,15 @@ def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
     tail = extract_part(
         subject.person, top & trunk & select_rows(shape.waist_y + MIDRIFF_RANGE[0] * shape.torso_length), trunk
     )
+    own_hand_sides = [side for side in SIDES if not needs_model_hand(subject, side)]
     return UnmovedClothes(
         whole=extract_part(subject.person, whole),
         legs=extract_part(subject.person, legs, dilate_mask(legs, OVERLAP) & whole),
         top=_crop_to_mask(layer, dilate_mask(top, OVERLAP) | trunk & ~below_waist),
         tail=_crop_to_mask(tail, ~erode_mask(top, OVERLAP) & dilate_mask(label_map == Region.LOWER, OVERLAP)),
         arms=_crop_to_mask(layer, dilate_mask(arms, OVERLAP) & ~erode_mask(top, 1)),
-        shows_hands=all(_is_hand_in_view(subject, side) for side in SIDES),
-        hides_forearm=any(_is_forearm_behind_bottom(subject, side) for side in SIDES),
+        shows_hands=all(_is_hand_in_view(subject, side) for side in own_hand_sides),
+        hides_forearm=any(is_forearm_hidden(subject, side, label_map == Region.LOWER) for side in own_hand_sides),
     )
 
 
@@ -85,6 +88,9 @@ def _select_arms(subject: Subject) -> np.ndarray:
     lower = label_map == Region.LOWER
     bottom = keep_seeded_components(erode_mask(lower, MIN_BOTTOM_RADIUS_PIXELS), figure.select_spine(SLEEVE_REACH))
     off_bottom = lower & ~dilate_mask(bottom, 2 * MIN_BOTTOM_RADIUS_PIXELS)
+    # In its own rows, the sleeve of a dress is apart from the skirt.
+    trunk_runs = label(lower, ROW_CONNECTIVITY)[0]
+    off_trunk = lower & ~np.isin(trunk_runs, trunk_runs[select_body_width(measurement.shape)]) & above_hips
     arms = np.any([*measurement.skin.arms, *measurement.sleeves], axis=0)
     for side in SIDES:
         bones = figure.landmarks.get_arm(side)
@@ -93,9 +99,12 @@ def _select_arms(subject: Subject) -> np.ndarray:
         # A cuff can be parsed as skin, and the sleeve of a dress as its skirt.
         arms |= figure.select_stroke(bones, FOREARM_REACH) & ((label_map == Region.SKIN) & above_hips)
         arms |= dress_beside_body & (figure.compute_distance_to(figure.select_stroke(bones)) < dress_sleeve_reach)
+        if subject.is_one_piece:
+            arms |= figure.select_stroke(bones, SLEEVE_REACH) & off_trunk
         # A watch can be parsed as the bottom.
         arms |= figure.select_stroke(bones, FOREARM_REACH) & off_bottom
         arms |= figure.select_hand(side, HAND_REACH / 2) & (label_map == Region.SKIN)
+    arms |= close_mask(arms, SLEEVE_NOTCH_RADIUS_PIXELS) & dress_beside_body & above_hips
     # A bare thigh that a hand touches may have been given to the arm.
     is_near_legs = figure.compute_distance_to(measurement.skin.legs[0] | measurement.skin.legs[1]) < FOREARM_REACH
     is_on_thigh = is_near_legs & select_body_width(measurement.shape)
@@ -110,12 +119,6 @@ def _is_hand_in_view(subject: Subject, side: int) -> bool:
     wrist, knuckles = figure.landmarks.get_hand_axis(side)
     hand = figure.select_stroke(np.array([wrist, 2 * knuckles - wrist]), HAND_REACH)
     return bool((subject.label_map[hand] == Region.SKIN).sum() > MIN_HAND_AREA * figure.landmarks.torso_length**2)
-
-
-def _is_forearm_behind_bottom(subject: Subject, side: int) -> bool:
-    _, elbow, wrist = subject.figure.landmarks.get_arm(side)
-    forearm = subject.figure.select_stroke(np.array([(elbow + wrist) / 2, wrist]), FOREARM_CORE_RADIUS)
-    return bool((subject.label_map[forearm] == Region.LOWER).sum() > MAX_HIDDEN_FOREARM_SHARE * forearm.sum())
 
 
 def _crop_to_mask(layer: Layer, mask: np.ndarray) -> Layer:

@@ -1,0 +1,54 @@
+"""Finds the hands and forearms that the photographed bottom hides. Lengths are in torso lengths."""
+
+import numpy as np
+
+from vision.avatar.arm_checks import is_hand_intact
+from vision.avatar.cloth_outline import select_body_width
+from vision.avatar.regions import Region
+from vision.avatar.subject import Subject
+from vision.body.shape import OUTWARD_SIGNS
+from vision.geometry import compute_angle
+
+FOREARM_CORE_RADIUS = 0.04
+MAX_HIDDEN_FOREARM_SHARE = 0.18
+# In radians from straight down, away from the body. A forearm at another angle has its hand on the hip or the chest.
+FOREARM_ANGLE_RANGE = (-0.6, 0.7)
+MIN_FOREARM_DROP = 0.3
+GRIP_RADIUS = 0.07
+# A hand with more of the top around it is in a pocket of that top, which stays.
+MAX_TOP_SHARE = 0.5
+# From the side of the body. What a hand touches further out is a bag or a hat.
+MAX_BOTTOM_EASE = 0.09
+# In squared torso lengths.
+MIN_HELD_AREA = 0.002
+
+
+def is_forearm_hidden(subject: Subject, side: int, garment: np.ndarray) -> bool:
+    _, elbow, wrist = subject.figure.landmarks.get_arm(side)
+    forearm = subject.figure.select_stroke(np.array([(elbow + wrist) / 2, wrist]), FOREARM_CORE_RADIUS)
+    return bool(garment[forearm].sum() > MAX_HIDDEN_FOREARM_SHARE * forearm.sum())
+
+
+def needs_model_hand(subject: Subject, side: int) -> bool:
+    """Return whether the forearm hangs, and its hand is in a pocket, behind the hip or around a bag's handle."""
+    figure, shape = subject.figure, subject.measurement.shape
+    if not _is_forearm_hanging(subject, side) or is_hand_intact(subject, side):
+        return False
+    if figure.landmarks.hands[side] is None:
+        hand = figure.select_hand(side)
+        is_in_top = (subject.label_map[hand] == Region.UPPER).sum() > MAX_TOP_SHARE * hand.sum()
+        return not is_in_top and not is_forearm_hidden(subject, side, subject.dress_skirt)
+    items = (subject.label_map == Region.LOWER) & ~subject.dress_skirt
+    items &= ~select_body_width(shape, MAX_BOTTOM_EASE * shape.torso_length)
+    return bool((items & figure.select_hand(side, GRIP_RADIUS)).sum() > MIN_HELD_AREA * shape.torso_length**2)
+
+
+def _is_forearm_hanging(subject: Subject, side: int) -> bool:
+    """An elbow inside the outline of the torso is behind it."""
+    shape = subject.measurement.shape
+    _, elbow, wrist = shape.arms[side].joints
+    return bool(
+        FOREARM_ANGLE_RANGE[0] < OUTWARD_SIGNS[side] * compute_angle(wrist - elbow) < FOREARM_ANGLE_RANGE[1]
+        and wrist[1] > max(shape.waist_y, elbow[1] + MIN_FOREARM_DROP * shape.torso_length)
+        and OUTWARD_SIGNS[side] * (elbow[0] - shape.compute_edges(elbow[1])[side]) > 0
+    )

@@ -1,0 +1,52 @@
+from dataclasses import replace
+
+import numpy as np
+
+from vision.avatar.assembly import assemble_body
+from vision.avatar.drawing import draw_stroke
+from vision.avatar.hand_visibility import needs_model_hand
+from vision.avatar.regions import Region
+from vision.layer import CANVAS
+from vision.tests.sample_subjects import get_pixel, load_subject, relabel_subject
+
+
+def locate_left_palm(subject):
+    arm = subject.measurement.shape.arms[0]
+    return arm.joints[2] + 25 * arm.end_direction
+
+
+def relabel_disc(subject, centre, radius, region):
+    label_map = np.where(draw_stroke(centre, radius, CANVAS.shape), region, subject.label_map)
+    return relabel_subject(subject, label_map.astype(np.uint8))
+
+
+def hide_left_hand(region):
+    subject = load_subject("figure_2")
+    landmarks = replace(subject.figure.landmarks, hands=(None, subject.figure.landmarks.hands[1]))
+    undetected = replace(subject, figure=replace(subject.figure, landmarks=landmarks))
+    return relabel_disc(undetected, locate_left_palm(subject) + np.array([0, 20]), 50, region)
+
+
+def test_hand_in_a_trouser_pocket_is_replaced_on_the_photographed_arm():
+    subject = hide_left_hand(Region.LOWER)
+
+    unmoved = assemble_body(subject).clothes.unmoved
+
+    assert unmoved.shows_hands
+    assert get_pixel(unmoved.arms.crop_to(CANVAS).alpha, locate_left_palm(subject)) > 0.99
+
+
+def test_hand_in_a_pocket_of_the_top_stays_there():
+    assert not needs_model_hand(hide_left_hand(Region.UPPER), 0)
+
+
+def test_hand_around_a_bag_needs_a_model_hand():
+    subject = load_subject("figure_2")
+
+    holding = relabel_disc(subject, locate_left_palm(subject) + np.array([-15, 30]), 30, Region.LOWER)
+
+    assert needs_model_hand(holding, 0)
+
+
+def test_open_hand_is_kept():
+    assert not needs_model_hand(load_subject("figure_2"), 0)
