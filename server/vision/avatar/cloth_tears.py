@@ -43,7 +43,9 @@ def select_side_notches(garment: np.ndarray, shape: BodyShape) -> np.ndarray:
     notches = np.zeros_like(garment)
     for sign, extents in zip(OUTWARD_SIGNS, find_row_extents(garment).T, strict=True):
         reaches, columns = sign * extents[:, None], sign * np.arange(CANVAS.right)
-        bridged = gaussian_filter1d(grey_closing(reaches, (MAX_NOTCH_HEIGHT, 1)), NOTCH_EDGE_SIGMA, axis=0)
+        closed = grey_closing(reaches, (MAX_NOTCH_HEIGHT, 1))
+        # Smoothing alone would draw a spur from the step at a slanted hem.
+        bridged = np.minimum(gaussian_filter1d(closed, NOTCH_EDGE_SIGMA, axis=0), closed + 1)
         gaps = (columns > reaches) & (columns <= bridged) & select_rows(shape.hip_centre[1], end_y)
         notches |= keep_seeded_components(gaps, gaps & (columns > reaches + MIN_NOTCH_DEPTH))
     return notches

@@ -46,6 +46,8 @@ MIN_ITEM_RADIUS = 1.0
 LARGE_ITEM_RADIUS = 9.0
 CONTACT_REACH = 10.0
 EDGE_MARGIN = 4.0
+MAX_BULGE_HEIGHT = 91
+MIN_BULGE_DEPTH = 4.0
 # A patch that reaches the hem is a side stripe or a panel.
 HEM_HEIGHT = 15
 
@@ -73,6 +75,7 @@ def select_foreign_items(figure: Figure, label_map: np.ndarray, arms: np.ndarray
     patches = keep_seeded_components(unusual, dilate_mask(holders, CONTACT_REACH))
     patches = keep_seeded_components(patches, patches & (figure.levels > HIP_LEVEL))
     patches &= ~keep_seeded_components(patches, patches & select_rows(rows[-1] - HEM_HEIGHT))
+    patches |= unusual & dilate_mask(_select_bulges(figure, cloth), CONTACT_REACH)
     items = _keep_distinct_patches(figure, patches, cloth, likelihood)
     motifs = unusual & erode_mask(label_map == Region.LOWER, CONTACT_REACH)
     motifs &= figure.compute_distance_to(patches) > FRAGMENT_REACH
@@ -84,6 +87,13 @@ def select_foreign_items(figure: Figure, label_map: np.ndarray, arms: np.ndarray
         items |= cloth & (likelihood < FOREIGN_LIKELIHOOD) & (figure.compute_distance_to(items) < FRAGMENT_REACH)
         items |= _select_coat_fronts(figure, label_map, large_items, likelihood)
     return dilate_mask(items, EDGE_MARGIN)
+
+
+def _select_bulges(figure: Figure, cloth: np.ndarray) -> np.ndarray:
+    """Return what stands out of the sides of the hips and thighs for a few rows: it may be part of the backdrop."""
+    smooth = cv2.morphologyEx(figure.silhouette.view(np.uint8), cv2.MORPH_OPEN, np.ones((MAX_BULGE_HEIGHT, 1)))
+    bulges = cloth & ~dilate_mask(smooth, MIN_BULGE_DEPTH)
+    return bulges & (figure.levels < figure.convert_to_level(figure.landmarks.get_centre(Joint.KNEE)[1]))
 
 
 def _keep_distinct_patches(figure: Figure, patches: np.ndarray, cloth: np.ndarray, likelihood: Mask) -> np.ndarray:

@@ -209,3 +209,18 @@ def test_gap_between_trouser_legs_stays_open(subject):
     trousers = subject.label_map == Region.LOWER
 
     assert np.array_equal(close_tears(trousers, np.zeros_like(trousers), subject.measurement.shape), trousers)
+
+
+def test_slanted_hem_of_shorts_has_no_notch(subject):
+    shape, trousers = subject.measurement.shape, subject.label_map == Region.LOWER
+    hem_rows = shape.crotch[1] + np.where(np.arange(CANVAS.right) < shape.crotch[0], 100, 70)
+
+    assert not select_side_notches(trousers & (np.arange(CANVAS.bottom)[:, None] < hem_rows), shape).any()
+
+
+def test_backdrop_that_bulges_from_a_thigh_is_removed_under_a_new_top(subject):
+    row = round(subject.measurement.shape.crotch[1]) + 90
+    column = np.flatnonzero(subject.label_map[row] == Region.LOWER)[-1]
+    bulge = draw_stroke(np.array([column, row]), 18, CANVAS.shape) & ~subject.figure.silhouette
+
+    assert not select_red_pixels(render_outfit(add_to_trousers(subject, bulge, RED), ("tshirt_white", "top"))).any()
