@@ -7,9 +7,10 @@ from vision.avatar.cloth_outline import select_rows
 from vision.avatar.landmarks import Joint
 from vision.avatar.long_hair import compute_shoulder_heights
 from vision.avatar.regions import Region
+from vision.avatar.skin_samples import select_cheeks
 from vision.avatar.subject import Subject
 from vision.layer import CANVAS, Box
-from vision.raster import dilate_mask, erode_mask, fill_convex_hull, keep_seeded_components, open_mask
+from vision.raster import blur_image, dilate_mask, erode_mask, fill_convex_hull, keep_seeded_components, open_mask
 
 JAW_HEIGHT = 0.11
 # Skin colour within this distance of the head is an ear, an earring, a nose in profile or a wisp of hair.
@@ -22,6 +23,11 @@ BACKDROP_REACH_PIXELS = 5
 MIN_PATCH_CONTRAST = 12.0
 # The nose's offset from the middle of the ears, in face widths.
 MIN_TURN = 0.25
+BEARD_REACH = 0.045
+JAW_RIM_PIXELS = 4
+MIN_BEARD_RIM_SHARE = 0.4
+# Of a beard's CIELAB lightness and a, per those of the cheeks.
+MAX_BEARD_SHARES = (0.5, 0.65)
 
 
 def select_head(subject: Subject, arms: np.ndarray) -> np.ndarray:
@@ -34,7 +40,7 @@ def select_head(subject: Subject, arms: np.ndarray) -> np.ndarray:
     skin = label_map == Region.SKIN
     is_body = dilate_mask(subject.figure.face, 2) | arms | (compute_shoulder_heights(subject, CANVAS) < 0)
     hair = (label_map == Region.HAIR) | skin & ~keep_seeded_components(skin, is_body)
-    attached = (hair | above_jaw | _select_jaw(subject, above_jaw)) & ~arms
+    attached = (hair | above_jaw | _select_jaw(subject, above_jaw) | _select_beard(subject)) & ~arms
     head = keep_seeded_components(subject.figure.face | attached, subject.figure.face)
     # A small dark spur that touches the top is the shadowed inside of its collar; one at a hand is a finger.
     collar = (label_map == Region.UPPER) & select_rows(bottom=measurement.shape.sternal_notch[1])
@@ -55,6 +61,20 @@ def _select_jaw(subject: Subject, above_jaw: np.ndarray) -> np.ndarray:
     is_ahead = np.sign(turn) * (np.arange(CANVAS.right) - landmarks.chin[0]) > 0
     jaw = skin & (above_jaw | is_ahead & select_rows(bottom=landmarks.chin[1]))
     return skin & fill_convex_hull(jaw | subject.figure.face)
+
+
+def _select_beard(subject: Subject) -> np.ndarray:
+    """Return the continuation of a dark beard below the face mesh, which may be parsed as the skin of the neck."""
+    figure = subject.figure
+    # Skin in the shadow of the jaw is dark too, but stays red.
+    lightness_and_redness = blur_image(figure.lab_image[..., :2], 1)
+    limits = np.multiply(MAX_BEARD_SHARES, np.median(lightness_and_redness[select_cheeks(figure)], axis=0))
+    is_dark = (lightness_and_redness < limits).all(axis=2)
+    below_mouth = select_rows(figure.landmarks.get_centre(Joint.MOUTH)[1])
+    rim = figure.face & ~erode_mask(figure.face, JAW_RIM_PIXELS) & below_mouth
+    has_beard = is_dark[rim].sum() > MIN_BEARD_RIM_SHARE * rim.sum()
+    is_near = figure.compute_distance_to(rim) < BEARD_REACH
+    return (subject.label_map == Region.SKIN) & is_dark & is_near & below_mouth & has_beard
 
 
 def select_backdrop_patches(subject: Subject) -> np.ndarray:

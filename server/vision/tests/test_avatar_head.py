@@ -152,3 +152,14 @@ def test_skin_of_the_neck_is_kept_beside_hair_that_moves_behind_it(long_haired):
     strands = select_moved_strands(subject, Layer.create_empty(), np.ones(CANVAS.shape), CANVAS)
 
     assert not get_pixel(strands, neck.centre + np.array([neck.radius - 15, 18]))
+
+
+@pytest.mark.parametrize(("colour", "expected"), [((30, 26, 24), True), ((90, 25, 15), False)], ids=["beard", "shadow"])
+def test_dark_skin_under_the_chin_belongs_to_the_head_unless_it_is_red(short_haired, colour, expected):
+    figure = short_haired.figure
+    jaw = dilate_mask(figure.face, 9) & select_rows(figure.landmarks.get_centre(Joint.MOUTH)[1])
+    subject = relabel_pixels(paint_subject(short_haired, jaw, colour), jaw & ~figure.face, Region.SKIN)
+
+    head = select_head(subject, np.zeros(CANVAS.shape, bool))
+
+    assert get_pixel(head, figure.landmarks.chin + np.array([0, 5])) == expected
