@@ -51,6 +51,9 @@ MIN_NECK_SAMPLE_COUNT = 500
 LIT_LEG_PERCENTILE = 80
 MAX_LEG_EXCESS = 0.3
 MIN_LEG_SAMPLE_COUNT = 1500
+# The median log luminance of bare arms exceeds the tone by at most this, even if the face is in shade.
+MAX_ARM_EXCESS = 0.08
+MIN_ARM_SAMPLE_COUNT = 3000
 MAX_SHADE_CORRECTION = 0.5
 # Limbs that are lighter than this percentile of the face look like another person's, and lose this share of the excess.
 FACE_TONE_PERCENTILE = 25
@@ -86,6 +89,9 @@ def measure_skin_tone(
     response = _fit_response(samples)
     side_light = (luminance - luminance.mean() - samples.shading) @ samples.facing / (np.sum(samples.facing**2) + 1)
     min_luminance = _compute_min_luminance(face, necks, legs, sum(arm.size for arm in arms) * keeps_arms)
+    arm_luminances = [each.compute_luminance(50) for _, each in groups if each.is_arm.sum() >= MIN_ARM_SAMPLE_COUNT]
+    if arm_luminances:
+        min_luminance = max(min_luminance, float(np.mean(arm_luminances)) - MAX_ARM_EXCESS)
     contrast = _fit_contrast(samples, _estimate_contrast(max(float(np.median(luminance)), min_luminance), face))
 
     median = np.median(samples.log_colours - contrast * samples.shading[:, None] * response, axis=0)

@@ -96,3 +96,14 @@ def test_chest_is_paler_than_the_shoulders():
     assert (
         sample_texture(pigment, np.array([[(0.65, 0.64)]])) < sample_texture(pigment, np.array([[(0.85, 0.35)]])) - 0.05
     )
+
+
+def test_lit_arm_lightens_the_tone_of_a_face_in_shade():
+    subject = paint_face(FAIR_SHADED, FAIR_SHADED)
+    shape = subject.measurement.shape
+    surface = build_limb_surface(Surface.ARM, shape.arms[0], 0, shape.torso_length)
+    arm = subject.figure.select_stroke(shape.arms[0].joints, 0.1)
+
+    tone = measure_skin_tone(paint_subject(subject, arm, FAIR_LIT).person, subject.figure.face, [surface], [arm])
+
+    assert tone.log_colour @ LUMINANCE_WEIGHTS == pytest.approx(compute_luminance(FAIR_LIT), abs=0.1)
