@@ -4,6 +4,7 @@ import numpy as np
 
 from vision.avatar.figure import Figure
 from vision.avatar.regions import Region
+from vision.avatar.skin_samples import compute_skin_distance
 from vision.body.shape import SIDES
 from vision.raster import dilate_mask, fill_convex_hull, keep_seeded_components
 
@@ -11,6 +12,8 @@ BELT_LEVELS = (0.55, 1.1)
 MAX_BELT_HEIGHT = 0.11
 # Skin that reaches higher is the midriff or an arm.
 MAX_SKIN_BELT_HEIGHT = 0.09
+# On the scale of `compute_skin_distance`. A narrower band that is this near to the face's colour is the midriff too.
+MAX_MIDRIFF_SKIN_DISTANCE = 2.0
 FRONT_RADIUS = 0.16
 HAND_RADIUS = 0.05
 # The top's colours are sampled up to this far above the bottom.
@@ -39,6 +42,9 @@ def relabel_belt(figure: Figure, label_map: np.ndarray) -> np.ndarray:
     is_leather = (figure.lab_image[..., 0] < MAX_BELT_LIGHTNESS) & (likelihood < MAX_TOP_LIKELIHOOD)
     skin = label_map == Region.SKIN
     bare_skin = keep_seeded_components(skin, front & is_above_lower & (heights > MAX_SKIN_BELT_HEIGHT))
+    skin_distances = compute_skin_distance(figure)[skin & band & front]
+    if skin_distances.size and np.median(skin_distances) < MAX_MIDRIFF_SKIN_DISTANCE:
+        bare_skin = skin
     belt = keep_seeded_components(band & (is_leather | skin) & ~bare_skin, front)
     if (belt & front).sum() < MIN_BELT_AREA * figure.landmarks.torso_length**2:
         return label_map

@@ -101,6 +101,17 @@ def test_bare_midriff_is_not_a_belt():
     assert (label_map[midriff] == Region.SKIN).all()
 
 
+@pytest.mark.parametrize("skin_colour", [(235, 190, 165), BROWN])
+def test_narrow_midriff_in_the_colour_of_the_face_is_not_a_belt(skin_colour):
+    face, midriff = load_framed_person("figure_1").landmarks.face_outline.astype(int), np.s_[445:460, 300:470]
+    head = np.s_[face[:, 1].min() : face[:, 1].max(), face[:, 0].min() : face[:, 0].max()]
+    clothes = (TOP, WHITE, Region.UPPER), (PELVIS, BLACK, Region.LOWER)
+
+    label_map = repair_labels(*clothes, (head, skin_colour, Region.FACE), (midriff, skin_colour, Region.SKIN))
+
+    assert (label_map[midriff] == Region.SKIN).all()
+
+
 def test_shadow_under_a_white_shoe_is_background():
     label_map = repair_labels((SHOE, WHITE, Region.SHOES), (np.s_[950:965, 300:355], GREY, Region.SHOES))
 
