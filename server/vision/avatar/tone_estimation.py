@@ -51,8 +51,11 @@ MIN_NECK_SAMPLE_COUNT = 500
 LIT_LEG_PERCENTILE = 80
 MAX_LEG_EXCESS = 0.3
 MIN_LEG_SAMPLE_COUNT = 1500
-# The median log luminance of bare arms exceeds the tone by at most this, even if the face is in shade.
+# In log luminance: lit arms raise the tone to within the first of theirs, but at most the second above the face's.
 MAX_ARM_EXCESS = 0.08
+MAX_ARM_GAIN = 0.26
+# Relative to the face. A paler arm is a sleeve that was parsed as skin.
+MIN_ARM_SATURATION_SHARE = 0.5
 MIN_ARM_SAMPLE_COUNT = 3000
 MAX_SHADE_CORRECTION = 0.5
 # Limbs that are lighter than this percentile of the face look like another person's, and lose this share of the excess.
@@ -89,9 +92,7 @@ def measure_skin_tone(
     response = _fit_response(samples)
     side_light = (luminance - luminance.mean() - samples.shading) @ samples.facing / (np.sum(samples.facing**2) + 1)
     min_luminance = _compute_min_luminance(face, necks, legs, sum(arm.size for arm in arms) * keeps_arms)
-    arm_luminances = [each.compute_luminance(50) for _, each in groups if each.is_arm.sum() >= MIN_ARM_SAMPLE_COUNT]
-    if arm_luminances:
-        min_luminance = max(min_luminance, float(np.mean(arm_luminances)) - MAX_ARM_EXCESS)
+    min_luminance = max(min_luminance, _compute_arm_limit(face, [pixels for _, pixels in groups]))
     contrast = _fit_contrast(samples, _estimate_contrast(max(float(np.median(luminance)), min_luminance), face))
 
     median = np.median(samples.log_colours - contrast * samples.shading[:, None] * response, axis=0)
@@ -112,7 +113,7 @@ def _compute_min_luminance(
     face: SkinPixels, necks: Sequence[SkinPixels], legs: Sequence[SkinPixels], kept_sample_count: int
 ) -> float:
     """Return the lowest log luminance of a tone that matches the lit parts of the face, the neck and the legs."""
-    saturation = np.ptp(np.median(face.log_colours, axis=0))
+    saturation = _measure_saturation(face)
     lit_face = face.compute_luminance(np.interp(saturation, FACE_SATURATIONS, LIT_FACE_PERCENTILES))
     lit_necks = [neck.compute_luminance(LIT_NECK_PERCENTILE) for neck in necks if neck.size >= MIN_NECK_SAMPLE_COUNT]
     lit_legs = [leg.compute_luminance(LIT_LEG_PERCENTILE) for leg in legs if leg.size >= MIN_LEG_SAMPLE_COUNT]
@@ -121,6 +122,23 @@ def _compute_min_luminance(
     max_excess += np.interp(lit_head, BRIGHT_FACE_LUMINANCES, BRIGHT_FACE_EXCESSES)
     limits = [lit_head - max_excess, face.compute_luminance(SHADED_FACE_PERCENTILE) - MAX_SHADED_FACE_EXCESS]
     return float(max(limits + [luminance - MAX_LEG_EXCESS for luminance in lit_legs]))
+
+
+def _compute_arm_limit(face: SkinPixels, surfaces: Sequence[SkinPixels]) -> float:
+    """Return the lowest log luminance of a tone that matches the bare arms among `surfaces`."""
+    luminances = [
+        pixels.compute_luminance(50)
+        for pixels in surfaces
+        if pixels.is_arm.sum() >= MIN_ARM_SAMPLE_COUNT
+        and _measure_saturation(pixels) > MIN_ARM_SATURATION_SHARE * _measure_saturation(face)
+    ]
+    if not luminances:
+        return -np.inf
+    return min(float(np.mean(luminances)) - MAX_ARM_EXCESS, face.compute_luminance(50) + MAX_ARM_GAIN)
+
+
+def _measure_saturation(pixels: SkinPixels) -> float:
+    return float(np.ptp(np.median(pixels.log_colours, axis=0)))
 
 
 def _fit_response(samples: SkinPixels) -> FloatArray:
