@@ -41,7 +41,8 @@ MIN_OUTLINE_AREA_PIXELS = 40
 # Of the cut-out's width, on each side of the band that a neck, hip or stand has to reach.
 SIDE_SHARE = 0.46
 # In 8-bit levels.
-MIN_FABRIC_DIFFERENCE = 12
+MIN_FABRIC_DIFFERENCE = 20
+MAX_PART_DIFFERENCE = 60
 MAX_CHROMA = 130
 MAX_FABRIC_LOGIT = -3.0
 COLOUR_SIGMA_PIXELS = 0.6
@@ -92,18 +93,25 @@ def _find_mannequin(cutout: RgbaImage) -> np.ndarray | None:
 
 
 def _select_parts(logits: FloatArray, image: RgbaImage, outline: np.ndarray) -> np.ndarray:
-    """A glossy sleeve or a strap resembles a limb, so limbs count only beside a part on the centre line."""
+    """A glossy sleeve or a strap resembles a limb, so a limb counts only if a central part has its colour."""
     labels, count = label(logits > 0)
     parts = [part for part in (labels == index + 1 for index in range(count)) if (part & outline).any()]
     fabric_colour = np.median(image[image[..., 3] > 127, :3], axis=0)
     parts = [part for part in parts if _is_material(np.median(image[part, :3], axis=0), fabric_colour)]
     centre = np.s_[:, round(SIDE_SHARE * logits.shape[1]) : round((1 - SIDE_SHARE) * logits.shape[1])]
-    if not any(
-        part[centre].any() and logits[part].mean() > MIN_MEAN_LOGIT and outline[part].sum() >= MIN_OUTLINE_AREA_PIXELS
+    central_colours = [
+        np.median(image[part, :3], axis=0)
         for part in parts
-    ):
-        return np.zeros_like(outline)
-    return np.logical_or.reduce([part for part in parts if logits[part].mean() > MIN_FURTHER_PART_LOGIT])
+        if part[centre].any()
+        and logits[part].mean() > MIN_MEAN_LOGIT
+        and outline[part].sum() >= MIN_OUTLINE_AREA_PIXELS
+    ]
+    selection = np.zeros_like(outline)
+    for part in parts:
+        differences = (np.abs(np.median(image[part, :3], axis=0) - colour).max() for colour in central_colours)
+        if logits[part].mean() > MIN_FURTHER_PART_LOGIT and min(differences, default=np.inf) < MAX_PART_DIFFERENCE:
+            selection |= part
+    return selection
 
 
 def _is_material(colour: FloatArray, fabric_colour: FloatArray) -> bool:

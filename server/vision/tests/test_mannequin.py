@@ -64,6 +64,15 @@ def test_sleeve_that_resembles_an_arm_stays(monkeypatch):
     assert remove_mannequin(image) is image
 
 
+def test_cuff_in_another_colour_than_the_neck_stays(monkeypatch):
+    image = np.full((400, 300, 4), NAVY, np.uint8)
+    image[:80, 110:190], image[340:, :50] = LINEN, (120, 120, 120, 255)
+    logits = np.where((image != NAVY).any(axis=2), 6, -6).astype(np.float32)
+    monkeypatch.setattr(mannequin, "predict_logits", lambda image: logits)
+
+    assert remove_mannequin(image)[350:, :40, 3].min() == 255
+
+
 def test_roll_neck_in_the_colour_of_the_fabric_stays(monkeypatch):
     image = np.full((400, 300, 4), np.add(LINEN, (4, 4, 4, 0)), np.uint8)
     image[:80, 110:190] = LINEN
