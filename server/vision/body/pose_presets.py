@@ -13,7 +13,7 @@ DOWNWARD = np.array([0.0, 1.0])
 # Lengths are in torso lengths, and angles in radians from straight down, away from the body.
 # A shorter upper arm or forearm is foreshortened in the photo.
 MIN_BONE_LENGTHS = (0.52, 0.46)
-HIP_CLEARANCE = 0.06
+HIP_CLEARANCE = 0.085
 SHOULDER_LIFT = 0.012
 WRIST_BELOW_WAIST = 0.18
 WRIST_OUTSIDE_WAIST = 0.06
