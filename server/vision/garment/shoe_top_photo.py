@@ -14,6 +14,7 @@ from vision.garment.cutout import Cutout
 from vision.garment.outline import find_row_extents, smooth_sequence, trace_contour
 from vision.garment.shoe_network import ShoeStyle
 from vision.garment.shoe_photo import ShoePhoto
+from vision.garment.shoe_welt import WELT_POSITIONS, WELT_SIDES, find_welt
 from vision.geometry import EPSILON, interpolate_points
 from vision.raster import (
     dilate_mask,
@@ -57,6 +58,13 @@ NEAR_RIM_POSITIONS = np.linspace(0.3, 0.9, 30)[:, None]
 NEAR_RIM_SIDES = np.array([-0.95, -0.9, -0.85])
 RIM_POSITIONS = np.linspace(0.88, 0.995, 30)[:, None]
 RIM_SIDES = np.array([-0.98, -0.92, 0.92, 0.98])
+# A camera in front of the shoe sees at most this share of opening within THROAT_RANGE. It sees the sole's edge below
+# the toe, and the heel beyond MAX_FRONT_UPPER_SIDE.
+MAX_FRONT_OPENING_SHARE = 0.02
+MAX_FRONT_UPPER_SIDE = 0.7
+# Offsets from the welt's position: the end of the upper, and the samples of the sole's edge above the floor's shadow.
+WELT_MARGIN = 0.015
+SOLE_EDGE_OFFSETS = np.linspace(0.01, 0.05, 9)[:, None]
 
 
 @dataclass(frozen=True)
@@ -73,8 +81,20 @@ class TopPhoto:
         return len(self.extents) / float(np.ptp(self.extents, axis=1).max())
 
     @cached_property
+    def is_front_view(self) -> bool:
+        opening = self._sample_image(self.opening, np.linspace(*THROAT_RANGE)[:, None], np.linspace(-1, 1))
+        return self.style in (ShoeStyle.CLOSED, ShoeStyle.BOOT) and bool(opening.mean() < MAX_FRONT_OPENING_SHARE)
+
+    @cached_property
+    def welt(self) -> FloatArray:
+        """The position of the sole's top edge at each of WELT_SIDES, in a front view."""
+        return find_welt(self.sample_colours(WELT_POSITIONS, WELT_SIDES))
+
+    @cached_property
     def lean(self) -> float:
-        """The side on which the photo shows the middle of the collar."""
+        """The side on which the photo shows the middle of the collar, or 0 if it shows too little of the opening."""
+        if self.is_front_view:
+            return 0
         positions, sides = np.linspace(*THROAT_RANGE)[:, None], np.linspace(-1, 1)
         weights = self._sample_image(self.opening, positions, sides).sum(axis=0) + EPSILON
         return float(np.clip(LEAN_GAIN * np.average(sides, weights=weights), -MAX_LEAN, MAX_LEAN))
@@ -103,7 +123,9 @@ class TopPhoto:
         return np.interp(positions, np.linspace(0, 1, len(widths)), widths / widths.max())
 
     def measure_rim_colour(self) -> FloatArray:
-        """Return the colour of the outline where the sole shows best: on the near side, or round the toe."""
+        """Return the sole's colour where it shows best: below the welt, on the near side or at the toe."""
+        if self.is_front_view:
+            return np.median(self.sample_colours(self.welt + SOLE_EDGE_OFFSETS, WELT_SIDES), axis=(0, 1))
         if self.obliqueness > 0.5:
             return np.median(self.sample_colours(NEAR_RIM_POSITIONS, NEAR_RIM_SIDES), axis=(0, 1))
         return np.median(self.sample_colours(RIM_POSITIONS, RIM_SIDES), axis=(0, 1))
@@ -114,7 +136,10 @@ class TopPhoto:
     def sample_upper(self, positions: FloatArray, sides: FloatArray) -> FloatArray:
         """Return colours without the lining. The photo hardly shows the quarters, so they fade to the vamp's colour."""
         colour = fill_unknown(self.cutout.colour, self.cutout.mask & ~dilate_mask(self.opening, LINING_MARGIN_PIXELS))
-        sides = MAX_UPPER_SIDE * np.clip(sides, -1, 1)
+        sides = (MAX_FRONT_UPPER_SIDE if self.is_front_view else MAX_UPPER_SIDE) * np.clip(sides, -1, 1)
+        if self.is_front_view:
+            sole_lengths = 1 - np.interp(sides, WELT_SIDES, self.welt) + WELT_MARGIN
+            positions = positions - sole_lengths * np.interp(positions, [self.throat_position, 1], [0, 1])
         if self.style == ShoeStyle.SANDAL:
             return self._sample_image(colour, positions, sides)
         start = self.throat_position + QUARTER_MARGIN * smoothstep(*QUARTER_SIDES, np.abs(sides))

@@ -126,3 +126,21 @@ def test_tongue_rises_above_the_collar():
 
     assert read_alpha(layer, 0.04, 0.5) > 0.9
     assert read_alpha(layer, -0.07, 0.5) == 0
+
+
+def build_boot_from_front():
+    """The boot is BROWN, with a TAN sole in the lowest eighth of the photo."""
+    alpha = draw_polygon([(140, 20), (220, 20), (250, 320), (180, 340), (110, 320)])
+    sole = alpha * (np.arange(len(alpha))[:, None] > 300)
+    cutout = Cutout(BROWN + sole[..., None] * (TAN - BROWN), alpha)
+    return build_shoe_from_above(ShoePhoto(cutout, NO_OPENING, ShoeView.TOP, ShoeStyle.BOOT))
+
+
+def test_sole_of_a_front_view_is_not_projected_on_the_toe():
+    layer = build_boot_from_front().layer
+
+    assert max(read_colour(layer, 0.2, height)[0] for height in np.linspace(0.09, 0.2)) < 0.45
+
+
+def test_sole_of_a_front_view_has_the_colour_below_the_welt():
+    assert read_colour(build_boot_from_front().layer, 0.2, 0.03)[0] > 0.6
