@@ -16,7 +16,8 @@ from vision.raster import sample_image
 # The face of a turned head is narrower than this share of its height.
 MIN_WIDTH_PER_FACE_HEIGHT = 0.8
 AVERAGE_RADIUS = 0.385
-RADIUS_RANGE = (0.32, 0.52)
+# A wider neck includes fair hair or a collar that was parsed as skin.
+RADIUS_RANGE = (0.32, 0.45)
 # From the expected axis to a side of the neck. Further skin is a raised hand, fair hair or a beige collar.
 SIDE_RANGE = (0.2, 0.62)
 # Hair may lie in front of the neck, and fair hair may be parsed as skin.

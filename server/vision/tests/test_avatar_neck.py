@@ -138,3 +138,14 @@ def test_coloured_collar_that_was_parsed_as_skin_is_not_copied_to_the_neck(subje
 
     red, green, _ = get_pixel(torso.layer.crop_to(CANVAS).colour, centre)
     assert green > 0.5 * red
+
+
+def test_wide_collar_that_was_parsed_as_skin_leaves_the_neck_narrower_than_the_face(subject):
+    landmarks, label_map = subject.figure.landmarks, subject.label_map.copy()
+    (chin_x, chin_y), half_width = np.round(landmarks.chin).astype(int), round(0.58 * landmarks.face_width)
+    band = label_map[chin_y - 35 : chin_y + 15]
+    band[band != Region.FACE] = Region.BACKGROUND
+    collar = band[:, chin_x - half_width : chin_x + half_width]
+    collar[collar != Region.FACE] = Region.SKIN
+
+    assert 2 * measure_neck(label_map, landmarks).radius < 0.97 * landmarks.face_width
