@@ -9,7 +9,15 @@ from vision.avatar.foot_layers import JOIN_DEPTH_PIXELS, FootCutout
 from vision.avatar.skin_tone import convert_from_log, convert_to_log
 from vision.body.shape import Limb
 from vision.layer import Box, Layer, composite_layers
-from vision.raster import blur_image, fill_convex_hull, fill_unknown, sample_image, smooth_outline, smoothstep
+from vision.raster import (
+    blur_image,
+    fill_convex_hull,
+    fill_unknown,
+    open_mask,
+    sample_image,
+    smooth_outline,
+    smoothstep,
+)
 from vision.warp.ankle import measure_leg_on_rows
 
 # A hem that rests on a low shoe hides its tongue and collar. What it leaves is stretched to this height.
@@ -17,6 +25,8 @@ LOW_SHOE_HEIGHT_PIXELS = 68
 MIN_BOOT_HEIGHT_PIXELS = 84
 # The share of a foot's height, from the top, that is deformed to meet the leg.
 DEFORMED_SHARE = 0.8
+# A gap with this radius between the toe and the heel is the arch of a high heel.
+MIN_ARCH_RADIUS_PIXELS = 6
 ANKLE_FADE_DEPTH = 12
 TONGUE_DEPTH = 14
 # Below the join, a bare ankle may leave the leg's outline along a parabola, by this many columns per squared row.
@@ -75,6 +85,11 @@ def _restore_height(shoe: Layer) -> Layer:
 def _fill_sides(shoe: Layer) -> Layer:
     """Make the upper part of `shoe` convex. Stretching deepens its waist, and narrowing splays its heel."""
     is_solid = shoe.alpha > 0.9
+    is_enclosed = (
+        np.logical_or.accumulate(is_solid, axis=1) & np.logical_or.accumulate(is_solid[:, ::-1], axis=1)[:, ::-1]
+    )
+    if open_mask(is_enclosed & ~is_solid, MIN_ARCH_RADIUS_PIXELS).any():
+        return shoe
     is_upper = np.arange(len(is_solid))[:, None] < DEFORMED_SHARE * len(is_solid)
     alpha = np.maximum(shoe.alpha, smooth_outline(fill_convex_hull(is_solid & is_upper)))
     return Layer.from_colour(fill_unknown(shoe.colour, is_solid), alpha, shoe.box)

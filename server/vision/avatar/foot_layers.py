@@ -62,7 +62,8 @@ def build_photographed_foot(subject: Subject, side: int) -> Layer:
     if region.opening is None:
         mask = region.mask | pieces
     else:
-        pieces = keep_seeded_components(pieces, dilate_mask(region.mask, 1) & select_rows(bottom=region.ankle[1]))
+        is_collar = select_rows(bottom=region.ankle[1]) | dilate_mask(subject.label_map == Region.LOWER, 1)
+        pieces = keep_seeded_components(keep_seeded_components(pieces, dilate_mask(region.mask, 1)), is_collar)
         mask = _remove_floor_shadow(region.mask, torso_length) | pieces
     return extract_part(subject.person, mask, dilate_mask(mask, 2) & subject.figure.silhouette)
 

@@ -75,7 +75,7 @@ def select_foreign_items(figure: Figure, label_map: np.ndarray, arms: np.ndarray
     patches = keep_seeded_components(unusual, dilate_mask(holders, CONTACT_REACH))
     patches = keep_seeded_components(patches, patches & (figure.levels > HIP_LEVEL))
     patches &= ~keep_seeded_components(patches, patches & select_rows(rows[-1] - HEM_HEIGHT))
-    patches |= unusual & dilate_mask(_select_bulges(figure, cloth), CONTACT_REACH)
+    patches |= unusual & dilate_mask(_select_bulges(figure, cloth, rows[-1]), CONTACT_REACH)
     items = _keep_distinct_patches(figure, patches, cloth, likelihood)
     motifs = unusual & erode_mask(label_map == Region.LOWER, CONTACT_REACH)
     motifs &= figure.compute_distance_to(patches) > FRAGMENT_REACH
@@ -89,10 +89,12 @@ def select_foreign_items(figure: Figure, label_map: np.ndarray, arms: np.ndarray
     return dilate_mask(items, EDGE_MARGIN)
 
 
-def _select_bulges(figure: Figure, cloth: np.ndarray) -> np.ndarray:
+def _select_bulges(figure: Figure, cloth: np.ndarray, hem_row: int) -> np.ndarray:
     """Return what stands out of the sides of the hips and thighs for a few rows: it may be part of the backdrop."""
     smooth = cv2.morphologyEx(figure.silhouette.view(np.uint8), cv2.MORPH_OPEN, np.ones((MAX_BULGE_HEIGHT, 1)))
     bulges = cloth & ~dilate_mask(smooth, MIN_BULGE_DEPTH)
+    # The corner of a flared hem stands out too.
+    bulges &= ~keep_seeded_components(bulges, bulges & select_rows(hem_row - HEM_HEIGHT))
     return bulges & (figure.levels < figure.convert_to_level(figure.landmarks.get_centre(Joint.KNEE)[1]))
 
 

@@ -6,6 +6,7 @@ import numpy as np
 
 from vision.avatar.arm_substitution import ArmSource
 from vision.avatar.arms import build_arm_parts
+from vision.avatar.cloth_outline import select_body_width
 from vision.avatar.hand_visibility import needs_model_hand
 from vision.avatar.regions import Region
 from vision.avatar.skin_tone import SkinTone
@@ -21,6 +22,8 @@ HAND_LENGTH = 0.45
 MODEL_FADE = (0.35, 0.45)
 SKIN_FADE = (0.84, 0.68)
 CUFF_MARGIN = 0.06
+# Within this distance of the body, the top behind the replaced forearm stays.
+TOP_EASE = 0.09
 # Positions along the arm, and how far the photographed skin may stand out of the modelled arm at each.
 SKIN_TAPER = ((0.35, 0.5, 0.72), (ARM_REACH, 0.07, 0.0))
 
@@ -54,4 +57,8 @@ def _replace_hand(arms: Layer, subject: Subject, tone: SkinTone, side: int) -> L
         skin_opacity, smooth_outline((subject.label_map == Region.UPPER) & (positions < cuff_position))
     )
     opacity[(np.abs(offsets) > ARM_REACH * torso_length) | dilate_mask(measurement.skin.arms[1 - side], 2)] = 1
-    return composite_layers([modelled, arms.apply_mask(opacity[arms.box.get_slices(CANVAS)])]).trim_margins()
+    top = (subject.label_map == Region.UPPER) & select_body_width(measurement.shape, TOP_EASE * torso_length)
+    behind, in_front = (
+        arms.apply_mask(mask[arms.box.get_slices(CANVAS)]) for mask in (smooth_outline(top & (opacity < 1)), opacity)
+    )
+    return composite_layers([behind, modelled, in_front]).trim_margins()

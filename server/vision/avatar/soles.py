@@ -16,6 +16,9 @@ MIN_PALE_LIGHTNESS = 55.0
 MAX_PALE_CHROMA = 22.0
 # Lightness of the shadow under a sole, per that of the sole or of a pale shoe.
 MAX_SHADOW_LIGHTNESS = 0.68
+# Lightness of a shadow, per that of the floor around it. A darker band is a sole or a toe cap.
+MIN_SHADOW_FLOOR_RATIO = 0.5
+FLOOR_SAMPLE_DISTANCES = (3, 6)
 # A narrower pale patch is lit floor at the edge of the shadow.
 MIN_PALE_RADIUS = 3.5
 STEP_HEIGHT = 5
@@ -48,6 +51,9 @@ def _select_floor_shadow(lab_image: FloatArray, shoe: np.ndarray) -> np.ndarray:
     if shoe_lightness < MIN_PALE_LIGHTNESS or np.linalg.norm(chroma) > MAX_PALE_CHROMA or not hull.any():
         return np.zeros_like(shoe)
     shadow = shoe & (np.arange(len(shoe))[:, None] > np.nonzero(hull)[0].mean()) & ~dilate_mask(hull, 1)
+    floor = dilate_mask(shadow, FLOOR_SAMPLE_DISTANCES[1]) & ~dilate_mask(shoe, FLOOR_SAMPLE_DISTANCES[0])
+    if not floor.any() or np.median(lightness[shadow]) < MIN_SHADOW_FLOOR_RATIO * np.median(lightness[floor]):
+        return np.zeros_like(shoe)
     # The shaded side of a shoe darkens gradually.
     is_step = lightness < MAX_SHADOW_LIGHTNESS * np.roll(lightness, STEP_HEIGHT, axis=0)
     step_column_count = (is_step & shadow).any(axis=0).sum()

@@ -9,6 +9,7 @@ from vision.avatar.cloth_outline import select_body_width, select_rows
 from vision.avatar.cloth_tears import close_tears, select_side_notches
 from vision.avatar.drawing import draw_stroke
 from vision.avatar.extraction import extract_part
+from vision.avatar.foreign_items import select_foreign_items
 from vision.avatar.regions import Region
 from vision.avatar.torso_outline import estimate_torso_edges
 from vision.layer import CANVAS, Layer
@@ -224,3 +225,19 @@ def test_backdrop_that_bulges_from_a_thigh_is_removed_under_a_new_top(subject):
     bulge = draw_stroke(np.array([column, row]), 18, CANVAS.shape) & ~subject.figure.silhouette
 
     assert not select_red_pixels(render_outfit(add_to_trousers(subject, bulge, RED), ("tshirt_white", "top"))).any()
+
+
+def test_corner_of_a_flared_hem_is_not_a_foreign_item(subject):
+    column, crotch_row = np.round(subject.measurement.shape.crotch).astype(int)
+    hem_row = crotch_row + 110
+    rows, columns = np.indices(CANVAS.shape)
+    skirt = (np.abs(columns - column) < 95 + 0.3 * (rows - crotch_row)) & select_rows(crotch_row, hem_row)
+    label_map = np.where(select_rows(hem_row) & (subject.label_map == Region.LOWER), Region.SKIN, subject.label_map)
+    skirted = add_to_trousers(relabel_subject(subject, label_map.astype(np.uint8)), skirt, NAVY)
+    side_panel = skirt & (columns > column + 108)
+    panelled = paint_subject(skirted, side_panel, RED)
+    arms, legs = np.zeros(CANVAS.shape, bool), (label_map == Region.SKIN) & select_rows(hem_row)
+
+    items = select_foreign_items(panelled.figure, panelled.label_map, arms, legs)
+
+    assert not items[side_panel].any()

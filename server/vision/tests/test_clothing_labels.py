@@ -118,6 +118,13 @@ def test_shadow_under_a_white_shoe_is_background():
     assert label_map[[945, 958], 327].tolist() == [Region.SHOES, Region.BACKGROUND]
 
 
+@pytest.mark.parametrize("sole_colour", [BLACK, BROWN])
+def test_dark_sole_of_a_white_shoe_stays(sole_colour):
+    label_map = repair_labels((SHOE, WHITE, Region.SHOES), (np.s_[950:965, 300:355], sole_colour, Region.SHOES))
+
+    assert label_map[958, 327] == Region.SHOES
+
+
 def test_dark_sole_of_a_brown_shoe_stays():
     label_map = repair_labels((SHOE, BROWN, Region.SHOES), (np.s_[950:960, 300:355], BLACK, Region.SHOES))
 

@@ -36,6 +36,20 @@ def test_hand_in_a_trouser_pocket_is_replaced_on_the_photographed_arm():
     assert get_pixel(unmoved.arms.crop_to(CANVAS).alpha, locate_left_palm(subject)) > 0.99
 
 
+def test_top_beside_a_replaced_forearm_stays():
+    subject = hide_left_hand(Region.LOWER)
+    shape = subject.measurement.shape
+    row = shape.waist_y - 3
+    point = np.array([shape.compute_edges(row)[0] - 4, row])
+    label_map = np.where(draw_stroke(point, 25, CANVAS.shape), np.uint8(Region.UPPER), subject.label_map)
+    # The measured sleeve stays short, so the added cloth is beyond its cuff.
+    loose_top = replace(relabel_subject(subject, label_map), measurement=subject.measurement)
+
+    arms = assemble_body(loose_top).clothes.unmoved.arms
+
+    assert get_pixel(arms.crop_to(CANVAS).alpha, point) > 0.9
+
+
 def test_hand_in_a_pocket_of_the_top_stays_there():
     assert not needs_model_hand(hide_left_hand(Region.UPPER), 0)
 
