@@ -93,7 +93,7 @@ def test_averaging_keeps_a_seam_that_lies_on_different_rows():
     assert texture[80, 70, 0] < 0.65
 
 
-def test_foot_that_is_seen_from_the_side_does_not_stand_in_for_the_other():
+def test_foot_that_is_seen_from_the_side_does_not_replace_the_other():
     subject = load_subject("figure_1")
     foot = cut_out_foot(subject, 0)
     box = replace(foot.layer.box, left=foot.layer.box.right - round(0.4 * subject.measurement.shape.torso_length))
