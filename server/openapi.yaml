@@ -6468,6 +6468,7 @@ components:
       - not_full_body
       - not_facing_camera
       - face_covered
+      - seated
       - no_garment
       - garment_not_flat
       - garment_cropped

@@ -10,6 +10,7 @@ class RejectionReason(StrEnum):
     NOT_FULL_BODY = auto()
     NOT_FACING_CAMERA = auto()
     FACE_COVERED = auto()
+    SEATED = auto()
     NO_GARMENT = auto()
     GARMENT_NOT_FLAT = auto()
     GARMENT_CROPPED = auto()

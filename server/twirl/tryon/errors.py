@@ -15,6 +15,7 @@ REJECTION_MESSAGES: dict[str, str] = {
     RejectionReason.NOT_FULL_BODY: "We need the whole body. Step back so that head and feet are both in the photo.",
     RejectionReason.NOT_FACING_CAMERA: "Stand upright and face the camera, arms slightly away from your body.",
     RejectionReason.FACE_COVERED: "A phone or hand is in front of the face. Use your camera timer, or ask a friend.",
+    RejectionReason.SEATED: "Sorry, try-on can't use seated photos yet. It only works with a standing photo.",
     RejectionReason.NO_GARMENT: "We couldn't find a garment. Lay it flat on a plain surface and retake the photo.",
     RejectionReason.GARMENT_NOT_FLAT: "Spread the garment out flat, front side up, and retake the photo from above.",
     RejectionReason.GARMENT_CROPPED: "Part of the garment is cut off. Retake the photo with all of it in view.",

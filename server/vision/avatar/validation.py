@@ -20,6 +20,7 @@ MAX_TORSO_TILT_RADIANS = 0.5
 # Lengths are in torso lengths.
 MIN_SHOULDER_WIDTH = 0.36
 MIN_LEG_HEIGHT = 0.95
+MIN_THIGH_HEIGHT = 0.4
 MAX_CROPPED_TOE = 0.04
 MAX_SHOULDER_ERROR = 0.1
 # A phone reaches this far from the knuckles that hold it.
@@ -46,6 +47,7 @@ def find_subject(image: RgbImage) -> PersonEstimate:
     if not full_bodies:
         raise UnusablePhotoError(RejectionReason.NOT_FULL_BODY, "no upright person has head and feet in the image")
     _validate_orientation(subject.landmarks)
+    _validate_standing(subject.landmarks)
     _validate_face(subject.landmarks)
     return subject
 
@@ -110,6 +112,13 @@ def _validate_orientation(landmarks: Landmarks) -> None:
     if shoulder_width < MIN_SHOULDER_WIDTH:
         detail = f"shoulder width {shoulder_width:.2f} is below MIN_SHOULDER_WIDTH={MIN_SHOULDER_WIDTH}"
         raise UnusablePhotoError(RejectionReason.NOT_FACING_CAMERA, detail)
+
+
+def _validate_standing(landmarks: Landmarks) -> None:
+    height = (landmarks.get_pair(Joint.KNEE) - landmarks.get_pair(Joint.HIP))[:, 1].max() / landmarks.torso_length
+    if height < MIN_THIGH_HEIGHT:
+        detail = f"thigh height {height:.2f} is below MIN_THIGH_HEIGHT={MIN_THIGH_HEIGHT}"
+        raise UnusablePhotoError(RejectionReason.SEATED, detail)
 
 
 def _validate_face(landmarks: Landmarks) -> None:

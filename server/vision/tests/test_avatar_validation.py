@@ -68,6 +68,15 @@ def test_person_seen_from_behind_is_not_facing_the_camera(photo, monkeypatch):
     assert get_rejection_reason(photo) == RejectionReason.NOT_FACING_CAMERA
 
 
+def test_person_whose_knees_are_level_with_the_hips_is_seated(photo, monkeypatch):
+    estimate = estimate_person(photo)
+    estimate.landmarks.points[list(Joint.KNEE.value)] = estimate.landmarks.get_pair(Joint.HIP)
+    estimates = iter([estimate, None])
+    monkeypatch.setattr("vision.avatar.validation.estimate_person", lambda image: next(estimates))
+
+    assert get_rejection_reason(photo) == RejectionReason.SEATED
+
+
 def stub_pose(monkeypatch, photo, *, has_face_mesh, is_hand_raised):
     estimate = estimate_person(photo)
     landmarks = replace(estimate.landmarks, hands=(None, None))
