@@ -22,6 +22,11 @@ def other_photo():
     return resize_image(load_sample_array("people/figure_2.svg"), (1024, 768))
 
 
+def stub_estimates(monkeypatch, *estimates):
+    remaining = iter([*estimates, None])
+    monkeypatch.setattr("vision.avatar.validation.estimate_person", lambda image: next(remaining))
+
+
 def get_rejection_reason(image):
     with pytest.raises(UnusablePhotoError) as error:
         analyze_avatar(image)
@@ -62,8 +67,7 @@ def test_photo_that_ends_above_the_feet_is_not_full_body(photo, row_count):
 def test_person_seen_from_behind_is_not_facing_the_camera(photo, monkeypatch):
     estimate = estimate_person(photo)
     estimate.landmarks.points[list(Joint.SHOULDER.value)] = estimate.landmarks.get_pair(Joint.SHOULDER)[::-1]
-    estimates = iter([estimate, None])
-    monkeypatch.setattr("vision.avatar.validation.estimate_person", lambda image: next(estimates))
+    stub_estimates(monkeypatch, estimate)
 
     assert get_rejection_reason(photo) == RejectionReason.NOT_FACING_CAMERA
 
@@ -71,8 +75,7 @@ def test_person_seen_from_behind_is_not_facing_the_camera(photo, monkeypatch):
 def test_person_whose_knees_are_level_with_the_hips_is_seated(photo, monkeypatch):
     estimate = estimate_person(photo)
     estimate.landmarks.points[list(Joint.KNEE.value)] = estimate.landmarks.get_pair(Joint.HIP)
-    estimates = iter([estimate, None])
-    monkeypatch.setattr("vision.avatar.validation.estimate_person", lambda image: next(estimates))
+    stub_estimates(monkeypatch, estimate)
 
     assert get_rejection_reason(photo) == RejectionReason.SEATED
 
@@ -84,8 +87,7 @@ def stub_pose(monkeypatch, photo, *, has_face_mesh, is_hand_raised):
         landmarks.points[[Joint.LITTLE_KNUCKLE.value[0], Joint.INDEX_KNUCKLE.value[0]]] = landmarks.chin
     if not has_face_mesh:
         landmarks = replace(landmarks, face_mesh_outline=None)
-    estimates = iter([replace(estimate, landmarks=landmarks), None])
-    monkeypatch.setattr("vision.avatar.validation.estimate_person", lambda image: next(estimates))
+    stub_estimates(monkeypatch, replace(estimate, landmarks=landmarks))
     return landmarks
 
 
@@ -111,7 +113,6 @@ def test_same_body_found_again_without_its_face_is_not_a_second_person(photo, mo
     estimate = estimate_person(photo)
     repeat = replace(estimate, landmarks=replace(estimate.landmarks, points=estimate.landmarks.points.copy()))
     repeat.landmarks.points[0] += (0, estimate.landmarks.face_width * 0.6)
-    estimates = iter([estimate, repeat, None])
-    monkeypatch.setattr("vision.avatar.validation.estimate_person", lambda image: next(estimates))
+    stub_estimates(monkeypatch, estimate, repeat)
 
     assert find_subject(photo) is estimate
