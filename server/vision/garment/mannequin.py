@@ -95,21 +95,19 @@ def _find_mannequin(cutout: RgbaImage) -> np.ndarray | None:
 def _select_parts(logits: FloatArray, image: RgbaImage, outline: np.ndarray) -> np.ndarray:
     """A glossy sleeve or a strap resembles a limb, so a limb counts only if a central part has its colour."""
     labels, count = label(logits > 0)
-    parts = [part for part in (labels == index + 1 for index in range(count)) if (part & outline).any()]
     fabric_colour = np.median(image[image[..., 3] > 127, :3], axis=0)
-    parts = [part for part in parts if _is_material(np.median(image[part, :3], axis=0), fabric_colour)]
     centre = np.s_[:, round(SIDE_SHARE * logits.shape[1]) : round((1 - SIDE_SHARE) * logits.shape[1])]
-    central_colours = [
-        np.median(image[part, :3], axis=0)
-        for part in parts
-        if part[centre].any()
-        and logits[part].mean() > MIN_MEAN_LOGIT
-        and outline[part].sum() >= MIN_OUTLINE_AREA_PIXELS
-    ]
+    candidates, central_colours = [], []
+    for part in (labels == index + 1 for index in range(count)):
+        colour, mean_logit = np.median(image[part, :3], axis=0), logits[part].mean()
+        outline_area = outline[part].sum()
+        if outline_area and mean_logit > MIN_FURTHER_PART_LOGIT and _is_material(colour, fabric_colour):
+            candidates.append((part, colour))
+            if part[centre].any() and mean_logit > MIN_MEAN_LOGIT and outline_area >= MIN_OUTLINE_AREA_PIXELS:
+                central_colours.append(colour)
     selection = np.zeros_like(outline)
-    for part in parts:
-        differences = (np.abs(np.median(image[part, :3], axis=0) - colour).max() for colour in central_colours)
-        if logits[part].mean() > MIN_FURTHER_PART_LOGIT and min(differences, default=np.inf) < MAX_PART_DIFFERENCE:
+    for part, colour in candidates:
+        if any(np.abs(colour - central_colour).max() < MAX_PART_DIFFERENCE for central_colour in central_colours):
             selection |= part
     return selection
 
