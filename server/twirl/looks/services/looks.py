@@ -15,6 +15,7 @@ from twirl.looks.errors import ProductUnavailableError
 from twirl.looks.models import Look, LookMedia, LookStatus, Tag
 from twirl.looks.selectors import list_available_tags
 from twirl.looks.tasks import check_look_media
+from twirl.media.models import MediaStatus
 from twirl.media.services import claim_upload
 
 
@@ -64,9 +65,13 @@ def hide_look(*, look: Look) -> None:
 
 
 def restore_look(*, look: Look) -> None:
-    """Publish a look that a moderator hid or that the content check flagged in error."""
+    """Publish a look that a moderator hid or that the content check flagged in error.
+
+    A look whose video is not transcoded becomes pending instead, and the periodic check publishes or fails it.
+    """
     if look.status in {LookStatus.HIDDEN, LookStatus.REJECTED}:
-        update_look(look=look, status=LookStatus.PUBLISHED)
+        is_ready = not look.media_items.exclude(media__status=MediaStatus.READY).exists()
+        update_look(look=look, status=LookStatus.PUBLISHED if is_ready else LookStatus.PENDING)
 
 
 @transaction.atomic

@@ -3,6 +3,7 @@ import pytest
 from twirl.accounts.tests.factories import BlockFactory, FollowFactory
 from twirl.core.tests.clients import count_queries
 from twirl.looks.tests.factories import LookFactory, TagFactory
+from twirl.media.models import Media
 
 RESTRICTED_LOOK_FIELDS = [
     {"visibility": "private"},
@@ -109,3 +110,22 @@ def test_moderator_hides_look_in_admin(admin_client, api_client):
     admin_client.post("/admin/looks/look/", {"action": "hide_looks", "_selected_action": [look.id]})
 
     assert api_client.get(f"/looks/{look.id}").status_code == 404
+
+
+def test_moderator_restores_hidden_look_in_admin(admin_client, api_client):
+    look = LookFactory(status="hidden")
+
+    admin_client.post("/admin/looks/look/", {"action": "restore_looks", "_selected_action": [look.id]})
+
+    assert api_client.get(f"/looks/{look.id}").status_code == 200
+
+
+@pytest.mark.parametrize("media_status", ["processing", "failed"])
+def test_restored_look_with_untranscoded_video_is_pending(admin_client, media_status):
+    look = LookFactory(status="hidden")
+    Media.objects.update(kind="video", status=media_status)
+
+    admin_client.post("/admin/looks/look/", {"action": "restore_looks", "_selected_action": [look.id]})
+
+    look.refresh_from_db()
+    assert look.status == "pending"
