@@ -1,7 +1,6 @@
 from rest_framework import serializers
 
 from twirl.catalog.models import Product, ProductSort, Store, Variant
-from twirl.core.serialization import serialize_instance
 from twirl.media.responses import build_media_url
 from twirl.media.serializers import MediaUrlField
 
@@ -18,9 +17,13 @@ class VariantSerializer(serializers.ModelSerializer):
         fields = ["id", "size", "stock"]
 
 
+def create_thumbnail_url_field() -> MediaUrlField:
+    return MediaUrlField("/products/{id}/cutout", "cutout_id", thumbnail=True, allow_null=True)
+
+
 class ProductSummarySerializer(serializers.ModelSerializer):
     # Every field is a column of the product's own row, so a list needs no further query.
-    thumbnail_url = MediaUrlField("/products/{id}/cutout", "cutout_id", thumbnail=True, allow_null=True)
+    thumbnail_url = create_thumbnail_url_field()
 
     class Meta:
         model = Product
@@ -43,7 +46,7 @@ class ProductSummarySerializer(serializers.ModelSerializer):
 
 
 def build_product_thumbnail_url(product: Product) -> str | None:
-    return serialize_instance(ProductSummarySerializer, product)["thumbnail_url"]
+    return create_thumbnail_url_field().to_representation(product)
 
 
 class ProductSerializer(ProductSummarySerializer):
