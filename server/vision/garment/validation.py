@@ -1,5 +1,7 @@
 """Refuses cut-outs that cannot give a believable result."""
 
+from collections.abc import Iterator
+
 import numpy as np
 
 from vision.arrays import Points, RgbaImage
@@ -34,18 +36,21 @@ MIN_HEM_CUT_SQUARENESS = 0.93
 MAX_TOP_CUT_SPAN = 0.4
 MAX_SIDE_CUT_SHARE = 0.27
 MAX_HEM_CUT_SHARE = 0.3
-# A longer cut along a side loses little if that side keeps this share of the other's width, from the neck.
-MIN_CUT_SIDE_WIDTH_SHARE = 0.8
+# A longer cut along a side spares the body if that side keeps this share of the other's width, from the neck or waist.
+MIN_CUT_SIDE_WIDTH_SHARE = 0.68
 NECK_HEIGHT_SHARE = 0.12
-# A top that is this tall above a cut through its hem shows most of its length. A dress or coat can be any length.
-MIN_CUT_HEIGHT_PER_WIDTH = 1.0
+# A garment that is this tall above a cut through its hem shows most of its length.
+MIN_CUT_HEIGHT_PER_WIDTH = {Category.TOP: 0.8, Category.OUTERWEAR: 1.0, Category.DRESS: 1.3}
 # The ends of straps fill less of the span between them than shoulders do.
 MAX_STRAP_SHARE = 0.45
 # The hem of one trouser leg may lie along the border.
 MAX_LEG_CUT_SHARE = 0.45
-MIN_FULL_LENGTH_PER_HIP_WIDTH = 2.35
-# The narrower leg's area per the wider one's.
-MIN_UNCUT_LEG_RATIO = 0.8
+# Legs that end at the frame between these lengths can be shorts or trousers.
+MAX_SHORTS_LENGTH_PER_HIP_WIDTH = 1.3
+MIN_FULL_LENGTH_PER_HIP_WIDTH = 1.9
+
+# The name of a limit, the measured share and the limit.
+Cut = tuple[str, float, float]
 
 
 def check_size(image: RgbaImage) -> None:
@@ -60,23 +65,9 @@ def check_size(image: RgbaImage) -> None:
 
 
 def check_uncropped(image: RgbaImage, category: Category) -> None:
-    """Refuse a garment that runs out of the photo, which leaves a straight cut along the cut-out's border."""
+    """Refuse a garment of which much runs out of the photo, which leaves a straight cut along the cut-out's border."""
     mask = image[..., 3] > 127
-    if category == Category.BOTTOM and _has_two_whole_legs(mask):
-        return
-    top, bottom = _find_cut(mask, MIN_CUT_SQUARENESS), _find_cut(mask[::-1], MIN_HEM_CUT_SQUARENESS)
-    side_share = max(_measure_left_cut(view, category) for view in (mask, mask[:, ::-1]))
-    cuts = [("MAX_SIDE_CUT_SHARE", side_share, MAX_SIDE_CUT_SHARE)]
-    if category == Category.BOTTOM:
-        cuts.append(("MAX_LEG_CUT_SHARE", bottom.mean(), MAX_LEG_CUT_SHARE))
-    else:
-        # A cut through both shoulders has the neck opening in its middle.
-        span_pixels = np.ptp(np.flatnonzero(top)) if top.any() else 0
-        top_span = span_pixels / len(top) if top.sum() > MAX_STRAP_SHARE * span_pixels else 0
-        cuts.append(("MAX_TOP_CUT_SPAN", top_span, MAX_TOP_CUT_SPAN))
-        height, width = Box.from_mask(mask).shape
-        if category != Category.TOP or height < MIN_CUT_HEIGHT_PER_WIDTH * width:
-            cuts.append(("MAX_HEM_CUT_SHARE", bottom.mean(), MAX_HEM_CUT_SHARE))
+    cuts = _list_bottom_cuts(mask) if category == Category.BOTTOM else _list_bodice_cuts(mask, category)
     for name, share, limit in cuts:
         if share > limit:
             raise UnusablePhotoError(RejectionReason.GARMENT_CROPPED, f"cut share {share:.2f} exceeds {name}={limit}")
@@ -118,24 +109,38 @@ def check_unfolded(cutout: Cutout, bodice: Bodice) -> None:
         raise UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, detail)
 
 
-def _has_two_whole_legs(mask: np.ndarray) -> bool:
-    """The sides and hems of trousers are straight, so in a tight crop they lie along the frame with nothing missing."""
+def _list_bottom_cuts(mask: np.ndarray) -> Iterator[Cut]:
+    """Sides and hems are straight, so in a tight crop they lie along the frame with nothing missing."""
     bounds = Box.from_mask(mask)
-    mask = mask[bounds.top : bounds.bottom, bounds.left : bounds.right]
-    hip_width = mask[: len(mask) // 3].sum(axis=1).max()
-    lower_legs = mask[-len(mask) // 4 :]
-    is_wider_leg = keep_largest_component(lower_legs)
-    has_equal_legs = (lower_legs & ~is_wider_leg).sum() >= MIN_UNCUT_LEG_RATIO * is_wider_leg.sum()
-    return bool(has_equal_legs and len(mask) >= MIN_FULL_LENGTH_PER_HIP_WIDTH * hip_width)
+    rows = mask[bounds.top : bounds.bottom]
+    hem = rows[-len(rows) // 8 :]
+    is_wider_leg = keep_largest_component(hem)
+    leg_ratio = (hem & ~is_wider_leg).sum() / is_wider_leg.sum()
+    for side in (mask, mask[:, ::-1]):
+        if _is_left_side_narrow(side) or 0 < leg_ratio < MIN_CUT_SIDE_WIDTH_SHARE:
+            yield "MAX_SIDE_CUT_SHARE", _find_cut(side.T, MIN_CUT_SQUARENESS).mean(), MAX_SIDE_CUT_SHARE
+    length_per_hip_width = len(rows) / rows[: len(rows) // 4].sum(axis=1).max()
+    if leg_ratio > 0 and MAX_SHORTS_LENGTH_PER_HIP_WIDTH < length_per_hip_width < MIN_FULL_LENGTH_PER_HIP_WIDTH:
+        yield "MAX_LEG_CUT_SHARE", _find_cut(mask[::-1], MIN_HEM_CUT_SQUARENESS).mean(), MAX_LEG_CUT_SHARE
 
 
-def _measure_left_cut(mask: np.ndarray, category: Category) -> float:
-    """Return the share of the garment's height that the frame cuts on the left, or 0 if that side loses little."""
+def _list_bodice_cuts(mask: np.ndarray, category: Category) -> Iterator[Cut]:
+    for side in filter(_is_left_side_narrow, (mask, mask[:, ::-1])):
+        yield "MAX_SIDE_CUT_SHARE", _find_cut(side.T, MIN_CUT_SQUARENESS).mean(), MAX_SIDE_CUT_SHARE
+    # A cut through both shoulders has the neck opening in its middle.
+    top = _find_cut(mask, MIN_CUT_SQUARENESS)
+    span_pixels = np.ptp(np.flatnonzero(top)) if top.any() else 0
+    if top.sum() > MAX_STRAP_SHARE * span_pixels:
+        yield "MAX_TOP_CUT_SPAN", span_pixels / len(top), MAX_TOP_CUT_SPAN
+    height, width = Box.from_mask(mask).shape
+    if height < MIN_CUT_HEIGHT_PER_WIDTH[category] * width:
+        yield "MAX_HEM_CUT_SHARE", _find_cut(mask[::-1], MIN_HEM_CUT_SQUARENESS).mean(), MAX_HEM_CUT_SHARE
+
+
+def _is_left_side_narrow(mask: np.ndarray) -> bool:
     bounds = Box.from_mask(mask)
     centre_x = np.nonzero(mask[: bounds.top + int(NECK_HEIGHT_SHARE * bounds.shape[0]) + 1])[1].mean()
-    if category != Category.BOTTOM and centre_x - bounds.left >= MIN_CUT_SIDE_WIDTH_SHARE * (bounds.right - centre_x):
-        return 0
-    return float(_find_cut(mask.T, MIN_CUT_SQUARENESS).mean())
+    return bool(centre_x - bounds.left < MIN_CUT_SIDE_WIDTH_SHARE * (bounds.right - centre_x))
 
 
 def _find_cut(mask: np.ndarray, min_squareness: float) -> np.ndarray:

@@ -74,6 +74,18 @@ def test_tightly_cropped_straight_trousers_are_accepted():
     assert analyze_garment(image, "bottom").attributes.length == "ankle"
 
 
+def test_tightly_cropped_straight_skirt_is_accepted():
+    image = draw_polygon([(220, 100), (480, 100), (500, 250), (500, 600), (200, 600), (200, 250)])[100:601, 200:501]
+
+    assert analyze_garment(image, "bottom", {"leg_style": "skirt"}).attributes.length == "midi"
+
+
+def test_tightly_cropped_shorts_are_accepted():
+    image = draw_polygon(STRAIGHT_TROUSERS_OUTLINE)[50:380, 200:501]
+
+    assert analyze_garment(image, "bottom", {"leg_style": "trousers"}).bottom.hem_level < 2
+
+
 @pytest.mark.parametrize("frame", [np.s_[:560], np.s_[:, 270:]], ids=["knees", "side"])
 def test_trousers_that_the_frame_cuts_are_refused(frame):
     with pytest.raises(UnusablePhotoError) as error:

@@ -41,7 +41,7 @@ def test_shape_that_is_no_garment_is_refused(outline, expected_reason):
     assert error.value.reason == expected_reason
 
 
-@pytest.mark.parametrize("frame", [np.s_[110:], np.s_[:400], np.s_[:, 130:]], ids=["shoulders", "hem", "sleeve"])
+@pytest.mark.parametrize("frame", [np.s_[110:], np.s_[:400], np.s_[:, 180:]], ids=["shoulders", "hem", "side"])
 def test_garment_that_the_frame_cuts_is_refused(frame):
     with pytest.raises(UnusablePhotoError) as error:
         analyze_garment(draw_jacket()[frame], "top")
@@ -73,9 +73,21 @@ def test_tall_top_whose_hem_lies_along_the_frame_is_accepted():
     assert analyze_garment(image, "top").attributes.sleeve_length == "sleeveless"
 
 
-def test_dress_whose_hem_is_cut_by_the_frame_is_refused():
-    with pytest.raises(UnusablePhotoError) as error:
+def test_jacket_that_loses_only_the_end_of_a_sleeve_keeps_two_long_sleeves():
+    garment = analyze_garment(draw_jacket()[:, 130:], "outerwear")
+
+    assert garment.attributes.sleeve_length == "long"
+    assert len(garment.bodice.sleeves) == 2
+
+
+def test_tall_dress_whose_hem_lies_along_the_frame_is_accepted():
+    with does_not_raise():
         analyze_garment(draw_slip_without_straps()[:660], "dress")
+
+
+def test_dress_that_the_frame_cuts_at_the_hips_is_refused():
+    with pytest.raises(UnusablePhotoError) as error:
+        analyze_garment(draw_slip_without_straps()[:380], "dress")
 
     assert error.value.reason == RejectionReason.GARMENT_CROPPED
 
