@@ -11,6 +11,7 @@ from vision.garment.attributes import COLLARLESS_NECKLINES, ROUND_NECKLINES, Gar
 from vision.garment.back_collar import extract_back_collar
 from vision.garment.back_hem import find_back_hem
 from vision.garment.crew_neck import round_crew_neck
+from vision.garment.cutaway import find_cutaway, remove_cutaway
 from vision.garment.cutout import Cutout
 from vision.garment.fastening import find_off_centre_zip, trace_fastening, trace_front_edges
 from vision.garment.finishing import finish_neck_opening, smooth_armpits
@@ -20,7 +21,7 @@ from vision.garment.interior import Interior, detect_interior
 from vision.garment.landmarks import Landmarks
 from vision.garment.lengths import estimate_bodice_lengths
 from vision.garment.neck_slit import find_keyhole, find_slit, raise_neck_above
-from vision.garment.neckline import NeckOpening, find_neck_opening
+from vision.garment.neckline import MIN_LAPEL_DEPTH, NeckOpening, find_neck_opening
 from vision.garment.outline import fill_between
 from vision.garment.parted_fronts import close_fronts, find_front_gap
 from vision.garment.parts import Bodice
@@ -65,7 +66,7 @@ def analyze_bodice(cutout: Cutout, landmarks: Landmarks, category: Category, ove
     body_region = _find_body_region(cutout, sleeve_cuts)
     trunk = trace_trunk(cutout, body_region, armpits)
     back_hem = None
-    if category == Category.TOP:
+    if category != Category.DRESS:
         back_hem = find_back_hem(cutout, interior.lining, trunk, shoulders.half_width)
     if back_hem is not None:
         trunk = trace_trunk(cutout, body_region & ~back_hem, armpits)
@@ -89,7 +90,10 @@ def analyze_bodice(cutout: Cutout, landmarks: Landmarks, category: Category, ove
     front_edges = None
     if is_outerwear:
         fastening = trace_fastening(cutout, opening, zip_ends, hem_centre, unit) if seam is None else seam
-        front_edges = trace_front_edges(cutout, opening, fastening, hem_centre, hem_level, unit)
+        cutaway = find_cutaway(cutout, fastening, unit) if opening.depth > MIN_LAPEL_DEPTH * unit else None
+        front_edges = trace_front_edges(opening, fastening, cutaway, hem_centre[1], unit)
+        if cutaway is not None:
+            cutout, alpha = remove_cutaway(cutout, alpha, cutaway, unit)
     return Bodice(
         front=Layer.from_colour(cutout.colour, alpha, cutout.box).trim_margins(),
         back_collar=extract_back_collar(cutout, opening, neck_points),

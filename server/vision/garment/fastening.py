@@ -6,12 +6,11 @@ import numpy as np
 
 from vision.arrays import FloatArray, Points
 from vision.body.shape import OUTWARD_SIGNS
-from vision.detection.garment_types import GarmentType
 from vision.garment.creases import compute_crease_strength
 from vision.garment.cutout import Cutout
 from vision.garment.lengths import evaluate_curve
-from vision.garment.neckline import MIN_LAPEL_DEPTH, NeckOpening
-from vision.garment.outline import create_edges
+from vision.garment.neckline import NeckOpening
+from vision.garment.outline import create_edges, smooth_sequence
 from vision.garment.shoulders import Shoulders
 from vision.raster import sample_image
 
@@ -33,13 +32,8 @@ SHARED_WIDTH = 0.014
 OVERLAP_SLOPE = 0.6
 CORNER_RADIUS = 0.26
 MAX_CORNER_SLOPE = 0.3
-# The fronts of a blazer curve apart above the hem. A biker jacket has lapels too, but ends above this body level.
-MIN_BLAZER_HEM_LEVEL = 1.03
-MAX_BLAZER_LENGTH = 3.9
-# A half-unzipped jacket has a blazer's deep opening.
-MIN_BLAZER_PROBABILITY = 0.3
-CUTAWAY_HEIGHT = 0.85
-CUTAWAY_WIDTH = 0.3
+# Rounds the corner at which the fronts of a blazer start to curve apart.
+CUTAWAY_SMOOTHING_ROWS = 7
 # The zip of a turned jacket, as offsets from the neck's centre. A lapel or a biker jacket's zip tilts further.
 ZIP_SHIFTS = np.linspace(-0.5, 0.5, 51)
 ZIP_TILTS = np.linspace(-0.16, 0.16, 17)
@@ -74,25 +68,22 @@ def find_off_centre_zip(cutout: Cutout, shoulders: Shoulders, neckline_bottom_x:
 
 
 def trace_front_edges(
-    cutout: Cutout, opening: NeckOpening, fastening: Points, hem_centre: Points, hem_level: float, unit: float
+    opening: NeckOpening, fastening: Points, cutaway: Points | None, hem_y: float, unit: float
 ) -> Points:
     """Return the edge of the left and of the right front, (2, n, 2), from the neck to the hem."""
-    top_y = opening.edge[:, 1].min()
-    rows = np.linspace(top_y, hem_centre[1], ROW_COUNT)
+    rows = np.linspace(opening.edge[:, 1].min(), hem_y, ROW_COUNT)
     # A hyperbola rounds the corner between the neck opening and the fastening.
     depths = (rows - opening.bottom[1]) / unit
     slope = min(0.4 * np.ptp(opening.edge[:, 0]) / opening.depth, MAX_CORNER_SLOPE)
     insets = slope * (np.hypot(depths, CORNER_RADIUS) - depths) / 2 - SHARED_WIDTH
     columns = np.interp(rows, fastening[:, 1], fastening[:, 0])
-    has_blazer_length = hem_level >= MIN_BLAZER_HEM_LEVEL and rows[-1] - top_y < MAX_BLAZER_LENGTH * unit
-    has_blazer_shape = has_blazer_length and opening.depth > MIN_LAPEL_DEPTH * unit
-    if has_blazer_shape and cutout.compute_probability(GarmentType.BLAZER) > MIN_BLAZER_PROBABILITY:
-        shares = np.maximum(1 - (rows[-1] - rows) / (CUTAWAY_HEIGHT * unit), 0)
-        insets += CUTAWAY_WIDTH * (0.7 * shares**1.3 + 0.3 * shares**12)
-        columns += shares * np.clip(hem_centre[0] - columns, -BUTTON_CLEARANCE * unit, BUTTON_CLEARANCE * unit)
     reaches = np.outer(columns - opening.bottom[0], OUTWARD_SIGNS)
     # The front that overlaps the other crosses the centre only below the neck opening.
     reaches = np.maximum(reaches, -OVERLAP_SLOPE * unit * np.maximum(depths[:, None], 0)) + unit * insets[:, None]
+    if cutaway is not None:
+        columns = np.column_stack([np.interp(rows, edge[:, 1], edge[:, 0]) for edge in cutaway])
+        gains = ((columns - opening.bottom[0]) * OUTWARD_SIGNS - reaches) * (rows > cutaway[0, 0, 1])[:, None]
+        reaches += np.maximum(gains, smooth_sequence(gains, CUTAWAY_SMOOTHING_ROWS))
     return create_edges(opening.bottom[0] + reaches * OUTWARD_SIGNS, rows)
 
 
