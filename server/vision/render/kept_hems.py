@@ -10,6 +10,7 @@ from vision.body.shape import SIDES, BodyShape, Foot
 from vision.layer import CANVAS, Box, Layer
 from vision.raster import sample_image, smoothstep
 from vision.warp.ankle import measure_leg_on_rows
+from vision.warp.trouser_hem import break_over_shoe
 
 # A hem that is higher above the ankle does not touch the shoe, and one that is nearer to the sole hides it.
 MAX_HEM_HEIGHT = 0.26
@@ -26,8 +27,9 @@ CUFF_WIDTH_RANGE = (0.09, 0.52)
 MAX_COLOUR_DISTANCE = 0.12
 MIN_SIMILAR_SHARE = 0.15
 FABRIC_SAMPLE_PIXELS = 8
-# A drawn hem: its distance below the ankle, the fabric that is stretched to reach it, and the sag of its front.
-HEM_DROP_RANGE = (0.06, 0.1)
+# A drawn hem: its distance below the ankle and above the sole, the fabric that is stretched to reach it, and its sag.
+HEM_DROP_RANGE = (0.08, 0.14)
+TOE_CLEARANCE = 0.15
 STRETCHED_LENGTH = 0.4
 HEM_SAG = 0.014
 SEAM_HEIGHT = 0.03
@@ -53,8 +55,7 @@ def fit_kept_hems(body: Body) -> Body:
     torso_length, cloth = body.shape.torso_length, body.clothes.lower
     # Both are redrawn, so that they match.
     if not all(hem.is_usable for hem in hems):
-        limits = [leg.joints[2, 1] + torso_length * np.array(HEM_DROP_RANGE) for leg in body.shape.legs]
-        hems = [replace(hem, y=float(np.clip(hem.y, *limits[hem.side]))) for hem in hems]
+        hems = [replace(hem, y=_limit_hem_row(hem, body.shape)) for hem in hems]
         for hem in hems:
             cloth = _redraw_hem(cloth, body.shape, hem)
     body = replace(body, clothes=replace(body.clothes, lower=cloth))
@@ -80,6 +81,13 @@ def _find_trouser_hem(body: Body, side: int) -> _Hem | None:
     rests_on_shoe = hem_y > ankle_y - TONGUE_HEIGHT * torso_length and not is_striding
     is_uneven = rests_on_shoe and np.ptp(hem_rows) > MAX_HEM_UNEVENNESS * torso_length
     return _Hem(side, hem_y, cut_y, edges, is_usable=not (hides_shoe or is_merged or is_uneven))
+
+
+def _limit_hem_row(hem: _Hem, shape: BodyShape) -> float:
+    """Return the row nearest to `hem.y` on which a hem covers the ankle and shows the toe."""
+    min_y, max_y = shape.legs[hem.side].joints[2, 1] + shape.torso_length * np.array(HEM_DROP_RANGE)
+    toe_y = shape.feet[hem.side].outline[:, 1].max() - TOE_CLEARANCE * shape.torso_length
+    return float(max(min(hem.y, max_y, toe_y), min_y))
 
 
 def _lift_off_floor(cloth: Layer, shape: BodyShape) -> Layer:
@@ -147,6 +155,9 @@ def _redraw_hem(cloth: Layer, shape: BodyShape, hem: _Hem) -> Layer:
     seams = np.exp(-np.square(heights - SEAM_HEIGHT * torso_length)) + smoothstep(3, 0, heights)
     pixels[..., :3] *= 1 - SEAM_DARKENING * seams[..., None]
     pixels *= smoothstep(-1, 1, heights)[..., None]
+    hem_x = measure_leg_on_rows(leg, hem.y)[0]
+    corners = np.column_stack([edges + hem_x - cut_x, np.full(2, hem.y)])
+    break_over_shoe(Layer(pixels, box), corners, hem.side, torso_length)
     np.copyto(result.pixels[box.get_slices(result.box)], pixels, where=is_own_side[:, bounds.left : bounds.right, None])
     return result
 
