@@ -40,7 +40,7 @@ SECTION_POSITIONS = (1 - np.cos(np.linspace(0, np.pi, 40))) / 2
 NORMAL_BLUR_PIXELS = 3
 LIGHT_DIRECTION = normalize_vectors(np.array([-0.15, 0.55, 0.8]))
 # The gain on the photo, which is already shaded, on a surface that is edge-on to the light and one that faces it.
-SHADING_RANGE = (0.68, 1.03)
+SHADING_RANGE = (0.76, 1.06)
 # A broad highlight shows the form of a black shoe.
 HIGHLIGHT_STRENGTH = 0.06
 HIGHLIGHT_EXPONENT = 14
@@ -82,10 +82,10 @@ class Last:
         """Render the part between two heights. The camera looks down, so a higher section covers a lower one."""
         heights = np.arange(bottom, top, SECTION_SPACING)
         outlines = self.project_points(self._create_sections(heights)) - box.origin
-        z = np.full(box.shape, -1, np.float32)
+        z = np.full(box.shape, bottom - 1, np.float32)
         for height, outline in zip(heights, np.round(outlines * 2**SUBPIXEL_BITS).astype(np.int32), strict=True):
             cv2.fillPoly(z, [outline], (height,), cv2.LINE_8, SUBPIXEL_BITS)
-        is_solid = z >= 0
+        is_solid = z > bottom - SECTION_SPACING
         return Surface(
             blur_image(fill_unknown(self._unproject_pixels(box, z), is_solid), 1),
             smooth_outline(is_solid, OUTLINE_SIGMA_PIXELS),

@@ -34,6 +34,7 @@ class ShoeStyle(StrEnum):
     UNUSABLE = auto()  # no shoe, or none that is whole and upright
 
 
+COLLARED_STYLES = (ShoeStyle.CLOSED, ShoeStyle.BOOT)
 SANDAL_STYLES = (ShoeStyle.SANDAL, ShoeStyle.FLIP_FLOP)
 
 

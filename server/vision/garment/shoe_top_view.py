@@ -27,7 +27,7 @@ from vision.garment.shoe_model import (
     compute_coordinates,
     create_frame,
 )
-from vision.garment.shoe_network import SANDAL_STYLES, ShoeStyle
+from vision.garment.shoe_network import COLLARED_STYLES, SANDAL_STYLES, ShoeStyle
 from vision.garment.shoe_photo import ShoePhoto
 from vision.garment.shoe_thong import THONG_THROAT_POSITION, draw_thong
 from vision.garment.shoe_top_photo import TopPhoto, trace_top_photo
@@ -38,7 +38,7 @@ from vision.raster import dilate_mask, fill_unknown, smooth_outline, smoothstep
 THROAT_Y_BY_POSITION = {0.2: 0.36, 0.35: 0.4, 0.5: 0.55, 0.8: 0.8}
 MAX_CLOSED_THROAT_Y = 0.47
 # The height of a boot by its length in front of the throat, in widths.
-BOOT_HEIGHT_BY_ASPECT = {1.4: 0.48, 2.2: 0.57, 2.8: 0.68, 3.4: 1.0}
+BOOT_HEIGHT_BY_ASPECT = {1.4: 0.5, 2.2: 0.56, 2.9: 0.62, 3.6: 1.0}
 SHAFT_RADIUS = 1.12 * COLLAR_RADIUS
 # How far towards the heel the photo shows a point, per unit of its height.
 PARALLAX = 0.5
@@ -63,10 +63,10 @@ FOOT_LANDMARKS = np.array(
     [(-0.115, 0.2, 0.08), (-0.06, 0.94, 0.045), (0.145, 0.82, 0.06), (-0.145, 0.7, 0.06), (0.11, 0.5, 0.16)]
 )
 SOLE_THICKNESS_BY_STYLE = {
-    ShoeStyle.CLOSED: 0.06,
+    ShoeStyle.CLOSED: 0.07,
     ShoeStyle.OPEN: 0.018,
     ShoeStyle.FLIP_FLOP: 0.035,
-    ShoeStyle.BOOT: 0.07,
+    ShoeStyle.BOOT: 0.075,
 }
 LINING_GAIN = 0.6
 # The sole's edge is dark at the floor, and has a groove under the upper.
@@ -153,7 +153,7 @@ def _draw_upper(photo: TopPhoto, last: Last, throat: _Throat, box: Box) -> Layer
     else:
         colour, coverage = photo.sample_upper(positions, sides), photo.sample_coverage(positions, sides)
     layer = Layer.from_colour(colour, smooth_outline(mask * coverage, OUTLINE_SIGMA_PIXELS), box)
-    has_collar = photo.style in (ShoeStyle.CLOSED, ShoeStyle.BOOT)
+    has_collar = photo.style in COLLARED_STYLES
     return surface.shade_layer(layer, np.interp(depths, COLLAR_DEPTHS, COLLAR_GAINS) if has_collar else 1)
 
 

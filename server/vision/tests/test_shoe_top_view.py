@@ -4,7 +4,8 @@ import numpy as np
 import pytest
 
 from vision.garment.cutout import Cutout
-from vision.garment.shoe_model import ANKLE_HEIGHT, ANKLE_RADIUS
+from vision.garment.shoe_last import SECTION_POSITIONS, SOLE_THICKNESS, create_last
+from vision.garment.shoe_model import ANKLE_HEIGHT, ANKLE_RADIUS, COLLAR_RADIUS, create_frame
 from vision.garment.shoe_network import ShoeStyle, ShoeView
 from vision.garment.shoe_opening import find_opening
 from vision.garment.shoe_photo import ShoePhoto
@@ -144,3 +145,12 @@ def test_sole_of_a_front_view_is_not_projected_on_the_toe():
 
 def test_sole_of_a_front_view_has_the_colour_below_the_welt():
     assert read_colour(build_boot_from_front().layer, 0.2, 0.03)[0] > 0.6
+
+
+def test_sole_that_is_thicker_than_the_standard_one_reaches_the_floor():
+    last = create_last(np.ones_like(SECTION_POSITIONS), COLLAR_RADIUS, 2 * SOLE_THICKNESS)
+    box = create_frame(0.5)
+
+    mask = last.render_surface(box, last.floor_z, SOLE_THICKNESS).mask
+
+    assert box.top + np.flatnonzero((mask > 0.5).any(axis=1))[-1] == pytest.approx(0, abs=2)
