@@ -8,10 +8,12 @@ from vision.arrays import FloatArray, Mask
 from vision.detection.garment_types import GarmentType
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment.cutout import Cutout, create_cutout, rotate_layer, scale_layer, transform_layer
+from vision.garment.lengths import evaluate_curve
 from vision.garment.outline import measure_principal_axis
 from vision.garment.shoe_network import ShoePrediction, ShoeStyle, ShoeView, predict_shoe
 from vision.garment.shoe_opening import find_opening
 from vision.garment.shoe_selection import MIRROR, point_toe_down, select_shoe
+from vision.garment.shoe_tilt import estimate_tilt
 from vision.layer import Layer
 from vision.raster import compute_inner_distance, fill_convex_hull, open_mask
 
@@ -22,13 +24,19 @@ MIN_SHOE_TYPE_PROBABILITY = 0.01
 # A flip-flop is drawn without the photo's upper, so it needs strong evidence: also this share of footbed.
 MIN_FLIP_FLOP_PROBABILITY = 0.6
 MIN_FLIP_FLOP_OPENING_SHARE = 0.25
-# A shaft hides most of the footbed.
-MAX_BOOT_OPENING_SHARE = 0.2
-# A high camera sees an opening of this share of the shoe's width. An open shoe looks better in its own outline.
-MIN_HIGH_OPENING_WIDTHS = {ShoeStyle.CLOSED: 0.44, ShoeStyle.BOOT: 0.45, ShoeStyle.SANDAL: 0.3, ShoeStyle.FLIP_FLOP: 0}
+# A shaft hides most of the footbed: the factor on a boot's probability.
+BOOT_FACTOR_BY_OPENING_SHARE = {0.04: 3.5, 0.065: 1.0, 0.18: 1.0, 0.21: 0.0}
+# A high camera sees an opening of this share of the shoe's width.
+MIN_HIGH_OPENING_WIDTHS = {
+    ShoeStyle.CLOSED: 0.42,
+    ShoeStyle.OPEN: 0.62,
+    ShoeStyle.BOOT: 0.45,
+    ShoeStyle.SANDAL: 0.3,
+    ShoeStyle.FLIP_FLOP: 0,
+}
 # A shoe without a raised heel or a tall shaft has this length per width, and fills this share of its convex hull.
 MIN_FLAT_ELONGATION = 2.0
-MIN_FLAT_SOLIDITY = 0.9
+MIN_FLAT_SOLIDITY = 0.89
 
 
 @dataclass(frozen=True)
@@ -60,11 +68,16 @@ def extract_shoe_photo(layer: Layer) -> ShoePhoto:
         # The selected shoe of a splayed pair can point away from the pair's direction.
         is_reversed = bool(prediction.direction[0] < 0)
         upright = transform_layer(layer, MIRROR) if is_reversed else layer
-        photo = _create_photo(upright, prediction, ShoeView.SIDE, is_mirrored != is_reversed)
+        photo = _create_photo(_level_shoe(upright), prediction, ShoeView.SIDE, is_mirrored != is_reversed)
         if not is_flat_and_seen_from_high(photo):
             return photo
     layer = _align_long_axis(point_toe_down(layer, prediction.direction))
     return _create_photo(layer, prediction, ShoeView.TOP, is_mirrored)
+
+
+def _level_shoe(layer: Layer) -> Layer:
+    degrees = estimate_tilt(create_cutout(layer))
+    return rotate_layer(layer, degrees) if degrees else layer
 
 
 def _create_photo(layer: Layer, prediction: ShoePrediction, view: ShoeView, is_mirrored: bool) -> ShoePhoto:
@@ -81,7 +94,7 @@ def is_flat_and_seen_from_high(photo: ShoePhoto) -> bool:
     opening_width = compute_inner_distance(photo.opening).max() / compute_inner_distance(mask).max()
     is_elongated = measure_principal_axis(mask)[1] > MIN_FLAT_ELONGATION
     is_convex = mask.sum() > MIN_FLAT_SOLIDITY * fill_convex_hull(mask).sum()
-    return bool(opening_width > MIN_HIGH_OPENING_WIDTHS.get(photo.style, np.inf) and is_elongated and is_convex)
+    return bool(opening_width > MIN_HIGH_OPENING_WIDTHS[photo.style] and is_elongated and is_convex)
 
 
 def _check_garment_type(layer: Layer) -> None:
@@ -104,6 +117,5 @@ def select_style(style_probabilities: FloatArray, opening_share: float) -> ShoeS
     del probabilities[ShoeStyle.UNUSABLE]
     if probabilities[ShoeStyle.FLIP_FLOP] < MIN_FLIP_FLOP_PROBABILITY or opening_share < MIN_FLIP_FLOP_OPENING_SHARE:
         del probabilities[ShoeStyle.FLIP_FLOP]
-    if opening_share > MAX_BOOT_OPENING_SHARE:
-        del probabilities[ShoeStyle.BOOT]
+    probabilities[ShoeStyle.BOOT] *= evaluate_curve(BOOT_FACTOR_BY_OPENING_SHARE, opening_share)
     return max(probabilities, key=probabilities.__getitem__)

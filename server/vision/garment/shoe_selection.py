@@ -33,6 +33,9 @@ OUTLINE_BLUR_PIXELS = 2.5
 SLIVER_RADIUS_PIXELS = 5
 # The expected number of misassigned pixels per pixel of the shoe.
 MAX_MASK_UNCERTAINTY = 0.14
+RETRY_DEGREES = (-15, 15, -35, 35)
+# Lower, because one of several attempts can pass by chance.
+MAX_RETRY_UNCERTAINTY = 0.09
 
 
 @dataclass(frozen=True)
@@ -98,7 +101,16 @@ def _orient_toes(layer: Layer) -> Selection:
         layer = transform_layer(selection.layer, MIRROR)
         other = Selection(layer, predict_shoe(layer), not selection.is_mirrored)
         selection = min(selection, other, plain, mirrored, key=lambda each: each.uncertainty)
+    elif selection.uncertainty > MAX_MASK_UNCERTAINTY:
+        selection = _retry_rotated(selection)
     return replace(selection, prediction=replace(selection.prediction, view_probabilities=view_probabilities))
+
+
+def _retry_rotated(selection: Selection) -> Selection:
+    """The network knows few tilted side views. Return a rotated copy if the network is sure of one."""
+    layers = (rotate_layer(selection.layer, degrees) for degrees in RETRY_DEGREES)
+    copies = (Selection(layer, predict_shoe(layer), selection.is_mirrored) for layer in layers)
+    return next((each for each in copies if each.uncertainty < MAX_RETRY_UNCERTAINTY), selection)
 
 
 def point_toe_down(layer: Layer, direction: FloatArray) -> Layer:

@@ -20,7 +20,7 @@ from vision.garment.shoe_model import (
     compute_coordinates,
     create_frame,
 )
-from vision.garment.shoe_network import SANDAL_STYLES, ShoeStyle
+from vision.garment.shoe_network import COLLARED_STYLES, SANDAL_STYLES, ShoeStyle
 from vision.garment.shoe_photo import ShoePhoto
 from vision.garment.shoe_profile import turn_profile
 from vision.garment.shoe_side_foot import (
@@ -32,11 +32,12 @@ from vision.garment.shoe_side_foot import (
 )
 from vision.garment.shoe_sole import (
     HEIGHT_SCALE_BY_SLOPE,
+    OPEN_TOE_ROUNDING_RADIUS,
+    TOE_ROUNDING_RADIUS,
     Ground,
     compute_toe_dips,
     fit_ground,
     hide_floor,
-    level_shoe,
     measure_heel_height,
     repair_outline,
 )
@@ -54,17 +55,23 @@ MAX_OPENING_DEPTH_BY_SLOPE = {0.04: 0.075, 0.2: 0.18, 0.6: 0.35}
 # The turned solid would hide most of a higher heel.
 MAX_TURNED_HEEL_HEIGHT = 0.2
 # The slope of the ground line in the photo tells how far the shoe is already turned and foreshortened.
-WIDTH_BY_SLOPE = {0.1: 0.58, 0.3: 0.55, 0.7: 0.51}
+WIDTH_BY_SLOPE = {0.1: 0.57, 0.7: 0.55}
+# A round toe looks equally wide from every direction, so the shank takes more of the foreshortening. These are the
+# shares of the result's width that lie behind some positions.
+WIDTH_SHARE_BY_POSITION = {0.0: 0.0, 0.38: 0.37, 0.68: 0.595, 0.85: 0.79, 1.0: 1.0}
 # A pure side view shows too little of the top of the toe, and a view from high up too much.
-TOE_HEIGHT_RANGE = (0.18, 0.235)
+TOE_HEIGHT_RANGE = (0.205, 0.25)
+OPEN_SHOE_TOE_HEIGHT_RANGE = (0.16, 0.21)
+MAX_TOE_SPRING = 0.05
 MAX_TOE_THICKENING = 1.35
 TOE_RANGE = (0.35, 0.85)
 # How much lower the ground line is at the toe than at the heel.
 TOE_DROP_BY_SLOPE = {-0.3: 0.2, 0.0: 0.16, 0.2: 0.24, 0.7: 0.32}
 WIDTH_SHARE_BY_HEEL_HEIGHT = {0.08: 1.0, 0.35: 0.85}
 # Above the ground line.
-LOW_SHOE_HEIGHT_RANGE = (0.4, 0.45)
-MIN_BOOT_HEIGHT = 0.6
+LOW_SHOE_HEIGHT_RANGE = (0.43, 0.52)
+# A high camera adds the opening to a boot's height.
+MIN_BOOT_HEIGHT_BY_SLOPE = {0.1: 0.6, 0.7: 0.76}
 MIN_OPEN_SHOE_HEIGHT_SCALE = 0.78
 FRAME_HEIGHT_RANGE = (1.15, 2.2)
 MIN_VISIBLE_SHARE = 0.15
@@ -86,15 +93,15 @@ SHAFT_RADIUS_RANGE = (1.05 * COLLAR_RADIUS, 1.25 * COLLAR_RADIUS)
 
 
 def build_shoe_from_side(photo: ShoePhoto) -> Shoe:
-    photo = level_shoe(photo)
-    photo = replace(photo, cutout=hide_floor(photo.cutout))
+    rounding_radius = TOE_ROUNDING_RADIUS if photo.style in COLLARED_STYLES else OPEN_TOE_ROUNDING_RADIUS
+    photo = replace(photo, cutout=hide_floor(photo.cutout, rounding_radius))
     if photo.style not in SANDAL_STYLES:
         photo = replace(photo, cutout=repair_outline(photo.cutout))
     ground = fit_ground(photo.cutout)
     if photo.style == ShoeStyle.BOOT and not _has_shaft(photo.cutout, ground):
         photo = replace(photo, style=ShoeStyle.CLOSED)
     heel_height = measure_heel_height(photo.cutout, ground)
-    if photo.style in (ShoeStyle.CLOSED, ShoeStyle.BOOT):
+    if photo.style in COLLARED_STYLES:
         photo = _limit_opening(photo, ground)
     if _is_profile(photo, ground) and heel_height < MAX_TURNED_HEEL_HEIGHT:
         height_scale = min(_estimate_height_scales(photo, ground, heel_height)[0], 1 / photo.cutout.bounds.shape[1])
@@ -109,7 +116,7 @@ def build_shoe_from_side(photo: ShoePhoto) -> Shoe:
         raise UnusablePhotoError(RejectionReason.SHOE_NOT_CLEAR, detail)
     ankle_height = estimate_ankle_height(layer, heel_height, photo.style)
     foot = fit_foot(layer, opening, hidden, ankle_height, photo.style)
-    if photo.style not in (ShoeStyle.CLOSED, ShoeStyle.BOOT):
+    if photo.style not in COLLARED_STYLES:
         hidden = np.maximum(hidden, opening * foot.mask)
     layer = remove_hidden_parts(layer, hidden, photo.style)
     if photo.style == ShoeStyle.BOOT:
@@ -135,7 +142,7 @@ def _limit_opening(photo: ShoePhoto, ground: Ground) -> ShoePhoto:
 def _is_profile(photo: ShoePhoto, ground: Ground) -> bool:
     """Return whether a closed shoe is photographed from its side and from about its own height."""
     opening_share = photo.opening.sum() / photo.cutout.alpha.sum()
-    is_closed = photo.style in (ShoeStyle.CLOSED, ShoeStyle.BOOT)
+    is_closed = photo.style in COLLARED_STYLES
     max_opening_share = evaluate_curve(MAX_PROFILE_OPENING_SHARE_BY_SLOPE, abs(ground.slope))
     return is_closed and ground.slope < max(YAW_BY_SLOPE) and opening_share < max_opening_share
 
@@ -179,12 +186,22 @@ def _estimate_height_scales(photo: ShoePhoto, ground: Ground, heel_height: float
     if photo.style == ShoeStyle.CLOSED:
         scale = np.clip(scale * row_count, LOW_SHOE_HEIGHT_RANGE[0], LOW_SHOE_HEIGHT_RANGE[1] + heel_height) / row_count
     elif photo.style == ShoeStyle.BOOT:
-        scale = max(scale, MIN_BOOT_HEIGHT / row_count)
+        scale = max(scale, evaluate_curve(MIN_BOOT_HEIGHT_BY_SLOPE, ground.slope) / row_count)
     else:
         scale = max(scale, MIN_OPEN_SHOE_HEIGHT_SCALE / cutout.bounds.shape[1])
-    toe_height = scale * np.interp(TOE_RANGE[1], positions, row_counts)
-    toe_factor = np.clip(toe_height, TOE_HEIGHT_RANGE[0], TOE_HEIGHT_RANGE[1] + heel_height / 2) / toe_height
-    return scale * (1 + (min(toe_factor, MAX_TOE_THICKENING) - 1) * smoothstep(*TOE_RANGE, positions))
+    toe_scale = min(_fit_toe_scale(photo, ground, heel_height, scale), MAX_TOE_THICKENING * scale)
+    return scale + (toe_scale - scale) * smoothstep(*TOE_RANGE, positions)
+
+
+def _fit_toe_scale(photo: ShoePhoto, ground: Ground, heel_height: float, scale: float) -> float:
+    """Return the row height nearest to `scale` at which the toe has a plausible thickness and distance to the floor."""
+    bounds = photo.cutout.bounds
+    column = bounds.left + round(TOE_RANGE[1] * (bounds.shape[1] - 1))
+    top, bottom = find_column_extents(photo.cutout.mask)[column]
+    min_height, max_height = TOE_HEIGHT_RANGE if photo.style in COLLARED_STYLES else OPEN_SHOE_TOE_HEIGHT_RANGE
+    max_scale = (max_height + heel_height / 2 + MAX_TOE_SPRING) / (ground.rows[column] - top + 1)
+    row_count = bottom - top + 1
+    return float(min(np.clip(scale * row_count, min_height, max_height + heel_height / 2) / row_count, max_scale))
 
 
 def _align_with_leg(photo: ShoePhoto, width: float) -> FloatArray:
@@ -195,6 +212,8 @@ def _align_with_leg(photo: ShoePhoto, width: float) -> FloatArray:
     top_row = np.quantile(cutout.column_tops[(positions > 0) & (positions < COLLAR_END)], 0.2)
     first_row, last_row = (round(top_row + length * depth) for depth in (SHAFT_BAND if is_boot else COLLAR_BAND))
     back, front = (np.median(cutout.row_extents[first_row : last_row + 1], axis=0) - bounds.left) / length
+    if photo.style in COLLARED_STYLES:
+        positions, back, front = (_compute_width_shares(each) for each in (positions, back, front))
     if not is_boot:
         return width * (positions - min(back, MAX_COLLAR_BACK_POSITION)) - COLLAR_RADIUS
     front = max(front, back + MIN_SHAFT_WIDTH)
@@ -202,6 +221,11 @@ def _align_with_leg(photo: ShoePhoto, width: float) -> FloatArray:
     # Only the shaft is fitted to the leg. Positions -1 and 2 continue the shoe's own scale on both sides of it.
     offsets = [-radius - width * (back + 1), -radius, radius, radius + width * (2 - front)]
     return smooth_sequence(np.interp(positions, [-1, back, front, 2], offsets), 0.04 * length)
+
+
+def _compute_width_shares(positions: FloatArray) -> FloatArray:
+    knots, shares = np.array(list(WIDTH_SHARE_BY_POSITION.items())).T
+    return positions + np.interp(positions, knots, shares - knots)
 
 
 def _fit_shaft(layer: Layer, ankle_height: float) -> Layer:

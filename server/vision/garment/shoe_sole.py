@@ -3,16 +3,14 @@
 A position is 0 at the back of the heel and 1 at the tip of the toe.
 """
 
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 
 import numpy as np
-from scipy import ndimage
 
 from vision.arrays import FloatArray
 from vision.garment.cutout import Cutout
 from vision.garment.lengths import evaluate_curve
 from vision.garment.outline import find_column_extents, smooth_sequence, trace_contour
-from vision.garment.shoe_photo import ShoePhoto
 from vision.garment.shoe_side_foot import SHANK_RANGE, compute_positions
 from vision.raster import (
     blur_image,
@@ -27,13 +25,7 @@ from vision.raster import (
     smoothstep,
 )
 
-GROUND_SLOPES = np.linspace(-0.6, 1.2, 91)
-MIN_GROUND_SLOPE = -0.07
-# The back of the heel is measured between these quantiles of the rows that reach positions below HEEL_END.
-HEEL_BACK_QUANTILES = (0.25, 0.75)
-HEEL_END = 0.2
-# The back of a level shoe leans this far towards the toe.
-UPRIGHT_HEEL_DEGREES = 6
+GROUND_SLOPES = np.linspace(-1.2, 1.2, 121)
 # The ground line is the one that passes nearest to the sole at this position.
 SUPPORT_POSITION = 0.4
 # The ball and the toe.
@@ -47,6 +39,9 @@ FOREFOOT_RANGE = (0.5, 0.93)
 FOREFOOT_RAMP = 0.05
 FOREFOOT_SMOOTHING = 0.06
 MAX_SPUR_LENGTH = 0.08
+# The smallest radius of the forefoot's lower outline. A sandal's slab or a court shoe's point has a sharper corner.
+TOE_ROUNDING_RADIUS = 0.075
+OPEN_TOE_ROUNDING_RADIUS = 0.025
 SPUR_RADIUS_PIXELS = 7
 NOTCH_RADIUS_PIXELS = 6
 BODY_SMOOTHING_PIXELS = 5
@@ -64,7 +59,7 @@ class Ground:
     rows: FloatArray  # per column of the cut-out
 
 
-def hide_floor(cutout: Cutout) -> Cutout:
+def hide_floor(cutout: Cutout, rounding_radius: float = OPEN_TOE_ROUNDING_RADIUS) -> Cutout:
     """Trim lumps and spurs from the forefoot, and darken a thin strip that is paler than the sole above it."""
     length, rows = cutout.bounds.shape[1], np.arange(len(cutout.alpha))[:, None]
     bottoms = find_column_extents(cutout.mask)[:, 1]
@@ -73,7 +68,7 @@ def hide_floor(cutout: Cutout) -> Cutout:
     lumps = np.maximum(bottoms - smooth_sequence(bottoms, FOREFOOT_SMOOTHING * length), 0)
     alpha = cutout.alpha * smoothstep(*TRIM_EDGE_PIXELS, rows - bottoms + on_forefoot * lumps)
     is_spur = (positions > FOREFOOT_RANGE[0]) & (rows > bottoms - MAX_SPUR_LENGTH * length)
-    is_spur &= ~open_mask(np.maximum.accumulate(alpha[::-1])[::-1], SPUR_RADIUS_PIXELS)
+    is_spur &= ~open_mask(np.maximum.accumulate(alpha[::-1])[::-1], rounding_radius * length)
     alpha *= 1 - blur_image(is_spur, 0.7)
 
     sole_rows = bottoms - MAX_FLOOR_THICKNESS * length
@@ -102,34 +97,12 @@ def fit_ground(cutout: Cutout) -> Ground:
     return Ground(float(GROUND_SLOPES[best_index]), lines[best_index])
 
 
-def level_shoe(photo: ShoePhoto) -> ShoePhoto:
-    """Rotate a shoe that floats with its toe up, as in many shop photos, until it is level or its heel is upright.
-
-    A rear three-quarter view has a raised toe and an upright heel. The shear in shoe_side_view levels that.
-    """
-    ground = fit_ground(photo.cutout)
-    if ground.slope > MIN_GROUND_SLOPE:
-        return photo
-    degrees = np.clip(UPRIGHT_HEEL_DEGREES - _measure_heel_lean(photo.cutout), 0, -np.degrees(np.arctan(ground.slope)))
-    channels = np.dstack([photo.cutout.colour, photo.cutout.alpha, photo.opening])
-    channels = ndimage.rotate(channels, -degrees, order=1, mode="nearest")
-    return replace(photo, cutout=Cutout(channels[..., :3], channels[..., 3]), opening=channels[..., 4])
-
-
-def _measure_heel_lean(cutout: Cutout) -> float:
-    """Return the angle in degrees by which the back of the heel leans towards the toe."""
-    bounds = cutout.bounds
-    heel_rows = np.flatnonzero(cutout.mask[:, : bounds.left + round(HEEL_END * bounds.shape[1]) + 1].any(axis=1))
-    upper_row, lower_row = np.quantile(heel_rows, HEEL_BACK_QUANTILES, method="nearest")
-    backs = cutout.row_extents[:, 0]
-    return float(np.degrees(np.arctan2(backs[upper_row] - backs[lower_row], lower_row - upper_row)))
-
-
 def measure_heel_height(cutout: Cutout, ground: Ground) -> float:
-    """Return the height of the gap under the shank."""
+    """Return the height of the gap under the shank. An overhang behind the heel is no gap."""
     positions = compute_positions(cutout.bounds, cutout.width)
     gaps = ground.rows - find_column_extents(cutout.mask)[:, 1]
-    gap = gaps[(positions > SHANK_RANGE[0]) & (positions < SHANK_RANGE[1])].max()
+    gaps = gaps[(positions >= 0) & (positions < SHANK_RANGE[1])]
+    gap = (gaps - np.minimum.accumulate(gaps)).max()
     return float(gap / cutout.bounds.shape[1] * evaluate_curve(HEIGHT_SCALE_BY_SLOPE, ground.slope))
 
 

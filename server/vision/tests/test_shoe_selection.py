@@ -60,3 +60,15 @@ def test_heeled_shoe_with_a_wide_opening_stays_a_side_view():
     cutout = create_cutout(np.maximum(draw_ellipse(180, 60, 160).T, heel), opening)
 
     assert not is_flat_and_seen_from_high(ShoePhoto(cutout, opening, ShoeView.SIDE, ShoeStyle.SANDAL))
+
+
+@pytest.mark.parametrize(("opening_share", "expected"), [(0.03, ShoeStyle.BOOT), (0.12, ShoeStyle.CLOSED)])
+def test_hidden_footbed_is_evidence_of_a_boot(opening_share, expected):
+    assert select_style(create_style_probabilities(boot=0.35, closed=0.65), opening_share) == expected
+
+
+def test_ballet_flat_that_is_seen_from_high_becomes_a_top_view():
+    opening = draw_ellipse(140, 45, 100).T
+    photo = ShoePhoto(create_cutout(draw_ellipse(180, 60, 160).T, opening), opening, ShoeView.SIDE, ShoeStyle.OPEN)
+
+    assert is_flat_and_seen_from_high(photo)

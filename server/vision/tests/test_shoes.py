@@ -9,9 +9,9 @@ import pytest
 from vision.body.posing import pose_body
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment.analysis import GarmentAnalysis, analyze_garment
-from vision.garment.cutout import compute_mean_colour, convert_to_layer, rotate_layer
+from vision.garment.cutout import compute_mean_colour, convert_to_layer, rotate_layer, scale_layer
 from vision.garment.shoe_network import ShoeStyle, ShoeView, predict_shoe
-from vision.garment.shoe_photo import extract_shoe_photo
+from vision.garment.shoe_photo import SHOE_SIZE, extract_shoe_photo
 from vision.layer import CANVAS, Box, Layer, composite_layers
 from vision.presets import Pose
 from vision.raster import resize_image
@@ -76,6 +76,27 @@ def test_top_view_is_turned_with_its_opening_up(degrees):
 
     assert photo.view == ShoeView.TOP
     assert np.argwhere(photo.opening > 0.5)[:, 0].mean() < 0.35 * len(photo.opening)
+
+
+@pytest.mark.parametrize("degrees", [-30, 30])
+def test_floating_shoe_is_levelled(degrees):
+    shoe = convert_to_layer(load_cutout("trainers_white"))
+
+    photo = extract_shoe_photo(rotate_layer(shoe, degrees))
+
+    assert measure_outline_overlap(photo, extract_shoe_photo(shoe)) > 0.8
+
+
+def test_uncertain_side_view_is_retried_rotated(monkeypatch):
+    shoe = scale_layer(convert_to_layer(load_cutout("boots_tan")), SHOE_SIZE)
+
+    def predict_uncertain_unless_rotated(layer):
+        prediction, is_rotated = predict_shoe(layer), abs(layer.box.shape[0] - shoe.box.shape[0]) > 4
+        return replace(prediction, shoe_mask=np.full(layer.box.shape, 1 if is_rotated else 0.7))
+
+    monkeypatch.setattr("vision.garment.shoe_selection.predict_shoe", predict_uncertain_unless_rotated)
+
+    assert extract_shoe_photo(shoe).style == ShoeStyle.BOOT
 
 
 def test_one_shoe_is_taken_from_a_touching_pair_seen_from_above():

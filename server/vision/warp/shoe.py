@@ -15,9 +15,9 @@ from vision.raster import smoothstep
 from vision.warp.ankle import extend_leg, measure_leg_on_rows
 from vision.warp.mesh import Mesh, warp_layer
 
-SHOE_LENGTH_PER_BODY_HEIGHT = 0.2  # from the shoulders to the soles
+SHOE_LENGTH_PER_BODY_HEIGHT = 0.21  # from the shoulders to the soles
 # A thick ankle goes with a large foot: factor on the length, by ankle radius per body height.
-SIZE_BY_ANKLE_RADIUS = {0.016: 0.91, 0.024: 1.05}
+SIZE_BY_ANKLE_RADIUS = {0.016: 0.93, 0.024: 1.04}
 # An ankle is further above the toe than the shoe's own under a high camera, or in heels or thick soles. The shoe is
 # made taller by up to this factor, the shin longer by up to this length, and the floor rises by the rest.
 MAX_HEIGHT_STRETCH = 1.06
