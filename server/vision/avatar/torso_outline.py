@@ -40,6 +40,10 @@ AVERAGE_PROFILE = (0.84, 0.78, 0.96, 0.98)
 MAX_PROFILE = (1.02, 1.25, 1.45, 1.48)
 # Where a sleeve merges with the side of the top, the top's extent is trusted only up to this.
 MAX_SLEEVED_PROFILE = (0.9, 0.92, 1.15, 1.17)
+SIZE_LEVELS = (0.4, 1.1)
+TIGHT_ROW_PERCENTILE = 25
+# At PROFILE_LEVELS. The waist and the hips gain more width than the chest.
+SIZE_EXPONENTS = (0.6, 1.3, 1.3, 1.3)
 # As multiples of half the distance between the hip landmarks.
 MAX_SKIRTED_PROFILE = (1.75, 1.8, 2.05, 2.1)
 # How fast a body can widen downwards at each of FLARE_LEVELS; a skirt or coat flares faster.
@@ -80,17 +84,19 @@ def estimate_torso_edges(
         half_span * np.interp(levels, PROFILE_LEVELS, profile)
         for profile in (MIN_PROFILE, AVERAGE_PROFILE, MAX_PROFILE, MAX_SLEEVED_PROFILE)
     )
-    girth_factor = max(arm_girth, 1) ** 2
-    extents = np.where(is_behind_sleeve, np.minimum(extents, girth_factor * widest_sleeved[:, None]), extents)
     is_skirted = _is_skirted(figure, label_map)
+    hides_size = is_skirted and not _has_fitted_waist(extents, levels)
+    size_factors = np.ones(len(rows)) if hides_size else _estimate_size_factors(extents, widest_sleeved, levels)
+    average, widest = size_factors * average, size_factors * widest
+    girth_factors = np.maximum(arm_girth**2, size_factors)
+    extents = np.where(is_behind_sleeve, np.minimum(extents, (girth_factors * widest_sleeved)[:, None]), extents)
     if is_skirted:
         # A coat or a full skirt hides the hips, so the skeleton and the arms limit their width.
         hip_span = max(compute_distance(*landmarks.get_pair(Joint.HIP)), MIN_HIP_SPAN * torso_length)
-        widest = hip_span / 2 * girth_factor * np.interp(levels, PROFILE_LEVELS, MAX_SKIRTED_PROFILE)
+        widest = hip_span / 2 * girth_factors * np.interp(levels, PROFILE_LEVELS, MAX_SKIRTED_PROFILE)
     is_under_top = ((label_map[rows] == Region.UPPER) & ~occluders[rows]).any(axis=1) | is_skirted
-    waist_width, hip_width = np.interp([WAIST_LEVEL, HIP_LEVEL], levels, extents.sum(axis=1))
     # A skirt that is drawn in at the waist shows the body there, however wide the sleeves are.
-    if is_skirted and waist_width < MAX_FITTED_WAIST * hip_width:
+    if is_skirted and _has_fitted_waist(extents, levels):
         ease = 0
     looseness = ease * gaussian_filter1d(is_under_top.astype(float), ROW_SIGMA_PIXELS)
     max_flare = np.interp(levels, FLARE_LEVELS, AVERAGE_FLARE if is_skirted else MAX_FLARE)
@@ -103,6 +109,21 @@ def estimate_torso_edges(
         sides.append(_smooth_half_widths(_limit_taper(bare, is_side_seen, levels), is_side_seen, max_flare))
     edges = (axis + shift)[:, None] + np.column_stack(sides) * OUTWARD_SIGNS
     return rows[levels <= CROTCH_LEVEL], edges[levels <= CROTCH_LEVEL]
+
+
+def _estimate_size_factors(extents: FloatArray, widest_sleeved: FloatArray, levels: FloatArray) -> FloatArray:
+    """Return how many times wider than the profiles each row is, at least 1.
+
+    Loose clothes are wide on some rows only. Clothes that are wide even where they are tightest cover a broad body.
+    """
+    is_measured = (levels > SIZE_LEVELS[0]) & (levels < SIZE_LEVELS[1])
+    size = np.percentile((extents.mean(axis=1) / widest_sleeved)[is_measured], TIGHT_ROW_PERCENTILE)
+    return np.maximum(size, 1) ** np.interp(levels, PROFILE_LEVELS, SIZE_EXPONENTS)
+
+
+def _has_fitted_waist(extents: FloatArray, levels: FloatArray) -> bool:
+    waist_width, hip_width = np.interp([WAIST_LEVEL, HIP_LEVEL], levels, extents.sum(axis=1))
+    return bool(waist_width < MAX_FITTED_WAIST * hip_width)
 
 
 def _is_skirted(figure: Figure, label_map: np.ndarray) -> bool:
