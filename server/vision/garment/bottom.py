@@ -12,6 +12,7 @@ from vision.garment.creases import compute_crease_strength, trace_crease
 from vision.garment.crotch import paint_crotch
 from vision.garment.cutout import Cutout
 from vision.garment.fringe import mirror_fabric_into_fringe
+from vision.garment.hem_arc import redraw_leg_hem, trim_skirt_hem
 from vision.garment.outline import (
     compute_arc_lengths,
     find_row_extents,
@@ -37,6 +38,7 @@ INSEAM_TOLERANCES = np.array([0.01, 0.04, 0.04, 0.01])
 # A narrower outline is a garment that is folded lengthwise.
 MAX_LENGTH_PER_WIDTH = 3.7
 MAX_CERTAIN_SHORTS_LEVEL = 1.8
+MIN_FULL_LENGTH_LEVEL = 2.95
 ANKLE_LEVEL = lengths.HEM_LEVELS[GarmentLength.ANKLE]
 
 
@@ -86,7 +88,7 @@ def analyze_bottom(cutout: Cutout, leg_style: LegStyle, overrides: GarmentAttrib
         raise UnusablePhotoError(RejectionReason.GARMENT_NOT_FLAT, detail)
     if leg_style == LegStyle.TROUSERS:
         return _analyze_trousers(cutout, overrides)
-    tube = create_skirt_tube(mirror_fabric_into_fringe(cutout))
+    tube = trim_skirt_hem(cutout, create_skirt_tube(mirror_fabric_into_fringe(cutout)))
     waist_width = compute_distance(*tube.side_edges[:, 0])
     depths = compute_arc_lengths(tube.side_edges.mean(axis=0))
     rise = min(SKIRT_HIP_DEPTH_PER_WAIST_WIDTH * waist_width, MAX_HIP_DEPTH_PER_LENGTH * depths[-1])
@@ -118,6 +120,9 @@ def _analyze_trousers(cutout: Cutout, overrides: GarmentAttributes) -> Bottom:
     length = max(compute_arc_lengths(tube.side_edges.mean(axis=0))[-1] for tube in tubes)
     hem_level = ANKLE_LEVEL if is_bent else _estimate_trouser_level(cutout, length / hip_width)
     hem_level = lengths.apply_override(lengths.HEM_LEVELS, hem_level, overrides.length)
+    # A hem that rests on the shoe keeps the photo's rounded corners.
+    if hem_level < MIN_FULL_LENGTH_LEVEL:
+        tubes = tuple(redraw_leg_hem(cutout, tube) for tube in tubes)
     return Bottom(tubes, hip_width, rise, hem_level, has_bent_legs=is_bent)
 
 

@@ -8,13 +8,16 @@ from vision.garment.analysis import analyze_garment
 from vision.garment.attributes import GarmentAttributes, LegStyle
 from vision.garment.bottom import analyze_bottom, detect_leg_style
 from vision.garment.cutout import Cutout, convert_to_layer, create_cutout
+from vision.garment.outline import find_column_extents
 from vision.layer import Box, Layer
 from vision.tests.sample_analyses import load_avatar
+from vision.warp.ankle import measure_leg_on_rows
 from vision.warp.bottom import warp_bottom
 from vision.warp.trouser_hem import break_over_shoe
 
 BLUE = (40, 70, 140, 255)
 RED = (220, 20, 20, 255)
+SHORTS_OUTLINE = [(220, 100), (480, 100), (510, 440), (370, 440), (350, 320), (330, 440), (190, 440)]
 TROUSERS_OUTLINE = [(220, 100), (480, 100), (520, 850), (400, 850), (350, 300), (300, 850), (180, 850)]
 
 
@@ -177,3 +180,55 @@ def test_trousers_that_flare_from_the_waist_keep_their_wide_legs():
     trousers = warp_bottom(bottom, shape, shape.waist_y).layer.trim_margins()
 
     assert trousers.alpha[-60].sum() > 1.3 * np.ptp(shape.compute_edges(shape.hip_centre[1]))
+
+
+def measure_worn_hem_rows(image, leg_style):
+    """Return the last row of each column in the middle of the left half of the garment."""
+    bottom = analyze_garment(image, "bottom", {"leg_style": leg_style}).bottom
+    shape = load_avatar("figure_1").body.shape
+    mask = warp_bottom(bottom, shape, shape.waist_y).layer.trim_margins().alpha > 0.5
+    return find_column_extents(mask)[mask.shape[1] // 8 : 3 * mask.shape[1] // 8, 1]
+
+
+def test_notch_in_the_hem_of_shorts_is_filled():
+    image = draw_polygon(SHORTS_OUTLINE)
+    image[415:, 245:275] = 0
+
+    assert np.ptp(measure_worn_hem_rows(image, "trousers")) < 6
+
+
+def test_scrap_below_the_hem_of_a_skirt_is_trimmed():
+    image = draw_polygon([(240, 100), (460, 100), (520, 500), (180, 500)])
+    image[500:535, 240:290] = BLUE
+
+    assert np.ptp(measure_worn_hem_rows(image, "skirt")) < 12
+
+
+def test_long_slim_jeans_follow_the_thighs():
+    left_side = [(250, 40), (240, 180), (235, 860), (305, 860), (350, 270)]
+    image = draw_polygon(left_side + [(700 - x, y) for x, y in reversed(left_side)])
+    bottom = analyze_garment(image, "bottom", {"leg_style": "trousers"}).bottom
+    shape = load_avatar("figure_1").body.shape
+
+    jeans = warp_bottom(bottom, shape, shape.waist_y).layer
+
+    knee_y = shape.legs[0].joints[1, 1]
+    leg_width = sum(2 * measure_leg_on_rows(leg, np.array([knee_y]))[1][0] for leg in shape.legs)
+    assert jeans.alpha[round(knee_y) - jeans.box.top].sum() < 1.25 * leg_width
+
+
+def test_back_that_shows_below_the_front_hem_of_shorts_is_hidden():
+    image = draw_polygon(SHORTS_OUTLINE)
+    cv2.ellipse(image, (260, 440), (68, 18), 0, 180, 360, RED, cv2.FILLED)
+    cv2.ellipse(image, (260, 440), (68, 18), 0, 180, 360, (5, 5, 20, 255), 3)
+    image[441:] = 0
+
+    assert count_red_pixels(image) < 20
+
+
+def test_cuff_of_shorts_is_kept():
+    image = draw_polygon(SHORTS_OUTLINE)
+    image[420:, :, :3] = RED[:3]
+    image[417:420, :, :3] = (5, 5, 20)
+
+    assert count_red_pixels(image) > 8000

@@ -2,12 +2,11 @@
 
 import numpy as np
 
-from vision.arrays import Points
 from vision.body.shape import BodyShape
+from vision.garment.hem_arc import measure_hem_depth
 from vision.garment.outline import compute_arc_lengths, create_edges, sample_polyline
 from vision.garment.parts import Bottom
 from vision.layer import Layer
-from vision.raster import sample_image
 from vision.warp.fit import OUTWARD, drape_edges
 from vision.warp.mesh import Mesh
 from vision.warp.tube import (
@@ -26,10 +25,6 @@ ROW_FRACTIONS = np.linspace(0, 1, 30) ** 1.4
 STIFFNESS = 0.9
 # Seen from above, the hem is the front of an ellipse with this depth per radius.
 HEM_SAG = 0.13
-# The hem's arc is measured at these offsets from its middle, and down to this depth, per half width.
-ARC_OFFSETS = np.linspace(-0.8, 0.8, 17)
-MAX_ARC_DEPTH = 0.8
-ARC_SAMPLE_COUNT = 100
 
 
 def warp_skirt(bottom: Bottom, shape: BodyShape, waist_y: float, hem_y: float) -> Layer:
@@ -47,13 +42,6 @@ def warp_skirt(bottom: Bottom, shape: BodyShape, waist_y: float, hem_y: float) -
     length_scale = (hem_y - waist_y) / compute_arc_lengths(source_edges.mean(axis=0))[-1]
     offsets = compute_wrap_offsets(scale / length_scale)
     source = span_edges(source_edges, offsets)
-    source[..., 1] += _measure_hem_arc(tube.layer, source_edges[:, -1]) * np.outer(ROW_FRACTIONS, 1 - offsets**2)
+    hem_depth = max(measure_hem_depth(tube.layer, source_edges[:, -1]), 0)
+    source[..., 1] += hem_depth * np.outer(ROW_FRACTIONS, 1 - offsets**2)
     return warp_tube(tube.layer, Mesh(source, span_edges(target_edges, COLUMN_OFFSETS) + sag, gains), scale)
-
-
-def _measure_hem_arc(skirt: Layer, corners: Points) -> float:
-    """Return how far the middle of the hem is below its `corners`, in pixels. A spread skirt ends in an arc."""
-    depths = np.linspace(0, MAX_ARC_DEPTH * np.ptp(corners[:, 0]) / 2, ARC_SAMPLE_COUNT)
-    points = span_edges(corners[:, None], ARC_OFFSETS) + depths[:, None, None] * (0, 1)
-    hem_depths = depths[1] * sample_image(skirt.pixels, points - skirt.box.origin)[..., 3].sum(axis=0)
-    return float(np.median(hem_depths / (1 - ARC_OFFSETS**2)))

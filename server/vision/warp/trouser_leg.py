@@ -4,6 +4,8 @@ import numpy as np
 
 from vision.arrays import FloatArray, Points
 from vision.body.shape import OUTWARD_SIGNS, BodyShape
+from vision.garment.bottom import MIN_FULL_LENGTH_LEVEL
+from vision.garment.hem_arc import measure_hem_depth
 from vision.garment.lengths import evaluate_curve
 from vision.garment.outline import compute_arc_lengths, create_edges, smooth_sequence
 from vision.garment.parts import Bottom, Tube
@@ -47,9 +49,12 @@ MAX_BENT_LEG_STRETCH = 1.6
 TROUSER_STIFFNESS = 0.9
 # A hem curves down at the front, unless the shoe holds it up.
 TROUSER_SAG_BY_HEM_LEVEL = {2.85: 0.14, 3: 0.03}
-MIN_FULL_LENGTH_LEVEL = 2.95
 MIN_FLARED_LEVEL = 2.2
 MAX_FITTED_HIPS_PER_WAIST = 1.4
+# Longer trousers with slim legs stretch over the hips, so their legs do not widen with them.
+MAX_UNSTRETCHED_LENGTH_PER_HIP_WIDTH = 2.4
+# The hem's width per hip width, from straight to slim.
+SLIM_HEM_RAMP = (0.48, 0.4)
 
 
 def warp_trouser_leg(bottom: Bottom, shape: BodyShape, side: int, waist_y: float, hem_y: float) -> Layer:
@@ -78,9 +83,12 @@ def warp_trouser_leg(bottom: Bottom, shape: BodyShape, side: int, waist_y: float
     target[..., 1] -= HEM_TILT_SHARE * slant * (target[..., 0] - centres) * smoothstep(crotch_y, hem_y, rows)[:, None]
     waist_sag = WAIST_SAG * np.ptp(columns[0]) * (SAG_CENTRE - hip_offsets**2)
     target[..., 1] += waist_sag * smoothstep(crotch_y, waist_y, rows)[:, None]
-    mesh = Mesh(span_edges(source_edges[side], COLUMN_OFFSETS), target, gains)
-    layer = warp_tube(bottom.tubes[side].layer, mesh, scale)
-    if bottom.hem_level > MIN_FULL_LENGTH_LEVEL:
+    source = span_edges(source_edges[side], COLUMN_OFFSETS)
+    if bottom.hem_level < MIN_FULL_LENGTH_LEVEL:
+        hem_depth = measure_hem_depth(bottom.tubes[side].layer, source_edges[side, :, -1])
+        source[..., 1] += hem_depth * np.outer(smoothstep(waist_y, hem_y, rows), 1 - COLUMN_OFFSETS**2)
+    layer = warp_tube(bottom.tubes[side].layer, Mesh(source, target, gains), scale)
+    if bottom.hem_level >= MIN_FULL_LENGTH_LEVEL:
         break_over_shoe(layer, target_edges[:, -1], side, shape.torso_length)
     return layer
 
@@ -90,7 +98,12 @@ def _estimate_fitted_width(bottom: Bottom) -> float:
     if bottom.hem_level < MIN_FLARED_LEVEL:
         return bottom.hip_width
     waist_width = compute_distance(bottom.tubes[0].side_edges[0, 0], bottom.tubes[1].side_edges[1, 0])
-    return min(bottom.hip_width, (bottom.hip_width * MAX_FITTED_HIPS_PER_WAIST * waist_width) ** 0.5)
+    width = min(bottom.hip_width, (bottom.hip_width * MAX_FITTED_HIPS_PER_WAIST * waist_width) ** 0.5)
+    edges = np.mean([tube.side_edges for tube in bottom.tubes], axis=0)
+    stretched_width = compute_arc_lengths(edges.mean(axis=0))[-1] / MAX_UNSTRETCHED_LENGTH_PER_HIP_WIDTH
+    hem_width = np.mean([compute_distance(*tube.side_edges[:, -1]) for tube in bottom.tubes])
+    slimness = smoothstep(*SLIM_HEM_RAMP, hem_width / bottom.hip_width)
+    return float(width + slimness * max(stretched_width - width, 0))
 
 
 def _space_rows(waist: float, crotch: float, hem: float) -> FloatArray:
