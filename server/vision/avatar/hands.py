@@ -5,6 +5,7 @@ from dataclasses import dataclass
 import numpy as np
 
 from vision.arrays import FloatArray, Mask, Points
+from vision.avatar.arm_proportions import create_average_arm
 from vision.avatar.drawing import draw_stroke
 from vision.avatar.extraction import soften_boundary
 from vision.avatar.hand_model import load_hand_model
@@ -12,7 +13,8 @@ from vision.avatar.skin_surfaces import SkinSurface, locate_hand_texture
 from vision.avatar.skin_tone import compute_mean_shading
 from vision.avatar.subject import Subject
 from vision.body.limb_model import sample_texture
-from vision.geometry import normalize_vectors
+from vision.body.shape import OUTWARD_SIGNS
+from vision.geometry import compute_angle, normalize_vectors, rotate_vectors
 from vision.layer import CANVAS
 from vision.raster import dilate_mask, fill_convex_hull, keep_largest_component, smooth_outline, smoothstep
 
@@ -28,6 +30,7 @@ WRIST_SMOOTHING_PIXELS = 3.9
 # A hand is redder than the person's mean tone, and darker by HAND_SHADE in log luminance.
 HAND_FLUSH = 0.025
 HAND_SHADE = 0.05
+WRIST_BEND_SHARE = 0.6
 # In wrist radii.
 HEEL_LENGTH = 2.0
 HEEL_RADIUS = 0.9
@@ -64,7 +67,14 @@ def attach_model_hand(subject: Subject, surface: SkinSurface, side: int, contras
     """`contrast` is the skin tone's. It applies to the roundness of a limb, and would exaggerate the knuckles."""
     arm = subject.measurement.shape.arms[side]
     origin, axes = locate_hand_texture(arm, side)
-    points = (surface.box.create_grid() - origin) @ np.linalg.inv(axes)
+    # A foreshortened arm keeps a hand of the average size.
+    scale = max(create_average_arm(subject.measurement, side).length / arm.length, 1)
+    wrist = arm.compute_centres(1)
+    # A hand on a forearm that turns inwards drops from the wrist.
+    inward_angle = max(-OUTWARD_SIGNS[side] * compute_angle(arm.end_direction), 0)
+    bend = OUTWARD_SIGNS[side] * WRIST_BEND_SHARE * inward_angle
+    hand_axes = rotate_vectors(axes * [[np.sqrt(scale)], [scale]], bend)
+    points = (surface.box.create_grid() - wrist) @ np.linalg.inv(hand_axes) + (wrist - origin) @ np.linalg.inv(axes)
     texture = load_hand_model().select_hand(subject.measurement.neck.radius)
     hand_shading, hand_alpha, flush = np.moveaxis(sample_texture(texture, points), -1, 0)
     share = smoothstep(*MODEL_SHADING_FADE, surface.positions)
