@@ -72,7 +72,7 @@ def build_arm_parts(source: ArmSource, tone: SkinTone, side: int, bare_torso: La
         tube = trace_straightened_sleeve(sleeve, arm, side)
         cloth, sleeve = extract_part(subject.person, sleeve & tube, tube), tube
     original = composite_layers(
-        [_build_original_skin(subject.person, sleeve, joined.skin, bare.layer, positions), cloth]
+        [build_original_skin(subject.person, sleeve, joined.skin, bare.layer, positions), cloth]
     )
     return ArmParts(
         bare=replace(bare, layer=blend_into_torso(bare.layer, bare_torso, arm, side)),
@@ -117,7 +117,7 @@ def _finish_skin(layer: Layer, flush: FloatArray, tone: SkinTone) -> Layer:
     return Layer.from_colour(np.minimum(layer.colour * gain, 1), layer.alpha, layer.box)
 
 
-def _build_original_skin(
+def build_original_skin(
     person: Layer, sleeve: np.ndarray, skin: np.ndarray, bare: Layer, positions: FloatArray
 ) -> Layer:
     """The photographed skin keeps the sleeve's shadow; the bare arm under it gives the outline and fills any gaps."""

@@ -2,19 +2,24 @@
 
 import numpy as np
 
+from vision.arrays import Points
 from vision.avatar.arm_checks import is_hand_intact
 from vision.avatar.cloth_outline import select_body_width
+from vision.avatar.drawing import draw_stroke
+from vision.avatar.landmarks import FINGER_CHAINS
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
 from vision.body.shape import OUTWARD_SIGNS
 from vision.geometry import compute_angle
+from vision.layer import CANVAS
 
 FOREARM_CORE_RADIUS = 0.04
 MAX_HIDDEN_FOREARM_SHARE = 0.18
 # In radians from straight down, away from the body. A forearm at another angle has its hand on the hip or the chest.
 FOREARM_ANGLE_RANGE = (-0.6, 0.7)
-MIN_FOREARM_DROP = 0.3
+MIN_FOREARM_DROP = 0.24
 GRIP_RADIUS = 0.07
+MAX_HIDDEN_FINGER_SHARE = 0.5
 # A hand with more of the top around it is in a pocket of that top, which stays.
 MAX_TOP_SHARE = 0.5
 # From the side of the body. What a hand touches further out is a bag or a hat.
@@ -34,13 +39,21 @@ def needs_model_hand(subject: Subject, side: int) -> bool:
     figure, shape = subject.figure, subject.measurement.shape
     if not _is_forearm_hanging(subject, side) or is_hand_intact(subject, side):
         return False
-    if figure.landmarks.hands[side] is None:
+    if (hand_landmarks := figure.landmarks.hands[side]) is None:
         hand = figure.select_hand(side)
         is_in_top = (subject.label_map[hand] == Region.UPPER).sum() > MAX_TOP_SHARE * hand.sum()
-        return not is_in_top and not is_forearm_hidden(subject, side, subject.dress_skirt)
+        return not is_in_top
+    if _are_fingers_hidden(subject, hand_landmarks):
+        return True
     items = (subject.label_map == Region.LOWER) & ~subject.dress_skirt
     items &= ~select_body_width(shape, MAX_BOTTOM_EASE * shape.torso_length)
     return bool((items & figure.select_hand(side, GRIP_RADIUS)).sum() > MIN_HELD_AREA * shape.torso_length**2)
+
+
+def _are_fingers_hidden(subject: Subject, hand: Points) -> bool:
+    """The hand model also reports the fingers of a hand in a pocket, where the photo shows the bottom."""
+    fingers = np.any([draw_stroke(hand[chain[-3:]], 1, CANVAS.shape) for chain in FINGER_CHAINS[1:]], axis=0)
+    return bool((subject.label_map[fingers] == Region.LOWER).sum() > MAX_HIDDEN_FINGER_SHARE * fingers.sum())
 
 
 def _is_forearm_hanging(subject: Subject, side: int) -> bool:

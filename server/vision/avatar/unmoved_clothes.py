@@ -1,44 +1,40 @@
 """Cuts the person out unretouched, for outfits that neither move nor cover the arms. Lengths are in torso lengths."""
 
 import numpy as np
-from scipy.ndimage import label
+from scipy.ndimage import find_objects, label
 
 from vision.avatar.bare_regions import is_chest_bare, is_pelvis_bare
-from vision.avatar.cloth_outline import OVERLAP, select_body_width, select_rows
+from vision.avatar.cloth_outline import OVERLAP, find_row_range, select_body_width, select_rows
 from vision.avatar.extraction import extract_part
-from vision.avatar.hand_visibility import is_forearm_hidden, needs_model_hand
+from vision.avatar.long_coat import relabel_long_coat
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
-from vision.body.parts import UnmovedClothes
-from vision.body.shape import SIDES
+from vision.avatar.top_extension import extend_top
+from vision.avatar.unmoved_arms import select_unmoved_arms
+from vision.body.parts import OriginalOutfit, UnmovedClothes
 from vision.layer import CANVAS, Layer
-from vision.raster import close_mask, dilate_mask, erode_mask, keep_seeded_components, smooth_outline
+from vision.raster import dilate_mask, erode_mask, keep_seeded_components, smooth_outline
 from vision.render.coverage import create_coverage_zone
 
 # From the waist: the rows in which the photo's own bare midriff may stay.
 MIDRIFF_RANGE = (-0.24, 0.22)
 MAX_BARE_SHARE = 0.03
-SLEEVE_REACH = 0.2
-HAND_REACH = 0.06
-WRIST_RADIUS = 0.05
-# In squared torso lengths. A hand in a pocket shows less skin.
-MIN_HAND_AREA = 0.013
-FOREARM_REACH = 0.1
-# Depths below the waist, and how far the sleeve of a dress reaches from the bones of the arm at each.
-DRESS_SLEEVE_REACHES = ((-0.05, 0.15, 0.4), (0.2, 0.09, 0.0))
+# A midriff has at least this height or this width.
+MIN_MIDRIFF_SIZE = (0.08, 0.25)
 # The head's layers have the better outline, so hair is left to them this far from the backdrop.
 HAIR_INSET_PIXELS = 6
-MIN_BOTTOM_RADIUS_PIXELS = 4
-SLEEVE_NOTCH_RADIUS_PIXELS = 40
-ROW_CONNECTIVITY = np.outer([0, 1, 0], [1, 1, 1])
+STRIP_RADIUS_PIXELS = 6
+# The tail covers the last rows of the top, which lie in the shadow of the old waistband.
+TAIL_OVERLAP_PIXELS = 6
 
 
 def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
     """Return None if the photo shows skin that a base garment has to cover."""
     if is_chest_bare(subject) or is_pelvis_bare(subject) or _has_bare_trunk(subject):
         return None
+    subject = relabel_long_coat(subject)
     shape, label_map, figure = subject.measurement.shape, subject.label_map, subject.figure
-    arms = _select_arms(subject)
+    arms = select_unmoved_arms(subject)
     below_waist = select_rows(shape.waist_y)
     legs = (label_map == Region.SKIN) & select_rows(shape.hip_centre[1]) & ~arms
     legs = keep_seeded_components(legs, subject.measurement.skin.legs[0] | subject.measurement.skin.legs[1])
@@ -53,20 +49,26 @@ def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
     is_top = (label_map == Region.UPPER) | (label_map != Region.LOWER) & (trunk | ~below_waist)
     if subject.is_one_piece:
         is_top |= select_rows(bottom=shape.hip_centre[1])
+    scraps = _select_waist_scraps(subject, arms)
+    is_top &= ~scraps
     top = keep_seeded_components(whole & is_top | arms, trunk | is_head) & ~arms
+    # A thin strip beside an arm is the edge of its sleeve, and must not count as a jacket's front.
+    strips = top & ~dilate_mask(erode_mask(top, STRIP_RADIUS_PIXELS), STRIP_RADIUS_PIXELS + OVERLAP) & below_waist
+    arms |= keep_seeded_components(strips, dilate_mask(arms, 1))
+    top &= ~arms
+    # The hem of the top continues behind hands that rest on it.
+    top |= arms & trunk & (label_map == Region.UPPER) & np.logical_or.accumulate(top[::-1])[::-1]
+    front = top & (label_map == Region.UPPER) & select_body_width(shape)
     layer = extract_part(subject.person, top | arms)
-    tail = extract_part(
-        subject.person, top & trunk & select_rows(shape.waist_y + MIDRIFF_RANGE[0] * shape.torso_length), trunk
-    )
-    own_hand_sides = [side for side in SIDES if not needs_model_hand(subject, side)]
+    hem = top & trunk & select_rows(shape.waist_y + MIDRIFF_RANGE[0] * shape.torso_length)
+    tail = extend_top(subject, hem, trunk)
     return UnmovedClothes(
         whole=extract_part(subject.person, whole),
         legs=extract_part(subject.person, legs, dilate_mask(legs, OVERLAP) & whole),
         top=_crop_to_mask(layer, dilate_mask(top, OVERLAP) | trunk & ~below_waist),
-        tail=_crop_to_mask(tail, ~erode_mask(top, OVERLAP) & dilate_mask(label_map == Region.LOWER, OVERLAP)),
+        tail=_crop_to_mask(tail, dilate_mask((label_map == Region.LOWER) & ~top | scraps, TAIL_OVERLAP_PIXELS)),
         arms=_crop_to_mask(layer, dilate_mask(arms, OVERLAP) & ~erode_mask(top, 1)),
-        shows_hands=all(_is_hand_in_view(subject, side) for side in own_hand_sides),
-        hides_forearm=any(is_forearm_hidden(subject, side, label_map == Region.LOWER) for side in own_hand_sides),
+        outfit=OriginalOutfit(subject.is_one_piece, upper_hem_y=find_row_range(front, shape.waist_y)[1]),
     )
 
 
@@ -74,51 +76,18 @@ def _has_bare_trunk(subject: Subject) -> bool:
     shape = subject.measurement.shape
     zone, box = create_coverage_zone(shape)
     is_midriff = select_rows(*(shape.waist_y + np.multiply(MIDRIFF_RANGE, shape.torso_length)))
-    skin = (subject.label_map == Region.SKIN) & ~_select_arms(subject) & ~is_midriff
+    skin = (subject.label_map == Region.SKIN) & ~select_unmoved_arms(subject) & ~is_midriff
     return bool(skin[box.get_slices(CANVAS)][zone].mean() > MAX_BARE_SHARE)
 
 
-def _select_arms(subject: Subject) -> np.ndarray:
-    figure, measurement, label_map = subject.figure, subject.measurement, subject.label_map
-    is_beside_torso = ~select_body_width(measurement.shape, OVERLAP) & select_rows(bottom=measurement.shape.waist_y)
-    above_hips = select_rows(bottom=measurement.shape.hip_centre[1])
-    dress_beside_body = subject.dress_skirt & ~select_body_width(measurement.shape, OVERLAP)
-    depths = figure.levels - figure.convert_to_level(np.array(measurement.shape.waist_y))
-    dress_sleeve_reach = np.interp(depths, *DRESS_SLEEVE_REACHES)
-    lower = label_map == Region.LOWER
-    bottom = keep_seeded_components(erode_mask(lower, MIN_BOTTOM_RADIUS_PIXELS), figure.select_spine(SLEEVE_REACH))
-    off_bottom = lower & ~dilate_mask(bottom, 2 * MIN_BOTTOM_RADIUS_PIXELS)
-    # In its own rows, the sleeve of a dress is apart from the skirt.
-    trunk_runs = label(lower, ROW_CONNECTIVITY)[0]
-    off_trunk = lower & ~np.isin(trunk_runs, trunk_runs[select_body_width(measurement.shape)]) & above_hips
-    arms = np.any([*measurement.skin.arms, *measurement.sleeves], axis=0)
-    for side in SIDES:
-        bones = figure.landmarks.get_arm(side)
-        arms |= figure.select_stroke(bones, SLEEVE_REACH) & is_beside_torso & (label_map == Region.UPPER)
-        arms |= figure.select_stroke(bones, HAND_REACH) & (label_map == Region.UPPER)
-        # A cuff can be parsed as skin, and the sleeve of a dress as its skirt.
-        arms |= figure.select_stroke(bones, FOREARM_REACH) & ((label_map == Region.SKIN) & above_hips)
-        arms |= dress_beside_body & (figure.compute_distance_to(figure.select_stroke(bones)) < dress_sleeve_reach)
-        if subject.is_one_piece:
-            arms |= figure.select_stroke(bones, SLEEVE_REACH) & off_trunk
-        # A watch can be parsed as the bottom.
-        arms |= figure.select_stroke(bones, FOREARM_REACH) & off_bottom
-        arms |= figure.select_hand(side, HAND_REACH / 2) & (label_map == Region.SKIN)
-    arms |= close_mask(arms, SLEEVE_NOTCH_RADIUS_PIXELS) & dress_beside_body & above_hips
-    # A bare thigh that a hand touches may have been given to the arm.
-    is_near_legs = figure.compute_distance_to(measurement.skin.legs[0] | measurement.skin.legs[1]) < FOREARM_REACH
-    is_on_thigh = is_near_legs & select_body_width(measurement.shape)
-    hands = figure.select_hand(0, HAND_REACH / 2) | figure.select_hand(1, HAND_REACH / 2)
-    left, right = (figure.select_stroke(figure.landmarks.get_arm(side), WRIST_RADIUS) for side in SIDES)
-    arms &= ~is_on_thigh | hands | left | right
-    return keep_seeded_components(arms, left | right | figure.finger_bones)
-
-
-def _is_hand_in_view(subject: Subject, side: int) -> bool:
-    figure = subject.figure
-    wrist, knuckles = figure.landmarks.get_hand_axis(side)
-    hand = figure.select_stroke(np.array([wrist, 2 * knuckles - wrist]), HAND_REACH)
-    return bool((subject.label_map[hand] == Region.SKIN).sum() > MIN_HAND_AREA * figure.landmarks.torso_length**2)
+def _select_waist_scraps(subject: Subject, arms: np.ndarray) -> np.ndarray:
+    """Return the small patches of skin colour at the old bottom: a buckle or part of a leather belt."""
+    skin = subject.label_map == Region.SKIN
+    skin &= ~keep_seeded_components(skin, arms)
+    patches, _ = label(keep_seeded_components(skin, dilate_mask(subject.label_map == Region.LOWER, OVERLAP)))
+    min_size = np.multiply(MIN_MIDRIFF_SIZE, subject.measurement.shape.torso_length)
+    is_scrap = [(patches[window].shape < min_size).all() for window in find_objects(patches)]
+    return np.array([False, *is_scrap])[patches]
 
 
 def _crop_to_mask(layer: Layer, mask: np.ndarray) -> Layer:

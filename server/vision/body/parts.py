@@ -53,8 +53,7 @@ class UnmovedClothes:
     top: Layer  # with the skin that it leaves bare, and without the arms
     tail: Layer  # continues `top` where the old bottom was
     arms: Layer  # with a modelled hand in place of one that is in a pocket or holds a bag
-    shows_hands: bool
-    hides_forearm: bool  # behind the old bottom
+    outfit: OriginalOutfit  # as `top` shows it: a coat over trousers is one top, down to its own hem
 
 
 @dataclass(frozen=True)

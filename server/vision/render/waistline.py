@@ -5,13 +5,12 @@ from dataclasses import replace
 import numpy as np
 from scipy.ndimage import minimum_filter1d
 
-from vision.avatar.cloth_outline import select_body_width
 from vision.body.posing import PosedBody
-from vision.body.shape import BodyShape
+from vision.body.shape import OUTWARD_SIGNS, BodyShape
 from vision.garment.outline import find_column_extents
 from vision.garment.parts import Bottom
 from vision.layer import CANVAS, Layer, composite_layers
-from vision.render.clipping import confine_to_width, keep_rows_above
+from vision.render.clipping import RELEASE_SLOPE, confine_to_width, keep_rows_above
 from vision.render.figure import Piece
 from vision.warp.bottom import compute_waistband_y
 
@@ -19,20 +18,19 @@ MIN_WAIST_OVERLAP = 0.05
 MAX_WAIST_RAISE = 0.08
 # The last rows of a kept top lie in the shadow of the old waistband.
 KEPT_TOP_OVERLAP = 0.025
-MAX_KEPT_TOP_RAISE = 0.04
+MAX_KEPT_TOP_RAISE = 0.06
 # A kept top that reaches no further than this below a new waistband is tucked in.
 MAX_TUCKED_LENGTH = 0.09
 # The front of a top is within FRONT_RADIUS of the middle. It is open if it ends this far above the sides.
 MIN_OPEN_FRONT_HEIGHT = 0.07
 FRONT_RADIUS = 0.2
 HEM_PERCENTILES = (15, 88)
-HEM_CURVE_DEPTH = 0.07
+HEM_CURVE_DEPTH = 0.02
 WAISTBAND_DEPTH_PIXELS = 3
-TRUNK_INSET_PIXELS = 2
+TOP_INSET_PIXELS = 1
 HEM_WINDOW_PIXELS = 9
-# From the side of the body: inwards, to where a bottom may be hidden, and outwards, to where a kept top is an arm.
+# From the side of the body inwards, to where a bottom may be hidden.
 MAX_HIDDEN_WIDTH = 0.05
-MAX_TOP_EASE = 0.03
 # How quickly a tucked top narrows into the waistband, in columns per row.
 TUCK_SLOPE = 0.5
 
@@ -65,23 +63,21 @@ def layer_kept_top(body: PosedBody, top: Piece, bottom: Piece, waist_y: float, h
 
 
 def _hide_under_top(bottom: Layer, top: Layer, shape: BodyShape) -> Layer:
-    """Remove the parts of `bottom` that would show beside `top`, above its hem."""
-    trunk = select_body_width(shape, -TRUNK_INSET_PIXELS)
-    (columns,) = np.nonzero(trunk[round(shape.waist_y)])
-    # A column without fabric is in the opening of a jacket, or under a hand.
-    hem_rows = (np.arange(CANVAS.bottom)[:, None] * (top.crop_to(CANVAS).alpha[:, columns] > 0.5)).max(axis=0)
-    start_rows = minimum_filter1d(hem_rows, HEM_WINDOW_PIXELS) - HEM_CURVE_DEPTH * shape.torso_length
-    rows, bottom_columns = np.ogrid[bottom.box.top : bottom.box.bottom, bottom.box.left : bottom.box.right]
-    hidden_width = MAX_HIDDEN_WIDTH * shape.torso_length
-    # Inside the coverage zone, a gap in the top would otherwise show the base garment.
-    edges = shape.compute_edges(rows)
-    is_inside = np.abs(bottom_columns - edges.mean(axis=2)) < np.ptp(edges, axis=2) / 2 - hidden_width
-    bottom = bottom.apply_mask((rows > np.interp(bottom_columns, columns, start_rows)) | is_inside)
-    box = top.box.intersect(CANVAS)
-    window = box.get_slices(CANVAS)
-    body_alpha = top.crop_to(box).alpha * select_body_width(shape, MAX_TOP_EASE * shape.torso_length)[window]
-    cover = Layer.from_colour(np.zeros(3), np.maximum(trunk[window], body_alpha), box)
-    return confine_to_width(bottom, cover, 0, start_rows[[0, -1]].max() + HEM_WINDOW_PIXELS)
+    """Narrow `bottom` to the outline of `top`, on each side down to where `top` stops covering that side."""
+    box = bottom.box.intersect(CANVAS)
+    rows, columns = np.arange(box.top, box.bottom), np.arange(CANVAS.right)
+    is_top = top.crop_to(replace(box, left=0, right=CANVAS.right)).alpha > 0.5
+    opacity = np.ones(box.shape, np.float32)
+    for sign, edges in zip(OUTWARD_SIGNS, shape.row_edges[rows].T, strict=True):
+        # Offsets grow outwards. The bottom always fills the body up to `inner_limits`.
+        inner_limits = sign * edges - MAX_HIDDEN_WIDTH * shape.torso_length
+        extents = np.where(is_top, sign * columns, -np.inf).max(axis=1)
+        row_count = int(np.argmin(np.append(extents > inner_limits, False)) - HEM_CURVE_DEPTH * shape.torso_length)
+        if row_count > 0:
+            limits = minimum_filter1d(extents[:row_count], HEM_WINDOW_PIXELS) - TOP_INSET_PIXELS
+            limits = np.append(limits, limits[-1] + RELEASE_SLOPE * np.arange(len(rows) - row_count))
+            opacity *= np.clip(limits[:, None] - sign * columns[box.left : box.right], 0, 1)
+    return bottom.crop_to(box).apply_mask(opacity)
 
 
 def _measure_kept_hem(body: PosedBody) -> tuple[float, float]:

@@ -32,7 +32,6 @@ def test_hand_in_a_trouser_pocket_is_replaced_on_the_photographed_arm():
 
     unmoved = assemble_body(subject).clothes.unmoved
 
-    assert unmoved.shows_hands
     assert get_pixel(unmoved.arms.crop_to(CANVAS).alpha, locate_left_palm(subject)) > 0.99
 
 
@@ -60,6 +59,29 @@ def test_hand_around_a_bag_needs_a_model_hand():
     holding = relabel_disc(subject, locate_left_palm(subject) + np.array([-15, 30]), 30, Region.LOWER)
 
     assert needs_model_hand(holding, 0)
+
+
+def test_hand_whose_detected_fingers_are_in_a_pocket_needs_a_model_hand():
+    subject = load_subject("figure_2")
+    fingers = subject.figure.select_hand(0, 0.04) & (
+        subject.figure.levels > subject.figure.convert_to_level(locate_left_palm(subject)[1])
+    )
+
+    pocketed = relabel_subject(subject, np.where(fingers, np.uint8(Region.LOWER), subject.label_map))
+
+    assert needs_model_hand(replace(pocketed, dress_skirt=fingers), 0)
+
+
+def test_model_hand_on_a_foreshortened_forearm_reaches_the_thigh():
+    subject = hide_left_hand(Region.LOWER)
+    shape = subject.measurement.shape
+    left, right = shape.arms
+    short = replace(left, joints=left.joints - np.outer([0, 0, 45], left.end_direction))
+    measurement = replace(subject.measurement, shape=replace(shape, arms=(short, right)))
+
+    arms = assemble_body(replace(subject, measurement=measurement)).clothes.unmoved.arms
+
+    assert get_pixel(arms.crop_to(CANVAS).alpha, locate_left_palm(subject)) > 0.99
 
 
 def test_open_hand_is_kept():

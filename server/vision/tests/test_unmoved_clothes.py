@@ -61,25 +61,39 @@ def test_photographed_midriff_gets_no_base_garment_with_new_shoes():
     assert Material.BASE_GARMENT not in render_figure(avatar, [load_garment(*SHOES)], RenderOptions()).material_map
 
 
-def test_hands_in_pockets_are_drawn_hanging_over_a_new_bottom():
+def test_arms_keep_the_photographed_pose_over_a_new_bottom_even_if_a_hand_is_in_a_pocket():
     body = load_avatar("figure_1").body
     arms = tuple(replace(arm, depends_on_lower=True) for arm in body.photographed_arms)
-    clothes = replace(body.clothes, unmoved=replace(body.clothes.unmoved, shows_hands=False))
-    outfit = create_outfit([load_garment(*JEANS)])
 
-    selected = select_body(replace(body, photographed_arms=arms, clothes=clothes), outfit, Pose.STANDING)
+    selected = select_body(replace(body, photographed_arms=arms), create_outfit([load_garment(*JEANS)]), Pose.STANDING)
 
-    assert selected.photographed_arms is arms
+    assert selected.photographed_arms[0].layer is body.clothes.unmoved.arms
 
 
-def test_forearm_behind_a_wide_skirt_is_hidden():
+def test_buckle_that_is_parsed_as_skin_goes_with_the_old_bottom():
     subject = load_subject("figure_1")
-    skirt = subject.figure.select_stroke(subject.figure.landmarks.get_arm(0)[2], 0.15)
+    column = round(subject.measurement.shape.hip_centre[0])
+    row = np.flatnonzero(subject.label_map[:, column] == Region.LOWER)[0]
+    label_map = subject.label_map.copy()
+    label_map[row : row + 14, column - 20 : column + 20] = Region.SKIN
 
-    skirted = replace(subject, label_map=np.where(skirt, Region.LOWER, subject.label_map).astype(np.uint8))
+    top = build_unmoved_clothes(relabel_subject(subject, label_map)).top
 
-    assert build_unmoved_clothes(skirted).hides_forearm
-    assert not build_unmoved_clothes(subject).hides_forearm
+    assert top.crop_to(CANVAS).alpha[row + 8, column] == 0
+
+
+def test_tail_continues_the_stripes_of_a_top_above_a_high_waistband():
+    subject = load_subject("figure_1")
+    shape = subject.measurement.shape
+    row, column = round(shape.waist_y) - 20, round(shape.hip_centre[0])
+    is_stripe = np.broadcast_to(np.arange(CANVAS.right) // 20 == column // 20, CANVAS.shape)
+    person = Layer.from_colour(np.dstack([is_stripe] * 3).astype(np.float32), subject.person.alpha, CANVAS)
+    is_bottom = (subject.label_map == Region.UPPER) & select_rows(row)
+    label_map = np.where(is_bottom, np.uint8(Region.LOWER), subject.label_map)
+
+    tail = build_unmoved_clothes(replace(subject, person=person, label_map=label_map)).tail.crop_to(CANVAS)
+
+    assert tail.colour[row + 25, [column, column + 25], 0] == pytest.approx([1, 0], abs=0.05)
 
 
 def test_photo_with_skin_at_the_bust_is_not_kept_unretouched():
@@ -129,6 +143,7 @@ def test_edge_of_a_dress_sleeve_that_is_parsed_as_the_skirt_stays_on_the_arm():
     column = np.flatnonzero(subject.label_map[row])[0]
     label_map = subject.label_map.copy()
     label_map[row - 12 : row + 12, column - 20 : column + 4] = Region.LOWER
+    label_map[subject.figure.select_stroke(subject.figure.landmarks.get_arm(0)[1], 0.06)] = Region.UPPER
 
     unmoved = build_unmoved_clothes(replace(relabel_subject(subject, label_map), is_one_piece=True))
 

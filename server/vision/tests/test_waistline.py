@@ -30,7 +30,7 @@ def cut_top(avatar, removed):
     body = avatar.body
     top = body.clothes.upper.crop_to(CANVAS).apply_mask(~removed).trim_margins()
     outfit = replace(body.outfit, upper_hem_y=min(body.outfit.upper_hem_y, top.box.bottom))
-    clothes = replace(body.clothes, upper=top, unmoved=replace(body.clothes.unmoved, top=top))
+    clothes = replace(body.clothes, upper=top, unmoved=replace(body.clothes.unmoved, top=top, outfit=outfit))
     return replace(avatar, body=replace(body, outfit=outfit, clothes=clothes))
 
 

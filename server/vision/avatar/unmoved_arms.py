@@ -1,0 +1,79 @@
+"""Selects the photographed arms with their sleeves, in front of a new bottom. Lengths are in torso lengths."""
+
+import numpy as np
+from scipy.ndimage import label
+
+from vision.avatar.cloth_outline import OVERLAP, select_body_width, select_rows
+from vision.avatar.regions import Region
+from vision.avatar.subject import Subject
+from vision.body.shape import SIDES
+from vision.raster import close_mask, dilate_mask, erode_mask, keep_seeded_components
+
+# From the bones.
+SLEEVE_REACH = 0.2
+FOREARM_REACH = 0.1
+HAND_REACH = 0.06
+WRIST_RADIUS = 0.05
+FINGER_RADIUS = 0.022
+# The photographed thigh can be this much wider than the measured body.
+THIGH_EASE = 0.04
+# Depths below the waist, and how far the sleeve of a dress reaches from the bones of the arm at each.
+DRESS_SLEEVE_REACHES = ((-0.05, 0.15, 0.4), (0.2, 0.09, 0.0))
+MIN_BOTTOM_RADIUS_PIXELS = 4
+SLEEVE_NOTCH_RADIUS_PIXELS = 40
+ROW_CONNECTIVITY = np.outer([0, 1, 0], [1, 1, 1])
+
+
+def select_unmoved_arms(subject: Subject) -> np.ndarray:
+    figure, shape = subject.figure, subject.measurement.shape
+    lower = subject.label_map == Region.LOWER
+    bottom = keep_seeded_components(erode_mask(lower, MIN_BOTTOM_RADIUS_PIXELS), figure.select_spine(SLEEVE_REACH))
+    off_bottom = lower & ~dilate_mask(bottom, 2 * MIN_BOTTOM_RADIUS_PIXELS)
+    arms = _select_arm(subject, 0, off_bottom) | _select_arm(subject, 1, off_bottom)
+    # A bare thigh that a hand touches may have been given to the arm.
+    is_near_legs = figure.compute_distance_to(np.any(subject.measurement.skin.legs, axis=0)) < FOREARM_REACH
+    is_on_thigh = is_near_legs & select_body_width(shape, THIGH_EASE * shape.torso_length)
+    hands = close_mask(_select_hand_outline(subject, 0) | _select_hand_outline(subject, 1), OVERLAP)
+    left, right = (figure.select_stroke(figure.landmarks.get_arm(side), WRIST_RADIUS) for side in SIDES)
+    arms &= ~is_on_thigh | hands | left | right
+    return keep_seeded_components(arms, left | right | figure.finger_bones)
+
+
+def _select_arm(subject: Subject, side: int, off_bottom: np.ndarray) -> np.ndarray:
+    figure, measurement, shape = subject.figure, subject.measurement, subject.measurement.shape
+    upper, skin = subject.label_map == Region.UPPER, subject.label_map == Region.SKIN
+    bones, is_beside_body = figure.landmarks.get_arm(side), ~select_body_width(shape, OVERLAP)
+    arm = measurement.skin.arms[side] | measurement.sleeves[side] | figure.select_stroke(bones, HAND_REACH) & upper
+    arm |= figure.select_stroke(bones, SLEEVE_REACH) & is_beside_body & select_rows(bottom=shape.waist_y) & upper
+    # A long sleeve covers part of the hand.
+    arm |= figure.select_stroke(figure.landmarks.get_hand_axis(side), FOREARM_REACH) & is_beside_body & upper
+    # A cuff can be parsed as skin, and a watch as the bottom.
+    arm |= figure.select_stroke(bones, FOREARM_REACH) & skin & select_rows(bottom=shape.hip_centre[1])
+    arm |= figure.select_stroke(bones, HAND_REACH) & off_bottom
+    arm |= figure.select_hand(side, HAND_REACH / 2) & skin
+    elbow = figure.select_stroke(bones[1], WRIST_RADIUS)
+    is_elbow_bare = skin[elbow].sum() > elbow.sum() / 2
+    return _add_dress_sleeve(subject, side, arm) if subject.is_one_piece and not is_elbow_bare else arm
+
+
+def _add_dress_sleeve(subject: Subject, side: int, arm: np.ndarray) -> np.ndarray:
+    """Below the waist, the sleeve of a dress can be parsed as its skirt."""
+    figure, shape, lower = subject.figure, subject.measurement.shape, subject.label_map == Region.LOWER
+    above_hips = select_rows(bottom=shape.hip_centre[1])
+    skirt_beside_body = subject.dress_skirt & ~select_body_width(shape, OVERLAP)
+    distances = figure.compute_distance_to(figure.select_stroke(figure.landmarks.get_arm(side)))
+    depths = figure.levels - figure.convert_to_level(np.array(shape.waist_y))
+    arm = arm | skirt_beside_body & (distances < np.interp(depths, *DRESS_SLEEVE_REACHES))
+    # In its own rows, the sleeve is apart from the skirt.
+    runs = label(lower, ROW_CONNECTIVITY)[0]
+    arm |= lower & ~np.isin(runs, runs[select_body_width(shape)]) & above_hips & (distances < SLEEVE_REACH)
+    return arm | close_mask(arm, SLEEVE_NOTCH_RADIUS_PIXELS) & skirt_beside_body & above_hips
+
+
+def _select_hand_outline(subject: Subject, side: int) -> np.ndarray:
+    """Without the hand's landmarks, the outline has to allow for fingers in any direction."""
+    landmarks = subject.figure.landmarks
+    if landmarks.hands[side] is not None:
+        return subject.figure.select_hand(side, FINGER_RADIUS)
+    wrist, knuckles = landmarks.get_hand_axis(side)
+    return subject.figure.select_stroke(np.array([wrist, 1.5 * knuckles - 0.5 * wrist]), FOREARM_REACH)
