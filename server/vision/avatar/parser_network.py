@@ -3,9 +3,9 @@
 from enum import IntEnum
 
 import numpy as np
-from scipy.special import expit, logit, softmax
+from scipy.special import softmax
 
-from vision.arrays import FloatArray, Mask
+from vision.arrays import FloatArray
 from vision.avatar.drawing import draw_fingers, draw_stroke
 from vision.avatar.framing import FramedPerson
 from vision.avatar.landmarks import FOOT_JOINTS, Joint, Landmarks
@@ -18,6 +18,10 @@ from vision.raster import dilate_mask, fill_polygon, resize_image
 WEIGHTS_FILE_NAME = "person_parser.onnx"
 # The whole canvas, (height, width).
 INPUT_SHAPE = (384, 288)
+DETAIL_INPUT_SHAPE = (768, 576)
+# The magnified input is cropped to whole vertical strips, each as wide as the network's largest stride.
+DETAIL_STRIP_COUNT = 36
+DETAIL_MARGIN_STRIPS = 1
 # Input pixels per pixel of the guides, along each axis.
 GUIDE_STRIDE = 4
 # The first guides mark zones, with whose mean features the network compares every pixel.
@@ -31,9 +35,6 @@ LIMB_RADIUS = 0.05
 FINGER_RADIUS = 0.02
 # Of the training loss, in the order of ParserClass. Hair, skin and shoes are small, and their errors are visible.
 CLASS_WEIGHTS = np.array([1, 2.5, 1.5, 1.2, 1, 1, 1.5], np.float32)
-# MediaPipe's share in the log odds for the person. It knows the shape of a head better than the parser does.
-COARSE_MASK_SHARE = 0.25
-MAX_PROBABILITY = 0.998
 
 
 class ParserClass(IntEnum):
@@ -49,24 +50,41 @@ class ParserClass(IntEnum):
 
 def predict_classes(framed: FramedPerson) -> FloatArray:
     """Return the probability of each ParserClass on the canvas, (height, width, class count)."""
-    guide_shape = tuple(size // GUIDE_STRIDE for size in INPUT_SHAPE)
-    inputs = {"images": resize_image(framed.photo, INPUT_SHAPE), "guides": draw_guides(framed, guide_shape)}
-    # The second image of the batch is mirrored.
-    batch = {name: np.stack([each, each[:, ::-1]]).transpose(0, 3, 1, 2) for name, each in inputs.items()}
-    (logits,) = load_session(WEIGHTS_FILE_NAME).run(None, {name: np.float32(each) for name, each in batch.items()})
-    # A class with a higher weight would otherwise spread into its neighbours.
-    direct, mirrored = softmax(logits.transpose(0, 2, 3, 1) - np.log(CLASS_WEIGHTS), axis=3)
+    inputs = _prepare_inputs(framed, INPUT_SHAPE)
+    direct, mirrored = _run_network({name: np.stack([each, each[:, ::-1]]) for name, each in inputs.items()})
     return resize_image((direct + mirrored[:, ::-1]) / 2, CANVAS.shape)
 
 
-def compute_person_probability(classes: FloatArray, coarse_mask: Mask) -> Mask:
-    """Rows in which `coarse_mask` is 0 are excluded, because they may be the padding above or below the photo."""
-    parser_odds, coarse_odds = (
-        logit(np.clip(probability, 1 - MAX_PROBABILITY, MAX_PROBABILITY))
-        for probability in (1 - classes[..., ParserClass.BACKGROUND], coarse_mask)
-    )
-    log_odds = parser_odds + COARSE_MASK_SHARE * (coarse_odds - parser_odds)
-    return expit(log_odds) * coarse_mask.any(axis=1, keepdims=True)
+def predict_detail(framed: FramedPerson, classes: FloatArray) -> FloatArray:
+    """Return `classes` predicted again from a magnified photo, in the columns that the person occupies.
+
+    The result resolves fingers and the gaps beside the arms, but has too little context to tell garments apart.
+    """
+    occupied = np.flatnonzero((classes[..., ParserClass.BACKGROUND] < 0.5).any(axis=0)) / CANVAS.right
+    first = max(int(occupied[0] * DETAIL_STRIP_COUNT - DETAIL_MARGIN_STRIPS), 0)
+    end = min(int(occupied[-1] * DETAIL_STRIP_COUNT + DETAIL_MARGIN_STRIPS) + 1, DETAIL_STRIP_COUNT)
+
+    def crop_strips(image: np.ndarray) -> np.ndarray:
+        return image[:, first * image.shape[1] // DETAIL_STRIP_COUNT : end * image.shape[1] // DETAIL_STRIP_COUNT]
+
+    inputs = _prepare_inputs(framed, DETAIL_INPUT_SHAPE)
+    (probabilities,) = _run_network({name: crop_strips(each)[None] for name, each in inputs.items()})
+    detail = classes.copy()
+    crop_strips(detail)[:] = resize_image(probabilities, crop_strips(detail).shape)
+    return detail
+
+
+def _prepare_inputs(framed: FramedPerson, shape: tuple[int, int]) -> dict[str, np.ndarray]:
+    guide_shape = tuple(size // GUIDE_STRIDE for size in shape)
+    return {"images": resize_image(framed.photo, shape), "guides": draw_guides(framed, guide_shape)}
+
+
+def _run_network(batch: dict[str, np.ndarray]) -> FloatArray:
+    """Return probabilities. Inputs and output are (batch size, height, width, channel count)."""
+    tensors = {name: np.float32(each.transpose(0, 3, 1, 2)) for name, each in batch.items()}
+    (logits,) = load_session(WEIGHTS_FILE_NAME).run(None, tensors)
+    # A class with a higher weight would otherwise spread into its neighbours.
+    return np.asarray(softmax(logits.transpose(0, 2, 3, 1) - np.log(CLASS_WEIGHTS), axis=3))
 
 
 def draw_guides(framed: FramedPerson, shape: tuple[int, ...]) -> FloatArray:

@@ -23,6 +23,8 @@ BARE_BOTTOM_LEVELS = (0.85, 1.6)
 MIN_BARE_SHARE = 0.4
 # The parser often takes part of a dress for a skirt, and rarely the reverse.
 MIN_ONE_PIECE_SHARE = 0.2
+# A top that covers less of the thighs is a jacket or a long shirt over the bottom.
+MIN_CLOSED_COAT_SHARE = 0.45
 # The parser has seen few beards, so colour decides between hair and skin this far below the jaw.
 BEARD_LENGTH = 0.1
 BEARD_SHARE = 0.15
@@ -39,11 +41,12 @@ def is_one_piece(figure: Figure, classes: FloatArray) -> bool:
     """Return whether the thighs are under a dress, a tunic or a closed coat. `classes` is the parser's output."""
     left, right = (figure.select_stroke(figure.landmarks.get_chain(LEG_JOINTS, side), LEG_RADIUS) for side in SIDES)
     totals = classes[(left | right | figure.select_spine(LEG_RADIUS)) & figure.select_levels(*THIGH_LEVELS)].sum(axis=0)
-    one_piece = totals[ParserClass.UPPER] + totals[ParserClass.DRESS_SKIRT]
-    return bool(one_piece > MIN_ONE_PIECE_SHARE * (one_piece + totals[ParserClass.LOWER]))
+    top, skirt, bottom = totals[[ParserClass.UPPER, ParserClass.DRESS_SKIRT, ParserClass.LOWER]]
+    total = top + skirt + bottom
+    return bool(skirt > MIN_ONE_PIECE_SHARE * total or top + skirt > MIN_CLOSED_COAT_SHARE * total)
 
 
-def compute_priors(figure: Figure, classes: FloatArray) -> dict[Region, Mask]:
+def compute_priors(figure: Figure, classes: FloatArray, wears_one_piece: bool = False) -> dict[Region, Mask]:
     """One piece is split at the waist. A bare chest or pelvis becomes a garment, which `bare_regions` covers."""
     priors = {
         Region.HAIR: classes[..., ParserClass.HAIR],
@@ -57,7 +60,7 @@ def compute_priors(figure: Figure, classes: FloatArray) -> dict[Region, Mask]:
     _transfer_prior(priors, Region.SKIN, Region.HAIR, BEARD_SHARE * _select_beard_zone(figure))
     off_arms = ~_select_arms(figure)
     _transfer_prior(priors, Region.SKIN, Region.HAIR, _compute_lock_share(figure, priors[Region.HAIR]) * off_arms)
-    if is_one_piece(figure, classes):
+    if wears_one_piece:
         _transfer_prior(priors, Region.UPPER, Region.LOWER, off_arms & (figure.levels > WAIST_LEVEL))
     trunk = figure.select_spine(TRUNK_RADIUS) & off_arms
     for region, core_levels, levels in (
@@ -70,13 +73,13 @@ def compute_priors(figure: Figure, classes: FloatArray) -> dict[Region, Mask]:
     return priors
 
 
-def select_dress_skirt(figure: Figure, classes: FloatArray, label_map: np.ndarray) -> np.ndarray:
-    """Return the part of one piece below the waist, without the trousers under it. It is empty for two pieces."""
+def select_dress_skirt(classes: FloatArray, label_map: np.ndarray) -> np.ndarray:
+    """Return the part of one piece below the waist, without the trousers under it."""
     advantage = (
         classes[..., ParserClass.UPPER] + classes[..., ParserClass.DRESS_SKIRT] - classes[..., ParserClass.LOWER]
     )
     lower = label_map == Region.LOWER
-    return lower & (blur_image(advantage * lower, SKIRT_SIGMA_PIXELS) > 0) & is_one_piece(figure, classes)
+    return lower & (blur_image(advantage * lower, SKIRT_SIGMA_PIXELS) > 0)
 
 
 def _select_beard_zone(figure: Figure) -> np.ndarray:

@@ -3,12 +3,15 @@ from dataclasses import replace
 import numpy as np
 import pytest
 
+from vision.avatar.drawing import draw_stroke
 from vision.avatar.landmarks import Joint
-from vision.avatar.parser_network import ParserClass, compute_person_probability, predict_classes
+from vision.avatar.parser_network import ParserClass, predict_classes, predict_detail
 from vision.avatar.parsing import parse_figure
+from vision.avatar.person_probability import compute_person_probability, sharpen_sleeves
 from vision.avatar.region_priors import compute_priors, is_one_piece, select_dress_skirt
 from vision.avatar.regions import Region
 from vision.avatar.subject import describe_subject
+from vision.layer import CANVAS
 from vision.raster import blur_image, erode_mask
 from vision.tests.sample_subjects import get_pixel, load_framed_person, load_subject
 
@@ -30,7 +33,7 @@ def create_classes(subject, mask=False, parser_class=ParserClass.BACKGROUND):
 
 
 def parse_classes(subject, classes):
-    return parse_figure(subject.figure, compute_priors(subject.figure, classes))
+    return parse_figure(subject.figure, compute_priors(subject.figure, classes, is_one_piece(subject.figure, classes)))
 
 
 def select_tunic(subject):
@@ -48,9 +51,48 @@ def test_padding_below_the_photo_is_not_part_of_the_person(subject):
     coarse_mask = load_framed_person("figure_2").coarse_mask.copy()
     coarse_mask[950:] = 0
 
-    probability = compute_person_probability(create_classes(subject), coarse_mask)
+    framed, classes = replace(load_framed_person("figure_2"), coarse_mask=coarse_mask), create_classes(subject)
+
+    probability = compute_person_probability(framed, classes, classes)
 
     assert probability[950:].max() == 0
+
+
+def test_magnified_pass_finds_the_outline_of_a_sample_figure(subject):
+    detail = predict_detail(load_framed_person("figure_2"), create_classes(subject))
+
+    assert ((detail[..., ParserClass.BACKGROUND] < 0.5) == subject.figure.silhouette).mean() > 0.99
+
+
+def compute_probability_in_dip(points, detail_probability):
+    """Return the person's probability on a line of which only the magnified pass is unsure."""
+    framed = replace(load_framed_person("figure_2"), coarse_mask=np.ones(CANVAS.shape, np.float32))
+    classes, detail = np.zeros((2, *CANVAS.shape, len(ParserClass)), np.float32)
+    detail[draw_stroke(points, 4, CANVAS.shape), ParserClass.BACKGROUND] = 1 - detail_probability
+    return get_pixel(compute_person_probability(framed, classes, detail), points.mean(axis=0))
+
+
+def test_faint_gap_beside_a_hanging_arm_is_backdrop(subject):
+    beside_forearm = subject.figure.landmarks.get_arm(0)[1:] + np.array([25, 0])
+
+    assert compute_probability_in_dip(beside_forearm, detail_probability=0.35) < 0.5
+
+
+def test_magnified_pass_cannot_open_a_gap_in_the_trunk(subject):
+    spine = np.array([subject.figure.landmarks.get_centre(joint) for joint in (Joint.SHOULDER, Joint.HIP)])
+
+    assert compute_probability_in_dip(spine, detail_probability=0.01) > 0.99
+
+
+def test_magnified_pass_gives_a_doubtful_sleeve_to_the_top(subject):
+    forearm = subject.figure.landmarks.get_arm(0)[1:]
+    sleeve = subject.figure.select_stroke(forearm, 0.08)
+    detail = create_classes(subject, sleeve, ParserClass.UPPER)
+    classes = 0.3 * detail + 0.7 * create_classes(subject, sleeve, ParserClass.DRESS_SKIRT)
+
+    sharpened = sharpen_sleeves(subject.figure.landmarks, classes, detail)
+
+    assert get_pixel(sharpened, forearm.mean(axis=0)).argmax() == ParserClass.UPPER
 
 
 def test_shoes_in_the_colour_of_the_skin_are_shoes(subject):
@@ -103,10 +145,16 @@ def test_tunic_or_closed_coat_over_the_thighs_is_one_piece(subject, parser_class
     assert is_one_piece(subject.figure, create_classes(subject, select_tunic(subject), parser_class))
 
 
+def test_jacket_that_ends_just_below_the_crotch_is_not_one_piece(subject):
+    jacket = select_tunic(subject) & (subject.figure.levels < 1.28)
+
+    assert not is_one_piece(subject.figure, create_classes(subject, jacket, ParserClass.UPPER))
+
+
 def test_dress_skirt_excludes_the_trousers_under_a_tunic(subject):
     classes = create_classes(subject, select_tunic(subject), ParserClass.DRESS_SKIRT)
     hip, knee, ankle = subject.figure.landmarks.get_chain((Joint.HIP, Joint.KNEE, Joint.ANKLE), 0)
 
-    skirt = select_dress_skirt(subject.figure, classes, parse_classes(subject, classes))
+    skirt = select_dress_skirt(classes, parse_classes(subject, classes))
 
     assert [get_pixel(skirt, (hip + knee) / 2), get_pixel(skirt, (knee + ankle) / 2)] == [True, False]
