@@ -151,3 +151,23 @@ def test_gap_between_an_arm_and_the_waist_stays_open():
     label_map = repair_labels((TOP, BLACK, Region.UPPER), (np.s_[360:420, 305:315], FLOOR, Region.BACKGROUND))
 
     assert label_map[390, 310] == Region.BACKGROUND
+
+
+def repair_patch_on_trousers(patch):
+    """Return the labels of `patch`, which has the colour of the top but was parsed as the trousers."""
+    trousers = np.s_[460:890, 300:470]
+    parts = (TOP, BROWN, Region.UPPER), (trousers, GREY, Region.LOWER), (patch, BROWN, Region.LOWER)
+    return repair_labels(*parts)[patch]
+
+
+def test_shirt_tail_that_was_parsed_as_the_trousers_joins_the_top():
+    assert (repair_patch_on_trousers(np.s_[460:570, 300:360]) == Region.UPPER).mean() > 0.95
+
+
+@pytest.mark.parametrize(
+    "patch",
+    [np.s_[460:620, 330:340], np.s_[460:890, 300:330]],
+    ids=["stripe", "side panel"],
+)
+def test_trim_in_the_colour_of_the_top_stays_with_the_trousers(patch):
+    assert (repair_patch_on_trousers(patch) == Region.LOWER).mean() > 0.8
