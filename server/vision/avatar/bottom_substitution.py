@@ -3,6 +3,7 @@
 import numpy as np
 
 from vision.arrays import FloatArray
+from vision.avatar.cloth_outline import find_row_range
 from vision.avatar.drawing import draw_stroke
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
@@ -21,6 +22,8 @@ MAX_HIDDEN_THIGH_SHARE = 0.55
 MAX_TROUSER_WIDTH_SHARE = 0.88
 MAX_BONE_TILT_RADIANS = np.radians(38)
 MIN_SAMPLE_COUNT = 300
+# Trousers that come into view further below the crotch would be completed as one tube.
+MAX_HIDDEN_INSEAM = 0.09
 
 
 def select_substitute_colour(subject: Subject) -> FloatArray | None:
@@ -33,7 +36,7 @@ def select_substitute_colour(subject: Subject) -> FloatArray | None:
     is_under_tunic = trousers[shins].mean() > MIN_CLOTHED_SHIN_SHARE and _is_narrower(
         trousers, shins, subject.dress_skirt
     )
-    if not (is_under_coat or is_under_tunic or _has_raised_leg(shape)):
+    if not (is_under_coat or is_under_tunic or _has_hidden_crotch(trousers, shins, shape) or _has_raised_leg(shape)):
         return None
     samples = trousers & (thighs | shins)
     return np.median(subject.photo[samples], axis=0) / 255 if samples.sum() > MIN_SAMPLE_COUNT else BASE_GARMENT_COLOUR
@@ -49,6 +52,15 @@ def _is_narrower(trousers: np.ndarray, shins: np.ndarray, dress_skirt: np.ndarra
     """The parser can take the lowest tier of a long dress for trousers, but that tier is the widest."""
     shin_width = np.median(trousers[shins.any(axis=1)].sum(axis=1))
     return bool(shin_width < MAX_TROUSER_WIDTH_SHARE * dress_skirt.sum(axis=1).max())
+
+
+def _has_hidden_crotch(trousers: np.ndarray, shins: np.ndarray, shape: BodyShape) -> bool:
+    """Shorts leave the shins bare, and a long skirt covers the gap between them."""
+    first_row, _ = find_row_range(trousers, shape.crotch[1])
+    columns, rows = np.mean([leg.compute_centres(np.linspace(*SHIN_POSITIONS, 5)) for leg in shape.legs], axis=0).T
+    covers_gap = trousers[np.minimum(rows.astype(int), CANVAS.bottom - 1), columns.astype(int)].all()
+    is_top_hidden = first_row > shape.crotch[1] + MAX_HIDDEN_INSEAM * shape.torso_length
+    return bool(is_top_hidden and trousers[shins].mean() > MIN_CLOTHED_SHIN_SHARE and not covers_gap)
 
 
 def _has_raised_leg(shape: BodyShape) -> bool:

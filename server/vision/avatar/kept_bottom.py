@@ -66,19 +66,25 @@ def build_kept_bottom(subject: Subject, lower: np.ndarray, behind_arms: np.ndarr
     cloth &= select_body_width(shape, max_ease)
 
     ease = np.minimum(ease, max_ease)
-    outline = select_body_width(shape, ease) | lower & ~items & select_sleeve_seams(subject.measurement.sleeves, cloth)
+    sleeve_seams = lower & ~items & select_sleeve_seams(subject.measurement.sleeves, cloth)
+    outline = select_body_width(shape, ease) | sleeve_seams & select_body_width(shape, ease + OVERLAP)
     pelvis = _select_pelvis(shape, ease[min(top_y + EASE_WINDOW, hem_y)], top_y)
     # Under a coat, the garment runs straight from the hips to where it comes into view.
     coat_rows = dilate_mask(open_mask(items, MIN_COAT_RADIUS), MIN_COAT_RADIUS).any(axis=1, keepdims=True)
     outline = np.where(coat_rows, fill_convex_hull(cloth & coat_rows | pelvis), outline)
-    is_covered = (occluders | (label_map == Region.UPPER)) & outline
-    hidden_cloth = is_covered & select_rows(top_y, hem_y) | (pelvis | dilate_mask(cloth, 1)) & silhouette
     legs = remove_slivers((label_map == Region.SKIN) & select_rows(shape.hip_centre[1]) & ~occluders, outline)
+    is_covered = occluders | (label_map == Region.UPPER)
+    # Behind a hand, a slanted hem divides the cloth from the thigh.
+    is_leg_nearer = compute_inner_distance(~legs) < compute_inner_distance(~cloth)
+    cloth_rows = select_rows(min(top_y, shape.crotch[1]), hem_y)
+    hidden_cloth = is_covered & (outline | lower & ~items & select_body_width(shape)) & cloth_rows & ~is_leg_nearer
+    hidden_cloth |= (pelvis | dilate_mask(cloth, 1)) & silhouette
     hidden_cloth = close_tears(cloth | hidden_cloth & ~overhangs, legs | left_foot.mask | right_foot.mask, shape)
     notches = select_side_notches(hidden_cloth, shape) & ~legs
     hidden_cloth |= notches
     cloth &= hidden_cloth
-    hidden_legs = is_covered & select_rows(hem_y - EASE_WINDOW) | dilate_mask(legs, OVERLAP) & silhouette
+    hidden_legs = is_covered & select_body_width(shape) & dilate_mask(is_leg_nearer, OVERLAP) & silhouette
+    hidden_legs |= dilate_mask(legs, OVERLAP) & silhouette & ~behind_arms
     cloth &= ~dilate_mask(top & select_rows(shape.hip_centre[1] - WAISTBAND_HEIGHT), HEM_SHADOW_REACH)
     cloth &= ~under_tails & ~select_hand_shadows(subject.figure, cloth, behind_arms)
     tails = keep_seeded_components((items | overhangs | under_tails) & lower & ~behind_arms, dilate_mask(top, OVERLAP))

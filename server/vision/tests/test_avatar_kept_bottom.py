@@ -10,6 +10,7 @@ from vision.avatar.cloth_tears import close_tears, select_side_notches
 from vision.avatar.drawing import draw_stroke
 from vision.avatar.extraction import extract_part
 from vision.avatar.foreign_items import select_foreign_items
+from vision.avatar.kept_bottom import build_kept_bottom
 from vision.avatar.regions import Region
 from vision.avatar.torso_outline import estimate_torso_edges
 from vision.layer import CANVAS, Layer
@@ -241,3 +242,34 @@ def test_corner_of_a_flared_hem_is_not_a_foreign_item(subject):
     items = select_foreign_items(panelled.figure, panelled.label_map, arms, legs)
 
     assert not items[side_panel].any()
+
+
+def wear_shorts(subject, hem_rows):
+    """Return `subject` with the trousers cut off at `hem_rows`, which is a row or one row per column."""
+    legs = (subject.label_map == Region.LOWER) & (np.arange(CANVAS.bottom)[:, None] >= hem_rows)
+    skin_colour = np.median(subject.photo[subject.label_map == Region.SKIN], axis=0)
+    label_map = np.where(legs, Region.SKIN, subject.label_map).astype(np.uint8)
+    return relabel_subject(paint_subject(subject, legs, skin_colour), label_map), legs
+
+
+def test_thigh_under_a_slanted_hem_is_completed_with_skin_behind_a_hand(subject):
+    shape = subject.measurement.shape
+    hem_rows = shape.crotch[1] + 70 - 0.7 * np.abs(np.arange(CANVAS.right) - shape.crotch[0])
+    shorts_subject, legs = wear_shorts(subject, hem_rows)
+    hand = select_right_thigh(subject, 15, 30, 110) & select_rows(shape.crotch[1] - 30)
+
+    bottom = build_kept_bottom(shorts_subject, shorts_subject.label_map == Region.LOWER, hand)
+
+    hidden_thigh = hand & erode_mask(legs, 8)
+    assert bottom.cloth.crop_to(CANVAS).alpha[hidden_thigh].mean() < 0.05
+    assert bottom.legs.crop_to(CANVAS).alpha[hidden_thigh].mean() > 0.95
+
+
+def test_trousers_have_no_gap_under_a_top_that_ends_below_the_crotch(subject):
+    shape, trousers = subject.measurement.shape, subject.label_map == Region.LOWER
+    covered = trousers & select_rows(bottom=shape.crotch[1] + 30)
+    long_top = replace(subject, label_map=np.where(covered, Region.UPPER, subject.label_map).astype(np.uint8))
+
+    cloth = build_kept_bottom(long_top, trousers & ~covered, np.zeros_like(covered)).cloth.crop_to(CANVAS)
+
+    assert cloth.alpha[erode_mask(covered, 8) & select_rows(shape.crotch[1])].min() > 0.9

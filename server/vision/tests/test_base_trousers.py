@@ -72,6 +72,14 @@ def test_trousers_under_a_long_coat_get_a_substitute_in_their_colour(subject):
     assert select_substitute_colour(coated) * 255 == pytest.approx(NAVY)
 
 
+@pytest.mark.parametrize(("depth", "needs_substitute"), [(0, False), (45, True)])
+def test_trousers_get_a_substitute_if_a_jacket_ends_well_below_the_crotch(subject, depth, needs_substitute):
+    jacket = (subject.label_map == Region.LOWER) & select_rows(bottom=subject.measurement.shape.crotch[1] + depth)
+    label_map = np.where(jacket, Region.UPPER, subject.label_map).astype(np.uint8)
+
+    assert (select_substitute_colour(replace(subject, label_map=label_map)) is not None) == needs_substitute
+
+
 def test_new_top_is_worn_with_the_substitute():
     figure = render_with_substitute(("tshirt_white", "top"))
 
