@@ -10,9 +10,10 @@ from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment.cutout import Cutout, create_cutout, rotate_layer, scale_layer, transform_layer
 from vision.garment.lengths import evaluate_curve
 from vision.garment.outline import measure_principal_axis
-from vision.garment.shoe_network import ShoePrediction, ShoeStyle, ShoeView, predict_shoe
+from vision.garment.shoe_network import SANDAL_STYLES, ShoePrediction, ShoeStyle, ShoeView, predict_shoe
 from vision.garment.shoe_opening import find_opening
 from vision.garment.shoe_selection import MIRROR, point_toe_down, select_shoe
+from vision.garment.shoe_sole import fit_ground, measure_heel_height
 from vision.garment.shoe_tilt import estimate_tilt
 from vision.layer import Layer
 from vision.raster import compute_inner_distance, fill_convex_hull, open_mask
@@ -26,17 +27,15 @@ MIN_FLIP_FLOP_PROBABILITY = 0.6
 MIN_FLIP_FLOP_OPENING_SHARE = 0.25
 # A shaft hides most of the footbed: the factor on a boot's probability.
 BOOT_FACTOR_BY_OPENING_SHARE = {0.04: 3.5, 0.065: 1.0, 0.18: 1.0, 0.21: 0.0}
-# A high camera sees an opening of this share of the shoe's width.
-MIN_HIGH_OPENING_WIDTHS = {
-    ShoeStyle.CLOSED: 0.42,
-    ShoeStyle.OPEN: 0.62,
-    ShoeStyle.BOOT: 0.45,
-    ShoeStyle.SANDAL: 0.3,
-    ShoeStyle.FLIP_FLOP: 0,
-}
+SANDAL_FACTOR_BY_OPENING_SHARE = {0.14: 1.0, 0.2: 2.0}
+# A high camera sees an opening of this share of the shoe's width. A court shoe would lose its heel on the last.
+MIN_HIGH_OPENING_WIDTHS = {ShoeStyle.CLOSED: 0.42, ShoeStyle.BOOT: 0.45, ShoeStyle.SANDAL: 0.3, ShoeStyle.FLIP_FLOP: 0}
 # A shoe without a raised heel or a tall shaft has this length per width, and fills this share of its convex hull.
 MIN_FLAT_ELONGATION = 2.0
 MIN_FLAT_SOLIDITY = 0.89
+# Straps leave gaps in the hull of a flat sandal, so the height of its heel, in shoe lengths, also counts.
+MIN_FLAT_SANDAL_SOLIDITY = 0.82
+MAX_FLAT_HEEL_HEIGHT = 0.1
 
 
 @dataclass(frozen=True)
@@ -93,8 +92,13 @@ def is_flat_and_seen_from_high(photo: ShoePhoto) -> bool:
     mask = photo.cutout.mask
     opening_width = compute_inner_distance(photo.opening).max() / compute_inner_distance(mask).max()
     is_elongated = measure_principal_axis(mask)[1] > MIN_FLAT_ELONGATION
-    is_convex = mask.sum() > MIN_FLAT_SOLIDITY * fill_convex_hull(mask).sum()
-    return bool(opening_width > MIN_HIGH_OPENING_WIDTHS[photo.style] and is_elongated and is_convex)
+    is_flat_sandal = (
+        photo.style in SANDAL_STYLES
+        and measure_heel_height(photo.cutout, fit_ground(photo.cutout)) < MAX_FLAT_HEEL_HEIGHT
+    )
+    min_solidity = MIN_FLAT_SANDAL_SOLIDITY if is_flat_sandal else MIN_FLAT_SOLIDITY
+    is_convex = mask.sum() > min_solidity * fill_convex_hull(mask).sum()
+    return bool(opening_width > MIN_HIGH_OPENING_WIDTHS.get(photo.style, np.inf) and is_elongated and is_convex)
 
 
 def _check_garment_type(layer: Layer) -> None:
@@ -118,4 +122,5 @@ def select_style(style_probabilities: FloatArray, opening_share: float) -> ShoeS
     if probabilities[ShoeStyle.FLIP_FLOP] < MIN_FLIP_FLOP_PROBABILITY or opening_share < MIN_FLIP_FLOP_OPENING_SHARE:
         del probabilities[ShoeStyle.FLIP_FLOP]
     probabilities[ShoeStyle.BOOT] *= evaluate_curve(BOOT_FACTOR_BY_OPENING_SHARE, opening_share)
+    probabilities[ShoeStyle.SANDAL] *= evaluate_curve(SANDAL_FACTOR_BY_OPENING_SHARE, opening_share)
     return max(probabilities, key=probabilities.__getitem__)

@@ -45,9 +45,8 @@ QUARTER_PLAIN_SHARE = 0.75
 # The rim of a sandal's sole lies beyond this side and this position. It is as open as the footbed beside it.
 MAX_FOOTBED_SIDE = 0.62
 MAX_FOOTBED_POSITION = 0.9
-# If this share of a sandal's toe is open, no strap lies beyond OPEN_TOE_POSITION.
-MIN_OPEN_TOE_SHARE = 0.08
-OPEN_TOE_POSITION = 0.86
+# No strap lies beyond this position. The network misses a footbed that has the colour of the straps.
+OPEN_TOE_POSITION = 0.84
 MIN_STRAP_WIDTH = 0.05
 # A camera beside the shoe sees the opening on the far side, and the near quarter and the sole's edge below it.
 OBLIQUE_LEAN_RANGE = (0.15, 0.35)
@@ -163,9 +162,7 @@ class TopPhoto:
     def _sample_straps(self, positions: FloatArray, sides: FloatArray) -> Mask:
         footbed_sides = np.clip(sides, -MAX_FOOTBED_SIDE, MAX_FOOTBED_SIDE)
         opening = self._sample_image(self.opening, np.minimum(positions, MAX_FOOTBED_POSITION), footbed_sides)
-        toe_positions, toe_sides = np.linspace(OPEN_TOE_POSITION, 1)[:, None], np.linspace(-1, 1)
-        has_open_toe = self._sample_image(self.opening, toe_positions, toe_sides).mean() > MIN_OPEN_TOE_SHARE
-        return (1 - opening) * ~(has_open_toe & (positions > OPEN_TOE_POSITION))
+        return (1 - opening) * (positions < OPEN_TOE_POSITION)
 
     def _sample_image(self, image: FloatArray, positions: FloatArray, sides: FloatArray) -> FloatArray:
         edges = interpolate_points(positions, np.linspace(0, 1, len(self.extents)), self.extents)

@@ -63,7 +63,7 @@ FOOT_LANDMARKS = np.array(
     [(-0.115, 0.2, 0.08), (-0.06, 0.94, 0.045), (0.145, 0.82, 0.06), (-0.145, 0.7, 0.06), (0.11, 0.5, 0.16)]
 )
 SOLE_THICKNESS_BY_STYLE = {
-    ShoeStyle.CLOSED: 0.07,
+    ShoeStyle.CLOSED: 0.064,
     ShoeStyle.OPEN: 0.018,
     ShoeStyle.FLIP_FLOP: 0.035,
     ShoeStyle.BOOT: 0.075,

@@ -67,8 +67,13 @@ def test_hidden_footbed_is_evidence_of_a_boot(opening_share, expected):
     assert select_style(create_style_probabilities(boot=0.35, closed=0.65), opening_share) == expected
 
 
-def test_ballet_flat_that_is_seen_from_high_becomes_a_top_view():
-    opening = draw_ellipse(140, 45, 100).T
-    photo = ShoePhoto(create_cutout(draw_ellipse(180, 60, 160).T, opening), opening, ShoeView.SIDE, ShoeStyle.OPEN)
+@pytest.mark.parametrize(("opening_share", "expected"), [(0.1, ShoeStyle.CLOSED), (0.25, ShoeStyle.SANDAL)])
+def test_visible_footbed_is_evidence_of_a_sandal(opening_share, expected):
+    assert select_style(create_style_probabilities(sandal=0.4, closed=0.6), opening_share) == expected
 
-    assert is_flat_and_seen_from_high(photo)
+
+def test_flat_sandal_with_a_heel_strap_becomes_a_top_view():
+    opening, strap = draw_ellipse(120, 35, 60).T, draw_polygon([(30, 180), (30, 85), (42, 85), (42, 180)])
+    cutout = create_cutout(np.maximum(draw_ellipse(180, 55, 160).T, strap), opening)
+
+    assert is_flat_and_seen_from_high(ShoePhoto(cutout, opening, ShoeView.SIDE, ShoeStyle.SANDAL))

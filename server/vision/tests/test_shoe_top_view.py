@@ -83,8 +83,8 @@ def test_leg_is_not_covered_above_the_shaft_of_a_top_view():
     assert column[column.argmax() : np.flatnonzero(column)[-1]].all()
 
 
-def test_toe_of_a_sandal_is_opened_if_part_of_its_footbed_is_found():
-    footbed = draw_ellipse(80, 45, 55) + draw_ellipse(315, 14, 10)
+def test_toe_of_a_sandal_is_opened_where_its_footbed_is_not_found():
+    footbed = draw_ellipse(80, 45, 55)
 
     assert measure_skin_area(build_from_above(ShoeStyle.SANDAL, footbed), max_height=0.16) > 500
 
