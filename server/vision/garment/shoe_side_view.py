@@ -32,8 +32,6 @@ from vision.garment.shoe_side_foot import (
 )
 from vision.garment.shoe_sole import (
     HEIGHT_SCALE_BY_SLOPE,
-    OPEN_TOE_ROUNDING_RADIUS,
-    TOE_ROUNDING_RADIUS,
     Ground,
     compute_toe_dips,
     fit_ground,
@@ -41,6 +39,7 @@ from vision.garment.shoe_sole import (
     measure_heel_height,
     repair_outline,
 )
+from vision.garment.shoe_toe import TOE_RANGE, Toe, select_toe
 from vision.geometry import EPSILON
 from vision.layer import Layer
 from vision.raster import blur_image, sample_image, smoothstep
@@ -56,17 +55,8 @@ MAX_OPENING_DEPTH_BY_SLOPE = {0.04: 0.075, 0.2: 0.18, 0.6: 0.35}
 MAX_TURNED_HEEL_HEIGHT = 0.2
 # The slope of the ground line in the photo tells how far the shoe is already turned and foreshortened.
 WIDTH_BY_SLOPE = {0.1: 0.57, 0.7: 0.55}
-# A round toe looks equally wide from every direction, so the shank takes more of the foreshortening. These are the
-# shares of the result's width that lie behind some positions.
-WIDTH_SHARE_BY_POSITION = {0.0: 0.0, 0.38: 0.37, 0.68: 0.595, 0.85: 0.79, 1.0: 1.0}
-# A pure side view shows too little of the top of the toe, and a view from high up too much.
-TOE_HEIGHT_RANGE = (0.205, 0.25)
-OPEN_SHOE_TOE_HEIGHT_RANGE = (0.16, 0.21)
-MAX_TOE_SPRING = 0.05
-MAX_TOE_THICKENING = 1.35
-TOE_RANGE = (0.35, 0.85)
 # How much lower the ground line is at the toe than at the heel.
-TOE_DROP_BY_SLOPE = {-0.3: 0.2, 0.0: 0.16, 0.2: 0.24, 0.7: 0.32}
+TOE_DROP_BY_SLOPE = {-0.3: 0.2, 0.0: 0.18, 0.2: 0.25, 0.7: 0.32}
 WIDTH_SHARE_BY_HEEL_HEIGHT = {0.08: 1.0, 0.35: 0.85}
 # Above the ground line.
 LOW_SHOE_HEIGHT_RANGE = (0.43, 0.52)
@@ -93,8 +83,8 @@ SHAFT_RADIUS_RANGE = (1.05 * COLLAR_RADIUS, 1.25 * COLLAR_RADIUS)
 
 
 def build_shoe_from_side(photo: ShoePhoto) -> Shoe:
-    rounding_radius = TOE_ROUNDING_RADIUS if photo.style in COLLARED_STYLES else OPEN_TOE_ROUNDING_RADIUS
-    photo = replace(photo, cutout=hide_floor(photo.cutout, rounding_radius))
+    toe = select_toe(photo)
+    photo = replace(photo, cutout=hide_floor(photo.cutout, toe.rounding_radius))
     if photo.style not in SANDAL_STYLES:
         photo = replace(photo, cutout=repair_outline(photo.cutout))
     ground = fit_ground(photo.cutout)
@@ -104,12 +94,14 @@ def build_shoe_from_side(photo: ShoePhoto) -> Shoe:
     if photo.style in COLLARED_STYLES:
         photo = _limit_opening(photo, ground)
     if _is_profile(photo, ground) and heel_height < MAX_TURNED_HEEL_HEIGHT:
-        height_scale = min(_estimate_height_scales(photo, ground, heel_height)[0], 1 / photo.cutout.bounds.shape[1])
+        height_scale = min(
+            _estimate_height_scales(photo, toe, ground, heel_height)[0], 1 / photo.cutout.bounds.shape[1]
+        )
         photo = turn_profile(photo, evaluate_curve(YAW_BY_SLOPE, ground.slope))
         ground, height_scales = fit_ground(photo.cutout), np.full(photo.cutout.width, height_scale)
     else:
-        height_scales = _estimate_height_scales(photo, ground, heel_height)
-    layer, opening = _foreshorten_photo(photo, ground, heel_height, height_scales)
+        height_scales = _estimate_height_scales(photo, toe, ground, heel_height)
+    layer, opening = _foreshorten_photo(photo, toe, ground, heel_height, height_scales)
     hidden = find_hidden_collar(layer, opening, photo.style)
     if (layer.alpha * (1 - hidden)).sum() < MIN_VISIBLE_SHARE * layer.alpha.sum():
         detail = f"the part outside the opening is below MIN_VISIBLE_SHARE={MIN_VISIBLE_SHARE} of the shoe"
@@ -153,13 +145,13 @@ def _has_shaft(cutout: Cutout, ground: Ground) -> bool:
 
 
 def _foreshorten_photo(
-    photo: ShoePhoto, ground: Ground, heel_height: float, height_scales: FloatArray
+    photo: ShoePhoto, toe: Toe, ground: Ground, heel_height: float, height_scales: FloatArray
 ) -> tuple[Layer, Mask]:
     """Return the shoe and its opening in the frame of the standard leg."""
     cutout, bounds = photo.cutout, photo.cutout.bounds
     width = evaluate_curve(WIDTH_BY_SLOPE, ground.slope) * evaluate_curve(WIDTH_SHARE_BY_HEEL_HEIGHT, heel_height)
     positions = compute_positions(bounds, cutout.width)
-    column_offsets = _align_with_leg(photo, width)
+    column_offsets = _align_with_leg(photo, toe, width)
     ground_heights = evaluate_curve(TOE_DROP_BY_SLOPE, ground.slope) * (1 - positions)
     tops, bottoms = ground_heights + height_scales * (ground.rows - find_column_extents(cutout.mask).T)
     dips = compute_toe_dips(positions, bottoms)
@@ -177,7 +169,7 @@ def _foreshorten_photo(
     return layer, sample_image(photo.opening, points)
 
 
-def _estimate_height_scales(photo: ShoePhoto, ground: Ground, heel_height: float) -> FloatArray:
+def _estimate_height_scales(photo: ShoePhoto, toe: Toe, ground: Ground, heel_height: float) -> FloatArray:
     """Return the height of one row of the photo, per column, which gives the shoe an adult's proportions."""
     cutout = photo.cutout
     scale = evaluate_curve(HEIGHT_SCALE_BY_SLOPE, ground.slope) / cutout.bounds.shape[1]
@@ -189,22 +181,11 @@ def _estimate_height_scales(photo: ShoePhoto, ground: Ground, heel_height: float
         scale = max(scale, evaluate_curve(MIN_BOOT_HEIGHT_BY_SLOPE, ground.slope) / row_count)
     else:
         scale = max(scale, MIN_OPEN_SHOE_HEIGHT_SCALE / cutout.bounds.shape[1])
-    toe_scale = min(_fit_toe_scale(photo, ground, heel_height, scale), MAX_TOE_THICKENING * scale)
+    toe_scale = toe.fit_scale(cutout, ground, heel_height, scale)
     return scale + (toe_scale - scale) * smoothstep(*TOE_RANGE, positions)
 
 
-def _fit_toe_scale(photo: ShoePhoto, ground: Ground, heel_height: float, scale: float) -> float:
-    """Return the row height nearest to `scale` at which the toe has a plausible thickness and distance to the floor."""
-    bounds = photo.cutout.bounds
-    column = bounds.left + round(TOE_RANGE[1] * (bounds.shape[1] - 1))
-    top, bottom = find_column_extents(photo.cutout.mask)[column]
-    min_height, max_height = TOE_HEIGHT_RANGE if photo.style in COLLARED_STYLES else OPEN_SHOE_TOE_HEIGHT_RANGE
-    max_scale = (max_height + heel_height / 2 + MAX_TOE_SPRING) / (ground.rows[column] - top + 1)
-    row_count = bottom - top + 1
-    return float(min(np.clip(scale * row_count, min_height, max_height + heel_height / 2) / row_count, max_scale))
-
-
-def _align_with_leg(photo: ShoePhoto, width: float) -> FloatArray:
+def _align_with_leg(photo: ShoePhoto, toe: Toe, width: float) -> FloatArray:
     """Return the offset from the leg's axis of each column of the photo, for a shoe that is `width` wide."""
     cutout, bounds = photo.cutout, photo.cutout.bounds
     length, positions = bounds.shape[1], compute_positions(bounds, cutout.width)
@@ -212,20 +193,15 @@ def _align_with_leg(photo: ShoePhoto, width: float) -> FloatArray:
     top_row = np.quantile(cutout.column_tops[(positions > 0) & (positions < COLLAR_END)], 0.2)
     first_row, last_row = (round(top_row + length * depth) for depth in (SHAFT_BAND if is_boot else COLLAR_BAND))
     back, front = (np.median(cutout.row_extents[first_row : last_row + 1], axis=0) - bounds.left) / length
-    if photo.style in COLLARED_STYLES:
-        positions, back, front = (_compute_width_shares(each) for each in (positions, back, front))
+    positions, back, front = (toe.compute_width_shares(each) for each in (positions, back, front))
     if not is_boot:
         return width * (positions - min(back, MAX_COLLAR_BACK_POSITION)) - COLLAR_RADIUS
     front = max(front, back + MIN_SHAFT_WIDTH)
     radius = np.clip(width * (front - back) / 2, *SHAFT_RADIUS_RANGE)
-    # Only the shaft is fitted to the leg. Positions -1 and 2 continue the shoe's own scale on both sides of it.
-    offsets = [-radius - width * (back + 1), -radius, radius, radius + width * (2 - front)]
+    # Only the shaft is fitted to the leg. The toe reaches no further than a low shoe's.
+    toe_scale = np.minimum(width, (width - COLLAR_RADIUS - radius) / np.maximum(1 - front, EPSILON))
+    offsets = [-radius - width * (back + 1), -radius, radius, radius + toe_scale * (2 - front)]
     return smooth_sequence(np.interp(positions, [-1, back, front, 2], offsets), 0.04 * length)
-
-
-def _compute_width_shares(positions: FloatArray) -> FloatArray:
-    knots, shares = np.array(list(WIDTH_SHARE_BY_POSITION.items())).T
-    return positions + np.interp(positions, knots, shares - knots)
 
 
 def _fit_shaft(layer: Layer, ankle_height: float) -> Layer:

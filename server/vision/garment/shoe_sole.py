@@ -39,9 +39,6 @@ FOREFOOT_RANGE = (0.5, 0.93)
 FOREFOOT_RAMP = 0.05
 FOREFOOT_SMOOTHING = 0.06
 MAX_SPUR_LENGTH = 0.08
-# The smallest radius of the forefoot's lower outline. A sandal's slab or a court shoe's point has a sharper corner.
-TOE_ROUNDING_RADIUS = 0.075
-OPEN_TOE_ROUNDING_RADIUS = 0.025
 SPUR_RADIUS_PIXELS = 7
 NOTCH_RADIUS_PIXELS = 6
 BODY_SMOOTHING_PIXELS = 5
@@ -59,7 +56,7 @@ class Ground:
     rows: FloatArray  # per column of the cut-out
 
 
-def hide_floor(cutout: Cutout, rounding_radius: float = OPEN_TOE_ROUNDING_RADIUS) -> Cutout:
+def hide_floor(cutout: Cutout, rounding_radius: float) -> Cutout:
     """Trim lumps and spurs from the forefoot, and darken a thin strip that is paler than the sole above it."""
     length, rows = cutout.bounds.shape[1], np.arange(len(cutout.alpha))[:, None]
     bottoms = find_column_extents(cutout.mask)[:, 1]

@@ -12,6 +12,7 @@ from vision.garment.shoe_profile import turn_profile
 from vision.garment.shoe_side_view import build_shoe_from_side
 from vision.garment.shoe_sole import compute_toe_dips, hide_floor, repair_outline
 from vision.garment.shoe_tilt import estimate_tilt
+from vision.garment.shoe_toe import ROUND_TOE, SLIM_TOE, select_toe
 from vision.garment.shoe_top_view import build_shoe_from_above
 from vision.geometry import rotate_vectors
 from vision.layer import composite_layers
@@ -156,7 +157,7 @@ def test_only_a_thin_pale_strip_under_the_sole_is_darkened(first_row, expected):
     strip = NO_OPENING.copy()
     strip[first_row:] = 1
 
-    cutout = hide_floor(create_cutout(draw_polygon(LOW_SHOE), strip))
+    cutout = hide_floor(create_cutout(draw_polygon(LOW_SHOE), strip), SLIM_TOE.rounding_radius)
 
     np.testing.assert_allclose(cutout.colour[328, 100], expected, atol=0.03)
 
@@ -164,7 +165,7 @@ def test_only_a_thin_pale_strip_under_the_sole_is_darkened(first_row, expected):
 def test_lump_of_shadow_under_the_forefoot_is_trimmed():
     lump = draw_polygon([(225, 325), (240, 325), (240, 345), (225, 345)])
 
-    cutout = hide_floor(create_cutout(np.maximum(draw_polygon(LOW_SHOE), lump), NO_OPENING))
+    cutout = hide_floor(create_cutout(np.maximum(draw_polygon(LOW_SHOE), lump), NO_OPENING), SLIM_TOE.rounding_radius)
 
     assert cutout.bounds.bottom < 340
 
@@ -242,3 +243,16 @@ def test_three_quarter_view_with_an_upright_heel_has_no_tilt(slope):
     outline = [(column, row + slope * column - max(320 * slope, 0)) for column, row in LOW_SHOE]
 
     assert estimate_tilt(create_cutout(draw_polygon(outline), NO_OPENING)) == pytest.approx(0, abs=7)
+
+
+@pytest.mark.parametrize(("outline", "expected"), [(BOOT, ROUND_TOE), (COURT_SHOE, SLIM_TOE)])
+def test_only_a_boot_with_a_low_heel_gets_a_round_toe(outline, expected):
+    photo = ShoePhoto(create_cutout(draw_polygon(outline), NO_OPENING), NO_OPENING, ShoeView.SIDE, ShoeStyle.BOOT)
+
+    assert select_toe(photo) == expected
+
+
+def test_boot_is_turned_out_no_further_than_a_low_shoe():
+    boot, low_shoe = build_from_side(BOOT, ShoeStyle.BOOT), build_from_side(LOW_SHOE, ShoeStyle.CLOSED)
+
+    assert boot.layer.box.right <= low_shoe.layer.box.right + 3
