@@ -13,6 +13,7 @@ from vision.avatar.hand_repair import repair_hands
 from vision.avatar.head import build_head
 from vision.avatar.leg_tone import compute_leg_tone
 from vision.avatar.legs import build_leg
+from vision.avatar.neck_labels import repair_neck_labels
 from vision.avatar.skin_samples import select_cheeks
 from vision.avatar.skin_surfaces import build_limb_surface, build_torso_surface
 from vision.avatar.stance import build_stance
@@ -26,6 +27,7 @@ from vision.layer import CANVAS
 
 
 def assemble_body(subject: Subject) -> Body:
+    subject = repair_neck_labels(subject)
     person, measurement = subject.person, subject.measurement
     shape, skin = measurement.shape, measurement.skin
     torso = build_torso_surface(shape, measurement.neck)

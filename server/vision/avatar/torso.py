@@ -7,6 +7,7 @@ import numpy as np
 from vision.arrays import FloatArray
 from vision.avatar.long_hair import select_moved_strands
 from vision.avatar.neck_outline import trace_bare_torso
+from vision.avatar.neck_shading import match_neck_to_head
 from vision.avatar.regions import Region
 from vision.avatar.skin_marks import select_skin_marks
 from vision.avatar.skin_surfaces import SkinSurface
@@ -50,7 +51,8 @@ def build_torso(subject: Subject, surface: SkinSurface, tone: SkinTone, head: La
     skin[crop] &= ~select_skin_marks(subject, skin[crop], surface, tone) & ~strands
     # Skin colour that the throat does not lead to is a scarf, a collar or a print.
     skin[crop] = keep_seeded_components(skin[crop], dilate_mask(casts_shadow, 2))
-    return paint_skin(subject, skin, replace(surface, alpha=alpha), shading, tone)
+    part = paint_skin(subject, skin, replace(surface, alpha=alpha), shading, tone)
+    return replace(part, layer=match_neck_to_head(subject, part.layer, head, tone))
 
 
 def _shade_chest(surface: SkinSurface) -> FloatArray:
