@@ -45,6 +45,8 @@ MAX_SPILL_SHARE = 0.3
 RIM_WIDTH = 8.0
 MAX_RIM_MIXTURE = 0.2
 MIN_RIM_BRIGHTNESS = 0.85
+# Median difference between two rows at the edge of a border.
+MIN_BORDER_STEP = 0.1
 
 
 @dataclass(frozen=True)
@@ -81,6 +83,17 @@ def refine_hair_edge(cutout: Layer, photo: FloatArray, hair: np.ndarray, backdro
     pixels = cutout.pixels + share[..., None] * (matted.pixels - cutout.pixels)
     layer = remove_spill(Layer(pixels, cutout.box), backdrop_colour, dilate_mask(hair, 2) & (depth < GAP_DEPTHS[1]))
     return HairMatte(layer, contrast, confidence)
+
+
+def remove_top_border(photo: FloatArray, hair: np.ndarray) -> FloatArray:
+    """Continue the backdrop over a border above the head, against which the backdrop would be matted as hair."""
+    crown_y = int(hair.any(axis=1).argmax())
+    steps = np.median(np.abs(np.diff(photo[: crown_y + 2], axis=0)).max(axis=2), axis=1)
+    edge_rows = np.flatnonzero(steps > MIN_BORDER_STEP)
+    if not edge_rows.size:
+        return photo
+    first_row = edge_rows[-1] + 1
+    return np.where(np.arange(len(photo))[:, None, None] < first_row, np.median(photo[first_row], axis=0), photo)
 
 
 def remove_spill(head: Layer, backdrop_colour: FloatArray, hair: np.ndarray) -> Layer:

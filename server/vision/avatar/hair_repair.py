@@ -9,6 +9,7 @@ from vision.avatar.landmarks import Joint
 from vision.avatar.long_hair import compute_shoulder_heights, select_clear_of_face
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
+from vision.geometry import EPSILON
 from vision.layer import CANVAS, Layer
 from vision.raster import blur_image, dilate_mask, erode_mask, keep_seeded_components, open_mask, smoothstep
 
@@ -27,6 +28,8 @@ MIN_CONTACT_WIDTH = 10
 MIN_CONTACT_SHARE = 0.8
 # Columns per row by which painted hair narrows towards the neck. A vertical edge looks like a block.
 HIDDEN_HAIR_TAPER = 0.35
+SHADOW_SIGMA = 3.0
+MIN_SHADOW_GAIN = 0.4
 SOLID_HAIR_ALPHA = 0.9
 # In sRGB, from the median colour of the hair around the shoulders.
 MAX_LOCK_COLOUR_DISTANCE = 0.4
@@ -92,7 +95,17 @@ def paint_hidden_hair(subject: Subject, head: Layer, hair: np.ndarray) -> Layer:
         hidden |= is_inside & is_covered
     if not hidden.any():
         return Layer.create_empty()
-    return paint_hair(head, sheets, _round_extent(hidden, sheets))
+    return _darken_to_photo(subject, paint_hair(head, sheets, _round_extent(hidden, sheets)))
+
+
+def _darken_to_photo(subject: Subject, painted: Layer) -> Layer:
+    """The colours come from lit hair, but what was parsed as a dark collar is often hair in shadow."""
+    photo_brightness, painted_brightness = (
+        blur_image(colour.mean(axis=2), SHADOW_SIGMA)
+        for colour in (subject.photo[painted.box.get_slices(CANVAS)] / 255, painted.colour)
+    )
+    gains = np.clip(photo_brightness / (painted_brightness + EPSILON), MIN_SHADOW_GAIN, 1)
+    return Layer.from_colour(painted.colour * gains[..., None], painted.alpha, painted.box)
 
 
 def _round_extent(hidden: np.ndarray, sheets: np.ndarray) -> Mask:

@@ -6,7 +6,8 @@ import numpy as np
 
 from vision.avatar.extraction import extract_part
 from vision.avatar.hair_edge import solve_hair_edge
-from vision.avatar.hair_matte import HairMatte, refine_hair_edge, remove_backdrop_rim
+from vision.avatar.hair_ends import repaint_cloth_in_hair, trim_shoulder_strands
+from vision.avatar.hair_matte import HairMatte, refine_hair_edge, remove_backdrop_rim, remove_top_border
 from vision.avatar.hair_outline import round_hair_outline
 from vision.avatar.hair_repair import fray_long_hair, paint_hidden_hair, select_cloth_in_hair
 from vision.avatar.head_mask import (
@@ -18,6 +19,7 @@ from vision.avatar.head_mask import (
 )
 from vision.avatar.landmarks import Joint
 from vision.avatar.long_hair import compute_back_share, compute_shoulder_heights, is_throat_covered
+from vision.avatar.neck_labels import DETAIL_SIGMA, MAX_SKIN_DETAIL
 from vision.avatar.regions import Region
 from vision.avatar.skin_samples import compute_skin_distance
 from vision.avatar.subject import Subject
@@ -38,9 +40,6 @@ HAND_RADIUS = 0.2
 # Above the shoulder line. Lower skin is the shoulder itself, and would show above a new top.
 MIN_NAPE_HEIGHT = 0.04
 MAX_SHOULDER_HEIGHT = 0.13
-# Median detail in CIELAB lightness, above which skin colour is fair hair.
-MAX_SKIN_DETAIL = 3.0
-DETAIL_SIGMA_PIXELS = 2.0
 # In neck radii. Further out, skin under the hair is a bare shoulder.
 NECK_CLEARANCE = 1.2
 NECK_OUTLINE_REACH = 1.35
@@ -69,14 +68,15 @@ def build_head(subject: Subject) -> HeadLayers:
     hair = (head & (subject.label_map == Region.HAIR))[box.get_slices(CANVAS)]
     matte = _cut_out_head(subject, head, hair, box, has_scarf)
     back_share = compute_back_share(subject, hair, matte.contrast, box)
-    layer = matte.layer if has_scarf else fray_long_hair(subject, matte, hair)
+    layer = matte.layer if has_scarf else repaint_cloth_in_hair(subject, fray_long_hair(subject, matte, hair))
     layer = _remove_islands(layer)
     back_layers = [
         paint_hidden_hair(subject, matte.layer, hair),
         _extract_nape(subject, head, arms),
         layer.apply_mask(back_share > 0),
     ]
-    return HeadLayers(layer.apply_mask(1 - back_share).trim_margins(), composite_layers(back_layers).trim_margins())
+    back_hair = trim_shoulder_strands(subject, composite_layers(back_layers))
+    return HeadLayers(layer.apply_mask(1 - back_share).trim_margins(), back_hair.trim_margins())
 
 
 def _cut_out_head(subject: Subject, head: np.ndarray, hair: np.ndarray, box: Box, has_scarf: bool) -> HairMatte:
@@ -89,7 +89,7 @@ def _cut_out_head(subject: Subject, head: np.ndarray, hair: np.ndarray, box: Box
     is_shoulder = (rows > 0) & (np.abs(columns) > NECK_CLEARANCE * neck.radius)
     is_chest = rows > subject.measurement.shape.sternal_notch[1] - neck.centre[1]
     backdrop = ~head[crop] & ((subject.label_map[crop] != Region.SKIN) | is_shoulder | is_chest)
-    photo = subject.photo[crop].astype(np.float32) / 255
+    photo = remove_top_border(subject.photo[crop].astype(np.float32) / 255, hair)
     is_background = subject.label_map[crop] == Region.BACKGROUND
     cutout = solve_hair_edge(cutout, photo, hair, is_background)
     is_face_backdrop = is_background & ~dilate_mask(hair, HAIR_CLEARANCE_PIXELS)
@@ -122,7 +122,7 @@ def _select_bare_shoulders(subject: Subject, nape: np.ndarray) -> np.ndarray:
     neck, lightness = subject.measurement.neck, subject.figure.lab_image[..., 0]
     is_beside_neck = np.abs(np.arange(CANVAS.right) - neck.centre[0]) > NECK_CLEARANCE * neck.radius
     shoulders = nape & is_beside_neck & (compute_shoulder_heights(subject, CANVAS) < MAX_SHOULDER_HEIGHT)
-    detail = np.abs(lightness - blur_image(lightness, DETAIL_SIGMA_PIXELS))[shoulders]
+    detail = np.abs(lightness - blur_image(lightness, DETAIL_SIGMA))[shoulders]
     return shoulders & (np.median(np.append(detail, 0)) < MAX_SKIN_DETAIL)
 
 
