@@ -149,3 +149,19 @@ def test_wide_collar_that_was_parsed_as_skin_leaves_the_neck_narrower_than_the_f
     collar[collar != Region.FACE] = Region.SKIN
 
     assert 2 * measure_neck(label_map, landmarks).radius < 0.97 * landmarks.face_width
+
+
+def test_pink_top_that_was_parsed_as_skin_is_not_copied_to_the_chest(subject):
+    notch = subject.measurement.shape.sternal_notch
+    chest = draw_stroke(np.add([subject.measurement.shape.chin, notch], (0, 45)), 40, CANVAS.shape)
+    chest &= subject.label_map != Region.FACE
+    skin_colour = np.median(subject.photo[subject.measurement.skin.torso], axis=0)
+    bare = relabel_subject(
+        paint_subject(subject, chest, skin_colour), np.where(chest, Region.SKIN, subject.label_map).astype(np.uint8)
+    )
+    top = chest & select_rows(notch[1] + 20)
+
+    torso = assemble_body(paint_subject(bare, top, skin_colour + np.array([6, -8, 18]))).torso
+
+    _, green, blue = 255 * get_pixel(torso.layer.crop_to(CANVAS).colour, notch + np.array([0, 45]))
+    assert green - blue == pytest.approx(skin_colour[1] - skin_colour[2], abs=10)
