@@ -192,14 +192,15 @@ def _align_with_leg(photo: ShoePhoto, toe: Toe, width: float) -> FloatArray:
     is_boot = photo.style == ShoeStyle.BOOT
     top_row = np.quantile(cutout.column_tops[(positions > 0) & (positions < COLLAR_END)], 0.2)
     first_row, last_row = (round(top_row + length * depth) for depth in (SHAFT_BAND if is_boot else COLLAR_BAND))
-    back, front = (np.median(cutout.row_extents[first_row : last_row + 1], axis=0) - bounds.left) / length
-    positions, back, front = (toe.compute_width_shares(each) for each in (positions, back, front))
+    collar_positions = (np.median(cutout.row_extents[first_row : last_row + 1], axis=0) - bounds.left) / length
+    back, front = toe.compute_width_shares(collar_positions).tolist()
+    positions = toe.compute_width_shares(positions)
     if not is_boot:
         return width * (positions - min(back, MAX_COLLAR_BACK_POSITION)) - COLLAR_RADIUS
     front = max(front, back + MIN_SHAFT_WIDTH)
     radius = np.clip(width * (front - back) / 2, *SHAFT_RADIUS_RANGE)
     # Only the shaft is fitted to the leg. The toe reaches no further than a low shoe's.
-    toe_scale = np.minimum(width, (width - COLLAR_RADIUS - radius) / np.maximum(1 - front, EPSILON))
+    toe_scale = min(width, (width - COLLAR_RADIUS - radius) / max(1 - front, EPSILON))
     offsets = [-radius - width * (back + 1), -radius, radius, radius + toe_scale * (2 - front)]
     return smooth_sequence(np.interp(positions, [-1, back, front, 2], offsets), 0.04 * length)
 
