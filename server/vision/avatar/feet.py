@@ -1,13 +1,13 @@
 """Finds each foot or shoe in the photo, and the opening through which the leg enters it."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
 import cv2
 import numpy as np
 
 from vision.arrays import FloatArray, Points
 from vision.avatar.figure import Figure
-from vision.avatar.foot_confidence import is_foot_hidden, is_foot_intact
+from vision.avatar.foot_confidence import is_foot_fragment, is_foot_hidden, is_foot_intact
 from vision.avatar.foot_separation import are_feet_abutting, split_abutting_feet
 from vision.avatar.framing import SOLE_Y
 from vision.avatar.landmarks import SHIN_JOINTS, Joint
@@ -23,6 +23,7 @@ FOOT_REACH = 0.24
 BONE_RADIUS = 0.04
 HEEL_DEPTH = 0.12
 SLIVER_RADIUS_PIXELS = 7
+MIN_FOOT_PIXEL_COUNT = 300
 # The colours of the shoe are sampled up to this height, and those of the hem within this distance of the foot.
 TOE_HEIGHT = 0.15
 HEM_REACH = 0.15
@@ -45,6 +46,7 @@ MIN_ANKLE_CHROMA_SHARE = 0.47
 CHROMA_NOISE = 0.01
 # A bare ankle is joined to the leg this far above the shoe or the ankle joint.
 JOIN_LENGTH = 0.05
+MIN_ANKLE_WIDTH = 0.09
 # A row with less than this width in the shoe's own colours is a scrap of a hem or a sock.
 MIN_COLLAR_WIDTH = 0.075
 MIN_SHOE_LIKELIHOOD = 6e-4
@@ -67,6 +69,8 @@ class FootRegion:
     # If false, any skin colour in `mask` is leather.
     has_bare_ankle: bool = False
     cuff: FloatArray | None = None  # (2,): left and right x of the trouser leg that ends on the foot
+    # What shows of a foot that is not intact, with the row on which the hem meets it as its opening.
+    fragment: "FootRegion | None" = None
 
     def exclude_leather(self, skin: np.ndarray) -> np.ndarray:
         return skin if self.has_bare_ankle else skin & ~dilate_mask(self.mask, SLIVER_RADIUS_PIXELS)
@@ -124,19 +128,24 @@ def _describe_foot(
     figure: Figure, label_map: np.ndarray, mask: np.ndarray, occluders: np.ndarray, side: int
 ) -> FootRegion:
     """`occluders` marks the pixels that may hide a part of the foot."""
-    torso_length = figure.landmarks.torso_length
     ankle, toe = figure.landmarks.get_chain((Joint.ANKLE, Joint.TOE), side)
-    if is_foot_hidden(figure, label_map, mask, side):
-        return FootRegion(np.zeros_like(mask), *place_average_foot(ankle[0], SOLE_Y, side, torso_length))
-
+    hidden = FootRegion(np.zeros_like(mask), *place_average_foot(ankle[0], SOLE_Y, side, figure.landmarks.torso_length))
     points = np.argwhere(mask)[:, ::-1].astype(np.float32)
-    foot = Foot(toe, cv2.convexHull(points[points[:, 1] >= ankle[1]])[:, 0].astype(float))
-    skin = mask & (label_map == Region.SKIN)
+    points = points[points[:, 1] >= ankle[1]]
+    if len(points) < MIN_FOOT_PIXEL_COUNT:
+        return hidden
+
+    foot = Foot(toe, cv2.convexHull(points)[:, 0].astype(float))
+    skin, torso_length = mask & (label_map == Region.SKIN), figure.landmarks.torso_length
     has_bare_ankle = _has_bare_ankle(figure, mask, skin, ankle[1])
     opening = _find_bare_opening(mask, skin, ankle[1], torso_length) if has_bare_ankle else _find_collar(figure, mask)
     cuff = None if has_bare_ankle else _find_cuff(label_map, opening.mean(axis=0), torso_length)
-    is_intact = is_foot_intact(figure, mask, occluders, opening, toe)
-    return FootRegion(mask, ankle, foot, opening if is_intact else None, has_bare_ankle, cuff)
+    region = FootRegion(mask, ankle, foot, opening, has_bare_ankle, cuff)
+    is_hidden = is_foot_hidden(figure, label_map, mask, side)
+    if not is_hidden and is_foot_intact(figure, mask, occluders, opening, toe):
+        return region
+    fragment = region if is_foot_fragment(figure, label_map, mask, occluders, opening, toe) else None
+    return replace(hidden if is_hidden else region, opening=None, fragment=fragment)
 
 
 def _find_cuff(label_map: np.ndarray, opening_centre: Points, torso_length: float) -> FloatArray | None:
@@ -149,11 +158,12 @@ def _find_cuff(label_map: np.ndarray, opening_centre: Points, torso_length: floa
 
 def _has_bare_ankle(figure: Figure, mask: np.ndarray, skin: np.ndarray, ankle_y: float) -> bool:
     top, torso_length = Box.from_mask(mask).top, figure.landmarks.torso_length
-    opening_end = top + round(OPENING_DEPTH * torso_length)
-    # The sides of a low-cut shoe may reach the hem beside a bare instep.
-    left, right = np.median(find_row_extents(mask)[top:opening_end], axis=0)
-    middle = (slice(opening_end), slice(round((3 * left + right) / 4), round((left + 3 * right) / 4) + 1))
-    if skin[middle].sum() <= MIN_SKIN_SHARE * mask[middle].sum():
+    depth = round(OPENING_DEPTH * torso_length)
+    opening_end = top + depth
+    # The corner of a hem or a strap may lie across the first rows.
+    is_open = any(_is_middle_bare(mask[row : row + depth], skin[row : row + depth]) for row in (top, opening_end))
+    # A wedge of skin between a slanted hem and a shoe is too narrow to join a leg to.
+    if not is_open or skin.sum(axis=1).max() < MIN_ANKLE_WIDTH * torso_length:
         return False
     chroma, face_chroma = (np.median(figure.relative_chroma[each], axis=0) for each in (skin, figure.face))
     # In a dim or muted photo, parsing takes a grey boot or black tights for skin.
@@ -165,12 +175,22 @@ def _has_bare_ankle(figure: Figure, mask: np.ndarray, skin: np.ndarray, ankle_y:
     return bool(not is_grey and (np.median(widths) < max_width or is_long or is_tapered))
 
 
+def _is_middle_bare(mask: np.ndarray, skin: np.ndarray) -> bool:
+    """The sides of a low-cut shoe may reach the hem beside a bare instep."""
+    if not mask.any():
+        return False
+    left, right = np.median(find_row_extents(mask), axis=0)
+    middle = slice(round((3 * left + right) / 4), round((left + 3 * right) / 4) + 1)
+    return bool(skin[:, middle].sum() > MIN_SKIN_SHARE * mask[:, middle].sum())
+
+
 def _find_bare_opening(mask: np.ndarray, skin: np.ndarray, ankle_y: float, torso_length: float) -> Points:
     """Return the row of skin just above the shoe, the sock or the ankle joint."""
     top, join_length = Box.from_mask(mask).top, round(JOIN_LENGTH * torso_length)
     shoe_rows = np.flatnonzero(2 * skin.sum(axis=1) < mask.sum(axis=1))
     shoe_y = shoe_rows[shoe_rows > top + join_length].min(initial=round(ankle_y))
     row = max(shoe_y - join_length, top + join_length // 2)
+    row += np.argmax(mask[row:].sum(axis=1) >= MIN_ANKLE_WIDTH * torso_length)
     return np.column_stack([find_row_extents(mask)[row], [row, row]])
 
 

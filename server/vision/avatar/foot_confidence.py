@@ -45,6 +45,14 @@ INTACT_RANGES = {
     "free_share": (0.88, 1.0),
     "edge_share": (0.7, 1.0),
 }
+FRAGMENT_RANGES = {
+    "height": (0.11, 0.7),
+    "width": (0.12, 0.55),
+    "toe_distance": (0.0, 0.09),
+    "solidity": (0.7, 1.0),
+    "free_share": (0.8, 1.0),
+    "edge_share": (0.6, 1.0),
+}
 
 
 def is_foot_hidden(figure: Figure, label_map: np.ndarray, mask: np.ndarray, side: int) -> bool:
@@ -63,6 +71,14 @@ def is_foot_intact(figure: Figure, mask: np.ndarray, occluders: np.ndarray, open
     """Return whether `mask` has the shape of one whole foot below `opening`."""
     measures = _measure_foot(figure, mask, occluders, opening, toe)
     return all(low <= getattr(measures, name) <= high for name, (low, high) in INTACT_RANGES.items())
+
+
+def is_foot_fragment(
+    figure: Figure, label_map: np.ndarray, mask: np.ndarray, occluders: np.ndarray, opening: Points, toe: Points
+) -> bool:
+    """Return whether `mask` is the front of one foot, of which only the lower garment hides the rest."""
+    measures = _measure_foot(figure, mask, occluders & (label_map != Region.LOWER), opening, toe)
+    return all(low <= getattr(measures, name) <= high for name, (low, high) in FRAGMENT_RANGES.items())
 
 
 def _measure_foot(

@@ -11,22 +11,16 @@ from vision.body.shape import Limb
 from vision.layer import Box, Layer, composite_layers
 from vision.raster import (
     blur_image,
-    fill_convex_hull,
-    fill_unknown,
-    open_mask,
     sample_image,
     smooth_outline,
     smoothstep,
 )
 from vision.warp.ankle import measure_leg_on_rows
 
-# A hem that rests on a low shoe hides its tongue and collar. What it leaves is stretched to this height.
-LOW_SHOE_HEIGHT_PIXELS = 68
-MIN_BOOT_HEIGHT_PIXELS = 84
+# From a shoe with a tongue to a boot with a level top.
+BOOT_HEIGHT_RANGE_PIXELS = (76, 92)
 # The share of a foot's height, from the top, that is deformed to meet the leg.
 DEFORMED_SHARE = 0.8
-# A gap with this radius between the toe and the heel is the arch of a high heel.
-MIN_ARCH_RADIUS_PIXELS = 6
 ANKLE_FADE_DEPTH = 12
 TONGUE_DEPTH = 14
 # Below the join, a bare ankle may leave the leg's outline along a parabola, by this many columns per squared row.
@@ -64,35 +58,13 @@ SOLE_LINE_START_SHARES = (0.75, 0.95)
 def join_foot_to_leg(foot: FootCutout, leg: Limb, leg_layer: Layer) -> Layer:
     """Return a layer that is drawn over `leg_layer`."""
     if foot.has_bare_ankle:
-        layer = _shade_outline(_match_skin_colour(_fit_width(foot, leg, radius_scale=1), leg_layer))
+        layer = _shade_outline(_match_skin_colour(_fit_width(foot, leg, radius_scale=1), leg_layer, foot.skin_colour))
         return layer.apply_mask(_draw_ankle_fade(leg, layer.box))
-    layer = _fit_width(replace(foot, layer=_restore_height(foot.layer)), leg, COLLAR_RADIUS)
-    layer = _shade_outline(_fill_sides(layer) if foot.layer.box.shape[0] < LOW_SHOE_HEIGHT_PIXELS else layer)
+    layer = _shade_outline(_fit_width(foot, leg, COLLAR_RADIUS))
     collar = _draw_collar(foot, leg, layer.box)
     roll = 1 - blur_image(np.pad(collar, ((1, 0), (0, 0))), COLLAR_ROLL_SIGMA_PIXELS)[1:]
     colour = layer.colour * (1 - COLLAR_ROLL_DARKENING * roll[..., None])
     return _add_collar_shadow(Layer.from_colour(colour, layer.alpha * collar, layer.box), leg)
-
-
-def _restore_height(shoe: Layer) -> Layer:
-    box = replace(shoe.box, top=min(shoe.box.top, shoe.box.bottom - LOW_SHOE_HEIGHT_PIXELS))
-    points = box.create_grid()
-    shares = np.maximum(1 - (points[..., 1] - box.top) / (DEFORMED_SHARE * box.shape[0]), 0)
-    points[..., 1] += shares**2 * (shoe.box.top - box.top)
-    return Layer(sample_image(shoe.pixels, points - shoe.box.origin), box)
-
-
-def _fill_sides(shoe: Layer) -> Layer:
-    """Make the upper part of `shoe` convex. Stretching deepens its waist, and narrowing splays its heel."""
-    is_solid = shoe.alpha > 0.9
-    is_enclosed = (
-        np.logical_or.accumulate(is_solid, axis=1) & np.logical_or.accumulate(is_solid[:, ::-1], axis=1)[:, ::-1]
-    )
-    if open_mask(is_enclosed & ~is_solid, MIN_ARCH_RADIUS_PIXELS).any():
-        return shoe
-    is_upper = np.arange(len(is_solid))[:, None] < DEFORMED_SHARE * len(is_solid)
-    alpha = np.maximum(shoe.alpha, smooth_outline(fill_convex_hull(is_solid & is_upper)))
-    return Layer.from_colour(fill_unknown(shoe.colour, is_solid), alpha, shoe.box)
 
 
 def _fit_width(foot: FootCutout, leg: Limb, radius_scale: float) -> Layer:
@@ -112,7 +84,7 @@ def _fit_width(foot: FootCutout, leg: Limb, radius_scale: float) -> Layer:
     return Layer(sample_image(foot.layer.pixels, points - source_box.origin), box)
 
 
-def _match_skin_colour(foot: Layer, leg: Layer) -> Layer:
+def _match_skin_colour(foot: Layer, leg: Layer, skin_colour: FloatArray | None) -> Layer:
     """Give the skin of `foot` the colour of `leg`. A foot near the floor, or from another place, has other light."""
     ankle_box = replace(foot.box, bottom=foot.box.top + JOIN_DEPTH_PIXELS)
     ankles = [layer.crop_to(ankle_box) for layer in (foot, leg)]
@@ -120,6 +92,9 @@ def _match_skin_colour(foot: Layer, leg: Layer) -> Layer:
     if not is_overlap.any():
         return foot
     foot_colour, leg_colour = (convert_to_log(np.median(ankle.colour[is_overlap], axis=0)) for ankle in ankles)
+    if skin_colour is not None:
+        # A strap or the shadow of a hem may lie across the ankle.
+        foot_colour = min(foot_colour, convert_to_log(skin_colour), key=lambda each: np.abs(each - leg_colour).sum())
     log_colours = convert_to_log(foot.colour)
     is_skin = smoothstep(*SKIN_DISTANCE_RANGE, blur_image(np.ptp(log_colours - foot_colour, axis=2), 1))
     shares = is_skin * np.linspace(1, TOE_CORRECTION_SHARE, len(is_skin))[:, None]
@@ -154,10 +129,10 @@ def _draw_collar(foot: FootCutout, leg: Limb, box: Box) -> Mask:
     centre_x, radius = measure_leg_on_rows(leg, box.top)
     columns, rows = np.moveaxis(box.create_grid(), -1, 0)
     offsets = (columns - centre_x) / radius
-    if foot.layer.box.shape[0] > MIN_BOOT_HEIGHT_PIXELS:
-        drops = BOOT_TOP_SAG * np.maximum(1 - offsets**2, 0)
-    else:
-        drops = COLLAR_DROP * smoothstep(*TONGUE_EDGE_RANGE, np.abs(offsets - TONGUE_SHIFT * foot.turnout))
+    drops = COLLAR_DROP * smoothstep(*TONGUE_EDGE_RANGE, np.abs(offsets - TONGUE_SHIFT * foot.turnout))
+    drops += smoothstep(*BOOT_HEIGHT_RANGE_PIXELS, box.shape[0]) * (
+        BOOT_TOP_SAG * np.maximum(1 - offsets**2, 0) - drops
+    )
     slopes = np.interp(foot.turnout * np.sign(offsets), (0, 0.6), (HEEL_SLOPE, TOE_SLOPE))
     drops += slopes * np.maximum(np.abs(offsets) - 1, 0)
     return smooth_outline(rows > box.top + 1 + radius * drops)

@@ -2,25 +2,31 @@
 
 from dataclasses import dataclass, replace
 
-import cv2
 import numpy as np
 
 from vision.arrays import FloatArray
 from vision.avatar.cloth_outline import select_rows
 from vision.avatar.extraction import extract_part
+from vision.avatar.foot_completion import MAX_TOE_CAP_HEIGHT, add_instep, complete_shoe, is_pale_skin
+from vision.avatar.foot_outline import remove_cords, remove_floor_shadow
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
 from vision.body.shape import OUTWARD_SIGNS, Limb
 from vision.garment.outline import find_row_extents
 from vision.layer import CANVAS, Box, Layer
-from vision.raster import dilate_mask, fill_polygon, keep_seeded_components, open_mask, smooth_outline
+from vision.raster import (
+    dilate_mask,
+    keep_seeded_components,
+    smooth_outline,
+)
 from vision.warp.ankle import measure_leg_on_rows
 
-# Within this height above the lowest pixel, whatever is narrower than a toe is a shadow on the floor.
-SOLE_HEIGHT = 0.07
-MIN_TOE_RADIUS = 0.04
-OUTLINE_SMOOTHING_PIXELS = 2.0
+OUTLINE_SMOOTHING_PIXELS = 1.3
 NOTCH_DEPTH_PIXELS = 5
+HEM_CONTACT_PIXELS = 4
+# Toes show in an open shoe. A shoe with more pink in it is pink itself.
+MAX_TOE_YELLOWNESS = 0.4
+OPEN_SKIN_SHARE_RANGE = (0.1, 0.7)
 # The foot is fitted to the leg this far below its opening.
 JOIN_DEPTH_PIXELS = 7
 
@@ -30,6 +36,8 @@ class FootCutout:
     layer: Layer  # its top row is the opening through which the leg enters
     turnout: float
     has_bare_ankle: bool
+    added_height: int = 0  # in pixels, of the part that a hem hides in the photo
+    skin_colour: FloatArray | None = None  # sRGB of all the photographed skin, if the ankle is bare
 
     def measure_edges(self, depth: int) -> FloatArray:
         """Return the left and right x of the outline, about `depth` rows below the opening."""
@@ -54,7 +62,7 @@ class FootCutout:
 
 def build_photographed_foot(subject: Subject, side: int) -> Layer:
     """Return the foot as it shows below the photographed clothes."""
-    region, torso_length = subject.measurement.feet[side], subject.measurement.shape.torso_length
+    region = subject.measurement.feet[side]
     # A hem may leave too little of a shoe for a foot region, or cut a piece off it.
     left, right = subject.measurement.feet
     is_own_side = (np.arange(CANVAS.right) > (left.ankle[0] + right.ankle[0]) / 2) == side
@@ -64,35 +72,43 @@ def build_photographed_foot(subject: Subject, side: int) -> Layer:
     else:
         is_collar = select_rows(bottom=region.ankle[1]) | dilate_mask(subject.label_map == Region.LOWER, 1)
         pieces = keep_seeded_components(keep_seeded_components(pieces, dilate_mask(region.mask, 1)), is_collar)
-        mask = _remove_floor_shadow(region.mask, torso_length) | pieces
+        mask = remove_floor_shadow(subject, region.mask) | pieces
     return extract_part(subject.person, mask, dilate_mask(mask, 2) & subject.figure.silhouette)
 
 
 def cut_out_foot(subject: Subject, side: int) -> FootCutout | None:
-    """Return None unless the foot is intact."""
+    """Return the foot, completed where a hem hides it; None if too little of it shows."""
     region, torso_length = subject.measurement.feet[side], subject.measurement.shape.torso_length
+    is_fragment, region = region.fragment is not None, region.fragment or region
     if region.opening is None:
         return None
-    mask, top = _remove_floor_shadow(region.mask, torso_length), round(region.opening[0, 1])
-    if not region.has_bare_ankle:
-        mask |= _select_hidden_upper(mask, top) & (subject.label_map == Region.LOWER)
-    # Fill the notches that the old hem leaves.
-    mask[top - NOTCH_DEPTH_PIXELS : top + NOTCH_DEPTH_PIXELS] |= mask[top + NOTCH_DEPTH_PIXELS]
+    mask, top = remove_cords(remove_floor_shadow(subject, region.mask)), round(region.opening[0, 1])
+    if region.has_bare_ankle:
+        # Fill the notches that the old hem leaves.
+        mask[top - NOTCH_DEPTH_PIXELS : top + NOTCH_DEPTH_PIXELS] |= mask[top + NOTCH_DEPTH_PIXELS]
     layer = extract_part(subject.person, region.mask, dilate_mask(mask, 2))
     alpha = smooth_outline(mask, OUTLINE_SMOOTHING_PIXELS)
     alpha[:top] = 0
     layer = layer.apply_mask(alpha[layer.box.get_slices(CANVAS)]).trim_margins()
-    return FootCutout(layer, region.measure_turnout(torso_length), region.has_bare_ankle)
+    turnout = region.measure_turnout(torso_length)
+    colours, is_skin = subject.photo[mask] / 255, subject.label_map[mask] == Region.SKIN
+    is_short = layer.box.shape[0] < MAX_TOE_CAP_HEIGHT * torso_length
+    if region.has_bare_ankle and not (is_short and is_fragment):
+        return FootCutout(layer, turnout, has_bare_ankle=True, skin_colour=np.median(colours[is_skin], axis=0))
+
+    hem = dilate_mask(subject.label_map == Region.LOWER, HEM_CONTACT_PIXELS)
+    hem |= select_rows(bottom=top + HEM_CONTACT_PIXELS)
+    shoe = complete_shoe(layer, hem, _locate_collar(layer, subject.measurement.shape.legs[side]), torso_length)
+    is_skin |= is_pale_skin(colours, MAX_TOE_YELLOWNESS)
+    shows_toes = OPEN_SKIN_SHARE_RANGE[0] < is_skin.mean() < OPEN_SKIN_SHARE_RANGE[1]
+    is_open = bool(is_short and (region.has_bare_ankle or shows_toes))
+    if is_open:
+        shoe = add_instep(layer, shoe, np.median(colours[is_skin], axis=0))
+    return FootCutout(shoe, turnout, is_open, added_height=layer.box.top - shoe.box.top)
 
 
-def _select_hidden_upper(mask: np.ndarray, top: int) -> np.ndarray:
-    """Return the convex hull of the shoe below row `top`, into which a slanted hem may have cut."""
-    points = np.argwhere(mask[top:])[:, ::-1] + (0, top)
-    return fill_polygon(cv2.convexHull(points.astype(np.float32))[:, 0].astype(float), mask.shape) > 0.5
-
-
-def _remove_floor_shadow(mask: np.ndarray, torso_length: float) -> np.ndarray:
-    above_sole = mask & (np.arange(len(mask))[:, None] < Box.from_mask(mask).bottom - SOLE_HEIGHT * torso_length)
-    thick_parts = open_mask(mask, MIN_TOE_RADIUS * torso_length)
-    # A stiletto is narrow too, but it starts higher up.
-    return thick_parts | above_sole | keep_seeded_components(mask & ~dilate_mask(thick_parts, 1), above_sole)
+def _locate_collar(shoe: Layer, leg: Limb) -> FloatArray:
+    """Return the left and right x of `leg`, moved over `shoe` if its landmarks put it beside it."""
+    centre_x, radius = measure_leg_on_rows(leg, shoe.box.top)
+    centre_x = np.clip(centre_x, shoe.box.left + radius / 2, shoe.box.right - radius / 2)
+    return np.asarray(centre_x + radius * np.array([-1, 1]))

@@ -6,7 +6,8 @@ from dataclasses import replace
 import numpy as np
 
 from vision.arrays import FloatArray
-from vision.avatar.foot_layers import FootCutout
+from vision.avatar.foot_completion import MAX_TOE_CAP_HEIGHT, is_pale_skin
+from vision.avatar.foot_layers import JOIN_DEPTH_PIXELS, FootCutout
 from vision.avatar.foot_model import FootKind, render_model_foot
 from vision.avatar.regions import Region
 from vision.avatar.sandal import add_sandal
@@ -14,19 +15,24 @@ from vision.avatar.skin_tone import SkinTone, convert_from_log, convert_to_log
 from vision.avatar.subject import Subject
 from vision.body.shape import OUTWARD_SIGNS, SIDES, BodyShape, Foot
 from vision.geometry import EPSILON, compute_angle
-from vision.layer import Box
-from vision.raster import smoothstep
+from vision.layer import Box, Layer
+from vision.raster import sample_image, smoothstep
 
 MAX_PAIR_SOLE_STEP = 0.1
 MIN_BOOT_HEIGHT = 0.48
 # A wider foot is turned out, and is seen from the side.
 MAX_FRONTAL_WIDTH = 0.36
 MAX_TURNED_WIDTH = 0.44
+# Of a moved foot beside its ankle: at the heel, and at a turned toe.
+MAX_REACHES = (0.08, 0.17)
+MAX_ROW_WIDTH = 0.28
+MIN_REACH_SHARE = 0.5
+# Between the heights at which the hems meet the two shoes of a pair.
+MAX_PAIR_HEIGHT_DIFFERENCE_PIXELS = 10
 # The rear of a turned foot is this far to the side of its lowest point.
 REAR_DISTANCE = MAX_FRONTAL_WIDTH / 2
 MAX_HEEL_LIFT = 0.15
 MAX_STRAIGHT_TURNOUT = 0.5
-MIN_MOVABLE_HEIGHT_PIXELS = 50
 MAX_MOVABLE_TILT_RADIANS = np.radians(15)
 TOE_HEIGHT = 0.13
 # Of both feet together. What is wider on the floor is a hem.
@@ -34,8 +40,6 @@ MAX_TOES_WIDTH = 0.62
 # Differences in log colour from the skin tone, below which a pixel is skin: in chromaticity and in luminance.
 MAX_SKIN_CHROMA_DISTANCE = 0.3
 MAX_SKIN_LUMINANCE_DISTANCE = 0.6
-# Red minus green in sRGB, and green minus blue per that difference.
-PALE_SKIN_REDNESS_RANGE = (0.08, 0.26)
 MAX_PALE_SKIN_YELLOWNESS = 0.6
 # Shares of skin in the toes.
 MIN_SANDAL_SKIN_SHARE = 0.3
@@ -67,6 +71,14 @@ def is_matching_pair(shape: BodyShape) -> bool:
     return bool(sole_step < MAX_PAIR_SOLE_STEP * shape.torso_length and width < MAX_TURNED_WIDTH * shape.torso_length)
 
 
+def are_alike(left: FootCutout, right: FootCutout) -> bool:
+    """Return whether the two look like a pair. They do not if one has lost a strap or a sock to its hem."""
+    if left.has_bare_ankle or right.has_bare_ankle:
+        return left.has_bare_ankle == right.has_bare_ankle
+    visible_heights = [foot.layer.box.shape[0] - foot.added_height for foot in (left, right)]
+    return bool(np.ptp(visible_heights) < MAX_PAIR_HEIGHT_DIFFERENCE_PIXELS)
+
+
 def _lacks_heel(foot: Foot, torso_length: float) -> bool:
     """Return whether a turned foot stands on its toe alone, as when its heel was lost to the backdrop."""
     columns, rows = foot.outline.T
@@ -84,11 +96,27 @@ def measure_boot_height(subject: Subject) -> float | None:
 
 def select_movable_foot(subject: Subject, own_feet: Sequence[FootCutout | None]) -> FootCutout | None:
     """Return the one of `own_feet` that best suits another leg."""
-    movable_feet = [
-        _assign_side(foot, side) for side in SIDES if (foot := own_feet[side]) and _is_movable(subject, foot, side)
-    ]
-    # In a stride, the nearer foot is flat on the floor.
-    return max(movable_feet, key=lambda foot: foot.layer.box.bottom, default=None)
+    feet = {side: foot for side in SIDES if (foot := own_feet[side])}
+    if not feet:
+        return None
+    side = max(feet, key=lambda side: _rank_foot(subject, feet[side], side))
+    return _assign_side(_limit_width(feet[side], subject.measurement.shape.torso_length), side)
+
+
+def _limit_width(foot: FootCutout, torso_length: float) -> FootCutout:
+    """Narrow a foot that is seen from the side, or that is large because it is near the camera."""
+    box, edges = foot.layer.box, foot.measure_edges(JOIN_DEPTH_PIXELS)
+    reaches = np.maximum([edges[0] - box.left, box.right - edges[1]], 1)
+    toe_shares = np.clip(foot.turnout * np.array(OUTWARD_SIGNS), 0, 1)
+    max_reaches = np.interp(toe_shares, (0, 1), MAX_REACHES) * torso_length
+    excess = max(foot.layer.alpha.sum(axis=1).max() - MAX_ROW_WIDTH * torso_length, 0)
+    narrowed = np.minimum(max_reaches, reaches * max(1 - excess / reaches.sum(), MIN_REACH_SHARE))
+    if box.shape[1] < MAX_ROW_WIDTH * torso_length or (narrowed == reaches).all():
+        return foot
+    points = box.create_grid()
+    ends = edges + narrowed * OUTWARD_SIGNS, edges + (reaches + 1) * OUTWARD_SIGNS
+    points[..., 0] = np.interp(points[..., 0], *([left, *edges, right] for left, right in ends))
+    return replace(foot, layer=Layer(sample_image(foot.layer.pixels, points - box.origin), box).trim_margins())
 
 
 def _assign_side(foot: FootCutout, side: int) -> FootCutout:
@@ -98,15 +126,19 @@ def _assign_side(foot: FootCutout, side: int) -> FootCutout:
     return replace(foot, turnout=OUTWARD_SIGNS[side] * max(abs(foot.turnout), EPSILON))
 
 
-def _is_movable(subject: Subject, foot: FootCutout, side: int) -> bool:
-    """Return whether `foot` is whole, upright and not seen from the side."""
-    shape = subject.measurement.shape
+def _rank_foot(subject: Subject, foot: FootCutout, side: int) -> tuple[bool, bool, bool, int]:
+    """Prefer a foot that shows more than its toe, then a whole one, then an upright one seen from the front."""
+    shape, region = subject.measurement.shape, subject.measurement.feet[side]
     _, knee, ankle = shape.legs[side].joints
-    height, width = foot.layer.box.shape
-    return bool(
-        width < MAX_FRONTAL_WIDTH * shape.torso_length
-        and height > MIN_MOVABLE_HEIGHT_PIXELS
-        and abs(compute_angle(ankle - knee)) < MAX_MOVABLE_TILT_RADIANS
+    shows_instep = foot.layer.box.shape[0] - foot.added_height > MAX_TOE_CAP_HEIGHT * shape.torso_length
+    is_frontal = foot.layer.box.shape[1] < MAX_FRONTAL_WIDTH * shape.torso_length
+    is_upright = abs(compute_angle(ankle - knee)) < MAX_MOVABLE_TILT_RADIANS
+    # In a stride, the nearer foot is flat on the floor.
+    return (
+        shows_instep or foot.has_bare_ankle,
+        region.fragment is None,
+        bool(is_frontal and is_upright),
+        foot.layer.box.bottom,
     )
 
 
@@ -121,7 +153,7 @@ def create_model_foot(subject: Subject, tone: SkinTone) -> FootCutout:
     is_skin &= np.abs(differences.mean(axis=1)) < MAX_SKIN_LUMINANCE_DISTANCE
     nearer_foot = max(regions, key=lambda region: (region.mask.any(), region.foot.outline[:, 1].max()))
     # Without a bare ankle, toes in the skin's colour are tan leather, unless most of them are pale.
-    is_pale = _is_pale_skin(colours)
+    is_pale = is_pale_skin(colours, MAX_PALE_SKIN_YELLOWNESS)
     is_skin = is_skin & nearer_foot.has_bare_ankle | is_pale & (is_pale.sum() > MIN_PALE_SKIN_SHARE * len(colours))
     is_open = is_skin | (subject.label_map[toes] == Region.SKIN) & nearer_foot.has_bare_ankle
     skin_share, open_share = (each.sum() / max(len(colours), 1) for each in (is_skin, is_open))
@@ -136,14 +168,6 @@ def create_model_foot(subject: Subject, tone: SkinTone) -> FootCutout:
         colour = _estimate_shoe_colour(colours[~is_skin])
         layer = add_sandal(layer, TAN if colour is WHITE else colour)
     return FootCutout(layer, turnout=-1, has_bare_ankle=True)
-
-
-def _is_pale_skin(colours: FloatArray) -> np.ndarray:
-    """Pale toes are pinker than the face, and than beige or tan leather. `colours` is (n, 3)."""
-    redness, yellowness = -np.diff(colours, axis=1).T
-    is_pink = (redness > PALE_SKIN_REDNESS_RANGE[0]) & (redness < PALE_SKIN_REDNESS_RANGE[1])
-    is_pink &= (yellowness > 0) & (yellowness < MAX_PALE_SKIN_YELLOWNESS * redness)
-    return np.asarray(is_pink & (colours.mean(axis=1) > MAX_LEATHER_LUMINANCE))
 
 
 def _select_toes(subject: Subject) -> np.ndarray:

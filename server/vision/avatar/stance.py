@@ -1,15 +1,16 @@
 """Builds the legs and feet on which a person stands once the lower garment is replaced.
 
-Crossed, striding and hidden legs are redrawn straight, and standing ones are only adjusted. A foot that is not
-intact gets a substitute.
+Crossed, striding and hidden legs are redrawn straight, and standing ones are only adjusted. Unless both feet are
+intact, the better one stands on both legs, and the foot model only if neither shows.
 """
 
 import numpy as np
 
 from vision.avatar.boot_shaft import add_boot_shaft
 from vision.avatar.foot_joining import join_foot_to_leg
-from vision.avatar.foot_layers import FootCutout, cut_out_foot
+from vision.avatar.foot_layers import JOIN_DEPTH_PIXELS, FootCutout, cut_out_foot
 from vision.avatar.foot_substitution import (
+    are_alike,
     create_model_foot,
     is_matching_pair,
     measure_boot_height,
@@ -26,6 +27,7 @@ from vision.body.shape import SIDES, BodyShape
 
 # Along the leg.
 SHIN_POSITION = 0.8
+MIN_FOOT_GAP_PIXELS = 4
 
 
 def build_stance(subject: Subject, tone: SkinTone, photographed_legs: tuple[SkinPart, ...]) -> Stance:
@@ -34,21 +36,22 @@ def build_stance(subject: Subject, tone: SkinTone, photographed_legs: tuple[Skin
     movable_foot = select_movable_foot(subject, own_feet)
     substitute = movable_foot or create_model_foot(subject, tone)
 
+    min_ankle_gap = 2 * _measure_inner_reach(substitute) + MIN_FOOT_GAP_PIXELS
     if _are_ankles_located(subject) and is_standing(photographed):
-        shape = adjust_standing_legs(photographed)
+        shape = adjust_standing_legs(photographed, min_ankle_gap)
         moved_sides = () if shape is photographed else SIDES
         legs = tuple(
             move_leg(photographed_legs[side], photographed.legs[side], shape.legs[side]) for side in moved_sides
         )
         # Unless both feet are usable, one substitute stands on both legs.
-        keeps_both = all(own_feet) and (movable_foot is None or is_matching_pair(photographed))
+        keeps_both = _is_usable_pair(subject, *own_feet)
         shifts = np.round([shape.feet[side].toe - photographed.feet[side].toe for side in SIDES]).astype(int).tolist()
         feet = [
             foot.translate(*shift) if foot and keeps_both else None
             for foot, shift in zip(own_feet, shifts, strict=True)
         ]
     else:
-        shape, feet = straighten_legs(photographed), [None, None]
+        shape, feet = straighten_legs(photographed, min_ankle_gap), [None, None]
         legs = tuple(_synthesize_leg(subject, shape, tone, side) for side in SIDES)
     layers = [
         join_foot_to_leg(feet[side] or _place_foot(substitute, shape, side), shape.legs[side], part.layer)
@@ -66,6 +69,18 @@ def _are_ankles_located(subject: Subject) -> bool:
         region.opening is not None or (skin & subject.figure.select_stroke(leg.compute_centres(SHIN_POSITION))).any()
         for region, skin, leg in zip(measurement.feet, measurement.skin.legs, measurement.shape.legs, strict=True)
     )
+
+
+def _is_usable_pair(subject: Subject, left: FootCutout | None, right: FootCutout | None) -> bool:
+    if left is None or right is None or any(region.fragment for region in subject.measurement.feet):
+        return False
+    return is_matching_pair(subject.measurement.shape) and are_alike(left, right)
+
+
+def _measure_inner_reach(foot: FootCutout) -> float:
+    """Return how far `foot` extends from the middle of its ankle towards the other foot, in pixels."""
+    foot = foot.turn_outwards(0)
+    return float(foot.layer.box.right - foot.measure_edges(JOIN_DEPTH_PIXELS).mean())
 
 
 def _place_foot(foot: FootCutout, shape: BodyShape, side: int) -> FootCutout:

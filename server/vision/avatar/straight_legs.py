@@ -45,20 +45,21 @@ def is_standing(shape: BodyShape) -> bool:
     )
 
 
-def straighten_legs(shape: BodyShape) -> BodyShape:
+def straighten_legs(shape: BodyShape, min_ankle_gap: float = 0) -> BodyShape:
     """Return `shape` with its feet under its centre of mass, on the floor line of the nearer foot."""
     sole_y = max(foot.outline[:, 1].max() for foot in shape.feet)
     midline_x = (2 * shape.hip_centre[0] + shape.shoulder_centre[0]) / 3
     legs, feet = [], []
     for side in SIDES:
-        ankle_x = midline_x + ANKLE_SPREAD * (shape.legs[side].joints[0, 0] - shape.hip_centre[0])
+        spread = ANKLE_SPREAD * abs(shape.legs[side].joints[0, 0] - shape.hip_centre[0])
+        ankle_x = midline_x + OUTWARD_SIGNS[side] * max(spread, min_ankle_gap / 2)
         ankle, foot = place_average_foot(ankle_x, sole_y, side, shape.torso_length)
         legs.append(_create_straight_leg(shape, ankle, side))
         feet.append(foot)
     return replace(shape, legs=tuple(legs), feet=tuple(feet), row_edges=_follow_legs(shape, legs))
 
 
-def adjust_standing_legs(shape: BodyShape) -> BodyShape:
+def adjust_standing_legs(shape: BodyShape, min_ankle_gap: float = 0) -> BodyShape:
     """Bring the feet under the hips and onto one floor line, and straighten a bowed knee.
 
     Return `shape` itself if no joint has to move.
@@ -66,7 +67,7 @@ def adjust_standing_legs(shape: BodyShape) -> BodyShape:
     ankle_columns = np.array([leg.joints[2, 0] for leg in shape.legs])
     hip_gap = shape.legs[1].joints[0, 0] - shape.legs[0].joints[0, 0]
     gap = np.clip(np.ptp(ankle_columns), *np.multiply(ANKLE_GAP_PER_HIP_GAP, hip_gap))
-    gap = max(gap, MIN_PARTED_ANKLE_GAP * shape.torso_length)
+    gap = max(gap, MIN_PARTED_ANKLE_GAP * shape.torso_length, min_ankle_gap)
     max_offset = MAX_STANCE_OFFSET * shape.torso_length
     centre_x = shape.hip_centre[0] + np.clip(ankle_columns.mean() - shape.hip_centre[0], -max_offset, max_offset)
     sole_rows = np.array([foot.outline[:, 1].max() for foot in shape.feet])

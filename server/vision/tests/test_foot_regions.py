@@ -50,6 +50,24 @@ def test_shoe_that_a_hem_half_covers_is_not_intact():
     assert find_left_foot(TROUSER_LEG, SHOE, hem).opening is None
 
 
+def test_toe_below_a_wide_hem_is_a_fragment():
+    hem = ([(280, 800), (360, 800), (360, 935), (280, 935)], Region.LOWER, DENIM)
+
+    assert find_left_foot(TROUSER_LEG, SHOE, hem).fragment.opening[0, 1] == pytest.approx(936, abs=3)
+
+
+def test_rim_of_a_sole_is_not_a_fragment():
+    hem = ([(280, 800), (360, 800), (360, 958), (280, 958)], Region.LOWER, DENIM)
+
+    assert find_left_foot(TROUSER_LEG, SHOE, hem).fragment is None
+
+
+def test_wedge_of_skin_below_a_hem_is_not_a_bare_ankle():
+    wedge = ([(322, 878), (338, 878), (338, 900), (322, 900)], Region.SKIN, SKIN)
+
+    assert not find_left_foot(TROUSER_LEG, wedge, SHOE).has_bare_ankle
+
+
 def test_shoes_that_touch_are_intact():
     assert find_left_foot(TROUSER_LEG, TOUCHING_SHOE).opening is not None
 

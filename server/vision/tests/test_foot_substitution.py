@@ -7,11 +7,12 @@ from training.limbs.train_feet import TEXTURE_BOX, average_feet
 from vision.avatar.boot_shaft import add_boot_shaft
 from vision.avatar.foot_layers import cut_out_foot
 from vision.avatar.foot_model import FootKind
-from vision.avatar.foot_substitution import create_model_foot, is_matching_pair, select_movable_foot
+from vision.avatar.foot_substitution import are_alike, create_model_foot, is_matching_pair, select_movable_foot
 from vision.avatar.skin_tone import AVERAGE_SHADING_RESPONSE, SkinTone, convert_to_log
 from vision.body.shape import Foot
 from vision.garment.cutout import compute_mean_colour
 from vision.layer import CANVAS, Box, Layer
+from vision.raster import resize_image
 from vision.tests.sample_subjects import load_subject, paint_subject
 
 SKIN = np.array([170, 120, 90])
@@ -93,12 +94,31 @@ def test_averaging_keeps_a_seam_that_lies_on_different_rows():
     assert texture[80, 70, 0] < 0.65
 
 
-def test_foot_that_is_seen_from_the_side_does_not_replace_the_other():
-    subject = load_subject("figure_1")
-    foot = cut_out_foot(subject, 0)
-    box = replace(foot.layer.box, left=foot.layer.box.right - round(0.4 * subject.measurement.shape.torso_length))
+def widen_foot(foot, width):
+    box = replace(foot.layer.box, left=foot.layer.box.right - width)
+    return replace(foot, layer=Layer(resize_image(foot.layer.pixels, box.shape), box))
 
-    assert select_movable_foot(subject, [replace(foot, layer=foot.layer.crop_to(box)), None]) is None
+
+def test_foot_that_is_seen_from_the_front_is_preferred():
+    subject = load_subject("figure_1")
+    turned = replace(widen_foot(cut_out_foot(subject, 0), 120).translate(0, 10), turnout=-1)
+
+    assert select_movable_foot(subject, [turned, cut_out_foot(subject, 1)]).turnout > 0
+
+
+def test_only_foot_is_narrowed_if_it_is_seen_from_the_side():
+    subject = load_subject("figure_1")
+
+    foot = select_movable_foot(subject, [widen_foot(cut_out_foot(subject, 0), 130), None])
+
+    assert foot.layer.box.shape[1] < 105
+
+
+@pytest.mark.parametrize(("added_height", "expected"), [(3, True), (20, False)])
+def test_shoes_are_alike_only_if_the_hems_hide_as_much_of_each(added_height, expected):
+    shoe = replace(cut_out_foot(load_subject("figure_1"), 0), has_bare_ankle=False, added_height=0)
+
+    assert are_alike(shoe, replace(shoe, added_height=added_height)) == expected
 
 
 def test_pink_toes_below_a_hem_stay_bare():

@@ -85,3 +85,9 @@ def test_photographed_leg_follows_its_moved_knee():
     row = round(leg.joints[1, 1])
     before, after = (np.flatnonzero(each.crop_to(CANVAS).alpha[row] > 0.5) for each in (body.legs[0].layer, layer))
     assert after.mean() - before.mean() == pytest.approx(19, abs=2)
+
+
+def test_straightened_legs_leave_room_for_wide_shoes():
+    left, right = straighten_legs(load_avatar("figure_1").body.shape, min_ankle_gap=130).legs
+
+    assert right.joints[2, 0] - left.joints[2, 0] == pytest.approx(130)
