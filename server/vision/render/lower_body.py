@@ -27,8 +27,8 @@ SHIN_FADE_LENGTH = 0.1
 SHIN_RELEASE_RATE = 0.006
 MAX_SLIVER_PIXELS = 2.5
 LEG_FADE_PIXELS = 8
-# The width of a trouser leg is measured this far above its hem.
-CUFF_HEIGHT = 0.03
+# The width of a trouser leg is measured this far above its hem, clear of the arch over the instep.
+CUFF_HEIGHT = 0.045
 # Below that row a shoe may widen along a parabola, by this many columns per squared row.
 SHOE_RELEASE_RATE = 0.12
 
