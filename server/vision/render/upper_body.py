@@ -1,5 +1,7 @@
 """Lists the pieces of the torso and the arms."""
 
+from functools import reduce
+
 import numpy as np
 
 from vision.body.posing import PosedBody
@@ -8,10 +10,17 @@ from vision.garment.attributes import Neckline
 from vision.geometry import compute_normals
 from vision.layer import Box, Layer, composite_layers
 from vision.raster import smoothstep
-from vision.render.clipping import confine_neck_to_bodice, confine_to_width, keep_rows_above, remove_inside_sleeve
+from vision.render.clipping import (
+    confine_neck_to_bodice,
+    confine_to_width,
+    keep_rows_above,
+    keep_rows_below,
+    remove_inside_sleeve,
+)
 from vision.render.coverage import compute_chest_line_y
 from vision.render.figure import Material, Piece
 from vision.render.fitting import FittedOutfit
+from vision.render.inner_collar import is_collar_fragment
 from vision.warp.mesh import shade_pixels
 
 TOP_SHADOW_STRENGTH = 0.5
@@ -33,7 +42,7 @@ LONG_TOP_MARGIN = 0.06
 
 
 def create_neck_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
-    if outfit.top:
+    if outfit.top or is_collar_fragment(body, outfit):
         layer, material = keep_rows_above(body.render_torso(), compute_chest_line_y(body.shape)), Material.BARE_SKIN
     else:
         layer, material = body.render_original_neck(), Material.BODY
@@ -41,7 +50,7 @@ def create_neck_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
     if outfit.bodices and not covers:
         upper_arms = [keep_rows_above(body.render_arm(side), body.shape.armpits[side, 1]) for side in SIDES]
         layer = composite_layers([layer, *upper_arms])
-    return Piece(confine_neck_to_bodice(layer, covers[0]) if covers else layer, material)
+    return Piece(reduce(confine_neck_to_bodice, covers, layer), material)
 
 
 def create_top_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
@@ -62,6 +71,8 @@ def _render_kept_top(body: PosedBody, outfit: FittedOutfit) -> Layer:
         overhangs = [] if outfit.bottom else [body.render_original_overhangs()]
         return composite_layers([*overhangs, body.render_original_upper()])
     layer = body.render_original_upper() if outfit.is_sleeveless else body.render_original_inner_top()
+    if is_collar_fragment(body, outfit):
+        layer = keep_rows_below(layer, shape.armpits[:, 1].min())
     is_long = body.outfit.upper_hem_y > shape.crotch[1] - LONG_TOP_MARGIN * shape.torso_length
     return keep_rows_above(layer, max(outfit.outer.torso.side_end_y, shape.waist_y + 1)) if is_long else layer
 
