@@ -9,6 +9,7 @@ from vision.avatar.arm_substitution import ArmSource
 from vision.avatar.arms import build_arm_parts, build_original_skin
 from vision.avatar.cloth_outline import OVERLAP, select_body_width
 from vision.avatar.extraction import extract_part
+from vision.avatar.forearm_outline import restore_forearm_outline
 from vision.avatar.hand_visibility import needs_model_hand
 from vision.avatar.long_coat import relabel_long_coat
 from vision.avatar.measurement import Measurement
@@ -48,6 +49,8 @@ def repair_hands(clothes: OriginalClothes, subject: Subject, tone: SkinTone) -> 
     for side in SIDES:
         if needs_model_hand(subject, side):
             arms = _replace_hand(arms, subject, tone, side)
+        else:
+            arms = restore_forearm_outline(arms, subject, side)
     return replace(clothes, unmoved=replace(clothes.unmoved, arms=arms))
 
 
@@ -71,7 +74,8 @@ def _replace_hand(arms: Layer, subject: Subject, tone: SkinTone, side: int) -> L
     behind, in_front = (
         arms.apply_mask(mask[arms.box.get_slices(CANVAS)]) for mask in (smooth_outline(top & (opacity < 1)), opacity)
     )
-    backing = _fill_top_behind(subject, measurement.skin.arms[side] & (opacity < 1))
+    forearm = measurement.skin.arms[side] & (np.abs(offsets) < MAX_FOREARM_RADIUS * torso_length)
+    backing = _fill_top_behind(subject, forearm & (opacity < 1))
     return composite_layers([backing, behind, modelled, in_front]).trim_margins()
 
 

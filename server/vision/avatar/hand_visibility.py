@@ -20,7 +20,8 @@ FOREARM_ANGLE_RANGE = (-0.6, 0.7)
 MIN_FOREARM_DROP = 0.24
 GRIP_RADIUS = 0.07
 MAX_HIDDEN_FINGER_SHARE = 0.5
-# A hand with more of the top around it is in a pocket of that top, which stays.
+KNUCKLE_DISTANCE = 0.16
+# A hand with more of the top at its knuckles is in a pocket or a long sleeve of that top, which stays.
 MAX_TOP_SHARE = 0.5
 # From the side of the body. What a hand touches further out is a bag or a hat.
 MAX_BOTTOM_EASE = 0.09
@@ -40,9 +41,11 @@ def needs_model_hand(subject: Subject, side: int) -> bool:
     if not _is_forearm_hanging(subject, side) or is_hand_intact(subject, side):
         return False
     if (hand_landmarks := figure.landmarks.hands[side]) is None:
-        hand = figure.select_hand(side)
-        is_in_top = (subject.label_map[hand] == Region.UPPER).sum() > MAX_TOP_SHARE * hand.sum()
-        return not is_in_top
+        arm = shape.arms[side]
+        hand = figure.select_stroke(
+            arm.joints[2] + KNUCKLE_DISTANCE * shape.torso_length * arm.end_direction, GRIP_RADIUS / 2
+        )
+        return bool((subject.label_map[hand] == Region.UPPER).sum() <= MAX_TOP_SHARE * hand.sum())
     if _are_fingers_hidden(subject, hand_landmarks):
         return True
     items = (subject.label_map == Region.LOWER) & ~subject.dress_skirt

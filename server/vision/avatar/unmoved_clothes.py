@@ -52,9 +52,9 @@ def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
     scraps = _select_waist_scraps(subject, arms)
     is_top &= ~scraps
     top = keep_seeded_components(whole & is_top | arms, trunk | is_head) & ~arms
-    # A thin strip beside an arm is the edge of its sleeve, and must not count as a jacket's front.
+    # A thin strip beside a sleeve is its edge, and must not count as a jacket's front.
     strips = top & ~dilate_mask(erode_mask(top, STRIP_RADIUS_PIXELS), STRIP_RADIUS_PIXELS + OVERLAP) & below_waist
-    arms |= keep_seeded_components(strips, dilate_mask(arms, 1))
+    arms |= keep_seeded_components(strips, dilate_mask(np.any(subject.measurement.sleeves, axis=0), 1))
     top &= ~arms
     # The hem of the top continues behind hands that rest on it.
     top |= arms & trunk & (label_map == Region.UPPER) & np.logical_or.accumulate(top[::-1])[::-1]

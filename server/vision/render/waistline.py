@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 import numpy as np
-from scipy.ndimage import minimum_filter1d
+from scipy.ndimage import binary_opening, minimum_filter1d
 
 from vision.body.posing import PosedBody
 from vision.body.shape import OUTWARD_SIGNS, BodyShape
@@ -29,6 +29,7 @@ HEM_CURVE_DEPTH = 0.02
 WAISTBAND_DEPTH_PIXELS = 3
 TOP_INSET_PIXELS = 1
 HEM_WINDOW_PIXELS = 9
+MIN_TOP_WIDTH_PIXELS = 9
 # From the side of the body inwards, to where a bottom may be hidden.
 MAX_HIDDEN_WIDTH = 0.05
 # How quickly a tucked top narrows into the waistband, in columns per row.
@@ -67,6 +68,8 @@ def _hide_under_top(bottom: Layer, top: Layer, shape: BodyShape) -> Layer:
     box = bottom.box.intersect(CANVAS)
     rows, columns = np.arange(box.top, box.bottom), np.arange(CANVAS.right)
     is_top = top.crop_to(replace(box, left=0, right=CANVAS.right)).alpha > 0.5
+    # Narrower runs are the rim of an arm.
+    is_top = binary_opening(is_top, np.ones((1, MIN_TOP_WIDTH_PIXELS)))
     opacity = np.ones(box.shape, np.float32)
     for sign, edges in zip(OUTWARD_SIGNS, shape.row_edges[rows].T, strict=True):
         # Offsets grow outwards. The bottom always fills the body up to `inner_limits`.
@@ -76,7 +79,7 @@ def _hide_under_top(bottom: Layer, top: Layer, shape: BodyShape) -> Layer:
         if row_count > 0:
             limits = minimum_filter1d(extents[:row_count], HEM_WINDOW_PIXELS) - TOP_INSET_PIXELS
             limits = np.append(limits, limits[-1] + RELEASE_SLOPE * np.arange(len(rows) - row_count))
-            opacity *= np.clip(limits[:, None] - sign * columns[box.left : box.right], 0, 1)
+            opacity *= np.clip(np.maximum(limits, inner_limits)[:, None] - sign * columns[box.left : box.right], 0, 1)
     return bottom.crop_to(box).apply_mask(opacity)
 
 

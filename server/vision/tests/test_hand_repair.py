@@ -4,6 +4,7 @@ import numpy as np
 
 from vision.avatar.assembly import assemble_body
 from vision.avatar.drawing import draw_stroke
+from vision.avatar.forearm_outline import restore_forearm_outline
 from vision.avatar.hand_visibility import needs_model_hand
 from vision.avatar.regions import Region
 from vision.layer import CANVAS
@@ -82,6 +83,26 @@ def test_model_hand_on_a_foreshortened_forearm_reaches_the_thigh():
     arms = assemble_body(replace(subject, measurement=measurement)).clothes.unmoved.arms
 
     assert get_pixel(arms.crop_to(CANVAS).alpha, locate_left_palm(subject)) > 0.99
+
+
+def test_hand_below_a_cuff_that_covers_the_wrist_needs_a_model_hand():
+    subject = hide_left_hand(Region.LOWER)
+
+    cuffed = relabel_disc(subject, subject.measurement.shape.arms[0].joints[2], 28, Region.UPPER)
+
+    assert needs_model_hand(cuffed, 0)
+
+
+def test_notch_that_the_old_bottom_leaves_in_a_bare_forearm_is_filled():
+    subject = load_subject("figure_2")
+    arm = subject.measurement.shape.arms[0]
+    point = arm.compute_points(0.8, arm.compute_radii(0.8) - 3)
+    label_map = np.where(draw_stroke(point, 6, CANVAS.shape), np.uint8(Region.LOWER), subject.label_map)
+    notched = subject.person.apply_mask(label_map == Region.SKIN)
+
+    restored = restore_forearm_outline(notched, replace(subject, label_map=label_map), 0)
+
+    assert get_pixel(restored.crop_to(CANVAS).alpha, point) > 0.9
 
 
 def test_open_hand_is_kept():
