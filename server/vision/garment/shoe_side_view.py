@@ -39,7 +39,7 @@ from vision.garment.shoe_sole import (
     measure_heel_height,
     repair_outline,
 )
-from vision.garment.shoe_toe import TOE_RANGE, Toe, select_toe
+from vision.garment.shoe_toe import ROUND_TOE, TOE_RANGE, Toe, select_toe
 from vision.geometry import EPSILON
 from vision.layer import Layer
 from vision.raster import blur_image, sample_image, smoothstep
@@ -51,13 +51,12 @@ YAW_BY_SLOPE = {0.02: 0.65, 0.15: 0.5}
 MAX_PROFILE_OPENING_SHARE_BY_SLOPE = {0.04: 0.11, 0.1: 0.07}
 # Below the upper outline of a closed shoe.
 MAX_OPENING_DEPTH_BY_SLOPE = {0.04: 0.075, 0.2: 0.18, 0.6: 0.35}
-# The turned solid would hide most of a higher heel.
-MAX_TURNED_HEEL_HEIGHT = 0.2
 # The slope of the ground line in the photo tells how far the shoe is already turned and foreshortened.
 WIDTH_BY_SLOPE = {0.1: 0.57, 0.7: 0.55}
 # How much lower the ground line is at the toe than at the heel.
 TOE_DROP_BY_SLOPE = {-0.3: 0.2, 0.0: 0.18, 0.2: 0.25, 0.7: 0.32}
-WIDTH_SHARE_BY_HEEL_HEIGHT = {0.08: 1.0, 0.35: 0.85}
+# A raised heel shortens the shoe's extent in the photo, as a share of its length.
+EXTENT_BY_HEEL_HEIGHT = {0.08: 1.0, 0.35: 0.85}
 # Above the ground line.
 LOW_SHOE_HEIGHT_RANGE = (0.43, 0.52)
 # A high camera adds the opening to a boot's height.
@@ -93,7 +92,8 @@ def build_shoe_from_side(photo: ShoePhoto) -> Shoe:
     heel_height = measure_heel_height(photo.cutout, ground)
     if photo.style in COLLARED_STYLES:
         photo = _limit_opening(photo, ground)
-    if _is_profile(photo, ground) and heel_height < MAX_TURNED_HEEL_HEIGHT:
+    # The turned solid would hide most of a high heel, and blunt its slim toe.
+    if _is_profile(photo, ground) and toe == ROUND_TOE:
         height_scale = min(
             _estimate_height_scales(photo, toe, ground, heel_height)[0], 1 / photo.cutout.bounds.shape[1]
         )
@@ -149,7 +149,7 @@ def _foreshorten_photo(
 ) -> tuple[Layer, Mask]:
     """Return the shoe and its opening in the frame of the standard leg."""
     cutout, bounds = photo.cutout, photo.cutout.bounds
-    width = evaluate_curve(WIDTH_BY_SLOPE, ground.slope) * evaluate_curve(WIDTH_SHARE_BY_HEEL_HEIGHT, heel_height)
+    width = evaluate_curve(WIDTH_BY_SLOPE, ground.slope) * evaluate_curve(EXTENT_BY_HEEL_HEIGHT, heel_height)
     positions = compute_positions(bounds, cutout.width)
     column_offsets = _align_with_leg(photo, toe, width)
     ground_heights = evaluate_curve(TOE_DROP_BY_SLOPE, ground.slope) * (1 - positions)
@@ -172,7 +172,8 @@ def _foreshorten_photo(
 def _estimate_height_scales(photo: ShoePhoto, toe: Toe, ground: Ground, heel_height: float) -> FloatArray:
     """Return the height of one row of the photo, per column, which gives the shoe an adult's proportions."""
     cutout = photo.cutout
-    scale = evaluate_curve(HEIGHT_SCALE_BY_SLOPE, ground.slope) / cutout.bounds.shape[1]
+    row_height = evaluate_curve(EXTENT_BY_HEEL_HEIGHT, heel_height) / cutout.bounds.shape[1]
+    scale = evaluate_curve(HEIGHT_SCALE_BY_SLOPE, ground.slope) * row_height
     positions, row_counts = compute_positions(cutout.bounds, cutout.width), ground.rows - cutout.column_tops
     row_count = row_counts[cutout.mask.any(axis=0)].max()
     if photo.style == ShoeStyle.CLOSED:
@@ -180,7 +181,7 @@ def _estimate_height_scales(photo: ShoePhoto, toe: Toe, ground: Ground, heel_hei
     elif photo.style == ShoeStyle.BOOT:
         scale = max(scale, evaluate_curve(MIN_BOOT_HEIGHT_BY_SLOPE, ground.slope) / row_count)
     else:
-        scale = max(scale, MIN_OPEN_SHOE_HEIGHT_SCALE / cutout.bounds.shape[1])
+        scale = max(scale, MIN_OPEN_SHOE_HEIGHT_SCALE * row_height)
     toe_scale = toe.fit_scale(cutout, ground, heel_height, scale)
     return scale + (toe_scale - scale) * smoothstep(*TOE_RANGE, positions)
 

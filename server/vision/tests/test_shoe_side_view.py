@@ -256,3 +256,12 @@ def test_boot_is_turned_out_no_further_than_a_low_shoe():
     boot, low_shoe = build_from_side(BOOT, ShoeStyle.BOOT), build_from_side(LOW_SHOE, ShoeStyle.CLOSED)
 
     assert boot.layer.box.right <= low_shoe.layer.box.right + 3
+
+
+def test_high_heel_is_scaled_by_its_length_along_the_sole():
+    extent_height = (330 - 140) / (320 - 20)
+
+    shoe = build_from_side(COURT_SHOE, ShoeStyle.OPEN)
+
+    heel_row_count = np.count_nonzero((shoe.layer.alpha[:, :15] > 0.5).any(axis=1))
+    assert heel_row_count / PIXELS_PER_LENGTH < 0.9 * extent_height
