@@ -1,4 +1,4 @@
-"""Recognises strapless and one-shoulder garments, chiefly by their outline: the landmark model has seen few of them.
+"""Recognises strapless and one-shoulder garments, by the landmark model and by their outline.
 
 Lengths are in bust widths.
 """
@@ -28,6 +28,9 @@ MAX_DIAGONAL_DIP = 0.04
 MIN_STRAP_OFFSET = 0.2
 # An outline that is wider than this, per distance between the armpits, includes sleeves.
 MAX_BUST_WIDTH = 1.35
+UNCERTAIN_LOGITS = (-1.2, 0.5)
+# Fabric that rises further above the ends of the top edge is a halter or a strap.
+MAX_CORNER_DEPTH = 0.35
 PROFILE_DEPTHS = np.linspace(0.14, 0.64, 26)
 # At the first of PROFILE_DEPTHS a strapless garment has its full width, where any other has armholes or cap sleeves.
 TOP_WIDTH_RANGE = (0.88, 1.08)
@@ -50,9 +53,16 @@ def has_bare_shoulder(cutout: Cutout, landmarks: Landmarks) -> bool:
     bust = _find_bust(cutout, landmarks)
     if not MIN_CHEST_WIDTH_PIXELS < np.ptp(bust[:, 0]) < MAX_BUST_WIDTH * 2 * landmarks.half_width:
         return False
-    return _has_diagonal_edge(cutout, bust) or (
-        not _has_shoulders(landmarks) and _is_strapless(cutout, bust, landmarks)
-    )
+    return _has_diagonal_edge(cutout, bust) or _is_strapless(cutout, bust, landmarks)
+
+
+def _is_strapless(cutout: Cutout, bust: Points, landmarks: Landmarks) -> bool:
+    """The landmark model decides, unless its `strapless_logit` is within UNCERTAIN_LOGITS."""
+    if landmarks.strapless_logit > UNCERTAIN_LOGITS[1]:
+        corner_depth = _sample_top_edge(cutout, bust)[[0, -1], 1].max() - cutout.bounds.top
+        return bool(corner_depth < MAX_CORNER_DEPTH * np.ptp(bust[:, 0]))
+    is_possible = landmarks.strapless_logit > UNCERTAIN_LOGITS[0] and not _has_shoulders(landmarks)
+    return is_possible and _has_strapless_outline(cutout, bust, landmarks)
 
 
 def _has_shoulders(landmarks: Landmarks) -> bool:
@@ -109,7 +119,7 @@ def _has_diagonal_edge(cutout: Cutout, bust: Points) -> bool:
     return bool(is_slanted and has_strap and dip < MAX_DIAGONAL_DIP)
 
 
-def _is_strapless(cutout: Cutout, bust: Points, landmarks: Landmarks) -> bool:
+def _has_strapless_outline(cutout: Cutout, bust: Points, landmarks: Landmarks) -> bool:
     unit, top = np.ptp(bust[:, 0]), cutout.bounds.top
     widths = np.array([np.ptp(_get_row_ends(cutout, top + depth * unit)[:, 0]) / unit for depth in PROFILE_DEPTHS])
     is_bust = PROFILE_DEPTHS < BUST_DEPTH

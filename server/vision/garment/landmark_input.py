@@ -4,6 +4,7 @@ import cv2
 import numpy as np
 
 from vision.arrays import FloatArray, Points
+from vision.layer import Box
 from vision.raster import resize_image
 
 INPUT_SIZE = 160
@@ -47,6 +48,12 @@ def frame_overview(outline: Points) -> FloatArray:
     """Return the affine matrix, (2, 3), that fits all of `outline` into the input."""
     centre = (outline.min(axis=0) + outline.max(axis=0)) / 2
     return _frame_square(centre, OVERVIEW_MARGIN * np.ptp(outline, axis=0).max())
+
+
+def frame_source(source: FloatArray) -> FloatArray:
+    """Return the affine matrix that fits the whole garment of `source` into the input."""
+    box = Box.from_mask(source[..., 3] > 0.5)
+    return frame_overview(np.array([[box.left, box.top], [box.right, box.bottom]]))
 
 
 def frame_close_up(points: Points) -> FloatArray:

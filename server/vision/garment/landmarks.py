@@ -14,19 +14,20 @@ from vision.garment.cutout import Cutout
 from vision.garment.landmark_input import (
     ARMPITS,
     CUFFS,
+    LANDMARK_NAMES,
     MIRRORED_ORDER,
     NECK,
     compute_cell_centres,
     create_source,
     encode_view,
     frame_close_up,
-    frame_overview,
+    frame_source,
     render_view,
     transform_points,
 )
 from vision.garment.outline import mirror_points
 from vision.inference import load_session
-from vision.layer import Box, Layer
+from vision.layer import Layer
 
 FILE_NAME = "landmarks.onnx"
 CELL_CENTRES = compute_cell_centres()
@@ -44,6 +45,11 @@ MIN_ARMPIT_OFFSET = 0.35
 MIN_BARE_NECK_WIDTH = 0.6
 MIN_CERTAIN_CONFIDENCE = 0.85
 WRONG_SIDE_LOGIT = 10
+# Sleeves that are cut from the body of a vest are more visible than cap sleeves that are lost.
+MIN_SLEEVE_LOGIT = 0.4
+# Below this, the close-up may follow a print or a placket, so it can raise the neckline but not lower it.
+MIN_NECK_BOTTOM_CONFIDENCE = 0.6
+NECK_BOTTOM_INDEX = LANDMARK_NAMES.index("neck_bottom")
 # Below this height above the neck, per chest width, a hood must be this probable, or it is a hanger or a neckband.
 MIN_RAISED_HOOD_HEIGHT = 0.27
 MIN_HOOD_PROBABILITY = 0.65
@@ -59,6 +65,7 @@ class Landmarks:
     confidence: float  # of the neck and the armpits, in 0..1
     neckline: Neckline
     has_sleeves: bool
+    strapless_logit: float = 0  # the log odds that the garment has neither straps nor shoulders
     has_drawn_straps: bool = False  # then the ends of the neck are exact: the inner edges of the straps
 
     @property
@@ -85,13 +92,14 @@ class Prediction(NamedTuple):
     points: Points  # in the order of LANDMARK_NAMES
     confidences: FloatArray  # the probability within PEAK_RADIUS_PIXELS of each point
     neckline_logits: FloatArray
-    sleeve_logits: FloatArray
+    sleeve_logit: float
+    strapless_logit: float
 
 
 def count_quarter_turns(layer: Layer) -> int:
     """Return how many anticlockwise quarter turns make the garment upright. Each of the four turns has a vote."""
     source, _ = create_source(layer.colour, layer.alpha)
-    image = encode_view(render_view(source, _frame_garment(source)))
+    image = encode_view(render_view(source, frame_source(source)))
     images = np.stack([np.rot90(image, turn_count, axes=(1, 2)) for turn_count in range(4)])
     (turn_logits,) = load_session(FILE_NAME).run(["turn_logits"], {"images": images})
     votes = [np.roll(logits, turn_count) for turn_count, logits in enumerate(turn_logits)]
@@ -101,9 +109,12 @@ def count_quarter_turns(layer: Layer) -> int:
 def detect_landmarks(cutout: Cutout) -> Landmarks:
     """`cutout` is upright. A view of all of it locates the chest, and a close-up refines the points there."""
     source, scale = create_source(cutout.colour, cutout.alpha)
-    overview = _predict_view(source, _frame_garment(source))
+    overview = _predict_view(source, frame_source(source))
     close_up = _predict_view(source, frame_close_up(overview.points))
     chest_points, overview_points = ((view.points + 0.5) / scale - 0.5 for view in (close_up, overview))
+    if close_up.confidences[NECK_BOTTOM_INDEX] < MIN_NECK_BOTTOM_CONFIDENCE:
+        candidates = np.array([chest_points[NECK_BOTTOM_INDEX], overview_points[NECK_BOTTOM_INDEX]])
+        chest_points[NECK_BOTTOM_INDEX] = candidates[candidates[:, 1].argmin()]
     neckline_logits = (overview.neckline_logits + close_up.neckline_logits) / 2
     corner_indices = CUFFS.start + np.array([[0, 1], [3, 2]])
     return Landmarks(
@@ -112,7 +123,8 @@ def detect_landmarks(cutout: Cutout) -> Landmarks:
         cuffs=overview_points[corner_indices],
         confidence=float(np.mean([view.confidences[: ARMPITS.stop] for view in (close_up, overview)])),
         neckline=_select_neckline(neckline_logits, chest_points, cutout.bounds.top),
-        has_sleeves=bool(np.argmax(overview.sleeve_logits + close_up.sleeve_logits)),
+        has_sleeves=(overview.sleeve_logit + close_up.sleeve_logit) / 2 > MIN_SLEEVE_LOGIT,
+        strapless_logit=(overview.strapless_logit + close_up.strapless_logit) / 2,
     )
 
 
@@ -130,16 +142,11 @@ def _select_neckline(logits: FloatArray, points: Points, top_y: float) -> Neckli
     return Neckline.COLLAR if neckline == Neckline.HIGH_NECK and depth > MAX_HIGH_NECK_DEPTH * chest_width else neckline
 
 
-def _frame_garment(source: FloatArray) -> FloatArray:
-    box = Box.from_mask(source[..., 3] > 0.5)
-    return frame_overview(np.array([[box.left, box.top], [box.right, box.bottom]]))
-
-
 def _predict_view(source: FloatArray, matrix: FloatArray) -> Prediction:
     """Average the view and its mirror image. The points are in the coordinates of `source`."""
     image = encode_view(render_view(source, matrix))
     outputs = load_session(FILE_NAME).run(None, {"images": np.stack([image, image[..., ::-1]])})
-    heat_map_logits, neckline_logits, sleeve_logits, _ = outputs
+    heat_map_logits, neckline_logits, sleeve_logits, _, strapless_logits = outputs
     plain, mirrored = heat_map_logits.reshape(2, -1, GRID_SIZE, GRID_SIZE)
     logits = (plain + mirrored[MIRRORED_ORDER, :, ::-1]).reshape(len(plain), -1) / 2
     neck_columns = CELL_CENTRES[logits[NECK].argmax(axis=1), 0][::2]
@@ -152,4 +159,5 @@ def _predict_view(source: FloatArray, matrix: FloatArray) -> Prediction:
     inverse = np.asarray(cv2.invertAffineTransform(matrix), float)
     points = transform_points(weights @ CELL_CENTRES / confidences[:, None], inverse)
     points = np.clip(points, 0, np.array(source.shape[1::-1]) - 1)
-    return Prediction(points, confidences, neckline_logits.mean(axis=0), sleeve_logits.mean(axis=0))
+    sleeve_logit, strapless_logit = float(np.diff(sleeve_logits).mean()), float(strapless_logits.mean())
+    return Prediction(points, confidences, neckline_logits.mean(axis=0), sleeve_logit, strapless_logit)

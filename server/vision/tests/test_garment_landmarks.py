@@ -1,6 +1,7 @@
 import numpy as np
 import pytest
 
+from vision.garment import landmarks as landmarks_module
 from vision.garment.analysis import analyze_garment
 from vision.garment.cutout import Cutout, convert_to_layer
 from vision.garment.landmarks import count_quarter_turns, detect_landmarks
@@ -47,3 +48,28 @@ def test_gap_between_long_straps_does_not_turn_a_vest_upside_down():
     bodice = analyze_garment(drawings.draw_symmetric_polygon(outline), "top").bodice
 
     assert bodice.neckline_bottom[1] - bodice.neck_y > 0.5 * bodice.chest_width
+
+
+def detect_from_predictions(monkeypatch, edit_overview, edit_close_up):
+    """Detect the landmarks of a T-shirt, passing each of the network's two predictions through a function."""
+    edits, predict_view = iter([edit_overview, edit_close_up]), landmarks_module._predict_view
+    monkeypatch.setattr(landmarks_module, "_predict_view", lambda *view: next(edits)(predict_view(*view)))
+    return detect_in_drawing(drawings.draw_t_shirt())
+
+
+def test_barely_probable_sleeves_are_not_cut(monkeypatch):
+    def weaken_sleeves(prediction):
+        return prediction._replace(sleeve_logit=0.2)
+
+    assert not detect_from_predictions(monkeypatch, weaken_sleeves, weaken_sleeves).has_sleeves
+
+
+def test_unsure_close_up_cannot_lower_the_neckline(monkeypatch):
+    def lower_neckline(prediction):
+        prediction.points[1, 1] += 80
+        prediction.confidences[1] = 0.5
+        return prediction
+
+    landmarks = detect_from_predictions(monkeypatch, lambda prediction: prediction, lower_neckline)
+
+    assert landmarks.neck[1, 1] < landmarks.armpits[:, 1].min()
