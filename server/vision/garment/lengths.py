@@ -44,6 +44,8 @@ OUTERWEAR_LEVEL_BY_CHEST_WIDTHS = {0.8: 0.76, 1.15: 0.98, 1.45: 1.07, 1.8: 1.18,
 MAX_OUTERWEAR_LEVEL_BY_CHEST_WIDTHS = {0.8: 0.93, 1.15: 0.98, 1.45: 1.12, 1.55: 1.55, 2.0: 1.9, 3.8: 2.9}
 DRESS_LEVEL_BY_CHEST_WIDTHS = {1.4: 1.55, 2.2: 1.76, 3.0: 1.93, 3.35: 2.05, 3.6: 2.3, 3.85: 2.5, 4.3: 2.8, 4.7: 3.2}
 MIN_DRESS_LEVEL_BY_SHOULDER_WIDTHS = {1.9: 1.55, 2.3: 1.95, 2.6: 2.35, 3.0: 2.6, 3.4: 2.85, 3.8: 3.2}
+# Short sleeves that hang down hide the sides of the chest, which makes a T-shirt seem as long as a tunic.
+MAX_TOP_LEVEL_BY_SHOULDER_WIDTHS = {1.4: 1.1, 1.8: 1.6, 2.3: 2.0}
 HEM_CURVES = {
     Category.TOP: TOP_LEVEL_BY_CHEST_WIDTHS,
     Category.OUTERWEAR: OUTERWEAR_LEVEL_BY_CHEST_WIDTHS,
@@ -56,8 +58,14 @@ LEVEL_BY_LONG_SLEEVE_LENGTHS = {0.62: 0.66, 0.8: 0.94, 1.1: 1.14, 1.22: 1.25, 1.
 MIN_LEVEL_BY_TROUSERS_PROBABILITY = {0.55: 1.0, 0.7: 2.3, 0.8: 2.5, 0.87: 3.0}
 # Per chest width. The chest is narrower on a mannequin than on a table, but the armpits are equally deep.
 TYPICAL_ARMPIT_DEPTH = 0.65
-ARMPIT_DEPTH_RANGE = (0.42, 0.8)
+ARMPIT_DEPTH_RANGE = (0.55, 0.8)
 ARMPIT_DEPTH_WEIGHT = 0.4
+# A dress without a waist is loose or lies flat, so its wearer's chest is narrower than its own. Per chest width.
+CHEST_SHARE_BY_WAIST_WIDTH = {0.85: 1.0, 0.93: 0.93}
+# The waist of a fitted dress with a flared skirt is the wearer's, which gives a scale. Widths are per chest width.
+MAX_FITTED_WAIST_WIDTH = 0.82
+MIN_FLARED_HEM_WIDTH = 2.2
+MAX_DRESS_LEVEL_BY_WAIST_DEPTHS = {2.6: 1.9, 3.1: 2.1, 3.7: 3.2}
 # A skirt that is both long and very full is nearly always a gown's, and ends on the shoes.
 LEVEL_GAIN_BY_FLARE = {2.4: 0.0, 3.0: 0.55}
 GAIN_SHARE_BY_LEVEL = {2.35: 0.0, 2.55: 1.0}
@@ -116,6 +124,8 @@ def estimate_bodice_lengths(
                 hem_level = min(max_level, sleeve_level)
             else:
                 hem_level = min(max(hem_level, BOXY_HEM_LEVEL), sleeve_level)
+        elif category == Category.TOP and shoulder_width is not None and cuff_position <= MAX_SHORT_CUFF_POSITION:
+            hem_level = min(hem_level, evaluate_curve(MAX_TOP_LEVEL_BY_SHOULDER_WIDTHS, body_length / shoulder_width))
     if category == Category.DRESS and shoulder_width is not None:
         # Unlike the chest and the sleeves, this width does not depend on where the sleeves were cut.
         hem_level = max(hem_level, evaluate_curve(MIN_DRESS_LEVEL_BY_SHOULDER_WIDTHS, body_length / shoulder_width))
@@ -126,8 +136,14 @@ def estimate_bodice_lengths(
 def _estimate_dress_level(chest_width: float, side_edges: Points) -> float:
     armpit_depth, length = side_edges[0, [0, -1], 1] / chest_width
     unit = (np.clip(armpit_depth, *ARMPIT_DEPTH_RANGE) / TYPICAL_ARMPIT_DEPTH) ** ARMPIT_DEPTH_WEIGHT
+    widths = np.ptp(side_edges[..., 0], axis=0) / chest_width
+    waist_index = widths[: len(widths) // 2].argmin()
+    unit *= evaluate_curve(CHEST_SHARE_BY_WAIST_WIDTH, widths[waist_index])
     level = evaluate_curve(DRESS_LEVEL_BY_CHEST_WIDTHS, length / unit)
-    return lengthen_full_skirt(level, float(np.ptp(side_edges[:, -1, 0])) / chest_width)
+    if widths[waist_index] < MAX_FITTED_WAIST_WIDTH and widths[-1] > MIN_FLARED_HEM_WIDTH:
+        waist_depths = side_edges[0, -1, 1] / side_edges[0, waist_index, 1]
+        level = min(level, evaluate_curve(MAX_DRESS_LEVEL_BY_WAIST_DEPTHS, waist_depths))
+    return lengthen_full_skirt(level, widths[-1])
 
 
 def lengthen_full_skirt(level: float, flare: float) -> float:

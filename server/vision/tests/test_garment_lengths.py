@@ -42,3 +42,25 @@ def test_wide_jumper_that_is_as_long_as_its_sleeves_reaches_the_hips():
 
 def test_cap_sleeve_ends_on_the_shoulder():
     assert estimate_cuff_position(Category.DRESS, 2.4, 0.25, 0.06) < 0.15
+
+
+def estimate_dress_level(length, waist_width, hem_width):
+    """Lengths are in chest widths. The waist is 1.25 below the neck."""
+    rows = np.linspace(0.65, length, 32)
+    half_widths = np.interp(rows, [0.65, 1.25, length], [1, waist_width, hem_width]) / 2
+    side_edges = np.stack([np.column_stack([sign * half_widths, rows]) for sign in (-1, 1)])
+    return estimate_bodice_lengths(Category.DRESS, 1, None, length, None, GarmentAttributes(), side_edges)[0]
+
+
+def test_loose_dress_is_longer_than_a_fitted_one_with_the_same_proportions():
+    assert estimate_dress_level(3.7, 0.97, 1.5) > estimate_dress_level(3.7, 0.8, 1.5) + 0.15
+
+
+def test_flared_dress_that_is_three_times_as_long_as_its_bodice_ends_at_the_knee():
+    assert estimate_dress_level(3.75, 0.76, 3) < 2.15
+
+
+def test_t_shirt_whose_sleeves_hide_its_chest_is_not_a_tunic():
+    hem_level, _ = estimate_bodice_lengths(Category.TOP, 1, 1.9, 2.6, np.array([0.9, 0.2]), GarmentAttributes())
+
+    assert hem_level < 1.2

@@ -28,6 +28,8 @@ SKIRT_ROWS_PER_LEVEL = 18
 # A waist is shaped below this share of the chest width; it moves by at most this share of its depth.
 MAX_SHAPED_WAIST_SHARE = 0.96
 MAX_WAIST_SHIFT_SHARE = 0.35
+# A dress is narrowest just above its waist seam, and this far above the waistband of trousers.
+DRESS_WAIST_HEIGHT = 0.08
 
 
 def subdivide_trunk(bodice: Bodice) -> Bodice:
@@ -68,5 +70,6 @@ def _align_waist(bodice: Bodice, shape: BodyShape, rows: FloatArray) -> FloatArr
     if bodice.hem_level < MIN_SKIRT_LEVEL or widths[waist_row] > MAX_SHAPED_WAIST_SHARE * widths[0]:
         return rows
     max_shift = MAX_WAIST_SHIFT_SHARE * (rows[waist_row] - rows[0])
-    shift = np.clip(shape.waist_y - rows[waist_row], -max_shift, max_shift)
+    waist_y = shape.waist_y - DRESS_WAIST_HEIGHT * shape.torso_length
+    shift = np.clip(waist_y - rows[waist_row], -max_shift, max_shift)
     return rows + np.interp(np.arange(len(rows)), [0, waist_row, len(rows) - 1], [0, shift, 0])
