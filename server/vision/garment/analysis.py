@@ -7,6 +7,7 @@ from vision.arrays import RgbaImage
 from vision.garment.attributes import Closure, GarmentAttributes, LegStyle, SleeveLength, parse_overrides
 from vision.garment.bare_shoulders import analyze_bare_bodice, has_bare_shoulder
 from vision.garment.bodice import analyze_bodice
+from vision.garment.bodysuit import remove_gusset
 from vision.garment.bottom import analyze_bottom, detect_leg_style
 from vision.garment.cutout import (
     DRESS_WEAVE_BLUR_PIXELS,
@@ -20,6 +21,7 @@ from vision.garment.cutout import (
     scale_layer,
 )
 from vision.garment.fabric import estimate_fold_amplitude
+from vision.garment.hem_notches import fill_hem_notches
 from vision.garment.jumpsuit import split_jumpsuit
 from vision.garment.landmarks import count_quarter_turns, detect_landmarks
 from vision.garment.lengths import CUFF_POSITIONS, HEM_LEVELS, find_nearest_label
@@ -103,11 +105,15 @@ def _analyze_lower_garment(cutout: Cutout, overrides: GarmentAttributes) -> Garm
 
 
 def _analyze_upper_garment(cutout: Cutout, category: Category, overrides: GarmentAttributes) -> GarmentAnalysis:
-    bodice = _analyze_bodice_by_style(cutout, category, overrides)
-    check_unfolded(cutout, bodice)
     leg_style, bottom = None, None
     if category == Category.DRESS:
         leg_style = overrides.leg_style or detect_leg_style(cutout, MIN_JUMPSUIT_PROBABILITY)
+    if leg_style == LegStyle.SKIRT:
+        cutout = fill_hem_notches(cutout)
+    bodice = _analyze_bodice_by_style(cutout, category, overrides)
+    check_unfolded(cutout, bodice)
+    if category == Category.TOP:
+        bodice = remove_gusset(bodice)
     if leg_style == LegStyle.TROUSERS:
         bodice, bottom = split_jumpsuit(cutout, bodice, overrides)
     attributes = GarmentAttributes(

@@ -17,6 +17,9 @@ SIDE_EDGE_ROW_COUNT = 24
 SIDE_EDGE_SMOOTHING_ROWS = 0.8
 # A gap in the hem reaches up by at most this many of the side edges' rows.
 HEM_ROW_COUNT = 5
+# The hem of a full skirt, which is this wide per chest width, is an arc that spans more rows.
+MIN_FULL_SKIRT_FLARE = 1.45
+FULL_HEM_ROW_COUNT = 10
 HEM_PERCENTILE = 70
 HEM_SMOOTHING_PIXELS = 6
 # Whatever hangs further than this below the hem's overall curve is a shadow, a foot or a fold of the back.
@@ -89,7 +92,9 @@ def _trace_side_edges(body_region: np.ndarray, armpits: Points) -> Points:
     else:
         # A waist narrows as steeply as a hem does.
         reaches[: len(rows) // 2] = outline_reaches[: len(rows) // 2]
-        if (widest_row := reaches.sum(axis=1).argmax()) >= len(rows) - HEM_ROW_COUNT:
+        widths = reaches.sum(axis=1)
+        arc_row_count = FULL_HEM_ROW_COUNT if widths.max() > MIN_FULL_SKIRT_FLARE * widths[0] else HEM_ROW_COUNT
+        if (widest_row := widths.argmax()) >= len(rows) - arc_row_count:
             # Below its corners, the outline of a flared skirt is the hem, so its sides continue straight.
             corner_row = widest_row - 1
             gains = (reaches[corner_row] - reaches[corner_row - HEM_ROW_COUNT]) / HEM_ROW_COUNT

@@ -1,12 +1,17 @@
+from dataclasses import replace
+
 import cv2
 import numpy as np
 import pytest
 
 from vision.garment.analysis import analyze_garment
+from vision.garment.bare_shoulders import has_bare_shoulder
 from vision.garment.cutout import Cutout, convert_to_layer
+from vision.garment.hem_notches import fill_hem_notches
+from vision.garment.landmarks import detect_landmarks
 from vision.garment.straps import redraw_thin_straps
 from vision.tests import garment_drawings as drawings
-from vision.tests.sample_analyses import load_avatar
+from vision.tests.sample_analyses import load_avatar, load_cutout
 from vision.warp.bodice import warp_bodice
 
 STRAPLESS_OUTLINE = [(272, 60), (270, 100), (282, 170), (210, 660)]
@@ -99,3 +104,63 @@ def test_wires_of_a_hanger_above_wide_shoulders_are_not_straps():
     cutout = Cutout(layer.colour, layer.alpha)
 
     assert redraw_thin_straps(cutout, armpits=np.array([(228, 255), (472, 255)])) is cutout
+
+
+def create_cutout(image):
+    layer = convert_to_layer(image)
+    return Cutout(layer.colour, layer.alpha)
+
+
+def test_landmark_model_recognises_a_dress_that_is_cut_below_its_straps():
+    image = load_cutout("dress_slip")
+    cutout = create_cutout(image[len(image) // 6 :])
+
+    assert detect_landmarks(cutout).strapless_logit > 0.5
+
+
+def test_strapless_outline_is_overruled_by_a_certain_landmark_model():
+    cutout = create_cutout(drawings.draw_symmetric_polygon(STRAPLESS_OUTLINE))
+
+    assert not has_bare_shoulder(cutout, replace(detect_landmarks(cutout), strapless_logit=-3))
+
+
+def test_halter_dress_is_never_strapless():
+    cutout = create_cutout(drawings.draw_symmetric_polygon([(330, 20), (275, 130), (285, 220), (210, 660)]))
+    armpits = np.array([(275, 130), (425, 130)], float)
+
+    assert not has_bare_shoulder(cutout, replace(detect_landmarks(cutout), armpits=armpits, strapless_logit=3))
+
+
+def test_notch_in_a_hem_is_filled_with_the_border_beside_it():
+    image = drawings.draw_symmetric_polygon(STRAPLESS_OUTLINE)
+    image[630:, :, :3] = (255, 0, 0)
+    image[600:, 300:350] = 0
+
+    cutout = fill_hem_notches(create_cutout(image))
+
+    assert cutout.mask[650, 325]
+    np.testing.assert_allclose(cutout.colour[650, 325], (1, 0, 0), atol=0.05)
+
+
+def test_long_slit_in_a_hem_stays_open():
+    image = drawings.draw_symmetric_polygon(STRAPLESS_OUTLINE)
+    image[450:, 300:330] = 0
+    cutout = create_cutout(image)
+
+    assert fill_hem_notches(cutout) is cutout
+
+
+def test_full_skirt_with_a_deep_arc_does_not_narrow_below_its_corners():
+    outline = [(320, 60), (285, 68), (275, 150), (292, 240), (100, 510), (170, 585), (260, 622), (350, 630)]
+
+    left_edge, right_edge = analyze_garment(drawings.draw_symmetric_polygon(outline), "dress").bodice.side_edges
+
+    assert np.argmax(right_edge[:, 0] - left_edge[:, 0]) == len(left_edge) - 1
+
+
+def test_bodysuit_ends_at_its_leg_openings():
+    outline = [(300, 60), (250, 70), (245, 170), (215, 230), (230, 360), (215, 470), (290, 530), (325, 650)]
+
+    bodice = analyze_garment(drawings.draw_symmetric_polygon(outline), "top").bodice
+
+    assert bodice.front.alpha[-6].sum() > 0.8 * bodice.chest_width
