@@ -19,6 +19,7 @@ from vision.detection.matting import (
     scale_shape,
 )
 from vision.detection.network import Prediction, run_segmenter
+from vision.detection.prints import add_fabric_beside_prints
 from vision.detection.soles import add_pale_soles
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.layer import Box
@@ -122,11 +123,16 @@ def segment_photo(image: RgbImage) -> Segmentation:
         overview=crop_image(resize_image(overview.mask_logits, image.shape), bounds, CROP_MARGIN_RATIO),
     )
     regions = shrink_image(enhanced, REGION_SIDE_PIXELS)
+
+    def predict_logits(view: RgbImage) -> FloatArray:
+        return run_pass(stretch_contrast(view)).mask_logits
+
     # Backdrop evidence would take a pale sole for a shadow, and a white trim for the backdrop.
     if _is_shoe(mirrored):
-        mask_logits = add_pale_soles(regions, mask_logits, lambda view: run_pass(stretch_contrast(view)).mask_logits)
+        mask_logits = add_pale_soles(regions, mask_logits, predict_logits)
         alpha = estimate_alpha(enhanced, mask_logits)
     else:
+        mask_logits = add_fabric_beside_prints(regions, mask_logits, predict_logits)
         alpha = clear_gaps(enhanced, estimate_alpha(enhanced, add_backdrop_evidence(regions, mask_logits)))
     cutout = np.dstack([remove_fringe(crop, alpha), (255 * alpha).round().astype(np.uint8)])
     return Segmentation(crop_to_alpha(cutout), (overview, mirrored))

@@ -1,6 +1,8 @@
 import numpy as np
+import pytest
 
 from vision.detection.gaps import clear_gaps
+from vision.detection.prints import add_fabric_beside_prints
 from vision.detection.soles import add_pale_soles
 
 BACKDROP = (240, 240, 240)
@@ -57,3 +59,21 @@ def test_hem_stripe_in_the_colour_of_the_backdrop_stays():
     image[250:258, 40:260] = BACKDROP
 
     assert np.array_equal(clear_gaps(image, alpha), alpha)
+
+
+SHIRT = np.s_[30:210, 100:300]
+SHIRT_WITHOUT_A_SIDE = (np.s_[30:80, 100:300], np.s_[80:160, 130:300], np.s_[160:210, 100:300])
+
+
+def predict_shirt_without_a_print(view):
+    return create_logits(SHIRT) if view.min() > 200 else create_logits(*SHIRT_WITHOUT_A_SIDE)
+
+
+@pytest.mark.parametrize(("fabric", "is_recovered"), [((232, 232, 232), True), ((150, 150, 150), False)])
+def test_fabric_beside_a_print_is_recovered_only_on_a_pale_garment(fabric, is_recovered):
+    image = np.full((240, 400, 3), BACKDROP, np.uint8)
+    image[SHIRT], image[80:160, 130:230] = fabric, NAVY
+
+    logits = add_fabric_beside_prints(image, create_logits(*SHIRT_WITHOUT_A_SIDE), predict_shirt_without_a_print)
+
+    assert (logits[SHIRT].min() > 0) == is_recovered
