@@ -18,7 +18,8 @@ from vision.raster import keep_largest_component
 MIN_AREA_PIXELS = 64**2
 MAX_ASPECT_RATIO = 6
 MIN_FILL_SHARE = 0.1
-MIN_SYMMETRY = 0.7
+# A leg or sleeve that lies at its own angle lowers the symmetry to about two thirds.
+MIN_SYMMETRY = 0.6
 # A garment without sleeves that fills this share of its bounding box is folded, unless it is a tube top or dress.
 MIN_FOLDED_FILL_SHARE = 0.88
 MIN_CHEST_WIDTH_PIXELS = 80

@@ -232,3 +232,17 @@ def test_cuff_of_shorts_is_kept():
     image[417:420, :, :3] = (5, 5, 20)
 
     assert count_red_pixels(image) > 8000
+
+
+def test_leg_with_a_piece_of_background_beside_it_is_replaced_by_the_other():
+    image = draw_polygon(TROUSERS_OUTLINE)
+    image[660:851, 521:600] = RED
+
+    assert count_red_pixels(image) == 0
+
+
+def test_trousers_with_one_leg_at_an_angle_are_accepted():
+    right_leg = [(330, 100), (350, 500), (560, 820), (480, 860), (250, 540), (210, 300)]
+    image = draw_polygon([(90, 100), *right_leg, (160, 860), (60, 860)])
+
+    assert analyze_garment(image, "bottom").attributes.length == "ankle"
