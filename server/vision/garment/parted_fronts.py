@@ -13,7 +13,8 @@ from vision.garment.cutout import Cutout
 from vision.garment.finishing import compute_edge_gains
 from vision.garment.interior import Interior
 from vision.garment.landmarks import Landmarks
-from vision.garment.outline import find_column_extents, smooth_sequence
+from vision.garment.opening_edges import compute_gradients
+from vision.garment.outline import create_edges, find_column_extents, smooth_sequence
 from vision.raster import blur_image, compute_inner_distance, sample_image, smoothstep
 
 # From the line between the neck and the middle of the chest. A gap that reaches further is the space below the hem.
@@ -31,9 +32,16 @@ MIN_OUTERWEAR_TAPER = 0.14
 MIN_TOP_TAPER = 0.3
 # In squared half chest widths. The tip of a V and the shadow of a placket are smaller.
 MIN_GAP_AREA = 0.07
+# Below the neck's landmarks, a strip this narrow is an open zip, which the neck opening would miss.
+MAX_UNZIPPED_WIDTH = 0.22
 # The inside of a longer back reaches this far up from the hem, and is no gap.
 MAX_BACK_HEM_HEIGHT = 0.35
 MIN_GAP_PROBABILITY = 0.55
+# Beside a certain gap, a lower probability suffices: a strip of lining shows more than a narrower front does.
+MIN_UNCERTAIN_PROBABILITY = 0.28
+MAX_WIDENING = 0.3
+# Edge strength that one unit of width of certain lining is worth.
+LINING_WEIGHT = 25.0
 # The network can lose a gap over this length.
 MAX_BREAK_LENGTH = 0.4
 MEDIAN_LENGTH = 0.2
@@ -46,6 +54,8 @@ SHIFT_SMOOTHING = 0.25
 EDGE_CLEARANCE = 0.008
 # The side seams stay in place.
 SIDE_OFFSET = 0.95
+# A front that is folded back to less than this width takes fabric from beyond its side seam.
+MIN_FRONT_WIDTH = 0.5
 SEAM_GAINS = {0: 0.62, 0.012: 0.88, 0.03: 1.02, 0.06: 1}
 
 
@@ -66,7 +76,25 @@ def find_front_gap(cutout: Cutout, lining: Mask, landmarks: Landmarks, is_outerw
     is_candidate = (depths > np.maximum(widths / MAX_TURN, OPENING_DEPTHS[0])) & (depths < OPENING_DEPTHS[1])
     closing_y = int(np.where(is_candidate, costs, np.inf).argmin())
     area = widths[closing_y : max(end_y - int(MAX_BACK_HEM_HEIGHT * unit), 0)].sum() / unit
-    return FrontGap(edges, top_y, closing_y) if is_candidate.any() and area > MIN_GAP_AREA else None
+    if is_outerwear:
+        upper_widths = widths[int(landmarks.neck[1, 1]) : closing_y]
+        area += upper_widths[upper_widths < MAX_UNZIPPED_WIDTH].sum() / unit
+    if not is_candidate.any() or area <= MIN_GAP_AREA:
+        return None
+    return FrontGap(_widen_gap(cutout, lining, edges, slice(top_y, end_y + 1), unit), top_y, closing_y)
+
+
+def _widen_gap(cutout: Cutout, lining: Mask, edges: FloatArray, rows: slice, unit: float) -> FloatArray:
+    """Move both `edges` outwards on `rows`, past uncertain lining and onto the photo's own edges."""
+    strengths = np.abs(compute_gradients(cutout)[..., 0])
+    gap, offsets = lining * cutout.alpha, np.arange(MAX_WIDENING * unit)
+    all_rows, shifts = np.arange(len(edges)), []
+    for edge, sign in zip(create_edges(edges, all_rows), OUTWARD_SIGNS, strict=True):
+        points = edge[rows, None] + np.outer(offsets, (sign, 0))
+        evidence = np.cumsum(sample_image(gap, points) - MIN_UNCERTAIN_PROBABILITY, axis=1) / unit
+        path = find_cheapest_path(-sample_image(strengths, points) - LINING_WEIGHT * evidence)
+        shifts.append(sign * np.interp(all_rows, all_rows[rows], path))
+    return smooth_sequence(edges + np.column_stack(shifts), EDGE_SMOOTHING * unit)
 
 
 def _trace_edges(cutout: Cutout, lining: Mask, landmarks: Landmarks, top_y: int) -> tuple[FloatArray, int]:
@@ -119,7 +147,9 @@ def close_fronts(
 def _map_fronts(sources: FloatArray, targets: FloatArray, landmarks: Landmarks, width: int) -> Points:
     """Return where each pixel comes from when the edges `sources`, as in FrontGap, move to `targets`."""
     unit, signs, columns = landmarks.half_width, np.array(OUTWARD_SIGNS), np.arange(width)
-    sides = np.broadcast_to(landmarks.armpits[:, 0].mean() + SIDE_OFFSET * unit * signs, targets.shape)
+    side_columns = landmarks.armpits[:, 0].mean() + SIDE_OFFSET * unit * signs
+    reaches = np.percentile(signs * sources, 75, axis=0) + MIN_FRONT_WIDTH * unit
+    sides = np.broadcast_to(signs * np.maximum(signs * side_columns, reaches), targets.shape)
     edge_shifts = sources - targets
     # The fabric beside an edge must not be taken from the gap.
     zone_shifts = signs * np.maximum(

@@ -94,6 +94,21 @@ def test_break_in_the_detected_gap_is_bridged():
     assert count_red_pixels_below(closed, 100) == 0
 
 
+def test_uncertain_lining_beside_a_gap_is_hidden_too():
+    lining = draw_mask(OPEN_FRONT)
+    half_detected = lining * np.where(np.arange(SHAPE[1]) < 150, 1, 0.3).astype(np.float32)
+
+    closed, _, _ = close_open_front(draw_cutout(lining), half_detected)
+
+    assert count_red_pixels_below(closed, 200) == 0
+
+
+def test_narrow_strip_of_an_unzipped_jacket_is_a_gap():
+    lining = np.maximum(draw_mask(NECK), draw_mask([(140, 50), (160, 50), (150, 230)]))
+
+    assert find_front_gap(draw_cutout(lining), lining, LANDMARKS, is_outerwear=True) is not None
+
+
 def test_inside_of_a_longer_back_is_not_a_gap():
     lining = draw_mask(NECK) + draw_mask([(90, 380), (110, 350), (190, 350), (210, 380)])
 
