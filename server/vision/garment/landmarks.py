@@ -37,6 +37,8 @@ PEAK_RADIUS_PIXELS = 9
 # Per chest width. A standing collar whose opening is deeper is undone.
 MAX_HIGH_NECK_DEPTH = 0.22
 MAX_CREW_DEPTH = 0.32
+# From the top of the outline. The opening of a turned-down collar or a hood is deeper, unlike a turtleneck's.
+MIN_COLLAR_DEPTH = 0.09
 # Per width of the opening.
 MIN_V_NECK_DEPTH = 0.32
 # From the middle of the neck, per width of its opening. A notch that is nearer is a keyhole, not an armpit.
@@ -139,6 +141,8 @@ def _select_neckline(logits: FloatArray, points: Points, top_y: float) -> Neckli
         Neckline.CREW: depth > MAX_CREW_DEPTH * chest_width,
     }
     neckline = max((name for name in Neckline if not is_implausible.get(name)), key=probabilities.__getitem__)
+    if neckline in (Neckline.COLLAR, Neckline.HOOD) and neck[1, 1] - top_y < MIN_COLLAR_DEPTH * chest_width:
+        return Neckline.HIGH_NECK
     return Neckline.COLLAR if neckline == Neckline.HIGH_NECK and depth > MAX_HIGH_NECK_DEPTH * chest_width else neckline
 
 

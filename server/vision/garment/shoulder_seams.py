@@ -22,6 +22,11 @@ CUT_BLUR_PIXELS = 0.8
 def find_neck_points(cutout: Cutout, opening: NeckOpening, shoulders: Shoulders) -> Points:
     """Return where the sides of `opening` meet the shoulder lines."""
     columns, unit = opening.edge[[0, -1], 0], shoulders.half_width
+    if opening.neckline == Neckline.HIGH_NECK:
+        # The warp lays these columns beside the neck, so a collar that leans or narrows has to span them.
+        collar_extents = cutout.row_extents[int(opening.edge[:, 1].max()) + 1 : int(shoulders.neck_y)]
+        left_x, right_x = collar_extents[:, 0].max(initial=0), collar_extents[:, 1].min(initial=cutout.width)
+        columns = np.clip(columns, left_x, right_x)
     rows = shoulders.compute_rows(columns)
     if opening.neckline == Neckline.HOOD or not opening.shows_back:
         return np.column_stack([columns, rows])

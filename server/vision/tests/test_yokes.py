@@ -171,6 +171,18 @@ def test_doubtful_hood_has_to_rise_above_the_neck(top_y, expected):
     assert _select_neckline(create_logits(hood=0.5, crew=0.3), create_chest_points(neck_depth=15), top_y) == expected
 
 
+def test_hood_without_an_opening_below_its_top_is_a_turtleneck():
+    assert _select_neckline(create_logits(hood=0.8), create_chest_points(neck_depth=4), top_y=0) == "high_neck"
+
+
+def test_neck_points_of_a_turtleneck_lie_within_its_narrowest_part():
+    cutout = create_cutout(drawings.draw_symmetric_polygon([(300, 40), (316, 130), (230, 150), (230, 520)]))
+    opening = NeckOpening(Neckline.HIGH_NECK, np.array([(300.0, 40), (350, 46), (400, 40)]))
+    shoulders = Shoulders(np.array([(230.0, 150), (470, 150)]), slope=0.25, centre_x=350, half_width=120)
+
+    assert find_neck_points(cutout, opening, shoulders)[:, 0] == pytest.approx((316, 384), abs=2)
+
+
 def test_shallow_opening_is_not_a_v_neck():
     assert _select_neckline(create_logits(v_neck=0.6, scoop=0.3), create_chest_points(neck_depth=10), 0) == "scoop"
 
