@@ -27,6 +27,7 @@ from vision.garment.parted_fronts import close_fronts, find_front_gap
 from vision.garment.parts import Bodice
 from vision.garment.shoulder_seams import create_cut_mask, find_neck_points
 from vision.garment.shoulders import Shoulders, find_sleeved_shoulders, find_sleeveless_shoulders
+from vision.garment.sleeve_light import match_sleeve_light
 from vision.garment.sleeves import CUT_THICKNESS_PIXELS, SEAM_OVERLAP_PIXELS, SleeveCut, cut_sleeves, extract_sleeves
 from vision.garment.specks import remove_outline_specks
 from vision.garment.straps import find_strap_tops, redraw_thin_straps
@@ -72,7 +73,7 @@ def analyze_bodice(cutout: Cutout, landmarks: Landmarks, category: Category, ove
         trunk = trace_trunk(cutout, body_region & ~back_hem, armpits)
     alpha = _create_body_alpha(cutout, body_region, trunk)
     if sleeve_cuts:
-        cutout = smooth_armpits(cutout, armpits)
+        cutout = match_sleeve_light(smooth_armpits(cutout, armpits), [cut.region for cut in sleeve_cuts])
         # A body fills out the sags of an empty garment.
         chest_edges = np.stack([neck_points, shoulders.points, armpits, trunk.side_edges[:, 0]], axis=1)
         alpha = np.maximum(alpha, fill_between(chest_edges, alpha.shape))
@@ -151,7 +152,7 @@ def _prepare_neck(
     neckline, neck, unit = landmarks.neckline, landmarks.neck, shoulders.half_width
     if neckline == Neckline.HOOD:
         cutout, neck = fold_hood(cutout, shoulders), place_hood_opening(neck, shoulders)
-    opening = find_neck_opening(cutout, interior.lining, shoulders, neckline, neck)
+    opening = find_neck_opening(cutout, interior.lining, shoulders, neckline, neck, is_outerwear)
     if landmarks.has_drawn_straps:
         opening = replace(opening, edge=np.clip(opening.edge, (neck[0, 0], 0), (neck[2, 0], np.inf)))
     if slit is None and not is_outerwear and landmarks.has_sleeves and opening.neckline in ROUND_NECKLINES:

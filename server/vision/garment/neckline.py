@@ -76,11 +76,12 @@ class NeckOpening:
 
 
 def find_neck_opening(
-    cutout: Cutout, lining: Mask, shoulders: Shoulders, neckline: Neckline, neck: Points
+    cutout: Cutout, lining: Mask, shoulders: Shoulders, neckline: Neckline, neck: Points, is_outerwear: bool = False
 ) -> NeckOpening:
     """Return the opening near `neck`, as in Landmarks, that follows the strongest edge and encloses `lining`."""
     column_tops, unit = cutout.column_tops, shoulders.half_width
-    lining = extend_deep_opening(discount_neckband(lining, neckline, neck), neck, unit)
+    # The neckband of an outer layer parts at the fastening, so the network does not take it for lining.
+    lining = extend_deep_opening(lining if is_outerwear else discount_neckband(lining, neckline, neck), neck, unit)
     necks = _list_necks(cutout, lining, neck, neckline, unit)
     outline_y = column_tops[int(neck[1, 0])]
     bottom_y = max(neck[1, 1], necks[-1, 1, 1] - MAX_BINDING_WIDTH * unit)
@@ -97,10 +98,10 @@ def find_neck_opening(
     curves = np.concatenate([curves for curves, _ in candidates])
     costs = np.concatenate([costs + index * LINING_BOTTOM_COST for index, (_, costs) in enumerate(candidates)])
     curve = curves[np.argmax(score_candidates(curves) - costs)]
-    has_neckband = False
+    has_neckband = is_outerwear
     if neckline == Neckline.CREW and _is_pointed(curve) and np.ptp(curve[:, 1]) > MIN_V_DEPTH * np.ptp(curve[:, 0]):
         neckline = Neckline.V_NECK
-    if neckline in ROUND_NECKLINES:
+    if neckline in ROUND_NECKLINES and not is_outerwear:
         min_y = max(outline_y + MIN_NECKBAND_DEPTH * unit, necks[:, 1, 1].min() - MAX_NECKBAND_RISE * unit)
         curve, has_neckband = _find_neckband(curve, min_y, unit, score_candidates)
     edge = snap_to_edges(curve, gradients, unit)
