@@ -1,12 +1,17 @@
 from dataclasses import replace
 
+import cv2
 import numpy as np
+import pytest
 from scipy.ndimage import binary_fill_holes
 
 from vision.garment.analysis import analyze_garment
-from vision.garment.attributes import Closure
+from vision.garment.attributes import Closure, Neckline
+from vision.garment.cutout import Cutout, convert_to_layer
+from vision.garment.neckline import find_neck_opening
+from vision.garment.shoulders import Shoulders
 from vision.tests import garment_drawings as drawings
-from vision.tests.sample_analyses import load_avatar
+from vision.tests.sample_analyses import load_avatar, load_garment
 from vision.warp.bodice import warp_bodice
 
 
@@ -41,3 +46,36 @@ def test_wavy_fastening_hangs_straight():
     rows = np.arange(int(warped.torso.armpits[:, 1].max()) + 10, int(warped.torso.side_end_y)) - warped.front.box.top
     centres = [np.flatnonzero(binary_fill_holes(row) & ~row).mean() for row in warped.front.alpha[rows] > 0.5]
     assert np.std(centres - np.polyval(np.polyfit(rows, centres, 2), rows)) < 1
+
+
+def test_closed_coat_with_lapels_is_not_parted():
+    bodice, shape = load_garment("trench_beige", "outerwear").bodice, load_avatar("figure_2").body.shape
+
+    alone, over_top = (warp_bodice(bodice, shape, ease=0.02, closure=closure) for closure in (None, Closure.CLOSED))
+
+    np.testing.assert_array_equal(over_top.front.pixels, alone.front.pixels)
+
+
+def test_blazer_has_wider_shoulders_than_a_top_of_the_same_cut():
+    blazer, shape = load_garment("blazer_navy", "outerwear").bodice, load_avatar("figure_2").body.shape
+
+    blazer_width, top_width = (
+        np.ptp(warp_bodice(bodice, shape, ease=0.02).torso.shoulder_points[:, 0])
+        for bodice in (blazer, replace(blazer, front_edges=None))
+    )
+
+    assert blazer_width > top_width
+
+
+def test_neck_opening_of_a_bomber_jacket_reaches_its_zip():
+    lining = np.zeros((drawings.SIZE, drawings.SIZE), np.float32)
+    cv2.ellipse(lining, (350, 42), (48, 70), 0, 0, 180, (0.85,), cv2.FILLED)
+    layer = convert_to_layer(drawings.draw_jacket())
+    shoulders = Shoulders(np.array([(195.0, 102), (505, 102)]), slope=0.4, centre_x=350, half_width=150)
+    neck = np.array([(302.0, 42), (350, 95), (398, 42)])
+
+    opening = find_neck_opening(
+        Cutout(layer.colour, layer.alpha), lining, shoulders, Neckline.CREW, neck, is_outerwear=True
+    )
+
+    assert opening.bottom[1] == pytest.approx(112, abs=6)

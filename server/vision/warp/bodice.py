@@ -23,6 +23,8 @@ from vision.warp.tube import COLUMN_OFFSETS, span_edges
 # Half of the gap between the fronts of an outer layer, by depth below the neck.
 OPENING_BY_DEPTH = {Closure.OPEN: {0: 0.055, 1.1: 0.12}, Closure.CLOSED: {0.15: 0.06, 0.35: 0.065, 0.62: 0}}
 COLLAR_OPENING_LENGTH = 0.13
+# A closed coat with a deeper neck opening shows the top already, and parting it would cut through a lapel.
+MIN_LAPEL_DEPTH_PER_CHEST_WIDTH = 0.35
 # The mesh's margin, its collar and shoulder rows, and the first rows of the chest.
 COLLAR_ROW_COUNT = SHOULDER_ROW + 4
 EDGE_MARGIN_PIXELS = 12
@@ -56,7 +58,8 @@ def warp_bodice(
     if bodice.front_edges is not None:
         torso = replace(torso, mesh=_straighten_fastening(torso.mesh, bodice.front_edges.mean(axis=0)))
     back = warp_layer(bodice.back_collar, torso.mesh.select_vertices(slice(ARMPIT_ROW)))
-    if closure and bodice.front_edges is not None:
+    has_lapels = bodice.neckline_bottom[1] - bodice.neck_y > MIN_LAPEL_DEPTH_PER_CHEST_WIDTH * bodice.chest_width
+    if closure and bodice.front_edges is not None and not (closure == Closure.CLOSED and has_lapels):
         front = _warp_parted_fronts(bodice, bodice.front_edges, shape, torso, closure)
         # The cut can take a part of the collar that joins it to the back collar.
         collar = warp_layer(bodice.front, torso.mesh.select_vertices(slice(COLLAR_ROW_COUNT)))

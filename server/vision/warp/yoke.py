@@ -18,6 +18,9 @@ MAX_COLLAR_HEIGHT = 0.105
 NECK_EASE_SHARE = 0.2
 SLEEVED_LIFTS = (1.7, 0.9)
 STRAP_LIFTS = (0.6, 0.2)
+# The padded shoulder of a jacket or coat with a collar is straight, and ends beyond the tip of the body's.
+TAILORED_LIFTS = (1.5, 2.8)
+TAILORED_SEAM_POSITION = 1.2
 # Position of a sleeve's seam, or of a bare armhole, between the armpit, 0, and the tip of the shoulder, 1.
 SLEEVE_SEAM_POSITION = 0.75
 ARMHOLE_POSITION = 0.5
@@ -55,7 +58,7 @@ def fit_shoulder_row(bodice: Bodice, shape: BodyShape, source_offsets: FloatArra
     corner_indices = 1 + np.abs(source_columns[1:-1, None] - bodice.neck_points[:, 0]).argmin(axis=0)
     source_columns[corner_indices] = np.clip(bodice.neck_points[:, 0], source_columns[0] + 1, source_columns[-1] - 1)
 
-    seam_position = SLEEVE_SEAM_POSITION if bodice.sleeves else ARMHOLE_POSITION
+    seam_position, end_lifts = _select_shoulder_style(bodice)
     shoulder_columns = shape.armpits[:, 0] + seam_position * (shape.shoulder_tips[:, 0] - shape.armpits[:, 0])
     chest_width = float(np.ptp(shape.armpits[:, 0]))
     opening_share = float(np.ptp(bodice.neck_points[:, 0])) / bodice.chest_width
@@ -73,13 +76,25 @@ def fit_shoulder_row(bodice: Bodice, shape: BodyShape, source_offsets: FloatArra
     target_knots = [shoulder_columns[0], *neck_columns, shoulder_columns[1]]
     target_columns = np.interp(source_columns, source_knots[:, 0], target_knots)
 
-    lifts = np.linspace(*(SLEEVED_LIFTS if bodice.sleeves else STRAP_LIFTS), shape.shoulder_lines.shape[1])
+    lifts = np.linspace(*end_lifts, shape.shoulder_lines.shape[1])
     left_line, right_line = shape.shoulder_lines + ease * lifts[:, None] * UPWARD
-    outline = np.vstack([left_line[::-1], right_line])
+    # Both lines continue straight beyond the tips, for a seam that lies further out.
+    outline = np.vstack(
+        [2 * left_line[-1] - left_line[0], left_line[::-1], right_line, 2 * right_line[-1] - right_line[0]]
+    )
     neck_points = _place_on_line(neck_columns, outline)
     # The row crosses the opening in a straight line, as it does in the photo, so a wide neckline keeps its shape.
     line = np.vstack([outline[outline[:, 0] < neck_columns[0]], neck_points, outline[outline[:, 0] > neck_columns[1]]])
     return ShoulderRow(_place_on_line(source_columns, source_knots), _place_on_line(target_columns, line), neck_points)
+
+
+def _select_shoulder_style(bodice: Bodice) -> tuple[float, tuple[float, float]]:
+    """Return the position of the armhole and the lifts of the shoulder line."""
+    if not bodice.sleeves:
+        return ARMHOLE_POSITION, STRAP_LIFTS
+    if bodice.front_edges is not None and bodice.neckline == Neckline.COLLAR:
+        return TAILORED_SEAM_POSITION, TAILORED_LIFTS
+    return SLEEVE_SEAM_POSITION, SLEEVED_LIFTS
 
 
 def fit_collar_rows(bodice: Bodice, shape: BodyShape, shoulders: ShoulderRow, scale: float) -> tuple[Points, Points]:
