@@ -5,10 +5,19 @@ from scipy.ndimage import gaussian_filter1d
 
 from vision.arrays import FloatArray, Mask, Points
 from vision.avatar.foot_model import FootKind, render_model_foot
+from vision.avatar.skin_tone import convert_to_log
 from vision.garment.outline import find_row_extents
 from vision.geometry import EPSILON
 from vision.layer import CANVAS, Box, Layer
-from vision.raster import blur_image, fill_convex_hull, fill_unknown, open_mask, sample_image, smooth_outline
+from vision.raster import (
+    blur_image,
+    fill_convex_hull,
+    fill_unknown,
+    open_mask,
+    sample_image,
+    smooth_outline,
+    smoothstep,
+)
 
 # From the sole to the top of the tongue.
 LOW_SHOE_HEIGHT = 0.26
@@ -34,6 +43,9 @@ CORNER_HEIGHT_SHARES = (0.2, 0.7)  # from the collar
 THROAT_DEPTH_PIXELS = 4
 QUARTER_RISE_PIXELS = 14
 THROAT_SHADOW_STRENGTH = 0.5
+SKIN_FADE_PIXELS = 12
+# In log colour, from skin to leather.
+SKIN_DISTANCE_RANGE = (0.25, 0.5)
 # The share of the model foot's height that lies above its toes.
 INSTEP_SHARE = 0.62
 # Red minus green, and green minus blue, in sRGB.
@@ -76,10 +88,14 @@ def add_instep(front: Layer, shoe: Layer, skin_colour: FloatArray) -> Layer:
     skin = sample_image(fill_unknown(foot.colour, foot.alpha > 0.9), points)
 
     front = front.crop_to(box)
-    coverage = smooth_outline(rows > throat_row - QUARTER_RISE_PIXELS * (2 * shares - 1) ** 4)[..., None]
-    skin *= 1 - THROAT_SHADOW_STRENGTH * blur_image(coverage[..., 0], 2)[..., None]
-    colour = skin + coverage * (fill_unknown(front.colour, front.alpha > 0.9) - skin)
-    return Layer.from_colour(colour, shoe.alpha, box)
+    front_colour = fill_unknown(front.colour, front.alpha > 0.9)
+    log_distances = np.linalg.norm(convert_to_log(front_colour) - convert_to_log(skin_colour), axis=2)
+    is_leather = smoothstep(*SKIN_DISTANCE_RANGE, blur_image(log_distances, 1))
+    leather = is_leather * smooth_outline(rows > throat_row - QUARTER_RISE_PIXELS * (2 * shares - 1) ** 4)
+    skin *= 1 - THROAT_SHADOW_STRENGTH * blur_image(leather, 2)[..., None]
+    # Photographed skin has no edge: it fades into the model's.
+    coverage = np.maximum(leather, smoothstep(0, SKIN_FADE_PIXELS, rows - throat_row))[..., None]
+    return Layer.from_colour(skin + coverage * (front_colour - skin), shoe.alpha, box)
 
 
 def is_pale_skin(colours: FloatArray, max_yellowness: float) -> np.ndarray:

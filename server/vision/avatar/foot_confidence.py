@@ -48,6 +48,7 @@ INTACT_RANGES = {
 FRAGMENT_RANGES = {
     "height": (0.11, 0.7),
     "width": (0.12, 0.55),
+    "opening_width": (0.05, 0.4),
     "toe_distance": (0.0, 0.09),
     "solidity": (0.7, 1.0),
     "free_share": (0.8, 1.0),

@@ -25,8 +25,10 @@ OUTLINE_SMOOTHING_PIXELS = 1.3
 NOTCH_DEPTH_PIXELS = 5
 HEM_CONTACT_PIXELS = 4
 # Toes show in an open shoe. A shoe with more pink in it is pink itself.
+MIN_OPEN_SKIN_SHARE = 0.1
+MAX_PINK_SHARE = 0.7
 MAX_TOE_YELLOWNESS = 0.4
-OPEN_SKIN_SHARE_RANGE = (0.1, 0.7)
+MAX_TOE_LUMINANCE = 0.65
 # The foot is fitted to the leg this far below its opening.
 JOIN_DEPTH_PIXELS = 7
 
@@ -79,7 +81,7 @@ def build_photographed_foot(subject: Subject, side: int) -> Layer:
 def cut_out_foot(subject: Subject, side: int) -> FootCutout | None:
     """Return the foot, completed where a hem hides it; None if too little of it shows."""
     region, torso_length = subject.measurement.feet[side], subject.measurement.shape.torso_length
-    is_fragment, region = region.fragment is not None, region.fragment or region
+    region = region.fragment or region
     if region.opening is None:
         return None
     mask, top = remove_cords(remove_floor_shadow(subject, region.mask)), round(region.opening[0, 1])
@@ -91,17 +93,18 @@ def cut_out_foot(subject: Subject, side: int) -> FootCutout | None:
     alpha[:top] = 0
     layer = layer.apply_mask(alpha[layer.box.get_slices(CANVAS)]).trim_margins()
     turnout = region.measure_turnout(torso_length)
-    colours, is_skin = subject.photo[mask] / 255, subject.label_map[mask] == Region.SKIN
+    colours, is_skin = subject.photo[region.mask] / 255, subject.label_map[region.mask] == Region.SKIN
     is_short = layer.box.shape[0] < MAX_TOE_CAP_HEIGHT * torso_length
-    if region.has_bare_ankle and not (is_short and is_fragment):
+    if region.has_bare_ankle and not is_short:
         return FootCutout(layer, turnout, has_bare_ankle=True, skin_colour=np.median(colours[is_skin], axis=0))
 
     hem = dilate_mask(subject.label_map == Region.LOWER, HEM_CONTACT_PIXELS)
     hem |= select_rows(bottom=top + HEM_CONTACT_PIXELS)
     shoe = complete_shoe(layer, hem, _locate_collar(layer, subject.measurement.shape.legs[side]), torso_length)
-    is_skin |= is_pale_skin(colours, MAX_TOE_YELLOWNESS)
-    shows_toes = OPEN_SKIN_SHARE_RANGE[0] < is_skin.mean() < OPEN_SKIN_SHARE_RANGE[1]
-    is_open = bool(is_short and (region.has_bare_ankle or shows_toes))
+    is_pink = is_pale_skin(colours, MAX_TOE_YELLOWNESS) & (colours.mean(axis=1) < MAX_TOE_LUMINANCE)
+    if is_pink.mean() < MAX_PINK_SHARE:
+        is_skin |= is_pink
+    is_open = bool(is_short and (region.has_bare_ankle or is_skin.mean() > MIN_OPEN_SKIN_SHARE))
     if is_open:
         shoe = add_instep(layer, shoe, np.median(colours[is_skin], axis=0))
     return FootCutout(shoe, turnout, is_open, added_height=layer.box.top - shoe.box.top)

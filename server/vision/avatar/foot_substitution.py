@@ -47,6 +47,12 @@ MIN_PALE_SKIN_SHARE = 0.45
 MIN_BAREFOOT_SKIN_SHARE = 0.78
 # A higher ankle stands in a heeled sandal of the skin's colour.
 MAX_BAREFOOT_ANKLE_HEIGHT = 0.34
+MAX_PLAIN_STRETCH_SHARE = 0.3
+MIN_WHITE_LUMINANCE = 0.55
+MAX_WHITE_CHROMA = 0.1
+MIN_WHITE_SHARE = 0.85
+# The highlights of the leather model make a paler shoe look metallic.
+MIN_TRAINER_LUMINANCE = 0.5
 WHITE = np.array([0.9, 0.895, 0.885])
 TAN = np.array([0.55, 0.38, 0.25])
 # A paler shoe that is not dyed is a white trainer in shade.
@@ -96,11 +102,19 @@ def measure_boot_height(subject: Subject) -> float | None:
 
 def select_movable_foot(subject: Subject, own_feet: Sequence[FootCutout | None]) -> FootCutout | None:
     """Return the one of `own_feet` that best suits another leg."""
-    feet = {side: foot for side in SIDES if (foot := own_feet[side])}
+    feet = {side: foot for side in SIDES if (foot := own_feet[side]) and not _is_white_toe_cap(foot)}
     if not feet:
         return None
     side = max(feet, key=lambda side: _rank_foot(subject, feet[side], side))
     return _assign_side(_limit_width(feet[side], subject.measurement.shape.torso_length), side)
+
+
+def _is_white_toe_cap(foot: FootCutout) -> bool:
+    """Return whether `foot` was stretched from a plain white toe. The model's trainer has the laces that it lacks."""
+    colours = foot.layer.colour[foot.layer.alpha > 0.9]
+    is_white = (colours.mean(axis=1) > MIN_WHITE_LUMINANCE) & (np.ptp(colours, axis=1) < MAX_WHITE_CHROMA)
+    is_stretched = foot.added_height > MAX_PLAIN_STRETCH_SHARE * foot.layer.box.shape[0]
+    return bool(is_stretched and is_white.mean() > MIN_WHITE_SHARE)
 
 
 def _limit_width(foot: FootCutout, torso_length: float) -> FootCutout:
@@ -152,15 +166,17 @@ def create_model_foot(subject: Subject, tone: SkinTone) -> FootCutout:
     is_skin = np.ptp(differences, axis=1) < MAX_SKIN_CHROMA_DISTANCE
     is_skin &= np.abs(differences.mean(axis=1)) < MAX_SKIN_LUMINANCE_DISTANCE
     nearer_foot = max(regions, key=lambda region: (region.mask.any(), region.foot.outline[:, 1].max()))
-    # Without a bare ankle, toes in the skin's colour are tan leather, unless most of them are pale.
+    # Without a bare ankle, toes in the skin's colour are tan leather, unless most are parsed as skin or pale.
+    is_parsed_bare = (subject.label_map[toes] == Region.SKIN).sum() > MIN_BAREFOOT_SKIN_SHARE * len(colours)
+    is_bare = nearer_foot.has_bare_ankle or is_parsed_bare
     is_pale = is_pale_skin(colours, MAX_PALE_SKIN_YELLOWNESS)
-    is_skin = is_skin & nearer_foot.has_bare_ankle | is_pale & (is_pale.sum() > MIN_PALE_SKIN_SHARE * len(colours))
+    is_skin = is_skin & is_bare | is_pale & (is_pale.sum() > MIN_PALE_SKIN_SHARE * len(colours))
     is_open = is_skin | (subject.label_map[toes] == Region.SKIN) & nearer_foot.has_bare_ankle
     skin_share, open_share = (each.sum() / max(len(colours), 1) for each in (is_skin, is_open))
 
     if open_share < MIN_SANDAL_SKIN_SHARE:
         colour = _estimate_shoe_colour(colours)
-        kind = FootKind.TRAINER if colour is WHITE else FootKind.LEATHER
+        kind = FootKind.TRAINER if colour.mean() > MIN_TRAINER_LUMINANCE else FootKind.LEATHER
         return FootCutout(render_model_foot(kind, colour, scale), turnout=-1, has_bare_ankle=False)
     layer = render_model_foot(FootKind.BARE, convert_from_log(tone.log_colour - BARE_FOOT_SHADE), scale)
     ankle_height = min(region.foot.outline[:, 1].max() - region.ankle[1] for region in regions) / shape.torso_length

@@ -19,7 +19,7 @@ from vision.avatar.foot_substitution import (
 from vision.avatar.legs import move_leg, paint_leg
 from vision.avatar.skin_surfaces import build_limb_surface
 from vision.avatar.skin_tone import SkinTone
-from vision.avatar.straight_legs import adjust_standing_legs, is_standing, straighten_legs
+from vision.avatar.straight_legs import MAX_SOLE_STEP, adjust_standing_legs, is_standing, straighten_legs
 from vision.avatar.subject import Subject
 from vision.body.limb_model import Surface
 from vision.body.parts import SkinPart, Stance
@@ -38,13 +38,13 @@ def build_stance(subject: Subject, tone: SkinTone, photographed_legs: tuple[Skin
 
     min_ankle_gap = 2 * _measure_inner_reach(substitute) + MIN_FOOT_GAP_PIXELS
     if _are_ankles_located(subject) and is_standing(photographed):
-        shape = adjust_standing_legs(photographed, min_ankle_gap)
+        keeps_both = _is_usable_pair(subject, *own_feet)
+        # Two copies of one foot have no perspective that would explain a step between them.
+        shape = adjust_standing_legs(photographed, min_ankle_gap, MAX_SOLE_STEP if keeps_both else 0)
         moved_sides = () if shape is photographed else SIDES
         legs = tuple(
             move_leg(photographed_legs[side], photographed.legs[side], shape.legs[side]) for side in moved_sides
         )
-        # Unless both feet are usable, one substitute stands on both legs.
-        keeps_both = _is_usable_pair(subject, *own_feet)
         shifts = np.round([shape.feet[side].toe - photographed.feet[side].toe for side in SIDES]).astype(int).tolist()
         feet = [
             foot.translate(*shift) if foot and keeps_both else None

@@ -59,7 +59,7 @@ def straighten_legs(shape: BodyShape, min_ankle_gap: float = 0) -> BodyShape:
     return replace(shape, legs=tuple(legs), feet=tuple(feet), row_edges=_follow_legs(shape, legs))
 
 
-def adjust_standing_legs(shape: BodyShape, min_ankle_gap: float = 0) -> BodyShape:
+def adjust_standing_legs(shape: BodyShape, min_ankle_gap: float = 0, max_sole_step: float = MAX_SOLE_STEP) -> BodyShape:
     """Bring the feet under the hips and onto one floor line, and straighten a bowed knee.
 
     Return `shape` itself if no joint has to move.
@@ -71,7 +71,7 @@ def adjust_standing_legs(shape: BodyShape, min_ankle_gap: float = 0) -> BodyShap
     max_offset = MAX_STANCE_OFFSET * shape.torso_length
     centre_x = shape.hip_centre[0] + np.clip(ankle_columns.mean() - shape.hip_centre[0], -max_offset, max_offset)
     sole_rows = np.array([foot.outline[:, 1].max() for foot in shape.feet])
-    drops = np.maximum(sole_rows.max() - sole_rows - MAX_SOLE_STEP * shape.torso_length, 0)
+    drops = np.maximum(sole_rows.max() - sole_rows - max_sole_step * shape.torso_length, 0)
     shifts = np.round(np.column_stack([centre_x + gap / 2 * np.array(OUTWARD_SIGNS) - ankle_columns, drops]))
     legs = [
         align_knee(replace(leg, joints=leg.joints + np.outer([0, 0.5, 1], shifts[side])), side, shape.torso_length)

@@ -73,6 +73,12 @@ def test_open_shoe_shows_skin_where_the_hem_was():
     assert pixels[[915, 950], 325, :3] == pytest.approx(np.array([SKIN, RED]), abs=0.12)
 
 
+def test_bare_toes_meet_the_instep_without_a_shadow():
+    pixels = add_instep(*complete_drawing(np.ones(TOE_BOX.shape), TOE_BOX, SKIN), SKIN).crop_to(CANVAS).pixels
+
+    assert np.abs(np.diff(pixels[922:950, 325, 0])).max() < 0.03
+
+
 def test_pointed_toe_is_not_a_floor_shadow():
     shoe = draw_polygon((305, 900), (345, 900), (345, 935), (325, 975), (305, 935))
 

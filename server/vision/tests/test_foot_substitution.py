@@ -5,9 +5,10 @@ import pytest
 
 from training.limbs.train_feet import TEXTURE_BOX, average_feet
 from vision.avatar.boot_shaft import add_boot_shaft
-from vision.avatar.foot_layers import cut_out_foot
+from vision.avatar.foot_layers import FootCutout, cut_out_foot
 from vision.avatar.foot_model import FootKind
 from vision.avatar.foot_substitution import are_alike, create_model_foot, is_matching_pair, select_movable_foot
+from vision.avatar.regions import Region
 from vision.avatar.skin_tone import AVERAGE_SHADING_RESPONSE, SkinTone, convert_to_log
 from vision.body.shape import Foot
 from vision.garment.cutout import compute_mean_colour
@@ -119,6 +120,24 @@ def test_shoes_are_alike_only_if_the_hems_hide_as_much_of_each(added_height, exp
     shoe = replace(cut_out_foot(load_subject("figure_1"), 0), has_bare_ankle=False, added_height=0)
 
     assert are_alike(shoe, replace(shoe, added_height=added_height)) == expected
+
+
+@pytest.mark.parametrize(("colour", "is_kept"), [((0.9, 0.9, 0.9), False), ((0.8, 0.7, 0.5), True)])
+def test_shoe_that_is_stretched_from_its_toe_is_kept_unless_it_is_white(colour, is_kept):
+    layer = Layer.from_colour(np.array(colour), np.ones((68, 50)), Box(300, 902, 350, 970))
+    shoe = FootCutout(layer, turnout=-1, has_bare_ankle=False, added_height=30)
+
+    assert (select_movable_foot(load_subject("figure_1"), [shoe, None]) is not None) == is_kept
+
+
+def test_toes_that_are_parsed_as_skin_stay_bare_below_a_hem():
+    subject = load_subject("figure_1")
+    feet = tuple(replace(region, has_bare_ankle=False) for region in subject.measurement.feet)
+    mask = feet[0].mask | feet[1].mask
+    label_map = np.where(mask, Region.SKIN, subject.label_map)
+    subject = replace(subject, label_map=label_map, measurement=replace(subject.measurement, feet=feet))
+
+    assert create_model_foot(paint_subject(subject, mask, SKIN), TONE).has_bare_ankle
 
 
 def test_pink_toes_below_a_hem_stay_bare():

@@ -91,3 +91,13 @@ def test_straightened_legs_leave_room_for_wide_shoes():
     left, right = straighten_legs(load_avatar("figure_1").body.shape, min_ankle_gap=130).legs
 
     assert right.joints[2, 0] - left.joints[2, 0] == pytest.approx(130)
+
+
+def test_soles_are_level_if_no_step_is_allowed():
+    shape = load_avatar("figure_1").body.shape
+    left, right = shape.feet
+    shape = replace(shape, feet=(replace(left, outline=left.outline - (0, 9)), right))
+
+    feet = adjust_standing_legs(shape, max_sole_step=0).feet
+
+    assert feet[0].outline[:, 1].max() == pytest.approx(feet[1].outline[:, 1].max(), abs=1)
