@@ -1,6 +1,7 @@
 """Gives a belt that was parsed as skin or as the top to the bottom. Lengths are in torso lengths."""
 
 import numpy as np
+from scipy.ndimage import label
 
 from vision.avatar.figure import Figure
 from vision.avatar.regions import Region
@@ -8,7 +9,7 @@ from vision.avatar.skin_samples import compute_skin_distance
 from vision.body.shape import SIDES
 from vision.raster import dilate_mask, fill_convex_hull, keep_seeded_components
 
-BELT_LEVELS = (0.55, 1.1)
+BELT_LEVELS = (0.45, 1.1)
 MAX_BELT_HEIGHT = 0.11
 # Skin that reaches higher is the midriff or an arm.
 MAX_SKIN_BELT_HEIGHT = 0.09
@@ -26,6 +27,8 @@ MIN_BELT_AREA = 0.006
 # Of the pixels just above a belt. Less of a bare midriff or of a jacket's opening is the top.
 MIN_TOP_SHARE = 0.8
 EDGE_MARGIN_PIXELS = 2
+# Of the pixels to the left and right of a piece of a belt. A midriff ends at the backdrop, an arm or a jacket.
+MIN_FLANKING_BOTTOM_SHARE = 0.6
 
 
 def relabel_belt(figure: Figure, label_map: np.ndarray) -> np.ndarray:
@@ -51,3 +54,15 @@ def relabel_belt(figure: Figure, label_map: np.ndarray) -> np.ndarray:
     # The hull adds the buckle and the loops, and what lies under the belt is the waistband.
     belt = np.logical_or.accumulate(dilate_mask(fill_convex_hull(belt), EDGE_MARGIN_PIXELS))
     return np.where(band & belt, np.uint8(Region.LOWER), label_map)
+
+
+def relabel_belt_pieces(figure: Figure, label_map: np.ndarray) -> np.ndarray:
+    """Give the bottom each patch of skin that lies within the rows of its waistband and is no hand."""
+    skin = label_map == Region.SKIN
+    patches = skin & ~keep_seeded_components(skin, figure.finger_bones | ~figure.select_levels(*BELT_LEVELS))
+    components, component_count = label(keep_seeded_components(patches, figure.select_spine(FRONT_RADIUS)))
+    for patch in (components == index for index in range(1, component_count + 1)):
+        flanks = (np.roll(patch, 1, axis=1) | np.roll(patch, -1, axis=1)) & ~patch
+        if (label_map[flanks] == Region.LOWER).mean() > MIN_FLANKING_BOTTOM_SHARE:
+            label_map = np.where(patch, np.uint8(Region.LOWER), label_map)
+    return label_map

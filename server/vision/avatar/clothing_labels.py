@@ -5,7 +5,7 @@ from dataclasses import replace
 import numpy as np
 from scipy.ndimage import label
 
-from vision.avatar.belts import relabel_belt
+from vision.avatar.belts import relabel_belt, relabel_belt_pieces
 from vision.avatar.drawing import draw_stroke
 from vision.avatar.figure import Figure
 from vision.avatar.hems import relabel_shoes_under_skirt, relabel_top_hem, relabel_trouser_hems
@@ -26,7 +26,8 @@ def repair_clothing_labels(figure: Figure, label_map: np.ndarray, is_one_piece: 
     """Return the figure with its corrected silhouette, and the label map. One piece stays divided at the waist."""
     label_map = _fill_holes_in_top(figure, label_map)
     if not is_one_piece:
-        label_map = relabel_belt(figure, relabel_top_hem(figure, relabel_top_tails(figure, label_map)))
+        label_map = relabel_top_hem(figure, relabel_top_tails(figure, label_map))
+        label_map = relabel_belt_pieces(figure, relabel_belt(figure, label_map))
     label_map = relabel_soles(figure, relabel_shoes_under_skirt(figure, relabel_trouser_hems(figure, label_map)))
     return replace(figure, silhouette=label_map != Region.BACKGROUND), label_map
 

@@ -171,3 +171,11 @@ def test_shirt_tail_that_was_parsed_as_the_trousers_joins_the_top():
 )
 def test_trim_in_the_colour_of_the_top_stays_with_the_trousers(patch):
     assert (repair_patch_on_trousers(patch) == Region.LOWER).mean() > 0.8
+
+
+def test_middle_of_a_belt_that_was_parsed_as_skin_joins_the_bottom():
+    piece = np.s_[460:476, 360:410]
+
+    label_map = repair_labels((TOP, WHITE, Region.UPPER), (PELVIS, GREY, Region.LOWER), (piece, BROWN, Region.SKIN))
+
+    assert (label_map[piece] == Region.LOWER).all()
