@@ -60,9 +60,10 @@ def predict_detail(framed: FramedPerson, classes: FloatArray) -> FloatArray:
 
     The result resolves fingers and the gaps beside the arms, but has too little context to tell garments apart.
     """
-    occupied = np.flatnonzero((classes[..., ParserClass.BACKGROUND] < 0.5).any(axis=0)) / CANVAS.right
-    first = max(int(occupied[0] * DETAIL_STRIP_COUNT - DETAIL_MARGIN_STRIPS), 0)
-    end = min(int(occupied[-1] * DETAIL_STRIP_COUNT + DETAIL_MARGIN_STRIPS) + 1, DETAIL_STRIP_COUNT)
+    is_occupied = classes[..., ParserClass.BACKGROUND].min(axis=0) < 0.5
+    first_column, last_column = is_occupied.argmax(), CANVAS.right - 1 - is_occupied[::-1].argmax()
+    first = max(first_column * DETAIL_STRIP_COUNT // CANVAS.right - DETAIL_MARGIN_STRIPS, 0)
+    end = min(last_column * DETAIL_STRIP_COUNT // CANVAS.right + DETAIL_MARGIN_STRIPS + 1, DETAIL_STRIP_COUNT)
 
     def crop_strips(image: np.ndarray) -> np.ndarray:
         return image[:, first * image.shape[1] // DETAIL_STRIP_COUNT : end * image.shape[1] // DETAIL_STRIP_COUNT]

@@ -64,6 +64,12 @@ def test_magnified_pass_finds_the_outline_of_a_sample_figure(subject):
     assert ((detail[..., ParserClass.BACKGROUND] < 0.5) == subject.figure.silhouette).mean() > 0.99
 
 
+def test_magnified_pass_covers_the_canvas_if_the_first_pass_finds_nobody(subject):
+    detail = predict_detail(load_framed_person("figure_2"), create_classes(subject, True, ParserClass.BACKGROUND))
+
+    assert detail[subject.figure.silhouette, ParserClass.BACKGROUND].mean() < 0.1
+
+
 def compute_probability_in_dip(points, detail_probability):
     """Return the person's probability on a line of which only the magnified pass is unsure."""
     framed = replace(load_framed_person("figure_2"), coarse_mask=np.ones(CANVAS.shape, np.float32))
