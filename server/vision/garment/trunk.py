@@ -73,7 +73,13 @@ def trace_trunk(cutout: Cutout, body_region: np.ndarray, armpits: Points) -> Tru
     left_edge, right_edge = _trace_side_edges(body_region, armpits)
     side_edges = np.stack([trim_edge(cutout, left_edge, right_edge), trim_edge(cutout, right_edge, left_edge)])
     hem_rows = _trace_hem(body_region, *side_edges[:, -1, 0])
-    return Trunk(side_edges, np.maximum(hem_rows, left_edge[-HEM_ROW_COUNT, 1]))
+    hem_row_count = _count_hem_rows(right_edge[:, 0] - left_edge[:, 0])
+    return Trunk(side_edges, np.maximum(hem_rows, left_edge[-hem_row_count, 1]))
+
+
+def _count_hem_rows(widths: FloatArray) -> int:
+    """Return how many of the side edges' rows the hem can span. `widths` has a value per row."""
+    return FULL_HEM_ROW_COUNT if widths.max() > MIN_FULL_SKIRT_FLARE * widths[0] else HEM_ROW_COUNT
 
 
 def _trace_side_edges(body_region: np.ndarray, armpits: Points) -> Points:
@@ -93,8 +99,7 @@ def _trace_side_edges(body_region: np.ndarray, armpits: Points) -> Points:
         # A waist narrows as steeply as a hem does.
         reaches[: len(rows) // 2] = outline_reaches[: len(rows) // 2]
         widths = reaches.sum(axis=1)
-        arc_row_count = FULL_HEM_ROW_COUNT if widths.max() > MIN_FULL_SKIRT_FLARE * widths[0] else HEM_ROW_COUNT
-        if (widest_row := widths.argmax()) >= len(rows) - arc_row_count:
+        if (widest_row := widths.argmax()) >= len(rows) - _count_hem_rows(widths):
             # Below its corners, the outline of a flared skirt is the hem, so its sides continue straight.
             corner_row = widest_row - 1
             gains = (reaches[corner_row] - reaches[corner_row - HEM_ROW_COUNT]) / HEM_ROW_COUNT

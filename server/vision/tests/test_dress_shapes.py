@@ -16,6 +16,7 @@ from vision.warp.bodice import warp_bodice
 
 STRAPLESS_OUTLINE = [(272, 60), (270, 100), (282, 170), (210, 660)]
 ONE_SHOULDER_OUTLINE = [(405, 30), (275, 105), (285, 190), (220, 670), (480, 670), (415, 190), (425, 115), (425, 36)]
+FULL_SKIRT_OUTLINE = [(320, 60), (285, 68), (275, 150), (292, 240), (100, 510), (170, 585), (260, 622), (350, 630)]
 JUMPSUIT_OUTLINE = [(320, 20), (290, 26), (284, 100), (294, 170), (272, 260), (268, 680), (336, 680), (350, 300)]
 
 
@@ -151,9 +152,9 @@ def test_long_slit_in_a_hem_stays_open():
 
 
 def test_full_skirt_with_a_deep_arc_does_not_narrow_below_its_corners():
-    outline = [(320, 60), (285, 68), (275, 150), (292, 240), (100, 510), (170, 585), (260, 622), (350, 630)]
-
-    left_edge, right_edge = analyze_garment(drawings.draw_symmetric_polygon(outline), "dress").bodice.side_edges
+    left_edge, right_edge = analyze_garment(
+        drawings.draw_symmetric_polygon(FULL_SKIRT_OUTLINE), "dress"
+    ).bodice.side_edges
 
     assert np.argmax(right_edge[:, 0] - left_edge[:, 0]) == len(left_edge) - 1
 
@@ -164,3 +165,10 @@ def test_bodysuit_ends_at_its_leg_openings():
     bodice = analyze_garment(drawings.draw_symmetric_polygon(outline), "top").bodice
 
     assert bodice.front.alpha[-6].sum() > 0.8 * bodice.chest_width
+
+
+def test_hem_of_a_full_skirt_follows_its_arc_up_to_the_corners():
+    front = analyze_garment(drawings.draw_symmetric_polygon(FULL_SKIRT_OUTLINE), "dress").bodice.front
+
+    widths = (front.alpha > 0.5).sum(axis=1)
+    assert widths[widths.argmax() + 20] > 0.85 * widths.max()
