@@ -47,6 +47,8 @@ MAX_RIM_MIXTURE = 0.2
 MIN_RIM_BRIGHTNESS = 0.85
 # Median difference between two rows at the edge of a border.
 MIN_BORDER_STEP = 0.1
+# Rows below that edge which resampling has mixed with the border.
+BORDER_BLUR_WIDTH = 1
 
 
 @dataclass(frozen=True)
@@ -85,14 +87,14 @@ def refine_hair_edge(cutout: Layer, photo: FloatArray, hair: np.ndarray, backdro
     return HairMatte(layer, contrast, confidence)
 
 
-def remove_top_border(photo: FloatArray, hair: np.ndarray) -> FloatArray:
+def remove_top_border(photo: FloatArray, head: np.ndarray) -> FloatArray:
     """Continue the backdrop over a border above the head, against which the backdrop would be matted as hair."""
-    crown_y = int(hair.any(axis=1).argmax())
+    crown_y = int(head.any(axis=1).argmax())
     steps = np.median(np.abs(np.diff(photo[: crown_y + 2], axis=0)).max(axis=2), axis=1)
     edge_rows = np.flatnonzero(steps > MIN_BORDER_STEP)
     if not edge_rows.size:
         return photo
-    first_row = edge_rows[-1] + 1
+    first_row = edge_rows[-1] + 1 + BORDER_BLUR_WIDTH
     return np.where(np.arange(len(photo))[:, None, None] < first_row, np.median(photo[first_row], axis=0), photo)
 
 

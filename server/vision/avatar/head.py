@@ -89,7 +89,7 @@ def _cut_out_head(subject: Subject, head: np.ndarray, hair: np.ndarray, box: Box
     is_shoulder = (rows > 0) & (np.abs(columns) > NECK_CLEARANCE * neck.radius)
     is_chest = rows > subject.measurement.shape.sternal_notch[1] - neck.centre[1]
     backdrop = ~head[crop] & ((subject.label_map[crop] != Region.SKIN) | is_shoulder | is_chest)
-    photo = remove_top_border(subject.photo[crop].astype(np.float32) / 255, hair)
+    photo = remove_top_border(subject.photo[crop].astype(np.float32) / 255, head[crop])
     is_background = subject.label_map[crop] == Region.BACKGROUND
     cutout = solve_hair_edge(cutout, photo, hair, is_background)
     is_face_backdrop = is_background & ~dilate_mask(hair, HAIR_CLEARANCE_PIXELS)
