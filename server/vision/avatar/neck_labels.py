@@ -74,7 +74,7 @@ def select_collar_shadows(subject: Subject, box: Box) -> np.ndarray:
     loose = hair & below_mouth & ~dilate_mask(locks, 2 * MIN_LOCK_RADIUS)
     beard = open_mask(face | loose, BEARD_CORNER_RADIUS * subject.figure.landmarks.face_width)
     offsets = np.abs(subject.measurement.neck.compute_offsets(box))
-    corners = loose & ~beard & (offsets > MAX_GOATEE_OFFSET)
+    corners = loose & ~dilate_mask(beard, 1) & (offsets > MAX_GOATEE_OFFSET)
     is_lock = dilate_mask(locks, 2 * MIN_LOCK_RADIUS + 1) | (offsets > MAX_COLLAR_OFFSET)
     corners &= ~keep_seeded_components(corners, is_lock)
     return keep_seeded_components(corners, _select_near_top(subject, box))
