@@ -58,11 +58,16 @@ def has_bare_shoulder(cutout: Cutout, landmarks: Landmarks) -> bool:
 
 def _is_strapless(cutout: Cutout, bust: Points, landmarks: Landmarks) -> bool:
     """The landmark model decides, unless its `strapless_logit` is within UNCERTAIN_LOGITS."""
-    if landmarks.strapless_logit > UNCERTAIN_LOGITS[1]:
-        corner_depth = _sample_top_edge(cutout, bust)[[0, -1], 1].max() - cutout.bounds.top
-        return bool(corner_depth < MAX_CORNER_DEPTH * np.ptp(bust[:, 0]))
-    is_possible = landmarks.strapless_logit > UNCERTAIN_LOGITS[0] and not _has_shoulders(landmarks)
-    return is_possible and _has_strapless_outline(cutout, bust, landmarks)
+    unit, top = np.ptp(bust[:, 0]), cutout.bounds.top
+    has_low_corners = _sample_top_edge(cutout, bust)[[0, -1], 1].max() > top + MAX_CORNER_DEPTH * unit
+    if has_low_corners or landmarks.strapless_logit < UNCERTAIN_LOGITS[0]:
+        return False
+    lacks_neck = (
+        landmarks.confidence < MIN_CERTAIN_CONFIDENCE and landmarks.neck[1, 1] < top + MAX_NECKLINE_DEPTH * unit
+    )
+    if landmarks.strapless_logit > UNCERTAIN_LOGITS[1] or (lacks_neck and not landmarks.has_sleeves):
+        return True
+    return not _has_shoulders(landmarks) and _has_strapless_outline(cutout, bust, landmarks)
 
 
 def _has_shoulders(landmarks: Landmarks) -> bool:

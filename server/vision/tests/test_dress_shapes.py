@@ -5,10 +5,11 @@ import numpy as np
 import pytest
 
 from vision.garment.analysis import analyze_garment
+from vision.garment.attributes import Neckline
 from vision.garment.bare_shoulders import has_bare_shoulder
 from vision.garment.cutout import Cutout, convert_to_layer
 from vision.garment.hem_notches import fill_hem_notches
-from vision.garment.landmarks import detect_landmarks
+from vision.garment.landmarks import Landmarks, detect_landmarks
 from vision.garment.straps import redraw_thin_straps
 from vision.tests import garment_drawings as drawings
 from vision.tests.sample_analyses import load_avatar, load_cutout
@@ -172,3 +173,10 @@ def test_hem_of_a_full_skirt_follows_its_arc_up_to_the_corners():
 
     widths = (front.alpha > 0.5).sum(axis=1)
     assert widths[widths.argmax() + 20] > 0.85 * widths.max()
+
+
+def test_tapering_bodice_without_a_clear_neck_is_strapless():
+    cutout = create_cutout(drawings.draw_symmetric_polygon([(285, 60), (265, 160), (210, 660)]))
+    neck, armpits = np.array([(300, 60), (350, 85), (400, 60)], float), np.array([(265, 160), (435, 160)], float)
+
+    assert has_bare_shoulder(cutout, Landmarks(neck, armpits, np.zeros((2, 2, 2)), 0.8, Neckline.SCOOP, False))
