@@ -27,8 +27,10 @@ SHIN_FADE_LENGTH = 0.1
 SHIN_RELEASE_RATE = 0.006
 MAX_SLIVER_PIXELS = 2.5
 LEG_FADE_PIXELS = 8
-# The width of a trouser leg is measured this far above its hem, clear of the arch over the instep.
-CUFF_HEIGHT = 0.045
+# The width of a trouser leg is measured this far above its hem.
+CUFF_HEIGHT = 0.03
+# Cloth on this many rows above that one also counts, because the hem's arch over the instep can cross it.
+CUFF_ROW_COUNT = 8
 # Below that row a shoe may widen along a parabola, by this many columns per squared row.
 SHOE_RELEASE_RATE = 0.12
 
@@ -118,7 +120,8 @@ def _tuck_under_hem(layer: Layer, cover: Layer, cuff_y: int) -> Layer:
     if cuff_y < box.top:
         return layer
     columns, depths = np.arange(box.left, box.right), np.arange(box.top, box.bottom)[:, None] - cuff_y
-    cuff_columns = columns[cover.crop_to(Box(box.left, cuff_y, box.right, cuff_y + 1)).alpha[0] > 0.5]
+    cuff_box = Box(box.left, cuff_y - CUFF_ROW_COUNT, box.right, cuff_y + 1)
+    cuff_columns = columns[cover.crop_to(cuff_box).alpha.max(axis=0) > 0.5]
     overhangs = np.abs(columns[:, None] - cuff_columns).min(axis=1, initial=len(columns))
     excess = overhangs - SHOE_RELEASE_RATE * depths * np.abs(depths)
     # The ramp widens where the parabola is flat, which antialiases it.
