@@ -56,8 +56,8 @@ def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
     strips = top & ~dilate_mask(erode_mask(top, STRIP_RADIUS_PIXELS), STRIP_RADIUS_PIXELS + OVERLAP) & below_waist
     arms |= keep_seeded_components(strips, dilate_mask(np.any(subject.measurement.sleeves, axis=0), 1))
     top &= ~arms
-    # The hem of the top continues behind hands that rest on it.
-    top |= arms & trunk & (label_map == Region.UPPER) & np.logical_or.accumulate(top[::-1])[::-1]
+    # The top continues behind a sleeve that rests on it.
+    top |= arms & below_waist & (label_map == Region.UPPER) & np.logical_or.accumulate(top[::-1])[::-1]
     front = top & (label_map == Region.UPPER) & select_body_width(shape)
     layer = extract_part(subject.person, top | arms)
     hem = top & trunk & select_rows(shape.waist_y + MIDRIFF_RANGE[0] * shape.torso_length)
@@ -67,7 +67,7 @@ def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
         legs=extract_part(subject.person, legs, dilate_mask(legs, OVERLAP) & whole),
         top=_crop_to_mask(layer, dilate_mask(top, OVERLAP) | trunk & ~below_waist),
         tail=_crop_to_mask(tail, dilate_mask((label_map == Region.LOWER) & ~top | scraps, TAIL_OVERLAP_PIXELS)),
-        arms=_crop_to_mask(layer, dilate_mask(arms, OVERLAP) & ~erode_mask(top, 1)),
+        arms=_crop_to_mask(layer, dilate_mask(arms, OVERLAP) & ~erode_mask(top & ~arms, 1)),
         outfit=OriginalOutfit(subject.is_one_piece, upper_hem_y=find_row_range(front, shape.waist_y)[1]),
     )
 

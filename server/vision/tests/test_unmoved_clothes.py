@@ -7,6 +7,7 @@ from benchmarks.tryon_quality.metrics import expand_material_map
 from vision.avatar.analysis import AvatarAnalysis
 from vision.avatar.assembly import assemble_body
 from vision.avatar.cloth_outline import select_body_width, select_rows
+from vision.avatar.drawing import draw_stroke
 from vision.avatar.feet import FootRegion
 from vision.avatar.leg_fitting import fit_legs
 from vision.avatar.regions import Region
@@ -20,7 +21,7 @@ from vision.render.figure import Material
 from vision.render.outfit import create_outfit
 from vision.render.pipeline import render_figure
 from vision.tests.sample_analyses import load_avatar, load_garment
-from vision.tests.sample_subjects import load_subject, relabel_subject
+from vision.tests.sample_subjects import get_pixel, load_subject, relabel_subject
 
 SHOES = ("trainers_white", "shoes")
 JEANS = ("jeans_black", "bottom")
@@ -68,6 +69,19 @@ def test_arms_keep_the_photographed_pose_over_a_new_bottom_even_if_a_hand_is_in_
     selected = select_body(replace(body, photographed_arms=arms), create_outfit([load_garment(*JEANS)]), Pose.STANDING)
 
     assert selected.photographed_arms[0].layer is body.clothes.unmoved.arms
+
+
+def test_sleeve_in_front_of_the_top_is_in_both_layers():
+    subject = load_subject("figure_1")
+    shape = subject.measurement.shape
+    point = subject.figure.landmarks.get_arm(0)[2]
+    coat = draw_stroke(np.array([point, (shape.hip_centre[0], point[1])]), 70, CANVAS.shape)
+    label_map = np.where(coat, np.uint8(Region.UPPER), subject.label_map)
+
+    unmoved = build_unmoved_clothes(relabel_subject(subject, label_map))
+
+    assert get_pixel(unmoved.top.crop_to(CANVAS).alpha, point) > 0.99
+    assert get_pixel(unmoved.arms.crop_to(CANVAS).alpha, point) > 0.99
 
 
 def test_buckle_that_is_parsed_as_skin_goes_with_the_old_bottom():
