@@ -1,4 +1,4 @@
-"""Joins a modelled hand to a photographed arm whose own hand goes with the old bottom. Lengths are in torso lengths."""
+"""Completes the forearms and hands that the old bottom hides. Lengths are in torso lengths."""
 
 from dataclasses import replace
 
