@@ -94,7 +94,13 @@ def _widen_gap(cutout: Cutout, lining: Mask, edges: FloatArray, rows: slice, uni
         evidence = np.cumsum(sample_image(gap, points) - MIN_UNCERTAIN_PROBABILITY, axis=1) / unit
         path = find_cheapest_path(-sample_image(strengths, points) - LINING_WEIGHT * evidence)
         shifts.append(sign * np.interp(all_rows, all_rows[rows], path))
-    return smooth_sequence(edges + np.column_stack(shifts), EDGE_SMOOTHING * unit)
+    return _bridge_breaks(edges + np.column_stack(shifts), unit)
+
+
+def _bridge_breaks(edges: FloatArray, unit: float) -> FloatArray:
+    """Return smooth `edges` that continue past the short stretches in which the gap seems narrower."""
+    edges = OUTWARD_SIGNS * grey_closing(edges * OUTWARD_SIGNS, (int(MAX_BREAK_LENGTH * unit), 1), mode="nearest")
+    return smooth_sequence(edges, EDGE_SMOOTHING * unit)
 
 
 def _trace_edges(cutout: Cutout, lining: Mask, landmarks: Landmarks, top_y: int) -> tuple[FloatArray, int]:
@@ -115,8 +121,7 @@ def _trace_edges(cutout: Cutout, lining: Mask, landmarks: Landmarks, top_y: int)
     rows = top_y + np.flatnonzero(is_bounded)
     edges = np.column_stack([np.interp(np.arange(len(lining)), rows, side) for side in columns[ends[is_bounded]].T])
     edges = median_filter(edges, (int(MEDIAN_LENGTH * unit) | 1, 1), mode="nearest")
-    edges = OUTWARD_SIGNS * grey_closing(edges * OUTWARD_SIGNS, (int(MAX_BREAK_LENGTH * unit), 1), mode="nearest")
-    return smooth_sequence(edges, EDGE_SMOOTHING * unit), int(rows[-1])
+    return _bridge_breaks(edges, unit), int(rows[-1])
 
 
 def close_fronts(
