@@ -40,7 +40,7 @@ AVERAGE_PROFILE = (0.84, 0.78, 0.96, 0.98)
 MAX_PROFILE = (1.02, 1.25, 1.45, 1.48)
 # Where a sleeve merges with the side of the top, the top's extent is trusted only up to this.
 MAX_SLEEVED_PROFILE = (0.9, 0.92, 1.15, 1.17)
-SIZE_LEVELS = (0.4, 1.1)
+SIZE_LEVELS = (0.4, CROTCH_LEVEL)
 TIGHT_ROW_PERCENTILE = 25
 # At PROFILE_LEVELS. The waist and the hips gain more width than the chest.
 SIZE_EXPONENTS = (0.6, 1.3, 1.3, 1.3)
