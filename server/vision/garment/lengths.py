@@ -58,7 +58,7 @@ LEVEL_BY_LONG_SLEEVE_LENGTHS = {0.62: 0.66, 0.8: 0.94, 1.1: 1.14, 1.22: 1.25, 1.
 MIN_LEVEL_BY_TROUSERS_PROBABILITY = {0.55: 1.0, 0.7: 2.3, 0.8: 2.5, 0.87: 3.0}
 # Per chest width. The chest is narrower on a mannequin than on a table, but the armpits are equally deep.
 TYPICAL_ARMPIT_DEPTH = 0.65
-ARMPIT_DEPTH_RANGE = (0.55, 0.8)
+ARMPIT_DEPTH_RANGE = (0.53, 0.8)
 ARMPIT_DEPTH_WEIGHT = 0.4
 # A dress without a waist is loose or lies flat, so its wearer's chest is narrower than its own. Per chest width.
 CHEST_SHARE_BY_WAIST_WIDTH = {0.85: 1.0, 0.93: 0.93}

@@ -29,20 +29,22 @@ def shape():
     return load_avatar("figure_2").body.shape
 
 
-def estimate_dress_level(length, armpit_depth, hem_width):
-    """Lengths are in chest widths."""
-    side_edges = np.array([[(sign / 2, armpit_depth), (sign * hem_width / 2, length)] for sign in (-1, 1)])
+def estimate_dress_level(length, armpit_depth, waist_width, hem_width):
+    """Lengths are in chest widths. The waist is 1.15 below the neck."""
+    rows = np.linspace(armpit_depth, length, 32)
+    half_widths = np.interp(rows, [armpit_depth, 1.15, length], [1, waist_width, hem_width]) / 2
+    side_edges = np.stack([np.column_stack([sign * half_widths, rows]) for sign in (-1, 1)])
     return estimate_bodice_lengths(Category.DRESS, 1, None, length, None, GarmentAttributes(), side_edges)[0]
 
 
 @pytest.mark.parametrize(
     ("proportions", "expected"),
     [
-        pytest.param((3.6, 0.8, 1.0), 2.0, id="knee length on a mannequin"),
-        pytest.param((3.6, 0.44, 1.9), 2.8, id="maxi on a table"),
-        pytest.param((3.9, 0.65, 1.9), 2.5, id="flared midi"),
-        pytest.param((3.9, 0.65, 3.0), 3.1, id="ball gown"),
-        pytest.param((2.1, 0.5, 3.0), 1.8, id="full mini"),
+        pytest.param((3.6, 0.8, 0.85, 1.0), 2.0, id="knee length on a mannequin"),
+        pytest.param((3.6, 0.44, 1.0, 1.9), 2.8, id="maxi on a table"),
+        pytest.param((3.9, 0.65, 0.85, 1.9), 2.5, id="flared midi"),
+        pytest.param((3.9, 0.65, 0.85, 3.0), 3.1, id="ball gown"),
+        pytest.param((2.1, 0.5, 0.85, 3.0), 1.8, id="full mini"),
     ],
 )
 def test_dress_length_follows_the_proportions(proportions, expected):
