@@ -22,6 +22,8 @@ from vision.raster import (
 MAX_GAP_DISTANCE = 0.3
 # The wedge ends above the cuff, which can have a colour of its own.
 LINE_SHARE = 0.85
+# A patch whose centre is this far inside the wedges, and which has fabric all round it, is a pocket's trim or a badge.
+MIN_TRIM_INSET = 0.07
 STRIDE = 3
 FABRIC_SAMPLE_COUNT = 400
 # Fabric in a crease changes its hue by up to this much per loss of log brightness.
@@ -51,10 +53,19 @@ def fill_underarm_gaps(cutout: Cutout, landmarks: Landmarks) -> Cutout:
     colours = cutout.colour[is_core]
     is_core[is_core] = (colours.min(axis=1) > MAX_METAL_BRIGHTNESS) | (np.ptp(colours, axis=1) > MAX_METAL_CHROMA)
     is_gap = keep_seeded_components(is_gap, erode_mask(is_core, MIN_CORE_RADIUS_PIXELS))
+    is_gap &= ~_find_trims(cutout, is_gap, wedges, landmarks.half_width)
     if not is_gap.any():
         return cutout
     region = cv2.dilate(is_gap.astype(np.uint8), MARGIN_KERNEL) > 0
     return cutout.blend_colour(_mirror_fabric(cutout, cutout.mask & ~region), blur_image(region, 1))
+
+
+def _find_trims(cutout: Cutout, is_foreign: np.ndarray, wedges: np.ndarray, unit: float) -> np.ndarray:
+    """Return the patches of `is_foreign` that lie on the front, between the left and the right of `wedges`."""
+    _, labels, _, centres = cv2.connectedComponentsWithStats(is_foreign.astype(np.uint8))
+    insets = np.minimum(centres[:, 0] - wedges[0, :, 0].max(), wedges[1, :, 0].min() - centres[:, 0])
+    is_on_outline = keep_seeded_components(is_foreign, ~erode_mask(cutout.mask, STRIDE))
+    return np.asarray((insets > MIN_TRIM_INSET * unit)[labels] & is_foreign & ~is_on_outline)
 
 
 def _mirror_fabric(cutout: Cutout, is_fabric: np.ndarray) -> FloatArray:

@@ -66,6 +66,12 @@ def test_metal_zip_beside_the_underarm_line_is_kept():
     np.testing.assert_array_equal(fill_underarm_gaps(cutout, LANDMARKS).colour, cutout.colour)
 
 
+def test_coloured_pocket_trim_near_the_underarm_line_is_kept():
+    cutout = convert_to_cutout(cv2.line(draw_dark_blouse(), (230, 400), (212, 460), RED, 8))
+
+    np.testing.assert_array_equal(fill_underarm_gaps(cutout, LANDMARKS).colour, cutout.colour)
+
+
 def test_wide_wedge_of_backdrop_under_a_spread_sleeve_is_painted_over():
     image = draw_symmetric_polygon([(290, 60), (170, 110), (10, 440), (50, 480), (200, 480), HEM_CORNER])
     cv2.fillPoly(image, [np.array([(195, 300), (100, 450), (195, 450)])], RED)
