@@ -28,3 +28,12 @@ def test_sleeve_of_another_fabric_keeps_its_colour():
     pink = (0.8, 0.55, 0.6)
 
     assert measure_corrected_left_colour(pink, FRONT_COLOUR) == pytest.approx(pink, abs=0.01)
+
+
+def test_print_on_the_front_does_not_tint_a_shaded_sleeve():
+    colour = np.full((*COLUMNS.shape, 3), FRONT_COLOUR, np.float32)
+    colour[SLEEVE_REGIONS[0]], colour[:, 170:230] = 0.7, (0.7, 0.7, 0.9)
+
+    corrected = match_sleeve_light(Cutout(colour, np.ones(COLUMNS.shape, np.float32)), SLEEVE_REGIONS)
+
+    assert np.ptp(corrected.colour[100, 40]) < 0.01
