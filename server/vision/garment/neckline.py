@@ -76,7 +76,7 @@ class NeckOpening:
 
 
 def find_neck_opening(
-    cutout: Cutout, lining: Mask, shoulders: Shoulders, neckline: Neckline, neck: Points, is_outerwear: bool = False
+    cutout: Cutout, lining: Mask, shoulders: Shoulders, neckline: Neckline, neck: Points, is_outerwear: bool
 ) -> NeckOpening:
     """Return the opening near `neck`, as in Landmarks, that follows the strongest edge and encloses `lining`."""
     column_tops, unit = cutout.column_tops, shoulders.half_width
@@ -98,6 +98,7 @@ def find_neck_opening(
     curves = np.concatenate([curves for curves, _ in candidates])
     costs = np.concatenate([costs + index * LINING_BOTTOM_COST for index, (_, costs) in enumerate(candidates)])
     curve = curves[np.argmax(score_candidates(curves) - costs)]
+    # Outerwear keeps its own collar, so it needs no drawn neckband.
     has_neckband = is_outerwear
     if neckline == Neckline.CREW and _is_pointed(curve) and np.ptp(curve[:, 1]) > MIN_V_DEPTH * np.ptp(curve[:, 0]):
         neckline = Neckline.V_NECK

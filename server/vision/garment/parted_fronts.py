@@ -8,6 +8,7 @@ from scipy.ndimage import grey_closing, median_filter
 
 from vision.arrays import FloatArray, Mask, Points
 from vision.body.shape import OUTWARD_SIGNS
+from vision.garment.buttons import is_buttoned_placket
 from vision.garment.creases import find_cheapest_path
 from vision.garment.cutout import Cutout
 from vision.garment.finishing import compute_edge_gains
@@ -56,6 +57,7 @@ EDGE_CLEARANCE = 0.008
 SIDE_OFFSET = 0.95
 # A front that is folded back to less than this width takes fabric from beyond its side seam.
 MIN_FRONT_WIDTH = 0.5
+FRONT_EDGE_PERCENTILE = 75
 SEAM_GAINS = {0: 0.62, 0.012: 0.88, 0.03: 1.02, 0.06: 1}
 
 
@@ -79,7 +81,7 @@ def find_front_gap(cutout: Cutout, lining: Mask, landmarks: Landmarks, is_outerw
     if is_outerwear:
         upper_widths = widths[int(landmarks.neck[1, 1]) : closing_y]
         area += upper_widths[upper_widths < MAX_UNZIPPED_WIDTH].sum() / unit
-    if not is_candidate.any() or area <= MIN_GAP_AREA:
+    if not is_candidate.any() or area <= MIN_GAP_AREA or is_buttoned_placket(cutout, lining, edges, unit):
         return None
     return FrontGap(_widen_gap(cutout, lining, edges, slice(top_y, end_y + 1), unit), top_y, closing_y)
 
@@ -88,7 +90,7 @@ def _widen_gap(cutout: Cutout, lining: Mask, edges: FloatArray, rows: slice, uni
     """Move both `edges` outwards on `rows`, past uncertain lining and onto the photo's own edges."""
     strengths = np.abs(compute_gradients(cutout)[..., 0])
     gap, offsets = lining * cutout.alpha, np.arange(MAX_WIDENING * unit)
-    all_rows, shifts = np.arange(len(edges)), []
+    all_rows, shifts = np.arange(len(edges), dtype=float), []
     for edge, sign in zip(create_edges(edges, all_rows), OUTWARD_SIGNS, strict=True):
         points = edge[rows, None] + np.outer(offsets, (sign, 0))
         evidence = np.cumsum(sample_image(gap, points) - MIN_UNCERTAIN_PROBABILITY, axis=1) / unit
@@ -153,7 +155,7 @@ def _map_fronts(sources: FloatArray, targets: FloatArray, landmarks: Landmarks, 
     """Return where each pixel comes from when the edges `sources`, as in FrontGap, move to `targets`."""
     unit, signs, columns = landmarks.half_width, np.array(OUTWARD_SIGNS), np.arange(width)
     side_columns = landmarks.armpits[:, 0].mean() + SIDE_OFFSET * unit * signs
-    reaches = np.percentile(signs * sources, 75, axis=0) + MIN_FRONT_WIDTH * unit
+    reaches = np.percentile(signs * sources, FRONT_EDGE_PERCENTILE, axis=0) + MIN_FRONT_WIDTH * unit
     sides = np.broadcast_to(signs * np.maximum(signs * side_columns, reaches), targets.shape)
     edge_shifts = sources - targets
     # The fabric beside an edge must not be taken from the gap.

@@ -1,3 +1,4 @@
+import cv2
 import numpy as np
 import pytest
 
@@ -82,6 +83,20 @@ def test_closing_keeps_a_button_on_the_edge_of_a_front():
     closed, _, _ = close_open_front(draw_cutout(button), lining)
 
     assert count_red_pixels_below(closed, 100) >= 100
+
+
+def draw_buttons():
+    buttons = EMPTY_MASK.copy()
+    for centre_y in range(120, 360, 50):
+        cv2.circle(buttons, (150, centre_y), 4, (1,), cv2.FILLED)
+    return buttons
+
+
+def test_placket_that_is_taken_for_lining_is_not_a_gap():
+    buttons = draw_buttons()
+    lining = draw_mask([(138, 20), (162, 20), (162, 380), (138, 380)]) * (1 - buttons)
+
+    assert find_front_gap(draw_cutout(buttons), lining, LANDMARKS, is_outerwear=True) is None
 
 
 def test_break_in_the_detected_gap_is_bridged():
