@@ -12,7 +12,7 @@ from vision.garment.creases import compute_crease_strength, trace_crease
 from vision.garment.crotch import paint_crotch
 from vision.garment.cutout import Cutout
 from vision.garment.fringe import mirror_fabric_into_fringe
-from vision.garment.hem_arc import redraw_leg_hem, trim_skirt_hem
+from vision.garment.hem_arc import redraw_leg_hems, trim_skirt_hem
 from vision.garment.leg_mirroring import replace_widened_leg
 from vision.garment.outline import (
     compute_arc_lengths,
@@ -123,7 +123,7 @@ def _analyze_trousers(cutout: Cutout, overrides: GarmentAttributes) -> Bottom:
     hem_level = lengths.apply_override(lengths.HEM_LEVELS, hem_level, overrides.length)
     # A hem that rests on the shoe keeps the photo's rounded corners.
     if hem_level < MIN_FULL_LENGTH_LEVEL:
-        tubes = tuple(redraw_leg_hem(cutout, tube) for tube in tubes)
+        tubes = redraw_leg_hems(cutout, tubes)
     elif not is_bent:
         tubes = replace_widened_leg(tubes)
     return Bottom(tubes, hip_width, rise, hem_level, has_bent_legs=is_bent)

@@ -4,7 +4,7 @@ import numpy as np
 
 from vision.arrays import FloatArray, Mask, Points
 from vision.garment.cutout import Cutout
-from vision.garment.leg_back import hide_leg_back
+from vision.garment.leg_back import hide_leg_backs
 from vision.garment.parts import Tube
 from vision.layer import Layer
 from vision.raster import fill_polygon, sample_image, smoothstep
@@ -26,13 +26,13 @@ def measure_hem_depth(fabric: Layer, corners: Points) -> float:
     return float(depths[0] + (depths[1] - depths[0]) * np.median(alphas.sum(axis=0)))
 
 
-def redraw_leg_hem(cutout: Cutout, leg: Tube) -> Tube:
-    """End `leg` in a smooth arc, without the nicks and bumps of the cut-out or the back of the leg."""
-    arc = _fit_arc(leg)
-    left_side, right_side = leg.side_edges[:, 2:-1]
-    inside = fill_polygon(np.vstack([left_side, arc, right_side[::-1]]), cutout.alpha.shape)
-    alpha = np.maximum(leg.layer.crop_to(cutout.box).alpha * _fill_above_arc(arc, cutout), inside)
-    return Tube(Layer.from_colour(hide_leg_back(cutout, arc), alpha, cutout.box).trim_margins(), leg.side_edges)
+def redraw_leg_hems(cutout: Cutout, legs: tuple[Tube, ...]) -> tuple[Tube, ...]:
+    """End each of `legs` in a smooth arc, without the nicks and bumps of the cut-out or the back of the leg."""
+    arcs = [_fit_arc(leg) for leg in legs]
+    return tuple(
+        _end_leg_at_arc(Cutout(colour, cutout.alpha), leg, arc)
+        for colour, leg, arc in zip(hide_leg_backs(cutout, arcs), legs, arcs, strict=True)
+    )
 
 
 def trim_skirt_hem(cutout: Cutout, skirt: Tube) -> Tube:
@@ -40,6 +40,13 @@ def trim_skirt_hem(cutout: Cutout, skirt: Tube) -> Tube:
     arc[:, 1] += MAX_SKIRT_BULGE_PIXELS
     is_kept = _fill_above_arc(arc, cutout)
     return Tube(skirt.layer.crop_to(cutout.box).apply_mask(is_kept).trim_margins(), skirt.side_edges)
+
+
+def _end_leg_at_arc(cutout: Cutout, leg: Tube, arc: Points) -> Tube:
+    left_side, right_side = leg.side_edges[:, 2:-1]
+    inside = fill_polygon(np.vstack([left_side, arc, right_side[::-1]]), cutout.alpha.shape)
+    alpha = np.maximum(leg.layer.crop_to(cutout.box).alpha * _fill_above_arc(arc, cutout), inside)
+    return Tube(Layer.from_colour(cutout.colour, alpha, cutout.box).trim_margins(), leg.side_edges)
 
 
 def _fit_arc(tube: Tube) -> Points:

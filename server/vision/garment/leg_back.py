@@ -23,18 +23,35 @@ SMOOTHING_SAMPLES = 6
 STRETCH_HEIGHT = 0.9
 
 
-def hide_leg_back(cutout: Cutout, arc: Points) -> FloatArray:
-    """Return the colour of `cutout`, with the leg's front stretched down to the outline `arc`."""
-    width, points = np.ptp(arc[:, 0]), sample_polyline(arc, ARC_FRACTIONS)
+def hide_leg_backs(cutout: Cutout, arcs: list[Points]) -> list[FloatArray]:
+    """Return the colour of `cutout` for each leg, with its front stretched down to its outline in `arcs`."""
+    shadows = [_trace_hem_shadow(cutout, arc) for arc in arcs]
+    # Cuffs come in pairs, though the cut-out can taper one of them.
+    has_cuffs = any(_is_cuff(heights) for heights in shadows if heights is not None)
+    return [
+        cutout.colour if has_cuffs or heights is None else _stretch_front(cutout, arc, heights)
+        for arc, heights in zip(arcs, shadows, strict=True)
+    ]
+
+
+def _trace_hem_shadow(cutout: Cutout, arc: Points) -> FloatArray | None:
+    """Return the height of a dark line above each of ARC_FRACTIONS, or None if there is no clear line."""
+    offsets = np.outer(np.ptp(arc[:, 0]) * HEIGHTS, (0, 1))
     strip = sample_image(
-        cutout.log_luminance, points[:, None] - np.outer(width * HEIGHTS, (0, 1)), cv2.BORDER_REPLICATE
+        cutout.log_luminance, sample_polyline(arc, ARC_FRACTIONS)[:, None] - offsets, cv2.BORDER_REPLICATE
     )
     strengths = compute_line_strength(strip)
     path = find_cheapest_path(-strengths)
-    heights = HEIGHTS[path]
     is_clear = np.percentile(strengths[np.arange(len(path)), path], STRENGTH_PERCENTILE) > MIN_STRENGTH
-    if not is_clear or heights[[0, -1]].min() > MAX_END_HEIGHT_SHARE * heights.max():
-        return cutout.colour
+    return HEIGHTS[path] if is_clear else None
+
+
+def _is_cuff(heights: FloatArray) -> bool:
+    return bool(heights[[0, -1]].min() > MAX_END_HEIGHT_SHARE * heights.max())
+
+
+def _stretch_front(cutout: Cutout, arc: Points, heights: FloatArray) -> FloatArray:
+    width, points = np.ptp(arc[:, 0]), sample_polyline(arc, ARC_FRACTIONS)
     columns = np.arange(cutout.width)
     shifts = width * np.interp(columns, points[:, 0], smooth_sequence(heights, SMOOTHING_SAMPLES) + CLEARANCE)
     grid = cutout.box.create_grid()
