@@ -3,7 +3,7 @@
 import numpy as np
 from scipy.ndimage import median_filter
 
-from vision.arrays import Points
+from vision.arrays import FloatArray, Points
 from vision.body.shape import OUTWARD_SIGNS
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment.cutout import Cutout
@@ -19,7 +19,7 @@ from vision.garment.side_trim import trim_edge
 from vision.garment.waistband import WAIST_CORNER_DIRECTIONS
 from vision.geometry import compute_normals, normalize_vectors
 from vision.layer import Layer
-from vision.raster import blur_image, dilate_mask, open_mask
+from vision.raster import blur_image, dilate_mask, open_mask, smoothstep
 
 EDGE_FRACTIONS = np.linspace(0, 1, 48)
 # Shares of the length between which a leg points towards its hem.
@@ -28,6 +28,8 @@ BENT_LOWER_LEG_SHARES = (0.75, 0.9)
 # A centre line that leans further inwards follows the slanted hem of very short shorts.
 MAX_INWARD_SINE = 0.2
 SEAM_OVERLAP_PIXELS = 3
+# Below the crotch, the overlap at the fly fades out over this distance.
+OVERLAP_RAMP_PIXELS = 40
 CROTCH_RAMP_SHARE = 0.08
 # Whatever is narrower is a drawstring, a tag or a piece of the background.
 TAG_RADIUS_PIXELS = 12
@@ -38,7 +40,8 @@ EDGE_SMOOTHING_SAMPLES = 1.2
 def create_skirt_tube(cutout: Cutout) -> Tube:
     region = _remove_tags(cutout.mask)
     axis = _measure_axis(region, LOWER_LEG_SHARES)
-    return _extract_tube(cutout, region, _trace_sides(region, axis), axis)
+    side_edges = _trace_sides(region, axis)
+    return _extract_tube(cutout, region, side_edges, axis, np.full(side_edges.shape[:2], SEAM_OVERLAP_PIXELS))
 
 
 def create_leg_tube(cutout: Cutout, region: np.ndarray, side: int, crotch_y: float, is_bent: bool) -> Tube:
@@ -52,7 +55,10 @@ def create_leg_tube(cutout: Cutout, region: np.ndarray, side: int, crotch_y: flo
     if np.count_nonzero(is_inseam) > 1:
         inseam, outseam = side_edges[1 - side, is_inseam], side_edges[side, is_inseam]
         side_edges[1 - side, is_inseam] = trim_edge(cutout, inseam, outseam, CROTCH_RAMP_SHARE)
-    return _extract_tube(cutout, region, side_edges, axis)
+    # The inseam has no margin, which would be fabric where the legs touch and transparent where they part.
+    margins = np.full(side_edges.shape[:2], float(SEAM_OVERLAP_PIXELS))
+    margins[1 - side] *= smoothstep(crotch_y + OVERLAP_RAMP_PIXELS, crotch_y, side_edges[1 - side, :, 1])
+    return _extract_tube(cutout, region, side_edges, axis, margins)
 
 
 def _remove_tags(region: np.ndarray) -> np.ndarray:
@@ -89,11 +95,14 @@ def _smooth_edge(edge: Points) -> Points:
     return smooth_sequence(sample_polyline(points, EDGE_FRACTIONS), EDGE_SMOOTHING_SAMPLES)
 
 
-def _extract_tube(cutout: Cutout, region: np.ndarray, side_edges: Points, axis: Points) -> Tube:
-    """`side_edges` form the sides, and the photo's outline the waist and the hem. `axis` points towards the hem."""
+def _extract_tube(cutout: Cutout, region: np.ndarray, side_edges: Points, axis: Points, margins: FloatArray) -> Tube:
+    """`side_edges` form the sides, and the photo's outline the waist and the hem. `axis` points towards the hem.
+
+    `margins`, (2, n), is how many pixels of fabric are kept beyond each point of `side_edges`.
+    """
     shape = cutout.alpha.shape
     band = np.hstack([side_edges[:, :1] - (0, shape[0]), side_edges, side_edges[:, -1:] + shape[0] * axis])
-    band[..., 0] += SEAM_OVERLAP_PIXELS * np.array(OUTWARD_SIGNS)[:, None]
+    band[..., 0] += np.pad(margins, [(0, 0), (1, 1)], "edge") * np.array(OUTWARD_SIGNS)[:, None]
     extent = dilate_mask(region, SEAM_OVERLAP_PIXELS) * fill_between(band, shape)
     alpha = np.maximum(cutout.alpha * blur_image(extent, 1), fill_between(side_edges[:, 2:-2], shape))
     return Tube(Layer.from_colour(cutout.colour, alpha, cutout.box).trim_margins(), side_edges)
