@@ -18,8 +18,7 @@ from vision.raster import keep_largest_component
 MIN_AREA_PIXELS = 64**2
 MAX_ASPECT_RATIO = 6
 MIN_FILL_SHARE = 0.1
-# A leg or sleeve that lies at its own angle lowers the symmetry to about two thirds.
-MIN_SYMMETRY = 0.6
+MIN_SYMMETRY = 0.7
 # A garment without sleeves that fills this share of its bounding box is folded, unless it is a tube top or dress.
 MIN_FOLDED_FILL_SHARE = 0.88
 MIN_CHEST_WIDTH_PIXELS = 80
@@ -40,8 +39,8 @@ MAX_HEM_CUT_SHARE = 0.3
 # A longer cut along a side spares the body if that side keeps this share of the other's width, from the neck or waist.
 MIN_CUT_SIDE_WIDTH_SHARE = 0.68
 NECK_HEIGHT_SHARE = 0.12
-# A garment that is this tall above a cut through its hem shows most of its length.
-MIN_CUT_HEIGHT_PER_WIDTH = {Category.TOP: 0.8, Category.OUTERWEAR: 1.0, Category.DRESS: 1.3}
+# A garment that is this tall above a cut through its hem shows most of its length. A dress can be any length.
+MIN_CUT_HEIGHT_PER_WIDTH = {Category.TOP: 0.8, Category.OUTERWEAR: 1.0, Category.DRESS: np.inf}
 # The ends of straps fill less of the span between them than shoulders do.
 MAX_STRAP_SHARE = 0.45
 # The hem of one trouser leg may lie along the border.

@@ -10,6 +10,7 @@ from vision.garment.bottom import analyze_bottom, detect_leg_style
 from vision.garment.cutout import Cutout, convert_to_layer, create_cutout
 from vision.garment.outline import find_column_extents
 from vision.layer import Box, Layer
+from vision.raster import sample_image
 from vision.tests.sample_analyses import load_avatar
 from vision.warp.ankle import measure_leg_on_rows
 from vision.warp.bottom import warp_bottom
@@ -234,15 +235,38 @@ def test_cuff_of_shorts_is_kept():
     assert count_red_pixels(image) > 8000
 
 
+def test_cuff_that_the_cutout_tapers_on_one_leg_is_kept():
+    image = draw_polygon(SHORTS_OUTLINE)
+    image[420:, :, :3] = RED[:3]
+    image[417:420, :, :3] = (5, 5, 20)
+    cv2.fillPoly(image, [np.array([(360, 424), (520, 441), (360, 441)])], (0, 0, 0, 0))
+
+    right_leg = analyze_garment(image, "bottom", {"leg_style": "trousers"}).bottom.tubes[1]
+
+    assert (right_leg.layer.pixels[..., 0] > 0.5).sum() > 2000
+
+
+def test_inseam_is_smooth_where_the_legs_alternately_touch_and_part():
+    image = draw_polygon([(220, 100), (480, 100), (500, 850), (200, 850)])
+    image[400:520, 346:355] = image[700:, 346:355] = 0
+    left_leg = analyze_garment(image, "bottom", {"leg_style": "trousers"}).bottom.tubes[0]
+    inseam = left_leg.side_edges[1, 24:-3]
+
+    assert (
+        sample_image(left_leg.layer.alpha, (inseam + np.array([2.5, 0]) - left_leg.layer.box.origin)[None]).max() < 0.2
+    )
+
+
 def test_leg_with_a_piece_of_background_beside_it_is_replaced_by_the_other():
     image = draw_polygon(TROUSERS_OUTLINE)
-    image[660:851, 521:600] = RED
+    image[720:851, 515:585] = RED
 
     assert count_red_pixels(image) == 0
 
 
-def test_trousers_with_one_leg_at_an_angle_are_accepted():
+def test_trousers_with_one_leg_at_a_steep_angle_are_refused():
     right_leg = [(330, 100), (350, 500), (560, 820), (480, 860), (250, 540), (210, 300)]
     image = draw_polygon([(90, 100), *right_leg, (160, 860), (60, 860)])
 
-    assert analyze_garment(image, "bottom").attributes.length == "ankle"
+    with pytest.raises(UnusablePhotoError, match="MIN_SYMMETRY"):
+        analyze_garment(image, "bottom")

@@ -80,14 +80,10 @@ def test_jacket_that_loses_only_the_end_of_a_sleeve_keeps_two_long_sleeves():
     assert len(garment.bodice.sleeves) == 2
 
 
-def test_tall_dress_whose_hem_lies_along_the_frame_is_accepted():
-    with does_not_raise():
-        analyze_garment(draw_slip_without_straps()[:660], "dress")
-
-
-def test_dress_that_the_frame_cuts_at_the_hips_is_refused():
+@pytest.mark.parametrize("frame", [np.s_[:380], np.s_[:660]], ids=["hips", "hem"])
+def test_dress_that_the_frame_cuts_is_refused(frame):
     with pytest.raises(UnusablePhotoError) as error:
-        analyze_garment(draw_slip_without_straps()[:380], "dress")
+        analyze_garment(draw_slip_without_straps()[frame], "dress")
 
     assert error.value.reason == RejectionReason.GARMENT_CROPPED
 
