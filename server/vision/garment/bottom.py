@@ -18,7 +18,7 @@ from vision.garment.outline import (
     compute_arc_lengths,
     find_row_extents,
 )
-from vision.garment.parts import Bottom
+from vision.garment.parts import Bottom, Tube
 from vision.garment.tubes import create_leg_tube, create_skirt_tube
 from vision.geometry import compute_distance
 from vision.raster import keep_largest_component
@@ -30,7 +30,7 @@ MAX_LEG_GAP_OFFSET = 0.15
 MIN_RISE = 0.5
 MAX_RISE = 0.85
 # The classifier gives a jumpsuit, or trousers on a hanger, up to about 0.55 as a dress.
-MIN_CERTAIN_DRESS_PROBABILITY = 0.8
+MIN_CERTAIN_DRESS_PROBABILITY = 0.7
 SKIRT_HIP_DEPTH_PER_WAIST_WIDTH = 0.6
 MAX_HIP_DEPTH_PER_LENGTH = 0.7
 MAX_RISE_PER_LENGTH = 0.88
@@ -119,7 +119,7 @@ def _analyze_trousers(cutout: Cutout, overrides: GarmentAttributes) -> Bottom:
     halves = enumerate((is_left, ~is_left))
     tubes = tuple(create_leg_tube(cutout, cutout.mask & half, side, top + rise, is_bent) for side, half in halves)
     length = max(compute_arc_lengths(tube.side_edges.mean(axis=0))[-1] for tube in tubes)
-    hem_level = ANKLE_LEVEL if is_bent else _estimate_trouser_level(cutout, length / hip_width)
+    hem_level = ANKLE_LEVEL if is_bent else _estimate_trouser_level(cutout, tubes, length, hip_width)
     hem_level = lengths.apply_override(lengths.HEM_LEVELS, hem_level, overrides.length)
     # A hem that rests on the shoe keeps the photo's rounded corners.
     if hem_level < MIN_FULL_LENGTH_LEVEL:
@@ -129,12 +129,15 @@ def _analyze_trousers(cutout: Cutout, overrides: GarmentAttributes) -> Bottom:
     return Bottom(tubes, hip_width, rise, hem_level, has_bent_legs=is_bent)
 
 
-def _estimate_trouser_level(cutout: Cutout, length_per_hip_width: float) -> float:
-    level = lengths.evaluate_curve(lengths.TROUSER_LEVEL_BY_HIP_WIDTHS, length_per_hip_width)
+def _estimate_trouser_level(cutout: Cutout, tubes: tuple[Tube, ...], length: float, hip_width: float) -> float:
+    level = lengths.evaluate_curve(lengths.TROUSER_LEVEL_BY_HIP_WIDTHS, length / hip_width)
     if not MAX_CERTAIN_SHORTS_LEVEL < level < ANKLE_LEVEL:
         return level
     probability = cutout.compute_probability(GarmentType.TROUSERS)
-    return max(level, lengths.evaluate_curve(lengths.MIN_LEVEL_BY_TROUSERS_PROBABILITY, probability))
+    classified_level = lengths.evaluate_curve(lengths.MIN_LEVEL_BY_TROUSERS_PROBABILITY, probability)
+    hem_width = max(min(compute_distance(*tube.side_edges[:, -1]) for tube in tubes), 1)
+    max_level = lengths.evaluate_curve(lengths.MAX_LEVEL_BY_HEM_WIDTHS, length / hem_width)
+    return max(level, min(classified_level, max_level))
 
 
 def _trace_divider(cutout: Cutout, gap: Points | None, crotch_y: float) -> Points:

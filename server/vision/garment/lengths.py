@@ -13,6 +13,7 @@ import numpy as np
 
 from vision.arrays import FloatArray, Points
 from vision.garment.attributes import GarmentAttributes, GarmentLength, SleeveLength
+from vision.geometry import EPSILON
 from vision.labels import Category
 
 Label = TypeVar("Label")
@@ -41,7 +42,9 @@ BOXY_HEM_LEVEL = 0.93
 TOP_LEVEL_BY_CHEST_WIDTHS = {0.95: 0.68, 1.08: 0.76, 1.18: 0.94, 1.3: 0.98, 1.7: 1.0, 2.1: 1.05, 2.7: 1.5, 3.8: 2.0}
 OUTERWEAR_LEVEL_BY_CHEST_WIDTHS = {0.8: 0.76, 1.15: 0.98, 1.45: 1.07, 1.8: 1.18, 2.2: 1.75, 3.0: 2.1, 3.8: 2.5}
 # A flat coat and a jacket on a mannequin have the same proportions, so beside long sleeves the chest is only a limit.
-MAX_OUTERWEAR_LEVEL_BY_CHEST_WIDTHS = {0.8: 0.93, 1.15: 0.98, 1.45: 1.12, 1.55: 1.55, 2.0: 1.9, 3.8: 2.9}
+MAX_OUTERWEAR_LEVEL_BY_CHEST_WIDTHS = {0.85: 0.77, 1.1: 0.97, 1.45: 1.12, 1.55: 1.55, 2.0: 1.9, 3.8: 2.9}
+# Sleeves that are rolled up or cut off by the photo make a jacket seem as long as a coat, but its armpits do not.
+MAX_OUTERWEAR_LEVEL_BY_ARMPIT_DEPTHS = {2.55: 1.3, 2.8: 1.6, 3.1: 1.9, 3.7: 3.2}
 DRESS_LEVEL_BY_CHEST_WIDTHS = {1.4: 1.55, 2.2: 1.76, 3.0: 1.93, 3.35: 2.05, 3.6: 2.3, 3.85: 2.5, 4.3: 2.8, 4.7: 3.2}
 MIN_DRESS_LEVEL_BY_SHOULDER_WIDTHS = {1.9: 1.55, 2.3: 1.95, 2.6: 2.35, 3.0: 2.6, 3.4: 2.85, 3.8: 3.2}
 # Short sleeves that hang down hide the sides of the chest, which makes a T-shirt seem as long as a tunic.
@@ -56,6 +59,8 @@ TROUSER_LEVEL_BY_HIP_WIDTHS = {0.45: 1.36, 0.65: 1.52, 0.9: 1.7, 1.1: 1.8, 1.35:
 LEVEL_BY_LONG_SLEEVE_LENGTHS = {0.62: 0.66, 0.8: 0.94, 1.1: 1.14, 1.22: 1.25, 1.33: 1.6, 1.5: 1.8, 1.75: 2.15, 2.3: 3.2}
 # Legs that are spread out, or foreshortened in the photo, measure too short. The classifier is not misled by that.
 MIN_LEVEL_BY_TROUSERS_PROBABILITY = {0.55: 1.0, 0.7: 2.3, 0.8: 2.5, 0.87: 3.0}
+# It also takes culottes for trousers, but no full-length leg is this short per width of its hem.
+MAX_LEVEL_BY_HEM_WIDTHS = {2.7: 2.3, 3.4: 3.0}
 # Per chest width. The chest is narrower on a mannequin than on a table, but the armpits are equally deep.
 TYPICAL_ARMPIT_DEPTH = 0.65
 ARMPIT_DEPTH_RANGE = (0.53, 0.8)
@@ -120,8 +125,7 @@ def estimate_bodice_lengths(
             if category == Category.DRESS:
                 hem_level = (hem_level + sleeve_level) / 2
             elif category == Category.OUTERWEAR:
-                max_level = evaluate_curve(MAX_OUTERWEAR_LEVEL_BY_CHEST_WIDTHS, body_length / chest_width)
-                hem_level = min(max_level, sleeve_level)
+                hem_level = min(_estimate_max_outerwear_level(chest_width, body_length, side_edges), sleeve_level)
             else:
                 hem_level = min(max(hem_level, BOXY_HEM_LEVEL), sleeve_level)
         elif category == Category.TOP and shoulder_width is not None and cuff_position <= MAX_SHORT_CUFF_POSITION:
@@ -144,6 +148,14 @@ def _estimate_dress_level(chest_width: float, side_edges: Points) -> float:
         waist_depths = side_edges[0, -1, 1] / side_edges[0, waist_index, 1]
         level = min(level, evaluate_curve(MAX_DRESS_LEVEL_BY_WAIST_DEPTHS, waist_depths))
     return lengthen_full_skirt(level, widths[-1])
+
+
+def _estimate_max_outerwear_level(chest_width: float, body_length: float, side_edges: Points | None) -> float:
+    level = evaluate_curve(MAX_OUTERWEAR_LEVEL_BY_CHEST_WIDTHS, body_length / chest_width)
+    if side_edges is None:
+        return level
+    armpit_depth = max(side_edges[0, 0, 1], EPSILON)
+    return min(level, evaluate_curve(MAX_OUTERWEAR_LEVEL_BY_ARMPIT_DEPTHS, body_length / armpit_depth))
 
 
 def lengthen_full_skirt(level: float, flare: float) -> float:

@@ -64,3 +64,20 @@ def test_t_shirt_whose_sleeves_hide_its_chest_is_not_a_tunic():
     hem_level, _ = estimate_bodice_lengths(Category.TOP, 1, 1.9, 2.6, np.array([0.9, 0.2]), GarmentAttributes())
 
     assert hem_level < 1.2
+
+
+def estimate_outerwear_level(length, sleeve_length, armpit_depth):
+    """Lengths are in chest widths."""
+    side_edges = np.array([[(x, armpit_depth), (x, length)] for x in (-0.5, 0.5)])
+    sleeve_lengths = np.array([sleeve_length, sleeve_length - armpit_depth / 2])
+    attributes = GarmentAttributes()
+    return estimate_bodice_lengths(Category.OUTERWEAR, 1, None, length, sleeve_lengths, attributes, side_edges)[0]
+
+
+def test_jacket_that_is_wider_than_long_is_cropped():
+    assert estimate_outerwear_level(length=0.9, sleeve_length=0.95, armpit_depth=0.45) < 0.85
+
+
+@pytest.mark.parametrize(("armpit_depth", "expected"), [(0.75, 1.3), (0.6, 1.8)], ids=["jacket", "flat coat"])
+def test_armpits_tell_a_jacket_with_shortened_sleeves_from_a_coat(armpit_depth, expected):
+    assert estimate_outerwear_level(1.9, 1.2, armpit_depth) == pytest.approx(expected, abs=0.05)

@@ -9,7 +9,7 @@ import pytest
 from vision.detection.garment_types import GarmentType
 from vision.garment.analysis import analyze_garment
 from vision.garment.attributes import GarmentAttributes, LegStyle
-from vision.garment.bottom import analyze_bottom
+from vision.garment.bottom import analyze_bottom, detect_leg_style
 from vision.garment.cutout import Cutout, convert_to_layer, create_cutout
 from vision.garment.lengths import estimate_bodice_lengths
 from vision.labels import Category
@@ -22,6 +22,7 @@ from vision.warp.bottom import warp_bottom
 RED = (220, 20, 20, 255)
 GOWN_OUTLINE = [(325, 20), (300, 24), (290, 100), (308, 165), (280, 250), (250, 680)]
 CROPPED_LEGS_OUTLINE = [(250, 100), (225, 250), (200, 470), (305, 475), (350, 280)]
+CULOTTES_OUTLINE = [(250, 100), (225, 250), (185, 470), (335, 475), (350, 280)]
 
 
 @pytest.fixture(scope="module")
@@ -92,6 +93,22 @@ def test_legs_that_measure_short_are_full_length_only_on_certain_trousers(
     bottom = analyze_bottom(create_cutout(convert_to_layer(image)), LegStyle.TROUSERS, GarmentAttributes())
 
     assert (bottom.hem_level == 3) == is_full_length
+
+
+def test_culottes_end_at_the_calf_although_they_are_classified_as_trousers(monkeypatch):
+    monkeypatch.setattr(Cutout, "type_probabilities", dict.fromkeys(GarmentType, 0) | {GarmentType.TROUSERS: 0.95})
+    image = drawings.draw_symmetric_polygon(CULOTTES_OUTLINE)
+
+    bottom = analyze_bottom(create_cutout(convert_to_layer(image)), LegStyle.TROUSERS, GarmentAttributes())
+
+    assert 2.2 < bottom.hem_level < 2.6
+
+
+def test_gap_in_a_probable_dress_is_a_slit(monkeypatch):
+    monkeypatch.setattr(Cutout, "type_probabilities", dict.fromkeys(GarmentType, 0) | {GarmentType.DRESS: 0.75})
+    image = drawings.draw_symmetric_polygon(CULOTTES_OUTLINE)
+
+    assert detect_leg_style(create_cutout(convert_to_layer(image))) == LegStyle.SKIRT
 
 
 @pytest.mark.parametrize(("sleeve_length", "expected"), [(1.25, 1.8), (1.75, 1.1)], ids=["flat coat", "blazer"])
