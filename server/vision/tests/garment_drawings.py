@@ -3,11 +3,18 @@
 import cv2
 import numpy as np
 
+from vision.garment.cutout import Cutout, convert_to_layer
+
 SIZE = 700
 GREY = (150, 150, 150, 255)
 SHADED_GREY = (110, 110, 110, 255)
 CREASE_GREY = (70, 70, 70, 255)
 RED = (255, 0, 0, 255)
+
+
+def convert_to_cutout(image):
+    layer = convert_to_layer(image)
+    return Cutout(layer.colour, layer.alpha)
 
 
 def draw_polygon(points):

@@ -7,7 +7,6 @@ import pytest
 from vision.garment.analysis import analyze_garment
 from vision.garment.attributes import Neckline
 from vision.garment.bare_shoulders import has_bare_shoulder
-from vision.garment.cutout import Cutout, convert_to_layer
 from vision.garment.hem_notches import fill_hem_notches
 from vision.garment.landmarks import Landmarks, detect_landmarks
 from vision.garment.straps import redraw_thin_straps
@@ -102,32 +101,28 @@ def test_arc_of_a_spread_skirt_is_nearly_level_when_worn(shape):
 
 def test_wires_of_a_hanger_above_wide_shoulders_are_not_straps():
     image = drawings.draw_symmetric_polygon([(300, 120), (255, 128), (250, 220), (228, 255), (220, 680)])
-    layer = convert_to_layer(drawings.draw_symmetric_crease(image, [(275, 125), (285, 85)]))
-    cutout = Cutout(layer.colour, layer.alpha)
+    cutout = drawings.convert_to_cutout(drawings.draw_symmetric_crease(image, [(275, 125), (285, 85)]))
 
     assert redraw_thin_straps(cutout, armpits=np.array([(228, 255), (472, 255)])) is cutout
 
 
-def create_cutout(image):
-    layer = convert_to_layer(image)
-    return Cutout(layer.colour, layer.alpha)
-
-
 def test_landmark_model_recognises_a_dress_that_is_cut_below_its_straps():
     image = load_cutout("dress_slip")
-    cutout = create_cutout(image[len(image) // 6 :])
+    cutout = drawings.convert_to_cutout(image[len(image) // 6 :])
 
     assert detect_landmarks(cutout).strapless_logit > 0.5
 
 
 def test_strapless_outline_is_overruled_by_a_certain_landmark_model():
-    cutout = create_cutout(drawings.draw_symmetric_polygon(STRAPLESS_OUTLINE))
+    cutout = drawings.convert_to_cutout(drawings.draw_symmetric_polygon(STRAPLESS_OUTLINE))
 
     assert not has_bare_shoulder(cutout, replace(detect_landmarks(cutout), strapless_logit=-3))
 
 
 def test_halter_dress_is_never_strapless():
-    cutout = create_cutout(drawings.draw_symmetric_polygon([(330, 20), (275, 130), (285, 220), (210, 660)]))
+    cutout = drawings.convert_to_cutout(
+        drawings.draw_symmetric_polygon([(330, 20), (275, 130), (285, 220), (210, 660)])
+    )
     armpits = np.array([(275, 130), (425, 130)], float)
 
     assert not has_bare_shoulder(cutout, replace(detect_landmarks(cutout), armpits=armpits, strapless_logit=3))
@@ -138,7 +133,7 @@ def test_notch_in_a_hem_is_filled_with_the_border_beside_it():
     image[630:, :, :3] = (255, 0, 0)
     image[600:, 300:350] = 0
 
-    cutout = fill_hem_notches(create_cutout(image))
+    cutout = fill_hem_notches(drawings.convert_to_cutout(image))
 
     assert cutout.mask[650, 325]
     np.testing.assert_allclose(cutout.colour[650, 325], (1, 0, 0), atol=0.05)
@@ -147,7 +142,7 @@ def test_notch_in_a_hem_is_filled_with_the_border_beside_it():
 def test_long_slit_in_a_hem_stays_open():
     image = drawings.draw_symmetric_polygon(STRAPLESS_OUTLINE)
     image[450:, 300:330] = 0
-    cutout = create_cutout(image)
+    cutout = drawings.convert_to_cutout(image)
 
     assert fill_hem_notches(cutout) is cutout
 
@@ -176,7 +171,9 @@ def test_hem_of_a_full_skirt_follows_its_arc_up_to_the_corners():
 
 
 def test_tapering_bodice_without_a_clear_neck_is_strapless():
-    cutout = create_cutout(drawings.draw_symmetric_polygon([(285, 60), (265, 160), (210, 660)]))
+    cutout = drawings.convert_to_cutout(drawings.draw_symmetric_polygon([(285, 60), (265, 160), (210, 660)]))
     neck, armpits = np.array([(300, 60), (350, 85), (400, 60)], float), np.array([(265, 160), (435, 160)], float)
+    cuffs = np.zeros((2, 2, 2))
+    landmarks = Landmarks(neck, armpits, cuffs, confidence=0.8, neckline=Neckline.SCOOP, has_sleeves=False)
 
-    assert has_bare_shoulder(cutout, Landmarks(neck, armpits, np.zeros((2, 2, 2)), 0.8, Neckline.SCOOP, False))
+    assert has_bare_shoulder(cutout, landmarks)

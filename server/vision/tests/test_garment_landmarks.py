@@ -3,8 +3,8 @@ import pytest
 
 from vision.garment import landmarks as landmarks_module
 from vision.garment.analysis import analyze_garment
-from vision.garment.cutout import Cutout, convert_to_layer
-from vision.garment.landmarks import count_quarter_turns, detect_landmarks
+from vision.garment.cutout import convert_to_layer
+from vision.garment.landmarks import NECK_BOTTOM_INDEX, count_quarter_turns, detect_landmarks
 from vision.tests import garment_drawings as drawings
 from vision.tests.sample_analyses import load_cutout
 
@@ -13,8 +13,7 @@ TOLERANCE_PIXELS = 16
 
 
 def detect_in_drawing(image):
-    layer = convert_to_layer(image)
-    return detect_landmarks(Cutout(layer.colour, layer.alpha))
+    return detect_landmarks(drawings.convert_to_cutout(image))
 
 
 def test_neck_opening_is_located():
@@ -66,10 +65,10 @@ def test_barely_probable_sleeves_are_not_cut(monkeypatch):
 
 def test_unsure_close_up_cannot_lower_the_neckline(monkeypatch):
     def lower_neckline(prediction):
-        prediction.points[1, 1] += 80
-        prediction.confidences[1] = 0.5
+        prediction.points[NECK_BOTTOM_INDEX, 1] += 80
+        prediction.confidences[NECK_BOTTOM_INDEX] = 0.5
         return prediction
 
     landmarks = detect_from_predictions(monkeypatch, lambda prediction: prediction, lower_neckline)
 
-    assert landmarks.neck[1, 1] < landmarks.armpits[:, 1].min()
+    assert landmarks.neck[NECK_BOTTOM_INDEX, 1] < landmarks.armpits[:, 1].min()
