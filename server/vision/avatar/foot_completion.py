@@ -1,5 +1,6 @@
 """Continues a shoe upwards, from the hem that rests on it to the ankle. Lengths are in torso lengths."""
 
+import cv2
 import numpy as np
 from scipy.ndimage import gaussian_filter1d
 
@@ -36,12 +37,14 @@ RAY_SMOOTHING_SAMPLES = 3
 HEM_SHADOW_PIXELS = 2
 # The last pixels before the hem are magnified at most this many times, unless the whole ray needs more.
 MAX_MAGNIFICATION = 2
+MAX_STRETCH_EXPONENT = 3
 OUTLINE_SMOOTHING_PIXELS = 2.0
 CORNER_RADIUS_PIXELS = 19
 CORNER_HEIGHT_SHARES = (0.2, 0.7)  # from the collar
 # The top edge of an open shoe: below the hem in its middle, and rising at its sides.
 THROAT_DEPTH_PIXELS = 4
 QUARTER_RISE_PIXELS = 14
+THROAT_EXPONENT = 4
 THROAT_SHADOW_STRENGTH = 0.5
 SKIN_FADE_PIXELS = 12
 # In log colour, from skin to leather.
@@ -77,25 +80,26 @@ def complete_shoe(shoe: Layer, hem: np.ndarray, collar_edges: FloatArray, torso_
 def add_instep(front: Layer, shoe: Layer, skin_colour: FloatArray) -> Layer:
     """Return the `front` of an open shoe on a bare foot, which has the outline of the completed `shoe`."""
     box, foot = shoe.box, render_model_foot(FootKind.BARE, skin_colour, scale=1)
-    columns, rows = np.moveaxis(box.create_grid() - box.origin, -1, 0)
-    lefts, rights = gaussian_filter1d(find_row_extents(shoe.alpha > 0.5).astype(float), 2, axis=0).T[..., None]
-    shares = np.clip((columns - lefts) / np.maximum(rights - lefts, 1), 0, 1)
+    rows, shares = np.arange(box.shape[0])[:, None], _compute_width_shares(shoe)
     throat_row = front.box.top - box.top + THROAT_DEPTH_PIXELS
-    foot_rows = np.minimum(rows / throat_row, 1) * INSTEP_SHARE * foot.box.shape[0]
-    foot_edges = gaussian_filter1d(find_row_extents(foot.alpha > 0.3).astype(float), 2, axis=0)
-    foot_lefts, foot_rights = (np.interp(foot_rows, np.arange(len(edge)), edge) for edge in foot_edges.T)
-    points = np.dstack([foot_lefts + shares * (foot_rights - foot_lefts), foot_rows])
-    skin = sample_image(fill_unknown(foot.colour, foot.alpha > 0.9), points)
+    skin = sample_between_edges(foot, shoe, np.minimum(rows / throat_row, 1) * INSTEP_SHARE * foot.box.shape[0])
 
     front = front.crop_to(box)
     front_colour = fill_unknown(front.colour, front.alpha > 0.9)
     log_distances = np.linalg.norm(convert_to_log(front_colour) - convert_to_log(skin_colour), axis=2)
     is_leather = smoothstep(*SKIN_DISTANCE_RANGE, blur_image(log_distances, 1))
-    leather = is_leather * smooth_outline(rows > throat_row - QUARTER_RISE_PIXELS * (2 * shares - 1) ** 4)
+    leather = is_leather * smooth_outline(rows > throat_row - QUARTER_RISE_PIXELS * (2 * shares - 1) ** THROAT_EXPONENT)
     skin *= 1 - THROAT_SHADOW_STRENGTH * blur_image(leather, 2)[..., None]
     # Photographed skin has no edge: it fades into the model's.
     coverage = np.maximum(leather, smoothstep(0, SKIN_FADE_PIXELS, rows - throat_row))[..., None]
     return Layer.from_colour(skin + coverage * (front_colour - skin), shoe.alpha, box)
+
+
+def sample_between_edges(source: Layer, target: Layer, source_rows: FloatArray) -> FloatArray:
+    """Return the colours of `source` in the outline of `target`, whose rows come from `source_rows`, (height, 1)."""
+    lefts, rights = (np.interp(source_rows, np.arange(len(edge)), edge) for edge in _find_smooth_edges(source))
+    points = np.dstack(np.broadcast_arrays(lefts + _compute_width_shares(target) * (rights - lefts), source_rows))
+    return sample_image(fill_unknown(source.colour, source.alpha > 0.9), points, cv2.BORDER_REPLICATE)
 
 
 def is_pale_skin(colours: FloatArray, max_yellowness: float) -> np.ndarray:
@@ -107,6 +111,18 @@ def is_pale_skin(colours: FloatArray, max_yellowness: float) -> np.ndarray:
     is_pink = (redness > PALE_SKIN_REDNESS_RANGE[0]) & (redness < PALE_SKIN_REDNESS_RANGE[1])
     is_pink &= (yellowness > MIN_PALE_SKIN_YELLOWNESS) & (yellowness < max_yellowness * redness)
     return np.asarray(is_pink & (colours.mean(axis=1) > MIN_PALE_SKIN_LUMINANCE))
+
+
+def _find_smooth_edges(layer: Layer) -> FloatArray:
+    """Return the left and right column of each row of `layer`, (2, height)."""
+    extents = find_row_extents(layer.alpha > 0.5).astype(float)
+    return np.asarray(gaussian_filter1d(extents, OUTLINE_SMOOTHING_PIXELS, axis=0).T)
+
+
+def _compute_width_shares(shoe: Layer) -> FloatArray:
+    """Return the position of each pixel in its row: 0 at the left edge of `shoe`, and 1 at the right."""
+    lefts, rights = _find_smooth_edges(shoe)[..., None]
+    return np.asarray(np.clip((np.arange(shoe.box.shape[1]) - lefts) / np.maximum(rights - lefts, 1), 0, 1))
 
 
 def _find_collar_row(shoe: Layer, collar_edges: FloatArray, torso_length: float) -> float:
@@ -146,6 +162,6 @@ def _map_rays(source: np.ndarray, target: np.ndarray, centre: Points) -> Points:
     offsets = Box(0, 0, *source.shape[::-1]).create_grid() - centre
     directions, distances = np.arctan2(offsets[..., 1], offsets[..., 0]), np.linalg.norm(offsets, axis=2) + EPSILON
     gap, reach = (np.interp(directions, angles, each, period=2 * np.pi) + EPSILON for each in (gaps, target_radii))
-    exponents = np.clip((1 - 1 / MAX_MAGNIFICATION) * reach / gap, 1, 3)
+    exponents = np.clip((1 - 1 / MAX_MAGNIFICATION) * reach / gap, 1, MAX_STRETCH_EXPONENT)
     shifts = gap * np.minimum(distances / reach, 1) ** exponents
     return np.asarray(centre + offsets * (1 - shifts / distances)[..., None])

@@ -15,6 +15,7 @@ from vision.body.parts import SkinPart
 from vision.body.shape import Limb
 from vision.layer import Layer
 from vision.raster import resize_image, sample_image, smoothstep
+from vision.warp.ankle import measure_leg_on_rows
 
 # Positions along the leg.
 LEG_END_FADE = (1.14, 1.11)
@@ -40,12 +41,14 @@ def paint_leg(subject: Subject, skin: np.ndarray, surface: SkinSurface, tone: Sk
 
 
 def move_leg(part: SkinPart, source: Limb, target: Limb) -> SkinPart:
-    """Move each row of `part` from the centre line of `source` to that of `target`."""
+    """Move each row of `part` from the centre line and the width of `source` to those of `target`."""
     box = part.layer.box.expand(int(np.abs(target.joints - source.joints).max()) + 1)
     points = box.create_grid()
     rows = points[:, :1, 1].copy()
     points[..., 1] += np.interp(rows, target.joints[:, 1], (source.joints - target.joints)[:, 1])
-    points[..., 0] += _find_centres(source, points[:, :1, 1]) - _find_centres(target, rows)
+    source_rows = points[:, :1, 1]
+    scales = measure_leg_on_rows(source, source_rows)[1] / measure_leg_on_rows(target, rows)[1]
+    points[..., 0] = _find_centres(source, source_rows) + scales * (points[..., 0] - _find_centres(target, rows))
     points -= part.layer.box.origin
     texture_map = resize_image(part.texture_map.astype(np.float32), part.layer.box.shape)
     texture_map = resize_image(sample_image(texture_map, points, cv2.BORDER_REPLICATE), part.texture_map.shape)

@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 import numpy as np
+from scipy.ndimage import gaussian_filter1d
 
 from vision.arrays import FloatArray, Points
 from vision.avatar.feet import place_average_foot
@@ -18,9 +19,10 @@ MAX_ANKLE_HEIGHT_DIFFERENCE = 0.18
 MAX_KNEE_BEND_RADIANS = np.radians(28)
 MIN_PARTED_ANKLE_GAP = 0.28
 ANKLE_GAP_PER_HIP_GAP = (0.8, 1.4)
-# Of the middle between the ankles from that between the hips, and of one sole above the other.
+# Of the middle between the ankles from that between the hips, and of one sole or ankle above the other.
 MAX_STANCE_OFFSET = 0.035
 MAX_SOLE_STEP = 0.04
+MAX_ANKLE_STEP = 0.025
 MIN_JOINT_SHIFT_PIXELS = 2
 MAX_LEG_TILT_RADIANS = np.radians(18)
 # Distance of a straightened ankle from the body's midline, per that of the hip joint.
@@ -30,6 +32,10 @@ KNEE_SHARE = 0.53
 MID_THIGH_POSITION = 0.3
 # Scale of the template at mid-thigh, per its scale at the hip.
 GIRTH_RANGE = (0.88, 1.02)
+MAX_SHIN_WIDTH_RATIO = 1.06
+SHIN_BLEND_POSITIONS = (0.45, 0.75)
+SHIN_SMOOTHING_SAMPLES = 1.5
+MIN_RADIUS_CHANGE_PIXELS = 1.5
 
 
 def is_standing(shape: BodyShape) -> bool:
@@ -73,14 +79,34 @@ def adjust_standing_legs(shape: BodyShape, min_ankle_gap: float = 0, max_sole_st
     sole_rows = np.array([foot.outline[:, 1].max() for foot in shape.feet])
     drops = np.maximum(sole_rows.max() - sole_rows - max_sole_step * shape.torso_length, 0)
     shifts = np.round(np.column_stack([centre_x + gap / 2 * np.array(OUTWARD_SIGNS) - ankle_columns, drops]))
+    # New hems end at the ankles, whose landmarks are less exact than the soles.
+    ankle_rows = np.array([leg.joints[2, 1] for leg in shape.legs]) + shifts[:, 1]
+    max_deviation = MAX_ANKLE_STEP * shape.torso_length / 2
+    level_rows = np.clip(ankle_rows, ankle_rows.mean() - max_deviation, ankle_rows.mean() + max_deviation)
+    ankle_shifts = shifts + np.outer(level_rows - ankle_rows, (0, 1))
     legs = [
-        align_knee(replace(leg, joints=leg.joints + np.outer([0, 0.5, 1], shifts[side])), side, shape.torso_length)
+        align_knee(
+            replace(leg, joints=leg.joints + np.outer([0, 0.5, 1], ankle_shifts[side])), side, shape.torso_length
+        )
         for side, leg in enumerate(shape.legs)
     ]
     if max(np.abs(legs[side].joints - shape.legs[side].joints).max() for side in SIDES) < MIN_JOINT_SHIFT_PIXELS:
         return shape
     feet = tuple(Foot(foot.toe + shift, foot.outline + shift) for foot, shift in zip(shape.feet, shifts, strict=True))
     return replace(shape, legs=tuple(legs), feet=feet, row_edges=_follow_legs(shape, legs))
+
+
+def match_shin_widths(shape: BodyShape) -> BodyShape:
+    """Narrow a shin that is wider than the other, as it is when seen from the side. Return `shape` if neither is."""
+    limits = MAX_SHIN_WIDTH_RATIO * np.minimum(*(leg.radii for leg in shape.legs))
+    shares = smoothstep(*SHIN_BLEND_POSITIONS, LIMB_POSITIONS)
+    excesses = [
+        shares * gaussian_filter1d(np.maximum(leg.radii - limits, 0), SHIN_SMOOTHING_SAMPLES) for leg in shape.legs
+    ]
+    if np.max(excesses) < MIN_RADIUS_CHANGE_PIXELS:
+        return shape
+    legs = [replace(leg, radii=leg.radii - excess) for leg, excess in zip(shape.legs, excesses, strict=True)]
+    return replace(shape, legs=tuple(legs), row_edges=_follow_legs(shape, legs))
 
 
 def _create_straight_leg(shape: BodyShape, ankle: Points, side: int) -> Limb:

@@ -5,7 +5,7 @@ import pytest
 
 from vision.avatar.foot_substitution import is_matching_pair
 from vision.avatar.legs import move_leg
-from vision.avatar.straight_legs import adjust_standing_legs, is_standing, straighten_legs
+from vision.avatar.straight_legs import adjust_standing_legs, is_standing, match_shin_widths, straighten_legs
 from vision.layer import CANVAS
 from vision.tests.sample_analyses import load_avatar
 
@@ -101,3 +101,30 @@ def test_soles_are_level_if_no_step_is_allowed():
     feet = adjust_standing_legs(shape, max_sole_step=0).feet
 
     assert feet[0].outline[:, 1].max() == pytest.approx(feet[1].outline[:, 1].max(), abs=1)
+
+
+def test_ankles_are_levelled_above_level_soles():
+    shape = move_left_ankle(load_avatar("figure_1").body.shape, (0, -25))
+
+    left, right = adjust_standing_legs(shape).legs
+
+    assert abs(left.joints[2, 1] - right.joints[2, 1]) < 8
+
+
+def test_shin_that_is_seen_from_the_side_is_narrowed_to_the_other():
+    shape = load_avatar("figure_1").body.shape
+    left, right = shape.legs
+    shape = replace(shape, legs=(replace(left, radii=1.4 * right.radii), right))
+
+    narrowed, _ = match_shin_widths(shape).legs
+
+    assert narrowed.radii[-1] == pytest.approx(right.radii[-1], rel=0.1)
+
+
+def test_photographed_leg_takes_the_width_of_its_target():
+    body = load_avatar("figure_1").body
+    leg = body.shape.legs[0]
+
+    layer = move_leg(body.legs[0], leg, replace(leg, radii=0.75 * leg.radii)).layer
+
+    assert layer.alpha.sum() == pytest.approx(0.75 * body.legs[0].layer.alpha.sum(), rel=0.03)
