@@ -71,7 +71,7 @@ def is_foot_hidden(figure: Figure, label_map: np.ndarray, mask: np.ndarray, side
 def is_foot_intact(figure: Figure, mask: np.ndarray, occluders: np.ndarray, opening: Points, toe: Points) -> bool:
     """Return whether `mask` has the shape of one whole foot below `opening`."""
     measures = _measure_foot(figure, mask, occluders, opening, toe)
-    return all(low <= getattr(measures, name) <= high for name, (low, high) in INTACT_RANGES.items())
+    return _is_within_ranges(measures, INTACT_RANGES)
 
 
 def is_foot_fragment(
@@ -79,7 +79,11 @@ def is_foot_fragment(
 ) -> bool:
     """Return whether `mask` is the front of one foot, of which only the lower garment hides the rest."""
     measures = _measure_foot(figure, mask, occluders & (label_map != Region.LOWER), opening, toe)
-    return all(low <= getattr(measures, name) <= high for name, (low, high) in FRAGMENT_RANGES.items())
+    return _is_within_ranges(measures, FRAGMENT_RANGES)
+
+
+def _is_within_ranges(measures: _FootMeasures, ranges: dict[str, tuple[float, float]]) -> bool:
+    return all(low <= getattr(measures, name) <= high for name, (low, high) in ranges.items())
 
 
 def _measure_foot(

@@ -9,12 +9,7 @@ from vision.avatar.foot_layers import JOIN_DEPTH_PIXELS, FootCutout
 from vision.avatar.skin_tone import convert_from_log, convert_to_log
 from vision.body.shape import Limb
 from vision.layer import Box, Layer, composite_layers
-from vision.raster import (
-    blur_image,
-    sample_image,
-    smooth_outline,
-    smoothstep,
-)
+from vision.raster import blur_image, sample_image, smooth_outline, smoothstep
 from vision.warp.ankle import measure_leg_on_rows
 
 # From a shoe with a tongue to a boot with a level top.

@@ -14,11 +14,7 @@ from vision.avatar.subject import Subject
 from vision.body.shape import OUTWARD_SIGNS, Limb
 from vision.garment.outline import find_row_extents
 from vision.layer import CANVAS, Box, Layer
-from vision.raster import (
-    dilate_mask,
-    keep_seeded_components,
-    smooth_outline,
-)
+from vision.raster import dilate_mask, keep_seeded_components, smooth_outline
 from vision.warp.ankle import measure_leg_on_rows
 
 OUTLINE_SMOOTHING_PIXELS = 1.3

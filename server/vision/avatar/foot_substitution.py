@@ -23,6 +23,8 @@ MIN_BOOT_HEIGHT = 0.48
 # A wider foot is turned out, and is seen from the side.
 MAX_FRONTAL_WIDTH = 0.36
 MAX_TURNED_WIDTH = 0.44
+# Two feet that are turned out alike are a pair, however far they are turned.
+MIN_SYMMETRIC_WIDTH_SHARE = 0.82
 # Of a moved foot beside its ankle: at the heel, and at a turned toe.
 MAX_REACHES = (0.08, 0.17)
 MAX_ROW_WIDTH = 0.28
@@ -71,13 +73,13 @@ MODEL_SCALES = (0.9, 1.14)
 def is_matching_pair(shape: BodyShape) -> bool:
     """Return whether neither foot is seen from the side, or is smaller because it is further from the camera."""
     sole_step = np.ptp([foot.outline[:, 1].max() for foot in shape.feet])
-    width = max(np.ptp(foot.outline[:, 0]) for foot in shape.feet)
-    if any(_lacks_heel(foot, shape.torso_length) for foot in shape.feet):
-        return False
-    return bool(sole_step < MAX_PAIR_SOLE_STEP * shape.torso_length and width < MAX_TURNED_WIDTH * shape.torso_length)
+    widths = np.array([np.ptp(foot.outline[:, 0]) for foot in shape.feet]) / shape.torso_length
+    is_symmetric = widths.min() > MIN_SYMMETRIC_WIDTH_SHARE * widths.max()
+    is_side_view = widths.max() > MAX_TURNED_WIDTH or any(_lacks_heel(foot, shape.torso_length) for foot in shape.feet)
+    return bool(sole_step < MAX_PAIR_SOLE_STEP * shape.torso_length and (is_symmetric or not is_side_view))
 
 
-def are_alike(left: FootCutout, right: FootCutout) -> bool:
+def are_feet_alike(left: FootCutout, right: FootCutout) -> bool:
     """Return whether the two look like a pair. They do not if one has lost a strap or a sock to its hem."""
     if left.has_bare_ankle or right.has_bare_ankle:
         return left.has_bare_ankle == right.has_bare_ankle
@@ -129,7 +131,8 @@ def _limit_width(foot: FootCutout, torso_length: float) -> FootCutout:
         return foot
     points = box.create_grid()
     ends = edges + narrowed * OUTWARD_SIGNS, edges + (reaches + 1) * OUTWARD_SIGNS
-    points[..., 0] = np.interp(points[..., 0], *([left, *edges, right] for left, right in ends))
+    columns, source_columns = ([left, *edges, right] for left, right in ends)
+    points[..., 0] = np.interp(points[..., 0], columns, source_columns)
     return replace(foot, layer=Layer(sample_image(foot.layer.pixels, points - box.origin), box).trim_margins())
 
 

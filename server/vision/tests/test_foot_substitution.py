@@ -7,7 +7,7 @@ from training.limbs.train_feet import TEXTURE_BOX, average_feet
 from vision.avatar.boot_shaft import add_boot_shaft
 from vision.avatar.foot_layers import FootCutout, cut_out_foot
 from vision.avatar.foot_model import FootKind
-from vision.avatar.foot_substitution import are_alike, create_model_foot, is_matching_pair, select_movable_foot
+from vision.avatar.foot_substitution import are_feet_alike, create_model_foot, is_matching_pair, select_movable_foot
 from vision.avatar.regions import Region
 from vision.avatar.skin_tone import AVERAGE_SHADING_RESPONSE, SkinTone, convert_to_log
 from vision.body.shape import Foot
@@ -116,10 +116,10 @@ def test_only_foot_is_narrowed_if_it_is_seen_from_the_side():
 
 
 @pytest.mark.parametrize(("added_height", "expected"), [(3, True), (20, False)])
-def test_shoes_are_alike_only_if_the_hems_hide_as_much_of_each(added_height, expected):
+def test_shoes_are_feet_alike_only_if_the_hems_hide_as_much_of_each(added_height, expected):
     shoe = replace(cut_out_foot(load_subject("figure_1"), 0), has_bare_ankle=False, added_height=0)
 
-    assert are_alike(shoe, replace(shoe, added_height=added_height)) == expected
+    assert are_feet_alike(shoe, replace(shoe, added_height=added_height)) == expected
 
 
 @pytest.mark.parametrize(("colour", "is_kept"), [((0.9, 0.9, 0.9), False), ((0.8, 0.7, 0.5), True)])
@@ -151,7 +151,14 @@ def test_turned_foot_is_kept_only_if_its_heel_is_near_the_floor(heel_y, expected
     shape = load_subject("figure_1").measurement.shape
     foot = Foot(np.array([80, 970]), np.array([(0, 900), (30, 900), (95, 970), (0, heel_y)]))
 
-    assert is_matching_pair(replace(shape, feet=(foot, foot))) == expected
+    assert is_matching_pair(replace(shape, feet=(replace(foot, outline=foot.outline * (0.6, 1)), foot))) == expected
+
+
+def test_feet_that_are_turned_out_alike_are_a_pair():
+    shape = load_subject("figure_1").measurement.shape
+    foot = Foot(np.array([110, 970]), np.array([(0, 870), (30, 870), (125, 970), (0, 915)]))
+
+    assert is_matching_pair(replace(shape, feet=(foot, foot)))
 
 
 def test_boot_shaft_covers_the_shin_in_the_colour_of_the_shoe():
