@@ -6,6 +6,7 @@ import numpy as np
 
 from vision.arrays import FloatArray, RgbImage
 from vision.avatar.arm_shadows import relabel_arm_shadows
+from vision.avatar.cloth_holes import fill_cloth_holes
 from vision.avatar.clothing_labels import repair_clothing_labels
 from vision.avatar.colour_model import convert_to_lab
 from vision.avatar.figure import Figure
@@ -66,8 +67,7 @@ def _label_pixels(framed: FramedPerson, classes: FloatArray) -> tuple[np.ndarray
     wears_one_piece = is_one_piece(figure, classes[crop])
     if wears_one_piece:
         classes = sharpen_sleeves(framed.landmarks, classes, detail)
+    parsed = parse_figure(figure, compute_priors(figure, classes[crop], wears_one_piece))
     label_map = np.zeros(CANVAS.shape, np.uint8)
-    label_map[crop] = open_finger_gaps(
-        figure, parse_figure(figure, compute_priors(figure, classes[crop], wears_one_piece))
-    )
+    label_map[crop] = open_finger_gaps(figure, fill_cloth_holes(figure, parsed, framed.coarse_mask[crop]))
     return label_map, wears_one_piece
