@@ -5,6 +5,7 @@ import numpy as np
 
 from vision.arrays import RgbImage
 from vision.avatar.landmarks import LEG_JOINTS, Joint, Landmarks
+from vision.avatar.long_legs import recover_feet
 from vision.avatar.networks import PersonEstimate, estimate_person
 from vision.body.shape import SIDES
 from vision.errors import RejectionReason, UnusablePhotoError
@@ -49,7 +50,7 @@ def find_subject(image: RgbImage) -> PersonEstimate:
     _validate_orientation(subject.landmarks)
     _validate_standing(subject.landmarks)
     _validate_face(subject.landmarks)
-    return subject
+    return recover_feet(image, subject)
 
 
 def _find_candidates(image: RgbImage) -> list[PersonEstimate]:
