@@ -62,11 +62,12 @@ def predict_detail(framed: FramedPerson, classes: FloatArray) -> FloatArray:
     """
     is_occupied = classes[..., ParserClass.BACKGROUND].min(axis=0) < 0.5
     first_column, last_column = is_occupied.argmax(), CANVAS.right - 1 - is_occupied[::-1].argmax()
-    first = max(first_column * DETAIL_STRIP_COUNT // CANVAS.right - DETAIL_MARGIN_STRIPS, 0)
-    end = min(last_column * DETAIL_STRIP_COUNT // CANVAS.right + DETAIL_MARGIN_STRIPS + 1, DETAIL_STRIP_COUNT)
+    first_strip = max(first_column * DETAIL_STRIP_COUNT // CANVAS.right - DETAIL_MARGIN_STRIPS, 0)
+    end_strip = min(last_column * DETAIL_STRIP_COUNT // CANVAS.right + DETAIL_MARGIN_STRIPS + 1, DETAIL_STRIP_COUNT)
 
     def crop_strips(image: np.ndarray) -> np.ndarray:
-        return image[:, first * image.shape[1] // DETAIL_STRIP_COUNT : end * image.shape[1] // DETAIL_STRIP_COUNT]
+        left, right = (strip * image.shape[1] // DETAIL_STRIP_COUNT for strip in (first_strip, end_strip))
+        return image[:, left:right]
 
     inputs = _prepare_inputs(framed, DETAIL_INPUT_SHAPE)
     (probabilities,) = _run_network({name: crop_strips(each)[None] for name, each in inputs.items()})

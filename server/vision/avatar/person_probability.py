@@ -22,7 +22,7 @@ MAX_GAP_WIDTH_PIXELS = 25
 GAP_GAIN = 0.5
 ARM_ZONE_RADIUS = 0.18
 # From the elbow to the wrist of a hanging arm. Beside a hand in a pocket, the networks expect a gap that is not there.
-MIN_FOREARM_DROP = 0.25
+MIN_HANGING_FOREARM_DROP = 0.25
 MAX_FOREARM_INSET = 0.035
 ZONE_SIGMA_PIXELS = 4.0
 # Added to the magnified pass, so that it cannot overrule a class of which the first pass is certain.
@@ -61,7 +61,7 @@ def _draw_hanging_arms(landmarks: Landmarks) -> Mask:
     for side in SIDES:
         shoulder, elbow, wrist = landmarks.get_arm(side)
         outset, drop = (wrist - elbow) * (OUTWARD_SIGNS[side], 1) / landmarks.torso_length
-        if drop > MIN_FOREARM_DROP and outset > -MAX_FOREARM_INSET:
+        if drop > MIN_HANGING_FOREARM_DROP and outset > -MAX_FOREARM_INSET:
             chain = np.vstack([(shoulder + 2 * elbow) / 3, elbow, landmarks.get_hand_axis(side)])
             zone |= draw_stroke(chain, ARM_ZONE_RADIUS * landmarks.torso_length, CANVAS.shape)
     return blur_image(zone, ZONE_SIGMA_PIXELS)
