@@ -11,18 +11,13 @@ from vision.arrays import FloatArray, Mask
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment.cutout import Cutout
 from vision.garment.lengths import evaluate_curve
-from vision.garment.outline import find_column_extents, find_row_extents, smooth_sequence
+from vision.garment.outline import find_column_extents, smooth_sequence
 from vision.garment.shoe_foot import assemble_shoe
-from vision.garment.shoe_model import (
-    COLLAR_RADIUS,
-    PIXELS_PER_LENGTH,
-    Shoe,
-    compute_coordinates,
-    create_frame,
-)
+from vision.garment.shoe_model import COLLAR_RADIUS, Shoe, compute_coordinates, create_frame
 from vision.garment.shoe_network import COLLARED_STYLES, SANDAL_STYLES, ShoeStyle
 from vision.garment.shoe_photo import ShoePhoto
 from vision.garment.shoe_profile import turn_profile
+from vision.garment.shoe_shaft import fit_shaft
 from vision.garment.shoe_side_foot import (
     compute_positions,
     estimate_ankle_height,
@@ -71,9 +66,6 @@ SHAFT_BAND = (0.12, 0.24)
 MAX_COLLAR_BACK_POSITION = 0.12
 MIN_SHAFT_WIDTH = 0.25
 MIN_SHAFT_HEIGHT = 0.48
-MIN_COLLAR_WIDTH = 0.18
-SHAFT_SMOOTHING_ROW_COUNT = 12
-SHAFT_FITTING_RANGE = (-0.25, -0.05)  # heights above the ankle
 EDGE_DARKENING = 0.25
 EDGE_PIXELS = 7
 HEEL_DARKENING = 0.13
@@ -112,7 +104,7 @@ def build_shoe_from_side(photo: ShoePhoto) -> Shoe:
         hidden = np.maximum(hidden, opening * foot.mask)
     layer = remove_hidden_parts(layer, hidden, photo.style)
     if photo.style == ShoeStyle.BOOT:
-        layer = _fit_shaft(layer, ankle_height)
+        layer = fit_shaft(layer, ankle_height)
     return assemble_shoe(_shade_shoe(layer), foot)
 
 
@@ -204,20 +196,3 @@ def _align_with_leg(photo: ShoePhoto, toe: Toe, width: float) -> FloatArray:
     toe_scale = min(width, (width - COLLAR_RADIUS - radius) / max(1 - front, EPSILON))
     offsets = [-radius - width * (back + 1), -radius, radius, radius + toe_scale * (2 - front)]
     return smooth_sequence(np.interp(positions, [-1, back, front, 2], offsets), 0.04 * length)
-
-
-def _fit_shaft(layer: Layer, ankle_height: float) -> Layer:
-    """Stretch each row of a boot's shaft, which may lean or narrow, so that it encloses the leg."""
-    offsets, heights = compute_coordinates(layer.box)
-    is_shoe = layer.alpha >= 0.5
-    extents = (layer.box.left + find_row_extents(is_shoe)) / PIXELS_PER_LENGTH
-    # The top rows hold only a tongue or a pull tab.
-    collar_row = int(np.argmax(is_shoe.sum(axis=1) > MIN_COLLAR_WIDTH * PIXELS_PER_LENGTH)) + SHAFT_SMOOTHING_ROW_COUNT
-    extents[:collar_row] = extents[min(collar_row, len(extents) - 1)]
-    backs, fronts = smooth_sequence(extents, SHAFT_SMOOTHING_ROW_COUNT).T[..., None]
-    shares = smoothstep(*SHAFT_FITTING_RANGE, heights - ankle_height)
-    new_backs = backs - shares * np.maximum(backs + COLLAR_RADIUS, 0)
-    new_fronts = fronts + shares * np.maximum(COLLAR_RADIUS - fronts, 0)
-    sources = backs + (offsets - new_backs) * (fronts - backs + EPSILON) / (new_fronts - new_backs + EPSILON)
-    points = PIXELS_PER_LENGTH * np.dstack(np.broadcast_arrays(sources, -heights)) - layer.box.origin
-    return Layer(sample_image(layer.pixels, points), layer.box)

@@ -45,8 +45,12 @@ class Toe:
 
 
 # A round toe looks equally wide from every direction, so the shank takes more of the foreshortening.
-ROUND_TOE = Toe(0.075, (0.205, 0.25), {0.0: 0.0, 0.38: 0.37, 0.68: 0.595, 0.85: 0.79, 1.0: 1.0})
-SLIM_TOE = Toe(0.025, (0.14, 0.21), {0.0: 0.0, 1.0: 1.0})
+ROUND_TOE = Toe(
+    rounding_radius=0.075,
+    thickness_range=(0.205, 0.25),
+    width_share_by_position={0.0: 0.0, 0.38: 0.37, 0.68: 0.595, 0.85: 0.79, 1.0: 1.0},
+)
+SLIM_TOE = Toe(rounding_radius=0.025, thickness_range=(0.14, 0.21), width_share_by_position={0.0: 0.0, 1.0: 1.0})
 
 
 def select_toe(photo: ShoePhoto) -> Toe:
