@@ -1,6 +1,5 @@
 """Recovers feet that lie below the pose detector's crop, as long legs seen from a low camera do."""
 
-import cv2
 import numpy as np
 
 from vision.arrays import RgbImage
@@ -32,7 +31,7 @@ def recover_feet(image: RgbImage, subject: PersonEstimate) -> PersonEstimate:
 
 def _estimate_with_padding(image: RgbImage) -> PersonEstimate | None:
     padding = round(PADDING_SHARE * len(image))
-    estimate = estimate_person(np.asarray(cv2.copyMakeBorder(image, *[padding] * 4, cv2.BORDER_REPLICATE), np.uint8))
+    estimate = estimate_person(np.pad(image, ((padding, padding), (padding, padding), (0, 0)), mode="edge"))
     if estimate is None:
         return None
     landmarks = estimate.landmarks.transform(1, np.full(2, -padding))
