@@ -15,7 +15,7 @@ from vision.raster import blur_image, compute_signed_distance
 
 SEARCH_HALF_WIDTH = 0.6
 MAX_NOTCH_OFFSET = 0.25
-NOTCH_DEPTH_RANGE = (0.07, 0.7)
+NOTCH_DEPTH_RANGE = (0.04, 0.7)
 # The notch's width is measured this share of its depth below its top.
 NOTCH_WIDTH_DEPTH_SHARE = 0.25
 CLEARANCE = 0.025

@@ -2,6 +2,8 @@ import cv2
 import numpy as np
 
 from vision.garment.analysis import analyze_garment
+from vision.garment.cutaway import find_cutaway
+from vision.garment.cutout import Cutout
 from vision.tests import garment_drawings as drawings
 from vision.tests.sample_analyses import load_garment
 
@@ -22,6 +24,14 @@ def test_lining_between_the_rounded_fronts_of_a_blazer_is_removed():
 
 def test_jacket_with_lapels_and_a_straight_hem_has_no_cutaway():
     assert sample_opacity(load_garment("jacket_biker", "outerwear").bodice, height=0.1) == 1
+
+
+def test_back_that_is_barely_shorter_than_the_fronts_has_a_cutaway():
+    alpha = np.zeros((400, 300), np.float32)
+    alpha[20:380, 50:250], alpha[375:, 130:170] = 1, 0
+    fastening = np.array([(150.0, 150.0), (150.0, 375.0)])
+
+    assert find_cutaway(Cutout(np.ones((400, 300, 3), np.float32), alpha), fastening, unit=100) is not None
 
 
 def test_longer_back_of_a_jacket_is_removed():
