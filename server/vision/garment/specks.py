@@ -3,6 +3,7 @@
 import cv2
 import numpy as np
 
+from vision.garment.attributes import Neckline
 from vision.garment.cutout import Cutout
 from vision.garment.lining import find_contrasting_pixels, is_patterned
 from vision.garment.neckline import NeckOpening
@@ -23,8 +24,12 @@ def remove_outline_specks(cutout: Cutout, opening: NeckOpening) -> Cutout:
     if is_patterned(cutout, is_contrasting):
         return cutout
     _, labels, stats, _ = cv2.connectedComponentsWithStats(is_contrasting.astype(np.uint8))
-    interior = erode_mask(cutout.mask, MAX_OUTLINE_DISTANCE_PIXELS) & erode_mask(front, MAX_OPENING_DISTANCE_PIXELS)
-    edge_labels = np.unique(labels[is_contrasting & ~interior])
+    is_on_edge = ~erode_mask(front, MAX_OPENING_DISTANCE_PIXELS)
+    if opening.neckline == Neckline.COLLAR:
+        # The shadows that outline a collar's leaves start at the opening, and the collar looks flat without them.
+        is_on_edge &= cutout.log_luminance > np.median(cutout.log_luminance[front])
+    is_on_edge |= ~erode_mask(cutout.mask, MAX_OUTLINE_DISTANCE_PIXELS)
+    edge_labels = np.unique(labels[is_contrasting & is_on_edge])
     speck_labels = edge_labels[stats[edge_labels, cv2.CC_STAT_AREA] <= MAX_AREA_PIXELS]
     if not len(speck_labels):
         return cutout
