@@ -9,7 +9,7 @@ from vision.garment import lengths
 from vision.garment.attributes import GarmentAttributes, GarmentLength, LegStyle
 from vision.garment.bent_legs import has_bent_legs
 from vision.garment.creases import compute_crease_strength, trace_crease
-from vision.garment.crotch import paint_crotch
+from vision.garment.crotch import paint_crotch, paint_gap_wedge
 from vision.garment.cutout import Cutout
 from vision.garment.fringe import mirror_fabric_into_fringe
 from vision.garment.hem_arc import redraw_leg_hems, trim_skirt_hem
@@ -114,6 +114,8 @@ def _analyze_trousers(cutout: Cutout, overrides: GarmentAttributes) -> Bottom:
     rise = min(float(np.clip(visible_rise, MIN_RISE * hip_width, MAX_RISE * hip_width)), MAX_RISE_PER_LENGTH * height)
     divider = _trace_divider(cutout, gap, top + rise)
     is_left = np.arange(cutout.width) < np.interp(np.arange(len(extents)), divider[:, 1], divider[:, 0])[:, None]
+    if gap is not None:
+        cutout = paint_gap_wedge(cutout, gap[0], hip_width)
     cutout = paint_crotch(mirror_fabric_into_fringe(cutout), divider, top + rise, hip_width)
     is_bent = has_bent_legs(cutout, is_left, top + rise, hip_width)
     halves = enumerate((is_left, ~is_left))

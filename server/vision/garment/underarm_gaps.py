@@ -3,10 +3,10 @@
 import cv2
 import numpy as np
 from scipy.ndimage import distance_transform_edt
-from scipy.spatial.distance import cdist
 
 from vision.arrays import FloatArray
 from vision.garment.cutout import Cutout
+from vision.garment.foreign_colours import STRIDE, measure_colour_distances
 from vision.garment.landmarks import Landmarks
 from vision.raster import (
     blur_image,
@@ -14,7 +14,6 @@ from vision.raster import (
     erode_mask,
     fill_unknown,
     keep_seeded_components,
-    resize_image,
     sample_image,
 )
 
@@ -24,12 +23,7 @@ MAX_GAP_DISTANCE = 0.3
 LINE_SHARE = 0.85
 # A patch whose centre is this far inside the wedges, and which has fabric all round it, is a pocket's trim or a badge.
 MIN_TRIM_INSET = 0.07
-STRIDE = 3
-FABRIC_SAMPLE_COUNT = 400
-# Fabric in a crease changes its hue by up to this much per loss of log brightness.
-SHADOW_TOLERANCE = 0.08
-# A colour is foreign at this distance in log colour from the fabric's NEIGHBOUR_RANK-th nearest.
-NEIGHBOUR_RANK = 2
+# In log colour, from the fabric's colours.
 MIN_FOREIGN_DISTANCE = 0.12
 # A gap has a solid core that is further from the fabric's colours, and is not grey like the teeth of a zip.
 MIN_CORE_DISTANCE = 0.18
@@ -46,7 +40,7 @@ def fill_underarm_gaps(cutout: Cutout, landmarks: Landmarks) -> Cutout:
     wedges = np.stack([landmarks.armpits, ends, side_points], axis=1).astype(np.int32)
     wedge_mask = cv2.fillPoly(np.zeros(cutout.mask.shape, np.uint8), list(wedges), (1,))
     is_near = dilate_mask(wedge_mask, MAX_GAP_DISTANCE * landmarks.half_width)
-    distances = _measure_colour_distances(cutout, is_near)
+    distances = measure_colour_distances(cutout, is_near)
     is_foreign = distances > MIN_FOREIGN_DISTANCE
     is_gap = is_foreign & ~keep_seeded_components(is_foreign, ~erode_mask(is_near, STRIDE))
     is_core = distances > MIN_CORE_DISTANCE
@@ -74,17 +68,3 @@ def _mirror_fabric(cutout: Cutout, is_fabric: np.ndarray) -> FloatArray:
     return sample_image(
         fill_unknown(cutout.colour, is_fabric), 2 * nearest - cutout.box.create_grid(), cv2.BORDER_REPLICATE
     )
-
-
-def _measure_colour_distances(cutout: Cutout, region: np.ndarray) -> FloatArray:
-    """Return how far each pixel of `region` is from the other pixels' colours, in hue or by being brighter."""
-    cells = np.s_[::STRIDE, ::STRIDE]
-    log_colour, mask, is_inside = cutout.log_colour[cells], cutout.mask[cells], region[cells]
-    colours, fabric = log_colour[mask & is_inside], log_colour[mask & ~is_inside]
-    samples = fabric[np.linspace(0, len(fabric) - 1, FABRIC_SAMPLE_COUNT).astype(int)]
-    brightness, sample_brightness = colours.mean(axis=1, keepdims=True), samples.mean(axis=1, keepdims=True)
-    gains = brightness - sample_brightness.T
-    pairs = cdist(colours - brightness, samples - sample_brightness) + np.maximum(gains, SHADOW_TOLERANCE * gains)
-    distances = np.zeros(mask.shape, np.float32)
-    distances[mask & is_inside] = np.partition(pairs, NEIGHBOUR_RANK)[:, NEIGHBOUR_RANK]
-    return resize_image(distances, region.shape)

@@ -3,7 +3,7 @@ import numpy as np
 import pytest
 
 from vision.errors import UnusablePhotoError
-from vision.garment.crotch import paint_crotch
+from vision.garment.crotch import paint_crotch, paint_gap_wedge
 from vision.garment.cutout import Cutout, convert_to_layer, create_cutout, remove_hanger_hook
 from vision.garment.waistband import remove_back_waistband
 
@@ -67,6 +67,22 @@ def test_background_at_the_top_of_the_leg_gap_is_painted_over():
     painted = paint_crotch(cutout, divider=np.array([(262, 0), (262, 600)]), crotch_y=320, hip_width=350)
 
     assert painted.colour[..., 0].max() < 0.25
+
+
+def test_wide_wedge_of_background_above_the_leg_gap_is_painted_over():
+    image = cv2.fillPoly(draw_skirt(), [np.array([(250, 290), (225, 330), (275, 330)])], RED)
+
+    painted = paint_gap_wedge(convert_to_cutout(image), gap_top=np.array([262, 340]), hip_width=350)
+
+    assert painted.colour[..., 0].max() < 0.3
+
+
+def test_print_beside_the_top_of_the_leg_gap_is_kept():
+    cutout = convert_to_cutout(cv2.circle(draw_skirt(), (285, 315), 8, RED, cv2.FILLED))
+
+    painted = paint_gap_wedge(cutout, gap_top=np.array([262, 340]), hip_width=350)
+
+    np.testing.assert_array_equal(painted.colour, cutout.colour)
 
 
 @pytest.mark.parametrize(
