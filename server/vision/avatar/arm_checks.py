@@ -2,8 +2,10 @@
 
 import numpy as np
 
-from vision.arrays import Points
+from vision.arrays import Points, RgbImage
+from vision.avatar.arm_marks import measure_hue_shifts
 from vision.avatar.arm_proportions import is_forearm_plausible
+from vision.avatar.cloth_outline import select_rows
 from vision.avatar.drawing import draw_fingers, draw_stroke
 from vision.avatar.figure import LIGHTNESS_OFFSET
 from vision.avatar.landmarks import KNUCKLE_INDICES, PALM_CHAIN, THUMB_JOINT_INDEX, Joint
@@ -11,7 +13,7 @@ from vision.avatar.subject import Subject
 from vision.body.shape import OUTWARD_SIGNS, BodyShape
 from vision.geometry import compute_angle, compute_distance, interpolate_points
 from vision.layer import CANVAS, Box
-from vision.raster import blur_image, erode_mask
+from vision.raster import blur_image, erode_mask, open_mask
 
 # Of the upper arm and the forearm. Angles are in radians from straight down, away from the body.
 MIN_HANGING_ANGLES = (-0.12, -0.4)
@@ -50,6 +52,13 @@ RIM_WIDTH_PIXELS = 3
 # RMS of the log lightness between these two blurs. Most hands measure 0.02 to 0.05.
 MAX_HAND_DETAIL = 0.058
 DETAIL_SIGMAS_PIXELS = (0.7, 1.6)
+# Relative to a pixel's brightest channel plus BRIGHTNESS_OFFSET. Red knuckles reach 0.1.
+MAX_HAND_HUE_SHIFT = 0.13
+BRIGHTNESS_OFFSET = 0.1
+MAX_DISCOLOURED_SHARE = 0.03
+MIN_FINGER_RADIUS_PIXELS = 2.5
+# Of the hand's area. The fingertips of a whole hand make up less than 0.01.
+MAX_SLIVER_SHARE = 0.0115
 
 
 def is_arm_intact(subject: Subject, side: int) -> bool:
@@ -59,6 +68,8 @@ def is_arm_intact(subject: Subject, side: int) -> bool:
         and is_hand_intact(subject, side)
         and not _has_sunlit_patches(subject, side)
         and not _is_hand_blotchy(subject, side)
+        and not _is_hand_discoloured(subject, side)
+        and not _is_hand_frayed(subject, side)
     )
 
 
@@ -111,6 +122,28 @@ def _is_hand_blotchy(subject: Subject, side: int) -> bool:
     fine, coarse = (blur_image(log_lightness, sigma) for sigma in DETAIL_SIGMAS_PIXELS)
     detail = (fine - coarse)[erode_mask(subject.measurement.skin.arms[side][crop], RIM_WIDTH_PIXELS)]
     return bool(np.square(detail).sum() > len(detail) * MAX_HAND_DETAIL**2)
+
+
+def _is_hand_discoloured(subject: Subject, side: int) -> bool:
+    """Coloured cloth shows between the fingers and reflects on them."""
+    photo, skin, hand = _crop_hanging_arm(subject, side)
+    inner_skin = erode_mask(skin, RIM_WIDTH_PIXELS - 1)
+    colours, samples = (photo[mask] / np.float32(255) for mask in (inner_skin & hand, inner_skin))
+    shifts = measure_hue_shifts(colours, samples) / (colours.max(axis=1) + BRIGHTNESS_OFFSET)
+    return bool((shifts > MAX_HAND_HUE_SHIFT).sum() > MAX_DISCOLOURED_SHARE * len(shifts))
+
+
+def _is_hand_frayed(subject: Subject, side: int) -> bool:
+    """Highlights that were parsed as backdrop leave slivers of skin that are thinner than a finger."""
+    _, skin, hand = _crop_hanging_arm(subject, side)
+    return bool((hand & ~open_mask(skin, MIN_FINGER_RADIUS_PIXELS)).sum() > MAX_SLIVER_SHARE * hand.sum())
+
+
+def _crop_hanging_arm(subject: Subject, side: int) -> tuple[RgbImage, np.ndarray, np.ndarray]:
+    """Return the photo around the arm's skin, that skin, and its part below the wrist."""
+    skin, wrist = subject.measurement.skin.arms[side], subject.measurement.shape.arms[side].joints[2]
+    crop = Box.from_mask(skin).expand(RIM_WIDTH_PIXELS).intersect(CANVAS).get_slices(CANVAS)
+    return subject.photo[crop], skin[crop], (skin & select_rows(wrist[1]))[crop]
 
 
 def _is_outline_ragged(skin: np.ndarray, zone: np.ndarray) -> bool:

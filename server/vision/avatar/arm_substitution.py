@@ -12,10 +12,10 @@ from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
 from vision.body.arm_motion import ArmMotion
 from vision.body.pose_presets import HangingArm, PosedArm
-from vision.body.shape import OUTWARD_SIGNS, SIDES, BodyShape, Limb
+from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, BodyShape, Limb
 from vision.geometry import compute_angle
 from vision.layer import CANVAS, Layer
-from vision.raster import dilate_mask, sample_image
+from vision.raster import dilate_mask, sample_image, smoothstep
 
 Item = TypeVar("Item")
 
@@ -30,6 +30,10 @@ MIN_UNPAIRED_FOREARM_ANGLE = -0.25
 STRAY_HAIR_REACH = 0.1
 # A sleeve with less than this share of the other one's area is replaced by it.
 MIN_SLEEVE_SHARE = 0.55
+# Relative to the average arm's. A wrist that measures less is seen edge-on, or the hip hides part of it.
+MIN_WRIST_GIRTH = 0.95
+# Positions along the arm, from where that limit starts to apply to where it applies fully.
+WRIST_GIRTH_FADE = (0.6, 0.85)
 
 
 @dataclass(frozen=True)
@@ -48,12 +52,13 @@ def select_arm_source(subject: Subject, side: int) -> ArmSource:
         is_intact = [is_intact[each] and _is_near_rest(shape, each) for each in SIDES]
     if is_intact[side]:
         if is_elbow_behind_torso(shape, side):
-            return ArmSource(_move_to_rest(subject, side, shape.arms[side], side), has_hand=True)
-        return ArmSource(subject, has_hand=True)
+            subject = _move_to_rest(subject, side, shape.arms[side], side)
+        return ArmSource(_widen_wrist(subject, side, average_arm), has_hand=True)
     if is_intact[1 - side]:
         other = shape.arms[1 - side]
         mirrored = replace(other, centre_offsets=-other.centre_offsets)
-        return ArmSource(_move_to_rest(subject, 1 - side, mirrored, side), has_hand=True)
+        subject = _move_to_rest(subject, 1 - side, mirrored, side)
+        return ArmSource(_widen_wrist(subject, side, average_arm), has_hand=True)
     # Hair, a bag or the body may hide one sleeve.
     areas = [sleeve.sum() for sleeve in subject.measurement.sleeves]
     sleeve_side = side if areas[side] >= MIN_SLEEVE_SHARE * areas[1 - side] else 1 - side
@@ -66,6 +71,15 @@ def _is_near_rest(shape: BodyShape, side: int) -> bool:
     shoulder, elbow, wrist = shape.arms[side].joints
     arm_angle, forearm_angle = (OUTWARD_SIGNS[side] * compute_angle(wrist - joint) for joint in (shoulder, elbow))
     return arm_angle <= MAX_UNPAIRED_ANGLE and forearm_angle >= MIN_UNPAIRED_FOREARM_ANGLE
+
+
+def _widen_wrist(subject: Subject, side: int, average_arm: Limb) -> Subject:
+    shape = subject.measurement.shape
+    arm = shape.arms[side]
+    deficits = np.maximum(MIN_WRIST_GIRTH * average_arm.radii - arm.radii, 0)
+    arm = replace(arm, radii=arm.radii + deficits * smoothstep(*WRIST_GIRTH_FADE, LIMB_POSITIONS))
+    shape = replace(shape, arms=_replace_item(shape.arms, side, arm))
+    return replace(subject, measurement=replace(subject.measurement, shape=shape))
 
 
 def _remove_stray_hair(subject: Subject) -> Subject:

@@ -6,6 +6,7 @@ import numpy as np
 
 from vision.arrays import FloatArray
 from vision.avatar.arm_checks import is_arm_hanging, is_arm_intact, is_elbow_behind_torso, is_hand_intact
+from vision.avatar.arm_marks import remove_arm_marks
 from vision.avatar.arm_substitution import ArmSource
 from vision.avatar.cloth_outline import ARM_SHADOW_REACH, OVERLAP, select_rows
 from vision.avatar.clothes import select_raised_shoulders
@@ -63,7 +64,8 @@ def build_arm_parts(source: ArmSource, tone: SkinTone, side: int, bare_torso: La
     alpha = joined.alpha * smoothstep(*CAP_FADE, np.hypot(cap_heights, surface.facing))
     # A hand is wider and flatter than the tube of the arm.
     facing = surface.facing * np.interp(surface.positions, WRIST_FADE, (1, HAND_ROUNDNESS))
-    bare = paint_skin(subject, joined.skin, replace(surface, alpha=alpha, facing=facing), joined.shading, tone)
+    skin = remove_arm_marks(subject.person, joined.skin, surface, side)
+    bare = paint_skin(subject, skin, replace(surface, alpha=alpha, facing=facing), joined.shading, tone)
     bare = replace(bare, layer=_finish_skin(bare.layer, joined.flush[bare.layer.box.get_slices(surface.box)], tone))
     positions = surface.positions[bare.layer.box.get_slices(surface.box)]
     if source.has_hand:

@@ -32,6 +32,11 @@ MAX_REMOVED_SHADE = 0.5
 # The difference in log colour, at equal luminance, that stays: hands are redder than arms.
 NATURAL_CAST = 0.08
 CAST_SIGMA_PIXELS = 4
+# With these numbers of real pixels, the photo shows a hand alone, or a bare forearm too.
+BARE_ARM_PIXEL_COUNTS = (2500, 4000)
+# In log colour and log luminance: how much a hand alone may differ from the synthesised arm on average.
+MAX_HAND_CAST = 0.03
+MAX_HAND_LIGHT = 0.04
 # Real skin's colour is continued this far, to reach the modelled outline.
 REAL_MARGIN_PIXELS = 4
 TEXTURE_MAP_STEP_PIXELS = 3
@@ -50,6 +55,7 @@ def paint_skin(
     tint_weights = real_share * purity * surface.alpha
     if surface.surface is Surface.ARM and tint_weights.any():
         real += _compute_relighting(real - synthetic, tint_weights, tone)
+        real -= _compute_hand_mismatch(real - synthetic, tint_weights, tone)
     synthetic += _compute_tint(real - synthetic, tint_weights, surface.surface, subject.measurement.shape.torso_length)
     synthetic = tone.compress_highlights(synthetic)
     colour = convert_from_log(synthetic + real_share[..., None] * (real - synthetic))
@@ -85,6 +91,15 @@ def _compute_relighting(residual: FloatArray, weights: Mask, tone: SkinTone) -> 
     shade = -blur_image(residual @ LUMINANCE_WEIGHTS, SHADE_SIGMA_PIXELS)
     shade = np.clip(shade - NATURAL_SHADE, 0, MAX_REMOVED_SHADE)
     return shade[..., None] * tone.shading_response - cast
+
+
+def _compute_hand_mismatch(residual: FloatArray, weights: Mask, tone: SkinTone) -> FloatArray:
+    """Return the log colour that would make a hand below a long sleeve look like a glove on the synthesised arm."""
+    mean = np.tensordot(weights, residual, 2) / weights.sum()
+    cast = tone.measure_cast(mean)
+    cast *= max(1 - MAX_HAND_CAST / (float(np.linalg.norm(cast)) + EPSILON), 0)
+    light = max(float(mean @ LUMINANCE_WEIGHTS) - MAX_HAND_LIGHT, 0)
+    return float(np.interp(weights.sum(), BARE_ARM_PIXEL_COUNTS, (1, 0))) * (cast + light * tone.shading_response)
 
 
 def _compute_tint(residual: FloatArray, weights: Mask, surface: Surface, torso_length: float) -> FloatArray:
