@@ -14,6 +14,8 @@ THROAT_RADIUS = 0.07
 BREASTBONE_LEVELS = (0.0, 0.25)
 # The shirt of an open jacket shows down to this level. A yoke or a scarf does not.
 MIN_OPENING_LEVEL = 0.42
+# A narrower strip is a tie or a placket on the top, and no shirt under it.
+MAX_TIE_WIDTH = 0.16
 MIN_SAMPLE_COUNT = 200
 # The shirt's colours have less than this likelihood under those of the sleeves.
 MAX_JACKET_LIKELIHOOD = 1e-4
@@ -35,7 +37,8 @@ def build_inner_top(subject: Subject, torso: np.ndarray) -> Layer:
         return Layer.create_empty()
     is_like_shirt = figure.colours.compute_likelihood(samples) > jacket_likelihood
     shirt = keep_seeded_components(top & ~sleeves & (blur_image(is_like_shirt, NOISE_SIGMA) > 0.5), samples)
-    if not (shirt & (figure.levels > MIN_OPENING_LEVEL)).any():
+    is_tie = shirt.sum(axis=1).max() < MAX_TIE_WIDTH * figure.landmarks.torso_length
+    if is_tie or not (shirt & (figure.levels > MIN_OPENING_LEVEL)).any():
         return Layer.create_empty()
     # The chin's shadow darkens a high collar.
     shirt |= top & figure.select_stroke(np.array([shape.chin, shape.sternal_notch]), THROAT_RADIUS)

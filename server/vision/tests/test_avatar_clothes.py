@@ -105,6 +105,15 @@ def test_shirt_is_continued_under_the_lapels_of_an_open_jacket(subject):
     assert get_pixel(inner_top.pixels, shape.sternal_notch + np.array([35, 90])).min() > 0.85
 
 
+def test_tie_is_not_taken_for_a_shirt_under_an_open_jacket(subject):
+    top = subject.label_map == Region.UPPER
+    shirt = paint_subject(subject, top, (240,) * 3)
+
+    dressed = paint_subject(shirt, top & subject.figure.select_spine(0.06), (20,) * 3)
+
+    assert assemble_body(dressed).clothes.inner_top.is_empty
+
+
 def test_t_shirt_has_no_inner_top(subject):
     assert assemble_body(subject).clothes.inner_top.is_empty
 
