@@ -30,26 +30,26 @@ def select_substitute_colour(subject: Subject) -> FloatArray | None:
     """Return the sRGB colour of plain trousers to stand in for the bottom, or None if the bottom is usable."""
     shape = subject.measurement.shape
     trousers = (subject.label_map == Region.LOWER) & ~subject.dress_skirt & ~subject.measurement.foreign_items
-    thighs, shins = _draw_legs(shape, THIGH_POSITIONS), _draw_legs(shape, SHIN_POSITIONS)
+    thighs, shins = draw_legs(shape, THIGH_POSITIONS), draw_legs(shape, SHIN_POSITIONS)
     is_under_coat = (subject.label_map[thighs] == Region.UPPER).mean() > MAX_HIDDEN_THIGH_SHARE
     # The skirt of a dress is worn on, unless there are trousers under it.
-    is_under_tunic = trousers[shins].mean() > MIN_CLOTHED_SHIN_SHARE and _is_narrower(
-        trousers, shins, subject.dress_skirt
-    )
+    is_under_tunic = has_trousers_under_skirt(trousers, shins, subject.dress_skirt)
     if not (is_under_coat or is_under_tunic or _has_hidden_crotch(trousers, shins, shape) or _has_raised_leg(shape)):
         return None
     samples = trousers & (thighs | shins)
     return np.median(subject.photo[samples], axis=0) / 255 if samples.sum() > MIN_SAMPLE_COUNT else BASE_GARMENT_COLOUR
 
 
-def _draw_legs(shape: BodyShape, positions: tuple[float, float]) -> np.ndarray:
+def draw_legs(shape: BodyShape, positions: tuple[float, float]) -> np.ndarray:
     lines = (leg.compute_centres(np.linspace(*positions, 5)) for leg in shape.legs)
     left, right = (draw_stroke(line, LEG_CORE_RADIUS * shape.torso_length, CANVAS.shape) for line in lines)
     return left | right
 
 
-def _is_narrower(trousers: np.ndarray, shins: np.ndarray, dress_skirt: np.ndarray) -> bool:
+def has_trousers_under_skirt(trousers: np.ndarray, shins: np.ndarray, dress_skirt: np.ndarray) -> bool:
     """The parser can take the lowest tier of a long dress for trousers, but that tier is the widest."""
+    if trousers[shins].mean() <= MIN_CLOTHED_SHIN_SHARE:
+        return False
     shin_width = np.median(trousers[shins.any(axis=1)].sum(axis=1))
     return bool(shin_width < MAX_TROUSER_WIDTH_SHARE * dress_skirt.sum(axis=1).max())
 
