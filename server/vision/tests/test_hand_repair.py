@@ -7,7 +7,7 @@ from vision.avatar.drawing import draw_stroke
 from vision.avatar.forearm_outline import restore_forearm_outline
 from vision.avatar.hand_visibility import needs_model_hand
 from vision.avatar.regions import Region
-from vision.layer import CANVAS
+from vision.layer import CANVAS, Box
 from vision.tests.sample_subjects import get_pixel, load_subject, relabel_subject
 
 
@@ -28,6 +28,11 @@ def hide_left_hand(region):
     return relabel_disc(undetected, locate_left_palm(subject) + np.array([0, 20]), 50, region)
 
 
+def measure_left_hand_box(subject):
+    alpha = assemble_body(subject).clothes.unmoved.arms.crop_to(CANVAS).alpha
+    return Box.from_mask(alpha[round(locate_left_palm(subject)[1]) + 10 :, : CANVAS.right // 2] > 0.5)
+
+
 def test_hand_in_a_trouser_pocket_is_replaced_on_the_photographed_arm():
     subject = hide_left_hand(Region.LOWER)
 
@@ -45,9 +50,21 @@ def test_top_beside_a_replaced_forearm_stays():
     # The measured sleeve stays short, so the added cloth is beyond its cuff.
     loose_top = replace(relabel_subject(subject, label_map), measurement=subject.measurement)
 
-    arms = assemble_body(loose_top).clothes.unmoved.arms
+    unmoved = assemble_body(loose_top).clothes.unmoved
 
-    assert get_pixel(arms.crop_to(CANVAS).alpha, point) > 0.9
+    assert get_pixel(unmoved.top.crop_to(CANVAS).alpha, point) > 0.9
+
+
+def test_model_hand_moves_to_the_cuff_of_a_sleeve_beside_the_detected_wrist():
+    subject = hide_left_hand(Region.LOWER)
+    forearm = subject.measurement.shape.arms[0].joints[1:]
+    sleeve = draw_stroke(forearm - np.array([20, 0]), 28, CANVAS.shape)
+    label_map = np.where(sleeve & (subject.label_map != Region.LOWER), np.uint8(Region.UPPER), subject.label_map)
+    sleeved = replace(relabel_subject(subject, label_map), measurement=subject.measurement)
+
+    bare_box, sleeved_box = (measure_left_hand_box(each) for each in (subject, sleeved))
+
+    assert sleeved_box.left < bare_box.left - 10
 
 
 def test_hand_in_a_pocket_of_the_top_stays_there():
