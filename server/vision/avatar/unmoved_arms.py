@@ -17,8 +17,11 @@ WRIST_RADIUS = 0.05
 FINGER_RADIUS = 0.022
 # The photographed thigh can be this much wider than the measured body.
 THIGH_EASE = 0.04
+HIP_EASE = 0.06
+CUFF_SLANT = 0.02
 # Depths below the waist, and how far the sleeve of a dress reaches from the bones of the arm at each.
 DRESS_SLEEVE_REACHES = ((-0.05, 0.15, 0.4), (0.2, 0.09, 0.0))
+SPECK_RADIUS_PIXELS = 1.5
 MIN_BOTTOM_RADIUS_PIXELS = 4
 SLEEVE_NOTCH_RADIUS_PIXELS = 40
 ROW_CONNECTIVITY = np.outer([0, 1, 0], [1, 1, 1])
@@ -30,6 +33,7 @@ def select_unmoved_arms(subject: Subject) -> np.ndarray:
     bottom = keep_seeded_components(erode_mask(lower, MIN_BOTTOM_RADIUS_PIXELS), figure.select_spine(SLEEVE_REACH))
     off_bottom = lower & ~dilate_mask(bottom, 2 * MIN_BOTTOM_RADIUS_PIXELS)
     arms = _select_arm(subject, 0, off_bottom) | _select_arm(subject, 1, off_bottom)
+    arms &= ~_select_cloth_beside_skin(subject)
     # A bare thigh that a hand touches may have been given to the arm.
     is_near_legs = figure.compute_distance_to(np.any(subject.measurement.skin.legs, axis=0)) < FOREARM_REACH
     is_on_thigh = is_near_legs & select_body_width(shape, THIGH_EASE * shape.torso_length)
@@ -54,6 +58,16 @@ def _select_arm(subject: Subject, side: int, off_bottom: np.ndarray) -> np.ndarr
     elbow = figure.select_stroke(bones[1], WRIST_RADIUS)
     is_elbow_bare = skin[elbow].sum() > elbow.sum() / 2
     return _add_dress_sleeve(subject, side, arm) if subject.is_one_piece and not is_elbow_bare else arm
+
+
+def _select_cloth_beside_skin(subject: Subject) -> np.ndarray:
+    """Return the clothes on the trunk that lie beside a bare part of an arm. A sleeve or a watch covers its axis."""
+    figure, shape, skin = subject.figure, subject.measurement.shape, subject.label_map == Region.SKIN
+    chains = (np.vstack([shape.arms[side].joints, figure.landmarks.get_hand_axis(side)[1]]) for side in SIDES)
+    axis = np.any([figure.select_stroke(chain) for chain in chains], axis=0)
+    is_bare = figure.compute_distance_to(axis & skin) + CUFF_SLANT < figure.compute_distance_to(axis & ~skin)
+    cloth = keep_seeded_components(~skin, erode_mask(~skin, SPECK_RADIUS_PIXELS))
+    return is_bare & cloth & select_body_width(shape, HIP_EASE * shape.torso_length) & select_rows(shape.armpits[0, 1])
 
 
 def _add_dress_sleeve(subject: Subject, side: int, arm: np.ndarray) -> np.ndarray:

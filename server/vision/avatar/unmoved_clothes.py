@@ -6,7 +6,10 @@ from scipy.ndimage import find_objects, label
 from vision.avatar.bare_regions import is_chest_bare, is_pelvis_bare
 from vision.avatar.cloth_outline import OVERLAP, find_row_range, select_body_width, select_rows
 from vision.avatar.extraction import extract_part
+from vision.avatar.faint_hem import relabel_faint_hem
+from vision.avatar.hand_gaps import select_hand_gaps
 from vision.avatar.long_coat import relabel_long_coat
+from vision.avatar.midriff import relabel_below_midriff
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
 from vision.avatar.top_extension import extend_top
@@ -30,11 +33,13 @@ TAIL_OVERLAP_PIXELS = 6
 
 def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
     """Return None if the photo shows skin that a base garment has to cover."""
-    if is_chest_bare(subject) or is_pelvis_bare(subject) or _has_bare_trunk(subject):
+    if is_chest_bare(subject) or is_pelvis_bare(subject):
         return None
-    subject = relabel_long_coat(subject)
+    subject = relabel_faint_hem(relabel_below_midriff(relabel_long_coat(subject)))
     shape, label_map, figure = subject.measurement.shape, subject.label_map, subject.figure
     arms = select_unmoved_arms(subject)
+    if _has_bare_trunk(subject, arms):
+        return None
     below_waist = select_rows(shape.waist_y)
     legs = (label_map == Region.SKIN) & select_rows(shape.hip_centre[1]) & ~arms
     legs = keep_seeded_components(legs, subject.measurement.skin.legs[0] | subject.measurement.skin.legs[1])
@@ -49,45 +54,50 @@ def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
     is_top = (label_map == Region.UPPER) | (label_map != Region.LOWER) & (trunk | ~below_waist)
     if subject.is_one_piece:
         is_top |= select_rows(bottom=shape.hip_centre[1])
-    scraps = _select_waist_scraps(subject, arms)
-    is_top &= ~scraps
+    belt_patches = _select_belt_patches(subject, arms)
+    is_top &= ~belt_patches
     top = keep_seeded_components(whole & is_top | arms, trunk | is_head) & ~arms
     # A thin strip beside a sleeve is its edge, and must not count as a jacket's front.
     strips = top & ~dilate_mask(erode_mask(top, STRIP_RADIUS_PIXELS), STRIP_RADIUS_PIXELS + OVERLAP) & below_waist
-    arms |= keep_seeded_components(strips, dilate_mask(np.any(subject.measurement.sleeves, axis=0), 1))
-    top &= ~arms
+    strips = keep_seeded_components(strips, dilate_mask(np.any(subject.measurement.sleeves, axis=0), 1))
+    top &= ~strips
+    # On the hip, it is the edge of a bottom that has the sleeve's colour.
+    arms |= strips & ~select_body_width(shape, OVERLAP)
+    arms &= ~select_hand_gaps(subject, 0) & ~select_hand_gaps(subject, 1)
     # The top continues behind a sleeve that rests on it.
     top |= arms & below_waist & (label_map == Region.UPPER) & np.logical_or.accumulate(top[::-1])[::-1]
     front = top & (label_map == Region.UPPER) & select_body_width(shape)
     layer = extract_part(subject.person, top | arms)
+    # The skirt of a dress goes behind the new bottom, and must leave no fringe on the arms.
+    arm_layer = extract_part(subject.person, top & ~below_waist | arms) if subject.is_one_piece else layer
     hem = top & trunk & select_rows(shape.waist_y + MIDRIFF_RANGE[0] * shape.torso_length)
     tail = extend_top(subject, hem, trunk)
     return UnmovedClothes(
         whole=extract_part(subject.person, whole),
         legs=extract_part(subject.person, legs, dilate_mask(legs, OVERLAP) & whole),
         top=_crop_to_mask(layer, dilate_mask(top, OVERLAP) | trunk & ~below_waist),
-        tail=_crop_to_mask(tail, dilate_mask((label_map == Region.LOWER) & ~top | scraps, TAIL_OVERLAP_PIXELS)),
-        arms=_crop_to_mask(layer, dilate_mask(arms, OVERLAP) & ~erode_mask(top & ~arms, 1)),
+        tail=_crop_to_mask(tail, dilate_mask((label_map == Region.LOWER) & ~top | belt_patches, TAIL_OVERLAP_PIXELS)),
+        arms=_crop_to_mask(arm_layer, dilate_mask(arms, OVERLAP) & ~erode_mask(top & ~arms, 1)),
         outfit=OriginalOutfit(subject.is_one_piece, upper_hem_y=find_row_range(front, shape.waist_y)[1]),
     )
 
 
-def _has_bare_trunk(subject: Subject) -> bool:
+def _has_bare_trunk(subject: Subject, arms: np.ndarray) -> bool:
     shape = subject.measurement.shape
     zone, box = create_coverage_zone(shape)
     is_midriff = select_rows(*(shape.waist_y + np.multiply(MIDRIFF_RANGE, shape.torso_length)))
-    skin = (subject.label_map == Region.SKIN) & ~select_unmoved_arms(subject) & ~is_midriff
+    skin = (subject.label_map == Region.SKIN) & ~arms & ~is_midriff
     return bool(skin[box.get_slices(CANVAS)][zone].mean() > MAX_BARE_SHARE)
 
 
-def _select_waist_scraps(subject: Subject, arms: np.ndarray) -> np.ndarray:
+def _select_belt_patches(subject: Subject, arms: np.ndarray) -> np.ndarray:
     """Return the small patches of skin colour at the old bottom: a buckle or part of a leather belt."""
     skin = subject.label_map == Region.SKIN
     skin &= ~keep_seeded_components(skin, arms)
     patches, _ = label(keep_seeded_components(skin, dilate_mask(subject.label_map == Region.LOWER, OVERLAP)))
     min_size = np.multiply(MIN_MIDRIFF_SIZE, subject.measurement.shape.torso_length)
-    is_scrap = [(patches[window].shape < min_size).all() for window in find_objects(patches)]
-    return np.array([False, *is_scrap])[patches]
+    is_belt = [(patches[window].shape < min_size).all() for window in find_objects(patches)]
+    return np.array([False, *is_belt])[patches]
 
 
 def _crop_to_mask(layer: Layer, mask: np.ndarray) -> Layer:
