@@ -7,11 +7,11 @@ from scipy.special import expit, logit
 from vision.arrays import FloatArray, Mask
 from vision.avatar.drawing import draw_stroke
 from vision.avatar.framing import FramedPerson
-from vision.avatar.landmarks import Joint, Landmarks
+from vision.avatar.landmarks import LEG_JOINTS, Joint, Landmarks
 from vision.avatar.parser_network import ParserClass
 from vision.body.shape import OUTWARD_SIGNS, SIDES
 from vision.layer import CANVAS
-from vision.raster import blur_image
+from vision.raster import blur_image, fill_polygon
 
 MAX_PROBABILITY = 0.998
 # Shares in the log odds of MediaPipe, the parser and its magnified pass. MediaPipe knows the shape of a head best.
@@ -20,6 +20,9 @@ DETAIL_SHARES = (0.1, 0.25, 0.65)
 # A gap narrower than this only lowers the log odds, which stay positive. That dip is deepened by this share.
 MAX_GAP_WIDTH_PIXELS = 25
 GAP_GAIN = 0.5
+# The same between the legs and inside a bent arm, for a dip that both MediaPipe and the first pass have.
+MAX_LIMB_GAP_WIDTH_PIXELS = 41
+LIMB_GAP_GAIN = 0.6
 ARM_ZONE_RADIUS = 0.18
 # From the elbow to the wrist of a hanging arm. Beside a hand in a pocket, the networks expect a gap that is not there.
 MIN_HANGING_FOREARM_DROP = 0.25
@@ -40,7 +43,9 @@ def compute_person_probability(framed: FramedPerson, classes: FloatArray, detail
     shoulder_y, knee_y = (framed.landmarks.get_centre(joint)[1] for joint in (Joint.SHOULDER, Joint.KNEE))
     body_rows = slice(round(shoulder_y), round(knee_y))
     log_odds[body_rows] = np.maximum(log_odds, detail_odds)[body_rows]
-    dips = cv2.morphologyEx(detail_odds, cv2.MORPH_BLACKHAT, np.ones((1, MAX_GAP_WIDTH_PIXELS)))
+    shared_dips = np.minimum(*(_measure_dips(each, MAX_LIMB_GAP_WIDTH_PIXELS) for each in odds[:2]))
+    log_odds -= LIMB_GAP_GAIN * shared_dips * _draw_limb_gaps(framed.landmarks)
+    dips = _measure_dips(detail_odds, MAX_GAP_WIDTH_PIXELS)
     log_odds += _draw_hanging_arms(framed.landmarks) * (detail_odds - GAP_GAIN * dips - log_odds)
     return expit(log_odds) * framed.coarse_mask.any(axis=1, keepdims=True)
 
@@ -53,6 +58,20 @@ def sharpen_sleeves(landmarks: Landmarks, classes: FloatArray, detail: FloatArra
     sharpened = classes.copy()
     sharpened[is_near] = scores / scores.sum(axis=1, keepdims=True)
     return sharpened
+
+
+def _measure_dips(log_odds: FloatArray, max_width: int) -> FloatArray:
+    """Return the depth of each dip along a row that is narrower than `max_width` pixels."""
+    return np.asarray(cv2.morphologyEx(log_odds, cv2.MORPH_BLACKHAT, np.ones((1, max_width))), np.float32)
+
+
+def _draw_limb_gaps(landmarks: Landmarks) -> Mask:
+    """Return the triangle inside each arm, and the space between the legs from below the crotch to above the feet."""
+    hips, knees, ankles = (landmarks.get_pair(joint) for joint in LEG_JOINTS)
+    legs = np.array([(3 * hips + knees) / 4, knees, (knees + 3 * ankles) / 4])
+    polygons = [np.vstack([legs[:, 0], legs[::-1, 1]]), *(landmarks.get_arm(side) for side in SIDES)]
+    zone = np.any([fill_polygon(polygon, CANVAS.shape) > 0.5 for polygon in polygons], axis=0)
+    return blur_image(zone, ZONE_SIGMA_PIXELS)
 
 
 def _draw_hanging_arms(landmarks: Landmarks) -> Mask:

@@ -90,6 +90,19 @@ def test_magnified_pass_cannot_open_a_gap_in_the_trunk(subject):
     assert compute_probability_in_dip(spine, detail_probability=0.01) > 0.99
 
 
+@pytest.mark.parametrize(("coarse_probability", "is_gap"), [(0.7, True), (1, False)])
+def test_faint_gap_between_the_knees_is_backdrop_if_mediapipe_agrees(subject, coarse_probability, is_gap):
+    between_knees = subject.figure.landmarks.get_centre(Joint.KNEE)
+    gap = draw_stroke(between_knees + np.array([(0, -30), (0, 30)]), 8, CANVAS.shape)
+    framed = replace(load_framed_person("figure_2"), coarse_mask=np.where(gap, coarse_probability, 1.0))
+    classes = np.zeros((*CANVAS.shape, len(ParserClass)), np.float32)
+    classes[gap, ParserClass.BACKGROUND] = 0.3
+
+    probability = compute_person_probability(framed, classes, classes)
+
+    assert (get_pixel(probability, between_knees) < 0.5) == is_gap
+
+
 def test_magnified_pass_gives_a_doubtful_sleeve_to_the_top(subject):
     forearm = subject.figure.landmarks.get_arm(0)[1:]
     sleeve = subject.figure.select_stroke(forearm, 0.08)
