@@ -17,6 +17,9 @@ MAX_STRETCH_SHARE = 0.19
 # Most closed shoes have laces if they are paler than this, as a whole or at the toe.
 MIN_TRAINER_LUMINANCE = 0.5
 TOE_SHARE = 0.45  # of the height
+# A toe that is narrower this far above its tip is the point of a pump or a boot.
+TOE_TIP_HEIGHT_PIXELS = 9
+MIN_TOE_TIP_WIDTH_PIXELS = 36
 MODEL_COLOUR = np.full(3, 0.85)
 MODEL_SCALE_RANGE = (0.9, 1.05)
 # The model's laces and seams are finer than this, and their contrast is raised to this power.
@@ -37,6 +40,8 @@ LACE_ARCH_PIXELS = 1.5
 
 def is_stretched_trainer(foot: FootCutout) -> bool:
     if foot.has_bare_ankle or foot.added_height <= MAX_STRETCH_SHARE * foot.layer.box.shape[0]:
+        return False
+    if foot.layer.alpha[-TOE_TIP_HEIGHT_PIXELS].sum() < MIN_TOE_TIP_WIDTH_PIXELS:
         return False
     toe_rows = slice(-round(TOE_SHARE * foot.layer.box.shape[0]), None)
     parts = (_list_colours(foot.layer, rows) for rows in (toe_rows, slice(foot.added_height, None)))

@@ -48,3 +48,11 @@ def test_smeared_lace_on_dark_canvas_becomes_several_bars():
 )
 def test_only_a_pale_shoe_that_is_much_stretched_needs_laces(colour, added_height, expected):
     assert is_stretched_trainer(draw_shoe(colour, added_height)) == expected
+
+
+def test_pale_shoe_with_a_pointed_toe_is_not_a_trainer():
+    shoe = draw_shoe(BEIGE)
+    rows, columns = np.indices(SHOE_BOX.shape)
+    shoe.layer.pixels[np.abs(columns - 26) > SHOE_BOX.shape[0] - rows] = 0
+
+    assert not is_stretched_trainer(shoe)
