@@ -31,6 +31,8 @@ INSEAM_INTERREFLECTION = 0.6
 # Full-length trousers end on the shoe: this far above its toe, and within this range below the ankle.
 HEM_CLEARANCE = 0.18
 HEM_DROP_RANGE = (0.04, 0.11)
+# They also end this far above the heels, which a high camera shows well above the toes.
+HEEL_CLEARANCE = 0.14
 
 
 @dataclass(frozen=True)
@@ -78,6 +80,16 @@ def _shade_inseam(leg: Layer, other_leg: Layer, shape: BodyShape) -> Layer:
 
 def _compute_trouser_hem_y(shape: BodyShape, side: int, hem_level: float) -> float:
     ankle_y = shape.legs[side].joints[2, 1]
-    shoe_top_y = shape.feet[side].outline[:, 1].max() - HEM_CLEARANCE * shape.torso_length
+    heel_lift = min(_measure_heel_lift(shape, each) for each in SIDES)
+    clearance = max(HEM_CLEARANCE * shape.torso_length, heel_lift + HEEL_CLEARANCE * shape.torso_length)
+    shoe_top_y = shape.feet[side].outline[:, 1].max() - clearance
     full_length_y = ankle_y + shape.torso_length * np.clip((shoe_top_y - ankle_y) / shape.torso_length, *HEM_DROP_RANGE)
     return float(np.interp(hem_level, [1, 2, 3], [compute_level_y(shape, 1), compute_level_y(shape, 2), full_length_y]))
+
+
+def _measure_heel_lift(shape: BodyShape, side: int) -> float:
+    """Return how many pixels the sole under the ankle lies above the lowest point of the foot."""
+    outline, leg = shape.feet[side].outline, shape.legs[side]
+    points = np.linspace(outline, np.roll(outline, 1, axis=0)).reshape(-1, 2)
+    rows = points[np.abs(points[:, 0] - leg.joints[2, 0]) < leg.radii[-1] / 2, 1]
+    return float(outline[:, 1].max() - rows.max()) if len(rows) else 0.0
