@@ -20,6 +20,7 @@ HEM_ROW_COUNT = 5
 # The hem of a full skirt, which is this wide per chest width, is an arc that spans more rows.
 MIN_FULL_SKIRT_FLARE = 1.45
 FULL_HEM_ROW_COUNT = 10
+TRAIN_ROW_COUNT = 3
 HEM_PERCENTILE = 70
 HEM_SMOOTHING_PIXELS = 6
 # Whatever hangs further than this below the hem's overall curve is a shadow, a foot or a fold of the back.
@@ -98,6 +99,7 @@ def _trace_side_edges(body_region: np.ndarray, armpits: Points) -> Points:
     else:
         # A waist narrows as steeply as a hem does.
         reaches[: len(rows) // 2] = outline_reaches[: len(rows) // 2]
+        reaches = _trim_train(reaches, MAX_SIDE_SLOPE * (rows[1] - rows[0]))
         widths = reaches.sum(axis=1)
         if (widest_row := widths.argmax()) >= len(rows) - _count_hem_rows(widths):
             # Below its corners, the outline of a flared skirt is the hem, so its sides continue straight.
@@ -106,6 +108,14 @@ def _trace_side_edges(body_region: np.ndarray, armpits: Points) -> Points:
             slopes = np.clip(gains, 0, MAX_SIDE_SLOPE * (rows[1] - rows[0]))
             reaches[corner_row:] = reaches[corner_row] + np.outer(range(len(rows) - corner_row), slopes)
     return create_edges(smooth_sequence(reaches, SIDE_EDGE_SMOOTHING_ROWS) * OUTWARD_SIGNS, rows)
+
+
+def _trim_train(reaches: FloatArray, allowed_gain: float) -> FloatArray:
+    """Cut off fabric that spreads on the floor: the last rows gain `allowed_gain` each, or as much as those above."""
+    start = len(reaches) - 1 - TRAIN_ROW_COUNT
+    gains = np.maximum((reaches[start] - reaches[start - HEM_ROW_COUNT]) / HEM_ROW_COUNT, allowed_gain)
+    max_reaches = reaches[start] + np.outer(range(TRAIN_ROW_COUNT + 1), gains)
+    return np.vstack([reaches[:start], np.minimum(reaches[start:], max_reaches)])
 
 
 def _trace_hem(body_region: np.ndarray, left_x: float, right_x: float) -> FloatArray:

@@ -60,6 +60,15 @@ def test_gown_ends_between_the_ankles_and_the_toes(shape):
     assert shape.legs[0].joints[2, 1] + 10 < hem_y < shape.feet[0].outline[:, 1].max() - 10
 
 
+def test_train_on_the_floor_is_cut_off():
+    image = drawings.draw_symmetric_polygon([*GOWN_OUTLINE[:-1], (252, 630), (150, 655), (150, 680)])
+
+    side_edges = analyze_garment(image, "dress").bodice.side_edges
+
+    widths = np.ptp(side_edges[..., 0], axis=0)
+    assert widths[-1] < 1.3 * widths[-5]
+
+
 def test_long_fitted_dress_is_as_narrow_at_the_waist_as_a_short_one(shape):
     bodice = analyze_garment(drawings.draw_symmetric_polygon(GOWN_OUTLINE), "dress").bodice
 
