@@ -49,6 +49,17 @@ def test_step_in_a_hem_between_clothes_of_two_colours_stays():
     assert get_pixel(relabelled.label_map, point) == Region.UPPER
 
 
+def test_step_in_the_hem_of_a_knee_length_tunic_is_removed():
+    subject = load_subject("figure_1")
+    knee_x, knee_y = np.round(subject.measurement.shape.legs[0].joints[1]).astype(int)
+    tunic = select_rows(bottom=knee_y) | draw_stroke(np.array([knee_x, knee_y]), 10, CANVAS.shape)
+    subject = set_labels(subject, tunic & (subject.label_map == Region.LOWER), Region.UPPER)
+
+    relabelled = relabel_faint_hem(paint_clothes(subject, MAGENTA, MAGENTA))
+
+    assert relabelled.label_map[knee_y + 6, knee_x] == Region.LOWER
+
+
 def test_waistband_below_a_bare_midriff_goes_with_the_bottom():
     subject = load_subject("figure_1")
     shape = subject.measurement.shape
