@@ -7,7 +7,6 @@ from scipy.ndimage import binary_fill_holes
 
 from vision.garment.analysis import analyze_garment
 from vision.garment.attributes import Closure, Neckline
-from vision.garment.cutout import Cutout, convert_to_layer
 from vision.garment.neckline import find_neck_opening
 from vision.garment.shoulders import Shoulders
 from vision.tests import garment_drawings as drawings
@@ -70,12 +69,10 @@ def test_blazer_has_wider_shoulders_than_a_top_of_the_same_cut():
 def test_neck_opening_of_a_bomber_jacket_reaches_its_zip():
     lining = np.zeros((drawings.SIZE, drawings.SIZE), np.float32)
     cv2.ellipse(lining, (350, 42), (48, 70), 0, 0, 180, (0.85,), cv2.FILLED)
-    layer = convert_to_layer(drawings.draw_jacket())
+    cutout = drawings.convert_to_cutout(drawings.draw_jacket())
     shoulders = Shoulders(np.array([(195.0, 102), (505, 102)]), slope=0.4, centre_x=350, half_width=150)
     neck = np.array([(302.0, 42), (350, 95), (398, 42)])
 
-    opening = find_neck_opening(
-        Cutout(layer.colour, layer.alpha), lining, shoulders, Neckline.CREW, neck, is_outerwear=True
-    )
+    opening = find_neck_opening(cutout, lining, shoulders, Neckline.CREW, neck, is_outerwear=True)
 
     assert opening.bottom[1] == pytest.approx(112, abs=6)

@@ -4,11 +4,10 @@ import cv2
 import numpy as np
 
 from vision.garment.attributes import Neckline
-from vision.garment.cutout import Cutout, convert_to_layer
 from vision.garment.landmarks import Landmarks
 from vision.garment.underarm import find_underarm_line
 from vision.garment.underarm_gaps import fill_underarm_gaps
-from vision.tests.garment_drawings import RED, draw_symmetric_polygon
+from vision.tests.garment_drawings import RED, convert_to_cutout, draw_symmetric_polygon
 
 # The frill of each cuff has a wave at (110, 500), and the sleeve meets the body at (200, 545).
 FRILLED_OUTLINE = [(290, 60), (170, 110), (130, 420), (60, 500), (90, 520), (110, 500), (130, 535), (200, 545)]
@@ -29,11 +28,6 @@ def draw_dark_blouse():
     image = draw_symmetric_polygon([*FRILLED_OUTLINE, HEM_CORNER])
     image[..., :3] //= 3
     return image
-
-
-def convert_to_cutout(image):
-    layer = convert_to_layer(image)
-    return Cutout(layer.colour, layer.alpha)
 
 
 def test_wave_in_a_frill_does_not_end_the_underarm_line():

@@ -10,7 +10,6 @@ from vision.garment.analysis import analyze_garment
 from vision.garment.attributes import Neckline
 from vision.garment.bare_shoulders import has_bare_shoulder
 from vision.garment.crew_neck import round_crew_neck
-from vision.garment.cutout import Cutout, convert_to_layer
 from vision.garment.landmarks import Landmarks, _select_neckline
 from vision.garment.neckline import NeckOpening
 from vision.garment.off_shoulder import is_off_shoulder
@@ -30,11 +29,6 @@ ROLL_NECK_OUTLINE = [(312, 40), (306, 130), (230, 150), (15, 330), (45, 365), (2
 @pytest.fixture(scope="module")
 def avatar():
     return load_avatar("figure_2")
-
-
-def create_cutout(image):
-    layer = convert_to_layer(image)
-    return Cutout(layer.colour, layer.alpha)
 
 
 def create_logits(**probabilities):
@@ -81,7 +75,7 @@ def test_top_stays_off_shoulder_when_a_store_sets_its_sleeve_length():
 
 
 def test_t_shirt_with_level_shoulders_is_not_off_shoulder():
-    cutout = create_cutout(drawings.draw_symmetric_polygon([(60, 100), (60, 220), (200, 230), (200, 560)]))
+    cutout = drawings.convert_to_cutout(drawings.draw_symmetric_polygon([(60, 100), (60, 220), (200, 230), (200, 560)]))
     neck, armpits = np.array([(290, 100), (350, 135), (410, 100)], float), np.array([(200, 230), (500, 230)], float)
     landmarks = Landmarks(neck, armpits, np.zeros((2, 2, 2)), 0.95, Neckline.CREW, True)
 
@@ -91,7 +85,9 @@ def test_t_shirt_with_level_shoulders_is_not_off_shoulder():
 
 @pytest.mark.parametrize(("neck_half_width", "expected"), [(35, False), (60, True)])
 def test_boxy_top_is_strapless_only_without_a_narrow_neck(neck_half_width, expected):
-    cutout = create_cutout(drawings.draw_symmetric_polygon([(272, 60), (270, 100), (282, 170), (210, 660)]))
+    cutout = drawings.convert_to_cutout(
+        drawings.draw_symmetric_polygon([(272, 60), (270, 100), (282, 170), (210, 660)])
+    )
     neck = np.array([(350 - neck_half_width, 60), (350, 75), (350 + neck_half_width, 60)], float)
     armpits = np.array([(270, 100), (430, 100)], float)
 
@@ -113,7 +109,7 @@ def test_flat_crew_neck_is_opened_to_an_arc():
     columns = np.linspace(290, 410, 81)
     opening = NeckOpening(Neckline.CREW, np.column_stack([columns, 90 - np.abs(columns - 350) / 2]))
 
-    _, rounded = round_crew_neck(create_cutout(drawings.draw_t_shirt()), opening, unit=155)
+    _, rounded = round_crew_neck(drawings.convert_to_cutout(drawings.draw_t_shirt()), opening, unit=155)
 
     assert np.interp(320, *rounded.edge.T) - 60 > 0.75 * rounded.depth
 
@@ -123,7 +119,7 @@ def test_neckband_moves_with_the_edge_of_a_crew_neck():
     edge = np.column_stack([columns, 90 - np.abs(columns - 350) / 2])
     image = cv2.polylines(drawings.draw_t_shirt(), [edge.astype(np.int32)], False, drawings.RED, 6)
 
-    cutout, rounded = round_crew_neck(create_cutout(image), NeckOpening(Neckline.CREW, edge), unit=155)
+    cutout, rounded = round_crew_neck(drawings.convert_to_cutout(image), NeckOpening(Neckline.CREW, edge), unit=155)
 
     column, row = rounded.edge[27].astype(int)
     assert cutout.colour[row, column, 1] < 0.2
@@ -142,14 +138,14 @@ def test_wide_crew_neck_lies_nearer_to_the_neck_than_a_scoop(avatar):
 
 
 def test_straight_tube_dress_is_strapless():
-    cutout = create_cutout(drawings.draw_symmetric_polygon([(270, 60), (270, 200), (230, 660)]))
+    cutout = drawings.convert_to_cutout(drawings.draw_symmetric_polygon([(270, 60), (270, 200), (230, 660)]))
     neck, armpits = np.array([(295, 60), (350, 75), (405, 60)], float), np.array([(270, 130), (430, 130)], float)
 
     assert has_bare_shoulder(cutout, Landmarks(neck, armpits, np.zeros((2, 2, 2)), 0.8, Neckline.SCOOP, False))
 
 
 def test_camisole_that_lost_its_straps_gets_two():
-    cutout = create_cutout(drawings.draw_symmetric_polygon([(270, 200), (230, 255), (220, 600)]))
+    cutout = drawings.convert_to_cutout(drawings.draw_symmetric_polygon([(270, 200), (230, 255), (220, 600)]))
 
     redrawn = redraw_thin_straps(cutout, armpits=np.array([(230, 255), (470, 255)]))
 
@@ -157,7 +153,9 @@ def test_camisole_that_lost_its_straps_gets_two():
 
 
 def test_steep_shoulder_meets_the_neck_at_the_outline():
-    cutout = create_cutout(drawings.draw_polygon([(200, 190), (300, 60), (400, 60), (500, 95), (500, 500), (200, 500)]))
+    cutout = drawings.convert_to_cutout(
+        drawings.draw_polygon([(200, 190), (300, 60), (400, 60), (500, 95), (500, 500), (200, 500)])
+    )
     shoulders = Shoulders(np.array([(200, 190), (500, 95)], float), slope=0.35, centre_x=350, half_width=150)
     opening = NeckOpening(Neckline.CREW, np.array([(300, 60), (350, 90), (400, 60)], float))
 
@@ -176,7 +174,9 @@ def test_hood_without_an_opening_below_its_top_is_a_turtleneck():
 
 
 def test_neck_points_of_a_turtleneck_lie_within_its_narrowest_part():
-    cutout = create_cutout(drawings.draw_symmetric_polygon([(300, 40), (316, 130), (230, 150), (230, 520)]))
+    cutout = drawings.convert_to_cutout(
+        drawings.draw_symmetric_polygon([(300, 40), (316, 130), (230, 150), (230, 520)])
+    )
     opening = NeckOpening(Neckline.HIGH_NECK, np.array([(300.0, 40), (350, 46), (400, 40)]))
     shoulders = Shoulders(np.array([(230.0, 150), (470, 150)]), slope=0.25, centre_x=350, half_width=120)
 
