@@ -50,7 +50,7 @@ class _Hem:
 def fit_kept_hems(body: Body) -> Body:
     """Redraw trouser hems that may include a part of the old shoes, and centre the ankles under the hems."""
     hems = [hem for side in SIDES if (hem := _find_trouser_hem(body, side))]
-    if not hems:
+    if not hems or _are_legs_crossed(body.shape):
         return replace(body, clothes=replace(body.clothes, lower=_lift_off_floor(body.clothes.lower, body.shape)))
     torso_length, cloth = body.shape.torso_length, body.clothes.lower
     # Both are redrawn, so that they match.
@@ -62,6 +62,11 @@ def fit_kept_hems(body: Body) -> Body:
     for hem in hems:
         body = _centre_ankle(body, hem.side, round(hem.y - CUFF_HEIGHT * torso_length))
     return body
+
+
+def _are_legs_crossed(shape: BodyShape) -> bool:
+    """Crossed trouser legs overlap, so no column divides the cloth of one from that of the other."""
+    return bool(shape.legs[0].joints[2, 0] >= shape.legs[1].joints[2, 0])
 
 
 def _find_trouser_hem(body: Body, side: int) -> _Hem | None:

@@ -69,6 +69,17 @@ def test_level_hem_above_a_shoe_of_another_colour_is_unchanged():
     assert np.array_equal(cloth.pixels, draw_trousers())
 
 
+def test_hems_of_crossed_legs_are_unchanged():
+    body = create_body(draw_trousers(), BLACK)
+    left, right = body.shape.legs
+    shift = np.outer([0, 0.5, 1], right.joints[2] - left.joints[2])
+    legs = (replace(left, joints=left.joints + shift), replace(right, joints=right.joints - shift))
+
+    cloth = fit_kept_hems(replace(body, shape=replace(body.shape, legs=legs))).clothes.lower
+
+    assert np.array_equal(cloth.pixels, draw_trousers())
+
+
 def test_ankle_moves_under_an_offset_hem():
     shape = fit_kept_hems(create_body(draw_trousers(shift_x=8), WHITE)).shape
 
