@@ -12,6 +12,8 @@ from vision.raster import blur_image, dilate_mask, erode_mask, fill_convex_hull,
 # The parser's hem is up to HEM_ERROR_PIXELS off.
 HEM_ERROR_PIXELS = 8
 NOISE_SIGMA_PIXELS = 3.0
+# A garment that covers more of the shins is a robe or a dress. It would hide a new bottom, so it is tucked in.
+MAX_COVERED_SHIN_SHARE = 1 / 3
 
 
 def relabel_long_coat(subject: Subject) -> Subject:
@@ -26,7 +28,8 @@ def _select_coat_skirt(subject: Subject) -> np.ndarray:
     """Return the pixels of Region.LOWER that belong to the coat; none for a dress."""
     figure, lower = subject.figure, subject.label_map == Region.LOWER
     shins, trousers = draw_legs(subject.measurement.shape, SHIN_POSITIONS), lower & ~subject.dress_skirt
-    if not has_trousers_under_skirt(trousers, shins, subject.dress_skirt):
+    covers_shins = subject.dress_skirt[shins].mean() > MAX_COVERED_SHIN_SHARE
+    if covers_shins or not has_trousers_under_skirt(trousers, shins, subject.dress_skirt):
         return np.zeros_like(lower)
     hull = fill_convex_hull(subject.dress_skirt) > 0.5
     core = erode_mask(subject.dress_skirt, HEM_ERROR_PIXELS)

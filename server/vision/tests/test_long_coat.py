@@ -58,3 +58,11 @@ def test_dress_over_bare_legs_stays_one_piece(coated):
     dressed = replace(coated, label_map=np.where(legs, np.uint8(Region.SKIN), coated.label_map))
 
     assert relabel_long_coat(dressed).is_one_piece
+
+
+def test_robe_that_is_partly_parsed_as_trousers_stays_one_piece(coated):
+    shin = coated.measurement.shape.legs[0].compute_centres([0.9])[0]
+    is_over_shin = select_rows(bottom=shin[1]) & (np.abs(np.arange(coated.label_map.shape[1]) - shin[0]) < 30)
+    robe = coated.dress_skirt | (coated.label_map == Region.LOWER) & is_over_shin
+
+    assert relabel_long_coat(replace(coated, dress_skirt=robe)).is_one_piece
