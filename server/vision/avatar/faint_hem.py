@@ -42,7 +42,8 @@ def relabel_faint_hem(subject: Subject) -> Subject:
         return subject
     depths = np.arange(CANVAS.bottom)[:, None] - arc_rows
     labels = np.where(depths < 0, np.uint8(Region.UPPER), np.uint8(Region.LOWER))
-    is_relabelled = (upper | lower) & (np.abs(depths) < max_step)
+    # Above the hem, parsing can also give a shadowed side of the top to the bottom.
+    is_relabelled = upper & (depths < max_step) | (label_map == Region.LOWER) & (depths < 0)
     return replace(subject, label_map=np.where(is_relabelled, labels, label_map))
 
 

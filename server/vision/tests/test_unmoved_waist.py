@@ -99,3 +99,13 @@ def test_shadowed_skirt_inside_a_hand_is_a_gap():
 
     assert get_pixel(gaps, knuckles)
     assert not get_pixel(gaps, knuckles - np.array([0, 15]))
+
+
+def test_side_of_the_top_that_is_parsed_as_a_bottom_of_its_colour_returns_to_the_top():
+    subject = load_subject("figure_1")
+    row = round(subject.measurement.shape.waist_y) - 20
+    column = round(subject.measurement.shape.row_edges[row, 0]) + 6
+    side = draw_stroke(np.array([column, row]), 4, CANVAS.shape)
+    subject = paint_clothes(set_labels(subject, side, Region.LOWER), MAGENTA, MAGENTA)
+
+    assert relabel_faint_hem(subject).label_map[row, column] == Region.UPPER
