@@ -6,6 +6,7 @@ from vision.arrays import FloatArray
 from vision.avatar.figure import Figure
 from vision.avatar.landmarks import FOOT_JOINTS
 from vision.avatar.regions import Region
+from vision.avatar.torn_soles import select_white_soles
 from vision.body.shape import SIDES
 from vision.layer import CANVAS, Box
 from vision.raster import dilate_mask, fill_convex_hull, keep_largest_component, open_mask
@@ -33,10 +34,10 @@ def relabel_soles(figure: Figure, label_map: np.ndarray) -> np.ndarray:
     label_map = label_map.copy()
     bones = (figure.select_stroke(figure.landmarks.get_chain(FOOT_JOINTS, side)) for side in SIDES)
     nearest_sides = np.argmin([figure.compute_distance_to(mask) for mask in bones], axis=0)
-    for side in SIDES:
-        shoe = keep_largest_component((label_map == Region.SHOES) & (nearest_sides == side))
-        if shoe.sum() < MIN_SHOE_AREA:
-            continue
+    shoes = [keep_largest_component((label_map == Region.SHOES) & (nearest_sides == side)) for side in SIDES]
+    shoes = [shoe for shoe in shoes if shoe.sum() >= MIN_SHOE_AREA]
+    label_map[select_white_soles(figure.lab_image, shoes) & (label_map == Region.BACKGROUND)] = Region.SHOES
+    for shoe in shoes:
         crop = Box.from_mask(shoe).expand(2 * SOLE_THICKNESS_RANGE[1]).intersect(CANVAS).get_slices(CANVAS)
         labels, lab_image = label_map[crop], figure.lab_image[crop]
         labels[_select_lost_sole(lab_image[..., 0], shoe[crop]) & (labels == Region.BACKGROUND)] = Region.SHOES
