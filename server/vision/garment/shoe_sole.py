@@ -16,6 +16,7 @@ from vision.raster import (
     blur_image,
     close_mask,
     dilate_mask,
+    erode_mask,
     fill_polygon,
     keep_largest_component,
     keep_seeded_components,
@@ -42,6 +43,9 @@ MAX_SPUR_LENGTH = 0.08
 SPUR_RADIUS_PIXELS = 7
 NOTCH_RADIUS_PIXELS = 6
 BODY_SMOOTHING_PIXELS = 5
+# The colour beside a hole is mixed with the background.
+HOLE_FRINGE_PIXELS = 3
+MAX_SOLE_THICKNESS = 0.15
 MIN_STILETTO_HEIGHT = 0.045
 TRIM_EDGE_PIXELS = (2.5, 0.5)
 # A pale sole is thicker than this.
@@ -82,7 +86,19 @@ def repair_outline(cutout: Cutout) -> Cutout:
     depths = np.arange(len(body))[:, None] - find_column_extents(body >= 0.5)[:, 1]
     is_under_heel = cutout.mask & (positions < SHANK_RANGE[1]) & (depths > -SPUR_RADIUS_PIXELS)
     is_stiletto = keep_seeded_components(is_under_heel, depths > MIN_STILETTO_HEIGHT * length)
-    return Cutout(cutout.colour, np.maximum(body, cutout.alpha * dilate_mask(is_stiletto, 1)))
+    colour = _interpolate_holes(cutout, (filled > 0.5) & (depths > -MAX_SOLE_THICKNESS * length))
+    return Cutout(colour, np.maximum(body, cutout.alpha * dilate_mask(is_stiletto, 1)))
+
+
+def _interpolate_holes(cutout: Cutout, is_inside: np.ndarray) -> FloatArray:
+    """Return the colour with each hole in `is_inside` interpolated along its rows, which continues a sole's bands."""
+    is_hole = dilate_mask(erode_mask(is_inside, HOLE_FRINGE_PIXELS) & ~cutout.mask, HOLE_FRINGE_PIXELS) & is_inside
+    is_known = cutout.mask & ~is_hole
+    colour, columns = cutout.colour.copy(), np.arange(cutout.width)
+    for row in np.flatnonzero(is_hole.any(axis=1) & is_known.any(axis=1)):
+        for channel in colour[row].T:
+            channel[is_hole[row]] = np.interp(columns[is_hole[row]], columns[is_known[row]], channel[is_known[row]])
+    return colour
 
 
 def fit_ground(cutout: Cutout) -> Ground:

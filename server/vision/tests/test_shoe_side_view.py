@@ -265,3 +265,12 @@ def test_high_heel_is_scaled_by_its_length_along_the_sole():
 
     heel_row_count = np.count_nonzero((shoe.layer.alpha[:, :15] > 0.5).any(axis=1))
     assert heel_row_count / PIXELS_PER_LENGTH < 0.9 * extent_height
+
+
+def test_hole_in_a_pale_sole_gets_the_colour_of_the_sole():
+    sole = draw_polygon([(0, 300), (359, 300), (359, 324), (0, 324)])
+    hole = draw_polygon([(120, 300), (220, 300), (220, 324), (120, 324)])
+
+    repaired = repair_outline(create_cutout(draw_polygon(LOW_SHOE) * (1 - hole), sole * (1 - hole)))
+
+    assert repaired.colour[312, 170] == pytest.approx(TAN)
