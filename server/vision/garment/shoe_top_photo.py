@@ -12,7 +12,7 @@ import numpy as np
 from vision.arrays import FloatArray, Mask
 from vision.garment.cutout import Cutout
 from vision.garment.outline import find_row_extents, smooth_sequence, trace_contour
-from vision.garment.shoe_network import ShoeStyle
+from vision.garment.shoe_network import COLLARED_STYLES, ShoeStyle
 from vision.garment.shoe_photo import ShoePhoto
 from vision.garment.shoe_welt import WELT_POSITIONS, WELT_SIDES, find_welt
 from vision.geometry import EPSILON, interpolate_points
@@ -22,6 +22,7 @@ from vision.raster import (
     fill_polygon,
     fill_unknown,
     keep_largest_component,
+    keep_seeded_components,
     open_mask,
     sample_image,
     smoothstep,
@@ -53,6 +54,7 @@ OBLIQUE_LEAN_RANGE = (0.15, 0.35)
 MAX_LEAN = 0.6
 LEAN_GAIN = 1.5
 NEAR_SOLE_WIDTH = 0.18
+OBLIQUE_SOLE_LENGTH = 0.09  # at the toe
 NEAR_RIM_POSITIONS = np.linspace(0.3, 0.9, 30)[:, None]
 NEAR_RIM_SIDES = np.array([-0.95, -0.9, -0.85])
 RIM_POSITIONS = np.linspace(0.88, 0.995, 30)[:, None]
@@ -139,6 +141,9 @@ class TopPhoto:
         if self.is_front_view:
             sole_lengths = 1 - np.interp(sides, WELT_SIDES, self.welt) + WELT_MARGIN
             positions = positions - sole_lengths * np.interp(positions, [self.throat_position, 1], [0, 1])
+        elif self.style in COLLARED_STYLES:
+            sole_length = OBLIQUE_SOLE_LENGTH * self.obliqueness
+            positions = positions - sole_length * np.interp(positions, [self.throat_position, 1], [0, 1])
         if self.style == ShoeStyle.SANDAL:
             return self._sample_image(colour, positions, sides)
         start = self.throat_position + QUARTER_MARGIN * smoothstep(*QUARTER_SIDES, np.abs(sides))
@@ -184,4 +189,13 @@ def trace_top_photo(photo: ShoePhoto) -> TopPhoto:
     hull = fill_convex_hull(keep_largest_component(body))
     rows = np.flatnonzero(hull.any(axis=1))[:-OUTLINE_INSET_PIXELS]
     extents = smooth_sequence(find_row_extents(hull)[rows], 6) + OUTLINE_INSET_PIXELS * np.array([1, -1])
-    return TopPhoto(cutout, photo.opening, photo.style, int(rows[0]), extents)
+    opening = _select_collar_opening(photo) if photo.style in COLLARED_STYLES else photo.opening
+    return TopPhoto(cutout, opening, photo.style, int(rows[0]), extents)
+
+
+def _select_collar_opening(photo: ShoePhoto) -> Mask:
+    """Return the openings that reach the rear half. Any other is a pale toe cap or a highlight."""
+    bounds = photo.cutout.bounds
+    is_opening = photo.opening > 0
+    is_rear = np.arange(len(is_opening))[:, None] < (bounds.top + bounds.bottom) / 2
+    return photo.opening * keep_seeded_components(is_opening, is_opening & is_rear)

@@ -154,3 +154,18 @@ def test_sole_that_is_thicker_than_the_standard_one_reaches_the_floor():
     mask = last.render_surface(box, last.floor_z, SOLE_THICKNESS).mask
 
     assert box.top + np.flatnonzero((mask > 0.5).any(axis=1))[-1] == pytest.approx(0, abs=2)
+
+
+def test_pale_toe_cap_of_a_closed_shoe_keeps_its_colour():
+    layer = build_from_above(ShoeStyle.CLOSED, draw_ellipse(75, 35, 45) + draw_ellipse(290, 25, 25)).layer
+
+    assert layer.colour[layer.alpha > 0.5, 0].max() > 0.6
+
+
+def test_sole_of_an_oblique_view_is_not_projected_on_the_toe():
+    alpha, opening = draw_ellipse(180, 60, 160), np.roll(draw_ellipse(90, 25, 45), -20, axis=1)
+    sole = alpha * (np.arange(len(alpha))[:, None] > 315)
+
+    layer = build_shoe_from_above(ShoePhoto(create_cutout(alpha, sole), opening, ShoeView.TOP, ShoeStyle.CLOSED)).layer
+
+    assert layer.colour[layer.alpha > 0.5, 0].max() < 0.5
