@@ -33,6 +33,8 @@ OUTLINE_BLUR_PIXELS = 2.5
 SLIVER_RADIUS_PIXELS = 5
 # The expected number of misassigned pixels per pixel of the shoe.
 MAX_MASK_UNCERTAINTY = 0.14
+# The length of the network's direction, below which a side view is tried at RETRY_DEGREES.
+MIN_DIRECTION_CERTAINTY = 0.6
 RETRY_DEGREES = (-15, 15, -35, 35)
 # Lower, because one of several attempts can pass by chance.
 MAX_RETRY_UNCERTAINTY = 0.09
@@ -80,15 +82,18 @@ def select_shoe(layer: Layer) -> Selection:
 
 def _orient_toes(layer: Layer) -> Selection:
     """Turn the toes right or down, where the network is most accurate and selects the nearer shoe of a pair."""
-    plain = Selection(layer, predict_shoe(layer), is_mirrored=False)
-    mirrored_layer = transform_layer(layer, MIRROR)
-    mirrored = Selection(mirrored_layer, predict_shoe(mirrored_layer), is_mirrored=True)
-    # Most toes point right or down in the training photos. That bias cancels with a mirror image and a half turn.
-    direction = plain.prediction.direction + MIRROR @ mirrored.prediction.direction
+    plain, mirrored = _predict_with_mirror_image(layer)
     view_probabilities = (plain.prediction.view_probabilities + mirrored.prediction.view_probabilities) / 2
     is_top_view = replace(plain.prediction, view_probabilities=view_probabilities).view == ShoeView.TOP
+    direction = _sum_directions(plain, mirrored)
     if is_top_view:
+        # A half turn cancels the bias towards toes that point down.
         direction -= 2 * predict_shoe(rotate_layer(layer, 180)).direction
+    elif np.linalg.norm(direction) < 2 * MIN_DIRECTION_CERTAINTY:
+        copies = (_predict_with_mirror_image(rotate_layer(layer, degrees)) for degrees in RETRY_DEGREES)
+        direction = max([direction, *(_sum_directions(*pair) for pair in copies)], key=lambda each: abs(each[0]))
+        plain = replace(plain, prediction=replace(plain.prediction, direction=direction / 2))
+        mirrored = replace(mirrored, prediction=replace(mirrored.prediction, direction=MIRROR @ direction / 2))
     rightward, downward = normalize_vectors(direction)
     selection = plain
     if rightward < (MIN_TOE_DIRECTION_X if is_top_view else 0):
@@ -104,6 +109,19 @@ def _orient_toes(layer: Layer) -> Selection:
     elif selection.uncertainty > MAX_MASK_UNCERTAINTY:
         selection = _retry_rotated(selection)
     return replace(selection, prediction=replace(selection.prediction, view_probabilities=view_probabilities))
+
+
+def _predict_with_mirror_image(layer: Layer) -> tuple[Selection, Selection]:
+    mirrored_layer = transform_layer(layer, MIRROR)
+    return (
+        Selection(layer, predict_shoe(layer), is_mirrored=False),
+        Selection(mirrored_layer, predict_shoe(mirrored_layer), is_mirrored=True),
+    )
+
+
+def _sum_directions(plain: Selection, mirrored: Selection) -> FloatArray:
+    """Most toes point right in the training photos. That bias cancels in the sum."""
+    return plain.prediction.direction + MIRROR @ mirrored.prediction.direction
 
 
 def _retry_rotated(selection: Selection) -> Selection:

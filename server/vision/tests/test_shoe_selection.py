@@ -5,7 +5,7 @@ import pytest
 
 from vision.garment.shoe_network import ShoePrediction, ShoeStyle, ShoeView
 from vision.garment.shoe_photo import ShoePhoto, is_flat_and_seen_from_high, select_style
-from vision.garment.shoe_selection import Selection
+from vision.garment.shoe_selection import Selection, select_shoe
 from vision.layer import Box, Layer
 from vision.tests.shoe_drawings import BROWN, create_cutout, draw_ellipse, draw_polygon
 
@@ -67,9 +67,11 @@ def test_hidden_footbed_is_evidence_of_a_boot(opening_share, expected):
     assert select_style(create_style_probabilities(boot=0.35, closed=0.65), opening_share) == expected
 
 
-@pytest.mark.parametrize(("opening_share", "expected"), [(0.1, ShoeStyle.CLOSED), (0.25, ShoeStyle.SANDAL)])
-def test_visible_footbed_is_evidence_of_a_sandal(opening_share, expected):
-    assert select_style(create_style_probabilities(sandal=0.4, closed=0.6), opening_share) == expected
+@pytest.mark.parametrize(("probability", "expected"), [(0.55, ShoeStyle.CLOSED), (0.65, ShoeStyle.SANDAL)])
+def test_sandal_needs_a_clearly_higher_probability_than_a_closed_shoe(probability, expected):
+    probabilities = create_style_probabilities(sandal=probability, closed=1 - probability)
+
+    assert select_style(probabilities, opening_share=0.25) == expected
 
 
 def test_flat_sandal_with_a_heel_strap_becomes_a_top_view():
@@ -77,3 +79,24 @@ def test_flat_sandal_with_a_heel_strap_becomes_a_top_view():
     cutout = create_cutout(np.maximum(draw_ellipse(180, 55, 160).T, strap), opening)
 
     assert is_flat_and_seen_from_high(ShoePhoto(cutout, opening, ShoeView.SIDE, ShoeStyle.SANDAL))
+
+
+def test_uncertain_direction_is_taken_from_a_rotated_copy(monkeypatch):
+    """The shoe is 100 rows tall with a pale toe on its right. The stub finds the toe only in rotated copies."""
+
+    def predict_direction(layer):
+        column_brightness = layer.pixels[..., 0].sum(axis=0)
+        left_half, right_half = np.array_split(column_brightness, 2)
+        toe_sign = np.sign(right_half.sum() - left_half.sum())
+        direction = np.array([-0.3 if layer.box.shape[0] == 100 else 0.9, 0]) * toe_sign
+        mask = np.ones(layer.box.shape, np.float32)
+        return ShoePrediction(mask, 0 * mask, direction, np.array([0, 1]), create_style_probabilities(closed=1))
+
+    monkeypatch.setattr("vision.garment.shoe_selection.predict_shoe", predict_direction)
+    pixels = np.ones((100, 200, 4), np.float32)
+    pixels[:, :150, :3] = BROWN
+
+    selection = select_shoe(Layer(pixels, Box(0, 0, 200, 100)))
+
+    assert not selection.is_mirrored
+    assert selection.prediction.direction[0] > 0
