@@ -7,12 +7,17 @@ from vision.avatar.landmarks import THUMB_JOINT_INDEX
 from vision.avatar.regions import Region
 from vision.body.shape import SIDES
 from vision.layer import Box
-from vision.raster import blur_image, dilate_mask, erode_mask, fill_unknown
+from vision.raster import blur_image, dilate_mask, erode_mask, fill_convex_hull, fill_unknown
 
 # Lengths are in torso lengths.
 HAND_REACH = 0.3
 FINGER_REACH = 0.2
 THUMB_RADIUS = 0.017
+# Indices of the hand's landmarks: the wrist, the base of the thumb and the knuckles.
+PALM_OUTLINE = [0, 1, 2, 5, 9, 13, 17]
+PALM_RADIUS = 0.022
+# A thinner patch is the mixed edge of the hand.
+MIN_HIGHLIGHT_RADIUS_PIXELS = 1.5
 ARM_EDGE_PIXELS = 5
 # Shading changes lightness far more than hue, so lightness counts less in colour distances.
 LAB_WEIGHTS = np.array([0.35, 1, 1], np.float32)
@@ -34,7 +39,11 @@ def open_finger_gaps(figure: Figure, label_map: np.ndarray) -> np.ndarray:
         crop = box.intersect(image_box).get_slices(image_box)
         hand = figure.select_stroke(hand_axis[1:], FINGER_REACH)
         relabelled = _relabel_skin(figure.lab_image[crop], result[crop], hand[crop])
-        result[crop] = np.where(_select_thumbnail(figure, side)[crop], result[crop], relabelled)
+        # Clothes can lie in front of the palm, but the backdrop cannot show through it.
+        gaps = (relabelled == Region.BACKGROUND) & (result[crop] == Region.SKIN)
+        highlights = erode_mask(gaps, MIN_HIGHLIGHT_RADIUS_PIXELS) & _select_palm(figure, side)[crop]
+        is_kept = _select_thumbnail(figure, side)[crop] | gaps & dilate_mask(highlights, ARM_EDGE_PIXELS)
+        result[crop] = np.where(is_kept, result[crop], relabelled)
     return result
 
 
@@ -44,6 +53,13 @@ def _select_thumbnail(figure: Figure, side: int) -> np.ndarray:
     if hand is None:
         return np.zeros_like(figure.silhouette)
     return figure.select_stroke(hand[THUMB_JOINT_INDEX : THUMB_JOINT_INDEX + 2], THUMB_RADIUS)
+
+
+def _select_palm(figure: Figure, side: int) -> np.ndarray:
+    hand = figure.landmarks.hands[side]
+    if hand is None:
+        return np.zeros_like(figure.silhouette)
+    return fill_convex_hull(figure.select_stroke(hand[PALM_OUTLINE], PALM_RADIUS)) > 0.5
 
 
 def _relabel_skin(lab_image: np.ndarray, label_map: np.ndarray, hand: np.ndarray) -> np.ndarray:

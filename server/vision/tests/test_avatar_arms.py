@@ -204,6 +204,14 @@ def test_thumbnail_in_the_colour_of_the_backdrop_is_not_a_gap(subject):
     assert (open_finger_gaps(painted.figure, subject.label_map)[nail] == Region.SKIN).all()
 
 
+def test_highlight_on_the_palm_in_the_colour_of_the_backdrop_is_not_a_gap(subject):
+    centre = subject.figure.landmarks.hands[0][[0, 2, 5]].mean(axis=0)
+    highlight = draw_stroke(centre, 4, CANVAS.shape) & (subject.label_map == Region.SKIN)
+    painted = paint_subject(subject, highlight, subject.photo[0, 0])
+
+    assert (open_finger_gaps(painted.figure, subject.label_map)[highlight] == Region.SKIN).all()
+
+
 def test_hand_with_a_print_between_its_fingers_is_not_intact(subject):
     hand = subject.measurement.skin.arms[0] & select_rows(subject.measurement.shape.arms[0].joints[2, 1])
 
