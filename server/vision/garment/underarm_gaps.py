@@ -21,8 +21,6 @@ from vision.raster import (
 MAX_GAP_DISTANCE = 0.3
 # The wedge ends above the cuff, which can have a colour of its own.
 LINE_SHARE = 0.85
-# A gap may leave the search region this far below the wedge, in half chest widths, because it continues to the cuff.
-OPEN_END_DEPTH = 0.15
 # A patch whose centre is this far inside the wedges, and which has fabric all round it, is a pocket's trim or a badge.
 MIN_TRIM_INSET = 0.07
 # In log colour, from the fabric's colours.
@@ -44,10 +42,7 @@ def fill_underarm_gaps(cutout: Cutout, landmarks: Landmarks) -> Cutout:
     is_near = dilate_mask(wedge_mask, MAX_GAP_DISTANCE * landmarks.half_width)
     distances = measure_colour_distances(cutout, is_near)
     is_foreign = distances > MIN_FOREIGN_DISTANCE
-    left_row, right_row = ends[:, 1] + OPEN_END_DEPTH * landmarks.half_width
-    end_rows = np.where(np.arange(cutout.width) < cutout.centre_x, left_row, right_row)
-    is_border = ~erode_mask(is_near, STRIDE) & (np.arange(len(is_near))[:, None] < end_rows)
-    is_gap = is_foreign & ~keep_seeded_components(is_foreign, is_border)
+    is_gap = is_foreign & ~keep_seeded_components(is_foreign, ~erode_mask(is_near, STRIDE))
     is_core = distances > MIN_CORE_DISTANCE
     colours = cutout.colour[is_core]
     is_core[is_core] = (colours.min(axis=1) > MAX_METAL_BRIGHTNESS) | (np.ptp(colours, axis=1) > MAX_METAL_CHROMA)
