@@ -16,6 +16,8 @@ MAX_OUTLINE_DISTANCE_PIXELS = 9
 # A top button is near the opening, but does not touch it.
 MAX_OPENING_DISTANCE_PIXELS = 2
 MARGIN_PIXELS = 3
+# A pale patch that reaches further into the front is a stripe, a stud or a print. A dark one can be a crease.
+MAX_PALE_DEPTH_PIXELS = 15
 
 
 def remove_outline_specks(cutout: Cutout, opening: NeckOpening) -> Cutout:
@@ -25,11 +27,13 @@ def remove_outline_specks(cutout: Cutout, opening: NeckOpening) -> Cutout:
         return cutout
     _, labels, stats, _ = cv2.connectedComponentsWithStats(is_contrasting.astype(np.uint8))
     is_on_edge = ~erode_mask(front, MAX_OPENING_DISTANCE_PIXELS)
+    is_pale = cutout.log_luminance > np.median(cutout.log_luminance[front])
     if opening.neckline == Neckline.COLLAR:
         # The shadows that outline a collar's leaves start at the opening, and the collar looks flat without them.
-        is_on_edge &= cutout.log_luminance > np.median(cutout.log_luminance[front])
+        is_on_edge &= is_pale
     is_on_edge |= ~erode_mask(cutout.mask, MAX_OUTLINE_DISTANCE_PIXELS)
-    edge_labels = np.unique(labels[is_contrasting & is_on_edge])
+    detail_labels = labels[is_pale & erode_mask(front, MAX_PALE_DEPTH_PIXELS)]
+    edge_labels = np.setdiff1d(labels[is_contrasting & is_on_edge], detail_labels)
     speck_labels = edge_labels[stats[edge_labels, cv2.CC_STAT_AREA] <= MAX_AREA_PIXELS]
     if not len(speck_labels):
         return cutout

@@ -28,3 +28,13 @@ def test_pale_lining_inside_a_collar_is_painted_over():
 
 def test_dark_speck_on_a_collarless_neckline_is_painted_over():
     assert measure_cleaned_speck(Neckline.V_NECK, 0) == pytest.approx(FABRIC_BRIGHTNESS, abs=0.02)
+
+
+def test_pale_stripe_that_runs_in_from_the_outline_is_kept():
+    colour, alpha = np.full((300, 300, 3), FABRIC_BRIGHTNESS, np.float32), np.zeros((300, 300), np.float32)
+    alpha[:, 20:280] = 1
+    colour[200:205, 20:65] = 1
+
+    cleaned = remove_outline_specks(Cutout(colour, alpha), NeckOpening(Neckline.CREW, EDGE))
+
+    assert cleaned.colour[202, 40, 0] == 1
