@@ -7,6 +7,7 @@ import numpy as np
 
 from vision.arrays import FloatArray, Points
 from vision.body.shape import OUTWARD_SIGNS
+from vision.detection.garment_types import GarmentType
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment.cutout import Cutout
 from vision.garment.landmarks import Landmarks
@@ -98,7 +99,10 @@ def cut_sleeves(cutout: Cutout, landmarks: Landmarks) -> list[SleeveCut]:
     """Return the left and the right sleeve, or an empty list."""
     left_cut = _cut_left_sleeve(cutout, landmarks)
     right_cut = _cut_left_sleeve(cutout.flip_horizontally(), landmarks.flip_horizontally(cutout.width))
-    if left_cut is None or right_cut is None or (left_cut.is_drape and right_cut.is_drape):
+    if left_cut is None or right_cut is None:
+        return []
+    # The sleeves of a boxy T-shirt can lie as close to its body as a drape does.
+    if left_cut.is_drape and right_cut.is_drape and not cutout.is_classified_as(GarmentType.T_SHIRT):
         return []
     return [left_cut, right_cut.flip_horizontally()]
 

@@ -90,6 +90,12 @@ def test_drape_that_rejoins_the_body_at_its_end_is_no_sleeve():
     assert create_cut(create_edges([(200, 100), (185, 300)], [(200, 290), (195, 300)])).is_drape
 
 
+def test_t_shirt_keeps_sleeves_that_lie_close_to_its_body(monkeypatch):
+    monkeypatch.setattr(SleeveCut, "is_drape", True)
+
+    assert len(analyze_garment(drawings.draw_t_shirt(), "top").bodice.sleeves) == 2
+
+
 def test_low_armpit_does_not_shear_a_stripe_across_the_sleeve():
     outline = [(292, 70), (195, 102), (140, 170), (80, 560), (150, 570), (200, 340), (200, 560)]
     image = drawings.draw_symmetric_polygon(outline)
