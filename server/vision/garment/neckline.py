@@ -37,6 +37,8 @@ MIN_OUTLINE_DEPTH = 0.4
 MAX_OUTLINE_DISTANCE = 0.16
 # The network may take this much of a front with no back behind it for lining.
 MAX_BINDING_WIDTH = 0.2
+# Below a deep outline, a curve with less edge strength crosses plain fabric, so the outline is the front's edge.
+MIN_FRONT_EDGE_SCORE = 0.25
 MIN_LAPEL_DEPTH = 1.1
 MAX_V_FILL_SHARE = 0.6
 # Per width of the opening.
@@ -52,6 +54,8 @@ MAX_OUTLINE_TRIM_PIXELS = 5
 MIN_NECKBAND_DEPTH = 0.14
 # So does one that is further above the detected bottom of the opening.
 MAX_NECKBAND_RISE = 0.14
+# Share of the snapping range. The full range reaches the outer edge of a narrow neckband.
+NECKBAND_SNAP_SHARE = 0.5
 
 
 @dataclass(frozen=True)
@@ -85,7 +89,8 @@ def find_neck_opening(
     necks = _list_necks(cutout, lining, neck, neckline, unit)
     outline_y = column_tops[int(neck[1, 0])]
     bottom_y = max(neck[1, 1], necks[-1, 1, 1] - MAX_BINDING_WIDTH * unit)
-    if outline_y > max(shoulders.neck_y + MIN_OUTLINE_DEPTH * unit, bottom_y - MAX_OUTLINE_DISTANCE * unit):
+    is_outline_deep = outline_y > shoulders.neck_y + MIN_OUTLINE_DEPTH * unit
+    if is_outline_deep and outline_y > bottom_y - MAX_OUTLINE_DISTANCE * unit:
         return _trace_outline_opening(column_tops, shoulders)
 
     gradients = compute_gradients(cutout)
@@ -98,6 +103,8 @@ def find_neck_opening(
     curves = np.concatenate([curves for curves, _ in candidates])
     costs = np.concatenate([costs + index * LINING_BOTTOM_COST for index, (_, costs) in enumerate(candidates)])
     curve = curves[np.argmax(score_candidates(curves) - costs)]
+    if is_outline_deep and score_neck_curves(curve[None], gradients)[0] < MIN_FRONT_EDGE_SCORE:
+        return _trace_outline_opening(column_tops, shoulders)
     # Outerwear keeps its own collar, so it needs no drawn neckband.
     has_neckband = is_outerwear
     if neckline == Neckline.CREW and _is_pointed(curve) and np.ptp(curve[:, 1]) > MIN_V_DEPTH * np.ptp(curve[:, 0]):
@@ -105,7 +112,8 @@ def find_neck_opening(
     if neckline in ROUND_NECKLINES and not is_outerwear:
         min_y = max(outline_y + MIN_NECKBAND_DEPTH * unit, necks[:, 1, 1].min() - MAX_NECKBAND_RISE * unit)
         curve, has_neckband = _find_neckband(curve, min_y, unit, score_candidates)
-    edge = snap_to_edges(curve, gradients, unit)
+    snap_share = NECKBAND_SNAP_SHARE if has_neckband and not is_outerwear else 1
+    edge = snap_to_edges(curve, gradients, snap_share * unit)
     if neckline in COLLARLESS_NECKLINES:
         edge = enclose_lining_rim(edge, lining * cutout.alpha, unit)
     elif neckline == Neckline.HOOD:
