@@ -27,8 +27,7 @@ MIN_FLIP_FLOP_PROBABILITY = 0.6
 MIN_FLIP_FLOP_OPENING_SHARE = 0.25
 # A shaft hides most of the footbed: the factor on a boot's probability.
 BOOT_FACTOR_BY_OPENING_SHARE = {0.04: 3.5, 0.065: 1.0, 0.18: 1.0, 0.21: 0.0}
-# Bare toes in a closed shoe are a more visible error than covered toes in a sandal.
-SANDAL_FACTOR = 0.7
+SANDAL_FACTOR_BY_OPENING_SHARE = {0.14: 1.0, 0.2: 2.0}
 # A high camera sees an opening of this share of the shoe's width. A court shoe would lose its heel on the last.
 MIN_HIGH_OPENING_WIDTHS = {ShoeStyle.CLOSED: 0.42, ShoeStyle.BOOT: 0.45, ShoeStyle.SANDAL: 0.3, ShoeStyle.FLIP_FLOP: 0}
 # A shoe without a raised heel or a tall shaft has this length per width, and fills this share of its convex hull.
@@ -123,5 +122,5 @@ def select_style(style_probabilities: FloatArray, opening_share: float) -> ShoeS
     if probabilities[ShoeStyle.FLIP_FLOP] < MIN_FLIP_FLOP_PROBABILITY or opening_share < MIN_FLIP_FLOP_OPENING_SHARE:
         del probabilities[ShoeStyle.FLIP_FLOP]
     probabilities[ShoeStyle.BOOT] *= evaluate_curve(BOOT_FACTOR_BY_OPENING_SHARE, opening_share)
-    probabilities[ShoeStyle.SANDAL] *= SANDAL_FACTOR
+    probabilities[ShoeStyle.SANDAL] *= evaluate_curve(SANDAL_FACTOR_BY_OPENING_SHARE, opening_share)
     return max(probabilities, key=probabilities.__getitem__)

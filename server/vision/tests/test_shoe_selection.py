@@ -67,11 +67,9 @@ def test_hidden_footbed_is_evidence_of_a_boot(opening_share, expected):
     assert select_style(create_style_probabilities(boot=0.35, closed=0.65), opening_share) == expected
 
 
-@pytest.mark.parametrize(("probability", "expected"), [(0.55, ShoeStyle.CLOSED), (0.65, ShoeStyle.SANDAL)])
-def test_sandal_needs_a_clearly_higher_probability_than_a_closed_shoe(probability, expected):
-    probabilities = create_style_probabilities(sandal=probability, closed=1 - probability)
-
-    assert select_style(probabilities, opening_share=0.25) == expected
+@pytest.mark.parametrize(("opening_share", "expected"), [(0.1, ShoeStyle.CLOSED), (0.25, ShoeStyle.SANDAL)])
+def test_visible_footbed_is_evidence_of_a_sandal(opening_share, expected):
+    assert select_style(create_style_probabilities(sandal=0.4, closed=0.6), opening_share) == expected
 
 
 def test_flat_sandal_with_a_heel_strap_becomes_a_top_view():
