@@ -7,6 +7,7 @@ from scipy.special import logit
 from vision.arrays import Mask
 from vision.avatar.colour_model import ColourIndex
 from vision.avatar.figure import Figure
+from vision.avatar.person_probability import MAX_PROBABILITY
 from vision.avatar.regions import Region
 from vision.raster import dilate_mask, erode_mask, keep_seeded_components
 
@@ -17,7 +18,6 @@ BORDER_WIDTH = 2
 CLOTH_SAMPLE_REACH = 40
 SAMPLE_MARGIN = 3
 MIN_HOLE_AREA = 12
-MAX_PROBABILITY = 0.998
 # Summed over a hole's colours, its shape and MediaPipe's mask.
 MIN_CLOTH_LOG_ODDS = 1.4
 

@@ -70,7 +70,7 @@ def complete_shoe(shoe: Layer, hem: np.ndarray, collar_edges: FloatArray, torso_
     upper[*np.round(corners - box.origin).astype(int).T[::-1]] = True
     is_complete = is_visible | fill_convex_hull(upper)
     points = _map_rays(is_visible, is_complete, _find_toe_centre(is_visible, torso_length))
-    colour = sample_image(fill_unknown(shoe.colour, shoe.alpha > 0.5), points)
+    colour = sample_image(fill_unknown(shoe.colour, is_visible), points)
     alpha = np.maximum(shoe.alpha, smooth_outline(is_complete, OUTLINE_SMOOTHING_PIXELS))
     if is_convex:
         alpha *= _round_hem_corners(is_complete, top - box.top)

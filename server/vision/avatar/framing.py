@@ -6,7 +6,7 @@ import cv2
 import numpy as np
 
 from vision.arrays import Mask, Points, RgbImage
-from vision.avatar.landmarks import Joint, Landmarks, average_landmarks
+from vision.avatar.landmarks import Joint, Landmarks, average_landmarks, is_same_person
 from vision.avatar.networks import PersonEstimate, estimate_person, segment_portrait
 from vision.layer import CANVAS, CANVAS_HEIGHT, CANVAS_WIDTH, Box
 from vision.raster import dilate_mask, fill_unknown, keep_largest_component
@@ -54,7 +54,7 @@ def _refine_estimate(photo: RgbImage, subject: PersonEstimate) -> PersonEstimate
         estimates.append(direct)
     if mirrored := estimate_person(photo[:, ::-1]):
         estimates.append(PersonEstimate(mirrored.landmarks.mirror(CANVAS_WIDTH), mirrored.mask[:, ::-1]))
-    estimates = [estimate for estimate in estimates if _is_same_person(estimate.landmarks, subject.landmarks)]
+    estimates = [estimate for estimate in estimates if is_same_person(estimate.landmarks, subject.landmarks)]
     mask = np.clip(np.mean([estimate.mask for estimate in estimates], axis=0), 0, 1)
     return PersonEstimate(average_landmarks([estimate.landmarks for estimate in estimates]), mask)
 
@@ -76,10 +76,6 @@ def _place_on_canvas(image: np.ndarray, scale: float, offset: Points) -> np.ndar
     transform = np.column_stack([scale * np.eye(2), offset])
     size = (CANVAS_WIDTH, CANVAS_HEIGHT)
     return cv2.warpAffine(image, transform, size, flags=cv2.INTER_CUBIC, borderMode=cv2.BORDER_REPLICATE)
-
-
-def _is_same_person(landmarks: Landmarks, reference: Landmarks) -> bool:
-    return bool(np.linalg.norm(landmarks.nose - reference.nose) < reference.face_width / 2)
 
 
 def _add_portrait_masks(photo: RgbImage, pose_mask: Mask, landmarks: Landmarks) -> Mask:

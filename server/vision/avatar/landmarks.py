@@ -137,3 +137,7 @@ def average_landmarks(estimates: Sequence[Landmarks]) -> Landmarks:
         face_mesh_outline=compute_median([estimate.face_mesh_outline for estimate in estimates]),
         hands=tuple(compute_median(hand) for hand in zip(*(estimate.hands for estimate in estimates), strict=True)),
     )
+
+
+def is_same_person(landmarks: Landmarks, reference: Landmarks) -> bool:
+    return bool(np.linalg.norm(landmarks.nose - reference.nose) < reference.face_width / 2)

@@ -3,7 +3,7 @@
 import numpy as np
 
 from vision.arrays import RgbImage
-from vision.avatar.landmarks import Joint
+from vision.avatar.landmarks import Joint, is_same_person
 from vision.avatar.networks import PersonEstimate, estimate_person
 from vision.layer import Box
 from vision.raster import keep_largest_component
@@ -22,8 +22,8 @@ def recover_feet(image: RgbImage, subject: PersonEstimate) -> PersonEstimate:
     visibility = landmarks.get_visibility(Joint.TOE).mean()
     if visibility > MIN_TOE_VISIBILITY or (retried := _estimate_with_padding(image)) is None:
         return subject
-    is_same_person = np.linalg.norm(retried.landmarks.nose - landmarks.nose) < landmarks.face_width / 2
-    if not is_same_person or retried.landmarks.get_visibility(Joint.TOE).mean() < MIN_TOE_VISIBILITY:
+    retried_visibility = retried.landmarks.get_visibility(Joint.TOE).mean()
+    if not is_same_person(retried.landmarks, landmarks) or retried_visibility < MIN_TOE_VISIBILITY:
         return subject
     sole_y, retried_sole_y = (Box.from_mask(keep_largest_component(each.mask)).bottom for each in (subject, retried))
     return retried if retried_sole_y - sole_y > MIN_SOLE_DROP * landmarks.torso_length else subject

@@ -52,10 +52,11 @@ def select_fair_locks(subject: Subject, box: Box) -> np.ndarray:
     skin = subject.measurement.skin.torso[crop] & ~dilate_mask(subject.figure.face[crop], JAW_MARGIN)
     skin &= _select_below_mouth(subject, box) & (compute_shoulder_heights(subject, box) > MIN_LOCK_HEIGHT)
     lightness, locks = subject.figure.lab_image[crop][..., 0], np.zeros_like(skin)
+    near_top = _select_near_top(subject, box)
     for sign in OUTWARD_SIGNS:
         patch = skin & (sign * offsets > MIN_LOCK_OFFSET)
         # A beige collar has texture too.
-        patch &= ~keep_seeded_components(patch, _select_near_top(subject, box))
+        patch &= ~keep_seeded_components(patch, near_top)
         if patch.sum() < MIN_LOCK_AREA:
             continue
         local_mean = blur_image(lightness * patch, DETAIL_SIGMA) / (blur_image(patch, DETAIL_SIGMA) + EPSILON)
