@@ -1,50 +1,92 @@
-"""Augments labelled shoes: alone, in their photographed pair or in a pasted one, turned and recoloured."""
+"""Mixes labelled photos with rendered scans and solids, and turns, recolours and clutters them."""
 
-from collections import deque
 from collections.abc import Sequence
 from dataclasses import replace
 
 import cv2
 import numpy as np
+from scipy.ndimage import center_of_mass
 
 from training.encoding import Arrays
+from training.shoes.clutter import add_clutter
 from training.shoes.labels import LabelledShoe
+from training.shoes.materials import paint_solid
 from training.shoes.pairs import create_pair, warp_image
+from training.shoes.point_cloud import PointCloud
 from training.shoes.scenes import render_scene
+from training.shoes.solids import create_solid
 from vision.arrays import FloatArray
-from vision.garment.shoe_network import INPUT_SIZE, ShoeStyle, ShoeView, encode_pixels
+from vision.garment.shoe_network import INPUT_SIZE, ShoeStyle, ShoeView, compute_input_scales, encode_pixels
 from vision.geometry import normalize_vectors, rotate_vectors
 
 MAP_SIZE = INPUT_SIZE // 2
 # Factors on the sampling probability, for the kinds of photo that the labels have few of.
-SIDE_VIEW_WEIGHT = 3.5
-PRODUCT_WEIGHT = 2.0
-STYLE_WEIGHTS = {ShoeStyle.UNUSABLE: 0.5, ShoeStyle.FLIP_FLOP: 1.5, ShoeStyle.BOOT: 1.6}
+SIDE_VIEW_WEIGHT = 2.5
+PRODUCT_WEIGHT = 1.5
+STYLE_WEIGHTS = {ShoeStyle.UNUSABLE: 0.5, ShoeStyle.SANDAL: 1.3, ShoeStyle.FLIP_FLOP: 2.5, ShoeStyle.BOOT: 1.6}
 SINGLE_PROBABILITY = 0.35
-PASTED_PAIR_PROBABILITIES = {ShoeView.TOP: 0.15, ShoeView.SIDE: 0.35}
-MIRROR_PROBABILITY = 0.2
+PASTED_PAIR_PROBABILITIES = {ShoeView.TOP: 0.1, ShoeView.SIDE: 0.22}
 TALL_SHAFT_PROBABILITY = 0.45
 SHAFT_ROW_SHARE = 0.4
 FREE_ROTATION_PROBABILITY = 0.33
-# The other shoe of a photographed pair has no outline, so loose straps and shadows count as part of it.
-UNLABELLED_SHOE_WEIGHT = 0.3
-SCENE_PROBABILITY = 0.5
-# Rendering takes longer than a training step, so the recent scenes are reused.
-NEW_SCENE_PROBABILITY = 0.2
-RECENT_SCENE_COUNT = 400
+CLUTTER_PROBABILITY = 0.2
+# Of a photo, a scan and a procedural solid.
+SOURCE_PROBABILITIES = (0.33, 0.46, 0.21)
+# The scans are mostly trainers and boat shoes.
+SCAN_STYLE_WEIGHTS = {
+    ShoeStyle.CLOSED: 1,
+    ShoeStyle.BOOT: 2.5,
+    ShoeStyle.OPEN: 6,
+    ShoeStyle.SANDAL: 5,
+    ShoeStyle.FLIP_FLOP: 1.5,
+}
+SOLID_STYLE_COUNTS = {
+    ShoeStyle.CLOSED: 40,
+    ShoeStyle.BOOT: 110,
+    ShoeStyle.OPEN: 160,
+    ShoeStyle.SANDAL: 160,
+    ShoeStyle.FLIP_FLOP: 35,
+}
+VIEWS_PER_PROP = 6
+MIN_ALTERNATIVE_AREA_RATIO = 0.25
+# Two shoes are side by side if their centres differ by this many columns per row.
+MIN_SIDE_BY_SIDE_RATIO = 0.7
 
 
-def sample_example(
-    shoes: Sequence[LabelledShoe], scenes: deque[LabelledShoe], generator: np.random.Generator
-) -> Arrays:
-    """Augment one of the photographed `shoes` or of the rendered `scenes`, to which this adds new ones."""
-    if generator.random() < SCENE_PROBABILITY:
-        if len(scenes) < RECENT_SCENE_COUNT or generator.random() < NEW_SCENE_PROBABILITY:
-            scenes.append(render_scene(generator))
-        return _create_example(scenes[generator.integers(len(scenes))], generator)
-    weights = np.array([_compute_sampling_weight(shoe) for shoe in shoes])
-    shoe = shoes[generator.choice(len(shoes), p=weights / weights.sum())]
-    return _create_example(_rearrange_shoe(shoe, generator), generator)
+class ShoeExamples:
+    def __init__(self, photos: Sequence[LabelledShoe], scans: Sequence[PointCloud], seed: int) -> None:
+        self.generator = generator = np.random.default_rng(seed)
+        self.photos = photos
+        self.photo_weights = np.array([_compute_sampling_weight(photo) for photo in photos])
+        self.scans = scans
+        self.scan_weights = np.array([SCAN_STYLE_WEIGHTS.get(scan.style, 0) for scan in scans])
+        self.solids = [
+            paint_solid(create_solid(style, generator), generator)
+            for style, count in SOLID_STYLE_COUNTS.items()
+            for _ in range(count)
+        ]
+        props = [scan for scan in scans if scan.style == ShoeStyle.UNUSABLE]
+        self.props = [render_scene(prop, generator).pixels for prop in VIEWS_PER_PROP * props]
+
+    def sample_example(self) -> Arrays:
+        generator = self.generator
+        sample_shoe = (self._sample_photo, self._render_scan, self._render_solid)
+        shoe = sample_shoe[generator.choice(len(sample_shoe), p=SOURCE_PROBABILITIES)]()
+        if shoe.style != ShoeStyle.UNUSABLE and generator.random() < CLUTTER_PROBABILITY:
+            shoe = add_clutter(shoe, self.props, generator)
+        return _create_example(shoe.flip_horizontally() if generator.random() < 0.5 else shoe, generator)
+
+    def _sample_photo(self) -> LabelledShoe:
+        return _rearrange_shoe(self.photos[self._sample_index(self.photo_weights)], self.generator)
+
+    def _render_scan(self) -> LabelledShoe:
+        return render_scene(self.scans[self._sample_index(self.scan_weights)], self.generator)
+
+    def _render_solid(self) -> LabelledShoe:
+        return render_scene(self.solids[self.generator.integers(len(self.solids))], self.generator)
+
+    def _sample_index(self, weights: FloatArray) -> int:
+        return int(self.generator.choice(len(weights), p=weights / weights.sum()))
 
 
 def _compute_sampling_weight(shoe: LabelledShoe) -> float:
@@ -57,30 +99,44 @@ def _rearrange_shoe(shoe: LabelledShoe, generator: np.random.Generator) -> Label
         shoe = _stretch_shaft(shoe, generator.uniform(1.2, 3.5))
     is_usable, draw = shoe.style != ShoeStyle.UNUSABLE, generator.random()
     if is_usable and draw < SINGLE_PROBABILITY:
-        shoe = replace(shoe, pixels=shoe.pixels * shoe.masks[..., :1])
+        shoe = replace(shoe.drop_alternative(), pixels=shoe.pixels * shoe.masks[..., :1])
     elif is_usable and draw < SINGLE_PROBABILITY + PASTED_PAIR_PROBABILITIES[shoe.view]:
         shoe = create_pair(shoe, generator)
     return shoe
 
 
 def _create_example(shoe: LabelledShoe, generator: np.random.Generator) -> Arrays:
-    is_usable, is_mirrored = shoe.style != ShoeStyle.UNUSABLE, generator.random() < MIRROR_PROBABILITY
-    shoe = _warp_shoe(shoe.flip_horizontally() if is_mirrored else shoe, generator)
-
+    shoe, is_usable = _prefer_left_shoe(_warp_shoe(shoe, generator)), shoe.style != ShoeStyle.UNUSABLE
     alpha = cv2.resize(shoe.pixels[..., 3], (MAP_SIZE, MAP_SIZE), interpolation=cv2.INTER_AREA) * is_usable
-    outline, opening = cv2.split(cv2.resize(shoe.masks, (MAP_SIZE, MAP_SIZE), interpolation=cv2.INTER_AREA))
-    is_left_hand = is_mirrored and shoe.is_pair
-    shoe_weights = alpha * (UNLABELLED_SHOE_WEIGHT if is_left_hand else 1)
-    # The straps of a flip-flop are not labelled.
-    opening_weights = alpha * outline * (shoe.style != ShoeStyle.FLIP_FLOP)
+    outline, opening, alternative = cv2.split(cv2.resize(shoe.masks, alpha.shape, interpolation=cv2.INTER_AREA))
+    # The straps of a photographed flip-flop are not labelled.
+    opening_weights = alpha * outline * (shoe.style != ShoeStyle.FLIP_FLOP or shoe.is_product)
     return {
         "images": encode_pixels(_recolour_pixels(shoe.pixels, generator)),
-        "masks": np.stack([1 - outline if is_left_hand else outline, opening]),
-        "map_weights": np.stack([shoe_weights, opening_weights, alpha * outline]),
+        "choices": np.stack([outline, alternative if _has_alternative(shoe) else outline]),
+        "opening": opening[None],
+        "map_weights": np.stack([alpha, opening_weights, alpha * outline]),
         "direction": shoe.direction.astype(np.float32),
         "view": np.array(list(ShoeView).index(shoe.view) if is_usable else -1),
         "style": np.array(list(ShoeStyle).index(shoe.style)),
     }
+
+
+def _has_alternative(shoe: LabelledShoe) -> bool:
+    area, _, alternative_area = shoe.pixels[..., 3].ravel() @ shoe.masks.reshape(-1, 3)
+    return bool(alternative_area > MIN_ALTERNATIVE_AREA_RATIO * area)
+
+
+def _prefer_left_shoe(shoe: LabelledShoe) -> LabelledShoe:
+    """Of two equally good shoes side by side, make the labelled one the left one in the image, and the only target."""
+    if shoe.style == ShoeStyle.UNUSABLE or not _has_alternative(shoe):
+        return shoe
+    centre, other_centre = (center_of_mass(shoe.masks[::4, ::4, index] * shoe.pixels[::4, ::4, 3]) for index in (0, 2))
+    row_offset, column_offset = np.subtract(other_centre, centre)
+    if abs(column_offset) < MIN_SIDE_BY_SIDE_RATIO * abs(row_offset):
+        return shoe
+    shoe = shoe.drop_alternative()
+    return shoe if column_offset > 0 else shoe.flip_horizontally()
 
 
 def _stretch_shaft(shoe: LabelledShoe, factor: float) -> LabelledShoe:
@@ -91,30 +147,31 @@ def _stretch_shaft(shoe: LabelledShoe, factor: float) -> LabelledShoe:
 
 def _warp_shoe(shoe: LabelledShoe, generator: np.random.Generator) -> LabelledShoe:
     """Apply a random affine map, and fit the result into the network's input."""
-    matrix = np.diag([np.exp(generator.normal(0, 0.12)), 1])
+    matrix = np.diag([np.exp(generator.normal(0, 0.08)), 1])
     matrix[0, 1] = generator.normal(0, 0.06)
     if shoe.view == ShoeView.SIDE:
         # A shear imitates a toe that is turned towards or away from the camera.
-        matrix[1, 0] = np.sign(shoe.direction[0]) * generator.uniform(-0.2, 0.2)
-        angle = generator.normal(0, 0.13)
+        matrix[1, 0] = np.sign(shoe.direction[0]) * generator.uniform(-0.1, 0.1)
+        angle = generator.normal(0, 0.1)
     elif generator.random() < FREE_ROTATION_PROBABILITY:
         angle = generator.uniform(-np.pi, np.pi)
     else:
         angle = generator.normal(0, 0.2)
     matrix = rotate_vectors(np.eye(2), angle) @ matrix
     points = 2 * np.argwhere(shoe.pixels[::2, ::2, 3] > 0.5)[:, ::-1] @ matrix.T
-    scale = INPUT_SIZE * generator.uniform(0.84, 1) / np.ptp(points, axis=0).max()
-    offset = INPUT_SIZE / 2 - scale * (points.min(axis=0) + points.max(axis=0)) / 2 + generator.normal(0, 3, 2)
-    affine = np.column_stack([scale * matrix, offset])
+    scales = generator.uniform(0.92, 1.06) * compute_input_scales(np.ptp(points, axis=0) + 2)
+    offset = INPUT_SIZE / 2 - scales * (points.min(axis=0) + points.max(axis=0)) / 2 + generator.normal(0, 2, 2)
+    matrix = scales[:, None] * matrix
+    affine = np.column_stack([matrix, offset])
     pixels, masks = (warp_image(image, affine, (INPUT_SIZE, INPUT_SIZE)) for image in (shoe.pixels, shoe.masks))
     return replace(shoe, pixels=pixels, masks=masks, direction=normalize_vectors(matrix @ shoe.direction))
 
 
 def _recolour_pixels(pixels: FloatArray, generator: np.random.Generator) -> FloatArray:
     """Shuffle the channels, and vary saturation, contrast and brightness."""
-    saturation, contrast = generator.uniform(0.2, 1.3), np.exp(generator.normal(-0.1, 0.3))
+    saturation, contrast = generator.uniform(0.4, 1.4), np.exp(generator.normal(-0.02, 0.2))
     channels = np.eye(3)[generator.permutation(3)] if generator.random() < 0.5 else np.eye(3)
     matrix = np.eye(4)
     matrix[:3, :3] = contrast * (saturation * channels + (1 - saturation) / 3)
-    matrix[:3, 3] = generator.uniform(0, 1) * (1 - contrast) + generator.normal(0, 0.04)
+    matrix[:3, 3] = generator.uniform(0, 0.6) * max(1 - contrast, 0) + generator.normal(0.01, 0.025)
     return np.clip(cv2.transform(pixels, matrix), 0, pixels[..., 3:])

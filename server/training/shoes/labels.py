@@ -20,26 +20,22 @@ from vision.raster import fill_polygon
 
 LABELS_PATH = Path(__file__).with_name("labels.jsonl")
 CUTOUT_SIZE = round(1.2 * INPUT_SIZE)
-MIN_SECOND_SHOE_AREA_SHARE = 0.12
+# Up to this share of a top view, the labelled shoe hides little of the other one.
+MAX_EQUAL_SHOE_AREA_SHARE = 0.56
 
 
 @dataclass(frozen=True)
 class LabelledShoe:
     pixels: FloatArray  # premultiplied RGBA
-    # (height, width, 2): the polygon round the labelled shoe, and its openings.
+    # (height, width, 3): the labelled shoe, its openings, and the other shoe if that is as good a choice.
     masks: FloatArray
     direction: FloatArray
     style: ShoeStyle
     view: ShoeView
     is_product: bool
 
-    @property
-    def other_alpha(self) -> FloatArray:
-        return self.pixels[..., 3] * (1 - self.masks[..., 0])
-
-    @property
-    def is_pair(self) -> bool:
-        return bool(self.other_alpha.sum() > MIN_SECOND_SHOE_AREA_SHARE * self.pixels[..., 3].sum())
+    def drop_alternative(self) -> "LabelledShoe":
+        return replace(self, masks=self.masks * np.array([1, 1, 0], np.float32))
 
     def flip_horizontally(self) -> "LabelledShoe":
         pixels, masks = self.pixels[:, ::-1].copy(), self.masks[:, ::-1].copy()
@@ -47,14 +43,14 @@ class LabelledShoe:
 
 
 def load_labelled_shoes(photo_directory: Path, cutout_directory: Path) -> list[LabelledShoe]:
-    """Each is mirrored if necessary, so that the labelled shoe is the right-hand one of its pair."""
+    """Each is mirrored if necessary, so that its toe does not point left."""
     photos = list_home_photos(photo_directory) + list_products(photo_directory) + list_products(SAMPLES_DIRECTORY)
     photos_by_name = {photo.path.name: photo for photo in photos}
     shoes = []
     for label in map(json.loads, LABELS_PATH.read_text(encoding="utf-8").splitlines()):
         photo = photos_by_name[label["file"]]
         shoe = _rasterize_label(label, _load_cutout(photo.path, cutout_directory), photo.contributor is None)
-        shoes.append(shoe if _is_right_hand(shoe) else shoe.flip_horizontally())
+        shoes.append(shoe if shoe.direction[0] >= 0 else shoe.flip_horizontally())
     return shoes
 
 
@@ -70,17 +66,11 @@ def _load_cutout(photo_path: Path, cutout_directory: Path) -> FloatArray:
 def _rasterize_label(label: dict[str, Any], pixels: FloatArray, is_product: bool) -> LabelledShoe:
     style, shape = ShoeStyle(label["style"]), pixels.shape[:2]
     if style == ShoeStyle.UNUSABLE:
-        return LabelledShoe(pixels, np.ones((*shape, 2), np.float32), np.zeros(2), style, ShoeView.TOP, is_product)
+        return LabelledShoe(pixels, np.ones((*shape, 3), np.float32), np.zeros(2), style, ShoeView.TOP, is_product)
     scale = np.array(shape[::-1]) / 100
     outline, *openings = (fill_polygon(polygon * scale, shape) for polygon in [label["outline"], *label["openings"]])
-    masks = np.dstack([outline, np.max([np.zeros_like(outline), *openings], axis=0)])
+    view, share = ShoeView(label["view"]), np.average(outline, weights=pixels[..., 3])
+    has_alternative = view == ShoeView.TOP and share < MAX_EQUAL_SHOE_AREA_SHARE
+    masks = np.dstack([outline, np.max([np.zeros_like(outline), *openings], axis=0), (1 - outline) * has_alternative])
     heel, toe = label["axis"] * scale
-    return LabelledShoe(pixels, masks, normalize_vectors(toe - heel), style, ShoeView(label["view"]), is_product)
-
-
-def _is_right_hand(shoe: LabelledShoe) -> bool:
-    if shoe.view == ShoeView.SIDE or not shoe.is_pair:
-        return bool(shoe.direction[0] >= 0)
-    own_alpha = shoe.pixels[..., 3] - shoe.other_alpha
-    row_offset, column_offset = np.argwhere(own_alpha > 0.5).mean(0) - np.argwhere(shoe.other_alpha > 0.5).mean(0)
-    return bool(row_offset * shoe.direction[0] - column_offset * shoe.direction[1] > 0)
+    return LabelledShoe(pixels, masks, normalize_vectors(toe - heel), style, view, is_product)

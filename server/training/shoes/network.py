@@ -1,15 +1,17 @@
-"""The first blocks of EfficientNet-Lite2, frozen, with a dilated context module and a U-Net decoder."""
+"""The first 15 blocks of EfficientNet-Lite2, 12 of them frozen, with a dilated context module and a U-Net decoder."""
 
 import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
 from training.context_layers import ENCODER_CHANNELS, build_context_blocks, build_short_encoder
+from training.garments.efficientnet import RenormalizedResidual, load_imagenet_weights
 from training.garments.segmenter_network import DecoderStage, build_convolution
 from vision.garment.shoe_network import ShoeStyle, ShoeView
 
 # At strides 4, 8 and 16.
 DECODER_CHANNELS = (16, 40, 80)
+TRAINED_BLOCKS = range(12, 15)
 # The shoe's logit, the opening's logit, and the x and y of the direction.
 MAP_COUNT = 4
 
@@ -17,10 +19,12 @@ MAP_COUNT = 4
 class ShoeLayers(nn.Module):
     def __init__(self) -> None:
         super().__init__()
-        channels = DECODER_CHANNELS[-1]
+        channels, weights = DECODER_CHANNELS[-1], load_imagenet_weights()
+        self.encoder = nn.Sequential(*(RenormalizedResidual(weights, index) for index in TRAINED_BLOCKS))
         self.context = nn.Sequential(
-            nn.Dropout2d(0.1),
-            build_convolution(ENCODER_CHANNELS[-1] + 1, channels, 1),
+            nn.Dropout2d(0.03),
+            build_convolution(2 * ENCODER_CHANNELS[-1] + 1, channels, 1),
+            *build_context_blocks(channels),
             *build_context_blocks(channels),
         )
         self.decoder = nn.ModuleList(
@@ -38,7 +42,7 @@ class ShoeLayers(nn.Module):
             torch.cat([feature_map, functional.avg_pool2d(alpha, stride)], dim=1)
             for feature_map, stride in zip(feature_maps, (4, 8, 16), strict=True)
         )
-        features = self.context(features)
+        features = self.context(torch.cat([features, self.encoder(feature_maps[-1])], dim=1))
         embedding = functional.dropout(features.mean(dim=(2, 3)), 0.15, self.training)
         for stage, skip in zip(self.decoder, reversed(skips), strict=True):
             features = stage(features, skip)

@@ -16,7 +16,7 @@ from vision.raster import blur_image, erode_mask, smoothstep
 DARK_UPPER_PROBABILITY = 0.4
 LIGHT_SOLE_PROBABILITY = 0.6
 REAR_VIEW_PROBABILITY = 0.35
-SEAMLESS_PROBABILITY = 0.5
+SEAMLESS_PROBABILITY = 0.2
 SEAM_PIXELS = 1.5
 # The lower and upper bounds of the far shoe's (x, y) offset in a side view, in shoe lengths.
 REAR_OFFSET_BOUNDS = ((-0.3, -0.2), (-0.08, -0.03))
@@ -99,6 +99,8 @@ def _paste_copy(
     else:
         second.pixels[..., :3] *= generator.uniform(0.8, 1)
     pair = composite_layers([second, first])
-    masks = np.zeros((*pair.box.shape, 2), np.float32)
-    masks[box.get_slices(pair.box)] = np.dstack([shoe.pixels[..., 3], shoe.masks[..., 1]])
-    return replace(shoe, pixels=pair.pixels, masks=masks)
+    masks = np.zeros((*pair.box.shape, 3), np.float32)
+    masks[box.get_slices(pair.box)][..., :2] = np.dstack([shoe.pixels[..., 3], shoe.masks[..., 1]])
+    masks[..., 0] /= np.maximum(pair.alpha, 0.01)
+    masks[..., 2] = (1 - masks[..., 0]) * (shoe.view == ShoeView.TOP)
+    return replace(shoe, pixels=pair.pixels, masks=masks.clip(0, 1))

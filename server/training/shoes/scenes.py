@@ -1,131 +1,117 @@
-"""Renders a random shoe, alone or in a pair, with exact labels. Angles are in degrees."""
+"""Renders a point cloud as a single shoe or as a pair, with exact labels."""
+
+from collections.abc import Sequence
 
 import cv2
 import numpy as np
-from scipy.spatial.transform import Rotation
 
+from training.shoes.arrangements import sample_poses
 from training.shoes.labels import CUTOUT_SIZE, LabelledShoe
-from training.shoes.solids import Part, Solid, create_solid
+from training.shoes.materials import recolour_points, sample_noise, shade_points
+from training.shoes.point_cloud import POINT_SPACING, PointCloud
 from vision.arrays import FloatArray
 from vision.garment.shoe_network import ShoeStyle, ShoeView
 from vision.geometry import normalize_vectors
-from vision.raster import blur_image, fill_unknown, sample_image
+from vision.raster import blur_image, smoothstep
 
-STYLES = 5 * [ShoeStyle.CLOSED] + 2 * [ShoeStyle.BOOT, ShoeStyle.OPEN, ShoeStyle.SANDAL] + [ShoeStyle.FLIP_FLOP]
-# Black, white, brown, tan, beige and navy.
-COLOURS = np.array([(30, 30, 33), (240, 238, 234), (85, 50, 32), (180, 115, 60), (215, 185, 155), (35, 45, 80)]) / 255
-COLOUR_PROBABILITIES = (0.33, 0.25, 0.14, 0.1, 0.11, 0.07)
-# Evenly spaced quantiles. At azimuth 0 the toes point at the camera, and at 90 to the right.
-AZIMUTH_QUANTILES = (-12, 3, 25, 42, 55, 67, 78, 88, 100, 130)
-ELEVATION_QUANTILES = (0, 6, 13, 22, 33, 48, 80)
-# A side view is from below this elevation, and has this component along the shoe's x.
-MAX_SIDE_ELEVATION = 46
+MAX_PIXELS_PER_LENGTH = 1.1 / POINT_SPACING
+# A point that faces away from the camera by more than this is not drawn.
+MAX_NORMAL_Z = 0.35
+# The key of a pixel is its depth in these units, times INDEX_RANGE, plus the index of its point.
+DEPTH_UNIT = 0.002
+INDEX_RANGE = 2**19
+EMPTY_KEY = np.iinfo(np.int32).max
+# A pixel this far behind most of its neighbours is a gap between the points of a nearer surface.
+MIN_GAP_DEPTH = 0.03
+# Components of the line of sight along a shoe's axes.
 MIN_SIDE_COMPONENT = 0.4
-PAIR_PROBABILITY = 0.6
-SPLAY_PROBABILITY = 0.25
-INDEX_RANGE = 2**20
+MAX_SIDE_DOWNWARD_COMPONENT = 0.72
+MAX_UPWARD_COMPONENT = 0.4
+MAX_FORWARD_COMPONENT = 0.8
+# The better shoe of a pair is the more visible one. Within this share, either will do.
+VISIBILITY_TOLERANCE = 0.05
 
 
-def render_scene(generator: np.random.Generator) -> LabelledShoe:
-    solid = create_solid(STYLES[generator.integers(len(STYLES))], generator)
-    azimuth, elevation = (
-        np.interp(generator.uniform(0, len(each) - 1), range(len(each)), each)
-        for each in (AZIMUTH_QUANTILES, ELEVATION_QUANTILES)
-    )
-    # The camera's axes are right, down and forwards.
-    camera = Rotation.from_euler("zx", [180 + azimuth, 90 + elevation], degrees=True).as_matrix()
-    poses = [(camera @ rotation, camera @ offset) for rotation, offset in _arrange_shoes(generator)]
-    points = np.vstack([(solid.points - (0, 0.5, 0.2)) @ rotation.T + offset for rotation, offset in poses])
-    points[:, :2] /= 1 + points[:, 2:] / generator.uniform(2.2, 7)
-    indices = _find_visible_points(points)
-    is_visible = indices >= 0
-    shoe_indices, point_indices = np.divmod(indices[is_visible], len(solid.points))
-    rotations = np.array([rotation for rotation, _ in poses])[shoe_indices]
-    normals = normalize_vectors(np.einsum("nij,nj->ni", rotations, solid.normals[point_indices]))
-    parts = solid.parts[point_indices]
-    is_lining = (parts == Part.FOOTBED) | (parts == Part.UPPER) & (normals[:, 2] > 0.25)
+def render_scene(cloud: PointCloud, generator: np.random.Generator) -> LabelledShoe:
+    points = _reshape_points(cloud, generator)
+    poses = sample_poses(points[::40], generator)
+    point_indices = [np.flatnonzero(cloud.normals @ rotation[2] < MAX_NORMAL_Z) for rotation, _ in poses]
+    posed = [
+        rotation @ points.take(indices, axis=0).T + offset[:, None]
+        for (rotation, offset), indices in zip(poses, point_indices, strict=True)
+    ]
+    shoe_keys = _rasterize_points(posed, generator.uniform(2.2, 7))
+    keys = shoe_keys.min(axis=0)
+    is_visible = keys < EMPTY_KEY
+    is_shoe = (shoe_keys == keys) & is_visible
+    visible_indices = keys[is_visible] % INDEX_RANGE
+    indices = np.concatenate(point_indices)[visible_indices]
+    normals = cloud.normals.take(indices, axis=0)
+    normals = np.where(is_shoe[0][is_visible, None], normals @ poses[0][0].T, normals @ poses[-1][0].T)
+    # Creases break up the highlights, which must not be taken for a second shoe.
+    creases = [sample_noise(keys.shape, generator.integers(4, 22), generator)[is_visible] for _ in range(3)]
+    normals = normalize_vectors(normals + generator.uniform(0, 0.25) * np.column_stack(creases))
+    depths = np.where(is_visible, keys // INDEX_RANGE * DEPTH_UNIT, 0).astype(np.float32)
+    occlusions = (depths - cv2.blur(depths, (15, 15)) / (cv2.blur(is_visible * np.float32(1), (15, 15)) + 1e-6))[
+        is_visible
+    ]
+    is_lining = cloud.is_lining[indices]
+    colours = recolour_points(cloud.colours.take(indices, axis=0), cloud.points[indices, 2], is_lining, generator)
+    pixels, lining = np.zeros((*keys.shape, 4), np.float32), np.zeros(keys.shape, np.float32)
+    pixels[is_visible] = np.column_stack([shade_points(colours, normals, occlusions, generator), np.ones(len(colours))])
+    lining[is_visible] = is_lining
 
-    depths = np.where(is_visible, points[indices, 2], 0)
-    occlusions = (depths - blur_image(depths, 5) / np.maximum(blur_image(is_visible, 5), 0.01))[is_visible]
-    normals = normalize_vectors(normals + _sample_creases(is_visible, generator))
-    colours = _shade_points(_paint_points(solid, point_indices, is_lining, generator), normals, occlusions, generator)
-    image = np.zeros((*indices.shape, 6), np.float32)
-    image[is_visible] = np.column_stack([colours, np.ones(len(colours)), shoe_indices == 0, is_lining])
-    rotation = poses[0][0]
-    is_side = abs(rotation[2, 0]) > MIN_SIDE_COMPONENT and elevation < MAX_SIDE_ELEVATION + 40 * solid.heel_height
+    is_usable = np.array([_is_usable(rotation) for rotation, _ in poses])
+    scores = is_shoe.sum(axis=(1, 2)) / (shoe_keys < EMPTY_KEY).sum(axis=(1, 2)) + 0.3 * is_usable
+    best, other = np.argsort(-scores - generator.uniform(0, 0.001, len(poses)))[[0, -1]]
+    has_alternative = best != other and scores[other] > scores[best] - VISIBILITY_TOLERANCE
+    sigma = generator.uniform(0.35, 0.65)
+    pixels = blur_image(pixels, sigma)
+    masks = np.dstack([is_shoe[best], cv2.medianBlur(lining, 3), is_shoe[other] & has_alternative])
+    masks = blur_image(masks, sigma) / np.maximum(pixels[..., 3:], 0.01)
+    rotation = poses[best][0]
     direction = normalize_vectors(rotation[:2] @ (0, 1, -0.15))
-    pixels, view = blur_image(image[..., :4], generator.uniform(0.5, 0.8)), ShoeView.SIDE if is_side else ShoeView.TOP
-    return LabelledShoe(pixels, fill_unknown(image[..., 4:], is_visible), direction, solid.style, view, is_product=True)
+    style = cloud.style if is_usable[best] else ShoeStyle.UNUSABLE
+    return LabelledShoe(pixels, masks.clip(0, 1), direction, style, _classify_view(rotation, cloud), is_product=True)
 
 
-def _arrange_shoes(generator: np.random.Generator) -> list[tuple[FloatArray, FloatArray]]:
-    """Return a rotation and an offset per shoe. The first is the wearer's right-hand one."""
-    splay = generator.uniform(-35, 80) if generator.random() < SPLAY_PROBABILITY else generator.normal(2, 4)
-    yaws = splay * (generator.uniform(0, 0.5) - np.array([0.5, -0.5]))
-    distance = 0.31 + generator.exponential(0.06) + 0.36 * abs(np.sin(np.radians(splay)))
-    offsets = np.array([(0, 0, 0), (-distance, generator.normal(0, 0.13), 0)])
-    poses = list(zip(Rotation.from_euler("z", yaws[:, None], degrees=True).as_matrix(), offsets, strict=True))
-    return poses if generator.random() < PAIR_PROBABILITY else poses[:1]
+def _reshape_points(cloud: PointCloud, generator: np.random.Generator) -> FloatArray:
+    """Vary the width, the height, the toe and a boot's shaft, and move the middle of the sole to the origin."""
+    x, y, z = cloud.points.T
+    x = x * generator.uniform(0.85, 1.1) * (1 - generator.uniform(-0.1, 0.35) * smoothstep(0.7, 1, y))
+    if cloud.style == ShoeStyle.BOOT:
+        z = z + generator.uniform(-0.3, 0.7) * np.maximum(z - 0.4, 0)
+    return np.column_stack([x, y - 0.5, z * generator.uniform(0.85, 1.12)]).astype(np.float32)
 
 
-def _find_visible_points(points: FloatArray) -> np.ndarray:
-    """Return the index of the nearest of `points` in each pixel, or -1. A point covers 2 by 2 pixels."""
-    x, y, z = (each - each.min() for each in points.T)
-    scale = min((CUTOUT_SIZE - 6) / max(x.max(), y.max()), 0.85 * CUTOUT_SIZE)
+def _rasterize_points(shoes: Sequence[FloatArray], camera_distance: float) -> np.ndarray:
+    """Return an image of keys for each of the `shoes`, (3, n). The indices run through all shoes."""
+    x, y, z = np.hstack(shoes)
+    x, y = (each / (1 + z / camera_distance) for each in (x, y))
+    x, y, z = (each - each.min() for each in (x, y, z))
+    scale = min((CUTOUT_SIZE - 6) / max(x.max(), y.max()), MAX_PIXELS_PER_LENGTH)
     columns, rows = (2 + scale * x).astype(int), (2 + scale * y).astype(int)
-    keys = np.full((rows.max() + 4, columns.max() + 4), np.inf)
-    np.minimum.at(keys.ravel(), rows * keys.shape[1] + columns, np.rint(1000 * z) * INDEX_RANGE + np.arange(len(z)))
-    keys = cv2.erode(keys, np.ones((2, 2)))
-    return np.where(keys < INDEX_RANGE**2, np.minimum(keys, INDEX_RANGE**2) % INDEX_RANGE, -1).astype(int)
+    keys = np.full((len(shoes), rows.max() + 4, columns.max() + 4), EMPTY_KEY, np.int32)
+    shoe_indices = np.repeat(np.arange(len(shoes)), [shoe.shape[1] for shoe in shoes])
+    point_keys = (z / DEPTH_UNIT).astype(np.int32) * INDEX_RANGE + np.arange(len(z), dtype=np.int32)
+    np.minimum.at(keys.ravel(), (shoe_indices * keys.shape[1] + rows) * keys.shape[2] + columns, point_keys)
+    return np.array([_fill_gaps(each.astype(float)) for each in keys]).astype(np.int32)
 
 
-def _paint_points(
-    solid: Solid, indices: np.ndarray, is_lining: np.ndarray, generator: np.random.Generator
-) -> FloatArray:
-    """Return the colours of a shoe with panels, seams, laces, a sole and a lining."""
-
-    def sample_colour(default: FloatArray, default_probability: float) -> FloatArray:
-        colour = generator.choice(COLOURS, p=COLOUR_PROBABILITIES) if generator.random() < 0.8 else generator.random(3)
-        return default if generator.random() < default_probability else colour + generator.normal(0, 0.015, 3)
-
-    def sample_noise(frequency: float) -> FloatArray:
-        texture = cv2.resize(generator.normal(size=(32, 32)), (128, 128), interpolation=cv2.INTER_CUBIC)
-        return sample_image(texture, 4 * frequency * np.dstack([y, z - np.abs(x) + 0.3]), cv2.BORDER_WRAP)[0]
-
-    (x, y, _), z, parts = solid.points[indices].T, solid.heights[indices], solid.parts[indices]
-    base = sample_colour(COLOURS[0], 0)
-    colours = np.tile(base, (len(x), 1))
-    for _ in range(generator.integers(4)):
-        panel = sample_noise(generator.uniform(2, 7)) - generator.uniform(0.3, 1)
-        colours[panel > 0] = sample_colour(base, 0.6)
-        colours[np.abs(panel) < 0.05] *= generator.uniform(0.6, 1)
-    if solid.style in (ShoeStyle.CLOSED, ShoeStyle.BOOT) and generator.random() < 0.7:
-        is_laced = (np.abs(x) < generator.uniform(0.045, 0.07)) & (y > 0.3) & (y < generator.uniform(0.6, 0.74))
-        colours[is_laced] *= generator.uniform(0.5, 0.9)
-        phases = (y - z + generator.uniform(0, 0.7) * np.abs(x)) * generator.uniform(8, 14) % 1
-        colours[is_laced & (phases < 0.4)] = sample_colour(base, 0.5)
-    colours[parts >= Part.SOLE] = sample_colour(
-        COLOURS[generator.integers(2)] if generator.random() < 0.6 else base, 0.8
-    )
-    colours[(parts == Part.SOLE) & (np.abs(z + generator.uniform(0, 0.04)) < 0.005)] *= generator.uniform(0.4, 1)
-    colours[is_lining] = sample_colour(base, 0.35) * generator.uniform(0.55, 1)
-    return colours * (1 + generator.exponential(0.04) * sample_noise(generator.uniform(10, 70)))[:, None]
+def _fill_gaps(keys: np.ndarray) -> np.ndarray:
+    kernel = np.ones((3, 3), np.uint8)
+    nearest = cv2.erode(keys, kernel)
+    is_gap = keys > cv2.dilate(nearest, kernel) + MIN_GAP_DEPTH / DEPTH_UNIT * INDEX_RANGE
+    return np.where(is_gap, nearest, keys)
 
 
-def _sample_creases(is_visible: np.ndarray, generator: np.random.Generator) -> FloatArray:
-    """Return offsets of the normals. They break up the highlights, which must not be taken for a second shoe."""
-    noise = generator.normal(0, generator.uniform(0, 0.45), (*generator.integers(4, 22, 2), 3))
-    return cv2.resize(noise, is_visible.shape[::-1], interpolation=cv2.INTER_CUBIC)[is_visible]
+def _is_usable(rotation: FloatArray) -> bool:
+    """A shoe that shows mostly its sole or its back cannot be fitted."""
+    return bool(rotation[2, 2] < MAX_UPWARD_COMPONENT and rotation[2, 1] < MAX_FORWARD_COMPONENT)
 
 
-def _shade_points(
-    colours: FloatArray, normals: FloatArray, occlusions: FloatArray, generator: np.random.Generator
-) -> FloatArray:
-    """`occlusions` is how far each point lies behind those round it."""
-    light = normalize_vectors(generator.normal((0, -0.7, -0.7), 0.35))
-    incidences = np.maximum(-np.sign(normals[:, 2]) * (normals @ light), 0)
-    gains = 1 - generator.uniform(0.1, 0.6) * (1 - incidences)
-    gains *= 1 - generator.uniform(0.2, 0.7) * np.clip(occlusions / 0.15, 0, 1)
-    highlights = generator.uniform(0.03, 0.5) * incidences ** generator.uniform(3, 40)
-    highlights += generator.uniform(0, 0.22) * (1 - np.abs(normals[:, 2])) ** 2
-    return np.clip((colours + (1 - colours) * highlights[:, None]) * gains[:, None], 0, 1)
+def _classify_view(rotation: FloatArray, cloud: PointCloud) -> ShoeView:
+    """A top view would draw a high heel flat, so a tall shoe is a side view from higher up."""
+    max_downward = MAX_SIDE_DOWNWARD_COMPONENT + 0.25 * np.clip(cloud.points[::40, 2].max() - 0.4, 0, 0.4)
+    is_side = abs(rotation[2, 0]) > MIN_SIDE_COMPONENT and -rotation[2, 2] < max_downward
+    return ShoeView.SIDE if is_side else ShoeView.TOP

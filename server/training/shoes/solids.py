@@ -21,16 +21,16 @@ class Part(IntEnum):
     FOOTBED = 1
     SOLE = 2
     HEEL = 3
+    OUTSOLE = 4
 
 
 @dataclass(frozen=True)
 class Solid:
     points: FloatArray  # (n, 3), above the floor
-    normals: FloatArray  # (n, 3), outwards and not normalised
+    normals: FloatArray  # (n, 3), not normalised; those of the upper point outwards
     heights: FloatArray  # (n,), above the footbed
     parts: np.ndarray  # (n,)
     style: ShoeStyle
-    heel_height: float
 
 
 def create_solid(style: ShoeStyle, generator: np.random.Generator) -> Solid:
@@ -52,6 +52,7 @@ def create_solid(style: ShoeStyle, generator: np.random.Generator) -> Solid:
     grids = {
         Part.UPPER: upper,
         Part.FOOTBED: _stack_points(x * (1 - SHARES[::3]), y, 0),
+        Part.OUTSOLE: _stack_points(1.05 * x * (1 - SHARES[::3]), y, -depths),
         Part.SOLE: _stack_points(1.05 * x, 1.02 * y - 0.01, depths * (SHARES[:: 3 if has_arch else 1] - 1)),
     }
     if has_arch:
@@ -66,7 +67,7 @@ def create_solid(style: ShoeStyle, generator: np.random.Generator) -> Solid:
         normals = np.cross(*np.gradient(grid, axis=(1, 0)))
         clouds.append((grid[is_kept], normals[is_kept], heights[is_kept], np.full(is_kept.sum(), part)))
     points, normals, heights, parts = map(np.concatenate, zip(*clouds, strict=True))
-    return Solid(points, normals, heights, parts, style, heel_height)
+    return Solid(points, normals, heights, parts, style)
 
 
 def _stack_points(x: FloatArray, y: FloatArray, z: FloatArray | float) -> FloatArray:
@@ -100,13 +101,14 @@ def _cut_upper(grid: FloatArray, style: ShoeStyle, generator: np.random.Generato
     if style == ShoeStyle.FLIP_FLOP:
         return (np.abs(y - uniform(0.74, 0.82) + uniform(2, 2.6) * np.abs(x)) < uniform(0.03, 0.07)) & (y > 0.4)
     if style in SANDAL_STYLES:
-        count, slope = generator.integers(1, 4), uniform(0.5, 1) * (generator.random() < 0.3)
-        distances = np.abs(y + slope * (np.abs(x) - 0.08) - np.linspace(uniform(0.68, 0.8), 0.42, count)[:, None, None])
-        is_strap = distances.min(axis=0) < uniform(0.025, 0.15 / count)
+        count, slope = generator.choice([1, 1, 2, 2, 3, 5]), uniform(0.5, 2) * (generator.random() < 0.3)
+        distances = np.abs(y + slope * (np.abs(x) - 0.08) - np.linspace(uniform(0.62, 0.8), 0.42, count)[:, None, None])
+        is_strap = distances.min(axis=0) < uniform(0.02, 0.16 / count)
         is_heel_strap = (z > z.max() - uniform(0.04, 0.07)) | (np.abs(y - uniform(0, 0.25)) < uniform(0.02, 0.06))
         return is_strap | is_heel_strap & (generator.random() < 0.65)
     if style == ShoeStyle.OPEN:
         topline = np.interp(y, [0.03, 0.3, 0.6], [uniform(0.19, 0.25), uniform(0.1, 0.14), uniform(0.06, 0.09)])
-        return (z < topline) | (y > uniform(0.66, 0.8) - 12 * x**2)
+        is_strap = np.abs(y - uniform(0.38, 0.5)) < 0.025 * (generator.random() < 0.15)
+        return (z < topline) | (y > uniform(0.66, 0.8) - 12 * x**2) | is_strap
     dips = np.interp(y, [0.03, 0.2, uniform(0.36, 0.52)], [uniform(0, 0.08), uniform(0.05, 0.17), uniform(0, 0.04)])
     return z < z.max() - dips * (0.5 if style == ShoeStyle.BOOT else 1)

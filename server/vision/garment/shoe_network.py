@@ -16,6 +16,9 @@ from vision.raster import resize_image
 WEIGHTS_FILE_NAME = "shoes.onnx"
 INPUT_SIZE = 160
 INPUT_MARGIN_RATIO = 0.04
+INPUT_FILL_SHARE = 0.93
+# The shorter side of a cut-out is stretched by its aspect ratio to this power, so that it fills more of the input.
+STRETCH_EXPONENT = 0.4
 # Few shoes have this colour.
 BACKGROUND_COLOUR = np.array([0.5, 0.68, 0.6], np.float32)
 
@@ -63,6 +66,11 @@ def encode_pixels(pixels: FloatArray) -> FloatArray:
     """Turn premultiplied `pixels` into the network's input, (4, height, width): RGB on a background, and alpha."""
     alpha = pixels[..., 3:]
     return 255 * np.dstack([pixels[..., :3] + (1 - alpha) * BACKGROUND_COLOUR, alpha]).transpose(2, 0, 1)
+
+
+def compute_input_scales(size: FloatArray) -> FloatArray:
+    """Return the factors on x and y that fit a cut-out of this width and height into the network's input."""
+    return INPUT_FILL_SHARE * INPUT_SIZE / size.max() * (size.max() / size) ** STRETCH_EXPONENT
 
 
 def predict_shoe(layer: Layer) -> ShoePrediction:
