@@ -7,9 +7,9 @@ from pathlib import Path
 import numpy as np
 
 from training.garments.photos import LabelledPhoto, list_home_photos, list_products, load_image
-from training.parser.examples import ParserExamples
 from training.parser.labels import LabelledPerson, frame_photo, list_labelled_photos, load_labels
 from training.parser.renders import render_person
+from training.parser.street_photos import list_street_photos, load_street_photo
 from vision.arrays import RgbImage
 from vision.avatar.analysis import analyze_avatar
 from vision.detection.segmentation import cut_out_garment
@@ -24,14 +24,17 @@ FABRIC_SIDE_PIXELS = 320
 MAX_SIDE_PIXELS = 1280
 
 
-def load_examples(photo_directory: Path, seed: int) -> ParserExamples:
+def load_sources(photo_directory: Path, street_directory: Path, seed: int) -> list[list[LabelledPerson]]:
+    """Return street photos, portraits and renders."""
     rng = np.random.default_rng(seed)
     paths = list_labelled_photos(photo_directory)
-    photos = [LabelledPerson.from_canvas(frame_photo(path), load_labels(path)) for path in paths]
+    loaded_photos = map(load_street_photo, list_street_photos(street_directory))
+    street_photos = [LabelledPerson.from_canvas(*loaded) for loaded in loaded_photos if loaded]
+    portraits = [LabelledPerson.from_canvas(frame_photo(path), load_labels(path)) for path in paths]
     avatars = [analyze_avatar(load_image(path, MAX_SIDE_PIXELS)) for path in paths if path.stem.startswith("person")]
     wardrobe = _load_wardrobe(photo_directory)
     attempts = (render_person(rng, avatar, wardrobe) for avatar in islice(cycle(avatars), RENDER_COUNT))
-    return ParserExamples(photos, [render for render in attempts if render], load_fabrics(photo_directory), seed)
+    return [street_photos, portraits, [render for render in attempts if render]]
 
 
 def load_fabrics(photo_directory: Path) -> list[RgbImage]:

@@ -17,7 +17,7 @@ from vision.raster import resize_image
 # One PNG of the canvas per photo, with the photo's name.
 LABEL_DIRECTORY = Path(__file__).parent / "labels"
 HELD_OUT_NAMES = ("look_2029", "look_2039", "person_0374", "person_0528", "person_0935", "person_2108")
-STORED_SHAPE = (512, 384)
+STORED_SHAPE = (640, 480)
 STORED_GUIDE_SHAPE = (128, 96)
 
 
@@ -39,7 +39,7 @@ def encode_classes(*classes: ParserClass) -> int:
     return sum(1 << each for each in classes)
 
 
-BACKGROUND_LABEL, HAIR_LABEL, SKIN_LABEL, UPPER_LABEL, LOWER_LABEL, SKIRT_LABEL, SHOE_LABEL = map(
+BACKGROUND_LABEL, HAIR_LABEL, SKIN_LABEL, UPPER_LABEL, LOWER_LABEL, SKIRT_LABEL, SHOE_LABEL, BAG_LABEL = map(
     encode_classes, ParserClass
 )
 

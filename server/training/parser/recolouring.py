@@ -7,6 +7,7 @@ from numpy.random import Generator
 from training.garments.augmentation import create_patterned_background, create_smooth_noise, sample_colour
 from training.parser.labels import (
     BACKGROUND_LABEL,
+    BAG_LABEL,
     HAIR_LABEL,
     LOWER_LABEL,
     SHOE_LABEL,
@@ -31,10 +32,10 @@ MIN_TUNIC_HEM_SHARE = 0.65
 
 def recolour_person(rng: Generator, image: FloatArray, labels: np.ndarray, fabrics: list[RgbImage]) -> FloatArray:
     """Clothes often get the colour of the skin, the hair or each other, so that colour alone does not solve it."""
-    skin, hair, shoes = (labels == label for label in (SKIN_LABEL, HAIR_LABEL, SHOE_LABEL))
+    skin, hair, shoes, bag = (labels == label for label in (SKIN_LABEL, HAIR_LABEL, SHOE_LABEL, BAG_LABEL))
     upper = (labels | UPPER_LABEL | SKIRT_LABEL) == UPPER_LABEL | SKIRT_LABEL
     lower = (labels | SKIRT_LABEL) == LOWER_LABEL | SKIRT_LABEL
-    if rng.random() < 0.4:
+    if rng.random() < 0.6:
         tone = rng.uniform(0, len(SKIN_COLOURS) - 1)
         colour = np.array([np.interp(tone, range(len(SKIN_COLOURS)), channel) for channel in SKIN_COLOURS.T])
         could_be_skin = (labels & (SKIN_LABEL | BACKGROUND_LABEL)) == SKIN_LABEL
@@ -42,7 +43,7 @@ def recolour_person(rng: Generator, image: FloatArray, labels: np.ndarray, fabri
     if rng.random() < 0.45:
         image = _dye(rng, image, hair, rng.choice(HAIR_COLOURS) if rng.random() < 0.85 else sample_colour(rng))
     neighbour_colours = [*[measure_colour(image, skin)] * 2, measure_colour(image, hair)]
-    for garment in (upper, lower, shoes):
+    for garment in (upper, lower, shoes, bag):
         if rng.random() < 0.65:
             choices = [sample_colour(rng), rng.choice(BLACK_AND_WHITE), rng.choice(neighbour_colours)]
             colour = choices[rng.choice(3, p=(0.35, 0.2, 0.45))] * rng.normal(1, 0.1) + rng.normal(0, 0.015, 3)

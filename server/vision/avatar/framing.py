@@ -31,7 +31,7 @@ class FramedPerson:
 
 
 def frame_person(image: RgbImage, subject: PersonEstimate) -> FramedPerson:
-    scale, offset = _compute_placement(subject)
+    scale, offset = compute_placement(subject)
     image_box = Box.from_points(offset + scale * np.array([(0, 0), image.shape[1::-1]])).intersect(CANVAS)
     is_photographed = np.zeros(CANVAS.shape, bool)
     is_photographed[image_box.get_slices(CANVAS)] = True
@@ -59,7 +59,7 @@ def _refine_estimate(photo: RgbImage, subject: PersonEstimate) -> PersonEstimate
     return PersonEstimate(average_landmarks([estimate.landmarks for estimate in estimates]), mask)
 
 
-def _compute_placement(subject: PersonEstimate) -> tuple[float, Points]:
+def compute_placement(subject: PersonEstimate) -> tuple[float, Points]:
     """Return the scale and whole-pixel offset from image to canvas."""
     landmarks = subject.landmarks
     bounds = Box.from_mask(keep_largest_component(subject.mask))

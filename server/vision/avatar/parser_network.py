@@ -34,7 +34,7 @@ CHEST_RADIUS = 0.12
 LIMB_RADIUS = 0.05
 FINGER_RADIUS = 0.02
 # Of the training loss, in the order of ParserClass. Hair, skin and shoes are small, and their errors are visible.
-CLASS_WEIGHTS = np.array([1, 2.5, 1.5, 1.2, 1, 1, 1.5], np.float32)
+CLASS_WEIGHTS = np.array([1, 2.5, 1.5, 1.2, 1, 1, 2, 1], np.float32)
 
 
 class ParserClass(IntEnum):
@@ -46,6 +46,7 @@ class ParserClass(IntEnum):
     # The part of a dress or tunic below the waist.
     DRESS_SKIRT = 5
     SHOES = 6
+    BAG = 7
 
 
 def predict_classes(framed: FramedPerson) -> FloatArray:
