@@ -6,7 +6,13 @@ import cv2
 import numpy as np
 from numpy.random import Generator
 
-from training.garments.augmentation import create_smooth_noise, sample_colour, shift_colours, simulate_camera
+from training.garments.augmentation import (
+    create_shop_background,
+    create_smooth_noise,
+    sample_colour,
+    shift_colours,
+    simulate_camera,
+)
 from training.parser.head_augmentation import draw_beard, draw_high_collar, transplant_hair
 from training.parser.labels import BACKGROUND_LABEL, HAIR_LABEL, STORED_SHAPE, LabelledPerson, encode_classes
 from training.parser.recolouring import add_leggings, measure_colour, recolour_person
@@ -18,7 +24,9 @@ from vision.raster import blur_image, dilate_mask, fill_unknown, resize_image
 SHAPE_BY_HEIGHT = {384: (384, 160), 512: (512, 224)}
 BACKDROP_SHAPE = (384, 288)
 # In the order of `ParserExamples.sources`.
-SOURCE_PROBABILITIES = (0.68, 0.18, 0.14)
+SOURCE_PROBABILITIES = (0.64, 0.2, 0.16)
+# Of the replaced backdrops.
+STUDIO_PROBABILITY = 0.3
 EDGE_WEIGHT = 3.0
 MIN_DONOR_HAIR_SHARE = 0.011
 PERSON_MARGIN_PIXELS = 5
@@ -68,6 +76,8 @@ class ParserExamples:
 
     def _sample_backdrop(self, image: FloatArray, labels: np.ndarray) -> FloatArray:
         rng = self.rng
+        if rng.random() < STUDIO_PROBABILITY:
+            return create_shop_background(rng, self.shape) * float(rng.choice([1, rng.uniform(0.7, 1)]))
         sources = self.backdrops if rng.random() < 0.65 else self.fabrics
         height, width = self.shape
         source = resize_image(sources[rng.integers(len(sources))], (height, 2 * width))

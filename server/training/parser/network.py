@@ -1,4 +1,4 @@
-"""The first 18 blocks of EfficientNet-Lite2, 11 of them frozen, with a decoder that compares pixels with zones of the body."""
+"""The first 18 blocks of EfficientNet-Lite2, with a decoder that compares pixels with zones of the body."""
 
 import torch
 from torch import Tensor, nn

@@ -28,6 +28,8 @@ from vision.layer import CANVAS
 from vision.raster import fill_polygon
 
 HELD_OUT_INTERVAL = 10
+# Intersection over union of the detected and the labelled person.
+MIN_OVERLAP = 0.6
 # `convert_tags` refines the labels of one-piece garments, belts and hosiery.
 TAGS_BY_LABEL = {
     BACKGROUND_LABEL: "null",
@@ -66,7 +68,7 @@ def list_street_photos(dataset_directory: Path, is_held_out: bool = False) -> li
 
 
 def load_street_photo(photo_path: Path) -> tuple[FramedPerson, np.ndarray] | None:
-    """Return the framed photo and its labels on the canvas, or None if the pose detector finds no person."""
+    """Return the framed photo and its labels on the canvas, or None if the pose detector misses the labelled person."""
     image = np.array(Image.open(photo_path).convert("RGB"))
     estimate = estimate_person(image)
     if estimate is None:
@@ -78,7 +80,9 @@ def load_street_photo(photo_path: Path) -> tuple[FramedPerson, np.ndarray] | Non
     placement = np.column_stack([scale * np.eye(2), offset])
     tag_map = cv2.warpAffine(tag_map, placement, CANVAS.shape[::-1], flags=cv2.INTER_NEAREST)
     framed = frame_person(image, estimate)
-    return framed, convert_tags(framed, tag_names, tag_map)
+    labels = convert_tags(framed, tag_names, tag_map)
+    detected, labelled = framed.coarse_mask > 0.5, labels != BACKGROUND_LABEL
+    return (framed, labels) if (detected & labelled).sum() >= MIN_OVERLAP * (detected | labelled).sum() else None
 
 
 def convert_tags(framed: FramedPerson, tag_names: np.ndarray, tag_map: np.ndarray) -> np.ndarray:

@@ -1,27 +1,27 @@
 """Inference with the person parser, which docs/models/parser.md describes. Lengths are in torso lengths."""
 
+import math
 from enum import IntEnum
 
 import numpy as np
 from scipy.special import softmax
 
-from vision.arrays import FloatArray
+from vision.arrays import FloatArray, Mask
 from vision.avatar.drawing import draw_fingers, draw_stroke
 from vision.avatar.framing import FramedPerson
 from vision.avatar.landmarks import FOOT_JOINTS, Joint, Landmarks
 from vision.body.shape import SIDES
 from vision.geometry import interpolate_points
 from vision.inference import load_session
-from vision.layer import CANVAS
+from vision.layer import CANVAS, Box
 from vision.raster import dilate_mask, fill_polygon, resize_image
 
 WEIGHTS_FILE_NAME = "person_parser.onnx"
 # The whole canvas, (height, width).
 INPUT_SHAPE = (384, 288)
-DETAIL_INPUT_SHAPE = (768, 576)
-# The magnified input is cropped to whole vertical strips, each as wide as the network's largest stride.
-DETAIL_STRIP_COUNT = 36
-DETAIL_MARGIN_STRIPS = 1
+# The input is cropped to whole vertical strips, each as wide as the network's largest stride.
+STRIP_COUNT = INPUT_SHAPE[1] // 32
+CROP_MARGIN_PIXELS = 32
 # Input pixels per pixel of the guides, along each axis.
 GUIDE_STRIDE = 4
 # The first guides mark zones, with whose mean features the network compares every pixel.
@@ -51,43 +51,34 @@ class ParserClass(IntEnum):
 
 def predict_classes(framed: FramedPerson) -> FloatArray:
     """Return the probability of each ParserClass on the canvas, (height, width, class count)."""
-    inputs = _prepare_inputs(framed, INPUT_SHAPE)
-    direct, mirrored = _run_network({name: np.stack([each, each[:, ::-1]]) for name, each in inputs.items()})
-    return resize_image((direct + mirrored[:, ::-1]) / 2, CANVAS.shape)
+    guide_shape = tuple(size // GUIDE_STRIDE for size in INPUT_SHAPE)
+    inputs = {"images": resize_image(framed.photo, INPUT_SHAPE), "guides": draw_guides(framed, guide_shape)}
+    strips = _find_occupied_strips(framed.coarse_mask)
+    probabilities = _run_network({name: _crop_strips(each, strips) for name, each in inputs.items()})
+    classes = np.zeros((*CANVAS.shape, len(ParserClass)), np.float32)
+    classes[..., ParserClass.BACKGROUND] = 1
+    _crop_strips(classes, strips)[:] = resize_image(probabilities, _crop_strips(classes, strips).shape)
+    return classes
 
 
-def predict_detail(framed: FramedPerson, classes: FloatArray) -> FloatArray:
-    """Return `classes` predicted again from a magnified photo, in the columns that the person occupies.
-
-    The result resolves fingers and the gaps beside the arms, but has too little context to tell garments apart.
-    """
-    is_occupied = classes[..., ParserClass.BACKGROUND].min(axis=0) < 0.5
-    first_column, last_column = is_occupied.argmax(), CANVAS.right - 1 - is_occupied[::-1].argmax()
-    first_strip = max(first_column * DETAIL_STRIP_COUNT // CANVAS.right - DETAIL_MARGIN_STRIPS, 0)
-    end_strip = min(last_column * DETAIL_STRIP_COUNT // CANVAS.right + DETAIL_MARGIN_STRIPS + 1, DETAIL_STRIP_COUNT)
-
-    def crop_strips(image: np.ndarray) -> np.ndarray:
-        left, right = (strip * image.shape[1] // DETAIL_STRIP_COUNT for strip in (first_strip, end_strip))
-        return image[:, left:right]
-
-    inputs = _prepare_inputs(framed, DETAIL_INPUT_SHAPE)
-    (probabilities,) = _run_network({name: crop_strips(each)[None] for name, each in inputs.items()})
-    detail = classes.copy()
-    crop_strips(detail)[:] = resize_image(probabilities, crop_strips(detail).shape)
-    return detail
+def _find_occupied_strips(coarse_mask: Mask) -> range:
+    """The network is trained on crops of the person, and would label passers-by in the other strips."""
+    box = Box.from_mask(coarse_mask > 0.5).expand(CROP_MARGIN_PIXELS).intersect(CANVAS)
+    return range(box.left * STRIP_COUNT // CANVAS.right, math.ceil(box.right * STRIP_COUNT / CANVAS.right))
 
 
-def _prepare_inputs(framed: FramedPerson, shape: tuple[int, int]) -> dict[str, np.ndarray]:
-    guide_shape = tuple(size // GUIDE_STRIDE for size in shape)
-    return {"images": resize_image(framed.photo, shape), "guides": draw_guides(framed, guide_shape)}
+def _crop_strips(image: np.ndarray, strips: range) -> np.ndarray:
+    width = image.shape[1]
+    return image[:, strips.start * width // STRIP_COUNT : strips.stop * width // STRIP_COUNT]
 
 
-def _run_network(batch: dict[str, np.ndarray]) -> FloatArray:
-    """Return probabilities. Inputs and output are (batch size, height, width, channel count)."""
-    tensors = {name: np.float32(each.transpose(0, 3, 1, 2)) for name, each in batch.items()}
-    (logits,) = load_session(WEIGHTS_FILE_NAME).run(None, tensors)
+def _run_network(inputs: dict[str, np.ndarray]) -> FloatArray:
+    """Return the mean probabilities of `inputs` and their mirror images. Each array is (height, width, channels)."""
+    batch = {name: np.float32([each, each[:, ::-1]]).transpose(0, 3, 1, 2) for name, each in inputs.items()}
+    (logits,) = load_session(WEIGHTS_FILE_NAME).run(None, batch)
     # A class with a higher weight would otherwise spread into its neighbours.
-    return np.asarray(softmax(logits.transpose(0, 2, 3, 1) - np.log(CLASS_WEIGHTS), axis=3))
+    direct, mirrored = softmax(logits.transpose(0, 2, 3, 1) - np.log(CLASS_WEIGHTS), axis=3)
+    return np.asarray((direct + mirrored[:, ::-1]) / 2)
 
 
 def draw_guides(framed: FramedPerson, shape: tuple[int, ...]) -> FloatArray:

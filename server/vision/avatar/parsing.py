@@ -18,9 +18,9 @@ SAMPLE_MARGIN_PIXELS = 2
 # The second pass samples the result of the first, which has fewer pixels of a neighbouring region.
 SAMPLING_PASS_COUNT = 2
 # The parser's edges are a few pixels off, so each prior is mixed with a blurred copy.
-PRIOR_SIGMA_PIXELS = 5.0
-BLURRED_PRIOR_SHARE = 0.3
-PRIOR_EXPONENT = 1.3
+PRIOR_SIGMA_PIXELS = 3.0
+BLURRED_PRIOR_SHARE = 0.15
+PRIOR_EXPONENT = 2.0
 # Added to every likelihood, so that the prior decides colours which no region's samples have.
 OUTLIER_LIKELIHOOD = 1e-5
 # The pull of a pixel's own evidence in the random walker, from an undecided pixel to a certain one.

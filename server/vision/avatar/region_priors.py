@@ -54,6 +54,7 @@ def compute_priors(figure: Figure, classes: FloatArray, wears_one_piece: bool = 
         Region.UPPER: classes[..., ParserClass.UPPER],
         Region.LOWER: classes[..., ParserClass.LOWER] + classes[..., ParserClass.DRESS_SKIRT],
         Region.SHOES: classes[..., ParserClass.SHOES],
+        Region.BAG: classes[..., ParserClass.BAG],
     }
     total = sum(priors.values()) + np.finfo(np.float32).tiny
     priors = {region: prior / total for region, prior in priors.items()}

@@ -12,3 +12,4 @@ class Region(IntEnum):
     UPPER = 4
     LOWER = 5
     SHOES = 6
+    BAG = 7

@@ -14,9 +14,9 @@ from vision.avatar.finger_gaps import open_finger_gaps
 from vision.avatar.framing import FramedPerson
 from vision.avatar.matte import cut_out_person
 from vision.avatar.measurement import Measurement, measure_body
-from vision.avatar.parser_network import predict_classes, predict_detail
+from vision.avatar.parser_network import predict_classes
 from vision.avatar.parsing import parse_figure
-from vision.avatar.person_probability import compute_person_probability, sharpen_sleeves
+from vision.avatar.person_probability import compute_person_probability
 from vision.avatar.region_priors import compute_priors, is_one_piece, select_dress_skirt
 from vision.avatar.regions import Region
 from vision.avatar.silhouette import find_silhouette
@@ -58,15 +58,12 @@ def describe_subject(framed: FramedPerson) -> Subject:
 
 def _label_pixels(framed: FramedPerson, classes: FloatArray) -> tuple[np.ndarray, bool]:
     """Return the label map, and whether the clothes are one piece. The work is cropped to the person."""
-    detail = predict_detail(framed, classes)
-    person_probability = compute_person_probability(framed, classes, detail)
+    person_probability = compute_person_probability(framed, classes)
     box = Box.from_mask(person_probability > 0.5).expand(BACKDROP_MARGIN_PIXELS).intersect(CANVAS)
     crop = box.get_slices(CANVAS)
     lab_image, landmarks = convert_to_lab(framed.photo[crop]), framed.landmarks.transform(1, -box.origin)
     figure = Figure(lab_image, find_silhouette(lab_image, person_probability[crop], landmarks), landmarks)
     wears_one_piece = is_one_piece(figure, classes[crop])
-    if wears_one_piece:
-        classes = sharpen_sleeves(framed.landmarks, classes, detail)
     parsed = parse_figure(figure, compute_priors(figure, classes[crop], wears_one_piece))
     label_map = np.zeros(CANVAS.shape, np.uint8)
     label_map[crop] = open_finger_gaps(figure, fill_cloth_holes(figure, parsed, framed.coarse_mask[crop]))

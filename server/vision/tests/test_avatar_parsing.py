@@ -3,21 +3,19 @@ from dataclasses import replace
 import numpy as np
 import pytest
 
-from vision.avatar.drawing import draw_stroke
 from vision.avatar.landmarks import Joint
-from vision.avatar.parser_network import ParserClass, predict_classes, predict_detail
+from vision.avatar.parser_network import ParserClass, predict_classes
 from vision.avatar.parsing import parse_figure
-from vision.avatar.person_probability import compute_person_probability, sharpen_sleeves
+from vision.avatar.person_probability import compute_person_probability
 from vision.avatar.region_priors import compute_priors, is_one_piece, select_dress_skirt
 from vision.avatar.regions import Region
 from vision.avatar.subject import describe_subject
-from vision.layer import CANVAS
 from vision.raster import blur_image, erode_mask
 from vision.tests.sample_subjects import get_pixel, load_framed_person, load_subject
 
 # Indexed by Region.
 CLASS_BY_REGION = np.array(
-    [ParserClass[name] for name in ("BACKGROUND", "SKIN", "HAIR", "SKIN", "UPPER", "LOWER", "SHOES")]
+    [ParserClass[name] for name in ("BACKGROUND", "SKIN", "HAIR", "SKIN", "UPPER", "LOWER", "SHOES", "BAG")]
 )
 
 
@@ -53,65 +51,19 @@ def test_padding_below_the_photo_is_not_part_of_the_person(subject):
 
     framed, classes = replace(load_framed_person("figure_2"), coarse_mask=coarse_mask), create_classes(subject)
 
-    probability = compute_person_probability(framed, classes, classes)
+    probability = compute_person_probability(framed, classes)
 
     assert probability[950:].max() == 0
 
 
-def test_magnified_pass_finds_the_outline_of_a_sample_figure(subject):
-    detail = predict_detail(load_framed_person("figure_2"), create_classes(subject))
+def test_parser_labels_nothing_far_beside_the_person():
+    framed = load_framed_person("figure_2")
+    passer_by = np.roll(framed.coarse_mask > 0.5, 330, axis=1)
+    photo = np.where(passer_by[..., None], np.roll(framed.photo, 330, axis=1), framed.photo)
 
-    assert ((detail[..., ParserClass.BACKGROUND] < 0.5) == subject.figure.silhouette).mean() > 0.99
+    class_map = predict_classes(replace(framed, photo=photo)).argmax(axis=2)
 
-
-def test_magnified_pass_covers_the_canvas_if_the_first_pass_finds_nobody(subject):
-    detail = predict_detail(load_framed_person("figure_2"), create_classes(subject, True, ParserClass.BACKGROUND))
-
-    assert detail[subject.figure.silhouette, ParserClass.BACKGROUND].mean() < 0.1
-
-
-def compute_probability_in_dip(points, detail_probability):
-    """Return the person's probability on a line of which only the magnified pass is unsure."""
-    framed = replace(load_framed_person("figure_2"), coarse_mask=np.ones(CANVAS.shape, np.float32))
-    classes, detail = np.zeros((2, *CANVAS.shape, len(ParserClass)), np.float32)
-    detail[draw_stroke(points, 4, CANVAS.shape), ParserClass.BACKGROUND] = 1 - detail_probability
-    return get_pixel(compute_person_probability(framed, classes, detail), points.mean(axis=0))
-
-
-def test_faint_gap_beside_a_hanging_arm_is_backdrop(subject):
-    beside_forearm = subject.figure.landmarks.get_arm(0)[1:] + np.array([25, 0])
-
-    assert compute_probability_in_dip(beside_forearm, detail_probability=0.35) < 0.5
-
-
-def test_magnified_pass_cannot_open_a_gap_in_the_trunk(subject):
-    spine = np.array([subject.figure.landmarks.get_centre(joint) for joint in (Joint.SHOULDER, Joint.HIP)])
-
-    assert compute_probability_in_dip(spine, detail_probability=0.01) > 0.99
-
-
-@pytest.mark.parametrize(("coarse_probability", "is_gap"), [(0.7, True), (1, False)])
-def test_faint_gap_between_the_knees_is_backdrop_if_mediapipe_agrees(subject, coarse_probability, is_gap):
-    between_knees = subject.figure.landmarks.get_centre(Joint.KNEE)
-    gap = draw_stroke(between_knees + np.array([(0, -30), (0, 30)]), 8, CANVAS.shape)
-    framed = replace(load_framed_person("figure_2"), coarse_mask=np.where(gap, coarse_probability, 1.0))
-    classes = np.zeros((*CANVAS.shape, len(ParserClass)), np.float32)
-    classes[gap, ParserClass.BACKGROUND] = 0.3
-
-    probability = compute_person_probability(framed, classes, classes)
-
-    assert (get_pixel(probability, between_knees) < 0.5) == is_gap
-
-
-def test_magnified_pass_gives_a_doubtful_sleeve_to_the_top(subject):
-    forearm = subject.figure.landmarks.get_arm(0)[1:]
-    sleeve = subject.figure.select_stroke(forearm, 0.08)
-    detail = create_classes(subject, sleeve, ParserClass.UPPER)
-    classes = 0.3 * detail + 0.7 * create_classes(subject, sleeve, ParserClass.DRESS_SKIRT)
-
-    sharpened = sharpen_sleeves(subject.figure.landmarks, classes, detail)
-
-    assert get_pixel(sharpened, forearm.mean(axis=0)).argmax() == ParserClass.UPPER
+    assert (class_map[:, -64:] == ParserClass.BACKGROUND).all()
 
 
 def test_shoes_in_the_colour_of_the_skin_are_shoes(subject):
