@@ -4,6 +4,7 @@ from dataclasses import replace
 
 from vision.avatar.arm_substitution import select_arm_source
 from vision.avatar.arms import build_arm_parts, extract_photographed_arm
+from vision.avatar.bags import complete_legs
 from vision.avatar.bare_regions import is_chest_bare, is_pelvis_bare
 from vision.avatar.base_clothes import add_base_bottom, add_base_top
 from vision.avatar.cloth_outline import find_row_range
@@ -48,6 +49,7 @@ def assemble_body(subject: Subject) -> Body:
     )
     leg_tone = compute_leg_tone(subject, tone)
     bare_legs = tuple(build_leg(subject, legs[side], leg_tone, side) for side in SIDES)
+    clothes = replace(clothes, legs=complete_legs(clothes.legs, (leg.layer for leg in bare_legs), subject))
     body = Body(
         shape=standing,
         outfit=outfit,

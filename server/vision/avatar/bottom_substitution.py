@@ -31,7 +31,7 @@ def select_substitute_colour(subject: Subject) -> FloatArray | None:
     shape = subject.measurement.shape
     trousers = (subject.label_map == Region.LOWER) & ~subject.dress_skirt & ~subject.measurement.foreign_items
     thighs, shins = draw_legs(shape, THIGH_POSITIONS), draw_legs(shape, SHIN_POSITIONS)
-    is_under_coat = (subject.label_map[thighs] == Region.UPPER).mean() > MAX_HIDDEN_THIGH_SHARE
+    is_under_coat = np.isin(subject.label_map[thighs], (Region.UPPER, Region.BAG)).mean() > MAX_HIDDEN_THIGH_SHARE
     # The skirt of a dress is worn on, unless there are trousers under it.
     is_under_tunic = has_trousers_under_skirt(trousers, shins, subject.dress_skirt)
     if not (is_under_coat or is_under_tunic or _has_hidden_crotch(trousers, shins, shape) or _has_raised_leg(shape)):

@@ -3,6 +3,7 @@
 import numpy as np
 
 from vision.avatar.arm_checks import is_arm_hanging
+from vision.avatar.bags import select_bags
 from vision.avatar.bottom_substitution import select_substitute_colour
 from vision.avatar.cloth_outline import (
     ARM_SHADOW_REACH,
@@ -39,6 +40,7 @@ def build_original_clothes(subject: Subject, bare_torso: Layer) -> OriginalCloth
         | sleeves[1]
     )
     behind_arms |= dilate_mask(sleeves[0] | sleeves[1], ARM_SHADOW_REACH / 2) & select_rows(shape.armpits[0, 1])
+    behind_arms |= select_bags(subject)
     upper, lower = subject.label_map == Region.UPPER, subject.label_map == Region.LOWER
     tail = _build_tail(subject, (upper | lower if subject.is_one_piece else upper) & ~behind_arms)
     if subject.is_one_piece:
@@ -94,6 +96,7 @@ def _build_upper(subject: Subject, upper: np.ndarray, behind_arms: np.ndarray, t
     flanks = dilate_mask(behind_arms, OVERLAP) & outline & select_rows(shape.armpits[0, 1], hem_y)
     lower = (subject.label_map == Region.LOWER) & ~upper & ~behind_arms
     flanks &= compute_inner_distance(~cloth) < compute_inner_distance(~lower)
+    straps = select_bags(subject) & shoulders & subject.figure.silhouette
     head = np.isin(subject.label_map, (Region.FACE, Region.HAIR))
     # Hair that a new top would cover still lies on this one.
     chest_hair = remove_slivers(
@@ -101,7 +104,7 @@ def _build_upper(subject: Subject, upper: np.ndarray, behind_arms: np.ndarray, t
     )
     return composite_layers(
         [
-            extract_part(subject.person, cloth, flanks | head & dilate_mask(cloth, OVERLAP)),
+            extract_part(subject.person, cloth, flanks | straps | head & dilate_mask(cloth, OVERLAP)),
             extract_part(subject.person, chest_hair, dilate_mask(chest_hair, 1) & subject.figure.silhouette),
         ]
     )

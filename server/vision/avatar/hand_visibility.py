@@ -4,6 +4,7 @@ import numpy as np
 
 from vision.arrays import Points
 from vision.avatar.arm_checks import is_hand_intact
+from vision.avatar.bags import select_kept_bags
 from vision.avatar.cloth_outline import select_body_width
 from vision.avatar.drawing import draw_stroke
 from vision.avatar.landmarks import FINGER_CHAINS
@@ -40,6 +41,8 @@ def needs_model_hand(subject: Subject, side: int) -> bool:
     figure, shape = subject.figure, subject.measurement.shape
     if not _is_forearm_hanging(subject, side) or is_hand_intact(subject, side):
         return False
+    if (select_kept_bags(subject) & figure.select_hand(side, GRIP_RADIUS)).any():
+        return False
     if (hand_landmarks := figure.landmarks.hands[side]) is None:
         arm = shape.arms[side]
         hand = figure.select_stroke(
@@ -50,6 +53,7 @@ def needs_model_hand(subject: Subject, side: int) -> bool:
         return True
     items = (subject.label_map == Region.LOWER) & ~subject.dress_skirt
     items &= ~select_body_width(shape, MAX_BOTTOM_EASE * shape.torso_length)
+    items |= subject.label_map == Region.BAG
     return bool((items & figure.select_hand(side, GRIP_RADIUS)).sum() > MIN_HELD_AREA * shape.torso_length**2)
 
 

@@ -5,6 +5,7 @@ from dataclasses import dataclass
 import numpy as np
 
 from vision.arrays import FloatArray
+from vision.avatar.bags import select_bags
 from vision.avatar.cloth_outline import (
     EASE_WINDOW,
     OVERLAP,
@@ -76,6 +77,7 @@ def build_kept_bottom(subject: Subject, lower: np.ndarray, behind_arms: np.ndarr
     is_covered = occluders | (label_map == Region.UPPER)
     # Behind a hand, a slanted hem divides the cloth from the thigh.
     is_leg_nearer = compute_inner_distance(~legs) < compute_inner_distance(~cloth)
+    is_leg_nearer &= ~select_bags(subject)
     cloth_rows = select_rows(min(top_y, shape.crotch[1]), hem_y)
     hidden_cloth = is_covered & (outline | lower & ~items & select_body_width(shape)) & cloth_rows & ~is_leg_nearer
     hidden_cloth |= (pelvis | dilate_mask(cloth, 1)) & silhouette

@@ -3,6 +3,7 @@
 import numpy as np
 from scipy.ndimage import find_objects, label
 
+from vision.avatar.bags import select_kept_bags
 from vision.avatar.bare_regions import is_chest_bare, is_pelvis_bare
 from vision.avatar.cloth_outline import OVERLAP, find_row_range, select_body_width, select_rows
 from vision.avatar.extraction import extract_part
@@ -47,7 +48,7 @@ def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
     inner_head = is_head & (
         erode_mask(figure.silhouette, HAIR_INSET_PIXELS) | dilate_mask(~is_head & figure.silhouette, 2)
     )
-    whole = np.isin(label_map, (Region.SKIN, Region.UPPER, Region.LOWER)) & ~legs | inner_head
+    whole = np.isin(label_map, (Region.SKIN, Region.UPPER, Region.LOWER, Region.BAG)) & ~legs | inner_head
     whole &= ~subject.measurement.feet[0].mask & ~subject.measurement.feet[1].mask
 
     trunk = select_body_width(shape) & select_rows(shape.armpits[0, 1], shape.hip_centre[1])
@@ -55,7 +56,7 @@ def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
     if subject.is_one_piece:
         is_top |= select_rows(bottom=shape.hip_centre[1])
     belt_patches = _select_belt_patches(subject, arms)
-    is_top &= ~belt_patches
+    is_top &= ~belt_patches & (label_map != Region.BAG)
     top = keep_seeded_components(whole & is_top | arms, trunk | is_head) & ~arms
     # A thin strip beside a sleeve is its edge, and must not count as a jacket's front.
     strips = top & ~dilate_mask(erode_mask(top, STRIP_RADIUS_PIXELS), STRIP_RADIUS_PIXELS + OVERLAP) & below_waist
@@ -67,6 +68,7 @@ def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
     # The top continues behind a sleeve that rests on it.
     top |= arms & below_waist & (label_map == Region.UPPER) & np.logical_or.accumulate(top[::-1])[::-1]
     front = top & (label_map == Region.UPPER) & select_body_width(shape)
+    arms |= select_kept_bags(subject)
     layer = extract_part(subject.person, top | arms)
     # The skirt of a dress goes behind the new bottom, and must leave no fringe on the arms.
     arm_layer = extract_part(subject.person, top & ~below_waist | arms) if subject.is_one_piece else layer
