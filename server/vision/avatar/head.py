@@ -19,7 +19,6 @@ from vision.avatar.head_mask import (
 )
 from vision.avatar.landmarks import Joint
 from vision.avatar.long_hair import compute_back_share, compute_shoulder_heights, is_throat_covered
-from vision.avatar.neck_labels import DETAIL_SIGMA, MAX_SKIN_DETAIL
 from vision.avatar.regions import Region
 from vision.avatar.skin_samples import compute_skin_distance
 from vision.avatar.subject import Subject
@@ -45,6 +44,9 @@ NECK_CLEARANCE = 1.2
 NECK_OUTLINE_REACH = 1.35
 HAIR_CLEARANCE_PIXELS = 8
 NECK_OUTLINE_WIDTH_PIXELS = 7
+DETAIL_SIGMA_PIXELS = 2.0
+# Median detail in CIELAB lightness, above which skin colour is fair hair.
+MAX_SKIN_DETAIL = 3.0
 MIN_ISLAND_ALPHA = 0.15
 MIN_WRIST_VISIBILITY = 0.8
 # On the scale of `compute_skin_distance`.
@@ -122,7 +124,7 @@ def _select_bare_shoulders(subject: Subject, nape: np.ndarray) -> np.ndarray:
     neck, lightness = subject.measurement.neck, subject.figure.lab_image[..., 0]
     is_beside_neck = np.abs(np.arange(CANVAS.right) - neck.centre[0]) > NECK_CLEARANCE * neck.radius
     shoulders = nape & is_beside_neck & (compute_shoulder_heights(subject, CANVAS) < MAX_SHOULDER_HEIGHT)
-    detail = np.abs(lightness - blur_image(lightness, DETAIL_SIGMA))[shoulders]
+    detail = np.abs(lightness - blur_image(lightness, DETAIL_SIGMA_PIXELS))[shoulders]
     return shoulders & (np.median(np.append(detail, 0)) < MAX_SKIN_DETAIL)
 
 

@@ -4,12 +4,12 @@ import numpy as np
 
 from vision.arrays import FloatArray, Mask
 from vision.avatar.figure import Figure
-from vision.avatar.landmarks import LEG_JOINTS, Joint
+from vision.avatar.landmarks import LEG_JOINTS
 from vision.avatar.parser_network import ParserClass
 from vision.avatar.regions import Region
 from vision.avatar.torso_outline import WAIST_LEVEL
 from vision.body.shape import SIDES
-from vision.raster import blur_image, smoothstep
+from vision.raster import blur_image
 
 TRUNK_RADIUS = 0.22
 LEG_RADIUS = 0.06
@@ -25,15 +25,6 @@ MIN_BARE_SHARE = 0.4
 MIN_ONE_PIECE_SHARE = 0.2
 # A top that covers less of the thighs is a jacket or a long shirt over the bottom.
 MIN_CLOSED_COAT_SHARE = 0.45
-# The parser has seen few beards, so colour decides between hair and skin this far below the jaw.
-BEARD_LENGTH = 0.1
-BEARD_SHARE = 0.15
-# Skin beside hair, this many face widths from the neck's axis and above this level, may be fair or brown hair.
-LOCK_OFFSETS = (0.4, 0.55)
-LOCK_END_LEVEL = -0.12
-LOCK_SHARE = 0.6
-LOCK_SIGMA_PIXELS = 8.0
-NEARBY_HAIR_RANGE = (0.1, 0.35)
 SKIRT_SIGMA_PIXELS = 4.0
 
 
@@ -58,9 +49,7 @@ def compute_priors(figure: Figure, classes: FloatArray, wears_one_piece: bool = 
     }
     total = sum(priors.values()) + np.finfo(np.float32).tiny
     priors = {region: prior / total for region, prior in priors.items()}
-    _transfer_prior(priors, Region.SKIN, Region.HAIR, BEARD_SHARE * _select_beard_zone(figure))
     off_arms = ~_select_arms(figure)
-    _transfer_prior(priors, Region.SKIN, Region.HAIR, _compute_lock_share(figure, priors[Region.HAIR]) * off_arms)
     if wears_one_piece:
         _transfer_prior(priors, Region.UPPER, Region.LOWER, off_arms & (figure.levels > WAIST_LEVEL))
     trunk = figure.select_spine(TRUNK_RADIUS) & off_arms
@@ -81,20 +70,6 @@ def select_dress_skirt(classes: FloatArray, label_map: np.ndarray) -> np.ndarray
     )
     lower = label_map == Region.LOWER
     return lower & (blur_image(advantage * lower, SKIRT_SIGMA_PIXELS) > 0)
-
-
-def _select_beard_zone(figure: Figure) -> np.ndarray:
-    return np.roll(figure.face, round(BEARD_LENGTH * figure.landmarks.torso_length), axis=0) & ~figure.face
-
-
-def _compute_lock_share(figure: Figure, hair_prior: Mask) -> Mask:
-    landmarks = figure.landmarks
-    ears, shoulders = landmarks.get_centre(Joint.EAR), landmarks.get_centre(Joint.SHOULDER)
-    offsets = np.abs(np.arange(hair_prior.shape[1]) - (ears[0] + shoulders[0]) / 2) / landmarks.face_width
-    mouth_level = float(figure.convert_to_level(landmarks.get_centre(Joint.MOUTH)[1]))
-    zone = figure.select_levels(mouth_level, LOCK_END_LEVEL) & ~figure.face
-    nearby_hair = smoothstep(*NEARBY_HAIR_RANGE, blur_image(hair_prior * figure.silhouette, LOCK_SIGMA_PIXELS))
-    return LOCK_SHARE * zone * smoothstep(*LOCK_OFFSETS, offsets) * nearby_hair
 
 
 def _select_arms(figure: Figure) -> np.ndarray:

@@ -9,7 +9,7 @@ from vision.avatar.drawing import draw_stroke
 from vision.avatar.head import build_head
 from vision.avatar.head_mask import select_backdrop_patches, select_head
 from vision.avatar.landmarks import Joint
-from vision.avatar.neck_labels import select_collar_shadows, select_fair_locks
+from vision.avatar.neck_labels import select_collar_shadows
 from vision.avatar.regions import Region
 from vision.layer import CANVAS
 from vision.raster import dilate_mask, erode_mask
@@ -79,19 +79,6 @@ def test_round_beard_on_the_collar_is_not_cloth(subject):
     subject = set_label(set_label(subject, dilate_mask(beard, 4), Region.UPPER), beard, Region.HAIR)
 
     assert select_collar_shadows(subject, CANVAS)[beard].mean() < 0.05
-
-
-@pytest.mark.parametrize(
-    ("strand_colour", "expected"), [((120, 90, 50), True), ((200, 160, 120), False)], ids=["hair", "skin"]
-)
-def test_skin_colour_beside_the_neck_is_hair_if_it_has_strands(subject, strand_colour, expected):
-    neck = subject.measurement.neck
-    centre = neck.centre + np.array([neck.radius + 9, -10])
-    patch = draw_stroke(centre, 8, CANVAS.shape)
-    painted = paint_subject(subject, dilate_mask(patch, 12), (200, 160, 120))
-    painted = paint_subject(painted, patch & (np.arange(CANVAS.right) % 4 < 2), strand_colour)
-
-    assert get_pixel(select_fair_locks(set_label(painted, patch, Region.SKIN), CANVAS), centre) == expected
 
 
 def test_shadow_of_the_jaw_that_was_parsed_as_hair_stays_on_the_neck(subject):
