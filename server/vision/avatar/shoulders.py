@@ -7,13 +7,15 @@ from vision.avatar.landmarks import Joint, Landmarks
 from vision.avatar.neck import Neck
 from vision.avatar.regions import Region
 from vision.body.shape import OUTWARD_SIGNS, SIDES, Limb
-from vision.geometry import compute_angle, rotate_vectors
+from vision.geometry import compute_angle, compute_distance, rotate_vectors
 from vision.raster import sample_image
 
 # Lengths are in torso lengths.
 CLOTH_THICKNESS = 0.016
 MAX_RAY_LENGTH = 0.3
 MAX_JOINT_SHIFT = 0.045
+# Between the landmarks. A turned body shows less, but garments are photographed from the front.
+MIN_SHOULDER_SPAN = 0.6
 NECK_BASE_FLARE = 0.018
 MAX_SHRUG = 0.045
 # A garment is photographed with level shoulders, and looks deformed on ones that differ by more than this.
@@ -49,6 +51,8 @@ def locate_shoulder_joint(label_map: np.ndarray, landmarks: Landmarks, side: int
     normal_matrix = directions[is_seen].T @ directions[is_seen] + LANDMARK_WEIGHT * np.eye(2)
     shift = np.linalg.solve(normal_matrix, directions[is_seen].T @ (distances[is_seen] - radius))
     outward_shift = np.clip(shift[0] * OUTWARD_SIGNS[side] / torso_length, -MAX_JOINT_SHIFT, MAX_JOINT_SHIFT / 4)
+    span = compute_distance(*landmarks.get_pair(Joint.SHOULDER)) / torso_length
+    outward_shift += max(MIN_SHOULDER_SPAN - span, 0) / 2
     downward_shift = np.clip(shift[1] / torso_length, -MAX_JOINT_SHIFT / 4, MAX_JOINT_SHIFT)
     downward_shift += _measure_excess_height(landmarks, side)
     return landmark + np.array([outward_shift * OUTWARD_SIGNS[side], downward_shift]) * torso_length

@@ -79,6 +79,16 @@ def test_strongly_tilted_shoulder_is_lowered(subject):
     assert landmarks.get_pair(Joint.SHOULDER)[0, 1] - joint[1] < 15
 
 
+def test_shoulders_of_a_turned_body_are_widened(subject):
+    landmarks, backdrop = subject.figure.landmarks, np.full_like(subject.label_map, Region.HAIR)
+    points = landmarks.points.copy()
+    points[list(Joint.SHOULDER.value), 0] = landmarks.chin[0] + np.array([-0.2, 0.2]) * landmarks.torso_length
+
+    left, right = (locate_shoulder_joint(backdrop, replace(landmarks, points=points), side, 24) for side in (0, 1))
+
+    assert (right[0] - left[0]) / landmarks.torso_length == pytest.approx(0.6, abs=0.02)
+
+
 def test_neck_that_leans_out_over_the_collar_is_not_cut(subject):
     bodice = warp_bodice(load_garment("tshirt_white", "top").bodice, subject.measurement.shape, ease=0.01)
     skin = Layer.from_colour(np.full(3, 0.7), np.ones(CANVAS.shape), CANVAS)
