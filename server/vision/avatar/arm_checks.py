@@ -4,11 +4,12 @@ import numpy as np
 
 from vision.arrays import Points, RgbImage
 from vision.avatar.arm_marks import measure_hue_shifts
-from vision.avatar.arm_proportions import is_forearm_plausible
+from vision.avatar.arm_proportions import has_bare_arms, is_forearm_plausible
 from vision.avatar.cloth_outline import select_rows
 from vision.avatar.drawing import draw_fingers, draw_stroke
 from vision.avatar.figure import LIGHTNESS_OFFSET
 from vision.avatar.landmarks import KNUCKLE_INDICES, PALM_CHAIN, THUMB_JOINT_INDEX, Joint
+from vision.avatar.skin_tone import LUMINANCE_WEIGHTS, convert_to_log
 from vision.avatar.subject import Subject
 from vision.body.shape import OUTWARD_SIGNS, BodyShape
 from vision.geometry import compute_angle, compute_distance, interpolate_points
@@ -59,6 +60,8 @@ MAX_DISCOLOURED_SHARE = 0.03
 MIN_FINGER_RADIUS_PIXELS = 2.5
 # Of the hand's area. The fingertips of a whole hand make up less than 0.01.
 MAX_SLIVER_SHARE = 0.0115
+# In log luminance, from the 10th to the 90th percentile of the hand's pixels.
+MAX_EVEN_LIGHT_RANGE = 0.46
 
 
 def is_arm_intact(subject: Subject, side: int) -> bool:
@@ -71,6 +74,11 @@ def is_arm_intact(subject: Subject, side: int) -> bool:
         and not _is_hand_discoloured(subject, side)
         and not _is_hand_frayed(subject, side)
     )
+
+
+def shows_arm_tone(subject: Subject, side: int) -> bool:
+    """Return whether the arm is bare and intact, so that a generated substitute should have its colour."""
+    return has_bare_arms(subject.measurement) and is_arm_intact(subject, side)
 
 
 def is_arm_hanging(shape: BodyShape, side: int) -> bool:
@@ -101,6 +109,13 @@ def is_hand_intact(subject: Subject, side: int) -> bool:
         and _measure_reach(hand) > MIN_FINGER_REACH * torso_length
         and _does_skin_match_hand(subject.measurement.skin.arms[side], hand, torso_length)
     )
+
+
+def is_hand_evenly_lit(subject: Subject, side: int) -> bool:
+    """Deep shadows on a hand are curled fingers, hard light, or clothes that show between the fingers."""
+    photo, skin, hand = _crop_hanging_arm(subject, side)
+    luminance = convert_to_log(photo[hand & erode_mask(skin, RIM_WIDTH_PIXELS - 1)] / 255) @ LUMINANCE_WEIGHTS
+    return bool(np.ptp(np.percentile(luminance, [10, 90])) < MAX_EVEN_LIGHT_RANGE)
 
 
 def _has_sunlit_patches(subject: Subject, side: int) -> bool:

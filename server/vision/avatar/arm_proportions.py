@@ -35,7 +35,7 @@ def create_average_arm(measurement: Measurement, side: int) -> Limb:
     # The body hides part of an arm that is bent behind it, so the thicker one counts.
     girth = max(np.median(arm.radii / ARM_TEMPLATE.radii) for arm in shape.arms)
     template_radius = np.interp(BICEPS_POSITION, LIMB_POSITIONS, ARM_TEMPLATE.radii)
-    limits = BARE_GIRTH_RANGE if _has_bare_arms(measurement) else COVERED_GIRTH_RANGE
+    limits = BARE_GIRTH_RANGE if has_bare_arms(measurement) else COVERED_GIRTH_RANGE
     girth = np.clip(girth, *np.multiply(limits, _estimate_radius(shape) / template_radius))
     arm = shape.arms[side]
     scales = np.interp(LIMB_POSITIONS, [0, BICEPS_POSITION], [arm.radii[0] / ARM_TEMPLATE.radii[0], girth])
@@ -48,7 +48,7 @@ def create_average_arm(measurement: Measurement, side: int) -> Limb:
 
 def correct_covered_arms(measurement: Measurement) -> Measurement:
     """Give arms under long sleeves, whose ease is unknown, the girth that goes with the trunk."""
-    if _has_bare_arms(measurement):
+    if has_bare_arms(measurement):
         return measurement
     shape, arms = measurement.shape, []
     for arm in shape.arms:
@@ -62,7 +62,7 @@ def is_forearm_plausible(shape: BodyShape, side: int) -> bool:
     return bool(shape.arms[side].compute_radii(FOREARM_POSITION) < MAX_FOREARM_GIRTH * _estimate_radius(shape))
 
 
-def _has_bare_arms(measurement: Measurement) -> bool:
+def has_bare_arms(measurement: Measurement) -> bool:
     return bool(
         max(skin.sum() for skin in measurement.skin.arms) > MIN_BARE_ARM_AREA * measurement.shape.torso_length**2
     )

@@ -6,13 +6,13 @@ from typing import TypeVar
 import cv2
 import numpy as np
 
-from vision.avatar.arm_checks import is_arm_intact, is_elbow_behind_torso
+from vision.avatar.arm_checks import is_arm_intact, is_elbow_behind_torso, is_hand_evenly_lit
 from vision.avatar.arm_proportions import correct_covered_arms, create_average_arm
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
 from vision.body.arm_motion import ArmMotion
 from vision.body.pose_presets import HangingArm, PosedArm
-from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, BodyShape, Limb
+from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, Limb
 from vision.geometry import compute_angle
 from vision.layer import CANVAS, Layer
 from vision.raster import dilate_mask, sample_image, smoothstep
@@ -46,10 +46,10 @@ def select_arm_source(subject: Subject, side: int) -> ArmSource:
     """Prefer the arm itself, then the mirror image of the other arm, then an arm of the limb model."""
     is_intact = [is_arm_intact(subject, each) for each in SIDES]
     average_arm = create_average_arm(subject.measurement, side)
+    if not all(is_intact):
+        is_intact = [is_intact[each] and _can_be_mirrored(subject, each) for each in SIDES]
     subject = _remove_stray_hair(replace(subject, measurement=correct_covered_arms(subject.measurement)))
     shape = subject.measurement.shape
-    if not all(is_intact):
-        is_intact = [is_intact[each] and _is_near_rest(shape, each) for each in SIDES]
     if is_intact[side]:
         if is_elbow_behind_torso(shape, side):
             subject = _move_to_rest(subject, side, shape.arms[side], side)
@@ -67,10 +67,12 @@ def select_arm_source(subject: Subject, side: int) -> ArmSource:
     return ArmSource(_move_to_rest(sleeves_only, sleeve_side, average_arm, side), has_hand=False)
 
 
-def _is_near_rest(shape: BodyShape, side: int) -> bool:
-    shoulder, elbow, wrist = shape.arms[side].joints
+def _can_be_mirrored(subject: Subject, side: int) -> bool:
+    """The mirror image repeats every flaw, so the arm has to be near its rest pose and its hand in even light."""
+    shoulder, elbow, wrist = subject.measurement.shape.arms[side].joints
     arm_angle, forearm_angle = (OUTWARD_SIGNS[side] * compute_angle(wrist - joint) for joint in (shoulder, elbow))
-    return arm_angle <= MAX_UNPAIRED_ANGLE and forearm_angle >= MIN_UNPAIRED_FOREARM_ANGLE
+    is_near_rest = arm_angle <= MAX_UNPAIRED_ANGLE and forearm_angle >= MIN_UNPAIRED_FOREARM_ANGLE
+    return is_near_rest and is_hand_evenly_lit(subject, side)
 
 
 def _widen_wrist(subject: Subject, side: int, average_arm: Limb) -> Subject:

@@ -84,7 +84,10 @@ def build_arm_parts(source: ArmSource, tone: SkinTone, side: int, bare_torso: La
     )
 
 
-def extract_photographed_arm(subject: Subject, side: int, parts: ArmParts, clothed_torso: Layer) -> PhotographedArm:
+def extract_photographed_arm(
+    subject: Subject, side: int, source: ArmSource, parts: ArmParts, clothed_torso: Layer
+) -> PhotographedArm:
+    """`parts` were built from `source`."""
     figure, measurement, shape = subject.figure, subject.measurement, subject.measurement.shape
     arm = measurement.skin.arms[side] | measurement.sleeves[side]
     # A watch or a cuff may belong to neither mask.
@@ -93,7 +96,7 @@ def extract_photographed_arm(subject: Subject, side: int, parts: ArmParts, cloth
     shadow_on_top = dilate_mask(arm, ARM_SHADOW_REACH + OVERLAP) & (subject.label_map == Region.UPPER)
     shadow_on_top &= select_rows(bottom=shape.waist_y)
     is_behind_torso = is_elbow_behind_torso(shape, side)
-    if is_arm_intact(subject, side) and not is_behind_torso:
+    if source.has_hand and is_arm_intact(subject, side) and not is_behind_torso:
         return PhotographedArm(
             composite_layers([extract_part(subject.person, shadow_on_top), parts.original]), depends_on_lower=False
         )

@@ -2,6 +2,7 @@
 
 from dataclasses import replace
 
+from vision.avatar.arm_checks import shows_arm_tone
 from vision.avatar.arm_substitution import select_arm_source
 from vision.avatar.arms import build_arm_parts, extract_photographed_arm
 from vision.avatar.bags import complete_legs
@@ -36,8 +37,8 @@ def assemble_body(subject: Subject) -> Body:
     legs = [build_limb_surface(Surface.LEG, shape.legs[side], side, shape.torso_length) for side in SIDES]
     skin_masks = [skin.torso, *skin.arms, *skin.legs]
     arm_sources = [select_arm_source(subject, side) for side in SIDES]
-    keeps_arms = any(source.has_hand for source in arm_sources)
-    tone = measure_skin_tone(person, select_cheeks(subject.figure), [torso, *arms, *legs], skin_masks, keeps_arms)
+    matches_arms = any(source.has_hand or shows_arm_tone(subject, side) for side, source in enumerate(arm_sources))
+    tone = measure_skin_tone(person, select_cheeks(subject.figure), [torso, *arms, *legs], skin_masks, matches_arms)
     head = build_head(subject)
     bare_torso = build_torso(subject, torso, tone, head.front)
     clothes = repair_hands(build_original_clothes(subject, bare_torso.layer), subject, tone)
@@ -58,7 +59,7 @@ def assemble_body(subject: Subject) -> Body:
         torso=bare_torso,
         arms=arm_parts,
         photographed_arms=tuple(
-            extract_photographed_arm(subject, side, arm_parts[side], clothes.upper) for side in SIDES
+            extract_photographed_arm(subject, side, arm_sources[side], arm_parts[side], clothes.upper) for side in SIDES
         ),
         legs=bare_legs,
         feet=tuple(build_photographed_foot(subject, side) for side in SIDES),

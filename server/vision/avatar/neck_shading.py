@@ -23,6 +23,8 @@ MAX_CAST = 0.1
 # A pixel that differs from the photo by this much, in log colour, is synthesised.
 MIN_SYNTHESIS_ERROR = 0.02
 SYNTHESIS_SIGMA = 4.0
+# Of the reddening of skin in shade. A deep shadow with all of it looks sunburnt.
+SHADOW_REDDENING = 0.4
 # The cheeks are redder than the neck.
 CAST_SHARE = 0.6
 
@@ -42,7 +44,7 @@ def match_neck_to_head(subject: Subject, torso: Layer, head: Layer, tone: SkinTo
     depth = np.clip(errors @ LUMINANCE_WEIGHTS, 0, MAX_SHADOW_DEPTH) * is_shadow
     is_head = head.crop_to(torso.box).alpha > 0.5
     shadow = _spread_shadow(depth, is_head & (face_distance <= JAW_REACH), (torso.alpha > 0.5) & ~is_head)
-    log_colour -= shadow[..., None] * tone.shading_response
+    log_colour -= shadow[..., None] * (1 + SHADOW_REDDENING * (tone.shading_response - 1))
     return Layer.from_colour(convert_from_log(log_colour), torso.alpha, torso.box)
 
 

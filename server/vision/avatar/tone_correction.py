@@ -14,6 +14,10 @@ REDNESS_TOLERANCE = 0.025
 PALLOR_LUMINANCES = (-0.8, -0.5, -0.25)
 PALE_REDNESSES = (0.34, 0.28, 0.16)
 PALE_YELLOWNESSES = (0.2, 0.19, 0.13)
+PALLOR_CORRECTION = 0.4
+# In log luminance: per unit of missing log(red / green), and at most.
+SHADE_PER_PALLOR = 2.0
+MAX_SHADE = 0.16
 # Relative to the measured saturation, so that the skin of a monochrome photo stays monochrome.
 MAX_SATURATION_GAIN = 0.4
 # The highest log(red / blue) of a limb at these log luminances, and the share of the excess that is removed.
@@ -26,6 +30,13 @@ DESATURATION = 0.65
 def correct_chroma(log_colour: FloatArray) -> FloatArray:
     """The result has the luminance of `log_colour`."""
     return _limit_saturation(_correct_pallor(_correct_hue(log_colour)))
+
+
+def estimate_shade(log_colour: FloatArray) -> float:
+    """Return the log luminance that shade took from skin of this colour. Pigment would also have saturated it."""
+    red, green, blue = log_colour
+    deficit = np.interp(log_colour @ LUMINANCE_WEIGHTS, PALLOR_LUMINANCES, PALE_REDNESSES) - (red - green)
+    return float(np.clip(SHADE_PER_PALLOR * deficit, 0, min(MAX_SHADE, abs(red - blue))))
 
 
 def _correct_hue(log_colour: FloatArray) -> FloatArray:
@@ -45,7 +56,7 @@ def _correct_pallor(log_colour: FloatArray) -> FloatArray:
         for values in (PALE_REDNESSES, PALE_YELLOWNESSES)
     )
     deficits = np.array([pale_redness - (red - green), 0, pale_yellowness - (green - blue)])
-    shift = np.clip(deficits * 2 / 3, 0, MAX_SATURATION_GAIN * max(red - blue, 0)) * (1, 0, -1)
+    shift = np.clip(PALLOR_CORRECTION * deficits, 0, MAX_SATURATION_GAIN * max(red - blue, 0)) * (1, 0, -1)
     return log_colour + shift - shift @ LUMINANCE_WEIGHTS
 
 

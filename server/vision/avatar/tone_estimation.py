@@ -12,7 +12,7 @@ from vision.avatar.skin_tone import (
     LUMINANCE_WEIGHTS,
     SkinTone,
 )
-from vision.avatar.tone_correction import correct_chroma
+from vision.avatar.tone_correction import correct_chroma, estimate_shade
 from vision.body.limb_model import Surface
 from vision.layer import Layer
 
@@ -58,6 +58,8 @@ MAX_ARM_GAIN = 0.26
 MIN_ARM_SATURATION_SHARE = 0.5
 MIN_ARM_SAMPLE_COUNT = 3000
 MAX_SHADE_CORRECTION = 0.5
+# Pale skin that is taken out of shade stays below this percentile of the face's luminance.
+MAX_UNSHADED_PERCENTILE = 80
 # Limbs that are lighter than this percentile of the face look like another person's, and lose this share of the excess.
 FACE_TONE_PERCENTILE = 25
 EXCESS_LIGHT_CORRECTION = 0.5
@@ -72,11 +74,11 @@ def measure_skin_tone(
     face_skin: np.ndarray,
     surfaces: Sequence[SkinSurface],
     skin_masks: Sequence[np.ndarray],
-    keeps_arms: bool = True,
+    matches_arms: bool = True,
 ) -> SkinTone:
     """Legs have the floor's colour cast, so a leg among `surfaces` only reveals that the other skin is in shade.
 
-    `keeps_arms` is false if the limb model replaces both arms, whose shade and grain the tone then need not match.
+    `matches_arms` is false if neither arm is usable. The tone then need not match their shade and grain.
     """
     face = sample_face(person, face_skin)
     groups = [
@@ -91,7 +93,7 @@ def measure_skin_tone(
     luminance = samples.log_colours @ LUMINANCE_WEIGHTS
     response = _fit_response(samples)
     side_light = (luminance - luminance.mean() - samples.shading) @ samples.facing / (np.sum(samples.facing**2) + 1)
-    min_luminance = _compute_min_luminance(face, necks, legs, sum(arm.size for arm in arms) * keeps_arms)
+    min_luminance = _compute_min_luminance(face, necks, legs, sum(arm.size for arm in arms) * matches_arms)
     min_luminance = max(min_luminance, _compute_arm_limit(face, [pixels for _, pixels in groups]))
     contrast = _fit_contrast(samples, _estimate_contrast(max(float(np.median(luminance)), min_luminance), face))
 
@@ -99,12 +101,15 @@ def measure_skin_tone(
     excess = median @ LUMINANCE_WEIGHTS - face.compute_luminance(FACE_TONE_PERCENTILE)
     median -= EXCESS_LIGHT_CORRECTION * max(float(excess), 0) * response
     median += np.clip(min_luminance - median @ LUMINANCE_WEIGHTS, 0, MAX_SHADE_CORRECTION) * response
+    if not matches_arms:
+        headroom = face.compute_luminance(MAX_UNSHADED_PERCENTILE) - median @ LUMINANCE_WEIGHTS
+        median += np.clip(headroom, 0, estimate_shade(median)) * response
     return SkinTone(
         correct_chroma(median),
         response,
         float(np.clip(side_light, -MAX_SIDE_LIGHT, MAX_SIDE_LIGHT)),
         contrast,
-        _measure_grain(samples) if keeps_arms else AVERAGE_GRAIN,
+        _measure_grain(samples) if matches_arms else AVERAGE_GRAIN,
         float(np.percentile(face.log_colours[:, 0], HIGHLIGHT_PERCENTILE)),
     )
 

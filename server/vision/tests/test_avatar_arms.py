@@ -4,7 +4,6 @@ import numpy as np
 import pytest
 
 from vision.avatar.arm_checks import is_arm_intact
-from vision.avatar.arm_shadows import relabel_arm_shadows
 from vision.avatar.arm_substitution import select_arm_source
 from vision.avatar.assembly import assemble_body
 from vision.avatar.cloth_outline import select_rows
@@ -71,6 +70,17 @@ def test_substitute_arm_has_the_pixels_of_the_other_arm(subject):
     assert actual == pytest.approx((120, 70, 50), abs=2)
 
 
+@pytest.mark.parametrize(("shade", "expected"), [(1.0, True), (0.55, False)], ids=["even light", "deep shadow"])
+def test_only_an_evenly_lit_hand_is_mirrored(subject, monkeypatch, shade, expected):
+    monkeypatch.setattr("vision.avatar.arm_substitution.is_arm_intact", lambda _, side: side == 0)
+    wrist = subject.measurement.shape.arms[0].joints[2]
+    fingers = subject.measurement.skin.arms[0] & select_rows(wrist[1] + 35)
+
+    painted = paint_subject(subject, fingers, shade * get_pixel(subject.photo, wrist))
+
+    assert select_arm_source(painted, 1).has_hand == expected
+
+
 def test_arm_under_no_new_garment_keeps_the_pose_of_the_photo(subject):
     forearm = subject.measurement.shape.arms[1].compute_centres(0.9)
     posed = pose_body(assemble_body(fold_right_arm(subject)), Pose.STANDING, seed=0)
@@ -85,20 +95,6 @@ def test_red_cloth_that_was_parsed_as_skin_is_not_part_of_the_arm(subject):
     painted = paint_subject(subject, draw_stroke(centre, 7, CANVAS.shape), (110, 5, 20))
 
     assert not get_pixel(divide_skin(painted.figure, painted.label_map).arms[0], centre)
-
-
-def test_shadow_of_a_hand_on_khaki_trousers_is_relabelled(subject):
-    hand = subject.measurement.skin.arms[0]
-    below_wrist = select_rows(subject.measurement.shape.arms[0].joints[2, 1])
-    trousers, shadow = (dilate_mask(hand, radius) & ~hand & below_wrist for radius in (40, 6))
-    painted = paint_subject(paint_subject(subject, trousers, (180, 165, 120)), shadow, (90, 82, 58))
-    label_map = subject.label_map.copy()
-    label_map[trousers], label_map[shadow] = Region.LOWER, Region.SKIN
-
-    actual = relabel_arm_shadows(painted.figure, label_map)
-
-    assert (actual[shadow] == Region.LOWER).mean() > 0.9
-    assert (actual[hand & below_wrist] == Region.SKIN).mean() > 0.95
 
 
 def test_sunlit_arm_is_like_a_face_in_blue_shade(subject):

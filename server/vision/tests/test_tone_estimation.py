@@ -4,7 +4,7 @@ import pytest
 from vision.avatar.skin_relief import draw_relief
 from vision.avatar.skin_surfaces import build_limb_surface, build_torso_surface
 from vision.avatar.skin_tone import LUMINANCE_WEIGHTS, convert_to_log
-from vision.avatar.tone_correction import correct_chroma
+from vision.avatar.tone_correction import correct_chroma, estimate_shade
 from vision.avatar.tone_estimation import measure_skin_tone
 from vision.body.limb_model import Surface, sample_texture
 from vision.layer import CANVAS
@@ -58,7 +58,7 @@ def test_shaded_arm_that_is_replaced_does_not_darken_the_tone():
     surface = build_limb_surface(Surface.ARM, shape.arms[0], 0, shape.torso_length)
     person = paint_subject(subject, arm, FAIR_SHADED).person
 
-    tone = measure_skin_tone(person, subject.figure.face, [surface], [arm], keeps_arms=False)
+    tone = measure_skin_tone(person, subject.figure.face, [surface], [arm], matches_arms=False)
 
     assert tone.log_colour @ LUMINANCE_WEIGHTS == pytest.approx(compute_luminance(FAIR_LIT), abs=0.08)
 
@@ -88,6 +88,11 @@ def test_tone_of_a_face_in_blue_shade_gains_saturation():
     actual = correct_chroma(convert_to_log(np.array([140, 120, 118]) / 255))
 
     assert np.ptp(actual) > 0.27  # 0.16 in the photo
+
+
+@pytest.mark.parametrize(("colour", "expected"), [((140, 120, 112), True), (DARK, False)], ids=["pale", "pigmented"])
+def test_dark_skin_is_in_shade_only_if_it_is_pale(colour, expected):
+    assert (estimate_shade(convert_to_log(np.array(colour) / 255)) > 0) == expected
 
 
 def test_chest_is_paler_than_the_shoulders():
