@@ -23,10 +23,9 @@ TONGUE_HEIGHT = 0.12
 SKIRT_CLEARANCE = 0.14
 CUFF_HEIGHT = 0.05
 CUFF_WIDTH_RANGE = (0.09, 0.52)
-# Parsing cannot divide trousers from a shoe that has their colour, to within this sRGB distance, in this share.
-MAX_COLOUR_DISTANCE = 0.12
-MIN_SIMILAR_SHARE = 0.15
-FABRIC_SAMPLE_PIXELS = 8
+# Trousers are tucked into a shoe that meets them this far above its sole and has this share of their width.
+MIN_SHAFT_HEIGHT = 0.32
+MIN_SHAFT_WIDTH_SHARE = 0.95
 # A drawn hem: its distance below the ankle and above the sole, the fabric that is stretched to reach it, and its sag.
 HEM_DROP_RANGE = (0.08, 0.14)
 TOE_CLEARANCE = 0.15
@@ -48,7 +47,7 @@ class _Hem:
 
 
 def fit_kept_hems(body: Body) -> Body:
-    """Redraw trouser hems that may include a part of the old shoes, and centre the ankles under the hems."""
+    """Redraw trouser hems that the old shoes shaped or hid, and centre the ankles under the hems."""
     hems = [hem for side in SIDES if (hem := _find_trouser_hem(body, side))]
     if not hems or _are_legs_crossed(body.shape):
         return replace(body, clothes=replace(body.clothes, lower=_lift_off_floor(body.clothes.lower, body.shape)))
@@ -77,15 +76,26 @@ def _find_trouser_hem(body: Body, side: int) -> _Hem | None:
     hem_y = float(np.median(hem_rows))
     cut_y = round(min(hem_y, ankle_y) - TONGUE_HEIGHT * torso_length)
     edges = _find_cuff_edges(cloth, shape, side, cut_y)
-    if hem_y < ankle_y - MAX_HEM_HEIGHT * torso_length or edges is None:
+    if edges is None:
         return None
-    fabric = cloth.crop_to(Box(int(edges[0]), cut_y - FABRIC_SAMPLE_PIXELS, int(edges[1]), cut_y + 1))
+    is_ankle_bare = _is_ankle_bare(body, side, hem_y)
+    is_tucked = not is_ankle_bare and _is_tucked_into_shoe(body, side, hem_y, edges)
+    if hem_y < ankle_y - MAX_HEM_HEIGHT * torso_length and not is_tucked:
+        return None
     hides_shoe = hem_y > shape.feet[side].outline[:, 1].max() - MIN_HEM_CLEARANCE * torso_length
-    is_merged = _has_colour(body.feet[side], fabric) and not _is_ankle_bare(body, side, hem_y)
     is_striding = np.ptp([leg.joints[2, 1] for leg in shape.legs]) > MAX_ANKLE_STEP * torso_length
-    rests_on_shoe = hem_y > ankle_y - TONGUE_HEIGHT * torso_length and not is_striding
+    rests_on_shoe = hem_y > ankle_y - TONGUE_HEIGHT * torso_length and not is_striding and not is_ankle_bare
     is_uneven = rests_on_shoe and np.ptp(hem_rows) > MAX_HEM_UNEVENNESS * torso_length
-    return _Hem(side, hem_y, cut_y, edges, is_usable=not (hides_shoe or is_merged or is_uneven))
+    return _Hem(side, hem_y, cut_y, edges, is_usable=not (hides_shoe or is_tucked or is_uneven))
+
+
+def _is_tucked_into_shoe(body: Body, side: int, hem_y: float, cuff_edges: FloatArray) -> bool:
+    shape = body.shape
+    if hem_y > shape.feet[side].outline[:, 1].max() - MIN_SHAFT_HEIGHT * shape.torso_length:
+        return False
+    row = round(hem_y + CUFF_HEIGHT * shape.torso_length)
+    shaft_width = body.feet[side].crop_to(Box(0, row, CANVAS.right, row + 1)).alpha.sum()
+    return bool(shaft_width > MIN_SHAFT_WIDTH_SHARE * np.ptp(cuff_edges))
 
 
 def _limit_hem_row(hem: _Hem, shape: BodyShape) -> float:
@@ -129,12 +139,6 @@ def _find_cuff_edges(cloth: Layer, shape: BodyShape, side: int, row: int) -> Flo
     return edges - 0.5 if CUFF_WIDTH_RANGE[0] < np.ptp(edges) / shape.torso_length < CUFF_WIDTH_RANGE[1] else None
 
 
-def _has_colour(shoe: Layer, fabric: Layer) -> bool:
-    fabric_colour = np.median(fabric.colour[fabric.alpha > 0.5], axis=0)
-    distances = np.linalg.norm(shoe.colour[shoe.alpha > 0.5] - fabric_colour, axis=1)
-    return bool((distances < MAX_COLOUR_DISTANCE).sum() >= MIN_SIMILAR_SHARE * len(distances))
-
-
 def _is_ankle_bare(body: Body, side: int, hem_y: float) -> bool:
     centre_x, radius = measure_leg_on_rows(body.shape.legs[side], hem_y)
     box = Box.from_points(np.array([centre_x, hem_y + radius / 2]), float(radius) / 2)
@@ -151,17 +155,21 @@ def _redraw_hem(cloth: Layer, shape: BodyShape, hem: _Hem) -> Layer:
     bounds = Box.from_mask(is_own_side)
     box = replace(box, left=box.left + bounds.left, right=box.left + bounds.right)
     columns, rows = np.arange(box.left, box.right), np.arange(box.top, box.bottom, dtype=float)[:, None]
-    centres, cut_x = measure_leg_on_rows(leg, rows)[0], measure_leg_on_rows(leg, cut_y)[0]
-    offsets = np.clip((columns - centres + cut_x - edges.mean()) / (np.ptp(edges) / 2), -1, 1)
+    centres, (cut_x, cut_radius) = measure_leg_on_rows(leg, rows)[0], measure_leg_on_rows(leg, cut_y)
+    _, shin_radius = measure_leg_on_rows(leg, hem.y - MAX_HEM_HEIGHT * torso_length)
+    # Above a boot, the fabric lies on the calf, and has to narrow towards the ankle.
+    taper = min(float(shin_radius / cut_radius), 1)
+    offsets = np.clip(((columns - centres) / taper + cut_x - edges.mean()) / (np.ptp(edges) / 2), -1, 1)
     heights = hem.y - HEM_SAG * torso_length * offsets**2 - rows
     source_rows = np.minimum(top + (rows - top) * (cut_y - top) / (rows + heights - top), cut_y)
-    source_columns = columns + measure_leg_on_rows(leg, source_rows)[0] - centres
+    scales = np.interp(rows, (top, hem.y), (1, taper))
+    source_columns = measure_leg_on_rows(leg, source_rows)[0] + (columns - centres) / scales
     pixels = sample_image(cloth.pixels, np.dstack([source_columns, source_rows]) - cloth.box.origin)
     seams = np.exp(-np.square(heights - SEAM_HEIGHT * torso_length)) + smoothstep(3, 0, heights)
     pixels[..., :3] *= 1 - SEAM_DARKENING * seams[..., None]
     pixels *= smoothstep(-1, 1, heights)[..., None]
     hem_x = measure_leg_on_rows(leg, hem.y)[0]
-    corners = np.column_stack([edges + hem_x - cut_x, np.full(2, hem.y)])
+    corners = np.column_stack([hem_x + taper * (edges - cut_x), np.full(2, hem.y)])
     break_over_shoe(Layer(pixels, box), corners, hem.side, torso_length)
     np.copyto(result.pixels[box.get_slices(result.box)], pixels, where=is_own_side[:, bounds.left : bounds.right, None])
     return result
