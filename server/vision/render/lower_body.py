@@ -109,9 +109,12 @@ def _find_hem_rows(cover: Layer, shape: BodyShape, side: int) -> tuple[float, fl
 def _end_leg_in_foot(leg: Layer, foot: Layer) -> Layer:
     """Fade `leg` out from the first row on which `foot` hides it, or hides the most of it."""
     visible_widths = (leg.alpha * (1 - foot.crop_to(leg.box).alpha)).sum(axis=1)
-    visible_widths[leg.alpha.max(axis=1) < 0.5] = np.inf
-    end_row = np.argmax(visible_widths <= visible_widths.min() + MAX_SLIVER_PIXELS)
-    return leg.apply_mask(smoothstep(LEG_FADE_PIXELS, 0, np.arange(len(visible_widths))[:, None] - end_row))
+    rows = np.arange(leg.box.top, leg.box.bottom)
+    visible_widths[(leg.alpha.max(axis=1) < 0.5) | (rows < foot.box.top)] = np.inf
+    if np.isinf(visible_widths).all():
+        return leg
+    end_y = rows[np.argmax(visible_widths <= visible_widths.min() + MAX_SLIVER_PIXELS)]
+    return leg.apply_mask(smoothstep(LEG_FADE_PIXELS, 0, rows[:, None] - end_y))
 
 
 def _tuck_under_hem(layer: Layer, cover: Layer, cuff_y: int) -> Layer:

@@ -131,6 +131,21 @@ def test_bare_leg_meets_the_shoe(shoes):
     assert Material.BACKGROUND not in materials[row - 40 : row + 25, column - 6 : column + 6]
 
 
+def test_leg_that_is_torn_above_the_shoe_continues_below_the_tear():
+    body = load_avatar("figure_1").body
+    column, row = body.shape.legs[0].joints[2].astype(int)
+    mask = np.ones(CANVAS.shape, np.float32)
+    mask[row - 100] = np.arange(CANVAS.right) == column
+    torn_leg = replace(
+        body.legs[0], layer=body.legs[0].layer.apply_mask(mask[body.legs[0].layer.box.get_slices(CANVAS)])
+    )
+    body = replace(body, stance=replace(body.stance, legs=(torn_leg, body.legs[1])))
+
+    materials, _ = render_materials(replace(load_avatar("figure_1"), body=body), ("skirt_mini", "bottom"))
+
+    assert materials[row - 50, column] == Material.BARE_SKIN
+
+
 def test_trouser_leg_hides_the_shaft_of_a_boot():
     materials, shape = render_materials(load_avatar("figure_1"), ("leggings_purple", "bottom"), ("boots_tan", "shoes"))
 
