@@ -21,6 +21,9 @@ MAX_HEM_CONTACT_SHARE = 0.3
 # Colours are compared this far inside and outside the outline.
 EDGE_REACH_PIXELS = 3
 MIN_EDGE_CONTRAST = 3.0  # in CIELAB
+# A foot with less of its outline on the backdrop was divided from its neighbour by estimate, and must be nearly convex.
+MIN_BACKDROP_SHARE = 0.9
+MIN_DIVIDED_SOLIDITY = 0.88
 
 
 @dataclass(frozen=True)
@@ -30,6 +33,7 @@ class _FootMeasures:
     opening_width: float
     toe_distance: float  # of the toe landmark outside the outline
     solidity: float
+    backdrop_share: float  # of the outline below the opening
     # Shares of the outline below the opening: that borders on no occluder, and that follows an edge of the photo
     # or the other foot.
     free_share: float
@@ -83,6 +87,8 @@ def is_foot_fragment(
 
 
 def _is_within_ranges(measures: _FootMeasures, ranges: dict[str, tuple[float, float]]) -> bool:
+    if measures.backdrop_share < MIN_BACKDROP_SHARE and measures.solidity < MIN_DIVIDED_SOLIDITY:
+        return False
     return all(low <= getattr(measures, name) <= high for name, (low, high) in ranges.items())
 
 
@@ -105,6 +111,7 @@ def _measure_foot(
         opening_width=float(np.ptp(opening[:, 0])) / torso_length,
         toe_distance=max(-cv2.pointPolygonTest(contour, toe.tolist(), True), 0) / torso_length,
         solidity=cv2.contourArea(contour) / max(cv2.contourArea(cv2.convexHull(contour)), 1),
+        backdrop_share=1 - float(is_on_person.mean()),
         free_share=1 - float(is_occluded.mean()),
         edge_share=float(((contrasts > MIN_EDGE_CONTRAST) | is_on_person & ~is_occluded).mean()),
     )

@@ -1,7 +1,7 @@
 """Divides two feet that stand so close together that the silhouette joins them."""
 
 import numpy as np
-from scipy.ndimage import minimum_filter1d
+from scipy.ndimage import gaussian_filter1d, minimum_filter1d
 
 from vision.arrays import FloatArray
 from vision.avatar.figure import Figure
@@ -16,6 +16,7 @@ MAX_SOLE_STEP = 0.13
 # The seam between two feet avoids pixels within this CIELAB distance of their colour, and keeps near the middle.
 SEAM_COLOUR_SCALE = 12.0
 SEAM_CENTRING = 6.0
+SEAM_SMOOTHING_PIXELS = 6
 # Colours are sampled on this many rows from the bottom.
 SAMPLE_ROW_COUNT = 50
 # Of the floor's lightness. A darker seam is a crease, whose colour the heels share.
@@ -79,4 +80,4 @@ def _find_seam(foot_distances: FloatArray, pair: np.ndarray) -> np.ndarray:
     for row_costs in costs[-2::-1]:
         start = max(columns[-1] - 1, 0)
         columns.append(start + int(row_costs[start : columns[-1] + 2].argmin()))
-    return np.array(columns[::-1])
+    return np.round(gaussian_filter1d(np.array(columns[::-1], float), SEAM_SMOOTHING_PIXELS, mode="nearest"))

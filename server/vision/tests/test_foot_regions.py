@@ -72,6 +72,12 @@ def test_shoes_that_touch_are_intact():
     assert find_left_foot(TROUSER_LEG, TOUCHING_SHOE).opening is not None
 
 
+def test_shoe_with_a_ragged_outline_that_touches_the_other_is_not_intact():
+    notch = ([(295, 922), (345, 935), (345, 950), (295, 955)], Region.BACKGROUND, (235, 235, 235))
+
+    assert find_left_foot(TROUSER_LEG, TOUCHING_SHOE, notch).opening is None
+
+
 def test_shaded_floor_between_two_shoes_is_not_part_of_them():
     floor = ([(368, 925), (384, 925), (384, 965), (368, 965)], Region.SHOES, (180, 180, 180))
     shoe = ([(325, 900), (365, 900), (370, 945), (370, 970), (305, 970), (305, 945)], Region.SHOES, RED)
