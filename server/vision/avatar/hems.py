@@ -3,26 +3,21 @@
 from dataclasses import dataclass
 
 import numpy as np
-from scipy.ndimage import binary_opening, gaussian_filter1d
+from scipy.ndimage import gaussian_filter1d
 
 from vision.arrays import FloatArray
 from vision.avatar.figure import Figure
-from vision.avatar.foot_confidence import MIN_VISIBLE_AREA
 from vision.avatar.landmarks import Joint
 from vision.avatar.regions import Region
 from vision.body.shape import SIDES
 from vision.geometry import compute_angle
 from vision.layer import CANVAS, Box
-from vision.raster import blur_image, dilate_mask, fill_unknown, keep_seeded_components, open_mask
+from vision.raster import blur_image, dilate_mask, fill_unknown
 
 # In torso lengths.
 TOP_HEM_LEVELS = (0.5, 1.5)
 ARM_RADIUS = 0.1
 FOOT_RADIUS = 0.3
-# Two trouser legs that touch are narrower, this far above the ankles.
-MIN_SKIRT_WIDTH = 0.9
-SKIRT_HEM_HEIGHT = 0.05
-MIN_SHOE_RADIUS = 0.05
 # The hem of a raised leg does not run across the columns.
 MAX_SHIN_TILT_RADIANS = np.radians(38)
 # In pixels.
@@ -74,22 +69,6 @@ def relabel_trouser_hems(figure: Figure, label_map: np.ndarray) -> np.ndarray:
         zone = foot & (nearest_sides == side)
         label_map = _relabel_hem(figure, label_map, zone, TROUSER_HEM)
     return label_map
-
-
-def relabel_shoes_under_skirt(figure: Figure, label_map: np.ndarray) -> np.ndarray:
-    """If parsing found no shoes, they are what protrudes from a floor-length skirt at the feet."""
-    landmarks, cloth = figure.landmarks, label_map == Region.LOWER
-    if (label_map == Region.SHOES).sum() > MIN_VISIBLE_AREA * landmarks.torso_length**2:
-        return label_map
-    ankle_y = landmarks.get_centre(Joint.ANKLE)[1]
-    wide_parts = binary_opening(cloth, np.ones((1, round(MIN_SKIRT_WIDTH * landmarks.torso_length))))
-    if not wide_parts[round(ankle_y - SKIRT_HEM_HEIGHT * landmarks.torso_length) :].any():
-        return label_map
-    below_hem = cloth & ~np.logical_or.accumulate(wide_parts[::-1])[::-1] & np.logical_or.accumulate(wide_parts)
-    left, right = (figure.select_stroke(landmarks.get_chain((Joint.ANKLE, Joint.TOE), side)) for side in SIDES)
-    thick_parts = open_mask(below_hem, MIN_SHOE_RADIUS * landmarks.torso_length)
-    shoes = keep_seeded_components(thick_parts, dilate_mask(left | right, MIN_SHOE_RADIUS * landmarks.torso_length))
-    return np.where(below_hem & dilate_mask(shoes, MIXED_COLOUR_REACH), np.uint8(Region.SHOES), label_map)
 
 
 def _relabel_hem(figure: Figure, label_map: np.ndarray, zone: np.ndarray, model: _HemModel) -> np.ndarray:
