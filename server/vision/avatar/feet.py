@@ -16,7 +16,7 @@ from vision.avatar.regions import Region
 from vision.body.shape import OUTWARD_SIGNS, SIDES, Foot
 from vision.garment.outline import find_row_extents
 from vision.layer import Box
-from vision.raster import blur_image, dilate_mask, keep_largest_component, keep_seeded_components, open_mask
+from vision.raster import dilate_mask, keep_largest_component, open_mask
 
 # Lengths are in torso lengths.
 FOOT_REACH = 0.24
@@ -24,26 +24,10 @@ BONE_RADIUS = 0.04
 HEEL_DEPTH = 0.12
 SLIVER_RADIUS_PIXELS = 7
 MIN_FOOT_PIXEL_COUNT = 300
-# The colours of the shoe are sampled up to this height, and those of the hem within this distance of the foot.
-TOE_HEIGHT = 0.15
-HEM_REACH = 0.15
-MIN_HEM_ODDS = 6
-MIN_HEM_CONTRAST = 12  # in CIELAB
-MAX_HEM_COLOURED_SHARE = 0.2  # of the toe
-HEM_SMOOTHING_PIXELS = 2
+TOE_HEIGHT = 0.075
 FULL_TURNOUT_OFFSET = 0.09
 OPENING_DEPTH = 0.06
-# Skin that starts higher above the ankle than this is a bare shin, whatever its width.
-MIN_BARE_SHIN_LENGTH = 0.2
-# Skin-coloured pixels that are wider than this at the ankle, and do not narrow towards it, are a tan shoe.
-# The limit is higher the nearer their `Figure.relative_chroma` is to the face's.
-FACE_CHROMA_DISTANCES = (0.04, 0.16)
-MAX_ANKLE_WIDTHS_PIXELS = (47, 38)
-MAX_ANKLE_TAPER = 0.9
 MIN_SKIN_SHARE = 0.78
-# Of the face's `Figure.relative_chroma`.
-MIN_ANKLE_CHROMA_SHARE = 0.47
-CHROMA_NOISE = 0.01
 # A bare ankle is joined to the leg this far above the shoe or the ankle joint.
 JOIN_LENGTH = 0.05
 MIN_ANKLE_WIDTH = 0.09
@@ -66,7 +50,7 @@ class FootRegion:
     foot: Foot
     # (2, 2): the left and right end of the row on which the leg joins the foot. None unless the foot is intact.
     opening: Points | None = None
-    # If false, any skin colour in `mask` is leather.
+    # If false, any skin in `mask` is too little to join a leg to.
     has_bare_ankle: bool = False
     cuff: FloatArray | None = None  # (2,): left and right x of the trouser leg that ends on the foot
     # What shows of a foot that is not intact, with the row on which the hem meets it as its opening.
@@ -78,7 +62,7 @@ class FootRegion:
     def measure_turnout(self, torso_length: float) -> float:
         """Return the direction of the toe: from -1, turned to the image's left, to 1."""
         columns, rows = self.foot.outline.T
-        is_toe = rows > rows.max() - TOE_HEIGHT * torso_length / 2
+        is_toe = rows > rows.max() - TOE_HEIGHT * torso_length
         ankle_x = self.ankle[0] if self.opening is None else self.opening[:, 0].mean()
         return float(np.clip((columns[is_toe].mean() - ankle_x) / (FULL_TURNOUT_OFFSET * torso_length), -1, 1))
 
@@ -86,7 +70,7 @@ class FootRegion:
 def find_feet(figure: Figure, label_map: np.ndarray) -> tuple[FootRegion, ...]:
     bones = (figure.select_stroke(figure.landmarks.get_chain(SHIN_JOINTS, side)) for side in SIDES)
     distances = [figure.compute_distance_to(mask) for mask in bones]
-    masks = [_remove_hem(figure, label_map, _select_foot(figure, label_map, distances, side)) for side in SIDES]
+    masks = [_select_foot(figure, label_map, distances, side) for side in SIDES]
     is_abutting = are_feet_abutting(figure, masks)
     occluders = figure.silhouette & ~(is_abutting & (masks[0] | masks[1]))
     masks = split_abutting_feet(figure, masks) if is_abutting else masks
@@ -110,20 +94,6 @@ def _select_foot(figure: Figure, label_map: np.ndarray, bone_distances: list[np.
     return keep_largest_component(mask & (open_mask(mask, SLIVER_RADIUS_PIXELS) | is_low | on_bones))
 
 
-def _remove_hem(figure: Figure, label_map: np.ndarray, mask: np.ndarray) -> np.ndarray:
-    """Remove what continues the lower garment in its own colours, which the toe of the shoe does not have."""
-    hem = (label_map == Region.LOWER) & (figure.compute_distance_to(mask) < HEM_REACH)
-    toe = mask & (figure.levels > figure.convert_to_level(np.array(Box.from_mask(mask).bottom)) - TOE_HEIGHT)
-    if not hem.any():
-        return mask
-    contrasts = np.linalg.norm(figure.lab_image[toe] - np.median(figure.lab_image[hem], axis=0), axis=1)
-    if (contrasts < MIN_HEM_CONTRAST).sum() > MAX_HEM_COLOURED_SHARE * len(contrasts):
-        return mask
-    odds = figure.colours.compute_likelihood(hem) / figure.colours.compute_likelihood(toe)
-    is_hem = (blur_image(odds > MIN_HEM_ODDS, HEM_SMOOTHING_PIXELS) > 0.5) & (label_map == Region.SHOES) & ~toe
-    return keep_largest_component(mask & ~keep_seeded_components(is_hem | hem, hem))
-
-
 def _describe_foot(
     figure: Figure, label_map: np.ndarray, mask: np.ndarray, occluders: np.ndarray, side: int
 ) -> FootRegion:
@@ -137,7 +107,7 @@ def _describe_foot(
 
     foot = Foot(toe, cv2.convexHull(points)[:, 0].astype(float))
     skin, torso_length = mask & (label_map == Region.SKIN), figure.landmarks.torso_length
-    has_bare_ankle = _has_bare_ankle(figure, mask, skin, ankle[1])
+    has_bare_ankle = _has_bare_ankle(mask, skin, torso_length)
     opening = _find_bare_opening(mask, skin, ankle[1], torso_length) if has_bare_ankle else _find_collar(figure, mask)
     cuff = None if has_bare_ankle else _find_cuff(label_map, opening.mean(axis=0), torso_length)
     region = FootRegion(mask, ankle, foot, opening, has_bare_ankle, cuff)
@@ -156,23 +126,12 @@ def _find_cuff(label_map: np.ndarray, opening_centre: Points, torso_length: floa
     return column + edges if CUFF_WIDTH_RANGE[0] < np.ptp(edges) / torso_length < CUFF_WIDTH_RANGE[1] else None
 
 
-def _has_bare_ankle(figure: Figure, mask: np.ndarray, skin: np.ndarray, ankle_y: float) -> bool:
-    top, torso_length = Box.from_mask(mask).top, figure.landmarks.torso_length
-    depth = round(OPENING_DEPTH * torso_length)
-    opening_end = top + depth
+def _has_bare_ankle(mask: np.ndarray, skin: np.ndarray, torso_length: float) -> bool:
+    top, depth = Box.from_mask(mask).top, round(OPENING_DEPTH * torso_length)
     # The corner of a hem or a strap may lie across the first rows.
-    is_open = any(_is_middle_bare(mask[row : row + depth], skin[row : row + depth]) for row in (top, opening_end))
+    is_open = any(_is_middle_bare(mask[row : row + depth], skin[row : row + depth]) for row in (top, top + depth))
     # A wedge of skin between a slanted hem and a shoe is too narrow to join a leg to.
-    if not is_open or skin.sum(axis=1).max() < MIN_ANKLE_WIDTH * torso_length:
-        return False
-    chroma, face_chroma = (np.median(figure.relative_chroma[each], axis=0) for each in (skin, figure.face))
-    # In a dim or muted photo, parsing takes a grey boot or black tights for skin.
-    is_grey = np.linalg.norm(chroma) + CHROMA_NOISE < MIN_ANKLE_CHROMA_SHARE * np.linalg.norm(face_chroma)
-    widths = skin[top : max(opening_end, round(ankle_y))].sum(axis=1)
-    max_width = np.interp(np.linalg.norm(chroma - face_chroma), FACE_CHROMA_DISTANCES, MAX_ANKLE_WIDTHS_PIXELS)
-    is_long = top < ankle_y - MIN_BARE_SHIN_LENGTH * torso_length
-    is_tapered = (widths < MAX_ANKLE_TAPER * np.maximum.accumulate(widths)).any()
-    return bool(not is_grey and (np.median(widths) < max_width or is_long or is_tapered))
+    return bool(is_open and skin.sum(axis=1).max() >= MIN_ANKLE_WIDTH * torso_length)
 
 
 def _is_middle_bare(mask: np.ndarray, skin: np.ndarray) -> bool:

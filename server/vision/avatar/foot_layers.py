@@ -8,16 +8,16 @@ from vision.arrays import FloatArray
 from vision.avatar.cloth_outline import select_rows
 from vision.avatar.extraction import extract_part
 from vision.avatar.foot_completion import MAX_TOE_CAP_HEIGHT, add_instep, complete_shoe, is_pale_skin
-from vision.avatar.foot_outline import remove_cords, remove_floor_shadow
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
 from vision.body.shape import OUTWARD_SIGNS, Limb
 from vision.garment.outline import find_row_extents
 from vision.layer import CANVAS, Box, Layer
-from vision.raster import dilate_mask, keep_seeded_components, smooth_outline
+from vision.raster import dilate_mask, keep_largest_component, keep_seeded_components, open_mask, smooth_outline
 from vision.warp.ankle import measure_leg_on_rows
 
 OUTLINE_SMOOTHING_PIXELS = 1.3
+MAX_CORD_RADIUS_PIXELS = 3
 NOTCH_DEPTH_PIXELS = 5
 HEM_CONTACT_PIXELS = 4
 # Toes show in an open shoe. A shoe with more pink in it is pink itself.
@@ -65,12 +65,10 @@ def build_photographed_foot(subject: Subject, side: int) -> Layer:
     left, right = subject.measurement.feet
     is_own_side = (np.arange(CANVAS.right) > (left.ankle[0] + right.ankle[0]) / 2) == side
     pieces = (subject.label_map == Region.SHOES) & ~left.mask & ~right.mask & is_own_side
-    if region.opening is None:
-        mask = region.mask | pieces
-    else:
+    if region.opening is not None:
         is_collar = select_rows(bottom=region.ankle[1]) | dilate_mask(subject.label_map == Region.LOWER, 1)
         pieces = keep_seeded_components(keep_seeded_components(pieces, dilate_mask(region.mask, 1)), is_collar)
-        mask = remove_floor_shadow(subject, region.mask) | pieces
+    mask = region.mask | pieces
     return extract_part(subject.person, mask, dilate_mask(mask, 2) & subject.figure.silhouette)
 
 
@@ -80,7 +78,7 @@ def cut_out_foot(subject: Subject, side: int) -> FootCutout | None:
     region = region.fragment or region
     if region.opening is None:
         return None
-    mask, top = remove_cords(remove_floor_shadow(subject, region.mask)), round(region.opening[0, 1])
+    mask, top = remove_cords(region.mask), round(region.opening[0, 1])
     if region.has_bare_ankle:
         # Fill the notches that the old hem leaves.
         mask[top - NOTCH_DEPTH_PIXELS : top + NOTCH_DEPTH_PIXELS] |= mask[top + NOTCH_DEPTH_PIXELS]
@@ -104,6 +102,12 @@ def cut_out_foot(subject: Subject, side: int) -> FootCutout | None:
     if is_open:
         shoe = add_instep(layer, shoe, np.median(colours[is_skin], axis=0))
     return FootCutout(shoe, turnout, is_open, added_height=layer.box.top - shoe.box.top)
+
+
+def remove_cords(foot: np.ndarray) -> np.ndarray:
+    """Remove the thin parts beside and above the foot. Those under it are heels."""
+    body = keep_largest_component(open_mask(foot, MAX_CORD_RADIUS_PIXELS))
+    return keep_seeded_components(foot & np.logical_or.accumulate(dilate_mask(body, MAX_CORD_RADIUS_PIXELS)), body)
 
 
 def _locate_collar(shoe: Layer, leg: Limb) -> FloatArray:

@@ -1,13 +1,10 @@
-from dataclasses import replace
-
 import numpy as np
 import pytest
 
 from vision.avatar.foot_completion import add_instep, complete_shoe
-from vision.avatar.foot_outline import remove_cords, remove_floor_shadow
+from vision.avatar.foot_layers import remove_cords
 from vision.layer import CANVAS, Box, Layer
-from vision.raster import blur_image, fill_polygon
-from vision.tests.sample_subjects import load_subject
+from vision.raster import fill_polygon
 
 TORSO_LENGTH = 260
 RED = np.array([0.7, 0.1, 0.1])
@@ -21,12 +18,6 @@ def complete_drawing(alpha, box, colour=RED):
     shoe, hem = Layer.from_colour(colour, alpha, box), np.zeros(CANVAS.shape, bool)
     hem[: box.top + 4] = True
     return shoe, complete_shoe(shoe, hem, COLLAR_EDGES, TORSO_LENGTH)
-
-
-def trim_drawing(mask, darkness):
-    subject = load_subject("figure_1")
-    lab_image = np.dstack([90 - 80 * darkness, *np.zeros((2, *CANVAS.shape))])
-    return remove_floor_shadow(replace(subject, figure=replace(subject.figure, lab_image=lab_image)), mask)
 
 
 def draw_polygon(*points):
@@ -77,19 +68,6 @@ def test_bare_toes_meet_the_instep_without_a_shadow():
     pixels = add_instep(*complete_drawing(np.ones(TOE_BOX.shape), TOE_BOX, SKIN), SKIN).crop_to(CANVAS).pixels
 
     assert np.abs(np.diff(pixels[922:950, 325, 0])).max() < 0.03
-
-
-def test_pointed_toe_is_not_a_floor_shadow():
-    shoe = draw_polygon((305, 900), (345, 900), (345, 935), (325, 975), (305, 935))
-
-    assert trim_drawing(shoe, darkness=shoe)[970, 325]
-
-
-def test_soft_spike_on_the_floor_is_a_shadow():
-    shoe = draw_polygon((305, 900), (345, 900), (345, 970), (305, 970))
-    shadow = draw_polygon((345, 960), (375, 960), (375, 970), (345, 970))
-
-    assert not trim_drawing(shoe | shadow, np.maximum(shoe, blur_image(shadow, 4)))[965, 365]
 
 
 def test_cord_beside_the_shoe_is_removed():
