@@ -13,6 +13,7 @@ from training.garments.augmentation import (
     shift_colours,
     simulate_camera,
 )
+from training.parser.arm_gaps import select_arm_gaps
 from training.parser.head_augmentation import draw_beard, draw_high_collar, transplant_hair
 from training.parser.labels import BACKGROUND_LABEL, HAIR_LABEL, STORED_SHAPE, LabelledPerson, encode_classes
 from training.parser.recolouring import add_leggings, measure_colour, recolour_person
@@ -61,8 +62,13 @@ class ParserExamples:
             image, labels = draw_high_collar(rng, image, labels, face)
         if rng.random() < 0.1:
             image, labels = draw_beard(rng, image, labels, face)
-        if rng.random() < 0.45:
-            image = _replace_backdrop(rng, image, labels, self._sample_backdrop(image, labels))
+        if rng.random() < 0.55:
+            backdrop = self._sample_backdrop(image, labels)
+            if rng.random() < 0.6:
+                gaps = select_arm_gaps(rng, labels, guides)
+                labels = np.where(gaps, np.uint8(BACKGROUND_LABEL), labels)
+                backdrop = backdrop * (1 - float(rng.uniform(0, 0.4)) * gaps[..., None].astype(np.float32))
+            image = _replace_backdrop(rng, image, labels, backdrop)
         image = simulate_camera(rng, _change_light(rng, image))
         # Each logit covers 2x2 pixels, of which one is drawn.
         labels = labels[rng.integers(2) :: 2, rng.integers(2) :: 2].copy()
