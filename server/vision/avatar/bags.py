@@ -5,17 +5,11 @@ from collections.abc import Iterable
 import numpy as np
 
 from vision.avatar.cloth_outline import OVERLAP, select_rows
+from vision.avatar.foreign_items import select_bags
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
 from vision.layer import CANVAS, Layer, composite_layers
 from vision.raster import dilate_mask, keep_seeded_components
-
-# The edge and the shadow of a bag go with it.
-BAG_MARGIN_PIXELS = 4
-
-
-def select_bags(subject: Subject) -> np.ndarray:
-    return dilate_mask(subject.label_map == Region.BAG, BAG_MARGIN_PIXELS)
 
 
 def select_kept_bags(subject: Subject) -> np.ndarray:
@@ -26,7 +20,7 @@ def select_kept_bags(subject: Subject) -> np.ndarray:
 
 def complete_legs(legs: Layer, bare_legs: Iterable[Layer], subject: Subject) -> Layer:
     """Return the photographed `legs`, with the modelled `bare_legs` where a bag hides them."""
-    bags = select_bags(subject)
+    bags = select_bags(subject.label_map)
     if legs.is_empty or not bags.any():
         return legs
     backing = composite_layers(bare_legs, CANVAS).apply_mask(dilate_mask(bags, 2 * OVERLAP))

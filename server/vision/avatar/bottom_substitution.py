@@ -15,11 +15,11 @@ from vision.render.coverage import BASE_GARMENT_COLOUR
 # Positions along the legs.
 THIGH_POSITIONS = (0.2, 0.45)
 SHIN_POSITIONS = (0.75, 0.92)
+COAT_POSITION = 0.35
+MIN_TAIL_WIDTH = 0.05
 LEG_CORE_RADIUS = 0.06
 MIN_CLOTHED_SHIN_SHARE = 0.5
 MAX_HIDDEN_THIGH_SHARE = 0.55
-# Of both trouser legs together, per width of the tunic.
-MAX_TROUSER_WIDTH_SHARE = 0.88
 MAX_BONE_TILT_RADIANS = np.radians(38)
 MIN_SAMPLE_COUNT = 300
 # Trousers that come into view further below the crotch would be completed as one tube.
@@ -29,29 +29,36 @@ MAX_HIDDEN_INSEAM = 0.09
 def select_substitute_colour(subject: Subject) -> FloatArray | None:
     """Return the sRGB colour of plain trousers to stand in for the bottom, or None if the bottom is usable."""
     shape = subject.measurement.shape
-    trousers = (subject.label_map == Region.LOWER) & ~subject.dress_skirt & ~subject.measurement.foreign_items
-    thighs, shins = draw_legs(shape, THIGH_POSITIONS), draw_legs(shape, SHIN_POSITIONS)
-    is_under_coat = np.isin(subject.label_map[thighs], (Region.UPPER, Region.BAG)).mean() > MAX_HIDDEN_THIGH_SHARE
-    # The skirt of a dress is worn on, unless there are trousers under it.
-    is_under_tunic = has_trousers_under_skirt(trousers, shins, subject.dress_skirt)
-    if not (is_under_coat or is_under_tunic or _has_hidden_crotch(trousers, shins, shape) or _has_raised_leg(shape)):
+    trousers = (subject.label_map == Region.LOWER) & ~subject.measurement.foreign_items
+    thighs, shins = _draw_legs(shape, THIGH_POSITIONS), _draw_legs(shape, SHIN_POSITIONS)
+    is_hidden = _has_hidden_thigh(subject, thighs) or _has_coat_behind_legs(subject, trousers, shins)
+    if not (is_hidden or _has_hidden_crotch(trousers, shins, shape) or _has_raised_leg(shape)):
         return None
     samples = trousers & (thighs | shins)
     return np.median(subject.photo[samples], axis=0) / 255 if samples.sum() > MIN_SAMPLE_COUNT else BASE_GARMENT_COLOUR
 
 
-def draw_legs(shape: BodyShape, positions: tuple[float, float]) -> np.ndarray:
+def _draw_legs(shape: BodyShape, positions: tuple[float, float]) -> np.ndarray:
     lines = (leg.compute_centres(np.linspace(*positions, 5)) for leg in shape.legs)
     left, right = (draw_stroke(line, LEG_CORE_RADIUS * shape.torso_length, CANVAS.shape) for line in lines)
     return left | right
 
 
-def has_trousers_under_skirt(trousers: np.ndarray, shins: np.ndarray, dress_skirt: np.ndarray) -> bool:
-    """The parser can take the lowest tier of a long dress for trousers, but that tier is the widest."""
-    if trousers[shins].mean() <= MIN_CLOTHED_SHIN_SHARE:
-        return False
-    shin_width = np.median(trousers[shins.any(axis=1)].sum(axis=1))
-    return bool(shin_width < MAX_TROUSER_WIDTH_SHARE * dress_skirt.sum(axis=1).max())
+def _has_hidden_thigh(subject: Subject, thighs: np.ndarray) -> bool:
+    """One thigh can be completed behind a bag, but not under a coat, which hides the hip too."""
+    labels = subject.label_map[thighs]
+    is_left = np.nonzero(thighs)[1] < subject.measurement.shape.crotch[0]
+    coat_shares = np.bincount(is_left, labels == Region.UPPER) / np.maximum(np.bincount(is_left), 1)
+    return bool(max(*coat_shares, np.isin(labels, (Region.UPPER, Region.BAG)).mean()) > MAX_HIDDEN_THIGH_SHARE)
+
+
+def _has_coat_behind_legs(subject: Subject, trousers: np.ndarray, shins: np.ndarray) -> bool:
+    """The lining of a coat that hangs on both sides of the legs fills the gap between them."""
+    shape = subject.measurement.shape
+    column, row = np.mean([leg.compute_centres(COAT_POSITION) for leg in shape.legs], axis=0).astype(int)
+    sides = np.split(subject.label_map[row] == Region.UPPER, [column])
+    is_flanked = min(side.sum() for side in sides) > MIN_TAIL_WIDTH * shape.torso_length
+    return bool(is_flanked and trousers[shins].mean() > MIN_CLOTHED_SHIN_SHARE)
 
 
 def _has_hidden_crotch(trousers: np.ndarray, shins: np.ndarray, shape: BodyShape) -> bool:

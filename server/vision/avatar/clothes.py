@@ -3,7 +3,6 @@
 import numpy as np
 
 from vision.avatar.arm_checks import is_arm_hanging
-from vision.avatar.bags import select_bags
 from vision.avatar.bottom_substitution import select_substitute_colour
 from vision.avatar.cloth_outline import (
     ARM_SHADOW_REACH,
@@ -16,6 +15,7 @@ from vision.avatar.cloth_outline import (
     select_sleeve_seams,
 )
 from vision.avatar.extraction import extract_part
+from vision.avatar.foreign_items import select_bags
 from vision.avatar.inner_top import build_inner_top
 from vision.avatar.kept_bottom import build_kept_bottom
 from vision.avatar.regions import Region
@@ -40,7 +40,7 @@ def build_original_clothes(subject: Subject, bare_torso: Layer) -> OriginalCloth
         | sleeves[1]
     )
     behind_arms |= dilate_mask(sleeves[0] | sleeves[1], ARM_SHADOW_REACH / 2) & select_rows(shape.armpits[0, 1])
-    behind_arms |= select_bags(subject)
+    behind_arms |= select_bags(subject.label_map)
     upper, lower = subject.label_map == Region.UPPER, subject.label_map == Region.LOWER
     tail = _build_tail(subject, (upper | lower if subject.is_one_piece else upper) & ~behind_arms)
     if subject.is_one_piece:
@@ -53,7 +53,6 @@ def build_original_clothes(subject: Subject, bare_torso: Layer) -> OriginalCloth
         upper=_build_upper(subject, upper, behind_arms, torso),
         inner_top=build_inner_top(subject, torso),
         upper_tail=tail,
-        overhangs=bottom.overhangs,
         lower=bottom.cloth,
         legs=bottom.legs,
         substitute_colour=select_substitute_colour(subject),
@@ -96,7 +95,7 @@ def _build_upper(subject: Subject, upper: np.ndarray, behind_arms: np.ndarray, t
     flanks = dilate_mask(behind_arms, OVERLAP) & outline & select_rows(shape.armpits[0, 1], hem_y)
     lower = (subject.label_map == Region.LOWER) & ~upper & ~behind_arms
     flanks &= compute_inner_distance(~cloth) < compute_inner_distance(~lower)
-    straps = select_bags(subject) & shoulders & subject.figure.silhouette
+    straps = select_bags(subject.label_map) & shoulders & subject.figure.silhouette
     head = np.isin(subject.label_map, (Region.FACE, Region.HAIR))
     # Hair that a new top would cover still lies on this one.
     chest_hair = remove_slivers(

@@ -5,13 +5,11 @@ from dataclasses import replace
 import numpy as np
 from scipy.ndimage import label
 
-from vision.avatar.belts import relabel_belt, relabel_belt_pieces
 from vision.avatar.drawing import draw_stroke
 from vision.avatar.figure import Figure
 from vision.avatar.hems import relabel_top_hem, relabel_trouser_hems
 from vision.avatar.landmarks import Joint
 from vision.avatar.regions import Region
-from vision.avatar.top_tails import relabel_top_tails
 from vision.raster import dilate_mask, keep_seeded_components
 
 # In torso lengths. The gaps beside the arms and between the legs reach beyond this part of the trunk.
@@ -25,8 +23,7 @@ def repair_clothing_labels(figure: Figure, label_map: np.ndarray, is_one_piece: 
     """Return the figure with its corrected silhouette, and the label map. One piece stays divided at the waist."""
     label_map = _fill_holes_in_top(figure, label_map)
     if not is_one_piece:
-        label_map = relabel_top_hem(figure, relabel_top_tails(figure, label_map))
-        label_map = relabel_belt_pieces(figure, relabel_belt(figure, label_map))
+        label_map = relabel_top_hem(figure, label_map)
     label_map = relabel_trouser_hems(figure, label_map)
     return replace(figure, silhouette=label_map != Region.BACKGROUND), label_map
 

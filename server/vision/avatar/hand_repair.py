@@ -13,7 +13,6 @@ from vision.avatar.drawing import draw_stroke
 from vision.avatar.extraction import extract_part
 from vision.avatar.forearm_outline import restore_forearm_outline
 from vision.avatar.hand_visibility import needs_model_hand
-from vision.avatar.long_coat import relabel_long_coat
 from vision.avatar.regions import Region
 from vision.avatar.skin_tone import SkinTone
 from vision.avatar.subject import Subject
@@ -62,7 +61,7 @@ SKIN_TAPER = ((0.35, 0.5, 0.72), (ARM_REACH, 0.07, 0.0))
 def repair_hands(clothes: OriginalClothes, subject: Subject, tone: SkinTone) -> OriginalClothes:
     if clothes.unmoved is None:
         return clothes
-    unmoved, subject = clothes.unmoved, relabel_long_coat(subject)
+    unmoved = clothes.unmoved
     for side in SIDES:
         if needs_model_hand(subject, side):
             unmoved = _replace_hand(unmoved, subject, tone, side)

@@ -5,7 +5,6 @@ import numpy as np
 from vision.arrays import Points
 from vision.avatar.arm_checks import is_hand_intact
 from vision.avatar.bags import select_kept_bags
-from vision.avatar.cloth_outline import select_body_width
 from vision.avatar.drawing import draw_stroke
 from vision.avatar.landmarks import FINGER_CHAINS
 from vision.avatar.regions import Region
@@ -24,8 +23,6 @@ MAX_HIDDEN_FINGER_SHARE = 0.5
 KNUCKLE_DISTANCE = 0.16
 # A hand with more of the top at its knuckles is in a pocket or a long sleeve of that top, which stays.
 MAX_TOP_SHARE = 0.5
-# From the side of the body. What a hand touches further out is a bag or a hat.
-MAX_BOTTOM_EASE = 0.09
 # In squared torso lengths.
 MIN_HELD_AREA = 0.002
 
@@ -51,10 +48,8 @@ def needs_model_hand(subject: Subject, side: int) -> bool:
         return bool((subject.label_map[hand] == Region.UPPER).sum() <= MAX_TOP_SHARE * hand.sum())
     if _are_fingers_hidden(subject, hand_landmarks):
         return True
-    items = (subject.label_map == Region.LOWER) & ~subject.dress_skirt
-    items &= ~select_body_width(shape, MAX_BOTTOM_EASE * shape.torso_length)
-    items |= subject.label_map == Region.BAG
-    return bool((items & figure.select_hand(side, GRIP_RADIUS)).sum() > MIN_HELD_AREA * shape.torso_length**2)
+    held = (subject.label_map == Region.BAG) & figure.select_hand(side, GRIP_RADIUS)
+    return bool(held.sum() > MIN_HELD_AREA * shape.torso_length**2)
 
 
 def _are_fingers_hidden(subject: Subject, hand: Points) -> bool:

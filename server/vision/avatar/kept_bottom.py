@@ -5,7 +5,6 @@ from dataclasses import dataclass
 import numpy as np
 
 from vision.arrays import FloatArray
-from vision.avatar.bags import select_bags
 from vision.avatar.cloth_outline import (
     EASE_WINDOW,
     OVERLAP,
@@ -16,10 +15,9 @@ from vision.avatar.cloth_outline import (
     select_rows,
     select_sleeve_seams,
 )
-from vision.avatar.cloth_tears import close_tears, select_side_notches
 from vision.avatar.extraction import extract_part
+from vision.avatar.foreign_items import select_bags
 from vision.avatar.hand_shadows import select_hand_shadows
-from vision.avatar.overhangs import select_overhangs
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
 from vision.body.shape import BodyShape
@@ -29,7 +27,6 @@ from vision.raster import (
     compute_inner_distance,
     dilate_mask,
     fill_convex_hull,
-    keep_seeded_components,
     open_mask,
     smoothstep,
 )
@@ -37,7 +34,7 @@ from vision.raster import (
 # The shadow of a top that hangs over the waistband, which is about this far above the hip joints, goes with that top.
 HEM_SHADOW_REACH = 11.0
 WAISTBAND_HEIGHT = 25.0
-# Trousers and skirts do not narrow suddenly: what is wider than this above the thighs is a jacket or a bag.
+# What stands out further than this on one side only, and ends above the knees, is a bag that the parser missed.
 MAX_OVERHANG = 6.0
 MIN_COAT_RADIUS = 14.0
 ROUNDNESS_SIGMA = 12.0
@@ -48,20 +45,16 @@ EDGE_DARKENING = 0.28
 class KeptBottom:
     cloth: Layer
     legs: Layer
-    overhangs: Layer
 
 
 def build_kept_bottom(subject: Subject, lower: np.ndarray, behind_arms: np.ndarray) -> KeptBottom:
     """`lower` marks the garment as it was parsed, and `behind_arms` the arms with their shadows."""
     shape, label_map, silhouette = subject.measurement.shape, subject.label_map, subject.figure.silhouette
-    left_foot, right_foot = subject.measurement.feet
     top = (label_map == Region.UPPER) & ~lower
     items = subject.measurement.foreign_items
     occluders = behind_arms | items
     cloth = remove_slivers(lower & ~occluders, select_body_width(shape))
     top_y, hem_y = find_row_range(cloth, shape.crotch[1])
-    overhangs, under_tails = select_overhangs(cloth, silhouette, shape)
-    cloth &= ~overhangs
     ease = estimate_ease(cloth, occluders, shape)
     max_ease = _limit_overhang(np.maximum(ease, 1), shape, hem_y)
     cloth &= select_body_width(shape, max_ease)
@@ -77,23 +70,17 @@ def build_kept_bottom(subject: Subject, lower: np.ndarray, behind_arms: np.ndarr
     is_covered = occluders | (label_map == Region.UPPER)
     # Behind a hand, a slanted hem divides the cloth from the thigh.
     is_leg_nearer = compute_inner_distance(~legs) < compute_inner_distance(~cloth)
-    is_leg_nearer &= ~select_bags(subject)
+    is_leg_nearer &= ~select_bags(label_map)
     cloth_rows = select_rows(min(top_y, shape.crotch[1]), hem_y)
     hidden_cloth = is_covered & (outline | lower & ~items & select_body_width(shape)) & cloth_rows & ~is_leg_nearer
     hidden_cloth |= (pelvis | dilate_mask(cloth, 1)) & silhouette
-    hidden_cloth = close_tears(cloth | hidden_cloth & ~overhangs, legs | left_foot.mask | right_foot.mask, shape)
-    notches = select_side_notches(hidden_cloth, shape) & ~legs
-    hidden_cloth |= notches
-    cloth &= hidden_cloth
     hidden_legs = is_covered & select_body_width(shape) & dilate_mask(is_leg_nearer, OVERLAP) & silhouette
     hidden_legs |= dilate_mask(legs, OVERLAP) & silhouette & ~behind_arms
     cloth &= ~dilate_mask(top & select_rows(shape.hip_centre[1] - WAISTBAND_HEIGHT), HEM_SHADOW_REACH)
-    cloth &= ~under_tails & ~select_hand_shadows(subject.figure, cloth, behind_arms)
-    tails = keep_seeded_components((items | overhangs | under_tails) & lower & ~behind_arms, dilate_mask(top, OVERLAP))
+    cloth &= ~select_hand_shadows(subject.figure, cloth, behind_arms)
     return KeptBottom(
-        cloth=_round_repainted_sides(extract_part(subject.person, cloth, hidden_cloth), cloth | notches),
+        cloth=_round_repainted_sides(extract_part(subject.person, cloth, hidden_cloth), cloth),
         legs=extract_part(subject.person, legs, hidden_legs),
-        overhangs=extract_part(subject.person, tails, dilate_mask(tails, OVERLAP) & top),
     )
 
 
@@ -111,9 +98,9 @@ def _select_pelvis(shape: BodyShape, top_ease: FloatArray, top_y: int) -> np.nda
 
 
 def _limit_overhang(ease: FloatArray, shape: BodyShape, hem_y: int) -> FloatArray:
-    """Return the most ease that each row may have: little more than any row between it and the knees."""
+    """Return the most ease of each row and side: that of the other side, or the least down to the knees."""
     knee_y = min(leg.joints[1, 1] for leg in shape.legs)
     last_row = int(np.clip(hem_y - EASE_WINDOW, shape.hip_centre[1], knee_y))
     max_ease = np.full_like(ease, CANVAS_WIDTH)
-    max_ease[:last_row] = np.minimum.accumulate(ease[:last_row][::-1])[::-1] + MAX_OVERHANG
-    return max_ease
+    max_ease[:last_row] = np.minimum.accumulate(ease[:last_row][::-1])[::-1]
+    return np.maximum(max_ease, ease[:, ::-1]) + MAX_OVERHANG

@@ -8,20 +8,19 @@ from scipy.ndimage import gaussian_filter1d
 from vision.arrays import FloatArray, Points
 from vision.avatar.feet import FootRegion, find_feet
 from vision.avatar.figure import Figure
-from vision.avatar.foreign_items import select_coat_tails, select_foreign_items
+from vision.avatar.foreign_items import select_bags, select_coat_tails
 from vision.avatar.landmarks import Joint
 from vision.avatar.leg_fitting import fit_legs
 from vision.avatar.limb_fitting import ARM_TEMPLATE, fit_limb
 from vision.avatar.neck import Neck, measure_neck
 from vision.avatar.ownership import SkinMasks, divide_skin
-from vision.avatar.regions import Region
 from vision.avatar.shoulders import locate_shoulder_joint, trace_shoulder_lines
 from vision.avatar.sleeves import find_sleeve, measure_sleeve_ease
 from vision.avatar.torso_outline import WAIST_LEVEL, estimate_torso_edges
 from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, BodyShape, Limb
 from vision.geometry import compute_distance, interpolate_points
 from vision.layer import CANVAS_HEIGHT
-from vision.raster import dilate_mask, smoothstep
+from vision.raster import smoothstep
 
 # Lengths are in torso lengths.
 AVERAGE_SHOULDER_SPAN = 0.67
@@ -33,7 +32,6 @@ MAX_CUFF_HEIGHT = 0.12
 MAX_WRIST_WIDENING = 1.3
 # Positions along the arm, and the exponent of the widening at each: a broad hand goes with a thick arm.
 WIDENING_EXPONENTS = ((0.0, 0.3, 0.75, 1.0), (0.0, 0.3, 0.4, 1.0))
-BAG_MARGIN_PIXELS = 4
 
 
 @dataclass(frozen=True)
@@ -45,7 +43,7 @@ class Measurement:
     skin: SkinMasks
     sleeves: tuple[np.ndarray, ...]
     feet: tuple[FootRegion, ...]
-    foreign_items: np.ndarray  # coat tails, bags and ties on the lower garment
+    foreign_items: np.ndarray  # coat tails and bags
 
 
 def measure_body(figure: Figure, label_map: np.ndarray) -> Measurement:
@@ -60,9 +58,7 @@ def measure_body(figure: Figure, label_map: np.ndarray) -> Measurement:
     ease = min(measure_sleeve_ease(sleeve, arm) for sleeve, arm in zip(sleeves, arms, strict=True))
     girth = float(np.median([arm.radii / ARM_TEMPLATE.radii for arm in arms])) / _estimate_arm_scale(figure)
     arm_mask = np.any([*sleeves, *skin.arms], axis=0)
-    foreign_items = select_foreign_items(figure, label_map, arm_mask, skin.legs[0] | skin.legs[1])
-    foreign_items |= select_coat_tails(figure, label_map, arm_mask)
-    foreign_items |= dilate_mask(label_map == Region.BAG, BAG_MARGIN_PIXELS)
+    foreign_items = select_coat_tails(figure, label_map, arm_mask) | select_bags(label_map)
     rows, edges = estimate_torso_edges(figure, label_map, arm_mask | foreign_items, ease, girth)
     hip_edges = interpolate_points(landmarks.get_centre(Joint.HIP)[1], rows, edges)
     legs = fit_legs(figure, skin.legs, feet, hip_edges, _estimate_arm_scale(figure))

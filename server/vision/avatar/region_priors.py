@@ -4,54 +4,52 @@ import numpy as np
 
 from vision.arrays import FloatArray, Mask
 from vision.avatar.figure import Figure
-from vision.avatar.landmarks import LEG_JOINTS
+from vision.avatar.landmarks import Joint
 from vision.avatar.parser_network import ParserClass
 from vision.avatar.regions import Region
-from vision.avatar.torso_outline import WAIST_LEVEL
 from vision.body.shape import SIDES
-from vision.raster import blur_image
 
 TRUNK_RADIUS = 0.22
 LEG_RADIUS = 0.06
 ARM_RADIUS = 0.11
 CHEST_LEVELS = (0.2, 0.48)
 PELVIS_LEVELS = (0.95, 1.2)
-THIGH_LEVELS = (1.15, 1.55)
+HIP_LEVELS = (0.8, 1.1)
+# Above this, the bib of dungarees is part of the top.
+MIN_WAISTBAND_LEVEL = 0.4
+# Shares of the way from the knee to the ankle.
+LOWER_SHIN_RANGE = (0.5, 0.85)
 # What counts as a garment when the chest or the pelvis is bare.
 BARE_TOP_LEVELS = (0.05, 0.85)
 BARE_BOTTOM_LEVELS = (0.85, 1.6)
 MIN_BARE_SHARE = 0.4
-# The parser often takes part of a dress for a skirt, and rarely the reverse.
-MIN_ONE_PIECE_SHARE = 0.2
-# A top that covers less of the thighs is a jacket or a long shirt over the bottom.
-MIN_CLOSED_COAT_SHARE = 0.45
-SKIRT_SIGMA_PIXELS = 4.0
+# Of both trouser legs together, per width of the tunic.
+MAX_TROUSER_WIDTH_SHARE = 0.88
 
 
 def is_one_piece(figure: Figure, classes: FloatArray) -> bool:
-    """Return whether the thighs are under a dress, a tunic or a closed coat. `classes` is the parser's output."""
-    left, right = (figure.select_stroke(figure.landmarks.get_chain(LEG_JOINTS, side), LEG_RADIUS) for side in SIDES)
-    totals = classes[(left | right | figure.select_spine(LEG_RADIUS)) & figure.select_levels(*THIGH_LEVELS)].sum(axis=0)
+    """Return whether the hips are under a dress, with no coat over it and no trousers under it."""
+    totals = classes[figure.select_levels(*HIP_LEVELS) & ~_select_arms(figure)].sum(axis=0)
     top, skirt, bottom = totals[[ParserClass.UPPER, ParserClass.DRESS_SKIRT, ParserClass.LOWER]]
-    total = top + skirt + bottom
-    return bool(skirt > MIN_ONE_PIECE_SHARE * total or top + skirt > MIN_CLOSED_COAT_SHARE * total)
+    return bool(skirt > top + bottom) and not _has_trousers_under_skirt(figure, classes)
 
 
-def compute_priors(figure: Figure, classes: FloatArray, wears_one_piece: bool = False) -> dict[Region, Mask]:
-    """One piece is split at the waist. A bare chest or pelvis becomes a garment, which `bare_regions` covers."""
+def compute_priors(figure: Figure, classes: FloatArray) -> dict[Region, Mask]:
+    """`classes` is the parser's output. A bare chest or pelvis becomes a garment, which `bare_regions` covers."""
     priors = {
         Region.HAIR: classes[..., ParserClass.HAIR],
         Region.SKIN: classes[..., ParserClass.SKIN],
         Region.UPPER: classes[..., ParserClass.UPPER],
-        Region.LOWER: classes[..., ParserClass.LOWER] + classes[..., ParserClass.DRESS_SKIRT],
+        Region.LOWER: classes[..., ParserClass.LOWER],
         Region.SHOES: classes[..., ParserClass.SHOES],
         Region.BAG: classes[..., ParserClass.BAG],
     }
+    skirt_region = Region.UPPER if _has_trousers_under_skirt(figure, classes) else Region.LOWER
+    priors[skirt_region] = priors[skirt_region] + classes[..., ParserClass.DRESS_SKIRT]
     total = sum(priors.values()) + np.finfo(np.float32).tiny
     priors = {region: prior / total for region, prior in priors.items()}
+    _transfer_prior(priors, Region.LOWER, Region.UPPER, figure.levels < MIN_WAISTBAND_LEVEL)
     off_arms = ~_select_arms(figure)
-    if wears_one_piece:
-        _transfer_prior(priors, Region.UPPER, Region.LOWER, off_arms & (figure.levels > WAIST_LEVEL))
     trunk = figure.select_spine(TRUNK_RADIUS) & off_arms
     for region, core_levels, levels in (
         (Region.UPPER, CHEST_LEVELS, BARE_TOP_LEVELS),
@@ -63,13 +61,15 @@ def compute_priors(figure: Figure, classes: FloatArray, wears_one_piece: bool = 
     return priors
 
 
-def select_dress_skirt(classes: FloatArray, label_map: np.ndarray) -> np.ndarray:
-    """Return the part of one piece below the waist, without the trousers under it."""
-    advantage = (
-        classes[..., ParserClass.UPPER] + classes[..., ParserClass.DRESS_SKIRT] - classes[..., ParserClass.LOWER]
-    )
-    lower = label_map == Region.LOWER
-    return lower & (blur_image(advantage * lower, SKIRT_SIGMA_PIXELS) > 0)
+def _has_trousers_under_skirt(figure: Figure, classes: FloatArray) -> bool:
+    """A dress over trousers is a top. The hem of a long dress can be parsed as trousers too, but is wider."""
+    knees, ankles = figure.landmarks.get_pair(Joint.KNEE), figure.landmarks.get_pair(Joint.ANKLE)
+    shins = knees[:, None] + np.array(LOWER_SHIN_RANGE)[:, None] * (ankles - knees)[:, None]
+    left, right = (figure.select_stroke(shin, LEG_RADIUS) for shin in shins)
+    has_trousers = classes[left | right].sum(axis=0).argmax() == ParserClass.LOWER
+    widths = figure.silhouette.sum(axis=1)
+    skirt_width = (classes.argmax(axis=2) == ParserClass.DRESS_SKIRT).sum(axis=1).max()
+    return bool(has_trousers and np.median(widths[(left | right).any(axis=1)]) < MAX_TROUSER_WIDTH_SHARE * skirt_width)
 
 
 def _select_arms(figure: Figure) -> np.ndarray:

@@ -16,7 +16,7 @@ from vision.avatar.measurement import Measurement, measure_body
 from vision.avatar.parser_network import predict_classes
 from vision.avatar.parsing import parse_figure
 from vision.avatar.person_probability import compute_person_probability
-from vision.avatar.region_priors import compute_priors, is_one_piece, select_dress_skirt
+from vision.avatar.region_priors import compute_priors, is_one_piece
 from vision.avatar.regions import Region
 from vision.avatar.silhouette import find_silhouette
 from vision.layer import CANVAS, Box, Layer
@@ -34,7 +34,6 @@ class Subject:
     person: Layer
     label_map: np.ndarray
     is_one_piece: bool
-    dress_skirt: np.ndarray  # the pixels of Region.LOWER that belong to a dress, a tunic or a closed coat
     measurement: Measurement
 
 
@@ -49,7 +48,6 @@ def describe_subject(framed: FramedPerson) -> Subject:
         person=cut_out_person(framed.photo, figure.silhouette),
         label_map=label_map,
         is_one_piece=wears_one_piece,
-        dress_skirt=select_dress_skirt(classes, label_map) & wears_one_piece,
         measurement=measure_body(figure, label_map),
     )
 
@@ -61,8 +59,7 @@ def _label_pixels(framed: FramedPerson, classes: FloatArray) -> tuple[np.ndarray
     crop = box.get_slices(CANVAS)
     lab_image, landmarks = convert_to_lab(framed.photo[crop]), framed.landmarks.transform(1, -box.origin)
     figure = Figure(lab_image, find_silhouette(lab_image, person_probability[crop], landmarks), landmarks)
-    wears_one_piece = is_one_piece(figure, classes[crop])
-    parsed = parse_figure(figure, compute_priors(figure, classes[crop], wears_one_piece))
+    parsed = parse_figure(figure, compute_priors(figure, classes[crop]))
     label_map = np.zeros(CANVAS.shape, np.uint8)
     label_map[crop] = open_finger_gaps(figure, fill_cloth_holes(figure, parsed, framed.coarse_mask[crop]))
-    return label_map, wears_one_piece
+    return label_map, is_one_piece(figure, classes[crop])

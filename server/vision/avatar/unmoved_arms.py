@@ -1,7 +1,6 @@
 """Selects the photographed arms with their sleeves, in front of a new bottom. Lengths are in torso lengths."""
 
 import numpy as np
-from scipy.ndimage import label
 
 from vision.avatar.cloth_outline import OVERLAP, select_body_width, select_rows
 from vision.avatar.regions import Region
@@ -19,12 +18,8 @@ FINGER_RADIUS = 0.022
 THIGH_EASE = 0.04
 HIP_EASE = 0.06
 CUFF_SLANT = 0.02
-# Depths below the waist, and how far the sleeve of a dress reaches from the bones of the arm at each.
-DRESS_SLEEVE_REACHES = ((-0.05, 0.15, 0.4), (0.2, 0.09, 0.0))
 SPECK_RADIUS_PIXELS = 1.5
 MIN_BOTTOM_RADIUS_PIXELS = 4
-SLEEVE_NOTCH_RADIUS_PIXELS = 40
-ROW_CONNECTIVITY = np.outer([0, 1, 0], [1, 1, 1])
 
 
 def select_unmoved_arms(subject: Subject) -> np.ndarray:
@@ -55,9 +50,7 @@ def _select_arm(subject: Subject, side: int, off_bottom: np.ndarray) -> np.ndarr
     arm |= figure.select_stroke(bones, FOREARM_REACH) & skin & select_rows(bottom=shape.hip_centre[1])
     arm |= figure.select_stroke(bones, HAND_REACH) & off_bottom
     arm |= figure.select_hand(side, HAND_REACH / 2) & skin
-    elbow = figure.select_stroke(bones[1], WRIST_RADIUS)
-    is_elbow_bare = skin[elbow].sum() > elbow.sum() / 2
-    return _add_dress_sleeve(subject, side, arm) if subject.is_one_piece and not is_elbow_bare else arm
+    return arm
 
 
 def _select_cloth_beside_skin(subject: Subject) -> np.ndarray:
@@ -68,20 +61,6 @@ def _select_cloth_beside_skin(subject: Subject) -> np.ndarray:
     is_bare = figure.compute_distance_to(axis & skin) + CUFF_SLANT < figure.compute_distance_to(axis & ~skin)
     cloth = keep_seeded_components(~skin, erode_mask(~skin, SPECK_RADIUS_PIXELS))
     return is_bare & cloth & select_body_width(shape, HIP_EASE * shape.torso_length) & select_rows(shape.armpits[0, 1])
-
-
-def _add_dress_sleeve(subject: Subject, side: int, arm: np.ndarray) -> np.ndarray:
-    """Below the waist, the sleeve of a dress can be parsed as its skirt."""
-    figure, shape, lower = subject.figure, subject.measurement.shape, subject.label_map == Region.LOWER
-    above_hips = select_rows(bottom=shape.hip_centre[1])
-    skirt_beside_body = subject.dress_skirt & ~select_body_width(shape, OVERLAP)
-    distances = figure.compute_distance_to(figure.select_stroke(figure.landmarks.get_arm(side)))
-    depths = figure.levels - figure.convert_to_level(np.array(shape.waist_y))
-    arm = arm | skirt_beside_body & (distances < np.interp(depths, *DRESS_SLEEVE_REACHES))
-    # In its own rows, the sleeve is apart from the skirt.
-    runs = label(lower, ROW_CONNECTIVITY)[0]
-    arm |= lower & ~np.isin(runs, runs[select_body_width(shape)]) & above_hips & (distances < SLEEVE_REACH)
-    return arm | close_mask(arm, SLEEVE_NOTCH_RADIUS_PIXELS) & skirt_beside_body & above_hips
 
 
 def _select_hand_outline(subject: Subject, side: int) -> np.ndarray:

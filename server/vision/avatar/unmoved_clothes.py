@@ -7,15 +7,11 @@ from vision.avatar.bags import select_kept_bags
 from vision.avatar.bare_regions import is_chest_bare, is_pelvis_bare
 from vision.avatar.cloth_outline import OVERLAP, find_row_range, select_body_width, select_rows
 from vision.avatar.extraction import extract_part
-from vision.avatar.faint_hem import relabel_faint_hem
-from vision.avatar.hand_gaps import select_hand_gaps
-from vision.avatar.long_coat import relabel_long_coat
-from vision.avatar.midriff import relabel_below_midriff
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
 from vision.avatar.top_extension import extend_top
 from vision.avatar.unmoved_arms import select_unmoved_arms
-from vision.body.parts import OriginalOutfit, UnmovedClothes
+from vision.body.parts import UnmovedClothes
 from vision.layer import CANVAS, Layer
 from vision.raster import dilate_mask, erode_mask, keep_seeded_components, smooth_outline
 from vision.render.coverage import create_coverage_zone
@@ -36,7 +32,6 @@ def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
     """Return None if the photo shows skin that a base garment has to cover."""
     if is_chest_bare(subject) or is_pelvis_bare(subject):
         return None
-    subject = relabel_faint_hem(relabel_below_midriff(relabel_long_coat(subject)))
     shape, label_map, figure = subject.measurement.shape, subject.label_map, subject.figure
     arms = select_unmoved_arms(subject)
     if _has_bare_trunk(subject, arms):
@@ -64,7 +59,6 @@ def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
     top &= ~strips
     # On the hip, it is the edge of a bottom that has the sleeve's colour.
     arms |= strips & ~select_body_width(shape, OVERLAP)
-    arms &= ~select_hand_gaps(subject, 0) & ~select_hand_gaps(subject, 1)
     # The top continues behind a sleeve that rests on it.
     top |= arms & below_waist & (label_map == Region.UPPER) & np.logical_or.accumulate(top[::-1])[::-1]
     front = top & (label_map == Region.UPPER) & select_body_width(shape)
@@ -80,7 +74,7 @@ def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
         top=_crop_to_mask(layer, dilate_mask(top, OVERLAP) | trunk & ~below_waist),
         tail=_crop_to_mask(tail, dilate_mask((label_map == Region.LOWER) & ~top | belt_patches, TAIL_OVERLAP_PIXELS)),
         arms=_crop_to_mask(arm_layer, dilate_mask(arms, OVERLAP) & ~erode_mask(top & ~arms, 1)),
-        outfit=OriginalOutfit(subject.is_one_piece, upper_hem_y=find_row_range(front, shape.waist_y)[1]),
+        top_hem_y=find_row_range(front, shape.waist_y)[1],
     )
 
 

@@ -39,7 +39,7 @@ class PhotographedArm:
 
 @dataclass(frozen=True)
 class OriginalOutfit:
-    # A dress or tunic, which is split into upper and lower at the waist.
+    # A dress, which is split into upper and lower at the waist.
     is_one_piece: bool
     upper_hem_y: float
 
@@ -52,8 +52,8 @@ class UnmovedClothes:
     legs: Layer
     top: Layer  # with the skin that it leaves bare, and without the arms
     tail: Layer  # continues `top` where the old bottom was
-    arms: Layer  # with a modelled hand in place of one that is in a pocket or holds a bag
-    outfit: OriginalOutfit  # as `top` shows it: a coat over trousers is one top, down to its own hem
+    arms: Layer  # with a modelled hand in place of one that is in a pocket or holds a removed bag
+    top_hem_y: float
 
 
 @dataclass(frozen=True)
@@ -62,7 +62,6 @@ class OriginalClothes:
     upper: Layer
     inner_top: Layer  # the shirt under an open jacket; empty if `upper` is one garment
     upper_tail: Layer
-    overhangs: Layer  # the tails of a jacket or coat, which lie on `lower`
     lower: Layer
     legs: Layer  # the skin below `lower`
     # (3,) sRGB of the plain trousers that stand in for `lower` under a new top; None if `lower` is usable.

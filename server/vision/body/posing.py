@@ -82,10 +82,6 @@ class PosedBody:
         """The photographed top from its waist to the hips, for a new bottom with a lower waistband."""
         return self._apply_sway(self.body.clothes.upper_tail)
 
-    def render_original_overhangs(self) -> Layer:
-        """The tails of the photographed jacket or coat."""
-        return self._apply_sway(self.body.clothes.overhangs)
-
     def render_original_lower(self) -> Layer:
         """The photographed trousers or skirt, continued up to the waist."""
         return self._apply_sway(self.body.clothes.lower)

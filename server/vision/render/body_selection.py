@@ -2,14 +2,11 @@
 
 from dataclasses import replace
 
-import numpy as np
-
 from vision.body.parts import Body, PhotographedArm
 from vision.layer import Layer
 from vision.presets import Pose
 from vision.render.kept_hems import fit_kept_hems
 from vision.render.outfit import Outfit
-from vision.warp.fit import compute_level_y
 
 
 def select_body(body: Body, outfit: Outfit, pose: Pose) -> Body:
@@ -23,14 +20,10 @@ def _select_unmoved_layers(body: Body, outfit: Outfit, pose: Pose) -> Body:
     unmoved, empty = body.clothes.unmoved, Layer.create_empty()
     if unmoved is None or outfit.top or outfit.outer or pose != Pose.STANDING:
         return body
-    # A coat that would hide the whole of the new bottom is tucked in.
-    bottom_hem_y = compute_level_y(body.shape, outfit.bottom.hem_level) if outfit.bottom else np.inf
-    if body.outfit.is_one_piece and not unmoved.outfit.is_one_piece and bottom_hem_y < unmoved.outfit.upper_hem_y:
-        return body
-    clothes = replace(body.clothes, neck=empty, overhangs=empty)
+    clothes = replace(body.clothes, neck=empty)
     if outfit.replaces_lower:
         clothes, arms = replace(clothes, upper=unmoved.top, upper_tail=unmoved.tail), (unmoved.arms, empty)
-        body = replace(body, outfit=unmoved.outfit)
+        body = replace(body, outfit=replace(body.outfit, upper_hem_y=unmoved.top_hem_y))
     else:
         clothes, arms = replace(clothes, upper=empty, lower=unmoved.whole, legs=unmoved.legs), (empty, empty)
     photographed_arms = tuple(PhotographedArm(layer, depends_on_lower=False) for layer in arms)

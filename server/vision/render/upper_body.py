@@ -68,8 +68,7 @@ def create_top_piece(body: PosedBody, outfit: FittedOutfit) -> Piece:
 def _render_kept_top(body: PosedBody, outfit: FittedOutfit) -> Layer:
     shape = body.shape
     if outfit.outer is None:
-        overhangs = [] if outfit.bottom else [body.render_original_overhangs()]
-        return composite_layers([*overhangs, body.render_original_upper()])
+        return body.render_original_upper()
     layer = body.render_original_upper() if outfit.is_sleeveless else body.render_original_inner_top()
     if is_collar_fragment(body, outfit):
         layer = keep_rows_below(layer, shape.armpits[:, 1].min())

@@ -55,7 +55,9 @@ def layer_kept_top(body: PosedBody, top: Piece, bottom: Piece, waist_y: float, h
     tucked_hem_y = waist_y + MAX_TUCKED_LENGTH * shape.torso_length
     front_hem_y, side_hem_y = _measure_kept_hem(body)
     is_open = side_hem_y > front_hem_y + MIN_OPEN_FRONT_HEIGHT * shape.torso_length
-    if has_outer or body.outfit.is_one_piece or (body.outfit.upper_hem_y < tucked_hem_y and not is_open):
+    is_short = body.outfit.upper_hem_y < tucked_hem_y and not is_open
+    hides_bottom = front_hem_y > bottom.layer.trim_margins().box.bottom
+    if has_outer or body.outfit.is_one_piece or is_short or hides_bottom:
         layer = keep_rows_above(composite_layers([top.layer, tail]), tucked_hem_y)
         layer = confine_to_width(layer, bottom.layer, waist_y + WAISTBAND_DEPTH_PIXELS, tucked_hem_y, TUCK_SLOPE)
         return [Piece(layer, top.material), bottom]

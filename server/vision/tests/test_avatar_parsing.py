@@ -7,7 +7,7 @@ from vision.avatar.landmarks import Joint
 from vision.avatar.parser_network import ParserClass, predict_classes
 from vision.avatar.parsing import parse_figure
 from vision.avatar.person_probability import compute_person_probability
-from vision.avatar.region_priors import compute_priors, is_one_piece, select_dress_skirt
+from vision.avatar.region_priors import compute_priors, is_one_piece
 from vision.avatar.regions import Region
 from vision.avatar.subject import describe_subject
 from vision.raster import blur_image, erode_mask
@@ -31,7 +31,7 @@ def create_classes(subject, mask=False, parser_class=ParserClass.BACKGROUND):
 
 
 def parse_classes(subject, classes):
-    return parse_figure(subject.figure, compute_priors(subject.figure, classes, is_one_piece(subject.figure, classes)))
+    return parse_figure(subject.figure, compute_priors(subject.figure, classes))
 
 
 def select_tunic(subject):
@@ -111,21 +111,48 @@ def test_bare_pelvis_is_labelled_as_a_bottom(subject):
     assert get_pixel(priors[Region.LOWER], hip + np.array([0, 30])) > 0.95
 
 
-@pytest.mark.parametrize("parser_class", [ParserClass.DRESS_SKIRT, ParserClass.UPPER])
-def test_tunic_or_closed_coat_over_the_thighs_is_one_piece(subject, parser_class):
-    assert is_one_piece(subject.figure, create_classes(subject, select_tunic(subject), parser_class))
+def test_bib_of_dungarees_is_part_of_the_top(subject):
+    bib = subject.figure.select_spine(0.15) & subject.figure.select_levels(0.15, 0.35)
+
+    label_map = parse_classes(subject, create_classes(subject, bib, ParserClass.LOWER))
+
+    assert (label_map[bib] == Region.UPPER).all()
 
 
-def test_jacket_that_ends_just_below_the_crotch_is_not_one_piece(subject):
-    jacket = select_tunic(subject) & (subject.figure.levels < 1.28)
+def create_dress_classes(subject):
+    classes = create_classes(subject, select_tunic(subject), ParserClass.DRESS_SKIRT)
+    bare_legs = (subject.label_map == Region.LOWER) & (subject.figure.levels >= 1.8)
+    classes[bare_legs] = np.eye(len(ParserClass))[ParserClass.SKIN]
+    return classes
 
-    assert not is_one_piece(subject.figure, create_classes(subject, jacket, ParserClass.UPPER))
+
+def test_dress_over_bare_legs_is_one_piece(subject):
+    assert is_one_piece(subject.figure, create_dress_classes(subject))
 
 
-def test_dress_skirt_excludes_the_trousers_under_a_tunic(subject):
+def test_dress_under_an_open_coat_is_not_one_piece(subject):
+    classes = create_dress_classes(subject)
+    classes[select_tunic(subject) & ~subject.figure.select_spine(0.1)] = np.eye(len(ParserClass))[ParserClass.UPPER]
+
+    assert not is_one_piece(subject.figure, classes)
+
+
+def test_closed_coat_is_not_one_piece(subject):
+    assert not is_one_piece(subject.figure, create_classes(subject, select_tunic(subject), ParserClass.UPPER))
+
+
+def test_tunic_over_trousers_is_a_top(subject):
     classes = create_classes(subject, select_tunic(subject), ParserClass.DRESS_SKIRT)
     hip, knee, ankle = subject.figure.landmarks.get_chain((Joint.HIP, Joint.KNEE, Joint.ANKLE), 0)
 
-    skirt = select_dress_skirt(classes, parse_classes(subject, classes))
+    label_map = parse_classes(subject, classes)
 
-    assert [get_pixel(skirt, (hip + knee) / 2), get_pixel(skirt, (knee + ankle) / 2)] == [True, False]
+    assert [get_pixel(label_map, (joint + knee) / 2) for joint in (hip, ankle)] == [Region.UPPER, Region.LOWER]
+
+
+def test_lowest_tier_of_a_long_dress_is_not_taken_for_trousers(subject):
+    classes = create_classes(subject, select_tunic(subject), ParserClass.DRESS_SKIRT)
+    tier = select_tunic(subject).any(axis=0) & (subject.figure.levels >= 1.8)
+    classes[tier] = np.eye(len(ParserClass))[ParserClass.LOWER]
+
+    assert is_one_piece(replace(subject.figure, silhouette=subject.figure.silhouette | tier), classes)

@@ -23,11 +23,11 @@ def subject():
     return paint_subject(subject, subject.label_map == Region.LOWER, NAVY)
 
 
-def cover_thighs(subject, region):
+def cover_thighs(subject, region, mask=True):
     shape = subject.measurement.shape
-    cover = select_body_width(shape, 15) & select_rows(shape.waist_y, shape.legs[0].joints[1, 1])
+    cover = select_body_width(shape, 30) & select_rows(shape.waist_y, shape.legs[0].joints[1, 1]) & mask
     label_map = np.where(cover, region, subject.label_map).astype(np.uint8)
-    return replace(paint_subject(subject, cover, (210, 40, 30)), label_map=label_map), cover
+    return replace(paint_subject(subject, cover, (210, 40, 30)), label_map=label_map)
 
 
 def render_with_substitute(garment):
@@ -41,35 +41,22 @@ def test_trousers_in_full_view_need_no_substitute(subject):
     assert select_substitute_colour(subject) is None
 
 
-def test_trousers_under_a_tunic_get_a_substitute_in_their_colour(subject):
-    tunic_subject, tunic = cover_thighs(subject, Region.LOWER)
-
-    colour = select_substitute_colour(replace(tunic_subject, is_one_piece=True, dress_skirt=tunic))
-
-    assert colour * 255 == pytest.approx(NAVY)
+@pytest.mark.parametrize("region", [Region.UPPER, Region.BAG])
+def test_trousers_with_both_thighs_hidden_get_a_substitute_in_their_colour(subject, region):
+    assert select_substitute_colour(cover_thighs(subject, region)) * 255 == pytest.approx(NAVY)
 
 
-def test_skirt_of_a_dress_needs_no_substitute(subject):
-    dress = replace(subject, is_one_piece=True, dress_skirt=subject.label_map == Region.LOWER)
+@pytest.mark.parametrize(("region", "needs_substitute"), [(Region.UPPER, True), (Region.BAG, False)])
+def test_one_thigh_is_completed_behind_a_bag_but_not_under_a_coat(subject, region, needs_substitute):
+    is_left = np.arange(CANVAS.right) < subject.measurement.shape.crotch[0]
 
-    assert select_substitute_colour(dress) is None
-
-
-def test_lowest_tier_of_a_long_dress_is_not_taken_for_trousers(subject):
-    shape = subject.measurement.shape
-    dress = select_body_width(shape, 30)[round(shape.crotch[1])] & select_rows(
-        shape.waist_y, shape.legs[0].joints[2, 1]
-    )
-    label_map = np.where(dress, Region.LOWER, subject.label_map).astype(np.uint8)
-    upper_tiers = dress & select_rows(bottom=shape.legs[0].joints[1, 1])
-
-    assert select_substitute_colour(replace(subject, label_map=label_map, dress_skirt=upper_tiers)) is None
+    assert (select_substitute_colour(cover_thighs(subject, region, is_left)) is not None) == needs_substitute
 
 
-def test_trousers_under_a_long_coat_get_a_substitute_in_their_colour(subject):
-    coated, _ = cover_thighs(subject, Region.UPPER)
+def test_trousers_between_the_fronts_of_a_long_coat_get_a_substitute(subject):
+    coated = cover_thighs(subject, Region.UPPER, ~select_body_width(subject.measurement.shape))
 
-    assert select_substitute_colour(coated) * 255 == pytest.approx(NAVY)
+    assert select_substitute_colour(coated) is not None
 
 
 @pytest.mark.parametrize(("depth", "needs_substitute"), [(0, False), (45, True)])

@@ -30,7 +30,8 @@ def cut_top(avatar, removed):
     body = avatar.body
     top = body.clothes.upper.crop_to(CANVAS).apply_mask(~removed).trim_margins()
     outfit = replace(body.outfit, upper_hem_y=min(body.outfit.upper_hem_y, top.box.bottom))
-    clothes = replace(body.clothes, upper=top, unmoved=replace(body.clothes.unmoved, top=top, outfit=outfit))
+    unmoved = replace(body.clothes.unmoved, top=top, top_hem_y=outfit.upper_hem_y)
+    clothes = replace(body.clothes, upper=top, unmoved=unmoved)
     return replace(avatar, body=replace(body, outfit=outfit, clothes=clothes))
 
 
