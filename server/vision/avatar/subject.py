@@ -13,11 +13,12 @@ from vision.avatar.finger_gaps import open_finger_gaps
 from vision.avatar.framing import FramedPerson
 from vision.avatar.matte import cut_out_person
 from vision.avatar.measurement import Measurement, measure_body
-from vision.avatar.parser_network import predict_classes
+from vision.avatar.parser_network import ParserClass, predict_classes
 from vision.avatar.parsing import parse_figure
 from vision.avatar.person_probability import compute_person_probability
 from vision.avatar.region_priors import compute_priors, is_one_piece
 from vision.avatar.regions import Region
+from vision.avatar.shoe_outline import restore_shoe_outlines
 from vision.avatar.silhouette import find_silhouette
 from vision.layer import CANVAS, Box, Layer
 
@@ -60,6 +61,7 @@ def _label_pixels(framed: FramedPerson, classes: FloatArray) -> tuple[np.ndarray
     lab_image, landmarks = convert_to_lab(framed.photo[crop]), framed.landmarks.transform(1, -box.origin)
     figure = Figure(lab_image, find_silhouette(lab_image, person_probability[crop], landmarks), landmarks)
     parsed = parse_figure(figure, compute_priors(figure, classes[crop]))
+    parsed = restore_shoe_outlines(lab_image, parsed, classes[crop][..., ParserClass.SHOES])
     label_map = np.zeros(CANVAS.shape, np.uint8)
     label_map[crop] = open_finger_gaps(figure, fill_cloth_holes(figure, parsed, framed.coarse_mask[crop]))
     return label_map, is_one_piece(figure, classes[crop])
