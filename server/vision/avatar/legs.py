@@ -19,7 +19,7 @@ from vision.warp.ankle import measure_leg_on_rows
 
 # Positions along the leg.
 LEG_END_FADE = (1.14, 1.11)
-# Skin this near to the old hem lies in its shadow: in torso lengths, and at most this share of the bare length.
+# Skin this near to the old hem or shoe lies in its shadow: in torso lengths, at most a share of the bare length.
 HEM_SHADOW_REACH = 0.1
 MAX_HEM_SHADOW_SHARE = 0.25
 # Less light reaches the ankles than the face, from which the skin tone is measured. In log luminance.
@@ -28,7 +28,7 @@ FLOOR_DARKENING = 0.07
 
 def build_leg(subject: Subject, surface: SkinSurface, tone: SkinTone, side: int) -> SkinPart:
     skin = subject.measurement.skin.legs[side]
-    hem_distances = subject.figure.compute_distance_to(subject.label_map == Region.LOWER)
+    hem_distances = subject.figure.compute_distance_to(np.isin(subject.label_map, (Region.LOWER, Region.SHOES)))
     shadow_reach = min(HEM_SHADOW_REACH, MAX_HEM_SHADOW_SHARE * hem_distances[skin].max(initial=0))
     return paint_leg(subject, skin & (hem_distances > shadow_reach), surface, tone)
 
