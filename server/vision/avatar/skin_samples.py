@@ -10,6 +10,9 @@ from vision.raster import erode_mask
 # Lengths are in torso lengths.
 FACE_MARGIN = 0.025
 MIN_CHEEK_SHARE = 0.2
+# Of the CIELAB lightness at LIT_PERCENTILE of the cheeks. Dark skin beside its own highlights has more.
+MIN_LIGHTNESS_SHARE = 0.4
+LIT_PERCENTILE = 85
 # How far body skin strays from the face: in CIELAB lightness, in relative chroma, and across the hue.
 SKIN_SIGMAS = (22.0, 0.1, 0.05)
 # CIELAB hue of skin in white light, in radians.
@@ -28,10 +31,12 @@ def select_face_skin(figure: Figure) -> np.ndarray:
 
 
 def select_cheeks(figure: Figure) -> np.ndarray:
-    """Return the nose and cheeks, which a fringe or a hat does not cover."""
+    """Return the nose and cheeks, which a fringe or a hat does not cover, without dark glasses and hard shadows."""
     face = select_face_skin(figure)
     cheeks = face & (figure.levels > figure.convert_to_level(figure.landmarks.get_centre(Joint.EYE)[1]) + FACE_MARGIN)
-    return cheeks if cheeks.sum() > MIN_CHEEK_SHARE * face.sum() else face
+    samples = cheeks if cheeks.sum() > MIN_CHEEK_SHARE * face.sum() else face
+    lightness = figure.lab_image[..., 0]
+    return samples & (lightness >= MIN_LIGHTNESS_SHARE * np.percentile(lightness[samples], LIT_PERCENTILE))
 
 
 def compute_skin_distance(figure: Figure) -> Mask:

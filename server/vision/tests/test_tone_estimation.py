@@ -1,7 +1,9 @@
 import numpy as np
 import pytest
 
+from vision.avatar.cloth_outline import select_rows
 from vision.avatar.skin_relief import draw_relief
+from vision.avatar.skin_samples import select_cheeks
 from vision.avatar.skin_surfaces import build_limb_surface, build_torso_surface
 from vision.avatar.skin_tone import LUMINANCE_WEIGHTS, convert_to_log
 from vision.avatar.tone_correction import correct_chroma, estimate_shade
@@ -40,6 +42,13 @@ def test_dark_face_with_broad_highlights_keeps_its_tone():
     tone = measure_face_tone(paint_face(DARK, DARK_HIGHLIGHT))
 
     assert tone.log_colour @ LUMINANCE_WEIGHTS == pytest.approx(compute_luminance(DARK), abs=0.1)
+
+
+def test_large_sunglasses_are_not_sampled_as_cheeks():
+    subject = paint_face(FAIR_LIT, FAIR_LIT)
+    lenses = subject.figure.face & select_rows(bottom=subject.figure.landmarks.nose[1])
+
+    assert not select_cheeks(paint_subject(subject, lenses, (45, 25, 20)).figure)[lenses].any()
 
 
 def test_lit_chest_lightens_the_tone_of_a_face_in_shade():
