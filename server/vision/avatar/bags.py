@@ -4,24 +4,30 @@ from collections.abc import Iterable
 
 import numpy as np
 
-from vision.avatar.cloth_outline import OVERLAP, select_rows
+from vision.avatar.cloth_outline import OVERLAP, find_row_range, select_rows
 from vision.avatar.foreign_items import select_bags
 from vision.avatar.regions import Region
 from vision.avatar.subject import Subject
 from vision.layer import CANVAS, Layer, composite_layers
-from vision.raster import dilate_mask, keep_seeded_components
+from vision.raster import dilate_mask, erode_mask, fill_convex_hull, keep_seeded_components
+
+# A hem that is completed behind a bag can end this far above the photographed part.
+HEM_SLANT_PIXELS = 40
 
 
 def select_kept_bags(subject: Subject) -> np.ndarray:
-    """Return the bags that reach above the hips, where they hide the top or an arm. A lower one hangs from a hand."""
+    """Return the bags that reach above the hips or lie on a coat. Removing one would leave a gap in the top."""
     above_hips = select_rows(bottom=subject.measurement.shape.hip_centre[1])
-    return keep_seeded_components(subject.label_map == Region.BAG, above_hips)
+    on_top = erode_mask(fill_convex_hull(subject.label_map == Region.UPPER), OVERLAP)
+    return keep_seeded_components(subject.label_map == Region.BAG, above_hips | on_top)
 
 
 def complete_legs(legs: Layer, bare_legs: Iterable[Layer], subject: Subject) -> Layer:
-    """Return the photographed `legs`, with the modelled `bare_legs` where a bag hides them."""
+    """Return the photographed `legs`, with the modelled `bare_legs` where a bag hides them below the hem."""
     bags = select_bags(subject.label_map)
     if legs.is_empty or not bags.any():
         return legs
-    backing = composite_layers(bare_legs, CANVAS).apply_mask(dilate_mask(bags, 2 * OVERLAP))
+    _, hem_y = find_row_range(subject.label_map == Region.LOWER, subject.measurement.shape.crotch[1])
+    is_hidden = dilate_mask(bags, 2 * OVERLAP) & select_rows(hem_y - HEM_SLANT_PIXELS)
+    backing = composite_layers(bare_legs, CANVAS).apply_mask(is_hidden)
     return composite_layers([backing.trim_margins(), legs])

@@ -15,6 +15,9 @@ ARM_RADIUS = 0.11
 CHEST_LEVELS = (0.2, 0.48)
 PELVIS_LEVELS = (0.95, 1.2)
 HIP_LEVELS = (0.8, 1.1)
+# A dress shows between the fronts of a coat, so the share of the coat is measured beside them.
+OPENING_RADIUS = 0.12
+MAX_COAT_SHARE = 0.4
 # Above this, the bib of dungarees is part of the top.
 MIN_WAISTBAND_LEVEL = 0.4
 # Shares of the way from the knee to the ankle.
@@ -29,9 +32,7 @@ MAX_TROUSER_WIDTH_SHARE = 0.88
 
 def is_one_piece(figure: Figure, classes: FloatArray) -> bool:
     """Return whether the hips are under a dress, with no coat over it and no trousers under it."""
-    totals = classes[figure.select_levels(*HIP_LEVELS) & ~_select_arms(figure)].sum(axis=0)
-    top, skirt, bottom = totals[[ParserClass.UPPER, ParserClass.DRESS_SKIRT, ParserClass.LOWER]]
-    return bool(skirt > top + bottom) and not _has_trousers_under_skirt(figure, classes)
+    return _has_dress_on_hips(figure, classes) and not _has_trousers_under_skirt(figure, classes)
 
 
 def compute_priors(figure: Figure, classes: FloatArray) -> dict[Region, Mask]:
@@ -44,7 +45,8 @@ def compute_priors(figure: Figure, classes: FloatArray) -> dict[Region, Mask]:
         Region.SHOES: classes[..., ParserClass.SHOES],
         Region.BAG: classes[..., ParserClass.BAG],
     }
-    skirt_region = Region.UPPER if _has_trousers_under_skirt(figure, classes) else Region.LOWER
+    is_tunic = _has_dress_on_hips(figure, classes) and _has_trousers_under_skirt(figure, classes)
+    skirt_region = Region.UPPER if is_tunic else Region.LOWER
     priors[skirt_region] = priors[skirt_region] + classes[..., ParserClass.DRESS_SKIRT]
     total = sum(priors.values()) + np.finfo(np.float32).tiny
     priors = {region: prior / total for region, prior in priors.items()}
@@ -61,8 +63,15 @@ def compute_priors(figure: Figure, classes: FloatArray) -> dict[Region, Mask]:
     return priors
 
 
+def _has_dress_on_hips(figure: Figure, classes: FloatArray) -> bool:
+    """Under a coat, the skirt of a dress counts as a separate bottom."""
+    hips = figure.select_levels(*HIP_LEVELS) & ~figure.select_spine(OPENING_RADIUS) & ~_select_arms(figure)
+    top, skirt, bottom = classes[hips].sum(axis=0)[[ParserClass.UPPER, ParserClass.DRESS_SKIRT, ParserClass.LOWER]]
+    return bool(skirt > bottom and top < MAX_COAT_SHARE * (top + skirt + bottom))
+
+
 def _has_trousers_under_skirt(figure: Figure, classes: FloatArray) -> bool:
-    """A dress over trousers is a top. The hem of a long dress can be parsed as trousers too, but is wider."""
+    """The hem of a long dress can be parsed as trousers too, but is wider."""
     knees, ankles = figure.landmarks.get_pair(Joint.KNEE), figure.landmarks.get_pair(Joint.ANKLE)
     shins = knees[:, None] + np.array(LOWER_SHIN_RANGE)[:, None] * (ankles - knees)[:, None]
     left, right = (figure.select_stroke(shin, LEG_RADIUS) for shin in shins)

@@ -5,6 +5,7 @@ import pytest
 
 from vision.avatar.analysis import AvatarAnalysis
 from vision.avatar.assembly import assemble_body
+from vision.avatar.bags import select_kept_bags
 from vision.avatar.cloth_outline import select_body_width, select_rows
 from vision.avatar.extraction import extract_part
 from vision.avatar.kept_bottom import build_kept_bottom
@@ -210,6 +211,15 @@ def test_bag_stays_whole_or_is_removed_whole(subject, garment, top, expected_sha
     result = render_outfit(add_item(subject, bag, Region.BAG), garment)
 
     assert select_red_pixels(result)[erode_mask(bag, 4)].mean() == pytest.approx(expected_share, abs=0.02)
+
+
+def test_bag_on_a_long_coat_stays_over_a_new_bottom(subject):
+    shape, bag = subject.measurement.shape, select_bag(subject, 80)
+    coat = select_body_width(shape, 10) & select_rows(shape.waist_y, shape.crotch[1] + 150)
+
+    kept_bags = select_kept_bags(add_item(add_item(subject, coat, Region.UPPER), bag, Region.BAG))
+
+    assert kept_bags[bag].all()
 
 
 @pytest.mark.parametrize("hem_depth", [30, 400], ids=["shorts", "trousers"])
