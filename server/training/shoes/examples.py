@@ -29,7 +29,7 @@ PASTED_PAIR_PROBABILITIES = {ShoeView.TOP: 0.1, ShoeView.SIDE: 0.22}
 TALL_SHAFT_PROBABILITY = 0.45
 SHAFT_ROW_SHARE = 0.4
 FREE_ROTATION_PROBABILITY = 0.33
-CLUTTER_PROBABILITY = 0.2
+CLUTTER_PROBABILITY = 0.16
 # Of a photo, a scan and a procedural solid.
 SOURCE_PROBABILITIES = (0.33, 0.46, 0.21)
 # The scans are mostly trainers and boat shoes.

@@ -16,6 +16,9 @@ COLOUR_PROBABILITIES = (0.38, 0.22, 0.14, 0.09, 0.11, 0.06)
 WALL_THICKNESS = 0.012
 UPPER_RECOLOURING_PROBABILITY = 0.5
 LINING_RECOLOURING_PROBABILITY = 0.35
+# A collar, a heel or a toe cap of another colour must not be taken for a second shoe or for lining.
+PANEL_RECOLOURING_PROBABILITY = 0.35
+PANEL_DIRECTIONS = np.array([(0, 0, 1), (0, -0.5, 0.9), (0, -1, 0), (0, 1, 0)])
 
 
 def sample_colour(generator: np.random.Generator) -> FloatArray:
@@ -79,11 +82,17 @@ def paint_solid(solid: Solid, generator: np.random.Generator) -> PointCloud:
 
 
 def recolour_points(
-    colours: FloatArray, heights: FloatArray, is_lining: np.ndarray, generator: np.random.Generator
+    colours: FloatArray, points: FloatArray, is_lining: np.ndarray, generator: np.random.Generator
 ) -> FloatArray:
-    """Dye the upper or the lining, which keep some of their texture."""
-    colours, is_upper = colours.copy(), ~is_lining & (heights > generator.uniform(-0.05, 0.11))
-    for is_part, probability in (is_upper, UPPER_RECOLOURING_PROBABILITY), (is_lining, LINING_RECOLOURING_PROBABILITY):
+    """Dye the upper, a panel of it or the lining, which keep some of their texture."""
+    colours, is_upper = colours.copy(), ~is_lining & (points[:, 2] > generator.uniform(-0.05, 0.11))
+    distances = points @ generator.normal(generator.choice(PANEL_DIRECTIONS), (0, 0.2, 0.2))
+    is_panel = is_upper & (distances > distances.max() - generator.uniform(0.08, 0.3))
+    for is_part, probability in (
+        (is_upper, UPPER_RECOLOURING_PROBABILITY),
+        (is_panel, PANEL_RECOLOURING_PROBABILITY),
+        (is_lining, LINING_RECOLOURING_PROBABILITY),
+    ):
         if generator.random() < probability and is_part.any():
             grey = colours[is_part, 1:2] + 0.1
             colours[is_part] = sample_colour(generator) * (grey / np.median(grey)) ** generator.uniform(0.1, 0.8)

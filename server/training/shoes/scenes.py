@@ -56,7 +56,7 @@ def render_scene(cloud: PointCloud, generator: np.random.Generator) -> LabelledS
         is_visible
     ]
     is_lining = cloud.is_lining[indices]
-    colours = recolour_points(cloud.colours.take(indices, axis=0), cloud.points[indices, 2], is_lining, generator)
+    colours = recolour_points(cloud.colours.take(indices, axis=0), cloud.points[indices], is_lining, generator)
     pixels, lining = np.zeros((*keys.shape, 4), np.float32), np.zeros(keys.shape, np.float32)
     pixels[is_visible] = np.column_stack([shade_points(colours, normals, occlusions, generator), np.ones(len(colours))])
     lining[is_visible] = is_lining

@@ -23,7 +23,7 @@ BATCH_SIZE = 16
 # Making an example takes longer than learning from it, so each is used again about this many examples later.
 REPLAY_SIZE = 1000
 LEARNING_RATE = 5e-3
-FINE_TUNING_LEARNING_RATE = 2.5e-3
+FINE_TUNING_LEARNING_RATE = 1.5e-3
 # Of the rate, for the blocks that start from ImageNet weights.
 ENCODER_RATE_SHARE = 0.4
 WEIGHT_DECAY = 0.05

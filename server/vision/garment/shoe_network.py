@@ -1,6 +1,7 @@
 """Inference with the shoe network, which docs/models/shoes.md describes."""
 
-from dataclasses import dataclass
+from collections.abc import Sequence
+from dataclasses import astuple, dataclass
 from enum import StrEnum, auto
 
 import cv2
@@ -8,17 +9,17 @@ import numpy as np
 from scipy.special import expit, softmax
 
 from vision.arrays import FloatArray, Mask
-from vision.geometry import EPSILON
+from vision.geometry import EPSILON, normalize_vectors
 from vision.inference import load_session
-from vision.layer import Box, Layer
-from vision.raster import resize_image
+from vision.layer import Layer
 
 WEIGHTS_FILE_NAME = "shoes.onnx"
 INPUT_SIZE = 160
-INPUT_MARGIN_RATIO = 0.04
 INPUT_FILL_SHARE = 0.93
 # The shorter side of a cut-out is stretched by its aspect ratio to this power, so that it fills more of the input.
 STRETCH_EXPONENT = 0.4
+IDENTITY = np.eye(2)
+MIRROR = np.diag([-1.0, 1.0])
 # Few shoes have this colour.
 BACKGROUND_COLOUR = np.array([0.5, 0.68, 0.6], np.float32)
 
@@ -45,7 +46,7 @@ SANDAL_STYLES = (ShoeStyle.SANDAL, ShoeStyle.FLIP_FLOP)
 class ShoePrediction:
     """The masks cover the box of the input layer."""
 
-    # A single shoe, or the right-hand one of a pair for its wearer. That is the nearer one if the toes point right.
+    # A single shoe, or the less hidden one of a pair, without floor, props and hands.
     shoe_mask: Mask
     # The lining and the footbed, which a foot would hide.
     opening_mask: Mask
@@ -68,19 +69,29 @@ def encode_pixels(pixels: FloatArray) -> FloatArray:
     return 255 * np.dstack([pixels[..., :3] + (1 - alpha) * BACKGROUND_COLOUR, alpha]).transpose(2, 0, 1)
 
 
-def compute_input_scales(size: FloatArray) -> FloatArray:
+def compute_input_scales(size: FloatArray, stretch_exponent: float = STRETCH_EXPONENT) -> FloatArray:
     """Return the factors on x and y that fit a cut-out of this width and height into the network's input."""
-    return INPUT_FILL_SHARE * INPUT_SIZE / size.max() * (size.max() / size) ** STRETCH_EXPONENT
+    return INPUT_FILL_SHARE * INPUT_SIZE / size.max() * (size.max() / size) ** stretch_exponent
 
 
-def predict_shoe(layer: Layer) -> ShoePrediction:
-    box = layer.box
-    size = round(max(box.shape) * (1 + 2 * INPUT_MARGIN_RATIO))
-    left, top = (box.left + box.right - size) // 2, (box.top + box.bottom - size) // 2
-    square = Box(left, top, left + size, top + size)
-    image = encode_pixels(resize_image(layer.crop_to(square).pixels, (INPUT_SIZE, INPUT_SIZE)))
+def predict_shoe(
+    layer: Layer, matrix: FloatArray = IDENTITY, stretch_exponent: float = STRETCH_EXPONENT
+) -> ShoePrediction:
+    """The network sees `layer` rotated or mirrored by `matrix`, (2, 2). The result is in the axes of `layer`."""
+    points = np.argwhere(layer.alpha >= 0.5)[:, ::-1] @ matrix.T
+    first, last = points.min(axis=0), points.max(axis=0)
+    scales = compute_input_scales(last - first + 1, stretch_exponent)
+    affine = np.column_stack([scales[:, None] * matrix, INPUT_SIZE / 2 - scales * (first + last) / 2])
+    image = encode_pixels(np.asarray(cv2.warpAffine(layer.pixels, affine, (INPUT_SIZE, INPUT_SIZE)), np.float32))
     maps, view_logits, style_logits = load_session(WEIGHTS_FILE_NAME).run(None, {"images": image[None]})
-    maps = cv2.resize(maps[0].transpose(1, 2, 0), square.shape, interpolation=cv2.INTER_CUBIC)[box.get_slices(square)]
+    maps = cv2.resize(maps[0].transpose(1, 2, 0), (INPUT_SIZE, INPUT_SIZE), interpolation=cv2.INTER_CUBIC)
+    flags = cv2.INTER_LINEAR | cv2.WARP_INVERSE_MAP
+    maps = cv2.warpAffine(maps, affine, layer.box.shape[::-1], flags=flags, borderMode=cv2.BORDER_REPLICATE)
     shoe_mask, opening_mask = expit(maps[..., 0]), expit(maps[..., 1])
     direction = np.average(maps[..., 2:], axis=(0, 1), weights=shoe_mask * layer.alpha + EPSILON)
+    direction = np.linalg.norm(direction) * normalize_vectors(np.linalg.solve(affine[:, :2], direction))
     return ShoePrediction(shoe_mask, opening_mask, direction, softmax(view_logits[0]), softmax(style_logits[0]))
+
+
+def average_predictions(predictions: Sequence[ShoePrediction]) -> ShoePrediction:
+    return ShoePrediction(*(np.mean(values, axis=0) for values in zip(*map(astuple, predictions), strict=True)))

@@ -1,6 +1,7 @@
 """Turns the selected shoe to its view's standard direction, and finds its style and its opening."""
 
 from dataclasses import dataclass, replace
+from itertools import product
 
 import numpy as np
 
@@ -8,26 +9,36 @@ from vision.arrays import FloatArray, Mask
 from vision.detection.garment_types import GarmentType
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment.cutout import Cutout, create_cutout, rotate_layer, scale_layer, transform_layer
-from vision.garment.lengths import evaluate_curve
 from vision.garment.outline import measure_principal_axis
-from vision.garment.shoe_network import SANDAL_STYLES, ShoePrediction, ShoeStyle, ShoeView, predict_shoe
+from vision.garment.shoe_network import (
+    IDENTITY,
+    MIRROR,
+    SANDAL_STYLES,
+    STRETCH_EXPONENT,
+    ShoePrediction,
+    ShoeStyle,
+    ShoeView,
+    average_predictions,
+    predict_shoe,
+)
 from vision.garment.shoe_opening import find_opening
-from vision.garment.shoe_selection import MIRROR, point_toe_down, select_shoe
+from vision.garment.shoe_selection import select_shoe
 from vision.garment.shoe_sole import fit_ground, measure_heel_height
 from vision.garment.shoe_tilt import estimate_tilt
+from vision.geometry import compute_angle
 from vision.layer import Layer
 from vision.raster import compute_inner_distance, fill_convex_hull, open_mask
 
 # Square root of the area in pixels.
 SHOE_SIZE = 170
+CLOSE_UP_STRETCH_EXPONENTS = (STRETCH_EXPONENT, STRETCH_EXPONENT / 2)
 MAX_TILT_DEGREES = 30
 MIN_SHOE_TYPE_PROBABILITY = 0.01
 # A flip-flop is drawn without the photo's upper, so it needs strong evidence: also this share of footbed.
 MIN_FLIP_FLOP_PROBABILITY = 0.6
 MIN_FLIP_FLOP_OPENING_SHARE = 0.25
-# A shaft hides most of the footbed: the factor on a boot's probability.
-BOOT_FACTOR_BY_OPENING_SHARE = {0.04: 3.5, 0.065: 1.0, 0.18: 1.0, 0.21: 0.0}
-SANDAL_FACTOR_BY_OPENING_SHARE = {0.14: 1.0, 0.2: 2.0}
+# A shaft hides most of the footbed.
+MAX_BOOT_OPENING_SHARE = 0.2
 # A high camera sees an opening of this share of the shoe's width. A court shoe would lose its heel on the last.
 MIN_HIGH_OPENING_WIDTHS = {ShoeStyle.CLOSED: 0.42, ShoeStyle.BOOT: 0.45, ShoeStyle.SANDAL: 0.3, ShoeStyle.FLIP_FLOP: 0}
 # A shoe without a raised heel or a tall shaft has this length per width, and fills this share of its convex hull.
@@ -57,21 +68,31 @@ def extract_shoe_photo(layer: Layer) -> ShoePhoto:
     """Raises UnusablePhotoError unless `layer` shows a whole shoe, alone or in a pair."""
     layer = scale_layer(layer, SHOE_SIZE)
     _check_garment_type(layer)
-    selection = select_shoe(layer)
-    layer, prediction, is_mirrored = (
-        scale_layer(selection.layer, SHOE_SIZE),
-        selection.prediction,
-        selection.is_mirrored,
-    )
+    layer, prediction = select_shoe(layer)
+    prediction = _refine_direction(layer, prediction)
+    layer = scale_layer(layer, SHOE_SIZE)
+    is_mirrored, direction = bool(prediction.direction[0] < 0), prediction.direction
     if prediction.view == ShoeView.SIDE:
-        # The selected shoe of a splayed pair can point away from the pair's direction.
-        is_reversed = bool(prediction.direction[0] < 0)
-        upright = transform_layer(layer, MIRROR) if is_reversed else layer
-        photo = _create_photo(_level_shoe(upright), prediction, ShoeView.SIDE, is_mirrored != is_reversed)
+        upright = transform_layer(layer, MIRROR) if is_mirrored else layer
+        photo = _create_photo(_level_shoe(upright), prediction, ShoeView.SIDE, is_mirrored)
         if not is_flat_and_seen_from_high(photo):
             return photo
-    layer = _align_long_axis(point_toe_down(layer, prediction.direction))
-    return _create_photo(layer, prediction, ShoeView.TOP, is_mirrored)
+    layer = _align_long_axis(rotate_layer(layer, -np.degrees(compute_angle(direction))))
+    return _create_photo(layer, prediction, ShoeView.TOP, is_mirrored=False)
+
+
+def _refine_direction(shoe: Layer, prediction: ShoePrediction) -> ShoePrediction:
+    """Add the direction and view of `shoe` alone. A half turn cancels the bias towards toes that point down."""
+    merged = average_predictions([prediction, _predict_close_up(shoe)])
+    direction = merged.direction
+    if merged.view == ShoeView.TOP:
+        direction = direction + _predict_close_up(shoe, -IDENTITY).direction
+    return replace(prediction, direction=direction, view_probabilities=merged.view_probabilities)
+
+
+def _predict_close_up(layer: Layer, matrix: FloatArray = IDENTITY) -> ShoePrediction:
+    variants = product((matrix, MIRROR @ matrix), CLOSE_UP_STRETCH_EXPONENTS)
+    return average_predictions([predict_shoe(layer, *variant) for variant in variants])
 
 
 def _level_shoe(layer: Layer) -> Layer:
@@ -81,7 +102,7 @@ def _level_shoe(layer: Layer) -> Layer:
 
 def _create_photo(layer: Layer, prediction: ShoePrediction, view: ShoeView, is_mirrored: bool) -> ShoePhoto:
     cutout = create_cutout(layer)
-    close_up = predict_shoe(Layer.from_colour(cutout.colour, cutout.alpha, cutout.box))
+    close_up = _predict_close_up(Layer.from_colour(cutout.colour, cutout.alpha, cutout.box))
     probabilities = (prediction.style_probabilities + close_up.style_probabilities) / 2
     style = select_style(probabilities, float(np.average(close_up.opening_mask, weights=cutout.alpha)))
     return ShoePhoto(cutout, find_opening(cutout, close_up.opening_mask, style), view, style, is_mirrored)
@@ -121,6 +142,6 @@ def select_style(style_probabilities: FloatArray, opening_share: float) -> ShoeS
     del probabilities[ShoeStyle.UNUSABLE]
     if probabilities[ShoeStyle.FLIP_FLOP] < MIN_FLIP_FLOP_PROBABILITY or opening_share < MIN_FLIP_FLOP_OPENING_SHARE:
         del probabilities[ShoeStyle.FLIP_FLOP]
-    probabilities[ShoeStyle.BOOT] *= evaluate_curve(BOOT_FACTOR_BY_OPENING_SHARE, opening_share)
-    probabilities[ShoeStyle.SANDAL] *= evaluate_curve(SANDAL_FACTOR_BY_OPENING_SHARE, opening_share)
+    if opening_share > MAX_BOOT_OPENING_SHARE:
+        del probabilities[ShoeStyle.BOOT]
     return max(probabilities, key=probabilities.__getitem__)

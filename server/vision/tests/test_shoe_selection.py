@@ -1,11 +1,12 @@
-"""The decisions that follow the shoe network's outputs: one shoe or two, the style and the view."""
+"""The decisions that follow the shoe network's outputs: the shoe's pixels, the style and the view."""
 
 import numpy as np
 import pytest
 
+from vision.errors import UnusablePhotoError
 from vision.garment.shoe_network import ShoePrediction, ShoeStyle, ShoeView
 from vision.garment.shoe_photo import ShoePhoto, is_flat_and_seen_from_high, select_style
-from vision.garment.shoe_selection import Selection, select_shoe
+from vision.garment.shoe_selection import merge_predictions, select_shoe
 from vision.layer import Box, Layer
 from vision.tests.shoe_drawings import BROWN, create_cutout, draw_ellipse, draw_polygon
 
@@ -14,23 +15,45 @@ def create_style_probabilities(**probabilities):
     return np.array([probabilities.get(style, 0) for style in ShoeStyle])
 
 
-def create_selection(style, other_region):
-    """Return a square cut-out of 100 rows, whose `other_region` the network assigns to a second shoe."""
-    shoe_mask = np.ones((100, 100), np.float32)
-    layer = Layer.from_colour(BROWN, shoe_mask, Box(0, 0, 100, 100))
-    shoe_mask[other_region] = 0.1
-    styles = create_style_probabilities(**{style: 1})
-    return Selection(layer, ShoePrediction(shoe_mask, shoe_mask, np.array([1, 0]), np.array([0, 1]), styles), False)
+def create_prediction(region, probability, other_probability=1.0):
+    """Return a prediction for a square of 100 rows, whose shoe mask has `probability` in `region`."""
+    mask = np.full((100, 100), other_probability, np.float32)
+    mask[region] = probability
+    return ShoePrediction(mask, 0 * mask, np.array([1, 0]), np.array([0, 1]), create_style_probabilities(closed=1))
 
 
-@pytest.mark.parametrize(("columns", "expected"), [(slice(90, 100), True), (slice(40, 50), False)])
-def test_narrow_strip_is_a_second_shoe_only_at_an_end_of_the_cutout(columns, expected):
-    assert create_selection(ShoeStyle.CLOSED, np.s_[:60, columns]).is_pair == expected
+def select_from_square(prediction, monkeypatch):
+    monkeypatch.setattr("vision.garment.shoe_selection.predict_shoe", lambda *_: prediction)
+    shoe, _ = select_shoe(Layer.from_colour(BROWN, np.ones((100, 100), np.float32), Box(0, 0, 100, 100)))
+    return shoe
 
 
-@pytest.mark.parametrize(("last_row", "expected"), [(25, False), (70, True)])
-def test_second_boot_must_reach_below_the_top_of_the_shaft(last_row, expected):
-    assert create_selection(ShoeStyle.BOOT, np.s_[:last_row]).is_pair == expected
+@pytest.mark.parametrize(("probability", "expected_alpha"), [(0.02, 0), (0.35, 1)])
+def test_part_is_removed_only_if_the_network_is_certain(probability, expected_alpha, monkeypatch):
+    shoe = select_from_square(create_prediction(np.s_[:20], probability), monkeypatch)
+
+    assert shoe.alpha[10, 50] == expected_alpha
+
+
+def test_shoe_that_is_a_small_part_of_the_cutout_is_refused(monkeypatch):
+    with pytest.raises(UnusablePhotoError, match="MIN_SHOE_SHARE"):
+        select_from_square(create_prediction(np.s_[:90], 0), monkeypatch)
+
+
+def test_predictions_of_different_shoes_are_not_averaged():
+    left, right = create_prediction(np.s_[:, :50], 0.8, 0), create_prediction(np.s_[:, 50:], 0.95, 0)
+
+    merged = merge_predictions([left, right], np.ones((100, 100), bool))
+
+    assert np.array_equal(merged.shoe_mask, right.shoe_mask)
+
+
+def test_predictions_of_the_same_shoe_are_averaged():
+    predictions = [create_prediction(np.s_[:, :50], probability, 0) for probability in (0.8, 1)]
+
+    merged = merge_predictions(predictions, np.ones((100, 100), bool))
+
+    assert merged.shoe_mask[0, 0] == pytest.approx(0.9)
 
 
 @pytest.mark.parametrize(
@@ -62,39 +85,8 @@ def test_heeled_shoe_with_a_wide_opening_stays_a_side_view():
     assert not is_flat_and_seen_from_high(ShoePhoto(cutout, opening, ShoeView.SIDE, ShoeStyle.SANDAL))
 
 
-@pytest.mark.parametrize(("opening_share", "expected"), [(0.03, ShoeStyle.BOOT), (0.12, ShoeStyle.CLOSED)])
-def test_hidden_footbed_is_evidence_of_a_boot(opening_share, expected):
-    assert select_style(create_style_probabilities(boot=0.35, closed=0.65), opening_share) == expected
-
-
-@pytest.mark.parametrize(("opening_share", "expected"), [(0.1, ShoeStyle.CLOSED), (0.25, ShoeStyle.SANDAL)])
-def test_visible_footbed_is_evidence_of_a_sandal(opening_share, expected):
-    assert select_style(create_style_probabilities(sandal=0.4, closed=0.6), opening_share) == expected
-
-
 def test_flat_sandal_with_a_heel_strap_becomes_a_top_view():
     opening, strap = draw_ellipse(120, 35, 60).T, draw_polygon([(30, 180), (30, 85), (42, 85), (42, 180)])
     cutout = create_cutout(np.maximum(draw_ellipse(180, 55, 160).T, strap), opening)
 
     assert is_flat_and_seen_from_high(ShoePhoto(cutout, opening, ShoeView.SIDE, ShoeStyle.SANDAL))
-
-
-def test_uncertain_direction_is_taken_from_a_rotated_copy(monkeypatch):
-    """The shoe is 100 rows tall with a pale toe on its right. The stub finds the toe only in rotated copies."""
-
-    def predict_direction(layer):
-        column_brightness = layer.pixels[..., 0].sum(axis=0)
-        left_half, right_half = np.array_split(column_brightness, 2)
-        toe_sign = np.sign(right_half.sum() - left_half.sum())
-        direction = np.array([-0.3 if layer.box.shape[0] == 100 else 0.9, 0]) * toe_sign
-        mask = np.ones(layer.box.shape, np.float32)
-        return ShoePrediction(mask, 0 * mask, direction, np.array([0, 1]), create_style_probabilities(closed=1))
-
-    monkeypatch.setattr("vision.garment.shoe_selection.predict_shoe", predict_direction)
-    pixels = np.ones((100, 200, 4), np.float32)
-    pixels[:, :150, :3] = BROWN
-
-    selection = select_shoe(Layer(pixels, Box(0, 0, 200, 100)))
-
-    assert not selection.is_mirrored
-    assert selection.prediction.direction[0] > 0

@@ -10,7 +10,7 @@ from vision.body.posing import pose_body
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.garment.analysis import GarmentAnalysis, analyze_garment
 from vision.garment.cutout import compute_mean_colour, convert_to_layer, rotate_layer, scale_layer
-from vision.garment.shoe_network import ShoeStyle, ShoeView, predict_shoe
+from vision.garment.shoe_network import MIRROR, ShoeStyle, ShoeView, predict_shoe
 from vision.garment.shoe_photo import SHOE_SIZE, extract_shoe_photo
 from vision.layer import CANVAS, Box, Layer, composite_layers
 from vision.presets import Pose
@@ -90,8 +90,8 @@ def test_floating_shoe_is_levelled(degrees):
 def test_uncertain_side_view_is_retried_rotated(monkeypatch):
     shoe = scale_layer(convert_to_layer(load_cutout("boots_tan")), SHOE_SIZE)
 
-    def predict_uncertain_unless_rotated(layer):
-        prediction, is_rotated = predict_shoe(layer), abs(layer.box.shape[0] - shoe.box.shape[0]) > 4
+    def predict_uncertain_unless_rotated(layer, matrix):
+        prediction, is_rotated = predict_shoe(layer, matrix), matrix[0, 1] != 0
         return replace(prediction, shoe_mask=np.full(layer.box.shape, 1 if is_rotated else 0.7))
 
     monkeypatch.setattr("vision.garment.shoe_selection.predict_shoe", predict_uncertain_unless_rotated)
@@ -126,6 +126,32 @@ def test_heel_of_a_mostly_hidden_shoe_is_removed():
     assert measure_outline_overlap(photo, extract_shoe_photo(shoe)) > 0.9
 
 
+def test_nearer_shoe_is_taken_from_an_opposed_pair():
+    shoe, opposed = (convert_to_layer(load_cutout("trainers_running")[:, ::step]) for step in (1, -1))
+    length = shoe.box.shape[1]
+
+    photo = extract_shoe_photo(composite_layers([move_layer(opposed, length // 3, -length // 6), shoe]))
+
+    assert measure_outline_overlap(photo, extract_shoe_photo(shoe)) > 0.9
+
+
+def test_box_under_a_shoe_is_removed():
+    shoe = convert_to_layer(load_cutout("trainers_running")).trim_margins()
+    length = shoe.box.shape[1]
+    box = Box(shoe.box.left, shoe.box.bottom - length // 10, shoe.box.right, shoe.box.bottom + length // 4)
+    prop = Layer.from_colour(np.array([0.2, 0.15, 0.1], np.float32), np.ones(box.shape, np.float32), box)
+
+    photo = extract_shoe_photo(composite_layers([prop, shoe]))
+
+    assert measure_outline_overlap(photo, extract_shoe_photo(shoe)) > 0.9
+
+
+def test_direction_is_in_the_axes_of_the_layer_under_a_mirror():
+    shoe = scale_layer(convert_to_layer(load_cutout("boots_tan")), SHOE_SIZE)
+
+    assert predict_shoe(shoe, MIRROR).direction @ predict_shoe(shoe).direction > 0.7
+
+
 @pytest.mark.parametrize("name", ["tshirt_white", "jeans_blue"])
 def test_garment_that_is_no_shoe_is_refused(name):
     with pytest.raises(UnusablePhotoError) as error:
@@ -135,8 +161,8 @@ def test_garment_that_is_no_shoe_is_refused(name):
 
 
 def test_shoe_whose_mask_is_uncertain_is_refused(monkeypatch):
-    def predict_uncertain_shoe(layer):
-        return replace(predict_shoe(layer), shoe_mask=np.full(layer.box.shape, 0.7))
+    def predict_uncertain_shoe(layer, matrix):
+        return replace(predict_shoe(layer, matrix), shoe_mask=np.full(layer.box.shape, 0.7))
 
     monkeypatch.setattr("vision.garment.shoe_selection.predict_shoe", predict_uncertain_shoe)
 
