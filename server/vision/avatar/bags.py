@@ -13,6 +13,8 @@ from vision.raster import dilate_mask, erode_mask, fill_convex_hull, keep_seeded
 
 # A hem that is completed behind a bag can end this far above the photographed part.
 HEM_SLANT_PIXELS = 40
+# Behind a bag that only touches a leg, the modelled one would show as a sliver.
+MIN_HIDDEN_RADIUS_PIXELS = 10
 
 
 def select_kept_bags(subject: Subject) -> np.ndarray:
@@ -28,6 +30,7 @@ def complete_legs(legs: Layer, bare_legs: Iterable[Layer], subject: Subject) -> 
     if legs.is_empty or not bags.any():
         return legs
     _, hem_y = find_row_range(subject.label_map == Region.LOWER, subject.measurement.shape.crotch[1])
-    is_hidden = dilate_mask(bags, 2 * OVERLAP) & select_rows(hem_y - HEM_SLANT_PIXELS)
-    backing = composite_layers(bare_legs, CANVAS).apply_mask(is_hidden)
-    return composite_layers([backing.trim_margins(), legs])
+    backing = composite_layers(bare_legs, CANVAS)
+    hidden = bags & (backing.alpha > 0.5) & select_rows(hem_y - HEM_SLANT_PIXELS)
+    hidden = keep_seeded_components(hidden, erode_mask(hidden, MIN_HIDDEN_RADIUS_PIXELS))
+    return composite_layers([backing.apply_mask(dilate_mask(hidden, 2 * OVERLAP)).trim_margins(), legs])

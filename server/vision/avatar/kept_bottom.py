@@ -73,6 +73,7 @@ def build_kept_bottom(subject: Subject, lower: np.ndarray, behind_arms: np.ndarr
     is_leg_nearer &= ~select_bags(label_map)
     cloth_rows = select_rows(min(top_y, shape.crotch[1]), hem_y)
     hidden_cloth = is_covered & (outline | lower & ~items & select_body_width(shape)) & cloth_rows & ~is_leg_nearer
+    hidden_cloth &= open_mask(hidden_cloth | cloth, OVERLAP)
     hidden_cloth |= (pelvis | dilate_mask(cloth, 1)) & silhouette
     hidden_legs = is_covered & select_body_width(shape) & dilate_mask(is_leg_nearer, OVERLAP) & silhouette
     hidden_legs |= dilate_mask(legs, OVERLAP) & silhouette & ~behind_arms

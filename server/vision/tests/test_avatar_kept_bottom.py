@@ -226,7 +226,7 @@ def test_bag_on_a_long_coat_stays_over_a_new_bottom(subject):
 def test_thigh_is_completed_behind_a_removed_bag(subject, hem_depth):
     shape = subject.measurement.shape
     dressed, _ = wear_shorts(subject, shape.crotch[1] + hem_depth)
-    bag = select_bag(dressed, 80)
+    bag = select_bag(subject, 80)
 
     result = render_outfit(add_item(dressed, bag, Region.BAG), ("tshirt_white", "top"))
 
