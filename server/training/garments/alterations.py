@@ -7,7 +7,7 @@ from numpy.random import Generator
 from training.garments.augmentation import create_smooth_noise, sample_colour, shift_colours
 from vision.arrays import FloatArray, Mask, RgbaImage
 from vision.layer import Box
-from vision.raster import blur_image
+from vision.raster import blur_image, resize_image
 
 # Drawing coordinates have this many fractional bits.
 SUBPIXEL_BITS = 4
@@ -29,7 +29,7 @@ def draw_line(shape: tuple[int, ...], points: FloatArray, width: float) -> Mask:
     canvas = np.zeros((2 * shape[0], 2 * shape[1]), np.uint8)
     vertices = (2 * 2**SUBPIXEL_BITS * points).astype(np.int32)
     cv2.polylines(canvas, [vertices], False, (255,), max(round(2 * width) - 1, 1), cv2.LINE_AA, SUBPIXEL_BITS)
-    return cv2.resize(canvas, (shape[1], shape[0]), interpolation=cv2.INTER_AREA).astype(np.float32) / 255
+    return np.divide(resize_image(canvas, shape), 255, dtype=np.float32)
 
 
 def sample_dye(rng: Generator, backdrop_colour: FloatArray) -> FloatArray:
@@ -123,7 +123,7 @@ def add_print(rng: Generator, image: FloatArray, mask: Mask, picture: RgbaImage)
     size = rng.uniform(0.3, 0.65, 2) * box.shape[::-1]
     corner = box.origin + rng.normal((0.5, 0.45), 0.04) * box.shape[::-1] - size / 2
     matrix = np.column_stack([np.diag(size / picture.shape[1::-1]), corner])
-    layer = picture.astype(np.float32) / 255
+    layer = np.divide(picture, 255, dtype=np.float32)
     if rng.random() < 0.35:
         layer[..., 3] = 1
     layer = np.asarray(cv2.warpAffine(layer, matrix, mask.shape[::-1]), np.float32)
@@ -155,13 +155,13 @@ def add_straps(rng: Generator, image: FloatArray, mask: Mask) -> tuple[FloatArra
 def cut_sleeve_gaps(rng: Generator, image: FloatArray, mask: Mask) -> tuple[FloatArray, Mask]:
     """Open a narrow gap inside each side of the garment, as between a hanging sleeve and the body."""
     box = Box.from_mask(mask > 0.5)
-    rows, columns = np.indices(mask.shape, np.float32)
-    progress = ((rows[:, :1] - box.top) / box.shape[0] - rng.uniform(0.35, 0.55)) / rng.uniform(0.35, 0.9)
+    rows, columns = np.arange(mask.shape[0])[:, None], np.arange(mask.shape[1])
+    progress = ((rows - box.top) / box.shape[0] - rng.uniform(0.35, 0.55)) / rng.uniform(0.35, 0.9)
     profile = np.sin(np.pi * progress.clip(0, 1))
     inset = rng.uniform(0.13, 0.18) * box.shape[1]
     for edge, side in ((mask.argmax(axis=1), 1), (mask.shape[1] - mask[:, ::-1].argmax(axis=1), -1)):
         top, bottom = (box.top + int(ratio * box.shape[0]) for ratio in (0.4, 0.75))
-        path = np.polyval(np.polyfit(np.arange(top, bottom), edge[top:bottom], 1), rows[:, :1]) + side * inset
+        path = np.polyval(np.polyfit(np.arange(top, bottom), edge[top:bottom], 1), rows) + side * inset
         half_widths = rng.uniform(1, 5) * profile * (1 + 0.25 * create_smooth_noise(rng, progress.shape, (14, 1))[:, 0])
         gap = np.clip(half_widths - np.abs(columns - path), 0, 1).astype(np.float32)
         image = image * (1 - rng.uniform(0.1, 0.7) * blur_image(gap, 2.5))[..., None]

@@ -1,6 +1,7 @@
 """An endless source of examples for the mask decoder: photos, photos with a dyed garment, and composites."""
 
 from dataclasses import dataclass
+from enum import IntEnum
 from functools import cache
 from pathlib import Path
 
@@ -30,7 +31,7 @@ EMPTY_PROBABILITY = 0.02
 # Of home photos, shop photos, drawings and rendered shoes.
 PORTRAIT_SOURCE_PROBABILITIES = (0.6, 0.29, 0.04, 0.07)
 LANDSCAPE_SOURCE_PROBABILITIES = (0.36, 0.16, 0.02, 0.46)
-# Of the photo as it is, with its garment dyed, and on another backdrop.
+# In the order of Treatment.
 HOME_TREATMENT_PROBABILITIES = (0.25, 0.15, 0.6)
 SHOP_TREATMENT_PROBABILITIES = (0.1, 0.2, 0.7)
 STUDIO_PROBABILITY = 0.55
@@ -47,6 +48,13 @@ STRAPPED_TYPES = (GarmentType.SLEEVELESS_TOP, GarmentType.SKIRT, GarmentType.DRE
 SLEEVED_TYPES = (GarmentType.LONG_SLEEVE, GarmentType.HOODIE, GarmentType.JACKET, GarmentType.BLAZER, None)
 
 
+class Treatment(IntEnum):
+    ORIGINAL = 0
+    # The garment changes colour, and keeps its real backdrop and shadows.
+    DYED = 1
+    COMPOSITE = 2
+
+
 @dataclass(frozen=True)
 class Source:
     # The alpha channel is the mask.
@@ -55,10 +63,16 @@ class Source:
     has_exact_mask: bool
 
 
+def convert_to_bytes(image: FloatArray) -> RgbImage:
+    return np.asarray(cv2.convertScaleAbs(image, alpha=255), np.uint8)
+
+
 def has_distinct_outline(image: RgbImage, mask: np.ndarray) -> bool:
     inside, outside = erode_mask(mask, 1), ~dilate_mask(mask, 1)
     outline = mask & ~inside
-    sums = [blur_image(np.dstack([image, np.ones_like(mask)]) * side[..., None], 1.5)[outline] for side in (inside, outside)]
+    sums = [
+        blur_image(np.dstack([image, np.ones_like(mask)]) * side[..., None], 1.5)[outline] for side in (inside, outside)
+    ]
     inner, outer = (each[:, :3] / (255 * each[:, 3:] + 1e-6) for each in sums)
     return bool((np.linalg.norm(inner - outer, axis=1) > MIN_OUTLINE_CONTRAST).mean() > MIN_DISTINCT_SHARE)
 
@@ -79,6 +93,7 @@ class SceneSampler:
         masked = [photo for photo in photos if get_mask_path(mask_directory, photo).exists()]
         home_photos = [photo for photo in masked if photo.contributor]
         shop_photos = [photo for photo in masked if not photo.contributor]
+        # Clothes and shoes are drawn three times as often as bags and accessories.
         shop_photos += 2 * [photo for photo in shop_photos if photo.category not in (Category.BAG, Category.ACCESSORY)]
         drawings = [photo for photo in photos if photo.path.suffix == ".svg"]
         self.groups = (home_photos, shop_photos, drawings, shoe_renders)
@@ -100,7 +115,7 @@ class SceneSampler:
         image = image.clip(0, 1)
         if self.rng.random() < 0.5:
             image = augmentation.simulate_camera(self.rng, image)
-        pixels = np.asarray(cv2.convertScaleAbs(image, alpha=255), np.uint8)
+        pixels = convert_to_bytes(image)
         return stretch_contrast(pixels) if self.rng.random() < 0.65 else pixels, mask
 
     def sample_photo(self, is_landscape: bool) -> LabelledPhoto:
@@ -120,18 +135,19 @@ class SceneSampler:
     def stage_garment(self, photo: LabelledPhoto, shape: tuple[int, int]) -> tuple[FloatArray, Mask]:
         rng, source = self.rng, load_source(photo, self.mask_directory)
         treatment = rng.choice(3, p=HOME_TREATMENT_PROBABILITIES if photo.contributor else SHOP_TREATMENT_PROBABILITIES)
-        if treatment > 0 and not source.has_exact_mask:
+        if treatment != Treatment.ORIGINAL and not source.has_exact_mask:
             return self.stage_garment(self.sample_photo(is_landscape=shape[1] > shape[0]), shape)
-        fill_range = FILL_RANGES[rng.choice(3, p=FILL_PROBABILITIES)] if treatment == 2 else PHOTO_FILL_RANGE
+        is_composite = treatment == Treatment.COMPOSITE
+        fill_range = FILL_RANGES[rng.choice(3, p=FILL_PROBABILITIES)] if is_composite else PHOTO_FILL_RANGE
         placement = augmentation.sample_placement(rng, Box.from_mask(source.pixels[..., 3] > 127), shape, fill_range)
         pixels = source.pixels.astype(np.float32) / 255
         mask = augmentation.apply_placement(pixels[..., 3], placement, shape, cv2.BORDER_CONSTANT)
         image = augmentation.apply_placement(pixels[..., :3], placement, shape, cv2.BORDER_REPLICATE)
-        if source.has_backdrop and treatment == 0:
+        if source.has_backdrop and treatment == Treatment.ORIGINAL:
             mask = augmentation.apply_placement(pixels[..., 3], placement, shape, cv2.BORDER_REPLICATE)
             return augmentation.shift_colours(rng, image), mask
-        garment = remove_fringe(cv2.convertScaleAbs(image, alpha=255), mask > 0.5).astype(np.float32) / 255
-        if source.has_backdrop and treatment == 1:
+        garment = remove_fringe(convert_to_bytes(image), mask.round()).astype(np.float32) / 255
+        if source.has_backdrop and treatment == Treatment.DYED:
             backdrop = fill_unknown(image, ~dilate_mask(mask > 0.5, 2))
             return self.paste_garment(photo, garment, mask, backdrop, backdrop), mask
         return self.create_composite(photo, garment, mask)

@@ -8,7 +8,7 @@ from training.garments.alterations import blend_images, draw_line, shift_image
 from training.garments.augmentation import create_smooth_noise, sample_colour
 from vision.arrays import FloatArray, Mask
 from vision.layer import Box
-from vision.raster import blur_image, fill_polygon
+from vision.raster import blur_image, fill_polygon, sample_image
 
 WOOD_COLOUR = np.array([0.8, 0.62, 0.42])
 SKIN_COLOUR = np.array([0.9, 0.7, 0.6])
@@ -66,7 +66,9 @@ def draw_hanger(rng: Generator, backdrop: FloatArray, mask: Mask, has_clips: boo
         support = draw_line(mask.shape, points, rng.uniform(10, 22) if is_arm else rng.uniform(2, 8))
         support_colour = SKIN_COLOUR * rng.uniform(0.45, 1.05) if is_arm else sample_colour(rng)
         backdrop = paint_object(rng, backdrop, support, support_colour)
-    backdrop = blend_images(backdrop, np.full(3, rng.uniform(0.05, 0.7)), draw_line(mask.shape, hook, rng.uniform(1, 3)))
+    backdrop = blend_images(
+        backdrop, np.full(3, rng.uniform(0.05, 0.7)), draw_line(mask.shape, hook, rng.uniform(1, 3))
+    )
     colours = (WOOD_COLOUR * rng.uniform(0.4, 1.15), np.full(3, 0.08), np.full(3, 0.92), sample_colour(rng))
     return paint_object(rng, backdrop, body, colours[rng.choice(4, p=(0.45, 0.25, 0.15, 0.15))])
 
@@ -76,7 +78,7 @@ def draw_box(rng: Generator, backdrop: FloatArray, centre: FloatArray, surface: 
     half_size = rng.uniform(0.1, 0.45, 2) * backdrop.shape[1::-1] * (1, 0.6)
     rotation = cv2.getRotationMatrix2D((0, 0), rng.normal(0, 15), 1)[:, :2]
     corners = centre + (half_size * np.array([(-1, -1), (1, -1), (1, 1), (-1, 1)])) @ rotation
-    front = np.vstack([corners[2:], corners[:1:-1] + (0, rng.uniform(2, 60))])
+    front = np.vstack([corners[2:], corners[:1:-1] + np.array([0, rng.uniform(2, 60)])])
     for outline, gain in ((front, rng.uniform(0.5, 0.9)), (corners, 1)):
         backdrop = paint_object(rng, backdrop, fill_polygon(outline, backdrop.shape[:2]), gain * surface)
     return backdrop
@@ -97,7 +99,7 @@ def compute_wall_shadow(rng: Generator, mask: Mask) -> Mask:
     distances = (1 + 0.35 * create_smooth_noise(rng, mask.shape, (5, 4))).clip(0)
     offset = (rng.normal((0, 0.4), 1) * rng.uniform(2, 11)).astype(np.float32)
     grid = Box(0, 0, *mask.shape[::-1]).create_grid() - distances * offset
-    return blur_image(cv2.remap(mask, grid, None, cv2.INTER_LINEAR), np.exp(rng.uniform(-0.4, 2.3)))
+    return blur_image(sample_image(mask, grid), np.exp(rng.uniform(-0.4, 2.3)))
 
 
 def compute_floor_shadow(rng: Generator, mask: Mask, gap: float) -> Mask:

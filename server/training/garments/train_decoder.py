@@ -124,7 +124,9 @@ def main() -> None:
     batches = replay_batches(generate_batches(sampler, segmenter), arguments.seed)
     optimizer = Muon(decoder.parameters(), arguments.learning_rate, WEIGHT_DECAY)
     save_outputs = partial(save_segmenter, segmenter=segmenter, path=arguments.output_path)
-    minimize_losses(decoder, optimizer, (compute_losses(decoder, batch) for batch in batches), arguments.steps, save_outputs)
+    minimize_losses(
+        decoder, optimizer, (compute_losses(decoder, batch) for batch in batches), arguments.steps, save_outputs
+    )
 
 
 if __name__ == "__main__":

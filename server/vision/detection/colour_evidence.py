@@ -4,7 +4,7 @@ import cv2
 import numpy as np
 
 from vision.arrays import FloatArray, RgbImage
-from vision.raster import blur_image, erode_mask, fill_convex_hull, fill_unknown, resize_image, smoothstep
+from vision.raster import blur_image, erode_mask, fill_unknown, resize_image, smoothstep
 
 # Pixels beyond this logit, on either side of 0, are the colour samples of the garment and of the background.
 SAMPLE_LOGIT = 1.5
@@ -13,12 +13,6 @@ BINS_PER_CHANNEL = 64
 NEIGHBOUR_BIN_WEIGHT = 0.6
 # Shares of a region at which a colour counts as absent and as fully present.
 COLOUR_FREQUENCY_RANGE = (0.0002, 0.006)
-HISTOGRAM_WEIGHT = 1.2
-
-TINT_BINS_PER_CHANNEL = 13
-# Added to each channel, so that the noise of a dark pixel is not a tint.
-TINT_OFFSET_LEVELS = 40
-MIN_TINT_SHARE = 0.001
 
 LOCAL_MODEL_STRIDE = 5
 LOCAL_MODEL_SIGMA_PIXELS = 1.5
@@ -47,27 +41,6 @@ def estimate_colour_frequencies(colour_bins: np.ndarray) -> FloatArray:
         planes[1:] += weighted_planes[:-1]
         planes[:-1] += weighted_planes[1:]
     return frequencies.clip(*COLOUR_FREQUENCY_RANGE).ravel()
-
-
-def select_background_samples(image: RgbImage, mask_logits: FloatArray) -> np.ndarray:
-    """Return the network's background, less the parts of the garment that the network may have missed.
-
-    Those lie within the garment's convex hull and, unlike a shadow, have a tint that is absent outside it.
-    """
-    background = mask_logits < -SAMPLE_LOGIT
-    surroundings = background & ~fill_convex_hull(mask_logits > SAMPLE_LOGIT)
-    colours = image.astype(np.float32) + TINT_OFFSET_LEVELS
-    tint_bins = quantize_colours(255 * colours / np.sqrt(sum_squares(colours))[..., None], TINT_BINS_PER_CHANNEL)
-    tint_counts = np.bincount(tint_bins[surroundings], minlength=TINT_BINS_PER_CHANNEL**3)
-    return surroundings | (background & (tint_counts >= MIN_TINT_SHARE * tint_counts.sum())[tint_bins])
-
-
-def compute_histogram_logits(image: RgbImage, mask_logits: FloatArray) -> FloatArray:
-    """Favour the side that alone contains a pixel's colour, which recovers straps and narrow gaps."""
-    colour_bins = quantize_colours(image, BINS_PER_CHANNEL)
-    garment_frequencies = estimate_colour_frequencies(colour_bins[mask_logits > SAMPLE_LOGIT])
-    background_frequencies = estimate_colour_frequencies(colour_bins[select_background_samples(image, mask_logits)])
-    return (HISTOGRAM_WEIGHT * np.log(garment_frequencies / background_frequencies))[colour_bins]
 
 
 def sum_squares(vectors: FloatArray) -> FloatArray:

@@ -1,38 +1,24 @@
 """Background removal."""
 
-from dataclasses import dataclass, replace
+from dataclasses import dataclass
 
 import cv2
 import numpy as np
 
 from vision.arrays import FloatArray, RgbaImage, RgbImage
-from vision.detection.backdrop import add_backdrop_evidence
-from vision.detection.gaps import clear_gaps
-from vision.detection.garment_types import GarmentType
-from vision.detection.margins import is_tight_shop_photo, run_segmenter_with_margin
-from vision.detection.matting import (
-    OUTLINE_SIDE_PIXELS,
-    REGION_SIDE_PIXELS,
-    estimate_alpha,
-    estimate_mask,
-    remove_fringe,
-    scale_shape,
-)
+from vision.detection.matting import OUTLINE_SIDE_PIXELS, despeckle_mask, estimate_alpha, remove_fringe, scale_shape
 from vision.detection.network import Prediction, run_segmenter
-from vision.detection.prints import add_fabric_beside_prints
-from vision.detection.soles import add_pale_soles
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.layer import Box
 from vision.raster import blur_image, dilate_mask, resize_image
 
 MIN_AREA_RATIO = 0.003
+OVERVIEW_SIDE_PIXELS = 400
 # Rounded corners and stray transparent pixels do not make an image a cut-out.
 MIN_TRANSPARENT_RATIO = 0.03
 HALF_OPAQUE_ALPHA = 128
 ANTIALIASING_WIDTH_PIXELS = 2
 CROP_MARGIN_RATIO = 0.08
-# The crop of a shoe extends further down, to include a pale sole that the first pass missed.
-SOLE_HEIGHT_RATIO = 0.05
 CONTRAST_PERCENTILES = (0.5, 99.5)
 # In 8-bit levels.
 MIN_TONAL_RANGE = 150
@@ -41,7 +27,7 @@ DETAIL_PIXEL_COUNT = 320 * 256
 # The detail pass sees little context and can take a busy print for background, so the overview has a vote.
 MAX_VOTE_LOGIT = 1.5
 # On the logit grid of the detail pass.
-VOTE_SIGMA_CELLS = 5
+VOTE_SIGMA_CELLS = 10
 
 
 @dataclass(frozen=True)
@@ -97,43 +83,19 @@ def combine_mask_logits(detail: FloatArray, mirrored: FloatArray, overview: Floa
     return logits + blur_image(overview_votes - votes, VOTE_SIGMA_CELLS)
 
 
-def _is_shoe(prediction: Prediction) -> bool:
-    return list(GarmentType)[prediction.type_logits.argmax()] == GarmentType.SHOES
-
-
 def segment_photo(image: RgbImage) -> Segmentation:
     """Locate the garment in the whole photo, then segment a crop of it, plain and mirrored."""
-    reduced = shrink_image(image, REGION_SIDE_PIXELS)
-    overview = run_segmenter(reduced)
-    mask = estimate_mask(reduced, overview.mask_logits)
-    is_tight = is_tight_shop_photo(reduced, resize_image(mask, reduced.shape) > 0.5)
-    run_pass = run_segmenter_with_margin if is_tight else run_segmenter
-    if is_tight:
-        overview = run_pass(reduced)
-        mask = estimate_mask(reduced, overview.mask_logits)
-    bounds = find_garment_bounds(resize_image(mask, image.shape) > 0.5)
-    if _is_shoe(overview):
-        bounds = replace(bounds, bottom=bounds.bottom + round(SOLE_HEIGHT_RATIO * max(bounds.shape)))
+    overview = run_segmenter(shrink_image(image, OVERVIEW_SIDE_PIXELS))
+    bounds = find_garment_bounds(resize_image(despeckle_mask(overview.mask_logits > 0), image.shape) > 0.5)
     crop = shrink_image(crop_image(image, bounds, CROP_MARGIN_RATIO), OUTLINE_SIDE_PIXELS)
     enhanced = stretch_contrast(crop)
-    mirrored = run_pass(np.fliplr(enhanced))
+    mirrored = run_segmenter(np.fliplr(enhanced))
     mask_logits = combine_mask_logits(
-        detail=run_pass(enhanced, DETAIL_PIXEL_COUNT).mask_logits,
+        detail=run_segmenter(enhanced, DETAIL_PIXEL_COUNT).mask_logits,
         mirrored=np.fliplr(mirrored.mask_logits),
         overview=crop_image(resize_image(overview.mask_logits, image.shape), bounds, CROP_MARGIN_RATIO),
     )
-    regions = shrink_image(enhanced, REGION_SIDE_PIXELS)
-
-    def predict_logits(view: RgbImage) -> FloatArray:
-        return run_pass(stretch_contrast(view)).mask_logits
-
-    # Backdrop evidence would take a pale sole for a shadow, and a white trim for the backdrop.
-    if _is_shoe(mirrored):
-        mask_logits = add_pale_soles(regions, mask_logits, predict_logits)
-        alpha = estimate_alpha(enhanced, mask_logits)
-    else:
-        mask_logits = add_fabric_beside_prints(regions, mask_logits, predict_logits)
-        alpha = clear_gaps(enhanced, estimate_alpha(enhanced, add_backdrop_evidence(regions, mask_logits)))
+    alpha = estimate_alpha(enhanced, mask_logits)
     cutout = np.dstack([remove_fringe(crop, alpha), (255 * alpha).round().astype(np.uint8)])
     return Segmentation(crop_to_alpha(cutout), (overview, mirrored))
 

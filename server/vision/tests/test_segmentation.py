@@ -1,7 +1,7 @@
 import numpy as np
 import pytest
 
-from vision.detection.segmentation import cut_out_garment
+from vision.detection.segmentation import crop_image, cut_out_garment
 from vision.errors import RejectionReason, UnusablePhotoError
 from vision.layer import Box
 from vision.tests.garment_photos import create_plain_background, create_striped_bedding, photograph_garment
@@ -29,6 +29,29 @@ def test_cutout_has_size_and_area_of_garment(file_name, background):
 
     assert mask.shape == pytest.approx(Box.from_mask(expected_mask).shape, rel=0.04)
     assert mask.sum() == pytest.approx(expected_mask.sum(), rel=0.04)
+
+
+def test_garment_that_reaches_the_frame_is_complete():
+    photo, mask = photograph_garment("jeans_blue.svg", create_plain_background(240))
+
+    cutout = cut_out_garment(crop_image(photo, Box.from_mask(mask)))
+
+    assert (cutout[..., 3] > 127).sum() == pytest.approx(mask.sum(), rel=0.04)
+
+
+def test_hard_shadow_is_removed():
+    background = create_plain_background(240)
+    _, mask = photograph_garment("jumper_green.svg", background)
+    background[np.roll(mask, (12, 16), axis=(0, 1))] = 150
+    photo, _ = photograph_garment("jumper_green.svg", background)
+
+    assert (cut_out_garment(photo)[..., 3] > 127).sum() == pytest.approx(mask.sum(), rel=0.02)
+
+
+def test_white_sole_on_white_is_kept():
+    photo, mask = photograph_garment("trainers_running.svg", create_plain_background(250))
+
+    assert (cut_out_garment(photo)[..., 3] > 127).sum() == pytest.approx(mask.sum(), rel=0.04)
 
 
 def test_outline_has_no_background_fringe():
