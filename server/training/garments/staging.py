@@ -96,10 +96,11 @@ def draw_limb(rng: Generator, backdrop: FloatArray, mask: Mask) -> FloatArray:
 
 def compute_wall_shadow(rng: Generator, mask: Mask) -> Mask:
     """Return the hard or soft shadow on a wall or a bed. Its offset varies, like the fabric's distance."""
-    distances = (1 + 0.35 * create_smooth_noise(rng, mask.shape, (5, 4))).clip(0)
+    distances = (1 + rng.uniform(0, 0.4) * create_smooth_noise(rng, mask.shape, (5, 4))).clip(0)
     offset = (rng.normal((0, 0.4), 1) * rng.uniform(2, 11)).astype(np.float32)
     grid = Box(0, 0, *mask.shape[::-1]).create_grid() - distances * offset
-    return blur_image(sample_image(mask, grid), np.exp(rng.uniform(-0.4, 2.3)))
+    sigma = rng.uniform(0.3, 0.8) if rng.random() < 0.45 else np.exp(rng.uniform(-0.4, 2.3))
+    return blur_image(sample_image(mask, grid), sigma)
 
 
 def compute_floor_shadow(rng: Generator, mask: Mask, gap: float) -> Mask:
@@ -131,8 +132,8 @@ def add_reflection(rng: Generator, backdrop: FloatArray, garment: FloatArray, ma
 
 def cast_shadows(rng: Generator, backdrop: FloatArray, mask: Mask, is_shoe: bool) -> FloatArray:
     light = np.ones_like(mask)
-    if rng.random() < (0.3 if is_shoe else 0.55):
-        light *= 1 - rng.uniform(0.06, 0.6) * compute_wall_shadow(rng, mask)
+    if rng.random() < (0.3 if is_shoe else 0.65):
+        light *= 1 - rng.uniform(0.1, 0.6) * compute_wall_shadow(rng, mask)
     if rng.random() < 0.45:
         contact = blur_image(shift_image(mask, *rng.normal(0, 0.8, 2)), rng.uniform(0.7, 3))
         strengths = rng.uniform(0.1, 0.55) * (1 + 0.5 * create_smooth_noise(rng, mask.shape, (7, 7))[..., 0])
