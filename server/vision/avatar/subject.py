@@ -5,6 +5,7 @@ from dataclasses import dataclass
 import numpy as np
 
 from vision.arrays import FloatArray, RgbImage
+from vision.avatar.arm_shadows import relabel_arm_shadows
 from vision.avatar.cloth_holes import fill_cloth_holes
 from vision.avatar.clothing_labels import repair_clothing_labels
 from vision.avatar.colour_model import convert_to_lab
@@ -42,6 +43,7 @@ def describe_subject(framed: FramedPerson) -> Subject:
     classes = predict_classes(framed)
     label_map, wears_one_piece = _label_pixels(framed, classes)
     figure = Figure(convert_to_lab(framed.photo), label_map != Region.BACKGROUND, framed.landmarks)
+    label_map = relabel_arm_shadows(figure, label_map)
     figure, label_map = repair_clothing_labels(figure, label_map, wears_one_piece)
     return Subject(
         photo=framed.photo,

@@ -4,6 +4,7 @@ import numpy as np
 import pytest
 
 from vision.avatar.arm_checks import is_arm_intact
+from vision.avatar.arm_shadows import relabel_arm_shadows
 from vision.avatar.arm_substitution import select_arm_source
 from vision.avatar.assembly import assemble_body
 from vision.avatar.cloth_outline import select_rows
@@ -95,6 +96,20 @@ def test_red_cloth_that_was_parsed_as_skin_is_not_part_of_the_arm(subject):
     painted = paint_subject(subject, draw_stroke(centre, 7, CANVAS.shape), (110, 5, 20))
 
     assert not get_pixel(divide_skin(painted.figure, painted.label_map).arms[0], centre)
+
+
+def test_shadow_of_a_hand_on_khaki_trousers_is_relabelled(subject):
+    hand = subject.measurement.skin.arms[0]
+    below_wrist = select_rows(subject.measurement.shape.arms[0].joints[2, 1])
+    trousers, shadow = (dilate_mask(hand, radius) & ~hand & below_wrist for radius in (40, 6))
+    painted = paint_subject(paint_subject(subject, trousers, (180, 165, 120)), shadow, (90, 82, 58))
+    label_map = subject.label_map.copy()
+    label_map[trousers], label_map[shadow] = Region.LOWER, Region.SKIN
+
+    actual = relabel_arm_shadows(painted.figure, label_map)
+
+    assert (actual[shadow] == Region.LOWER).mean() > 0.9
+    assert (actual[hand & below_wrist] == Region.SKIN).mean() > 0.95
 
 
 def test_sunlit_arm_is_like_a_face_in_blue_shade(subject):
