@@ -14,7 +14,7 @@ from vision.body.parts import Body
 from vision.serialization import deserialize_dataclass, serialize_dataclass
 
 # Increase when the stored fields or their meaning change; older analyses are then recomputed.
-ANALYSIS_VERSION = 9
+ANALYSIS_VERSION = 10
 
 
 @dataclass(frozen=True)

@@ -18,7 +18,7 @@ from vision.raster import dilate_mask, fill_polygon, resize_image
 
 WEIGHTS_FILE_NAME = "person_parser.onnx"
 # The whole canvas, (height, width).
-INPUT_SHAPE = (384, 288)
+INPUT_SHAPE = (512, 384)
 # The input is cropped to whole vertical strips, each as wide as the network's largest stride.
 STRIP_COUNT = INPUT_SHAPE[1] // 32
 CROP_MARGIN_PIXELS = 32

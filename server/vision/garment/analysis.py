@@ -38,7 +38,7 @@ from vision.labels import TRYON_CATEGORIES, Category
 from vision.layer import Layer
 from vision.serialization import deserialize_dataclass, serialize_dataclass
 
-ANALYSIS_VERSION = 12
+ANALYSIS_VERSION = 13
 # A coat whose waist is this much narrower than its chest and its hem is belted.
 MAX_BELTED_WAIST_SHARE = 0.9
 # The classifier can take a dress for neither a skirt nor trousers, and few dresses are jumpsuits.
