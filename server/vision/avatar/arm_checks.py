@@ -9,7 +9,7 @@ from vision.avatar.cloth_outline import select_rows
 from vision.avatar.drawing import draw_fingers, draw_stroke
 from vision.avatar.figure import LIGHTNESS_OFFSET
 from vision.avatar.landmarks import KNUCKLE_INDICES, PALM_CHAIN, THUMB_JOINT_INDEX, Joint
-from vision.avatar.skin_tone import LUMINANCE_WEIGHTS, convert_to_log
+from vision.avatar.skin_tone import LUMINANCE_WEIGHTS
 from vision.avatar.subject import Subject
 from vision.body.shape import OUTWARD_SIGNS, BodyShape
 from vision.geometry import compute_angle, compute_distance, interpolate_points
@@ -60,8 +60,8 @@ MAX_DISCOLOURED_SHARE = 0.03
 MIN_FINGER_RADIUS_PIXELS = 2.5
 # Of the hand's area. The fingertips of a whole hand make up less than 0.01.
 MAX_SLIVER_SHARE = 0.0115
-# In log luminance, from the 10th to the 90th percentile of the hand's pixels.
-MAX_EVEN_LIGHT_RANGE = 0.46
+# In luma, from the 10th to the 90th percentile of the hand's pixels. A ratio would reject dark skin for its highlights.
+MAX_EVEN_LIGHT_RANGE = 0.31
 
 
 def is_arm_intact(subject: Subject, side: int) -> bool:
@@ -114,8 +114,8 @@ def is_hand_intact(subject: Subject, side: int) -> bool:
 def is_hand_evenly_lit(subject: Subject, side: int) -> bool:
     """Deep shadows on a hand are curled fingers, hard light, or clothes that show between the fingers."""
     photo, skin, hand = _crop_hanging_arm(subject, side)
-    luminance = convert_to_log(photo[hand & erode_mask(skin, RIM_WIDTH_PIXELS - 1)] / 255) @ LUMINANCE_WEIGHTS
-    return bool(np.ptp(np.percentile(luminance, [10, 90])) < MAX_EVEN_LIGHT_RANGE)
+    luma = photo[hand & erode_mask(skin, RIM_WIDTH_PIXELS - 1)] / 255 @ LUMINANCE_WEIGHTS
+    return bool(np.ptp(np.percentile(luma, [10, 90])) < MAX_EVEN_LIGHT_RANGE)
 
 
 def _has_sunlit_patches(subject: Subject, side: int) -> bool:

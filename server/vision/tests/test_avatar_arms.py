@@ -3,7 +3,7 @@ from dataclasses import replace
 import numpy as np
 import pytest
 
-from vision.avatar.arm_checks import is_arm_intact
+from vision.avatar.arm_checks import is_arm_intact, is_hand_evenly_lit
 from vision.avatar.arm_shadows import relabel_arm_shadows
 from vision.avatar.arm_substitution import select_arm_source
 from vision.avatar.assembly import assemble_body
@@ -80,6 +80,15 @@ def test_only_an_evenly_lit_hand_is_mirrored(subject, monkeypatch, shade, expect
     painted = paint_subject(subject, fingers, shade * get_pixel(subject.photo, wrist))
 
     assert select_arm_source(painted, 1).has_hand == expected
+
+
+def test_highlights_on_dark_skin_are_even_light(subject):
+    hand = subject.measurement.skin.arms[0]
+    highlights = hand & select_rows(subject.measurement.shape.arms[0].joints[2, 1] + 35)
+
+    painted = paint_subject(paint_subject(subject, hand, (60, 38, 28)), highlights, (125, 85, 65))
+
+    assert is_hand_evenly_lit(painted, 0)
 
 
 def test_arm_under_no_new_garment_keeps_the_pose_of_the_photo(subject):
