@@ -21,6 +21,8 @@ KEPT_TOP_OVERLAP = 0.025
 MAX_KEPT_TOP_RAISE = 0.06
 # A kept top that reaches no further than this below a new waistband is tucked in.
 MAX_TUCKED_LENGTH = 0.09
+# A kept top is also tucked in if less than this of the new bottom would show below it.
+MIN_VISIBLE_LENGTH = 0.15
 # The front of a top is within FRONT_RADIUS of the middle. It is open if it ends this far above the sides.
 MIN_OPEN_FRONT_HEIGHT = 0.07
 FRONT_RADIUS = 0.2
@@ -56,7 +58,7 @@ def layer_kept_top(body: PosedBody, top: Piece, bottom: Piece, waist_y: float, h
     front_hem_y, side_hem_y = _measure_kept_hem(body)
     is_open = side_hem_y > front_hem_y + MIN_OPEN_FRONT_HEIGHT * shape.torso_length
     is_short = body.outfit.upper_hem_y < tucked_hem_y and not is_open
-    hides_bottom = front_hem_y > bottom.layer.trim_margins().box.bottom
+    hides_bottom = front_hem_y + MIN_VISIBLE_LENGTH * shape.torso_length > bottom.layer.trim_margins().box.bottom
     if has_outer or body.outfit.is_one_piece or is_short or hides_bottom:
         layer = keep_rows_above(composite_layers([top.layer, tail]), tucked_hem_y)
         layer = confine_to_width(layer, bottom.layer, waist_y + WAISTBAND_DEPTH_PIXELS, tucked_hem_y, TUCK_SLOPE)

@@ -50,3 +50,10 @@ def test_coat_is_tucked_into_shorts_that_it_would_hide(avatar):
     shorts = replace(jeans, bottom=replace(jeans.bottom, hem_level=1.6))
 
     assert render_leg_materials(avatar, shorts)[0] == Material.BOTTOM
+
+
+def test_coat_is_tucked_into_shorts_that_would_only_show_as_a_strip(avatar):
+    jeans = load_garment("jeans_black", "bottom")
+    shorts = replace(jeans, bottom=replace(jeans.bottom, hem_level=2.05))
+
+    assert render_leg_materials(avatar, shorts)[0] == Material.BOTTOM
