@@ -20,7 +20,8 @@ MIN_HIDDEN_RADIUS_PIXELS = 10
 def select_kept_bags(subject: Subject) -> np.ndarray:
     """Return the bags that reach above the hips or lie on a coat. Removing one would leave a gap in the top."""
     above_hips = select_rows(bottom=subject.measurement.shape.hip_centre[1])
-    on_top = erode_mask(fill_convex_hull(subject.label_map == Region.UPPER), OVERLAP)
+    top = keep_seeded_components(subject.label_map == Region.UPPER, above_hips)
+    on_top = erode_mask(fill_convex_hull(top), OVERLAP)
     return keep_seeded_components(subject.label_map == Region.BAG, above_hips | on_top)
 
 

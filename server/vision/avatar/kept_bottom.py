@@ -55,7 +55,9 @@ def build_kept_bottom(subject: Subject, lower: np.ndarray, behind_arms: np.ndarr
     occluders = behind_arms | items
     cloth = remove_slivers(lower & ~occluders, select_body_width(shape))
     top_y, hem_y = find_row_range(cloth, shape.crotch[1])
-    ease = estimate_ease(cloth, occluders, shape)
+    bags = select_bags(label_map)
+    # Beside a bag, the garment is at least as wide as its visible part.
+    ease = np.maximum(estimate_ease(cloth, occluders, shape), estimate_ease(cloth, occluders & ~bags, shape))
     max_ease = _limit_overhang(np.maximum(ease, 1), shape, hem_y)
     cloth &= select_body_width(shape, max_ease)
 
@@ -64,13 +66,13 @@ def build_kept_bottom(subject: Subject, lower: np.ndarray, behind_arms: np.ndarr
     outline = select_body_width(shape, ease) | sleeve_seams & select_body_width(shape, ease + OVERLAP)
     pelvis = _select_pelvis(shape, ease[min(top_y + EASE_WINDOW, hem_y)], top_y)
     # Under a coat, the garment runs straight from the hips to where it comes into view.
-    coat_rows = dilate_mask(open_mask(items, MIN_COAT_RADIUS), MIN_COAT_RADIUS).any(axis=1, keepdims=True)
+    coat_rows = dilate_mask(open_mask(items & ~bags, MIN_COAT_RADIUS), MIN_COAT_RADIUS).any(axis=1, keepdims=True)
     outline = np.where(coat_rows, fill_convex_hull(cloth & coat_rows | pelvis), outline)
     legs = remove_slivers((label_map == Region.SKIN) & select_rows(shape.hip_centre[1]) & ~occluders, outline)
     is_covered = occluders | (label_map == Region.UPPER)
     # Behind a hand, a slanted hem divides the cloth from the thigh.
     is_leg_nearer = compute_inner_distance(~legs) < compute_inner_distance(~cloth)
-    is_leg_nearer &= ~select_bags(label_map)
+    is_leg_nearer &= ~bags
     cloth_rows = select_rows(min(top_y, shape.crotch[1]), hem_y)
     hidden_cloth = is_covered & (outline | lower & ~items & select_body_width(shape)) & cloth_rows & ~is_leg_nearer
     hidden_cloth &= open_mask(hidden_cloth | cloth, OVERLAP)

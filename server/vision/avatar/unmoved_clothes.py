@@ -44,6 +44,9 @@ def build_unmoved_clothes(subject: Subject) -> UnmovedClothes | None:
         erode_mask(figure.silhouette, HAIR_INSET_PIXELS) | dilate_mask(~is_head & figure.silhouette, 2)
     )
     whole = np.isin(label_map, (Region.SKIN, Region.UPPER, Region.LOWER, Region.BAG)) & ~legs | inner_head
+    # Detached cloth on a bare leg is a strap or a sock, and must not count as the hem.
+    legs |= (label_map == Region.LOWER) & ~keep_seeded_components(whole, select_rows(bottom=shape.crotch[1]))
+    whole &= ~legs
     whole &= ~subject.measurement.feet[0].mask & ~subject.measurement.feet[1].mask
 
     trunk = select_body_width(shape) & select_rows(shape.armpits[0, 1], shape.hip_centre[1])

@@ -231,3 +231,34 @@ def test_thigh_is_completed_behind_a_removed_bag(subject, hem_depth):
     result = render_outfit(add_item(dressed, bag, Region.BAG), ("tshirt_white", "top"))
 
     assert result.alpha[bag & select_body_width(shape, -15)].min() > 0.9
+
+
+def test_part_of_a_low_bag_that_is_parsed_as_the_top_does_not_keep_the_bag(subject):
+    bag = select_bag(subject, 80)
+    corner = bag & select_rows(subject.measurement.shape.crotch[1] + 110)
+
+    assert not select_kept_bags(add_item(add_item(subject, bag, Region.BAG), corner, Region.UPPER)).any()
+
+
+def test_corner_of_shorts_is_completed_behind_a_removed_bag(subject):
+    shape = subject.measurement.shape
+    hem_y = shape.crotch[1] + 100
+    dressed, _ = wear_shorts(subject, hem_y)
+    bag = select_right_thigh(subject, 50, 50, 160) & select_rows(shape.crotch[1])
+    corner = bag & select_body_width(shape, -10) & select_rows(hem_y - 25, hem_y - 10)
+
+    lower = assemble_body(add_item(dressed, bag, Region.BAG)).clothes.lower
+
+    assert lower.crop_to(CANVAS).alpha[corner].min() > 0.9
+
+
+def test_ankle_strap_that_is_parsed_as_the_bottom_belongs_to_the_legs(subject):
+    shape = subject.measurement.shape
+    dressed, legs = wear_shorts(subject, shape.crotch[1] + 60)
+    strap_y = shape.legs[0].compute_centres(0.88)[1]
+    strap = legs & select_rows(strap_y, strap_y + 10)
+
+    unmoved = assemble_body(add_item(dressed, strap, Region.LOWER)).clothes.unmoved
+
+    assert unmoved.legs.crop_to(CANVAS).alpha[erode_mask(strap, 4)].min() > 0.9
+    assert not unmoved.whole.crop_to(CANVAS).alpha[strap].any()
