@@ -77,7 +77,7 @@ def _crop_strips(image: np.ndarray, strips: range) -> np.ndarray:
 
 def _run_network(inputs: dict[str, np.ndarray]) -> FloatArray:
     """Return the mean probabilities of `inputs` and their mirror images. Each array is (height, width, channels)."""
-    batch = {name: np.float32([each, each[:, ::-1]]).transpose(0, 3, 1, 2) for name, each in inputs.items()}
+    batch = {name: np.array([each, each[:, ::-1]], np.float32).transpose(0, 3, 1, 2) for name, each in inputs.items()}
     (logits,) = load_session(WEIGHTS_FILE_NAME).run(None, batch)
     # A class with a higher weight would otherwise spread into its neighbours.
     direct, mirrored = softmax(logits.transpose(0, 2, 3, 1) - np.log(CLASS_WEIGHTS), axis=3)
