@@ -10,7 +10,15 @@ from vision.avatar.skin_tone import LUMINANCE_WEIGHTS, convert_from_log, convert
 from vision.avatar.subject import Subject
 from vision.geometry import EPSILON
 from vision.layer import CANVAS, Layer
-from vision.raster import blur_image, erode_mask, fill_unknown, smoothstep
+from vision.raster import (
+    blur_image,
+    dilate_mask,
+    erode_mask,
+    fill_unknown,
+    keep_seeded_components,
+    open_mask,
+    smoothstep,
+)
 
 SAMPLE_MARGIN = 3
 COLOUR_SIGMA = 1.5
@@ -23,6 +31,8 @@ MAX_LUMINANCE_PERCENTILE = 60
 CHEST_FADE = (0.06, 0.0)
 SHOULDER_FADE = (0.12, 0.08)
 MIN_STRAND_HEIGHT = 7
+MIN_LOCK_RADIUS = 5
+LOCK_CLEARANCE = 8
 
 
 def repaint_cloth_in_hair(subject: Subject, head: Layer) -> Layer:
@@ -30,7 +40,8 @@ def repaint_cloth_in_hair(subject: Subject, head: Layer) -> Layer:
     label_map, heights = subject.label_map[head.box.get_slices(CANVAS)], compute_shoulder_heights(subject, head.box)
     rows = np.arange(head.box.top, head.box.bottom)[:, None]
     samples = erode_mask(label_map == Region.HAIR, SAMPLE_MARGIN) & (head.alpha > 0.9) & (heights > CHEST_FADE[0])
-    samples &= rows > subject.figure.landmarks.get_centre(Joint.EYE)[1]
+    # A hat's brim can hang lower than the eyes.
+    samples &= rows > subject.figure.landmarks.get_centre(Joint.MOUTH)[1]
     top = erode_mask(label_map == Region.UPPER, SAMPLE_MARGIN) & (heights < 0)
     if not (samples.any() and top.any() and head.alpha[heights < 0].any()):
         return head
@@ -47,6 +58,15 @@ def repaint_cloth_in_hair(subject: Subject, head: Layer) -> Layer:
     repainted = np.minimum(luminance, np.percentile(luminance[samples], MAX_LUMINANCE_PERCENTILE)) + hair_chroma
     colour = convert_from_log(log_colour + weights[..., None] * (repainted - log_colour))
     return Layer.from_colour(colour, head.alpha, head.box)
+
+
+def select_detached_ends(subject: Subject, front: Layer) -> np.ndarray:
+    """Return the locks on the chest that only a thin strand joins to the head, with their loose strands."""
+    solid = open_mask(front.alpha > 0.5, MIN_LOCK_RADIUS)
+    above_chin = np.arange(front.box.top, front.box.bottom)[:, None] < subject.measurement.shape.chin[1]
+    attached = keep_seeded_components(solid, solid & above_chin)
+    loose = (front.alpha > 0) & ~dilate_mask(attached, LOCK_CLEARANCE)
+    return keep_seeded_components(loose, solid & ~attached)
 
 
 def trim_shoulder_strands(subject: Subject, back_hair: Layer) -> Layer:

@@ -3,6 +3,7 @@
 import numpy as np
 
 from vision.arrays import Mask
+from vision.avatar.cloth_outline import select_rows
 from vision.avatar.hair_matte import HairMatte
 from vision.avatar.hair_strands import STRAND_REACH, fray_hair, paint_hair
 from vision.avatar.landmarks import Joint
@@ -45,6 +46,8 @@ def select_cloth_in_hair(subject: Subject) -> np.ndarray:
     hair, top = subject.label_map == Region.HAIR, subject.label_map == Region.UPPER
     is_low = compute_shoulder_heights(subject, CANVAS) < -HIDDEN_HAIR_END
     hair_samples, top_samples = erode_mask(hair, 2) & ~is_low, erode_mask(top, 2)
+    # The colours of a hat are not those of the hair's ends.
+    hair_samples &= select_rows(subject.figure.landmarks.get_centre(Joint.MOUTH)[1])
     if not ((hair & is_low).any() and hair_samples.any() and top_samples.any()):
         return np.zeros_like(hair)
     colours = subject.figure.colours

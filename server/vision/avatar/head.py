@@ -6,7 +6,7 @@ import numpy as np
 
 from vision.avatar.extraction import extract_part
 from vision.avatar.hair_edge import solve_hair_edge
-from vision.avatar.hair_ends import repaint_cloth_in_hair, trim_shoulder_strands
+from vision.avatar.hair_ends import repaint_cloth_in_hair, select_detached_ends, trim_shoulder_strands
 from vision.avatar.hair_matte import HairMatte, refine_hair_edge, remove_backdrop_rim, remove_top_border
 from vision.avatar.hair_outline import round_hair_outline
 from vision.avatar.hair_repair import fray_long_hair, paint_hidden_hair, select_cloth_in_hair
@@ -17,6 +17,7 @@ from vision.avatar.head_mask import (
     select_backdrop_patches,
     select_head,
 )
+from vision.avatar.headscarf import select_scarf_on_neck
 from vision.avatar.landmarks import Joint
 from vision.avatar.long_hair import compute_back_share, compute_shoulder_heights, is_throat_covered
 from vision.avatar.regions import Region
@@ -60,7 +61,9 @@ class HeadLayers:
 
 
 def build_head(subject: Subject) -> HeadLayers:
-    has_scarf = is_throat_covered(subject)
+    scarf = select_scarf_on_neck(subject)
+    subject = replace(subject, label_map=np.where(scarf, Region.HAIR, subject.label_map))
+    has_scarf = bool(scarf.any()) or is_throat_covered(subject)
     if not has_scarf:
         subject = replace(subject, label_map=np.where(select_cloth_in_hair(subject), Region.UPPER, subject.label_map))
     subject = replace(subject, label_map=subject.label_map * ~select_backdrop_patches(subject))
@@ -69,9 +72,13 @@ def build_head(subject: Subject) -> HeadLayers:
     box = Box.from_mask(head).expand(round(CROP_MARGIN * subject.measurement.shape.torso_length)).intersect(CANVAS)
     hair = (head & (subject.label_map == Region.HAIR))[box.get_slices(CANVAS)]
     matte = _cut_out_head(subject, head, hair, box, has_scarf)
-    back_share = compute_back_share(subject, hair, matte.contrast, box)
+    # A scarf that ends above the chest would otherwise go behind the neck, as short hair does.
+    back_share = (
+        np.zeros(box.shape, np.float32) if scarf.any() else compute_back_share(subject, hair, matte.contrast, box)
+    )
     layer = matte.layer if has_scarf else repaint_cloth_in_hair(subject, fray_long_hair(subject, matte, hair))
     layer = _remove_islands(layer)
+    back_share = np.maximum(back_share, select_detached_ends(subject, layer.apply_mask(1 - back_share)))
     back_layers = [
         paint_hidden_hair(subject, matte.layer, hair),
         _extract_nape(subject, head, arms),

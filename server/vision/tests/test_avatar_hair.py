@@ -201,3 +201,22 @@ def test_sky_between_brown_locks_loses_its_blue():
     head = Layer.from_colour(colours, np.ones((40, 40)), Box(0, 0, 40, 40))
 
     assert remove_spill(head, sky, np.ones((40, 40), bool)).colour[20, 20] == pytest.approx((0.2, 0.23, 0.23), abs=0.01)
+
+
+def measure_throat_opacity(subject, top_colour):
+    """Return the head's opacity on the throat, where beige cloth continues a beige crown but is parsed as the top."""
+    shape = subject.measurement.shape
+    covering = np.isin(subject.label_map, (Region.HAIR, Region.UPPER))
+    label_map = np.where(covering & select_rows(shape.chin[1]), Region.UPPER, subject.label_map).astype(np.uint8)
+    painted = paint_subject(subject, covering, top_colour)
+    painted = paint_subject(painted, covering & select_rows(bottom=shape.sternal_notch[1]), (200, 175, 140))
+    front = build_head(replace(painted, label_map=label_map)).front.crop_to(CANVAS)
+    return front.alpha[round(shape.chin[1]) + 14, round(shape.chin[0])]
+
+
+def test_headscarf_parsed_as_the_top_still_covers_the_throat():
+    assert measure_throat_opacity(load_subject("figure_4"), top_colour=(120, 40, 20)) > 0.95
+
+
+def test_turtleneck_in_the_colour_of_the_hair_is_not_a_headscarf():
+    assert measure_throat_opacity(load_subject("figure_4"), top_colour=(200, 175, 140)) < 0.05

@@ -5,9 +5,10 @@ import pytest
 
 from vision.avatar.cloth_outline import select_rows
 from vision.avatar.extraction import extract_part
-from vision.avatar.hair_ends import repaint_cloth_in_hair, trim_shoulder_strands
+from vision.avatar.hair_ends import repaint_cloth_in_hair, select_detached_ends, trim_shoulder_strands
 from vision.avatar.hair_matte import remove_top_border
 from vision.avatar.head import build_head
+from vision.avatar.landmarks import Joint
 from vision.avatar.regions import Region
 from vision.layer import CANVAS, Layer
 from vision.raster import erode_mask
@@ -62,3 +63,27 @@ def test_hair_behind_a_dark_collar_is_darker_than_behind_a_white_one(subject):
     dark, white = (build_head(paint_subject(collared, hidden, level)).back_hair.crop_to(CANVAS) for level in (0, 255))
 
     assert dark.pixels[hidden, :3].sum() < 0.8 * white.pixels[hidden, :3].sum()
+
+
+def test_hair_ends_do_not_get_the_colour_of_a_low_brim(subject):
+    hair = subject.label_map == Region.HAIR
+    ends = hair & select_rows(subject.measurement.shape.sternal_notch[1] + 10)
+    brim = hair & select_rows(bottom=subject.figure.landmarks.get_centre(Joint.MOUTH)[1])
+    painted = paint_subject(subject, subject.label_map == Region.UPPER, (200, 200, 205))
+    painted = paint_subject(paint_subject(painted, hair, (80, 50, 30)), brim, (210, 180, 140))
+    painted = paint_subject(painted, ends, (90, 90, 92))
+
+    repainted = repaint_cloth_in_hair(painted, extract_part(painted.person, hair)).crop_to(CANVAS)
+
+    assert 255 * repainted.colour[erode_mask(ends, 4)].mean(axis=0) == pytest.approx((80, 50, 30), abs=6)
+
+
+@pytest.mark.parametrize(("link_width", "is_detached"), [(4, True), (20, False)], ids=["thin strand", "lock"])
+def test_hair_ends_are_detached_only_if_a_thin_strand_joins_them_to_the_head(subject, link_width, is_detached):
+    x, y = subject.measurement.shape.chin.astype(int)
+    alpha = np.zeros(CANVAS.shape, np.float32)
+    alpha[y - 40 : y, x : x + 30] = alpha[y : y + 40, x : x + link_width] = alpha[y + 40 : y + 80, x : x + 30] = 1
+
+    detached = select_detached_ends(subject, Layer.from_colour(np.full(3, 0.1), alpha, CANVAS))
+
+    assert detached[y + 60, x + 15] == is_detached
