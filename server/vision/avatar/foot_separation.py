@@ -46,7 +46,7 @@ def split_abutting_feet(figure: Figure, masks: list[np.ndarray]) -> list[np.ndar
     lab_image, toe_rows = figure.lab_image[crop], np.arange(box.shape[0])[:, None] > box.shape[0] - SAMPLE_ROW_COUNT
     foot_colour = np.median(lab_image[pair[crop] & toe_rows], axis=0)
     foot_distances = np.linalg.norm(lab_image - foot_colour, axis=2)
-    offsets = np.arange(box.shape[1]) - _find_seam(foot_distances, pair[crop])[:, None]
+    offsets = np.arange(box.shape[1]) - _find_seam(foot_distances, masks[0][crop], masks[1][crop])[:, None]
     gap = _select_gap(lab_image, foot_distances, pair[crop], toe_rows, offsets)
     feet = np.zeros((2, *pair.shape), bool)
     feet[:, *crop] = (offsets < 0) & ~gap, (offsets >= 0) & ~gap
@@ -68,11 +68,14 @@ def _select_gap(
     return keep_seeded_components(is_like_seam & (np.abs(offsets) < MAX_GAP_REACH_PIXELS), seam)
 
 
-def _find_seam(foot_distances: FloatArray, pair: np.ndarray) -> np.ndarray:
-    """Return the column, on each row, of the cheapest path from the top of `pair` to its bottom."""
+def _find_seam(foot_distances: FloatArray, left: np.ndarray, right: np.ndarray) -> np.ndarray:
+    """Return the column, on each row, of the cheapest path from the top of the two feet to their bottom."""
+    pair = left | right
     height, width = pair.shape
     costs = pair * (1 + np.exp(-foot_distances / SEAM_COLOUR_SCALE))
-    middles = np.array([np.flatnonzero(row)[[0, -1]].mean() if row.any() else width / 2 for row in pair])
+    # Rows with one shin alone would pull the seam round the outside of its foot.
+    has_both = left.any(axis=1) & right.any(axis=1)
+    middles = [np.flatnonzero(row)[[0, -1]].mean() for row in pair[has_both]] or [width / 2]
     costs += np.square(SEAM_CENTRING * (np.arange(width) - np.median(middles)) / width)
     for row in range(1, height):
         costs[row] += minimum_filter1d(costs[row - 1], 3)
