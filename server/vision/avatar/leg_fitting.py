@@ -8,7 +8,7 @@ from scipy.ndimage import gaussian_filter1d
 from vision.arrays import FloatArray
 from vision.avatar.feet import FootRegion
 from vision.avatar.figure import Figure
-from vision.avatar.landmarks import LEG_JOINTS
+from vision.avatar.landmarks import LEG_JOINTS, Joint
 from vision.avatar.limb_fitting import LimbTemplate, fit_limb
 from vision.body.shape import LIMB_POSITIONS, OUTWARD_SIGNS, SIDES, Limb
 from vision.raster import sample_image, smoothstep
@@ -34,6 +34,7 @@ LEG_TEMPLATE = LimbTemplate.from_knots(
 )
 # How far a knee may lie outside the line from hip to ankle. Beyond this range a leg looks knock-kneed or bowed.
 KNEE_OFFSET_RANGE = (-0.035, 0.005)
+MAX_UPRIGHT_SHIN_RADIANS = np.radians(25)
 # Positions along the leg, and the most of the template's girth there. Wider trousers are loose.
 MAX_CLOTHED_GIRTHS = ((0.0, 0.3), (1.0, 0.94))
 CALF_POSITION = 0.72
@@ -55,7 +56,10 @@ def fit_legs(
     legs = [_fit_leg(figure, skin[side], feet[side], hip_edges, arm_scale, side) for side in SIDES]
     mean_radii = (legs[0].radii + legs[1].radii) / 2
     legs = [_share_girth(legs[side], skin[side], mean_radii) for side in SIDES]
-    legs = [_join_foot(legs[side], feet[side], figure.landmarks.torso_length) for side in SIDES]
+    legs = [
+        leg if _is_leg_crossing(figure, side) else _join_foot(leg, feet[side], figure.landmarks.torso_length)
+        for side, leg in enumerate(legs)
+    ]
     return tuple(_fit_into_cuff(legs[side], feet[side].cuff) for side in SIDES)
 
 
@@ -83,7 +87,15 @@ def _fit_leg(
     if not (skin & figure.select_stroke(leg.compute_centres(CALF_POSITION))).any():
         leg = replace(leg, radii=np.minimum(leg.radii, template.radii * np.interp(LIMB_POSITIONS, *MAX_CLOTHED_GIRTHS)))
     is_knee_bare = (skin & figure.select_stroke(leg.joints[1])).any()
-    return leg if is_knee_bare else align_knee(leg, side, torso_length)
+    is_crossing = _is_leg_crossing(figure, side)
+    return leg if is_knee_bare or is_crossing else align_knee(leg, side, torso_length)
+
+
+def _is_leg_crossing(figure: Figure, side: int) -> bool:
+    """Return whether the shin slants past the other ankle. Its knee is then bent, and its heel lies beside it."""
+    knees, ankles = (figure.landmarks.get_pair(joint) for joint in (Joint.KNEE, Joint.ANKLE))
+    inward_angle = -OUTWARD_SIGNS[side] * np.arctan2(*(ankles[side] - knees[side]))
+    return bool(ankles[0, 0] > ankles[1, 0] and inward_angle > MAX_UPRIGHT_SHIN_RADIANS)
 
 
 def _share_girth(leg: Limb, skin: np.ndarray, mean_radii: FloatArray) -> Limb:

@@ -3,7 +3,7 @@
 import numpy as np
 
 from vision.body.posing import PosedBody
-from vision.body.shape import SIDES, BodyShape
+from vision.body.shape import SIDES, BodyShape, Limb
 from vision.layer import CANVAS_HEIGHT, Box, Layer
 from vision.raster import sample_image, smoothstep
 from vision.render.clipping import keep_rows_below
@@ -62,7 +62,7 @@ def _list_leg_pieces(body: PosedBody, outfit: FittedOutfit, cover: Layer, side: 
         leg, skin = keep_rows_below(body.render_leg(side), bare_y - HEM_OVERLAP * torso_length), Layer.create_empty()
     else:
         leg, skin = _continue_photographed_leg(body, hem_y, side)
-        leg = _tuck_under_hem(leg, cover, cuff_y)
+        leg = _clip_leg_to_heel(_tuck_under_hem(leg, cover, cuff_y), foot, body.shape.legs[side])
     leg = _end_leg_in_foot(leg, foot)
     if not outfit.replaces_lower or (outfit.bottom and outfit.bottom.has_legs):
         foot = _tuck_under_hem(foot, cover, cuff_y)
@@ -81,15 +81,17 @@ def _continue_photographed_leg(body: PosedBody, hem_y: float, side: int) -> tupl
     fade = SHIN_FADE_LENGTH * shape.torso_length
     leg = keep_rows_below(body.render_leg(side), max(hem_y - KEPT_HEM_OVERLAP * shape.torso_length, join_y - 2 * fade))
     leg = leg.apply_mask(smoothstep(join_y - 2 * fade, join_y - fade, np.arange(leg.box.top, leg.box.bottom)[:, None]))
-    if join_y <= hem_y:
-        return leg, Layer.create_empty()
     rows, columns = np.ogrid[skin.box.top : skin.box.bottom, skin.box.left : skin.box.right]
     sections = [measure_leg_on_rows(each, rows) for each in shape.legs]
     distances = np.abs([columns - centres for centres, _ in sections])
+    is_own_side = distances.argmin(axis=0) == side
+    if join_y <= hem_y:
+        # Skin still shows above the hem through a slit or a tear.
+        return leg, skin.apply_mask(is_own_side & (rows < hem_y - KEPT_HEM_OVERLAP * shape.torso_length))
     # Skin that faded out beside the modelled leg would be a translucent fringe.
     radii = sections[side][1] + SHIN_RELEASE_RATE * np.maximum(join_y - fade - rows, 0) ** 2
     opacity = smoothstep(0.5, -1, distances[side] - radii) * smoothstep(join_y, join_y - fade, rows)
-    return leg, skin.apply_mask((distances.argmin(axis=0) == side) * opacity)
+    return leg, skin.apply_mask(is_own_side * opacity)
 
 
 def _get_leg_cover(body: PosedBody, outfit: FittedOutfit) -> Layer:
@@ -115,6 +117,20 @@ def _end_leg_in_foot(leg: Layer, foot: Layer) -> Layer:
         return leg
     end_y = rows[np.argmax(visible_widths <= visible_widths.min() + MAX_SLIVER_PIXELS)]
     return leg.apply_mask(smoothstep(LEG_FADE_PIXELS, 0, rows[:, None] - end_y))
+
+
+def _clip_leg_to_heel(layer: Layer, shoe: Layer, leg: Limb) -> Layer:
+    """Remove the end of a slanted leg, which continues past the ankle and would show beside the upright `shoe`."""
+    _, knee, ankle = leg.joints
+    direction = 1 if ankle[0] > knee[0] else -1
+    collar = shoe.alpha[: shoe.box.shape[0] // 3].max(axis=0, initial=0) > 0.5
+    collar_end = (direction * (shoe.box.left + np.flatnonzero(collar))).max(
+        initial=direction * ankle[0] + leg.radii[-1]
+    )
+    rows, columns = np.ogrid[layer.box.top : layer.box.bottom, layer.box.left : layer.box.right]
+    return layer.apply_mask(
+        np.where(rows > ankle[1] - 2 * leg.radii[-1], smoothstep(1, -1, direction * columns - collar_end), 1)
+    )
 
 
 def _tuck_under_hem(layer: Layer, cover: Layer, cuff_y: int) -> Layer:

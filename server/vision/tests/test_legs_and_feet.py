@@ -8,6 +8,7 @@ from vision.avatar.analysis import analyze_avatar
 from vision.avatar.foot_joining import join_foot_to_leg
 from vision.avatar.foot_layers import FootCutout, cut_out_foot
 from vision.avatar.foot_model import FootKind, render_model_foot
+from vision.avatar.landmarks import Joint
 from vision.avatar.leg_fitting import fit_legs
 from vision.avatar.regions import Region
 from vision.body.posing import pose_body
@@ -150,3 +151,35 @@ def test_trouser_leg_hides_the_shaft_of_a_boot():
     materials, shape = render_materials(load_avatar("figure_1"), ("leggings_purple", "bottom"), ("boots_tan", "shoes"))
 
     assert Material.SHOE not in materials[: int(min(leg.joints[2, 1] for leg in shape.legs)) - 10]
+
+
+def test_clothed_leg_that_crosses_the_other_keeps_its_bent_knee():
+    subject = load_subject("figure_1")
+    shape, no_skin = subject.measurement.shape, np.zeros(CANVAS.shape, bool)
+    points = subject.figure.landmarks.points.copy()
+    knee_index, (ankle_index, other_ankle_index) = Joint.KNEE.value[0], Joint.ANKLE.value
+    points[knee_index, 0] -= 30
+    points[ankle_index, 0] = points[other_ankle_index, 0] + 80
+    figure = replace(subject.figure, landmarks=replace(subject.figure.landmarks, points=points))
+    feet = (replace(subject.measurement.feet[0], ankle=points[ankle_index], cuff=None), subject.measurement.feet[1])
+
+    leg, _ = fit_legs(figure, (no_skin, no_skin), feet, shape.compute_edges(shape.hip_centre[1]), 260)
+
+    hip, knee, ankle = leg.joints
+    assert (hip[0] + ankle[0]) / 2 - knee[0] > 0.1 * shape.torso_length
+
+
+def test_skin_above_a_kept_hem_shows_with_new_shoes():
+    avatar = load_avatar("figure_1")
+    leg = avatar.body.shape.legs[0]
+    column, row = leg.joints[1].astype(int)
+    trousers, tear = np.zeros((2, *CANVAS.shape), np.float32)
+    tear[row - 20 : row + 20, column - 20 : column + 20] = 1
+    trousers[round(leg.joints[0, 1]) : round(leg.joints[2, 1])] = 1
+    colour = np.full((*CANVAS.shape, 3), 0.5, np.float32)
+    lower, legs = (Layer.from_colour(colour, alpha, CANVAS) for alpha in (trousers - tear, tear))
+    body = replace(avatar.body, clothes=replace(avatar.body.clothes, lower=lower, legs=legs, unmoved=None))
+
+    materials, _ = render_materials(replace(avatar, body=body), ("trainers_white", "shoes"))
+
+    assert materials[row, column] == Material.BARE_SKIN
