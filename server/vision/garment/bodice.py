@@ -33,7 +33,6 @@ from vision.garment.specks import remove_outline_specks
 from vision.garment.straps import find_strap_tops, redraw_thin_straps
 from vision.garment.tags import remove_tags
 from vision.garment.trunk import Trunk, trace_trunk
-from vision.garment.underarm_gaps import fill_underarm_gaps
 from vision.garment.validation import check_chest_width, check_cuffs_beside_body, check_landmark_confidence
 from vision.labels import Category
 from vision.layer import Layer
@@ -121,9 +120,7 @@ def _prepare_cutout(cutout: Cutout, landmarks: Landmarks, overrides: GarmentAttr
         landmarks = replace(landmarks, neckline=overrides.neckline)
     if overrides.sleeve_length:
         landmarks = replace(landmarks, has_sleeves=overrides.sleeve_length != SleeveLength.SLEEVELESS)
-    if landmarks.has_sleeves:
-        cutout = fill_underarm_gaps(cutout, landmarks)
-    elif landmarks.neckline in COLLARLESS_NECKLINES:
+    if not landmarks.has_sleeves and landmarks.neckline in COLLARLESS_NECKLINES:
         cutout, landmarks = _redraw_straps(cutout, landmarks)
     return cutout if landmarks.neckline == Neckline.HOOD else _remove_hanger(cutout, landmarks), landmarks
 
