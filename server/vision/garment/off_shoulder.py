@@ -24,10 +24,9 @@ from vision.raster import fill_polygon, smoothstep
 # From the centre: where a shoulder line would start, and above the armpits.
 NECK_SIDE_OFFSET = 0.35
 ARMPIT_OFFSET = 0.5
-# The top edge is this near to the armpits, does not slope down like a shoulder, and has no deep opening.
+# The top edge is this near to the armpits, and does not slope down like a shoulder.
 MAX_EDGE_HEIGHT = 0.57
 MAX_EDGE_DROP = 0.012
-MAX_EDGE_DIP = 0.13
 # The drawn shoulders, from the neck outwards: offset from the centre, and height above the top edge.
 DRAWN_SHOULDER = np.array([(0.2, 0.3), (0.5, 0.19), (0.6, 0.11)])
 DRAWN_NECK_DEPTH = 0.24
@@ -45,13 +44,12 @@ EDGE_CLEARANCE_PIXELS = 2
 def is_off_shoulder(cutout: Cutout, landmarks: Landmarks) -> bool:
     if not landmarks.has_sleeves or landmarks.has_certain_shoulders or landmarks.neckline not in COLLARLESS_NECKLINES:
         return False
-    centre, neck_side, side = (
+    neck_side, side = (
         (landmarks.armpits[:, 1].mean() - _sample_top_edge(cutout, landmarks, offset)[:, 1].mean())
         / (2 * landmarks.half_width)
-        for offset in (0, NECK_SIDE_OFFSET, ARMPIT_OFFSET)
+        for offset in (NECK_SIDE_OFFSET, ARMPIT_OFFSET)
     )
-    is_level = neck_side - side < MAX_EDGE_DROP and abs(side - centre) < MAX_EDGE_DIP
-    return bool(is_level and side < MAX_EDGE_HEIGHT)
+    return bool(neck_side - side < MAX_EDGE_DROP and side < MAX_EDGE_HEIGHT)
 
 
 def analyze_off_shoulder_bodice(

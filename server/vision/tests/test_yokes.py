@@ -74,6 +74,15 @@ def test_top_stays_off_shoulder_when_a_store_sets_its_sleeve_length():
     assert analyze_garment(image, "top", {"sleeve_length": "short"}).bodice.is_off_shoulder
 
 
+def test_v_shaped_edge_that_rises_to_the_sleeves_is_off_shoulder():
+    outline = [(349, 200), (130, 100), (100, 210), (200, 230), (200, 560)]
+    cutout = drawings.convert_to_cutout(drawings.draw_symmetric_polygon(outline))
+    neck, armpits = np.array([(220, 140), (350, 200), (480, 140)], float), np.array([(200, 230), (500, 230)], float)
+    landmarks = Landmarks(neck, armpits, np.zeros((2, 2, 2)), 0.95, Neckline.SCOOP, True)
+
+    assert is_off_shoulder(cutout, landmarks)
+
+
 def test_t_shirt_with_level_shoulders_is_not_off_shoulder():
     cutout = drawings.convert_to_cutout(drawings.draw_symmetric_polygon([(60, 100), (60, 220), (200, 230), (200, 560)]))
     neck, armpits = np.array([(290, 100), (350, 135), (410, 100)], float), np.array([(200, 230), (500, 230)], float)
