@@ -55,6 +55,8 @@ NECK_BOTTOM_INDEX = LANDMARK_NAMES.index("neck_bottom")
 # Below this height above the neck, per chest width, a hood must be this probable, or it is a hanger or a neckband.
 MIN_RAISED_HOOD_HEIGHT = 0.27
 MIN_HOOD_PROBABILITY = 0.65
+# The input's background is white, so the network would take a brighter panel for a gap in the garment.
+MAX_FABRIC_WHITENESS = 0.85
 # By quarter turns. Most photos are upright, and very few are upside down.
 UPRIGHT_PRIOR_LOGITS = np.array([0, -0.5, -3, -0.5])
 
@@ -111,6 +113,7 @@ def count_quarter_turns(layer: Layer) -> int:
 def detect_landmarks(cutout: Cutout) -> Landmarks:
     """`cutout` is upright. A view of all of it locates the chest, and a close-up refines the points there."""
     source, scale = create_source(cutout.colour, cutout.alpha)
+    source[..., :3] -= np.maximum(source[..., :3].min(axis=2, keepdims=True) - MAX_FABRIC_WHITENESS, 0)
     overview = _predict_view(source, frame_source(source))
     close_up = _predict_view(source, frame_close_up(overview.points))
     chest_points, overview_points = ((view.points + 0.5) / scale - 0.5 for view in (close_up, overview))

@@ -72,3 +72,12 @@ def test_unsure_close_up_cannot_lower_the_neckline(monkeypatch):
     landmarks = detect_from_predictions(monkeypatch, lambda prediction: prediction, lower_neckline)
 
     assert landmarks.neck[NECK_BOTTOM_INDEX, 1] < landmarks.armpits[:, 1].min()
+
+
+def test_white_sleeve_panels_do_not_move_the_cuffs():
+    plain, panelled = drawings.draw_t_shirt(), drawings.draw_t_shirt()
+    panelled[150:, :195, :3] = panelled[150:, 505:, :3] = 255
+
+    cuffs = detect_in_drawing(panelled).cuffs
+
+    np.testing.assert_allclose(cuffs, detect_in_drawing(plain).cuffs, atol=TOLERANCE_PIXELS)
