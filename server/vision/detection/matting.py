@@ -2,6 +2,7 @@
 
 import cv2
 import numpy as np
+from scipy.ndimage import binary_fill_holes
 
 from vision.arrays import FloatArray, Mask, RgbImage
 from vision.detection.colour_evidence import compute_local_logits
@@ -19,6 +20,11 @@ OUTLINE_SIGMA_PIXELS = 1.1
 # Relative to the largest component: keeps the second shoe of a pair.
 MIN_COMPONENT_RATIO = 0.2
 MIN_HOLE_RATIO = 0.0006
+# In 8-bit RGB. A hole this far from the colours round the garment is a zip or a trim, not a gap.
+MIN_TRIM_COLOUR_DISTANCE = 150
+# The percentile of the distances to the background's pixels that is used, which ignores stray pixels.
+BACKGROUND_PERCENTILE = 5
+BACKGROUND_SAMPLE_STRIDE = 23
 # The outline lies just inside the garment, so that no background remains on it.
 ALPHA_RAMP = (0.5, 0.92)
 FRINGE_WIDTH_PIXELS = 1.5
@@ -51,6 +57,21 @@ def fill_holes(mask: np.ndarray, is_background: np.ndarray) -> np.ndarray:
     return ~keep_seeded_components(~mask, seeds=is_background)
 
 
+def fill_trim_holes(image: RgbImage, mask: Mask) -> Mask:
+    """Fill each hole of `mask` whose colour in `image` does not occur round the garment."""
+    is_outside = ~binary_fill_holes(mask)
+    background = image[is_outside][::BACKGROUND_SAMPLE_STRIDE]
+    if not len(background):
+        return mask
+    label_count, labels = cv2.connectedComponents(((mask == 0) & ~is_outside).astype(np.uint8))
+    filled = mask.copy()
+    for label in range(1, label_count):
+        is_hole = labels == label
+        distances = np.linalg.norm(background - np.median(image[is_hole], axis=0), axis=1)
+        filled[is_hole] = np.percentile(distances, BACKGROUND_PERCENTILE) > MIN_TRIM_COLOUR_DISTANCE
+    return filled
+
+
 def despeckle_logits(mask_logits: FloatArray) -> FloatArray:
     mask = despeckle_mask(fill_holes(mask_logits > 0, mask_logits < CERTAIN_BACKGROUND_LOGIT))
     return np.where(mask == (mask_logits > 0), mask_logits, SPECKLE_LOGIT * (2 * mask - 1))
@@ -60,9 +81,10 @@ def estimate_alpha(image: RgbImage, mask_logits: FloatArray) -> Mask:
     """Return an antialiased alpha for each pixel of `image`. A small image is supersampled."""
     shape = scale_shape(image.shape, min(OUTLINE_SIDE_PIXELS, 2 * max(image.shape)))
     network_logits = resize_image(NETWORK_WEIGHT * despeckle_logits(mask_logits), shape)
-    colour_logits = compute_local_logits(resize_image(image, shape), network_logits)
+    resized = resize_image(image, shape)
+    colour_logits = compute_local_logits(resized, network_logits)
     mask = despeckle_mask(fill_holes(network_logits + colour_logits > 0, network_logits < 0))
-    smoothed = blur_image(mask, OUTLINE_SIGMA_PIXELS)
+    smoothed = blur_image(fill_trim_holes(resized, mask), OUTLINE_SIGMA_PIXELS)
     return smoothstep(*ALPHA_RAMP, resize_image(smoothed, image.shape))
 
 

@@ -50,6 +50,14 @@ def test_enclosed_gap_stays_open():
     assert estimate_alpha(draw_on_grey(mask), create_logits(mask))[202:298, 91:97].max() == 0
 
 
+def test_hole_with_a_colour_unlike_the_background_is_filled():
+    garment, pocket_zip = create_mask(GARMENT_REGION), create_mask(np.s_[200:300, 90:98])
+    image = draw_on_grey(garment)
+    image[pocket_zip] = 20
+
+    assert estimate_alpha(image, create_logits(garment & ~pocket_zip))[pocket_zip].min() == 1
+
+
 def test_uncertain_hole_is_filled():
     garment, chest_print = create_mask(GARMENT_REGION), create_mask(np.s_[180:220, 130:170])
     logits = create_logits(garment)
