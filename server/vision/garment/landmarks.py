@@ -57,6 +57,8 @@ MIN_RAISED_HOOD_HEIGHT = 0.27
 MIN_HOOD_PROBABILITY = 0.65
 # The input's background is white, so the network would take a brighter panel for a gap in the garment.
 MAX_FABRIC_WHITENESS = 0.85
+# In pixels of the source. Thinner highlights outline seams and zips, and stay.
+PANEL_KERNEL = np.ones((11, 11), np.uint8)
 # By quarter turns. Most photos are upright, and very few are upside down.
 UPRIGHT_PRIOR_LOGITS = np.array([0, -0.5, -3, -0.5])
 
@@ -113,7 +115,7 @@ def count_quarter_turns(layer: Layer) -> int:
 def detect_landmarks(cutout: Cutout) -> Landmarks:
     """`cutout` is upright. A view of all of it locates the chest, and a close-up refines the points there."""
     source, scale = create_source(cutout.colour, cutout.alpha)
-    source[..., :3] -= np.maximum(source[..., :3].min(axis=2, keepdims=True) - MAX_FABRIC_WHITENESS, 0)
+    source = _dim_white_panels(source)
     overview = _predict_view(source, frame_source(source))
     close_up = _predict_view(source, frame_close_up(overview.points))
     chest_points, overview_points = ((view.points + 0.5) / scale - 0.5 for view in (close_up, overview))
@@ -131,6 +133,12 @@ def detect_landmarks(cutout: Cutout) -> Landmarks:
         has_sleeves=(overview.sleeve_logit + close_up.sleeve_logit) / 2 > MIN_SLEEVE_LOGIT,
         strapless_logit=(overview.strapless_logit + close_up.strapless_logit) / 2,
     )
+
+
+def _dim_white_panels(source: FloatArray) -> FloatArray:
+    whiteness = cv2.morphologyEx(source[..., :3].min(axis=2) * source[..., 3], cv2.MORPH_OPEN, PANEL_KERNEL)
+    excess = np.maximum(whiteness - MAX_FABRIC_WHITENESS, 0)
+    return np.dstack([source[..., :3] - excess[..., None], source[..., 3]])
 
 
 def _select_neckline(logits: FloatArray, points: Points, top_y: float) -> Neckline:

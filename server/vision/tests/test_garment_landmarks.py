@@ -74,8 +74,10 @@ def test_unsure_close_up_cannot_lower_the_neckline(monkeypatch):
     assert landmarks.neck[NECK_BOTTOM_INDEX, 1] < landmarks.armpits[:, 1].min()
 
 
-def test_white_sleeve_panels_do_not_move_the_cuffs():
-    plain, panelled = drawings.draw_t_shirt(), drawings.draw_t_shirt()
+def test_white_panels_on_dark_sleeves_do_not_move_the_cuffs():
+    plain = drawings.draw_t_shirt()
+    plain[..., :3] //= 3
+    panelled = plain.copy()
     panelled[150:, :195, :3] = panelled[150:, 505:, :3] = 255
 
     cuffs = detect_in_drawing(panelled).cuffs
