@@ -7,10 +7,7 @@ from numpy.random import Generator
 from training.garments.augmentation import create_smooth_noise, sample_colour, shift_colours
 from vision.arrays import FloatArray, Mask, RgbaImage
 from vision.layer import Box
-from vision.raster import blur_image, resize_image
-
-# Drawing coordinates have this many fractional bits.
-SUBPIXEL_BITS = 4
+from vision.raster import SUBPIXEL_BITS, blur_image, resize_image
 
 
 def blend_images(base: FloatArray, overlay: FloatArray, weights: Mask) -> FloatArray:

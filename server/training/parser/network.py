@@ -4,13 +4,12 @@ import torch
 from torch import Tensor, nn
 from torch.nn import functional
 
-from training.context_layers import build_context_blocks
+from training.context_layers import ENCODER_CHANNELS, build_context_blocks
 from training.garments.efficientnet import FrozenEncoder, RenormalizedResidual, Weights, load_imagenet_weights
 from training.garments.segmenter_network import DecoderStage, build_convolution
 from vision.avatar.parser_network import GUIDE_COUNT, GUIDE_STRIDE, ZONE_COUNT, ParserClass
 
 STRIDES = (4, 8, 16)
-ENCODER_CHANNELS = (24, 48, 120)
 DECODER_CHANNELS = (32, 56, 96)
 # Of the stride-16 stage.
 FROZEN_BLOCK_COUNT = 4

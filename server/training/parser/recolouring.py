@@ -4,6 +4,7 @@ import cv2
 import numpy as np
 from numpy.random import Generator
 
+from training.garments import alterations
 from training.garments.augmentation import create_patterned_background, create_smooth_noise, sample_colour
 from training.parser.labels import (
     BACKGROUND_LABEL,
@@ -97,5 +98,4 @@ def _print_pattern(rng: Generator, image: FloatArray, mask: np.ndarray, fabrics:
 
 
 def blend_images(image: FloatArray, replacement: FloatArray, mask: np.ndarray) -> FloatArray:
-    weights = blur_image(mask, EDGE_SIGMA_PIXELS)
-    return np.asarray(cv2.blendLinear(replacement, image, weights, 1 - weights), np.float32)
+    return alterations.blend_images(image, replacement, blur_image(mask, EDGE_SIGMA_PIXELS))

@@ -19,13 +19,12 @@ from training.parser.labels import (
 )
 from vision.avatar.colour_model import convert_to_lab
 from vision.avatar.drawing import draw_stroke
+from vision.avatar.figure import Figure
 from vision.avatar.framing import FramedPerson, compute_placement, frame_person
-from vision.avatar.landmarks import Joint
 from vision.avatar.networks import estimate_person
 from vision.avatar.torso_outline import WAIST_LEVEL
 from vision.body.shape import SIDES
 from vision.layer import CANVAS
-from vision.raster import fill_polygon
 
 HELD_OUT_INTERVAL = 10
 # Intersection over union of the detected and the labelled person.
@@ -92,18 +91,18 @@ def convert_tags(framed: FramedPerson, tag_names: np.ndarray, tag_map: np.ndarra
         return np.isin(tag_names, names)[tag_map]
 
     labels = np.array([LABEL_BY_TAG[name] for name in tag_names], np.uint8)[tag_map]
-    _divide_at_waist(framed, labels, select_tags(*ONE_PIECE_TAGS))
+    figure = Figure(convert_to_lab(framed.photo), labels != BACKGROUND_LABEL, framed.landmarks)
+    _divide_at_waist(figure, labels, select_tags(*ONE_PIECE_TAGS))
     _label_belt(labels, select_tags("belt"))
     hosiery = select_tags(*HOSIERY_TAGS)
-    if hosiery.any() and _measure_distance_from_face(framed, hosiery) < MAX_SHEER_DISTANCE:
+    if hosiery.any() and _measure_distance_from_face(figure, hosiery) < MAX_SHEER_DISTANCE:
         labels[hosiery] |= SKIN_LABEL
     return labels
 
 
-def _divide_at_waist(framed: FramedPerson, labels: np.ndarray, one_piece: np.ndarray) -> None:
+def _divide_at_waist(figure: Figure, labels: np.ndarray, one_piece: np.ndarray) -> None:
     """A sleeve is part of the top, so near an arm both classes are allowed."""
-    landmarks = framed.landmarks
-    levels = (np.arange(len(labels))[:, None] - landmarks.get_centre(Joint.SHOULDER)[1]) / landmarks.torso_length
+    landmarks, levels = figure.landmarks, figure.levels
     left, right = (
         draw_stroke(landmarks.get_arm(side), SLEEVE_RADIUS * landmarks.torso_length, labels.shape) for side in SIDES
     )
@@ -118,7 +117,6 @@ def _label_belt(labels: np.ndarray, belt: np.ndarray) -> None:
         labels[belt] = UPPER_LABEL | SKIRT_LABEL
 
 
-def _measure_distance_from_face(framed: FramedPerson, mask: np.ndarray) -> float:
-    lab_image = convert_to_lab(framed.photo)
-    face = fill_polygon(framed.landmarks.face_outline, mask.shape) > 0.5
-    return float(np.linalg.norm(np.median(lab_image[mask], axis=0) - np.median(lab_image[face], axis=0)))
+def _measure_distance_from_face(figure: Figure, mask: np.ndarray) -> float:
+    colour, face_colour = (np.median(figure.lab_image[each], axis=0) for each in (mask, figure.face))
+    return float(np.linalg.norm(colour - face_colour))

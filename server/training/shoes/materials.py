@@ -3,6 +3,7 @@
 import cv2
 import numpy as np
 
+from training.garments.augmentation import create_smooth_noise
 from training.shoes.point_cloud import PointCloud, thin_points
 from training.shoes.solids import Part, Solid
 from vision.arrays import FloatArray, Mask
@@ -28,8 +29,7 @@ def sample_colour(generator: np.random.Generator) -> FloatArray:
 
 def sample_noise(shape: tuple[int, ...], cell_count: int | np.integer, generator: np.random.Generator) -> Mask:
     """Return smooth noise of about unit variance, with `cell_count` features along each side."""
-    noise = generator.standard_normal((cell_count, cell_count), np.float32)
-    return np.asarray(cv2.resize(noise, shape[1::-1], interpolation=cv2.INTER_CUBIC), np.float32)
+    return create_smooth_noise(generator, shape, (int(cell_count), int(cell_count)))[..., 0]
 
 
 def paint_solid(solid: Solid, generator: np.random.Generator) -> PointCloud:
